@@ -1,0 +1,85 @@
+import { Buffer } from 'node:buffer'
+
+import { SIMULATED_CREDENTIALS } from '@iaa/simulators/credentials'
+
+import type { Settings } from './settings.ts'
+
+/** Where the outside services are, and how to sign in to them. This is all that differs between demo and live. */
+export interface Services {
+  publicUrl: string
+  /** Where the web app is served from: the origins that may call the API and that consent may return to. */
+  appOrigins: string[]
+  tokenKeys: string[]
+  google: { authorizationEndpoint: string, tokenEndpoint: string, keysUrl: string, clientIds: { web?: string, ios?: string, android?: string } }
+  meta: { dialogUrl: string, graphUrl: string, appId: string, appSecret: string, configId: string }
+  /** Null in live mode until the operator names a model. */
+  model: { baseUrl: string, name: string, isStandIn: boolean } | null
+  pushGatewayUrl: string | null
+  /** Where this process reaches the simulators; null in live mode. */
+  simulatorsUrl: string | null
+}
+
+// It only ever encrypts the simulator's tokens.
+const DEMO_TOKEN_KEY = Buffer.alloc(32, 'demo').toString('base64')
+
+function operatorModel({ AI_BASE_URL, AI_MODEL }: Settings): Services['model'] {
+  return AI_BASE_URL && AI_MODEL ? { baseUrl: AI_BASE_URL, name: AI_MODEL, isStandIn: false } : null
+}
+
+// readSettings has checked that live mode has each setting asserted here.
+function liveServices(settings: Settings): Services {
+  return {
+    publicUrl: settings.PUBLIC_URL!,
+    appOrigins: [new URL(settings.PUBLIC_URL!).origin, ...settings.APP_ORIGINS],
+    tokenKeys: settings.TOKEN_KEYS!,
+    google: {
+      authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
+      tokenEndpoint: 'https://oauth2.googleapis.com/token',
+      keysUrl: 'https://www.googleapis.com/oauth2/v3/certs',
+      clientIds: { web: settings.GOOGLE_WEB_CLIENT_ID, ios: settings.GOOGLE_IOS_CLIENT_ID, android: settings.GOOGLE_ANDROID_CLIENT_ID },
+    },
+    meta: {
+      dialogUrl: 'https://www.facebook.com/dialog/oauth',
+      graphUrl: `https://graph.facebook.com/${settings.META_API_VERSION}`,
+      appId: settings.META_APP_ID!,
+      appSecret: settings.META_APP_SECRET!,
+      configId: settings.META_CONFIG_ID!,
+    },
+    model: operatorModel(settings),
+    pushGatewayUrl: settings.PUSH_GATEWAY_URL ?? null,
+    simulatorsUrl: null,
+  }
+}
+
+function demoServices(settings: Settings, ownUrl: string): Services {
+  const localhostUrl = `http://localhost:${new URL(ownUrl).port}`
+  const publicUrl = settings.PUBLIC_URL ?? localhostUrl
+  const forBrowsers = settings.SIMULATORS_URL ?? `${publicUrl}/simulators`
+  const simulatorsUrl = settings.SIMULATORS_URL ?? `${ownUrl}/simulators`
+  const { googleClientId, metaAppId, metaAppSecret, metaConfigId } = SIMULATED_CREDENTIALS
+  return {
+    publicUrl,
+    appOrigins: [new URL(publicUrl).origin, localhostUrl, ownUrl, ...settings.APP_ORIGINS],
+    tokenKeys: settings.TOKEN_KEYS ?? [DEMO_TOKEN_KEY],
+    google: {
+      authorizationEndpoint: `${forBrowsers}/google/authorize`,
+      tokenEndpoint: `${forBrowsers}/google/token`,
+      keysUrl: `${simulatorsUrl}/google/keys`,
+      clientIds: { web: googleClientId, ios: googleClientId, android: googleClientId },
+    },
+    meta: {
+      dialogUrl: `${forBrowsers}/instagram/dialog/oauth`,
+      graphUrl: `${simulatorsUrl}/instagram/${settings.META_API_VERSION}`,
+      appId: metaAppId,
+      appSecret: metaAppSecret,
+      configId: metaConfigId,
+    },
+    model: operatorModel(settings) ?? { baseUrl: `${simulatorsUrl}/model/v1`, name: 'stand-in', isStandIn: true },
+    pushGatewayUrl: settings.PUSH_GATEWAY_URL ?? `${simulatorsUrl}/push`,
+    simulatorsUrl,
+  }
+}
+
+export function locateServices(settings: Settings, ownUrl: string): Services {
+  return settings.APP_MODE === 'live' ? liveServices(settings) : demoServices(settings, ownUrl)
+}

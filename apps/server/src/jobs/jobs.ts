@@ -1,0 +1,68 @@
+import { sql } from 'drizzle-orm'
+import type { JobOptions } from 'pg-boss'
+import { fromDrizzle, PgBoss } from 'pg-boss'
+import type { Logger } from 'pino'
+
+import type { Connection } from '../database/connection.ts'
+import type { Transactions } from '../database/transactions.ts'
+import { Pump } from './pump.ts'
+import type { Consumer, JobData, Queue } from './queue.ts'
+import { DECLARED_QUEUES } from './queue.ts'
+
+/** `startAfter` is in real seconds. `singletonKey` removes duplicates only on an `exclusive` or `stately` queue. */
+export type JobRequest<Data> = { data: Data } & Pick<JobOptions, 'priority' | 'singletonKey' | 'startAfter'>
+
+/** Durable background work, on pg-boss. */
+export class Jobs {
+  readonly #boss: PgBoss
+  readonly #transactions: Transactions
+  readonly #log: Logger
+  readonly #pumps = new Map<Queue, Pump>()
+
+  constructor(connection: Connection, transactions: Transactions, log: Logger) {
+    this.#transactions = transactions
+    this.#log = log
+    // Supervision is what hands a dead worker's jobs to another.
+    this.#boss = new PgBoss({ ...connection.jobStore, schedule: false, superviseIntervalSeconds: 5, monitorIntervalSeconds: 5 })
+    this.#boss.on('error', err => log.warn({ err }, 'job upkeep failed'))
+  }
+
+  async open(): Promise<void> {
+    await this.#boss.start()
+    for (const { config: { name, ...options } } of DECLARED_QUEUES)
+      await this.#boss.createQueue(name, options)
+    // A queue that pg-boss has not cached is looked up outside the caller's transaction, which deadlocks the embedded database.
+    for (const { config } of DECLARED_QUEUES)
+      await this.#boss.findJobs(config.name, { key: 'none' })
+  }
+
+  startConsuming(consumers: Consumer[]): void {
+    for (const consumer of consumers)
+      this.#pumps.set(consumer.queue, new Pump(this.#boss, consumer, this.#log))
+  }
+
+  /** Enqueues in the current transaction, so the jobs exist only if it commits. */
+  async send<Data extends JobData>(queue: Queue<Data>, ...requests: JobRequest<Data>[]): Promise<void> {
+    if (requests.length === 0)
+      return
+    await this.#boss.insert(queue.config.name, requests, { db: fromDrizzle(this.#transactions.db, sql) })
+    this.#transactions.afterCommit(() => this.#pumps.get(queue)?.wake())
+  }
+
+  async removeAllOf(userId: string): Promise<void> {
+    await this.#transactions.db.execute(sql`delete from pgboss.job where data->>'userId' = ${userId}`)
+  }
+
+  /** Resolves once this process has worked off every job that is due, and the jobs that those made. */
+  async drain(): Promise<void> {
+    const pumps = [...this.#pumps.values()]
+    pumps.forEach(pump => pump.wake())
+    while (pumps.some(pump => pump.isBusy))
+      await Promise.all(pumps.map(pump => pump.finishCurrent()))
+  }
+
+  async close(): Promise<void> {
+    await Promise.all(Array.from(this.#pumps.values(), pump => pump.stop()))
+    await this.#boss.stop()
+  }
+}

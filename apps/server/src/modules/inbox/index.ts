@@ -1,0 +1,1 @@
+export { addInboxItem, addNotice, countUnread } from './service.ts'

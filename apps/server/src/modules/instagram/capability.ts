@@ -1,0 +1,3 @@
+import type { Capability } from '../../runtime.ts'
+
+export const instagramCapability: Capability = {}

@@ -1,0 +1,3 @@
+export type { CreditHold } from './credits.ts'
+export { chargeCredit, creditHasLapsed, holdCredit } from './credits.ts'
+export { chargeRun, readUsage } from './ledger.ts'

@@ -1,0 +1,75 @@
+import { formatDate } from '@iaa/analytics'
+import type { PlanId, Usage } from '@iaa/contracts'
+import { PLANS } from '@iaa/contracts'
+import type { UserRow } from '@iaa/db'
+import { ledger, users } from '@iaa/db'
+import type { SQL, SQLWrapper } from 'drizzle-orm'
+import { and, count, eq, sql } from 'drizzle-orm'
+
+import type { Runtime } from '../../runtime.ts'
+import { lockUser } from '../users/index.ts'
+import { currentPeriod } from './period.ts'
+
+export type Meter = typeof ledger.$inferSelect.meter
+
+export interface Entry {
+  /** `repeat`: this key is already charged or reserved. `exhausted`: the plan's limit is reached. */
+  outcome: 'entered' | 'repeat' | 'exhausted'
+  plan: PlanId
+  period: string
+}
+
+/** Charged, or reserved under a lease that has not lapsed. */
+export const COUNTS: SQL = sql`(${ledger.leaseUntil} is null or ${ledger.leaseUntil} > clock_timestamp())`
+
+export function isEntry(userId: string | SQLWrapper, meter: Meter, key: string | SQLWrapper): SQL {
+  return and(eq(ledger.userId, userId), eq(ledger.meter, meter), eq(ledger.key, key))!
+}
+
+async function beginPeriod(runtime: Runtime, user: UserRow): Promise<string> {
+  const { label, endsAt } = currentPeriod(user, runtime.clock.now())
+  if (label !== user.usagePeriod)
+    await runtime.db.update(users).set({ usagePeriod: label, usagePeriodEndsAt: endsAt }).where(eq(users.id, user.id))
+  return label
+}
+
+/** Charges one credit or run, or with a `lease` only reserves it. Atomic, and it joins the caller's transaction. */
+export function enter(runtime: Runtime, userId: string, meter: Meter, key: string, lease?: { id: string, until: SQL }): Promise<Entry> {
+  return runtime.transaction(async () => {
+    const user = await lockUser(runtime, userId)
+    const period = await beginPeriod(runtime, user)
+    const [tally] = await runtime.db
+      .select({ used: count(), isRepeat: sql<boolean>`exists (select from ${ledger} where ${isEntry(userId, meter, key)} and ${COUNTS})` })
+      .from(ledger)
+      .where(and(eq(ledger.userId, userId), eq(ledger.period, period), eq(ledger.meter, meter), COUNTS))
+    const outcome = tally!.isRepeat ? 'repeat' : tally!.used >= PLANS[user.plan][meter] ? 'exhausted' : 'entered'
+    if (outcome === 'entered') {
+      const state = { period, leaseId: lease?.id ?? null, leaseUntil: lease?.until ?? null }
+      await runtime.db.insert(ledger).values({ userId, meter, key, ...state }).onConflictDoUpdate({ target: [ledger.userId, ledger.meter, ledger.key], set: state })
+      runtime.realtime.changed(userId, 'plans')
+    }
+    return { outcome, plan: user.plan, period }
+  })
+}
+
+/** Counts an automation run. A run counts from its start, since failed runs count too. */
+export function chargeRun(runtime: Runtime, userId: string, occurrence: string): Promise<Entry> {
+  return enter(runtime, userId, 'automationRuns', occurrence)
+}
+
+export async function readUsage(runtime: Runtime, user: UserRow): Promise<Usage> {
+  const period = currentPeriod(user, runtime.clock.now())
+  const tallies = await runtime.db.select({ meter: ledger.meter, used: count() })
+    .from(ledger)
+    .where(and(eq(ledger.userId, user.id), eq(ledger.period, period.label), COUNTS))
+    .groupBy(ledger.meter)
+  const read = (meter: Meter): Usage[Meter] => ({ used: tallies.find(tally => tally.meter === meter)?.used ?? 0, limit: PLANS[user.plan][meter] })
+  return {
+    plan: user.plan,
+    period: period.label,
+    resetsAt: period.endsAt.toISOString(),
+    resetsOn: formatDate(period.endsAt, user.timeZone),
+    aiCredits: read('aiCredits'),
+    automationRuns: read('automationRuns'),
+  }
+}

@@ -1,0 +1,53 @@
+import type { ServerInfo } from '@iaa/contracts'
+import { serverInfoSchema, userSchema } from '@iaa/contracts'
+import type { AnyElysia } from 'elysia'
+import { Elysia } from 'elysia'
+import { z } from 'zod'
+
+import type { Runtime } from '../../runtime.ts'
+import { verifyGoogleToken } from './google.ts'
+import { changeUser, registerUser, toUser } from './service.ts'
+import { closeSession, openSession } from './sessions.ts'
+import { signedInRoutes } from './signed-in.ts'
+import { timeZoneSchema } from './time-zones.ts'
+
+function describeServer({ settings, services: { google, model } }: Runtime): ServerInfo {
+  return {
+    mode: settings.APP_MODE,
+    model: model === null ? 'none' : model.isStandIn ? 'stand-in' : 'connected',
+    google: { authorizationEndpoint: google.authorizationEndpoint, tokenEndpoint: google.tokenEndpoint, clientIds: google.clientIds },
+  }
+}
+
+export function userRoutes(runtime: Runtime): AnyElysia {
+  const forGuests = new Elysia({ detail: { tags: ['users'] } })
+    .get('/server-info', () => describeServer(runtime), {
+      response: serverInfoSchema,
+      detail: { operationId: 'getServerInfo', summary: 'Describe this server' },
+    })
+    .post('/auth/google', async ({ body }) => {
+      const user = await registerUser(runtime, await verifyGoogleToken(runtime, body.idToken), body.timeZone)
+      return { token: await openSession(runtime, user.id), user: toUser(user) }
+    }, {
+      // A device that reports a zone we don't know must still get in; Settings can correct it.
+      body: z.object({ idToken: z.string().max(8192), timeZone: timeZoneSchema.catch('UTC') }),
+      response: z.object({ token: z.string(), user: userSchema }),
+      detail: { operationId: 'signInWithGoogle', summary: 'Trade a Google ID token for a session' },
+    })
+
+  const forUsers = signedInRoutes(runtime, 'users')
+    .get('/me', ({ user }) => toUser(user), {
+      response: userSchema,
+      detail: { operationId: 'getMe', summary: 'Read the signed-in user' },
+    })
+    .patch('/me', async ({ user, body }) => toUser(await changeUser(runtime, user.id, body)), {
+      body: z.object({ timeZone: timeZoneSchema }),
+      response: userSchema,
+      detail: { operationId: 'updateMe', summary: 'Change the time zone' },
+    })
+    .post('/auth/sign-out', ({ sessionId }) => closeSession(runtime, sessionId), {
+      detail: { operationId: 'signOut', summary: 'End this session' },
+    })
+
+  return new Elysia().use(forGuests).use(forUsers)
+}

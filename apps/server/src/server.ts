@@ -1,0 +1,116 @@
+import { once } from 'node:events'
+import type { Server } from 'node:http'
+import { createServer } from 'node:http'
+import type { AddressInfo } from 'node:net'
+
+import { getRequestListener } from '@hono/node-server'
+import type { Simulators } from '@iaa/simulators'
+import type { Hono } from 'hono'
+import type { DestinationStream } from 'pino'
+
+import { CAPABILITIES, composeApi } from './app.ts'
+import { Clock } from './clock.ts'
+import { locateServices } from './config/services.ts'
+import type { Settings } from './config/settings.ts'
+import { SetupProblem } from './config/settings.ts'
+import { claimInstallation } from './database/installation.ts'
+import { openPostgres } from './database/postgres.ts'
+import { Transactions } from './database/transactions.ts'
+import { createHost } from './http/host.ts'
+import { Realtime } from './http/realtime.ts'
+import { Background } from './jobs/background.ts'
+import { Jobs } from './jobs/jobs.ts'
+import { Sweeper } from './jobs/sweeper.ts'
+import { createLogger } from './logging/logger.ts'
+import { findSession } from './modules/users/index.ts'
+import type { Runtime } from './runtime.ts'
+
+export interface RunningServer {
+  /** Where this machine reaches it. */
+  url: string
+  runtime: Runtime
+  /** Present in the demo, unless another process hosts them. */
+  simulators: Simulators | undefined
+  /** Finishes the work that is under way, then closes everything. */
+  stop: () => Promise<void>
+}
+
+export interface StartOptions {
+  /** Stops business time here. Things then come due only through `runtime.catchUp()`. */
+  stoppedAt?: Date
+  logTo?: DestinationStream
+}
+
+async function listen(httpServer: Server, { HOST, PORT }: Settings): Promise<string> {
+  await once(httpServer.listen(PORT, HOST), 'listening').catch((error: NodeJS.ErrnoException) => {
+    throw new SetupProblem(`Could not listen on ${HOST}:${PORT} (${error.code}). Set PORT or HOST to another.`)
+  })
+  const { address, family, port } = httpServer.address() as AddressInfo
+  const host = ['0.0.0.0', '::'].includes(address) ? '127.0.0.1' : family === 'IPv6' ? `[${address}]` : address
+  return `http://${host}:${port}`
+}
+
+export async function startServer(settings: Settings, { stoppedAt, logTo }: StartOptions = {}): Promise<RunningServer> {
+  const log = createLogger(settings.LOG_LEVEL, logTo)
+  // Closes what has been opened, in reverse, both when a later step fails and at shutdown.
+  await using opening = new AsyncDisposableStack()
+
+  const connection = settings.DATABASE_URL
+    ? await openPostgres(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log)
+    : await (await import('./database/embedded.ts')).openEmbedded(settings.DATA_DIR)
+  opening.defer(connection.close)
+  const installation = await claimInstallation(connection.db, settings.APP_MODE, stoppedAt ?? new Date())
+  const clock = new Clock(installation.clockOffsetMs, stoppedAt)
+  const transactions = new Transactions(connection.db)
+
+  const host = Promise.withResolvers<Hono>()
+  const httpServer = createServer(getRequestListener(async (request, node) => (await host.promise).fetch(request, node)))
+  const url = await listen(httpServer, settings)
+  const realtime = new Realtime(connection.pool, transactions, log)
+  const jobs = new Jobs(connection, transactions, log)
+  const background = new Background(log)
+  const services = locateServices(settings, url)
+  const runtime: Runtime = {
+    settings,
+    services,
+    clock,
+    log,
+    jobs,
+    background,
+    realtime,
+    get db() {
+      return transactions.db
+    },
+    transaction: work => transactions.run(work),
+    afterCommit: effect => transactions.afterCommit(effect),
+    catchUp,
+  }
+  const sweeper = new Sweeper(CAPABILITIES.flatMap(capability => capability.sweeps?.(runtime) ?? []), log)
+
+  realtime.accept(httpServer, token => findSession(runtime, token).then(session => session && { userId: session.user.id, sessionId: session.id }))
+  opening.defer(() => realtime.close())
+  await jobs.open()
+  opening.defer(() => jobs.close())
+  opening.defer(() => background.drain())
+  opening.defer(() => sweeper.stop())
+
+  async function catchUp(): Promise<void> {
+    await sweeper.runAll()
+    await jobs.drain()
+    await background.drain()
+  }
+
+  const simulators = settings.APP_MODE === 'demo' && !settings.SIMULATORS_URL
+    ? (await import('@iaa/simulators')).createSimulators({ publicUrl: `${services.publicUrl}/simulators`, now: () => clock.now(), startedAt: installation.createdAt })
+    : undefined
+  host.resolve(createHost({ api: composeApi(runtime).fetch, appOrigins: services.appOrigins, simulators: simulators?.routes }))
+
+  if (settings.ROLE !== 'api') {
+    jobs.startConsuming(CAPABILITIES.flatMap(capability => capability.consumers?.(runtime) ?? []))
+    if (!stoppedAt)
+      sweeper.start()
+  }
+
+  const opened = opening.move()
+  return { url, runtime, simulators, stop: () => opened.disposeAsync() }
+}

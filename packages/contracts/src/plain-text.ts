@@ -1,0 +1,48 @@
+import type { Block, Figure, MediaType, PostCard } from './result.ts'
+
+export const FORMAT_NAMES: Record<MediaType, string> = { image: 'Photo', video: 'Video', carousel: 'Carousel', reel: 'Reel' }
+
+function figureLine({ label, display, note }: Figure): string {
+  return `${label}: ${display}${note ? ` (${note})` : ''}`
+}
+
+/** A post's figures on one line, such as "1,500 likes · 36 comments". */
+export function postFiguresLine(post: PostCard): string {
+  return post.figures.map(({ display, label }) => `${display} ${label.toLowerCase()}`).join(' · ')
+}
+
+function postLines(post: PostCard): string {
+  const facts = [FORMAT_NAMES[post.mediaType], post.postedOn, postFiguresLine(post)].filter(Boolean).join(' · ')
+  return `“${post.excerpt}” · ${facts}\n${post.permalink}`
+}
+
+function blockText(block: Block): string {
+  switch (block.type) {
+    case 'text':
+    case 'heading':
+    case 'note':
+      return block.text
+    case 'prose':
+      return block.markdown
+    case 'list':
+      return block.items.map(({ title, detail }, index) => `${block.isRanked ? `${index + 1}.` : '•'} ${title}${detail ? `\n   ${detail}` : ''}`).join('\n')
+    case 'figures':
+      return block.figures.map(figureLine).join('\n')
+    case 'posts':
+      return block.posts.map(postLines).join('\n')
+    case 'bars':
+      return [block.title, ...block.bars.map(figureLine)].join('\n')
+    case 'line':
+    case 'heatmap':
+      return `${block.title}: ${block.summary}`
+    case 'draft':
+      return [`${block.label}:`, block.subject && `Subject: ${block.subject}`, block.text].filter(Boolean).join('\n')
+    case 'offer':
+      return ''
+  }
+}
+
+/** The one text form of a result, for Copy, push, export and prompts. */
+export function toPlainText({ blocks }: { blocks: Block[] }): string {
+  return blocks.map(blockText).filter(Boolean).join('\n\n')
+}
