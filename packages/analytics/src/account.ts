@@ -1,5 +1,9 @@
 import type { MediaType } from '@iaa/contracts'
 
+import { foldText, hashtagsOf } from './captions.ts'
+import type { LocalTime } from './local-time.ts'
+import { localTime } from './local-time.ts'
+
 // Instants are epoch milliseconds. Null means that Instagram did not say, which is never the same as zero.
 
 export interface StoredPost {
@@ -49,4 +53,32 @@ export interface StoredAccount {
   hasWholeHistory: boolean
   /** False when the creator did not grant the insights permission. */
   hasInsightsPermission: boolean
+}
+
+export interface Post extends StoredPost, LocalTime {
+  /** Likes + comments, unknown if either is. */
+  engagement: number | null
+  /** The caption as searches see it; empty if there is none. */
+  foldedCaption: string
+  /** Folded and distinct, without their "#". */
+  hashtags: string[]
+}
+
+/** A stored account made ready for questions. Nothing in it depends on the present moment, so it can be kept between syncs. */
+export interface Account extends StoredAccount {
+  timeZone: string
+  posts: Post[]
+}
+
+function preparePost(post: StoredPost, timeZone: string): Post {
+  const { id, mediaType, postedAt, caption, permalink, likes, comments, reach, saves, shares, views, dayOne } = post
+  const { day, weekday, hour } = localTime(postedAt, timeZone)
+  const foldedCaption = foldText(caption ?? '')
+  const engagement = likes === null || comments === null ? null : likes + comments
+  // Spelled out because objects built by spreading are several times slower to scan.
+  return { id, mediaType, postedAt, caption, permalink, likes, comments, reach, saves, shares, views, dayOne, day, weekday, hour, engagement, foldedCaption, hashtags: hashtagsOf(foldedCaption) }
+}
+
+export function prepareAccount(stored: StoredAccount, timeZone: string): Account {
+  return { ...stored, timeZone, posts: stored.posts.map(post => preparePost(post, timeZone)).sort((a, b) => b.postedAt - a.postedAt) }
 }

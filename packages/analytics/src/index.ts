@@ -1,2 +1,3 @@
 export * from './account.ts'
+export * from './captions.ts'
 export * from './local-time.ts'
