@@ -1,3 +1,4 @@
 import type { Capability } from '../../runtime.ts'
+import { billingRoutes } from './routes.ts'
 
-export const billingCapability: Capability = {}
+export const billingCapability: Capability = { routes: billingRoutes }

@@ -1,0 +1,78 @@
+import { formatDate } from '@iaa/analytics'
+import type { PlanId, Subscription } from '@iaa/contracts'
+import { PLANS } from '@iaa/contracts'
+import type { PurchaseRow, UserRow } from '@iaa/db'
+import { purchases } from '@iaa/db'
+import type { SQL } from 'drizzle-orm'
+import { and, eq } from 'drizzle-orm'
+import { orderBy } from 'es-toolkit'
+
+import { Refusal } from '../../http/refusal.ts'
+import type { Runtime } from '../../runtime.ts'
+import { changeUser, lockUser } from '../users/index.ts'
+import type { Standing } from './stores/standing.ts'
+
+const DAY_MS = 86_400_000
+// Both stores keep retrying a failed payment for up to 60 days, and may revive the purchase in that time.
+const REVIVAL_MS = 60 * DAY_MS
+
+export function isPurchase({ source, key }: Pick<PurchaseRow, 'source' | 'key'>): SQL {
+  return and(eq(purchases.source, source), eq(purchases.key, key))!
+}
+
+function nextCheck({ source, expiresAt }: Standing, now: Date): Date | null {
+  if (!expiresAt || now.getTime() - expiresAt.getTime() > REVIVAL_MS)
+    return null
+  const tomorrow = new Date(now.getTime() + DAY_MS)
+  return source === 'local' || (expiresAt > now && expiresAt < tomorrow) ? expiresAt : tomorrow
+}
+
+export function listPurchases(runtime: Runtime, userId: string): Promise<PurchaseRow[]> {
+  return runtime.db.select().from(purchases).where(eq(purchases.userId, userId))
+}
+
+/** Of two purchases of one plan, the one that is being paid for is the one to show. */
+async function bestPurchase(runtime: Runtime, userId: string): Promise<PurchaseRow | undefined> {
+  const active = (await listPurchases(runtime, userId)).filter(purchase => purchase.isActive)
+  return orderBy(active, [purchase => PLANS[purchase.plan].rank, purchase => purchase.expiresAt?.getTime() ?? 0], ['desc', 'desc'])[0]
+}
+
+export async function readSubscription(runtime: Runtime, user: UserRow): Promise<Subscription> {
+  const best = await bestPurchase(runtime, user.id)
+  return {
+    plan: user.plan,
+    source: best?.source ?? null,
+    paidUntil: best?.expiresAt ? formatDate(best.expiresAt, user.timeZone) : null,
+    willRenew: best?.willRenew ?? false,
+  }
+}
+
+async function applyBestPurchase(runtime: Runtime, user: UserRow): Promise<UserRow> {
+  const best = await bestPurchase(runtime, user.id)
+  const change = { plan: best?.plan ?? 'free', planRenewsAt: best?.willRenew ? best.expiresAt : null }
+  const isSame = change.plan === user.plan && change.planRenewsAt?.getTime() === user.planRenewsAt?.getTime()
+  return isSame ? user : changeUser(runtime, user.id, change)
+}
+
+/** Stores what a store said, and moves the user to the plan that follows. The first user to present a purchase keeps it. */
+export function recordStanding(runtime: Runtime, userId: string, standing: Standing): Promise<UserRow> {
+  const { boughtBy: _boughtBy, replaces, ...facts } = standing
+  const state = { ...facts, checkAt: nextCheck(standing, runtime.clock.now()) }
+  return runtime.transaction(async () => {
+    const user = await lockUser(runtime, userId)
+    const saved = await runtime.db.insert(purchases)
+      .values({ ...state, userId })
+      .onConflictDoUpdate({ target: [purchases.source, purchases.key], set: state, setWhere: eq(purchases.userId, userId) })
+      .returning({ key: purchases.key })
+    if (saved.length === 0)
+      throw new Refusal(409, 'purchase_taken', 'That purchase belongs to another account. Sign in with the Google account that made it.')
+    if (replaces)
+      await runtime.db.update(purchases).set({ isActive: false, checkAt: null }).where(and(isPurchase({ source: facts.source, key: replaces }), eq(purchases.userId, userId)))
+    return applyBestPurchase(runtime, user)
+  })
+}
+
+/** Gives a plan with no end, which no store's answer undoes. `free` takes the grant back. */
+export function grantPlan(runtime: Runtime, userId: string, plan: PlanId): Promise<UserRow> {
+  return recordStanding(runtime, userId, { source: 'operator', key: userId, plan, isActive: plan !== 'free', willRenew: false, isSandbox: false, expiresAt: null })
+}
