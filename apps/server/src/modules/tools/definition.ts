@@ -1,0 +1,28 @@
+import type { StoredAccount } from '@iaa/analytics'
+import type { Result, ToolField, ToolGroup, ToolInputs, ToolTier } from '@iaa/contracts'
+
+export interface ToolContext {
+  account: StoredAccount
+  /** Business time, in epoch milliseconds. */
+  now: number
+  timeZone: string
+  /** Already checked against the fields. A post's id is one of `account.posts`. */
+  inputs: ToolInputs
+  /** This tool's latest result in History for the same Instagram account. Read only when called. */
+  previous: () => Promise<{ result: Result, ranAt: number } | null>
+}
+
+/** With `isFree`, as for "Not enough posts yet", the run costs no credit. */
+export type ToolOutcome = Result & { isFree?: boolean }
+
+/** All that there is to a tool, built-in or custom. Credits, tiers, History and retries are the runner's. */
+export interface ToolDefinition {
+  id: string
+  name: string
+  description: string
+  group: ToolGroup
+  tier: ToolTier
+  inputs: ToolField[]
+  /** Throwing fails the run, uncharged. A `Refusal`'s message is shown to the creator. */
+  run: (context: ToolContext) => ToolOutcome | Promise<ToolOutcome>
+}

@@ -1,0 +1,88 @@
+import { z } from 'zod'
+
+import { nameKey, visibleLength } from './validation.ts'
+
+const TEXT_INPUT_LENGTH = 1000
+
+export const toolFieldTypeSchema = z.enum(['text', 'number', 'choice', 'post'])
+export type ToolFieldType = z.infer<typeof toolFieldTypeSchema>
+
+export const toolFieldSchema = z.object({
+  key: z.string(),
+  label: z.string(),
+  type: toolFieldTypeSchema,
+  isOptional: z.boolean().optional(),
+  /** Taken when the field is left empty. */
+  default: z.string().optional(),
+  /** An example to show in an empty field; for a post, what leaving it empty means. */
+  placeholder: z.string().optional(),
+  /** Text: a box of several lines. */
+  isLong: z.boolean().optional(),
+  /** Text: in visible characters. */
+  maxLength: z.int().optional(),
+  /** A value, its label and its aliases all select a choice, in any letter case. */
+  choices: z.array(z.object({ value: z.string(), label: z.string(), aliases: z.array(z.string()).optional() })).optional(),
+  /** Choice: what to say to a value that is not offered. */
+  refusal: z.string().optional(),
+}).meta({ id: 'ToolField' })
+export type ToolField = z.infer<typeof toolFieldSchema>
+
+/** Checked inputs by field key: trimmed text, a plain decimal, a choice's value or a post's id. An empty optional field has no entry. */
+export const toolInputsSchema = z.record(z.string(), z.string())
+export type ToolInputs = z.infer<typeof toolInputsSchema>
+
+/** Inputs as a person or a script gives them. */
+export const typedInputsSchema = z.record(z.string(), z.union([z.string(), z.number()], { error: 'An input must be text or a number.' }).nullable())
+export type TypedInputs = z.infer<typeof typedInputsSchema>
+
+type Reading = { value: string } | { problem: string }
+
+const NUMBER_SHAPES: [shape: RegExp, toPlain: (text: string) => string][] = [
+  [/^[1-9]\d{0,2}(?:(?:,\d{2})*,\d{3})+(?:\.\d+)?$/, text => text.replaceAll(',', '')],
+  [/^[1-9]\d{0,2}(?:(?:\.\d{3})+,\d+|(?:\.\d{3}){2,})$/, text => text.replaceAll('.', '').replace(',', '.')],
+  [/^(?:\d+(?:[.,]\d*)?|[.,]\d+)$/, text => text.replace(',', '.')],
+]
+const SUFFIX_EXPONENTS: Record<string, number> = { '': 0, 'k': 3, 'm': 6 }
+
+function readNumber({ label }: ToolField, typed: string): Reading {
+  const [, sign = '', digits = '', suffix = ''] = typed.normalize('NFKC').toLowerCase().replace(/[\s'’]/g, '').match(/^([-+]?)([\d.,]{1,24})([km]?)$/) ?? []
+  const toPlain = NUMBER_SHAPES.find(([shape]) => shape.test(digits))?.[1]
+  return toPlain
+    ? { value: String(Number(`${sign}${toPlain(digits)}e${SUFFIX_EXPONENTS[suffix]}`)) }
+    : { problem: `${label} must be a number, such as 12 or 1,200.` }
+}
+
+function readChoice({ label, choices = [], refusal }: ToolField, typed: string): Reading {
+  const key = nameKey(typed)
+  const choice = choices.find(({ value, label, aliases = [] }) => [value, label, ...aliases].some(name => nameKey(name) === key))
+  return choice ? { value: choice.value } : { problem: refusal ?? `${label} must be one of: ${choices.map(choice => choice.label).join(', ')}.` }
+}
+
+function readText({ label, maxLength = TEXT_INPUT_LENGTH }: ToolField, typed: string): Reading {
+  const length = visibleLength(typed)
+  return length > maxLength
+    ? { problem: `${label} can have up to ${maxLength.toLocaleString('en-US')} characters; this has ${length.toLocaleString('en-US')}.` }
+    : { value: typed }
+}
+
+const READERS: Record<ToolFieldType, (field: ToolField, typed: string) => Reading> = { text: readText, number: readNumber, choice: readChoice, post: readText }
+
+/** The rules of one tool's form, for the app and the server alike. Its issues are keyed by field. */
+export function inputsSchemaFor(fields: ToolField[]): z.ZodType<ToolInputs, TypedInputs> {
+  return typedInputsSchema.transform((given, context) => {
+    const typedByKey = new Map(Object.entries(given).map(([key, value]) => [nameKey(key), String(value ?? '').trim()]))
+    const inputs: ToolInputs = {}
+    for (const field of fields) {
+      const typed = typedByKey.get(nameKey(field.key)) || field.default
+      if (!typed && field.isOptional)
+        continue
+      const isPicked = field.type === 'choice' || field.type === 'post'
+      const reading = typed ? READERS[field.type](field, typed) : { problem: isPicked ? `${field.label} needs a choice.` : `${field.label} can't be empty.` }
+      if ('value' in reading)
+        inputs[field.key] = reading.value
+      else
+        context.addIssue({ code: 'custom', path: [field.key], message: reading.problem })
+    }
+    return inputs
+  })
+}
