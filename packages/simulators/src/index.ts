@@ -26,7 +26,7 @@ export function createSimulators(context: SimulatorContext): Simulators {
   const simulators = {
     google: createGoogleSimulator(),
     instagram: createInstagramSimulator(context),
-    model: createModelSimulator(context),
+    model: createModelSimulator(),
     stores: createStoresSimulator(context),
     push: createPushSimulator(context),
   }

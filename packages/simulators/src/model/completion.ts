@@ -1,0 +1,80 @@
+import { randomUUID } from 'node:crypto'
+import { setTimeout as sleep } from 'node:timers/promises'
+
+import type { Behaviour, ChatRequest, Cue } from './script.ts'
+
+const CANNED_TEXT = 'This is sample text from the stand-in model. A connected model would write its answer here, from the figures computed for your account.'
+const CHARACTERS_PER_PROMPT_TOKEN = 4
+
+export interface Performance {
+  request: ChatRequest
+  cue: Cue
+  behaviour: Behaviour
+  /** Fires when the client goes away. */
+  signal: AbortSignal
+  resumed: Promise<void>
+}
+
+/** Like a real tokeniser, it splits long words and every digit. */
+function tokenise(text: string): string[] {
+  return text.match(/\s*(?:\p{L}{1,8}|\S)|\s+$/gu) ?? []
+}
+
+function chunk(delta: object, finishReason: string | null = null): string {
+  return JSON.stringify({ object: 'chat.completion.chunk', choices: [{ index: 0, delta, finish_reason: finishReason }] })
+}
+
+function toolCallChunk(calls: NonNullable<Cue['toolCalls']>): string {
+  return chunk({ tool_calls: calls.map(({ name, input }, index) => ({ index, id: randomUUID(), type: 'function', function: { name, arguments: JSON.stringify(input) } })) })
+}
+
+/** The data of each server-sent event of one completion. */
+export async function* perform({ request, cue, behaviour, signal, resumed }: Performance): AsyncGenerator<string> {
+  const { firstTokenMs, tokensPerSecond } = { ...behaviour, ...cue }
+  const abandoned = new Promise(resolve => signal.addEventListener('abort', resolve))
+  const toolCalls = request.tools ? cue.toolCalls : undefined
+  const isReasoning = cue.failure === 'onlyReasoning'
+  const wanted = tokenise(cue.text ?? (toolCalls ? '' : CANNED_TEXT))
+  const tokens = wanted.slice(0, behaviour.ignoresMaxTokens ? undefined : request.max_tokens)
+  const pauseIndex = cue.pausesAfter === undefined ? -1 : tokenise(cue.pausesAfter).length
+  const callTokens = toolCalls ? tokenise(JSON.stringify(toolCalls)).length : 0
+
+  let dueAt = performance.now() + firstTokenMs
+  async function spend(count: number): Promise<void> {
+    if (dueAt > performance.now())
+      await sleep(dueAt - performance.now(), undefined, { signal })
+    dueAt += count * 1000 / tokensPerSecond
+  }
+
+  for (const [index, token] of tokens.entries()) {
+    if (index === pauseIndex)
+      await Promise.race([resumed, abandoned])
+    await spend(1)
+    yield chunk(isReasoning ? { reasoning_content: token } : { content: token })
+  }
+  if (toolCalls) {
+    await spend(callTokens)
+    await spend(0)
+    yield toolCallChunk(toolCalls)
+  }
+
+  switch (cue.failure) {
+    case 'errorEvent':
+      return yield JSON.stringify({ error: { message: 'The model is overloaded.', type: 'server_error' } })
+    case 'noFinishReason':
+      return yield '[DONE]'
+    case 'connectionCut':
+      throw new Error('The simulated model cut the connection.')
+    case 'stall':
+      return void await abandoned
+    case 'malformedChunk':
+      yield '{"choices":['
+  }
+
+  yield chunk({}, toolCalls ? 'tool_calls' : isReasoning || tokens.length < wanted.length ? 'length' : 'stop')
+  if (request.stream_options?.include_usage && !behaviour.omitsUsage) {
+    const promptTokens = Math.ceil((request.prompt.length + JSON.stringify(request.tools ?? []).length) / CHARACTERS_PER_PROMPT_TOKEN)
+    yield JSON.stringify({ choices: [], usage: { prompt_tokens: promptTokens, completion_tokens: tokens.length + callTokens } })
+  }
+  yield '[DONE]'
+}
