@@ -28,7 +28,7 @@ export function createSimulators(context: SimulatorContext): Simulators {
     instagram: createInstagramSimulator(context),
     model: createModelSimulator(),
     stores: createStoresSimulator(context),
-    push: createPushSimulator(context),
+    push: createPushSimulator(),
   }
   const routes = new Hono()
   for (const [name, simulator] of Object.entries(simulators))

@@ -1,1 +1,2 @@
-export { addInboxItem, addNotice, countUnread } from './service.ts'
+export { addNotice, deliver } from './delivery.ts'
+export { countUnread, exportInbox, getInboxItem } from './items.ts'
