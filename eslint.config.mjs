@@ -29,7 +29,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['scripts/**', 'bench/**', 'apps/*/scripts/**', 'apps/server/src/main.ts', 'apps/server/src/commands/**'],
+    files: ['scripts/**', 'bench/**', 'apps/*/scripts/**', 'bin/**', 'apps/server/src/main.ts', 'apps/server/src/commands/**'],
     rules: { 'no-console': 'off', 'antfu/no-top-level-await': 'off' },
   },
 )

@@ -1,6 +1,8 @@
 packages:
   - apps/*
   - packages/*
+  - bench
+  - e2e
 
 onlyBuiltDependencies:
   - esbuild

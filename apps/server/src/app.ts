@@ -4,6 +4,7 @@ import { Elysia } from 'elysia'
 import { once } from 'es-toolkit'
 
 import { respondToError } from './http/errors.ts'
+import { checkInput } from './http/input.ts'
 import { describeApi } from './http/openapi.ts'
 import { Refusal } from './http/refusal.ts'
 import { accountCapability } from './modules/account/capability.ts'
@@ -37,7 +38,10 @@ export const CAPABILITIES: Capability[] = [
 ]
 
 export function composeApi(runtime: Runtime): AnyElysia {
-  const api: AnyElysia = new Elysia().onError({ as: 'global' }, ({ error }) => respondToError(error, runtime.log))
+  const api: AnyElysia = new Elysia()
+    .onError({ as: 'global' }, ({ error }) => respondToError(error, runtime.log))
+    .onTransform({ as: 'global' }, ({ body }) => checkInput(body))
+    .onBeforeHandle({ as: 'global' }, ({ query, params }) => checkInput({ ...query, ...params }))
   const description = once(() => describeApi(api))
 
   api.get('/openapi.json', () => description(), { detail: { hide: true } })

@@ -1,15 +1,44 @@
 import process from 'node:process'
 
+import { program } from 'commander'
+
+import manifest from '../../../package.json' with { type: 'json' }
+import type { OperatorCommand } from './commands/command.ts'
+import { OPERATOR_COMMANDS } from './commands/index.ts'
 import { readSettings, SetupProblem } from './config/settings.ts'
 import { startServer } from './server.ts'
 
-try {
+const SETTINGS_HELP = `
+Settings come from the environment. With none, it serves a demo on sample data.
+  PORT, HOST              where to listen (3000, 127.0.0.1)
+  DATA_DIR                where the embedded database lives (.data in this folder)
+  DATABASE_URL            use PostgreSQL instead
+  AI_BASE_URL, AI_MODEL   an OpenAI-compatible model
+  APP_MODE=live           real Google and Instagram; lists what else it needs
+docs/settings.md has them all.`
+
+async function serve(): Promise<void> {
   const { runtime, stop } = await startServer(readSettings(process.env))
-  console.log(`Instagram AI Assistant (${runtime.settings.APP_MODE}) is ready at ${runtime.services.publicUrl}`)
+  let stopping: Promise<void> | undefined
+  // A signal can arrive twice, from the terminal and from npm, and must not cut the shutdown short.
   for (const signal of ['SIGINT', 'SIGTERM'])
-    process.once(signal, () => void stop().then(() => process.exit()))
+    process.on(signal, () => stopping ??= stop().then(() => process.exit()))
+  console.log(`Instagram AI Assistant (${runtime.settings.APP_MODE}) is ready at ${runtime.services.publicUrl}`)
 }
-catch (error) {
+
+async function operate(command: OperatorCommand, values: string[]): Promise<void> {
+  // It takes no jobs and none of the running server's ports.
+  const { runtime, stop } = await startServer({ ...readSettings(process.env), ROLE: 'api', HOST: '127.0.0.1', PORT: 0, METRICS_PORT: undefined })
+  console.log(await command.run(runtime, ...values).finally(stop))
+}
+
+program.name(manifest.name).description(manifest.description).version(manifest.version).addHelpText('after', SETTINGS_HELP).action(serve)
+for (const command of OPERATOR_COMMANDS) {
+  const subcommand = program.command(command.usage).description(command.description)
+  subcommand.action(() => operate(command, subcommand.args))
+}
+
+await program.parseAsync().catch((error: unknown) => {
   console.error(error instanceof SetupProblem ? error.message : error)
   process.exit(1)
-}
+})

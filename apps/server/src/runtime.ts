@@ -11,6 +11,7 @@ import type { Background } from './jobs/background.ts'
 import type { Jobs } from './jobs/jobs.ts'
 import type { Consumer } from './jobs/queue.ts'
 import type { Sweep } from './jobs/sweeper.ts'
+import type { Metrics } from './logging/metrics.ts'
 
 /** What a running server gives its modules. Services are plain functions that take it first. */
 export interface Runtime {
@@ -18,6 +19,7 @@ export interface Runtime {
   services: Services
   clock: Clock
   log: Logger
+  metrics: Metrics
   /** The current transaction, or the database outside of one. Read it anew each time; never keep it. */
   readonly db: Db
   transaction: Transactions['run']

@@ -1,7 +1,4 @@
-import { once } from 'node:events'
-import type { Server } from 'node:http'
 import { createServer } from 'node:http'
-import type { AddressInfo } from 'node:net'
 
 import { getRequestListener } from '@hono/node-server'
 import type { Simulators } from '@iaa/simulators'
@@ -12,16 +9,18 @@ import { CAPABILITIES, composeApi } from './app.ts'
 import { Clock } from './clock.ts'
 import { locateServices } from './config/services.ts'
 import type { Settings } from './config/settings.ts'
-import { SetupProblem } from './config/settings.ts'
 import { claimInstallation } from './database/installation.ts'
 import { openPostgres } from './database/postgres.ts'
 import { Transactions } from './database/transactions.ts'
+import { Gate } from './http/gate.ts'
 import { createHost } from './http/host.ts'
+import { listen } from './http/listen.ts'
 import { Realtime } from './http/realtime.ts'
 import { Background } from './jobs/background.ts'
 import { Jobs } from './jobs/jobs.ts'
 import { Sweeper } from './jobs/sweeper.ts'
 import { createLogger } from './logging/logger.ts'
+import { createMetrics, serveMetrics } from './logging/metrics.ts'
 import { findSession } from './modules/users/index.ts'
 import type { Runtime } from './runtime.ts'
 
@@ -41,15 +40,6 @@ export interface StartOptions {
   logTo?: DestinationStream
 }
 
-async function listen(httpServer: Server, { HOST, PORT }: Settings): Promise<string> {
-  await once(httpServer.listen(PORT, HOST), 'listening').catch((error: NodeJS.ErrnoException) => {
-    throw new SetupProblem(`Could not listen on ${HOST}:${PORT} (${error.code}). Set PORT or HOST to another.`)
-  })
-  const { address, family, port } = httpServer.address() as AddressInfo
-  const host = ['0.0.0.0', '::'].includes(address) ? '127.0.0.1' : family === 'IPv6' ? `[${address}]` : address
-  return `http://${host}:${port}`
-}
-
 export async function startServer(settings: Settings, { stoppedAt, logTo }: StartOptions = {}): Promise<RunningServer> {
   const log = createLogger(settings.LOG_LEVEL, logTo)
   // Closes what has been opened, in reverse, both when a later step fails and at shutdown.
@@ -65,7 +55,7 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
 
   const host = Promise.withResolvers<Hono>()
   const httpServer = createServer(getRequestListener(async (request, node) => (await host.promise).fetch(request, node)))
-  const url = await listen(httpServer, settings)
+  const url = await listen(httpServer, settings.HOST, settings.PORT)
   const realtime = new Realtime(connection.pool, transactions, log)
   const jobs = new Jobs(connection, transactions, log)
   const background = new Background(log)
@@ -75,6 +65,7 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
     services,
     clock,
     log,
+    metrics: createMetrics(jobs),
     jobs,
     background,
     realtime,
@@ -93,6 +84,10 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
   opening.defer(() => jobs.close())
   opening.defer(() => background.drain())
   opening.defer(() => sweeper.stop())
+  const gate = new Gate(composeApi(runtime).fetch)
+  opening.defer(() => gate.close())
+  if (settings.METRICS_PORT !== undefined)
+    opening.use(await serveMetrics(runtime.metrics, settings.METRICS_HOST, settings.METRICS_PORT))
 
   async function catchUp(): Promise<void> {
     await sweeper.runAll()
@@ -103,7 +98,7 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
   const simulators = settings.APP_MODE === 'demo' && !settings.SIMULATORS_URL
     ? (await import('@iaa/simulators')).createSimulators({ publicUrl: `${services.publicUrl}/simulators`, now: () => clock.now(), startedAt: installation.createdAt })
     : undefined
-  host.resolve(createHost({ api: composeApi(runtime).fetch, appOrigins: services.appOrigins, simulators: simulators?.routes }))
+  host.resolve(createHost({ api: request => gate.pass(request), appOrigins: services.appOrigins, simulators: simulators?.routes }))
 
   if (settings.ROLE !== 'api') {
     jobs.startConsuming(CAPABILITIES.flatMap(capability => capability.consumers?.(runtime) ?? []))

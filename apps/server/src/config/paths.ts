@@ -1,5 +1,6 @@
 import { join } from 'node:path'
 
+// The bundle, in apps/server/dist/bundle, lies as deep as this file, so this holds in the installed package too.
 const WORKSPACE = join(import.meta.dirname, '../../../..')
 
 /** Files that ship beside the server's code. */

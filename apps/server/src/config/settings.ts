@@ -5,6 +5,7 @@ import { z } from 'zod'
 const text = z.string().optional()
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).transform(url => url.replace(/\/+$/, '')).optional()
 const whole = (fallback: number, min: number): z.ZodType<number> => z.coerce.number({ error: 'must be a number' }).int().min(min).default(fallback)
+const port = z.coerce.number({ error: 'must be a number' }).int().min(0).max(65_535)
 const commaList = z.string().transform(list => list.split(',').map(item => item.trim()).filter(Boolean))
 const word = <const Words extends string[]>(words: Words, fallback: Words[number]): z.ZodType<Words[number]> => z.string().toLowerCase().pipe(z.enum(words)).prefault(fallback)
 
@@ -12,7 +13,7 @@ const settingsSchema = z.object({
   APP_MODE: word(['demo', 'live'], 'demo'),
   ROLE: word(['all', 'api', 'worker'], 'all'),
   HOST: z.string().default('127.0.0.1'),
-  PORT: z.coerce.number({ error: 'must be a number' }).int().min(0).max(65_535).default(3000),
+  PORT: port.default(3000),
   PUBLIC_URL: webAddress,
   /** Origins besides PUBLIC_URL's that serve the web app. */
   APP_ORIGINS: commaList.default([]),
@@ -20,6 +21,9 @@ const settingsSchema = z.object({
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
   DATABASE_POOL_SIZE: whole(20, 4),
   LOG_LEVEL: word(['debug', 'info', 'warn', 'error', 'silent'], 'info'),
+  /** Prometheus metrics are served only when this is set, and on their own port. */
+  METRICS_PORT: port.optional(),
+  METRICS_HOST: z.string().default('127.0.0.1'),
   /** For each user; 0 lifts every rate limit. */
   REQUESTS_PER_MINUTE: whole(600, 0),
   /** The first key encrypts; any of them decrypts. */

@@ -18,7 +18,7 @@ function toRefusal(error: unknown): Refusal | undefined {
 export function respondToError(error: unknown, log: Logger): Response {
   const refusal = toRefusal(error)
   if (refusal)
-    return Response.json(refusal.body, { status: refusal.status })
+    return refusal.respond()
   log.error({ err: error }, 'request failed')
-  return Response.json({ code: 'server_error', message: 'Something went wrong on our side. Please try again.' }, { status: 500 })
+  return new Refusal(500, 'server_error', 'Something went wrong on our side. Please try again.').respond()
 }

@@ -11,6 +11,10 @@ export class Refusal extends Error {
     this.status = status
     this.body = { code, message, ...extras }
   }
+
+  respond(headers?: Record<string, string>): Response {
+    return Response.json(this.body, { status: this.status, headers })
+  }
 }
 
 /** Also the answer for another user's record, so that its existence stays private. */

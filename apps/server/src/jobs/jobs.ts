@@ -53,6 +53,14 @@ export class Jobs {
     await this.#transactions.db.execute(sql`delete from pgboss.job where data->>'userId' = ${userId}`)
   }
 
+  /** How many jobs are due and waiting, in each queue that has any. */
+  async countWaiting(): Promise<{ queue: string, waiting: number }[]> {
+    const { rows } = await this.#transactions.db.execute<{ queue: string, waiting: number }>(
+      sql`select name as queue, count(*)::int as waiting from pgboss.job where state < 'active' and start_after <= now() group by name`,
+    )
+    return rows
+  }
+
   /** Resolves once this process has worked off every job that is due, and the jobs that those made. */
   async drain(): Promise<void> {
     const pumps = [...this.#pumps.values()]

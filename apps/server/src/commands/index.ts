@@ -1,0 +1,4 @@
+import type { OperatorCommand } from './command.ts'
+
+export const OPERATOR_COMMANDS: OperatorCommand[] = [
+]
