@@ -83,6 +83,8 @@ export function inputsSchemaFor(fields: ToolField[]): z.ZodType<ToolInputs, Type
       else
         context.addIssue({ code: 'custom', path: [field.key], message: reading.problem })
     }
+    for (const key of Object.keys(given).filter(key => !fields.some(field => nameKey(field.key) === nameKey(key))))
+      context.addIssue({ code: 'custom', path: [key], message: `This tool has no such input. Its inputs are: ${fields.map(field => field.key).join(', ') || 'none'}.` })
     return inputs
   })
 }

@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import { customToolSchema } from './custom-tools.ts'
 import { paywallReasonSchema, toolTierSchema } from './plans.ts'
 import { resultSchema, scopeSchema } from './result.ts'
 import { toolFieldSchema, toolInputsSchema, typedInputsSchema } from './tool-fields.ts'
@@ -33,6 +34,8 @@ export const toolDetailSchema = toolSchema.extend({
   custom: z.object({ instructions: z.string(), scopes: z.array(scopeSchema) }).nullable(),
   /** What the latest run in History was given. */
   lastInputs: toolInputsSchema,
+  /** That run, while it is still under way. */
+  runningId: z.uuid().nullable(),
 }).meta({ id: 'ToolDetail' })
 export type ToolDetail = z.infer<typeof toolDetailSchema>
 
@@ -44,6 +47,13 @@ export const runRequestSchema = z.object({
   waitSeconds: z.number().min(0).max(60).optional(),
 })
 export type RunRequest = z.infer<typeof runRequestSchema>
+
+export const trialRequestSchema = runRequestSchema.extend({
+  draft: customToolSchema,
+  /** The saved tool that this draft edits. Without one, the plan must have room for a new tool. */
+  toolId: z.string().optional(),
+})
+export type TrialRequest = z.infer<typeof trialRequestSchema>
 
 export const toolRunSchema = z.object({
   id: z.uuid(),

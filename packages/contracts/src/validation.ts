@@ -12,9 +12,9 @@ export function visibleText(label: string, { min, max }: { min: number, max: num
   return z.string().trim().superRefine((text, context) => {
     const length = visibleLength(text)
     if (length < min)
-      context.addIssue(min === 1 ? `${label} can't be empty.` : `${label} must have at least ${min} characters.`)
+      context.addIssue({ code: 'custom', message: min === 1 ? `${label} can't be empty.` : `${label} must have at least ${min} characters.` })
     if (length > max)
-      context.addIssue(`${label} can have up to ${max.toLocaleString('en-US')} characters; this has ${length.toLocaleString('en-US')}.`)
+      context.addIssue({ code: 'custom', message: `${label} can have up to ${max.toLocaleString('en-US')} characters; this has ${length.toLocaleString('en-US')}.` })
   })
 }
 
