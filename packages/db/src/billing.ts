@@ -12,6 +12,8 @@ export const purchases = pgTable('purchases', {
   userId: owner(),
   plan: text().$type<PlanId>().notNull(),
   isActive: boolean().notNull(),
+  /** A later purchase took its place. That is final, whatever the store goes on to say about this one. */
+  isReplaced: boolean().notNull().default(false),
   willRenew: boolean().notNull(),
   /** Bought with a store's test account. */
   isSandbox: boolean().notNull(),

@@ -15,6 +15,7 @@ export interface Services {
   /** Null in live mode until the operator names a model. */
   model: { baseUrl: string, name: string, isStandIn: boolean } | null
   pushGatewayUrl: string | null
+  stores: { appleUrl: string, appleSandboxUrl: string, playUrl: string, playTokenUrl: string }
   /** Where this process reaches the simulators; null in live mode. */
   simulatorsUrl: string | null
 }
@@ -47,6 +48,12 @@ function liveServices(settings: Settings): Services {
     },
     model: operatorModel(settings),
     pushGatewayUrl: settings.PUSH_GATEWAY_URL ?? null,
+    stores: {
+      appleUrl: 'https://api.storekit.apple.com',
+      appleSandboxUrl: 'https://api.storekit-sandbox.apple.com',
+      playUrl: 'https://androidpublisher.googleapis.com',
+      playTokenUrl: 'https://oauth2.googleapis.com/token',
+    },
     simulatorsUrl: null,
   }
 }
@@ -76,6 +83,12 @@ function demoServices(settings: Settings, ownUrl: string): Services {
     },
     model: operatorModel(settings) ?? { baseUrl: `${simulatorsUrl}/model/v1`, name: 'stand-in', isStandIn: true },
     pushGatewayUrl: settings.PUSH_GATEWAY_URL ?? `${simulatorsUrl}/push`,
+    stores: {
+      appleUrl: `${simulatorsUrl}/stores/apple/Production`,
+      appleSandboxUrl: `${simulatorsUrl}/stores/apple/Sandbox`,
+      playUrl: `${simulatorsUrl}/stores/play`,
+      playTokenUrl: `${simulatorsUrl}/stores/play/token`,
+    },
     simulatorsUrl,
   }
 }

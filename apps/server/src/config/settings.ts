@@ -2,6 +2,8 @@ import { Buffer } from 'node:buffer'
 
 import { z } from 'zod'
 
+import { certificateFile, missingStoreSettings, privateKeyFile, serviceAccountFile } from './store-keys.ts'
+
 const text = z.string().optional()
 const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).transform(url => url.replace(/\/+$/, '')).optional()
 const whole = (fallback: number, min: number): z.ZodType<number> => z.coerce.number({ error: 'must be a number' }).int().min(min).default(fallback)
@@ -50,6 +52,12 @@ const settingsSchema = z.object({
   PUSH_GATEWAY_URL: webAddress,
   APP_BUNDLE_ID: text,
 
+  APPLE_ROOT_FILE: certificateFile,
+  APPLE_KEY_FILE: privateKeyFile,
+  APPLE_KEY_ID: text,
+  APPLE_ISSUER_ID: text,
+  PLAY_KEY_FILE: serviceAccountFile,
+
   SUPPORT_URL_FREE: z.url().optional(),
   SUPPORT_URL_PRO: z.url().optional(),
   SUPPORT_URL_ELITE: z.url().optional(),
@@ -73,6 +81,7 @@ export function readSettings(environment: Environment): Settings {
   const problems = parsed.error?.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`) ?? []
   if (given.APP_MODE?.toLowerCase() === 'live')
     problems.push(...NEEDED_IN_LIVE.filter(name => !given[name]).map(name => `${name}: live mode needs it`))
+  problems.push(...missingStoreSettings(given))
   if (given.AI_BASE_URL && !given.AI_MODEL)
     problems.push('AI_MODEL: name the model that AI_BASE_URL serves')
   if (parsed.data && parsed.data.ROLE !== 'all' && !given.DATABASE_URL)

@@ -3,22 +3,18 @@ import type { PlanId, Subscription } from '@iaa/contracts'
 import { PLANS } from '@iaa/contracts'
 import type { PurchaseRow, UserRow } from '@iaa/db'
 import { purchases } from '@iaa/db'
-import type { SQL } from 'drizzle-orm'
-import { and, eq } from 'drizzle-orm'
-import { orderBy } from 'es-toolkit'
+import { eq } from 'drizzle-orm'
+import { orderBy, pick } from 'es-toolkit'
 
-import { Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { changeUser, lockUser } from '../users/index.ts'
+import { purchaseTaken } from './refusals.ts'
 import type { Standing } from './stores/standing.ts'
 
 const DAY_MS = 86_400_000
 // Both stores keep retrying a failed payment for up to 60 days, and may revive the purchase in that time.
 const REVIVAL_MS = 60 * DAY_MS
-
-export function isPurchase({ source, key }: Pick<PurchaseRow, 'source' | 'key'>): SQL {
-  return and(eq(purchases.source, source), eq(purchases.key, key))!
-}
+const PURCHASE_ID = [purchases.source, purchases.key]
 
 function nextCheck({ source, expiresAt }: Standing, now: Date): Date | null {
   if (!expiresAt || now.getTime() - expiresAt.getTime() > REVIVAL_MS)
@@ -33,7 +29,7 @@ export function listPurchases(runtime: Runtime, userId: string): Promise<Purchas
 
 /** Of two purchases of one plan, the one that is being paid for is the one to show. */
 async function bestPurchase(runtime: Runtime, userId: string): Promise<PurchaseRow | undefined> {
-  const active = (await listPurchases(runtime, userId)).filter(purchase => purchase.isActive)
+  const active = (await listPurchases(runtime, userId)).filter(purchase => purchase.isActive && !purchase.isReplaced)
   return orderBy(active, [purchase => PLANS[purchase.plan].rank, purchase => purchase.expiresAt?.getTime() ?? 0], ['desc', 'desc'])[0]
 }
 
@@ -56,18 +52,23 @@ async function applyBestPurchase(runtime: Runtime, user: UserRow): Promise<UserR
 
 /** Stores what a store said, and moves the user to the plan that follows. The first user to present a purchase keeps it. */
 export function recordStanding(runtime: Runtime, userId: string, standing: Standing): Promise<UserRow> {
-  const { boughtBy: _boughtBy, replaces, ...facts } = standing
-  const state = { ...facts, checkAt: nextCheck(standing, runtime.clock.now()) }
+  const now = runtime.clock.now()
+  const state = { ...pick(standing, ['source', 'key', 'plan', 'isActive', 'willRenew', 'isSandbox', 'expiresAt']), checkAt: nextCheck(standing, now) }
   return runtime.transaction(async () => {
     const user = await lockUser(runtime, userId)
     const saved = await runtime.db.insert(purchases)
       .values({ ...state, userId })
-      .onConflictDoUpdate({ target: [purchases.source, purchases.key], set: state, setWhere: eq(purchases.userId, userId) })
+      .onConflictDoUpdate({ target: PURCHASE_ID, set: state, setWhere: eq(purchases.userId, userId) })
       .returning({ key: purchases.key })
     if (saved.length === 0)
-      throw new Refusal(409, 'purchase_taken', 'That purchase belongs to another account. Sign in with the Google account that made it.')
-    if (replaces)
-      await runtime.db.update(purchases).set({ isActive: false, checkAt: null }).where(and(isPurchase({ source: facts.source, key: replaces }), eq(purchases.userId, userId)))
+      throw purchaseTaken()
+    if (standing.replaces) {
+      // If another user holds the old purchase, the check that this makes due moves their plan.
+      const withdrawal = { isReplaced: true, checkAt: now }
+      await runtime.db.insert(purchases)
+        .values({ ...state, ...withdrawal, key: standing.replaces, userId })
+        .onConflictDoUpdate({ target: PURCHASE_ID, set: withdrawal, setWhere: eq(purchases.isReplaced, false) })
+    }
     return applyBestPurchase(runtime, user)
   })
 }
@@ -75,4 +76,9 @@ export function recordStanding(runtime: Runtime, userId: string, standing: Stand
 /** Gives a plan with no end, which no store's answer undoes. `free` takes the grant back. */
 export function grantPlan(runtime: Runtime, userId: string, plan: PlanId): Promise<UserRow> {
   return recordStanding(runtime, userId, { source: 'operator', key: userId, plan, isActive: plan !== 'free', willRenew: false, isSandbox: false, expiresAt: null })
+}
+
+/** Without the keys: a Play purchase token is all that it takes to present a purchase. */
+export async function exportPurchases(runtime: Runtime, userId: string): Promise<object[]> {
+  return (await listPurchases(runtime, userId)).map(purchase => pick(purchase, ['source', 'plan', 'isActive', 'willRenew', 'expiresAt']))
 }

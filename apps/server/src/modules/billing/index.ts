@@ -1,0 +1,1 @@
+export { exportPurchases, grantPlan } from './purchases.ts'
