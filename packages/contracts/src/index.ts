@@ -1,3 +1,4 @@
+export * from './account.ts'
 export * from './automations.ts'
 export * from './billing.ts'
 export * from './chat.ts'

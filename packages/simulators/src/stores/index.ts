@@ -17,7 +17,7 @@ export interface StoresSimulator {
   faults: { isDown: boolean }
 }
 
-export function createStoresSimulator({ now }: SimulatorContext): StoresSimulator {
+export function createStoresSimulator({ now, publicUrl }: SimulatorContext): StoresSimulator {
   const faults = { isDown: false }
   let listed = new Hono()
 
@@ -26,7 +26,7 @@ export function createStoresSimulator({ now }: SimulatorContext): StoresSimulato
     routes: new Hono().all('/*', context => faults.isDown ? context.text('Service Unavailable', 503) : listed.fetch(context.req.raw)),
     enrol(developer) {
       const stores = { apple: createAppStore(developer, now), google: createPlay(developer, now) }
-      listed = new Hono().basePath('/simulators/stores').route('/apple', stores.apple.routes).route('/play', stores.google.routes)
+      listed = new Hono().basePath(new URL(`${publicUrl}/stores`).pathname).route('/apple', stores.apple.routes).route('/play', stores.google.routes)
       return stores
     },
   }

@@ -1,3 +1,4 @@
 import type { Capability } from '../../runtime.ts'
+import { accountRoutes } from './routes.ts'
 
-export const accountCapability: Capability = {}
+export const accountCapability: Capability = { routes: accountRoutes }

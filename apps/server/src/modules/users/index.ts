@@ -1,3 +1,3 @@
-export { changeUser, findUser, lockUser, userChangedQueue } from './service.ts'
+export { changeUser, findUser, findUsersNamed, lockUser, userChangedQueue } from './service.ts'
 export { findSession } from './sessions.ts'
 export { signedInRoutes } from './signed-in.ts'

@@ -1,7 +1,7 @@
 import type { PlanId, User } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
 import { users } from '@iaa/db'
-import { eq } from 'drizzle-orm'
+import { eq, sql } from 'drizzle-orm'
 
 import { Refusal } from '../../http/refusal.ts'
 import type { JobData } from '../../jobs/queue.ts'
@@ -28,6 +28,11 @@ export async function registerUser(runtime: Runtime, { sub, email, name }: Googl
 
 export async function findUser(runtime: Runtime, userId: string): Promise<UserRow | undefined> {
   return (await runtime.db.select().from(users).where(eq(users.id, userId)))[0]
+}
+
+/** By id or email address. Google's id is the key, so an address that changed hands can match several. */
+export function findUsersNamed(runtime: Runtime, name: string): Promise<UserRow[]> {
+  return runtime.db.select().from(users).where(sql`${name.trim().toLowerCase()} in (lower(${users.email}), ${users.id}::text)`)
 }
 
 function stillExisting(user: UserRow | undefined): UserRow {

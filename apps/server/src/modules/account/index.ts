@@ -1,0 +1,1 @@
+export { readReports } from './reports.ts'

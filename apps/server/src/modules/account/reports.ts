@@ -1,0 +1,28 @@
+import { hash } from 'node:crypto'
+
+import type { NewReport } from '@iaa/contracts'
+import { reports, users } from '@iaa/db'
+import { and, desc, eq, lte } from 'drizzle-orm'
+
+import type { Runtime } from '../../runtime.ts'
+
+const REPORT = { createdAt: reports.createdAt, source: reports.source, reason: reports.reason, note: reports.note, text: reports.text }
+
+export async function fileReport(runtime: Runtime, userId: string, report: NewReport): Promise<void> {
+  await runtime.db.insert(reports)
+    .values({ ...report, userId, digest: hash('sha256', report.text), createdAt: runtime.clock.now() })
+    .onConflictDoUpdate({ target: [reports.userId, reports.digest], set: report })
+}
+
+/** Everyone's, newest first. */
+export function readReports(runtime: Runtime, limit: number): Promise<object[]> {
+  return runtime.db.select({ email: users.email, ...REPORT }).from(reports).innerJoin(users, eq(users.id, reports.userId)).orderBy(desc(reports.position)).limit(limit)
+}
+
+export function exportReports(runtime: Runtime, userId: string): Promise<object[]> {
+  return runtime.db.select(REPORT).from(reports).where(eq(reports.userId, userId)).orderBy(reports.position)
+}
+
+export async function eraseReports(runtime: Runtime, userId: string, until: Date): Promise<void> {
+  await runtime.db.delete(reports).where(and(eq(reports.userId, userId), lte(reports.createdAt, until)))
+}

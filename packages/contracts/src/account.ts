@@ -1,0 +1,33 @@
+import { z } from 'zod'
+
+import { visibleText } from './validation.ts'
+
+export const reportSourceSchema = z.enum(['chat', 'tool', 'automation', 'inbox'])
+export type ReportSource = z.infer<typeof reportSourceSchema>
+
+export const reportReasonSchema = z.enum(['wrong', 'offensive', 'other'], 'Choose what is wrong with it.')
+export type ReportReason = z.infer<typeof reportReasonSchema>
+
+export const reportFormSchema = z.object({
+  reason: reportReasonSchema,
+  note: visibleText('The note', { min: 0, max: 500 }).default(''),
+})
+
+export const MAX_REPORTED_LENGTH = 20_000
+
+export const newReportSchema = reportFormSchema.extend({
+  source: reportSourceSchema,
+  /** The output as the creator saw it, so that the report outlives its thread or run. */
+  text: z.string().min(1).max(MAX_REPORTED_LENGTH),
+})
+export type NewReport = z.infer<typeof newReportSchema>
+
+export const supportChannelSchema = z.object({
+  name: z.string(),
+  /** A web or mailto address; null if the operator has set none. */
+  url: z.string().nullable(),
+}).meta({ id: 'SupportChannel' })
+export type SupportChannel = z.infer<typeof supportChannelSchema>
+
+export const timeZoneChoiceSchema = z.object({ id: z.string(), label: z.string() }).meta({ id: 'TimeZoneChoice' })
+export type TimeZoneChoice = z.infer<typeof timeZoneChoiceSchema>
