@@ -1,0 +1,2 @@
+import './src/lib/zod-without-eval'
+import 'expo-router/entry'

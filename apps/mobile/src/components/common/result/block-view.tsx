@@ -1,0 +1,105 @@
+import type { Block, BlockOf } from '@iaa/contracts'
+import { router } from 'expo-router'
+import ArrowRight from 'lucide-react-native/icons/arrow-right'
+import Mail from 'lucide-react-native/icons/mail'
+import type { ReactNode } from 'react'
+import { StyleSheet, View } from 'react-native'
+
+import { openOutside } from '@/lib/links'
+import { SPACE } from '@/theme'
+
+import { Button } from '../../ui/button'
+import { Panel } from '../../ui/section'
+import { Column, Inline } from '../../ui/stack'
+import { Text } from '../../ui/text'
+import { CopyButton } from '../copy-button'
+import { BarChart, FigureGrid } from './figures'
+import { Heatmap } from './heatmap'
+import { LineChart } from './line-chart'
+import { Markdown } from './markdown'
+import { PostCard } from './post-card'
+
+const styles = StyleSheet.create({
+  heading: { marginTop: SPACE.sm },
+  item: { alignItems: 'baseline' },
+  marker: { minWidth: 14 },
+  itemWords: { flex: 1, gap: 2 },
+  draftActions: { margin: -SPACE.sm, marginTop: -SPACE.xs },
+  offer: { alignSelf: 'flex-start' },
+})
+
+function List({ items, isRanked }: BlockOf<'list'>): ReactNode {
+  return (
+    <Column role="list" style={{ gap: 12 }}>
+      {items.map(({ title, detail }, index) => (
+        <Inline key={`${title}${detail}`} role="listitem" style={styles.item}>
+          <Text aria-hidden={!isRanked} kind="meta" tone="secondary" style={styles.marker}>{isRanked ? index + 1 : '•'}</Text>
+          <View style={styles.itemWords}>
+            <Text selectable kind={detail ? 'row' : 'body'}>{title}</Text>
+            {detail ? <Text selectable kind="detail" tone="secondary">{detail}</Text> : null}
+          </View>
+        </Inline>
+      ))}
+    </Column>
+  )
+}
+
+function Draft({ label, subject, text }: BlockOf<'draft'>): ReactNode {
+  return (
+    <Panel>
+      <Text kind="label" tone="secondary">{label}</Text>
+      {subject ? <Text selectable kind="row">{subject}</Text> : null}
+      <Text selectable>{text}</Text>
+      <Inline wraps style={styles.draftActions}>
+        <CopyButton kind="quiet" label={`Copy ${label}`} text={subject ? `Subject: ${subject}\n\n${text}` : text} />
+        {subject ? <Button kind="quiet" icon={Mail} label="Open in mail" onPress={() => openOutside(mailLink(subject, text))} /> : null}
+      </Inline>
+    </Panel>
+  )
+}
+
+function mailLink(subject: string, body: string): string {
+  return `mailto:?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body.replace(/\r?\n/g, '\r\n'))}`
+}
+
+function acceptOffer({ opens, toolId = '', values }: BlockOf<'offer'>): void {
+  router.push({ pathname: opens === 'tool' ? `/tools/${encodeURIComponent(toolId)}` : '/automations/new', params: values })
+}
+
+function Chart({ title, children }: { title: string, children: ReactNode }): ReactNode {
+  return (
+    <Column gap="sm">
+      <Text kind="label" tone="secondary">{title}</Text>
+      {children}
+    </Column>
+  )
+}
+
+export function BlockView({ block, knownLinks }: { block: Block, knownLinks: string[] }): ReactNode {
+  switch (block.type) {
+    case 'text':
+      return <Text selectable>{block.text}</Text>
+    case 'prose':
+      return <Markdown text={block.markdown} knownLinks={knownLinks} />
+    case 'heading':
+      return <Text role="heading" kind="heading" style={styles.heading}>{block.text}</Text>
+    case 'note':
+      return <Text selectable kind="detail" tone={block.tone === 'caution' ? 'caution' : 'secondary'}>{block.text}</Text>
+    case 'list':
+      return <List {...block} />
+    case 'figures':
+      return <FigureGrid figures={block.figures} />
+    case 'posts':
+      return <Column gap="sm">{block.posts.map(post => <PostCard key={post.id} post={post} />)}</Column>
+    case 'bars':
+      return <Chart title={block.title}><BarChart bars={block.bars} /></Chart>
+    case 'line':
+      return <Chart title={block.title}><LineChart points={block.points} summary={block.summary} /></Chart>
+    case 'heatmap':
+      return <Chart title={block.title}><Heatmap {...block} /></Chart>
+    case 'draft':
+      return <Draft {...block} />
+    case 'offer':
+      return <Button kind="secondary" icon={ArrowRight} label={block.label} onPress={() => acceptOffer(block)} style={styles.offer} />
+  }
+}

@@ -1,0 +1,33 @@
+import type { ReactNode } from 'react'
+
+import { CORNER, themedStyles, TYPE } from '@/theme'
+
+import { Column, Inline } from './stack'
+import { Text } from './text'
+
+export const useInputStyles = themedStyles(palette => ({
+  box: { minHeight: 46, paddingHorizontal: 12, borderWidth: 1, borderRadius: CORNER.md, borderColor: palette.outline, backgroundColor: palette.content },
+  text: { ...TYPE.input, color: palette.text },
+  invalid: { borderColor: palette.bad },
+}))
+
+export interface FieldProps {
+  label: string
+  hint?: string
+  error?: string
+}
+
+/** A label above a control, and its error or hint below. */
+export function Field({ label, hint, error, aside, children }: FieldProps & { aside?: ReactNode, children: ReactNode }): ReactNode {
+  return (
+    <Column style={{ gap: 6 }}>
+      <Inline isSpread>
+        <Text kind="label" style={{ flexShrink: 1 }}>{label}</Text>
+        {aside}
+      </Inline>
+      {children}
+      {error ? <Text role="alert" kind="detail" tone="bad">{error}</Text> : null}
+      {hint && !error ? <Text kind="detail" tone="secondary">{hint}</Text> : null}
+    </Column>
+  )
+}

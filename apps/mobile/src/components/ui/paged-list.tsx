@@ -1,0 +1,60 @@
+import type { Page } from '@iaa/contracts'
+import { FlashList } from '@shopify/flash-list'
+import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query'
+import type { ReactElement, ReactNode } from 'react'
+import { useMemo } from 'react'
+import { useSafeAreaInsets } from 'react-native-safe-area-context'
+
+import { SPACE } from '@/theme'
+
+import { Button } from './button'
+import type { NoticeProps } from './notice'
+import { Notice, Spinner } from './notice'
+import { QueryPlaceholder } from './query-state'
+import { usePullToRefresh } from './use-pull-to-refresh'
+
+export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>, { message: string }>
+
+export function usePagedItems<Item>({ data }: PagedQuery<Item>): Item[] {
+  return useMemo(() => data?.pages.flatMap(page => page.items) ?? [], [data])
+}
+
+export function loadNextPage<Item>(query: PagedQuery<Item>): void {
+  if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
+    void query.fetchNextPage()
+}
+
+export function NextPageState<Item>({ query }: { query: PagedQuery<Item> }): ReactNode {
+  if (query.isFetchingNextPage)
+    return <Spinner />
+  return query.isFetchNextPageError && <Button kind="quiet" label="Older items didn't load. Retry" onPress={() => void query.fetchNextPage()} />
+}
+
+interface Props<Item> {
+  query: PagedQuery<Item>
+  renderItem: (item: Item) => ReactElement
+  empty: NoticeProps
+  /** Scrolls with the list. */
+  header?: ReactElement
+}
+
+/** Fills a page that does not scroll itself, and fetches more as its end comes near. */
+export function PagedList<Item extends { id: string }>({ query, renderItem, empty, header }: Props<Item>): ReactNode {
+  const { bottom } = useSafeAreaInsets()
+  return (
+    <FlashList
+      data={usePagedItems(query)}
+      keyExtractor={item => item.id}
+      renderItem={({ item }) => renderItem(item)}
+      ListHeaderComponent={header}
+      ListEmptyComponent={query.data ? <Notice {...empty} /> : <QueryPlaceholder query={query} />}
+      ListFooterComponent={<NextPageState query={query} />}
+      onEndReached={() => loadNextPage(query)}
+      refreshControl={usePullToRefresh(query.refetch)}
+      // New items arrive at the top, and must not be pushed out of sight.
+      maintainVisibleContentPosition={{ disabled: true }}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: bottom + SPACE.lg }}
+    />
+  )
+}

@@ -1,0 +1,9 @@
+import { Linking } from 'react-native'
+
+import { showToast } from '@/components/ui/toast'
+
+/** Opens a web or mail address outside the app. */
+export function openOutside(url: string): void {
+  const opening = /^(?:https?|mailto):/i.test(url) ? Linking.openURL(url) : Promise.reject(new Error('Not a web or mail address'))
+  opening.catch(() => showToast('No app on this device can open that.'))
+}

@@ -1,0 +1,59 @@
+import './api-client'
+
+import type { ErrorBody, Topic } from '@iaa/contracts'
+import type { Query } from '@tanstack/react-query'
+import { MutationCache, QueryClient } from '@tanstack/react-query'
+
+import { showToast } from '@/components/ui/toast'
+
+import { onSessionEnd } from './session'
+
+declare module '@tanstack/react-query' {
+  interface Register {
+    defaultError: ErrorBody
+  }
+}
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: { staleTime: 30_000, retry: false },
+    // Offline, an action fails at once instead of waiting unseen.
+    mutations: { networkMode: 'always' },
+  },
+  mutationCache: new MutationCache({
+    onError: (error, _variables, _context, { options, meta }) => {
+      const isHandled = options.onError || meta?.showsOwnError || error.paywall || error.code === 'signed_out'
+      if (!isHandled)
+        showToast(error.message)
+    },
+  }),
+})
+
+onSessionEnd(() => queryClient.clear())
+
+/** Spread into `useInfiniteQuery` after a generated `…InfiniteOptions()`. */
+export const PAGING = {
+  // The generated query reads an object as "no cursor". Unlike undefined, it survives being stored as JSON.
+  initialPageParam: {} as number,
+  getNextPageParam: (page: { next: number | null }): number | null => page.next,
+}
+
+const SHOWN_ON_HOME: Topic[] = ['users', 'plans', 'inbox', 'instagram', 'automations']
+
+async function refresh(predicate: (query: Query) => boolean): Promise<void> {
+  // A first load that is under way is joined, not restarted, and may have been answered before the change.
+  const isLoading = queryClient.isFetching({ predicate: query => predicate(query) && query.state.data === undefined }) > 0
+  await queryClient.invalidateQueries({ predicate })
+  if (isLoading)
+    await queryClient.invalidateQueries({ predicate })
+}
+
+/** Fetches again whatever was read from the routes with these tags. */
+export function refreshTopics(...topics: Topic[]): Promise<void> {
+  const stale: string[] = topics.some(topic => SHOWN_ON_HOME.includes(topic)) ? [...topics, 'home'] : topics
+  return refresh(({ queryKey }) => (queryKey[0] as { tags?: string[] }).tags?.some(tag => stale.includes(tag)) ?? false)
+}
+
+export function refreshEverything(): Promise<void> {
+  return refresh(() => true)
+}
