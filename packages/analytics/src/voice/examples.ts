@@ -1,0 +1,29 @@
+import { sum, uniq } from 'es-toolkit'
+
+import type { Account, Post } from '../account.ts'
+import { measureVoice } from './profile.ts'
+import { isContentWord, wordsOf } from './words.ts'
+
+function mentions(caption: string, word: string): boolean {
+  // In a script with spaces a match must begin a word, or "art" would find "start". A plural finds its singular.
+  return /^\p{Script=Latin}+$/u.test(word)
+    ? new RegExp(`(?<!\\p{L})${word.replace(/(?<=...)s$/, '')}(?:e?s)?(?!\\p{L})`, 'u').test(caption)
+    : caption.includes(word)
+}
+
+/** Captioned posts that share words with a subject, closest first and then by engagement. Rare words count for more. */
+export function postsAbout(account: Account, subject: string): Post[] {
+  const language = measureVoice(account)?.language ?? null
+  const matches = uniq(wordsOf(subject)).filter(word => isContentWord(word, language)).slice(0, 20)
+    .map(word => new Set(account.posts.filter(post => mentions(post.foldedCaption, word))))
+  return uniq(matches.flatMap(posts => [...posts]))
+    .map(post => ({ post, closeness: sum(matches.map(posts => posts.has(post) ? Math.log(1 + account.posts.length / posts.size) : 0)) }))
+    .sort((a, b) => b.closeness - a.closeness || (b.post.engagement ?? -1) - (a.post.engagement ?? -1))
+    .map(({ post }) => post)
+}
+
+/** Captions to learn from: those on the subject first, then the recent ones that did best. */
+export function exampleCaptions(account: Account, subject: string, count: number): Post[] {
+  const best = (measureVoice(account)?.sample ?? []).toSorted((a, b) => (b.engagement ?? -1) - (a.engagement ?? -1))
+  return uniq([...postsAbout(account, subject), ...best]).slice(0, count)
+}

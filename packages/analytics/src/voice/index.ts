@@ -1,0 +1,5 @@
+export * from './caption-text.ts'
+export * from './examples.ts'
+export * from './finish.ts'
+export * from './profile.ts'
+export * from './words.ts'
