@@ -21,7 +21,7 @@ export interface Voice {
   letterCase: 'lower' | 'sentence' | 'upper' | null
   emojiCount: number
   favouriteEmoji: string[]
-  /** Words that many captions begin with. */
+  /** A first clause or line that many captions share. */
   opener: string | null
   signOffs: string[]
   hashtagCount: number
@@ -67,7 +67,7 @@ function measure({ posts }: Account): Voice | null {
     letterCase: letterCaseOf(lines),
     emojiCount: typical(bodies.map(body => emojiIn(body).length)),
     favouriteEmoji: mostCommon(captions.flatMap(caption => uniq(emojiIn(caption.join(' ')))), 2).slice(0, 4),
-    opener: mostCommon(captions.flatMap(([first]) => first?.match(/^[^,、:]{3,30}(?:[,:] |、)/)?.[0] ?? []), inShareOfCaptions(0.3))[0] ?? null,
+    opener: mostCommon(captions.flatMap(([first]) => first?.match(/^[^,、:『「【]{3,30}(?=[,:] |[、『「【]|$)/)?.[0] ?? []), inShareOfCaptions(0.25))[0] ?? null,
     signOffs: signOffsOf(captions, inShareOfCaptions(0.06)).slice(0, 3),
     hashtagCount: typical(tags.map(list => list.length)),
     usualHashtags: mostCommon(tags.flat(), inShareOfCaptions(0.2)).slice(0, 8),

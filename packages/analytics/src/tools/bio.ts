@@ -1,0 +1,50 @@
+import { upperFirst } from 'es-toolkit'
+
+import type { Account } from '../account.ts'
+import { foldText } from '../captions.ts'
+import { detectLanguage, fitWithin, isContentWord, measureVoice, postsAbout, wordsOf } from '../voice/index.ts'
+
+export const BIO_LIMIT = 150
+
+const CONTACT = /\S@[\w-]+\.\w|[📩📧✉💌📬📨]|\b(?:dms?|e-?mail|contact\w*|conta[tk]\w*|kontakt\w*|[ce]ollabs?|colab\w*|[ie]nquir\w+|bookings?|management|mgmt|whatsapp)\b|問い?合わ?せ|依頼|連絡/u
+const PROMISE = /\b(?:help\w*|teach\w*|shar(?:e|ing)|show(?:ing)?|learn|follow (?:for|along)|how to|tips?|recipes?|guides?|ideas|tutorials?|reviews?|workouts?|inspo|inspiration|daily|weekly|every|new)\b/
+const ROLE = /\b(?:baker|chef|cook|coach|trainer|artist|photographer|designer|stylist|illustrator|writer|author|musician|teacher|nutritionist|dietitian|runner|gardener|potter|travel\w*|food\w*|fitness|fashion|beauty|skincare|makeup|yoga|diy|finance|parenting|gaming)\b/
+
+/** Whether a bio does each of its four jobs. Null means that it could not be judged. */
+export interface BioReading {
+  niche: boolean | null
+  promise: boolean | null
+  contact: boolean
+  link: boolean
+}
+
+export function readBio(account: Account): BioReading {
+  const { biography, name, website } = account.profile
+  const bio = foldText(biography)
+  const voice = measureVoice(account)
+  const language = voice?.language ?? detectLanguage(biography)
+  const hasWords = /\p{L}/u.test(bio)
+  const words = wordsOf(`${name ?? ''} ${bio}`).filter(word => isContentWord(word, language))
+  const usualTags = voice?.usualHashtags.join(' ') ?? ''
+  const namesNiche = ROLE.test(bio) || words.some(word => usualTags.includes(word) || postsAbout(account, word).length >= 3)
+  // The word lists are English, so their silence on another language proves nothing.
+  const isEnglish = (language?.code ?? 'en') === 'en'
+  return {
+    niche: hasWords && (namesNiche || ((voice?.sample.length ?? 0) >= 5 ? false : null)),
+    promise: hasWords && (PROMISE.test(bio) || (isEnglish ? false : null)),
+    contact: CONTACT.test(bio),
+    link: Boolean(website),
+  }
+}
+
+/** The creator's own lines, with a line added for each job that they leave undone. What cannot be known is a blank in brackets. */
+export function assembleBio(account: Account, reading: BioReading): string {
+  const niche = measureVoice(account)?.nicheWords.slice(0, 3).map(upperFirst).join(' · ') || '[What you post about]'
+  const before = reading.niche === false ? [fitWithin(niche, 45)] : []
+  const after = [
+    ...reading.promise === false ? ['[What followers get, and how often]'] : [],
+    ...reading.contact ? [] : ['📩 [your email]'],
+  ]
+  const room = BIO_LIMIT - [...before, '', ...after].join('\n').length
+  return [...before, fitWithin(account.profile.biography.trim(), room), ...after].filter(Boolean).join('\n')
+}
