@@ -3,7 +3,7 @@ import { foldText, HASHTAG_PATTERN } from '../captions.ts'
 const EMOJI = /\p{RGI_Emoji}/gv
 const TAGS_ONLY = /^(?:[\s.·•]*[#＃][\p{L}\p{M}\p{N}_]+)+[\s.·•]*$/u
 // Addresses, opening hours and credits: facts about one post, which say nothing about a voice.
-const LISTED_DETAIL = /^(?:[\s【・※〔（]|📍|📷|📸|[\p{L} ]{1,14}[:：])|\d:\d\d/u
+const LISTED_DETAIL = /^(?:[\s【・※〔（📍📷📸]|[\p{L} ]{1,14}[:：])|\d:\d\d/u
 
 /** Tags that declare a paid post. They are never part of a voice, and never added to a caption. */
 export const DISCLOSURE_TAGS = new Set(['ad', 'ads', 'advert', 'sponsored', 'gifted', 'paidpartnership', 'partner', 'affiliate', 'pr', 'publi', 'publicidad', 'werbung', 'anzeige', '広告', '提供'])

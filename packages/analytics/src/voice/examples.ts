@@ -14,8 +14,7 @@ function mentions(caption: string, word: string): boolean {
 /** Captioned posts that share words with a subject, closest first and then by engagement. Rare words count for more. */
 export function postsAbout(account: Account, subject: string): Post[] {
   const language = measureVoice(account)?.language ?? null
-  const matches = uniq(wordsOf(subject)).filter(word => isContentWord(word, language)).slice(0, 20)
-    .map(word => new Set(account.posts.filter(post => mentions(post.foldedCaption, word))))
+  const matches = uniq(wordsOf(subject)).filter(word => isContentWord(word, language)).slice(0, 20).map(word => new Set(account.posts.filter(post => mentions(post.foldedCaption, word))))
   return uniq(matches.flatMap(posts => [...posts]))
     .map(post => ({ post, closeness: sum(matches.map(posts => posts.has(post) ? Math.log(1 + account.posts.length / posts.size) : 0)) }))
     .sort((a, b) => b.closeness - a.closeness || (b.post.engagement ?? -1) - (a.post.engagement ?? -1))

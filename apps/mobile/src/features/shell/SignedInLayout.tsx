@@ -1,12 +1,14 @@
 import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 
+import { usePushNotifications } from '@/features/inbox/use-push-notifications'
 import { useLiveUpdates } from '@/lib/socket'
 
 import { useStackOptions } from './use-stack-options'
 
 export function SignedInLayout(): ReactNode {
   useLiveUpdates()
+  usePushNotifications()
   return (
     <>
       <Stack screenOptions={useStackOptions()} />

@@ -3,7 +3,7 @@
 const LABEL = /^[\s>*_#-]*(?:(?:option|caption|version|draft|idea|案|オプション|キャプション) ?#?[1-9a-c](?![\p{L}\p{N}])(?: ?\([^)\n]*\))?[*_]*(?: ?[:：.)–-])?|caption[*_]*:)[*_ ]*/gimu
 const NUMBER = /^[*_#]* ?[1-9][.)：:][*_]*(?:\s+|$)/gm
 const RULE = /^ *[-=*_—]{3,} *$/m
-const PREAMBLE = /^(?:(?:sure|certainly|of course|okay|absolutely)\b[^\n]*here|here(?: are|'s| is)\b[^\n]*(?:caption|option|bio|idea|version|draft)|(?:new |rewritten )?(?:captions?|bio)\b)[^\n:]*[:.!]?\s*\n/i
+const PREAMBLE = /^(?:(?:sure|certainly|of course|okay|absolutely)[,.!] ?)?(?:here(?: are|'s| is) .*(?:caption|option|bio|idea|version|draft).*|(?:new |rewritten )?(?:captions|bio):)\n/i
 const SIGN_OFF = /\n\s*(?:let me know if|feel free to|i hope (?:these|this)|(?:these|this|each|all three) (?:captions?|options?|bio|versions?)\b|\(?note:)[\s\S]*$/i
 
 /** One piece of text, without code fences, emphasis, quotation marks around it or chatter about it. */

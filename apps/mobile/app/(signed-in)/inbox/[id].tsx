@@ -1,0 +1,1 @@
+export { InboxItemScreen as default } from '@/features/inbox/InboxItemScreen'
