@@ -1,3 +1,6 @@
+// Loaded from the start, so that signing out drops drafts even if no editor was opened.
+import '@/lib/drafts'
+
 import { BottomSheetModalProvider } from '@gorhom/bottom-sheet'
 import { QueryClientProvider } from '@tanstack/react-query'
 import { useFonts } from 'expo-font'
