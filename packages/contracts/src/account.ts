@@ -1,21 +1,15 @@
 import { z } from 'zod'
 
-import { visibleText } from './validation.ts'
-
 export const reportSourceSchema = z.enum(['chat', 'tool', 'automation', 'inbox'])
 export type ReportSource = z.infer<typeof reportSourceSchema>
 
-export const reportReasonSchema = z.enum(['wrong', 'offensive', 'other'], 'Choose what is wrong with it.')
+export const reportReasonSchema = z.enum(['wrong', 'offensive', 'other'])
 export type ReportReason = z.infer<typeof reportReasonSchema>
-
-export const reportFormSchema = z.object({
-  reason: reportReasonSchema,
-  note: visibleText('The note', { min: 0, max: 500 }).default(''),
-})
 
 export const MAX_REPORTED_LENGTH = 20_000
 
-export const newReportSchema = reportFormSchema.extend({
+export const newReportSchema = z.object({
+  reason: reportReasonSchema,
   source: reportSourceSchema,
   /** The output as the creator saw it, so that the report outlives its thread or run. */
   text: z.string().min(1).max(MAX_REPORTED_LENGTH),

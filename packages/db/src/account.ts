@@ -12,7 +12,6 @@ export const reports = pgTable('reports', {
   position: position(),
   source: text().$type<ReportSource>().notNull(),
   reason: text().$type<ReportReason>().notNull(),
-  note: text().notNull(),
   text: text().notNull(),
   createdAt: instant().notNull(),
 }, table => [primaryKey({ columns: [table.userId, table.digest] })])

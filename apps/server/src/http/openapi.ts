@@ -3,6 +3,12 @@ import { errorBodySchema } from '@iaa/contracts'
 import type { AnyElysia } from 'elysia'
 import { z } from 'zod'
 
+/** The plugin lists no body at all for a route that has a parse hook, as every signed-in route does. All of ours take JSON. */
+function withJsonBodies(api: AnyElysia): AnyElysia {
+  const routes = api.routes.map(route => ({ ...route, hooks: { ...route.hooks, parse: [{ fn: 'json' }] } }))
+  return Object.create(api, { getGlobalRoutes: { value: () => routes } })
+}
+
 /** The API's description. Schemas with a `meta({ id })` become named components. */
 export function describeApi(api: AnyElysia): object {
   const schemas: Record<string, unknown> = {}
@@ -15,7 +21,7 @@ export function describeApi(api: AnyElysia): object {
     return rest
   }
 
-  const { paths } = toOpenAPISchema(api, undefined, undefined, { zod: toJsonSchema }, '3.1.0')
+  const { paths } = toOpenAPISchema(withJsonBodies(api), undefined, undefined, { zod: toJsonSchema }, '3.1.0')
   const failure = { description: 'The request failed', content: { 'application/json': { schema: toJsonSchema(errorBodySchema) } } }
   for (const operation of Object.values(paths).flatMap(path => Object.values(path ?? {})) as { responses?: object }[])
     operation.responses = { ...operation.responses, default: failure }

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { usePushNotifications } from '@/features/inbox/use-push-notifications'
+import { PaywallSheet } from '@/features/plan/PaywallSheet'
 import { useLiveUpdates } from '@/lib/socket'
 
 import { useStackOptions } from './use-stack-options'
@@ -12,6 +13,7 @@ export function SignedInLayout(): ReactNode {
   return (
     <>
       <Stack screenOptions={useStackOptions()} />
+      <PaywallSheet />
     </>
   )
 }

@@ -6,7 +6,7 @@ import { and, desc, eq, lte } from 'drizzle-orm'
 
 import type { Runtime } from '../../runtime.ts'
 
-const REPORT = { createdAt: reports.createdAt, source: reports.source, reason: reports.reason, note: reports.note, text: reports.text }
+const REPORT = { createdAt: reports.createdAt, source: reports.source, reason: reports.reason, text: reports.text }
 
 export async function fileReport(runtime: Runtime, userId: string, report: NewReport): Promise<void> {
   await runtime.db.insert(reports)

@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query'
+import type { ReactNode } from 'react'
+
+import { getSubscriptionOptions, getUsageOptions } from '@/api/@tanstack/react-query.gen'
+import { Page, QueryState } from '@/components'
+import { refreshTopics } from '@/lib/query-client'
+
+import { DemoStoreControls } from './DemoStoreControls'
+import { PlanContent } from './PlanContent'
+import { useRestoring, useUpgrading } from './use-billing'
+
+export function PlanScreen(): ReactNode {
+  const usage = useQuery(getUsageOptions())
+  const { data: subscription } = useQuery(getSubscriptionOptions())
+  const upgrading = useUpgrading()
+  const restoring = useRestoring()
+  return (
+    <Page kind="root" title="Plan" onRefresh={() => refreshTopics('plans', 'users')}>
+      <QueryState query={usage}>
+        {data => <PlanContent usage={data} subscription={subscription} upgrading={upgrading} {...restoring} />}
+      </QueryState>
+      {usage.data && upgrading.store === 'demo' && <DemoStoreControls isSubscribed={subscription?.source === 'local'} />}
+    </Page>
+  )
+}
