@@ -11,7 +11,7 @@ export const postMetricSchema = z.enum(['likes', 'comments', 'engagement', 'reac
 export type PostMetric = z.infer<typeof postMetricSchema>
 
 /** What a figure measures. The figure check compares a model's numbers with figures of the same measure. */
-export const measureSchema = z.enum([...postMetricSchema.options, 'posts', 'followers', 'following', 'followerChange', 'engagementRate', 'audienceShare', 'price', 'ratio', 'percent', 'days'])
+export const measureSchema = z.enum([...postMetricSchema.options, 'posts', 'followers', 'following', 'followerChange', 'engagementRate', 'audienceShare', 'price', 'ratio', 'percent', 'days', 'hashtags', 'characters'])
 export type Measure = z.infer<typeof measureSchema>
 
 /** A number that code computed. Rates and shares are in percent. */

@@ -1,0 +1,89 @@
+import type { Result } from '@iaa/contracts'
+import { uniqBy } from 'es-toolkit'
+
+import type { Account } from '../account.ts'
+import { dataAgeStep } from '../present/evidence.ts'
+import { isPostGrouping } from '../query/groups.ts'
+import type { Query } from '../query/schema.ts'
+import { mergeFilters } from '../query/select.ts'
+import { answerAudience } from './audience.ts'
+import { answerBestTimes } from './best-times.ts'
+import { answerComparison } from './comparison.ts'
+import { answerFollowers, answerGrowth } from './followers.ts'
+import { answerGroups } from './groups.ts'
+import { answerFindings, answerSummary } from './overview.ts'
+import { answerList, answerRank } from './posts.ts'
+import { answerFollowing, answerProfile } from './profile.ts'
+import { answerEngagementRate, answerPrice } from './rates.ts'
+import { answerFrequency, answerGaps, answerTrend } from './rhythm.ts'
+import type { Answer, Asked } from './selection.ts'
+import { followUpsFor } from './suggestions.ts'
+import { answerCount, answerRatio, answerShare, answerStatistic } from './totals.ts'
+
+type Answerer = (asked: Asked) => Answer
+
+function joinAnswers(answers: Answer[]): Answer {
+  return {
+    blocks: answers.flatMap(answer => answer.blocks),
+    evidence: uniqBy(answers.flatMap(answer => answer.evidence), step => step.label + step.detail),
+    ...answers.every(answer => answer.isUnavailable) && { isUnavailable: true },
+  }
+}
+
+/** For a statistic, whose sides and groups go on one chart. */
+function charted(single: Answerer): Answerer {
+  return (asked) => {
+    const { compare, groupBy } = asked.query
+    if (compare?.length)
+      return answerComparison(asked)
+    return isPostGrouping(groupBy) ? answerGroups(asked, groupBy) : single(asked)
+  }
+}
+
+/** For an answer that is given once for each side of a comparison. */
+function repeated(single: Answerer): Answerer {
+  return (asked) => {
+    const { compare, ...query } = asked.query
+    return compare?.length ? joinAnswers(compare.map(side => single({ ...asked, query: { ...query, filter: mergeFilters(query.filter, side) } }))) : single(asked)
+  }
+}
+
+const ANSWERERS: Record<Query['ask'], Answerer> = {
+  rank: asked => isPostGrouping(asked.query.groupBy) ? answerGroups(asked, asked.query.groupBy) : repeated(answerRank)(asked),
+  list: repeated(answerList),
+  count: charted(answerCount),
+  share: repeated(answerShare),
+  total: charted(answerStatistic),
+  mean: charted(answerStatistic),
+  median: charted(answerStatistic),
+  ratio: repeated(answerRatio),
+  frequency: charted(answerFrequency),
+  longestGap: repeated(answerGaps),
+  averageGap: repeated(answerGaps),
+  trend: repeated(answerTrend),
+  followers: repeated(answerFollowers),
+  following: answerFollowing,
+  growth: answerGrowth,
+  audience: answerAudience,
+  engagementRate: (asked) => {
+    // Of chosen posts it is the mean over all of them; only the account's own rate stops at the last 12.
+    const { filter = {}, among, compare, groupBy } = asked.query
+    const isOwnRate = Object.keys(filter).length === 0 && !among && !compare?.length && !groupBy
+    return isOwnRate ? answerEngagementRate(asked) : charted(answerStatistic)({ ...asked, query: { ...asked.query, ask: 'mean', metrics: ['engagementRate'] } })
+  },
+  bestTimes: repeated(answerBestTimes),
+  price: answerPrice,
+  findings: answerFindings,
+  summary: repeated(answerSummary),
+  profile: answerProfile,
+}
+
+/** Answers several queries as one result, in order. */
+export function answerQueries(account: Account, queries: [Query, ...Query[]], now: number): Result {
+  const { evidence, ...answer } = joinAnswers(queries.map(query => ANSWERERS[query.ask]({ account, query, now })))
+  return { ...answer, evidence: [...evidence, dataAgeStep(account, now)], answeredBy: 'analyst', followUps: followUpsFor(account, queries.at(-1)!, now) }
+}
+
+export function answerQuery(account: Account, query: Query, now: number): Result {
+  return answerQueries(account, [query], now)
+}

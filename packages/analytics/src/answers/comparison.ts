@@ -1,0 +1,73 @@
+import type { Block, Figure } from '@iaa/contracts'
+import { upperFirst } from 'es-toolkit'
+
+import { differsClearly } from '../formulas/chance.ts'
+import { figure } from '../present/figures.ts'
+import { formatNumber } from '../present/numbers.ts'
+import type { Sentence } from '../present/say.ts'
+import { say, sayAll, sayList } from '../present/say.ts'
+import { countOf } from '../present/words.ts'
+import { filterPhrase } from '../query/describe.ts'
+import { measurePosts } from '../query/metrics.ts'
+import type { Query } from '../query/schema.ts'
+import type { Answer, Asked, Selection } from './selection.ts'
+import { ANSWER, metricsOf, selectFor, unknownMetricAnswer, withWorking } from './selection.ts'
+import type { PostStatistic } from './statistic.ts'
+import { leftOutOf, statisticFor } from './statistic.ts'
+
+interface Side extends Selection {
+  label: string
+}
+
+/** How far the first of two figures is from the second, in the terms that were asked for. */
+export function sayContrast(a: Figure, b: Figure, contrast: NonNullable<Query['contrast']>): Sentence {
+  const label = `${a.label} against ${b.label}`
+  const gap = a.value - b.value
+  if (contrast === 'difference' || b.value <= 0)
+    return say`The difference is ${figure(label, a.measure, gap, { ...ANSWER, display: formatNumber(Math.abs(gap)) })}${a.measure === 'engagementRate' && ' points'}.`
+  if (contrast === 'ratio')
+    return say`The first is ${figure(label, 'ratio', a.value / b.value, ANSWER)} the second.`
+  const percent = figure(label, 'percent', gap / b.value * 100, ANSWER)
+  return say`That is ${{ ...percent, display: percent.display.replace('-', '') }} ${gap < 0 ? 'lower' : 'higher'}.`
+}
+
+function sayVerdict(asked: Asked, statistic: PostStatistic, sides: Side[], values: (Figure | null)[]): Sentence | null {
+  const [first, second] = sides.flatMap((side, index) => values[index] ? [{ side, value: values[index].value }] : []).sort((a, b) => b.value - a.value)
+  if (!first || !second)
+    return null
+  if (first.value === second.value)
+    return say`${sides.length > 2 ? 'The leaders' : 'They'} are level.`
+  const lead = second.value > 0 && say` by ${figure(`lead of ${first.side.label}`, 'percent', (first.value / second.value - 1) * 100)}`
+  const { metric } = statistic
+  const samples = metric && asked.query.ask !== 'total' && [first, second].map(({ side }) => measurePosts(side.posts, metric, asked.account).map(({ value }) => value))
+  const doubt = samples && !differsClearly(samples[0]!, samples[1]!) && ', though posts vary enough that this could be chance'
+  return say`${upperFirst(first.side.label)} ${(first.side.filter.last ?? first.side.filter.first) === 1 ? 'leads' : 'lead'}${lead}${doubt}.`
+}
+
+function compareOn(asked: Asked, statistic: PostStatistic, sides: Side[]): { text: Sentence, chart: Block, isKnown: boolean } {
+  const values = sides.map(side => statistic.take(side.posts, `${statistic.name}, ${side.label}`, side.filter))
+  const [a, b] = values
+  const { contrast } = asked.query
+  const stated = sides.map((side, index) => values[index] ? say`${{ ...values[index], ...ANSWER }} for ${side.label}` : `${side.posts.length > 0 ? 'unknown for' : 'no'} ${side.label}`)
+  const listing = say`${upperFirst(statistic.name)}: ${sayList(stated, ', and ')}.`
+  const bars = sides.flatMap((side, index) => values[index] ? [{ ...values[index], label: upperFirst(side.label), ...statistic.metric && { note: countOf(side.posts.length, 'post') } }] : [])
+  return {
+    text: contrast && a && b && sides.length === 2 ? sayAll(sayContrast(a, b, contrast), listing) : sayAll(listing, sayVerdict(asked, statistic, sides, values)),
+    chart: { type: 'bars', title: upperFirst(statistic.name), bars },
+    isKnown: bars.length > 0,
+  }
+}
+
+export function answerComparison(asked: Asked): Answer {
+  const { account, query, now } = asked
+  const sides = query.compare!.map(side => ({ ...selectFor(asked, side), label: filterPhrase({ ...query.filter?.formats && { formats: query.filter.formats }, ...side }, account.timeZone, now) }))
+  const selection = { ...selectFor(asked), posts: [...new Set(sides.flatMap(side => side.posts))] }
+  const statistics = metricsOf(query).map(metric => statisticFor(asked, metric))
+  const compared = statistics.map(statistic => compareOn(asked, statistic, sides))
+  if (selection.posts.length > 0 && !compared.some(({ isKnown }) => isKnown))
+    return unknownMetricAnswer(asked, selection, metricsOf(query)[0])
+  return withWorking(asked, selection, [...compared.map(({ text }) => text), ...compared.map(({ chart, isKnown }) => isKnown && chart)], {
+    formula: statistics.map(({ formula }) => formula).join('. '),
+    leftOut: leftOutOf(asked, selection.posts, statistics.map(({ metric }) => metric)),
+  })
+}

@@ -1,0 +1,100 @@
+import { medianBy, upperFirst } from 'es-toolkit'
+
+import type { Account } from '../account.ts'
+import { postingGaps } from '../formulas/cadence.ts'
+import { beatsChance } from '../formulas/chance.ts'
+import { followerChange } from '../formulas/followers.ts'
+import { metricTrend } from '../formulas/trend.ts'
+import { DAY_MS } from '../local-time.ts'
+import { figure } from '../present/figures.ts'
+import { formatNumber } from '../present/numbers.ts'
+import type { Sentence } from '../present/say.ts'
+import { say, sayAmount, sayCount } from '../present/say.ts'
+import type { Metric } from '../query/schema.ts'
+import { selectPosts } from '../query/select.ts'
+import type { Finding } from './findings.ts'
+
+const SMALLEST_CHANGE_PERCENT = 20
+const RECENT_POSTS = 30
+const FEWEST_GAPS = 5
+
+type Draft = Pick<Finding, 'id' | 'kind' | 'title' | 'action' | 'sampleSize' | 'strength'> & { sentence: Sentence, method: string }
+
+function trendDraft(account: Account, metric: Metric, now: number): Draft | null {
+  const trend = metricTrend(account, account.posts, metric, now)
+  if (!trend?.isClear || Math.abs(trend.percent ?? 0) < SMALLEST_CHANGE_PERCENT)
+    return null
+  const isUp = trend.recent > trend.earlier
+  const half = figure('posts in each half', 'posts', trend.postsEach)
+  return {
+    id: `${isUp ? 'works' : 'slipped'}:trend:${metric}`,
+    kind: isUp ? 'works' : 'slipped',
+    title: `${upperFirst(metric)} is ${isUp ? 'rising' : 'down'}`,
+    sentence: say`Your latest ${half} posts typically got ${sayAmount(figure(`recent typical ${metric}`, metric, trend.recent), metric)}, against ${figure(`earlier typical ${metric}`, metric, trend.earlier)} for the ${half} before.`,
+    action: isUp ? 'Keep to what you have been doing lately.' : 'Revisit the subject and format of your best earlier posts.',
+    method: 'The medians of two runs of posts, which a rank test puts beyond chance',
+    sampleSize: trend.postsEach * 2,
+    strength: isUp ? 3 : 5,
+  }
+}
+
+function silenceDraft(account: Account, now: number): Draft | null {
+  const gaps = postingGaps(account.posts.slice(0, RECENT_POSTS))
+  if (gaps.length < FEWEST_GAPS)
+    return null
+  const usual = medianBy(gaps, gap => gap.days)
+  const silent = Math.floor((Math.min(now, account.syncedAt) - account.posts[0]!.postedAt) / DAY_MS)
+  if (silent < 7 || silent < usual * 4)
+    return null
+  return {
+    id: 'slipped:silence',
+    kind: 'slipped',
+    title: 'You have gone quiet',
+    sentence: say`Your last post was ${figure('days since the last post', 'days', silent)} days ago; you usually leave ${sayCount(figure('usual gap', 'days', usual), 'day')}.`,
+    action: 'Post something simple this week.',
+    method: 'At least a week, and four times the median gap between recent posts',
+    sampleSize: gaps.length + 1,
+    strength: 8,
+  }
+}
+
+function paceDraft(account: Account, now: number): Draft | null {
+  const [recent, both] = [28, 112].map(lastDays => selectPosts(account, { period: { lastDays } }, now).length) as [number, number]
+  const before = (both - recent) / 3
+  // At a steady pace a quarter of the 16 weeks' posts fall in the last four.
+  const z = (recent - both / 4) / Math.sqrt(both * 3 / 16)
+  if (both === account.posts.length || !(z < 0 && beatsChance(z)))
+    return null
+  return {
+    id: 'slipped:pace',
+    kind: 'slipped',
+    title: 'You are posting less',
+    sentence: say`You published ${sayCount(figure('posts in the last four weeks', 'posts', recent), 'post')} in the last four weeks, against ${figure('usual posts in four weeks', 'posts', before)} every four weeks before.`,
+    action: 'Pick a pace that you can keep, and plan next week ahead.',
+    method: 'Posts in the last four weeks against the twelve weeks before',
+    sampleSize: both,
+    strength: Math.abs(z) + 1,
+  }
+}
+
+function lossDraft(account: Account, now: number): Draft | null {
+  const month = followerChange(account, { lastDays: 30 }, now)
+  if (!month?.isWhole || -month.change < Math.max(10, month.start.followers * 0.005))
+    return null
+  return {
+    id: 'slipped:followers',
+    kind: 'slipped',
+    title: 'You are losing followers',
+    sentence: say`You are down ${figure('change in the last 30 days', 'followerChange', month.change, { display: formatNumber(-month.change) })} followers in the last 30 days.`,
+    action: 'Return to the subjects that people followed you for.',
+    method: 'Today\'s count against the snapshot from 30 days ago',
+    sampleSize: selectPosts(account, { period: { lastDays: 30 } }, now).length,
+    strength: 6,
+  }
+}
+
+/** Changes over time: results, pace and followers. */
+export function habitFindings(account: Account, now: number): Finding[] {
+  const drafts = [trendDraft(account, 'engagement', now) ?? trendDraft(account, 'reach', now), silenceDraft(account, now) ?? paceDraft(account, now), lossDraft(account, now)]
+  return drafts.filter(draft => draft !== null).map(({ sentence, method, ...draft }) => ({ ...draft, detail: sentence.text, figures: sentence.figures, evidence: [{ label: draft.title, detail: method }] }))
+}

@@ -1,0 +1,37 @@
+import { mean, median } from 'es-toolkit'
+
+import type { Account, Post } from '../account.ts'
+import { rankPosts } from '../query/metrics.ts'
+
+export const RATE_POSTS = 12
+const OUTLIER_LIFT = 1.25
+
+export interface EngagementRate {
+  /** In percent, unrounded. */
+  rate: number
+  medianRate: number
+  /** The posts that count, newest first. */
+  posts: Post[]
+  /** How many of the last 12 have no like or comment count. */
+  leftOut: number
+  /** The top post, when the mean is more than 25% above the median. */
+  outlier: Post | null
+}
+
+/** The mean of (likes + comments) ÷ today's followers over the newest 12 of `posts`. Null with no such post or no followers. */
+export function engagementRate(account: Account, posts: Post[] = account.posts): EngagementRate | null {
+  const recent = posts.slice(0, RATE_POSTS)
+  const ranked = rankPosts(recent, 'engagementRate', account)
+  if (!ranked[0])
+    return null
+  const rates = ranked.map(({ value }) => value)
+  const rate = mean(rates)
+  const medianRate = median(rates)
+  return {
+    rate,
+    medianRate,
+    posts: recent.filter(post => post.engagement !== null),
+    leftOut: recent.length - ranked.length,
+    outlier: rate > medianRate * OUTLIER_LIFT ? ranked[0].post : null,
+  }
+}

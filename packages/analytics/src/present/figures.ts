@@ -1,0 +1,57 @@
+import type { Figure, Measure, PostCard } from '@iaa/contracts'
+import { upperFirst } from 'es-toolkit'
+
+import type { Account, Post } from '../account.ts'
+import { formatDay } from '../calendar.ts'
+import { metricOf } from '../query/metrics.ts'
+import type { Metric } from '../query/schema.ts'
+import { METRIC_WORDS } from './metric-words.ts'
+import { formatMultiple, formatNumber, formatPercent, formatRate, formatSigned } from './numbers.ts'
+
+const DISPLAYS: Partial<Record<Measure, (value: number) => string>> = {
+  engagementRate: formatRate,
+  audienceShare: formatPercent,
+  percent: formatPercent,
+  followerChange: formatSigned,
+  ratio: formatMultiple,
+}
+
+/** A figure, shown in the usual way for its measure unless `more` gives a `display`. */
+export function figure(label: string, measure: Measure, value: number, more: Partial<Figure> = {}): Figure {
+  return { label: upperFirst(label), measure, value, display: (DISPLAYS[measure] ?? formatNumber)(value), ...more }
+}
+
+export function trendOf(change: number): Pick<Figure, 'trend'> {
+  return change === 0 ? {} : { trend: change > 0 ? 'up' : 'down' }
+}
+
+const EXCERPT_LENGTH = 60
+const graphemes = new Intl.Segmenter()
+
+/** The caption's first line of words, cut between whole characters. */
+export function excerptOf(post: Pick<Post, 'caption'>): string {
+  const line = post.caption?.split('\n').find(text => /[\p{L}\p{N}]/u.test(text)) ?? post.caption ?? ''
+  const opening = line.replaceAll(/\s+/g, ' ').trim()
+  if (opening.length <= EXCERPT_LENGTH)
+    return opening || 'No caption'
+  return `${opening.slice(0, graphemes.segment(opening).containing(EXCERPT_LENGTH - 1)!.index).trimEnd()}…`
+}
+
+/** A post's own number, or null when it is unknown. */
+export function postFigure(post: Post, metric: Metric, account: Account, more: Partial<Figure> = {}): Figure | null {
+  const value = metricOf(post, metric, account)
+  return value === null ? null : figure(metric === 'characters' ? 'characters' : METRIC_WORDS[metric].name, metric, value, { postId: post.id, ...more })
+}
+
+/** Shows the known ones of `metrics`, then likes and comments. */
+export function postCard(post: Post, account: Account, metrics: Metric[] = []): PostCard {
+  const shown = new Set<Metric>([...metrics.filter(metric => metric !== 'engagement'), 'likes', 'comments'])
+  return {
+    id: post.id,
+    excerpt: excerptOf(post),
+    mediaType: post.mediaType,
+    postedOn: formatDay(post.day),
+    permalink: post.permalink,
+    figures: [...shown].flatMap(metric => postFigure(post, metric, account) ?? []),
+  }
+}

@@ -1,0 +1,34 @@
+import type { Metric } from '../query/schema.ts'
+import { formatNumber, formatRate } from './numbers.ts'
+
+interface MetricWords {
+  /** As in "by reach". */
+  name: string
+  /** As in "1 account reached" and "20 accounts reached". */
+  unit: string
+  units: string
+  /** As in "your most liked post". */
+  highest: string
+  lowest: string
+}
+
+function counted(unit: string, done: string): MetricWords {
+  return { name: `${unit}s`, unit, units: `${unit}s`, highest: `most ${done}`, lowest: `least ${done}` }
+}
+
+export const METRIC_WORDS: Record<Metric, MetricWords> = {
+  likes: counted('like', 'liked'),
+  comments: counted('comment', 'commented'),
+  saves: counted('save', 'saved'),
+  shares: counted('share', 'shared'),
+  views: counted('view', 'viewed'),
+  hashtags: counted('hashtag', 'tagged'),
+  reach: { name: 'reach', unit: 'account reached', units: 'accounts reached', highest: 'highest-reach', lowest: 'lowest-reach' },
+  engagement: { name: 'likes + comments', unit: 'like or comment', units: 'likes + comments', highest: 'best', lowest: 'weakest' },
+  engagementRate: { name: 'engagement rate', unit: 'engagement', units: 'engagement', highest: 'best', lowest: 'weakest' },
+  characters: { name: 'caption length', unit: 'character', units: 'characters', highest: 'longest-captioned', lowest: 'shortest-captioned' },
+}
+
+export function formatMetric(metric: Metric, value: number): string {
+  return metric === 'engagementRate' ? formatRate(value) : formatNumber(value)
+}

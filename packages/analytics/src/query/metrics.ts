@@ -1,0 +1,56 @@
+import { mean, median, sum } from 'es-toolkit'
+
+import type { Account, Post } from '../account.ts'
+import type { Metric } from './schema.ts'
+
+/** Null when Instagram did not say. */
+export function metricOf(post: Post, metric: Metric, account: Account): number | null {
+  switch (metric) {
+    case 'engagementRate':
+      return post.engagement === null || account.profile.followers === 0 ? null : post.engagement / account.profile.followers * 100
+    case 'hashtags':
+      return post.hashtags.length
+    case 'characters':
+      return [...post.caption ?? ''].length
+    default:
+      return post[metric]
+  }
+}
+
+export interface Measured {
+  post: Post
+  value: number
+}
+
+/** The posts whose metric is known, with its value, in the order given. */
+export function measurePosts(posts: Post[], metric: Metric, account: Account): Measured[] {
+  const measured: Measured[] = []
+  for (const post of posts) {
+    const value = metricOf(post, metric, account)
+    if (value !== null)
+      measured.push({ post, value })
+  }
+  return measured
+}
+
+/** Best first (or worst), the newer of two equals first. Posts whose metric is unknown are left out. */
+export function rankPosts(posts: Post[], metric: Metric, account: Account, order: 'highest' | 'lowest' = 'highest'): Measured[] {
+  const direction = order === 'highest' ? -1 : 1
+  return measurePosts(posts, metric, account).sort((a, b) => direction * (a.value - b.value))
+}
+
+const STATISTICS = { total: sum, mean, median }
+export type Statistic = keyof typeof STATISTICS
+
+export interface Summary {
+  /** Null when the metric is known for no post. */
+  value: number | null
+  counted: number
+  /** Posts left out because their metric is unknown. */
+  leftOut: number
+}
+
+export function summarize(posts: Post[], metric: Metric, statistic: Statistic, account: Account): Summary {
+  const values = measurePosts(posts, metric, account).map(({ value }) => value)
+  return { value: values.length > 0 ? STATISTICS[statistic](values) : null, counted: values.length, leftOut: posts.length - values.length }
+}

@@ -1,0 +1,50 @@
+import type { CalendarUnit, DaySpan } from '../calendar.ts'
+import { formatDay, formatSpan, fromIsoDate, spanAround } from '../calendar.ts'
+import { DAY_MS, localTime } from '../local-time.ts'
+import { countOf } from '../present/words.ts'
+import type { Period } from './schema.ts'
+
+const CALENDAR: Record<NonNullable<Period['calendar']>, [CalendarUnit, number]> = {
+  'today': ['day', 0],
+  'yesterday': ['day', -1],
+  'this week': ['week', 0],
+  'last week': ['week', -1],
+  'this month': ['month', 0],
+  'last month': ['month', -1],
+  'this year': ['year', 0],
+  'last year': ['year', -1],
+}
+
+/** Local days, and for a period counted back from now the instant where it starts. Open ends are infinite. */
+export interface ResolvedPeriod extends DaySpan {
+  since: number
+}
+
+export function resolvePeriod(period: Period, timeZone: string, now: number): ResolvedPeriod {
+  const named = period.calendar && spanAround(localTime(now, timeZone).day, ...CALENDAR[period.calendar])
+  return {
+    first: Math.max(named?.first ?? -Infinity, period.from ? fromIsoDate(period.from) : -Infinity),
+    last: Math.min(named?.last ?? Infinity, period.to ? fromIsoDate(period.to) : Infinity),
+    since: period.lastDays ? now - period.lastDays * DAY_MS : -Infinity,
+  }
+}
+
+function describeDays({ first, last }: DaySpan): string {
+  if (first === -Infinity)
+    return last === Infinity ? '' : `before ${formatDay(last + 1)}`
+  if (last === Infinity)
+    return `since ${formatDay(first)}`
+  const name = formatSpan({ first, last })
+  if (first === last)
+    return `on ${name}`
+  return `${name.includes(' to ') ? 'from' : 'in'} ${name}`
+}
+
+/** Words to follow a noun or verb: "in December 2026", "in the last 30 days", "last week (Jan 11 to Jan 17, 2027)". */
+export function describePeriod(period: Period, timeZone: string, now: number): string {
+  const span = resolvePeriod(period, timeZone, now)
+  const { calendar, lastDays, from, to } = period
+  const days = calendar && !from && !to ? `${calendar} (${formatSpan(span)})` : describeDays(span)
+  const rolling = lastDays && `in the last ${lastDays > 1 && Number.isInteger(lastDays) ? countOf(lastDays, 'day') : countOf(lastDays * 24, 'hour')}`
+  return [rolling, days].filter(Boolean).join(' and ')
+}

@@ -1,0 +1,73 @@
+import type { Account, Post } from '../account.ts'
+import { weekdayName } from '../calendar.ts'
+import { foldText } from '../captions.ts'
+import { metricOf } from './metrics.ts'
+import { resolvePeriod } from './periods.ts'
+import type { Bound, Filter, Period } from './schema.ts'
+
+type Test = (post: Post) => boolean
+
+const COMPARISONS: Record<Bound['is'], (value: number, limit: number) => boolean> = {
+  'over': (value, limit) => value > limit,
+  'under': (value, limit) => value < limit,
+  'at least': (value, limit) => value >= limit,
+  'at most': (value, limit) => value <= limit,
+  'exactly': (value, limit) => value === limit,
+}
+
+/** A hashtag matches whole; anything else matches anywhere in the caption. */
+function mentionTest(term: string): Test {
+  const folded = foldText(term)
+  const tag = folded.slice(1)
+  return folded.startsWith('#') ? post => post.hashtags.includes(tag) : post => post.foldedCaption.includes(folded)
+}
+
+function periodTest(period: Period, account: Account, now: number): Test {
+  const { first, last, since } = resolvePeriod(period, account.timeZone, now)
+  return post => post.day >= first && post.day <= last && post.postedAt >= since
+}
+
+function boundTest({ metric, is, value: limit }: Bound, account: Account): Test {
+  return (post) => {
+    const value = metricOf(post, metric, account)
+    return value !== null && COMPARISONS[is](value, limit)
+  }
+}
+
+function not(test: Test): Test {
+  return post => !test(post)
+}
+
+function anyOf<Item>(items: Item[] | undefined, toTest: (item: Item) => Test): Test[] {
+  const tests = items?.map(toTest) ?? []
+  return tests.length > 0 ? [post => tests.some(test => test(post))] : []
+}
+
+/** The posts that pass a filter, newest first. `pool` defaults to every stored post. */
+export function selectPosts(account: Account, filter: Filter, now: number, pool: Post[] = account.posts): Post[] {
+  const tests = [
+    ...anyOf(filter.postIds, id => post => post.id === id),
+    ...anyOf(filter.formats, format => post => post.mediaType === format),
+    ...anyOf(filter.weekdays, weekday => post => weekdayName(post.weekday) === weekday),
+    ...anyOf(filter.hours, hour => post => post.hour === hour),
+    ...filter.period ? [periodTest(filter.period, account, now)] : [],
+    ...filter.exceptPeriod ? [not(periodTest(filter.exceptPeriod, account, now))] : [],
+    ...filter.bounds?.map(bound => boundTest(bound, account)) ?? [],
+    ...filter.mentions?.map(mentionTest) ?? [],
+    ...anyOf(filter.mentionsAny, mentionTest),
+    ...filter.without?.map(term => not(mentionTest(term))) ?? [],
+  ]
+  const matches = tests.reduce((posts, test) => posts.filter(test), pool)
+  const skip = filter.skip ?? 0
+  if (filter.first)
+    return matches.toReversed().slice(skip, skip + filter.first).reverse()
+  return matches.slice(skip, skip + (filter.last ?? Infinity))
+}
+
+const ACCUMULATING = ['mentions', 'without', 'bounds'] as const
+
+/** `added` replaces what `base` says of the same thing, except that caption terms and bounds add up. */
+export function mergeFilters(base: Filter = {}, added: Filter = {}): Filter {
+  const joined = ACCUMULATING.filter(key => base[key] && added[key]).map(key => [key, [...new Set([...base[key]!, ...added[key]!])]])
+  return { ...base, ...added, ...Object.fromEntries(joined) }
+}
