@@ -1,0 +1,102 @@
+import type { Measure } from '@iaa/contracts'
+import { maxBy, minBy } from 'es-toolkit'
+
+import type { Numeral } from './numerals.ts'
+import { findNumerals } from './numerals.ts'
+import { ADVICE_WORDS, CLAIM_WORDS, ENDS_WITH_ADVICE, FEE_WORDS, MEASURE_WORDS, NEUTRAL_UNIT, NOT_A_FIGURE, OPENS_WITH_ADVICE } from './vocabulary.ts'
+
+/** A number in a sentence, and what the words around it make of it. */
+export interface Mention extends Numeral {
+  measure: Measure | undefined
+  /** The measure's word comes straight after the number, as in "36 comments". */
+  isLabelled: boolean
+  /** The words of its clause before it, and after it. */
+  before: string
+  after: string
+  /** It is stated as true of the account, so it needs evidence. */
+  isClaim: boolean
+}
+
+const BLANK = '\uFFFC'
+const CLAUSE_BREAK = /[,;、，]\s|[;、，—]|\s(?:while|whereas|but|versus|vs\.?|compared|against)\s/gi
+const RANGE_JOINER = /^\s?(?:[–~〜-]|to)\s?$/
+// Below this, a number with no measure is far likelier to count tips or ingredients than results.
+const SMALLEST_BARE_FIGURE = 100
+const MOST_POSTS_IN_ADVICE = 10
+
+/** Hides text from the check without moving anything. */
+export function blankOut(text: string): string {
+  return BLANK.repeat(text.length)
+}
+
+export function mentions(text: string, words: RegExp): boolean {
+  return text.search(words) >= 0
+}
+
+function measureWordsIn(text: string): { measure: Measure, start: number, end: number }[] {
+  return MEASURE_WORDS.flatMap(([measure, words]) => Array.from(text.matchAll(words), ({ 0: word, index }) => ({ measure, start: index, end: index + word.length })))
+}
+
+/** The measure named within two words after a number, or else the last one named before it. */
+function measureAround(sentenceBefore: string, before: string, after: string): Pick<Mention, 'measure' | 'isLabelled'> {
+  const following = minBy(measureWordsIn(after), word => word.start)
+  const gap = after.slice(0, following?.start)
+  if (following && /^[\s*_+]*(?:[\p{L}']{1,10}\s){0,2}[\p{Lo}]{0,2}$/u.test(gap) && !/\b(?:and|for|per|on|a|with|than)\b/i.test(gap))
+    return { measure: following.measure, isLabelled: true }
+  // "Your reels average 900" names a format, not a count of posts.
+  const isCountOfPosts = /(?:posts?:|number of \w+ is|posted)\W*$/i.test(before)
+  const preceding = measureWordsIn(sentenceBefore).filter(word => word.measure !== 'posts' || isCountOfPosts)
+  return { measure: maxBy(preceding, word => word.end)?.measure, isLabelled: false }
+}
+
+function lastEnd(text: string, words: RegExp): number {
+  const last = [...text.matchAll(words)].at(-1)
+  return last ? last.index + last[0].length : -1
+}
+
+/** The nearest cue before a number decides, so "aim for 5%, up from your 3%" holds one goal and one claim. */
+function stanceOf(sentence: string, start: number): 'advice' | 'claim' | undefined {
+  const lead = sentence.slice(0, start)
+  const adviceAt = Math.max(lastEnd(lead, ADVICE_WORDS), OPENS_WITH_ADVICE.test(sentence) || ENDS_WITH_ADVICE.test(sentence.slice(start)) ? 0 : -1)
+  const claimAt = lastEnd(lead, CLAIM_WORDS)
+  // A verb after "could" or "to" is still part of the suggestion, and "to" or "by" marks its goal.
+  const isGoal = /(?:\b(?:could|can|should|might|would|to|you'll|will) (?:have|get|average)|(?<!compared |close )\bto|\bby|\bpast|\bwith|\babove)(?: about| around| over)?\W*$/i.test(lead)
+  if (adviceAt >= 0 && (adviceAt >= claimAt || isGoal))
+    return 'advice'
+  return claimAt >= 0 ? 'claim' : undefined
+}
+
+function isClaim(sentence: string, { start, readings, unit, measure, isLabelled, before, after }: Omit<Mention, 'isClaim'>): boolean {
+  const value = readings[0]!.value
+  const stance = stanceOf(sentence, start)
+  // A fee is worked out from the account's figures, however it is phrased.
+  if (unit === 'currency')
+    return mentions(sentence, FEE_WORDS)
+  if (stance === 'advice' || NEUTRAL_UNIT.test(after) || /^\s?(?:a|per|each) (?:day|week|month)/i.test(unit === 'ratio' ? after : ''))
+    return false
+  if (unit)
+    return value !== 100 || measure !== undefined
+  if (measure === 'posts') {
+    const isPlan = /^\W*(?:\w+\s){1,2}(?:ideas?|(?:a|per|each|every) \w+)/i.test(after) && !/\byou (?:post|publish|average)/i.test(before)
+    return !isPlan && (value > MOST_POSTS_IN_ADVICE || /\byou(?:'ve| have)? (?:only )?(?:have|had|post|publish|made|shared)/i.test(before))
+  }
+  // "8 likes" and "comments: 8" are figures; "comments, and 2 other things" is not.
+  const endsPhrase = /^[\s*_)]*(?:$|[.!?。,]|(?:and|per|on|each)\b|\p{Lo})/u.test(after)
+  return isLabelled || (measure !== undefined && endsPhrase) || value >= SMALLEST_BARE_FIGURE
+}
+
+/** Every number in one sentence that measures something. */
+export function readMentions(text: string): Mention[] {
+  const sentence = text.replaceAll(NOT_A_FIGURE, blankOut).replaceAll('’', '\'')
+  const numerals = findNumerals(sentence)
+  return numerals.map((numeral, index) => {
+    const next = numerals[index + 1]
+    // Both ends of "500–800 likes" take the words that follow the range.
+    const last = next && RANGE_JOINER.test(sentence.slice(numeral.end, next.start)) ? next : numeral
+    const lead = sentence.slice(0, numeral.start)
+    const before = lead.slice(Math.max(lastEnd(lead, CLAUSE_BREAK), 0))
+    const after = sentence.slice(last.end).split(CLAUSE_BREAK)[0]!
+    const mention = { ...numeral, unit: numeral.unit ?? last.unit, before, after, ...measureAround(lead, before, after) }
+    return { ...mention, isClaim: isClaim(sentence, mention) }
+  })
+}
