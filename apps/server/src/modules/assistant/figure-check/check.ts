@@ -1,3 +1,5 @@
+import type { Figure } from '@iaa/contracts'
+
 import type { Mention } from './claims.ts'
 import { readMentions } from './claims.ts'
 import type { Facts, PostMention } from './facts.ts'
@@ -20,7 +22,8 @@ const REFERS_BACK = /^\W*(?:it|its|that (?:one|post|reel)|this (?:one|post|reel)
  */
 export class FigureCheck {
   readonly tally: Tally = { confirmed: 0, corrected: 0, withheld: 0 }
-  /** The posts that the text has named, in order. */
+  /** The computed figures that the text has stated, and the posts that it has named, in order. */
+  readonly figures: Figure[] = []
   readonly namedPostIds = new Set<string>()
   readonly #facts: Facts
   /** The unfinished sentence, and how much of it has been let out. */
@@ -81,8 +84,10 @@ export class FigureCheck {
     for (const mention of readMentions(this.#facts.hideQuotations(sentence)).filter(({ isClaim }) => isClaim)) {
       const verdict = judge(mention, this.#subjectOf(mention, named), this.#facts.all)
       this.tally[verdict.kind]++
+      if (verdict.figure)
+        this.figures.push(verdict.figure)
       if (verdict.kind !== 'confirmed') {
-        shown += sentence.slice(from, mention.start) + (verdict.kind === 'corrected' ? verdict.display : WITHHELD)
+        shown += sentence.slice(from, mention.start) + (verdict.kind === 'corrected' ? verdict.figure.display : WITHHELD)
         from = mention.end
       }
     }

@@ -12,7 +12,7 @@ export interface Fact {
   /** The words that say what it is a figure of. */
   about: string
   postId?: string
-  display?: string
+  figure?: Figure
   /** The user said it, so it passes whichever post it is attached to. */
   isGiven?: boolean
 }
@@ -56,9 +56,13 @@ export class Facts {
       this.posts.set(post.id, post)
       this.addQuotable(post.excerpt)
     }
-    for (const block of blocks.filter(({ type }) => type !== 'prose' && type !== 'draft')) {
+    for (const block of blocks) {
       const figures = figuresOf(block)
-      const stated = factsInText(toPlainText({ blocks: [block] }).replaceAll(QUOTATION, blankOut))
+      const text = toPlainText({ blocks: [block] })
+      const isComputed = block.type !== 'prose' && block.type !== 'draft'
+      if (block.type === 'draft')
+        this.addQuotable(text)
+      const stated = isComputed && block.type !== 'posts' ? factsInText(text.replaceAll(/“.*”/g, blankOut)) : []
       const isListed = ({ value }: Fact): boolean => figures.some(figure => Math.abs(Math.abs(figure.value) - value) <= (Number.isInteger(value) ? 0.5 : 0.05))
       this.all.push(...figures.map(figure => this.#toFact(figure, block)), ...stated.filter(fact => !isListed(fact)))
     }
@@ -84,8 +88,9 @@ export class Facts {
     return (byCaption.length > 0 ? byCaption : byDate.filter(({ start }) => start >= 0)).sort((a, b) => a.start - b.start)
   }
 
-  #toFact({ value, measure, label, note = '', display, postId }: Figure, block: Block): Fact {
+  #toFact(figure: Figure, block: Block): Fact {
+    const { value, measure, label, note = '', postId } = figure
     const post = this.posts.get(postId ?? '')
-    return { value: Math.abs(value), measure, display, postId, about: post ? FORMAT_NAMES[post.mediaType] : `${label} ${note} ${'title' in block ? block.title : ''}` }
+    return { value: Math.abs(value), measure, figure, postId, about: post ? FORMAT_NAMES[post.mediaType] : `${label} ${note} ${'title' in block ? block.title : ''}` }
   }
 }

@@ -1,12 +1,12 @@
-import type { Measure } from '@iaa/contracts'
-import { uniq } from 'es-toolkit'
+import type { Figure, Measure } from '@iaa/contracts'
+import { uniqBy } from 'es-toolkit'
 
 import type { Mention } from './claims.ts'
 import { mentions } from './claims.ts'
 import type { Fact } from './facts.ts'
 import { AGGREGATE_WORDS, HEDGE_BEFORE, NARROWING_WORDS, QUALIFIER_SETS } from './vocabulary.ts'
 
-export type Verdict = { kind: 'confirmed' } | { kind: 'corrected', display: string } | { kind: 'withheld' }
+export type Verdict = { kind: 'confirmed', figure?: Figure } | { kind: 'corrected', figure: Figure } | { kind: 'withheld', figure?: never }
 
 /** The posts that a figure is said to belong to. `isCertain` when its own sentence names exactly one. */
 export interface Subject {
@@ -21,7 +21,7 @@ function fitsMeasure({ unit, measure, isLabelled }: Mention, fact: Fact): boolea
   if (!fact.measure)
     return !unit || Boolean(fact.isGiven)
   if (unit === 'percent')
-    return measure === 'engagementRate' ? fact.measure !== 'audienceShare' && PERCENT_MEASURES.includes(fact.measure) : PERCENT_MEASURES.includes(fact.measure)
+    return PERCENT_MEASURES.includes(fact.measure) && (measure !== 'engagementRate' || fact.measure === measure || fact.isGiven || /engagement/i.test(fact.about))
   if (unit)
     return fact.measure === (unit === 'ratio' ? 'ratio' : 'price')
   if (!measure)
@@ -56,7 +56,7 @@ function fitsQualifiers(clause: string, { about }: Fact): boolean {
 }
 
 /** A wrong correction would be an invented number of our own, so one is made only where a single figure can be meant. */
-function correctionFor(mention: Mention, subject: Subject, facts: Fact[]): string | undefined {
+function correctionFor(mention: Mention, subject: Subject, facts: Fact[]): Figure | undefined {
   const { before, after, measure, unit, isLabelled } = mention
   const clause = `${before} ${after}`
   if (mentions(clause, NARROWING_WORDS) || mentions(clause, AGGREGATE_WORDS) || /[–-]|\bto\b/.test(before.slice(-4)))
@@ -66,15 +66,15 @@ function correctionFor(mention: Mention, subject: Subject, facts: Fact[]): strin
   const meant = facts.filter(fact => fact.measure === measure && (subject.isCertain
     ? isLabelled && !unit && fact.postId === subject.postIds[0]
     : isAccountTotal && /^(?:followers|engagement rate)\b/i.test(fact.about)))
-  const displays = uniq(meant.flatMap(fact => fact.display ?? []))
-  return displays.length === 1 ? displays[0] : undefined
+  const figures = uniqBy(meant.flatMap(fact => fact.figure ?? []), figure => figure.value)
+  return figures.length === 1 ? figures[0] : undefined
 }
 
 export function judge(mention: Mention, subject: Subject, facts: Fact[]): Verdict {
   const clause = `${mention.before} ${mention.after}`
-  const isBacked = facts.some(fact => fitsValue(mention, fact) && fitsMeasure(mention, fact) && (fact.isGiven || (fitsSubject(clause, subject, fact) && fitsQualifiers(clause, fact))))
-  if (isBacked)
-    return { kind: 'confirmed' }
-  const display = correctionFor(mention, subject, facts)
-  return display ? { kind: 'corrected', display } : { kind: 'withheld' }
+  const backing = facts.find(fact => fitsValue(mention, fact) && fitsMeasure(mention, fact) && (fact.isGiven || (fitsSubject(clause, subject, fact) && fitsQualifiers(clause, fact))))
+  if (backing)
+    return { kind: 'confirmed', figure: backing.figure }
+  const figure = correctionFor(mention, subject, facts)
+  return figure ? { kind: 'corrected', figure } : { kind: 'withheld' }
 }

@@ -51,7 +51,7 @@ export const AGGREGATE_WORDS = anyOf('averag* avg typical* median mean usual* to
 export const NARROWING_WORDS = anyOf('more fewer less than per last past since during each every between aged? who new from of_them in(?!_total) on_(?:reels|carousels|photos|videos) up down gain* lost los[es]* gr[eo]w* add* drop* net when after before by extra ago')
 
 export const HEDGE_BEFORE = /(?:about|around|roughly|approximately|nearly|almost|close to|over|more than|under|some|~|≈|約|unos|casi|más de|cerca de|environ|etwa|rund|circa)\W*$/i
-export const FEE_WORDS = anyOf('charge rates? fees? worth price pricing quote earn* sponsor* per_(?:post|reel|story) tarifa cobra*')
+export const FEE_WORDS = anyOf('charge rates? fees? (?:is|are|be)_worth price pricing quote earn* sponsor* per_(?:post|reel|story) tarifa cobra*')
 
 /** Words that tell figures of one measure apart. A claim about one member of a set is not backed by a figure about another. */
 export const QUALIFIER_SETS: RegExp[][] = [

@@ -1,0 +1,73 @@
+import type { Account, Query, QuestionContext } from '@iaa/analytics'
+import { HOUR_MS, note, readQuestion } from '@iaa/analytics'
+import type { Block, Result, Scope } from '@iaa/contracts'
+import { uniqBy } from 'es-toolkit'
+
+import type { Moment } from './lens.ts'
+import { Lens } from './lens.ts'
+
+const MOST_QUERIES_AHEAD = 4
+
+/** What a model is always told. Every part has a fixed size, so the prompt does not grow with the account. */
+const BRIEF: { query: Query, keeps: Block['type'][] }[] = [
+  { query: { ask: 'profile' }, keeps: ['text', 'draft'] },
+  { query: { ask: 'engagementRate' }, keeps: ['text'] },
+  { query: { ask: 'growth', filter: { period: { lastDays: 30 } } }, keeps: ['text'] },
+  { query: { ask: 'frequency', filter: { period: { lastDays: 90 } } }, keeps: ['text'] },
+  { query: { ask: 'audience' }, keeps: ['text'] },
+  { query: { ask: 'rank', limit: 3, among: { last: 30 } }, keeps: ['text', 'posts'] },
+  { query: { ask: 'findings', limit: 3 }, keeps: ['list'] },
+]
+
+/** What stands for each scope when the instructions name nothing in particular. */
+const OVERVIEW: Record<Scope, Query[]> = {
+  profile: [{ ask: 'profile' }],
+  posts: [{ ask: 'list', filter: { last: 3 } }, { ask: 'median', groupBy: 'format', among: { last: 30 } }],
+  insights: [{ ask: 'growth', filter: { period: { lastDays: 30 } } }, { ask: 'mean', metrics: ['reach', 'saves'], filter: { period: { lastDays: 30 } } }],
+  demographics: [{ ask: 'audience' }],
+}
+
+const SCOPE_NAMES: Record<Scope, string> = { profile: 'Profile', posts: 'Posts', insights: 'Insights', demographics: 'Demographics' }
+
+// An account object is replaced at each sync, which drops its briefs with it.
+const briefs = new WeakMap<Account, Map<string, Block[]>>()
+
+/** Kept for an hour, which spares the work and keeps the prompt's opening the same for the model server's cache. */
+export function briefOf(account: Account, lens: Lens): Block[] {
+  const kept = briefs.get(account) ?? briefs.set(account, new Map()).get(account)!
+  const key = `${Math.floor(lens.now / HOUR_MS)} ${lens.scopes}`
+  return kept.get(key) ?? kept.set(key, BRIEF.flatMap(({ query, keeps }) => lens.read(query)?.blocks.filter(block => keeps.includes(block.type)) ?? [])
+    .map(block => block.type === 'posts' ? { ...block, posts: block.posts.slice(0, 3) } : block)).get(key)!
+}
+
+function readAll(lens: Lens, queries: Query[]): Result[] {
+  return uniqBy(queries, query => JSON.stringify(query)).flatMap(query => lens.read(query) ?? [])
+}
+
+/** Answers for what a text mentions, so that the model seldom needs to ask. */
+export function fetchAhead(lens: Lens, text: string, previous: QuestionContext | null = null): Result[] {
+  return readAll(lens, readQuestion(text, previous, lens.account, lens.now).queries).slice(0, MOST_QUERIES_AHEAD)
+}
+
+export function joinResults(results: Pick<Result, 'blocks' | 'evidence'>[]): Result {
+  return {
+    blocks: uniqBy(results.flatMap(result => result.blocks), block => JSON.stringify(block)),
+    evidence: uniqBy(results.flatMap(result => result.evidence), step => step.label + step.detail),
+    answeredBy: 'analyst',
+  }
+}
+
+/** The computed answer to what `text` mentions, within the scopes; failing that, an overview of them. It needs no model. */
+export function gatherEvidence(moment: Moment, scopes: Scope[], text: string): Result {
+  const lens = new Lens(moment, scopes)
+  const mentioned = fetchAhead(lens, text)
+  return joinResults(mentioned.length > 0 ? mentioned : readAll(lens, lens.scopes.flatMap(scope => OVERVIEW[scope])))
+}
+
+/** A sample of what each scope opens, read the way that a run would read it. */
+export function previewScopes(moment: Moment, scopes: Scope[]): Result {
+  const lens = new Lens(moment, scopes)
+  if (lens.scopes.length === 0)
+    return joinResults([{ blocks: [note('This tool sees nothing of your account, only what you type into it.')], evidence: [] }])
+  return joinResults(lens.scopes.flatMap(scope => [{ blocks: [{ type: 'heading', text: SCOPE_NAMES[scope] }], evidence: [] }, ...readAll(lens, OVERVIEW[scope])]))
+}

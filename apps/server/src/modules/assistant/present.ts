@@ -1,0 +1,28 @@
+import { countOf, note } from '@iaa/analytics'
+import type { Block, EvidenceStep, Result } from '@iaa/contracts'
+
+import { joinResults } from './evidence.ts'
+import { WITHHELD } from './figure-check/check.ts'
+import type { Writing } from './write.ts'
+
+/** What a reader must know about a model's text: that it is only a sample, was cut, or had figures changed. */
+function notesOn({ answeredBy, isCut, tally: { corrected, withheld } }: Writing): Block[] {
+  return [
+    answeredBy === 'stand-in' && note('This text is from the demo\'s stand-in. A written answer needs a connected AI model.', 'caution'),
+    corrected > 0 && note(`${countOf(corrected, 'figure')} in this text didn't match your data, so I put in the right one${corrected > 1 ? 's' : ''}.`),
+    withheld > 0 && note(`${WITHHELD} marks a figure that I couldn't match to your data, so I left it out.`, 'caution'),
+    isCut && note('This reply reached its length limit and was cut.'),
+  ].filter(block => block !== false)
+}
+
+function checkStep({ tally: { confirmed, corrected, withheld } }: Writing): EvidenceStep {
+  const outcome = confirmed + corrected + withheld === 0 ? 'It states no figure about your account' : `Its figures were checked against your data: ${confirmed} confirmed, ${corrected} corrected, ${withheld} left out`
+  return { label: 'Figure check', detail: `A model wrote the text. ${outcome}` }
+}
+
+/** The model's words, the notes on them, and then whatever was computed to go with them. */
+export function writingToResult(writing: Writing, computed: Pick<Result, 'blocks' | 'evidence'> = { blocks: [], evidence: [] }): Result {
+  const { text, figures, steps, answeredBy, isCut } = writing
+  const { evidence } = joinResults([computed, { blocks: [], evidence: [...steps, checkStep(writing)] }])
+  return { blocks: [{ type: 'prose', markdown: text, figures }, ...notesOn(writing), ...computed.blocks], evidence, answeredBy, ...isCut && { isCut } }
+}
