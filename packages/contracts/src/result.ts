@@ -44,8 +44,8 @@ export type PostCard = z.infer<typeof postCardSchema>
 export const blockSchema = z.discriminatedUnion('type', [
   /** Computed words, shown as plain text. `figures` are the numbers that they state. */
   z.object({ type: z.literal('text'), text: z.string(), figures: z.array(figureSchema).optional() }),
-  /** A model's words, in markdown, after the figure check. */
-  z.object({ type: z.literal('prose'), markdown: z.string() }),
+  /** A model's words, in markdown, after the figure check. `figures` are the computed ones that they state. */
+  z.object({ type: z.literal('prose'), markdown: z.string(), figures: z.array(figureSchema).optional() }),
   z.object({ type: z.literal('heading'), text: z.string() }),
   z.object({ type: z.literal('note'), text: z.string(), tone: z.enum(['quiet', 'caution']) }),
   z.object({
@@ -99,6 +99,7 @@ export type Result = z.infer<typeof resultSchema>
 export function figuresOf(block: Block): Figure[] {
   switch (block.type) {
     case 'text':
+    case 'prose':
     case 'figures':
       return block.figures ?? []
     case 'list':

@@ -62,21 +62,32 @@ export interface Writing {
 }
 
 /** Calls the model until it answers in words. The cap covers all the calls together. */
-async function converse(runtime: Runtime, call: Call, hasText: () => boolean): Promise<Pick<Writing, 'isCut' | 'tokens'>> {
+async function converse(runtime: Runtime, call: Call): Promise<Pick<Writing, 'isCut' | 'tokens'>> {
   const messages: ModelMessage[] = [...call.messages]
   let tokens = 0
   for (let calls = 1; calls <= MOST_CALLS; calls++) {
-    const completion = await callModel(runtime, { ...call, messages, maxTokens: call.maxTokens - tokens, toolChoice: calls === MOST_CALLS ? 'none' : undefined })
+    let hasText = false
+    const completion = await callModel(runtime, {
+      ...call,
+      messages,
+      maxTokens: call.maxTokens - tokens,
+      toolChoice: calls === MOST_CALLS ? 'none' : undefined,
+      onText(text) {
+        hasText ||= /[^\s\0]/.test(text)
+        call.onText(text)
+      },
+    })
     tokens += completion.replyTokens
     // Some servers report `stop` after a tool call.
     const hasLookedUp = completion.messages.some(({ role }) => role === 'tool')
     const isCut = completion.finishReason === 'length' || (hasLookedUp && tokens >= call.maxTokens)
-    if (hasText() && (isCut || (completion.finishReason === 'stop' && !hasLookedUp)))
+    if (hasText && (isCut || (completion.finishReason === 'stop' && !hasLookedUp)))
       return { isCut, tokens }
     if (isCut || !hasLookedUp)
       break
     messages.push(...completion.messages)
-    call.onText('\n\n')
+    if (hasText)
+      call.onText('\n\n')
   }
   throw new ModelFailure('empty')
 }
@@ -97,7 +108,6 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
 
   const check = new FigureCheck(facts)
   let text = ''
-  let hasText = false
   function show(checked: string): void {
     // The database refuses NUL and halves of surrogate pairs.
     const piece = (text ? checked : checked.trimStart()).replaceAll('\0', '').toWellFormed()
@@ -114,11 +124,8 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
     maxTokens: Math.min(request.maxTokens ?? Infinity, MOST_REPLY_TOKENS),
     temperature: request.temperature ?? 0.3,
     signal: request.signal,
-    onText(piece) {
-      hasText ||= /[^\s\0]/.test(piece)
-      show(check.push(piece))
-    },
-  }, () => hasText)
+    onText: piece => show(check.push(piece)),
+  })
   show(check.end())
 
   const { blocks: lookedUp, evidence: steps } = joinResults(dossier.lookedUp)

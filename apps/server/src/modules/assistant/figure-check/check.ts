@@ -58,7 +58,7 @@ export class FigureCheck {
   }
 
   #firstDoubt(): number {
-    const tail = /[+−-]?(?:\p{Sc}|([a-z]+)|[\uD800-\uDBFF])?$/iu.exec(this.#sentence)!
+    const tail = /[+−-]?(?:[\p{Sc}\uD800-\uDBFF]|([a-z]+))?$/iu.exec(this.#sentence)!
     const isOpen = tail[1] === undefined || mayBecomeNumeral(tail[1])
     const multiple = /\b(?:twice|double|triple) \w*$/i.exec(this.#sentence)
     return Math.min(findNumerals(this.#sentence)[0]?.start ?? Infinity, multiple?.index ?? Infinity, isOpen ? tail.index : this.#sentence.length)

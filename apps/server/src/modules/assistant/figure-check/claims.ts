@@ -41,7 +41,7 @@ function measureWordsIn(text: string): { measure: Measure, start: number, end: n
 function measureAround(sentenceBefore: string, before: string, after: string): Pick<Mention, 'measure' | 'isLabelled'> {
   const following = minBy(measureWordsIn(after), word => word.start)
   const gap = after.slice(0, following?.start)
-  if (following && /^[\s*_+]*(?:[\p{L}']{1,10}\s){0,2}[\p{Lo}]{0,2}$/u.test(gap) && !/\b(?:and|for|per|on|a|with|than)\b/i.test(gap))
+  if (following && /^[\s*_+]*(?:[\p{L}']{1,10}\s){0,2}\p{Lo}{0,2}$/u.test(gap) && !/\b(?:and|for|per|on|a|with|than)\b/i.test(gap))
     return { measure: following.measure, isLabelled: true }
   // "Your reels average 900" names a format, not a count of posts.
   const isCountOfPosts = /(?:posts?:|number of \w+ is|posted)\W*$/i.test(before)
@@ -81,7 +81,7 @@ function isClaim(sentence: string, { start, readings, unit, measure, isLabelled,
     return !isPlan && (value > MOST_POSTS_IN_ADVICE || /\byou(?:'ve| have)? (?:only )?(?:have|had|post|publish|made|shared)/i.test(before))
   }
   // "8 likes" and "comments: 8" are figures; "comments, and 2 other things" is not.
-  const endsPhrase = /^[\s*_)]*(?:$|[.!?。,]|(?:and|per|on|each)\b|\p{Lo})/u.test(after)
+  const endsPhrase = /^[\s*_)]*(?:$|[.!?。,\p{Lo}]|(?:and|per|on|each)\b)/u.test(after)
   return isLabelled || (measure !== undefined && endsPhrase) || value >= SMALLEST_BARE_FIGURE
 }
 

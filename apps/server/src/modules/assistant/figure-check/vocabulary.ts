@@ -50,7 +50,7 @@ export const AGGREGATE_WORDS = anyOf('averag* avg typical* median mean usual* to
 /** With one of these in the clause, a figure is not simply the post's or the account's own total. */
 export const NARROWING_WORDS = anyOf('more fewer less than per last past since during each every between aged? who new from of_them in(?!_total) on_(?:reels|carousels|photos|videos) up down gain* lost los[es]* gr[eo]w* add* drop* net when after before by extra ago')
 
-export const HEDGE_BEFORE = /(?:about|around|roughly|approximately|nearly|almost|close to|over|more than|under|some|~|≈|約|unos|casi|más de|cerca de|environ|etwa|rund|circa)\W*$/i
+export const HEDGE_BEFORE = /(?:about|around|roughly|approximately|nearly|almost|close to|over|more than|under|some|[~≈約]|unos|casi|más de|cerca de|environ|etwa|rund|circa)\W*$/i
 export const FEE_WORDS = anyOf('charge rates? fees? (?:is|are|be)_worth price pricing quote earn* sponsor* per_(?:post|reel|story) tarifa cobra*')
 
 /** Words that tell figures of one measure apart. A claim about one member of a set is not backed by a figure about another. */
@@ -73,4 +73,4 @@ export const NOT_A_FIGURE = new RegExp([
 ].join('|'), 'giu')
 
 /** What follows the number shows that it counts something other than the account's results. */
-export const NEUTRAL_UNIT = /^[\s-]?(?:°|(?:(?:sec|second|min|minute|h|hr|hour|day|week|month|year|g|gram|kg|ml|cup|degree|calorie|km|mile|px|p|fps|word|character|slide|hashtag|idea|hook|tip|step|way|thing|option|line|part|time)s?|off|discount)\b(?! (?:on|in) average)|[秒分円]|日間)/i
+export const NEUTRAL_UNIT = /^[\s-]?(?:[°秒分円]|(?:(?:sec|second|min|minute|[hg]|hr|hour|day|week|month|year|gram|kg|ml|cup|degree|calorie|km|mile|px|p|fps|word|character|slide|hashtag|idea|hook|tip|step|way|thing|option|line|part|time)s?|off|discount)\b(?! (?:on|in) average)|日間)/i
