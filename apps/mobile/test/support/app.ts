@@ -1,0 +1,60 @@
+import { buyPlan } from '@iaa/driver/billing'
+import { signIn } from '@iaa/driver/creator'
+import { connectInstagram } from '@iaa/driver/instagram'
+import { onlineManager } from '@tanstack/react-query'
+import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library'
+
+import { SERVER_URL } from '@/lib/server-url'
+import { beginSession, endSession } from '@/lib/session'
+
+export { fireEvent, screen, waitFor } from 'expo-router/testing-library'
+
+configure({ asyncUtilTimeout: 20_000 })
+
+// Answers from a real server arrive when they will, outside any act().
+const reportError = console.error
+console.error = (...parts) => /not wrapped in act|not configured to support act/.test(parts[0]) || reportError(...parts)
+
+afterEach(() => {
+  endSession()
+  onlineManager.setOnline(true)
+})
+
+/** Makes a new creator on the test's server, connects `account` (null for none) and gives the app that session. */
+export async function signInAs({ account = 'established', plan = 'free' } = {}) {
+  const creator = await signIn(SERVER_URL)
+  if (plan !== 'free')
+    await buyPlan(creator, plan)
+  if (account)
+    await connectInstagram(creator, account)
+  beginSession({ token: creator.token, userId: creator.user.id })
+  return creator
+}
+
+/** Renders the whole app, with its real routes, at this address. */
+export function openApp(path = '/') {
+  const app = renderRouter('./app', { initialUrl: path })
+  jest.useRealTimers()
+  return app
+}
+
+/** Presses a control as soon as it is there and enabled. */
+export async function press(name, role = 'button') {
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }))
+}
+
+export async function typeInto(label, text) {
+  fireEvent.changeText(await screen.findByLabelText(label), text)
+}
+
+export function setOnline(isOnline) {
+  act(() => onlineManager.setOnline(isOnline))
+}
+
+/** Plays the creator in the next sign-in or consent page: `fields` is the form that they submit. */
+export function answerBrowserWith(fields) {
+  jest.requireMock('expo-web-browser').openAuthSessionAsync.mockImplementationOnce(async (url) => {
+    const response = await fetch(url, { method: 'POST', body: new URLSearchParams(fields), redirect: 'manual' })
+    return { type: 'success', url: response.headers.get('location') }
+  })
+}

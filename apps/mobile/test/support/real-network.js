@@ -1,0 +1,6 @@
+const { runInThisContext } = require('node:vm')
+
+// Expo's fetch needs a device. Node's stands in, so that the app talks to a real server.
+const node = runInThisContext('globalThis')
+for (const name of ['fetch', 'Request', 'Response', 'Headers', 'AbortController', 'WebSocket', 'URL', 'URLSearchParams'])
+  Object.defineProperty(globalThis, name, { value: node[name], configurable: true, writable: true })

@@ -1,0 +1,67 @@
+import { join } from 'node:path'
+import process from 'node:process'
+
+import { buyPlan } from '@iaa/driver/billing'
+import { signIn } from '@iaa/driver/creator'
+import { connectInstagram } from '@iaa/driver/instagram'
+import { test as base, expect } from '@playwright/test'
+
+import { spawnDemoServer } from '../../bench/support/demo-server.ts'
+
+export { expect }
+
+async function provideServer(use) {
+  const server = await spawnDemoServer()
+  await use(server.url)
+  await server.remove()
+}
+
+export const test = base.extend({
+  // Playwright reads a fixture's needs from its first parameter, which has to be destructured.
+  sharedServerUrl: [({ browserName: _ }, use) => provideServer(use), { scope: 'worker', timeout: 120_000 }],
+
+  /** `test.use({ hasOwnServer: true })` for a test that moves the clock or changes how a simulator treats everyone. */
+  hasOwnServer: [false, { option: true }],
+
+  baseURL: [({ hasOwnServer, sharedServerUrl }, use) => hasOwnServer ? provideServer(use) : use(sharedServerUrl), { scope: 'test', timeout: 120_000 }],
+
+  page: async ({ page }, use) => {
+    const crashes = []
+    page.on('pageerror', error => crashes.push(error.message))
+    await use(page)
+    expect(crashes, 'uncaught errors in the page').toEqual([])
+  },
+
+  /** Makes a new creator, connects `account` (null for none) and gives the browser that session. Open a page afterwards. */
+  signInAs: ({ baseURL, context }, use) => use(async ({ account = 'established', plan = 'free', ...identity } = {}) => {
+    const creator = await signIn(baseURL, identity)
+    if (plan !== 'free')
+      await buyPlan(creator, plan)
+    if (account)
+      await connectInstagram(creator, account)
+    // Once only, so that signing out lasts through a reload.
+    await context.addInitScript(({ token, userId }) => {
+      if (location.protocol !== 'http:' || localStorage.getItem(userId))
+        return
+      localStorage.setItem(userId, 'signed in by a test')
+      localStorage.setItem('session', JSON.stringify({ state: { session: { token, userId } }, version: 0 }))
+    }, { token: creator.token, userId: creator.user.id })
+    return creator
+  }),
+})
+
+export async function openFromMenu(page, destination) {
+  await page.getByRole('button', { name: 'Menu' }).click()
+  await page.getByRole('menuitem', { name: destination }).click()
+}
+
+/** With SCREENSHOTS set to a folder, saves the screen there in both colour schemes. */
+export async function screenshot(page, name) {
+  if (!process.env.SCREENSHOTS)
+    return
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme })
+    await page.waitForTimeout(600)
+    await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}-${colorScheme}.png`) })
+  }
+}
