@@ -41,4 +41,20 @@ jest.mock('expo-crypto', () => {
   }
 })
 
-jest.mock('expo-notifications', () => ({}))
+jest.mock('expo-notifications', () => {
+  const undecided = { status: 'undetermined', granted: false, canAskAgain: true }
+  const listen = () => jest.fn(() => ({ remove: () => {} }))
+  return {
+    AndroidImportance: {},
+    setNotificationHandler: jest.fn(),
+    setNotificationChannelAsync: jest.fn(async () => {}),
+    getPermissionsAsync: jest.fn(async () => undecided),
+    requestPermissionsAsync: jest.fn(async () => undecided),
+    getDevicePushTokenAsync: jest.fn(async () => ({ data: 'device-token' })),
+    getLastNotificationResponse: jest.fn(() => null),
+    clearLastNotificationResponse: jest.fn(),
+    addPushTokenListener: listen(),
+    addNotificationReceivedListener: listen(),
+    addNotificationResponseReceivedListener: listen(),
+  }
+})

@@ -1,4 +1,4 @@
-import { useInfiniteQuery, useMutation, useQuery } from '@tanstack/react-query'
+import { useMutation, useQuery } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import CheckCheck from 'lucide-react-native/icons/check-check'
 import Inbox from 'lucide-react-native/icons/inbox'
@@ -7,13 +7,14 @@ import type { ReactNode } from 'react'
 import { countUnreadOptions, listInboxInfiniteOptions, markAllReadMutation } from '@/api/@tanstack/react-query.gen'
 import { Button, Page, PagedList } from '@/components'
 import { useIsOnline } from '@/lib/connectivity'
-import { PAGING, refreshTopics } from '@/lib/query-client'
+import { refreshTopics } from '@/lib/query-client'
+import { usePagedQuery } from '@/lib/use-paged-query'
 
 import { InboxRow } from './InboxRow'
 
 export function InboxScreen(): ReactNode {
   const isOnline = useIsOnline()
-  const items = useInfiniteQuery({ ...listInboxInfiniteOptions(), ...PAGING })
+  const items = usePagedQuery(listInboxInfiniteOptions())
   const unread = useQuery(countUnreadOptions()).data?.count ?? 0
   const markAll = useMutation({ ...markAllReadMutation(), onSuccess: () => refreshTopics('inbox') })
   // Offline the count would go stale as items are read, so only the rows say what is unread.

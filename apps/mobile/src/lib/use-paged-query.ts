@@ -1,0 +1,15 @@
+import type { ErrorBody, Page } from '@iaa/contracts'
+import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseInfiniteQueryResult } from '@tanstack/react-query'
+import { useInfiniteQuery } from '@tanstack/react-query'
+
+type PagedOptions<Item, Key extends QueryKey, Cursor> = UseInfiniteQueryOptions<Page<Item>, ErrorBody, InfiniteData<Page<Item>>, Key, Cursor>
+
+/** Runs a generated `…InfiniteOptions()` with the API's cursors. */
+export function usePagedQuery<Item, Key extends QueryKey, Cursor>(options: PagedOptions<Item, Key, Cursor>): UseInfiniteQueryResult<InfiniteData<Page<Item>>> {
+  return useInfiniteQuery<Page<Item>, ErrorBody, InfiniteData<Page<Item>>, Key, Cursor>({
+    ...options,
+    // The generated query reads an object as "no cursor". Unlike undefined, it survives being stored as JSON.
+    initialPageParam: {} as Cursor,
+    getNextPageParam: page => page.next as Cursor,
+  })
+}
