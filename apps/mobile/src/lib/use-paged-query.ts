@@ -2,7 +2,8 @@ import type { ErrorBody, Page } from '@iaa/contracts'
 import type { InfiniteData, QueryKey, UseInfiniteQueryOptions, UseInfiniteQueryResult } from '@tanstack/react-query'
 import { useInfiniteQuery } from '@tanstack/react-query'
 
-type PagedOptions<Item, Key extends QueryKey, Cursor> = UseInfiniteQueryOptions<Page<Item>, ErrorBody, InfiniteData<Page<Item>>, Key, Cursor>
+// Only these two: the generator's types for the other options do not resolve.
+type PagedOptions<Item, Key extends QueryKey, Cursor> = Pick<UseInfiniteQueryOptions<Page<Item>, ErrorBody, InfiniteData<Page<Item>>, Key, Cursor>, 'queryKey' | 'queryFn'>
 
 /** Runs a generated `…InfiniteOptions()` with the API's cursors. */
 export function usePagedQuery<Item, Key extends QueryKey, Cursor>(options: PagedOptions<Item, Key, Cursor>): UseInfiniteQueryResult<InfiniteData<Page<Item>>> {
