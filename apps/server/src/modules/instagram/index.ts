@@ -1,0 +1,7 @@
+export { connectionStatus, findConnection } from './connections.ts'
+export { exportInstagramData } from './export.ts'
+export { accountChangedQueue, dayOneReadQueue, instagramErasedQueue, simulatedAccountQueue } from './queues.ts'
+export { readInstagramStatus } from './status.ts'
+export { importFollowerHistory, loadAccount, notConnected, requireAccount } from './stored-account.ts'
+export { syncBeforeRun } from './sync/on-demand.ts'
+export { takeDueReadings } from './sync/scheduled.ts'

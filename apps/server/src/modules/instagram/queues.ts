@@ -1,0 +1,17 @@
+import type { JobData } from '../../jobs/queue.ts'
+import { declareQueue } from '../../jobs/queue.ts'
+
+/** A first, scheduled or requested sync finished, or the connection's status changed. A sync made for a run is not announced. */
+export const accountChangedQueue = declareQueue<JobData & { change: 'synced' | 'status' }>('instagram-changed')
+
+/** A post's 24-hour reading has just been stored. */
+export const dayOneReadQueue = declareQueue<JobData & { postId: string }>('instagram-day-one-read')
+
+/** An account's data was erased, so what was made from it between these instants must go too. */
+export const instagramErasedQueue = declareQueue<JobData & { since: string, until: string }>('instagram-erased')
+
+/** A simulated account was connected for the first time. Sent only in the demo. */
+export const simulatedAccountQueue = declareQueue<JobData>('instagram-simulated-account')
+
+/** At most one job waits for each user. */
+export const syncQueue = declareQueue<JobData>('instagram-sync', { policy: 'short' })

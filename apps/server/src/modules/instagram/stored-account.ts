@@ -1,0 +1,86 @@
+import type { Account, StoredAccount } from '@iaa/analytics'
+import { prepareAccount } from '@iaa/analytics'
+import type { UserRow } from '@iaa/db'
+import { dailyFollows, demographics, igConnections, posts, profileSnapshots } from '@iaa/db'
+import type { SQL } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
+import { chunk, sumBy } from 'es-toolkit'
+import { LRUCache } from 'lru-cache'
+
+import { Refusal } from '../../http/refusal.ts'
+import type { Runtime } from '../../runtime.ts'
+import { perRuntime } from '../../runtime.ts'
+import { connectionStatus, isCurrentOf } from './connections.ts'
+import { AUDIENCE_MINIMUM } from './graph/audience.ts'
+
+type Reader = Pick<UserRow, 'id' | 'timeZone'>
+
+const CACHE_BYTES = 96 * 1024 * 1024
+
+function approximateBytes({ posts, followerHistory }: Account): number {
+  return 4000 + followerHistory.length * 60 + sumBy(posts, post => 500 + post.foldedCaption.length * 4)
+}
+
+const cache = perRuntime(() => new LRUCache<string, { stamp: string, account: Account }>({ maxSize: CACHE_BYTES, sizeCalculation: ({ account }) => approximateBytes(account) }))
+
+const milliseconds = (column: string): SQL => sql.raw(`round(date_part('epoch', ${column}) * 1000)::bigint`)
+
+/** One statement, so that it sees one moment of the account even while a sync is writing. */
+async function readStoredAccount(runtime: Runtime, connectionId: string): Promise<StoredAccount | undefined> {
+  const { rows } = await runtime.db.execute<StoredAccount & Record<string, unknown>>(sql`
+    select c.profile, ${milliseconds('c.last_sync_at')}::float8 as "syncedAt", c.has_whole_history as "hasWholeHistory", c.has_insights_permission as "hasInsightsPermission",
+      (select coalesce(json_agg(listed), '[]') from (
+        select id, media_type as "mediaType", ${milliseconds('posted_at')} as "postedAt", caption, permalink, likes, comments, reach, saves, shares, views, day_one as "dayOne"
+        from ${posts} where connection_id = c.id and not is_hidden order by posted_at desc, id desc) listed) as posts,
+      (select coalesce(json_agg(snapshot), '[]') from (
+        select ${milliseconds('taken_at')} as "takenAt", followers from ${profileSnapshots} where connection_id = c.id order by taken_at) snapshot) as "followerHistory",
+      (select coalesce(json_agg(daily), '[]') from (
+        select ${milliseconds('ends_at')} as "endsAt", follows, unfollows from ${dailyFollows} where connection_id = c.id order by ends_at) daily) as "dailyFollows",
+      (select json_build_object('ageGender', age_gender, 'cities', cities, 'countries', countries) from ${demographics}
+        where connection_id = c.id and (c.profile->>'followers')::int >= ${AUDIENCE_MINIMUM}) as demographics
+    from ${igConnections} c where c.id = ${connectionId}`)
+  return rows[0]
+}
+
+/** The user's account, ready for questions, or null until one has synced. It is shared between requests: never change it. */
+export async function loadAccount(runtime: Runtime, user: Reader): Promise<Account | null> {
+  const { rows: [current] } = await runtime.db.execute<{ id: string, version: number }>(
+    sql`select id, data_version as version from ${igConnections} where user_id = ${user.id} and is_current and last_sync_at is not null`,
+  )
+  const stamp = `${current?.id} ${current?.version} ${user.timeZone}`
+  const cached = cache(runtime).get(user.id)
+  if (cached?.stamp === stamp)
+    return cached.account
+
+  cache(runtime).delete(user.id)
+  const stored = current && await readStoredAccount(runtime, current.id)
+  if (!stored)
+    return null
+  const account = prepareAccount(stored, user.timeZone)
+  cache(runtime).set(user.id, { stamp, account })
+  return account
+}
+
+export function notConnected(): Refusal {
+  return new Refusal(409, 'not_connected', 'Connect your Instagram account first.')
+}
+
+export async function requireAccount(runtime: Runtime, user: Reader): Promise<Account> {
+  const account = await loadAccount(runtime, user)
+  if (account)
+    return account
+  throw await connectionStatus(runtime, user.id) === 'active' ? new Refusal(409, 'syncing', 'Syncing, check back in a minute.') : notConnected()
+}
+
+/** Adds follower totals from before the account was connected. Snapshots that syncs took are never replaced. */
+export function importFollowerHistory(runtime: Runtime, userId: string, history: { takenAt: string | Date, followers: number }[]): Promise<void> {
+  return runtime.transaction(async () => {
+    const [connection] = await runtime.db.update(igConnections).set({ dataVersion: sql`${igConnections.dataVersion} + 1` }).where(isCurrentOf(userId)).returning()
+    if (!connection)
+      throw notConnected()
+    const earlier = history.map(({ takenAt, followers }) => ({ connectionId: connection.id, takenAt: new Date(takenAt), followers })).filter(row => row.takenAt < connection.createdAt)
+    for (const rows of chunk(earlier, 5000))
+      await runtime.db.insert(profileSnapshots).values(rows).onConflictDoNothing()
+    runtime.realtime.changed(userId, 'home')
+  })
+}

@@ -1,0 +1,42 @@
+import { Temporal } from 'temporal-polyfill'
+import { z } from 'zod'
+
+import type { SimulatorContext } from '../../context.ts'
+import type { AccountFile } from '../account-file.ts'
+
+/** A sample creator lives in the zone of whoever connects it, so that its evening posts are evening posts for them. */
+export interface SampleMoment extends Omit<SimulatorContext, 'now'> {
+  now: Date
+  timeZone: string
+}
+
+export interface Sample {
+  id: string
+  username: string
+  /** How the consent page introduces it. */
+  description: string
+  at: (moment: SampleMoment) => Omit<AccountFile, 'asOf' | 'timeZone' | 'profile'> & { profile: Omit<AccountFile['profile'], 'id' | 'username'> }
+}
+
+export function localDate(instant: Date, timeZone: string): Temporal.PlainDate {
+  return Temporal.Instant.fromEpochMilliseconds(instant.getTime()).toZonedDateTimeISO(timeZone).toPlainDate()
+}
+
+export function localInstant(date: Temporal.PlainDate, timeZone: string, hour = 0, minute = 0): string {
+  return new Date(date.toZonedDateTime({ timeZone, plainTime: { hour, minute } }).epochMilliseconds).toISOString()
+}
+
+export function postPageUrl(publicUrl: string, accountId: string, postId: string, timeZone: string): string {
+  return `${publicUrl}/instagram/p/${accountId}/${postId}?${new URLSearchParams({ timeZone })}`
+}
+
+/** A browser's time zone, or UTC if it names none that we know. */
+export const zoneSchema = z.string().transform((name, context) => {
+  try {
+    return Temporal.Now.zonedDateTimeISO(name).timeZoneId
+  }
+  catch {
+    context.addIssue('Unknown time zone')
+    return z.NEVER
+  }
+}).catch('UTC')
