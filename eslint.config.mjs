@@ -24,6 +24,8 @@ export default defineConfig(
   {
     files: ['apps/mobile/{app,src}/**', 'packages/contracts/src/**'],
     rules: {
+      // Metro inlines settings only where it sees the global `process.env`.
+      'node/prefer-global/process': 'off',
       'no-restricted-properties': ['error', ...NOT_IN_HERMES.map(property => ({ object: 'Intl', property, message: 'Hermes lacks it.' }))],
       'no-restricted-imports': ['error', { paths: [{ name: 'lucide-react-native', message: 'Import icons by subpath: the barrel adds 2.3 MB.', allowTypeImports: true }] }],
     },

@@ -4,36 +4,36 @@ import process from 'node:process'
 import { buyPlan } from '@iaa/driver/billing'
 import { signIn } from '@iaa/driver/creator'
 import { connectInstagram } from '@iaa/driver/instagram'
-import { test as base, expect } from '@playwright/test'
+import { expect, test as base } from '@playwright/test'
 
 import { spawnDemoServer } from '../../bench/support/demo-server.ts'
 
 export { expect }
 
-async function provideServer(use) {
+async function provideServer(provide) {
   const server = await spawnDemoServer()
-  await use(server.url)
+  await provide(server.url)
   await server.remove()
 }
 
 export const test = base.extend({
   // Playwright reads a fixture's needs from its first parameter, which has to be destructured.
-  sharedServerUrl: [({ browserName: _ }, use) => provideServer(use), { scope: 'worker', timeout: 120_000 }],
+  sharedServerUrl: [({ browserName: _ }, provide) => provideServer(provide), { scope: 'worker', timeout: 120_000 }],
 
   /** `test.use({ hasOwnServer: true })` for a test that moves the clock or changes how a simulator treats everyone. */
   hasOwnServer: [false, { option: true }],
 
-  baseURL: [({ hasOwnServer, sharedServerUrl }, use) => hasOwnServer ? provideServer(use) : use(sharedServerUrl), { scope: 'test', timeout: 120_000 }],
+  baseURL: [({ hasOwnServer, sharedServerUrl }, provide) => hasOwnServer ? provideServer(provide) : provide(sharedServerUrl), { scope: 'test', timeout: 120_000 }],
 
-  page: async ({ page }, use) => {
+  page: async ({ page }, provide) => {
     const crashes = []
     page.on('pageerror', error => crashes.push(error.message))
-    await use(page)
+    await provide(page)
     expect(crashes, 'uncaught errors in the page').toEqual([])
   },
 
   /** Makes a new creator, connects `account` (null for none) and gives the browser that session. Open a page afterwards. */
-  signInAs: ({ baseURL, context }, use) => use(async ({ account = 'established', plan = 'free', ...identity } = {}) => {
+  signInAs: ({ baseURL, context }, provide) => provide(async ({ account = 'established', plan = 'free', ...identity } = {}) => {
     const creator = await signIn(baseURL, identity)
     if (plan !== 'free')
       await buyPlan(creator, plan)

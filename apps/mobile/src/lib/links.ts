@@ -1,6 +1,6 @@
 import { Linking } from 'react-native'
 
-import { showToast } from '@/components/ui/toast'
+import { showToast } from '@/lib/toast'
 
 /** Opens a web or mail address outside the app. */
 export function openOutside(url: string): void {

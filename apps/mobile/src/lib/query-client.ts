@@ -4,7 +4,7 @@ import type { ErrorBody, Topic } from '@iaa/contracts'
 import type { Query } from '@tanstack/react-query'
 import { MutationCache, QueryClient } from '@tanstack/react-query'
 
-import { showToast } from '@/components/ui/toast'
+import { showToast } from '@/lib/toast'
 
 import { onSessionEnd } from './session'
 

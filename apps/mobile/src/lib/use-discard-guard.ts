@@ -2,7 +2,7 @@ import { useNavigation } from 'expo-router'
 import { usePreventRemove } from 'expo-router/react-navigation'
 import { useRef } from 'react'
 
-import { askToConfirm } from '@/components/ui/confirm-dialog'
+import { askToConfirm } from '@/lib/confirm'
 
 /** Asks before a screen with unsaved changes is left. Call the function that it returns before leaving after a save. */
 export function useDiscardGuard(hasChanges: boolean): () => void {

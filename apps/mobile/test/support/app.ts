@@ -7,7 +7,7 @@ import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/tes
 import { SERVER_URL } from '@/lib/server-url'
 import { beginSession, endSession } from '@/lib/session'
 
-export { fireEvent, screen, waitFor } from 'expo-router/testing-library'
+export { act, fireEvent, screen, waitFor } from 'expo-router/testing-library'
 
 configure({ asyncUtilTimeout: 20_000 })
 

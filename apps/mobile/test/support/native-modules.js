@@ -8,14 +8,14 @@ jest.mock('react-native-keyboard-controller', () => require('react-native-keyboa
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
 jest.mock('@expo/ui/community/menu', () => ({ MenuView: 'MenuView' }))
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }))
-jest.mock('expo-font', () => ({ useFonts: () => [true, null], isLoaded: () => true }))
+jest.mock('expo-font', () => ({ useFonts: jest.fn(() => [true, null]), isLoaded: () => true }))
 jest.mock('expo-constants', () => ({ ...jest.requireActual('expo-constants'), __esModule: true, default: { expoConfig: require('../../app.json').expo } }))
 jest.mock('expo-web-browser', () => ({ ...jest.requireActual('expo-web-browser'), openAuthSessionAsync: jest.fn() }))
 
 // expo-router/testing-library swaps in Reanimated's mock, whose shared values lack get and set.
 jest.mock('react-native-reanimated/mock', () => {
   const mock = jest.requireActual('react-native-reanimated/mock')
-  return { ...mock, __esModule: true, useReducedMotion: () => false, makeMutable: mock.useSharedValue }
+  return { ...mock, __esModule: true, useReducedMotion: jest.fn(() => false), makeMutable: mock.useSharedValue }
 })
 
 jest.mock('@gorhom/bottom-sheet', () => ({ ...require('@gorhom/bottom-sheet/mock'), __esModule: true }))

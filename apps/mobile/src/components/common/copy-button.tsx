@@ -6,7 +6,7 @@ import { successHaptic } from '@/lib/haptics'
 
 import { Button } from '../ui/button'
 import { IconButton } from '../ui/icon-button'
-import { showToast } from '../ui/toast'
+import { showToast } from '@/lib/toast'
 
 async function copy(text: string): Promise<void> {
   const isCopied = await Clipboard.setStringAsync(text).catch(() => false)

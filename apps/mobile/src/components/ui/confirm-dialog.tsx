@@ -1,27 +1,12 @@
 import type { ReactNode } from 'react'
 import { Modal, View } from 'react-native'
-import { create } from 'zustand'
 
+import { useQuestion } from '@/lib/confirm'
 import { CORNER, SPACE, themedStyles } from '@/theme'
 
 import { Button } from './button'
 import { Column, Inline } from './stack'
 import { Text } from './text'
-
-interface Question {
-  title: string
-  message: string
-  confirmLabel: string
-  cancelLabel?: string
-  isDestructive?: boolean
-}
-
-const useQuestion = create<{ open: (Question & { settle: (isConfirmed: boolean) => void }) | null }>(() => ({ open: null }))
-
-/** Resolves to whether the creator agreed. `Alert.alert` would do nothing in a browser. */
-export function askToConfirm(question: Question): Promise<boolean> {
-  return new Promise(settle => useQuestion.setState({ open: { ...question, settle } }))
-}
 
 const useStyles = themedStyles(palette => ({
   scrim: { flex: 1, alignItems: 'center', justifyContent: 'center', padding: SPACE.lg, backgroundColor: palette.scrim },

@@ -1,15 +1,7 @@
 import type { ReactNode } from 'react'
 
-import { CORNER, themedStyles, TYPE } from '@/theme'
-
 import { Column, Inline } from './stack'
 import { Text } from './text'
-
-export const useInputStyles = themedStyles(palette => ({
-  box: { minHeight: 46, paddingHorizontal: 12, borderWidth: 1, borderRadius: CORNER.md, borderColor: palette.outline, backgroundColor: palette.content },
-  text: { ...TYPE.input, color: palette.text },
-  invalid: { borderColor: palette.bad },
-}))
 
 export interface FieldProps {
   label: string

@@ -1,10 +1,9 @@
-import type { Page } from '@iaa/contracts'
 import { FlashList } from '@shopify/flash-list'
-import type { InfiniteData, UseInfiniteQueryResult } from '@tanstack/react-query'
 import type { ReactElement, ReactNode } from 'react'
-import { useMemo } from 'react'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
 
+import type { PagedQuery } from '@/lib/use-paged-query'
+import { loadNextPage, usePagedItems } from '@/lib/use-paged-query'
 import { SPACE } from '@/theme'
 
 import { Button } from './button'
@@ -12,17 +11,6 @@ import type { NoticeProps } from './notice'
 import { Notice, Spinner } from './notice'
 import { QueryPlaceholder } from './query-state'
 import { usePullToRefresh } from './use-pull-to-refresh'
-
-export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>, { message: string }>
-
-export function usePagedItems<Item>({ data }: PagedQuery<Item>): Item[] {
-  return useMemo(() => data?.pages.flatMap(page => page.items) ?? [], [data])
-}
-
-export function loadNextPage<Item>(query: PagedQuery<Item>): void {
-  if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
-    void query.fetchNextPage()
-}
 
 export function NextPageState<Item>({ query }: { query: PagedQuery<Item> }): ReactNode {
   if (query.isFetchingNextPage)

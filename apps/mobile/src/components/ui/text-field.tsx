@@ -8,7 +8,8 @@ import { TextInput } from 'react-native'
 import { usePalette } from '@/theme'
 
 import type { FieldProps } from './field'
-import { Field, useInputStyles } from './field'
+import { Field } from './field'
+import { useInputStyles } from './input-styles'
 import { Text } from './text'
 
 interface Props extends FieldProps, TextInputProps {

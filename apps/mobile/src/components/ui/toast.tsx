@@ -1,19 +1,12 @@
 import type { ReactNode } from 'react'
 import { useEffect } from 'react'
-import { AccessibilityInfo, View } from 'react-native'
+import { View } from 'react-native'
 import { useSafeAreaInsets } from 'react-native-safe-area-context'
-import { create } from 'zustand'
 
+import { useToast } from '@/lib/toast'
 import { CORNER, SPACE, themedStyles } from '@/theme'
 
 import { Text } from './text'
-
-const useToast = create<{ toast: { text: string } | null }>(() => ({ toast: null }))
-
-export function showToast(text: string): void {
-  useToast.setState({ toast: { text } })
-  AccessibilityInfo.announceForAccessibility(text)
-}
 
 const readingTimeMs = (text: string): number => 1800 + text.length * 50
 

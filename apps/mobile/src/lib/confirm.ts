@@ -1,0 +1,16 @@
+import { create } from 'zustand'
+
+interface Question {
+  title: string
+  message: string
+  confirmLabel: string
+  cancelLabel?: string
+  isDestructive?: boolean
+}
+
+export const useQuestion = create<{ open: (Question & { settle: (isConfirmed: boolean) => void }) | null }>(() => ({ open: null }))
+
+/** Resolves to whether the creator agreed. `Alert.alert` would do nothing in a browser. */
+export function askToConfirm(question: Question): Promise<boolean> {
+  return new Promise(settle => useQuestion.setState({ open: { ...question, settle } }))
+}
