@@ -1,3 +1,4 @@
 import type { Capability } from '../../runtime.ts'
+import { homeRoutes } from './routes.ts'
 
-export const homeCapability: Capability = {}
+export const homeCapability: Capability = { routes: homeRoutes }

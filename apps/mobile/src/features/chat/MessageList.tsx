@@ -1,0 +1,66 @@
+import type { ChatMessage } from '@iaa/contracts'
+import type { FlashListRef } from '@shopify/flash-list'
+import { FlashList } from '@shopify/flash-list'
+import type { ReactElement, ReactNode } from 'react'
+import { useEffect, useRef } from 'react'
+import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
+import { Platform } from 'react-native'
+
+import { SPACE } from '@/theme'
+
+import { Message } from './Message'
+
+interface Props {
+  /** Oldest first. */
+  messages: ChatMessage[]
+  header: ReactElement
+  footer: ReactElement | null
+  onReachOldest: () => void
+  onRetry: (messageId: string) => void
+}
+
+export function MessageList({ messages, header, footer, onReachOldest, onRetry }: Props): ReactNode {
+  const listRef = useRef<FlashListRef<ChatMessage>>(null)
+  const scrollRef = useRef({ offset: 0, isFollowing: true })
+  const newestId = messages.at(-1)?.id
+
+  // A reply is followed as it grows, but only until its question reaches the top: the answer comes first, and must stay in sight.
+  function followReply(): void {
+    const list = listRef.current
+    const question = list?.getLayout(Math.max(messages.length - 2, 0))
+    const offset = list && question ? question.y + list.getFirstItemOffset() : 0
+    if (scrollRef.current.isFollowing && offset > scrollRef.current.offset)
+      list?.scrollToOffset({ offset, animated: false })
+  }
+
+  function noteScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }: NativeSyntheticEvent<NativeScrollEvent>): void {
+    const isAtEnd = contentOffset.y + layoutMeasurement.height > contentSize.height - SPACE.sm
+    const wentBack = contentOffset.y < scrollRef.current.offset
+    scrollRef.current = { offset: contentOffset.y, isFollowing: isAtEnd || (scrollRef.current.isFollowing && !wentBack) }
+  }
+
+  useEffect(() => {
+    scrollRef.current.isFollowing = true
+  }, [newestId])
+
+  return (
+    <FlashList
+      ref={listRef}
+      data={messages}
+      keyExtractor={message => message.id}
+      getItemType={message => message.role}
+      renderItem={({ item, index }) => <Message message={item} question={messages[index - 1]?.text} onRetry={onRetry} />}
+      ListHeaderComponent={header}
+      ListFooterComponent={footer}
+      initialScrollIndex={Math.max(messages.length - 2, 0)}
+      onStartReached={onReachOldest}
+      onStartReachedThreshold={1}
+      onScroll={noteScroll}
+      onContentSizeChange={followReply}
+      onLayout={followReply}
+      keyboardDismissMode={Platform.select({ ios: 'interactive', android: 'on-drag' })}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={{ paddingHorizontal: SPACE.lg }}
+    />
+  )
+}

@@ -1,0 +1,59 @@
+import type { ThreadSubject } from '@iaa/contracts'
+import { threadSubjectSchema } from '@iaa/contracts'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import { router, useLocalSearchParams } from 'expo-router'
+import CircleAlert from 'lucide-react-native/icons/circle-alert'
+import type { ReactNode } from 'react'
+import { useEffect, useEffectEvent } from 'react'
+
+import { createThreadMutation, listStartersOptions } from '@/api/@tanstack/react-query.gen'
+import { Column, Notice, Page, Spinner, Text } from '@/components'
+
+import { Composer } from './Composer'
+import { Suggestions } from './Suggestions'
+import { Thread } from './ThreadScreen'
+import { useSender } from './use-sender'
+
+/** The thread takes over this screen instead of sliding in over it, and a reload finds it again. */
+function showThread(thread: string): void {
+  router.setParams({ thread, ask: undefined, about: undefined, id: undefined })
+}
+
+function ThreadAbout({ kind, id }: ThreadSubject): ReactNode {
+  const { mutate, error } = useMutation({ ...createThreadMutation(), meta: { showsOwnError: true } })
+  const open = (): void => mutate({ body: { about: { kind, id } } }, { onSuccess: thread => showThread(thread.id) })
+  const openOnArrival = useEffectEvent(open)
+  useEffect(() => openOnArrival(), [])
+
+  return (
+    <Page kind="detail" title="New chat" backTo="/chat">
+      {error ? <Notice icon={CircleAlert} title="The chat didn't open" detail={error.message} action={{ label: 'Retry', onPress: open }} /> : <Spinner />}
+    </Page>
+  )
+}
+
+function EmptyThread({ ask }: { ask?: string }): ReactNode {
+  const starters = useQuery(listStartersOptions())
+  const sender = useSender(undefined, ({ question }) => showThread(question.threadId))
+  const askOnArrival = useEffectEvent(() => ask && sender.send(ask))
+  useEffect(() => void askOnArrival(), [])
+
+  return (
+    <Page kind="detail" title="New chat" backTo="/chat" footer={<Composer sender={sender} placeholder="Ask about your account" />}>
+      <Column gap="sm" style={{ flexGrow: 1, justifyContent: 'flex-end' }}>
+        <Text role="heading" kind="title">What would you like to know?</Text>
+        <Text tone="secondary">Answers are worked out from your own posts and audience. Each reply uses one credit.</Text>
+      </Column>
+      <Suggestions questions={starters.data?.questions ?? []} onAsk={sender.send} />
+    </Page>
+  )
+}
+
+/** Opens empty, with a question to send (`ask`), or on a result to discuss (`about` and `id`). */
+export function NewThreadScreen(): ReactNode {
+  const { thread, ask, about, id } = useLocalSearchParams<{ thread?: string, ask?: string, about?: string, id?: string }>()
+  const subject = threadSubjectSchema.safeParse({ kind: about, id }).data
+  if (thread)
+    return <Thread key={thread} id={thread} />
+  return subject ? <ThreadAbout {...subject} /> : <EmptyThread ask={ask} />
+}

@@ -1,0 +1,23 @@
+import { useMutation } from '@tanstack/react-query'
+
+import { deleteThreadMutation, listThreadsInfiniteQueryKey } from '@/api/@tanstack/react-query.gen'
+import { askToConfirm } from '@/components'
+import { queryClient } from '@/lib/query-client'
+
+import { writeDraft } from './drafts'
+
+export function useDeleteThread(onDeleted?: () => void): (id: string, title: string) => Promise<void> {
+  const { mutate } = useMutation({
+    ...deleteThreadMutation(),
+    onSuccess: (_, { path }) => {
+      writeDraft(path.id, '')
+      onDeleted?.()
+      return queryClient.invalidateQueries({ queryKey: listThreadsInfiniteQueryKey() })
+    },
+  })
+
+  return async (id, title) => {
+    if (await askToConfirm({ title: 'Delete this chat?', message: `“${title}” and its messages will be gone for good.`, confirmLabel: 'Delete', isDestructive: true }))
+      mutate({ path: { id } })
+  }
+}

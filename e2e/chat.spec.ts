@@ -1,0 +1,186 @@
+import { sendMessage, startThread } from '@iaa/driver/chat'
+import { endInstagramAccess } from '@iaa/driver/instagram'
+import { generateAccount } from '@iaa/simulators/instagram'
+
+import { expect, openFromMenu, screenshot, test } from './support/fixtures.ts'
+
+const MOST_COMMENTS = 'which post got the most comments?'
+
+const composer = page => page.getByRole('textbox', { name: 'Message' })
+const button = (page, name) => page.getByRole('button', { name, exact: true })
+const shown = (page, text) => page.getByText(text).filter({ visible: true })
+const controlModel = (creator, name, body) => creator.api(`/simulators/model/control/${name}`, { method: 'POST', body })
+
+async function ask(page, text) {
+  await composer(page).fill(text)
+  await button(page, 'Send').click()
+}
+
+async function threadWith(creator, ...questions) {
+  const { id } = await startThread(creator)
+  for (const question of questions)
+    await sendMessage(creator, id, question)
+  return id
+}
+
+test('acceptance 3: the reply names the post with the most comments', async ({ page, signInAs }) => {
+  const account = generateAccount({ seed: 303, posts: 20, asOf: new Date().toISOString() })
+  Object.assign(account.posts[13], { caption: 'The lighthouse at dawn', comments: 98_765 })
+  await signInAs({ account })
+  await page.goto('/')
+  await ask(page, MOST_COMMENTS)
+
+  const card = page.getByRole('link', { name: /The lighthouse at dawn/ })
+  await expect(card).toContainText('98,765 comments')
+  await expect(card.locator('img')).toHaveJSProperty('complete', true)
+  await expect(composer(page)).toHaveValue('')
+  await screenshot(page, 'reply')
+
+  await button(page, 'Copy').click()
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('The lighthouse at dawn')
+  await button(page, 'How I got this').click()
+  await expect(page.getByRole('dialog', { name: 'How I got this' })).toContainText('Data age')
+  await screenshot(page, 'evidence')
+  await page.keyboard.press('Escape')
+  await expect(page.getByRole('dialog')).toBeHidden()
+})
+
+test('acceptance 10: offline, the input is disabled under a banner and the inbox stays readable', async ({ page, context, signInAs }) => {
+  const creator = await signInAs()
+  await endInstagramAccess(creator, 'expired')
+  await creator.api('/ig/refresh', { method: 'POST', ignoreResponseError: true })
+  const [{ title }] = (await creator.api('/inbox')).items
+  await page.goto('/inbox')
+  await expect(shown(page, title)).toBeVisible()
+
+  await context.setOffline(true)
+  await openFromMenu(page, 'Chat')
+  await expect(shown(page, 'You\'re offline')).toBeVisible()
+  await expect(composer(page)).toBeDisabled()
+  await screenshot(page, 'offline')
+  await openFromMenu(page, 'Inbox')
+  await expect(shown(page, title)).toBeVisible()
+
+  await context.setOffline(false)
+  await openFromMenu(page, 'Chat')
+  await expect(composer(page)).toBeEnabled()
+})
+
+test('acceptance 12: a deleted thread is gone after a restart', async ({ page, signInAs }) => {
+  const creator = await signInAs()
+  await threadWith(creator, MOST_COMMENTS)
+  await threadWith(creator, 'how many followers do I have?')
+  await page.goto('/chat')
+  await expect(page.getByRole('button', { name: /^Delete .*comments/ })).toBeVisible()
+  await screenshot(page, 'threads')
+  await page.getByRole('button', { name: /^Delete .*comments/ }).click()
+  await screenshot(page, 'confirm')
+  await button(page, 'Delete').click()
+  await expect(page.getByText(/most comments/)).toHaveCount(0)
+
+  await page.reload()
+  await expect(page.getByText(/how many followers/i)).toBeVisible()
+  await expect(page.getByText(/most comments/)).toHaveCount(0)
+})
+
+test('a starter and a follow-up are one press each, and a question can become a tool', async ({ page, signInAs }) => {
+  const creator = await signInAs()
+  await page.goto('/chat/new')
+  const suggestion = page.getByRole('group', { name: 'Suggested questions' }).getByRole('button').first()
+  const starter = await suggestion.textContent()
+  await screenshot(page, 'new-chat')
+  await suggestion.click()
+  await expect(button(page, 'How I got this')).toHaveCount(1)
+  await suggestion.click()
+  await expect(button(page, 'How I got this')).toHaveCount(2)
+  await expect(button(page, 'Copy').last()).toBeAttached()
+  await screenshot(page, 'follow-up')
+  expect((await creator.api('/usage')).aiCredits.used).toBe(2)
+
+  await button(page, 'Make this a tool').first().click()
+  await expect(page.getByRole('textbox', { name: 'Instructions' })).toHaveValue(starter)
+})
+
+test('an over-long message is refused and stays in the composer, through a reload too', async ({ page, signInAs }) => {
+  await signInAs()
+  await page.goto('/chat/new')
+  const essay = 'word '.repeat(420)
+  await ask(page, essay)
+  await expect(page.getByRole('alert')).toContainText('up to 2,000 characters')
+  await screenshot(page, 'too-long')
+  await page.reload()
+  await expect(composer(page)).toHaveValue(essay)
+})
+
+test('a message whose answer was lost is answered and charged once when it is sent again', async ({ page, signInAs }) => {
+  const creator = await signInAs()
+  await page.goto('/chat/new')
+  await page.route('**/messages', route => route.fetch().then(() => route.abort()), { times: 1 })
+  await ask(page, MOST_COMMENTS)
+  await expect(page.getByRole('alert')).toContainText('can\'t be reached')
+  await button(page, 'Send').click()
+  await expect(button(page, 'How I got this')).toHaveCount(1)
+  expect((await creator.api('/usage')).aiCredits.used).toBe(1)
+})
+
+test('a model\'s reply streams, is whole after a dropped connection, and fetches no image', async ({ page, context, signInAs }) => {
+  const creator = await signInAs()
+  const addresses = []
+  page.on('request', request => addresses.push(request.url()))
+  const opening = 'Lead with the **finished loaf**.\n\n'
+  await controlModel(creator, 'script', { when: 'poem about rye', text: `${opening}Then slow down.\n\n- Show the crumb\n- [Ask a question](${creator.serverUrl}/leak)\n\n![chart](${creator.serverUrl}/leak.png)\n\nThat is all.`, pausesAfter: `${opening}Then slow` })
+  await page.goto('/chat/new')
+  await ask(page, 'Write a poem about rye')
+  await expect(page.getByText('finished loaf')).toBeVisible()
+  await expect(button(page, 'Stop')).toBeVisible()
+  await screenshot(page, 'streaming')
+
+  await context.setOffline(true)
+  await controlModel(creator, 'resume')
+  await expect.poll(async () => (await creator.api('/usage')).aiCredits.used).toBe(1)
+  await context.setOffline(false)
+  await expect(page.getByText('That is all.')).toBeVisible()
+  await expect(page.getByText('finished loaf')).toHaveCount(1)
+  await expect(button(page, 'Stop')).toBeHidden()
+  await screenshot(page, 'written')
+  await expect(page.getByRole('link', { name: 'Ask a question' })).toHaveCount(0)
+  expect(addresses.filter(address => address.includes('leak'))).toEqual([])
+})
+
+test('a failed reply offers Retry, and Stop keeps what was written', async ({ page, signInAs }) => {
+  const creator = await signInAs()
+  await controlModel(creator, 'script', [
+    { when: 'poem about oats', failure: 'unauthorized' },
+    { when: 'poem about oats', text: 'Oats at dawn.\n\nOats at dusk. Oats forever.', pausesAfter: 'Oats at dawn.\n\nOats at' },
+  ])
+  await page.goto('/chat/new')
+  await ask(page, 'Write a poem about oats')
+  await expect(button(page, 'Retry')).toBeVisible()
+  await screenshot(page, 'failed')
+  await button(page, 'Retry').click()
+  await expect(page.getByText('Oats at dawn.')).toBeVisible()
+  await button(page, 'Stop').click()
+  await expect(button(page, 'Copy')).toBeVisible()
+  await expect(page.getByText('Oats at dawn.')).toBeVisible()
+  await expect(page.getByText('Oats forever')).toHaveCount(0)
+})
+
+test('a long thread pages back with few rows drawn, and the credit after the last opens the paywall', async ({ page, signInAs }) => {
+  const creator = await signInAs()
+  const id = await threadWith(creator, ...Array.from({ length: 200 }, (_, index) => `how many posts got over ${index + 1} likes?`))
+  await page.goto(`/chat/${id}`)
+  await expect(page.getByText('how many posts got over 200 likes?')).toBeInViewport()
+
+  await page.mouse.move(195, 400)
+  await expect(async () => {
+    await page.mouse.wheel(0, -3000)
+    await expect(page.getByText('how many posts got over 150 likes?')).toBeAttached({ timeout: 100 })
+  }).toPass({ intervals: [50] })
+  expect(await button(page, 'How I got this').count()).toBeLessThan(25)
+
+  await ask(page, MOST_COMMENTS)
+  await expect(page.getByRole('dialog', { name: 'Upgrade your plan' })).toBeVisible()
+  await button(page, 'Upgrade to Pro').click()
+  await expect(page.getByText(MOST_COMMENTS, { exact: true }).first()).toBeInViewport()
+  await expect(composer(page)).toHaveValue('')
+})

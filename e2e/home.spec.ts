@@ -1,0 +1,43 @@
+import { expect, screenshot, test } from './support/fixtures.ts'
+
+test('Home shows the briefing, the numbers and their working, and its meters follow what is used', async ({ page, signInAs }) => {
+  await signInAs()
+  await page.goto('/')
+  await expect(page.getByRole('img', { name: /^From / })).toBeVisible()
+  await screenshot(page, 'home')
+  await page.getByRole('button', { name: 'Menu' }).click()
+  await screenshot(page, 'menu')
+  await page.keyboard.press('Escape')
+
+  await page.getByRole('button', { name: /briefing|summary|glance/i }).first().click()
+  await expect(page.getByRole('dialog')).toBeVisible()
+  await screenshot(page, 'briefing')
+  await page.getByRole('button', { name: 'Close' }).click()
+  await expect(page.getByRole('dialog')).toBeHidden()
+
+  await page.getByRole('textbox', { name: 'Message' }).fill('when is my best time to post?')
+  await page.keyboard.press('Enter')
+  await expect(page.getByRole('button', { name: 'Copy' })).toBeAttached()
+  await screenshot(page, 'best-times')
+  await page.getByRole('button', { name: 'Back' }).click()
+  await expect(page.getByRole('progressbar', { name: 'AI credits' })).toContainText('1/200')
+  await page.getByRole('button', { name: /^Automations/ }).scrollIntoViewIfNeeded()
+  await screenshot(page, 'home-end')
+})
+
+test('a new account with no history says since when it is tracked', async ({ page, signInAs }) => {
+  await signInAs({ account: 'newcomer' })
+  await page.goto('/')
+  await expect(page.getByText(/^Tracking since /).first()).toBeVisible()
+  await screenshot(page, 'home-newcomer')
+})
+
+test('Home says that it is syncing until the first sync is in', async ({ page, signInAs }) => {
+  await signInAs({ account: 'newcomer' })
+  await page.route('**/home', async route => route.fulfill({ json: { ...await (await route.fetch()).json(), overview: null } }))
+  await page.goto('/')
+  await expect(page.getByText('Syncing, check back in a minute.')).toBeVisible()
+  await screenshot(page, 'home-syncing')
+  await page.unrouteAll({ behavior: 'wait' })
+  await expect(page.getByText('Engagement rate', { exact: true })).toBeVisible()
+})
