@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { customToolSchema } from './custom-tools.ts'
-import { paywallReasonSchema, toolTierSchema } from './plans.ts'
+import { paywallReasonSchema, planIdSchema, toolTierSchema } from './plans.ts'
 import { resultSchema, scopeSchema } from './result.ts'
 import { toolFieldSchema, toolInputsSchema, typedInputsSchema } from './tool-fields.ts'
 import { requestIdSchema } from './validation.ts'
@@ -25,6 +25,7 @@ export type Tool = z.infer<typeof toolSchema>
 
 export const toolListSchema = z.object({
   items: z.array(toolSchema),
+  plan: planIdSchema,
   customTools: z.object({ used: z.int(), limit: z.int() }),
 }).meta({ id: 'ToolList' })
 export type ToolList = z.infer<typeof toolListSchema>

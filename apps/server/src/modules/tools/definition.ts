@@ -1,8 +1,10 @@
-import type { StoredAccount } from '@iaa/analytics'
-import type { Result, ToolField, ToolGroup, ToolInputs, ToolTier } from '@iaa/contracts'
+import type { Account } from '@iaa/analytics'
+import type { Result, ServerInfo, ToolField, ToolGroup, ToolInputs, ToolTier } from '@iaa/contracts'
+
+import type { Writing, WritingRequest } from '../assistant/index.ts'
 
 export interface ToolContext {
-  account: StoredAccount
+  account: Account
   /** Business time, in epoch milliseconds. */
   now: number
   timeZone: string
@@ -10,6 +12,9 @@ export interface ToolContext {
   inputs: ToolInputs
   /** This tool's latest result in History for the same Instagram account. Read only when called. */
   previous: () => Promise<{ result: Result, ranAt: number } | null>
+  model: ServerInfo['model']
+  /** Calls the model, about this account unless `account` is null. The first call reserves the run's credit. */
+  write: (request: Omit<WritingRequest, 'user' | 'account'> & { account?: Account | null }) => Promise<Writing>
 }
 
 /** With `isFree`, as for "Not enough posts yet", the run costs no credit. */

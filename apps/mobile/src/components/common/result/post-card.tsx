@@ -40,17 +40,18 @@ function Thumbnail({ post }: { post: Post }): ReactNode {
   )
 }
 
-export function PostCard({ post }: { post: Post }): ReactNode {
+/** Opens the post on Instagram, unless it is given something else to do. */
+export function PostCard({ post, onPress }: { post: Post, onPress?: () => void }): ReactNode {
   const styles = useStyles()
   return (
-    <Tappable role="link" accessibilityHint="Opens the post on Instagram" onPress={() => openOutside(post.permalink)} style={styles.card}>
+    <Tappable {...onPress ? { onPress } : { role: 'link', accessibilityHint: 'Opens the post on Instagram', onPress: () => openOutside(post.permalink) }} style={styles.card}>
       <Thumbnail post={post} />
       <View style={styles.words}>
         <Text kind="label" numberOfLines={2}>{post.excerpt || 'No caption'}</Text>
         <Text kind="detail" tone="secondary">{`${FORMAT_NAMES[post.mediaType]} · ${post.postedOn}`}</Text>
         {post.figures.length > 0 && <Text kind="detail">{postFiguresLine(post)}</Text>}
       </View>
-      <Icon icon={ArrowUpRight} size={16} tone="secondary" />
+      {!onPress && <Icon icon={ArrowUpRight} size={16} tone="secondary" />}
     </Tappable>
   )
 }

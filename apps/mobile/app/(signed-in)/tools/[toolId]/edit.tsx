@@ -1,0 +1,1 @@
+export { EditToolScreen as default } from '@/features/tools/editor/EditToolScreen'

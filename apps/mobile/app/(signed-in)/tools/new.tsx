@@ -1,0 +1,1 @@
+export { NewToolScreen as default } from '@/features/tools/editor/NewToolScreen'

@@ -1,0 +1,1 @@
+export { TrialScreen as default } from '@/features/tools/editor/TrialScreen'

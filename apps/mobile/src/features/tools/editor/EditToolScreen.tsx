@@ -1,0 +1,52 @@
+import { useMutation } from '@tanstack/react-query'
+import { Redirect, router, useLocalSearchParams } from 'expo-router'
+import Copy from 'lucide-react-native/icons/copy'
+import Trash from 'lucide-react-native/icons/trash-2'
+import type { ReactNode } from 'react'
+
+import { deleteToolMutation } from '@/api/@tanstack/react-query.gen'
+import { askToConfirm, Button, Inline, Page, QueryPlaceholder } from '@/components'
+import { useIsOnline } from '@/lib/connectivity'
+import { dropDraft } from '@/lib/drafts'
+import { refreshTopics } from '@/lib/query-client'
+
+import { useTool, useTools } from '../queries'
+import { openIfRoom } from '../tool-limit'
+import { draftOf } from './drafts'
+import { ToolEditor } from './ToolEditor'
+
+export function EditToolScreen(): ReactNode {
+  const { toolId } = useLocalSearchParams<{ toolId: string }>()
+  const isOnline = useIsOnline()
+  const query = useTool(toolId)
+  const tools = useTools().data
+  const draftKey = `tool:${toolId}`
+  const deleting = useMutation({
+    ...deleteToolMutation(),
+    onSuccess() {
+      dropDraft(draftKey)
+      router.dismissTo('/tools')
+      void refreshTopics('tools')
+    },
+  })
+
+  const tool = query.data
+  if (!tool)
+    return <Page kind="detail" backTo="/tools" title="Edit tool"><QueryPlaceholder query={query} /></Page>
+  if (!tool.isCustom)
+    return <Redirect href={`/tools/${tool.id}`} />
+
+  const confirmDelete = async (): Promise<void> => {
+    if (await askToConfirm({ title: `Delete “${tool.name}”?`, message: 'Its results stay in History.', confirmLabel: 'Delete', isDestructive: true }))
+      deleting.mutate({ path: { id: tool.id } })
+  }
+
+  return (
+    <ToolEditor key={tool.id} draftKey={draftKey} initial={draftOf(tool)} saved={tool}>
+      <Inline wraps>
+        <Button kind="secondary" icon={Copy} label="Duplicate" disabled={!tools} onPress={() => openIfRoom(tools!, { pathname: '/tools/new', params: { copy: tool.id } })} style={{ flexGrow: 1 }} />
+        <Button kind="danger" icon={Trash} label="Delete" aria-label="Delete tool" isBusy={deleting.isPending} disabled={!isOnline} onPress={() => void confirmDelete()} style={{ flexGrow: 1 }} />
+      </Inline>
+    </ToolEditor>
+  )
+}

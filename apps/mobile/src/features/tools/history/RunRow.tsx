@@ -1,0 +1,35 @@
+import type { ToolRun } from '@iaa/contracts'
+import { router } from 'expo-router'
+import BookmarkCheck from 'lucide-react-native/icons/bookmark-check'
+import type { ReactNode } from 'react'
+
+import { Icon, Inline, Row, StatusDot, Text } from '@/components'
+
+import { toolIcon } from '../tool-icons'
+
+export function runTitle({ toolId, toolName }: ToolRun): string {
+  return toolId === null ? `${toolName} (trial)` : toolName
+}
+
+/** Under its own tool, a run is named by its time instead. */
+export function RunRow({ run, isUnderItsTool }: { run: ToolRun, isUnderItsTool?: boolean }): ReactNode {
+  const { id, toolId, summary, status, isSaved, createdOn } = run
+  const hasMarks = !isUnderItsTool || status !== 'done' || isSaved
+  return (
+    <Row icon={isUnderItsTool ? undefined : toolIcon(toolId)} title={isUnderItsTool ? createdOn : runTitle(run)} detail={summary} onPress={() => router.push(`/tools/history/${id}`)}>
+      {hasMarks && (
+        <Inline wraps>
+          {!isUnderItsTool && <Text kind="meta" tone="secondary">{createdOn}</Text>}
+          {status === 'running' && <StatusDot label="Running" tone="caution" />}
+          {status === 'failed' && <StatusDot label="Failed" tone="bad" />}
+          {isSaved && (
+            <Inline gap="xs">
+              <Icon icon={BookmarkCheck} size={13} tone="secondary" />
+              <Text kind="detail" tone="secondary">Saved</Text>
+            </Inline>
+          )}
+        </Inline>
+      )}
+    </Row>
+  )
+}

@@ -1,0 +1,82 @@
+import type { Tool, ToolInputs, TypedInputs } from '@iaa/contracts'
+import { inputsSchemaFor } from '@iaa/contracts'
+import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
+import type { ReactNode } from 'react'
+import { useState } from 'react'
+import { Keyboard } from 'react-native'
+
+import { Button, Column, Page, Row, Text } from '@/components'
+import { useIsOnline } from '@/lib/connectivity'
+import { useDraftForm } from '@/lib/drafts'
+import { openPaywall } from '@/lib/paywall'
+
+import { InputField } from './InputField'
+import { RunActions } from './RunActions'
+import { RunOutcome } from './RunOutcome'
+import type { SendRun } from './use-run'
+import { useRun } from './use-run'
+
+interface Props {
+  tool: Pick<Tool, 'id' | 'name' | 'description' | 'inputs' | 'lock'>
+  values: ToolInputs
+  send: SendRun
+  /** A run that is already under way. */
+  runId?: string | null
+  subtitle?: string
+  actions?: ReactNode
+  /** Under the form. */
+  children?: ReactNode
+}
+
+/** A tool's form, which gives way to its run. Built-in tools, custom tools and trials all use it. */
+export function RunPage({ tool: { id, name, description, inputs: fields, lock }, values, send, runId, children, ...page }: Props): ReactNode {
+  const isOnline = useIsOnline()
+  const [isFormOpen, setIsFormOpen] = useState(!runId)
+  const { form, isReady, forget } = useDraftForm<TypedInputs, ToolInputs>({ key: `run:${id}:${JSON.stringify(values)}`, schema: inputsSchemaFor(fields), initial: values })
+  const { state, start, repeat } = useRun({
+    send,
+    runId,
+    onAccepted: forget,
+    onRefused({ paywall, fields: problems = {} }) {
+      if (paywall)
+        openPaywall(paywall, () => void submit())
+      for (const { key } of fields.filter(({ key }) => problems[`inputs.${key}`])) {
+        form.setError(key, { message: problems[`inputs.${key}`] })
+        setIsFormOpen(true)
+      }
+    },
+  })
+
+  function submit(): Promise<void> {
+    return form.handleSubmit((inputs) => {
+      Keyboard.dismiss()
+      setIsFormOpen(false)
+      start(inputs)
+    })()
+  }
+
+  if (state && !isFormOpen) {
+    return (
+      <Page kind="detail" backTo="/tools" title={name} {...page} footer={state.phase === 'done' && <RunActions run={state.run} onRegenerate={repeat} />}>
+        {fields.length > 0 && (state.phase === 'done' || state.phase === 'failed') && (
+          <Row icon={SlidersHorizontal} title="Change inputs" detail={state.phase === 'done' ? state.run.summary : undefined} onPress={() => setIsFormOpen(true)} />
+        )}
+        <RunOutcome state={state} onRetry={repeat} />
+      </Page>
+    )
+  }
+
+  const footer = (
+    <>
+      <Button label={lock ? 'Unlock' : 'Run'} disabled={!isOnline || !isReady} onPress={() => lock ? openPaywall(lock) : void submit()} />
+      <Text kind="detail" tone="secondary" style={{ textAlign: 'center' }}>{lock ? 'Your plan doesn\'t include this tool.' : 'A result uses 1 AI credit.'}</Text>
+    </>
+  )
+  return (
+    <Page kind="detail" backTo="/tools" title={name} {...page} footer={footer}>
+      {description ? <Text tone="secondary">{description}</Text> : null}
+      {fields.length > 0 && <Column>{fields.map(field => <InputField key={field.key} field={field} control={form.control} />)}</Column>}
+      {children}
+    </Page>
+  )
+}

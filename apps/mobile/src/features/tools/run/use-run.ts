@@ -1,0 +1,98 @@
+import type { ErrorBody, Page, RunRequest, ToolInputs, ToolRun } from '@iaa/contracts'
+import type { InfiniteData, UseQueryResult } from '@tanstack/react-query'
+import { useMutation, useQuery } from '@tanstack/react-query'
+import { isEqual } from 'es-toolkit'
+import { randomUUID } from 'expo-crypto'
+import { useState } from 'react'
+
+import { runTool } from '@/api'
+import { getToolRunOptions, getToolRunQueryKey } from '@/api/@tanstack/react-query.gen'
+import { NO_ANSWER } from '@/lib/api-client'
+import { queryClient, refreshTopics } from '@/lib/query-client'
+
+// Short enough that a slow model never meets the app's own time-out. After it, the run is followed by its id.
+const WAIT_SECONDS = 2
+// The socket normally brings the news first.
+const POLL_MS = 3000
+
+export type SendRun = (request: RunRequest & { inputs: ToolInputs }) => Promise<{ data: ToolRun }>
+
+export function sendTo(toolId: string): SendRun {
+  return body => runTool({ path: { id: toolId }, body, throwOnError: true })
+}
+
+export type RunState
+  = | { phase: 'sending' }
+    | { phase: 'running' | 'done', run: ToolRun }
+    | { phase: 'failed', message: string, mayHaveRun: boolean }
+
+export function rememberRun(run: ToolRun): void {
+  queryClient.setQueryData(getToolRunQueryKey({ path: { id: run.id } }), run)
+  void refreshTopics('tools', 'plans')
+}
+
+/** History's pages hold whole results, so one opens at once, and offline too. */
+function findInHistory(id: string): ToolRun | undefined {
+  return queryClient.getQueriesData<InfiniteData<Page<ToolRun>> | Page<ToolRun>>({ queryKey: [{ _id: 'listToolRuns' }] })
+    .flatMap(([, data]) => data && 'pages' in data ? data.pages : data ?? [])
+    .flatMap(page => page.items)
+    .find(run => run.id === id)
+}
+
+function stateOf(run: ToolRun | undefined, isSending: boolean, error: ErrorBody | null): RunState | null {
+  if (isSending)
+    return { phase: 'sending' }
+  // The paywall and the form's fields show these themselves.
+  if (error && !error.paywall && !error.fields)
+    return { phase: 'failed', message: error.message, mayHaveRun: error.code === NO_ANSWER }
+  if (!run)
+    return null
+  return run.status === 'failed' ? { phase: 'failed', message: run.failure!, mayHaveRun: false } : { phase: run.status, run }
+}
+
+export interface Runner {
+  /** Null until there is something to show. */
+  state: RunState | null
+  query: UseQueryResult<ToolRun>
+  start: (inputs: ToolInputs) => void
+  /** Retry after a failure, Regenerate after a result. */
+  repeat: () => void
+}
+
+interface Options {
+  send: SendRun
+  /** A run to show from the start. */
+  runId?: string | null
+  onAccepted?: () => void
+  onRefused?: (error: ErrorBody) => void
+}
+
+/** Starts runs of one tool and follows the latest. */
+export function useRun({ send, runId, onAccepted, onRefused }: Options): Runner {
+  const [id, setId] = useState(runId ?? '')
+  const query = useQuery({
+    ...getToolRunOptions({ path: { id } }),
+    enabled: id !== '',
+    initialData: () => findInHistory(id),
+    initialDataUpdatedAt: 0,
+    refetchInterval: ({ state }) => state.data?.status === 'running' && POLL_MS,
+  })
+  const sending = useMutation({
+    mutationFn: (request: Pick<ToolRun, 'inputs' | 'requestId'>) => send({ ...request, waitSeconds: WAIT_SECONDS }),
+    onSuccess({ data: run }) {
+      rememberRun(run)
+      setId(run.id)
+      onAccepted?.()
+    },
+    onError: error => onRefused?.(error),
+  })
+
+  function start(inputs: ToolInputs): void {
+    // Sending an unsettled request again rejoins or retries its run, where a new id would charge a second time.
+    const unsettled = sending.error ? sending.error.code !== 'request_used' && sending.variables : query.data?.status !== 'done' && query.data
+    sending.mutate({ inputs, requestId: unsettled && isEqual(unsettled.inputs, inputs) ? unsettled.requestId : randomUUID() })
+  }
+
+  const state = stateOf(query.data, sending.isPending, sending.error)
+  return { state, query, start, repeat: () => start((state?.phase === 'done' ? state.run : sending.variables ?? query.data!).inputs) }
+}

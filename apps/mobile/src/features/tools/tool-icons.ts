@@ -1,0 +1,23 @@
+import type { LucideIcon } from 'lucide-react-native'
+import Calculator from 'lucide-react-native/icons/calculator'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column'
+import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
+import Clock from 'lucide-react-native/icons/clock'
+import Mail from 'lucide-react-native/icons/mail'
+import PenLine from 'lucide-react-native/icons/pen-line'
+import Wrench from 'lucide-react-native/icons/wrench'
+
+const ICONS: Record<string, LucideIcon> = {
+  'profile-audit': ClipboardCheck,
+  'best-posting-times': Clock,
+  'post-performance': ChartNoAxesColumn,
+  'caption-generator': PenLine,
+  'weekly-content-plan': CalendarDays,
+  'rate-calculator': Calculator,
+  'brand-outreach': Mail,
+}
+
+export function toolIcon(toolId: string | null): LucideIcon {
+  return ICONS[toolId ?? ''] ?? Wrench
+}

@@ -1,0 +1,78 @@
+import type { Account } from '@iaa/analytics'
+import type { ToolRunRow, UserRow } from '@iaa/db'
+import { noop } from 'es-toolkit'
+
+import { Refusal } from '../../http/refusal.ts'
+import type { Runtime } from '../../runtime.ts'
+import { ModelFailure, modelKind, writeWithModel } from '../assistant/index.ts'
+import type { CreditHold } from '../plans/index.ts'
+import type { ToolContext, ToolDefinition } from './definition.ts'
+import { findPreviousResult } from './history.ts'
+import type { NewRun } from './run-record.ts'
+import { beginRun, failRun, finishRun, recordFailure, recordResult, RepeatedRequest } from './run-record.ts'
+
+interface Work {
+  user: UserRow
+  account: Account
+  run: NewRun
+  perform: ToolDefinition['run']
+}
+
+interface Attempt {
+  /** Resolves once the run is on record as under way. A run that needs no model never is. */
+  begun: Promise<void>
+  /** This process has done its part. It has the row at hand only when it wrote the whole run in one step. */
+  ended: Promise<ToolRunRow | void>
+}
+
+function explain(runtime: Runtime, run: NewRun, error: unknown): string {
+  if (error instanceof ModelFailure || error instanceof Refusal)
+    return error.message
+  runtime.log.error({ err: error, toolId: run.toolId }, 'tool crashed')
+  return 'Something went wrong on our side.'
+}
+
+/**
+ * Works on a run in the background, so that it outlives its request. The credit is reserved at the first model call;
+ * a tool that makes none is stored and charged in one transaction.
+ */
+export function attemptRun(runtime: Runtime, { user, account, run, perform }: Work): Attempt {
+  const begun = Promise.withResolvers<void>()
+  let reservation: Promise<CreditHold> | undefined
+
+  const context: ToolContext = {
+    account,
+    now: run.createdAt.getTime(),
+    timeZone: user.timeZone,
+    inputs: run.inputs,
+    previous: () => findPreviousResult(runtime, run),
+    model: modelKind(runtime),
+    async write(request) {
+      await (reservation ??= beginRun(runtime, run))
+      begun.resolve()
+      return writeWithModel(runtime, { account, ...request, user })
+    },
+  }
+
+  async function work(): Promise<ToolRunRow | void> {
+    try {
+      const { isFree = false, ...result } = await perform(context)
+      return await (reservation ? finishRun(runtime, run, await reservation, result, isFree) : recordResult(runtime, run, result, isFree))
+    }
+    catch (error) {
+      if (reservation)
+        return failRun(runtime, run, await reservation, explain(runtime, run, error))
+      if (error instanceof Refusal || error instanceof RepeatedRequest)
+        throw error
+      return recordFailure(runtime, run, explain(runtime, run, error))
+    }
+  }
+
+  const ended = work().catch((error: unknown) => {
+    if (!(error instanceof RepeatedRequest))
+      throw error
+  })
+  // The request reports an error if it is still waiting. If it is not, the lease lapses and the sweep fails the run.
+  runtime.background.track(ended.catch(noop))
+  return { begun: begun.promise, ended }
+}

@@ -1,0 +1,60 @@
+import type { CustomTool, PaywallReason, PlanId } from '@iaa/contracts'
+import { explainPaywall, nameKey, PLANS, toToolFields } from '@iaa/contracts'
+import type { CustomToolRow, UserRow } from '@iaa/db'
+import { customTools } from '@iaa/db'
+import { eq } from 'drizzle-orm'
+
+import { invalidFields, needsUpgrade, notFound, Refusal } from '../../../http/refusal.ts'
+import type { Runtime } from '../../../runtime.ts'
+import { lockUser } from '../../users/index.ts'
+
+const AT_LIMIT: PaywallReason = { kind: 'limit', limit: 'customTools' }
+
+export type OwnedTool = CustomToolRow & { lock: PaywallReason | null }
+
+/** Oldest first. Those past the plan's limit, as after a downgrade, are locked. */
+export async function listCustomTools(runtime: Runtime, user: UserRow): Promise<OwnedTool[]> {
+  const rows = await runtime.db.select().from(customTools).where(eq(customTools.userId, user.id)).orderBy(customTools.position)
+  return rows.map((row, index) => ({ ...row, lock: index < PLANS[user.plan].customTools ? null : AT_LIMIT }))
+}
+
+export function pickTool(owned: OwnedTool[], id: string): OwnedTool {
+  const tool = owned.find(tool => tool.id === id)
+  if (!tool)
+    throw notFound('tool')
+  return tool
+}
+
+/** Refuses unless the plan allows working on the tool with this id, or on a new one. */
+export function checkRoom(owned: OwnedTool[], plan: PlanId, id?: string): void {
+  const isBarred = id === undefined ? owned.length >= PLANS[plan].customTools : pickTool(owned, id).lock
+  if (isBarred)
+    throw PLANS[plan].isFairUse ? new Refusal(409, 'fair_use_limit', explainPaywall(AT_LIMIT, plan)) : needsUpgrade(AT_LIMIT, plan)
+}
+
+/** Creates the tool, or with `id` replaces that one. The user's lock makes the limit and the name hold under simultaneous saves. */
+export function saveCustomTool(runtime: Runtime, userId: string, tool: CustomTool, id?: string): Promise<OwnedTool> {
+  return runtime.transaction(async () => {
+    const user = await lockUser(runtime, userId)
+    const owned = await listCustomTools(runtime, user)
+    checkRoom(owned, user.plan, id)
+    const values = { ...tool, nameKey: nameKey(tool.name), inputs: toToolFields(tool.inputs) }
+    const namesake = owned.find(other => other.nameKey === values.nameKey && other.id !== id)
+    if (namesake)
+      throw invalidFields({ name: `You already have a tool called “${namesake.name}”.` })
+
+    const [row] = id === undefined
+      ? await runtime.db.insert(customTools).values({ ...values, userId, createdAt: runtime.clock.now() }).returning()
+      : await runtime.db.update(customTools).set(values).where(eq(customTools.id, id)).returning()
+    runtime.realtime.changed(userId, 'tools')
+    return { ...row!, lock: null }
+  })
+}
+
+export function deleteCustomTool(runtime: Runtime, userId: string, id: string): Promise<void> {
+  return runtime.transaction(async () => {
+    const tool = pickTool(await listCustomTools(runtime, await lockUser(runtime, userId)), id)
+    await runtime.db.delete(customTools).where(eq(customTools.id, tool.id))
+    runtime.realtime.changed(userId, 'tools')
+  })
+}

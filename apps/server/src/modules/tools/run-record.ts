@@ -1,0 +1,93 @@
+import type { Result } from '@iaa/contracts'
+import type { ToolRunRow } from '@iaa/db'
+import { toolRuns } from '@iaa/db'
+import type { SQL } from 'drizzle-orm'
+import { and, eq, ne } from 'drizzle-orm'
+import { uniq } from 'es-toolkit'
+
+import type { Runtime } from '../../runtime.ts'
+import type { CreditHold } from '../plans/index.ts'
+import { chargeCredit, creditHasLapsed, holdCredit } from '../plans/index.ts'
+import { lockUser } from '../users/index.ts'
+
+// Each step here changes a run's row and its credit in one transaction, so neither is ever without the other.
+
+export type NewRun = Pick<ToolRunRow, 'userId' | 'requestId' | 'toolId' | 'toolName' | 'username' | 'inputs' | 'summary' | 'createdAt'>
+type RunKey = Pick<NewRun, 'userId' | 'requestId'>
+
+/** This request id is already under way or finished, perhaps in another process. */
+export class RepeatedRequest extends Error {}
+
+const isRun = ({ userId, requestId }: RunKey): SQL | undefined => and(eq(toolRuns.userId, userId), eq(toolRuns.requestId, requestId))
+
+export async function findRun(runtime: Runtime, key: RunKey): Promise<ToolRunRow | undefined> {
+  return (await runtime.db.select().from(toolRuns).where(isRun(key)))[0]
+}
+
+/** A retry takes over the row of the attempt that failed. A finished row is never replaced. */
+async function writeRow(runtime: Runtime, run: NewRun, state: Pick<ToolRunRow, 'status' | 'result' | 'failure'>): Promise<ToolRunRow> {
+  const values = { ...run, ...state }
+  const [made] = await runtime.db.insert(toolRuns)
+    .values(values)
+    .onConflictDoUpdate({ target: [toolRuns.userId, toolRuns.requestId], set: values, setWhere: ne(toolRuns.status, 'done') })
+    .returning({ id: toolRuns.id, position: toolRuns.position, isSaved: toolRuns.isSaved })
+  if (!made)
+    throw new RepeatedRequest()
+  runtime.realtime.changed(run.userId, 'tools')
+  return { ...values, ...made }
+}
+
+/** Stores a result that needed no model. */
+export function recordResult(runtime: Runtime, run: NewRun, result: Result, isFree: boolean): Promise<ToolRunRow> {
+  return runtime.transaction(async () => {
+    if (!isFree && !await chargeCredit(runtime, run.userId, run.requestId))
+      throw new RepeatedRequest()
+    return writeRow(runtime, run, { status: 'done', result, failure: null })
+  })
+}
+
+/** Stores the failure of a run that had reserved nothing. */
+export function recordFailure(runtime: Runtime, run: NewRun, failure: string): Promise<ToolRunRow> {
+  return writeRow(runtime, run, { status: 'failed', result: null, failure })
+}
+
+/** Reserves the credit and shows the run as under way, before the first model call. */
+export function beginRun(runtime: Runtime, run: NewRun): Promise<CreditHold> {
+  return runtime.transaction(async () => {
+    const hold = await holdCredit(runtime, run.userId, run.requestId)
+    if (!hold)
+      throw new RepeatedRequest()
+    await writeRow(runtime, run, { status: 'running', result: null, failure: null })
+    return hold
+  })
+}
+
+/** A result whose reservation has lapsed is dropped: the run already counts as failed, and may have been retried. */
+export function finishRun(runtime: Runtime, run: RunKey, hold: CreditHold, result: Result, isFree: boolean): Promise<void> {
+  return runtime.transaction(async () => {
+    await lockUser(runtime, run.userId)
+    if (isFree)
+      await hold.release()
+    else if (!await hold.charge())
+      return
+    await runtime.db.update(toolRuns).set({ status: 'done', result, failure: null }).where(isRun(run))
+    runtime.realtime.changed(run.userId, 'tools')
+  })
+}
+
+export async function failRun(runtime: Runtime, run: RunKey, hold: CreditHold, failure: string): Promise<void> {
+  await runtime.transaction(async () => {
+    await hold.release()
+    await failAbandonedRuns(runtime, run, failure)
+  })
+}
+
+/** Fails the runs, or the one run, that no living process is working on. */
+export async function failAbandonedRuns(runtime: Runtime, only?: RunKey, failure = 'This run was interrupted.'): Promise<void> {
+  const failed = await runtime.db.update(toolRuns)
+    .set({ status: 'failed', failure })
+    .where(and(eq(toolRuns.status, 'running'), only && isRun(only), creditHasLapsed(toolRuns.userId, toolRuns.requestId)))
+    .returning({ userId: toolRuns.userId })
+  for (const userId of uniq(failed.map(row => row.userId)))
+    runtime.realtime.changed(userId, 'tools', 'plans')
+}
