@@ -4,6 +4,7 @@ import { buyPlan } from '@iaa/driver/billing'
 import { connectInstagram } from '@iaa/driver/instagram'
 import { runTool } from '@iaa/driver/tools'
 import { generateAccount } from '@iaa/simulators/instagram'
+import { chunk } from 'es-toolkit'
 import { beforeEach, describe, expect, it } from 'vitest'
 
 import { refusalOf, serveForTests } from '../support/server.ts'
@@ -100,7 +101,7 @@ describe('runs', () => {
   it('previews for nothing, and tries a draft for one credit without saving it', async () => {
     const account = generateAccount({ seed: seed++, posts: 14 })
     const creator = await connected({ account })
-    expect(JSON.stringify(await creator.api('/tools/preview', { query: { scopes: 'profile,posts' } }))).toContain(account.profile.username)
+    expect(JSON.stringify(await creator.api('/tools/preview', { query: { scopes: ['profile', 'posts'] } }))).toContain(account.profile.username)
     expect([model.requests.length, await creditsUsed(creator)]).toEqual([0, 0])
 
     const { result, toolId } = await trial(creator)
@@ -114,6 +115,13 @@ describe('runs', () => {
     const { markdown } = (await trial(creator, { scopes: ['profile', 'posts'] })).result.blocks[0]
     expect(markdown).toContain('12,480 followers')
     expect(markdown).not.toContain('987,654')
+  })
+
+  it('finds a post to pick by words with a comma in them', async () => {
+    const account = generateAccount({ seed: seed++, posts: 5 })
+    account.posts[2].caption = 'Flour, water, salt'
+    const { items } = await (await connected({ account })).api('/ig/posts', { query: { search: 'flour, water' } })
+    expect(items).toMatchObject([{ id: account.posts[2].id }])
   })
 
   it('refuses a post from another account, uncharged', async () => {
@@ -155,16 +163,24 @@ describe('scopes', async () => {
   const toolCalls = querySchema.shape.ask.options
     .flatMap(ask => [{ ask }, { ask, metrics: ['likes'] }, { ask, metrics: ['reach', 'saves'] }, { ask, groupBy: 'hashtag' }])
     .map(input => ({ name: 'query_account', input }))
+  // A random id may hold a marker's digits by chance.
+  const withoutIds = value => JSON.stringify(value, (key, part) => /^(?:id|requestId|tool_call_id)$/.test(key) ? undefined : part)
   const subsets = scopeSchema.options.reduce((sets, scope) => sets.flatMap(set => [set, [...set, scope]]), [[]])
 
   it.each(subsets.map(scopes => [scopes]))('gives the model %j and nothing else, whatever the instructions and the model ask for', async (scopes) => {
-    model.script({ toolCalls })
     const withPost = scopes.includes('posts')
-    const { result } = await trial(creator, { instructions: GREEDY, scopes, inputs: withPost ? [{ label: 'Post', type: 'post' }] : [] }, { inputs: withPost ? { post: account.posts[0].id } : {} })
-    const preview = await creator.api('/tools/preview', { query: { scopes: scopes.join(',') } })
+    const results = []
+    // In several runs, since look-ups count towards a reply's token cap.
+    for (const some of chunk(toolCalls, 30)) {
+      model.script({ toolCalls: some })
+      results.push(await trial(creator, { instructions: GREEDY, scopes, inputs: withPost ? [{ label: 'Post', type: 'post' }] : [] }, { inputs: withPost ? { post: account.posts[0].id } : {} }))
+    }
+    const answeredLookUps = model.requests.flatMap(({ messages }) => messages.filter(({ role }) => role === 'tool'))
+    expect(answeredLookUps).toHaveLength(scopes.length > 0 ? toolCalls.length : 0)
+    const preview = await creator.api('/tools/preview', { query: { scopes } })
 
-    const received = JSON.stringify(model.requests)
-    const everything = received + JSON.stringify([result, preview])
+    const received = withoutIds(model.requests)
+    const everything = received + withoutIds([results, preview])
     for (const [scope, markers] of Object.entries(MARKERS)) {
       for (const marker of markers) {
         if (scopes.includes(scope))

@@ -8,7 +8,7 @@ import type { ReactNode } from 'react'
 import { Button, Icon, IconButton, Inline, Row, Section, Text } from '@/components'
 import { SPACE } from '@/theme'
 
-import { toolIcon } from './tool-icons'
+import { toolIcon } from './appearance'
 
 const BUILT_IN_GROUPS: [ToolGroup, string][] = [['analyze', 'Understand your account'], ['create', 'Create'], ['earn', 'Work with brands']]
 

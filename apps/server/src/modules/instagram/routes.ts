@@ -65,7 +65,8 @@ export function instagramRoutes(runtime: Runtime): AnyElysia {
       detail: { operationId: 'refreshInstagram', summary: 'Read the profile and the newest posts now' },
     })
     .get('/ig/posts', ({ user, query }) => searchPosts(runtime, user, query), {
-      query: pageQuerySchema.extend({ search: z.string().max(200).default('') }),
+      // Elysia splits a query value at its commas.
+      query: pageQuerySchema.extend({ search: z.preprocess(parts => Array.isArray(parts) ? parts.join(',') : parts, z.string().max(200)).default('') }),
       response: pageSchema(postCardSchema),
       detail: { operationId: 'listPosts', summary: 'List posts, newest first, or search their captions' },
     })

@@ -1,2 +1,1 @@
-export { offerTool } from './built-in/index.ts'
 export { findToolRunResult } from './history.ts'

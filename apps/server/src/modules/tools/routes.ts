@@ -11,7 +11,8 @@ import { deleteRun, listRuns, readRun, setRunSaved } from './history.ts'
 import { runTool, tryDraft } from './runner.ts'
 
 const params = z.object({ id: z.string() })
-const scopeList = z.string().default('').transform(list => list.split(',').map(scope => scope.trim()).filter(Boolean)).pipe(z.array(scopeSchema))
+// A query parameter arrives as a list only when it has several values.
+const scopeList = z.union([z.array(scopeSchema), scopeSchema.transform(scope => [scope])]).default([])
 
 export function toolRoutes(runtime: Runtime): AnyElysia {
   return signedInRoutes(runtime, 'tools')
@@ -27,7 +28,7 @@ export function toolRoutes(runtime: Runtime): AnyElysia {
     .get('/tools/preview', ({ user, query }) => previewTool(runtime, user, query.scopes), {
       query: z.object({ scopes: scopeList }),
       response: resultSchema,
-      detail: { operationId: 'previewTool', summary: 'Show, free, the data that these scopes (separated by commas) give the model' },
+      detail: { operationId: 'previewTool', summary: 'Show, free, the data that these scopes give the model' },
     })
     .post('/tools/try', ({ user, body }) => tryDraft(runtime, user, body), {
       body: trialRequestSchema,

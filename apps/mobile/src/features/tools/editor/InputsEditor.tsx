@@ -27,7 +27,7 @@ interface InputProps {
 
 /** The instructions' references to this input follow its label as it is retyped. */
 function LabelField({ form, index }: InputProps): ReactNode {
-  const { field: { ref, value, onChange, onBlur }, fieldState } = useController({ control: form.control, name: `inputs.${index}.label` })
+  const { field: { ref, value = '', onChange, onBlur }, fieldState } = useController({ control: form.control, name: `inputs.${index}.label` })
   const referredToAsRef = useRef(value)
 
   function rename(label: string): void {
@@ -72,7 +72,7 @@ function InputSettings({ form, index }: InputProps): ReactNode {
   return (
     <Column>
       <LabelField form={form} index={index} />
-      <ChooseOne label="Kind" options={TYPES} value={type.value} onChange={changeType} error={fieldState.error?.message} hint={type.value === 'post' ? 'You pick one of your posts each time.' : undefined} />
+      <ChooseOne label="Kind" options={TYPES} value={type.value!} onChange={changeType} error={fieldState.error?.message} hint={type.value === 'post' ? 'You pick one of your posts each time.' : undefined} />
       {type.value === 'choice' && <ChoicesField form={form} index={index} />}
       <Inline isSpread>
         <Text kind="label">Can be left empty</Text>

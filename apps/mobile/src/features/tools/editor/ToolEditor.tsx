@@ -20,7 +20,7 @@ import { refreshTopics } from '@/lib/query-client'
 
 import { EditorContent } from './EditorContent'
 import { ScopePreview } from './ScopePreview'
-import { openTrial } from './TrialScreen'
+import { openTrial } from './trial'
 
 interface Props {
   draftKey: string

@@ -1,28 +1,12 @@
-import type { CustomTool, ToolInputs } from '@iaa/contracts'
 import { toToolFields } from '@iaa/contracts'
-import { Redirect, router } from 'expo-router'
+import { Redirect } from 'expo-router'
 import type { ReactNode } from 'react'
-import { create } from 'zustand'
 
 import { tryTool } from '@/api'
-import { onSessionEnd } from '@/lib/session'
 
 import { firstValues } from '../run/first-values'
 import { RunPage } from '../run/RunPage'
-
-interface Trial {
-  draft: CustomTool
-  toolId?: string
-}
-
-// A draft is too long for an address, so it is handed over here. Its inputs are kept for the next try.
-const useTrial = create<{ trial: Trial | null, lastInputs: ToolInputs }>(() => ({ trial: null, lastInputs: {} }))
-onSessionEnd(() => useTrial.setState(useTrial.getInitialState()))
-
-export function openTrial(trial: Trial): void {
-  useTrial.setState({ trial })
-  router.push('/tools/try')
-}
+import { useTrial } from './trial'
 
 export function TrialScreen(): ReactNode {
   const { trial, lastInputs } = useTrial()

@@ -9,11 +9,11 @@ import { useIsOnline } from '@/lib/connectivity'
 import { goBack } from '@/lib/navigation'
 import { refreshTopics } from '@/lib/query-client'
 
+import { runTitle } from '../appearance'
 import { useTools } from '../queries'
 import { RunActions } from '../run/RunActions'
 import { RunOutcome } from '../run/RunOutcome'
 import { sendTo, useRun } from '../run/use-run'
-import { runTitle } from './RunRow'
 
 export function ResultScreen(): ReactNode {
   const { runId } = useLocalSearchParams<{ runId: string }>()

@@ -5,11 +5,7 @@ import type { ReactNode } from 'react'
 
 import { Icon, Inline, Row, StatusDot, Text } from '@/components'
 
-import { toolIcon } from '../tool-icons'
-
-export function runTitle({ toolId, toolName }: ToolRun): string {
-  return toolId === null ? `${toolName} (trial)` : toolName
-}
+import { runTitle, toolIcon } from '../appearance'
 
 /** Under its own tool, a run is named by its time instead. */
 export function RunRow({ run, isUnderItsTool }: { run: ToolRun, isUnderItsTool?: boolean }): ReactNode {

@@ -1,5 +1,4 @@
 import type { PostCard as Post } from '@iaa/contracts'
-import { keepPreviousData } from '@tanstack/react-query'
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down'
 import SearchX from 'lucide-react-native/icons/search-x'
 import X from 'lucide-react-native/icons/x'
@@ -10,8 +9,8 @@ import { useDebounce } from 'use-debounce'
 
 import { listPostsInfiniteOptions } from '@/api/@tanstack/react-query.gen'
 import { Button, Field, Icon, IconButton, Page, PagedList, PostCard, Tappable, Text, TextField, useInputStyles } from '@/components'
-import { usePagedQuery } from '@/lib/use-paged-query'
 import { onSessionEnd } from '@/lib/session'
+import { usePagedQuery } from '@/lib/use-paged-query'
 import { SPACE } from '@/theme'
 
 const TYPING_PAUSE_MS = 250
@@ -19,7 +18,7 @@ const TYPING_PAUSE_MS = 250
 function PostPicker({ onPick, onClose }: { onPick: (post: Post) => void, onClose: () => void }): ReactNode {
   const [typed, setTyped] = useState('')
   const [search] = useDebounce(typed.trim(), TYPING_PAUSE_MS)
-  const posts = usePagedQuery({ ...listPostsInfiniteOptions({ query: { search } }), placeholderData: keepPreviousData })
+  const posts = usePagedQuery(listPostsInfiniteOptions({ query: { search } }))
   return (
     <Modal statusBarTranslucent navigationBarTranslucent animationType="slide" aria-label="Choose a post" onRequestClose={onClose}>
       <Page kind="bare" title="Choose a post" scrolls={false} actions={<IconButton icon={X} label="Close" onPress={onClose} />}>

@@ -1,3 +1,4 @@
+import type { ToolRun } from '@iaa/contracts'
 import type { LucideIcon } from 'lucide-react-native'
 import Calculator from 'lucide-react-native/icons/calculator'
 import CalendarDays from 'lucide-react-native/icons/calendar-days'
@@ -20,4 +21,8 @@ const ICONS: Record<string, LucideIcon> = {
 
 export function toolIcon(toolId: string | null): LucideIcon {
   return ICONS[toolId ?? ''] ?? Wrench
+}
+
+export function runTitle({ toolId, toolName }: ToolRun): string {
+  return toolId === null ? `${toolName} (trial)` : toolName
 }

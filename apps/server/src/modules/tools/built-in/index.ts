@@ -1,0 +1,3 @@
+import type { ToolDefinition } from '../definition.ts'
+
+export const BUILT_IN_TOOLS: ToolDefinition[] = []
