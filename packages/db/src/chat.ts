@@ -12,8 +12,8 @@ export const chatThreads = pgTable('chat_threads', {
   userId: owner(),
   /** Null until the thread has a message. */
   title: text(),
-  /** The query behind the latest reply, which a follow-up such as "and the least?" changes. */
-  lastQuery: jsonb(),
+  /** What the question reader needs for a follow-up such as "and the least?". */
+  context: jsonb(),
   updatedAt: instant().notNull(),
 }, table => [index().on(table.userId, table.position), index().on(table.updatedAt).where(sql`${table.title} is null`)])
 export type ThreadRow = typeof chatThreads.$inferSelect

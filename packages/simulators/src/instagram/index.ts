@@ -11,6 +11,7 @@ import { pictureRoutes } from './pictures/routes.ts'
 import type { World } from './world.ts'
 
 export type { AccountFile } from './account-file.ts'
+export { accountFileSchema } from './account-file.ts'
 export { generateAccount } from './generate.ts'
 export type { AccessEnd } from './grants.ts'
 export { signRequest, TOKEN_PREFIX } from './grants.ts'

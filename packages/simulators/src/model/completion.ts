@@ -4,7 +4,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import type { Behaviour, ChatRequest, Cue } from './script.ts'
 
 const CANNED_TEXT = 'This is sample text from the stand-in model. A connected model would write its answer here, from the figures computed for your account.'
-const CHARACTERS_PER_PROMPT_TOKEN = 4
+const CHARACTERS_PER_TOKEN = 4
 
 export interface Performance {
   request: ChatRequest
@@ -37,7 +37,7 @@ export async function* perform({ request, cue, behaviour, signal, resumed }: Per
   const wanted = tokenise(cue.text ?? (toolCalls ? '' : CANNED_TEXT))
   const tokens = wanted.slice(0, behaviour.ignoresMaxTokens ? undefined : request.max_tokens)
   const pauseIndex = cue.pausesAfter === undefined ? -1 : tokenise(cue.pausesAfter).length
-  const callTokens = toolCalls ? tokenise(JSON.stringify(toolCalls)).length : 0
+  const callTokens = toolCalls ? Math.ceil(JSON.stringify(toolCalls).length / CHARACTERS_PER_TOKEN) : 0
 
   let dueAt = performance.now() + firstTokenMs
   async function spend(count: number): Promise<void> {
@@ -73,7 +73,7 @@ export async function* perform({ request, cue, behaviour, signal, resumed }: Per
 
   yield chunk({}, toolCalls ? 'tool_calls' : isReasoning || tokens.length < wanted.length ? 'length' : 'stop')
   if (request.stream_options?.include_usage && !behaviour.omitsUsage) {
-    const promptTokens = Math.ceil((request.prompt.length + JSON.stringify(request.tools ?? []).length) / CHARACTERS_PER_PROMPT_TOKEN)
+    const promptTokens = Math.ceil((request.prompt.length + JSON.stringify(request.tools ?? []).length) / CHARACTERS_PER_TOKEN)
     yield JSON.stringify({ choices: [], usage: { prompt_tokens: promptTokens, completion_tokens: tokens.length + callTokens } })
   }
   yield '[DONE]'

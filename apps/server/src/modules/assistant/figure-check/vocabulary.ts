@@ -60,11 +60,11 @@ export const QUALIFIER_SETS: RegExp[][] = [
   'mon tues wednes thurs fri satur sun'.split(' ').map(day => new RegExp(`\\b${day}days?\\b`, 'i')),
 ]
 
-const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|e|y|ust|t|tember|ober|ember)?\\.?'
+const MONTH = '(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)(?:uary|ruary|ch|il|ust|tember|ober|ember|[ety])?\\.?'
 
 /** Numbers that are no measurement: links, tags, dates, clock times, age bands, ordinals and list markers. */
 export const NOT_A_FIGURE = new RegExp([
-  'https?://\\S+|[#@][\\p{L}\\p{N}_]+|\\b[a-z]+\\d+[a-z\\d]*',
+  'https?://\\S+|[#@][\\p{L}\\p{N}_]+|\\b[a-z]+\\d[a-z\\d]*',
   `\\b${MONTH} \\d{1,2}(?![.,]?\\d|[%k])(?:, \\d{4})?|\\b(?:in|of|since|for|${MONTH}) 20[1-4]\\d\\b(?![.,]\\d| (?:likes|comments|saves|shares|views|followers))|\\b\\d{1,2} ${MONTH}(?![a-z])(?: \\d{4})?`,
   '\\d{4}-\\d\\d-\\d\\d|\\d{1,2}/\\d{1,2}(?:/\\d{2,4})?|\\d+[年月日時]',
   '(?:\\b\\d{1,2}(?::\\d\\d)?\\s?(?:[–-]|to|and)\\s?)?\\b\\d{1,2}(?::\\d\\d)?\\s?[ap]\\.?m\\b|\\b\\d{1,2}[:h]\\d\\d',

@@ -1,0 +1,84 @@
+import type { MessageRow } from '@iaa/db'
+import { chatMessages } from '@iaa/db'
+import type { SQL } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
+import { throttle } from 'es-toolkit'
+
+import type { Runtime } from '../../runtime.ts'
+import { perRuntime } from '../../runtime.ts'
+
+/** One attempt at one reply. */
+export type Attempt = Pick<MessageRow, 'id' | 'threadId' | 'userId' | 'attempt'>
+
+const DELTA_EVERY_MS = 80
+const LOOK_FOR_STOP_EVERY_MS = 1000
+
+const openRelays = perRuntime(() => new Set<Relay>())
+
+export function isUnderWay({ id, attempt }: Attempt): SQL {
+  return and(eq(chatMessages.id, id), eq(chatMessages.attempt, attempt), eq(chatMessages.status, 'sending'))!
+}
+
+/**
+ * Carries a reply's text to the user's apps. Each delta is stored before it is sent, so an app that reconnects
+ * misses nothing, and a write that finds no row is how any process learns of Stop or of a deleted thread.
+ */
+export class Relay implements Disposable {
+  /** What the user has been sent. */
+  shown = ''
+  readonly reply: Attempt
+  readonly interruption = new AbortController()
+  readonly #runtime: Runtime
+  readonly #sendSoon = throttle(() => void this.flush(), DELTA_EVERY_MS)
+  readonly #watch = setInterval(this.#sendSoon, LOOK_FOR_STOP_EVERY_MS)
+  #unsent = ''
+  #sending = Promise.resolve()
+
+  constructor(runtime: Runtime, reply: Attempt) {
+    this.#runtime = runtime
+    this.reply = reply
+    openRelays(runtime).add(this)
+  }
+
+  add(text: string): void {
+    this.#unsent += text
+    this.#sendSoon()
+  }
+
+  /** Text that could not be stored stays unsent, and goes with the next delta. */
+  flush(): Promise<void> {
+    this.#sending = this.#sending.then(() => this.#send()).catch(err => this.#runtime.log.warn({ err }, 'could not store a delta'))
+    return this.#sending
+  }
+
+  [Symbol.dispose](): void {
+    clearInterval(this.#watch)
+    this.#sendSoon.cancel()
+    openRelays(this.#runtime).delete(this)
+  }
+
+  async #send(): Promise<void> {
+    const { db, realtime } = this.#runtime
+    const { id, threadId, userId } = this.reply
+    const text = this.#unsent
+    const isWanted = and(isUnderWay(this.reply), eq(chatMessages.isStopped, false))
+    const [row] = text
+      ? await db.update(chatMessages).set({ text: this.shown + text, nextDelta: sql`${chatMessages.nextDelta} + 1` }).where(isWanted).returning({ nextDelta: chatMessages.nextDelta })
+      : await db.select({ nextDelta: chatMessages.nextDelta }).from(chatMessages).where(isWanted)
+    if (!row)
+      return this.interruption.abort()
+    if (text) {
+      this.#unsent = this.#unsent.slice(text.length)
+      this.shown += text
+      realtime.send(userId, 'delta', { threadId, messageId: id, index: row.nextDelta - 1, text })
+    }
+  }
+}
+
+/** Spares this process's own replies the wait for their next write. */
+export function interruptReplies(runtime: Runtime, isMeant: (reply: Attempt) => boolean): void {
+  for (const relay of openRelays(runtime)) {
+    if (isMeant(relay.reply))
+      relay.interruption.abort()
+  }
+}

@@ -1,0 +1,78 @@
+import type { QuestionContext } from '@iaa/analytics'
+import { note, starterQuestions } from '@iaa/analytics'
+import type { Block, Result } from '@iaa/contracts'
+import type { UserRow } from '@iaa/db'
+import { estimateTokenCount } from 'tokenx'
+
+import { Refusal } from '../../http/refusal.ts'
+import type { Runtime } from '../../runtime.ts'
+import type { Moment, Writing } from '../assistant/index.ts'
+import { ModelFailure, modelKind, writeWithModel, writingToResult } from '../assistant/index.ts'
+import { requireAccount } from '../instagram/index.ts'
+import type { CreditHold } from '../plans/index.ts'
+import { toolOffers, wayOnward } from './computed-reply.ts'
+import { readConversation } from './conversation.ts'
+import type { Attempt } from './relay.ts'
+import { Relay } from './relay.ts'
+import type { Outcome } from './settle.ts'
+import { INTERRUPTED, settleReply } from './settle.ts'
+
+export interface Assignment {
+  user: UserRow
+  reply: Attempt
+  credit: CreditHold
+  previous: QuestionContext | null
+}
+
+const TASK = `Reply to the creator's latest message. Put the answer first and keep it short, in plain markdown with no tables.
+For a question about their results, give the figure from the data. For advice, give at most three specific steps, each tied to something in the data. For a request to write something, write it in their voice, ready to use.`
+
+const SHOWN_EVIDENCE: Block['type'][] = ['posts', 'bars', 'line', 'heatmap', 'list']
+const CLAIMS_TO_ACT = /\b(?:I(?:['’]ve| have|['’]ll| will)?|has been|is now) (?:now |just )?(?:set (?:up|a|that|it)|scheduled?|remind|notify|alert|(?:send|sent) (?:you|it|the)|posted|published)\b/i
+
+/** The posts that the text names, and the first chart or list that was looked up for it. */
+function illustrate({ posts, lookedUp }: Writing): Block[] {
+  const found = lookedUp.filter(({ type }) => SHOWN_EVIDENCE.includes(type) && (type !== 'posts' || posts.length === 0)).slice(0, 1)
+  return [...posts.length > 0 ? [{ type: 'posts' as const, posts }] : [], ...found]
+}
+
+function present(writing: Writing, question: string, moment: Moment): Result {
+  const { blocks, followUps } = writing.answeredBy === 'stand-in'
+    ? wayOnward(moment)
+    : { blocks: illustrate(writing), followUps: starterQuestions(moment.account, moment.now, 3) }
+  const denial = CLAIMS_TO_ACT.test(writing.text) ? [note('Chat can\'t schedule, send or post, so nothing has been set up. Schedules and alerts are in Automations.', 'caution')] : []
+  return { ...writingToResult(writing, { blocks: [...denial, ...blocks, ...toolOffers(question)], evidence: [] }), followUps }
+}
+
+function stoppedOutcome(runtime: Runtime, shown: string): Outcome {
+  if (!shown)
+    return { failure: 'Stopped before the reply began.' }
+  const answeredBy = modelKind(runtime) === 'stand-in' ? 'stand-in' : 'model'
+  return { result: { blocks: [{ type: 'prose', markdown: shown }, note('You stopped this reply.')], evidence: [], answeredBy }, tokens: estimateTokenCount(shown) }
+}
+
+async function write(runtime: Runtime, { user, reply, previous }: Assignment): Promise<Outcome> {
+  using relay = new Relay(runtime, reply)
+  const { signal } = relay.interruption
+  try {
+    const [account, { question, history }] = await Promise.all([requireAccount(runtime, user), readConversation(runtime, reply)])
+    const writing = await writeWithModel(runtime, { user, account, task: TASK, request: question, history, previous, mayLookUp: true, signal, onText: text => relay.add(text) })
+    await relay.flush()
+    signal.throwIfAborted()
+    return { result: present(writing, question, { account, now: runtime.clock.now().getTime() }), tokens: writing.tokens }
+  }
+  catch (err) {
+    await relay.flush()
+    if (signal.aborted)
+      return stoppedOutcome(runtime, relay.shown)
+    if (err instanceof ModelFailure || err instanceof Refusal)
+      return { failure: err.message }
+    runtime.log.error({ err }, 'reply failed')
+    return { failure: INTERRUPTED }
+  }
+}
+
+/** Once the caller's transaction commits, the reply runs to its end and is stored, whatever becomes of the request or the socket. */
+export function startWrittenReply(runtime: Runtime, assignment: Assignment): void {
+  runtime.afterCommit(() => runtime.background.track(write(runtime, assignment).then(outcome => settleReply(runtime, assignment.reply, assignment.credit, outcome))))
+}
