@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto'
 
 import { chatMessages, ledger } from '@iaa/db'
 import { openSocket } from '@iaa/driver/creator'
-import { countBy, range } from 'es-toolkit'
 import { eq } from 'drizzle-orm'
+import { countBy, range } from 'es-toolkit'
 import { afterEach, describe, expect, it, vi } from 'vitest'
 
 import { chargeCredit } from '../../src/modules/plans/index.ts'

@@ -1,5 +1,5 @@
-import { scopeSchema, toPlainText } from '@iaa/contracts'
 import { querySchema } from '@iaa/analytics'
+import { scopeSchema, toPlainText } from '@iaa/contracts'
 import { generateAccount } from '@iaa/simulators/instagram'
 import { afterEach, describe, expect, it, vi } from 'vitest'
 
@@ -27,7 +27,7 @@ describe('a model\'s reply', () => {
     const { reply, deltas } = await chat.follow(async () => (await chat.send(`${chat.request} about my most commented post`)).reply)
 
     expect(chat.modelRequests()).toHaveLength(1)
-    expect(chat.modelRequests()[0].prompt).toMatch(/7,654 comments[^]*cold butter/)
+    expect(chat.modelRequests()[0].prompt).toMatch(/7,654 comments[\s\S]*cold butter/)
     expect(proseOf(reply)).toBe('“Midnight brioche” drew 7,654 comments and [unverified] shares. Try 3 posts a week.')
     expect(deltas.map(delta => delta.text).join('')).toBe(proseOf(reply))
     expect(reply.result.answeredBy).toBe('model')

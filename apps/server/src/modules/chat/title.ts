@@ -9,5 +9,5 @@ export function titleFrom(text: string): string {
   if (line.length <= LONGEST_TITLE)
     return line
   const opening = line.slice(0, characters.segment(line).containing(LONGEST_TITLE)!.index)
-  return `${opening.replace(/(?<=.{30})[\s,;:]+\S*$/, '')}…`
+  return `${opening.replace(/(?<=.{30})[\s,;:]+(?:[^\s,:;]\S*)?$/, '')}…`
 }
