@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { paywallReasonSchema } from './plans.ts'
+import { paywallReasonSchema, planIdSchema } from './plans.ts'
 import { resultSchema } from './result.ts'
 import { growthThresholdSchema, triggerInputSchema, triggerSchema } from './triggers.ts'
 import { instructionsSchema, nameSchema } from './validation.ts'
@@ -49,7 +49,7 @@ export type Automation = z.infer<typeof automationSchema>
 export const automationListSchema = z.object({
   builtIn: z.array(automationSchema),
   custom: z.array(automationSchema),
-  customLimit: z.int(),
+  plan: planIdSchema,
 }).meta({ id: 'AutomationList' })
 export type AutomationList = z.infer<typeof automationListSchema>
 
@@ -58,7 +58,7 @@ export const automationPreviewSchema = z.object({
   /** A schedule's next three runs, in the user's zone. */
   nextRuns: z.array(z.string()),
   /** What a threshold would have done over stored history. */
-  replay: z.object({ summary: z.string(), firedOn: z.array(z.string()), notes: z.array(z.string()) }).nullable(),
+  replay: z.object({ summary: z.string(), notes: z.array(z.string()) }).nullable(),
   forecast: z.object({ summary: z.string(), runsOut: z.boolean() }),
 }).meta({ id: 'AutomationPreview' })
 export type AutomationPreview = z.infer<typeof automationPreviewSchema>

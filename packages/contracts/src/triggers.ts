@@ -5,6 +5,8 @@ import { formatTimeOfDay, readAmount, readTimeOfDay } from './typed-input.ts'
 /** From Monday, which is weekday 1. */
 export const WEEKDAY_NAMES = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'] as const
 
+export const weekdaySchema = z.literal([1, 2, 3, 4, 5, 6, 7], 'Choose a day of the week.')
+
 const LARGEST_AMOUNT = 1_000_000_000
 
 export const watchedMetricSchema = z.enum(['followers', 'followerChange', 'engagementRate', 'likes', 'comments', 'reach', 'saves', 'daysSincePost'], 'Choose what to watch.')
@@ -63,7 +65,7 @@ function problemWith({ metric, op, value }: Threshold): string | undefined {
 /** A trigger as a person types it. */
 export const triggerInputSchema = z.discriminatedUnion('type', [
   z.object({ type: z.literal('daily'), time: timeSchema }),
-  z.object({ type: z.literal('weekly'), weekday: z.literal([1, 2, 3, 4, 5, 6, 7], 'Choose a day of the week.'), time: timeSchema }),
+  z.object({ type: z.literal('weekly'), weekday: weekdaySchema, time: timeSchema }),
   z.object({ type: z.literal('threshold'), metric: watchedMetricSchema, op: directionSchema, value: amountSchema }).superRefine((threshold, context) => {
     const message = problemWith(threshold)
     if (message)

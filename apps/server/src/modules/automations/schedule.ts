@@ -34,7 +34,7 @@ export function upcoming(schedule: Schedule, timeZone: string, now: number, last
 }
 
 export function nextOccurrence(schedule: Schedule, timeZone: string, now: number, last: Occurrence | null): Occurrence {
-  return upcoming(schedule, timeZone, now, last).next().value!
+  return upcoming(schedule, timeZone, now, last).take(1).toArray()[0]!
 }
 
 /** The latest occurrence at or before `now`, which is the only one that runs after downtime. */

@@ -1,0 +1,37 @@
+import type { AutomationRun, RunCause } from '@iaa/contracts'
+import { toPlainText } from '@iaa/contracts'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
+import type { ReactNode } from 'react'
+
+import { Button, Column, CopyButton, Inline, ResultView, Spinner, StatusDot, Text } from '@/components'
+import { ReportAction } from '@/features/report/ReportAction'
+
+import { RUN_STATUSES } from './looks'
+
+const CAUSES: Record<RunCause, string> = { schedule: 'On schedule', condition: 'Condition met', request: 'Started by you' }
+
+interface Props {
+  run: AutomationRun
+  /** What the creator can do about a run that was skipped or failed. */
+  remedy?: { label: string, onPress: () => void }
+  onAsk: () => void
+}
+
+export function AutomationRunContent({ run: { status, cause, summary, output, countsToQuota }, remedy, onAsk }: Props): ReactNode {
+  const { label, tone } = RUN_STATUSES[status]
+  if (status === 'queued' || status === 'running')
+    return <Spinner label={status === 'queued' ? 'Getting the latest from Instagram…' : 'Working it out…'} />
+  return (
+    <>
+      <Column gap="sm">
+        <StatusDot tone={tone} label={`${label} · ${CAUSES[cause]} · ${countsToQuota ? 'Counted as a run' : 'Not counted'}`} />
+        <Text role="heading" kind={status === 'done' ? 'title' : 'heading'}>{summary}</Text>
+      </Column>
+      {output && <ResultView result={output} actions={<><CopyButton kind="quiet" text={toPlainText(output)} /><ReportAction source="automation" result={output} /></>} />}
+      <Inline wraps>
+        {remedy && <Button {...remedy} style={{ flexGrow: 1 }} />}
+        {status === 'done' && <Button kind="secondary" icon={MessageCircle} label="Ask about this" onPress={onAsk} style={{ flexGrow: 1 }} />}
+      </Inline>
+    </>
+  )
+}

@@ -1,0 +1,36 @@
+import type { AutomationRun } from '@iaa/contracts'
+import { useQuery } from '@tanstack/react-query'
+import { router, useLocalSearchParams } from 'expo-router'
+import type { ReactNode } from 'react'
+
+import { getAutomationRunOptions } from '@/api/@tanstack/react-query.gen'
+import { Page, QueryState } from '@/components'
+import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
+
+import { AutomationRunContent } from './AutomationRunContent'
+
+// The socket announces a finished run; this covers a socket that is down.
+const POLL_MS = 3000
+
+function remedyFor({ problem, automationId }: AutomationRun): { label: string, onPress: () => void } | undefined {
+  if (problem === 'quota' || problem === 'plan')
+    return { label: 'See your plan', onPress: () => router.push('/plan') }
+  if (automationId && (problem === 'model' || problem === 'fault'))
+    return { label: 'Open the automation', onPress: () => router.dismissTo({ pathname: '/automations/[id]', params: { id: automationId } }) }
+}
+
+export function AutomationRunScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  const query = useQuery({
+    ...getAutomationRunOptions({ path: { id } }),
+    refetchInterval: ({ state }) => (state.data?.status === 'queued' || state.data?.status === 'running') && POLL_MS,
+  })
+  return (
+    <Page kind="detail" title={query.data?.name ?? 'Run'} subtitle={query.data?.dueOn} backTo="/automations">
+      {query.data?.problem === 'connection' && <ReconnectBanner />}
+      <QueryState query={query}>
+        {run => <AutomationRunContent run={run} remedy={remedyFor(run)} onAsk={() => router.push({ pathname: '/chat/new', params: { about: 'automationRun', id } })} />}
+      </QueryState>
+    </Page>
+  )
+}

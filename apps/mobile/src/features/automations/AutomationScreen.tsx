@@ -1,0 +1,25 @@
+import { useQuery } from '@tanstack/react-query'
+import { router, useLocalSearchParams } from 'expo-router'
+import SearchX from 'lucide-react-native/icons/search-x'
+import type { ReactNode } from 'react'
+
+import { listAutomationsOptions } from '@/api/@tanstack/react-query.gen'
+import { Notice, Page, QueryState } from '@/components'
+
+import { AutomationEditor } from './AutomationEditor'
+import { draftOf } from './draft'
+
+export function AutomationScreen(): ReactNode {
+  const { id } = useLocalSearchParams<{ id: string }>()
+  const list = useQuery(listAutomationsOptions())
+  const saved = list.data && [...list.data.builtIn, ...list.data.custom].find(automation => automation.id === id)
+  if (saved)
+    return <AutomationEditor key={id} draftKey={`automation:${id}`} initial={draftOf(saved)} saved={saved} />
+  return (
+    <Page kind="detail" title="Automation" backTo="/automations">
+      <QueryState query={list}>
+        {() => <Notice icon={SearchX} title="This automation was deleted" action={{ label: 'See your automations', onPress: () => router.dismissTo('/automations') }} />}
+      </QueryState>
+    </Page>
+  )
+}

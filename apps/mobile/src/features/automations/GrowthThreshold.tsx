@@ -1,0 +1,55 @@
+import { growthThresholdSchema } from '@iaa/contracts'
+import type { ReactNode } from 'react'
+import { useState } from 'react'
+import { TextInput } from 'react-native'
+
+import { Column, Inline, Text, useInputStyles } from '@/components'
+import { themedStyles } from '@/theme'
+
+const useStyles = themedStyles(palette => ({
+  // It covers the hairline of the row above, so that the two read as one.
+  strip: { marginTop: -1, paddingLeft: 34, paddingBottom: 12, borderBottomWidth: 1, borderColor: palette.hairline, backgroundColor: palette.content },
+  input: { width: 76, minHeight: 44, paddingHorizontal: 4, textAlign: 'center' },
+}))
+
+interface Props {
+  threshold: number
+  isEditable: boolean
+  onChange: (threshold: number) => void
+}
+
+/** Growth tracking's threshold, edited in place and saved when the field is left. */
+export function GrowthThreshold({ threshold, isEditable, onChange }: Props): ReactNode {
+  const styles = useStyles()
+  const input = useInputStyles()
+  const [typed, setTyped] = useState(String(threshold))
+  const [error, setError] = useState<string>()
+
+  function save(): void {
+    const parsed = growthThresholdSchema.safeParse(typed)
+    setError(parsed.error?.issues[0]?.message)
+    if (parsed.success && parsed.data !== threshold)
+      onChange(parsed.data)
+  }
+
+  return (
+    <Column gap="xs" style={styles.strip}>
+      <Inline wraps>
+        <Text kind="detail" tone="secondary">Alert me past</Text>
+        <TextInput
+          aria-label="Follower change that sets off an alert"
+          inputMode="numeric"
+          returnKeyType="done"
+          selectTextOnFocus
+          editable={isEditable}
+          value={typed}
+          onChangeText={setTyped}
+          onBlur={save}
+          style={[input.box, input.text, styles.input, error !== undefined && input.invalid]}
+        />
+        <Text kind="detail" tone="secondary">followers, up or down</Text>
+      </Inline>
+      {error ? <Text role="alert" kind="detail" tone="bad">{error}</Text> : null}
+    </Column>
+  )
+}

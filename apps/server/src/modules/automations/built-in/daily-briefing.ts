@@ -1,0 +1,134 @@
+import type { Account, Post, Sentence, Slot } from '@iaa/analytics'
+import { BEST_TIMES, bestTimes, countOf, DAY_MS, figure, FORMAT_NOUNS, formatHour, formatSigned, HOUR_MS, localTime, pluralOf, say, sayAll, sayAmount, sayChange, sayCount, settledPosts, SETTLING_DAYS, slotName, summarize } from '@iaa/analytics'
+import type { EvidenceStep } from '@iaa/contracts'
+import { minBy, upperFirst } from 'es-toolkit'
+
+import { chooseAdvice } from '../readings/advice.ts'
+import { dailyChange, dailyChangeStep, describeSpan, isAboutADay, normalDay } from '../readings/daily-change.ts'
+import { compareFirstDay } from '../readings/first-day.ts'
+import type { ListItem } from '../readings/wording.ts'
+import { listItem, namePost, postsBlock, sayGap } from '../readings/wording.ts'
+import type { BuiltIn, Report, Situation } from './definition.ts'
+
+const NEWS_FOR_DAYS = 3
+const PEERS = { most: 12, fewest: 4 }
+
+interface News {
+  sentence: Sentence
+  /** Its headline, and whether that is out of the ordinary. */
+  title?: string
+  standsOut?: boolean
+  evidence?: EvidenceStep[]
+  post?: Post
+}
+
+function followerNews(account: Account, now: number): News {
+  const total = figure('followers', 'followers', account.profile.followers)
+  const day = dailyChange(account, now)
+  if (!day)
+    return { sentence: say`You have ${sayCount(total, 'follower')}.` }
+  const span = describeSpan(day, account.timeZone)
+  const normal = isAboutADay(day) ? normalDay(account, now) : null
+  const standsOut = normal !== null && Math.abs(day.change - normal.change) > normal.spread
+  const verdict = normal && say`, ${standsOut ? `well ${day.change > normal.change ? 'above' : 'below'}` : 'close to'} your usual ${figure('normal day', 'followerChange', normal.change)} a day`
+  return {
+    sentence: day.change === 0 ? say`Your followers held at ${total} ${span}${standsOut && verdict}.` : say`You ${sayChange(day.change, 'net change')} ${span}${verdict}.`,
+    title: day.change === 0 ? 'Followers steady' : `${formatSigned(day.change)} ${pluralOf(Math.abs(day.change), 'follower')}`,
+    standsOut,
+    evidence: [dailyChangeStep(day, account.timeZone), ...normal ? [{ label: 'Usual day', detail: `The median change of the last ${normal.days} days` }] : []],
+  }
+}
+
+/** Earlier posts that have settled, of the same format when there are enough. */
+function peersOf(account: Account, post: Post, now: number): { posts: Post[], noun: string } {
+  const earlier = settledPosts(account.posts.slice(0, 100), now).filter(other => other.postedAt < post.postedAt && other.engagement !== null)
+  const alike = earlier.filter(other => other.mediaType === post.mediaType)
+  return alike.length >= PEERS.fewest ? { posts: alike.slice(0, PEERS.most), noun: FORMAT_NOUNS[post.mediaType] } : { posts: earlier.slice(0, PEERS.most), noun: 'post' }
+}
+
+function postNews(account: Account, post: Post, now: number): News {
+  const name = namePost(post, account, now)
+  if (post.engagement === null)
+    return { post, sentence: say`Instagram hides the counts of ${name}, so it can't be compared.` }
+  const age = now - post.postedAt
+  const has = say`${upperFirst(name)} has ${sayAmount(figure('likes + comments', 'engagement', post.engagement, { postId: post.id }), 'engagement')}`
+  const peers = peersOf(account, post, now)
+  if (peers.posts.length < PEERS.fewest)
+    return { post, sentence: say`${has}.` }
+
+  const usual = summarize(peers.posts, 'engagement', 'median', account).value!
+  const typical = figure(`typical ${peers.noun}`, 'engagement', Math.round(usual))
+  const evidence = [{ label: `Typical ${peers.noun}`, detail: `The median likes + comments of the ${countOf(peers.posts.length, peers.noun)} before it` }]
+  const isYoung = age < SETTLING_DAYS * DAY_MS
+  if (!isYoung || post.engagement > usual) {
+    const gap = sayGap(post.engagement, usual)
+    const standsOut = Math.abs(post.engagement - usual) > usual / 2
+    return { post, evidence, standsOut, title: `${name} is ${gap.text} your usual`, sentence: say`${has}, ${isYoung && 'already '}${gap} your typical ${peers.noun} (${typical}).` }
+  }
+  // A young post that trails finished ones is not behind: it is still collecting.
+  const firstDay = post.dayOne && compareFirstDay(account, post)
+  const pace = firstDay && firstDay.withReading === firstDay.counted && say` Its first day was ${sayGap(firstDay.value, firstDay.typical)} your usual first day.`
+  const hours = Math.floor(age / HOUR_MS)
+  return { post, evidence, title: `${name} is still collecting`, sentence: say`${has} ${hours < 1 ? 'in its first hour' : `after ${countOf(hours, 'hour')}`}; your typical ${peers.noun} ends at ${typical}.${pace}` }
+}
+
+function latestPostNews({ account, now, recentAdvice = [] }: Situation): News {
+  const [latest] = account.posts
+  if (!latest)
+    return { sentence: say`You have no posts yet.` }
+  const days = localTime(now, account.timeZone).day - latest.day
+  const isFirstBriefing = recentAdvice.length === 0
+  return now - latest.postedAt < NEWS_FOR_DAYS * DAY_MS || isFirstBriefing
+    ? postNews(account, latest, now)
+    : { sentence: say`Your last post was ${figure('days since the last post', 'days', days)} days ago.` }
+}
+
+function slotToday(account: Account, now: number): ListItem | null {
+  const { hasEnoughPosts, top, byBand } = bestTimes(account, now)
+  const { weekday, hour } = localTime(now, account.timeZone)
+  const basis = (slot: Slot): Sentence => say`${slot === top[0] ? 'Your best slot' : 'One of your best slots'}, going by ${figure(`posts on ${slotName(slot)}`, 'posts', slot.posts)} posts.`
+  const hoursUntil = (slot: Slot): number => ((slot.weekday - weekday) * 24 + slot.hour - hour + 168) % 168
+  const today = top.find(slot => hoursUntil(slot) < 24 - hour)
+  if (today)
+    return listItem(`Best time today: ${formatHour(today.hour)}`, basis(today))
+  const next = minBy(top, hoursUntil)
+  if (hasEnoughPosts && byBand.leader)
+    return listItem(`Best time of day: ${byBand.leader}`, next ? say`Your next top slot is ${slotName(next)}.` : say`It clearly led in the last ${String(BEST_TIMES.days)} days.`)
+  return next ? listItem(`Next best time: ${slotName(next)}`, basis(next)) : null
+}
+
+function headline(followers: News, post: News): string {
+  if (!followers.standsOut && !post.post)
+    return followers.title ? `A quiet day: ${followers.title.toLowerCase()}` : 'Your account today'
+  const parts = post.standsOut && !followers.standsOut ? [post.title] : [followers.title, post.title]
+  return upperFirst(parts.filter(Boolean).join(', and ')) || 'Your account today'
+}
+
+function report(situation: Situation): Report {
+  const { account, now, recentAdvice = [] } = situation
+  const followers = followerNews(account, now)
+  const post = latestPostNews(situation)
+  const advice = chooseAdvice(account, now, recentAdvice)
+  const slot = slotToday(account, now)
+  return {
+    title: headline(followers, post),
+    lead: sayAll(...(post.standsOut && !followers.standsOut ? [post, followers] : [followers, post]).map(({ sentence }) => sentence)),
+    blocks: [...postsBlock(post.post ? [post.post] : [], account), { type: 'list', isRanked: false, items: [...slot ? [slot] : [], advice.item] }],
+    evidence: [
+      ...[followers, post, advice].flatMap(({ evidence }) => evidence ?? []),
+      ...slot ? [{ label: 'Best time', detail: `Posts of the last ${BEST_TIMES.days} days, scored as in the Best posting times tool` }] : [],
+    ],
+    followUps: ['How many followers did I gain this month?', 'When should I post?'],
+    advice: advice.key,
+  }
+}
+
+export const dailyBriefing: BuiltIn = {
+  kind: 'briefing',
+  name: 'Daily briefing',
+  description: 'A 20-second read: your followers against a normal day, your latest post against its peers, the best time to post, and one thing to do.',
+  tier: 'core',
+  inboxKind: 'briefing',
+  defaults: { trigger: { type: 'daily', time: '08:00' } },
+  report,
+}

@@ -1,0 +1,45 @@
+import { DAY_MS, describeLeftOut, figure, followerChange, followerLineBlock, formatShortDay, localTime, note, rankPosts, say, sayAll, sayAmount, sayChange, sayCount, summarize } from '@iaa/analytics'
+
+import { chooseAdvice } from '../readings/advice.ts'
+import { postsBlock } from '../readings/wording.ts'
+import type { BuiltIn, Report, Situation } from './definition.ts'
+
+const WEEK_MS = 7 * DAY_MS
+
+function report({ account, now, recentAdvice = [] }: Situation): Report {
+  const weekEnding = (end: number): typeof account.posts => account.posts.filter(({ postedAt }) => postedAt > end - WEEK_MS && postedAt <= end)
+  const [posts, before] = [weekEnding(now), weekEnding(now - WEEK_MS)]
+  const average = summarize(posts, 'engagement', 'mean', account)
+  const averageBefore = summarize(before, 'engagement', 'mean', account).value
+  const growth = followerChange(account, { lastDays: 7 }, now)
+  const best = rankPosts(posts, 'engagement', account)[0]?.post
+  const line = followerLineBlock(account, now, 14)
+  const advice = chooseAdvice(account, now, recentAdvice)
+  const today = localTime(now, account.timeZone).day
+  return {
+    title: `Your week, ${formatShortDay(today - 7)} to ${formatShortDay(today)}`,
+    lead: sayAll(
+      say`You published ${sayCount(figure('posts this week', 'posts', posts.length), 'post')}, against ${figure('posts the week before', 'posts', before.length)} the week before${growth?.isWhole && say`, and ${sayChange(growth.change, 'change this week')}`}.`,
+      average.value !== null && say`On average a post got ${sayAmount(figure('average this week', 'engagement', average.value), 'engagement')}${averageBefore !== null && say`, against ${figure('average the week before', 'engagement', averageBefore)}`}.`,
+    ),
+    blocks: [
+      ...average.leftOut > 0 ? [note(describeLeftOut(average.leftOut, 'engagement'))] : [],
+      ...best ? [{ type: 'heading', text: 'Best post' } as const, ...postsBlock([best], account)] : [],
+      ...line ? [line] : [],
+      { type: 'list', isRanked: false, items: [advice.item] },
+    ],
+    evidence: [{ label: 'Period', detail: 'The last 7 days against the 7 before. Posts of the last two days are still collecting' }, ...advice.evidence ?? []],
+    followUps: ['Which format gets the most engagement?'],
+    advice: advice.key,
+  }
+}
+
+export const weeklyReview: BuiltIn = {
+  kind: 'weeklyReview',
+  name: 'Weekly review',
+  description: 'Early access. Your week against the one before: posts, engagement, followers, your best post, and one thing to try.',
+  tier: 'all',
+  inboxKind: 'report',
+  defaults: { trigger: { type: 'weekly', weekday: 1, time: '09:00' } },
+  report,
+}

@@ -1,0 +1,72 @@
+import type { Account } from '@iaa/analytics'
+import type { Threshold } from '@iaa/contracts'
+import { automations } from '@iaa/db'
+import { eq, sql } from 'drizzle-orm'
+
+import type { Runtime } from '../../runtime.ts'
+import { loadAccount, syncBeforeRun } from '../instagram/index.ts'
+import { lockUser } from '../users/index.ts'
+import { builtInOf } from './built-in/index.ts'
+import type { Entry } from './entries.ts'
+import { isActive, readEntries } from './entries.ts'
+import type { CheckJob, RunRequest } from './queues.ts'
+import { enqueueRuns } from './queues.ts'
+import { look, measure } from './thresholds.ts'
+import { pauseUntilConnected } from './timetable.ts'
+
+// A check looks at the account, and makes a run only when it finds something. It costs no quota.
+
+async function checkBuiltIn(runtime: Runtime, request: Omit<RunRequest, 'cause'>): Promise<void> {
+  const { entry: { automation, user }, postId } = request
+  const account = await loadAccount(runtime, user)
+  if (!account)
+    return
+  const now = runtime.clock.now().getTime()
+  const { isMet, finding } = builtInOf(automation.kind)!.check!({ account, now, threshold: automation.threshold, postId })
+  if (isMet)
+    await enqueueRuns(runtime, [{ ...request, cause: 'condition' }])
+  await runtime.db.update(automations).set({ lastCheck: { at: now, finding } }).where(eq(automations.id, automation.id))
+  runtime.realtime.changed(user.id, 'automations')
+}
+
+export async function checkOnSchedule(runtime: Runtime, { userId, automationId, dueAt }: CheckJob): Promise<void> {
+  const [entry] = await readEntries(runtime, userId, eq(automations.id, automationId))
+  if (!entry || !isActive(entry))
+    return
+  if (await syncBeforeRun(runtime, userId) === 'disconnected')
+    await pauseUntilConnected(runtime, userId, automationId)
+  else
+    await checkBuiltIn(runtime, { entry, occasion: `due:${dueAt}`, dueAt })
+}
+
+export async function checkAfterPost(runtime: Runtime, { userId, postId }: { userId: string, postId: string }): Promise<void> {
+  const entries = await readEntries(runtime, userId, sql`${automations.trigger}->>'type' = 'afterPost'`)
+  for (const entry of entries.filter(isActive))
+    await checkBuiltIn(runtime, { entry, occasion: `post:${postId}`, dueAt: runtime.clock.now().getTime(), postId })
+}
+
+async function checkThreshold(runtime: Runtime, entry: Entry, account: Account): Promise<void> {
+  const { id, trigger, watch: before } = entry.automation
+  const threshold = trigger as Threshold
+  const now = runtime.clock.now().getTime()
+  const reading = measure(threshold, account, now)
+  // A paused or locked one keeps watching, so that a crossing from that time does not fire later.
+  const { watch, fires } = look(threshold, before, reading, { account, now, mayFire: isActive(entry) })
+  await runtime.db.update(automations).set({ watch, lastCheck: { at: now, finding: reading?.display ?? 'no figure yet' } }).where(eq(automations.id, id))
+  if (fires)
+    await enqueueRuns(runtime, [{ entry, cause: 'condition', occasion: `crossing:${now}`, dueAt: now, postId: reading?.post?.id }])
+}
+
+/** Looks at each of the user's thresholds. The user's lock makes a crossing fire once, however many syncs report it. */
+export function checkThresholds(runtime: Runtime, userId: string): Promise<void> {
+  return runtime.transaction(async () => {
+    const user = await lockUser(runtime, userId)
+    const entries = await readEntries(runtime, userId, sql`${automations.trigger}->>'type' = 'threshold'`)
+    const account = entries.length > 0 && await loadAccount(runtime, user)
+    if (!account)
+      return
+    for (const entry of entries)
+      await checkThreshold(runtime, entry, account)
+    runtime.realtime.changed(userId, 'automations')
+  })
+}

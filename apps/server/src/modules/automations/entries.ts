@@ -1,0 +1,55 @@
+import type { PaywallReason, Schedule, Trigger } from '@iaa/contracts'
+import { LOWEST_PLAN_FOR_TIER, planIncludes, PLANS } from '@iaa/contracts'
+import type { AutomationRow, UserRow } from '@iaa/db'
+import { automations, users } from '@iaa/db'
+import type { SQL } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
+
+import { notFound } from '../../http/refusal.ts'
+import type { Runtime } from '../../runtime.ts'
+import { builtInOf } from './built-in/index.ts'
+
+/** An automation with all that decides whether it may run. */
+export interface Entry {
+  automation: AutomationRow
+  user: UserRow
+  /** How many of the user's custom automations are older. After a downgrade, the newest are the ones locked. */
+  olderCustoms: number
+}
+
+export const ENTRY_COLUMNS = {
+  automation: automations,
+  user: users,
+  olderCustoms: sql<number>`(select count(*)::int from ${automations} older where older.user_id = ${automations.userId} and older.kind = 'custom' and older.position < ${automations.position})`,
+}
+
+export function readEntries(runtime: Runtime, userId: string, where?: SQL): Promise<Entry[]> {
+  return runtime.db.select(ENTRY_COLUMNS)
+    .from(automations)
+    .innerJoin(users, eq(users.id, automations.userId))
+    .where(and(eq(automations.userId, userId), where))
+    .orderBy(automations.position)
+}
+
+export async function requireEntry(runtime: Runtime, userId: string, id: string): Promise<Entry> {
+  const [entry] = await readEntries(runtime, userId, eq(automations.id, id))
+  if (!entry)
+    throw notFound('automation')
+  return entry
+}
+
+/** Why the user's plan does not allow it, or null if it does. */
+export function lockOf({ automation, user, olderCustoms }: Entry): PaywallReason | null {
+  const builtIn = builtInOf(automation.kind)
+  if (builtIn)
+    return planIncludes(user.plan, builtIn.tier) ? null : { kind: 'tier', feature: builtIn.name, plan: LOWEST_PLAN_FOR_TIER[builtIn.tier] }
+  return olderCustoms < PLANS[user.plan].customAutomations ? null : { kind: 'limit', limit: 'customAutomations' }
+}
+
+export function isActive(entry: Entry): boolean {
+  return entry.automation.isEnabled && !lockOf(entry)
+}
+
+export function isSchedule(trigger: Trigger): trigger is Schedule {
+  return 'time' in trigger
+}

@@ -1,0 +1,75 @@
+import { formatDateTime, localTime } from '@iaa/analytics'
+import type { AutomationRun, AutomationRunSummary, Page, PageQuery, Result } from '@iaa/contracts'
+import type { AutomationRunRow, UserRow } from '@iaa/db'
+import { automationRuns } from '@iaa/db'
+import type { SQL } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns } from 'drizzle-orm'
+import { omit } from 'es-toolkit'
+
+import { readPage } from '../../database/paging.ts'
+import { notFound } from '../../http/refusal.ts'
+import type { Runtime } from '../../runtime.ts'
+
+const SUMMARY_COLUMNS = omit(getTableColumns(automationRuns), ['output'])
+
+function toSummary(row: Omit<AutomationRunRow, 'output'>, timeZone: string): AutomationRunSummary {
+  const { id, automationId, kind, name, cause, status, problem, summary, countsToQuota, dueAt, startedAt } = row
+  return { id, automationId, kind, name, cause, status, problem, summary, countsToQuota, dueAt: dueAt.toISOString(), dueOn: formatDateTime(dueAt, timeZone), startedAt: startedAt?.toISOString() ?? null }
+}
+
+function toRun(row: AutomationRunRow, timeZone: string): AutomationRun {
+  return { ...toSummary(row, timeZone), output: row.output }
+}
+
+async function findLatest(runtime: Runtime, userId: string, where: SQL | undefined): Promise<AutomationRunRow | undefined> {
+  const [row] = await runtime.db.select().from(automationRuns).where(and(eq(automationRuns.userId, userId), where)).orderBy(desc(automationRuns.position)).limit(1)
+  return row
+}
+
+export function listRuns(runtime: Runtime, user: UserRow, page: PageQuery): Promise<Page<AutomationRunSummary>> {
+  return readPage(runtime.db.select(SUMMARY_COLUMNS).from(automationRuns), {
+    position: automationRuns.position,
+    where: eq(automationRuns.userId, user.id),
+    page,
+    toItem: row => toSummary(row, user.timeZone),
+  })
+}
+
+export async function readAllRuns(runtime: Runtime, user: UserRow): Promise<AutomationRun[]> {
+  const rows = await runtime.db.select().from(automationRuns).where(eq(automationRuns.userId, user.id)).orderBy(automationRuns.position)
+  return rows.map(row => toRun(row, user.timeZone))
+}
+
+export async function findRunFor(runtime: Runtime, user: UserRow, automationId: string, occasion: string): Promise<AutomationRun | undefined> {
+  const row = await findLatest(runtime, user.id, and(eq(automationRuns.automationId, automationId), eq(automationRuns.occasion, occasion)))
+  return row && toRun(row, user.timeZone)
+}
+
+export async function getRun(runtime: Runtime, user: UserRow, id: string): Promise<AutomationRun> {
+  const row = await findLatest(runtime, user.id, eq(automationRuns.id, id))
+  if (!row)
+    throw notFound('run')
+  return toRun(row, user.timeZone)
+}
+
+/** A run's output, for "Ask about this". */
+export async function findAutomationRunResult(runtime: Runtime, userId: string, id: string): Promise<{ title: string, result: Result } | undefined> {
+  const row = await findLatest(runtime, userId, eq(automationRuns.id, id))
+  return row?.output ? { title: row.name, result: row.output } : undefined
+}
+
+export interface Briefing {
+  runId: string
+  title: string
+  body: Result
+  isToday: boolean
+  createdOn: string
+}
+
+export async function latestBriefing(runtime: Runtime, { id, timeZone }: UserRow): Promise<Briefing | null> {
+  const row = await findLatest(runtime, id, and(eq(automationRuns.kind, 'briefing'), eq(automationRuns.status, 'done')))
+  if (!row)
+    return null
+  const dayOf = (date: Date): number => localTime(date.getTime(), timeZone).day
+  return { runId: row.id, title: row.summary!, body: row.output!, isToday: dayOf(row.startedAt!) === dayOf(runtime.clock.now()), createdOn: formatDateTime(row.startedAt!, timeZone) }
+}

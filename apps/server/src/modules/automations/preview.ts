@@ -1,0 +1,49 @@
+import { localTime } from '@iaa/analytics'
+import type { AutomationPreview, CustomTrigger, Schedule } from '@iaa/contracts'
+import { describeTrigger } from '@iaa/contracts'
+import type { UserRow } from '@iaa/db'
+import { isEqual, partition } from 'es-toolkit'
+
+import type { Runtime } from '../../runtime.ts'
+import { loadAccount } from '../instagram/index.ts'
+import { readUsage } from '../plans/index.ts'
+import { builtInOf } from './built-in/index.ts'
+import type { Entry } from './entries.ts'
+import type { Demand } from './forecast.ts'
+import { forecastQuota, scheduledDemand } from './forecast.ts'
+import { formatMoment } from './moments.ts'
+import { replay } from './replay.ts'
+import { upcoming } from './schedule.ts'
+import { readTimetable } from './timetable.ts'
+
+const RUNS_LISTED = 3
+
+function onlyChecks({ automation }: Entry): boolean {
+  return builtInOf(automation.kind)?.check !== undefined
+}
+
+/** What a trigger would do if it were saved now, as a new automation or in place of `automationId`'s. */
+export async function previewTrigger(runtime: Runtime, user: UserRow, { trigger, automationId }: { trigger: CustomTrigger, automationId?: string }): Promise<AutomationPreview> {
+  const { timeZone } = user
+  const now = runtime.clock.now().getTime()
+  const [{ entries }, usage] = await Promise.all([readTimetable(runtime, user.id), readUsage(runtime, user)])
+  const [[edited], others] = partition(entries, ({ automation }) => automation.id === automationId)
+  const demandFrom = (first: number, { type }: Schedule): Demand => scheduledDemand(localTime(first, timeZone).day, type === 'daily' ? 1 : 7)
+  const demands = others.filter(entry => !onlyChecks(entry)).flatMap(({ automation }) => automation.nextRunAt ? [demandFrom(automation.nextRunAt.getTime(), automation.trigger as Schedule)] : [])
+  const forecastWith = (...own: Demand[]): AutomationPreview['forecast'] => forecastQuota([...demands, ...own], usage, now, timeZone)
+  const sentence = describeTrigger(trigger)
+
+  if (trigger.type === 'threshold') {
+    const account = await loadAccount(runtime, user)
+    const past = account && replay(trigger, account, now)
+    return { sentence, nextRuns: [], replay: past && { summary: past.summary, notes: past.notes }, forecast: forecastWith(() => past?.runsADay ?? 0) }
+  }
+  const last = edited && isEqual(edited.automation.trigger, trigger) ? edited.automation.lastOccurrence : null
+  const next = upcoming(trigger, timeZone, now, last).take(RUNS_LISTED).toArray()
+  return {
+    sentence,
+    nextRuns: next.map(({ at }) => formatMoment(at, now, timeZone)),
+    replay: null,
+    forecast: edited && onlyChecks(edited) ? forecastWith() : forecastWith(demandFrom(next[0]!.at, trigger)),
+  }
+}

@@ -1,0 +1,122 @@
+import type { Account } from '@iaa/analytics'
+import { dataAgeStep, note, say, sayAll } from '@iaa/analytics'
+import type { Block, InboxKind, Result, RunProblem, Threshold } from '@iaa/contracts'
+import { describeTrigger, scopeSchema } from '@iaa/contracts'
+import type { AutomationRow, AutomationRunRow, UserRow } from '@iaa/db'
+import { lowerFirst, retry, uniqBy } from 'es-toolkit'
+
+import type { Runtime } from '../../runtime.ts'
+import { gatherEvidence, ModelFailure, modelKind, writeWithModel, writingToResult } from '../assistant/index.ts'
+import { dailyBriefing } from './built-in/daily-briefing.ts'
+import type { BuiltIn, Report } from './built-in/definition.ts'
+import { builtInOf } from './built-in/index.ts'
+import { postsBlock } from './readings/wording.ts'
+import { measure } from './thresholds.ts'
+
+/** A built-in is complete without the model, so it waits only this long for better words. */
+const REWORDING_DEADLINE_MS = 60_000
+const REWORDING_TASK = 'You write the opening of a notification. Keep every figure exactly as it is written. Add no fact, advice, greeting or list.'
+const CUSTOM_TASK = 'The creator set up an automation with the instructions below, and it is running now. Carry them out for today: lead with the answer, in at most 150 words. They cannot reply, so ask nothing.'
+
+export interface Outcome {
+  kind: InboxKind
+  title: string
+  body: Result
+  advice?: string
+  failure?: { problem: RunProblem, summary: string }
+}
+
+interface Order {
+  run: AutomationRunRow
+  automation: AutomationRow
+  user: UserRow
+  account: Account
+  recentAdvice: string[]
+  /** The sync before this run failed, so the data is from an earlier one. */
+  isStale: boolean
+}
+
+function toResult({ lead, blocks, evidence, followUps }: Report): Result {
+  return { blocks: [lead, ...blocks], evidence, followUps, answeredBy: 'analyst' }
+}
+
+/** What Home shows until the first briefing has run. */
+export function previewBriefing({ account, now }: { account: Account, now: number }): { title: string, body: Result } {
+  const report = dailyBriefing.report({ account, now })
+  return { title: report.title, body: toResult(report) }
+}
+
+/** The model's opening is used only if it keeps every computed figure and gets none wrong. */
+async function reword(runtime: Runtime, user: UserRow, report: Report): Promise<Result> {
+  const computed = toResult(report)
+  const figures = report.lead.figures ?? []
+  if (modelKind(runtime) !== 'connected' || figures.length === 0)
+    return computed
+  const signal = AbortSignal.timeout(REWORDING_DEADLINE_MS)
+  const request = 'Say this to me in two or three warm, plain sentences, with the news first.'
+  const writing = await writeWithModel(runtime, { user, account: null, task: REWORDING_TASK, request, evidence: [report.lead], maxTokens: 160, signal }).catch((error: unknown) => {
+    if (!(error instanceof ModelFailure) && !signal.aborted)
+      throw error
+  })
+  const isFaithful = writing && !writing.isCut && writing.tally.corrected + writing.tally.withheld === 0 && figures.every(({ display }) => writing.text.includes(display))
+  return isFaithful ? { ...computed, ...writingToResult(writing, report) } : computed
+}
+
+async function produceBuiltIn(runtime: Runtime, builtIn: BuiltIn, { run, automation, user, account, recentAdvice }: Order): Promise<Outcome> {
+  const report = builtIn.report({ account, now: runtime.clock.now().getTime(), threshold: automation.threshold, postId: run.postId, recentAdvice })
+  return { kind: builtIn.inboxKind, title: report.title, advice: report.advice, body: await reword(runtime, user, report) }
+}
+
+function describeCrossing(threshold: Threshold, account: Account, now: number): Block[] {
+  const reading = measure(threshold, account, now)
+  return reading ? [sayAll(reading.sentence, say`You asked to hear ${lowerFirst(describeTrigger(threshold))}.`), ...postsBlock(reading.post ? [reading.post] : [], account)] : []
+}
+
+async function produceCustom(runtime: Runtime, { automation: { name, trigger, instructions }, user, account }: Order): Promise<Outcome> {
+  const now = runtime.clock.now().getTime()
+  const crossing = trigger.type === 'threshold' ? describeCrossing(trigger, account, now) : []
+  const outcome = (result: Result, ...after: Block[]): Outcome => ({ kind: trigger.type === 'threshold' ? 'alert' : 'report', title: name, body: { ...result, blocks: [...crossing, ...result.blocks, ...after] } })
+  const computed = (): Result => gatherEvidence({ account, now }, scopeSchema.options, instructions)
+  if (modelKind(runtime) === 'none')
+    return outcome(computed(), note('No AI model is connected, so these are the figures behind your instructions, without a written answer.'))
+
+  try {
+    const writing = await retry(
+      () => writeWithModel(runtime, { user, account, task: CUSTOM_TASK, request: instructions, evidence: crossing, mayLookUp: true }),
+      { retries: 1, delay: 500, shouldRetry: error => error instanceof ModelFailure && (error.kind === 'unreachable' || error.kind === 'empty') },
+    )
+    // The stand-in's words are only a sample, so the figures go first.
+    if (writing.answeredBy === 'stand-in')
+      return outcome({ ...computed(), answeredBy: 'stand-in' }, ...writingToResult(writing).blocks)
+    return outcome(writingToResult(writing, { blocks: writing.lookedUp.filter(({ type }) => type !== 'text'), evidence: [] }))
+  }
+  catch (error) {
+    if (!(error instanceof ModelFailure))
+      throw error
+    const summary = error.kind === 'ceiling' ? 'The AI model had reached this server\'s limit for the day.' : 'The AI model didn\'t answer.'
+    const failed = outcome(computed(), note(`${summary} These are the figures behind your instructions, without a written answer.`, 'caution'))
+    return { ...failed, failure: { problem: 'model', summary } }
+  }
+}
+
+export function faultOf(name: string): Outcome {
+  const summary = 'Something went wrong on our side.'
+  const body: Result = { blocks: [say`${summary} “${name}” will run again as usual, or you can run it now from Automations.`], evidence: [], answeredBy: 'analyst' }
+  return { kind: 'notice', title: `“${name}” couldn't finish`, body, failure: { problem: 'fault', summary } }
+}
+
+/** Works out a run's output. It writes nothing, so it can be repeated. */
+export async function produce(runtime: Runtime, order: Order): Promise<Outcome> {
+  const builtIn = builtInOf(order.automation.kind)
+  try {
+    const outcome = await (builtIn ? produceBuiltIn(runtime, builtIn, order) : produceCustom(runtime, order))
+    const age = dataAgeStep(order.account, runtime.clock.now().getTime())
+    const warning = order.isStale ? [note(`Instagram didn't answer, so this uses stored data. ${age.detail}.`, 'caution')] : []
+    const { blocks, evidence } = outcome.body
+    return { ...outcome, body: { ...outcome.body, blocks: [...blocks, ...warning], evidence: uniqBy([...evidence, age], step => step.label === age.label || step) } }
+  }
+  catch (err) {
+    runtime.log.error({ err, runId: order.run.id }, 'an automation run failed')
+    return faultOf(order.run.name)
+  }
+}

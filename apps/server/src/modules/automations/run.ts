@@ -1,0 +1,137 @@
+import { explainPaywall, PLANS } from '@iaa/contracts'
+import type { AutomationRunRow, UserRow } from '@iaa/db'
+import { automationRuns, automations, users } from '@iaa/db'
+import { and, eq, gte, inArray, sql } from 'drizzle-orm'
+
+import type { Runtime } from '../../runtime.ts'
+import { addNotice, deliver } from '../inbox/index.ts'
+import { loadAccount, syncBeforeRun } from '../instagram/index.ts'
+import { chargeRun, readUsage } from '../plans/index.ts'
+import { lockUser } from '../users/index.ts'
+import { checkThresholds } from './checks.ts'
+import type { Entry } from './entries.ts'
+import { ENTRY_COLUMNS, lockOf } from './entries.ts'
+import type { Outcome } from './produce.ts'
+import { faultOf, produce } from './produce.ts'
+import type { RunJob } from './queues.ts'
+import { pauseUntilConnected } from './timetable.ts'
+
+// A job may be repeated, even beside a worker that was given up for dead. So each step below changes
+// the run only while it is unfinished, in the same transaction as its charge or its delivery.
+
+const IS_UNFINISHED = inArray(automationRuns.status, ['queued', 'running'])
+const ADVICE_REMEMBERED = 14
+
+interface Work extends Omit<Entry, 'automation'> {
+  run: AutomationRunRow
+  automation: Entry['automation'] | null
+  recentAdvice: string[]
+  hasThresholds: boolean
+}
+
+async function loadWork(runtime: Runtime, runId: string): Promise<Work | undefined> {
+  const [work] = await runtime.db
+    .select({
+      ...ENTRY_COLUMNS,
+      run: automationRuns,
+      recentAdvice: sql<string[]>`array_remove(array(
+        select advice from ${automationRuns} earlier where earlier.user_id = ${users.id} and earlier.kind = ${automationRuns.kind} and earlier.status = 'done'
+        order by earlier.position desc limit ${ADVICE_REMEMBERED}), null)`,
+      hasThresholds: sql<boolean>`exists (select from ${automations} other where other.user_id = ${users.id} and other.trigger->>'type' = 'threshold')`,
+    })
+    .from(automationRuns)
+    .innerJoin(users, eq(users.id, automationRuns.userId))
+    .leftJoin(automations, eq(automations.id, automationRuns.automationId))
+    .where(and(eq(automationRuns.id, runId), IS_UNFINISHED))
+  return work
+}
+
+/** False if the run had already finished. */
+async function updateUnfinished(runtime: Runtime, { id }: AutomationRunRow, change: Partial<AutomationRunRow>): Promise<boolean> {
+  const updated = await runtime.db.update(automationRuns).set(change).where(and(eq(automationRuns.id, id), IS_UNFINISHED)).returning({ id: automationRuns.id })
+  return updated.length > 0
+}
+
+/** Ends a run that cannot go ahead. One that an earlier try has already charged is a failure instead, since it counts. */
+async function skip(runtime: Runtime, run: AutomationRunRow, reason: Pick<AutomationRunRow, 'problem' | 'summary'>): Promise<void> {
+  await runtime.db.update(automationRuns)
+    .set({ ...reason, status: sql`case when ${automationRuns.countsToQuota} then 'failed' else 'skipped' end` })
+    .where(and(eq(automationRuns.id, run.id), IS_UNFINISHED))
+  runtime.realtime.changed(run.userId, 'automations')
+}
+
+async function skipForQuota(runtime: Runtime, run: AutomationRunRow, user: UserRow): Promise<void> {
+  const { period, resetsOn, automationRuns: { limit } } = await readUsage(runtime, user)
+  const isExplained = await runtime.db.$count(automationRuns, and(eq(automationRuns.userId, user.id), eq(automationRuns.quotaPeriod, period), gte(automationRuns.quotaLimit, limit))) > 0
+  const summary = `You had used all ${limit} of this month's automation runs.`
+  await updateUnfinished(runtime, run, { status: 'skipped', problem: 'quota', summary, startedAt: null, countsToQuota: false, quotaPeriod: period, quotaLimit: limit })
+  runtime.realtime.changed(user.id, 'automations')
+  if (isExplained)
+    return
+  const { name, isFairUse } = PLANS[user.plan]
+  await addNotice(runtime, {
+    userId: user.id,
+    occasion: `runs-used-up:${period}:${limit}`,
+    title: 'You\'ve used this month\'s automation runs',
+    text: `“${run.name}” was skipped because you've used all ${limit} runs that ${name} includes each month. Automations start again by themselves on ${resetsOn}${isFairUse ? '' : ', or as soon as you upgrade'}. Skipped runs don't count.`,
+  })
+}
+
+/** Charges the run and marks it as running. False if it is not to go on. */
+function start(runtime: Runtime, run: AutomationRunRow): Promise<boolean> {
+  return runtime.transaction(async () => {
+    const user = await lockUser(runtime, run.userId)
+    if (!await updateUnfinished(runtime, run, { status: 'running', countsToQuota: true, startedAt: run.startedAt ?? runtime.clock.now() }))
+      return false
+    const { outcome } = await chargeRun(runtime, user.id, run.id)
+    if (outcome === 'exhausted')
+      await skipForQuota(runtime, run, user)
+    return outcome !== 'exhausted'
+  })
+}
+
+function finish(runtime: Runtime, { run, automation }: Work, { kind, title, body, advice, failure }: Outcome): Promise<void> {
+  return runtime.transaction(async () => {
+    await lockUser(runtime, run.userId)
+    const ending = failure ? { status: 'failed' as const, ...failure } : { status: 'done' as const, summary: title, advice }
+    if (!await updateUnfinished(runtime, run, { ...ending, output: body }))
+      return
+    await deliver(runtime, { userId: run.userId, occasion: `run:${run.id}`, runId: run.id, kind, title, body }, automation?.delivery ?? 'inapp')
+    runtime.realtime.changed(run.userId, 'automations', 'home')
+  })
+}
+
+export async function performRun(runtime: Runtime, { runId }: RunJob): Promise<void> {
+  const work = await loadWork(runtime, runId)
+  if (!work)
+    return
+  const { run, user, automation } = work
+  if (!automation)
+    return skip(runtime, run, { problem: 'deleted', summary: 'The automation was deleted before its turn came.' })
+  const lock = lockOf({ ...work, automation })
+  if (lock)
+    return skip(runtime, run, { problem: 'plan', summary: explainPaywall(lock, user.plan) })
+
+  if (run.status === 'queued')
+    runtime.metrics.runLateness.observe((runtime.clock.now().getTime() - run.dueAt.getTime()) / 1000)
+  const sync = await syncBeforeRun(runtime, user.id)
+  const account = sync !== 'disconnected' && await loadAccount(runtime, user)
+  if (!account) {
+    await pauseUntilConnected(runtime, user.id, automation.id)
+    return skip(runtime, run, { problem: 'connection', summary: 'Instagram wasn\'t connected, so there was nothing to read.' })
+  }
+  if (!await start(runtime, run))
+    return
+  if (run.cause === 'request')
+    runtime.realtime.changed(user.id, 'automations')
+  if (work.hasThresholds && run.cause !== 'condition')
+    await checkThresholds(runtime, user.id)
+  await finish(runtime, work, await produce(runtime, { ...work, automation, account, isStale: sync === 'stale' }))
+}
+
+/** Ends a run whose every try was cut short. Like any failed run, it counts. */
+export async function abandonRun(runtime: Runtime, { runId }: RunJob): Promise<void> {
+  const work = await loadWork(runtime, runId)
+  if (work && await start(runtime, work.run))
+    await finish(runtime, work, faultOf(work.run.name))
+}
