@@ -21,16 +21,16 @@ describe('the preview', () => {
     expect(weekly.nextRuns.map(run => run.replace(/\s/g, ' '))).toEqual(['Tomorrow, 9:30 PM', 'Tue, Mar 9, 9:30 PM', 'Tue, Mar 16, 9:30 PM'])
     expect(weekly.forecast).toEqual({ runsOut: false, summary: expect.stringContaining('about 34 of your 100 runs') })
 
-    // 52 runs are left, and three a day are needed from the 2nd.
-    await creator.spend(48)
+    // 15 runs are left, and three a day are needed from the 2nd.
+    await creator.spend(85)
     const saved = await creator.create({ trigger: daily('09:00') })
-    expect((await preview(creator, daily('10:00'))).forecast).toEqual({ runsOut: true, summary: expect.stringContaining('run out on the 19th') })
-    expect((await preview(creator, daily('10:00'), saved.id)).forecast.summary).toContain('run out on the 28th')
+    expect((await preview(creator, daily('10:00'))).forecast).toEqual({ runsOut: true, summary: expect.stringContaining('run out on the 7th') })
+    expect((await preview(creator, daily('10:00'), saved.id)).forecast.summary).toContain('run out on the 9th')
 
     await creator.create({ name: 'Another', trigger: daily('10:00') })
     while (!(await creator.runs()).some(run => run.status === 'skipped'))
       await advanceTo('11:00')
-    expect(server.runtime.clock.now().getUTCDate()).toBe(19)
+    expect(server.runtime.clock.now().getUTCDate()).toBe(7)
   })
 
   it('replays a threshold over stored history', async () => {

@@ -1,5 +1,5 @@
-import * as fc from 'fast-check'
 import { memoize } from 'es-toolkit'
+import * as fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 
 import { latestOccurrence, nextOccurrence, upcoming } from './schedule.ts'
