@@ -7,7 +7,7 @@ import { automationKit, textOf } from './support.ts'
 
 const server = await serveForTests()
 const { instagram, model } = server.simulators
-const { advanceTo, newCreator, useModel } = automationKit(server)
+const { advanceTo, newCreator, setModel } = automationKit(server)
 
 it('starts with what the plan allows, and refuses the rest', async () => {
   const creator = await newCreator()
@@ -47,7 +47,7 @@ describe('the daily briefing', () => {
     const computed = (await creator.runNow(briefing)).output
     expect(computed.answeredBy).toBe('analyst')
 
-    useModel('connected')
+    setModel('connected')
     model.script({ text: `Good news first. ${computed.blocks[0].text}` }, { text: 'You have 77,777 followers!' }, { text: 'What a lovely day.' }, { failure: 'serverError' })
     expect((await creator.runNow(briefing)).output).toMatchObject({ answeredBy: 'model', blocks: { 0: { markdown: expect.stringContaining('Good news first') } } })
     for (const _ of range(3))

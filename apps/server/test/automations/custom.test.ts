@@ -7,7 +7,7 @@ import { automationKit, textOf } from './support.ts'
 
 const server = await serveForTests({ at: '2027-03-01T00:00:00Z' })
 const { instagram, model } = server.simulators
-const { advanceTo, newCreator, useModel } = automationKit(server)
+const { advanceTo, newCreator, setModel } = automationKit(server)
 
 const daily = time => ({ type: 'daily', time })
 const threshold = (metric, op, value) => ({ type: 'threshold', metric, op, value })
@@ -92,7 +92,7 @@ it('writes with the model, and delivers the computed evidence without one', asyn
   await server.advance(6 * HOUR)
   const saved = await creator.create()
 
-  useModel('connected')
+  setModel('connected')
   model.script({ when: saved.instructions, text: 'People had a lot to say: 777 comments.' })
   expect(textOf((await creator.runNow(saved)).output)).toMatch(/^People had a lot to say: 777 comments\./)
 

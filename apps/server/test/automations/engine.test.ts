@@ -15,7 +15,7 @@ import { automationKit, textOf } from './support.ts'
 
 const server = await serveForTests({ at: '2027-03-01T00:00:00Z' })
 const { runtime, simulators: { instagram, model, push } } = server
-const { advanceTo, newCreator, useModel } = automationKit(server)
+const { advanceTo, newCreator, setModel } = automationKit(server)
 
 /** Starts the quota tests early in a month, so that no reset falls inside them. */
 async function advanceToNextMonth() {
@@ -148,7 +148,7 @@ describe('the quota', () => {
 
   it('counts a failed run once, however often it was tried', async () => {
     const creator = await newCreator({ plan: 'pro' })
-    useModel('connected')
+    setModel('connected')
     model.script({ failure: 'serverError', times: 2 })
     const run = await creator.runNow(await creator.create())
     expect(run).toMatchObject({ status: 'failed', problem: 'model', summary: 'The AI model didn\'t answer.', countsToQuota: true })

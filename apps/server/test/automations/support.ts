@@ -56,7 +56,7 @@ export function automationKit(server) {
   }
 
   /** For one test, the server has a real model (which the simulator plays) or none. */
-  function useModel(kind) {
+  function setModel(kind) {
     const { model } = runtime.services
     runtime.services.model = kind === 'none' ? null : { ...model, isStandIn: false }
     onTestFinished(() => {
@@ -65,5 +65,5 @@ export function automationKit(server) {
     })
   }
 
-  return { advanceTo, newCreator, useModel }
+  return { advanceTo, newCreator, setModel }
 }

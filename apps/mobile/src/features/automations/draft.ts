@@ -19,7 +19,7 @@ export interface AutomationDraft {
   delivery: AutomationDelivery
 }
 
-export const draftSchema = z.custom<AutomationDraft>().pipe(automationInputSchema)
+export const draftSchema = z.preprocess((draft: AutomationDraft) => draft, automationInputSchema)
 
 const triggerDraftSchema = z.object({
   type: z.enum(['daily', 'weekly', 'threshold']).catch('daily'),

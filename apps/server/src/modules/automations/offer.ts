@@ -13,7 +13,7 @@ const TIME = /(?:\bat\s+|@\s*)(noon|midday|midnight|\d{1,2}(?:[:.]\d\d)?(?:\s*[a
 /** Words that ask for something later. "Show me my likes on Mondays" asks for it now. */
 const ASKS_FOR_LATER = /\b(?:(?:send|email|text|message|remind|notify|alert|ping|warn|update|brief)\s+me|let me know|(?:set up|create|make|add|schedule)\s+an?\s+(?:\w+\s+)?(?:automation|alert|reminder|report|summary|recap|briefing))\b/i
 const COMMAND = /^(?:tell|show|give|list|write|draft|suggest|summari[sz]e|check|report|compare|review|find|send|i want|i['’]d like)\b/i
-const CONDITION = /\b(?:(?:tell|notify|alert|ping|warn|message|text|email|remind|nudge)\s+me|let me know|(?:an?|the)\s+(?:alert|notification|reminder))(?:\s+\S+){0,3}?\s+(?:when(?:ever)?|if|once|as soon as)\b(.+)|^(?:when(?:ever)?|if|once|as soon as)\b(.+?),?\s+(?:please\s+)?(?:(?:tell|notify|alert|ping|warn|message|send|remind|nudge)\s+me|let me know)\b/
+const CONDITION = /\b(?:(?:tell|notify|alert|ping|warn|message|text|email|remind|nudge)\s+me|let me know|(?:an?|the)\s+(?:alert|notification|reminder))(?:\s+\S+){0,3}?\s+(?:when(?:ever)?|if|once|as soon as)\b(.+)|^(?:when(?:ever)?|if|once|as soon as)\b(.+?)\b(?:(?:tell|notify|alert|ping|warn|message|send|remind|nudge)\s+me|let me know)\b/
 const ASKS_ABOUT_PAST = /\b(?:did|was|were|had|got|have i|has|ever|should|would|could|will|is (?:good|bad|normal|enough))\b/
 const FALLING = /\b(?:below|under|drops?|falls?|dips?|less than|fewer than)\b/
 
@@ -43,7 +43,7 @@ function readSchedule(text: string): Request | null {
     return null
   const instructions = tidy(text.replace(REPEAT, ' ').replace(/\b(?:daily|weekly|nightly)\b(?=\s*(?:$|[,.?]|at\b))/i, ' ').replace(TIME, ' '))
   const leadsWithSchedule = tidy(text.slice(0, repeat.index).replace(TIME, '')) === ''
-  const isPlainlyRecurring = /^(?:every|each|once|everyday)/i.test(repeat[0])
+  const isPlainlyRecurring = /^(?:every|each|once)/i.test(repeat[0])
   const isRequest = ASKS_FOR_LATER.test(text)
     ? isPlainlyRecurring || leadsWithSchedule || TIME.test(text) || REPEAT_AS_WORD.test(text) || /\bremind\b/i.test(text)
     : COMMAND.test(instructions) && (leadsWithSchedule || /^every (?:morning|evening|night)/i.test(repeat[0]) || (isPlainlyRecurring && TIME.test(text)))
@@ -61,7 +61,7 @@ function readSchedule(text: string): Request | null {
 function watchedIn(condition: string, value: number): Omit<Threshold, 'type'> | null {
   const op = FALLING.test(condition) ? 'below' : 'above'
   const postMetric = (['likes', 'comments', 'saves'] as const).find(metric => condition.includes(metric))
-  if (/\b(?:haven't|have not|don't|not|without|since)\b.*\bpost/.test(condition))
+  if (/\b(?:haven't|have not|don't|not|without|since) .*post/.test(condition))
     return { metric: 'daysSincePost', op: 'above', value: /\bweeks?\b/.test(condition) ? value * 7 : value }
   if (condition.includes('engagement'))
     return { metric: 'engagementRate', op, value }
