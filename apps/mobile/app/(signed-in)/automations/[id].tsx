@@ -1,1 +1,0 @@
-export { AutomationScreen as default } from '@/features/automations/AutomationScreen'

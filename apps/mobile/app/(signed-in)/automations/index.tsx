@@ -1,1 +1,0 @@
-export { AutomationsScreen as default } from '@/features/automations/AutomationsScreen'

@@ -1,1 +1,0 @@
-export { NewAutomationScreen as default } from '@/features/automations/NewAutomationScreen'

@@ -1,1 +1,0 @@
-export { AutomationRunScreen as default } from '@/features/automations/AutomationRunScreen'
