@@ -1,8 +1,11 @@
 import type { ChatMessage, Exchange, Page } from '@iaa/contracts'
 import type { InfiniteData, QueryKey } from '@tanstack/react-query'
 
-import { listMessagesInfiniteQueryKey } from '@/api/@tanstack/react-query.gen'
+import { getThreadQueryKey, listMessagesInfiniteQueryKey, listThreadsInfiniteQueryKey } from '@/api/@tanstack/react-query.gen'
 import { queryClient } from '@/lib/query-client'
+
+/** The key of the mutation that sends a message. */
+export const SENDING = ['sendMessage']
 
 type History = InfiniteData<Page<ChatMessage>>
 
@@ -20,6 +23,13 @@ export function addExchange({ question, reply }: Exchange): void {
   // A read that is under way may have been answered before the message was stored.
   if (queryClient.isFetching({ queryKey }) > 0)
     void queryClient.invalidateQueries({ queryKey })
+  // The thread has moved to the top of the list, and its first message gives it a title.
+  void queryClient.invalidateQueries({ queryKey: listThreadsInfiniteQueryKey() })
+  void queryClient.invalidateQueries({ queryKey: getThreadQueryKey({ path: { id: question.threadId } }) })
+}
+
+export function findMessage(threadId: string, messageId: string): ChatMessage | undefined {
+  return queryClient.getQueryData<History>(historyKey(threadId))?.pages.flatMap(page => page.items).find(item => item.id === messageId)
 }
 
 /** Answers can arrive out of order, so a finished reply is never replaced. */

@@ -1,13 +1,14 @@
-import type { ChatMessage } from '@iaa/contracts'
-import { useQuery } from '@tanstack/react-query'
-import { omit } from 'es-toolkit'
+import type { ChatEvents, ChatMessage } from '@iaa/contracts'
+import { notifyManager, useQuery } from '@tanstack/react-query'
+import { noop, omit } from 'es-toolkit'
 import { create } from 'zustand'
 
 import { getMessage } from '@/api'
+import { queryClient, refreshTopics } from '@/lib/query-client'
 import { onSessionEnd } from '@/lib/session'
 import { socket } from '@/lib/socket'
 
-import { updateMessage } from './message-cache'
+import { findMessage, SENDING, updateMessage } from './message-cache'
 
 const CHECK_EVERY_MS = { withSocket: 5000, withoutSocket: 1000 }
 
@@ -16,15 +17,23 @@ const useDeltas = create<Record<string, Record<number, string>>>(() => ({}))
 
 async function readReply(id: string): Promise<ChatMessage['status']> {
   const { data: reply } = await getMessage({ path: { id }, throwOnError: true })
-  updateMessage(reply)
+  // In one batch, so that the streamed text stays on screen until the finished reply replaces it.
+  notifyManager.batch(() => {
+    updateMessage(reply)
+    if (reply.status !== 'sending')
+      notifyManager.schedule(() => useDeltas.setState(deltas => omit(deltas, [id]), true))
+  })
   return reply.status
 }
 
-async function finish({ messageId }: { messageId: string }): Promise<void> {
+function finish({ threadId, messageId }: ChatEvents['done']): void {
+  const known = findMessage(threadId, messageId)
   // If this read fails, the check in useStreamedText makes another.
-  const status = await readReply(messageId).catch(() => 'sending')
-  if (status !== 'sending')
-    useDeltas.setState(deltas => omit(deltas, [messageId]), true)
+  if (known && known.status !== 'done')
+    readReply(messageId).catch(noop)
+  // Unless it has overtaken our own request, an unknown reply was asked for on another device.
+  if (!known && queryClient.isMutating({ mutationKey: SENDING }) === 0)
+    void refreshTopics('chat')
 }
 
 socket.on('delta', ({ messageId, index, text }) => useDeltas.setState(deltas => ({ [messageId]: { ...deltas[messageId], [index]: text } })))

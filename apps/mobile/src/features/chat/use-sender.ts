@@ -6,10 +6,9 @@ import { useRef } from 'react'
 
 import { createThread, sendMessage } from '@/api'
 import { openPaywall } from '@/lib/paywall'
-import { refreshTopics } from '@/lib/query-client'
 
 import { NEW_CHAT, readDraft, writeDraft } from './drafts'
-import { addExchange, startHistory } from './message-cache'
+import { addExchange, SENDING, startHistory } from './message-cache'
 
 export interface Sender {
   /** Whose draft the composer shows. */
@@ -42,6 +41,7 @@ export function useSender(threadId: string | undefined, onSent?: (exchange: Exch
   }
 
   const sending = useMutation<Exchange, Pick<ErrorBody, 'message' | 'paywall'>, string>({
+    mutationKey: SENDING,
     mutationFn: deliver,
     onSuccess: (exchange, text) => {
       unconfirmedRef.current = null
@@ -49,7 +49,6 @@ export function useSender(threadId: string | undefined, onSent?: (exchange: Exch
       const draft = readDraft(place)
       if (draft.startsWith(text))
         writeDraft(place, draft.slice(text.length).trimStart())
-      void refreshTopics('plans')
     },
     // A suggestion that was refused lands in the composer too, ready to be sent again.
     onError: (_error, text) => writeDraft(place, readDraft(place) || text),
