@@ -13,7 +13,7 @@ import { selectFor, withWorking } from './selection.ts'
 const FORMULA = `Each post scores (likes + comments + saves) ÷ followers at the time. A slot is a weekday and hour in your time zone, scores the mean of its posts, and needs at least ${BEST_TIMES.fewestInSlot}`
 
 /** "Sunday at 7 pm" */
-export function slotName({ weekday, hour }: Slot): string {
+export function slotName({ weekday, hour }: Pick<Slot, 'weekday' | 'hour'>): string {
   return `${weekdayName(weekday)} at ${formatHour(hour)}`
 }
 

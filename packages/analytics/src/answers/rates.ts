@@ -1,19 +1,16 @@
 import type { Block, Figure } from '@iaa/contracts'
-import { memoize } from 'es-toolkit'
 
 import type { Account } from '../account.ts'
 import type { EngagementRate } from '../formulas/engagement-rate.ts'
 import { engagementRate, RATE_POSTS } from '../formulas/engagement-rate.ts'
-import type { Currency, Deliverable } from '../formulas/price.ts'
+import type { Deliverable } from '../formulas/price.ts'
 import { DELIVERABLES, priceRange } from '../formulas/price.ts'
 import { note } from '../present/evidence.ts'
 import { excerptOf, figure } from '../present/figures.ts'
-import { formatNumber, formatRate } from '../present/numbers.ts'
+import { formatMoney, formatNumber, formatRate } from '../present/numbers.ts'
 import { say, sayAll, sayCount, sayList } from '../present/say.ts'
 import type { Answer, Asked } from './selection.ts'
 import { ANSWER, postsBlock, selectFor, withWorking } from './selection.ts'
-
-const moneyFormat = memoize((currency: Currency) => new Intl.NumberFormat('en-US', { style: 'currency', currency, maximumFractionDigits: 0 }))
 
 function noRateAnswer(account: Account, subject: string): Answer {
   const reason = account.profile.followers === 0 ? 'you have no followers yet' : 'it needs at least one recent post with a like count'
@@ -46,7 +43,7 @@ export function answerPrice(asked: Asked): Answer {
   if (!reading)
     return noRateAnswer(account, 'price')
   const { followers } = account.profile
-  const money = (label: string, value: number, more?: Partial<Figure>): Figure => figure(label, 'price', value, { display: moneyFormat(currency).format(value), ...more })
+  const money = (label: string, value: number, more?: Partial<Figure>): Figure => figure(label, 'price', value, { display: formatMoney(value, currency), ...more })
   const sayRange = (item: Deliverable, rate: number, more?: Partial<Figure>): ReturnType<typeof say> => {
     const { low, high } = priceRange(followers, rate, item)
     return say`${money(`${item}, low end`, low, more)}–${money(`${item}, high end`, high, more)} for a ${item}`

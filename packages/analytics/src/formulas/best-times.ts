@@ -33,6 +33,8 @@ export interface BestTimes {
   top: Slot[]
   /** Every slot that has a post, best first. */
   slots: Slot[]
+  /** The score of each post that has one. */
+  scores: Map<Post, number>
   byBand: Pattern
   byWeekday: Pattern
 }
@@ -69,6 +71,7 @@ export function bestTimes(account: Account, now: number, pool: Post[] = account.
     leftOut: posts.length - scores.size,
     top: hasEnoughPosts ? slots.filter(slot => slot.posts >= BEST_TIMES.fewestInSlot).slice(0, BEST_TIMES.slots) : [],
     slots,
+    scores,
     byBand: findPattern(scores, 'timeOfDay'),
     byWeekday: findPattern(scores, 'weekday'),
   }

@@ -29,3 +29,10 @@ export function formatSigned(value: number, format: (size: number) => string = f
 export function formatMultiple(ratio: number): string {
   return `${upToDecimals(ratio < 2 ? 2 : 1).format(ratio)}×`
 }
+
+const moneyFormat = memoize((currency: string) => memoize((digits: number) => new Intl.NumberFormat('en-US', { style: 'currency', currency, minimumFractionDigits: digits, maximumFractionDigits: digits })))
+
+/** "€1,164" */
+export function formatMoney(amount: number, currency: string, decimals = 0): string {
+  return moneyFormat(currency)(decimals).format(amount)
+}

@@ -1,3 +1,13 @@
 import type { ToolDefinition } from '../definition.ts'
+import { bestPostingTimes } from './best-posting-times.ts'
+import { brandOutreach } from './brand-outreach.ts'
+import { captionGenerator } from './caption-generator.ts'
+import { postPerformance } from './post-performance.ts'
+import { profileAudit } from './profile-audit.ts'
+import { rateCalculator } from './rate-calculator.ts'
+import { weeklyContentPlan } from './weekly-content-plan.ts'
 
-export const BUILT_IN_TOOLS: ToolDefinition[] = []
+export { offerTool } from './offer.ts'
+
+/** In the order that the Tools screen shows them. */
+export const BUILT_IN_TOOLS: ToolDefinition[] = [profileAudit, bestPostingTimes, postPerformance, captionGenerator, weeklyContentPlan, rateCalculator, brandOutreach]

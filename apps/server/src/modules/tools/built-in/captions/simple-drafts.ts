@@ -1,0 +1,25 @@
+import type { Voice } from '@iaa/analytics'
+import { detectLanguage } from '@iaa/analytics'
+import { range, upperFirst } from 'es-toolkit'
+
+import type { Tone } from './tones.ts'
+
+const ENGLISH_ENDINGS = ['What do you think?', 'Save this for later.', 'Send this to someone who\'d like it.']
+// The app's own language, since these are instructions to the creator.
+const BLANKS = ['[The detail that stood out most]', '[How it started, and how it turned out]', '[A question for your followers]']
+
+/** Drafts put together without a model, each run of three as different as can be. Outside English only the creator's own words are used. */
+export function simpleDrafts(topic: string, tone: Tone, voice: Voice | null): string[] {
+  const subject = topic.replace(/[.。\s]+$/, '')
+  const isEnglish = ((detectLanguage(subject) ?? voice?.language)?.code ?? 'en') === 'en'
+  const ownOpening = voice?.opener ? `${voice.opener}\n%` : '%'
+  const { openings, lines } = isEnglish ? tone : { openings: [ownOpening, '%', ownOpening], lines: BLANKS }
+  const endings = [...voice?.signOffs ?? [], ...isEnglish ? ENGLISH_ENDINGS : []]
+  const emoji = voice && voice.emojiCount > 0 ? voice.favouriteEmoji : []
+  return range(9).map((index) => {
+    const round = Math.floor(index / 3)
+    const opening = upperFirst(openings[index % 3]!.replace('%', () => subject))
+    const parts = [[opening, emoji[index % emoji.length]].filter(Boolean).join(' '), lines[(index + round) % 3], endings[(index + round * 2) % 3]]
+    return parts.filter(Boolean).join(voice?.paragraphs === 1 ? '\n' : '\n\n')
+  })
+}

@@ -1,0 +1,58 @@
+import { coverageStep, findFindings, readBio, say, sayAll } from '@iaa/analytics'
+
+import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
+import { bioSection } from './audit/bio.ts'
+import { measureCadence, sayCadence } from './shared/cadence.ts'
+import type { Audit } from './audit/fixes.ts'
+import { findFixes } from './audit/fixes.ts'
+import { audienceSection, blindSpots, changesSection, formatSection, scoreboard, strengthsSection, trendSection } from './audit/sections.ts'
+import { recentPosts } from './shared/habits.ts'
+import { item, list, report, section } from './shared/report.ts'
+
+const LEADS = ['I found nothing to fix.', 'One fix matters most:', 'Two fixes matter most:', 'These three fixes matter most:']
+
+async function run(context: ToolContext): Promise<ToolOutcome> {
+  const { account, now } = context
+  const audit: Audit = { account, now, findings: findFindings(account, now), bio: readBio(account), cadence: measureCadence(account, now) }
+  const allFixes = findFixes(audit)
+  const fixes = allFixes.slice(0, 3)
+  const previous = await context.previous()
+  const bio = await bioSection(context, audit.bio)
+  return report(context, {
+    answer: [
+      say`${LEADS[fixes.length]}`,
+      list(fixes.map(({ title, evidence, action }) => item(title, sayAll(evidence, action))), true),
+      { type: 'figures', figures: scoreboard(audit) },
+    ],
+    sample: recentPosts(account),
+    detail: [
+      ...previous ? changesSection(audit, allFixes, previous) : [],
+      ...strengthsSection(audit, fixes),
+      ...bio.blocks,
+      ...section('Cadence', sayCadence(audit.cadence)),
+      ...formatSection(account),
+      ...trendSection(audit),
+      ...audienceSection(audit),
+      ...section('What I could not see', blindSpots(account)),
+    ],
+    nextStep: `${fixes[0]?.action.replace(' below', ' above') ?? 'Keep going as you are.'} Run another audit in a month to see what changed.`,
+    evidence: [
+      { label: 'Ranking', detail: 'An empty profile or a silence comes first, then patterns that your own results prove, then rules of thumb' },
+      ...audit.findings.flatMap(finding => finding.evidence),
+      { label: 'Bio', detail: 'Checked for words that also appear in your captions and hashtags, and for common English phrases' },
+      coverageStep(account),
+    ],
+    answeredBy: bio.isWritten ? 'model' : 'analyst',
+    followUps: ['What is working for me?', 'When should I post?'],
+  })
+}
+
+export const profileAudit: ToolDefinition = {
+  id: 'profile-audit',
+  name: 'Profile audit',
+  description: 'The three fixes that matter most, with the evidence',
+  group: 'analyze',
+  tier: 'basic',
+  inputs: [],
+  run,
+}

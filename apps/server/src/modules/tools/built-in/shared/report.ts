@@ -1,0 +1,58 @@
+import type { Account, Post, Sentence } from '@iaa/analytics'
+import { countOf, dataAgeStep, formatSpan, note, postCard } from '@iaa/analytics'
+import type { Block, BlockOf, EvidenceStep, Result } from '@iaa/contracts'
+import { compact, lowerFirst, uniq, uniqBy } from 'es-toolkit'
+
+import type { ToolContext, ToolOutcome } from '../../definition.ts'
+
+export type Part = Block | false | null | undefined
+export type Item = BlockOf<'list'>['items'][number]
+
+export const ANSWER = { isAnswer: true }
+
+interface Report extends Pick<ToolOutcome, 'isFree' | 'isUnavailable' | 'followUps'> {
+  answer: Part[]
+  /** The posts that the result rests on. */
+  sample: Post[]
+  detail?: Part[]
+  nextStep: string
+  evidence: EvidenceStep[]
+  answeredBy?: Result['answeredBy']
+}
+
+function describeSample(posts: Post[]): string {
+  const days = posts.map(post => post.day)
+  return posts.length === 0 ? 'No posts to go on' : `Based on ${countOf(posts.length, 'post')}, ${formatSpan({ first: Math.min(...days), last: Math.max(...days) })}`
+}
+
+/** The shape that every built-in tool's result has: the answer, what it rests on, the detail, and one next step. */
+export function report({ account, now }: ToolContext, { answer, sample, detail = [], nextStep, evidence, answeredBy = 'analyst', ...rest }: Report): ToolOutcome {
+  const age = dataAgeStep(account, now)
+  const basis = note(`${describeSample(sample)} · ${lowerFirst(age.detail.replace(/ \(.*/, ''))}`)
+  return {
+    ...rest,
+    blocks: compact([...answer, basis, ...detail, ...section('Next step', { type: 'text', text: nextStep })]),
+    evidence: uniqBy([...evidence, age], step => step.label + step.detail),
+    answeredBy,
+  }
+}
+
+/** Nothing at all when it would be empty. */
+export function section(heading: string, ...parts: Part[]): Block[] {
+  const blocks = compact(parts)
+  return blocks.length > 0 ? [{ type: 'heading', text: heading }, ...blocks] : []
+}
+
+export function item(title: string, { text, figures }: Sentence): Item {
+  return { title, detail: text, figures }
+}
+
+export function list(items: (Item | false | null | undefined)[], isRanked = false): Part {
+  const present = compact(items)
+  return present.length > 0 && { type: 'list', isRanked, items: present }
+}
+
+export function cards(account: Account, posts: (Post | null | undefined)[], metrics?: Parameters<typeof postCard>[2]): Part {
+  const present = uniq(compact(posts))
+  return present.length > 0 && { type: 'posts', posts: present.map(post => postCard(post, account, metrics)) }
+}
