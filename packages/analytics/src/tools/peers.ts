@@ -2,7 +2,7 @@ import { median } from 'es-toolkit'
 import { quantile } from 'simple-statistics'
 
 import type { Account, Post } from '../account.ts'
-import { SETTLING_DAYS, settledPosts } from '../formulas/trend.ts'
+import { settledPosts, SETTLING_DAYS } from '../formulas/trend.ts'
 import { DAY_MS } from '../local-time.ts'
 
 export const PEERS = { fewest: 3, most: 12 }

@@ -12,17 +12,17 @@ function mentions(caption: string, word: string): boolean {
 }
 
 /** Captioned posts that share words with a subject, closest first and then by engagement. Rare words count for more. */
-export function postsAbout(account: Account, subject: string): Post[] {
+export function postsAbout(account: Account, subject: string, pool: Post[] = account.posts): Post[] {
   const language = measureVoice(account)?.language ?? null
-  const matches = uniq(wordsOf(subject)).filter(word => isContentWord(word, language)).slice(0, 20).map(word => new Set(account.posts.filter(post => mentions(post.foldedCaption, word))))
+  const matches = uniq(wordsOf(subject)).filter(word => isContentWord(word, language)).slice(0, 20).map(word => new Set(pool.filter(post => mentions(post.foldedCaption, word))))
   return uniq(matches.flatMap(posts => [...posts]))
-    .map(post => ({ post, closeness: sum(matches.map(posts => posts.has(post) ? Math.log(1 + account.posts.length / posts.size) : 0)) }))
+    .map(post => ({ post, closeness: sum(matches.map(posts => posts.has(post) ? Math.log(1 + pool.length / posts.size) : 0)) }))
     .sort((a, b) => b.closeness - a.closeness || (b.post.engagement ?? -1) - (a.post.engagement ?? -1))
     .map(({ post }) => post)
 }
 
-/** Captions to learn from: those on the subject first, then the recent ones that did best. */
+/** Recent captions to learn from, since a voice changes: those on the subject first, then those that did best. */
 export function exampleCaptions(account: Account, subject: string, count: number): Post[] {
   const best = (measureVoice(account)?.sample ?? []).toSorted((a, b) => (b.engagement ?? -1) - (a.engagement ?? -1))
-  return uniq([...postsAbout(account, subject), ...best]).slice(0, count)
+  return uniq([...postsAbout(account, subject, best), ...best]).slice(0, count)
 }

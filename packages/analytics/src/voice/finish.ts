@@ -18,11 +18,16 @@ export function fitWithin(text: string, limit: number): string {
   return (ending.length > limit / 2 ? ending : whole.replace(/\s\S{0,20}$/, '')).trim()
 }
 
-/** True when the words differ by less than a fifth, whatever the hashtags, emoji and punctuation. */
-export function isSameCaption(a: string, b: string): boolean {
-  const [first, second] = [wordingOf(bodyOf(a)), wordingOf(bodyOf(b))]
-  const tolerance = Math.max(first.length, second.length) / 5
-  return Math.abs(first.length - second.length) <= tolerance && distance(first, second) <= tolerance
+/** Makes a test for whether a caption's words differ by less than a fifth from one of these, whatever the hashtags, emoji and punctuation. */
+export function repeatsOneOf(captions: string[]): (caption: string) => boolean {
+  const known = captions.map(caption => wordingOf(bodyOf(caption)))
+  return (caption) => {
+    const wording = wordingOf(bodyOf(caption))
+    return known.some((other) => {
+      const tolerance = Math.max(wording.length, other.length) / 5
+      return other !== '' && Math.abs(wording.length - other.length) <= tolerance && distance(wording, other) <= tolerance
+    })
+  }
 }
 
 /** A line lifted from an example states that post's facts. Sign-offs are meant to be reused. */

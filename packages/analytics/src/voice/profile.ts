@@ -1,5 +1,5 @@
 import { visibleLength } from '@iaa/contracts'
-import { median, uniq } from 'es-toolkit'
+import { median, partition, uniq } from 'es-toolkit'
 
 import type { Account, Post } from '../account.ts'
 import { HASHTAG_PATTERN } from '../captions.ts'
@@ -59,6 +59,7 @@ function measure({ posts }: Account): Voice | null {
   const typical = (counts: number[]): number => Math.round(median(counts))
   const inShareOfCaptions = (share: number): number => Math.max(2, sample.length * share)
   const tags = sample.map(post => post.hashtags.filter(tag => !DISCLOSURE_TAGS.has(tag)))
+  const usualHashtags = mostCommon(tags.flat(), inShareOfCaptions(0.2)).slice(0, 8)
   return {
     sample,
     language,
@@ -70,8 +71,9 @@ function measure({ posts }: Account): Voice | null {
     opener: mostCommon(captions.flatMap(([first]) => first?.match(/^[^,、:『「【]{3,30}(?=[,:] |[、『「【]|$)/)?.[0] ?? []), inShareOfCaptions(0.25))[0] ?? null,
     signOffs: signOffsOf(captions, inShareOfCaptions(0.06)).slice(0, 3),
     hashtagCount: typical(tags.map(list => list.length)),
-    usualHashtags: mostCommon(tags.flat(), inShareOfCaptions(0.2)).slice(0, 8),
-    nicheWords: subjectWords(lines, language).slice(0, 8),
+    usualHashtags,
+    // A word that the creator also tags is the surest sign of their niche.
+    nicheWords: partition(subjectWords(lines, language).slice(0, 8), word => usualHashtags.some(tag => tag.includes(word))).flat(),
   }
 }
 

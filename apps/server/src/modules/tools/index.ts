@@ -1,1 +1,2 @@
+export { offerTool } from './built-in/index.ts'
 export { findToolRunResult } from './history.ts'

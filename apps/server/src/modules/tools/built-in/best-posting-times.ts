@@ -1,5 +1,5 @@
 import type { BestTimes, Post, Sentence, Slot } from '@iaa/analytics'
-import { answerQuery, beatsChance, BEST_TIMES, bestTimes, countOf, figure, FORMAT_NOUNS, formatShortDay, rankTest, say, sayAll, selectPosts, slotName } from '@iaa/analytics'
+import { answerQuery, beatsChance, BEST_TIMES, bestTimes, countOf, describeLeftOut, figure, FORMAT_NOUNS, formatShortDay, note, rankTest, say, sayAll, selectPosts, slotName } from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
 import { maxBy, uniq } from 'es-toolkit'
 
@@ -45,7 +45,9 @@ function markAnswers(block: Block): Block {
 function run(context: ToolContext): ToolOutcome {
   const { account, now } = context
   const times = bestTimes(account, now)
-  const { blocks, evidence, followUps } = answerQuery(account, { ask: 'bestTimes' }, now)
+  const { evidence, followUps, ...answer } = answerQuery(account, { ask: 'bestTimes' }, now)
+  // Its notes give the sample, as the report does.
+  const blocks = answer.blocks.filter(block => block.type !== 'note')
   const sample = selectPosts(account, { period: { lastDays: BEST_TIMES.days } }, now)
   if (!times.hasEnoughPosts) {
     const missing = BEST_TIMES.fewestPosts - times.postCount
@@ -59,7 +61,7 @@ function run(context: ToolContext): ToolOutcome {
   const test = slotsToTest(times).map(slot => ({ slot, day: nextDayOf(slot, account, now) })).sort((a, b) => a.day - b.day)
   const format = FORMAT_NOUNS[formatResults(account)[0]!.format]
   return report(context, {
-    answer: blocks.slice(0, chartsFrom).map(markAnswers),
+    answer: [...blocks.slice(0, chartsFrom).map(markAnswers), times.leftOut > 0 && note(describeLeftOut(times.leftOut, 'engagement'))],
     sample,
     detail: [
       ...section('How sure is this?', sayConfidence(times)),

@@ -6,7 +6,7 @@ import { plainIdea, writeIdea } from './outreach/idea.ts'
 import type { Pitch } from './outreach/letters.ts'
 import { composeDirectMessage, composeEmail, composeFollowUp, EMAIL_WORD_LIMIT, sayAudience } from './outreach/letters.ts'
 import { sayCredentials } from './shared/credentials.ts'
-import { bestRecentPosts } from './shared/habits.ts'
+import { bestRecentPosts, recentPosts } from './shared/habits.ts'
 import { cards, report, section } from './shared/report.ts'
 
 // Words that every offer has, and that would match captions on any subject.
@@ -17,7 +17,7 @@ const oneLine = (text: string): string => text.replaceAll(/\s+/g, ' ')
 async function run(context: ToolContext): Promise<ToolOutcome> {
   const { account, inputs, model } = context
   const [brand, offer] = [oneLine(inputs.brand!), oneLine(inputs.offer!)]
-  const [related] = postsAbout(account, `${brand} ${offer}`.replaceAll(DEAL_WORDS, ''))
+  const [related] = postsAbout(account, `${brand} ${offer}`.replaceAll(DEAL_WORDS, ''), recentPosts(account))
   const example = related ?? bestRecentPosts(account)[0] ?? account.posts[0]
   const plain: Pitch = { account, brand, offer, example, idea: plainIdea(account, brand, offer, example) }
   if (!composeEmail(plain))
@@ -34,7 +34,7 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
       composeDirectMessage(pitch),
       composeFollowUp(pitch),
       isForeign && note(`The drafts are in English. Use “Ask about this” to have them put into ${language.name}.`),
-      ...section('The post that it points to', example && say`${related ? 'Your closest post to this brand and offer:' : 'None of your captions matches this brand or offer, so this is a strong recent post. Swap it if you have a closer one.'}`, cards(account, [example], ['reach'])),
+      ...section('The post that it points to', example && say`${related ? 'Your closest recent post to this brand and offer:' : 'No recent caption matches this brand or offer, so this is your best recent post. Swap it if you have a closer one.'}`, cards(account, [example], ['reach'])),
     ],
     nextStep: `Find the person who handles partnerships at ${brand}, and send the email to them by name.`,
     evidence: [

@@ -1,5 +1,5 @@
 import type { Post, Voice } from '@iaa/analytics'
-import { bodyOf, CAPTION_LIMITS, exampleCaptions, finishCaption, fitWithin, isSameCaption, measureVoice, note, say, withoutBorrowedLines } from '@iaa/analytics'
+import { bodyOf, CAPTION_LIMITS, exampleCaptions, finishCaption, fitWithin, measureVoice, note, repeatsOneOf, say, withoutBorrowedLines } from '@iaa/analytics'
 import { uniq, uniqWith } from 'es-toolkit'
 
 import { ModelFailure } from '../../assistant/index.ts'
@@ -38,6 +38,7 @@ interface Commission {
 /** Up to three new and distinct captions. A reply that gives fewer is followed by one more call. */
 async function writeCaptions({ write }: ToolContext, { topic, tone, voice, examples, isUsed }: Commission): Promise<string[]> {
   const old = examples.map(post => post.caption!)
+  const isOnlySignOff = repeatsOneOf(voice?.signOffs ?? [])
   let captions: string[] = []
   for (let calls = 0; calls < MOST_CALLS && captions.length < OPTIONS; calls++) {
     const { text, isCut } = await write({
@@ -55,8 +56,8 @@ async function writeCaptions({ write }: ToolContext, { topic, tone, voice, examp
     const fresh = (isCut ? options.slice(0, -1) : options)
       .filter(option => !isUsed(option) && !option.includes('[unverified]'))
       .map(option => finishCaption(withoutBorrowedLines(option, old, voice), topic, voice))
-      .filter(caption => /\p{L}/u.test(bodyOf(caption)) && !isUsed(caption) && !voice?.signOffs.some(line => isSameCaption(line, caption)))
-    captions = uniqWith([...captions, ...fresh], isSameCaption).slice(0, OPTIONS)
+      .filter(caption => /\p{L}/u.test(bodyOf(caption)) && !isUsed(caption) && !isOnlySignOff(caption))
+    captions = uniqWith([...captions, ...fresh], (a, b) => repeatsOneOf([a])(b)).slice(0, OPTIONS)
   }
   if (captions.length === 0)
     throw new ModelFailure('empty')
@@ -70,7 +71,7 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   const voice = measureVoice(account)
   const examples = exampleCaptions(account, topic, EXAMPLES)
   const offered = (await context.previous())?.result.blocks.flatMap(block => block.type === 'draft' ? [block.text] : []) ?? []
-  const isPublished = (caption: string): boolean => account.posts.some(post => post.caption && isSameCaption(post.caption, caption))
+  const isPublished = repeatsOneOf(account.posts.map(post => post.caption ?? ''))
 
   const written = model === 'stand-in' ? [] : await writeCaptions(context, { topic, tone, voice, examples, isUsed: caption => offered.includes(caption) || isPublished(caption) })
   const simple = written.length < OPTIONS ? simpleDrafts(topic, tone, voice).map(draft => finishCaption(draft, topic, voice)) : []
@@ -86,7 +87,7 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
     ],
     sample: voice?.sample ?? [],
     detail: voice
-      ? section('What I learned from', list(describeVoice(voice)), say`Your closest captions on this topic, or else your best recent ones:`, cards(account, examples))
+      ? section('What I learned from', list(describeVoice(voice)), say`Your closest recent captions, topped up with those that did best:`, cards(account, examples))
       : [note('You have no captions yet, so these are in a plain voice. They will sound more like you with every post.')],
     nextStep: captions.some(caption => caption.includes('['))
       ? 'Pick one, fill in the brackets, and copy it.'

@@ -1,9 +1,9 @@
 import type { BlockOf, ToolField } from '@iaa/contracts'
 
 import type { ToolDefinition } from '../definition.ts'
+import { bestPostingTimes } from './best-posting-times.ts'
 import { brandOutreach } from './brand-outreach.ts'
 import { captionGenerator } from './caption-generator.ts'
-import { bestPostingTimes } from './best-posting-times.ts'
 import { postPerformance } from './post-performance.ts'
 import { profileAudit } from './profile-audit.ts'
 import { rateCalculator } from './rate-calculator.ts'

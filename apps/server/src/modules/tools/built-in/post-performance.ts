@@ -5,6 +5,7 @@ import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { advise } from './performance/advice.ts'
 import type { Verdict } from './performance/verdict.ts'
 import { isTooEarly, judgePost, peerNoun, responseFigures, sayVerdict, sayWhatMoved } from './performance/verdict.ts'
+import { recentPosts } from './shared/habits.ts'
 import { ANSWER, cards, list, report, section } from './shared/report.ts'
 
 const CARD_METRICS = ['reach', 'saves'] as const
@@ -24,7 +25,7 @@ function describeComparison(group: PeerGroup, { metric }: Verdict): string {
 function sayOverallRank(account: Account, post: Post, { metric }: Verdict): Sentence | null {
   const ranked = rankPosts(account.posts, metric, account)
   const own = post[metric]
-  return own === null ? null : say`By ${METRIC_WORDS[metric].name} so far, it is ${ordinalOf(ranked.filter(({ value }) => value > own).length + 1)} of all your ${figure('posts ranked', 'posts', ranked.length)} posts.`
+  return own === null ? null : say`By ${METRIC_WORDS[metric].name} so far, it is ${ordinalOf(ranked.filter(({ value }) => value > own).length + 1)} of your ${figure('posts ranked', 'posts', ranked.length)} posts${ranked.length < account.posts.length && ' with a known count'}.`
 }
 
 function withoutPeers(context: ToolContext, post: Post, group: PeerGroup): ToolOutcome {
@@ -56,7 +57,7 @@ function run(context: ToolContext): ToolOutcome {
 
   const noun = peerNoun(group)
   const bestPeer = account.posts.find(({ id }) => id === rankPosts(group.peers, verdict.metric, account)[0]!.post.id)
-  const sameSubject = postsAbout(account, excerptOf(post)).find(other => post.caption && other !== post && other !== bestPeer)
+  const sameSubject = postsAbout(account, excerptOf(post), recentPosts(account)).find(other => post.caption && other !== post && other !== bestPeer)
   const { repeat, change } = advise(account, group, bestPeer, now)
   const figures = responseFigures(group)
   const comparison = describeComparison(group, verdict)
@@ -68,7 +69,7 @@ function run(context: ToolContext): ToolOutcome {
       ...section('What to take from it', list([repeat, change]), note('I see the numbers and the caption, not the pictures, so causes are guesses.')),
       ...section(
         'Posts to compare it with',
-        sayAll(sayOverallRank(account, post, verdict), `Here is the best ${noun} from around that time${sameSubject ? ', then the post whose caption is most like it' : ''}.`),
+        sayAll(!isTooEarly(group, verdict) && sayOverallRank(account, post, verdict), `Here is the best ${noun} from around that time${sameSubject ? ', then the recent post whose caption is most like it' : ''}.`),
         cards(account, [bestPeer, sameSubject], [...CARD_METRICS]),
       ),
     ],

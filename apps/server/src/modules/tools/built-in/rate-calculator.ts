@@ -4,9 +4,9 @@ import type { Figure } from '@iaa/contracts'
 import { upperFirst } from 'es-toolkit'
 
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
+import { sayCredentials } from './shared/credentials.ts'
 import type { Part } from './shared/report.ts'
 import { cards, list, report, section } from './shared/report.ts'
-import { sayCredentials } from './shared/credentials.ts'
 
 /** Below this, the formula's price would not pay for the time that the work takes. */
 const TOKEN_PRICE = 25
@@ -110,7 +110,7 @@ function run(context: ToolContext): ToolOutcome {
     sample: reading.posts,
     detail: [
       ...section('The arithmetic', arithmetic(account, reading.rate, deliverable, currency)),
-      ...section('Cost per 1,000 reached', sayCostOfReach(account, price, deliverable, currency)),
+      ...section('Cost per 1,000 reached', !isToken && sayCostOfReach(account, price, deliverable, currency)),
       ...section('What the price leaves out', list(EXTRAS)),
       replyDraft(account, isToken ? '[your fee]' : formatMoney(price.high, currency), deliverable),
     ],

@@ -52,7 +52,7 @@ export async function bioSection(context: ToolContext, reading: BioReading): Pro
   const text = written ?? assembleBio(context.account, reading)
   const checks = (Object.keys(JOBS) as (keyof BioReading)[]).map((job) => {
     const { name, advice } = JOBS[job]
-    return reading[job] ? { title: `${name}: there` } : { title: `${name}: ${reading[job] === null ? 'could not tell' : 'not found'}`, detail: advice }
+    return reading[job] ? { title: `${name}: found` } : { title: `${name}: ${reading[job] === null ? 'could not tell' : 'not found'}`, detail: advice }
   })
   const isUnchanged = text === context.account.profile.biography.trim()
   const blocks = section(

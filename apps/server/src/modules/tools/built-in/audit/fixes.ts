@@ -1,9 +1,9 @@
 import type { Account, BioReading, Finding, Sentence } from '@iaa/analytics'
 import { BEST_TIMES, bestTimes, CAPTION_LIMITS, excerptOf, figure, listOf, measureVoice, RATE_POSTS, say, sayAmount, sayCount, slotName, summarize } from '@iaa/analytics'
 
-import { bestRecentPosts, formatResults, recentPosts } from '../shared/habits.ts'
 import type { Cadence } from '../shared/cadence.ts'
 import { sayGap, sayPace } from '../shared/cadence.ts'
+import { bestRecentPosts, formatResults, recentPosts } from '../shared/habits.ts'
 
 export const LONG_GAP_DAYS = 14
 const FEWEST_TO_JUDGE = 8
@@ -27,7 +27,7 @@ export interface Fix {
 
 type Check = (audit: Audit) => Fix | false | undefined
 
-const BIO_GAPS: Record<keyof BioReading, string> = { niche: 'what you post about', promise: 'a reason to follow', contact: 'a way for brands to reach you', link: 'a link' }
+const BIO_GAPS: Record<keyof BioReading, string> = { niche: 'what you post about', promise: 'a reason to follow', link: 'a link', contact: 'a way for brands to reach you' }
 
 const checkBio: Check = ({ account, bio }) => {
   if (!account.profile.biography.trim())
@@ -54,7 +54,7 @@ const checkWinningFormat: Check = ({ account, findings }) => {
   const total = recentPosts(account).length
   return winner && finding && winner.posts < total / 2 && {
     title: `Make more ${winner.label.toLowerCase()}`,
-    evidence: say`${{ type: 'text', text: finding.detail, figures: finding.figures }} Yet they are only ${figure(winner.label, 'posts', winner.posts)} of your last ${figure('recent posts', 'posts', total)} posts.`,
+    evidence: say`${{ type: 'text', text: finding.detail, figures: finding.figures }} Yet they make up only ${figure(`${winner.label}, share of recent posts`, 'percent', Math.round(winner.posts / total * 100))} of your recent posts.`,
     action: finding.action,
     weight: finding.strength,
   }

@@ -3,10 +3,10 @@ import { answerQuery, countOf, describeTracking, engagementRate, figure, followe
 import type { Block, Figure, Result } from '@iaa/contracts'
 import { compact, omit } from 'es-toolkit'
 
+import { sayPace } from '../shared/cadence.ts'
 import { bestRecentPosts, formatResults, recentPosts } from '../shared/habits.ts'
 import type { Part } from '../shared/report.ts'
 import { cards, item, list, section } from '../shared/report.ts'
-import { sayPace } from '../shared/cadence.ts'
 import type { Audit, Fix } from './fixes.ts'
 import { LONG_GAP_DAYS } from './fixes.ts'
 

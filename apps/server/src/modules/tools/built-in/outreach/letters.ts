@@ -38,7 +38,7 @@ function signature({ profile }: Account): string {
 /** Null when the creator's own words leave no room. The audience, then the example, give way first. */
 export function composeEmail({ account, brand, offer, idea, example }: Pitch): BlockOf<'draft'> | null {
   const audience = sayAudience(account)?.text ?? '[Who follows you, in one line.]'
-  const link = example ? `Here is a post in that spirit: ${example.permalink}` : ''
+  const link = example ? `You can see my work here: ${example.permalink}` : ''
   const text = [[audience, link], ['', link], ['', '']].map(([who, where]) => [
     'Hi [name],',
     `I run @${account.profile.username} on Instagram, and I'd like to work with ${asSentence(brand)} [One true line on why you chose them.]`,

@@ -30,7 +30,7 @@ export function sayVerdict(group: PeerGroup, standing: Verdict): Sentence {
   const { metric, value, typical, ratio, verdict, place, peerCount } = standing
   const [format, noun] = [FORMAT_NOUNS[group.post.mediaType], peerNoun(group)]
   const amount = sayAmount(figure(METRIC_WORDS[metric].name, metric, value, { ...ANSWER, postId: group.post.id }), metric)
-  const usual = figure(`typical ${METRIC_WORDS[metric].name}`, metric, typical)
+  const usual = figure(`typical ${METRIC_WORDS[metric].name}`, metric, Math.round(typical))
   if (isTooEarly(group, standing))
     return say`It is too early for a verdict. This ${format} has ${amount} so far, and your ${noun}s typically finish at ${usual}.`
   const headline = { ahead: 'did better than usual', usual: 'is within your usual range', behind: 'did worse than usual' }[verdict]
@@ -46,7 +46,7 @@ export function sayWhatMoved(group: PeerGroup): Sentence {
   const reach = standingOf(group, post => post.reach)
   const response = standingOf(group, post => perThousandReached(post, 'engagement'))
   if (!reach?.ratio || !response?.ratio)
-    return say`Instagram gives too little reach data here to tell whether more people saw it or more of them responded.`
+    return say`I can't tell how many saw it from how many responded: that takes reach and like counts, and Instagram gives too few of them here.`
   const seen = { ahead: 'More people saw it than usual', usual: 'About as many people saw it as usual', behind: group.basis === 'early' ? 'It is still reaching people' : 'Fewer people saw it than usual' }[reach.verdict]
   const responded = { ahead: 'more readily', usual: 'at about the usual rate', behind: 'less readily' }[response.verdict]
   const hasMoved = [reach.verdict === 'ahead' || (reach.verdict === 'behind' && group.basis !== 'early'), response.verdict !== 'usual']

@@ -5,6 +5,8 @@ const FEWEST_FOR_TYPICAL = 3
 
 /** Up to three figures for a brand to read. They are typical ones, since the brand will expect them again. */
 export function sayCredentials(account: Account): Sentence {
+  if (account.profile.followers === 0)
+    return say`[What you bring, such as your skills or past work.]`
   const rate = engagementRate(account)
   const typical = (metric: 'reach' | 'engagement' | 'comments'): number | null => {
     const { value, counted } = summarize(settledPosts(account.posts, account.syncedAt).slice(0, RATE_POSTS), metric, 'median', account)
