@@ -58,13 +58,13 @@ export async function receiveConsent(runtime: Runtime, { state = '', code, error
     return null
   if (!code || error) {
     await conclude(runtime, consent, error === 'access_denied' ? 'denied' : 'failed')
-    return consent.returnUrl
+    return `${consent.returnUrl}?${new URLSearchParams({ error: 'access_denied', state })}`
   }
   const oneTimeCode = newSecret()
   await runtime.db.update(igConsents)
     .set({ phase: 'returned', codeHash: digest(oneTimeCode), secretEnc: seal(runtime.services.tokenKeys, consent.userId, code), expiresAt: LIFETIME })
     .where(eq(igConsents.id, consent.id))
-  return `${consent.returnUrl}?code=${oneTimeCode}`
+  return `${consent.returnUrl}?${new URLSearchParams({ code: oneTimeCode, state })}`
 }
 
 /** False if the user has started another attempt meanwhile. */

@@ -6,7 +6,7 @@ export type Colour = [red: number, green: number, blue: number]
 /** The colour at a point, with both coordinates running from 0 to 1, from the top left. */
 export type Scene = (x: number, y: number) => Colour
 
-const SIDE = 320
+const SIDE = 256
 
 export function hex(value: number): Colour {
   return [value >> 16, (value >> 8) & 255, value & 255]

@@ -1,0 +1,52 @@
+import type { ReactNode } from 'react'
+import { StyleSheet } from 'react-native'
+
+import { Column, Inline, Section, Text } from '@/components'
+import { SPACE } from '@/theme'
+
+import { Lead } from './Lead'
+
+// Instagram just leaves a personal account out of its list, so the steps also go with outcomes that only hint at one.
+const NOT_LISTED = 'Account not listed? It may still be personal'
+
+const SETBACKS = {
+  denied: { title: 'Connection needed', text: 'Access wasn\'t allowed, so nothing was shared. The assistant needs to read your account to answer questions about it.', stepsTitle: NOT_LISTED },
+  unfinished: { title: 'Connection needed', text: 'Instagram\'s page closed before we heard back. Try again, and carry on until it returns you here.', stepsTitle: NOT_LISTED },
+  noAccount: { title: 'No account came through', text: 'Instagram didn\'t pass an account on to us. That can happen even when you picked one, so try again and check that yours is ticked.', stepsTitle: NOT_LISTED },
+  personal: { title: 'Switch to a professional account', text: 'That is a personal account, and Instagram shares insights only for professional ones. Switching is free, and you keep your posts and followers.', stepsTitle: 'In the Instagram app' },
+  failed: { title: 'That didn\'t go through', text: 'Instagram couldn\'t finish connecting your account. Nothing was changed, so please try again in a moment.', stepsTitle: null },
+}
+
+const SWITCH_STEPS = [
+  'Go to your profile and open the menu at the top right.',
+  'Tap "Account type and tools".',
+  'Tap "Switch to professional account", and choose Creator or Business.',
+  'Come back here and tap "Try again".',
+]
+
+const styles = StyleSheet.create({
+  steps: { marginTop: SPACE.sm },
+  step: { alignItems: 'baseline' },
+  words: { flex: 1 },
+})
+
+export function Setback({ kind }: { kind: keyof typeof SETBACKS }): ReactNode {
+  const { stepsTitle, ...lead } = SETBACKS[kind]
+  return (
+    <>
+      <Lead {...lead} />
+      {stepsTitle && (
+        <Section title={stepsTitle}>
+          <Column role="list" style={styles.steps}>
+            {SWITCH_STEPS.map((step, index) => (
+              <Inline key={step} role="listitem" gap="md" style={styles.step}>
+                <Text kind="meta" tone="secondary">{index + 1}</Text>
+                <Text style={styles.words}>{step}</Text>
+              </Inline>
+            ))}
+          </Column>
+        </Section>
+      )}
+    </>
+  )
+}
