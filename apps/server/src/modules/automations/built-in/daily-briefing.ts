@@ -15,8 +15,9 @@ const PEERS = { most: 12, fewest: 4 }
 
 interface News {
   sentence: Sentence
-  /** Its headline, and whether that is out of the ordinary. */
+  /** What it would add to the headline. */
   title?: string
+  verdict?: string
   standsOut?: boolean
   evidence?: EvidenceStep[]
   post?: Post
@@ -29,11 +30,15 @@ function followerNews(account: Account, now: number): News {
     return { sentence: say`You have ${sayCount(total, 'follower')}.` }
   const span = describeSpan(day, account.timeZone)
   const normal = isAboutADay(day) ? normalDay(account, now) : null
-  const standsOut = normal !== null && Math.abs(day.change - normal.change) > normal.spread
-  const verdict = normal && say`, ${standsOut ? `well ${day.change > normal.change ? 'above' : 'below'}` : 'close to'} your usual ${figure('normal day', 'followerChange', normal.change)} a day`
+  const distance = normal ? day.change - normal.change : 0
+  const isNormal = normal !== null && Math.abs(distance) <= normal.margin
+  const standsOut = normal !== null && Math.abs(distance) > normal.spread
+  const side = distance > 0 ? 'above' : 'below'
+  const verdict = normal && say`, ${isNormal ? 'close to' : standsOut ? `well ${side}` : side} your usual ${figure('normal day', 'followerChange', normal.change)} a day`
   return {
-    sentence: day.change === 0 ? say`Your followers held at ${total} ${span}${standsOut && verdict}.` : say`You ${sayChange(day.change, 'net change')} ${span}${verdict}.`,
+    sentence: day.change === 0 ? say`Your followers held at ${total} ${span}${!isNormal && verdict}.` : say`You ${sayChange(day.change, 'net change')} ${span}${verdict}.`,
     title: day.change === 0 ? 'Followers steady' : `${formatSigned(day.change)} ${pluralOf(Math.abs(day.change), 'follower')}`,
+    verdict: normal ? (isNormal ? 'a normal day' : `${side} your usual`) : undefined,
     standsOut,
     evidence: [dailyChangeStep(day, account.timeZone), ...normal ? [{ label: 'Usual day', detail: `The median change of the last ${normal.days} days` }] : []],
   }
@@ -67,9 +72,9 @@ function postNews(account: Account, post: Post, now: number): News {
   }
   // A young post that trails finished ones is not behind: it is still collecting.
   const firstDay = post.dayOne && compareFirstDay(account, post)
-  const pace = firstDay && firstDay.withReading === firstDay.counted && say` Its first day was ${sayGap(firstDay.value, firstDay.typical)} your usual first day.`
+  const pace = typeof firstDay?.typicalReading === 'number' && say` Its first day was ${sayGap(firstDay.value, firstDay.typicalReading)} your usual first day.`
   const hours = Math.floor(age / HOUR_MS)
-  return { post, evidence, title: `${name} is still collecting`, sentence: say`${has} ${hours < 1 ? 'in its first hour' : `after ${countOf(hours, 'hour')}`}; your typical ${peers.noun} ends at ${typical}.${pace}` }
+  return { post, evidence, sentence: say`${has} ${hours < 1 ? 'in its first hour' : `after ${countOf(hours, 'hour')}`}; your typical ${peers.noun} ends at ${typical}.${pace}` }
 }
 
 function latestPostNews({ account, now, recentAdvice = [] }: Situation): News {
@@ -98,10 +103,11 @@ function slotToday(account: Account, now: number): ListItem | null {
 }
 
 function headline(followers: News, post: News): string {
-  if (!followers.standsOut && !post.post)
-    return followers.title ? `A quiet day: ${followers.title.toLowerCase()}` : 'Your account today'
-  const parts = post.standsOut && !followers.standsOut ? [post.title] : [followers.title, post.title]
-  return upperFirst(parts.filter(Boolean).join(', and ')) || 'Your account today'
+  if (post.standsOut)
+    return upperFirst(followers.standsOut ? `${followers.title}, and ${post.title}` : post.title!)
+  if (!followers.title)
+    return 'Your account today'
+  return followers.standsOut || post.post ? [followers.title, followers.verdict].filter(Boolean).join(', ') : `A quiet day: ${followers.title.toLowerCase()}`
 }
 
 function report(situation: Situation): Report {
@@ -116,7 +122,7 @@ function report(situation: Situation): Report {
     blocks: [...postsBlock(post.post ? [post.post] : [], account), { type: 'list', isRanked: false, items: [...slot ? [slot] : [], advice.item] }],
     evidence: [
       ...[followers, post, advice].flatMap(({ evidence }) => evidence ?? []),
-      ...slot ? [{ label: 'Best time', detail: `Posts of the last ${BEST_TIMES.days} days, scored as in the Best posting times tool` }] : [],
+      { label: 'Best time', detail: slot ? `Posts of the last ${BEST_TIMES.days} days, scored as in the Best posting times tool` : `None is named, since the posts of the last ${BEST_TIMES.days} days don't show one` },
     ],
     followUps: ['How many followers did I gain this month?', 'When should I post?'],
     advice: advice.key,

@@ -6,7 +6,7 @@ import { median, upperFirst } from 'es-toolkit'
 import type { FirstDay } from '../readings/first-day.ts'
 import { compareFirstDay, FEWEST_EARLIER_POSTS, postsBefore } from '../readings/first-day.ts'
 import type { ListItem } from '../readings/wording.ts'
-import { listItem, namePost, postsBlock, sayGap } from '../readings/wording.ts'
+import { listItem, namePost, percentGap, postsBlock, sayGap } from '../readings/wording.ts'
 import type { BuiltIn, Report, Situation } from './definition.ts'
 
 /** The post that set it off; or, for Run now, the latest that is a day old. */
@@ -58,10 +58,11 @@ function report(situation: Situation): Report {
     const lead = say`There is nothing to compare yet. It takes a post that is a day old, with visible likes, and three such posts before it.`
     return { title: 'No post to compare yet', lead, blocks: [], evidence: [], followUps: [] }
   }
-  const { post, value, baseline, gap, isUnusual, counted, withReading } = firstDay
+  const { post, value, baseline, isUnusual, counted, withReading } = firstDay
   const name = upperFirst(namePost(post, account, now))
   const own = figure(post.dayOne ? 'first 24 hours' : 'so far', 'engagement', value, { postId: post.id })
   const average = figure('your average', 'engagement', baseline)
+  const gap = baseline > 0 ? Math.sign(value - baseline) * percentGap(value, baseline) : null
   const isLowAgainstTotals = value < baseline && post.dayOne && withReading < counted / 2
   return {
     title: `${name} ${!isUnusual ? 'is in your normal range' : value > baseline ? 'is taking off' : 'is off to a slow start'}`,

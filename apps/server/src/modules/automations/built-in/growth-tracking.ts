@@ -46,8 +46,12 @@ function report({ account, now, threshold }: Situation): Report {
       say`You ${sayChange(change, 'net change')} ${span}, ${Math.abs(change) > threshold! ? 'past' : 'within'} your threshold of ${limit}.`,
       normal && say`A normal day is ${figure('normal day', 'followerChange', normal.change)}.`,
     ),
-    blocks: [...context(account, now), ...postsBehind(account, day)],
-    evidence: [dailyChangeStep(day, account.timeZone), { label: 'Rule', detail: 'An alert is sent when the net change, up or down, is more than your threshold. Change it on the Automations screen' }],
+    blocks: [
+      ...context(account, now),
+      ...postsBehind(account, day),
+      ...normal && Math.abs(normal.change) > threshold! ? [note('Even a normal day now passes your threshold. Raise it under Automations to hear only of unusual days, and to save runs.')] : [],
+    ],
+    evidence: [dailyChangeStep(day, account.timeZone), { label: 'Rule', detail: 'An alert is sent when the net change, up or down, is more than your threshold' }],
     followUps,
   }
 }

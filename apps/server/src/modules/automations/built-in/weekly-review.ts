@@ -1,12 +1,12 @@
-import { DAY_MS, describeLeftOut, figure, followerChange, followerLineBlock, formatShortDay, localTime, note, rankPosts, say, sayAll, sayAmount, sayChange, sayCount, summarize } from '@iaa/analytics'
+import { DAY_MS, describeLeftOut, figure, findFindings, findingsBlock, followerChange, followerLineBlock, formatShortDay, localTime, note, rankPosts, say, sayAll, sayAmount, sayChange, sayCount, summarize } from '@iaa/analytics'
 
-import { chooseAdvice } from '../readings/advice.ts'
 import { postsBlock } from '../readings/wording.ts'
 import type { BuiltIn, Report, Situation } from './definition.ts'
 
 const WEEK_MS = 7 * DAY_MS
+const MOST_FINDINGS = 2
 
-function report({ account, now, recentAdvice = [] }: Situation): Report {
+function report({ account, now }: Situation): Report {
   const weekEnding = (end: number): typeof account.posts => account.posts.filter(({ postedAt }) => postedAt > end - WEEK_MS && postedAt <= end)
   const [posts, before] = [weekEnding(now), weekEnding(now - WEEK_MS)]
   const average = summarize(posts, 'engagement', 'mean', account)
@@ -14,7 +14,7 @@ function report({ account, now, recentAdvice = [] }: Situation): Report {
   const growth = followerChange(account, { lastDays: 7 }, now)
   const best = rankPosts(posts, 'engagement', account)[0]?.post
   const line = followerLineBlock(account, now, 14)
-  const advice = chooseAdvice(account, now, recentAdvice)
+  const findings = findFindings(account, now).slice(0, MOST_FINDINGS)
   const today = localTime(now, account.timeZone).day
   return {
     title: `Your week, ${formatShortDay(today - 7)} to ${formatShortDay(today)}`,
@@ -26,18 +26,17 @@ function report({ account, now, recentAdvice = [] }: Situation): Report {
       ...average.leftOut > 0 ? [note(describeLeftOut(average.leftOut, 'engagement'))] : [],
       ...best ? [{ type: 'heading', text: 'Best post' } as const, ...postsBlock([best], account)] : [],
       ...line ? [line] : [],
-      { type: 'list', isRanked: false, items: [advice.item] },
+      ...findings.length > 0 ? [{ type: 'heading', text: 'For next week' } as const, findingsBlock(findings)] : [],
     ],
-    evidence: [{ label: 'Period', detail: 'The last 7 days against the 7 before. Posts of the last two days are still collecting' }, ...advice.evidence ?? []],
+    evidence: [{ label: 'Period', detail: 'The last 7 days against the 7 before. Posts of the last two days are still collecting' }, ...findings.flatMap(({ evidence }) => evidence)],
     followUps: ['Which format gets the most engagement?'],
-    advice: advice.key,
   }
 }
 
 export const weeklyReview: BuiltIn = {
   kind: 'weeklyReview',
   name: 'Weekly review',
-  description: 'Early access. Your week against the one before: posts, engagement, followers, your best post, and one thing to try.',
+  description: 'Early access. Your week against the one before: posts, engagement, followers, your best post, and what to try next.',
   tier: 'all',
   inboxKind: 'report',
   defaults: { trigger: { type: 'weekly', weekday: 1, time: '09:00' } },

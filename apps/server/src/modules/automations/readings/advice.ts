@@ -1,7 +1,7 @@
-import type { Account, Metric, Post } from '@iaa/analytics'
+import type { Account, Finding, Metric } from '@iaa/analytics'
 import { DAY_MS, excerptOf, figure, findFindings, postingGaps, rankPosts, say, sayAmount, sayCount, settledPosts } from '@iaa/analytics'
 import type { EvidenceStep } from '@iaa/contracts'
-import { maxBy, medianBy, uniqBy, upperFirst } from 'es-toolkit'
+import { lowerFirst, maxBy, medianBy, upperFirst } from 'es-toolkit'
 
 import type { ListItem } from './wording.ts'
 import { listItem, namePost } from './wording.ts'
@@ -9,6 +9,9 @@ import { listItem, namePost } from './wording.ts'
 /** Advice about today may come back after this many other pieces. The rest waits until everything else has had its turn. */
 const TIMELY_REST = 3
 const FEWEST_TO_RANK = 5
+const SMALLEST_TO_CITE = 5
+/** With fewer pieces of its own than this, an account also gets the general ones. */
+const ENOUGH_ADVICE = 6
 
 export interface Advice {
   key: string
@@ -42,19 +45,24 @@ const FROM_PAST_POSTS: { metric: Metric, title: string, claim: string }[] = [
 
 function pastPostAdvice(account: Account, now: number): Advice[] {
   const recent = settledPosts(account.posts, now).filter(post => post.postedAt > now - 90 * DAY_MS)
-  const used = new Set<Post>()
   return FROM_PAST_POSTS.flatMap(({ metric, title, claim }) => {
     const ranked = rankPosts(recent, metric, account)
     const [best] = ranked
-    if (!best || best.value === 0 || ranked.length < FEWEST_TO_RANK || used.has(best.post))
+    if (!best || best.value < SMALLEST_TO_CITE || ranked.length < FEWEST_TO_RANK)
       return []
-    used.add(best.post)
     const amount = sayAmount(figure(metric, metric, best.value, { postId: best.post.id }), metric)
     return [{ key: `past:${metric}`, item: listItem(title, say`“${excerptOf(best.post)}” leads your last 90 days with ${amount}. ${claim}.`) }]
   })
 }
 
-/** For an account with too few posts to learn from, and for the days when all that was learned has been said. */
+function fromFinding({ id, kind, action, detail, figures, evidence }: Finding): Advice {
+  // Two formats can each lead, so the advice says what this one is good for.
+  const goal = kind === 'works' && id.includes(':format:') && id.split(':').at(-1)
+  const title = (goal ? `For ${goal}, ${lowerFirst(action)}` : action).replace(/\.$/, '')
+  // A silence is the timely advice to post, in other words.
+  return { key: id === 'slipped:silence' ? 'post' : id, item: listItem(title, { text: detail, figures }), evidence }
+}
+
 const GENERAL_ADVICE: Advice[] = [
   { key: 'poll', item: listItem('Ask your followers what they want next', say`A poll in your Story takes a minute, and the answer is your next post.`) },
   { key: 'neighbours', item: listItem('Comment on a few accounts in your niche', say`A thoughtful comment puts your name in front of people who already like the subject.`) },
@@ -66,8 +74,7 @@ export function chooseAdvice(account: Account, now: number, recent: string[]): A
   const timely = timelyAdvice(account, now).find(({ key }) => !recent.slice(0, TIMELY_REST).includes(key))
   if (timely)
     return timely
-  // A silence is the timely advice to post, in other words.
-  const findings = findFindings(account, now).map(({ id, action, detail, figures, evidence }) => ({ key: id === 'slipped:silence' ? 'post' : id, item: listItem(action.replace(/\.$/, ''), { text: detail, figures }), evidence }))
-  const lasting = [...uniqBy(findings, ({ item }) => item.title), ...pastPostAdvice(account, now), ...GENERAL_ADVICE]
+  const own = [...findFindings(account, now).map(fromFinding), ...pastPostAdvice(account, now)]
+  const lasting = own.length < ENOUGH_ADVICE ? [...own, ...GENERAL_ADVICE] : own
   return maxBy(lasting, ({ key }) => recent.includes(key) ? recent.indexOf(key) : recent.length)!
 }

@@ -45,9 +45,11 @@ export function dailyChangeStep({ start, end }: DailyChange, timeZone: string): 
 
 export interface NormalDay {
   change: number
-  /** How far from `change` a day must be to stand out. */
-  spread: number
   days: number
+  /** Within this much of `change`, a day is close to normal. */
+  margin: number
+  /** Beyond this much, it stands out. */
+  spread: number
 }
 
 /** The median day of the last two weeks, today left out. Null with too few days. */
@@ -57,6 +59,6 @@ export function normalDay(account: Account, now: number): NormalDay | null {
   if (changes.length < FEWEST_NORMAL_DAYS)
     return null
   const change = Math.round(median(changes))
-  const spread = Math.max(5, Math.abs(change) / 2, 3 * median(changes.map(other => Math.abs(other - change))))
-  return { change, spread, days: changes.length }
+  const margin = Math.max(4, Math.abs(change) * 0.4)
+  return { change, days: changes.length, margin, spread: Math.max(2 * margin, 3 * median(changes.map(other => Math.abs(other - change)))) }
 }

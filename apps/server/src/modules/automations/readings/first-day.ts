@@ -25,12 +25,12 @@ export interface FirstDay {
   /** The mean of the earlier posts, which is what the alert compares with. */
   baseline: number
   typical: number
-  /** From the baseline, in percent. Null when the baseline is zero. */
-  gap: number | null
   isUnusual: boolean
   counted: number
   /** How many of those counted have their own 24-hour reading. */
   withReading: number
+  /** The median of those readings alone, once there are three. */
+  typicalReading: number | null
   leftOut: number
   /** The earlier post that lifts the mean more than 25% above the median. */
   outlier: { post: Post, value: number } | null
@@ -44,6 +44,7 @@ export function compareFirstDay(account: Account, post: Post): FirstDay | null {
   if (value === null || known.length < FEWEST_EARLIER_POSTS)
     return null
   const values = known.map(other => other.value)
+  const readings = earlier.map(dayOneEngagement).filter(reading => reading !== null)
   const total = sum(values)
   const baseline = total / known.length
   const typical = median(values)
@@ -52,11 +53,11 @@ export function compareFirstDay(account: Account, post: Post): FirstDay | null {
     value,
     baseline,
     typical,
-    gap: total > 0 ? (value / baseline - 1) * 100 : null,
     // In whole numbers, so that exactly 50% is never tipped over by rounding.
     isUnusual: 2 * Math.abs(value * known.length - total) > total,
     counted: known.length,
-    withReading: known.filter(other => dayOneEngagement(other.post) !== null).length,
+    withReading: readings.length,
+    typicalReading: readings.length >= FEWEST_EARLIER_POSTS ? median(readings) : null,
     leftOut: earlier.length - known.length,
     outlier: baseline > typical * OUTLIER_LIFT ? maxBy(known, other => other.value)! : null,
   }

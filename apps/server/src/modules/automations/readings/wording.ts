@@ -1,6 +1,9 @@
 import type { Account, Post, Sentence } from '@iaa/analytics'
 import { figure, FORMAT_NOUNS, formatShortDay, localTime, postCard, say, weekdayName } from '@iaa/analytics'
 import type { Block, BlockOf } from '@iaa/contracts'
+import { round } from 'es-toolkit'
+
+const IN_LINE = 0.05
 
 /** "yesterday's reel", "Tuesday's photo" or "your reel from Jan 3" */
 export function namePost({ day, weekday, mediaType }: Post, { timeZone }: Account, now: number): string {
@@ -9,12 +12,19 @@ export function namePost({ day, weekday, mediaType }: Post, { timeZone }: Accoun
   return daysAgo < 7 ? `${['today', 'yesterday'][daysAgo] ?? weekdayName(weekday)}'s ${format}` : `your ${format} from ${formatShortDay(day)}`
 }
 
-/** "42% above", or "2.4× " once it is more than double; to be followed by what it is compared with. */
+/** How far a value is from the usual one, in whole percent; with a decimal where rounding would hide which side of the alert's 50% it is on. */
+export function percentGap(value: number, usual: number): number {
+  const percent = Math.abs(value / usual - 1) * 100
+  return round(percent, Math.round(percent) === 50 ? 1 : 0)
+}
+
+/** "42% above", "2.4×" or "in line with", to be followed by what it is compared with. */
 export function sayGap(value: number, usual: number): Sentence {
-  if (usual === 0 || value >= usual * 2)
-    return usual === 0 ? say`${value > 0 ? 'above' : 'level with'}` : say`${figure('against the usual', 'ratio', value / usual)}`
-  const percent = Math.round(Math.abs(value / usual - 1) * 100)
-  return percent === 0 ? say`level with` : say`${figure('gap', 'percent', percent)} ${value > usual ? 'above' : 'below'}`
+  if (Math.abs(value - usual) <= usual * IN_LINE)
+    return say`in line with`
+  if (value >= usual * 2)
+    return usual === 0 ? say`above` : say`${figure('against the usual', 'ratio', value / usual)}`
+  return say`${figure('gap', 'percent', percentGap(value, usual))} ${value > usual ? 'above' : 'below'}`
 }
 
 export function postsBlock(posts: Post[], account: Account): Block[] {

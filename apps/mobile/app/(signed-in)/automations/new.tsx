@@ -1,0 +1,1 @@
+export { NewAutomationScreen as default } from '@/features/automations/NewAutomationScreen'

@@ -1,0 +1,1 @@
+export { AutomationRunScreen as default } from '@/features/automations/AutomationRunScreen'
