@@ -41,8 +41,9 @@ export async function* perform({ request, cue, behaviour, signal, resumed }: Per
 
   let dueAt = performance.now() + firstTokenMs
   async function spend(count: number): Promise<void> {
-    if (dueAt > performance.now())
-      await sleep(dueAt - performance.now(), undefined, { signal })
+    const waitMs = dueAt - performance.now()
+    if (waitMs > 0)
+      await sleep(waitMs, undefined, { signal })
     dueAt += count * 1000 / tokensPerSecond
   }
 

@@ -1,8 +1,11 @@
 import type { Account, Query, QuestionContext } from '@iaa/analytics'
 import { HOUR_MS, note, readQuestion } from '@iaa/analytics'
 import type { Block, Result, Scope } from '@iaa/contracts'
+import { postMetricSchema } from '@iaa/contracts'
 import { uniqBy } from 'es-toolkit'
 
+import { mentions } from './figure-check/claims.ts'
+import { MEASURE_WORDS } from './figure-check/vocabulary.ts'
 import type { Moment } from './lens.ts'
 import { Lens } from './lens.ts'
 
@@ -15,6 +18,7 @@ const BRIEF: { query: Query, keeps: Block['type'][] }[] = [
   { query: { ask: 'growth', filter: { period: { lastDays: 30 } } }, keeps: ['text'] },
   { query: { ask: 'frequency', filter: { period: { lastDays: 90 } } }, keeps: ['text'] },
   { query: { ask: 'audience' }, keeps: ['text'] },
+  { query: { ask: 'list', filter: { last: 1 } }, keeps: ['text', 'posts'] },
   { query: { ask: 'rank', limit: 3, among: { last: 30 } }, keeps: ['text', 'posts'] },
   { query: { ask: 'findings', limit: 3 }, keeps: ['list'] },
 ]
@@ -29,6 +33,13 @@ const OVERVIEW: Record<Scope, Query[]> = {
 
 const SCOPE_NAMES: Record<Scope, string> = { profile: 'Profile', posts: 'Posts', insights: 'Insights', demographics: 'Demographics' }
 
+function readBriefPart(lens: Lens, { query, keeps }: typeof BRIEF[number]): Block[] {
+  const result = lens.read(query)
+  const blocks = result && !result.isUnavailable ? result.blocks.filter(block => keeps.includes(block.type)) : []
+  // Ties can lengthen a ranking.
+  return blocks.map(block => block.type === 'posts' ? { ...block, posts: block.posts.slice(0, query.limit) } : block)
+}
+
 // An account object is replaced at each sync, which drops its briefs with it.
 const briefs = new WeakMap<Account, Map<string, Block[]>>()
 
@@ -36,17 +47,26 @@ const briefs = new WeakMap<Account, Map<string, Block[]>>()
 export function briefOf(account: Account, lens: Lens): Block[] {
   const kept = briefs.get(account) ?? briefs.set(account, new Map()).get(account)!
   const key = `${Math.floor(lens.now / HOUR_MS)} ${lens.scopes}`
-  return kept.get(key) ?? kept.set(key, BRIEF.flatMap(({ query, keeps }) => lens.read(query)?.blocks.filter(block => keeps.includes(block.type)) ?? [])
-    .map(block => block.type === 'posts' ? { ...block, posts: block.posts.slice(0, 3) } : block)).get(key)!
+  return kept.get(key) ?? kept.set(key, BRIEF.flatMap(part => readBriefPart(lens, part))).get(key)!
 }
 
 function readAll(lens: Lens, queries: Query[]): Result[] {
   return uniqBy(queries, query => JSON.stringify(query)).flatMap(query => lens.read(query) ?? [])
 }
 
+/** The question reader knows only English. In other languages a measure's name still shows what is wanted. */
+function queriesForMeasures(text: string): Query[] {
+  const named = MEASURE_WORDS.filter(([, words]) => mentions(text, words)).map(([measure]) => measure)
+  const metrics = postMetricSchema.options.filter(metric => named.includes(metric))
+  if (metrics.length === 0)
+    return named.includes('posts') ? [{ ask: 'count', groupBy: 'format' }] : []
+  return metrics.flatMap((metric): Query[] => [{ ask: 'rank', metrics: [metric] }, { ask: 'mean', metrics: [metric], groupBy: 'format' }])
+}
+
 /** Answers for what a text mentions, so that the model seldom needs to ask. */
 export function fetchAhead(lens: Lens, text: string, previous: QuestionContext | null = null): Result[] {
-  return readAll(lens, readQuestion(text, previous, lens.account, lens.now).queries).slice(0, MOST_QUERIES_AHEAD)
+  const { queries } = readQuestion(text, previous, lens.account, lens.now)
+  return readAll(lens, queries.length > 0 ? queries : queriesForMeasures(text)).slice(0, MOST_QUERIES_AHEAD)
 }
 
 export function joinResults(results: Pick<Result, 'blocks' | 'evidence'>[]): Result {

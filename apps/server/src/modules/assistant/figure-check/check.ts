@@ -13,7 +13,7 @@ export type Tally = Record<Verdict['kind'], number>
 
 // A full stop ends a sentence only once the next character shows that it is no decimal point.
 const SENTENCE_END = /(?<!\b(?:vs|approx|[ap]\.m|Jan|Feb|Aug|Sept?|Oct|Nov|Dec))[.!?](?=\s)|[。！？\n]/g
-const OPEN_QUOTATION = /(?:[“「«]|(?<![\p{L}\p{N}.,!?])")[^"”」»\n]*$/u
+const OPEN_QUOTATION = /(?:[“„「«]|(?<![\p{L}\p{N}.,!?])")[^"“”」»\n]*$/u
 const REFERS_BACK = /^\W*(?:it|its|that (?:one|post|reel)|this (?:one|post|reel)|likes|comments|saves|shares|views|reach)\b/i
 
 /**

@@ -3,13 +3,15 @@ import { maxBy, minBy } from 'es-toolkit'
 
 import type { Numeral } from './numerals.ts'
 import { findNumerals } from './numerals.ts'
-import { ADVICE_WORDS, CLAIM_WORDS, ENDS_WITH_ADVICE, FEE_WORDS, MEASURE_WORDS, NEUTRAL_UNIT, NOT_A_FIGURE, OPENS_WITH_ADVICE } from './vocabulary.ts'
+import { ABOUT_OTHERS, ADVICE_WORDS, CLAIM_WORDS, ENDS_WITH_ADVICE, FEE_WORDS, LABEL_GAP, MEASURE_WORDS, NEUTRAL_UNIT, NOT_A_FIGURE, OPENS_WITH_ADVICE } from './vocabulary.ts'
 
 /** A number in a sentence, and what the words around it make of it. */
 export interface Mention extends Numeral {
   measure: Measure | undefined
   /** The measure's word comes straight after the number, as in "36 comments". */
   isLabelled: boolean
+  /** The sentence up to it. */
+  lead: string
   /** The words of its clause before it, and after it. */
   before: string
   after: string
@@ -17,16 +19,16 @@ export interface Mention extends Numeral {
   isClaim: boolean
 }
 
-const BLANK = '\uFFFC'
+const QUOTED = '\uFFFC'
 const CLAUSE_BREAK = /[,;、，]\s|[;、，—]|\s(?:while|whereas|but|versus|vs\.?|compared|against)\s/gi
 const RANGE_JOINER = /^\s?(?:[–~〜-]|to)\s?$/
 // Below this, a number with no measure is far likelier to count tips or ingredients than results.
 const SMALLEST_BARE_FIGURE = 100
 const MOST_POSTS_IN_ADVICE = 10
 
-/** Hides text from the check without moving anything. */
-export function blankOut(text: string): string {
-  return BLANK.repeat(text.length)
+/** Hides a quotation from the check without moving anything. */
+export function blankOut(quotation: string): string {
+  return QUOTED.repeat(quotation.length)
 }
 
 export function mentions(text: string, words: RegExp): boolean {
@@ -41,7 +43,7 @@ function measureWordsIn(text: string): { measure: Measure, start: number, end: n
 function measureAround(sentenceBefore: string, before: string, after: string): Pick<Mention, 'measure' | 'isLabelled'> {
   const following = minBy(measureWordsIn(after), word => word.start)
   const gap = after.slice(0, following?.start)
-  if (following && /^[\s*_+]*(?:[\p{L}']{1,10}\s){0,2}\p{Lo}{0,2}$/u.test(gap) && !/\b(?:and|for|per|on|a|with|than)\b/i.test(gap))
+  if (following && LABEL_GAP.test(gap))
     return { measure: following.measure, isLabelled: true }
   // "Your reels average 900" names a format, not a count of posts.
   const isCountOfPosts = /(?:posts?:|number of \w+ is|posted)\W*$/i.test(before)
@@ -58,9 +60,10 @@ function lastEnd(text: string, words: RegExp): number {
 function stanceOf(sentence: string, start: number): 'advice' | 'claim' | undefined {
   const lead = sentence.slice(0, start)
   const adviceAt = Math.max(lastEnd(lead, ADVICE_WORDS), OPENS_WITH_ADVICE.test(sentence) || ENDS_WITH_ADVICE.test(sentence.slice(start)) ? 0 : -1)
-  const claimAt = lastEnd(lead, CLAIM_WORDS)
+  // Naming a post turns to what it achieved.
+  const claimAt = Math.max(lastEnd(lead, CLAIM_WORDS), lastEnd(lead, new RegExp(`${QUOTED}+`, 'g')))
   // A verb after "could" or "to" is still part of the suggestion, and "to" or "by" marks its goal.
-  const isGoal = /(?:\b(?:could|can|should|might|would|to|you'll|will) (?:have|get|average)|(?<!compared |close )\bto|\bby|\bpast|\bwith|\babove)(?: about| around| over)?\W*$/i.test(lead)
+  const isGoal = /(?:\b(?:could|can|should|might|would|to|you'll|will|if you|once you) (?:have|get|average)|(?<!compared |close )\bto|\bby|\bpast|\babove)(?: about| around| over)?[\s*~]*$/i.test(lead)
   if (adviceAt >= 0 && (adviceAt >= claimAt || isGoal))
     return 'advice'
   return claimAt >= 0 ? 'claim' : undefined
@@ -72,22 +75,23 @@ function isClaim(sentence: string, { start, readings, unit, measure, isLabelled,
   // A fee is worked out from the account's figures, however it is phrased.
   if (unit === 'currency')
     return mentions(sentence, FEE_WORDS)
-  if (stance === 'advice' || NEUTRAL_UNIT.test(after) || /^\s?(?:a|per|each) (?:day|week|month)/i.test(unit === 'ratio' ? after : ''))
+  if (stance === 'advice' || ABOUT_OTHERS.test(before) || NEUTRAL_UNIT.test(after) || /^\s?(?:a|per|each) (?:day|week|month)/i.test(unit === 'ratio' ? after : ''))
     return false
+  // "80% hydration" has a subject of its own.
   if (unit)
-    return value !== 100 || measure !== undefined
+    return measure !== undefined || (value !== 100 && (stance === 'claim' || !/^ (?!more|less|fewer|higher|lower|better|worse)[a-z]{4}/.test(after)))
   if (measure === 'posts') {
     const isPlan = /^\W*(?:\w+\s){1,2}(?:ideas?|(?:a|per|each|every) \w+)/i.test(after) && !/\byou (?:post|publish|average)/i.test(before)
     return !isPlan && (value > MOST_POSTS_IN_ADVICE || /\byou(?:'ve| have)? (?:only )?(?:have|had|post|publish|made|shared)/i.test(before))
   }
   // "8 likes" and "comments: 8" are figures; "comments, and 2 other things" is not.
   const endsPhrase = /^[\s*_)]*(?:$|[.!?。,\p{Lo}]|(?:and|per|on|each)\b)/u.test(after)
-  return isLabelled || (measure !== undefined && endsPhrase) || value >= SMALLEST_BARE_FIGURE
+  return isLabelled || (measure !== undefined && endsPhrase) || (value >= SMALLEST_BARE_FIGURE && !/^20[1-4]\d(?!\d)/.test(sentence.slice(start)))
 }
 
 /** Every number in one sentence that measures something. */
 export function readMentions(text: string): Mention[] {
-  const sentence = text.replaceAll(NOT_A_FIGURE, blankOut).replaceAll('’', '\'')
+  const sentence = text.replaceAll(NOT_A_FIGURE, other => '·'.repeat(other.length)).replaceAll('’', '\'')
   const numerals = findNumerals(sentence)
   return numerals.map((numeral, index) => {
     const next = numerals[index + 1]
@@ -96,7 +100,7 @@ export function readMentions(text: string): Mention[] {
     const lead = sentence.slice(0, numeral.start)
     const before = lead.slice(Math.max(lastEnd(lead, CLAUSE_BREAK), 0))
     const after = sentence.slice(last.end).split(CLAUSE_BREAK)[0]!
-    const mention = { ...numeral, unit: numeral.unit ?? last.unit, before, after, ...measureAround(lead, before, after) }
+    const mention = { ...numeral, unit: numeral.unit ?? last.unit, lead, before, after, ...measureAround(lead, before, after) }
     return { ...mention, isClaim: isClaim(sentence, mention) }
   })
 }

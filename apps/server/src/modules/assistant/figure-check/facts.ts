@@ -1,9 +1,11 @@
 import { foldText } from '@iaa/analytics'
 import type { Block, Figure, Measure, PostCard } from '@iaa/contracts'
 import { figuresOf, FORMAT_NAMES, toPlainText } from '@iaa/contracts'
+import { uniq } from 'es-toolkit'
 
 import type { Mention } from './claims.ts'
 import { blankOut, readMentions } from './claims.ts'
+import { POST_TITLE } from './vocabulary.ts'
 
 /** A number that a model may state. Without a measure it may stand for anything. */
 export interface Fact {
@@ -22,7 +24,7 @@ export interface PostMention {
   start: number
 }
 
-const QUOTATION = /["“「«]([^"”」»\n]+)["”」»]/g
+const QUOTATION = /["“„「«]([^"“”」»\n]+)["“”」»]/g
 const UNIT_MEASURES: Record<NonNullable<Mention['unit']>, Measure> = { percent: 'percent', ratio: 'ratio', currency: 'price' }
 const SHORTEST_POST_NAME = 4
 
@@ -30,20 +32,22 @@ function comparable(text: string): string {
   return foldText(text).replaceAll(/[^\p{L}\p{N}]+/gu, ' ').trim()
 }
 
-function factsInText(text: string): Fact[] {
+/** Our own text is written one way, but a user's "3.140" can be read in two. */
+function factsInText(text: string, isGiven = false): Fact[] {
   return text.split('\n').flatMap(readMentions).flatMap(({ readings, unit, measure, isLabelled, before, after }) =>
-    readings.map(({ value }) => ({ value, measure: unit ? UNIT_MEASURES[unit] : isLabelled ? measure : undefined, about: `${before} ${after}` })))
+    readings.slice(0, isGiven ? undefined : 1).map(({ value }) => ({ value, isGiven, measure: unit ? UNIT_MEASURES[unit] : isLabelled ? measure : undefined, about: `${before} ${after}` })))
 }
 
 /** Everything that a reply may state: what code computed, and what the user said. It grows as the model looks things up. */
 export class Facts {
   readonly all: Fact[] = []
   readonly posts = new Map<string, PostCard>()
+  readonly #titles: { title: string, id: string }[] = []
   readonly #quotable: string[] = []
 
   /** The user's own words. */
   addGiven(text: string): void {
-    this.all.push(...factsInText(text).map(fact => ({ ...fact, isGiven: true })))
+    this.all.push(...factsInText(text, true))
   }
 
   /** Captions and bios. They can be quoted, but a number in one is no evidence. */
@@ -60,6 +64,9 @@ export class Facts {
       const figures = figuresOf(block)
       const text = toPlainText({ blocks: [block] })
       const isComputed = block.type !== 'prose' && block.type !== 'draft'
+      const ids = uniq(figures.flatMap(figure => figure.postId ?? []))
+      if (block.type === 'text')
+        this.#titles.push(...(text.match(POST_TITLE) ?? []).flatMap(title => ids.map(id => ({ title: comparable(title), id }))))
       if (block.type === 'draft')
         this.addQuotable(text)
       const stated = isComputed && block.type !== 'posts' ? factsInText(text.replaceAll(/“.*”/g, blankOut)) : []
@@ -76,7 +83,7 @@ export class Facts {
     })
   }
 
-  /** The posts that a text names by caption or date, in order. */
+  /** The posts that a text names by caption, else by a title such as "most liked reel", else by date. In order. */
   postsNamedIn(text: string): PostMention[] {
     const posts = [...this.posts.values()]
     const byCaption = [...text.matchAll(QUOTATION)].flatMap(({ 1: inner, index }) => {
@@ -84,8 +91,11 @@ export class Facts {
       const isSame = (excerpt: string): boolean => Math.min(excerpt.length, words.length) >= SHORTEST_POST_NAME && (excerpt.includes(words) || words.startsWith(excerpt))
       return posts.filter(post => isSame(comparable(post.excerpt))).map(({ id }) => ({ id, start: index }))
     })
+    const byTitle = [...text.matchAll(POST_TITLE)].flatMap(({ 0: named, index }) =>
+      uniq(this.#titles.filter(({ title, id }) => title === comparable(named) && this.posts.has(id)).map(({ id }) => id)).map(id => ({ id, start: index })))
     const byDate = posts.map(({ id, postedOn }) => ({ id, start: text.search(new RegExp(`\\b${postedOn.slice(0, 3)}[a-z]*\\.? ${/\d+/.exec(postedOn)}(?!\\d)`)) }))
-    return (byCaption.length > 0 ? byCaption : byDate.filter(({ start }) => start >= 0)).sort((a, b) => a.start - b.start)
+    const named = [byCaption, byTitle, byDate.filter(({ start }) => start >= 0)].find(found => found.length > 0) ?? []
+    return named.sort((a, b) => a.start - b.start)
   }
 
   #toFact(figure: Figure, block: Block): Fact {

@@ -19,7 +19,7 @@ const ROUNDING_LIMIT = { plain: 0.05, hedged: 0.1 }
 
 function fitsMeasure({ unit, measure, isLabelled }: Mention, fact: Fact): boolean {
   if (!fact.measure)
-    return !unit || Boolean(fact.isGiven)
+    return fact.isGiven || (!unit && (!isLabelled || measure === 'posts' || measure === 'followers'))
   if (unit === 'percent')
     return PERCENT_MEASURES.includes(fact.measure) && (measure !== 'engagementRate' || fact.measure === measure || fact.isGiven || /engagement/i.test(fact.about))
   if (unit)
@@ -27,7 +27,8 @@ function fitsMeasure({ unit, measure, isLabelled }: Mention, fact: Fact): boolea
   if (!measure)
     return true
   // Read from words before the number, "reached" may only be a verb, and a rate may have lost its sign.
-  return fact.measure === measure || (measure === 'followers' && fact.measure === 'followerChange') || (!isLabelled && measure === 'engagement' && fact.measure === 'engagementRate')
+  return fact.measure === measure || (measure === 'followers' && fact.measure === 'followerChange') || (measure === 'following' && fact.measure === 'followers' && isLabelled)
+    || (!isLabelled && measure === 'engagement' && fact.measure === 'engagementRate')
 }
 
 /** 12,480 may be written 12.5k, 12.4k (as Instagram does) or "about 12,000", but not 10,000. */
@@ -48,10 +49,12 @@ function fitsSubject(clause: string, { postIds }: Subject, fact: Fact): boolean 
   return postIds.length === 0 || isAggregate || !['likes', 'comments', 'engagement', 'reach', 'saves', 'shares', 'views'].includes(fact.measure ?? '')
 }
 
-function fitsQualifiers(clause: string, { about }: Fact): boolean {
+function fitsQualifiers({ lead, before, after }: Mention, { about }: Fact): boolean {
   return QUALIFIER_SETS.every((set) => {
-    const [claimed, known] = [clause, about].map(text => set.filter(word => word.test(text)))
-    return claimed!.length === 0 || known!.length === 0 || claimed!.some(word => known!.includes(word))
+    const wordsIn = (text: string): RegExp[] => set.filter(word => word.test(text))
+    const claimed = [`${before} ${after}`, lead].map(wordsIn).find(words => words.length > 0)
+    const known = wordsIn(about)
+    return !claimed || known.length === 0 || claimed.some(word => known.includes(word))
   })
 }
 
@@ -72,7 +75,7 @@ function correctionFor(mention: Mention, subject: Subject, facts: Fact[]): Figur
 
 export function judge(mention: Mention, subject: Subject, facts: Fact[]): Verdict {
   const clause = `${mention.before} ${mention.after}`
-  const backing = facts.find(fact => fitsValue(mention, fact) && fitsMeasure(mention, fact) && (fact.isGiven || (fitsSubject(clause, subject, fact) && fitsQualifiers(clause, fact))))
+  const backing = facts.find(fact => fitsValue(mention, fact) && fitsMeasure(mention, fact) && (fact.isGiven || (fitsSubject(clause, subject, fact) && fitsQualifiers(mention, fact))))
   if (backing)
     return { kind: 'confirmed', figure: backing.figure }
   const figure = correctionFor(mention, subject, facts)

@@ -20,7 +20,7 @@ export const MEASURE_WORDS: [Measure, RegExp][] = [
   ['shares', anyOf('shares shared compartid* compartilhamentos? partages? geteilt condivisioni репост* シェア 分享 공유 مشارك')],
   ['views', anyOf('views viewed plays impressions vistas reproducciones visualiza* vues aufruf* visualizzazioni izlenme* tayangan просмотр* 再生 播放 조회 مشاهد व्यू')],
   ['reach', anyOf('reach reached reaches alcance alcanz* portée reichweite copertura erişim* jangkauan охват* リーチ 覆盖 도달 وصول')],
-  ['followers', anyOf('followers? unfollows follows fans audience seguidor* audiencia abonnés? abonnent* followern takipçi* pengikut подписчик* フォロワー 粉丝 粉絲 팔로워 متابع फ़ॉलोअर फॉलोअर')],
+  ['followers', anyOf('followers? unfollows follows fans audience community women men seguidor* audiencia abonnés? abonnent* followern takipçi* pengikut подписчик* フォロワー 粉丝 粉絲 팔로워 متابع फ़ॉलोअर फॉलोअर')],
   ['following', anyOf('you_follow following')],
   ['posts', anyOf('posts? posted reels? carousels? photos? videos? publicaci* publicações publications? beiträge* gönderi* postingan публикац* пост* 投稿 帖子 게시물 منشور पोस्ट')],
 ]
@@ -28,20 +28,23 @@ export const MEASURE_WORDS: [Measure, RegExp][] = [
 /** What follows is a suggestion or a goal. */
 export const ADVICE_WORDS = anyOf(`
   try trying aim aiming goals? targets? targeting should could can would might consider recommend* suggest* ideal* challenge milestone towards? let.s
-  if_you once_you when_you until next first at_least on_track need_to want_to shoot_for push_for go_for here_are
-  intenta* prueba objetivo meta deberías podrías tente essay* visez vise objectif devri* versuch* ziel sollte* prova obiettivo hedef* coba попробу* цель حاول هدف लक्ष्य
+  if once_you when_you until next_(?:step|week|month) first(?=.$) at_least on_track need_to want_to shoot_for push_for go_for here_are
+  intenta* prueba objetivo meta deberías podrías tente essay* visez vise objectif devri* versuch* ziel sollte* prova obiettivo hedef* coba попробу* цель حاول هدف लक्ष्य 建议 目标 尝试
 `)
 
 /** A sentence that opens with one of these is an instruction. */
-export const OPENS_WITH_ADVICE = /^\W*(?:\d+\W+)?(?:(?:then|also|and|so|now|always|just),? )?(?:post(?! \d+\W*[:(])|share|use|add|make|create|reply|respond|answer|leave|keep|publish|spend|pin|test|film|record|write|pick|choose|ask|run|do|limit|include|schedule|plan|start|stick|increase|reduce|cut|grow|raise|lift|boost|set|offer|give|tag|engage|comment|follow|repeat|turn|mix|batch|celebrate|publica|usa|publique|publiez|poste)\b/i
+export const OPENS_WITH_ADVICE = /^\W*(?:\d+\W+)?(?:(?:then|also|and|so|now|always|just),? )?(?:post(?! \d+\W*[:(])|share|use|add|make|create|reply|respond|answer|leave|keep|publish|spend|pin|test|film|record|write|pick|choose|ask|run|do|limit|include|schedule|plan|start|stick|increase|reduce|cut|grow|raise|lift|boost|set|offer|give|tag|engage|comment|follow|repeat|turn|mix|batch|celebrate|collaborate|partner|put|hook|lean|focus|publica|usa|responde|publique|responda|publiez|poste)\b/i
 
-/** Languages that put the verb last mark a suggestion at the sentence's end. */
-export const ENDS_WITH_ADVICE = /ましょう|目指|目標|おすすめ|ください|建议|目标|尝试|보세요|목표/u
+/** A suggestion can also be marked after its number, as it is in languages that put the verb last. */
+export const ENDS_WITH_ADVICE = /ましょう|目指|目標|おすすめ|ください|보세요|목표|\bwould be\b|\bis an? (?:\w+ )?(?:goal|target|milestone)\b/u
+
+/** The number is about other people's accounts. */
+export const ABOUT_OTHERS = /\b(?:creators?|accounts?|influencers?|peers|brands) (?:with|who have|that have)\b/i
 
 /** What follows is stated as true of the account. */
 export const CLAIM_WORDS = anyOf(`
   got gets? getting had ha(?:s|ve) having you.ve you.re was were your currently current now already so_far from average[sd]? averaging typical* median
-  receiv* earn(?:s|ed) drew draws pulled pulls gained lost grew dropped fell rose reached reaches posted published made generated brought achieved you_post you_follow
+  receiv* earn(?:s|ed) drew draws pulled pulls gained lost grew dropped fell rose reached reaches posted published made generated brought achieved you_post you_follow since because
   tienes tu tus tuvo obtuvo actual* seu sua teve votre vos ton tes dein* hast hatte tuo tuoi ваш* твой
 `)
 
@@ -49,6 +52,12 @@ export const AGGREGATE_WORDS = anyOf('averag* avg typical* median mean usual* to
 
 /** With one of these in the clause, a figure is not simply the post's or the account's own total. */
 export const NARROWING_WORDS = anyOf('more fewer less than per last past since during each every between aged? who new from of_them in(?!_total) on_(?:reels|carousels|photos|videos) up down gain* lost los[es]* gr[eo]w* add* drop* net when after before by extra ago')
+
+/** What may stand between a number and its measure, as in "16 recent reels" or "36件のコメント". */
+export const LABEL_GAP = /^[\s*_+]*(?:(?:new|more|fewer|less|total|extra|additional|unique|average|typical|recent|latest|other|stored|loyal|engaged|amazing|people|accounts|times|of|your|the|de|di|von|nuev[oa]s|novos|nouveaux|neue)\s){0,2}\p{Lo}{0,2}$/iu
+
+/** A title that evidence gives to one post, by which a reply can then name it. */
+export const POST_TITLE = /(?<!(?:second|third|next|nd|rd|th)[ -])\b(?:(?:most|least)[ -](?:liked|commented|saved|shared|viewed)|latest) (?:post|reel|carousel|photo|video)\b/gi
 
 export const HEDGE_BEFORE = /(?:about|around|roughly|approximately|nearly|almost|close to|over|more than|under|some|[~≈約]|unos|casi|más de|cerca de|environ|etwa|rund|circa)\W*$/i
 export const FEE_WORDS = anyOf('charge rates? fees? (?:is|are|be)_worth price pricing quote earn* sponsor* per_(?:post|reel|story) tarifa cobra*')
