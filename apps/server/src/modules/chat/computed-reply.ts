@@ -3,6 +3,8 @@ import { readQuestion, say, starterQuestions } from '@iaa/analytics'
 import type { Block, Result, ServerInfo } from '@iaa/contracts'
 
 import type { Moment } from '../assistant/index.ts'
+import { offerAutomation } from '../automations/index.ts'
+import { offerTool } from '../tools/index.ts'
 
 export interface ReplyPlan {
   /** Null when the model must write the reply. */
@@ -12,8 +14,9 @@ export interface ReplyPlan {
   isFree?: boolean
 }
 
-export function toolOffers(_text: string): Block[] {
-  return []
+export function toolOffers(text: string): Block[] {
+  const offer = offerTool(text)
+  return offer ? [offer] : []
 }
 
 /** What keeps a question that needs a model from being a dead end. */
@@ -26,6 +29,12 @@ export function wayOnward({ account, now }: Moment): Required<Pick<Result, 'bloc
 
 /** Replies at once wherever no model is needed, or none could help. */
 export function planReply(moment: Moment, text: string, previous: QuestionContext | null, model: ServerInfo['model']): ReplyPlan {
+  const schedule = offerAutomation(text)
+  if (schedule) {
+    const lead = say`An automation can do that. Nothing is set up yet: open it below, check the details and save it.`
+    return { result: { blocks: [lead, schedule], evidence: [], answeredBy: 'analyst' }, context: previous }
+  }
+
   const { kind, result, context } = readQuestion(text, previous, moment.account, moment.now)
   if (result && !(kind === 'advice' && model === 'connected'))
     return { result: { ...result, blocks: [...result.blocks, ...toolOffers(text)] }, context }

@@ -3,6 +3,7 @@ import type { UserRow } from '@iaa/db'
 
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
+import { findAutomationRunResult } from '../automations/index.ts'
 import { getInboxItem } from '../inbox/index.ts'
 import { findToolRunResult } from '../tools/index.ts'
 
@@ -12,7 +13,7 @@ export async function readSubject(runtime: Runtime, user: UserRow, { kind, id }:
     const { title, body } = await getInboxItem(runtime, user, id)
     return { title, result: body }
   }
-  const subject = kind === 'toolRun' && await findToolRunResult(runtime, user.id, id)
+  const subject = await (kind === 'toolRun' ? findToolRunResult : findAutomationRunResult)(runtime, user.id, id)
   if (!subject)
     throw notFound('result')
   return subject
