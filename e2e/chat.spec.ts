@@ -173,8 +173,8 @@ test('a long thread pages back with few rows drawn, and the credit after the las
 
   await page.mouse.move(195, 400)
   await expect(async () => {
-    await page.mouse.wheel(0, -3000)
-    await expect(page.getByText('how many posts got over 150 likes?')).toBeAttached({ timeout: 100 })
+    await page.mouse.wheel(0, -20_000)
+    await expect(page.getByText('how many posts got over 1 likes?', { exact: true })).toBeInViewport({ timeout: 100 })
   }).toPass({ intervals: [50] })
   expect(await button(page, 'How I got this').count()).toBeLessThan(25)
 

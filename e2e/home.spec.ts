@@ -1,4 +1,24 @@
+import { randomUUID } from 'node:crypto'
+
 import { expect, screenshot, test } from './support/fixtures.ts'
+
+test('acceptance 1: a new user signs in and connects, and Home shows the platform\'s follower count', async ({ page }) => {
+  async function openPopUp(name) {
+    const opening = page.waitForEvent('popup')
+    await page.getByRole('button', { name }).click()
+    return opening
+  }
+
+  await page.goto('/')
+  const google = await openPopUp('Continue with Google')
+  await google.getByLabel('Email').fill(`${randomUUID()}@example.com`)
+  await google.getByRole('button', { name: 'Continue' }).click()
+
+  const sample = (await openPopUp('Connect Instagram')).getByRole('button', { name: /@slowkiln.studio/ })
+  const [, followers] = /([\d,]+) followers/.exec(await sample.textContent())
+  await sample.click()
+  await expect(page.getByText('Followers', { exact: true }).locator('..')).toContainText(followers, { timeout: 60_000 })
+})
 
 test('Home shows the briefing, the numbers and their working, and its meters follow what is used', async ({ page, signInAs }) => {
   await signInAs()
@@ -9,7 +29,7 @@ test('Home shows the briefing, the numbers and their working, and its meters fol
   await screenshot(page, 'menu')
   await page.keyboard.press('Escape')
 
-  await page.getByRole('button', { name: /briefing|summary|glance/i }).first().click()
+  await page.getByRole('button', { name: /at a glance/ }).click()
   await expect(page.getByRole('dialog')).toBeVisible()
   await screenshot(page, 'briefing')
   await page.getByRole('button', { name: 'Close' }).click()

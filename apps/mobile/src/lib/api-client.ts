@@ -23,6 +23,8 @@ function explainSilence(error: unknown): string {
 client.setConfig({
   baseUrl: SERVER_URL,
   auth: sessionToken,
+  // Left to guess, the client reads an empty answer twice and reports a failure.
+  parseAs: 'json',
   retry: false,
   timeout: TIME_OUT_MS,
   // ofetch ignores its time-out when it is given a signal, and the generated client always gives one.

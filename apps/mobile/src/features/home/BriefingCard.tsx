@@ -12,9 +12,10 @@ interface Props {
 }
 
 /** The briefing's opening words. A press shows the rest: the run's own page, or a sheet for the summary that has no run. */
-export function BriefingCard({ briefing: { runId, title, createdOn, body }, onOpenRun }: Props): ReactNode {
+export function BriefingCard({ briefing: { runId, isToday, createdOn, body }, onOpenRun }: Props): ReactNode {
+  const title = runId ? `${isToday ? 'Today\'s' : 'Latest'} briefing` : 'Your account at a glance'
   const [isOpen, setIsOpen] = useState(false)
-  const opening = toPlainText({ blocks: body.blocks.filter(block => block.type === 'text').slice(0, 1) })
+  const opening = toPlainText({ blocks: body.blocks.filter(block => block.type === 'text' || block.type === 'prose').slice(0, 1) })
   return (
     <>
       <Tappable accessibilityHint="Opens the whole briefing" onPress={() => runId ? onOpenRun(runId) : setIsOpen(true)}>

@@ -6,6 +6,8 @@ import type { ReactNode } from 'react'
 import { getHomeOptions, refreshInstagramMutation } from '@/api/@tanstack/react-query.gen'
 import { IconButton, Page, QueryPlaceholder } from '@/components'
 import { NewChatComposer } from '@/features/chat/NewChatComposer'
+import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
+import { NextDayControl } from '@/features/demo/NextDayControl'
 import { NotificationPrompt } from '@/features/inbox/NotificationPrompt'
 import { useIsOnline } from '@/lib/connectivity'
 import { refreshTopics } from '@/lib/query-client'
@@ -40,9 +42,11 @@ export function HomeScreen(): ReactNode {
       footer={home.overview && <NewChatComposer />}
       onRefresh={() => sync.mutateAsync({})}
     >
+      <ReconnectBanner />
       <HomeContent home={home} isSyncing={sync.isPending} onSync={isOnline ? () => sync.mutate({}) : undefined} onOpen={router.push}>
         <NotificationPrompt />
       </HomeContent>
+      <NextDayControl />
     </Page>
   )
 }
