@@ -1,7 +1,7 @@
 import { uniq } from 'es-toolkit'
 import { distance } from 'fastest-levenshtein'
 
-import { foldText, HASHTAG_PATTERN, hashtagsOf } from '../captions.ts'
+import { foldText, hashtagsOf } from '../captions.ts'
 import { bodyOf, DISCLOSURE_TAGS, wordingOf } from './caption-text.ts'
 import type { Voice } from './profile.ts'
 
@@ -58,7 +58,7 @@ export function finishCaption(draft: string, topic: string, voice: Voice | null)
     .split('\n')
     .map(line => line
       .replace(/(?: ?#[\p{L}\p{M}\p{N}_]+)+ *$/u, '')
-      .replaceAll(HASHTAG_PATTERN, tag => tag.replaceAll('#', ''))
+      .replaceAll(/#+(?=[\p{L}\p{M}\p{N}_])/gu, '')
       .replaceAll(/(?<![\w.])@\w(?:[\w.]*\w)?/g, handle => foldText(topic).includes(foldText(handle)) ? handle : '[@handle]')
       .trimEnd())
     .join('\n')

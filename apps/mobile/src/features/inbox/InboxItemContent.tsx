@@ -3,8 +3,9 @@ import { toPlainText } from '@iaa/contracts'
 import type { ReactNode } from 'react'
 
 import { Column, CopyButton, ResultView, Text } from '@/components'
+import { ReportAction } from '@/features/report/ReportAction'
 
-export function InboxItemContent({ item, actions }: { item: InboxItem, actions?: ReactNode }): ReactNode {
+export function InboxItemContent({ item }: { item: InboxItem }): ReactNode {
   return (
     <Column>
       <Column gap="xs">
@@ -16,7 +17,7 @@ export function InboxItemContent({ item, actions }: { item: InboxItem, actions?:
         actions={item.kind !== 'notice' && (
           <>
             <CopyButton kind="icon" text={`${item.title}\n\n${toPlainText(item.body)}`} />
-            {actions}
+            <ReportAction source="inbox" result={item.body} />
           </>
         )}
       />

@@ -19,7 +19,7 @@ export function simpleDrafts(topic: string, tone: Tone, voice: Voice | null): st
   return range(9).map((index) => {
     const round = Math.floor(index / 3)
     const opening = upperFirst(openings[index % 3]!.replace('%', () => subject))
-    const parts = [[opening, emoji[index % emoji.length]].filter(Boolean).join(' '), lines[(index + round) % 3], endings[(index + round * 2) % 3]]
+    const parts = [[opening, emoji[index % emoji.length]].filter(Boolean).join(' '), lines[(index + round) % 3], endings[(index + round * 2) % Math.min(3, endings.length)]]
     return parts.filter(Boolean).join(voice?.paragraphs === 1 ? '\n' : '\n\n')
   })
 }

@@ -29,19 +29,19 @@ function fromJson(text: string): string[] | null {
   }
 }
 
-/** The alternatives in a reply, whether it labelled them, ruled them off, numbered them, quoted them or wrote JSON. */
+/** The alternatives in a reply, whether it labelled them, ruled them off, numbered, listed or quoted them, or wrote JSON. */
 export function splitOptions(reply: string): string[] {
   const text = unwrap(reply)
   const afterEach = (marker: RegExp, atLeast: number): string[] | null => {
     const parts = text.split(marker).slice(1)
     return parts.length >= atLeast ? parts : null
   }
-  const quotedLines = text.split('\n').filter(line => /^(?:[-•] )?["“].*["”]/.test(line)).map(line => line.replace(/^[-•] /, ''))
+  const listedLines = text.split('\n').filter(line => /^(?:[-•] |["“].*["”])/.test(line)).map(line => line.replace(/^[-•] /, ''))
   // Numbers come late, since one caption may hold a numbered list of its own.
   const options = fromJson(text)
     ?? afterEach(LABEL, 1)
     ?? (RULE.test(text) ? text.split(RULE) : null)
     ?? afterEach(NUMBER, 2)
-    ?? (quotedLines.length > 1 ? quotedLines : [text])
+    ?? (listedLines.length > 1 ? listedLines : [text])
   return options.map(option => unwrap(option.split(RULE).join(''))).filter(option => /\p{L}/u.test(option))
 }
