@@ -10,6 +10,8 @@ export default defineConfig(
   },
   {
     rules: {
+      // Its fix turns a call for each item into one shared value.
+      'e18e/prefer-array-fill': 'off',
       'e18e/prefer-static-regex': 'off',
       'react-google-translate/no-conditional-text-nodes-with-siblings': 'off',
       'style/jsx-one-expression-per-line': 'off',

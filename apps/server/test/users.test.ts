@@ -1,3 +1,5 @@
+import { setTimeout as sleep } from 'node:timers/promises'
+
 import { sessions } from '@iaa/db'
 import { openSocket } from '@iaa/driver/creator'
 import { createGoogleSimulator } from '@iaa/simulators/google'
@@ -13,8 +15,12 @@ const signInWith = (idToken, timeZone = 'UTC') => guest('/auth/google', { method
 
 describe('signing in', () => {
   // First, while Google's keys are not cached yet.
-  it('reports an outage at Google as 503, which does not end a session', async () => {
-    google.faults.keys = () => new Response('<html>down</html>', { status: 502 })
+  it.each([
+    ['down', () => new Response('<html>down</html>', { status: 502 })],
+    ['garbled', () => Response.json({ keys: 'nonsense' })],
+    ['too slow', () => sleep(6000, new Response())],
+  ])('answers 503, which ends no session, when Google is %s', async (_, answer) => {
+    google.faults.keys = answer
     const refusal = await refusalOf(signInWith(await google.issueIdToken('a@example.com')))
     delete google.faults.keys
     expect(refusal).toMatchObject({ status: 503, code: 'google_unavailable' })
