@@ -1,5 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
+import { generateAccount } from '@iaa/simulators/instagram'
+
 import { expect, screenshot, test } from './support/fixtures.ts'
 
 test('acceptance 1: a new user signs in and connects, and Home shows the platform\'s follower count', async ({ page }) => {
@@ -9,15 +11,18 @@ test('acceptance 1: a new user signs in and connects, and Home shows the platfor
     return opening
   }
 
+  const account = generateAccount({ seed: 101, posts: 60, followers: 48_213, asOf: new Date().toISOString() })
+  account.profile.username = 'first.check'
+  await page.request.post('/simulators/instagram/control/accounts', { data: account })
+
   await page.goto('/')
   const google = await openPopUp('Continue with Google')
   await google.getByLabel('Email').fill(`${randomUUID()}@example.com`)
   await google.getByRole('button', { name: 'Continue' }).click()
 
-  const sample = (await openPopUp('Connect Instagram')).getByRole('button', { name: /@slowkiln.studio/ })
-  const [, followers] = /([\d,]+) followers/.exec(await sample.textContent())
-  await sample.click()
-  await expect(page.getByText('Followers', { exact: true }).locator('..')).toContainText(followers, { timeout: 60_000 })
+  const instagram = await openPopUp('Connect Instagram')
+  await instagram.getByRole('button', { name: `@${account.profile.username}` }).click()
+  await expect(page.getByText('Followers', { exact: true }).locator('..')).toContainText('48,213', { timeout: 60_000 })
 })
 
 test('Home shows the briefing, the numbers and their working, and its meters follow what is used', async ({ page, signInAs }) => {

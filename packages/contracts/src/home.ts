@@ -6,6 +6,8 @@ import { resultSchema } from './result.ts'
 const briefingSchema = z.object({
   /** Null for the free summary that stands in until the first briefing. */
   runId: z.uuid().nullable(),
+  /** The day's news in a few words. */
+  title: z.string(),
   isToday: z.boolean(),
   /** When it was made, in the user's zone, ready to show. */
   createdOn: z.string(),

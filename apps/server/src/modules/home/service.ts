@@ -15,7 +15,7 @@ type Overview = NonNullable<Home['overview']>
 function describeOverview(account: Account, briefing: Overview['briefing'] | null, now: number): Overview {
   const syncedOn = formatDateTime(account.syncedAt, account.timeZone)
   return {
-    briefing: briefing ?? { body: previewBriefing({ account, now }).body, runId: null, isToday: true, createdOn: syncedOn },
+    briefing: briefing ?? { ...previewBriefing({ account, now }), runId: null, isToday: true, createdOn: syncedOn },
     standing: describeStanding(account, now),
     syncedOn,
   }
