@@ -87,9 +87,9 @@ describe('the figure check', () => {
     expect(check.tally).toEqual({ confirmed: 0, corrected: 1, withheld: 0 })
   })
 
-  it('shows the same text however the stream is cut', () => {
+  it('shows the same text however the stream is cut', async () => {
     const sentences = fc.array(fc.constantFrom(...TRUE, ...ADVICE, ...WRONG.map(([text]) => text)), { minLength: 1, maxLength: 4 })
-    fc.assert(fc.property(sentences, fc.integer({ min: 1, max: 9 }), (parts, size) => {
+    await fc.assert(fc.property(sentences, fc.integer({ min: 1, max: 9 }), (parts, size) => {
       const text = parts.join(' ')
       expect(checked(...text.match(new RegExp(`[^]{1,${size}}`, 'g')))).toBe(checked(text))
     }), { seed: 4, numRuns: 200 })
