@@ -25,6 +25,8 @@ const RANGE_JOINER = /^\s?(?:[–~〜-]|to)\s?$/
 // Below this, a number with no measure is far likelier to count tips or ingredients than results.
 const SMALLEST_BARE_FIGURE = 100
 const MOST_POSTS_IN_ADVICE = 10
+// Bounds the work on a sentence that never ends.
+const CONTEXT_LENGTH = 300
 
 /** Hides a quotation from the check without moving anything. */
 export function blankOut(quotation: string): string {
@@ -57,9 +59,8 @@ function lastEnd(text: string, words: RegExp): number {
 }
 
 /** The nearest cue before a number decides, so "aim for 5%, up from your 3%" holds one goal and one claim. */
-function stanceOf(sentence: string, start: number): 'advice' | 'claim' | undefined {
-  const lead = sentence.slice(0, start)
-  const adviceAt = Math.max(lastEnd(lead, ADVICE_WORDS), OPENS_WITH_ADVICE.test(sentence) || ENDS_WITH_ADVICE.test(sentence.slice(start)) ? 0 : -1)
+function stanceOf(lead: string, rest: string): 'advice' | 'claim' | undefined {
+  const adviceAt = Math.max(lastEnd(lead, ADVICE_WORDS), OPENS_WITH_ADVICE.test(lead + rest) || ENDS_WITH_ADVICE.test(rest) ? 0 : -1)
   // Naming a post turns to what it achieved.
   const claimAt = Math.max(lastEnd(lead, CLAIM_WORDS), lastEnd(lead, new RegExp(`${QUOTED}+`, 'g')))
   // A verb after "could" or "to" is still part of the suggestion, and "to" or "by" marks its goal.
@@ -69,12 +70,13 @@ function stanceOf(sentence: string, start: number): 'advice' | 'claim' | undefin
   return claimAt >= 0 ? 'claim' : undefined
 }
 
-function isClaim(sentence: string, { start, readings, unit, measure, isLabelled, before, after }: Omit<Mention, 'isClaim'>): boolean {
+/** `rest` is the sentence from the number on. */
+function isClaim(rest: string, { readings, unit, measure, isLabelled, lead, before, after }: Omit<Mention, 'isClaim'>): boolean {
   const value = readings[0]!.value
-  const stance = stanceOf(sentence, start)
+  const stance = stanceOf(lead, rest)
   // A fee is worked out from the account's figures, however it is phrased.
   if (unit === 'currency')
-    return mentions(sentence, FEE_WORDS)
+    return mentions(lead + rest, FEE_WORDS)
   if (stance === 'advice' || ABOUT_OTHERS.test(before) || NEUTRAL_UNIT.test(after) || /^\s?(?:a|per|each) (?:day|week|month)/i.test(unit === 'ratio' ? after : ''))
     return false
   // "80% hydration" has a subject of its own.
@@ -86,7 +88,7 @@ function isClaim(sentence: string, { start, readings, unit, measure, isLabelled,
   }
   // "8 likes" and "comments: 8" are figures; "comments, and 2 other things" is not.
   const endsPhrase = /^[\s*_)]*(?:$|[.!?。,\p{Lo}]|(?:and|per|on|each)\b)/u.test(after)
-  return isLabelled || (measure !== undefined && endsPhrase) || (value >= SMALLEST_BARE_FIGURE && !/^20[1-4]\d(?!\d)/.test(sentence.slice(start)))
+  return isLabelled || (measure !== undefined && endsPhrase) || (value >= SMALLEST_BARE_FIGURE && !/^20[1-4]\d(?!\d)/.test(rest))
 }
 
 /** Every number in one sentence that measures something. */
@@ -97,10 +99,10 @@ export function readMentions(text: string): Mention[] {
     const next = numerals[index + 1]
     // Both ends of "500–800 likes" take the words that follow the range.
     const last = next && RANGE_JOINER.test(sentence.slice(numeral.end, next.start)) ? next : numeral
-    const lead = sentence.slice(0, numeral.start)
+    const lead = sentence.slice(Math.max(numeral.start - CONTEXT_LENGTH, 0), numeral.start)
     const before = lead.slice(Math.max(lastEnd(lead, CLAUSE_BREAK), 0))
-    const after = sentence.slice(last.end).split(CLAUSE_BREAK)[0]!
+    const after = sentence.slice(last.end, last.end + CONTEXT_LENGTH).split(CLAUSE_BREAK)[0]!
     const mention = { ...numeral, unit: numeral.unit ?? last.unit, lead, before, after, ...measureAround(lead, before, after) }
-    return { ...mention, isClaim: isClaim(sentence, mention) }
+    return { ...mention, isClaim: isClaim(sentence.slice(numeral.start, last.end + CONTEXT_LENGTH), mention) }
   })
 }

@@ -99,12 +99,13 @@ export async function callModel(runtime: Runtime, call: Call): Promise<Completio
     if (!call.tools || withoutTools.has(model.modelId))
       return attempt(runtime, model, plainCall)
     return attempt(runtime, model, call).catch((error: unknown) => {
-      const namesTools = APICallError.isInstance(error) && /tool|function|jinja/i.test(error.responseBody ?? '')
-      if (namesTools && !error.isRetryable)
+      const { statusCode = 0, responseBody = '' } = APICallError.isInstance(error) ? error : {}
+      if (/tool|function/i.test(responseBody) && /support|require|enable|allow|permit/i.test(responseBody))
         withoutTools.add(model.modelId)
-      if (namesTools || (APICallError.isInstance(error) && [400, 422].includes(error.statusCode ?? 0)))
-        return attempt(runtime, model, plainCall)
-      throw error
+      // A refusal that gives no reason may still be about the tools.
+      else if (![400, 422].includes(statusCode))
+        throw error
+      return attempt(runtime, model, plainCall)
     })
   }
 
