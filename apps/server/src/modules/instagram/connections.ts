@@ -1,3 +1,5 @@
+import { randomUUID } from 'node:crypto'
+
 import type { Profile } from '@iaa/analytics'
 import { formatDate } from '@iaa/analytics'
 import type { ConnectionStatus } from '@iaa/contracts'
@@ -13,7 +15,7 @@ import { GraphClient } from './graph/client.ts'
 import type { Grant } from './graph/login.ts'
 import { explainProblem } from './problems.ts'
 import { accountChangedQueue, instagramErasedQueue, simulatedAccountQueue } from './queues.ts'
-import { DAY_MS, later, requestSync, SYNC_PRIORITY } from './sync/schedule.ts'
+import { DAY_MS, insightsGained, later, requestSync, SYNC_PRIORITY } from './sync/schedule.ts'
 import { seal, unseal } from './token-vault.ts'
 
 const KEPT_FOR_MS = 30 * DAY_MS
@@ -54,19 +56,22 @@ export async function activateConnection(runtime: Runtime, userId: string, { igU
     .set({ ...WITHOUT_ACCESS, isCurrent: false, status: 'revoked', problem: 'disconnected', replacedAt: now, purgeAt: purgeDate(now) })
     .where(and(isCurrentOf(userId), ne(igConnections.igUserId, igUserId)))
 
-  const metaIds = [igUserId, ...grant.metaIds]
+  const lackedInsights = and(eq(igConnections.userId, userId), eq(igConnections.igUserId, igUserId), eq(igConnections.hasInsightsPermission, false))
+  if (grant.hasInsightsPermission)
+    await runtime.db.update(igConnections).set(insightsGained(now)).where(lackedInsights)
+
   const access = {
     ...WITHOUT_ACCESS,
     accessTokenEnc: seal(runtime.services.tokenKeys, userId, grant.token),
     tokenExpiresAt: grant.expiresInSeconds ? later(now, grant.expiresInSeconds * 1000) : null,
     status: 'active' as const,
-    metaIds,
+    metaIds: [igUserId, ...grant.metaIds],
+    hasInsightsPermission: grant.hasInsightsPermission,
     connectedAt: now,
     refreshDueAt: now,
   }
-  // On a reconnection the refresh finds out about the insights permission, and fetches what its absence left out.
   const [connection] = await runtime.db.insert(igConnections)
-    .values({ ...access, userId, igUserId, profile, hasInsightsPermission: grant.hasInsightsPermission, createdAt: now })
+    .values({ ...access, userId, igUserId, profile, createdAt: now })
     .onConflictDoUpdate({
       target: [igConnections.userId, igConnections.igUserId],
       set: { ...access, isCurrent: true, problem: null, replacedAt: null, purgeAt: null, pausedUntil: null, lastFailureAt: null, failures: 0 },
@@ -98,7 +103,8 @@ export function endAccess(runtime: Runtime, userId: string, problem: 'expired' |
     const outlook = ended.purgeAt ? `Your data is kept until ${formatDate(ended.purgeAt, user.timeZone)}, and then deleted.` : 'Nothing has been lost.'
     await addNotice(runtime, {
       userId,
-      occasion: `instagram-${status}:${ended.id}:${ended.dataVersion}:${ended.connectedAt.getTime()}`,
+      // The change of status above happens once, so each notice is an occasion of its own.
+      occasion: `instagram-${status}:${randomUUID()}`,
       title: 'Reconnect Instagram',
       text: `${explainProblem(problem)} Automations are paused until you reconnect @${ended.profile.username}. ${outlook}`,
     })

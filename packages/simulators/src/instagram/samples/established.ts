@@ -86,6 +86,7 @@ export const established: Sample = {
   at(moment) {
     const { now, startedAt } = moment
     const followers = followersAt(now.getTime(), startedAt)
+    const today = Math.floor((now.getTime() - startedAt.getTime()) / DAY_MS)
     return {
       profile: {
         name: 'Slow Kiln Studio',
@@ -96,8 +97,8 @@ export const established: Sample = {
       },
       posts: postsAt(now, planPosts(moment)),
       demographics: audienceOf(followers),
-      followerHistory: range(-HISTORY_DAYS, 0)
-        .map(day => now.getTime() + day * DAY_MS)
+      followerHistory: range(today - HISTORY_DAYS, today + 1)
+        .map(day => startedAt.getTime() + day * DAY_MS)
         .map(takenAt => ({ takenAt: new Date(takenAt).toISOString(), followers: followersAt(takenAt, startedAt) })),
       dailyFollows: dailyFollows(moment),
     }

@@ -1,5 +1,6 @@
 import { crc32 } from 'node:zlib'
 
+import type { ConnectionRow } from '@iaa/db'
 import { igConnections } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
 import { and, lte, sql } from 'drizzle-orm'
@@ -28,6 +29,11 @@ export function isDue(dueAt: Date | null, now: Date): boolean {
 /** Each account has a moment of its own in the six hours, so refreshes stay spread out, also after downtime. */
 export function nextRefreshAfter(now: Date, igUserId: string): Date {
   return later(now, REFRESH_EVERY_MS - (now.getTime() + crc32(igUserId)) % REFRESH_EVERY_MS)
+}
+
+/** Schedules what could not be read without the insights permission. */
+export function insightsGained(now: Date): Partial<ConnectionRow> {
+  return { historyCursor: null, historyDueAt: now, followsDueAt: now }
 }
 
 export function requestSync(runtime: Runtime, userIds: string[], priority: number): Promise<void> {

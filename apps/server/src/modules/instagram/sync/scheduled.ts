@@ -8,7 +8,7 @@ import { syncDailyFollows, syncDemographics } from './audience.ts'
 import { walkCompleted, walkHistory } from './history.ts'
 import { finishNewest, readNewest } from './newest.ts'
 import { LATEST_READING_MS, PAGE_SIZE } from './post-store.ts'
-import { DAY_MS, isDue, nextRefreshAfter, requestSync, SYNC_PRIORITY } from './schedule.ts'
+import { DAY_MS, insightsGained, isDue, nextRefreshAfter, requestSync, SYNC_PRIORITY } from './schedule.ts'
 import type { Sync } from './session.ts'
 import { withSync } from './session.ts'
 
@@ -46,7 +46,7 @@ async function refresh(sync: Sync): Promise<void> {
   if (isDue(demographicsDueAt ?? now, now))
     await syncDemographics(sync)
   const hasGainedInsights = !hasInsightsPermission && sync.connection.hasInsightsPermission
-  await sync.finish({ refreshDueAt: nextRefreshAfter(now, igUserId), ...hasGainedInsights && { historyCursor: null, historyDueAt: now, followsDueAt: now } }, () => announceSync(sync))
+  await sync.finish({ refreshDueAt: nextRefreshAfter(now, igUserId), ...hasGainedInsights && insightsGained(now) }, () => announceSync(sync))
 }
 
 async function takeReadings(sync: Sync): Promise<void> {
