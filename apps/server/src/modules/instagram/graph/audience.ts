@@ -32,7 +32,7 @@ export async function readDemographics(graph: GraphClient, igUserId: string): Pr
     return rows?.length ? rows : undefined
   }))
   const places = (rows: BreakdownRow[] | undefined, dimension: string): Demographics['cities'] | undefined =>
-    rows?.map(row => ({ name: row.of(dimension), followers: row.value })).sort((a, b) => b.followers - a.followers)
+    rows?.map(row => ({ name: row.of(dimension), followers: row.value })).sort((a, b) => b.followers - a.followers || a.name.localeCompare(b.name))
   return {
     ageGender: ageGender?.map(row => ({ age: row.of('age'), gender: row.of('gender'), followers: row.value })),
     cities: places(cities, 'city'),
