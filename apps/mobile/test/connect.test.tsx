@@ -1,5 +1,4 @@
 import { giveConsent } from '@iaa/driver/instagram'
-import { SAMPLES } from '@iaa/simulators/instagram'
 import { render } from '@testing-library/react-native'
 import { openAuthSessionAsync } from 'expo-web-browser'
 
@@ -21,7 +20,7 @@ it('connects through the app\'s own scheme after a denial, and goes to Home', as
   await press('Connect Instagram')
   await screen.findByText('Connection needed')
 
-  answerConsentWith({ accounts: SAMPLES.newcomer.id })
+  answerConsentWith({ accounts: 'first.light.trails' })
   await press('Try again')
   await waitFor(() => expect(screen).toHavePathname('/'))
   expect((await openAuthSessionAsync.mock.results.at(-1).value).url).toMatch(/^iaa:\/\/connect\?code=/)

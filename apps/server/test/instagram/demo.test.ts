@@ -29,7 +29,7 @@ it('the established creator comes with follower history, three posting slots in 
   const now = +runtime.clock.now()
   expect(account.followerHistory.length).toBeGreaterThan(100)
   expect(account.dailyFollows).toHaveLength(29)
-  expect(bestTimes(account, now).slots.map(({ weekday, hour }) => [weekday, hour])).toEqual([[2, 19], [7, 10], [4, 12]])
+  expect(bestTimes(account, now).top.map(({ weekday, hour }) => [weekday, hour])).toEqual([[2, 19], [7, 10], [4, 12]])
   expect(findFindings(account, now).length).toBeGreaterThanOrEqual(3)
   expect(new Set(account.posts.map(post => post.caption)).size).toBe(account.posts.length)
 })

@@ -10,7 +10,7 @@ import { simulatedPage } from '../page.ts'
 import { DAY_MS } from './account-file.ts'
 import { issueToken, readToken } from './grants.ts'
 import { refuse } from './graph/errors.ts'
-import { SAMPLES } from './samples/index.ts'
+import { findSample, SAMPLES } from './samples/index.ts'
 import { zoneSchema } from './samples/sample.ts'
 import type { World } from './world.ts'
 
@@ -55,7 +55,7 @@ export function loginRoutes(world: World): Hono {
         return reply({ error: 'access_denied', error_code: '200', error_reason: 'user_denied' })
       const code = randomUUID()
       const token = issueToken({
-        accountIds: String(form.accounts ?? '').split(',').filter(Boolean),
+        accountIds: String(form.accounts ?? '').split(',').filter(Boolean).map(name => findSample(name)?.id ?? name),
         hasInsights: !form.withholdsInsights,
         timeZone: zoneSchema.parse(form.timeZone),
         expiresAt: form.lastsDays ? world.now().getTime() + Number(form.lastsDays) * DAY_MS : null,

@@ -65,7 +65,7 @@ function record({ requests }: World, accountId: string, url: URL): void {
 
 /** The part of the Graph API that takes a creator's token. */
 export function graphRoutes(world: World): Hono {
-  return new Hono().on('GET', ['/', '/:id/:edge?'], async (context) => {
+  return new Hono().on('GET', ['/:id/:edge?', '/*'], async (context) => {
     const { id = '', edge }: Record<string, string | undefined> = context.req.param()
     const url = new URL(context.req.url)
     const grant = readToken(context.req.header('authorization')?.replace('Bearer ', '') ?? url.searchParams.get('access_token') ?? '')
