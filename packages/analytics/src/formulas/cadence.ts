@@ -18,9 +18,9 @@ export function postingGaps(posts: Post[]): Gap[] {
 
 /** The length of a period in days, without the part that is still to come or that precedes the first stored post. */
 export function activeDays(account: Account, period: Period, now: number): number {
-  const { first, last, since } = resolvePeriod(period, account.timeZone, now)
+  const { first, last, since, until } = resolvePeriod(period, account.timeZone, now)
   const firstPost = account.posts.at(-1)
   const start = Math.max(since, firstPost ? startOfDay(Math.max(first, firstPost.day), account.timeZone) : now)
-  const end = Number.isFinite(last) ? Math.min(now, startOfDay(last + 1, account.timeZone)) : now
+  const end = Math.min(now, until, Number.isFinite(last) ? startOfDay(last + 1, account.timeZone) : Infinity)
   return Math.max(0, (end - start) / DAY_MS)
 }

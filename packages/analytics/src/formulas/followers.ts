@@ -38,11 +38,11 @@ export interface FollowerChange {
 
 /** Null when no part of the period has been tracked. A period with no start begins at the first snapshot. */
 export function followerChange(account: Account, period: Period, now: number): FollowerChange | null {
-  const { first, last, since } = resolvePeriod(period, account.timeZone, now)
+  const { first, last, since, until } = resolvePeriod(period, account.timeZone, now)
   const startsAt = Math.max(since, Number.isFinite(first) ? startOfDay(first, account.timeZone) : -Infinity)
   const before = snapshotAt(account, startsAt)
   const start = before ?? account.followerHistory[0]
-  const end = followersAtEndOf(account, last, now)
+  const end = until < now ? snapshotAt(account, until) : followersAtEndOf(account, last, now)
   if (!start || !end || startsAt > now || end.takenAt <= start.takenAt)
     return null
   return { change: end.followers - start.followers, start, end, isWhole: before !== undefined || startsAt === -Infinity }

@@ -1,6 +1,6 @@
 import type { CalendarUnit, DaySpan } from '../calendar.ts'
 import { formatDay, formatSpan, fromIsoDate, spanAround } from '../calendar.ts'
-import { DAY_MS, localTime } from '../local-time.ts'
+import { DAY_MS, formatDate, localTime } from '../local-time.ts'
 import { countOf } from '../present/words.ts'
 import type { Period } from './schema.ts'
 
@@ -15,9 +15,10 @@ const CALENDAR: Record<NonNullable<Period['calendar']>, [CalendarUnit, number]> 
   'last year': ['year', -1],
 }
 
-/** Local days, and for a period counted back from now the instant where it starts. Open ends are infinite. */
+/** Local days, and for a period counted back from now the instants where it starts and ends. Open ends are infinite. */
 export interface ResolvedPeriod extends DaySpan {
   since: number
+  until: number
 }
 
 export function resolvePeriod(period: Period, timeZone: string, now: number): ResolvedPeriod {
@@ -25,7 +26,8 @@ export function resolvePeriod(period: Period, timeZone: string, now: number): Re
   return {
     first: Math.max(named?.first ?? -Infinity, period.from ? fromIsoDate(period.from) : -Infinity),
     last: Math.min(named?.last ?? Infinity, period.to ? fromIsoDate(period.to) : Infinity),
-    since: period.lastDays ? now - period.lastDays * DAY_MS : -Infinity,
+    since: period.lastDays ? now - (period.lastDays + (period.endsDaysAgo ?? 0)) * DAY_MS : -Infinity,
+    until: period.endsDaysAgo ? now - period.endsDaysAgo * DAY_MS : Infinity,
   }
 }
 
@@ -40,11 +42,15 @@ function describeDays({ first, last }: DaySpan): string {
   return `${name.includes(' to ') ? 'from' : 'in'} ${name}`
 }
 
+function describeLength(days: number): string {
+  return days > 1 && Number.isInteger(days) ? countOf(days, 'day') : countOf(days * 24, 'hour')
+}
+
 /** Words to follow a noun or verb: "in December 2026", "in the last 30 days", "last week (Jan 11 to Jan 17, 2027)". */
 export function describePeriod(period: Period, timeZone: string, now: number): string {
   const span = resolvePeriod(period, timeZone, now)
-  const { calendar, lastDays, from, to } = period
+  const { calendar, lastDays, endsDaysAgo, from, to } = period
   const days = calendar && !from && !to ? `${calendar} (${formatSpan(span)})` : describeDays(span)
-  const rolling = lastDays && `in the last ${lastDays > 1 && Number.isInteger(lastDays) ? countOf(lastDays, 'day') : countOf(lastDays * 24, 'hour')}`
+  const rolling = lastDays && (endsDaysAgo ? `in the ${describeLength(lastDays)} up to ${formatDate(span.until, timeZone)}` : `in the last ${describeLength(lastDays)}`)
   return [rolling, days].filter(Boolean).join(' and ')
 }

@@ -14,6 +14,7 @@ export type Metric = z.infer<typeof metricSchema>
 const periodSchema = z.strictObject({
   calendar: z.enum(['today', 'yesterday', 'this week', 'last week', 'this month', 'last month', 'this year', 'last year']).optional(),
   lastDays: z.number().positive().max(36_500).optional(),
+  endsDaysAgo: z.number().positive().max(36_500).optional().describe('Moves lastDays back'),
   from: z.iso.date().optional(),
   to: z.iso.date().optional().describe('Inclusive'),
 })

@@ -23,8 +23,8 @@ function mentionTest(term: string): Test {
 }
 
 function periodTest(period: Period, account: Account, now: number): Test {
-  const { first, last, since } = resolvePeriod(period, account.timeZone, now)
-  return post => post.day >= first && post.day <= last && post.postedAt >= since
+  const { first, last, since, until } = resolvePeriod(period, account.timeZone, now)
+  return post => post.day >= first && post.day <= last && post.postedAt >= since && post.postedAt < until
 }
 
 function boundTest({ metric, is, value: limit }: Bound, account: Account): Test {

@@ -1,14 +1,22 @@
 import type { Result } from '@iaa/contracts'
-
 import type { Account } from '../account.ts'
 import type { Query } from '../query/schema.ts'
+import type { Clause } from './language/clauses.ts'
+import type { Token } from './language/tokens.ts'
+import type { QuestionContext, Situation } from './meaning/situation.ts'
+import type { Missing } from './unavailable.ts'
+import { isEqual, uniqWith } from 'es-toolkit'
+import { answerQueries, answerQuery } from '../answers/answer-query.ts'
+import { starterQuestions } from '../answers/suggestions.ts'
+import { CURRENCY_REFUSAL } from '../formulas/price.ts'
+import { ADVICE, SMALL_TALK, WRITING } from './intents.ts'
+import { readClauses } from './language/clauses.ts'
+import { allOf, firstOf, GLUE, has, without } from './language/tokens.ts'
+import { dropAsides, isMeaningful } from './meaning/asides.ts'
+import { guessQueries, interpret } from './meaning/interpret.ts'
+import { findMissing } from './unavailable.ts'
 
-/** What a follow-up needs to know about the previous reply. Plain JSON. */
-export interface QuestionContext {
-  query: Query
-  /** The posts that the reply named. */
-  postIds: string[]
-}
+export type { QuestionContext }
 
 export type Reading = { queries: Query[], context: QuestionContext | null } & (
   /** `result` is the whole reply. For advice it holds the computed findings, which a model can improve on. */
@@ -17,6 +25,109 @@ export type Reading = { queries: Query[], context: QuestionContext | null } & (
   | { kind: 'handOver', result: null }
 )
 
-export function readQuestion(_text: string, previous: QuestionContext | null, _account: Account, _now: number): Reading {
-  return { kind: 'handOver', queries: [], result: null, context: previous }
+/** A longer message is more than a plain question. Only its opening is searched for evidence to fetch. */
+const LONGEST_QUESTION = 700
+const MOST_QUESTIONS = 4
+const VAGUE: Query['ask'][] = ['summary', 'trend']
+
+function tokensOf(clauses: Clause[]): Token[] {
+  return clauses.flatMap(({ tokens }) => tokens)
+}
+
+function contextOf(query: Query, result: Result, tokens: Token[]): QuestionContext {
+  const cards = query.ask === 'rank' || query.ask === 'list' ? result.blocks.findLast(block => block.type === 'posts') : undefined
+  return { query, postIds: cards?.posts.map(({ id }) => id) ?? [], unitDays: firstOf(tokens, 'period')?.value }
+}
+
+/** One message can hold several questions. A request that only says "and how many?" belongs to the one before it. */
+function splitQuestions(clauses: Clause[]): Token[][] {
+  const questions: Token[][] = [[]]
+  let hasRequest = false
+  for (const { kind, tokens } of clauses) {
+    const asksAnew = kind === 'request' && without(tokens, ...GLUE, 'many', 'when', 'posted', 'doing', 'percent', 'comparative').length > 0
+    const isAboutWinner = has(questions.at(-1)!, 'order', 'position') && has(tokens, 'that')
+    if (asksAnew && hasRequest && !isAboutWinner && has(tokens, 'wh', 'many', 'often', 'verb', 'when', 'unit'))
+      questions.push([])
+    questions.at(-1)!.push(...tokens)
+    hasRequest ||= asksAnew
+  }
+  return questions
+}
+
+/** Reads each question as a follow-up to the one before. Null unless all are understood. */
+function readAll(questions: Token[][], situation: Situation): Query[] | null {
+  const { account, now } = situation
+  let { previous } = situation
+  let queries: Query[] = []
+  for (const [index, tokens] of questions.entries()) {
+    // "How many reels and how many photos did I post in May?" names its period once.
+    const shared = has(tokens, 'period') || has(tokens, 'verb') ? [] : allOf(questions[index + 1] ?? [], 'period')
+    const read = interpret([...tokens, ...shared], { ...situation, previous })
+    if (!read)
+      return null
+    const replacesLast = read[0]!.compare && has(tokens, 'that', 'those')
+    queries = [...queries.filter(query => !VAGUE.includes(query.ask)).slice(0, replacesLast ? -1 : undefined), ...read]
+    if (index < questions.length - 1)
+      previous = contextOf(read.at(-1)!, answerQuery(account, read.at(-1)!, now), tokens)
+  }
+  return uniqWith(queries, isEqual)
+}
+
+/** "My follower count and engagement rate" is two questions with no second question word. */
+function readListed(tokens: Token[], situation: Situation): Query[] | null {
+  const at = tokens.findIndex(token => token.type === 'and')
+  const parts = [tokens.slice(0, at), tokens.slice(at + 1)]
+  if (at < 1 || has(tokens, 'period', 'not') || !parts.every(isMeaningful))
+    return null
+  const [first, second] = parts.map(part => interpret(part, { ...situation, previous: null }))
+  return first && second && first[0]!.ask !== second[0]!.ask && ![first, second].some(([query]) => query!.ask === 'list') ? [...first, ...second] : null
+}
+
+function sayMissing({ reason, nearest }: Missing, tokens: Token[], { account, now, previous }: Situation): Reading {
+  const period = firstOf(tokens, 'period')?.filter
+  const queries = [nearest.ask === 'growth' && period ? { ...nearest, filter: period } : nearest, { ask: 'summary' as const }]
+  const answers = queries.values().map(query => answerQuery(account, query, now))
+  const near = answers.find(answer => !answer.isUnavailable)!
+  const lead = { type: 'text' as const, text: `That is not available. ${reason}. The nearest thing I have:` }
+  return { kind: 'unavailable', queries: [], context: previous, result: { ...near, blocks: [lead, ...near.blocks], isUnavailable: true } }
+}
+
+function sayOnly(kind: 'smallTalk' | 'unavailable', text: string, { account, now, previous }: Situation): Reading {
+  const result: Result = { blocks: [{ type: 'text', text }], evidence: [], answeredBy: 'analyst', followUps: starterQuestions(account, now, 3), ...kind === 'unavailable' && { isUnavailable: true } }
+  return { kind, queries: [], context: previous, result }
+}
+
+/** Answers a message from the account's data if all of it is understood, and otherwise says what a model will need. */
+export function readQuestion(text: string, previous: QuestionContext | null, account: Account, now: number): Reading {
+  const situation = { account, now, previous }
+  const everyClause = readClauses(text.slice(0, LONGEST_QUESTION), account, now)
+  const handOver = (): Reading => ({ kind: 'handOver', queries: guessQueries(tokensOf(everyClause), situation), result: null, context: previous })
+  const wording = (clauses: Clause[]): string => clauses.map(clause => clause.text).filter(Boolean).join(' ')
+  const chat = SMALL_TALK.find(([pattern]) => pattern.test(wording(everyClause)))
+  if (chat)
+    return sayOnly('smallTalk', chat[1], situation)
+
+  const isAsking = everyClause.some(({ kind, tokens }) => kind === 'request' && isMeaningful(tokens))
+  if (text.length > LONGEST_QUESTION || everyClause.some(clause => !(isAsking && clause.kind === 'statement') && WRITING.test(clause.text)))
+    return handOver()
+  const clauses = dropAsides(everyClause, account)
+  const tokens = tokensOf(clauses)
+  if (clauses.some(clause => ADVICE.test(clause.text))) {
+    const query: Query = { ask: 'findings' }
+    return { kind: 'advice', queries: [query], result: answerQuery(account, query, now), context: previous }
+  }
+  if (has(tokens, 'currency') && allOf(tokens, 'currency').every(({ code }) => code === 'other') && (has(tokens, 'price') || previous?.query.ask === 'price'))
+    return sayOnly('unavailable', `A price in that currency is not available. ${CURRENCY_REFUSAL}`, situation)
+
+  const isPricing = has(tokens, 'price', 'currency') || previous?.query.ask === 'price'
+  const missing = findMissing(wording(clauses).replaceAll(`@${account.profile.username.toLowerCase()}`, 'me').replaceAll(isPricing && !has(tokens, 'metric') ? /\bstor(?:y|ies)\b/g : /long story short/g, ''))
+  if (missing)
+    return has(tokens, 'should') || /^(?:why|how (?:do|can|to))\b/.test(wording(clauses)) ? handOver() : sayMissing(missing, tokens, situation)
+
+  const questions = splitQuestions(clauses)
+  const [first, ...others] = (questions.length <= MOST_QUESTIONS ? readAll(questions, situation) : null) ?? readListed(tokens, situation) ?? []
+  if (!first)
+    return handOver()
+  const result = answerQueries(account, [first, ...others], now)
+  return { kind: result.isUnavailable ? 'unavailable' : 'answer', queries: [first, ...others], result, context: contextOf(others.at(-1) ?? first, result, tokens) }
 }

@@ -1,0 +1,140 @@
+import numbered from 'numbered'
+import { foldText } from '../../captions.ts'
+
+/** Stands in a clause for each quoted phrase, which is searched for exactly as typed. */
+export const QUOTE = '"'
+
+const SHORTHAND: Record<string, string> = {
+  'what': 'whats|wat|wats|wut|wot|wht|whts|whatre',
+  'what did': 'whatd',
+  'how': 'hows|hw',
+  'how did': 'howd',
+  'how many': 'howmany|hm',
+  'many': 'mny',
+  'who': 'whos',
+  'when': 'whens|wen',
+  'where': 'wheres',
+  'which': 'wich|whch|witch',
+  'that': 'thats|dat',
+  'the': 'teh|da|tha',
+  'i': 'im|ive|id',
+  'my': 'ma|mah',
+  'you': 'u|ya|yu',
+  'your': 'ur',
+  'are': 'r',
+  'and': 'n|nd|plus',
+  'with': 'w|wit|wth',
+  'without': 'wo|sans',
+  'about': 'abt|bout',
+  'because': 'bc|cuz|coz|cos|cause|bcs',
+  'before': 'b4',
+  'between': 'btwn',
+  'through': 'thru',
+  'until': 'till|til|untill',
+  'them': 'em',
+  'out of': 'outta',
+  'give me': 'gimme',
+  'let me': 'lemme',
+  'want to': 'wanna',
+  'do not': 'dont|doesnt',
+  'did not': 'didnt',
+  'are not': 'arent|isnt|aint',
+  'were not': 'werent|wasnt',
+  'have not': 'havent|hasnt',
+  'can not': 'cant|cannot',
+  'people': 'ppl|peeps|folks|persons',
+  'average': 'avg|ave|avrg|averages',
+  'engagement': 'eng|engmt',
+  'engagement rate': 'er',
+  'percent': 'pct|percentage|percentages|percents|pc',
+  'number': 'num|nr|qty',
+  'comments': 'cmts|comms|cmnts',
+  'followers': 'follwers|flwrs|folls|subs|subscribers|fans',
+  'reels': 'reals',
+  'year': 'yr',
+  'years': 'yrs',
+  'week': 'wk',
+  'weeks': 'wks',
+  'month': 'mo|mth',
+  'months': 'mos|mths',
+  'hours': 'hrs',
+  'yesterday': 'yday',
+  'previous': 'prev',
+  'doing': 'doin',
+  'going': 'goin',
+  'getting': 'gettin',
+  'versus': 'vs|v',
+  'excluding': 'excl',
+  'including': 'incl',
+}
+const LONGHAND = new Map(Object.entries(SHORTHAND).flatMap(([full, shorts]) => shorts.split('|').map(short => [short, full])))
+
+const SMALL = 'zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen|eighteen|nineteen|twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety'
+const NUMBER_WORDS = new RegExp(`\\b(?:a (?=hundred|thousand|million))?(?:${SMALL}|hundred|thousand|million)(?: (?:${SMALL}|hundred|thousand|million|point)\\b|(?<=hundred|thousand) and(?= (?:${SMALL})\\b(?! hundred| thousand)))*\\b`, 'g')
+const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth'.split(' ')
+const ORDINAL_WORDS = new RegExp(`\\b(?:(twenty|thirty) )?(${ORDINALS.join('|')}|thirtieth)\\b`, 'g')
+const MULTIPLES: Record<string, number> = { k: 1e3, thousand: 1e3, grand: 1e3, m: 1e6, mil: 1e6, million: 1e6 }
+
+type Rewrite = [RegExp, string | ((...groups: string[]) => string)]
+
+/** In order. They leave lower-case words, digits, and "|" between clauses. */
+const REWRITES: Rewrite[] = [
+  [/\bcan't\b/g, 'can not'],
+  [/n't\b/g, ' not'],
+  [/\b(how|what)'d\b/g, '$1 did'],
+  [/'(?:[smd]|ve|ll|re)\b|'/g, ''],
+  [/\b([ap])\.m\b\.?/g, '$1m'],
+  [/\bu\.([sk])\b\.?(?:a\b\.?)?/g, (_, letter) => letter === 's' ? 'usa' : 'uk'],
+  [/\bno\.(?= ?of)|#(?![\p{L}\p{N}_])/gu, ' number '],
+  [/#1\b|\bnumber (?:one|1)\b/g, 'top'],
+  [/\b(vs|avg|approx|excl|incl|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)\./g, '$1 '],
+  [/\bw\/o(?:ut)?\b/g, 'without'],
+  [/\bw\//g, 'with '],
+  [/\bm ?\/ ?f\b/g, 'male versus female'],
+  [/\bf ?\/ ?m\b/g, 'female versus male'],
+  [/(?<=[a-z]) ?\/ ?(?=(?:post|reel|photo|carousel|video|day|week|wk|month|mo)\b)/g, ' per '],
+  [/(?<=\d)[, ](?=000\b)|(?<=\d),(?=\d{3}\b)/g, ''],
+  [/\b(\d{1,2}(?:st|nd|rd|th)?),(?= ?20\d\d\b)/g, '$1 '],
+  [/\b(\d{1,2})\.(\d{1,2})\.(?=20\d\d)/g, '$1/$2/'],
+  [/\b(20\d\d)-(\d\d)\b(?:-(\d\d))?/g, (_, year, month, date) => [year, month, date].filter(Boolean).join('/')],
+  [/(?<=\d(?:[ap]m|st|nd|rd|th|k)?) ?[-–] ?(?=\d|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]* \d)/g, ' to '],
+  [/\b((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|mon|tue|wed|thu|fri|sat)[a-z]*)[-–](?=jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|tue|wed|thu|fri|sat|sun)/g, '$1 to '],
+  [/(?<=\dk?)\+/g, ' or more '],
+  [/>=|≥/g, ' at least '],
+  [/<=|≤/g, ' at most '],
+  [/<3(?!\d)/g, ' '],
+  [/(?<![a-z])\$|\bus\$/g, ' usd '],
+  [/[%<>&+€£¥]/g, sign => ` ${{ '%': 'percent', '<': 'under', '>': 'over', '€': 'eur', '£': 'gbp', '¥': 'jpy' }[sign] ?? 'and'} `],
+  [/(?<!\d)\/|\/(?!\d)/g, ' or '],
+  [/(?<!@[\w.]{0,30})\.(?!\d)|\.(?!\w)|:(?!\d\d)|[,;!?()\n—。、]| [-–]+ /g, ' | '],
+  [/[^\p{L}\p{M}\p{N}#@_|"/:.]+|\uFE0F/gu, ' '],
+  [/(?<![#@]\S*)([a-z])\1{2,}/g, '$1$1'],
+  [/\b(top|last|past|bottom)(?=\d)/g, '$1 '],
+  [/(?<![#@]\S*)\b(\d+) ?(d|w|wks?|mos?|h|hrs?|days?|weeks?|months?)\b(?<! w)/g, (_, count, unit) => `${count} ${{ d: 'days', w: 'weeks', m: 'months', h: 'hours' }[unit[0]!]}`],
+  [/(?<=^| )[a-z][a-z4]*(?= |$)/g, word => LONGHAND.get(word) ?? word],
+  [/(?<![#@]\S*)\b(\d+(?:\.\d+)?) ?(k|m|mil|thousand|grand|million)\b/g, (_, size, multiple) => `${Math.round(Number(size) * MULTIPLES[multiple]!)}`],
+  [ORDINAL_WORDS, (_, tens, word) => `${(tens ? numbered.parse(tens) : 0) + (ORDINALS.indexOf(word) + 1 || 30)}th`],
+  [/\b(\d+)(?:st|nd|rd)\b/g, '$1th'],
+  [NUMBER_WORDS, words => words === 'one' ? words : `${numbered.parse(words.replace(/^(?:a )?(?=hundred|thousand|million)/, 'one '))}`],
+  [/\b(\d+(?:\.\d+)?|one) k\b/g, (_, size) => `${Math.round((Number(size) || 1) * 1000)}`],
+  [/\bper cent\b/g, 'percent'],
+  [/\bhash tag/g, 'hashtag'],
+]
+
+export interface NormalText {
+  /** Words with single spaces between, and "|" where punctuation was. */
+  text: string
+  quotes: string[]
+}
+
+/** Brings the many ways of typing the same thing to one. */
+export function normalize(typed: string): NormalText {
+  const quotes: string[] = []
+  const unquoted = foldText(typed.replaceAll(/(?<=[a-z%] )US\b(?! ?(?:dollar|\$))/g, 'usa'))
+    .replaceAll(/["“”«「『]([^"“”»」』]{1,100})["“”»」』]|(?<![\p{L}\p{N}])'([^']{1,100})'(?![\p{L}\p{N}])|["“”]/gu, (_, double?: string, single?: string) => {
+      const quote = (double ?? single)?.replace(/[,.?]$/, '').trim()
+      return quote && quotes.push(quote) ? ` ${QUOTE} ` : ' '
+    })
+  const text = REWRITES.reduce((current, [pattern, replacement]) => current.replaceAll(pattern, replacement as string), unquoted)
+  return { text: text.replaceAll(/ +/g, ' ').trim(), quotes }
+}

@@ -1,0 +1,109 @@
+import type { Account } from '../../account.ts'
+import type { Entry } from './lexicon.ts'
+import type { Calendar } from './times.ts'
+import type { Meaning, Token } from './tokens.ts'
+import { once } from 'es-toolkit'
+import { FILLER_PHRASES, FILLER_WORDS } from './fillers.ts'
+import { LEXICON } from './lexicon.ts'
+import { QUOTE } from './normalize.ts'
+import { placeAt } from './places.ts'
+import { nearMiss } from './spelling.ts'
+import { TIMES } from './times.ts'
+import { isAnyOf } from './tokens.ts'
+import { hashtagAt, isTopic, searchWord, termToken } from './topics.ts'
+
+export interface Scanning extends Calendar {
+  account: Account
+  /** The quoted phrases that are still to be met, in order. */
+  quotes: string[]
+}
+
+const FILLERS = new Set(FILLER_WORDS)
+const FILLER: Meaning = { type: 'unknown' }
+const ENTRIES: Entry<Calendar>[] = [...FILLER_PHRASES.map((phrase): Entry => [phrase, FILLER]), ...TIMES, ...LEXICON]
+const matchers = once(() => ENTRIES.map(([pattern, meaning]) => ({ pattern: new RegExp(`(?:${pattern})(?= |$)`, 'y'), meaning })))
+
+/** Every word of the tables, those that carry meaning first. */
+const vocabulary = once(() => {
+  const written = [...LEXICON, ...TIMES].flatMap(([pattern]) => pattern.replaceAll(/\\./g, ' ').match(/[a-z]{2,}\??/g) ?? [])
+  return new Set([...written.flatMap(word => word.endsWith('?') ? [word.slice(0, -1), word.slice(0, -2)] : [word]), ...FILLER_WORDS])
+})
+
+/** Words that follow "mention" or "hashtag" without being what is searched for. */
+const NOT_A_TERM = /^(?:the|a|an|of|my|any|either|both|in|on|at|it|that|them|this|i|is|are|was|do|does|did|and|or|not|with|to|for|per|words?|phrase|term|keyword|hashtags?|tag|versus|gets?|got|has|have|should|works?|by|["#].*)$/
+
+interface Match {
+  /** Null for filler. */
+  token: Token | null
+  length: number
+}
+
+/** Corrects near misses of the vocabulary, but not words that the account's captions use. */
+export function respell(words: string[], account: Account): string[] {
+  return words.map((word) => {
+    if (vocabulary().has(word))
+      return word
+    const single = word.replace(/([a-z])\1$/, '$1')
+    const corrected = vocabulary().has(single) ? single : nearMiss(word, vocabulary())
+    return corrected && !isTopic(word, account) && !placeAt([word], account) ? corrected : word
+  })
+}
+
+function tableMatch(text: string, offset: number, calendar: Calendar): Match | null {
+  let best: { groups: RegExpExecArray, meaning: Entry<Calendar>[1] } | undefined
+  for (const { pattern, meaning } of matchers()) {
+    pattern.lastIndex = offset
+    const groups = pattern.exec(text)
+    if (groups && groups[0].length > (best?.groups[0].length ?? 0))
+      best = { groups, meaning }
+  }
+  if (!best)
+    return null
+  const [matched] = best.groups
+  const meaning = typeof best.meaning === 'function' ? best.meaning(best.groups, calendar) ?? { type: 'unsure' as const } : best.meaning
+  return { token: meaning === FILLER ? null : { ...meaning, text: matched }, length: matched.split(' ').length }
+}
+
+/** What a question says to search for, which may be a word of the vocabulary: "posts that mention Sunday". */
+function announcedTerm(typed: string[], before: Token | undefined, account: Account): Match | null {
+  const [word = ''] = typed
+  if (NOT_A_TERM.test(word))
+    return null
+  if (before?.type === 'hashtag' && !before.text.endsWith('s')) {
+    const found = hashtagAt(typed, account) ?? (vocabulary().has(word) ? null : { tag: word, length: 1 })
+    return found && { token: termToken(`#${found.tag}`), length: found.length }
+  }
+  const isBeforeCaption = /^\S+ in (?:the |its |their |my )?captions?\b/.test(typed.join(' ')) && isAnyOf(before, ['with', 'verb', 'not'])
+  if (before?.type !== 'mention' && !isBeforeCaption)
+    return null
+  const pair = typed.slice(0, 2).join(' ')
+  const isPair = typed.length > 1 && !NOT_A_TERM.test(typed[1]!) && !FILLERS.has(typed[1]!) && !/^(?:without|last|but|than)$/.test(typed[1]!) && isTopic(pair, account)
+  return { token: termToken(isPair ? pair : searchWord(word, account)), length: isPair ? 2 : 1 }
+}
+
+function literalMatch(word: string, scanning: Scanning): Match | null {
+  if (word === QUOTE)
+    return { token: termToken(scanning.quotes.shift() ?? word), length: 1 }
+  if (word === `@${scanning.account.profile.username.toLowerCase()}`)
+    return { token: null, length: 1 }
+  return word.startsWith('#') ? { token: termToken(word), length: 1 } : null
+}
+
+/** Turns one clause into tokens. `typed` and `spelled` are its words before and after `respell`. */
+export function scan(typed: string[], spelled: string[], scanning: Scanning): Token[] {
+  const text = spelled.join(' ')
+  const tokens: Token[] = []
+  for (let index = 0, offset = 0; index < spelled.length;) {
+    const word = spelled[index]!
+    const known = literalMatch(word, scanning) ?? announcedTerm(typed.slice(index, index + 5), tokens.at(-1), scanning.account) ?? tableMatch(text, offset, scanning)
+    const place = known?.token?.type === 'term' ? null : placeAt(typed.slice(index, index + 4), scanning.account)
+    const { token, length }: Match = place && place.length > (known?.length ?? 0)
+      ? { token: { type: 'place', text: typed.slice(index, index + place.length).join(' '), segment: { places: [place.place] } }, length: place.length }
+      : known ?? { token: FILLERS.has(word) ? null : { type: 'unknown', text: typed[index]! }, length: 1 }
+    if (token)
+      tokens.push(token)
+    offset += spelled.slice(index, index + length).join(' ').length + 1
+    index += length
+  }
+  return tokens
+}

@@ -1,0 +1,166 @@
+import type { CalendarUnit, DaySpan } from '../../calendar.ts'
+import type { Period } from '../../query/schema.ts'
+import type { Entry } from './lexicon.ts'
+import type { Meaning } from './tokens.ts'
+import { en } from 'chrono-node'
+import { range } from 'es-toolkit'
+import { dateOf, dayOf, MONTHS, spanAround, toIsoDate, WEEKDAYS } from '../../calendar.ts'
+import { weekdayOf } from '../../local-time.ts'
+
+export interface Calendar {
+  today: number
+  timeZone: string
+  /** The whole question, whose other dates may show whether 3/4 is in March or April. */
+  text: string
+}
+
+const MONTH = '(?:january|february|march|april|may(?! i | we )|june|july|august|september|october|november|december|jan|feb|mar|apr|jun|jul|aug|sept|sep|oct|nov|dec)'
+const WEEKDAY = '(?:mondays?|tuesdays?|wednesdays?|thursdays?|fridays?|saturdays?|sundays?|mon|tues|tue|weds|wed|thurs|thur|thu|fri|sat|sun)'
+const DATE = '(?:[12]\\d|3[01]|0?[1-9])(?:th)?'
+const NOT_A_COUNT = '(?! (?:or more |or less |or fewer )?(?:likes|comments|views|saves|shares|reach|people|accounts|followers))'
+const YEAR = `(?: (?:of |in )?(20[0-4]\\d|(?:last|this) year)${NOT_A_COUNT})?`
+const UNIT = '(day|week|month|quarter|year)'
+const CLOCK = '(\\d{1,2})(?::00)?(?: ?([ap]m)| oclock)?|(noon|midday|midnight)'
+const EXACT_CLOCK = '(?=\\d{1,2}(?::00| ?[ap]m)|noon|midday|midnight)'
+
+const DAYS_IN = { hour: 1 / 24, day: 1, week: 7, fortnight: 14, month: 30, quarter: 90, year: 365 }
+const PARTS_OF_DAY: Record<string, [number, number]> = { morning: [5, 12], lunchtime: [11, 14], afternoon: [12, 17], evening: [17, 22], night: [21, 5] }
+const NORTHERN_SEASON_STARTS: Record<string, number> = { spring: 3, summer: 6, autumn: 9, fall: 9, winter: 12 }
+const SOUTHERN_ZONES = /^(?:Australia|Pacific\/Auckland|Africa\/Johannesburg|America\/(?:Argentina|Buenos_Aires|Sao_Paulo|Santiago|Montevideo|Lima|Asuncion))/
+
+export function spanPeriod({ first, last }: DaySpan): Period {
+  return { ...Number.isFinite(first) && { from: toIsoDate(first) }, ...Number.isFinite(last) && { to: toIsoDate(last) } }
+}
+
+function period(value: Period, more?: Partial<Meaning>): Meaning {
+  return { type: 'period', filter: { period: value }, ...more }
+}
+
+/** Days that need no year. `calendar` keeps the name that the creator used, if no rule makes a range of it. */
+function fixed(span: DaySpan, calendar?: Period['calendar']): Meaning {
+  return { type: 'date', date: { inYear: () => span, year: dateOf(span.first).year }, ...calendar && { filter: { period: { calendar } } } }
+}
+
+function yearly(inYear: (year: number) => DaySpan, year: string | undefined, { today }: Calendar): Meaning {
+  const thisYear = dateOf(today).year
+  return { type: 'date', date: { inYear, year: year ? { 'this year': thisYear, 'last year': thisYear - 1 }[year] ?? Number(year) : undefined } }
+}
+
+function months(first: number, count: number): (year: number) => DaySpan {
+  return year => ({ first: dayOf(year, first, 1), last: dayOf(year, first + count, 0) })
+}
+
+function monthNumber(name: string): number {
+  return MONTHS.findIndex(month => month.toLowerCase().startsWith(name.slice(0, 3))) + 1
+}
+
+function weekdayIndex(name: string): number {
+  return WEEKDAYS.findIndex(weekday => weekday.toLowerCase().startsWith(name.slice(0, 3)))
+}
+
+/** From one written date to another in the same month. Null for a date that does not exist. */
+function writtenDays(from: string, to: string, year: string | undefined, calendar: Calendar, parser = en.strict): Meaning | null {
+  // A leap year, so that February 29 can be read before its year is known.
+  const [start, end] = [from, to].map(text => parser.parse(text, new Date(2024, 6, 1))[0]?.start)
+  if (!start?.isCertain('day') || !end?.isCertain('day') || start.get('day')! > end.get('day')!)
+    return null
+  const inYear = (value: number): DaySpan => ({ first: dayOf(value, start.get('month')!, start.get('day')!), last: dayOf(value, end.get('month')!, end.get('day')!) })
+  return yearly(inYear, year ?? (start.isCertain('year') ? `${start.get('year')}` : undefined), calendar)
+}
+
+function numericDate([text, a, b]: string[], calendar: Calendar): Meaning | null {
+  const isDayFirst = /(?<![\d/])(?:1[3-9]|[23]\d)\/\d/.test(calendar.text)
+  const isMonthFirst = /(?<![\d/])\d\d?\/(?:1[3-9]|[23]\d)\b/.test(calendar.text)
+  if (isDayFirst === isMonthFirst && Number(a) !== Number(b))
+    return null
+  return writtenDays(text!, text!, undefined, calendar, isDayFirst ? en.GB : en.casual)
+}
+
+function countedBack([, count = '1', unit]: string[], { today }: Calendar): Meaning | null {
+  const size = { 'one': 1, 'a': 1, 'couple': 2, 'couple of': 2 }[count] ?? Number(count)
+  const { year, month, date } = dateOf(today)
+  const monthsBack = { month: size, quarter: size * 3, year: size * 12 }[unit!] ?? 0
+  const each = DAYS_IN[unit as keyof typeof DAYS_IN]
+  const lastDays = monthsBack > 1 ? today - Math.min(dayOf(year, month - monthsBack, date), dayOf(year, month - monthsBack + 1, 0)) : size * each
+  return lastDays > 0 && lastDays <= 36_500 ? period({ lastDays }, { value: each }) : null
+}
+
+function hourOf([hour, half, name]: (string | undefined)[], impliedHalf?: string): number {
+  if (name)
+    return name === 'midnight' ? 0 : 12
+  const side = half ?? impliedHalf
+  return side && Number(hour) <= 12 ? Number(hour) % 12 + (side === 'pm' ? 12 : 0) : Number(hour)
+}
+
+function hours(from: number, until: number): Meaning | null {
+  return from > 23 || until > 24 || from === until ? null : { type: 'hours', filter: { hours: range(from, until > from ? until : until + 24).map(hour => hour % 24) } }
+}
+
+function weekdays(from: number, to: number): Meaning {
+  return { type: 'weekdays', filter: { weekdays: range(from, (to < from ? to + 7 : to) + 1).map(index => WEEKDAYS[index % 7]!) } }
+}
+
+function latestWeekday(weekday: number, onOrBefore: number): number {
+  return onOrBefore - (weekdayOf(onOrBefore) - weekday + 7) % 7
+}
+
+function calendarUnit([, which, unit]: string[], { today }: Calendar): Meaning {
+  const isCurrent = which === 'this' || which === 'current'
+  const name = unit === 'quarter' || unit === 'day' ? undefined : `${isCurrent ? 'this' : 'last'} ${unit}` as Period['calendar']
+  return fixed(spanAround(today, unit as CalendarUnit, isCurrent ? 0 : -1), name)
+}
+
+export const TIMES: Entry<Calendar>[] = [
+  ['today|todays|tonight|this (?:morning|afternoon|evening)', (_, { today }) => fixed({ first: today, last: today }, 'today')],
+  ['yesterday|yesterdays|last night', (_, { today }) => fixed({ first: today - 1, last: today - 1 }, 'yesterday')],
+  [`(?:last|past|previous|preceding|prior|trailing|recent|latest|most recent) (\\d+|one|couple of|couple) (hour|day|week|month|quarter|year)s?`, countedBack],
+  [`(?:past|(?:in|over|during|within|for|across) the last|last(?= fortnight)) (?:(one) )?(day|week|fortnight|month|year)s?(?! of)`, countedBack],
+  [`(\\d+) (day|week|month)s?(?! ago| before| prior| old)`, countedBack],
+  ['(?:last|past) half (?:a )?year', (_, calendar) => countedBack(['', '6', 'month'], calendar)],
+  ['recently|lately|of late', period({ lastDays: 30 })],
+  [`(this|current|last|previous|prior) (?:calendar |full )?${UNIT}s?(?! of ${MONTH}| of 20)`, calendarUnit],
+  ['(?:(week|month|year) to date)|(ytd|mtd)', ([, unit, short], calendar) => calendarUnit(['', 'this', unit ?? (short === 'ytd' ? 'year' : 'month')], calendar)],
+  [`since (?:the )?(?:start|beginning) of (?:the|this) ${UNIT}`, ([, unit], calendar) => calendarUnit(['', 'this', unit!], calendar)],
+  [`(\\d{1,3}|a|one) ${UNIT}s? (?:ago|back)`, ([, count, unit], { today }) => fixed(spanAround(today, unit as CalendarUnit, -(Number(count) || 1)))],
+  [`${UNIT} before (?:last|yesterday)`, ([, unit], { today }) => fixed(spanAround(today, unit as CalendarUnit, -2))],
+  [`(?:(\\d+) )?(?:day|week|month|quarter|year|period|one|post)s? (?:before|prior|earlier)(?: that| it| them| those| to that)?(?=$| and| or| versus)|(\\d+) before(?: that| them| those)?$|before that|(?:previous|prior) (?:period|one)`, ([text, count, bare]) => ({ type: 'earlier', value: Number(count ?? bare) || undefined, code: /day|week|month|quarter|year/.exec(text!)?.[0] })],
+  [`(?:last|this past|this) (${WEEKDAY})`, ([, name], { today }) => fixed(spanAround(latestWeekday(weekdayIndex(name!) + 1, today - 1), 'day'))],
+  ['(last|this past|past|this|over the) weekend', ([, which], { today }) => {
+    const first = latestWeekday(6, which === 'last' ? today - 2 : today)
+    return fixed({ first, last: first + 1 })
+  }],
+  [`(?:month of )?(${MONTH})${YEAR}`, ([, name, year], calendar) => yearly(months(monthNumber(name!), 1), year, calendar)],
+  [`(?:last|this past) (${MONTH})`, ([, name], calendar) => {
+    const { year, month } = dateOf(calendar.today)
+    return yearly(months(monthNumber(name!), 1), `${monthNumber(name!) < month ? year : year - 1}`, calendar)
+  }],
+  [`(${MONTH}) (?:the )?(${DATE})(?: (?:to|through|until|and) (?:the )?(${DATE})(?! (?:of )?${MONTH}))?(?! (?:posts|reels|best|worst|most))${YEAR}`, ([text, month, from, to = from, year], calendar) => text!.includes(' and ') && !calendar.text.includes('between') ? null : writtenDays(`${month} ${from}`, `${month} ${to}`, year, calendar, en.casual)],
+  [`(?<!top |bottom |last )(?:(${DATE}) (?:to|through|until|(?<=between (?:the )?\\w+ )and) (?:the )?)?(${DATE}) (?:of )?(${MONTH})(?! (?:posts|reels))${YEAR}`, ([, from, to, month, year], calendar) => writtenDays(`${month} ${from ?? to}`, `${month} ${to}`, year, calendar, en.casual)],
+  ['(\\d\\d?)/(\\d\\d?)(?:/(?:20)?\\d\\d)?', numericDate],
+  ['20\\d\\d/\\d\\d/\\d\\d', ([text], calendar) => writtenDays(text!, text!, undefined, calendar)],
+  ['(20\\d\\d)/(0[1-9]|1[0-2])|(0?[1-9]|1[0-2])/(20\\d\\d)', ([, year, month, monthFirst, yearLast], calendar) => yearly(months(Number(month ?? monthFirst), 1), year ?? yearLast, calendar)],
+  [`(?<!(?:than|above|under|below|least|most|exactly|hit|(?:likes|views|reach|comments|saves|shares) over) )(?:year )?(20[0-4]\\d)(?<!2000)(?: year)?${NOT_A_COUNT}`, ([, year], calendar) => yearly(months(1, 12), year, calendar)],
+  [`(?:q([1-4])|([1-4])th quarter)${YEAR}`, ([, short, long, year], calendar) => yearly(months(Number(short ?? long) * 3 - 2, 3), year, calendar)],
+  [`(?:h([12])|([12])th half(?: of the year|(?= of (?:20|last year|this year))))${YEAR}`, ([, short, long, year], calendar) => yearly(months(Number(short ?? long) * 6 - 5, 6), year, calendar)],
+  [`(?:last|this|the|in|during) (spring|summer|autumn|fall|winter)${YEAR}|(spring|summer|autumn|fall) (?:of )?(20\\d\\d)`, ([text, season, year, bareSeason, bareYear], calendar) => {
+    const first = (NORTHERN_SEASON_STARTS[season ?? bareSeason!]! + (SOUTHERN_ZONES.test(calendar.timeZone) ? 5 : -1)) % 12 + 1
+    const finished = range(0, -3, -1).map(back => dateOf(calendar.today).year + back).find(value => months(first, 3)(value).last < calendar.today)
+    return yearly(months(first, 3), year ?? bareYear ?? (text!.startsWith('last') ? `${finished}` : undefined), calendar)
+  }],
+  ['(since|starting(?: from| in| on)?|on or after)(?: the (?:start|beginning) of)?|from the (?:start|beginning) of', { type: 'edge', code: 'since' }],
+  ['after(?: the end of)?|later than', { type: 'edge', code: 'after' }],
+  ['(?:before|prior to|earlier than|pre)(?: the (?:start|beginning) of)?', { type: 'edge', code: 'before' }],
+  ['(?:until|through|up (?:to|until)(?! \\d)|on or before)(?: and including)?(?: the end of)?|(?:at|by|to) the end of|as of', { type: 'edge', code: 'until' }],
+  ['onwards?|(?:or|and) later|(?:and|or) after$', { type: 'edge', code: 'onward' }],
+  [`(${WEEKDAY})(?: (?:to|through) (${WEEKDAY}))?`, ([text, from, to = from]) => ({ ...weekdays(weekdayIndex(from!), weekdayIndex(to!)), isPlural: text!.endsWith('days') })],
+  ['weekends?(?: days?)?|week ends?', { ...weekdays(5, 6), isPlural: true }],
+  ['(?<!(?:which|what|best|worst|by|per|each|top|busiest) )weekday|weekdays|week days?|workdays?|(?:working|work|business) days?|during the week(?! of)|midweek', { ...weekdays(0, 4), isPlural: true }],
+  ['(morning|lunchtime|afternoon|evening|night)s?', ([, part]) => hours(...PARTS_OF_DAY[part!]!)],
+  [`(?:between |from )?(?:${CLOCK}) (?:and|to|until) ${EXACT_CLOCK}(?:${CLOCK})`, ([, ...parts]) => {
+    const until = hourOf(parts.slice(3))
+    const from = hourOf(parts, parts[4])
+    return hours(!parts[1] && from > until && from >= 12 && until > 0 ? from - 12 : from, until)
+  }],
+  [`(after|from|before|until) ${EXACT_CLOCK}(?:${CLOCK})`, ([, side, ...parts]) => side === 'after' || side === 'from' ? hours(hourOf(parts), 24) : hours(0, hourOf(parts))],
+  [`${EXACT_CLOCK}(?:${CLOCK})(?: (or later|onwards?|or after))?`, ([, ...parts]) => hours(hourOf(parts), parts[3] ? 24 : hourOf(parts) + 1)],
+]

@@ -1,0 +1,58 @@
+import type { Query } from '../../query/schema.ts'
+import type { Token } from '../language/tokens.ts'
+import type { Situation } from './situation.ts'
+import { isPlainObject, isUndefined, omitBy } from 'es-toolkit'
+import { querySchema } from '../../query/schema.ts'
+import { allOf, CONDITIONS, firstOf, GLUE, has, without } from '../language/tokens.ts'
+import { applyNegations } from './conditions.ts'
+import { completeTokens, readFollowUp } from './follow-ups.ts'
+import { settle } from './post-questions.ts'
+import { resolveEarlier } from './scope.ts'
+import { accountsFor, SUBJECTS } from './subjects.ts'
+
+function isBlank(value: unknown): boolean {
+  return isUndefined(value) || ((Array.isArray(value) || isPlainObject(value)) && Object.keys(value).length === 0)
+}
+
+/** Only queries that the engine's own schema takes, whatever numbers and lists the text held. */
+function checked(queries: Query[] | null | undefined): Query[] | null {
+  const tidy = queries?.map(query => omitBy(query, isBlank) as Query)
+  return tidy?.length && tidy.every(query => querySchema.safeParse(query).success) ? tidy : null
+}
+
+function prepare(tokens: Token[], situation: Situation): Token[] {
+  return settle(applyNegations(resolveEarlier(completeTokens(tokens, situation), situation)))
+}
+
+/** The queries that a question asks for, or null unless every token of it is accounted for. */
+export function interpret(question: Token[], situation: Situation): Query[] | null {
+  const tokens = prepare(question, situation)
+  const subject = SUBJECTS.find(({ isAbout }) => isAbout(tokens))!
+  const followUp = situation.previous ? readFollowUp(tokens, subject, situation.previous) : undefined
+  if (followUp !== undefined)
+    return checked(followUp)
+  const pointer = firstOf(tokens, 'that', 'those')
+  const pointsAtNothing = pointer && subject === SUBJECTS.at(-1) && !has(tokens, 'post', 'posted', ...CONDITIONS) && !has(tokens, 'mine')
+  const namesUnknownPost = pointer?.type === 'that' && pointer.text.includes(' ') && !has(tokens, 'order', 'position', 'price', 'period', 'term')
+  const searchesForNothing = has(tokens, 'mention') && !has(tokens, 'term')
+  return accountsFor(subject, tokens) && !pointsAtNothing && !namesUnknownPost && !searchesForNothing ? checked(subject.read(tokens)) : null
+}
+
+const MOST_GUESSES = 4
+
+/** Queries for whatever a text seems to mention, ignoring the rest of it. They are evidence for a model, never an answer. */
+export function guessQueries(question: Token[], situation: Situation): Query[] {
+  const tokens = prepare(question, situation).filter((token, index, all) => token.type !== 'number' || has([all[index - 1], all[index + 1]].filter(other => other !== undefined), 'order'))
+  const parts = [tokens, ...splitAt(tokens, 'and')]
+  const guesses = parts.flatMap(part => SUBJECTS.filter(({ isAbout }) => isAbout(part)).slice(0, 2).flatMap(({ accepts, read }) => {
+    const understood = allOf(part, ...GLUE, ...accepts)
+    return checked(read(understood)) ?? checked(read(without(understood, 'comparative', 'versus', 'not', 'rest', 'when', 'unit', 'trend', 'growth', 'people'))) ?? []
+  }))
+  const { previous } = situation
+  const pointedAt: Query[] = previous && has(tokens, 'that', 'those') ? [previous.postIds.length > 0 ? { ask: 'list', filter: { postIds: previous.postIds } } : previous.query] : []
+  return [...new Map([...pointedAt, ...guesses].map(query => [JSON.stringify(query), query])).values()].slice(0, MOST_GUESSES)
+}
+
+function splitAt(tokens: Token[], type: Token['type']): Token[][] {
+  return tokens.reduce<Token[][]>((parts, token) => token.type === type ? [...parts, []] : parts.with(-1, [...parts.at(-1)!, token]), [[]])
+}

@@ -1,0 +1,44 @@
+import type { Query } from '../query/schema.ts'
+
+export interface Missing {
+  /** Runs on normalized words. */
+  pattern: RegExp
+  reason: string
+  nearest: Query
+}
+
+const RECENT_REACH: Query = { ask: 'mean', metrics: ['reach'], filter: { last: 12 } }
+const RECENT_RESPONSE: Query = { ask: 'mean', metrics: ['likes', 'comments'], filter: { last: 12 } }
+const GROWTH: Query = { ask: 'growth' }
+
+function missing(pattern: string, reason: string, nearest: Query): Missing {
+  return { pattern: new RegExp(`(?<![\\w#])(?:${pattern})(?!\\w)`), reason, nearest }
+}
+
+const PERSON = '(?:people|followers?|accounts?|users?|person|fan|friends?)'
+const POST = '(?:posts?|reels?|carousels?|photos?|videos?|pics?)'
+
+/** What people ask for that we do not hold, the more particular first. */
+const MISSING: Missing[] = [
+  missing('unfollow\\w*|(?:stopped|quit) following|un follow\\w*|who (?:\\w+ ){0,2}(?:left|lose|lost)|how many followers (?:did|have) (?:i|we) (?:lose|lost)(?! or)|follow(?:s|ing)? (?:me )?back|blocked|muted', 'Instagram never says who unfollows or blocks you, and I report follower changes net of unfollows', GROWTH),
+  missing('(?:story|stories|highlights)', 'Stories are not synced, so I have no story views, replies or taps', RECENT_REACH),
+  missing('@[\\w.]+|competitors?|competition|rivals?|(?:other|similar|another) (?:\\w+ )?(?:accounts?|creators?|influencers?|bloggers?|pages?|people in)|(?:industry|niche) (?:average|benchmark|standard)|benchmarks?|someone else|my (?:friend|sister|brother)s? (?:account|page|followers|engagement|posts?)', 'I can only see your own account, not anyone else\'s', { ask: 'engagementRate' }),
+  missing('tiktok|tik tok|youtube|facebook|twitter|pinterest|snapchat|linkedin|twitch', 'I can only see Instagram', { ask: 'followers' }),
+  missing(`(?:say|says|said|saying|write|wrote|writing|written|ask|asking|asked|complain\\w*|talking) (?:\\w+ ){0,3}comments?(?: section)?|comments? (?:\\w+ ){0,6}(?:say|says|said|saying)|what (?:did|do|are|have|were) ${PERSON} (?:\\w+ )?comment\\w*|(?:read|show me|list|summari[sz]e|see) (?:me )?(?:the |my )?(?:latest |last |recent |top )?comments(?! count| per| total| and)|(?:negative|positive|nice|nicest|rude|hate|nasty|funniest|spam|meanest|angry|kind) comments?|comments? (?:\\w+ ){0,5}(?:positive|negative)|sentiment|(?:text|content|wording|tone) of (?:the |my )?comments|comment (?:text|content)|(?:top|best|liked|last|latest|1th|which) comment(?! count)`, 'I have how many comments each post got, but not what they say', { ask: 'rank', metrics: ['comments'], filter: { last: 12 } }),
+  missing('dms?|direct messages?|messages|messaged|inbox', 'I have no access to your messages', RECENT_RESPONSE),
+  missing('(?:visit\\w*|view\\w*|look\\w* at|check\\w*(?: out)?|stalk\\w*|saw) (?:to |on |of )?(?:my|our|the) (?:profile|page)|(?:profile|page) (?:\\w+ )?(?:visit\\w*|views?)|visits|visitors|stalk\\w*|screenshot\\w*|lurk\\w*', 'Profile visits are not part of what I sync, and Instagram never says who visited', RECENT_REACH),
+  missing(`who (?:\\w+ ){0,2}(?:liked|likes|saved|saves|shared|shares|commented|comments|viewed|watched|watches|saw|engages|interacts|followed|tagged|mentioned)|(?:which|what) (?:of my |specific |particular )?${PERSON} (?!count|number|total|growth|age|gender|percent|share|base|gain|change|demo|split|breakdown|are (?:from|in)|like (?:the )?most)(?:\\w+ ){0,2}(?:lik\\w+|comment\\w*|sav\\w+|shar\\w+|engag\\w+|interact\\w*|view\\w*|watch\\w*|most|follow\\w*)|(?:names?|usernames?|list|emails?|email addresses|phone numbers) of (?:\\w+ ){0,3}${PERSON}|(?:biggest|top|loyal|active|engaged|newest|latest|famous) (?:fan|follower|commenter|supporter|liker)s?(?! (?:count|city|cities|countr|age|growth|gain|location|number|total|figure))|who (?:\\w+ ){1,3}(?:top|biggest|new|newest|engaged) followers|(?:fake|ghost|bot|inactive|verified) followers|bots|followers are (?:fake|real|bots|verified)`, 'Instagram gives counts, never the people behind them', RECENT_RESPONSE),
+  missing('clicks?|clicked|clicking|click through|ctr|taps|tapped|traffic', 'Link clicks and taps are not part of what I sync', RECENT_REACH),
+  missing('sales?|revenue|sold|sell|orders|purchases?|bought|income|earnings|profit|conversions?|roi|commissions?|(?:money|dollars) (?:\\w+ ){0,4}(?:make|made|earn\\w*|bring|brought|get|got)|how much (?:did|have) (?:i|we) (?:earn\\w*|ma[dk]e|spen[dt]|(?:get|been) paid)|ad spend|spen[dt] on|cpm|cpc', 'I have no sales, earnings or spending data', { ask: 'price' }),
+  missing('watch (?:time|duration|hours|through)|(?:view|viewing|play) (?:time|duration)|retention|completion|drop off|skip rate|replays?|rewatch\\w*|how long (?:\\w+ ){1,4}watch\\w*|(?:seconds|minutes|hours) (?:\\w+ ){0,4}watch\\w*|watch\\w* (?:\\w+ ){0,4}(?:the end|way through)|(?:reel|video) (?:length|duration)|how long (?:is|are|was) my (?:\\w+ )?(?:reel|video)s?', 'Watch time and video length are not part of what I sync', { ask: 'mean', metrics: ['views'], filter: { formats: ['reel'], last: 12 } }),
+  missing('impressions?', 'Instagram has replaced impressions with views', { ask: 'mean', metrics: ['views'], filter: { last: 12 } }),
+  missing('non followers?|explore(?: page| tab)?|(?:came?|comes) from (?:hashtags|search)', 'I have each post\'s whole reach, but not where it came from', RECENT_REACH),
+  missing(`${POST} (?:\\w+ ){0,5}(?:most|more|new) (?:new )?(?:followers|follows)|(?:followers|follows) (?:\\w+ ){0,5}(?:from|through|off) (?:\\w+ ){0,3}${POST}|(?:followers|follows) did (?:\\w+ ){1,3}${POST}`, 'I cannot tell which post a follower came from', GROWTH),
+  missing('(?:followers|audience|people) (?:are |is )?(?:\\w+ ){0,2}(?:online|active|awake)', 'I do not have when your followers are online', { ask: 'bestTimes' }),
+  missing('(?:followers|audience) (?:\\w+ ){0,2}(?:interests?|interested|jobs?|speak|earn|married|parents|iphone|android)|(?:interests|languages?|occupations?|education|devices?|ethnicity|religion) (?:\\w+ ){0,3}(?:followers|audience)', 'Instagram describes your audience only by age, gender and place', { ask: 'audience' }),
+  missing('(?:my|last|instagram|ig) (?:lives?|livestreams?)|live (?:streams?|videos?|viewers|broadcasts?)|(?:which|what|trending) (?:audio|sounds?|music|songs?)|shadow ?ban\\w*', 'That is not part of what Instagram shares with me', RECENT_REACH),
+]
+
+export function findMissing(text: string): Missing | undefined {
+  return MISSING.find(({ pattern }) => pattern.test(text))
+}
