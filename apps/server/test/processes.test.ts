@@ -130,4 +130,24 @@ describe.runIf(POSTGRES_URL).concurrent('several processes', { timeout: 240_000 
     expect(await ask(creator, socket, 'Write a poem')).toMatchObject({ status: 'done' })
     socket.close()
   })
+
+  it('rejoin a tool run that another is working on, and retry it for one credit when that one is killed', async (context) => {
+    const { expect } = context
+    const { servers: [doomed, staying], simulators: { model }, creator } = await launch(context, ['api', 'all'])
+    await connectInstagram(creator, 'newcomer')
+    const elsewhere = through(staying, creator)
+    const tool = await creator.api('/tools', { method: 'POST', body: { name: 'Poet', instructions: 'Write a short poem.', scopes: [] } })
+    const requestId = randomUUID()
+    const send = ({ api }, waitSeconds) => api(`/tools/${tool.id}/run`, { method: 'POST', body: { requestId, waitSeconds } })
+    model.script({ text: POEM, pausesAfter: 'Flour on the table, ' })
+    const { id } = await send(creator, 0)
+    await eventually(() => expect(model.requests).toHaveLength(1))
+    expect(await send(elsewhere, 0)).toMatchObject({ id, status: 'running' })
+
+    await doomed.kill()
+    await eventually(async () => expect((await elsewhere.api(`/tool-runs/${id}`)).status).toBe('failed'))
+    expect(await creditsUsed(elsewhere)).toBe(0)
+    expect(await send(elsewhere)).toMatchObject({ id, status: 'done' })
+    expect([model.requests.length, await creditsUsed(elsewhere)]).toEqual([2, 1])
+  })
 })

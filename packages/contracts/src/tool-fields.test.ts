@@ -32,8 +32,8 @@ it.each(['ten', '1,2,3', '1e400', 'Infinity', '-', '.', '9'.repeat(40)])('refuse
   expect(problems({ budget })).toEqual(['budget: Budget must be a number, such as 12 or 1,200.'])
 })
 
-it('reads back any amount as several locales write it', () => {
-  fc.assert(fc.property(fc.integer({ min: 0, max: 1e11 }), fc.constantFrom('en-US', 'en-IN', 'de-DE', 'de-CH', 'fr-FR'), (cents, locale) => {
+it('reads back any amount as several locales write it', async () => {
+  await fc.assert(fc.property(fc.integer({ min: 0, max: 1e11 }), fc.constantFrom('en-US', 'en-IN', 'de-DE', 'de-CH', 'fr-FR'), (cents, locale) => {
     expect(Number(schema.parse({ budget: (cents / 100).toLocaleString(locale, { minimumFractionDigits: 2 }) }).budget)).toBe(cents / 100)
   }), { seed: 6 })
 })

@@ -34,7 +34,7 @@ describe('limits and names', () => {
   it.each([['free', 3, 402], ['pro', 10, 402], ['elite', 100, 409]])('holds %s to %i tools under simultaneous creates', async (plan, limit, status) => {
     const creator = await server.signIn({ plan })
     const refusals = await Promise.all(Array.from({ length: limit + 4 }, (_, index) => create(creator, { name: `Tool ${index}` }).then(() => [], error => [[error.status, error.data.message]])))
-    expect(refusals.flat()).toEqual(Array.from({ length: 4 }).fill([status, expect.stringContaining(`limit of ${limit} custom tools`)]))
+    expect(refusals.flat()).toEqual([1, 2, 3, 4].map(() => [status, expect.stringContaining(`limit of ${limit} custom tools`)]))
     expect((await creator.api('/tools')).customTools).toEqual({ used: limit, limit })
   })
 

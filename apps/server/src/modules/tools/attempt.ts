@@ -43,7 +43,6 @@ export function attemptRun(runtime: Runtime, { user, account, run, perform }: Wo
   const context: ToolContext = {
     account,
     now: run.createdAt.getTime(),
-    timeZone: user.timeZone,
     inputs: run.inputs,
     previous: () => findPreviousResult(runtime, run),
     model: modelKind(runtime),

@@ -7,7 +7,6 @@ export interface ToolContext {
   account: Account
   /** Business time, in epoch milliseconds. */
   now: number
-  timeZone: string
   /** Already checked against the fields. A post's id is one of `account.posts`. */
   inputs: ToolInputs
   /** This tool's latest result in History for the same Instagram account. Read only when called. */

@@ -1,11 +1,9 @@
 import type { StoredAccount } from '@iaa/analytics'
+import { excerptOf } from '@iaa/analytics'
 import type { ToolField, ToolInputs, TypedInputs } from '@iaa/contracts'
 import { inputsSchemaFor } from '@iaa/contracts'
 
 import { invalidFields } from '../../http/refusal.ts'
-
-const SUMMARY_PART_LENGTH = 60
-const graphemes = new Intl.Segmenter()
 
 // A built-in tool's list of fields never changes, so its schema is built once.
 const schemas = new WeakMap<ToolField[], ReturnType<typeof inputsSchemaFor>>()
@@ -18,15 +16,10 @@ export function checkInputs(fields: ToolField[], typed: TypedInputs): ToolInputs
   return data
 }
 
-function shorten(text: string): string {
-  const characters = Array.from(graphemes.segment(text.replace(/\s+/g, ' ')), ({ segment }) => segment)
-  return characters.slice(0, SUMMARY_PART_LENGTH).join('').trim() + (characters.length > SUMMARY_PART_LENGTH ? '…' : '')
-}
-
 function showInput({ key, label, type, choices }: ToolField, value: string, account: StoredAccount): string {
   switch (type) {
     case 'text':
-      return shorten(value)
+      return excerptOf({ caption: value })
     case 'number':
       return `${label} ${Number(value).toLocaleString('en-US', { maximumFractionDigits: 20 })}`
     case 'choice':
@@ -35,7 +28,7 @@ function showInput({ key, label, type, choices }: ToolField, value: string, acco
       const post = account.posts.find(post => post.id === value)
       if (!post)
         throw invalidFields({ [`inputs.${key}`]: 'That post is not on your account. Choose another.' })
-      return post.caption?.trim() ? `“${shorten(post.caption)}”` : 'A post with no caption'
+      return `“${excerptOf(post)}”`
     }
   }
 }

@@ -2,7 +2,7 @@ import type { Result } from '@iaa/contracts'
 import type { ToolRunRow } from '@iaa/db'
 import { toolRuns } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
-import { and, eq, ne } from 'drizzle-orm'
+import { and, eq, ne, sql } from 'drizzle-orm'
 import { uniq } from 'es-toolkit'
 
 import type { Runtime } from '../../runtime.ts'
@@ -24,12 +24,12 @@ export async function findRun(runtime: Runtime, key: RunKey): Promise<ToolRunRow
   return (await runtime.db.select().from(toolRuns).where(isRun(key)))[0]
 }
 
-/** A retry takes over the row of the attempt that failed. A finished row is never replaced. */
+/** A retry takes over the row of the attempt that failed, and moves it to the top of History. A finished row is never replaced. */
 async function writeRow(runtime: Runtime, run: NewRun, state: Pick<ToolRunRow, 'status' | 'result' | 'failure'>): Promise<ToolRunRow> {
   const values = { ...run, ...state }
   const [made] = await runtime.db.insert(toolRuns)
     .values(values)
-    .onConflictDoUpdate({ target: [toolRuns.userId, toolRuns.requestId], set: values, setWhere: ne(toolRuns.status, 'done') })
+    .onConflictDoUpdate({ target: [toolRuns.userId, toolRuns.requestId], set: { ...values, position: sql`default` }, setWhere: ne(toolRuns.status, 'done') })
     .returning({ id: toolRuns.id, position: toolRuns.position, isSaved: toolRuns.isSaved })
   if (!made)
     throw new RepeatedRequest()

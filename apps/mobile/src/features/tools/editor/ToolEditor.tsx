@@ -56,7 +56,7 @@ export function ToolEditor({ draftKey, initial, saved, children }: Props): React
 
   const lock = saved?.lock
   const hasInvalidField = Object.keys(form.formState.errors).length > 0
-  const problem = hasInvalidField ? 'Check the fields marked in red.' : saving.error && !saving.error.fields && `Not saved. ${saving.error.message} What you typed is kept.`
+  const problem = hasInvalidField ? 'Some fields need attention.' : saving.error && !saving.error.fields && `Not saved. ${saving.error.message} What you typed is kept.`
   const footer = (
     <>
       {problem ? <Text role="alert" kind="detail" tone="bad">{problem}</Text> : null}

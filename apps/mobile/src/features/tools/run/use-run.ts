@@ -44,7 +44,7 @@ function stateOf(run: ToolRun | undefined, isSending: boolean, error: ErrorBody 
     return { phase: 'sending' }
   // The paywall and the form's fields show these themselves.
   if (error && !error.paywall && !error.fields)
-    return { phase: 'failed', message: error.message, mayHaveRun: error.code === NO_ANSWER }
+    return { phase: 'failed', message: error.message, mayHaveRun: [NO_ANSWER, 'server_error', 'restarting'].includes(error.code) }
   if (!run)
     return null
   return run.status === 'failed' ? { phase: 'failed', message: run.failure!, mayHaveRun: false } : { phase: run.status, run }

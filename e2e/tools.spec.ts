@@ -1,0 +1,175 @@
+import { randomUUID } from 'node:crypto'
+
+import { runTool } from '@iaa/driver/tools'
+import { generateAccount } from '@iaa/simulators/instagram'
+
+import { expect, screenshot, test } from './support/fixtures.ts'
+
+const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' })
+const field = (page, name) => page.getByRole('textbox', { name, exact: true })
+const shown = (page, text) => page.getByText(text).filter({ visible: true }).first()
+const createTool = ({ api }, name, rest = {}) => api('/tools', { method: 'POST', body: { name, instructions: 'Write three hooks.', scopes: ['posts'], ...rest } })
+const creditsUsed = async ({ api }) => (await api('/usage')).aiCredits.used
+
+test('acceptance 4: with 3 custom tools on Free, New tool opens the paywall', async ({ page, signInAs }) => {
+  const creator = await signInAs()
+  for (const name of ['Reel hooks', 'Sunday newsletter', 'Workshop blurb'])
+    await createTool(creator, name)
+  await page.goto('/tools')
+  await expect(button(page, 'Brand outreach, locked: Pro')).toBeVisible()
+  await screenshot(page, 'tools')
+  await button(page, 'New tool').click()
+
+  await expect(page.getByRole('dialog', { name: 'Upgrade your plan' })).toContainText('limit of 3 custom tools')
+  await expect(page).toHaveURL('/tools')
+  await button(page, /^Upgrade to Pro/).click()
+  await expect(button(page, /^Start from scratch/)).toBeVisible()
+})
+
+test('acceptance 8: best posting times with 8 posts says "Not enough posts yet"', async ({ page, signInAs }) => {
+  const creator = await signInAs({ account: generateAccount({ seed: 508, posts: 8, asOf: new Date().toISOString() }) })
+  await page.goto('/tools')
+  await button(page, /^Best posting times/).click()
+  await button(page, 'Run').click()
+  await expect(shown(page, 'Not enough posts yet')).toBeVisible()
+  expect(await creditsUsed(creator)).toBe(0)
+})
+
+test('acceptance 9: a reel at 10,000 followers and 3% engagement is priced 180–270', async ({ page, context, signInAs }) => {
+  const account = generateAccount({ seed: 509, posts: 12, followers: 10_000, asOf: new Date().toISOString() })
+  account.posts.forEach(post => Object.assign(post, { likes: 280, comments: 20 }))
+  await signInAs({ account })
+  await context.grantPermissions(['clipboard-read', 'clipboard-write'])
+  await page.goto('/tools/rate-calculator')
+  await page.getByRole('radio', { name: 'Reel' }).click()
+  await screenshot(page, 'rate-form')
+  await button(page, 'Run').click()
+
+  await expect(shown(page, /180\s?–\s?\$?270/)).toBeVisible()
+  await expect(page.getByRole('listitem')).toContainText(['10,000 followers ÷ 1,000 × 10', '× 1.5 for engagement', '× 1.5 for a reel', '$225'])
+  await screenshot(page, 'rate-result')
+  await button(page, 'Copy result').click()
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toMatch(/180\s?–\s?\$?270/)
+
+  await page.reload()
+  await expect(page.getByRole('radio', { name: 'Reel' })).toBeChecked()
+})
+
+test('a tool is made from a template, tried, saved, run, edited and deleted, and its result stays in History', async ({ page, signInAs }) => {
+  const creator = await signInAs()
+  await page.goto('/tools')
+  await button(page, 'New tool').click()
+  await screenshot(page, 'templates')
+  await button(page, /^Repurpose a top post/).click()
+  await screenshot(page, 'editor')
+  await button(page, /^What this tool can see/).click()
+  await expect(page.getByRole('dialog').getByRole('heading', { name: 'Insights' })).toBeVisible()
+  await screenshot(page, 'preview')
+  await button(page, 'Close').click()
+  await screenshot(page, 'editor-end')
+
+  async function runOn(format) {
+    await button(page, 'Post: Choose a post').click()
+    await page.getByRole('searchbox').fill('glaze')
+    await screenshot(page, 'post-picker')
+    await page.getByRole('dialog').getByRole('button', { name: /glaze/i }).first().click()
+    await page.getByRole('combobox', { name: 'New format' }).selectOption(format)
+    await screenshot(page, 'custom-form')
+    await button(page, 'Run').click()
+    await expect(page.getByRole('heading', { name: 'From your account' })).toBeVisible()
+  }
+
+  await button(page, 'Try it').click()
+  await runOn('Reel')
+  await screenshot(page, 'trial')
+  await button(page, 'Back').click()
+  await button(page, 'Save').click()
+  await runOn('Newsletter')
+  await button(page, 'Save').click()
+  await expect(button(page, 'Saved')).toBeVisible()
+
+  await button(page, 'Edit tool').click()
+  await field(page, 'Name').fill('Second life')
+  await button(page, 'Save').click()
+  await expect(page.getByRole('heading', { name: 'Second life' })).toBeVisible()
+  await button(page, 'Edit tool').click()
+  await button(page, 'Delete tool').click()
+  await button(page, 'Delete').click()
+  await expect(shown(page, '0 of 3')).toBeVisible()
+
+  await button(page, 'History').click()
+  await expect(button(page, /^Repurpose a top post \(trial\)/)).toBeVisible()
+  await screenshot(page, 'history')
+  await page.getByRole('radio', { name: 'Saved' }).click()
+  await button(page, /^Repurpose a top post/).click()
+  await expect(shown(page, /· Newsletter/)).toBeVisible()
+  await expect(page.getByRole('heading', { name: 'From your account' })).toBeVisible()
+  await expect(button(page, 'Regenerate')).toBeHidden()
+  await screenshot(page, 'result')
+  expect(await creditsUsed(creator)).toBe(2)
+})
+
+test('the editor loses nothing to a failed save, going offline or a reload', async ({ page, context, signInAs }) => {
+  const creator = await signInAs()
+  await page.goto(`/tools/new?instructions=${encodeURIComponent('give me three reel ideas for this week')}`)
+  await expect(field(page, 'Name')).toHaveValue('Give me three reel ideas for this week')
+  await field(page, 'Name').fill('')
+  await button(page, 'Add an input').click()
+  await page.getByRole('radio', { name: 'Choice' }).click()
+  await button(page, 'Save').click()
+  await expect(shown(page, 'Give at least 2 different choices.')).toBeVisible()
+  await expect(field(page, 'Name')).toBeFocused()
+  await screenshot(page, 'editor-errors')
+  await field(page, 'Name').fill('Weekly ideas')
+  await field(page, 'Label of input 1').fill('Mood')
+  await field(page, 'Choices of input 1').fill('Calm, loud')
+
+  await page.route('**/tools', route => route.request().method() === 'POST' ? route.abort() : route.fallback())
+  await button(page, 'Save').click()
+  await expect(shown(page, 'What you typed is kept')).toBeVisible()
+  await page.unroute('**/tools')
+  await context.setOffline(true)
+  await expect(button(page, 'Save')).toBeDisabled()
+  await screenshot(page, 'editor-offline')
+  await context.setOffline(false)
+
+  await page.goto('/tools/new')
+  await button(page, /^Weekly ideas/).click()
+  await button(page, 'Save').click()
+  await expect(page.getByRole('radio', { name: 'loud' })).toBeVisible()
+  expect((await creator.api('/tools')).customTools.used).toBe(1)
+  await page.goto('/tools/new')
+  await expect(button(page, /^Start from scratch/)).toBeVisible()
+  await expect(shown(page, 'Unfinished')).toBeHidden()
+})
+
+test('a slow run survives a lost answer and a closed screen, and is charged once', async ({ page, signInAs }) => {
+  const creator = await signInAs()
+  const when = randomUUID()
+  const { id } = await createTool(creator, 'Slow writer', { instructions: `Write a line for ${when}.` })
+  const control = (name, body) => creator.api(`/simulators/model/control/${name}`, { method: 'POST', body })
+  await control('script', { when, text: 'Wait. Here it is.', pausesAfter: 'Wait.' })
+
+  await page.goto(`/tools/${id}`)
+  await page.route('**/run', route => route.fetch({ postData: { ...route.request().postDataJSON(), waitSeconds: 0 } }).then(() => route.abort()), { times: 1 })
+  await button(page, 'Run').click()
+  await expect(shown(page, 'No answer yet')).toBeVisible()
+  await screenshot(page, 'no-answer')
+  await button(page, 'Retry').click()
+  await expect(shown(page, 'Writing…')).toBeVisible()
+  await screenshot(page, 'writing')
+  await page.reload()
+  await expect(shown(page, 'Writing…')).toBeVisible()
+
+  await control('resume')
+  await expect(shown(page, 'Here it is.')).toBeVisible()
+  expect(await creditsUsed(creator)).toBe(1)
+})
+
+test('"Ask about this" opens a chat on the result', async ({ page, signInAs }) => {
+  const { id, result } = await runTool(await signInAs(), 'rate-calculator')
+  await page.goto(`/tools/history/${id}`)
+  await button(page, 'Ask about this').click()
+  await expect(page).toHaveURL(/\/chat\//)
+  await expect(shown(page, result.blocks.find(block => block.type === 'text').text)).toBeVisible()
+})
