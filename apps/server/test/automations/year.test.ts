@@ -24,7 +24,7 @@ const CUSTOM_TRIGGERS = [{ type: 'daily', time: '02:15' }, { type: 'daily', time
 const server = await serveForTests({ at: START })
 const { db, clock } = server.runtime
 const now = () => clock.now().getTime()
-const rolls = fc.sample(fc.noBias(fc.nat(9999)), { seed: SEED, numRuns: 150 * DAYS + 500 }).values()
+const rolls = Iterator.from(await fc.sample(fc.noBias(fc.nat(9999)), { seed: SEED, numRuns: 150 * DAYS + 500 }))
 const pick = choices => choices[rolls.next().value % choices.length]
 
 async function enrol(timeZone, index) {
@@ -44,12 +44,11 @@ async function enrol(timeZone, index) {
   const plan = PLANS[index % PLANS.length]
   await buyPlan(creator, plan)
   const reckoning = new Reckoning({ timeZone, plan, automations })
-  // Some start near their limit, so that the quick version meets it too.
-  const spent = [92, 48][index] ?? 0
-  for (const key of range(spent))
-    await chargeRun(server.runtime, creator.user.id, `earlier-${key}`)
-  if (spent > 0)
-    reckoning.spend(spent, now())
+  // They start near their limit, so that the quick version meets it too.
+  const spent = { free: 49, pro: 97, elite: 1 }[plan]
+  const { period } = await chargeRun(server.runtime, creator.user.id, 'earlier-0')
+  await db.insert(ledger).values(range(spent).map(key => ({ userId: creator.user.id, meter: 'automationRuns', key: `earlier-${key}`, period }))).onConflictDoNothing()
+  reckoning.spend(spent, now())
   return { creator, file, reckoning, change, spent, seenThrough: 0 }
 }
 

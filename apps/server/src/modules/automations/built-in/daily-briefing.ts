@@ -1,17 +1,15 @@
 import type { Account, Post, Sentence, Slot } from '@iaa/analytics'
-import { BEST_TIMES, bestTimes, countOf, DAY_MS, figure, FORMAT_NOUNS, formatHour, formatSigned, HOUR_MS, localTime, pluralOf, say, sayAll, sayAmount, sayChange, sayCount, settledPosts, SETTLING_DAYS, slotName, summarize } from '@iaa/analytics'
+import { BEST_TIMES, bestTimes, countOf, DAY_MS, figure, findPeers, FORMAT_NOUNS, formatHour, formatSigned, HOUR_MS, localTime, pluralOf, say, sayAll, sayAmount, sayChange, sayCount, slotName, standingOf } from '@iaa/analytics'
 import type { EvidenceStep } from '@iaa/contracts'
 import { minBy, upperFirst } from 'es-toolkit'
 
 import { chooseAdvice } from '../readings/advice.ts'
 import { dailyChange, dailyChangeStep, describeSpan, isAboutADay, normalDay } from '../readings/daily-change.ts'
-import { compareFirstDay } from '../readings/first-day.ts'
 import type { ListItem } from '../readings/wording.ts'
 import { listItem, namePost, postsBlock, sayGap } from '../readings/wording.ts'
 import type { BuiltIn, Report, Situation } from './definition.ts'
 
 const NEWS_FOR_DAYS = 3
-const PEERS = { most: 12, fewest: 4 }
 
 interface News {
   sentence: Sentence
@@ -44,37 +42,35 @@ function followerNews(account: Account, now: number): News {
   }
 }
 
-/** Earlier posts that have settled, of the same format when there are enough. */
-function peersOf(account: Account, post: Post, now: number): { posts: Post[], noun: string } {
-  const earlier = settledPosts(account.posts.slice(0, 100), now).filter(other => other.postedAt < post.postedAt && other.engagement !== null)
-  const alike = earlier.filter(other => other.mediaType === post.mediaType)
-  return alike.length >= PEERS.fewest ? { posts: alike.slice(0, PEERS.most), noun: FORMAT_NOUNS[post.mediaType] } : { posts: earlier.slice(0, PEERS.most), noun: 'post' }
-}
-
 function postNews(account: Account, post: Post, now: number): News {
   const name = namePost(post, account, now)
   if (post.engagement === null)
     return { post, sentence: say`Instagram hides the counts of ${name}, so it can't be compared.` }
-  const age = now - post.postedAt
-  const has = say`${upperFirst(name)} has ${sayAmount(figure('likes + comments', 'engagement', post.engagement, { postId: post.id }), 'engagement')}`
-  const peers = peersOf(account, post, now)
-  if (peers.posts.length < PEERS.fewest)
-    return { post, sentence: say`${has}.` }
+  const group = findPeers(account, post)
+  const standing = standingOf(group, ({ engagement }) => engagement)
+  const amount = sayAmount(figure('likes + comments', 'engagement', standing?.value ?? post.engagement, { postId: post.id }), 'engagement')
+  if (!standing)
+    return { post, sentence: say`${upperFirst(name)} has ${amount}.` }
 
-  const usual = summarize(peers.posts, 'engagement', 'median', account).value!
-  const typical = figure(`typical ${peers.noun}`, 'engagement', Math.round(usual))
-  const evidence = [{ label: `Typical ${peers.noun}`, detail: `The median likes + comments of the ${countOf(peers.posts.length, peers.noun)} before it` }]
-  const isYoung = age < SETTLING_DAYS * DAY_MS
-  if (!isYoung || post.engagement > usual) {
-    const gap = sayGap(post.engagement, usual)
-    const standsOut = Math.abs(post.engagement - usual) > usual / 2
-    return { post, evidence, standsOut, title: `${name} is ${gap.text} your usual`, sentence: say`${has}, ${isYoung && 'already '}${gap} your typical ${peers.noun} (${typical}).` }
-  }
+  const noun = group.isSameFormat ? FORMAT_NOUNS[post.mediaType] : 'post'
+  const isDayOne = group.basis === 'dayOne'
+  const typical = figure(`typical ${noun}`, 'engagement', Math.round(standing.typical))
+  const evidence = [{ label: `Typical ${noun}`, detail: `The median likes + comments of the ${countOf(standing.peerCount, noun)} nearest in date${isDayOne ? ', each after 24 hours' : ''}` }]
   // A young post that trails finished ones is not behind: it is still collecting.
-  const firstDay = post.dayOne && compareFirstDay(account, post)
-  const pace = typeof firstDay?.typicalReading === 'number' && say` Its first day was ${sayGap(firstDay.value, firstDay.typicalReading)} your usual first day.`
-  const hours = Math.floor(age / HOUR_MS)
-  return { post, evidence, sentence: say`${has} ${hours < 1 ? 'in its first hour' : `after ${countOf(hours, 'hour')}`}; your typical ${peers.noun} ends at ${typical}.${pace}` }
+  if (group.basis === 'early' && standing.verdict !== 'ahead') {
+    const hours = Math.floor(group.ageMs / HOUR_MS)
+    return { post, evidence, sentence: say`${upperFirst(name)} has ${amount} ${hours < 1 ? 'in its first hour' : `after ${countOf(hours, 'hour')}`}; your typical ${noun} ends at ${typical}.` }
+  }
+  const gap = sayGap(standing.value, standing.typical)
+  return {
+    post,
+    evidence,
+    standsOut: standing.verdict !== 'usual',
+    title: `${name} is ${gap.text} your usual`,
+    sentence: isDayOne
+      ? say`${upperFirst(name)} got ${amount} on its first day, ${gap} your typical ${noun} (${typical}).`
+      : say`${upperFirst(name)} has ${amount}, ${group.basis === 'early' && 'already '}${gap} your typical ${noun} (${typical}).`,
+  }
 }
 
 function latestPostNews({ account, now, recentAdvice = [] }: Situation): News {

@@ -24,7 +24,7 @@ function timelyAdvice(account: Account, now: number): Advice[] {
   if (!latest)
     return []
   const age = (now - latest.postedAt) / DAY_MS
-  if (age < 1.5 && latest.comments) {
+  if (age < 1.5 && latest.comments !== null && latest.comments > 1) {
     const comments = sayCount(figure('comments', 'comments', latest.comments, { postId: latest.id }), 'comment')
     return [{ key: 'reply', item: listItem('Reply to your comments', say`${upperFirst(namePost(latest, account, now))} has ${comments}, and people are still finding it.`) }]
   }

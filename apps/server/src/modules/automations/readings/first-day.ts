@@ -29,8 +29,6 @@ export interface FirstDay {
   counted: number
   /** How many of those counted have their own 24-hour reading. */
   withReading: number
-  /** The median of those readings alone, once there are three. */
-  typicalReading: number | null
   leftOut: number
   /** The earlier post that lifts the mean more than 25% above the median. */
   outlier: { post: Post, value: number } | null
@@ -57,7 +55,6 @@ export function compareFirstDay(account: Account, post: Post): FirstDay | null {
     isUnusual: 2 * Math.abs(value * known.length - total) > total,
     counted: known.length,
     withReading: readings.length,
-    typicalReading: readings.length >= FEWEST_EARLIER_POSTS ? median(readings) : null,
     leftOut: earlier.length - known.length,
     outlier: baseline > typical * OUTLIER_LIFT ? maxBy(known, other => other.value)! : null,
   }
