@@ -77,8 +77,8 @@ test.describe('as the days go by', () => {
   test('acceptance 7: at 50 of 50 runs the briefing is skipped, the inbox explains why, and usage stays at 50', async ({ page, signInAs }) => {
     const creator = await signInAs({ account: 'newcomer' })
     // On a month's last day, the next briefing would belong to a new period.
-    const hoursLeft = async () => (Date.parse((await creator.api('/usage')).resetsAt) - Date.parse((await creator.api('/demo/clock')).now)) / 3_600_000
-    while (await hoursLeft() < 26)
+    const daysLeft = async () => (Date.parse((await creator.api('/usage')).resetsOn) - Date.parse((await creator.api('/demo/clock')).today)) / 86_400_000
+    while (await daysLeft() < 3)
       await nextDay(creator)
     const [briefing] = (await creator.api('/automations')).builtIn
     const { used } = (await creator.api('/usage')).automationRuns
