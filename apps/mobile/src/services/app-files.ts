@@ -1,0 +1,2 @@
+/** An installed app already has its files on the device. */
+export async function keepAppFiles(): Promise<void> {}
