@@ -1,15 +1,16 @@
 import AsyncStorage from '@react-native-async-storage/async-storage'
 import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persister'
-import { useInfiniteQuery } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client'
 import { PersistQueryClientProvider } from '@tanstack/react-query-persist-client'
 import Constants from 'expo-constants'
 import type { ReactNode } from 'react'
 import { useEffect, useState } from 'react'
 
-import { listInboxInfiniteOptions, listThreadsInfiniteOptions, listToolRunsInfiniteOptions } from '@/api/@tanstack/react-query.gen'
-import { PAGING, queryClient } from '@/lib/query-client'
+import { getAutomationRunOptions, getHomeOptions, listInboxInfiniteOptions, listThreadsInfiniteOptions, listToolRunsInfiniteOptions } from '@/api/@tanstack/react-query.gen'
+import { queryClient } from '@/lib/query-client'
 import { onSessionEnd, useSession } from '@/lib/session'
+import { usePagedQuery } from '@/lib/use-paged-query'
 import { keepAppFiles } from '@/services/app-files'
 
 import { isKept, KEPT_OPERATIONS, selectSnapshot } from './snapshot'
@@ -45,12 +46,13 @@ function persistForThisSession(): PersistQueryClientProviderProps['persistOption
   }
 }
 
-/** Keeps these lists loaded and current, so that they can be read offline even if their screens were never opened. */
+/** Keeps these loaded and current, so that they can be read offline even if their screens were never opened. */
 function Preload(): ReactNode {
-  const unseen = { ...PAGING, notifyOnChangeProps: [] }
-  useInfiniteQuery({ ...listInboxInfiniteOptions(), ...unseen })
-  useInfiniteQuery({ ...listToolRunsInfiniteOptions(), ...unseen })
-  useInfiniteQuery({ ...listThreadsInfiniteOptions(), ...unseen })
+  const briefingId = useQuery(getHomeOptions()).data?.overview?.briefing.runId
+  useQuery({ ...getAutomationRunOptions({ path: { id: briefingId ?? '' } }), enabled: Boolean(briefingId) })
+  usePagedQuery(listInboxInfiniteOptions())
+  usePagedQuery(listToolRunsInfiniteOptions())
+  usePagedQuery(listThreadsInfiniteOptions())
   // If this fails, the app still works for as long as there is a network.
   useEffect(() => void keepAppFiles().catch(() => {}), [])
   return null

@@ -2,6 +2,7 @@ import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { usePushNotifications } from '@/features/inbox/use-push-notifications'
+import { OfflineCache } from '@/features/offline/OfflineCache'
 import { PaywallSheet } from '@/features/plan/PaywallSheet'
 import { useLiveUpdates } from '@/lib/socket'
 
@@ -11,9 +12,9 @@ export function SignedInLayout(): ReactNode {
   useLiveUpdates()
   usePushNotifications()
   return (
-    <>
+    <OfflineCache>
       <Stack screenOptions={useStackOptions()} />
       <PaywallSheet />
-    </>
+    </OfflineCache>
   )
 }

@@ -2,7 +2,7 @@ import { hash } from 'node:crypto'
 
 import type { NewReport } from '@iaa/contracts'
 import { reports, users } from '@iaa/db'
-import { and, desc, eq, lte } from 'drizzle-orm'
+import { desc, eq } from 'drizzle-orm'
 
 import type { Runtime } from '../../runtime.ts'
 
@@ -21,8 +21,4 @@ export function readReports(runtime: Runtime, limit: number): Promise<object[]> 
 
 export function exportReports(runtime: Runtime, userId: string): Promise<object[]> {
   return runtime.db.select(REPORT).from(reports).where(eq(reports.userId, userId)).orderBy(reports.position)
-}
-
-export async function eraseReports(runtime: Runtime, userId: string, until: Date): Promise<void> {
-  await runtime.db.delete(reports).where(and(eq(reports.userId, userId), lte(reports.createdAt, until)))
 }

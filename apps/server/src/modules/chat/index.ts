@@ -1,0 +1,1 @@
+export { exportChats } from './export.ts'
