@@ -1,3 +1,5 @@
+import type { ChatThread, Page } from '@iaa/contracts'
+import type { InfiniteData } from '@tanstack/react-query'
 import { useMutation } from '@tanstack/react-query'
 
 import { deleteThreadMutation, listThreadsInfiniteQueryKey } from '@/api/@tanstack/react-query.gen'
@@ -11,6 +13,11 @@ export function useDeleteThread(onDeleted?: () => void): (id: string, title: str
     ...deleteThreadMutation(),
     onSuccess: (_, { path }) => {
       writeDraft(path.id, '')
+      // Without waiting for the list, so that the offline copy drops it even if the network goes now.
+      queryClient.setQueryData<InfiniteData<Page<ChatThread>>>(listThreadsInfiniteQueryKey(), list => list && {
+        ...list,
+        pages: list.pages.map(page => ({ ...page, items: page.items.filter(thread => thread.id !== path.id) })),
+      })
       onDeleted?.()
       return queryClient.invalidateQueries({ queryKey: listThreadsInfiniteQueryKey() })
     },

@@ -1,4 +1,4 @@
-import type { Page } from '@iaa/contracts'
+import type { Home, Page } from '@iaa/contracts'
 import type { DehydratedState, InfiniteData, QueryKey } from '@tanstack/react-query'
 
 import type * as api from '@/api/sdk.gen'
@@ -6,7 +6,7 @@ import type * as api from '@/api/sdk.gen'
 type StoredQuery = DehydratedState['queries'][number]
 type PagedData = InfiniteData<Page<{ id: string }>>
 
-/** The reads that are kept on the device, in the order that they get room. */
+/** The reads that are kept on the device, in the order that they get room. Inbox and History hold their items' full texts. */
 export const KEPT_OPERATIONS: (keyof typeof api)[] = [
   'getServerInfo',
   'getMe',
@@ -20,8 +20,6 @@ export const KEPT_OPERATIONS: (keyof typeof api)[] = [
   'listInbox',
   'listToolRuns',
   'getAutomationRun',
-  'getInboxItem',
-  'getToolRun',
   'getThread',
   'listMessages',
 ]
@@ -31,7 +29,7 @@ export const MAX_BYTES = 1_500_000
 const MAX_PAGES = 2
 
 /** The generated client puts a request's parts in its key's first item. */
-function requestOf(queryKey: QueryKey): { _id: keyof typeof api, _infinite?: boolean, path?: { id?: string } } {
+function requestOf(queryKey: QueryKey): { _id: keyof typeof api, _infinite?: boolean, path?: { id: string }, query?: { toolId?: string } } {
   return queryKey[0] as ReturnType<typeof requestOf>
 }
 
@@ -41,7 +39,8 @@ function rankOf({ queryKey }: Pick<StoredQuery, 'queryKey'>): number {
 
 /** What was read stays good when a later refresh fails, unless the server said that it is gone. */
 export function isKept(query: Pick<StoredQuery, 'queryKey' | 'state'>): boolean {
-  return rankOf(query) >= 0 && query.state.data !== undefined && query.state.error?.code !== 'not_found'
+  // A tool's own recent runs are refreshed only when it is opened, so they could hold deleted results.
+  return rankOf(query) >= 0 && !requestOf(query.queryKey).query?.toolId && query.state.data !== undefined && query.state.error?.code !== 'not_found'
 }
 
 /** Marked as out of date, so that it is shown at once and fetched again behind that. */
@@ -51,13 +50,14 @@ function trim(query: StoredQuery): StoredQuery {
   return { ...query, state: { ...query.state, data, status: 'success', error: null, fetchStatus: 'idle', isInvalidated: true } }
 }
 
-/** The thread list is kept current, so it also tells of threads that were deleted on another device. */
-function withoutDeletedThreads(queries: StoredQuery[]): StoredQuery[] {
-  const list = queries.find(({ queryKey }) => requestOf(queryKey)._id === 'listThreads')?.state.data as PagedData | undefined
-  const listed = new Set(list?.pages.flatMap(page => page.items.map(thread => thread.id)))
+/** A single record is kept only while the thread list or Home leads to it. Those stay current, so they also tell of deletions on another device. */
+function withoutOrphans(queries: StoredQuery[]): StoredQuery[] {
+  const dataOf = (operation: keyof typeof api): unknown => queries.find(({ queryKey }) => requestOf(queryKey)._id === operation)?.state.data
+  const threads = (dataOf('listThreads') as PagedData | undefined)?.pages.flatMap(page => page.items) ?? []
+  const reachable = new Set([...threads.map(thread => thread.id), (dataOf('getHome') as Home | undefined)?.overview?.briefing.runId])
   return queries.filter(({ queryKey }) => {
-    const { _id, path } = requestOf(queryKey)
-    return (_id !== 'getThread' && _id !== 'listMessages') || listed.has(path?.id ?? '')
+    const { path } = requestOf(queryKey)
+    return !path || reachable.has(path.id)
   })
 }
 
@@ -65,7 +65,7 @@ function withoutDeletedThreads(queries: StoredQuery[]): StoredQuery[] {
 export function selectSnapshot(queries: StoredQuery[]): StoredQuery[] {
   const encoder = new TextEncoder()
   let room = MAX_BYTES
-  return withoutDeletedThreads(queries.map(trim))
+  return withoutOrphans(queries.map(trim))
     .sort((a, b) => rankOf(a) - rankOf(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
     .filter((query) => {
       const size = encoder.encode(JSON.stringify(query)).length

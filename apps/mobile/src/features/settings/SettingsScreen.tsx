@@ -3,6 +3,7 @@ import type { ReactNode } from 'react'
 
 import { getMeOptions, getSupportChannelOptions } from '@/api/@tanstack/react-query.gen'
 import { Page, QueryState } from '@/components'
+import { ConnectedAccountSection } from '@/features/connect/ConnectedAccountSection'
 import { NotificationSettings } from '@/features/inbox/NotificationSettings'
 import { useIsOnline } from '@/lib/connectivity'
 import { refreshTopics } from '@/lib/query-client'
@@ -18,6 +19,7 @@ export function SettingsScreen(): ReactNode {
   const actions = { exportData: useExport('data'), exportPosts: useExport('posts'), signOut: useSignOut(), deleteAccount: useAccountDeletion() }
   return (
     <Page kind="root" title="Settings" onRefresh={() => refreshTopics('users', 'instagram')}>
+      <ConnectedAccountSection />
       <QueryState query={me}>{user => <TimeZoneSetting current={user.timeZone} />}</QueryState>
       <NotificationSettings />
       <SettingsContent user={me.data} support={support.data} isOnline={isOnline} actions={actions} />
