@@ -58,3 +58,19 @@ jest.mock('expo-notifications', () => {
     addNotificationResponseReceivedListener: listen(),
   }
 })
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }))
+jest.mock('expo-file-system', () => {
+  const files = new Map()
+  class Entry {
+    exists = true
+    constructor(parent, name) {
+      this.uri = `${parent.uri}/${name}`
+    }
+
+    create = () => files.set(this.uri, new Uint8Array())
+    write = contents => files.set(this.uri, contents)
+    delete = () => [...files.keys()].filter(uri => uri.startsWith(this.uri)).forEach(uri => files.delete(uri))
+  }
+  return { files, File: Entry, Directory: Entry, Paths: { cache: { uri: 'cache' } } }
+})
