@@ -1,5 +1,6 @@
 import { sendMessage, startThread } from '@iaa/driver/chat'
 import { endInstagramAccess } from '@iaa/driver/instagram'
+import { runTool } from '@iaa/driver/tools'
 import { generateAccount } from '@iaa/simulators/instagram'
 
 import { expect, openFromMenu, screenshot, test } from './support/fixtures.ts'
@@ -99,6 +100,17 @@ test('a starter and a follow-up are one press each, and a question can become a 
 
   await button(page, 'Make this a tool').first().click()
   await expect(page.getByRole('textbox', { name: 'Instructions' })).toHaveValue(starter)
+})
+
+test('"Ask about this" opens a chat on a tool\'s result', async ({ page, signInAs }) => {
+  const creator = await signInAs()
+  const run = await runTool(creator, 'best-posting-times', {})
+  await page.goto(`/chat/new?about=toolRun&id=${run.id}`)
+  await expect(page.getByText(run.result.blocks.find(block => block.type === 'text').text)).toBeVisible()
+  await screenshot(page, 'about')
+  await page.reload()
+  await expect(composer(page)).toBeVisible()
+  expect((await creator.api('/chat/threads')).items).toHaveLength(1)
 })
 
 test('an over-long message is refused and stays in the composer, through a reload too', async ({ page, signInAs }) => {

@@ -31,13 +31,6 @@ export const queryClient = new QueryClient({
 
 onSessionEnd(() => queryClient.clear())
 
-/** Spread into `useInfiniteQuery` after a generated `…InfiniteOptions()`. */
-export const PAGING = {
-  // The generated query reads an object as "no cursor". Unlike undefined, it survives being stored as JSON.
-  initialPageParam: {} as number,
-  getNextPageParam: (page: { next: number | null }): number | null => page.next,
-}
-
 const SHOWN_ON_HOME: Topic[] = ['users', 'plans', 'inbox', 'instagram', 'automations']
 
 async function refresh(predicate: (query: Query) => boolean): Promise<void> {

@@ -8,7 +8,7 @@ import { TOUCH_TARGET } from '@/theme'
 
 import { IconDisc } from './icon-button'
 
-export interface MenuItem {
+interface MenuItem {
   label: string
   icon: LucideIcon
   /** The system's own icon, for the native menu on iOS. */

@@ -16,7 +16,7 @@ import { useSender } from './use-sender'
 
 /** The thread takes over this screen instead of sliding in over it, and a reload finds it again. */
 function showThread(thread: string): void {
-  router.setParams({ thread, ask: undefined, about: undefined, id: undefined })
+  router.setParams({ thread, about: undefined, id: undefined })
 }
 
 function ThreadAbout({ kind, id }: ThreadSubject): ReactNode {
@@ -32,11 +32,9 @@ function ThreadAbout({ kind, id }: ThreadSubject): ReactNode {
   )
 }
 
-function EmptyThread({ ask }: { ask?: string }): ReactNode {
+function EmptyThread(): ReactNode {
   const starters = useQuery(listStartersOptions())
   const sender = useSender(undefined, ({ question }) => showThread(question.threadId))
-  const askOnArrival = useEffectEvent(() => ask && sender.send(ask))
-  useEffect(() => void askOnArrival(), [])
 
   return (
     <Page kind="detail" title="New chat" backTo="/chat" footer={<Composer sender={sender} placeholder="Ask about your account" />}>
@@ -49,11 +47,11 @@ function EmptyThread({ ask }: { ask?: string }): ReactNode {
   )
 }
 
-/** Opens empty, with a question to send (`ask`), or on a result to discuss (`about` and `id`). */
+/** Opens empty or on a result to discuss (`about` and `id`). */
 export function NewThreadScreen(): ReactNode {
-  const { thread, ask, about, id } = useLocalSearchParams<{ thread?: string, ask?: string, about?: string, id?: string }>()
+  const { thread, about, id } = useLocalSearchParams<{ thread?: string, about?: string, id?: string }>()
   const subject = threadSubjectSchema.safeParse({ kind: about, id }).data
   if (thread)
     return <Thread key={thread} id={thread} />
-  return subject ? <ThreadAbout {...subject} /> : <EmptyThread ask={ask} />
+  return subject ? <ThreadAbout {...subject} /> : <EmptyThread />
 }

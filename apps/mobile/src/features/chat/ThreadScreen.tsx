@@ -6,10 +6,10 @@ import type { ReactNode } from 'react'
 import { useCallback, useEffect, useMemo } from 'react'
 
 import { getThreadOptions, listMessagesInfiniteOptions, retryMessageMutation, stopMessageMutation } from '@/api/@tanstack/react-query.gen'
-import { IconButton, loadNextPage, NextPageState, Notice, Page, QueryPlaceholder, usePagedItems } from '@/components'
+import { IconButton, NextPageState, Notice, Page, QueryPlaceholder } from '@/components'
 import { useIsOnline } from '@/lib/connectivity'
 import { goBack } from '@/lib/navigation'
-import { usePagedQuery } from '@/lib/use-paged-query'
+import { loadNextPage, usePagedItems, usePagedQuery } from '@/lib/use-paged-query'
 
 import { Composer } from './Composer'
 import { keepNewestPage, updateMessage } from './message-cache'

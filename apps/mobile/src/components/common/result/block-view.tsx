@@ -94,7 +94,7 @@ export function BlockView({ block, knownLinks }: { block: Block, knownLinks: str
     case 'bars':
       return <Chart title={block.title}><BarChart bars={block.bars} /></Chart>
     case 'line':
-      return <Chart title={block.title}><LineChart points={block.points} summary={block.summary} /></Chart>
+      return <Chart title={block.title}><LineChart {...block} /></Chart>
     case 'heatmap':
       return <Chart title={block.title}><Heatmap {...block} /></Chart>
     case 'draft':

@@ -17,7 +17,7 @@ const styles = StyleSheet.create({
   bars: { gap: 12 },
 })
 
-export function FigureGrid({ figures }: { figures: Pick<Figure, 'label' | 'display' | 'note' | 'trend'>[] }): ReactNode {
+export function FigureGrid({ figures }: { figures: Figure[] }): ReactNode {
   return (
     <Inline wraps gap="md" style={styles.grid}>
       {figures.map(({ label, display, note, trend }) => (

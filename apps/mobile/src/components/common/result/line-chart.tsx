@@ -8,6 +8,7 @@ import { usePalette } from '@/theme'
 import { Column, Inline } from '../../ui/stack'
 import { Text } from '../../ui/text'
 
+const HEIGHT = 88
 const MARGIN = 4
 
 type Point = BlockOf<'line'>['points'][number]
@@ -28,7 +29,7 @@ function splitByCertainty(points: Point[]): { isEstimate: boolean, positions: nu
 
 const caption = ({ label, value }: Point): string => `${label} · ${value.toLocaleString('en-US')}`
 
-export function LineChart({ points, summary, height = 88 }: { points: Point[], summary: string, height?: number }): ReactNode {
+export function LineChart({ points, summary }: BlockOf<'line'>): ReactNode {
   const palette = usePalette()
   const [width, setWidth] = useState(0)
   const [first, last] = [points[0], points.at(-1)]
@@ -38,11 +39,11 @@ export function LineChart({ points, summary, height = 88 }: { points: Point[], s
   const values = points.map(point => point.value)
   const [low, high] = [Math.min(...values), Math.max(...values)]
   const x = (position: number): number => MARGIN + (width - 2 * MARGIN) * (points.length > 1 ? position / (points.length - 1) : 1)
-  const y = (position: number): number => MARGIN + (height - 2 * MARGIN) * (high > low ? (high - values[position]!) / (high - low) : 0.5)
+  const y = (position: number): number => MARGIN + (HEIGHT - 2 * MARGIN) * (high > low ? (high - values[position]!) / (high - low) : 0.5)
 
   return (
     <Column gap="xs" accessible role="img" aria-label={summary} onLayout={event => setWidth(event.nativeEvent.layout.width)}>
-      <Svg width="100%" height={height}>
+      <Svg width="100%" height={HEIGHT}>
         {width > 0 && splitByCertainty(points).map(({ isEstimate, positions }) => (
           <Polyline
             key={positions[0]}
