@@ -54,19 +54,19 @@ function readAll(lens: Lens, queries: Query[]): Result[] {
   return uniqBy(queries, query => JSON.stringify(query)).flatMap(query => lens.read(query) ?? [])
 }
 
-/** The question reader knows only English. In other languages a measure's name still shows what is wanted. */
-function queriesForMeasures(text: string): Query[] {
+/** For measures that a text names and the question reader passed over, as it does in languages other than English. */
+function queriesForMeasures(text: string, read: Query[]): Query[] {
   const named = MEASURE_WORDS.filter(([, words]) => mentions(text, words)).map(([measure]) => measure)
-  const metrics = postMetricSchema.options.filter(metric => named.includes(metric))
+  const metrics = postMetricSchema.options.filter(metric => named.includes(metric) && !read.some(query => (query.metrics ?? ['engagement']).includes(metric)))
   if (metrics.length === 0)
-    return named.includes('posts') ? [{ ask: 'count', groupBy: 'format' }] : []
+    return read.length === 0 && named.includes('posts') ? [{ ask: 'count', groupBy: 'format' }] : []
   return metrics.flatMap((metric): Query[] => [{ ask: 'rank', metrics: [metric] }, { ask: 'mean', metrics: [metric], groupBy: 'format' }])
 }
 
 /** Answers for what a text mentions, so that the model seldom needs to ask. */
 export function fetchAhead(lens: Lens, text: string, previous: QuestionContext | null = null): Result[] {
   const { queries } = readQuestion(text, previous, lens.account, lens.now)
-  return readAll(lens, queries.length > 0 ? queries : queriesForMeasures(text)).slice(0, MOST_QUERIES_AHEAD)
+  return readAll(lens, [...queries, ...queriesForMeasures(text, queries)]).slice(0, MOST_QUERIES_AHEAD)
 }
 
 export function joinResults(results: Pick<Result, 'blocks' | 'evidence'>[]): Result {

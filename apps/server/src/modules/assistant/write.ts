@@ -53,7 +53,7 @@ export interface Writing {
   answeredBy: 'model' | 'stand-in'
   isCut: boolean
   tokens: number
-  /** The computed figures that the text states, and the posts that it names. */
+  /** The computed figures that the text states, and the posts that it names or gives figures for. */
   figures: Figure[]
   posts: PostCard[]
   tally: Tally
@@ -134,7 +134,7 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
     text: text.trimEnd(),
     answeredBy: modelKind(runtime) === 'stand-in' ? 'stand-in' : 'model',
     figures: check.figures,
-    posts: Array.from(check.namedPostIds, id => facts.posts.get(id)!),
+    posts: [...check.postIds].flatMap(id => facts.posts.get(id) ?? []),
     tally: check.tally,
     lookedUp,
     steps: [...steps, ...lens && steps.length === 0 ? [dataAgeStep(account, now)] : []],

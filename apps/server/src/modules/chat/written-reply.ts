@@ -1,6 +1,6 @@
 import type { QuestionContext } from '@iaa/analytics'
 import { note, starterQuestions } from '@iaa/analytics'
-import type { Block, Result } from '@iaa/contracts'
+import type { Block, Figure, Result } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
 import { estimateTokenCount } from 'tokenx'
 
@@ -27,13 +27,13 @@ export interface Assignment {
 const TASK = `Reply to the creator's latest message. Put the answer first and keep it short, in plain markdown with no tables.
 For a question about their results, give the figure from the data. For advice, give at most three specific steps, each tied to something in the data. For a request to write something, write it in their voice, ready to use.`
 
-const SHOWN_EVIDENCE: Block['type'][] = ['posts', 'bars', 'line', 'heatmap', 'list']
 const CLAIMS_TO_ACT = /\b(?:I(?:['’]ve| have|['’]ll| will)?|has been|is now) (?:now |just )?(?:set (?:up|a|that|it)|scheduled?|remind|notify|alert|(?:send|sent) (?:you|it|the)|posted|published)\b/i
 
-/** The posts that the text names, and the first chart or list that was looked up for it. */
-function illustrate({ posts, lookedUp }: Writing): Block[] {
-  const found = lookedUp.filter(({ type }) => SHOWN_EVIDENCE.includes(type) && (type !== 'posts' || posts.length === 0)).slice(0, 1)
-  return [...posts.length > 0 ? [{ type: 'posts' as const, posts }] : [], ...found]
+/** Evidence is fetched on a guess, so only what the text went on to use is shown: its posts, and a chart that it took a figure from. */
+function illustrate({ posts, figures, lookedUp }: Writing): Block[] {
+  const isUsed = (bar: Figure): boolean => figures.some(({ measure, value }) => measure === bar.measure && value === bar.value)
+  const chart = lookedUp.find(block => block.type === 'bars' && block.bars.some(isUsed))
+  return [...posts.length > 0 ? [{ type: 'posts' as const, posts }] : [], ...chart ? [chart] : []]
 }
 
 function present(writing: Writing, question: string, moment: Moment): Result {

@@ -22,9 +22,9 @@ const REFERS_BACK = /^\W*(?:it|its|that (?:one|post|reel)|this (?:one|post|reel)
  */
 export class FigureCheck {
   readonly tally: Tally = { confirmed: 0, corrected: 0, withheld: 0 }
-  /** The computed figures that the text has stated, and the posts that it has named, in order. */
+  /** The computed figures that the text has stated, and the posts that it has spoken of, in order. */
   readonly figures: Figure[] = []
-  readonly namedPostIds = new Set<string>()
+  readonly postIds = new Set<string>()
   readonly #facts: Facts
   /** The unfinished sentence, and how much of it has been let out. */
   #sentence = ''
@@ -76,7 +76,7 @@ export class FigureCheck {
   #finishSentence(length: number): string {
     const sentence = this.#sentence.slice(0, length)
     const named = this.#facts.postsNamedIn(sentence)
-    named.forEach(({ id }) => this.namedPostIds.add(id))
+    named.forEach(({ id }) => this.postIds.add(id))
     if (sentence.trim() && !REFERS_BACK.test(sentence))
       this.#lastPostIds = []
 
@@ -86,6 +86,8 @@ export class FigureCheck {
       this.tally[verdict.kind]++
       if (verdict.figure)
         this.figures.push(verdict.figure)
+      if (verdict.figure?.postId)
+        this.postIds.add(verdict.figure.postId)
       if (verdict.kind !== 'confirmed') {
         shown += sentence.slice(from, mention.start) + (verdict.kind === 'corrected' ? verdict.figure.display : WITHHELD)
         from = mention.end
