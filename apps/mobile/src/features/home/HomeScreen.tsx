@@ -43,10 +43,10 @@ export function HomeScreen(): ReactNode {
       onRefresh={() => sync.mutateAsync({})}
     >
       <ReconnectBanner />
+      <NextDayControl />
       <HomeContent home={home} isSyncing={sync.isPending} onSync={isOnline ? () => sync.mutate({}) : undefined} onOpen={router.push}>
         <NotificationPrompt />
       </HomeContent>
-      <NextDayControl />
     </Page>
   )
 }
