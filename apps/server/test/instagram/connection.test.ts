@@ -33,7 +33,7 @@ describe('consent', () => {
 
   it('for several accounts lets the creator choose one of them, across pages', async () => {
     const creator = await server.signIn()
-    const files = Array.from({ length: 27 }).fill(makeAccount(1))
+    const files = Array.from({ length: 27 }, () => makeAccount(1))
     const { state, choices } = await returnFromConsent(creator, await giveConsent(creator, files))
     expect({ state, choices }).toEqual({ state: 'choosing', choices: files.map(({ profile: { id, username } }) => ({ id, username })) })
     expect(await refusalOf(post(creator, '/ig/connect/choose', { accountId: '17841400000000101' }))).toMatchObject({ status: 409 })

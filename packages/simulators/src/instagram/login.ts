@@ -11,7 +11,7 @@ import { DAY_MS } from './account-file.ts'
 import { issueToken, readToken } from './grants.ts'
 import { refuse } from './graph/errors.ts'
 import { findSample, SAMPLES } from './samples/index.ts'
-import { zoneSchema } from './samples/sample.ts'
+import { zoneOrUtc } from './samples/sample.ts'
 import type { World } from './world.ts'
 
 const { metaAppId, metaAppSecret, metaConfigId } = SIMULATED_CREDENTIALS
@@ -57,7 +57,7 @@ export function loginRoutes(world: World): Hono {
       const token = issueToken({
         accountIds: String(form.accounts ?? '').split(',').filter(Boolean).map(name => findSample(name)?.id ?? name),
         hasInsights: !form.withholdsInsights,
-        timeZone: zoneSchema.parse(form.timeZone),
+        timeZone: zoneOrUtc(form.timeZone),
         expiresAt: form.lastsDays ? world.now().getTime() + Number(form.lastsDays) * DAY_MS : null,
       })
       codes.set(code, { token, redirectUri: redirect_uri })

@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import type { Profile } from '@iaa/analytics'
-import { formatDate } from '@iaa/analytics'
+import { DAY_MS, formatDate } from '@iaa/analytics'
 import type { ConnectionStatus } from '@iaa/contracts'
 import type { ConnectionRow } from '@iaa/db'
 import { igConnections, igConsents } from '@iaa/db'
@@ -15,7 +15,7 @@ import { GraphClient } from './graph/client.ts'
 import type { Grant } from './graph/login.ts'
 import { explainProblem } from './problems.ts'
 import { accountChangedQueue, instagramErasedQueue, simulatedAccountQueue } from './queues.ts'
-import { DAY_MS, insightsGained, later, requestSync, SYNC_PRIORITY } from './sync/schedule.ts'
+import { insightsGained, later, requestSync, SYNC_PRIORITY } from './sync/schedule.ts'
 import { seal, unseal } from './token-vault.ts'
 
 const KEPT_FOR_MS = 30 * DAY_MS

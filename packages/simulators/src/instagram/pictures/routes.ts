@@ -5,7 +5,7 @@ import { LRUCache } from 'lru-cache'
 import { simulatedPage } from '../../page.ts'
 import { positionOf } from '../accounts.ts'
 import { createDice } from '../dice.ts'
-import { zoneSchema } from '../samples/sample.ts'
+import { zoneOrUtc } from '../samples/sample.ts'
 import type { World } from '../world.ts'
 import { paint } from './canvas.ts'
 import { landscapeScene } from './landscape.ts'
@@ -27,7 +27,7 @@ export function pictureRoutes(world: World): Hono {
       ? context.text('URL signature expired', 403)
       : context.body(painted.memo(`${context.req.param('subject')}/${context.req.param('postId')}`), 200, { 'content-type': 'image/png' }))
     .get('/p/:accountId/:postId', (context) => {
-      const account = world.accounts.find(context.req.param('accountId'), zoneSchema.parse(context.req.query('timeZone')))
+      const account = world.accounts.find(context.req.param('accountId'), zoneOrUtc(context.req.query('timeZone')))
       const post = account?.posts[positionOf(account, context.req.param('postId')) ?? -1]
       if (!account || !post)
         return context.html(simulatedPage('This post isn\'t available', html`<p>It may have been removed.</p>`), 404)

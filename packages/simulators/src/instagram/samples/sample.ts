@@ -1,5 +1,5 @@
+import { attempt } from 'es-toolkit'
 import { Temporal } from 'temporal-polyfill'
-import { z } from 'zod'
 
 import type { SimulatorContext } from '../../context.ts'
 import type { AccountFile } from '../account-file.ts'
@@ -31,12 +31,6 @@ export function postPageUrl(publicUrl: string, accountId: string, postId: string
 }
 
 /** A browser's time zone, or UTC if it names none that we know. */
-export const zoneSchema = z.string().transform((name, context) => {
-  try {
-    return Temporal.Now.zonedDateTimeISO(name).timeZoneId
-  }
-  catch {
-    context.addIssue('Unknown time zone')
-    return z.NEVER
-  }
-}).catch('UTC')
+export function zoneOrUtc(name: unknown): string {
+  return attempt(() => Temporal.Now.zonedDateTimeISO(String(name)).timeZoneId)[1] ?? 'UTC'
+}

@@ -1,10 +1,11 @@
+import { DAY_MS, HOUR_MS } from '@iaa/analytics'
 import { dailyFollows, demographics } from '@iaa/db'
 import { and, eq, gt, sql } from 'drizzle-orm'
 import { chunk, range, sumBy } from 'es-toolkit'
 import { Temporal } from 'temporal-polyfill'
 
 import { AUDIENCE_MINIMUM, readDemographics, readFollows } from '../graph/audience.ts'
-import { DAY_MS, HOUR_MS, later } from './schedule.ts'
+import { later } from './schedule.ts'
 import type { Sync } from './session.ts'
 
 // A little under a day, so that the fourth refresh finds them due.

@@ -1,9 +1,10 @@
+import { DAY_MS } from '@iaa/analytics'
 import { posts } from '@iaa/db'
 import { gt, lt } from 'drizzle-orm'
 
 import { GraphFailure, orFailure } from '../graph/failure.ts'
 import { createPostReader, hidePosts, MOST_POSTS, PAGE_SIZE, storePosts } from './post-store.ts'
-import { DAY_MS, later, REFRESH_EVERY_MS } from './schedule.ts'
+import { later, REFRESH_EVERY_MS } from './schedule.ts'
 import type { Changes, Sync } from './session.ts'
 
 const WALK_EVERY_MS = 7 * DAY_MS

@@ -26,10 +26,12 @@ interface Demand {
 
 const POLL_MS = 100
 
-function outcomeWithoutSync({ lastSyncAt, lastFailureAt, problem, pausedUntil }: ConnectionRow, sharedAfter: Date, now: Date): Freshness | undefined {
+function outcomeWithoutSync({ lastSyncAt, lastFailureAt, problem, pausedUntil, firstSyncStage }: ConnectionRow, sharedAfter: Date, now: Date): Freshness | undefined {
   if (lastSyncAt && lastSyncAt > sharedAfter)
     return 'fresh'
-  if ((lastFailureAt && lastFailureAt > sharedAfter) || (problem === 'throttled' && !isDue(pausedUntil, now)))
+  // An outage is worth another try, but a rate limit is not, and only its own job makes a first sync.
+  const mustWait = pausedUntil !== null && pausedUntil > now && (problem === 'throttled' || firstSyncStage !== null)
+  if (mustWait || (lastFailureAt && lastFailureAt > sharedAfter))
     return 'stale'
 }
 

@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@iaa/analytics'
 import { posts } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
 import { and, eq, inArray, isNull, sql } from 'drizzle-orm'
@@ -5,7 +6,7 @@ import { and, eq, inArray, isNull, sql } from 'drizzle-orm'
 import type { ListedPost, Listing } from '../graph/media.ts'
 import { PostReader } from '../graph/post-reader.ts'
 import { dayOneReadQueue } from '../queues.ts'
-import { DAY_MS, HOUR_MS, later } from './schedule.ts'
+import { later } from './schedule.ts'
 import type { Sync } from './session.ts'
 
 /** Instagram lists no more than this. */

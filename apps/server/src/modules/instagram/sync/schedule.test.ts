@@ -1,7 +1,8 @@
+import { HOUR_MS } from '@iaa/analytics'
 import { countBy, range } from 'es-toolkit'
 import { expect, it } from 'vitest'
 
-import { HOUR_MS, nextRefreshAfter } from './schedule.ts'
+import { nextRefreshAfter } from './schedule.ts'
 
 it('spreads accounts that are all due at once evenly over the six hours', () => {
   const now = new Date('2027-01-20T15:00:00Z')

@@ -1,5 +1,6 @@
 import { crc32 } from 'node:zlib'
 
+import { HOUR_MS } from '@iaa/analytics'
 import type { ConnectionRow } from '@iaa/db'
 import { igConnections } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
@@ -9,8 +10,6 @@ import { chunk } from 'es-toolkit'
 import type { Runtime } from '../../../runtime.ts'
 import { syncQueue } from '../queues.ts'
 
-export const HOUR_MS = 3_600_000
-export const DAY_MS = 24 * HOUR_MS
 export const REFRESH_EVERY_MS = 6 * HOUR_MS
 
 /** Someone is watching a first sync, while no one waits for older posts. */

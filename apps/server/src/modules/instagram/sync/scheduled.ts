@@ -1,3 +1,4 @@
+import { DAY_MS } from '@iaa/analytics'
 import { igConnections } from '@iaa/db'
 import { lte } from 'drizzle-orm'
 
@@ -8,7 +9,7 @@ import { syncDailyFollows, syncDemographics } from './audience.ts'
 import { walkCompleted, walkHistory } from './history.ts'
 import { finishNewest, readNewest } from './newest.ts'
 import { LATEST_READING_MS, PAGE_SIZE } from './post-store.ts'
-import { DAY_MS, insightsGained, isDue, nextRefreshAfter, requestSync, SYNC_PRIORITY } from './schedule.ts'
+import { insightsGained, isDue, nextRefreshAfter, requestSync, SYNC_PRIORITY } from './schedule.ts'
 import type { Sync } from './session.ts'
 import { withSync } from './session.ts'
 
