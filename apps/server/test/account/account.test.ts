@@ -59,7 +59,8 @@ async function tablesMentioning(...texts) {
 
 describe('deleting an account', () => {
   it('leaves nothing in any table, ends its sessions and sockets, and spares other users', async () => {
-    const [leaving, staying] = [await busyCreator('established'), await busyCreator('newcomer')]
+    const [leaving, staying] = [await busyCreator('established'), await server.signIn()]
+    await report(staying, 'Still here')
     const { id: userId, email } = leaving.user
     await runtime.jobs.send(userChangedQueue, { data: { userId }, startAfter: 3600 })
     const { rows: [connection] } = await runtime.db.execute(sql`select id, ig_user_id from ig_connections where user_id = ${userId}`)

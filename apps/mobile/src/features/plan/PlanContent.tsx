@@ -6,6 +6,7 @@ import type { ReactNode } from 'react'
 
 import { Button, Column, Meter, Section, Text } from '@/components'
 import { openOutside } from '@/lib/links'
+import { SPACE } from '@/theme'
 
 import { upgradesFrom } from './plan-features'
 import { PlanComparison } from './PlanComparison'
@@ -43,7 +44,7 @@ export function PlanContent({ usage, subscription, upgrading, isRestoring, onRes
       </Column>
 
       <Section title="Usage this period">
-        <Column>
+        <Column style={{ marginTop: SPACE.sm }}>
           <Meter label="AI credits" {...usage.aiCredits} />
           <Meter label="Automation runs" {...usage.automationRuns} />
           <Text kind="detail" tone="secondary">{`Resets on ${usage.resetsOn}. One credit is one chat reply or one tool run.`}</Text>

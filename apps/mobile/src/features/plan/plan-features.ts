@@ -12,7 +12,7 @@ function highestTier(plan: PlanId, lowest: ToolTier | AutomationTier): string {
 }
 
 function customCount(plan: PlanId, limit: PlanLimit): string {
-  return PLANS[plan].isFairUse ? `Fair use, ${count(plan, limit)}` : count(plan, limit)
+  return `${count(plan, limit)}${PLANS[plan].isFairUse ? '\nfair use' : ''}`
 }
 
 /** The rows of the comparison. Every value is read from the plan table that the server enforces. */

@@ -1,4 +1,3 @@
-import type { UseMutationResult } from '@tanstack/react-query'
 import { useMutation } from '@tanstack/react-query'
 
 import { deleteAccount, exportData, exportPosts, signOut } from '@/api'
@@ -16,42 +15,45 @@ const EXPORTS = {
   posts: { name: 'my-posts.csv', mimeType: 'text/csv', download: exportPosts },
 }
 
-function asAction({ isPending, mutate }: UseMutationResult<unknown, unknown, void>): AccountAction {
-  return { isBusy: isPending, onPress: () => mutate() }
+function useAction(work: () => Promise<void>, question?: Parameters<typeof askToConfirm>[0]): AccountAction {
+  const { isPending, mutate } = useMutation({ mutationFn: work })
+  async function start(): Promise<void> {
+    if (!question || await askToConfirm(question))
+      mutate()
+  }
+  return { isBusy: isPending, onPress: () => void start() }
 }
 
 export function useExport(kind: keyof typeof EXPORTS): AccountAction {
   const { name, mimeType, download } = EXPORTS[kind]
-  return asAction(useMutation({
-    async mutationFn() {
-      // As bytes, since reading it as text would drop the CSV's byte order mark.
-      const { data } = await download({ parseAs: 'arrayBuffer', throwOnError: true })
-      await saveFile(name, mimeType, data as unknown as ArrayBuffer)
-    },
-  }))
+  return useAction(async () => {
+    // As bytes, since reading it as text would drop the CSV's byte order mark.
+    const { data } = await download({ parseAs: 'arrayBuffer', throwOnError: true })
+    await saveFile(name, mimeType, data as unknown as ArrayBuffer)
+  })
 }
 
 export function useSignOut(): AccountAction {
-  return asAction(useMutation({
-    async mutationFn() {
-      if (!await askToConfirm({ title: 'Sign out?', message: 'What is saved on this device for offline reading will be removed. Your automations keep running.', confirmLabel: 'Sign out' }))
-        return
-      // Its result is ignored: a creator must be able to leave a shared device with no network.
-      await signOut()
-      endSession()
-    },
-  }))
+  return useAction(async () => {
+    // Its result is ignored: a creator must be able to leave a shared device with no network.
+    await signOut()
+    endSession()
+  }, {
+    title: 'Sign out?',
+    message: 'What is saved on this device for offline reading will be removed. Your automations keep running.',
+    confirmLabel: 'Sign out',
+  })
 }
 
 export function useAccountDeletion(): AccountAction {
-  return asAction(useMutation({
-    async mutationFn() {
-      const message = 'Your Instagram data, chats, tools, automations and inbox are removed at once, and can\'t be brought back. This doesn\'t cancel a subscription: do that in the App Store or Google Play.'
-      if (!await askToConfirm({ title: 'Delete your account?', message, confirmLabel: 'Delete everything', isDestructive: true }))
-        return
-      await deleteAccount({ throwOnError: true })
-      endSession()
-      showToast('Your account has been deleted.')
-    },
-  }))
+  return useAction(async () => {
+    await deleteAccount({ throwOnError: true })
+    endSession()
+    showToast('Your account has been deleted.')
+  }, {
+    title: 'Delete your account?',
+    message: 'Your Instagram data, chats, tools, automations and inbox are removed at once, and can\'t be brought back. This doesn\'t cancel a subscription: do that in the App Store or Google Play.',
+    confirmLabel: 'Delete everything',
+    isDestructive: true,
+  })
 }
