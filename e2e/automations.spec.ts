@@ -88,7 +88,7 @@ test.describe('as the days go by', () => {
 
     await nextDay(creator)
     await page.getByRole('button', { name: /^Daily briefing.*Skipped/ }).click()
-    await expect(shown(page, 'Skipped · On schedule · Not counted')).toBeVisible()
+    await expect(shown(page, 'Skipped · Scheduled · Not counted')).toBeVisible()
     await screenshot(page, 'automation-skipped')
     await page.getByRole('button', { name: 'Back' }).click()
     await expect(runsMeter(page)).toContainText('50/50')

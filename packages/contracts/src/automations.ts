@@ -82,12 +82,15 @@ const runSummaryShape = {
   status: runStatusSchema,
   /** Why it was skipped or failed. */
   problem: runProblemSchema.nullable(),
-  /** The output's headline, or the problem in the creator's words. */
+  /** The output's headline or opening, or the problem in the creator's words. */
   summary: z.string().nullable(),
   countsToQuota: z.boolean(),
   dueAt: z.iso.datetime(),
-  dueOn: z.string(),
   startedAt: z.iso.datetime().nullable(),
+  /** When it started or was skipped, in the user's zone. */
+  happenedOn: z.string(),
+  /** When it was due, if that was much earlier, as after downtime. */
+  lateFrom: z.string().nullable(),
 }
 
 export const automationRunSummarySchema = z.object(runSummaryShape).meta({ id: 'AutomationRunSummary' })

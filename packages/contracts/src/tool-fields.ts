@@ -1,3 +1,4 @@
+import { readNumber } from './typed-input.ts'
 import { z } from 'zod'
 
 import { nameKey, visibleLength } from './validation.ts'
@@ -37,19 +38,9 @@ export type TypedInputs = z.infer<typeof typedInputsSchema>
 
 type Reading = { value: string } | { problem: string }
 
-const NUMBER_SHAPES: [shape: RegExp, toPlain: (text: string) => string][] = [
-  [/^[1-9]\d{0,2}(?:(?:,\d{2})*,\d{3})+(?:\.\d+)?$/, text => text.replaceAll(',', '')],
-  [/^[1-9]\d{0,2}(?:(?:\.\d{3})+,\d+|(?:\.\d{3}){2,})$/, text => text.replaceAll('.', '').replace(',', '.')],
-  [/^(?:\d+(?:[.,]\d*)?|[.,]\d+)$/, text => text.replace(',', '.')],
-]
-const SUFFIX_EXPONENTS: Record<string, number> = { '': 0, 'k': 3, 'm': 6 }
-
-function readNumber({ label }: ToolField, typed: string): Reading {
-  const [, sign = '', digits = '', suffix = ''] = typed.normalize('NFKC').toLowerCase().replace(/[\s'’]/g, '').match(/^([-+]?)([\d.,]{1,24})([km]?)$/) ?? []
-  const toPlain = NUMBER_SHAPES.find(([shape]) => shape.test(digits))?.[1]
-  return toPlain
-    ? { value: String(Number(`${sign}${toPlain(digits)}e${SUFFIX_EXPONENTS[suffix]}`)) }
-    : { problem: `${label} must be a number, such as 12 or 1,200.` }
+function readNumberField({ label }: ToolField, typed: string): Reading {
+  const number = readNumber(typed)
+  return number === null ? { problem: `${label} must be a number, such as 12 or 1,200.` } : { value: String(number) }
 }
 
 function readChoice({ label, choices = [], refusal }: ToolField, typed: string): Reading {
@@ -65,7 +56,7 @@ function readText({ label, maxLength = TEXT_INPUT_LENGTH }: ToolField, typed: st
     : { value: typed }
 }
 
-const READERS: Record<ToolFieldType, (field: ToolField, typed: string) => Reading> = { text: readText, number: readNumber, choice: readChoice, post: readText }
+const READERS: Record<ToolFieldType, (field: ToolField, typed: string) => Reading> = { text: readText, number: readNumberField, choice: readChoice, post: readText }
 
 /** The rules of one tool's form, for the app and the server alike. Its issues are keyed by field. */
 export function inputsSchemaFor(fields: ToolField[]): z.ZodType<ToolInputs, TypedInputs> {

@@ -56,6 +56,8 @@ export const growthThresholdSchema = amountSchema.refine(amount => Number.isInte
 function problemWith({ metric, op, value }: Threshold): string | undefined {
   if (metric !== 'engagementRate' && !Number.isInteger(value))
     return 'Enter a whole number.'
+  if (metric === 'engagementRate' && value > 100)
+    return 'Enter a percentage up to 100, such as 3.25.'
   if (metric !== 'followerChange' && value < 0)
     return 'This is never negative. Enter 0 or more.'
   if (metric !== 'followerChange' && op === 'below' && value === 0)

@@ -18,15 +18,21 @@ export function formatTimeOfDay(time: string): string {
   return `${hour % 12 || 12}:${time.slice(3)} ${hour < 12 ? 'AM' : 'PM'}`
 }
 
-const EXPONENTS: Record<string, string> = { k: 'e3', m: 'e6' }
+const NUMBER_SHAPES: [shape: RegExp, toPlain: (text: string) => string][] = [
+  [/^[1-9]\d{0,2}(?:(?:,\d{2})*,\d{3})+(?:\.\d+)?$/, text => text.replaceAll(',', '')],
+  [/^[1-9]\d{0,2}(?:(?:\.\d{3})+,\d+|(?:\.\d{3}){2,})$/, text => text.replaceAll('.', '').replace(',', '.')],
+  [/^(?:\d+(?:[.,]\d*)?|[.,]\d+)$/, text => text.replace(',', '.')],
+]
+const SUFFIX_EXPONENTS: Record<string, number> = { '': 0, 'k': 3, 'm': 6 }
 
-/** "10,000", "10 000", "10.000", "1.2k", "3,5%" or "−50" as a number; null if it is not one. */
+/** "1,200", "1 200", "1.200,50", "1.2k" or "−50" as a number; null if it is not one. */
+export function readNumber(typed: string): number | null {
+  const [, sign = '', digits = '', suffix = ''] = typed.normalize('NFKC').toLowerCase().replace(/[\s'’]/g, '').replace(/^[−–]/, '-').match(/^([-+]?)([\d.,]{1,24})([km]?)$/) ?? []
+  const toPlain = NUMBER_SHAPES.find(([shape]) => shape.test(digits))?.[1]
+  return toPlain ? Number(`${sign}${toPlain(digits)}e${SUFFIX_EXPONENTS[suffix]}`) : null
+}
+
+/** A count or a percentage. Neither has three decimals, so "10.000" is ten thousand. */
 export function readAmount(typed: string): number | null {
-  const text = typed.normalize('NFKC').toLowerCase().replace(/[\s'’]/g, '').replace(/^[−–]/, '-')
-  const [, sign, digits, unit = ''] = text.match(/^([+-]?)([\d.,]+)([km%])?$/) ?? []
-  if (!digits)
-    return null
-  const isGrouped = !unit && /^[1-9]\d{0,2}(?:(?:,\d{3})+|(?:\.\d{3})+)$/.test(digits)
-  const amount = Number(`${sign}${isGrouped ? digits.replace(/[.,]/g, '') : digits.replace(',', '.')}${EXPONENTS[unit] ?? ''}`)
-  return Number.isFinite(amount) ? amount : null
+  return readNumber(typed.trim().replace(/%$/, '').replace(/^(\D?[1-9]\d{0,2})\.(\d{3})$/, '$1$2'))
 }

@@ -67,6 +67,8 @@ export const automationRuns = pgTable('automation_runs', {
   /** The output's headline, or the problem in the creator's words. */
   summary: text(),
   output: jsonb().$type<Result>(),
+  /** The Instagram account that it read. */
+  username: text(),
   /** Which advice it gave, so that the next briefing gives another. */
   advice: text(),
   countsToQuota: boolean().notNull().default(false),

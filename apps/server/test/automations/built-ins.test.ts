@@ -1,4 +1,5 @@
 import { buyPlan } from '@iaa/driver/billing'
+import { connectInstagram } from '@iaa/driver/instagram'
 import { range } from 'es-toolkit'
 import { describe, expect, it } from 'vitest'
 
@@ -30,7 +31,7 @@ describe('the daily briefing', () => {
     const creator = await newCreator({ historyDays: 20 })
     await creator.switchOff('growthTracking')
     for (const day of range(1, 7)) {
-      instagram.setFollowers(creator.accountId, 10_000 + day * 20 + (day === 2 ? 300 : 0) + (day > 2 ? 300 : 0))
+      instagram.setFollowers(creator.accountId, 10_000 + day * 20 + (day >= 2 ? 300 : 0))
       await advanceTo('08:00')
     }
     const briefings = (await creator.inbox()).reverse()
@@ -39,6 +40,16 @@ describe('the daily briefing', () => {
     expect(textOf(briefings.at(-1).body).split(/\s+/).length).toBeLessThan(70)
     const advice = briefings.map(({ body }) => body.blocks.at(-1).items.at(-1).title)
     expect(advice.filter((title, day) => title === advice[day - 1])).toEqual([])
+  })
+
+  it('fills Home, but not once another account is connected', async () => {
+    const creator = await newCreator()
+    const onHome = async () => (await creator.api('/home')).overview.briefing.runId
+    expect(await onHome()).toBeNull()
+    await advanceTo('08:00')
+    expect(await onHome()).toBe((await creator.runs('briefing'))[0].id)
+    await connectInstagram(creator, 'newcomer')
+    expect(await onHome()).toBeNull()
   })
 
   it('takes a model\'s words only when they keep the figures', async () => {
@@ -72,7 +83,7 @@ describe('growth tracking', () => {
     await dayWith(10_201)
     const [{ title, body }] = await creator.inbox()
     expect(title).toBe('+101 followers since yesterday')
-    expect(body.blocks).toMatchObject([{}, { figures: [{ value: 10_201 }, { label: 'Last 7 days' }, { label: 'Last 30 days' }] }, { type: 'line' }, {}, { posts: [{ id: post.id }] }])
+    expect(body.blocks).toMatchObject([{}, { figures: [{ value: 10_201 }, { value: 101 }, { label: 'Last 7 days' }, { label: 'Last 30 days' }] }, { type: 'line' }, {}, { posts: [{ id: post.id }] }])
 
     await creator.change(await creator.builtIn('growthTracking'), { threshold: '10' })
     await dayWith(10_190)
@@ -100,7 +111,7 @@ describe('the engagement alert', () => {
     const creator = await newCreator({ plan: 'pro' })
     await postAndWaitADay(creator, { likes: engagement - 5, comments: 5 })
     expect(await creator.runs('engagementAlert')).toHaveLength(fires ? 1 : 0)
-    expect((await creator.builtIn('engagementAlert')).lastCheck.finding).toBe(`${Math.abs(engagement - 100)}% ${engagement > 100 ? 'above' : 'below'} your average`)
+    expect((await creator.builtIn('engagementAlert')).lastCheck.finding).toBe(`${Math.abs(engagement - 100)}% ${engagement > 100 ? 'above' : 'below'} average`)
   })
 
   it('compares first days with first days, names the outlier, and checks each post once', async () => {

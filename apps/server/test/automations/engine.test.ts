@@ -53,7 +53,7 @@ describe('an occurrence', () => {
   it('runs only the latest of those missed in downtime', async () => {
     const creator = await newCreator()
     await server.advance(4 * DAY)
-    expect(await creator.runs()).toMatchObject([{ dueAt: new Date(runtime.clock.now() - 4 * HOUR).toISOString() }])
+    expect(await creator.runs()).toMatchObject([{ dueAt: new Date(runtime.clock.now() - 4 * HOUR).toISOString(), happenedOn: expect.stringContaining('12:00'), lateFrom: expect.stringContaining('8:00') }])
   })
 
   it('uses stored data, and states its age, when Instagram is down', async () => {

@@ -4,7 +4,7 @@ import type { Account, Post } from '../account.ts'
 import { rankPosts } from '../query/metrics.ts'
 
 export const RATE_POSTS = 12
-const OUTLIER_LIFT = 1.25
+export const OUTLIER_LIFT = 1.25
 
 export interface EngagementRate {
   /** In percent, unrounded. */

@@ -8,7 +8,7 @@ import { ReportAction } from '@/features/report/ReportAction'
 
 import { RUN_STATUSES } from './looks'
 
-const CAUSES: Record<RunCause, string> = { schedule: 'On schedule', condition: 'Condition met', request: 'Started by you' }
+const CAUSES: Record<RunCause, string> = { schedule: 'Scheduled', condition: 'Condition met', request: 'Started by you' }
 
 interface Props {
   run: AutomationRun
@@ -17,7 +17,7 @@ interface Props {
   onAsk: () => void
 }
 
-export function AutomationRunContent({ run: { status, cause, summary, output, countsToQuota }, remedy, onAsk }: Props): ReactNode {
+export function AutomationRunContent({ run: { kind, status, cause, summary, output, countsToQuota, lateFrom }, remedy, onAsk }: Props): ReactNode {
   const { label, tone } = RUN_STATUSES[status]
   if (status === 'queued' || status === 'running')
     return <Spinner label={status === 'queued' ? 'Getting the latest from Instagram…' : 'Working it out…'} />
@@ -25,7 +25,8 @@ export function AutomationRunContent({ run: { status, cause, summary, output, co
     <>
       <Column gap="sm">
         <StatusDot tone={tone} label={`${label} · ${CAUSES[cause]} · ${countsToQuota ? 'Counted as a run' : 'Not counted'}`} />
-        <Text role="heading" kind={status === 'done' ? 'title' : 'heading'}>{summary}</Text>
+        {lateFrom ? <Text kind="detail" tone="secondary">{`It was due ${lateFrom}.`}</Text> : null}
+        {(kind !== 'custom' || status !== 'done') && <Text role="heading" kind={status === 'done' ? 'title' : 'heading'}>{summary}</Text>}
       </Column>
       {output && <ResultView result={output} actions={<><CopyButton kind="quiet" text={toPlainText(output)} /><ReportAction source="automation" result={output} /></>} />}
       <Inline wraps>

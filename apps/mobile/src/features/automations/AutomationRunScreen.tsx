@@ -26,7 +26,7 @@ export function AutomationRunScreen(): ReactNode {
     refetchInterval: ({ state }) => (state.data?.status === 'queued' || state.data?.status === 'running') && POLL_MS,
   })
   return (
-    <Page kind="detail" title={query.data?.name ?? 'Run'} subtitle={query.data?.dueOn} backTo="/automations">
+    <Page kind="detail" title={query.data?.name ?? 'Run'} subtitle={query.data?.happenedOn} backTo="/automations">
       {query.data?.problem === 'connection' && <ReconnectBanner />}
       <QueryState query={query}>
         {run => <AutomationRunContent run={run} remedy={remedyFor(run)} onAsk={() => router.push({ pathname: '/chat/new', params: { about: 'automationRun', id } })} />}

@@ -76,11 +76,11 @@ export function AutomationsContent({ list, usage, onCreate, ...actions }: Props)
   )
 }
 
-export function RunRow({ run: { name, summary, status, dueOn }, onPress }: { run: AutomationRunSummary, onPress: () => void }): ReactNode {
+export function RunRow({ run: { name, summary, status, happenedOn }, onPress }: { run: AutomationRunSummary, onPress: () => void }): ReactNode {
   const { label, tone } = RUN_STATUSES[status]
   return (
     <Row title={name} detail={summary ?? undefined} onPress={onPress}>
-      <StatusDot tone={tone} label={`${label} · ${dueOn}`} />
+      <StatusDot tone={tone} label={`${label} · ${happenedOn}`} />
     </Row>
   )
 }

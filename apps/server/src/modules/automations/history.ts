@@ -1,20 +1,36 @@
 import { formatDateTime, localTime } from '@iaa/analytics'
 import type { AutomationRun, AutomationRunSummary, Page, PageQuery, Result } from '@iaa/contracts'
 import type { AutomationRunRow, UserRow } from '@iaa/db'
-import { automationRuns } from '@iaa/db'
+import { automationRuns, igConnections } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
-import { and, desc, eq, getTableColumns } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm'
 import { omit } from 'es-toolkit'
 
 import { readPage } from '../../database/paging.ts'
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 
+const LATE_AFTER_MS = 15 * 60_000
 const SUMMARY_COLUMNS = omit(getTableColumns(automationRuns), ['output'])
 
 function toSummary(row: Omit<AutomationRunRow, 'output'>, timeZone: string): AutomationRunSummary {
   const { id, automationId, kind, name, cause, status, problem, summary, countsToQuota, dueAt, startedAt } = row
-  return { id, automationId, kind, name, cause, status, problem, summary, countsToQuota, dueAt: dueAt.toISOString(), dueOn: formatDateTime(dueAt, timeZone), startedAt: startedAt?.toISOString() ?? null }
+  const happenedAt = startedAt ?? row.createdAt
+  return {
+    id,
+    automationId,
+    kind,
+    name,
+    cause,
+    status,
+    problem,
+    summary,
+    countsToQuota,
+    dueAt: dueAt.toISOString(),
+    startedAt: startedAt?.toISOString() ?? null,
+    happenedOn: formatDateTime(happenedAt, timeZone),
+    lateFrom: happenedAt.getTime() - dueAt.getTime() > LATE_AFTER_MS ? formatDateTime(dueAt, timeZone) : null,
+  }
 }
 
 function toRun(row: AutomationRunRow, timeZone: string): AutomationRun {
@@ -66,8 +82,10 @@ export interface Briefing {
   createdOn: string
 }
 
+/** Of the account that is connected now, never of one that it replaced. */
 export async function latestBriefing(runtime: Runtime, { id, timeZone }: UserRow): Promise<Briefing | null> {
-  const row = await findLatest(runtime, id, and(eq(automationRuns.kind, 'briefing'), eq(automationRuns.status, 'done')))
+  const connected = runtime.db.select({ username: sql`${igConnections.profile}->>'username'` }).from(igConnections).where(and(eq(igConnections.userId, id), eq(igConnections.isCurrent, true)))
+  const row = await findLatest(runtime, id, and(eq(automationRuns.kind, 'briefing'), eq(automationRuns.status, 'done'), inArray(automationRuns.username, connected)))
   if (!row)
     return null
   const dayOf = (date: Date): number => localTime(date.getTime(), timeZone).day

@@ -7,7 +7,7 @@ it.each([
   ['Can you send me my top 3 reels every Friday at 5:30pm?', { type: 'weekly', weekday: '5', time: '17:30', instructions: 'Send me my top 3 reels' }],
   ['EVERY EVENING AT 7, tell me how today went', { type: 'daily', time: '19:00', instructions: 'Tell me how today went' }],
   ['give me a post idea every morning', { type: 'daily', time: '08:00', instructions: 'Give me a post idea' }],
-  ['send me a weekly summary', { type: 'weekly', weekday: '1', time: '08:00', instructions: 'Send me a weekly summary' }],
+  ['send me a weekly summary', { type: 'weekly', weekday: '1', time: '08:00', instructions: 'Send me a summary' }],
   ['remind me on Sundays to plan my week', { type: 'weekly', weekday: '7', instructions: 'Remind me to plan my week' }],
   ['Each Sunday night summarize my week', { type: 'weekly', weekday: '7', time: '21:00' }],
   ['tell me when I hit 10k followers', { type: 'threshold', metric: 'followers', op: 'above', value: '10000' }],

@@ -41,7 +41,7 @@ function readSchedule(text: string): Request | null {
   const repeat = text.match(REPEAT) ?? text.match(REPEAT_AS_WORD)
   if (!repeat)
     return null
-  const instructions = tidy(text.replace(REPEAT, ' ').replace(/\b(?:daily|weekly|nightly)\b(?=\s*(?:$|[,.?]|at\b))/i, ' ').replace(TIME, ' '))
+  const instructions = tidy(text.replace(REPEAT, ' ').replace(REPEAT_AS_WORD, ' ').replace(TIME, ' '))
   const leadsWithSchedule = tidy(text.slice(0, repeat.index).replace(TIME, '')) === ''
   const isPlainlyRecurring = /^(?:every|each|once)/i.test(repeat[0])
   const isRequest = ASKS_FOR_LATER.test(text)
@@ -80,7 +80,7 @@ function readCondition(text: string): Request | null {
   const value = readAmount(condition?.match(/\d+(?:[.,]\d+)*(?:\s?[km]\b)?/)?.[0] ?? '')
   const watched = condition && value !== null && !ASKS_ABOUT_PAST.test(condition) && watchedIn(condition, value)
   return watched
-    ? { trigger: { type: 'threshold', ...watched }, name: `${WATCHED_METRIC_NAMES[watched.metric]} alert`, instructions: 'Tell me what happened, what may be behind it, and one thing to do next.' }
+    ? { trigger: { type: 'threshold', ...watched }, name: `${WATCHED_METRIC_NAMES[watched.metric]} alert`, instructions: `Show ${watched.metric.startsWith('follower') ? 'my follower growth in the last 30 days' : 'my last 3 posts'}, and suggest one thing to do next.` }
     : null
 }
 

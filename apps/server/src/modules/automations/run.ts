@@ -4,7 +4,7 @@ import { automationRuns, automations, users } from '@iaa/db'
 import { and, eq, gte, inArray, sql } from 'drizzle-orm'
 
 import type { Runtime } from '../../runtime.ts'
-import { addNotice, deliver } from '../inbox/index.ts'
+import { addNotice, deliver, previewOf } from '../inbox/index.ts'
 import { loadAccount, syncBeforeRun } from '../instagram/index.ts'
 import { chargeRun, readUsage } from '../plans/index.ts'
 import { lockUser } from '../users/index.ts'
@@ -90,11 +90,12 @@ function start(runtime: Runtime, run: AutomationRunRow): Promise<boolean> {
   })
 }
 
-function finish(runtime: Runtime, { run, automation }: Work, { kind, title, body, advice, failure }: Outcome): Promise<void> {
+function finish(runtime: Runtime, { run, automation }: Work, { kind, title, body, advice, failure }: Outcome, username?: string): Promise<void> {
   return runtime.transaction(async () => {
     await lockUser(runtime, run.userId)
-    const ending = failure ? { status: 'failed' as const, ...failure } : { status: 'done' as const, summary: title, advice }
-    if (!await updateUnfinished(runtime, run, { ...ending, output: body }))
+    // A custom run's title is only its name, which the history already shows.
+    const ending = failure ? { status: 'failed' as const, ...failure } : { status: 'done' as const, summary: run.kind === 'custom' ? previewOf(body) : title, advice }
+    if (!await updateUnfinished(runtime, run, { ...ending, output: body, username }))
       return
     await deliver(runtime, { userId: run.userId, occasion: `run:${run.id}`, runId: run.id, kind, title, body }, automation?.delivery ?? 'inapp')
     runtime.realtime.changed(run.userId, 'automations', 'home')
@@ -126,7 +127,7 @@ export async function performRun(runtime: Runtime, { runId }: RunJob): Promise<v
     runtime.realtime.changed(user.id, 'automations')
   if (work.hasThresholds && run.cause !== 'condition')
     await checkThresholds(runtime, user.id)
-  await finish(runtime, work, await produce(runtime, { ...work, automation, account, isStale: sync === 'stale' }))
+  await finish(runtime, work, await produce(runtime, { ...work, automation, account, isStale: sync === 'stale' }), account.profile.username)
 }
 
 /** Ends a run whose every try was cut short. Like any failed run, it counts. */

@@ -88,7 +88,7 @@ export const engagementAlert: BuiltIn = {
   defaults: { trigger: { type: 'afterPost' } },
   check(situation) {
     const firstDay = firstDayOf(situation)
-    return { isMet: firstDay?.isUnusual ?? false, finding: firstDay ? `${sayGap(firstDay.value, firstDay.baseline).text} your average` : 'too little to compare' }
+    return { isMet: firstDay?.isUnusual ?? false, finding: firstDay ? `${sayGap(firstDay.value, firstDay.baseline).text} average` : 'too little to compare' }
   },
   report,
 }

@@ -1,6 +1,6 @@
 import type { Account } from '@iaa/analytics'
 import { countOf, DAY_MS, describeTracking, figure, followerChange, followerLineBlock, formatSigned, note, pluralOf, say, sayAll, sayChange, trendOf } from '@iaa/analytics'
-import type { Block } from '@iaa/contracts'
+import type { Block, Figure } from '@iaa/contracts'
 
 import type { DailyChange } from '../readings/daily-change.ts'
 import { dailyChange, dailyChangeStep, describeSpan, normalDay } from '../readings/daily-change.ts'
@@ -9,14 +9,14 @@ import type { BuiltIn, Report, Situation } from './definition.ts'
 
 const MOST_POSTS_SHOWN = 3
 
-function context(account: Account, now: number): Block[] {
+function context(account: Account, now: number, latest: Figure[] = []): Block[] {
   const periods = [7, 30].flatMap((lastDays) => {
     const growth = followerChange(account, { lastDays }, now)
     return growth?.isWhole ? [figure(`last ${lastDays} days`, 'followerChange', growth.change, trendOf(growth.change))] : []
   })
   const line = followerLineBlock(account, now)
   return [
-    { type: 'figures', figures: [figure('followers', 'followers', account.profile.followers), ...periods] },
+    { type: 'figures', figures: [figure('followers', 'followers', account.profile.followers), ...latest, ...periods] },
     ...line ? [line] : [],
     ...periods.length < 2 ? [note(`${describeTracking(account)}.`)] : [],
   ]
@@ -47,7 +47,7 @@ function report({ account, now, threshold }: Situation): Report {
       normal && say`A normal day is ${figure('normal day', 'followerChange', normal.change)}.`,
     ),
     blocks: [
-      ...context(account, now),
+      ...context(account, now, [figure('net change', 'followerChange', change, trendOf(change))]),
       ...postsBehind(account, day),
       ...normal && Math.abs(normal.change) > threshold! ? [note('Even a normal day now passes your threshold. Raise it under Automations to hear only of unusual days, and to save runs.')] : [],
     ],

@@ -1,9 +1,8 @@
 import type { Account, Post } from '@iaa/analytics'
-import { RATE_POSTS } from '@iaa/analytics'
+import { OUTLIER_LIFT, RATE_POSTS } from '@iaa/analytics'
 import { maxBy, median, sum } from 'es-toolkit'
 
 export const FEWEST_EARLIER_POSTS = 3
-const OUTLIER_LIFT = 1.25
 
 function dayOneEngagement({ dayOne }: Post): number | null {
   return dayOne && dayOne.likes !== null && dayOne.comments !== null ? dayOne.likes + dayOne.comments : null
