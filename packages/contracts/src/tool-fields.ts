@@ -1,6 +1,6 @@
-import { readNumber } from './typed-input.ts'
 import { z } from 'zod'
 
+import { readNumber } from './typed-input.ts'
 import { nameKey, visibleLength } from './validation.ts'
 
 const TEXT_INPUT_LENGTH = 1000

@@ -23,6 +23,13 @@ async function advanceToNextMonth() {
   await server.advance(Date.UTC(now.getUTCFullYear(), now.getUTCMonth() + 1) - now.getTime())
 }
 
+/** A run that is waiting for a worker, with no job yet. */
+async function storeQueuedRun(user, { id: automationId, kind, name }) {
+  const now = runtime.clock.now()
+  const [run] = await runtime.db.insert(automationRuns).values({ userId: user.id, automationId, kind, name, occasion: 'test', cause: 'schedule', dueAt: now, createdAt: now }).returning()
+  return run.id
+}
+
 describe('an occurrence', () => {
   it('runs at the local time, after a sync, with one charge and one inbox item', async () => {
     const creator = await newCreator({ timeZone: 'Asia/Kathmandu' })
@@ -64,11 +71,20 @@ describe('an occurrence', () => {
     expect(textOf((await creator.inbox())[0].body)).toContain('uses stored data. Synced 20 hours ago')
   })
 
+  it('is skipped, free, if its automation was locked or deleted while it waited', async () => {
+    const creator = await newCreator({ plan: 'pro' })
+    const [locked, deleted] = [await creator.create(), await creator.create({ name: 'Short-lived' })]
+    const runIds = [await storeQueuedRun(creator.user, locked), await storeQueuedRun(creator.user, deleted)]
+    await creator.api(`/automations/${deleted.id}`, { method: 'DELETE' })
+    await buyPlan(creator, 'free')
+    await Promise.all(runIds.map(runId => performRun(runtime, { userId: creator.user.id, runId })))
+    expect(await creator.runs()).toMatchObject([{ status: 'skipped', problem: 'deleted' }, { status: 'skipped', problem: 'plan' }])
+    expect(await creator.used()).toBe(0)
+  })
+
   it('fails, and counts, when every try of its job is cut short', async () => {
     const { user, builtIn, runs, inbox, used } = await newCreator()
-    const { id: automationId, kind, name } = await builtIn('briefing')
-    const now = runtime.clock.now()
-    const [{ id }] = await runtime.db.insert(automationRuns).values({ userId: user.id, automationId, kind, name, occasion: 'test', cause: 'schedule', dueAt: now, createdAt: now }).returning()
+    const id = await storeQueuedRun(user, await builtIn('briefing'))
     // The check makes every try throw at its last step.
     await runtime.db.execute(sql.raw(`alter table automation_runs add constraint never_done check (id <> '${id}' or status <> 'done')`))
     await runtime.jobs.send(runQueue, { data: { userId: user.id, runId: id }, retryLimit: 0 })
