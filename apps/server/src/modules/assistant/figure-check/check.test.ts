@@ -14,7 +14,9 @@ function newCheck() {
     { type: 'figures', figures: [figure('Followers', 'followers', 41_230), figure('Engagement rate', 'engagementRate', 3.14, '3.14%'), figure('Posts', 'posts', 221)] },
     { type: 'bars', title: 'Average likes', bars: [figure('Reels', 'likes', 1840), figure('Photos', 'likes', 612)] },
     { type: 'posts', posts: [post('a', 'Overnight focaccia! 900 likes and I share the recipe', 'reel', 'Jan 4, 2027', 12_480, 36), post('b', 'Rye starter diary', 'image', 'Dec 12, 2026', 955, 8)] },
-    { type: 'text', text: 'That is 3.1× your typical reel. Women are 71% of your audience.' },
+    { type: 'text', text: 'That is 3.1× your typical reel.', figures: [{ ...figure('Against a typical reel', 'ratio', 3.1), postId: 'a' }] },
+    { type: 'text', text: 'Women are 71% of your audience.' },
+    { type: 'text', text: 'Your latest post has 955 likes.', figures: [{ ...figure('Likes', 'likes', 955), postId: 'b' }] },
   ])
   return new FigureCheck(facts)
 }
@@ -35,6 +37,7 @@ const TRUE = [
   'Vous avez 41 230 abonnés.',
   'フォロワーは約4.1万人で、いいねは１２，４８０件でした。',
   'لديك ٤١٬٢٣٠ متابع.',
+  'That is 3.1× your typical reel.',
   'Your friend has 77,700 followers.',
   '"Rye starter diary" has eight comments.',
 ]
@@ -58,6 +61,8 @@ const WRONG = [
   ['“Rye starter diary” got 612 likes.', '“Rye starter diary” got 955 likes.'],
   ['“Rye starter diary” was quiet. It got 36 comments.', `“Rye starter diary” was quiet. It got ${WITHHELD} comments.`],
   ['“Overnight focaccia” got 900 likes.', '“Overnight focaccia” got 12,480 likes.'],
+  ['Your latest post has 12,480 likes.', 'Your latest post has 955 likes.'],
+  ['Make a sequel to “Rye starter diary” (2,000 likes).', 'Make a sequel to “Rye starter diary” (955 likes).'],
   ['You have 50k followers.', 'You have 41,230 followers.'],
   ['You have 5,000 followers in London.', `You have ${WITHHELD} followers in London.`],
   ['Your engagement rate is 71%.', 'Your engagement rate is 3.14%.'],

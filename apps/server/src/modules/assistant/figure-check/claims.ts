@@ -47,6 +47,8 @@ function measureAround(sentenceBefore: string, before: string, after: string): P
   const gap = after.slice(0, following?.start)
   if (following && LABEL_GAP.test(gap))
     return { measure: following.measure, isLabelled: true }
+  if (/\bthe other $/i.test(before))
+    return { measure: 'posts', isLabelled: false }
   // "Your reels average 900" names a format, not a count of posts.
   const isCountOfPosts = /(?:posts?:|number of \w+ is|posted)\W*$/i.test(before)
   const preceding = measureWordsIn(sentenceBefore).filter(word => word.measure !== 'posts' || isCountOfPosts)

@@ -1,4 +1,5 @@
 import type { Figure, Measure } from '@iaa/contracts'
+import { postMetricSchema } from '@iaa/contracts'
 import { uniqBy } from 'es-toolkit'
 
 import type { Mention } from './claims.ts'
@@ -43,10 +44,11 @@ function fitsValue({ readings, before }: Mention, { value: truth }: Fact): boole
 
 function fitsSubject(clause: string, { postIds }: Subject, fact: Fact): boolean {
   const isAggregate = mentions(clause, AGGREGATE_WORDS)
+  // A post's own count is never the account's average, but a ratio or a follower count can stand beside either.
+  const isCount = postMetricSchema.options.some(metric => metric === fact.measure)
   if (fact.postId)
-    return postIds.length > 0 ? postIds.includes(fact.postId) : !isAggregate
-  // A post's own count is never the account's average, but a ratio or a follower count can stand beside it.
-  return postIds.length === 0 || isAggregate || !['likes', 'comments', 'engagement', 'reach', 'saves', 'shares', 'views'].includes(fact.measure ?? '')
+    return postIds.length > 0 ? postIds.includes(fact.postId) : !(isAggregate && isCount)
+  return postIds.length === 0 || isAggregate || !isCount
 }
 
 function fitsQualifiers({ lead, before, after }: Mention, { about }: Fact): boolean {
