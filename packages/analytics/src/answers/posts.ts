@@ -84,6 +84,7 @@ function answerOnePost(asked: Asked, selection: Selection, post: Post): Answer {
   if (metrics[0] && metrics.every(metric => metricOf(post, metric, account) === null))
     return unknownMetricAnswer(asked, selection, metrics[0])
   const subject = selection.filter.postIds ? `That ${FORMAT_NOUNS[post.mediaType]}` : `Your ${selection.words.position}${selection.words.noun}${selection.words.conditions}${selection.words.period}`
+  // "How many days since my last post" is a list of one, per day.
   const age = figure('days since it was posted', 'days', localTime(now, account.timeZone).day - post.day, { postId: post.id, isAnswer: query.per === 'day' })
   const when = say`${weekdayName(post.weekday)}, ${age.value > 300 ? `${formatDay(post.day)},${formatDateTime(post.postedAt, account.timeZone).split(',')[1]}` : formatDateTime(post.postedAt, account.timeZone)} (${age.value === 0 ? 'today' : say`${sayCount(age, 'day')} ago`})`
   const lead = metrics[0]

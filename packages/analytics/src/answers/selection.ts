@@ -97,6 +97,6 @@ export function unknownMetricAnswer(asked: Asked, selection: Selection, metric: 
   const reason = isInsight && !account.hasInsightsPermission ? 'Reconnect Instagram and allow insights to see it.' : 'Instagram gives none.'
   const [best] = rankPosts(selection.posts, 'engagement', account)
   const nearest = best ? [say`The nearest thing I have is likes and comments${selection.posts.length > 1 && ', where this one leads'}:`, postsBlock(account, [best.post])] : []
-  const lead = say`Data on ${METRIC_WORDS[metric].name} is not available for your ${selection.phrase}. ${reason}`
+  const lead = say`Data on ${METRIC_WORDS[metric].name} is not available for ${selection.filter.postIds?.length === 1 ? 'that post' : `your ${selection.phrase}`}. ${reason}`
   return { ...withWorking(asked, selection, [lead, ...nearest], { formula: 'An unknown value is never counted as zero' }), isUnavailable: true }
 }

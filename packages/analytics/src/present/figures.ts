@@ -26,12 +26,15 @@ export function trendOf(change: number): Pick<Figure, 'trend'> {
 }
 
 const EXCERPT_LENGTH = 60
+const SHORTEST_EXCERPT = 16
+const MOST_LINES_READ = 12
 const graphemes = new Intl.Segmenter()
 
 /** The caption's first line of words, cut between whole characters. */
 export function excerptOf(post: Pick<Post, 'caption'>): string {
-  const line = post.caption?.split('\n').find(text => /[\p{L}\p{N}]/u.test(text)) ?? post.caption ?? ''
-  const opening = line.replaceAll(/\s+/g, ' ').trim()
+  const lines = post.caption?.split('\n', MOST_LINES_READ).filter(line => /[\p{L}\p{N}]/u.test(line)) ?? []
+  // A greeting such as "Hello!" names nothing, so a short line runs on into the next.
+  const opening = (lines.reduce((text, line) => text.length < SHORTEST_EXCERPT ? `${text} ${line}`.trim() : text, '') || (post.caption ?? '')).replaceAll(/\s+/g, ' ').trim()
   if (opening.length <= EXCERPT_LENGTH)
     return opening || 'No caption'
   return `${opening.slice(0, graphemes.segment(opening).containing(EXCERPT_LENGTH - 1)!.index).trimEnd()}…`

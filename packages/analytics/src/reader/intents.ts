@@ -1,10 +1,13 @@
 // Messages that are not data questions, told by their wording. Patterns run on normalized words.
 
-const WRITING_VERBS = 'write|rewrite|draft|compose|script|brainstorm|translate|rephrase|reword|edit|proofread|craft|invent|caption this|come up with|think of|make up an?|turn (?:\\w+ ){1,6}into|roast my|critique|imagine|pretend|(?:create|generate|make|design|build|plan|outline|suggest|prepare|put together)(?: me| us)? (?:an?|some|\\d+|new)'
+const WRITING_VERBS = 'write|rewrite|draft|compose|script|brainstorm|translate|rephrase|reword|edit|proofread|craft|invent|caption this|come up with|think of|make up an?|(?:turn|put|make|convert|work) (?:\\w+ ){1,6}into|roast my|critique|imagine|pretend|(?:create|generate|make|design|build|plan|outline|suggest|prepare|put together)(?: me| us)? (?:an?|some|\\d+|new)'
 const WRITING_NOUNS = 'ideas|hooks?|poems?|haiku|songs?|rap|jokes?|scripts?|slogans?|taglines?|paragraphs?|blurb|newsletter|sequel|storyboard|headlines?|titles|limerick|(?:an?|new|some|\\d+|better) (?:\\w+ )?(?:captions?|bio|email|pitch|reply|message|tweet)(?! length)'
 
 /** It asks for words of our own, however much data it mentions. */
-export const WRITING = new RegExp(`(?<!\\b(?:i|we) (?:did |do |ever )?)\\b(?:${WRITING_VERBS})\\b|(?<!\\b(?:with|without|have|has|for) )\\b(?:${WRITING_NOUNS})\\b`)
+export const WRITING = new RegExp(`(?<!\\b(?:i|we|people|they|followers) (?:did |do |ever )?)\\b(?:${WRITING_VERBS})\\b|(?<!\\b(?:with|without|have|has|for) )\\b(?:${WRITING_NOUNS})\\b`)
+
+/** It wants something made or done, so a word like "story" or "sales" in it is not a request for data. */
+export const WANTS_HELP = /^(?:why|how (?:do i|can i|to))\b|\b(?:should|help me|(?:give me|i need|i want|can you \w+(?: me)?) (?:an?|some)(?! list| breakdown| count| total| summary| report))\b/
 
 /** General advice, which the computed findings answer well. */
 export const ADVICE = new RegExp([

@@ -1,19 +1,20 @@
 import type { Result } from '@iaa/contracts'
-import type { Account } from '../account.ts'
-import type { Query } from '../query/schema.ts'
-import type { Clause } from './language/clauses.ts'
-import type { Token } from './language/tokens.ts'
-import type { QuestionContext, Situation } from './meaning/situation.ts'
-import type { Missing } from './unavailable.ts'
 import { isEqual, uniqWith } from 'es-toolkit'
+
+import type { Account } from '../account.ts'
 import { answerQueries, answerQuery } from '../answers/answer-query.ts'
 import { starterQuestions } from '../answers/suggestions.ts'
 import { CURRENCY_REFUSAL } from '../formulas/price.ts'
-import { ADVICE, SMALL_TALK, WRITING } from './intents.ts'
+import type { Query } from '../query/schema.ts'
+import { ADVICE, SMALL_TALK, WANTS_HELP, WRITING } from './intents.ts'
+import type { Clause } from './language/clauses.ts'
 import { readClauses } from './language/clauses.ts'
+import type { Token } from './language/tokens.ts'
 import { allOf, firstOf, GLUE, has, without } from './language/tokens.ts'
 import { dropAsides, isMeaningful } from './meaning/asides.ts'
 import { guessQueries, interpret } from './meaning/interpret.ts'
+import type { QuestionContext, Situation } from './meaning/situation.ts'
+import type { Missing } from './unavailable.ts'
 import { findMissing } from './unavailable.ts'
 
 export type { QuestionContext }
@@ -28,7 +29,11 @@ export type Reading = { queries: Query[], context: QuestionContext | null } & (
 /** A longer message is more than a plain question. Only its opening is searched for evidence to fetch. */
 const LONGEST_QUESTION = 700
 const MOST_QUESTIONS = 4
-const VAGUE: Query['ask'][] = ['summary', 'trend']
+
+/** "How is my reel doing?" only leads up to a sharper question that follows it. */
+function isOpening({ ask, metrics, groupBy, compare }: Query): boolean {
+  return ask === 'summary' || ask === 'trend' || (['list', 'mean'].includes(ask) && !metrics && !groupBy && !compare)
+}
 
 function tokensOf(clauses: Clause[]): Token[] {
   return clauses.flatMap(({ tokens }) => tokens)
@@ -66,7 +71,7 @@ function readAll(questions: Token[][], situation: Situation): Query[] | null {
     if (!read)
       return null
     const replacesLast = read[0]!.compare && has(tokens, 'that', 'those')
-    queries = [...queries.filter(query => !VAGUE.includes(query.ask)).slice(0, replacesLast ? -1 : undefined), ...read]
+    queries = [...queries.filter(query => !isOpening(query)).slice(0, replacesLast ? -1 : undefined), ...read]
     if (index < questions.length - 1)
       previous = contextOf(read.at(-1)!, answerQuery(account, read.at(-1)!, now), tokens)
   }
@@ -80,7 +85,9 @@ function readListed(tokens: Token[], situation: Situation): Query[] | null {
   if (at < 1 || has(tokens, 'period', 'not') || !parts.every(isMeaningful))
     return null
   const [first, second] = parts.map(part => interpret(part, { ...situation, previous: null }))
-  return first && second && first[0]!.ask !== second[0]!.ask && ![first, second].some(([query]) => query!.ask === 'list') ? [...first, ...second] : null
+  const asks = [first, second].map(queries => queries?.[0]!.ask)
+  const isApart = asks[0] !== asks[1] && !asks.includes('list') && asks.some(ask => ['followers', 'following', 'engagementRate', 'audience'].includes(ask!))
+  return first && second && isApart ? [...first, ...second] : null
 }
 
 function sayMissing({ reason, nearest }: Missing, tokens: Token[], { account, now, previous }: Situation): Reading {
@@ -119,14 +126,16 @@ export function readQuestion(text: string, previous: QuestionContext | null, acc
   if (has(tokens, 'currency') && allOf(tokens, 'currency').every(({ code }) => code === 'other') && (has(tokens, 'price') || previous?.query.ask === 'price'))
     return sayOnly('unavailable', `A price in that currency is not available. ${CURRENCY_REFUSAL}`, situation)
 
-  const isPricing = has(tokens, 'price', 'currency') || previous?.query.ask === 'price'
-  const missing = findMissing(wording(clauses).replaceAll(`@${account.profile.username.toLowerCase()}`, 'me').replaceAll(isPricing && !has(tokens, 'metric') ? /\bstor(?:y|ies)\b/g : /long story short/g, ''))
+  const isPricing = (has(tokens, 'price', 'currency') || previous?.query.ask === 'price') && !has(tokens, 'metric', 'unknown')
+  const asksAboutStories = has(tokens, 'story') && !isPricing && !/\b(?:charg|quote|fee|price)/.test(wording(clauses))
+  const missing = findMissing(wording(clauses).replaceAll(`@${account.profile.username.toLowerCase()}`, 'me').replaceAll(/\bstor(?:y|ies)\b/g, word => asksAboutStories ? word : ''))
   if (missing)
-    return has(tokens, 'should') || /^(?:why|how (?:do|can|to))\b/.test(wording(clauses)) ? handOver() : sayMissing(missing, tokens, situation)
+    return clauses.some(clause => WANTS_HELP.test(clause.text)) ? handOver() : sayMissing(missing, tokens, situation)
 
   const questions = splitQuestions(clauses)
   const [first, ...others] = (questions.length <= MOST_QUESTIONS ? readAll(questions, situation) : null) ?? readListed(tokens, situation) ?? []
-  if (!first)
+  // "I love reels" asks for nothing.
+  if (!first || (first.ask === 'list' && !first.metrics && clauses.every(({ kind }) => kind === 'statement')))
     return handOver()
   const result = answerQueries(account, [first, ...others], now)
   return { kind: result.isUnavailable ? 'unavailable' : 'answer', queries: [first, ...others], result, context: contextOf(others.at(-1) ?? first, result, tokens) }

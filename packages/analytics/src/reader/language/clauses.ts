@@ -1,9 +1,10 @@
 import type { Account } from '../../account.ts'
-import type { Token } from './tokens.ts'
 import { localTime } from '../../local-time.ts'
 import { combine } from './grammar.ts'
 import { normalize } from './normalize.ts'
 import { respell, scan } from './scan.ts'
+import type { Token } from './tokens.ts'
+import { has } from './tokens.ts'
 
 export interface Clause {
   /** A request asks; a statement tells ("a brand emailed me"); a fragment does neither ("only reels"). */
@@ -19,14 +20,18 @@ const INVERTED = '(?:do|does|did|is|are|was|were|am|have|has|should) (?:i|we|my|
 const LEAD_IN = '(?:(?:and|but|so|ok|okay|well|anyway|also|oh|hey|hi|um|uh|like|honestly|basically|actually|just|now|then|right|yeah|lol|sorry|wait|ugh|yo) )*'
 
 /** Speech and hurried typing have no punctuation, so a clause also ends before a question word or a reason. */
-const BREAK = new RegExp(` ?\\| ?| (?=(?:and |but |so )?(?:${OPENER})\\b)(?<!\\b(?:by|and|but|so|in|on|at|for|of|to|from)\\b )| (?=because |so (?:that |i |we )|since (?:i|we|my|a|they) (?!started|began|joined)|as (?:i|we) |(?:lol|lmao|haha) (?:i|my) )| (?=i (?:need (?:it|this|that)|think|feel|keep|forgot|can not|bet|swear|have (?:a|an|no)|got (?:a|an))\\b)| (?=(?:so|but|and) (?:do|does|did|is|are|when|where) )`)
+const BREAK = new RegExp(` ?\\| ?| (?=(?:and |but |so )?(?:${OPENER})\\b)(?<!\\b(?:by|and|but|so|in|on|at|for|of|to|from|how|what|when|much|many) )| (?=because |so (?:that |i |we )|(?<!(?:days|long|time|been|it) )since (?:i|we|my|a|they) (?!started|began|joined|last|1th)|as (?:i|we) |(?:lol|lmao|haha) (?:i|my) )| (?=i (?:need (?:it|this|that)|think|feel|keep|forgot|can not|bet|swear|have (?:a|an|no)|got (?:a|an))\\b)|(?<=\\b(?:(?:asking|askin|asked|asks)(?: me| us)? (?:for|about)|(?:wants|needs|wanted)(?: to know| to see)?|requested|requesting)) (?=my |our |the )| (?=(?:so|but|and) (?:do|does|did|is|are|when|where) )`)
 const REQUEST = new RegExp(`^${LEAD_IN}(?:(?:by|in|on|at|for|of|to|from) )?(?:${OPENER}|${INVERTED})\\b`)
-const STATEMENT = new RegExp(`^${LEAD_IN}(?:i|we|she|he|they|someone|somebody|everyone|people|it|there|this is|that is|because|since|as|need(?:s|ed)? (?:it|this|that|to)|trying|working|putting|doing|got|been|(?:my|our|a|an|the|this|some) (?:\\w+ ){1,3}?(?:is|are|was|were|has|have|had|keeps?|kept|wants?|needs?|says?|said|thinks?|reckons?|told|asks?|askin|asking|just|\\w{3,}ed (?:me|us|out|for|to|about|that)))\\b`)
+const STATEMENT = new RegExp(`^${LEAD_IN}(?:i|we|she|he|they|someone|somebody|everyone|people|it|there|this is|that is|because|since (?:i|we|my|a|they)(?! started| last| 1th)|as (?:i|we|a|my|you)|need(?:s|ed)? (?:it|this|that|to)|trying|working|putting|doing|got|been|(?:my|our|a|an|the|this|some) (?:\\w+ ){1,3}?(?:is|are|was|were|has|have|had|keeps?|kept|wants?|needs?|requires|expects|says?|said|thinks?|reckons?|told|asks?|askin|asking|just|\\w{3,}ed (?:me|us|out|for|to|about|that)))\\b`)
 
-function kindOf(text: string): Clause['kind'] {
+const NARROWING = new RegExp(`^${LEAD_IN}(?:in|on|at|from|with|about|during|among|of|out of|by|for|over|across|between|only|not(?! that| sure| to)|no|restricting|limiting|without|except|excluding|ignoring|counting|looking|thinking|focusing|considering)\\b`)
+const SHORTEST_TALK = 4
+
+function kindOf(text: string, tokens: Token[]): Clause['kind'] {
   if (REQUEST.test(text))
     return 'request'
-  return STATEMENT.test(text) ? 'statement' : 'fragment'
+  const isTalk = has(tokens, 'unknown') && (text.split(' ').length >= SHORTEST_TALK || /\b(?:i|we)\b/.test(text)) && (!NARROWING.test(text) || (/\b(?:i|we)\b/.test(text) && !has(tokens, 'post', 'format', 'one', 'those', 'posted'))) && !has(tokens, 'order', 'many', 'statistic', 'percent')
+  return STATEMENT.test(text) || isTalk ? 'statement' : 'fragment'
 }
 
 export function readClauses(typedText: string, account: Account, now: number): Clause[] {
@@ -38,6 +43,6 @@ export function readClauses(typedText: string, account: Account, now: number): C
     const spelled = clause.split(' ')
     const tokens = combine(scan(typed.splice(0, spelled.length), spelled, scanning), scanning)
     const blanked = tokens.reduce((rest, token) => token.type === 'term' ? rest.replace(token.text, '_') : rest, clause)
-    return { kind: kindOf(clause), text: blanked, tokens }
+    return { kind: kindOf(clause, tokens), text: blanked, tokens }
   })
 }

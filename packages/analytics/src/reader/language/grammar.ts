@@ -1,9 +1,9 @@
 import type { Account } from '../../account.ts'
 import type { DaySpan } from '../../calendar.ts'
-import type { Bound, Filter } from '../../query/schema.ts'
-import type { Token, TokenType } from './tokens.ts'
 import { dateOf, spanAround } from '../../calendar.ts'
+import type { Bound, Filter } from '../../query/schema.ts'
 import { spanPeriod } from './times.ts'
+import type { Token, TokenType } from './tokens.ts'
 import { allOf, firstOf, has, shapeOf } from './tokens.ts'
 import { hashtagAt, isTopic, termToken, topicOf } from './topics.ts'
 
@@ -104,8 +104,9 @@ const RULES: Rule[] = [
     return found?.length === matched.length - 1 ? [termToken(`#${found.tag}`)] : null
   }],
   [/term (?:unknown ){1,3}/g, (matched, { account }) => isTopic(textOf(matched), account) ? [termToken(textOf(matched))] : null],
+  [/(?:weekdays|hours|date|metric|story|price) unknown (?=(?:post|format|one) )/g, (matched, { account }) => isTopic(textOf(matched), account) ? [termToken(textOf(matched))] : null],
   [/(?:(?:unknown|place) ){1,3}(?=(?:post|format|one|caption) )/g, topics],
-  [/(?<=(?:post|format|one|posted|those) (?:verb )?(?:not )?with |(?:post|format|one) not )(?:(?:unknown|place) ){1,3}/g, topics],
+  [/(?<=(?:posted|post|format|one|those) (?:verb )?(?:not )?with |(?:post|format|one) not )(?:(?:unknown|place) ){1,3}/g, topics],
   [/(?<=term (?:post |format )?(?:and|or|versus) (?:with )?)(?:(?:unknown|place) ){1,3}/g, topics],
   [/(?:unknown ){1,3}(?=(?:and|or|versus) (?:mine )?term )/g, topics],
   [/hashtag term |term hashtag /g, (matched) => {
@@ -116,21 +117,28 @@ const RULES: Rule[] = [
 
   // Dates
   [/between date and date |date (?:to|edge) date /g, (matched, setting) => [undefined, 'until'].includes(firstOf(matched, 'edge')?.code) ? dateRange(matched, setting) : null],
+  [/(?:edge|versus) (?:mine |verb )*date /g, (matched) => {
+    const { daysAgo } = matched.at(-1)!
+    const isStart = matched[0]!.code === 'since' || /^(?:than|compared)/.test(matched[0]!.text)
+    return daysAgo && isStart ? [...allOf(matched, 'versus'), ...made('period', matched, { filter: { period: { lastDays: daysAgo } }, daysAgo })] : null
+  }],
   [/edge date |date edge (?!date )/g, (matched, setting) => matched[0]!.type === 'edge' || matched[1]!.code === 'onward' ? openRange(matched, setting) : null],
   [/date /g, ([date], { today }) => [{ ...date!, type: 'period', filter: date!.filter ?? { period: spanPeriod(latestSpan(date!, today)) } }]],
   [/between period (?!and )/g, matched => matched.slice(1)],
 
   // Limits on a metric, and ages
+  [/(?<=not (?:verb )?)number (?=metric )/g, ([number]) => [{ type: 'is', text: '', is: 'at least' }, number!]],
   [/(?:metric )?(?:between number and number |(?:is )?number (?:to number |orBeyond )?)(?:percent )?(?:people )?(?:metric |hashtag )(?:orBeyond )?/g, bound],
   [/metric (?:many |verb |of |by )*(?:between number and number |is number |number (?:people )?orBeyond )(?:percent |people |unit )?/g, bound],
-  [/(?:years )?(?:between (?:years )?number and number |number (?:to|edge) number |is (?:years )?number |number (?:years )?orBeyond )(?:years |unit (?=$))*/g, ages],
+  [/(?:years )?(?:between (?:years )?number and number |number (?:to|edge) number |is (?:years )?number |number (?:years )?orBeyond )(?:years )*(?:unit $)?/g, ages],
 
   // Which posts, and how many
-  [/ordinal (?:to )?(?:newest|oldest) |(?:newest|oldest) number |(?<!order )number (?:newest|oldest) |(?:newest|oldest) /g, position],
+  [/ordinal (?:to )?(?:newest|oldest) |(?:newest|oldest) number |(?<!order )number (?:newest|oldest) |(?:newest|oldest) (?!unit )/g, position],
   [/ordinal (?=order )/g, ([ordinal]) => [{ ...ordinal!, type: 'rank' }]],
 ]
 
-function applyRule(tokens: Token[], [shape, rewrite]: Rule, setting: Setting): Token[] {
+function applyRule(tokens: Token[], rule: Rule, setting: Setting): Token[] {
+  const [shape, rewrite] = rule
   const text = shapeOf(tokens)
   const indexAt = (offset: number): number => text.slice(0, offset).split(' ').length - 1
   const matches = [...text.matchAll(shape)].filter(({ index }) => index === 0 || text[index - 1] === ' ')

@@ -1,4 +1,5 @@
 import type { MediaType } from '@iaa/contracts'
+
 import type { Bound, Metric } from '../../query/schema.ts'
 import type { Meaning, Unit } from './tokens.ts'
 
@@ -17,21 +18,23 @@ function format(formats: MediaType[], pattern: string): Entry {
 const WHO = '(?:people|followers|audience|users|accounts|they|everyone|viewers)'
 const PUBLISHER = '(?:i|we|she|he|client|creator|account)'
 
+const AS_NOUN = '(?= (?:counts?|totals?|numbers?|figures?|stats|ratio|rate)\\b| (?:and|or|to) (?:like|comment|save|share|view)s?\\b)'
+
 const MEASURES: Entry[] = [
-  metric('likes', `likes|liked|hearts|hearted|loved|like(?= counts?| totals?| ratio| to comment)|(?<=${WHO} |per |most |more |least |many |much )like(?! (?:i|my|to|how|what|in|on average))`),
+  metric('likes', `likes|liked|hearts|hearted|loved|(?<=most |more |least |much )love|like${AS_NOUN}|(?<=(?:comment|save|share|view) (?:and|to) )like|(?<=${WHO} |per |most |more |least |many |much )like(?! (?:i|my|to|how|what|in|on average))`),
   metric('comments', 'comments?|commented(?: on)?|replies|talked about'),
   metric('saves', 'saves?|saved|savings?|bookmarks?|bookmarked'),
-  metric('shares', `shares|shared|sends|reshares|reshared|forwarded|share(?= counts?| totals?| rate| the most| most)|(?<=${WHO} |per |most |more |many |much |average |total )share(?! of)`),
-  metric('views', 'views|viewed|watched|plays|played|(?:view|play)(?= counts?| totals?| numbers)|(?<=people |per |most |more |many |much |average |total )(?:view|watch)'),
+  metric('shares', `shares|shared|sends|reshares|reshared|forwarded|share${AS_NOUN}|share(?= the most| most| the least)|(?<=(?:comment|save|like|view) (?:and|to) )share|(?<=${WHO} |per |most |more |many |much |average |total )share(?! of)`),
+  metric('views', `views|viewed|watched|plays|played|(?:view|play)${AS_NOUN}|view(?= wise)|(?<=most |least )seen|(?<=people |per |most |more |many |much |average |total )(?:view|watch)`),
   metric('reach', `reach|reached|reaches|reaching|seen by|(?<=(?:people|accounts) (?:have )?)(?:saw|seen|see)|eyeballs`),
   metric('engagement', 'engagements?|interactions?|engaged(?: with)?|likes and comments (?:combined|together|added together)|combined likes and comments'),
-  metric('engagementRate', 'engagement (?:rates?|percent|ratio|score)|rate of engagement|percent (?:of )?engagement|interaction rate'),
+  metric('engagementRate', 'engagement (?:rates?|percent|ratio|score)|rate of engagement|percent (?:of )?engagement|interaction rate|how engaged (?:is|are) (?:my|our|the) (?:audience|followers)'),
   metric('characters', 'captions? length|characters|length of (?:my |the )?captions?|how long (?:are|is) my (?:average |typical )?captions?'),
   ['(save|share|comment|like) rate', ([, name]) => ({ type: 'ratio', metric: `${name}s` as Metric, contrast: 'percent' })],
   ['(longest|shortest) captions?', ([, end]) => ({ type: 'order', order: end === 'longest' ? 'highest' : 'lowest', metric: 'characters' })],
   ['hashtags?|tags?|tagged(?: with| as)?|hashtagged', { type: 'hashtag' }],
   ['followers?(?: base)?|(?:my|our|her|his) following(?! count)|follows? (?:me|us|my account|the account|her|him)|following (?:me|us|my account|her|him)|fanbase|fan base|audience size|how big is my (?:audience|account|following)|size of my (?:audience|following)', { type: 'followers' }],
-  [`(?:am|are|is) ${PUBLISHER} (?:currently |even |actually )?following|${PUBLISHER} (?:am |are |currently |even |actually |myself )?(?:follows?|following)|following (?:count|number|total)|followings|accounts followed|^following$|(?<=and |about |many )following(?! me| us)`, { type: 'following' }],
+  [`(?:am|are|is) ${PUBLISHER} (?:currently |even |actually )?following|${PUBLISHER} (?:am |are |currently |even |actually |myself )?(?:follows?|following)|following (?:count|number|total)|followings|accounts followed|(?<=(?:currently|profile|account|client) )follows?(?! me| us)|^following$|(?<=and |about |many )following(?! me| us)`, { type: 'following' }],
   ['audience|community|my people|who (?:follows|is following) me', { type: 'audience' }],
   ['demographics?|demos?', { type: 'audience', isPlural: true }],
   ['bio|biography|username|handle', { type: 'profile' }],
@@ -43,13 +46,13 @@ const POSTS: Entry[] = [
   format(['image'], '(?:single |static |still )?(?:photos?|pics?|pictures?|images?|photographs?|fotos?|piccys?|piccies|snaps?)|stills|statics?'),
   format(['reel', 'video'], 'videos?|vids?|clips?'),
   format(['video'], '(?:feed|regular|normal|non reel) videos?'),
-  [`(?<=${PUBLISHER} (?:have |even |ever |usually |normally |typically |actually |last |not |just )?)(?:post|upload|publish|share|shared|drop|dropped|put|make|made|do|did|create|created|release)|(?<=to )(?:post|upload)|posted|posting|publish|published|publishing|uploaded|uploading|released|put (?:up|out)|(?:went|go|gone) (?:up|out|live)`, { type: 'posted' }],
+  [`(?<=${PUBLISHER} (?:have |even |ever |usually |normally |typically |actually |last |not |just )?)(?:post|upload|publish|share|shared|drop|dropped|put|make|made|do|did|create|created|release)|(?<=to )(?:post|upload)|posted|posting|publish|published|publishing|uploaded|uploading|released|(?:put|bunged|stuck|chucked|popped|pushed|churned|thrown|threw) (?:up|out)|(?:went|go|gone) (?:up|out|live)`, { type: 'posted' }],
   ['posts|uploads|publications|content|things', { type: 'post', isPlural: true }],
-  ['post|upload|publication|piece of content|(?<=(?:last|latest|recent|newest|1th|best|worst|liked|popular) )thing|performer', { type: 'post' }],
+  ['(?:regular |standard |plain |ordinary |normal feed |normal grid )?post|upload|publication|piece of content|(?<=(?:last|latest|recent|newest|1th|best|worst|liked|popular) )thing|performer', { type: 'post' }],
   ['story|stories', { type: 'story' }],
   ['(?:last|latest|newest|most recent|most recently|recent|previous|freshest|past|final|new(?= post| reel| photo| carousel| video| pic))(?: time)?', { type: 'newest' }],
   ['oldest|earliest|very 1th|1th(?! of)', { type: 'oldest' }],
-  ['mentions?|mentioned|mentioning|says?(?<=(?:that|which|posts?|reels?|captions?|not|ones|carousels?|photos?) says?)|saying|(?<=(?:i|we) )(?:said|wrote|say|write)|contains?|contained|containing|(?:key)?words?|phrase|term|(?:talks?|talked|talking)(?<!most talked) about|refers? to|references?|referencing', { type: 'mention' }],
+  ['mentions?|mentioned|mentioning|says?(?<=(?:that|which|posts?|reels?|captions?|not|ones|carousels?|photos?) says?)|(?<=(?:posts?|reels?|captions?|ones|carousels?|photos?) )saying|(?<=(?:i|we) )(?:said|wrote|say|write)|contains?|contained|containing|(?:key)?words?|phrase|term|(?:talks?|talked|talking)(?<!most talked) about|refers? to|references?|referencing', { type: 'mention' }],
   ['(?:in|within|inside) (?:the |its |their |my )?(?:captions?|text|description)(?: text)?|captions?|in (?:it|them)', { type: 'caption' }],
 ]
 
@@ -64,11 +67,11 @@ const ASKS: Entry[] = [
   ['ratio', { type: 'ratio' }],
   ['most|highest|greatest|largest|maximum|max|peak|busiest|most (?:often|frequently|frequent|common|active)|mostly|mainly|majority|main|primary|dominant|biggest', { type: 'order', order: 'highest' }],
   ['least|lowest|fewest|smallest|minimum|min|quietest|least (?:often|frequently|common|active)', { type: 'order', order: 'lowest' }],
-  ['(?:best|top|strongest|highest(?= perform))(?: perform(?:ing|ed|ance))?|most (?:popular|successful|engaging|viral)|leading|winner|biggest hit|(?:popped|pop|pops) off(?: the)?(?: most| hardest)?|(?:blew|blow) up(?: the)?(?: most)?|fastest', { type: 'order', order: 'highest', isQuality: true }],
-  ['(?:worst|bottom|weakest|poorest|lowest(?= perform))(?: perform(?:ing|ed|ance))?|least (?:popular|successful|engaging|well)|(?:biggest )?flops?|(?:flopped|tanked|bombed|underperformed)(?: the)?(?: most| hardest| worst)?|slowest', { type: 'order', order: 'lowest', isQuality: true }],
+  ['(?:best|bestest|top|strongest|highest(?= perform))(?: perform(?:ing|ed|ance))?|most (?:popular|successful|engaging|viral)|leading|winner|biggest hit|(?:popped|pop|pops) off(?: the)?(?: most| hardest)?|(?:blew|blow) up(?: the)?(?: most)?|fastest|(?:ate|slapped|slayed|hit|went|killed it|crushed it|smashed it)(?: the)? (?:most|hardest)|went (?:the )?most viral|biggest banger', { type: 'order', order: 'highest', isQuality: true }],
+  ['(?:worst|bottom|weakest|poorest|lowest(?= perform))(?: perform(?:ing|ed|ance))?|least (?:popular|successful|engaging|well)|(?:biggest )?flops?|(?:flopped|tanked|bombed|underperformed)(?: the)?(?: most| hardest| worst)?|slowest|biggest (?:dud|fail|failure|miss)', { type: 'order', order: 'lowest', isQuality: true }],
   ['more|less|fewer|higher|lower|bigger|greater|larger', { type: 'comparative' }],
-  ['better|worse|stronger|weaker|outperforms?|outperforming|beats?|wins?|ahead|faster|slower', { type: 'comparative', isQuality: true }],
-  ['versus|against|compared?(?: to| with)?|compares(?: to| with)?|comparing|comparison|stacks? up(?: against| to)?|as opposed to|relative to|side by side|head to head|differ', { type: 'versus' }],
+  ['(?:more|less) (?:popular|successful|engaging)|better|worse|stronger|weaker|outperforms?|outperforming|beats?|wins?|ahead|faster|slower', { type: 'comparative', isQuality: true }],
+  ['versus|than|against|compared?(?: to| with)?|compares(?: to| with)?|comparing|comparison|stacks? up(?: against| to)?|as opposed to|relative to|side by side|head to head|differ', { type: 'versus' }],
   ['difference|how (?:many|much) (?:more|fewer|less)', { type: 'contrast', contrast: 'difference' }],
   ['how many times (?:more|as many|higher|better|bigger)', { type: 'contrast', contrast: 'ratio' }],
   ['(?:the )?rest|others?|everything else|remaining|otherwise', { type: 'rest' }],
@@ -76,7 +79,7 @@ const ASKS: Entry[] = [
   ['(?:gaps?|breaks?|time|interval|days|how long)(?: do i (?:usually )?(?:wait|leave|go))? between|gaps', { type: 'gap' }],
   ['(?:how long|how many days)(?: has it been| is it)? (?:since|ago)|(?:days|time) since', { type: 'sinceLast' }],
   ['trends?|trending(?: up| down)?|(?:going|gone|went|trending) (?:up|down)(?: or (?:up|down))?|up or down|improving|improved|declining|declined|dropping|rising|falling|increasing|decreasing|slipping|dropped|getting (?:better|worse)(?: or (?:better|worse))?|over time|(?<=(?:reach|likes|views|engagement|comments|saves|shares|rate) )(?:up|down)', { type: 'trend' }],
-  ['gain|gains|gained|gaining|grow|grows|grew|grown|growing|growth|increased?|changed?|lose|lost|losing|loss|pick(?:ed)? up|acquired?|(?:net )?new(?= followers?| people)|(?:am|are) (?:i|we) (?:up|down)|(?:go|went|gone) up(?: by)?(?<=(?:followers?|count) \\w+ up(?: by)?)|joined|started following(?: me)?|followed me|delta', { type: 'growth' }],
+  ['gain|gains|gained|gaining|grow|grows|grew|grown|growing|growth|increased?|changed?|lose|lost|losing|loss|pick(?:ed)? up(?! the most)|acquired?|won(?! the)|put on(?<=followers \\w+ \\w+ put on)|(?:net )?new(?= followers?| people)|(?:am|are) (?:i|we) (?:up|down)|(?:go|went|gone) up(?: by)?(?<=(?:followers?|count) \\w+ up(?: by)?)|joined|started following(?: me)?|followed me|delta', { type: 'growth' }],
   ['doing|perform|performs|performed|performing|performance|summary|overview|recap|summarize|summarise|fare|fared|how (?:did|was|were|is|are)|how well', { type: 'doing' }],
   ['charge|charging|price|prices|pricing|priced|quote|fee|fees|cost|costs|worth|rates?|rate card|ask for|asking price|be paid|get paid|pay me|invoice|bill', { type: 'price' }],
   ['sponsored|sponsor|sponsorship|paid|brands?|branded|collab|collaboration|partnership|deal|promo|promotional|advertiser|company', { type: 'sponsor' }],
@@ -95,7 +98,7 @@ const UNITS: Entry[] = [
   unit('quarter', 'quarters?'),
   unit('year', 'years?'),
   unit('city', 'city|cities|towns?'),
-  unit('country', 'country|countries|countrys|nations?|markets?|locations?|geography|where(?= (?:are|is|do|does) | my)'),
+  unit('country', 'country|countries|countrys|nations?|markets?|locations?|geography|whereabouts|where(?= (?:are|is|do|does) | my| most| in the world)'),
   unit('gender', 'genders?|sex'),
   unit('age', 'ages?(?: (?:groups?|ranges?|brackets?|bands?|category))?(?! \\d| of \\d)|how old'),
   ['(daily|weekly|monthly)', ([, word]) => ({ type: 'per', unit: ({ daily: 'day', weekly: 'week' } as const)[word!] ?? 'month' })],
@@ -114,8 +117,8 @@ const AUDIENCE: Entry[] = [
 ]
 
 const LIMITS: Entry[] = [
-  limit('over', '(?:over|above|beyond|past|(?:more|higher|greater|bigger|older|better) th[ae]n|in excess of|upwards of|north of|exceed(?:s|ed|ing)?|surpass(?:es|ed)?|pass(?:ed)?|cross(?:ed)?|topped|broke|broken|break|cracked|crack|cleared|beat)(?= (?:the )?(?:age (?:of )?)?(?:\\d|one ))'),
-  limit('under', '(?:under|below|beneath|(?:less|fewer|lower|younger|smaller) th[ae]n|short of|sub)(?= (?:the )?(?:age (?:of )?)?(?:\\d|one ))'),
+  limit('over', '(?:over|above|beyond|past|(?:more|higher|greater|bigger|older|better) th[ae]n|more of|in excess of|upwards of|north of|exceed(?:s|ed|ing)?|surpass(?:es|ed)?|pass(?:ed)?|cross(?:ed)?|topped|broke|broken|break|cracked|crack|cleared|beat)(?= (?:the )?(?:age (?:of )?)?(?:\\d|one ))'),
+  limit('under', '(?:under|below|beneath|(?:less|fewer|lower|younger|smaller) th[ae]n|less of|short of|sub)(?= (?:the )?(?:age (?:of )?)?(?:\\d|one ))'),
   limit('at least', 'at least|no (?:less|fewer) than|(?:a )?minimum(?: of)?(?= \\d)|hit(?= \\d)'),
   limit('at most', 'at most(?= \\d)|no more than|up to(?= \\d)|(?:a )?maximum(?: of)?(?= \\d)'),
   limit('exactly', 'exactly(?= \\d| one )'),
@@ -142,28 +145,30 @@ const CURRENCIES: Entry[] = [
 ]
 
 const GRAMMAR: Entry[] = [
-  ['not|no|non|never|without|except(?: for)?|excluding|exclude|excluded|other than|apart from|aside from|besides|outside(?: of)?|minus|ignoring|ignore|leaving out|leave out|omitting|omit|skip|skipping|lacks?|lacking|neither|rather than|instead of|(?:anything|everything|all) but|but not|bar|barring|take out|remove', { type: 'not' }],
+  ['(?:no )?(?:i )?meant|(?:no )?i mean|no wait|wait no|no sorry|or rather|scratch that|correction|^no$|^no(?= just| only| sorry| not| the | in | for | by )|nope|nah', { type: 'again' }],
+  ['not|no|non|never|fail(?:s|ed)? to|without|except(?: for)?|excluding|exclude|excluded|other than|apart from|aside from|besides|outside(?: of)?|minus|ignoring|ignore|leaving out|leave out|omitting|omit|skip|skipping|lacks?|lacking|neither|rather than|instead of|(?:anything|everything|all) but|but not|barring|take out|taking out|remove|removing|forget(?: about)?(?= the| my| reels| photos| carousels| videos)|disregard|disregarding|setting aside|not counting|not including', { type: 'not' }],
   ['what|which|who', { type: 'wh' }],
   ['did|was|were|got|gotten|had|has|have (?:i|we)(?! got)|(?<=(?:i|we) )have(?= \\w+ed| gotten)', { type: 'verb', isPast: true }],
   ['do|does|is|are|am|get|gets|have|done', { type: 'verb' }],
   ['of|among|amongst', { type: 'of' }],
   ['by|in terms of|based on|according to|when it comes to|as far as|(?:for|on|in)(?= (?:likes|comments|saves|shares|views|reach|engagement)\\b)', { type: 'by' }],
-  ['with|use|uses|used|using|featuring|features?|featured|carry|carries|carrying|carried|includes?|including|included|regarding|(?<!(?:what|how) )about|when (?:i|we)|when posted|when the', { type: 'with' }],
+  ['with|use|uses|used|using|featuring|features?|featured|carry|carries|carrying|carried|includes?|including|included|regarding|(?<!(?:what|how) )about|when (?:i|we)|when posted|when the(?= caption)', { type: 'with' }],
   ['and', { type: 'and' }],
   ['or|nor', { type: 'or' }],
   ['to', { type: 'to' }],
   ['my|mine|our|ours|her|his|i|we', { type: 'mine' }],
   ['people|accounts|users|viewers|everyone', { type: 'people' }],
-  ['(?:what|how) about|what of|same(?: thing| question| again)?|do (?:the same|that|it)|instead|(?:no )?(?:i )?meant|(?:no )?i mean|^no$|^no(?= just| only| wait| sorry)|nope|nah|make (?:it|that)|switch to|change (?:it |that )?to|likewise|similarly|this time|again|repeat(?: that)?', { type: 'again' }],
-  ['only|just|solely|exclusively|alone|(?:limit|limited|restrict|restricted|narrow|filter|filtered)(?: it| that| this)?(?: down)?(?: to| by)?', { type: 'only' }],
+  ['(?:what|how) about|what of|same(?: thing| question| again)?|do (?:the same|that|it)|instead|make (?:it|that)|switch to|change (?:it |that )?to|likewise|similarly|this time|again|repeat(?: that)?', { type: 'again' }],
+  ['only|just|solely|exclusively|alone|(?:limit|limited|limiting|restrict|restricted|restricting|narrow|narrowing|filter|filtered|filtering|focus|focusing|sticking)(?: it| that| this)?(?: down)?(?: to| by)?', { type: 'only' }],
   ['one', { type: 'one' }],
   ['ones', { type: 'one', isPlural: true }],
   ['it|its|(?:that|this)(?: same| particular)? (?:one|post|reel|photo|pic|carousel|video|vid)|that(?=$| get| got| have| do$| one)|(?:the )?same (?:post|reel|one)', { type: 'that' }],
   ['those|these|them|they|their|(?:that|the same|same) (?:same )?(?:month|week|year|period|time|day|timeframe)', { type: 'those' }],
-  ['ever|(?:of )?all time|lifetime|in history|since (?:i (?:started|began|joined)|the (?:start|beginning)(?! of)|day one)', { type: 'ever' }],
+  ['ever|(?<=^(?:and |what about |how about )?)overall$|(?:of )?all time|lifetime|in history|since (?:i (?:started|began|joined)|the (?:start|beginning)(?! of)|day one)', { type: 'ever' }],
   ['each|respectively|separately|individually', { type: 'each' }],
   ['combined|together|collectively', { type: 'combined' }],
-  ['why|if|unless|will|next|tomorrow|predict|forecast|expect|goal|target|viral|organic|organically|boosted|pinned|deleted|archived|old|older|newer|long|short|longer|shorter|bad|good(?= for| enough|$)(?<=(?:is|that|it|rate|any) good)|different|unique(?! people| accounts| users)|distinct|half|twice|double|above|below|almost|nearly|similar|early|late|consecutive|streak|row|funny|favorite|favourite|exclusivity|usage|bundle|package|discount|explain|plan', { type: 'unsure' }],
+  ['how (?:(?:do|can|could|should|would) (?:i|we|you)|to)(?! compare| stack| know| see| check)|what (?:does|do) \\w+(?: \\w+)? mean|(?:did|have|do) i (?:like|liked|save|saved|comment|commented|reply|replied|view|viewed|watch|watched)|rate (?:my|this)|worth (?:it|posting|doing|making)', { type: 'unsure' }],
+  ['why|boost|if|unless|will|next(?! reel| post| photo| carousel| video)|(?<!(?:post|upload|publish) my )next|tomorrow|predict|forecast|expect|goal|target|viral|organic|organically|boosted|pinned|deleted|archived|old|older|newer|long|short|longer|shorter|bad|good(?= for| enough|$)(?<=(?:is|that|it|rate|any) good)|different|unique(?! people| accounts| users)|distinct|half|twice|double|above|below|almost|nearly|similar|early|late|consecutive|streak|row|funny|favorite|favourite|exclusivity|usage|bundle|package|discount|explain|plan', { type: 'unsure' }],
 ]
 
 export const LEXICON: Entry[] = [...MEASURES, ...POSTS, ...LIMITS, ...ASKS, ...UNITS, ...AUDIENCE, ...CURRENCIES, ...GRAMMAR]

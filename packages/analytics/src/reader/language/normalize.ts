@@ -1,16 +1,18 @@
 import numbered from 'numbered'
+
 import { foldText } from '../../captions.ts'
 
 /** Stands in a clause for each quoted phrase, which is searched for exactly as typed. */
 export const QUOTE = '"'
 
 const SHORTHAND: Record<string, string> = {
-  'what': 'whats|wat|wats|wut|wot|wht|whts|whatre',
+  'what': 'whats|wats|wat|wut|wot|wht|whts|whatre',
   'what did': 'whatd',
   'how': 'hows|hw',
   'how did': 'howd',
   'how many': 'howmany|hm',
   'many': 'mny',
+  'most': 'mostest',
   'who': 'whos',
   'when': 'whens|wen',
   'where': 'wheres',
@@ -42,7 +44,7 @@ const SHORTHAND: Record<string, string> = {
   'were not': 'werent|wasnt',
   'have not': 'havent|hasnt',
   'can not': 'cant|cannot',
-  'people': 'ppl|peeps|folks|persons',
+  'people': 'ppl|peeps|folk|folks|persons|peoples',
   'average': 'avg|ave|avrg|averages',
   'engagement': 'eng|engmt',
   'engagement rate': 'er',
@@ -70,7 +72,8 @@ const SHORTHAND: Record<string, string> = {
 const LONGHAND = new Map(Object.entries(SHORTHAND).flatMap(([full, shorts]) => shorts.split('|').map(short => [short, full])))
 
 const SMALL = 'zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen|eighteen|nineteen|twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety'
-const NUMBER_WORDS = new RegExp(`\\b(?:a (?=hundred|thousand|million))?(?:${SMALL}|hundred|thousand|million)(?: (?:${SMALL}|hundred|thousand|million|point)\\b|(?<=hundred|thousand) and(?= (?:${SMALL})\\b(?! hundred| thousand)))*\\b`, 'g')
+const LARGE = 'hundred|thousand|million'
+const NUMBER_WORDS = new RegExp(`\\b(?:${SMALL}|(?:a )?(?:${LARGE}))\\b(?: (?:${SMALL}|${LARGE}|point)\\b|(?<=hundred|thousand) and(?= (?:${SMALL})\\b(?! hundred| thousand)))*`, 'g')
 const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth'.split(' ')
 const ORDINAL_WORDS = new RegExp(`\\b(?:(twenty|thirty) )?(${ORDINALS.join('|')}|thirtieth)\\b`, 'g')
 const MULTIPLES: Record<string, number> = { k: 1e3, thousand: 1e3, grand: 1e3, m: 1e6, mil: 1e6, million: 1e6 }
@@ -106,17 +109,18 @@ const REWRITES: Rewrite[] = [
   [/(?<![a-z])\$|\bus\$/g, ' usd '],
   [/[%<>&+€£¥]/g, sign => ` ${{ '%': 'percent', '<': 'under', '>': 'over', '€': 'eur', '£': 'gbp', '¥': 'jpy' }[sign] ?? 'and'} `],
   [/(?<!\d)\/|\/(?!\d)/g, ' or '],
-  [/(?<!@[\w.]{0,30})\.(?!\d)|\.(?!\w)|:(?!\d\d)|[,;!?()\n—。、]| [-–]+ /g, ' | '],
+  [/(?<!@[\w.]{0,30})\.(?!\d)|\.\B|:(?!\d\d)|[,;!?()\n—。、]| [-–]+ /g, ' | '],
   [/[^\p{L}\p{M}\p{N}#@_|"/:.]+|\uFE0F/gu, ' '],
   [/(?<![#@]\S*)([a-z])\1{2,}/g, '$1$1'],
   [/\b(top|last|past|bottom)(?=\d)/g, '$1 '],
-  [/(?<![#@]\S*)\b(\d+) ?(d|w|wks?|mos?|h|hrs?|days?|weeks?|months?)\b(?<! w)/g, (_, count, unit) => `${count} ${{ d: 'days', w: 'weeks', m: 'months', h: 'hours' }[unit[0]!]}`],
+  [/(?<![#@]\S*)\b(\d+) ?([dwh]|wks?|mos?|hrs?|days?|weeks?|months?)\b(?<! w)/g, (_, count, unit) => `${count} ${{ d: 'days', w: 'weeks', m: 'months', h: 'hours' }[unit[0]!]}`],
   [/(?<=^| )[a-z][a-z4]*(?= |$)/g, word => LONGHAND.get(word) ?? word],
   [/(?<![#@]\S*)\b(\d+(?:\.\d+)?) ?(k|m|mil|thousand|grand|million)\b/g, (_, size, multiple) => `${Math.round(Number(size) * MULTIPLES[multiple]!)}`],
   [ORDINAL_WORDS, (_, tens, word) => `${(tens ? numbered.parse(tens) : 0) + (ORDINALS.indexOf(word) + 1 || 30)}th`],
   [/\b(\d+)(?:st|nd|rd)\b/g, '$1th'],
   [NUMBER_WORDS, words => words === 'one' ? words : `${numbered.parse(words.replace(/^(?:a )?(?=hundred|thousand|million)/, 'one '))}`],
   [/\b(\d+(?:\.\d+)?|one) k\b/g, (_, size) => `${Math.round((Number(size) || 1) * 1000)}`],
+  [/ (?:question mark|full stop|exclamation (?:mark|point)|comma)\b/g, ' | '],
   [/\bper cent\b/g, 'percent'],
   [/\bhash tag/g, 'hashtag'],
 ]
@@ -130,7 +134,7 @@ export interface NormalText {
 /** Brings the many ways of typing the same thing to one. */
 export function normalize(typed: string): NormalText {
   const quotes: string[] = []
-  const unquoted = foldText(typed.replaceAll(/(?<=[a-z%] )US\b(?! ?(?:dollar|\$))/g, 'usa'))
+  const unquoted = foldText(typed)
     .replaceAll(/["“”«「『]([^"“”»」』]{1,100})["“”»」』]|(?<![\p{L}\p{N}])'([^']{1,100})'(?![\p{L}\p{N}])|["“”]/gu, (_, double?: string, single?: string) => {
       const quote = (double ?? single)?.replace(/[,.?]$/, '').trim()
       return quote && quotes.push(quote) ? ` ${QUOTE} ` : ' '

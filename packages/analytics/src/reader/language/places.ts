@@ -1,9 +1,11 @@
+import { once, range, startCase } from 'es-toolkit'
+
 import type { Account } from '../../account.ts'
-import { once, range } from 'es-toolkit'
 import { countryName, foldPlace } from '../../formulas/audience.ts'
+import { nearMiss } from './spelling.ts'
 
 const NICKNAMES: Record<string, string> = {
-  'US': 'usa|america|american|americans|the states|the us|united states of america|stateside|in us|from us|us based',
+  'US': 'us|usa|america|american|americans|the states|united states of america|stateside',
   'GB': 'uk|britain|great britain|british|brits',
   'CA': 'canadian|canadians',
   'AU': 'australian|australians|aussie|aussies|oz|aus',
@@ -27,7 +29,7 @@ const NICKNAMES: Record<string, string> = {
 }
 
 function plainName(place: string): string {
-  return foldPlace(place).replaceAll(/[^\p{L}]+/gu, ' ').trim()
+  return foldPlace(place).replaceAll(/\P{L}+/gu, ' ').trim()
 }
 
 const knownPlaces = once(() => {
@@ -52,6 +54,12 @@ export function placeAt(words: string[], account: Account): { place: string, len
       return { place, length }
   }
   return null
+}
+
+/** A misspelt place, or else the word itself: a city that Instagram does not list for this account. */
+export function likelyPlace(word: string, account: Account): string {
+  const places = new Map([...cityNames(account.demographics?.cities ?? []), ...knownPlaces()])
+  return places.get(nearMiss(word, places.keys()) ?? '') ?? startCase(word)
 }
 
 const namesOfCities = new WeakMap<object, Map<string, string>>()

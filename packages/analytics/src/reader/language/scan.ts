@@ -1,14 +1,17 @@
-import type { Account } from '../../account.ts'
-import type { Entry } from './lexicon.ts'
-import type { Calendar } from './times.ts'
-import type { Meaning, Token } from './tokens.ts'
 import { once } from 'es-toolkit'
-import { FILLER_PHRASES, FILLER_WORDS } from './fillers.ts'
+
+import type { Account } from '../../account.ts'
+import { ADVICE, WRITING } from '../intents.ts'
+import { MISSING } from '../unavailable.ts'
+import { FILLER_PHRASES, FILLER_WORDS, POSSIBLE_TOPICS } from './fillers.ts'
+import type { Entry } from './lexicon.ts'
 import { LEXICON } from './lexicon.ts'
 import { QUOTE } from './normalize.ts'
 import { placeAt } from './places.ts'
-import { nearMiss } from './spelling.ts'
+import { isEnglish, nearMiss } from './spelling.ts'
+import type { Calendar } from './times.ts'
 import { TIMES } from './times.ts'
+import type { Meaning, Token } from './tokens.ts'
 import { isAnyOf } from './tokens.ts'
 import { hashtagAt, isTopic, searchWord, termToken } from './topics.ts'
 
@@ -21,16 +24,31 @@ export interface Scanning extends Calendar {
 const FILLERS = new Set(FILLER_WORDS)
 const FILLER: Meaning = { type: 'unknown' }
 const ENTRIES: Entry<Calendar>[] = [...FILLER_PHRASES.map((phrase): Entry => [phrase, FILLER]), ...TIMES, ...LEXICON]
-const matchers = once(() => ENTRIES.map(([pattern, meaning]) => ({ pattern: new RegExp(`(?:${pattern})(?= |$)`, 'y'), meaning })))
+
+/** A regular expression takes its first alternative that fits, so "most often" must come before "most". */
+function longestFirst(pattern: string): string {
+  const alternatives = ['']
+  let depth = 0
+  for (const character of pattern) {
+    depth += Number(character === '(') - Number(character === ')')
+    alternatives.push(character === '|' && depth === 0 ? '' : alternatives.pop() + character)
+  }
+  const reach = (alternative: string): number => alternative.replaceAll(/\(\?<?[=!][^)]*\)/g, '').split(' ').length
+  return alternatives.sort((a, b) => reach(b) - reach(a)).join('|')
+}
+
+// A meaning that is a function reads numbered groups, so its alternatives keep their order.
+const matchers = once(() => ENTRIES.map(([pattern, meaning]) => ({ pattern: new RegExp(`(?:${typeof meaning === 'function' ? pattern : longestFirst(pattern)})(?= |$)`, 'y'), meaning })))
 
 /** Every word of the tables, those that carry meaning first. */
 const vocabulary = once(() => {
-  const written = [...LEXICON, ...TIMES].flatMap(([pattern]) => pattern.replaceAll(/\\./g, ' ').match(/[a-z]{2,}\??/g) ?? [])
+  const patterns = [...[...LEXICON, ...TIMES].map(([pattern]) => pattern), ...[WRITING, ADVICE, ...MISSING.map(({ pattern }) => pattern)].map(({ source }) => source), ...FILLER_PHRASES]
+  const written = patterns.flatMap(pattern => pattern.replaceAll(/\\./g, ' ').match(/[a-z]{2,}\??/g) ?? [])
   return new Set([...written.flatMap(word => word.endsWith('?') ? [word.slice(0, -1), word.slice(0, -2)] : [word]), ...FILLER_WORDS])
 })
 
 /** Words that follow "mention" or "hashtag" without being what is searched for. */
-const NOT_A_TERM = /^(?:the|a|an|of|my|any|either|both|in|on|at|it|that|them|this|i|is|are|was|do|does|did|and|or|not|with|to|for|per|words?|phrase|term|keyword|hashtags?|tag|versus|gets?|got|has|have|should|works?|by|["#].*)$/
+const NOT_A_TERM = /^(?:the|a|an|of|my|any|either|neither|both|in|on|at|it|that|them|this|i|is|are|was|do|does|did|and|or|not|with|to|for|per|words?|phrase|term|keyword|hashtags?|tag|versus|gets?|got|has|have|should|works?|by|["#].*)$/
 
 interface Match {
   /** Null for filler. */
@@ -65,8 +83,9 @@ function tableMatch(text: string, offset: number, calendar: Calendar): Match | n
 }
 
 /** What a question says to search for, which may be a word of the vocabulary: "posts that mention Sunday". */
-function announcedTerm(typed: string[], before: Token | undefined, account: Account): Match | null {
+function announcedTerm(typed: string[], earlier: Token[], account: Account): Match | null {
   const [word = ''] = typed
+  const before = earlier.at(earlier.at(-1)?.text === 'neither' ? -2 : -1)
   if (NOT_A_TERM.test(word))
     return null
   if (before?.type === 'hashtag' && !before.text.endsWith('s')) {
@@ -89,17 +108,26 @@ function literalMatch(word: string, scanning: Scanning): Match | null {
   return word.startsWith('#') ? { token: termToken(word), length: 1 } : null
 }
 
+/** A word that no pattern took: nothing if it is filler, and otherwise unknown. */
+function looseWord(typed: string[], spelled: string[], index: number, account: Account): Token | null {
+  const [before = '', word = '', after = ''] = [spelled[index - 1], spelled[index], spelled[index + 1]]
+  const isDescribing = POSSIBLE_TOPICS.has(word) && /^(?:my|many|best|top|worst|last)$/.test(before) && /^(?:post|reel|photo|carousel|video)s?$/.test(after) && isTopic(word, account)
+  if (FILLERS.has(word) && !isDescribing)
+    return null
+  return { type: 'unknown', text: typed[index]!, isName: !isEnglish(word) && /^(?:in|from|about|and|or|versus)?$/.test(before) }
+}
+
 /** Turns one clause into tokens. `typed` and `spelled` are its words before and after `respell`. */
 export function scan(typed: string[], spelled: string[], scanning: Scanning): Token[] {
   const text = spelled.join(' ')
   const tokens: Token[] = []
   for (let index = 0, offset = 0; index < spelled.length;) {
     const word = spelled[index]!
-    const known = literalMatch(word, scanning) ?? announcedTerm(typed.slice(index, index + 5), tokens.at(-1), scanning.account) ?? tableMatch(text, offset, scanning)
+    const known = literalMatch(word, scanning) ?? (typed.slice(Math.max(0, index - 2), index).includes('in') && tokens.at(-1)?.text !== typed[index - 1] ? null : announcedTerm(typed.slice(index, index + 5), tokens, scanning.account)) ?? tableMatch(text, offset, scanning)
     const place = known?.token?.type === 'term' ? null : placeAt(typed.slice(index, index + 4), scanning.account)
     const { token, length }: Match = place && place.length > (known?.length ?? 0)
       ? { token: { type: 'place', text: typed.slice(index, index + place.length).join(' '), segment: { places: [place.place] } }, length: place.length }
-      : known ?? { token: FILLERS.has(word) ? null : { type: 'unknown', text: typed[index]! }, length: 1 }
+      : known ?? { token: looseWord(typed, spelled, index, scanning.account), length: 1 }
     if (token)
       tokens.push(token)
     offset += spelled.slice(index, index + length).join(' ').length + 1

@@ -25,7 +25,7 @@ export function nearMiss(word: string, candidates: Iterable<string>): string | u
   if (!/^[a-z]{3,20}$/.test(word) || isEnglish(word))
     return undefined
   const allowed = word.length >= 8 ? 2 : 1
-  const near = [...candidates].filter(candidate => candidate.length > 3 && Math.abs(candidate.length - word.length) <= allowed && (candidate[0] === word[0] || word.length > 5))
+  const near = [...candidates].filter(candidate => candidate.length > 3 && Math.abs(candidate.length - word.length) <= allowed && (candidate[0] === word[0] || (word.length > 5 && candidate.length === word.length)))
   const best = minBy(near, candidate => slips(word, candidate))
   return best !== undefined && slips(word, best) <= allowed ? best : undefined
 }

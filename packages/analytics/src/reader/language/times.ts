@@ -1,11 +1,12 @@
+import { en } from 'chrono-node'
+import { range } from 'es-toolkit'
+
 import type { CalendarUnit, DaySpan } from '../../calendar.ts'
+import { dateOf, dayOf, MONTHS, spanAround, toIsoDate, WEEKDAYS } from '../../calendar.ts'
+import { weekdayOf } from '../../local-time.ts'
 import type { Period } from '../../query/schema.ts'
 import type { Entry } from './lexicon.ts'
 import type { Meaning } from './tokens.ts'
-import { en } from 'chrono-node'
-import { range } from 'es-toolkit'
-import { dateOf, dayOf, MONTHS, spanAround, toIsoDate, WEEKDAYS } from '../../calendar.ts'
-import { weekdayOf } from '../../local-time.ts'
 
 export interface Calendar {
   today: number
@@ -26,6 +27,7 @@ const EXACT_CLOCK = '(?=\\d{1,2}(?::00| ?[ap]m)|noon|midday|midnight)'
 const DAYS_IN = { hour: 1 / 24, day: 1, week: 7, fortnight: 14, month: 30, quarter: 90, year: 365 }
 const PARTS_OF_DAY: Record<string, [number, number]> = { morning: [5, 12], lunchtime: [11, 14], afternoon: [12, 17], evening: [17, 22], night: [21, 5] }
 const NORTHERN_SEASON_STARTS: Record<string, number> = { spring: 3, summer: 6, autumn: 9, fall: 9, winter: 12 }
+const HOLIDAYS: Record<string, [month: number, date: number]> = { 'christmas eve': [12, 24], 'christmas day': [12, 25], 'new year eve': [12, 31], 'new year day': [1, 1] }
 const SOUTHERN_ZONES = /^(?:Australia|Pacific\/Auckland|Africa\/Johannesburg|America\/(?:Argentina|Buenos_Aires|Sao_Paulo|Santiago|Montevideo|Lima|Asuncion))/
 
 export function spanPeriod({ first, last }: DaySpan): Period {
@@ -76,12 +78,10 @@ function numericDate([text, a, b]: string[], calendar: Calendar): Meaning | null
   return writtenDays(text!, text!, undefined, calendar, isDayFirst ? en.GB : en.casual)
 }
 
-function countedBack([, count = '1', unit]: string[], { today }: Calendar): Meaning | null {
-  const size = { 'one': 1, 'a': 1, 'couple': 2, 'couple of': 2 }[count] ?? Number(count)
-  const { year, month, date } = dateOf(today)
-  const monthsBack = { month: size, quarter: size * 3, year: size * 12 }[unit!] ?? 0
+function countedBack([, count = '1', unit]: string[]): Meaning | null {
+  const size = { 'one': 1, 'couple': 2, 'couple of': 2 }[count] ?? Number(count)
   const each = DAYS_IN[unit as keyof typeof DAYS_IN]
-  const lastDays = monthsBack > 1 ? today - Math.min(dayOf(year, month - monthsBack, date), dayOf(year, month - monthsBack + 1, 0)) : size * each
+  const lastDays = unit === 'month' && size % 12 === 0 ? size / 12 * DAYS_IN.year : size * each
   return lastDays > 0 && lastDays <= 36_500 ? period({ lastDays }, { value: each }) : null
 }
 
@@ -116,12 +116,14 @@ export const TIMES: Entry<Calendar>[] = [
   [`(?:last|past|previous|preceding|prior|trailing|recent|latest|most recent) (\\d+|one|couple of|couple) (hour|day|week|month|quarter|year)s?`, countedBack],
   [`(?:past|(?:in|over|during|within|for|across) the last|last(?= fortnight)) (?:(one) )?(day|week|fortnight|month|year)s?(?! of)`, countedBack],
   [`(\\d+) (day|week|month)s?(?! ago| before| prior| old)`, countedBack],
-  ['(?:last|past) half (?:a )?year', (_, calendar) => countedBack(['', '6', 'month'], calendar)],
+  ['(?:last|past) half (?:a )?year', countedBack(['', '6', 'month'])!],
+  [`(?<=on )(christmas (?:day|eve)|new years? (?:day|eve))${YEAR}`, ([, name, year], calendar) => yearly(value => spanAround(dayOf(value, ...HOLIDAYS[name!.replace('years', 'year')]!), 'day'), year, calendar)],
+  [`since (\\d+) (day|week|month)s?(?! ago)`, countedBack],
   ['recently|lately|of late', period({ lastDays: 30 })],
   [`(this|current|last|previous|prior) (?:calendar |full )?${UNIT}s?(?! of ${MONTH}| of 20)`, calendarUnit],
   ['(?:(week|month|year) to date)|(ytd|mtd)', ([, unit, short], calendar) => calendarUnit(['', 'this', unit ?? (short === 'ytd' ? 'year' : 'month')], calendar)],
   [`since (?:the )?(?:start|beginning) of (?:the|this) ${UNIT}`, ([, unit], calendar) => calendarUnit(['', 'this', unit!], calendar)],
-  [`(\\d{1,3}|a|one) ${UNIT}s? (?:ago|back)`, ([, count, unit], { today }) => fixed(spanAround(today, unit as CalendarUnit, -(Number(count) || 1)))],
+  [`(\\d{1,3}|a|one) ${UNIT}s? (?:ago|back)`, ([, count, unit], { today }) => ({ ...fixed(spanAround(today, unit as CalendarUnit, -(Number(count) || 1))), daysAgo: (Number(count) || 1) * DAYS_IN[unit as CalendarUnit] })],
   [`${UNIT} before (?:last|yesterday)`, ([, unit], { today }) => fixed(spanAround(today, unit as CalendarUnit, -2))],
   [`(?:(\\d+) )?(?:day|week|month|quarter|year|period|one|post)s? (?:before|prior|earlier)(?: that| it| them| those| to that)?(?=$| and| or| versus)|(\\d+) before(?: that| them| those)?$|before that|(?:previous|prior) (?:period|one)`, ([text, count, bare]) => ({ type: 'earlier', value: Number(count ?? bare) || undefined, code: /day|week|month|quarter|year/.exec(text!)?.[0] })],
   [`(?:last|this past|this) (${WEEKDAY})`, ([, name], { today }) => fixed(spanAround(latestWeekday(weekdayIndex(name!) + 1, today - 1), 'day'))],
@@ -129,7 +131,14 @@ export const TIMES: Entry<Calendar>[] = [
     const first = latestWeekday(6, which === 'last' ? today - 2 : today)
     return fixed({ first, last: first + 1 })
   }],
-  [`(?:month of )?(${MONTH})${YEAR}`, ([, name, year], calendar) => yearly(months(monthNumber(name!), 1), year, calendar)],
+  [`(?:month of )?(${MONTH})(?: month)?${YEAR}`, ([, name, year], calendar) => yearly(months(monthNumber(name!), 1), year, calendar)],
+  [`(1th|2th|last|final) (?:(\\d+) )?(half|weeks?|days) of (${MONTH})${YEAR}`, ([, end, count = '1', unit, name, year], calendar) => yearly((value) => {
+    const { first, last } = months(monthNumber(name!), 1)(value)
+    const length = Math.min(unit === 'half' ? 15 : Number(count) * (unit === 'days' ? 1 : 7), 28)
+    if (end === '2th')
+      return { first: first + length, last: unit === 'half' ? last : first + length * 2 - 1 }
+    return end === '1th' ? { first, last: first + length - 1 } : { first: last - length + 1, last }
+  }, year, calendar)],
   [`(?:last|this past) (${MONTH})`, ([, name], calendar) => {
     const { year, month } = dateOf(calendar.today)
     return yearly(months(monthNumber(name!), 1), `${monthNumber(name!) < month ? year : year - 1}`, calendar)

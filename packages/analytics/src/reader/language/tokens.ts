@@ -35,11 +35,15 @@ export interface Meaning {
   code?: string
   /** The days that a date covers in a given year, with that year if the text gave it. */
   date?: { inYear: (year: number) => DaySpan, year?: number }
+  /** For "two weeks ago", which can also be where a period starts. */
+  daysAgo?: number
   isPlural?: boolean
   /** "best" and "better" judge results; "most" and "more" count something. */
   isQuality?: boolean
   isPast?: boolean
   isNegated?: boolean
+  /** An unknown word that stands where the name of a place could. */
+  isName?: boolean
 }
 
 export interface Token extends Meaning {

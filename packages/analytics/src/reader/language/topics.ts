@@ -1,6 +1,6 @@
 import type { Account } from '../../account.ts'
-import type { Token } from './tokens.ts'
 import { nearMiss } from './spelling.ts'
+import type { Token } from './tokens.ts'
 
 // Finds the caption words and hashtags in a question. They can be any words at all, so their place in the sentence decides.
 

@@ -1,8 +1,9 @@
+import { groupBy, uniq } from 'es-toolkit'
+
 import type { Currency, Deliverable } from '../../formulas/price.ts'
+import { isCalendarUnit } from '../../query/groups.ts'
 import type { Query, Segment } from '../../query/schema.ts'
 import type { Token } from '../language/tokens.ts'
-import { groupBy, uniq } from 'es-toolkit'
-import { isCalendarUnit } from '../../query/groups.ts'
 import { allOf, firstOf, has, shapeOf, TRAITS, without } from '../language/tokens.ts'
 import { distinct, toFilter } from './conditions.ts'
 import { extentOf } from './post-questions.ts'
@@ -25,7 +26,9 @@ export function readPrice(tokens: Token[]): Query[] | null {
   const named = allOf(tokens, 'format', 'story')
   const items = uniq((named.length > 0 && !/post (?:and|or|versus) |(?:and|or|versus) post /.test(shapeOf(tokens)) ? named : allOf(tokens, 'format', 'story', 'post')).map(deliverableOf))
   const isAboutThePast = allOf(tokens, 'verb').some(({ text }) => text === 'did')
-  if (currencies.length > 1 || isAboutThePast || allOf(tokens, 'number').some(({ value }) => value !== 1) || named.some(({ isNegated }) => isNegated) || (items.length > 1 && has(tokens, 'combined', 'statistic')))
+  // Words about the brand or the job do not change the price, but "my bounce rate" is no price at all.
+  const isPlainlyPricing = allOf(tokens, 'price').some(({ text }) => /^(?:charg|quote|fee|ask|invoice|bill)/.test(text))
+  if (currencies.length > 1 || (has(tokens, 'unknown') && !isPlainlyPricing) || isAboutThePast || allOf(tokens, 'number').some(({ value }) => value !== 1) || named.some(({ isNegated }) => isNegated) || (items.length > 1 && has(tokens, 'combined', 'statistic')))
     return null
   return (items.length > 0 ? items : [undefined]).map(deliverable => ({ ask: 'price', deliverable, currency: currencies[0] }))
 }
@@ -55,12 +58,14 @@ function segmentsOf(tokens: Token[]): Segment[] | null {
 export function readAudience(tokens: Token[]): Query[] | null {
   const segments = segmentsOf(tokens)
   const extent = extentOf(tokens)
-  const units = audienceUnits(tokens)
+  const everyUnit = audienceUnits(tokens)
+  const units = everyUnit.filter(({ text }) => text !== 'where' || !everyUnit.some(({ unit }) => unit === 'city'))
   const asCount = has(tokens, 'many') && !has(tokens, 'percent') ? true : undefined
   // "What share of my female followers are under 25?" has another denominator than the rest.
   const isShareOfPart = /(?:percent of |^of )(?:mine )?(?:gender|age|place) (?:\w+ )*verb (?:\w+ )*(?:gender|age|place) /.test(shapeOf(without(tokens, 'wh'))) && !asCount
   const isAverage = allOf(tokens, 'statistic').some(({ statistic }) => statistic !== 'total')
-  if (!segments || !extent || isShareOfPart || units.length < allOf(tokens, 'unit').length || (isAverage && segments.length > 0) || has(tokens, 'not'))
+  const alsoAsksCount = /(?:followers many|many followers) (?:verb |mine )*and |and (?:mine )?followers many /.test(shapeOf(tokens))
+  if (!segments || !extent || alsoAsksCount || isShareOfPart || everyUnit.length < allOf(tokens, 'unit').length || (isAverage && segments.length > 0) || has(tokens, 'not'))
     return null
   const open = uniq(units.map(({ unit }) => unit as Query['groupBy'])).filter(unit => !has(tokens, unit === 'age' || unit === 'gender' ? unit : 'place'))
   if (open.length === 0)
@@ -74,13 +79,15 @@ export function readAudience(tokens: Token[]): Query[] | null {
 
 export function readGrowth(tokens: Token[]): Query[] | null {
   const periods = distinct(allOf(tokens, 'period'))
-  const unit = firstOf(tokens, 'unit')?.unit as Query['groupBy']
+  const unit = firstOf(tokens, 'unit')?.unit as Query['groupBy'] ?? (has(tokens, 'when') && has(tokens, 'order') ? 'week' : undefined)
   const extent = extentOf(tokens)
   const contrast = has(tokens, 'percent', 'price') ? 'percent' : firstOf(tokens, 'contrast')?.contrast
   if (!extent || periods.some(({ isNegated }) => isNegated) || (!unit && (extent.limit || (extent.order && periods.length < 2))))
     return null
   if (periods.length > 1 && isComparing(tokens))
     return [{ ask: 'growth', compare: periods.slice(0, 7).map(({ filter }) => filter!), contrast }]
+  if (has(tokens, 'versus') && periods.length === 1 && !periods[0]!.daysAgo)
+    return null
   const filter = has(tokens, 'ever') && periods.length === 0 ? { period: {} } : toFilter(periods)
   if (unit && has(tokens, 'each') && has(tokens, 'statistic') && (unit === 'day' || unit === 'week' || unit === 'month'))
     return filter && [{ ask: 'growth', filter, per: unit }]
@@ -95,7 +102,7 @@ export function readFollowers(tokens: Token[]): Query[] | null {
   const periods = allOf(tokens, 'period').filter(({ filter }) => filter!.period?.calendar !== 'today')
   const filter = toFilter(periods)
   // "How many did I have 30 days ago" names a day; "in the last 30 days" does not.
-  if (!filter || (filter.period && (filter.period.lastDays || !(filter.period.to ?? filter.period.calendar))) || (has(tokens, 'wh') && firstOf(tokens, 'wh')!.text === 'which'))
+  if (!filter || (filter.period && (filter.period.lastDays || !(filter.period.to ?? filter.period.calendar))) || /^wh (?:verb )?(?:mine )?followers verb /.test(shapeOf(tokens)) || firstOf(tokens, 'wh')?.text === 'which')
     return null
   return uniq(allOf(tokens, 'followers', 'following', 'audience').map(({ type }) => type === 'following' ? type : 'followers')).map(ask => ({ ask, ...ask === 'followers' && { filter } }))
 }

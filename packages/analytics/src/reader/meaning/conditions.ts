@@ -1,10 +1,11 @@
-import type { Bound, Filter, Period } from '../../query/schema.ts'
-import type { Token } from '../language/tokens.ts'
 import { mediaTypeSchema } from '@iaa/contracts'
 import { difference, intersection, isEqual, range, union, uniqWith } from 'es-toolkit'
+
 import { WEEKDAYS } from '../../calendar.ts'
+import type { Bound, Filter, Period } from '../../query/schema.ts'
 import { mergeFilters } from '../../query/select.ts'
-import { CONDITIONS, has, isAnyOf, TRAITS } from '../language/tokens.ts'
+import type { Token } from '../language/tokens.ts'
+import { allOf, CONDITIONS, has, isAnyOf, shapeOf, TRAITS, without } from '../language/tokens.ts'
 
 const OPPOSITES: Partial<Record<Bound['is'], Bound['is']>> = { 'over': 'at most', 'under': 'at least', 'at least': 'under', 'at most': 'over' }
 const EVERY = { formats: mediaTypeSchema.options, weekdays: WEEKDAYS, hours: range(24) }
@@ -38,9 +39,24 @@ function countBound(token: Token, is: Bound['is']): Token {
   return { type: 'bound', text: token.text, filter: { bounds: [{ metric: token.metric ?? 'hashtags', is, value: 0 }] } }
 }
 
+/** "With and without #x" names its condition once for both sides. */
+function spellOutBothSides(tokens: Token[]): Token[] {
+  const [pair] = /(?<=^| )(?:with|verb) (?:and|or|versus) (?:verb |post |one |those )*not (?:with |mention )?term /.exec(shapeOf(tokens)) ?? []
+  const [term, other] = allOf(tokens, 'term')
+  return pair && !other ? tokens.toSpliced(tokens.slice(0, tokens.indexOf(term!)).findLastIndex(token => isAnyOf(token, ['and', 'or', 'versus'])), 0, term!) : tokens
+}
+
+/** In "November, I mean December", what follows the correction replaces its own kind before it. */
+export function applyCorrections(tokens: Token[]): Token[] {
+  const at = tokens.findLastIndex(({ type, text }) => type === 'again' && /mean|wait|sorry|rather|scratch|correction/.test(text))
+  const replaced = allOf(tokens.slice(at + 1), ...CONDITIONS, ...TRAITS, 'metric', 'order', 'statistic', 'number').map(({ type }) => type)
+  const earlier = tokens.slice(0, Math.max(0, at))
+  return has(earlier, ...replaced) ? [...without(earlier, ...replaced), ...tokens.slice(at + 1)] : tokens
+}
+
 /** Gives each "not" to the conditions that follow it. One that has none stays, for "with #x or without". */
 export function applyNegations(tokens: Token[]): Token[] {
-  const result = [...tokens]
+  const result = [...spellOutBothSides(tokens)]
   for (let index = result.length - 1; index >= 0; index--) {
     const word = result[index]!
     if (word.type === 'hashtag' && result[index - 1]?.type === 'with' && word.text.endsWith('s') && !has(result.slice(Math.max(0, index - 4), index), 'not'))
@@ -60,8 +76,10 @@ export function applyNegations(tokens: Token[]): Token[] {
       result.splice(index, 1)
     }
     else if (isAnyOf(target, [...CONDITIONS, ...TRAITS])) {
-      for (; result[at]?.type === target!.type && !result[at]!.isNegated; at += isAnyOf(result[at + 1], ['or', 'and']) && !has(result, 'comparative') ? 2 : 1)
-        result[at] = negate(result[at]!)
+      // It covers a list ("not reels, photos or videos"), but not a correction ("not reels, photos") or a comparison.
+      const [list = ''] = new RegExp(`^(?:(?:${target!.type} )+(?:or|and) (?:mine )?)*${target!.type} `).exec(shapeOf(result.slice(at))) ?? []
+      const length = has(result, 'comparative') ? 1 : list.split(' ').length - 1
+      result.splice(at, length, ...result.slice(at, at + length).map(token => token.type === target!.type && !token.isNegated ? negate(token) : token))
       result.splice(index, 1)
     }
     else if (result[at - 1]?.type === 'caption' && !has(result, 'term')) {

@@ -1,128 +1,38 @@
-import type { Filter, Query } from '../../query/schema.ts'
+import { omit } from 'es-toolkit'
+
+import type { Query } from '../../query/schema.ts'
+import { likelyPlace } from '../language/places.ts'
 import type { Token } from '../language/tokens.ts'
-import type { QuestionContext, Situation } from './situation.ts'
-import type { Subject } from './subjects.ts'
-import { isUndefined, omit, omitBy } from 'es-toolkit'
-import { mergeFilters } from '../../query/select.ts'
-import { allOf, CONDITIONS, firstOf, GLUE, has, TRAITS, without } from '../language/tokens.ts'
+import { allOf, firstOf, GLUE, has, shapeOf, TRAITS, without } from '../language/tokens.ts'
 import { termToken, topicOf } from '../language/topics.ts'
 import { audienceUnits, readAudience, readGrowth, readPrice } from './account-questions.ts'
-import { toFilter } from './conditions.ts'
-import { extentOf, metricsIn, readPostQuestion, statisticsIn } from './post-questions.ts'
+import { changed, leansBack, revisePostQuery } from './post-follow-ups.ts'
+import { extentOf } from './post-questions.ts'
+import type { QuestionContext, Situation } from './situation.ts'
+import type { Subject } from './subjects.ts'
 import { accountsFor, SUBJECTS } from './subjects.ts'
 
 const POSTS = SUBJECTS.at(-1)!
-const STATISTICS: Query['ask'][] = ['total', 'mean', 'median']
-
-function changed(query: Query, changes: Partial<Query>): Query {
-  return { ...query, ...omitBy(changes, value => isUndefined(value) || (Array.isArray(value) && value.length === 0)) }
-}
 
 /** Fills in what only the last question can: the unit of "the last 60", and "brioche" after "focaccia". */
 export function completeTokens(tokens: Token[], { previous, account }: Situation): Token[] {
   const { filter } = previous?.query ?? {}
-  const isShort = without(tokens, ...GLUE).length === 1
-  return tokens.map((token) => {
+  const isShort = without(tokens, ...GLUE, 'is').length === 1
+  const isAboutPlaces = has(tokens, 'followers', 'audience') ? has(tokens, 'percent') || /many of /.test(shapeOf(tokens)) : isShort && previous?.query.segments?.[0]?.places
+  const isNewLimit = isShort && filter?.bounds?.length === 1 && has(tokens, 'number')
+  return (isNewLimit ? without(tokens, 'is') : tokens).map((token) => {
+    if (token.isName && isAboutPlaces)
+      return { type: 'place', text: token.text, segment: { places: [likelyPlace(token.text, account)] } }
+    if (isNewLimit && token.type === 'number')
+      return { type: 'bound', text: token.text, filter: { bounds: [{ ...filter.bounds![0]!, value: token.value!, is: firstOf(tokens, 'is')?.is ?? filter.bounds![0]!.is }] } }
     const count = token.type === 'position' || (token.type === 'number' && previous?.query.ask !== 'rank') ? token.value : undefined
     if (isShort && count && count <= 1000 && filter?.period?.lastDays && !has(tokens, 'one'))
       return { type: 'period', text: token.text, value: previous!.unitDays, filter: { period: { lastDays: count * (previous!.unitDays ?? 1) } } }
     if (isShort && count && Number.isInteger(count) && count <= 1e6 && token.type === 'number' && filter?.last)
       return { ...token, type: 'position', filter: { last: count } }
-    if (isShort && filter?.bounds?.length === 1 && token.type === 'number')
-      return { type: 'bound', text: token.text, filter: { bounds: [{ ...filter.bounds[0]!, value: token.value! }] } }
     const topic = isShort && token.type === 'unknown' && filter?.mentions && topicOf(token.text, account)
     return topic ? termToken(topic) : token
   })
-}
-
-/** The last filter with this question's conditions: they narrow "those", and otherwise replace their own kind. */
-function reviseFilter(before: Filter, added: Filter, tokens: Token[]): Filter {
-  const narrows = has(tokens, 'those', 'only')
-  const dropped: (keyof Filter)[] = [
-    ...!narrows && (added.mentions || added.mentionsAny) ? ['mentions', 'mentionsAny', 'without'] as const : [],
-    ...added.without?.some(term => before.mentions?.includes(term)) ? ['mentions'] as const : [],
-    ...!narrows && added.bounds ? ['bounds'] as const : [],
-    ...has(tokens, 'ever') ? ['period', 'exceptPeriod', 'last', 'first', 'skip'] as const : [],
-    ...added.last || added.first || (added.period && !narrows && (before.last ?? 0) > 1) ? ['last', 'first', 'skip'] as const : [],
-    ...(added.last ?? 0) > 1 && !narrows ? ['period'] as const : [],
-    ...has(tokens, 'post') && !has(tokens, 'format', 'those') && (tokens.length < 5 || has(tokens, 'order', 'many')) && !has(tokens, 'per', 'term', 'weekdays', 'period') ? ['formats'] as const : [],
-  ]
-  return mergeFilters(omit(before, dropped), added)
-}
-
-function aboutNamedPosts(tokens: Token[], { postIds, query }: QuestionContext): Query | null {
-  const place = firstOf(tokens, 'ordinal')?.value ?? (firstOf(tokens, 'position')?.filter?.first === 1 ? 1 : undefined)
-  const chosen = place ? postIds.slice(place - 1, place) : postIds
-  const isAnswerable = without(tokens, ...GLUE, 'metric', 'many', 'when', 'posted', 'doing', 'unit', 'post', 'sinceLast', ...place ? ['ordinal', 'position'] as const : [], 'statistic').length === 0
-  if (chosen.length === 0 || !isAnswerable || (chosen.length > 1 && has(tokens, 'that')))
-    return null
-  const metrics = metricsIn(tokens)
-  return { ask: chosen.length > 1 ? statisticsIn(tokens)[0] ?? 'list' : 'list', filter: { postIds: chosen }, metrics: metrics.length === 0 && has(tokens, 'many') ? query.metrics : metrics }
-}
-
-/** A new ask about the same posts, or the same ask with something changed. */
-function revisePostQuery(tokens: Token[], context: QuestionContext): Query | null {
-  const { query: before, postIds } = context
-  const namesPosts = (before.ask === 'rank' || before.ask === 'list') && postIds.length > 0
-  const pointsAtOne = !has(tokens, 'order', 'again') && (has(tokens, 'that') || (has(tokens, 'many', 'when') && !has(tokens, 'statistic', 'those', ...CONDITIONS, 'post') && postIds.length === 1))
-  const picksByPlace = postIds.length > 1 && has(tokens, 'one') && (has(tokens, 'ordinal') || firstOf(tokens, 'position')?.filter?.first === 1)
-  if (namesPosts && !has(tokens, 'only', 'not') && (picksByPlace || (pointsAtOne && !has(tokens, 'versus', ...CONDITIONS))))
-    return aboutNamedPosts(tokens, context)
-  const conditions = allOf(tokens, ...CONDITIONS)
-  const added = toFilter(conditions, has(tokens, 'or'))
-  const extent = extentOf(tokens)
-  if (!added || !extent || has(tokens, 'rest') || (has(tokens, 'not') && !before.filter?.mentions))
-    return null
-  const isAboutWinners = before.ask === 'rank' && postIds.length > 1 && has(tokens, 'those')
-  const isAboutPosition = has(tokens, 'those') && before.filter?.last && conditions.length > 0
-  const kept = isAboutWinners ? { postIds } : before.filter ?? {}
-  const filter = has(tokens, 'not') ? { ...omit(kept, ['mentions']), ...added, without: kept.mentions } : reviseFilter(isAboutPosition ? {} : kept, added, tokens)
-  const changesSide = before.compare?.some(side => Object.keys(side).some(key => key in added))
-  const base: Query = { ...before, filter, among: isAboutPosition ? kept : before.among, compare: changesSide ? undefined : before.compare }
-  if (before.ask === 'share' && added.period && before.among?.period)
-    Object.assign(base, { filter: omit(filter, ['period']), among: { ...before.among, period: added.period } })
-  return reviseAsk(tokens, base, extent, before)
-}
-
-function reviseAsk(tokens: Token[], base: Query, extent: Pick<Query, 'order' | 'limit' | 'place'>, before: Query): Query | null {
-  const metrics = metricsIn(tokens)
-  const [statistic] = statisticsIn(tokens)
-  const inherited = metrics.length > 0 ? metrics : before.metrics ?? (before.ask === 'engagementRate' ? ['engagementRate' as const] : undefined)
-  const scope = { filter: base.filter, among: base.among }
-  if (has(tokens, 'versus', 'comparative', 'contrast')) {
-    const added = toFilter(allOf(tokens, ...CONDITIONS))!
-    const keys = Object.keys(added) as (keyof Filter)[]
-    const earlier = omitBy(before.filter ?? {}, (_, key) => !keys.includes(key))
-    const isComparable = keys.length === 1 && keys[0]! in earlier && allOf(tokens, ...CONDITIONS).length === 1 && [...STATISTICS, 'count', 'engagementRate'].includes(before.ask)
-    return isComparable ? changed({ ...before, filter: omit(before.filter!, keys), compare: [earlier, added] }, { metrics }) : null
-  }
-  if (has(tokens, 'unit', 'percent', 'trend', 'often', 'gap', 'ratio', 'growth', 'when', 'sinceLast') || firstOf(tokens, 'per')?.unit) {
-    const borrowed: Token[] = metrics.length === 0 && !has(tokens, 'percent', 'posted', 'often', 'gap') ? (inherited ?? []).slice(0, 1).map(metric => ({ type: 'metric', text: '', metric })) : []
-    const isShare = has(tokens, 'percent') && before.ask === 'count'
-    const own = isShare ? null : readPostQuestion([...without(tokens, ...CONDITIONS), ...borrowed, { type: 'post', text: '', isPlural: true }])
-    const isNarrowed = has(tokens, ...CONDITIONS)
-    return isShare ? (isNarrowed ? { ask: 'share', among: before.filter, filter: toFilter(allOf(tokens, ...CONDITIONS))! } : null) : own && { ...own, ...STATISTICS.includes(before.ask) && own.groupBy && !statistic && own.ask !== 'count' && { ask: before.ask }, ...scope }
-  }
-  if (has(tokens, 'order') || extent.limit || extent.place) {
-    if (before.groupBy)
-      return changed({ ...base, place: undefined }, { ...extent, metrics, ask: statistic })
-    const ranked = metrics.length > 0 || before.ask === 'rank' || !firstOf(tokens, 'order')?.isQuality ? inherited : undefined
-    const isUnclear = statistic || before.compare || metrics.length > 1 || (before.ask !== 'rank' && !has(tokens, 'order')) || (!ranked?.length && !firstOf(tokens, 'order')?.isQuality)
-    const keepsLimit = before.ask === 'rank' && !extent.place && !allOf(tokens, 'one', 'post').some(noun => !noun.isPlural) && !has(tokens, 'those')
-    return isUnclear ? null : changed({ ask: 'rank', ...scope, ...before.ask === 'rank' && { order: before.order }, limit: keepsLimit ? before.limit : undefined }, { ...extent, metrics: ranked?.slice(0, 1) })
-  }
-  if (has(tokens, 'many') && metrics.length === 0 && !statistic && (has(tokens, 'those', 'post', 'format', 'posted', 'bound', 'term') || before.ask === 'count'))
-    return { ask: 'count', ...scope, compare: base.compare }
-  if (statistic || has(tokens, 'per')) {
-    const isUnmeasured = !inherited?.length && ['count', 'frequency', 'share'].includes(before.ask)
-    const isOne = base.filter?.last === 1 || base.filter?.postIds?.length === 1
-    return isUnmeasured ? (statistic === 'total' ? { ask: 'count', ...scope } : null) : { ask: statistic ?? 'mean', metrics: inherited, ...scope, ...isOne && { filter: omit(base.filter!, ['last', 'postIds']) }, compare: base.compare, groupBy: base.groupBy }
-  }
-  if (metrics.length > 0 && !['rank', 'list', 'trend', ...STATISTICS].includes(before.ask))
-    return has(tokens, 'many', 'those') && before.ask === 'count' ? { ask: 'total', metrics, ...scope } : null
-  if (before.ask === 'count' && !has(tokens, ...CONDITIONS, 'ever', 'not', 'post') && has(tokens, 'those', 'one'))
-    return { ask: 'list', ...scope }
-  return has(tokens, 'metric', 'ever', 'not', 'post', ...CONDITIONS) ? changed(base, { metrics }) : null
 }
 
 function reviseAudience(tokens: Token[], before: Query): Query[] | null {
@@ -148,21 +58,6 @@ function reviseGrowth(tokens: Token[], before: Query): Query[] | null {
   const unit: Token[] = before.groupBy && !has(tokens, 'unit', 'per') ? [{ type: 'unit', text: '', unit: before.groupBy }] : []
   const [own] = readGrowth([...earlier, ...unit, ...tokens]) ?? []
   return own ? [{ ...own, per: own.per ?? (own.groupBy ? undefined : before.per), contrast: own.contrast ?? before.contrast, order: own.order ?? before.order }] : null
-}
-
-/** Whether a question about posts leans on the one before it. */
-function leansBack(tokens: Token[]): boolean {
-  const hasNoun = has(tokens, 'post', 'format', 'posted')
-  const asksOwn = has(tokens, 'order', 'statistic', 'many', 'often', 'gap', 'percent', 'trend', 'sinceLast', 'doing', 'when') || (has(tokens, 'metric') && hasNoun) || (has(tokens, 'versus', 'comparative') && allOf(tokens, ...CONDITIONS).length > 1)
-  const isOwnRate = metricsIn(tokens).includes('engagementRate') && !has(tokens, 'order', 'that', 'those', 'by', 'again')
-  if (isOwnRate || (has(tokens, 'versus', 'comparative') && allOf(tokens, ...CONDITIONS).length > 1 && has(tokens, 'metric')))
-    return false
-  if (!asksOwn && !(has(tokens, 'wh') && has(tokens, 'position')))
-    return true
-  const isSelfContained = hasNoun || (has(tokens, 'mine') && has(tokens, 'metric', 'unit', 'doing')) || has(tokens, 'often') || (has(tokens, 'unit') && has(tokens, 'wh'))
-  const isPointing = has(tokens, 'that', 'those') && !has(tokens.slice(0, tokens.indexOf(firstOf(tokens, 'that', 'those')!)), 'post', 'format')
-  const continues = has(tokens.slice(0, 2), 'and', 'again') && (!has(tokens, 'wh', 'many') || !has(tokens, 'period', 'term', 'weekdays', 'position', 'bound'))
-  return !isSelfContained || isPointing || (continues && !has(tokens, 'position')) || (has(tokens, 'again') && !has(tokens, 'wh', 'many'))
 }
 
 /** The reading of a question that leans on the last one: undefined if it does not, and null if it does but is unclear. */

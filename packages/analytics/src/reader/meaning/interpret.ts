@@ -1,13 +1,14 @@
-import type { Query } from '../../query/schema.ts'
-import type { Token } from '../language/tokens.ts'
-import type { Situation } from './situation.ts'
 import { isPlainObject, isUndefined, omitBy } from 'es-toolkit'
+
+import type { Query } from '../../query/schema.ts'
 import { querySchema } from '../../query/schema.ts'
+import type { Token } from '../language/tokens.ts'
 import { allOf, CONDITIONS, firstOf, GLUE, has, without } from '../language/tokens.ts'
-import { applyNegations } from './conditions.ts'
+import { applyCorrections, applyNegations } from './conditions.ts'
 import { completeTokens, readFollowUp } from './follow-ups.ts'
 import { settle } from './post-questions.ts'
 import { resolveEarlier } from './scope.ts'
+import type { Situation } from './situation.ts'
 import { accountsFor, SUBJECTS } from './subjects.ts'
 
 function isBlank(value: unknown): boolean {
@@ -21,7 +22,7 @@ function checked(queries: Query[] | null | undefined): Query[] | null {
 }
 
 function prepare(tokens: Token[], situation: Situation): Token[] {
-  return settle(applyNegations(resolveEarlier(completeTokens(tokens, situation), situation)))
+  return settle(applyNegations(resolveEarlier(completeTokens(applyCorrections(tokens), situation), situation)))
 }
 
 /** The queries that a question asks for, or null unless every token of it is accounted for. */
@@ -33,9 +34,10 @@ export function interpret(question: Token[], situation: Situation): Query[] | nu
     return checked(followUp)
   const pointer = firstOf(tokens, 'that', 'those')
   const pointsAtNothing = pointer && subject === SUBJECTS.at(-1) && !has(tokens, 'post', 'posted', ...CONDITIONS) && !has(tokens, 'mine')
+  const namesUnknownPosts = /^(?:those|these)$/.test(pointer?.text ?? '') && !has(tokens.slice(0, tokens.indexOf(pointer!)), 'post', ...CONDITIONS) && subject === SUBJECTS.at(-1) && !has(tokens, 'term', 'bound', 'versus')
   const namesUnknownPost = pointer?.type === 'that' && pointer.text.includes(' ') && !has(tokens, 'order', 'position', 'price', 'period', 'term')
   const searchesForNothing = has(tokens, 'mention') && !has(tokens, 'term')
-  return accountsFor(subject, tokens) && !pointsAtNothing && !namesUnknownPost && !searchesForNothing ? checked(subject.read(tokens)) : null
+  return accountsFor(subject, tokens) && !pointsAtNothing && !namesUnknownPost && !namesUnknownPosts && !searchesForNothing ? checked(subject.read(tokens)) : null
 }
 
 const MOST_GUESSES = 4

@@ -1,8 +1,9 @@
-import type { Metric, Query } from '../../query/schema.ts'
-import type { Token } from '../language/tokens.ts'
 import { uniq } from 'es-toolkit'
+
 import { isCalendarUnit, isPostGrouping } from '../../query/groups.ts'
+import type { Metric, Query } from '../../query/schema.ts'
 import { MOST_POSTS_SHOWN } from '../../query/schema.ts'
+import type { Token } from '../language/tokens.ts'
 import { allOf, CONDITIONS, firstOf, has, isAnyOf, shapeOf, without } from '../language/tokens.ts'
 import { comparisonScope, isComparing, singleScope } from './scope.ts'
 
@@ -23,6 +24,9 @@ export function settle(tokens: Token[]): Token[] {
       return []
     if (token.type === 'position' && token.value === undefined && allOf(tokens.slice(tokens.indexOf(token)), 'post', 'format')[0]?.isPlural)
       return [{ ...token, value: DEFAULT_RECENT, filter: token.filter!.first ? { first: DEFAULT_RECENT } : { last: DEFAULT_RECENT } }]
+    // "The video with more views" has nothing to compare with, so it means the most.
+    if (token.type === 'comparative' && (has(tokens, 'wh', 'number') || tokens[0] === token) && has(tokens, 'post', 'format', 'unit') && !has(tokens, 'versus', 'or', 'rest', 'not', 'order', 'contrast') && allOf(tokens, 'format').length < 2)
+      return [{ ...token, type: 'order', order: /^(?:less|fewer|lower|worse|weaker|slower)/.test(token.text) ? 'lowest' : 'highest' }]
     if (token.type === 'order' && token.metric)
       return [token, { type: 'metric', text: token.text, metric: token.metric }]
     // "How many times", "at the time" and "the day" count nothing.
@@ -70,7 +74,8 @@ export function extentOf(tokens: Token[]): Pick<Query, 'order' | 'limit' | 'plac
 function rankQuery(tokens: Token[]): Query | null {
   const metrics = rankMetrics(tokens)
   const extent = extentOf(tokens)
-  if (!metrics || !extent || statisticsIn(tokens).some(name => name !== 'total') || has(tokens, 'per', 'percent'))
+  const hasOnlyOne = has(tokens, 'position') && (firstOf(tokens, 'position')!.value ?? 1) === 1
+  if (!metrics || !extent || hasOnlyOne || statisticsIn(tokens).some(name => name !== 'total') || has(tokens, 'per', 'percent'))
     return null
   const noun = tokens.find((token, index) => isAnyOf(token, ['post', 'format', 'one']) && !token.isNegated && !has(tokens.slice(Math.max(0, index - 3), index), 'of', 'position') && tokens.slice(0, index).some(other => isAnyOf(other, ['wh', 'order'])))
   const isAddingUp = has(tokens, 'statistic', 'combined') && (extent.limit ?? 1) > 1 && metrics.length > 0 && tokens.indexOf(firstOf(tokens, 'statistic', 'combined')!) < tokens.indexOf(firstOf(tokens, 'order')!)
@@ -121,7 +126,7 @@ function measureQuery(tokens: Token[], metrics: Metric[]): Query | null {
   const nouns = allOf(tokens, 'post', 'format')
   const [statistic] = statisticsIn(tokens)
   const position = firstOf(tokens, 'position')
-  if (/many (?:of )?(?:mine )?(?:(?:period|term|weekdays|position) )*(?:post|format) (?!metric )/.test(shapeOf(tokens)) && nouns[0]!.isPlural)
+  if (/(?<!metric )many (?:of )?(?:mine )?(?:(?:period|term|weekdays|position) )*(?:post|format) (?!metric )/.test(shapeOf(tokens)) && nouns[0]!.isPlural)
     return null
   if (per?.unit)
     return { ask: 'total', metrics, per: per.unit as Query['per'] }
@@ -158,7 +163,7 @@ function postsQuery(tokens: Token[]): Query | null {
     return position && (position.value ?? 1) === 1 ? null : { ask: 'count' }
   if (has(tokens, 'doing') && !position && !(allOf(tokens, 'post', 'format').some(noun => !noun.isPlural) && has(tokens, 'period', 'term')))
     return has(tokens, 'format', 'term', 'weekdays', 'hours') ? { ask: 'mean' } : { ask: 'summary' }
-  return has(tokens, 'post', 'posted', 'format', 'position') && has(tokens, ...CONDITIONS) ? { ask: 'list' } : null
+  return has(tokens, 'post', 'posted', 'format', 'position') && (has(without(tokens, 'format'), ...CONDITIONS) || firstOf(tokens, 'format')?.isPlural) ? { ask: 'list' } : null
 }
 
 function chooseQuery(tokens: Token[], isCompared: boolean): Query | null {
@@ -173,7 +178,9 @@ function chooseQuery(tokens: Token[], isCompared: boolean): Query | null {
     return isPlain ? ratioQuery(tokens) : null
   if (isCompared)
     return comparisonQuery(tokens)
-  if (units.length > 0 && !(has(tokens, 'position') && (firstOf(tokens, 'position')!.value ?? 1) === 1))
+  if (units.length > 0 && has(tokens, 'position') && (firstOf(tokens, 'position')!.value ?? 1) === 1)
+    return has(tokens, 'wh', 'when') && isPlain && units.every(({ unit }) => unit !== 'hashtag') ? { ask: 'list', metrics } : null
+  if (units.length > 0)
     return groupQuery(tokens, units)
   if (has(tokens, 'trend', 'growth'))
     return isPlain && metrics.length <= 1 && !has(tokens, 'order', 'many', 'posted') && has(tokens, 'metric', 'post', 'format') ? { ask: 'trend', metrics } : null

@@ -1,13 +1,14 @@
-import type { CalendarUnit } from '../../calendar.ts'
-import type { Filter, Period, Query } from '../../query/schema.ts'
-import type { Token } from '../language/tokens.ts'
-import type { Situation } from './situation.ts'
 import { groupBy, isEqual, partition } from 'es-toolkit'
+
+import type { CalendarUnit } from '../../calendar.ts'
 import { spanAround } from '../../calendar.ts'
 import { resolvePeriod } from '../../query/periods.ts'
+import type { Filter, Period, Query } from '../../query/schema.ts'
 import { spanPeriod } from '../language/times.ts'
+import type { Token } from '../language/tokens.ts'
 import { allOf, CONDITIONS, firstOf, has, isAnyOf, shapeOf, without } from '../language/tokens.ts'
 import { complement, distinct, toFilter } from './conditions.ts'
+import type { Situation } from './situation.ts'
 
 /** Which posts a question is about. */
 export type Scope = Pick<Query, 'filter' | 'among' | 'compare'>
@@ -69,6 +70,8 @@ function againstTheRest(tokens: Token[], conditions: Token[]): Scope | null {
 
 export function comparisonScope(tokens: Token[]): Scope | null {
   const conditions = distinct(allOf(tokens, ...CONDITIONS))
+  if (conditions.some(({ daysAgo, filter }) => daysAgo && filter?.period?.lastDays))
+    return null
   const [varying, shared] = partition(Object.values(groupBy(conditions, ({ type }) => type)), same => same.length > 1)
   if (!varying[0])
     return againstTheRest(tokens, conditions)

@@ -1,6 +1,7 @@
+import { uniq } from 'es-toolkit'
+
 import type { Query } from '../../query/schema.ts'
 import type { Token, TokenType } from '../language/tokens.ts'
-import { uniq } from 'es-toolkit'
 import { allOf, CONDITIONS, firstOf, GLUE, has, shapeOf, TRAITS, without } from '../language/tokens.ts'
 import { audienceUnits, readAudience, readBestTimes, readFollowers, readGrowth, readPrice } from './account-questions.ts'
 import { readPostQuestion, statisticsIn } from './post-questions.ts'
@@ -15,6 +16,9 @@ export interface Subject {
 
 /** "My best and worst" and "the mean and median" are two questions about the same posts. */
 function readPostQuestions(tokens: Token[]): Query[] | null {
+  const rankings = tokens.filter((token, index) => token.type === 'metric' && tokens[index - 1]?.type === 'order')
+  if (uniq(rankings.map(({ metric }) => metric)).length > 1)
+    return null
   const orders = uniq(allOf(tokens, 'order').map(({ order }) => order))
   const statistics = statisticsIn(tokens)
   if ((orders.length > 1 && !/order (?:number |metric |post |format )*(?:and|versus) (?:mine |number )*order /.test(shapeOf(tokens))) || (orders.length > 1 && (allOf(tokens, 'format').length > 1 || allOf(tokens, 'metric').length > 1)) || (statistics.length > 1 && (allOf(tokens, 'metric').length > 1 || !has(tokens, 'and', 'versus'))))
@@ -32,7 +36,7 @@ function isAboutBestTimes(tokens: Token[]): boolean {
   const isAboutTime = has(tokens, 'when') || (units.length > 0 && units.every(unit => ['time', 'hour', 'day', 'weekday'].includes(unit!)))
   const isJudged = has(tokens, 'should') || firstOf(tokens, 'order')?.isQuality === true || /^when to posted $/.test(shapeOf(tokens))
   const isAboutOnePost = /order (?:metric )?(?:post|format) /.test(shapeOf(tokens))
-  const isPlanning = has(tokens, 'should', 'when') || /to posted |posted unit /.test(shapeOf(tokens)) || units.includes('time')
+  const isPlanning = has(tokens, 'should', 'when') || /to posted |posted unit |order posted /.test(shapeOf(tokens)) || units.includes('time') || uniq(units).length > 1
   const isMeasuredOtherwise = has(tokens, 'statistic') || (has(tokens, 'metric') && !has(tokens, 'should', 'when', 'to'))
   return isAboutTime && isJudged && isPlanning && !isAboutOnePost && !isMeasuredOtherwise && !has(tokens, 'growth')
 }
