@@ -5,7 +5,7 @@ import { endInstagramAccess } from '@iaa/driver/instagram'
 import { expect, screenshot, test } from './support/fixtures.ts'
 
 async function runNow({ api }, kind) {
-  const { id } = (await api('/automations')).items.find(automation => automation.kind === kind)
+  const { id } = (await api('/automations')).builtIn.find(automation => automation.kind === kind)
   await api(`/automations/${id}/run`, { method: 'POST', body: { requestId: randomUUID() } })
 }
 

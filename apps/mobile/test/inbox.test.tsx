@@ -8,7 +8,7 @@ const DENIED = { granted: false, canAskAgain: false }
 
 /** Runs the daily briefing now, and waits for its inbox item. */
 async function receiveBriefing({ api }) {
-  const briefing = (await api('/automations')).items.find(automation => automation.kind === 'briefing')
+  const briefing = (await api('/automations')).builtIn.find(automation => automation.kind === 'briefing')
   await api(`/automations/${briefing.id}/run`, { method: 'POST', body: { requestId: crypto.randomUUID() } })
   return waitFor(async () => {
     const [item] = (await api('/inbox')).items

@@ -41,7 +41,6 @@ async function rewrite({ account, model, write }: ToolContext, reading: BioReadi
     task: TASK,
     request: `Write my new bio${voice?.language ? ` in ${voice.language.name}` : ''}, in under 120 characters.`,
     material: { 'current bio': current, 'subjects of my posts': voice?.nicheWords ?? [], 'my hashtags': voice?.usualHashtags ?? [] },
-    maxTokens: 300,
     temperature: 0.6,
   })
   return adoptBio(text, current, reading)

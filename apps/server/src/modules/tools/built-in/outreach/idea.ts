@@ -33,7 +33,6 @@ export async function writeIdea({ account, write }: ToolContext, brand: string, 
     task: TASK,
     request: `The brand is ${brand}. My offer: ${offer}\nDescribe one ${formatFor(account, offer)} idea in one sentence.`,
     material: { 'my bio': account.profile.biography, 'subjects of my posts': measureVoice(account)?.nicheWords ?? [], ...example && { 'a post of mine': excerptOf(example) } },
-    maxTokens: 300,
     temperature: 0.7,
   })
   const sentences = (splitOptions(text)[0] ?? '').replaceAll('’', '\'').replaceAll(/ ?#\S+/g, '').split(/\n+|(?<=[.!?]) (?=\p{Lu})/u).map(sentence => sentence.trim().replace(/^(?:my |one |the )?(?:\w+ )?idea: /i, ''))
