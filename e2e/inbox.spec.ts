@@ -24,7 +24,7 @@ test('items arrive while the Inbox is open, and are read one by one or all at on
   await creator.api('/ig/refresh', { method: 'POST', ignoreResponseError: true })
   await expect(page.getByText('3 unread')).toBeVisible()
 
-  await unread.last().click()
+  await page.getByRole('button', { name: /^Unread: .*briefing/i }).click()
   await expect(page.getByRole('heading', { name: 'Briefing', exact: true })).toBeVisible()
   await screenshot(page, 'inbox-item')
   await page.getByRole('button', { name: 'Back' }).click()
@@ -33,7 +33,7 @@ test('items arrive while the Inbox is open, and are read one by one or all at on
 
   await page.getByRole('button', { name: 'Mark all read' }).click()
   await expect(unread).toHaveCount(0)
-  await page.getByRole('button', { name: /^Read/ }).last().click()
+  await page.getByRole('button', { name: /^Read: .*briefing/i }).click()
   await page.getByRole('button', { name: 'Mark unread' }).click()
   await expect(page.getByText('1 unread')).toBeVisible()
 

@@ -16,15 +16,11 @@ const EXAMPLES = 3
 const EXAMPLE_LENGTH = 400
 const MOST_CALLS = 2
 
-const TASK = `Write Instagram captions as the creator, in the first person, for a new post. Copy the style of their old captions, never their words or facts.
-Invent no facts, prices, names or places. Write three different captions: one that opens with a hook, one that tells a little story, one that asks a question.
-Reply in exactly this form, and add nothing:
-Option 1:
-(caption)
-Option 2:
-(caption)
-Option 3:
-(caption)`
+const TASK = `You write Instagram captions as the creator, in the first person. Follow the style of their old captions, never their words or facts.
+Invent no facts, prices, names or places.`
+
+// A small model follows what it read last, so the form of the reply goes after the data.
+const FORM = `Make them different: a hook, a little story, and a question. Write only the captions, starting each with "Option 1:", "Option 2:" or "Option 3:".`
 
 interface Commission {
   topic: string
@@ -44,16 +40,15 @@ async function writeCaptions({ write }: ToolContext, { topic, tone, voice, examp
     const { text, isCut } = await write({
       account: null,
       task: TASK,
-      request: `Write 3 new captions${voice?.language ? ` in ${voice.language.name}` : ''}, ${tone.manner}, about this topic: ${topic}`,
+      request: `My new post is about: ${topic}\n\nWrite 3 new Instagram captions for it${voice?.language ? ` in ${voice.language.name}` : ''}, ${tone.manner}. ${FORM}`,
       material: {
-        ...voice && { 'my style': describeVoice(voice).filter(({ title }) => title !== 'Subjects').map(({ title, detail }) => `${title}: ${detail}`) },
+        ...voice && { 'my style': describeVoice(voice).filter(({ title }) => title !== 'Subjects').map(({ title, detail }) => `${title}: ${detail}`).join('. ') },
         'my old captions': old.map(caption => fitWithin(bodyOf(caption), EXAMPLE_LENGTH)),
       },
       temperature: 0.8,
     })
-    const options = splitOptions(text)
     // The last option of a reply that hit the cap stops in mid-sentence.
-    const fresh = (isCut ? options.slice(0, -1) : options)
+    const fresh = splitOptions(text).slice(0, isCut ? -1 : undefined)
       .filter(option => !isUsed(option) && !option.includes('[unverified]'))
       .map(option => finishCaption(withoutBorrowedLines(option, old, voice), topic, voice))
       .filter(caption => /\p{L}/u.test(bodyOf(caption)) && !isUsed(caption) && !isOnlySignOff(caption))

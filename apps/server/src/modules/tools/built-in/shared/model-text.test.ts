@@ -9,6 +9,7 @@ it.each([
   ['numbers', '1. “first one”\n2) second one\n3. third one'],
   ['quoted lines', '"first one"\n"second one"\n"third one"'],
   ['bullets', '- first one\n- second one\n- third one'],
+  ['an echo of the prompt', '<data name="quoted">\nmy style: "brief"\n</data>\n<data name="quoted">\nOption 1:\n<span>first one\\n</span>\nOption 2: second one\nOption 3: third one'],
   ['fenced JSON', '```json\n{"captions": [{"text": "first one"}, {"text": "second one"}, {"text": "third one"}]}\n```'],
 ])('reads options set out with %s', (_, reply) => {
   expect(splitOptions(reply)).toEqual(['first one', 'second one', 'third one'])
