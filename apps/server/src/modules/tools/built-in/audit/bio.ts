@@ -16,12 +16,11 @@ const JOBS: Record<keyof BioReading, { name: string, advice: string }> = {
 const CONTACT_BLANK = '📩 [your email]'
 const ADDRESSES = /\S*@\S+|https?:\S+|www\.\S+/g
 
-const TASK = `Rewrite an Instagram bio. Write two short lines: what the account is about, then what followers get.
-Use only facts from the data. Add no email address, link, hashtag or number. Reply with the two lines and nothing else.`
+const TASK = 'You write Instagram bios. Use only facts from the data. Add no email address, link, hashtag or number.'
 
 /** The model's lines that fit, with the creator's own contact line or a blank for one. Null if it made up an address or nothing fits. */
 function adoptBio(reply: string, current: string, reading: BioReading): string | null {
-  const written = splitOptions(reply)[0] ?? ''
+  const written = (splitOptions(reply)[0] ?? '').replace(/^(?:new )?bio:\s*["“]?|["”]$/gi, '')
   if (written.includes('[unverified]') || written.match(ADDRESSES)?.some(address => !current.includes(address)))
     return null
   const ownContact = current.split('\n').filter(line => line.match(ADDRESSES)?.some(address => !written.includes(address)))
@@ -39,8 +38,8 @@ async function rewrite({ account, model, write }: ToolContext, reading: BioReadi
   const { text } = await write({
     account: null,
     task: TASK,
-    request: `Write my new bio${voice?.language ? ` in ${voice.language.name}` : ''}, in under 120 characters.`,
-    material: { 'current bio': current, 'subjects of my posts': voice?.nicheWords ?? [], 'my hashtags': voice?.usualHashtags ?? [] },
+    request: `Write a new Instagram bio for me${voice?.language ? ` in ${voice.language.name}` : ''}, in under 20 words: first what I post about, then what followers get. Write only the bio, starting with "Bio:".`,
+    material: { 'current bio': current, 'subjects of my posts': voice?.nicheWords.join(', ') ?? '' },
     temperature: 0.6,
   })
   return adoptBio(text, current, reading)

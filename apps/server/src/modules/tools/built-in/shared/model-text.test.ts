@@ -5,6 +5,7 @@ import { splitOptions } from './model-text.ts'
 it.each([
   ['labels', 'Option 1:\nfirst one\n\nOption 2:\nsecond one\n\nOption 3: third one'],
   ['bold labels and chatter', 'Sure! Here are three captions:\n\n**Caption 1 (hook):** "first one"\n\n**Caption 2:** "second one"\n\n### Caption 3\nthird one\n\nLet me know if you want more!'],
+  ['quotation marks left open', 'Option 1: "first one\nOption 2: "second one\nOption 3: "third one'],
   ['rules', 'first one\n---\nsecond one\n---\nthird one'],
   ['numbers', '1. “first one”\n2) second one\n3. third one'],
   ['quoted lines', '"first one"\n"second one"\n"third one"'],
