@@ -1,3 +1,6 @@
+import { buyPlan } from '@iaa/driver/billing'
+import { runTool } from '@iaa/driver/tools'
+
 import { expect, openFromMenu, screenshot, test } from './support/fixtures.ts'
 
 const currentPlan = (page, name) => page.getByRole('heading', { name, exact: true })
@@ -22,6 +25,17 @@ test('acceptance 6: buying Pro unlocks custom automations', async ({ page, signI
   await expect(page.getByRole('progressbar', { name: 'Automation runs' })).toHaveAttribute('aria-valuemax', '100')
   await expect(page.getByText(/^Renews on /)).toBeVisible()
   await screenshot(page, 'plan-pro')
+})
+
+test('an action that the server refused carries on after the upgrade', async ({ page, signInAs }) => {
+  const creator = await signInAs({ plan: 'pro' })
+  const run = await runTool(creator, 'post-performance')
+  await buyPlan(creator, 'free')
+  await page.goto(`/tools/history/${run.id}`)
+  await page.getByRole('button', { name: 'Regenerate' }).click()
+  await page.getByRole('button', { name: 'Upgrade to Pro' }).click()
+  await expect.poll(async () => (await creator.api('/tool-runs')).items.map(({ status }) => status)).toEqual(['done', 'done'])
+  await expect(page.getByRole('dialog')).toHaveCount(0)
 })
 
 test('a cancelled or failed purchase leaves the plan unchanged', async ({ page, signInAs }) => {

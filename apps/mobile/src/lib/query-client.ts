@@ -6,6 +6,7 @@ import { MutationCache, QueryClient } from '@tanstack/react-query'
 
 import { showToast } from '@/lib/toast'
 
+import { openPaywall } from './paywall'
 import { onSessionEnd } from './session'
 
 declare module '@tanstack/react-query' {
@@ -21,8 +22,11 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
   mutationCache: new MutationCache({
-    onError: (error, _variables, _context, { options, meta }) => {
-      const isHandled = options.onError || meta?.showsOwnError || error.paywall || error.code === 'signed_out'
+    onError: (error, variables, _context, mutation) => {
+      // After an upgrade the refused action is sent again, unless its own handler names another way to carry on. A second failure comes back here.
+      if (error.paywall)
+        openPaywall(error.paywall, () => void mutation.execute(variables).catch(() => {}))
+      const isHandled = mutation.options.onError || mutation.meta?.showsOwnError || error.paywall || error.code === 'signed_out'
       if (!isHandled)
         showToast(error.message)
     },
