@@ -7,7 +7,6 @@ import { useEffect, useEffectEvent } from 'react'
 
 import { getInboxItemOptions } from '@/api/@tanstack/react-query.gen'
 import { Button, IconButton, Page, QueryState } from '@/components'
-import { ReportAction } from '@/features/report/ReportAction'
 import { useIsOnline } from '@/lib/connectivity'
 import { goBack } from '@/lib/navigation'
 
@@ -41,7 +40,7 @@ export function InboxItemScreen(): ReactNode {
         <Button kind="secondary" icon={MessageCircle} label="Ask about this" disabled={!isOnline} onPress={() => router.push({ pathname: '/chat/new', params: { about: 'inboxItem', id } })} />
       )}
     >
-      <QueryState query={query}>{loaded => <InboxItemContent item={loaded} actions={<ReportAction source="inbox" result={loaded.body} />} />}</QueryState>
+      <QueryState query={query}>{loaded => <InboxItemContent item={loaded} />}</QueryState>
     </Page>
   )
 }
