@@ -11,6 +11,8 @@ function forbid(name, from, to) {
 export default {
   forbidden: [
     forbid('no-cycles', {}, { circular: true }),
+    // An import that is not resolved would slip past every other rule.
+    forbid('imports-resolve', {}, { couldNotResolve: true, path: '^(@/|@iaa/|\\.)' }),
     ...MODULES.slice(0, -1).map((module, index) =>
       forbid(`${module}-imports-only-lower-modules`, { path: `${SERVER}/modules/${module}/` }, { path: `${SERVER}/modules/(${MODULES.slice(index + 1).join('|')})/` })),
     forbid('modules-meet-at-their-index', { path: `${SERVER}/modules/([^/]+)/` }, { path: `${SERVER}/modules/`, pathNot: [`${SERVER}/modules/$1/`, `${SERVER}/modules/[^/]+/index\\.ts$`] }),
