@@ -13,12 +13,14 @@ function accountOf(captions, profile = {}) {
   return prepareAccount({ posts, profile: { biography: '', name: null, website: null, ...profile } }, 'UTC')
 }
 
-const potter = profile => accountOf([
-  'the glaze ran all over the shelf again 🔥\n\nsee you at the wheel\n\n#pottery #ad',
-  'mixing glaze from wood ash is slower than you would think 🔥\n\nsee you at the wheel!\n\n#pottery #ad',
-  'every glaze looks grey before the kiln has had its say 🔥\n\nsee you at the wheel\n\n#pottery #mugs',
-  'how to start a bowl with your eyes closed\n\nwhat would you make?',
-], profile)
+function potter(profile) {
+  return accountOf([
+    'the glaze ran all over the shelf again 🔥\n\nsee you at the wheel\n\n#pottery #ad',
+    'mixing glaze from wood ash is slower than you would think 🔥\n\nsee you at the wheel!\n\n#pottery #ad',
+    'every glaze looks grey before the kiln has had its say 🔥\n\nsee you at the wheel\n\n#pottery #mugs',
+    'how to start a bowl with your eyes closed\n\nwhat would you make?',
+  ], profile)
+}
 
 describe('a voice', () => {
   it('is measured from the captions, without their disclosure tags', () => {

@@ -7,6 +7,7 @@ import { useEffect, useEffectEvent } from 'react'
 
 import { getInboxItemOptions } from '@/api/@tanstack/react-query.gen'
 import { Button, IconButton, Page, QueryState } from '@/components'
+import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { useIsOnline } from '@/lib/connectivity'
 import { goBack } from '@/lib/navigation'
 
@@ -40,6 +41,7 @@ export function InboxItemScreen(): ReactNode {
         <Button kind="secondary" icon={MessageCircle} label="Ask about this" disabled={!isOnline} onPress={() => router.push({ pathname: '/chat/new', params: { about: 'inboxItem', id } })} />
       )}
     >
+      {item?.kind === 'notice' && <ReconnectBanner />}
       <QueryState query={query}>{loaded => <InboxItemContent item={loaded} />}</QueryState>
     </Page>
   )

@@ -1,5 +1,5 @@
 import type { BestTimes, Post, Sentence, Slot } from '@iaa/analytics'
-import { answerQuery, beatsChance, BEST_TIMES, bestTimes, countOf, describeLeftOut, figure, FORMAT_NOUNS, formatShortDay, note, rankTest, say, sayAll, selectPosts, slotName } from '@iaa/analytics'
+import { answerQuery, beatsChance, BEST_TIMES, bestTimes, countOf, describeLeftOut, figure, FORMAT_NOUNS, formatShortDay, note, rankTest, say, sayAll, sayCount, selectPosts, slotName } from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
 import { maxBy, uniq } from 'es-toolkit'
 
@@ -15,6 +15,7 @@ function sayConfidence(times: BestTimes): Sentence {
   const [best] = times.top
   if (!best)
     return say`Not very. Your posts are spread over too many hours for any one to prove itself. The test below fixes that.`
+  const highest = times.slots[0]!
   const members = postsIn(best, times)
   const posts = [...times.scores.keys()]
   const z = rankTest([...times.scores.values()])(index => members.includes(posts[index]!))
@@ -28,6 +29,7 @@ function sayConfidence(times: BestTimes): Sentence {
       ? say`Fairly. The ${count} posts on ${slotName(best)} beat your others by more than luck would explain.`
       : say`Treat it as a lead, not a rule. ${slotName(best)} rests on ${count} posts, and there is no clear difference between them and your others yet.`,
     isOneFormat && `All of them are ${FORMAT_NOUNS[format!]}s, so the format may deserve the credit.`,
+    highest !== best && say`${slotName(highest)} scores higher still, but on only ${sayCount(figure(`posts on ${slotName(highest)}`, 'posts', highest.posts), 'post')}, which is too few to rank.`,
   )
 }
 

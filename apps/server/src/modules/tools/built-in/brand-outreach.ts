@@ -55,7 +55,7 @@ export const brandOutreach: ToolDefinition = {
   tier: 'advanced',
   inputs: [
     { key: 'brand', label: 'Brand name', type: 'text', maxLength: 60, placeholder: 'Who you are writing to' },
-    { key: 'offer', label: 'Offer', type: 'text', isLong: true, maxLength: 240, placeholder: 'One reel and three stories about their new range' },
+    { key: 'offer', label: 'Offer', type: 'text', isLong: true, maxLength: 240, placeholder: 'One reel and three stories about the new range' },
   ],
   run,
 }

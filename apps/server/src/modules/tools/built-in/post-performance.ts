@@ -1,5 +1,5 @@
-import type { Account, PeerGroup, Post, Sentence } from '@iaa/analytics'
-import { countOf, DAY_MS, excerptOf, figure, findPeers, FORMAT_NOUNS, formatDateTime, HOUR_MS, METRIC_WORDS, note, ordinalOf, PEERS, postFigure, postsAbout, rankPosts, say, sayAll, sayAmount, SETTLING_DAYS } from '@iaa/analytics'
+import type { Account, Metric, PeerGroup, Post, Sentence } from '@iaa/analytics'
+import { countOf, DAY_MS, excerptOf, figure, findPeers, FORMAT_NOUNS, formatDateTime, HOUR_MS, METRIC_WORDS, note, ordinalOf, PEERS, postFigure, postsAbout, rankPosts, say, sayAll, sayAmount, settledPosts, SETTLING_DAYS } from '@iaa/analytics'
 
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { advise } from './performance/advice.ts'
@@ -8,7 +8,8 @@ import { isTooEarly, judgePost, peerNoun, responseFigures, sayVerdict, sayWhatMo
 import { recentPosts } from './shared/habits.ts'
 import { ANSWER, cards, list, report, section } from './shared/report.ts'
 
-const CARD_METRICS = ['reach', 'saves'] as const
+const ID = 'post-performance'
+const CARD_METRICS: Metric[] = ['reach', 'saves']
 
 function describeComparison(group: PeerGroup, { metric }: Verdict): string {
   const { basis, ageMs, isSameFormat, post } = group
@@ -35,7 +36,7 @@ function withoutPeers(context: ToolContext, post: Post, group: PeerGroup): ToolO
   return report(context, {
     answer: [
       sayAll(own && say`This ${FORMAT_NOUNS[post.mediaType]} has ${sayAmount(own, 'engagement')}.`, `There is no verdict yet: that takes known counts for this post and ${PEERS.fewest} others that are at least ${SETTLING_DAYS} days old.`),
-      cards(account, [post], [...CARD_METRICS]),
+      cards(account, [post], CARD_METRICS),
     ],
     sample: [post],
     detail: [figures.length > 0 && { type: 'figures', figures }],
@@ -60,9 +61,15 @@ function run(context: ToolContext): ToolOutcome {
   const sameSubject = postsAbout(account, excerptOf(post), recentPosts(account)).find(other => post.caption && other !== post && other !== bestPeer)
   const { repeat, change } = advise(account, group, bestPeer, now)
   const figures = responseFigures(group)
+  const [settled] = settledPosts(account.posts, account.syncedAt)
   const comparison = describeComparison(group, verdict)
   return report(context, {
-    answer: [sayVerdict(group, verdict), cards(account, [post], [...CARD_METRICS]), comparison !== '' && note(comparison)],
+    answer: [
+      sayVerdict(group, verdict),
+      cards(account, [post], CARD_METRICS),
+      comparison !== '' && note(comparison),
+      isTooEarly(group, verdict) && settled && { type: 'offer', label: 'Analyze your latest finished post', opens: 'tool', toolId: ID, values: { post: settled.id } },
+    ],
     sample: [post, ...group.peers],
     detail: [
       ...section('Reach or response?', sayWhatMoved(group), figures.length > 0 && { type: 'figures', figures }),
@@ -70,7 +77,7 @@ function run(context: ToolContext): ToolOutcome {
       ...section(
         'Posts to compare it with',
         sayAll(!isTooEarly(group, verdict) && sayOverallRank(account, post, verdict), `Here is the best ${noun} from around that time${sameSubject ? ', then the recent post whose caption is most like it' : ''}.`),
-        cards(account, [bestPeer, sameSubject], [...CARD_METRICS]),
+        cards(account, [bestPeer, sameSubject], CARD_METRICS),
       ),
     ],
     nextStep: isTooEarly(group, verdict)
@@ -85,7 +92,7 @@ function run(context: ToolContext): ToolOutcome {
 }
 
 export const postPerformance: ToolDefinition = {
-  id: 'post-performance',
+  id: ID,
   name: 'Post performance analysis',
   description: 'How a post did against your usual, and what to repeat',
   group: 'analyze',

@@ -53,7 +53,7 @@ function sayCostOfReach(account: Account, { low, high }: PriceRange, deliverable
   if (!reach)
     return say`Not available: Instagram gives no reach for your recent ${deliverable}s.`
   const cost = (label: string, price: number): Figure => figure(`cost per 1,000 reached, ${label}`, 'price', price / reach * 1000, { display: formatMoney(price / reach * 1000, currency, 2) })
-  return say`Brands compare offers on this. Yours comes to ${cost('low', low)}–${cost('high', high)}, since you typically reach ${figure('typical reach', 'reach', Math.round(reach))} accounts (the median of your last ${sayCount(figure('posts with reach', 'posts', counted), deliverable)}).`
+  return say`Brands compare offers on this. Yours comes to ${cost('low', low)}–${cost('high', high)}, since you typically reach ${figure('typical reach', 'reach', Math.round(reach))} accounts (the median of your last ${sayCount(figure('posts with reach', 'posts', counted), deliverable === 'reel' ? 'reel' : 'feed post')}).`
 }
 
 function replyDraft(account: Account, fee: string, deliverable: Deliverable): Part {

@@ -20,7 +20,7 @@ const TASK = 'You write Instagram bios. Use only facts from the data. Add no ema
 
 /** The model's lines that fit, with the creator's own contact line or a blank for one. Null if it made up an address or nothing fits. */
 function adoptBio(reply: string, current: string, reading: BioReading): string | null {
-  const written = (splitOptions(reply)[0] ?? '').replace(/^(?:new )?bio:\s*["“]?|["”]$/gi, '')
+  const written = (splitOptions(reply)[0] ?? '').replace(/^(?:new )?bio:\s*/i, '').replace(/^["“「]([^"”」]*)["”」]$/, '$1')
   if (written.includes('[unverified]') || written.match(ADDRESSES)?.some(address => !current.includes(address)))
     return null
   const ownContact = current.split('\n').filter(line => line.match(ADDRESSES)?.some(address => !written.includes(address)))

@@ -52,7 +52,7 @@ const checkWinningFormat: Check = ({ account, findings }) => {
   const [winner] = formatResults(account)
   const finding = findings.find(({ id }) => id.startsWith(`works:format:${winner?.format}:`))
   const total = recentPosts(account).length
-  return winner && finding && winner.posts < total / 2 && {
+  return winner && finding && winner.posts < total * 0.4 && {
     title: `Make more ${winner.label.toLowerCase()}`,
     evidence: say`${{ type: 'text', text: finding.detail, figures: finding.figures }} Yet they make up only ${figure(`${winner.label}, share of recent posts`, 'percent', Math.round(winner.posts / total * 100))} of your recent posts.`,
     action: finding.action,

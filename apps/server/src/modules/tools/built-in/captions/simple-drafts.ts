@@ -10,7 +10,8 @@ const BLANKS = ['[The detail that stood out most]', '[How it started, and how it
 
 /** Drafts put together without a model, each run of three as different as can be. Outside English only the creator's own words are used. */
 export function simpleDrafts(topic: string, tone: Tone, voice: Voice | null): string[] {
-  const subject = topic.replace(/[.。\s]+$/, '')
+  // It may land in mid-sentence, where only a name keeps its capital.
+  const subject = topic.replace(/[.。\s]+$/, '').replace(/^(?:An?|The|My|Our|This|How|Why|What) (?=\p{Ll})/u, word => word.toLowerCase())
   const isEnglish = ((detectLanguage(subject) ?? voice?.language)?.code ?? 'en') === 'en'
   const ownOpening = voice?.opener ? `${voice.opener}\n%` : '%'
   const { openings, lines } = isEnglish ? tone : { openings: [ownOpening, '%', ownOpening], lines: BLANKS }

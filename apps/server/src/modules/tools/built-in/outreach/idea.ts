@@ -31,7 +31,7 @@ export async function writeIdea({ account, write }: ToolContext, brand: string, 
   const { text, isCut } = await write({
     account: null,
     task: TASK,
-    request: `The brand is ${brand}. My offer: ${offer}\nDescribe one ${formatFor(account, offer)} idea in one sentence.`,
+    request: `The brand is ${brand}. My offer: ${offer}\nDescribe one ${formatFor(account, offer)} idea in one sentence. ${brand} will read it, so use that name and never "they" or "their".`,
     material: { 'my bio': account.profile.biography, 'subjects of my posts': measureVoice(account)?.nicheWords ?? [], ...example && { 'a post of mine': excerptOf(example) } },
     temperature: 0.7,
   })

@@ -1,4 +1,4 @@
-import type { Account, Post, Sentence } from '@iaa/analytics'
+import type { Account, Metric, Post, Sentence } from '@iaa/analytics'
 import { countOf, dataAgeStep, formatSpan, note, postCard } from '@iaa/analytics'
 import type { Block, BlockOf, EvidenceStep, Result } from '@iaa/contracts'
 import { compact, lowerFirst, uniq, uniqBy } from 'es-toolkit'
@@ -52,7 +52,7 @@ export function list(items: (Item | false | null | undefined)[], isRanked = fals
   return present.length > 0 && { type: 'list', isRanked, items: present }
 }
 
-export function cards(account: Account, posts: (Post | null | undefined)[], metrics?: Parameters<typeof postCard>[2]): Part {
+export function cards(account: Account, posts: (Post | null | undefined)[], metrics?: Metric[]): Part {
   const present = uniq(compact(posts))
   return present.length > 0 && { type: 'posts', posts: present.map(post => postCard(post, account, metrics)) }
 }
