@@ -1,14 +1,8 @@
-import { existsSync } from 'node:fs'
-import { delimiter, join } from 'node:path'
 import process from 'node:process'
 
 import { defineConfig } from '@playwright/test'
 
-const chromium = ['chromium', 'chromium-browser', 'google-chrome']
-  .flatMap(name => process.env.PATH!.split(delimiter).map(folder => join(folder, name)))
-  .find(path => existsSync(path))
-if (!chromium)
-  throw new Error('The browser tests need Chromium or Chrome on PATH.')
+import { findChromium } from './bench/support/browser.ts'
 
 export default defineConfig({
   testDir: 'e2e',
@@ -25,6 +19,6 @@ export default defineConfig({
     actionTimeout: 20_000,
     permissions: ['clipboard-read', 'clipboard-write'],
     screenshot: 'only-on-failure',
-    launchOptions: { executablePath: chromium },
+    launchOptions: { executablePath: findChromium() },
   },
 })

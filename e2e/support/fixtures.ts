@@ -6,6 +6,7 @@ import { signIn } from '@iaa/driver/creator'
 import { connectInstagram } from '@iaa/driver/instagram'
 import { expect, test as base } from '@playwright/test'
 
+import { shareSession } from '../../bench/support/browser.ts'
 import { spawnDemoServer } from '../../bench/support/demo-server.ts'
 
 export { expect }
@@ -39,13 +40,7 @@ export const test = base.extend({
       await buyPlan(creator, plan)
     if (account)
       await connectInstagram(creator, account)
-    // Once only, so that signing out lasts through a reload.
-    await context.addInitScript(({ token, userId }) => {
-      if (location.protocol !== 'http:' || localStorage.getItem(userId))
-        return
-      localStorage.setItem(userId, 'signed in by a test')
-      localStorage.setItem('session', JSON.stringify({ state: { session: { token, userId } }, version: 0 }))
-    }, { token: creator.token, userId: creator.user.id })
+    await shareSession(context, creator)
     return creator
   }),
 })
