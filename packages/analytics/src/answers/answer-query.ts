@@ -19,6 +19,7 @@ import { answerFrequency, answerGaps, answerTrend } from './rhythm.ts'
 import type { Answer, Asked } from './selection.ts'
 import { followUpsFor } from './suggestions.ts'
 import { answerCount, answerRatio, answerShare, answerStatistic } from './totals.ts'
+import { answerUnfollows } from './unfollows.ts'
 
 type Answerer = (asked: Asked) => Answer
 
@@ -64,6 +65,7 @@ const ANSWERERS: Record<Query['ask'], Answerer> = {
   followers: repeated(answerFollowers),
   following: answerFollowing,
   growth: answerGrowth,
+  unfollows: answerUnfollows,
   audience: answerAudience,
   engagementRate: (asked) => {
     // Of chosen posts it is the mean over all of them; only the account's own rate stops at the last 12.

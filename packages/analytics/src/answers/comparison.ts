@@ -37,8 +37,9 @@ function sayVerdict(asked: Asked, statistic: PostStatistic, sides: Side[], value
     return null
   if (first.value === second.value)
     return say`${sides.length > 2 ? 'The leaders' : 'They'} are level.`
-  const lead = second.value > 0 && say` by ${figure(`lead of ${first.side.label}`, 'percent', (first.value / second.value - 1) * 100)}`
   const { metric } = statistic
+  const label = `lead of ${first.side.label}`
+  const lead = say` by ${figure(label, metric ?? 'posts', first.value - second.value)}${second.value > 0 && metric !== 'engagementRate' && say` (${figure(label, 'percent', (first.value / second.value - 1) * 100)})`}`
   const samples = metric && asked.query.ask !== 'total' && [first, second].map(({ side }) => measurePosts(side.posts, metric, asked.account).map(({ value }) => value))
   const doubt = samples && !differsClearly(samples[0]!, samples[1]!) && ', though posts vary enough that this could be chance'
   return say`${upperFirst(first.side.label)} ${(first.side.filter.last ?? first.side.filter.first) === 1 ? 'leads' : 'lead'}${lead}${doubt}.`

@@ -68,6 +68,7 @@ export const querySchema = z.strictObject({
     'followers',
     'following',
     'growth',
+    'unfollows',
     'audience',
     'engagementRate',
     'bestTimes',

@@ -10,12 +10,12 @@ import { ADVICE, SMALL_TALK, WANTS_HELP, WRITING } from './intents.ts'
 import type { Clause } from './language/clauses.ts'
 import { readClauses } from './language/clauses.ts'
 import type { Token } from './language/tokens.ts'
-import { allOf, firstOf, GLUE, has, without } from './language/tokens.ts'
+import { allOf, firstOf, GLUE, has, shapeOf, without } from './language/tokens.ts'
 import { dropAsides, isMeaningful } from './meaning/asides.ts'
 import { guessQueries, interpret } from './meaning/interpret.ts'
 import type { QuestionContext, Situation } from './meaning/situation.ts'
 import type { Missing } from './unavailable.ts'
-import { findMissing } from './unavailable.ts'
+import { findMissing, RECENT_RESPONSE } from './unavailable.ts'
 
 export type { QuestionContext }
 
@@ -51,7 +51,9 @@ function splitQuestions(clauses: Clause[]): Token[][] {
   for (const { kind, tokens } of clauses) {
     const asksAnew = kind === 'request' && without(tokens, ...GLUE, 'many', 'when', 'posted', 'doing', 'percent', 'comparative').length > 0
     const isAboutWinner = has(questions.at(-1)!, 'order', 'position') && has(tokens, 'that')
-    if (asksAnew && hasRequest && !isAboutWinner && has(tokens, 'wh', 'many', 'often', 'verb', 'when', 'unit'))
+    // "How many likes and how many comments did it get?" has one verb for both.
+    const sharesVerb = has(tokens, 'many') && has(questions.at(-1)!, 'many') && !has(questions.at(-1)!, 'verb', 'mine')
+    if (asksAnew && hasRequest && !isAboutWinner && !sharesVerb && has(tokens, 'wh', 'many', 'often', 'verb', 'when', 'unit'))
       questions.push([])
     questions.at(-1)!.push(...tokens)
     hasRequest ||= asksAnew
@@ -65,9 +67,7 @@ function readAll(questions: Token[][], situation: Situation): Query[] | null {
   let { previous } = situation
   let queries: Query[] = []
   for (const [index, tokens] of questions.entries()) {
-    // "How many reels and how many photos did I post in May?" names its period once.
-    const shared = has(tokens, 'period') || has(tokens, 'verb') ? [] : allOf(questions[index + 1] ?? [], 'period')
-    const read = interpret([...tokens, ...shared], { ...situation, previous })
+    const read = interpret(tokens, { ...situation, previous })
     if (!read)
       return null
     const replacesLast = read[0]!.compare && has(tokens, 'that', 'those')
@@ -92,7 +92,7 @@ function readListed(tokens: Token[], situation: Situation): Query[] | null {
 
 function sayMissing({ reason, nearest }: Missing, tokens: Token[], { account, now, previous }: Situation): Reading {
   const period = firstOf(tokens, 'period')?.filter
-  const queries = [nearest.ask === 'growth' && period ? { ...nearest, filter: period } : nearest, { ask: 'summary' as const }]
+  const queries = [nearest.ask === 'growth' && period ? { ...nearest, filter: period } : nearest, RECENT_RESPONSE, { ask: 'followers' as const }]
   const answers = queries.values().map(query => answerQuery(account, query, now))
   const near = answers.find(answer => !answer.isUnavailable)!
   const lead = { type: 'text' as const, text: `That is not available. ${reason}. The nearest thing I have:` }
@@ -120,6 +120,8 @@ export function readQuestion(text: string, previous: QuestionContext | null, acc
   const clauses = dropAsides(everyClause, account)
   const tokens = tokensOf(clauses)
   if (clauses.some(clause => ADVICE.test(clause.text))) {
+    if (has(tokens, 'position', 'term') || /order (?:metric )?(?:post|format|one) /.test(shapeOf(tokens)))
+      return handOver()
     const query: Query = { ask: 'findings' }
     return { kind: 'advice', queries: [query], result: answerQuery(account, query, now), context: previous }
   }

@@ -8,7 +8,7 @@ export interface Missing {
 }
 
 const RECENT_REACH: Query = { ask: 'mean', metrics: ['reach'], filter: { last: 12 } }
-const RECENT_RESPONSE: Query = { ask: 'mean', metrics: ['likes', 'comments'], filter: { last: 12 } }
+export const RECENT_RESPONSE: Query = { ask: 'mean', metrics: ['likes', 'comments'], filter: { last: 12 } }
 const GROWTH: Query = { ask: 'growth' }
 
 function missing(pattern: string, reason: string, nearest: Query): Missing {
@@ -20,7 +20,7 @@ const POST = '(?:posts?|reels?|carousels?|photos?|videos?|pics?)'
 
 /** What people ask for that we do not hold, the more particular first. */
 export const MISSING: Missing[] = [
-  missing('unfollows?|unfollowed|unfollowers|unfollowing|(?:stopped|quit) following|un follow\\w*|who (?:\\w+ ){0,2}(?:left|lose|lost)|how many followers (?:did|have) (?:i|we) (?:lose|lost)(?! or)|follow(?:s|ing)? (?:me )?back|blocked|muted', 'Instagram never says who unfollows or blocks you, and I report follower changes net of unfollows', GROWTH),
+  missing('(?:who|which|what|names?|list|anyone|anybody|someone|did (?!i|we)|show)\\b(?! (?:is|was) (?:my|the) (?:number|total))(?: \\w+){0,5} (?:unfollows?|unfollowed|unfollowers|unfollowing|un follow\\w*|(?:stopped|quit) following)|who (?:\\w+ ){0,2}(?:left|lose|lost)|follow(?:s|ing)? (?:me )?back|blocked|muted', 'Instagram never says who unfollows, mutes or blocks you', GROWTH),
   missing('(?:story|stories|highlights)', 'Stories are not synced, so I have no story views, replies or taps', RECENT_REACH),
   missing('@[\\w.]+|competitors?|competition|rivals?|(?:other|similar|another) (?:\\w+ )?(?:accounts?|profiles?|\\w{2,}(?<!follow|numb|quart|oth)ers|brands|creators?|influencers?|bloggers?|pages?|people in)|(?:industry|niche) (?:average|benchmark|standard)|benchmarks?|someone else|my (?:friend|sister|brother)s? (?:account|page|followers|engagement|posts?)', 'I can only see your own account, not anyone else\'s', { ask: 'engagementRate' }),
   missing('tiktok|tik tok|youtube|facebook|twitter|pinterest|snapchat|linkedin|twitch', 'I can only see Instagram', { ask: 'followers' }),

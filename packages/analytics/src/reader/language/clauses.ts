@@ -1,4 +1,5 @@
 import type { Account } from '../../account.ts'
+import { foldText } from '../../captions.ts'
 import { localTime } from '../../local-time.ts'
 import { combine } from './grammar.ts'
 import { normalize } from './normalize.ts'
@@ -38,7 +39,7 @@ export function readClauses(typedText: string, account: Account, now: number): C
   const { text, quotes } = normalize(typedText)
   const typed = text.split(' ').filter(word => word !== '|')
   const today = localTime(now, account.timeZone).day
-  const scanning = { account, quotes, text, today, timeZone: account.timeZone }
+  const scanning = { account, quotes, text, original: foldText(typedText), today, timeZone: account.timeZone }
   return respell(text.split(' '), account).join(' ').split(BREAK).filter(Boolean).map((clause) => {
     const spelled = clause.split(' ')
     const tokens = combine(scan(typed.splice(0, spelled.length), spelled, scanning), scanning)

@@ -43,5 +43,6 @@ export const FILLER_PHRASES = [
   'for (?:a |an |my |the |our |this |her |his |some )?(?:[a-z]+ ){0,2}?(?:kit|pitch|report|deck|proposal|presentation|meeting|records|spreadsheet|application|form|manager|agent|agency|review|recap|portfolio|reference|context|purposes|slides?)',
   '(?<=(?:tell|show|give|gave|for|let|help|to|with|remind|send|provide|ask|get|find) )us(?! dollar| follow| audience| based)|(?:sorry|apologies) if|by any chance|(?:do|did) you happen to|a sec(?:ond)?|(?:quick|small|silly|dumb|random) (?:one|question|thing)|point of view|in general|(?:1th|2th) (?:off|question)',
   '(?<=(?:post|upload|publish) my )next',
-  'take into account|taking into account|both (?:days|dates) included|on record|in (?:the )?(?:feed|grid)|(?:up|down) to you|not (?:sure|gonna lie)|just (?:curious|wondering|checking|tell|give|want|need|show)|rounded|as a (?:whole|number)|my bad',
+  '(?:new|past|previous|separate)(?= (?:posts|reels|photos|carousels|videos|pics)\\b)',
+  'take into account|taking into account|both (?:days|dates) included|on record|in (?:the )?(?:feed|grid)|(?:up|down) to you|not (?:sure|gonna lie)|just (?:curious|wondering|checking|tell|give|want|need|show)|rounded|as a (?:whole|number)|my bad|not (?:too )?bad|if (?:it|that) (?:is |was |were )?(?=just|only)(?:just|only)|(?<=mentions? )(?:anything|something) about',
 ]

@@ -2,10 +2,11 @@ import type { Account } from '../../account.ts'
 import type { DaySpan } from '../../calendar.ts'
 import { dateOf, spanAround } from '../../calendar.ts'
 import type { Bound, Filter } from '../../query/schema.ts'
+import { isCommon } from './spelling.ts'
 import { spanPeriod } from './times.ts'
 import type { Token, TokenType } from './tokens.ts'
 import { allOf, firstOf, has, shapeOf } from './tokens.ts'
-import { hashtagAt, isTopic, termToken, topicOf } from './topics.ts'
+import { hashtagAt, termToken, topicOf } from './topics.ts'
 
 interface Setting {
   account: Account
@@ -96,6 +97,11 @@ function topics(matched: Token[], { account }: Setting): Token[] | null {
   return topic ? matched.flatMap(token => token === words[0] ? [termToken(topic)] : (words.includes(token) ? [] : [token])) : null
 }
 
+function wholePhrase(matched: Token[], { account }: Setting): Token[] | null {
+  const topic = topicOf(textOf(matched), account)
+  return topic ? [termToken(topic)] : null
+}
+
 /** In order: each sees what the earlier ones made. */
 const RULES: Rule[] = [
   // Caption words and hashtags
@@ -103,12 +109,14 @@ const RULES: Rule[] = [
     const found = hashtagAt(matched.slice(0, -1).map(({ text }) => text), account)
     return found?.length === matched.length - 1 ? [termToken(`#${found.tag}`)] : null
   }],
-  [/term (?:unknown ){1,3}/g, (matched, { account }) => isTopic(textOf(matched), account) ? [termToken(textOf(matched))] : null],
-  [/(?:weekdays|hours|date|metric|story|price) unknown (?=(?:post|format|one) )/g, (matched, { account }) => isTopic(textOf(matched), account) ? [termToken(textOf(matched))] : null],
+  [/term (?:unknown ){1,3}/g, wholePhrase],
+  [/(?:(?:weekdays|hours|date|metric|story|price) (?:unknown|unit) |unknown (?:unit|weekdays|hours|story) )(?=(?:post|format|one) )/g, wholePhrase],
   [/(?:(?:unknown|place) ){1,3}(?=(?:post|format|one|caption) )/g, topics],
   [/(?<=(?:posted|post|format|one|those) (?:verb )?(?:not )?with |(?:post|format|one) not )(?:(?:unknown|place) ){1,3}/g, topics],
   [/(?<=term (?:post |format )?(?:and|or|versus) (?:with )?)(?:(?:unknown|place) ){1,3}/g, topics],
   [/(?:unknown ){1,3}(?=(?:and|or|versus) (?:mine )?term )/g, topics],
+  [/(?<=caption verb |^(?:(?:statistic|order|many|metric|format|number|date|by) )*)unknown (?=$|(?:statistic|order|many|metric|date|versus) )/g, (matched, setting) => isCommon(matched[0]!.text) ? null : topics(matched, setting)],
+  [/(?<=term versus )unknown /g, topics],
   [/hashtag term |term hashtag /g, (matched) => {
     const { text } = firstOf(matched, 'term')!
     return [termToken(text.startsWith('#') ? text : `#${text}`)]

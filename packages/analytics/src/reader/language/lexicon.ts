@@ -50,9 +50,10 @@ const POSTS: Entry[] = [
   ['posts|uploads|publications|content|things', { type: 'post', isPlural: true }],
   ['(?:regular |standard |plain |ordinary |normal feed |normal grid )?post|upload|publication|piece of content|(?<=(?:last|latest|recent|newest|1th|best|worst|liked|popular) )thing|performer', { type: 'post' }],
   ['story|stories', { type: 'story' }],
-  ['(?:last|latest|newest|most recent|most recently|recent|previous|freshest|past|final|new(?= post| reel| photo| carousel| video| pic))(?: time)?', { type: 'newest' }],
+  ['(?:last|latest|newest|most recent|most recently|recent|previous|freshest|past|final|(?<=my |the )new(?= (?:post|reel|photo|carousel|video|pic)\\b))(?: time)?', { type: 'newest' }],
   ['oldest|earliest|very 1th|1th(?! of)', { type: 'oldest' }],
   ['mentions?|mentioned|mentioning|says?(?<=(?:that|which|posts?|reels?|captions?|not|ones|carousels?|photos?) says?)|(?<=(?:posts?|reels?|captions?|ones|carousels?|photos?) )saying|(?<=(?:i|we) )(?:said|wrote|say|write)|contains?|contained|containing|(?:key)?words?|phrase|term|(?:talks?|talked|talking)(?<!most talked) about|refers? to|references?|referencing', { type: 'mention' }],
+  ['(?<=(?:posts?|reels?|captions?|ones?|carousels?|photos?|videos?|posted)(?: that| which)?(?: are| is| were| was)?(?: not)? )(?:about|regarding)(?! \\d| how| what)', { type: 'mention', code: 'topic' }],
   ['(?:in|within|inside) (?:the |its |their |my )?(?:captions?|text|description)(?: text)?|captions?|in (?:it|them)', { type: 'caption' }],
 ]
 
@@ -71,15 +72,16 @@ const ASKS: Entry[] = [
   ['(?:worst|bottom|weakest|poorest|lowest(?= perform))(?: perform(?:ing|ed|ance))?|least (?:popular|successful|engaging|well)|(?:biggest )?flops?|(?:flopped|tanked|bombed|underperformed)(?: the)?(?: most| hardest| worst)?|slowest|biggest (?:dud|fail|failure|miss)', { type: 'order', order: 'lowest', isQuality: true }],
   ['more|less|fewer|higher|lower|bigger|greater|larger', { type: 'comparative' }],
   ['(?:more|less) (?:popular|successful|engaging)|better|worse|stronger|weaker|outperforms?|outperforming|beats?|wins?|ahead|faster|slower', { type: 'comparative', isQuality: true }],
-  ['versus|than|against|compared?(?: to| with)?|compares(?: to| with)?|comparing|comparison|stacks? up(?: against| to)?|as opposed to|relative to|side by side|head to head|differ', { type: 'versus' }],
-  ['difference|how (?:many|much) (?:more|fewer|less)', { type: 'contrast', contrast: 'difference' }],
+  ['versus|than|against|compared?(?: to| with)?|compares(?: to| with)?|comparing|comparison|stacks? up(?: against| to)?|as opposed to|relative to|side by side|head to head|differ|difference', { type: 'versus' }],
+  ['how (?:many|much) (?:more|fewer|less)', { type: 'contrast', contrast: 'difference' }],
   ['how many times (?:more|as many|higher|better|bigger)', { type: 'contrast', contrast: 'ratio' }],
   ['(?:the )?rest|others?|everything else|remaining|otherwise', { type: 'rest' }],
   ['(?:longest|biggest|largest) (?:gap|break|pause|silence|hiatus|stretch|time)(?: (?:i (?:have )?(?:went|gone|took) )?(?:between|without) (?:my |2 )?(?:posts|posting|a post))?|longest i (?:have )?(?:ever )?(?:went|gone) without posting', { type: 'gap', order: 'highest' }],
   ['(?:gaps?|breaks?|time|interval|days|how long)(?: do i (?:usually )?(?:wait|leave|go))? between|gaps', { type: 'gap' }],
   ['(?:how long|how many days)(?: has it been| is it)? (?:since|ago)|(?:days|time) since', { type: 'sinceLast' }],
-  ['trends?|trending(?: up| down)?|(?:going|gone|went|trending) (?:up|down)(?: or (?:up|down))?|up or down|improving|improved|declining|declined|dropping|rising|falling|increasing|decreasing|slipping|dropped|getting (?:better|worse)(?: or (?:better|worse))?|over time|(?<=(?:reach|likes|views|engagement|comments|saves|shares|rate) )(?:up|down)', { type: 'trend' }],
-  ['gain|gains|gained|gaining|grow|grows|grew|grown|growing|growth|increased?|changed?|lose|lost|losing|loss|pick(?:ed)? up(?! the most)|acquired?|won(?! the)|put on(?<=followers \\w+ \\w+ put on)|(?:net )?new(?= followers?| people)|(?:am|are) (?:i|we) (?:up|down)|(?:go|went|gone) up(?: by)?(?<=(?:followers?|count) \\w+ up(?: by)?)|joined|started following(?: me)?|followed me|delta', { type: 'growth' }],
+  ['trends?|trending(?: up| down)?|(?:going|gone|went|trending) (?:up|down)(?: or (?:up|down))?|(?:go )?up or down|go down|(?<=(?:reach|likes|views|engagement|comments|saves|shares|rate) )go up|improving|improved|declining|declined|dropping|rising|falling|increasing|decreasing|slipping|dropped|getting (?:better|worse)(?: or (?:better|worse))?|over time|(?<=(?:reach|likes|views|engagement|comments|saves|shares|rate) )(?:up|down)', { type: 'trend' }],
+  ['gain|gains|gained|gaining|grow|grows|grew|grown|growing|growth|increased?|changed?|(?<!many followers (?:did|have) (?:i|we) )(?:lose|lost)|lose or gain|losing|loss|pick(?:ed)? up(?! the most)|acquired?|won(?! the)|put on(?<=followers \\w+ \\w+ put on)|(?:net )?new(?= followers?| people)|(?:am|are) (?:i|we) (?:up|down)|(?:go|went|gone) up(?: by)?(?<=(?:followers?|count) \\w+ up(?: by)?)|joined|started following(?: me)?|followed me|delta', { type: 'growth' }],
+  ['unfollows?(?: me| us)?|unfollowed(?: me| us)?|unfollowers|stopped following(?: me| us)?|(?<=many followers (?:did|have) (?:i|we) )(?:lose|lost)(?! or)|lost followers|followers lost', { type: 'growth', code: 'unfollows' }],
   ['doing|perform|performs|performed|performing|performance|summary|overview|recap|summarize|summarise|fare|fared|how (?:did|was|were|is|are)|how well', { type: 'doing' }],
   ['charge|charging|price|prices|pricing|priced|quote|fee|fees|cost|costs|worth|rates?|rate card|ask for|asking price|be paid|get paid|pay me|invoice|bill', { type: 'price' }],
   ['sponsored|sponsor|sponsorship|paid|brands?|branded|collab|collaboration|partnership|deal|promo|promotional|advertiser|company', { type: 'sponsor' }],
@@ -146,7 +148,7 @@ const CURRENCIES: Entry[] = [
 
 const GRAMMAR: Entry[] = [
   ['(?:no )?(?:i )?meant|(?:no )?i mean|no wait|wait no|no sorry|or rather|scratch that|correction|^no$|^no(?= just| only| sorry| not| the | in | for | by )|nope|nah', { type: 'again' }],
-  ['not|no|non|never|fail(?:s|ed)? to|without|except(?: for)?|excluding|exclude|excluded|other than|apart from|aside from|besides|outside(?: of)?|minus|ignoring|ignore|leaving out|leave out|omitting|omit|skip|skipping|lacks?|lacking|neither|rather than|instead of|(?:anything|everything|all) but|but not|barring|take out|taking out|remove|removing|forget(?: about)?(?= the| my| reels| photos| carousels| videos)|disregard|disregarding|setting aside|not counting|not including', { type: 'not' }],
+  ['not|no|non|never|fail(?:s|ed)? to|without|except(?: for)?|excluding|exclude|excluded|other than|with the exception of|apart from|aside from|besides|outside(?: of)?|minus|ignoring|ignore|leaving out|leave out|omitting|omit|skip|skipping|lacks?|lacking|neither|rather than|instead of|(?:anything|everything|all) but|but not|barring|take out|taking out|remove|removing|forget(?: about)?(?= the| my| reels| photos| carousels| videos)|disregard|disregarding|setting aside|not counting|not including', { type: 'not' }],
   ['what|which|who', { type: 'wh' }],
   ['did|was|were|got|gotten|had|has|have (?:i|we)(?! got)|(?<=(?:i|we) )have(?= \\w+ed| gotten)', { type: 'verb', isPast: true }],
   ['do|does|is|are|am|get|gets|have|done', { type: 'verb' }],
@@ -168,7 +170,7 @@ const GRAMMAR: Entry[] = [
   ['each|respectively|separately|individually', { type: 'each' }],
   ['combined|together|collectively', { type: 'combined' }],
   ['how (?:(?:do|can|could|should|would) (?:i|we|you)|to)(?! compare| stack| know| see| check)|what (?:does|do) \\w+(?: \\w+)? mean|(?:did|have|do) i (?:like|liked|save|saved|comment|commented|reply|replied|view|viewed|watch|watched)|rate (?:my|this)|worth (?:it|posting|doing|making)', { type: 'unsure' }],
-  ['why|boost|if|unless|will|next(?! reel| post| photo| carousel| video)|(?<!(?:post|upload|publish) my )next|tomorrow|predict|forecast|expect|goal|target|viral|organic|organically|boosted|pinned|deleted|archived|old|older|newer|long|short|longer|shorter|bad|good(?= for| enough|$)(?<=(?:is|that|it|rate|any) good)|different|unique(?! people| accounts| users)|distinct|half|twice|double|above|below|almost|nearly|similar|early|late|consecutive|streak|row|funny|favorite|favourite|exclusivity|usage|bundle|package|discount|explain|plan', { type: 'unsure' }],
+  ['why|boost|if|unless|will|next(?! reel| post| photo| carousel| video)|(?<!(?:post|upload|publish) my )next|tomorrow|predict|forecast|expect|goal|target|viral|emojis?|questions|cta|faces?|music|links?|selfies?|organic|organically|boosted|pinned|deleted|archived|old|older|newer|long|short|longer|shorter|bad|good(?= for| enough|$)(?<=(?:is|that|it|rate|any) good)|different|unique(?! people| accounts| users)|distinct|half|twice|double|above|below|almost|nearly|similar|early|late|consecutive|streak|row|funny|favorite|favourite|exclusivity|usage|bundle|package|discount|explain|plan', { type: 'unsure' }],
 ]
 
 export const LEXICON: Entry[] = [...MEASURES, ...POSTS, ...LIMITS, ...ASKS, ...UNITS, ...AUDIENCE, ...CURRENCIES, ...GRAMMAR]

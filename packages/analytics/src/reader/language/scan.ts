@@ -13,10 +13,12 @@ import type { Calendar } from './times.ts'
 import { TIMES } from './times.ts'
 import type { Meaning, Token } from './tokens.ts'
 import { isAnyOf } from './tokens.ts'
-import { hashtagAt, isTopic, searchWord, termToken } from './topics.ts'
+import { hashtagAt, isInCaptions, isTopic, searchWord, termToken } from './topics.ts'
 
 export interface Scanning extends Calendar {
   account: Account
+  /** The question as it was typed, folded. */
+  original: string
   /** The quoted phrases that are still to be met, in order. */
   quotes: string[]
 }
@@ -48,7 +50,7 @@ const vocabulary = once(() => {
 })
 
 /** Words that follow "mention" or "hashtag" without being what is searched for. */
-const NOT_A_TERM = /^(?:the|a|an|of|my|any|either|neither|both|in|on|at|it|that|them|this|i|is|are|was|do|does|did|and|or|not|with|to|for|per|words?|phrase|term|keyword|hashtags?|tag|versus|gets?|got|has|have|should|works?|by|["#].*)$/
+const NOT_A_TERM = /^(?:the|a|an|of|my|any|either|neither|both|in|on|at|it|that|them|this|i|is|are|was|do|does|did|and|or|not|with|to|for|per|words?|phrase|term|keyword|hashtags?|tag|about|anything|something|someone|anyone|emojis?|questions?|links?|specifically|versus|gets?|got|has|have|should|works?|by|["#].*)$/
 
 interface Match {
   /** Null for filler. */
@@ -83,7 +85,7 @@ function tableMatch(text: string, offset: number, calendar: Calendar): Match | n
 }
 
 /** What a question says to search for, which may be a word of the vocabulary: "posts that mention Sunday". */
-function announcedTerm(typed: string[], earlier: Token[], account: Account): Match | null {
+function announcedTerm(typed: string[], earlier: Token[], { account, original }: Scanning): Match | null {
   const [word = ''] = typed
   const before = earlier.at(earlier.at(-1)?.text === 'neither' ? -2 : -1)
   if (NOT_A_TERM.test(word))
@@ -97,7 +99,10 @@ function announcedTerm(typed: string[], earlier: Token[], account: Account): Mat
     return null
   const pair = typed.slice(0, 2).join(' ')
   const isPair = typed.length > 1 && !NOT_A_TERM.test(typed[1]!) && !FILLERS.has(typed[1]!) && !/^(?:without|last|but|than)$/.test(typed[1]!) && isTopic(pair, account)
-  return { token: termToken(isPair ? pair : searchWord(word, account)), length: isPair ? 2 : 1 }
+  const term = isPair ? pair : searchWord(word, account)
+  // "None" is an answer only for a word that was plainly meant as a search, and that reached here as it was typed.
+  const isDoubtful = !original.includes(word) || (!isInCaptions(term, account) && (before?.code === 'topic' || FILLERS.has(word)))
+  return { token: isDoubtful ? { type: 'unsure', text: word } : termToken(term), length: isPair ? 2 : 1 }
 }
 
 function literalMatch(word: string, scanning: Scanning): Match | null {
@@ -111,7 +116,7 @@ function literalMatch(word: string, scanning: Scanning): Match | null {
 /** A word that no pattern took: nothing if it is filler, and otherwise unknown. */
 function looseWord(typed: string[], spelled: string[], index: number, account: Account): Token | null {
   const [before = '', word = '', after = ''] = [spelled[index - 1], spelled[index], spelled[index + 1]]
-  const isDescribing = POSSIBLE_TOPICS.has(word) && /^(?:my|many|best|top|worst|last)$/.test(before) && /^(?:post|reel|photo|carousel|video)s?$/.test(after) && isTopic(word, account)
+  const isDescribing = POSSIBLE_TOPICS.has(word) && !/^(?:you|please|pls|to|i|we|and|just|)$/.test(before) && /^(?:post|reel|photo|carousel|video)s?$/.test(after) && isTopic(word, account)
   if (FILLERS.has(word) && !isDescribing)
     return null
   return { type: 'unknown', text: typed[index]!, isName: !isEnglish(word) && /^(?:in|from|about|and|or|versus)?$/.test(before) }
@@ -123,7 +128,7 @@ export function scan(typed: string[], spelled: string[], scanning: Scanning): To
   const tokens: Token[] = []
   for (let index = 0, offset = 0; index < spelled.length;) {
     const word = spelled[index]!
-    const known = literalMatch(word, scanning) ?? (typed.slice(Math.max(0, index - 2), index).includes('in') && tokens.at(-1)?.text !== typed[index - 1] ? null : announcedTerm(typed.slice(index, index + 5), tokens, scanning.account)) ?? tableMatch(text, offset, scanning)
+    const known = literalMatch(word, scanning) ?? (typed.slice(Math.max(0, index - 2), index).includes('in') && tokens.at(-1)?.text !== typed[index - 1] ? null : announcedTerm(typed.slice(index, index + 5), tokens, scanning)) ?? tableMatch(text, offset, scanning)
     const place = known?.token?.type === 'term' ? null : placeAt(typed.slice(index, index + 4), scanning.account)
     const { token, length }: Match = place && place.length > (known?.length ?? 0)
       ? { token: { type: 'place', text: typed.slice(index, index + place.length).join(' '), segment: { places: [place.place] } }, length: place.length }

@@ -122,10 +122,11 @@ export const TIMES: Entry<Calendar>[] = [
   ['recently|lately|of late', period({ lastDays: 30 })],
   [`(this|current|last|previous|prior) (?:calendar |full )?${UNIT}s?(?! of ${MONTH}| of 20)`, calendarUnit],
   ['(?:(week|month|year) to date)|(ytd|mtd)', ([, unit, short], calendar) => calendarUnit(['', 'this', unit ?? (short === 'ytd' ? 'year' : 'month')], calendar)],
+  [`the ${UNIT} (?:so far|to date)`, ([, unit], calendar) => calendarUnit(['', 'this', unit!], calendar)],
   [`since (?:the )?(?:start|beginning) of (?:the|this) ${UNIT}`, ([, unit], calendar) => calendarUnit(['', 'this', unit!], calendar)],
   [`(\\d{1,3}|a|one) ${UNIT}s? (?:ago|back)`, ([, count, unit], { today }) => ({ ...fixed(spanAround(today, unit as CalendarUnit, -(Number(count) || 1))), daysAgo: (Number(count) || 1) * DAYS_IN[unit as CalendarUnit] })],
   [`${UNIT} before (?:last|yesterday)`, ([, unit], { today }) => fixed(spanAround(today, unit as CalendarUnit, -2))],
-  [`(?:(\\d+) )?(?:day|week|month|quarter|year|period|one|post)s? (?:before|prior|earlier)(?: that| it| them| those| to that)?(?=$| and| or| versus)|(\\d+) before(?: that| them| those)?$|before that|(?:previous|prior) (?:period|one)`, ([text, count, bare]) => ({ type: 'earlier', value: Number(count ?? bare) || undefined, code: /day|week|month|quarter|year/.exec(text!)?.[0] })],
+  [`(?:(\\d+) )?(?:day|week|month|quarter|year|period|one|post)s? (?:before|prior|earlier)(?: that| it| them| those| to that)?(?=$| and| or| versus)|(\\d+) before(?: that| them| those)?$|before that|(?<=this (?:week|month|year) (?:versus|or|than|compared to|compared with) )last$|(?:previous|prior) (?:period|one)`, ([text, count, bare]) => ({ type: 'earlier', value: Number(count ?? bare) || undefined, code: /day|week|month|quarter|year/.exec(text!)?.[0] })],
   [`(?:last|this past|this) (${WEEKDAY})`, ([, name], { today }) => fixed(spanAround(latestWeekday(weekdayIndex(name!) + 1, today - 1), 'day'))],
   ['(last|this past|past|this|over the) weekend', ([, which], { today }) => {
     const first = latestWeekday(6, which === 'last' ? today - 2 : today)

@@ -21,7 +21,7 @@ function indexOf(account: Account): CaptionIndex {
   return indexes.get(account)!
 }
 
-function isInCaptions(phrase: string, account: Account): boolean {
+export function isInCaptions(phrase: string, account: Account): boolean {
   return account.posts.some(post => post.foldedCaption.includes(phrase))
 }
 
@@ -51,5 +51,5 @@ export function searchWord(word: string, account: Account): string {
 
 /** A topic as captions write it, or undefined if they do not. */
 export function topicOf(phrase: string, account: Account): string | undefined {
-  return isTopic(phrase, account) ? phrase : nearMiss(phrase, indexOf(account).words)
+  return [...new Set([phrase, phrase.replaceAll(' ', '-')])].find(form => isTopic(form, account)) ?? nearMiss(phrase, indexOf(account).words)
 }

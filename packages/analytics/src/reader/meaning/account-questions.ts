@@ -84,6 +84,10 @@ export function readGrowth(tokens: Token[]): Query[] | null {
   const contrast = has(tokens, 'percent', 'price') ? 'percent' : firstOf(tokens, 'contrast')?.contrast
   if (!extent || periods.some(({ isNegated }) => isNegated) || (!unit && (extent.limit || (extent.order && periods.length < 2))))
     return null
+  if (allOf(tokens, 'growth').some(({ code }) => code === 'unfollows')) {
+    const filter = toFilter(periods)
+    return filter && !has(tokens, 'unit', 'per', 'percent', 'price', 'versus', 'comparative', 'when') ? [{ ask: 'unfollows', filter }] : null
+  }
   if (periods.length > 1 && isComparing(tokens))
     return [{ ask: 'growth', compare: periods.slice(0, 7).map(({ filter }) => filter!), contrast }]
   if (has(tokens, 'versus') && periods.length === 1 && !periods[0]!.daysAgo)
@@ -93,7 +97,7 @@ export function readGrowth(tokens: Token[]): Query[] | null {
     return filter && [{ ask: 'growth', filter, per: unit }]
   if (unit) {
     const isLoss = allOf(tokens, 'growth').some(({ text }) => text.startsWith('los'))
-    return filter && isCalendarUnit(unit) && !contrast ? [{ ask: 'growth', filter, groupBy: unit, ...extent, ...isLoss && { order: 'lowest' } }] : null
+    return filter && isCalendarUnit(unit) && !contrast && (has(tokens, 'order', 'by', 'each', 'per') || firstOf(tokens, 'unit')!.isPlural) ? [{ ask: 'growth', filter, groupBy: unit, ...extent, ...isLoss && { order: 'lowest' } }] : null
   }
   return filter && !has(tokens, 'when') ? [{ ask: 'growth', filter, per: firstOf(tokens, 'per')?.unit as Query['per'], contrast: contrast === 'percent' ? contrast : undefined }] : null
 }

@@ -23,7 +23,7 @@ function isIdleFragment({ text, tokens }: Clause, account: Account): boolean {
 
 /** "I only mean reels" is part of the question, so it must be understood in full. */
 function restricts({ kind, text, tokens }: Clause, question: Token[]): boolean {
-  const isSettled = has(tokens, 'metric') && has(question, 'metric') && !has(tokens, ...CONDITIONS, 'post', 'one')
+  const isSettled = has(tokens, 'metric') && has(question, 'metric') && !has(tokens, ...CONDITIONS, 'post', 'one', 'again')
   return kind === 'statement' && RESTRICTS.test(text) && has(tokens, ...DETAILS, 'post', 'one', 'not') && !isSettled
 }
 

@@ -36,6 +36,9 @@ export function completeTokens(tokens: Token[], { previous, account }: Situation
 }
 
 function reviseAudience(tokens: Token[], before: Query): Query[] | null {
+  const extent = extentOf(tokens)
+  if (before.groupBy && extent && has(tokens, 'number', 'ordinal', 'order') && !has(tokens, 'unit', ...TRAITS))
+    return [changed({ ...before, place: undefined }, extent)]
   const [own, ...others] = readAudience(tokens) ?? []
   if (!own || others.length > 0)
     return null
@@ -43,7 +46,7 @@ function reviseAudience(tokens: Token[], before: Query): Query[] | null {
   if (audienceUnits(tokens).length > 0 && own.groupBy)
     return [{ ...own, asCount, order: own.order ?? before.order, limit: has(tokens, 'number', 'order') ? own.limit : before.limit ?? own.limit }]
   if (!own.segments?.length)
-    return [changed({ ...before, asCount }, before.groupBy ? extentOf(tokens)! : {})]
+    return [{ ...before, asCount }]
   if (has(tokens, 'those') && !asCount)
     return null
   // "And men?" after "women aged 18 to 24" keeps the ages; a place stands alone.
@@ -83,6 +86,8 @@ export function readFollowUp(tokens: Token[], own: Subject, previous: QuestionCo
       return isComplete || !has(tokens, ...TRAITS, 'unit', 'order', 'number', 'many', 'percent', 'ordinal') ? undefined : reviseAudience(tokens, before)
     case 'growth':
       return isComplete || !has(tokens, 'period', 'ever', 'percent', 'per', 'order') ? undefined : reviseGrowth(tokens, before)
+    case 'unfollows':
+      return own !== subject && has(tokens, 'period') ? subject.read([...tokens, { type: 'growth', text: '', code: 'unfollows' }]) : undefined
     case 'followers':
       return own !== subject && has(tokens, 'period') ? subject.read([...tokens, { type: 'followers', text: '' }]) : undefined
     case 'bestTimes':

@@ -3,7 +3,7 @@ import { isPlainObject, isUndefined, omitBy } from 'es-toolkit'
 import type { Query } from '../../query/schema.ts'
 import { querySchema } from '../../query/schema.ts'
 import type { Token } from '../language/tokens.ts'
-import { allOf, CONDITIONS, firstOf, GLUE, has, without } from '../language/tokens.ts'
+import { allOf, CONDITIONS, firstOf, GLUE, has, shapeOf, without } from '../language/tokens.ts'
 import { applyCorrections, applyNegations } from './conditions.ts'
 import { completeTokens, readFollowUp } from './follow-ups.ts'
 import { settle } from './post-questions.ts'
@@ -36,7 +36,7 @@ export function interpret(question: Token[], situation: Situation): Query[] | nu
   const pointsAtNothing = pointer && subject === SUBJECTS.at(-1) && !has(tokens, 'post', 'posted', ...CONDITIONS) && !has(tokens, 'mine')
   const namesUnknownPosts = /^(?:those|these)$/.test(pointer?.text ?? '') && !has(tokens.slice(0, tokens.indexOf(pointer!)), 'post', ...CONDITIONS) && subject === SUBJECTS.at(-1) && !has(tokens, 'term', 'bound', 'versus')
   const namesUnknownPost = pointer?.type === 'that' && pointer.text.includes(' ') && !has(tokens, 'order', 'position', 'price', 'period', 'term')
-  const searchesForNothing = has(tokens, 'mention') && !has(tokens, 'term')
+  const searchesForNothing = !has(tokens, 'term') && (has(tokens, 'mention') || (subject === SUBJECTS.at(-1) && !has(tokens, 'unit', 'bound') && /(?:post|format|one) (?:verb )?with (?:period |verb |$)/.test(shapeOf(tokens))))
   return accountsFor(subject, tokens) && !pointsAtNothing && !namesUnknownPost && !namesUnknownPosts && !searchesForNothing ? checked(subject.read(tokens)) : null
 }
 

@@ -3,7 +3,7 @@ import { isUndefined, omit, omitBy } from 'es-toolkit'
 import type { Filter, Query } from '../../query/schema.ts'
 import { mergeFilters } from '../../query/select.ts'
 import type { Token } from '../language/tokens.ts'
-import { allOf, CONDITIONS, firstOf, GLUE, has, without } from '../language/tokens.ts'
+import { allOf, CONDITIONS, firstOf, GLUE, has, shapeOf, without } from '../language/tokens.ts'
 import { toFilter } from './conditions.ts'
 import { extentOf, metricsIn, readPostQuestion, statisticsIn } from './post-questions.ts'
 import type { QuestionContext } from './situation.ts'
@@ -17,7 +17,7 @@ export function changed(query: Query, changes: Partial<Query>): Query {
 
 /** The last filter with this question's conditions: they narrow "those", and otherwise replace their own kind. */
 function reviseFilter(before: Filter, added: Filter, tokens: Token[]): Filter {
-  const narrows = has(tokens, 'those', 'only')
+  const narrows = has(tokens, 'those', 'only') || /many verb /.test(shapeOf(tokens))
   const dropped: (keyof Filter)[] = [
     ...!narrows && (added.mentions || added.mentionsAny) ? ['mentions', 'mentionsAny', 'without'] as const : [],
     ...added.without?.some(term => before.mentions?.includes(term)) ? ['mentions'] as const : [],
@@ -107,6 +107,9 @@ function reviseAsk(tokens: Token[], base: Query, extent: Pick<Query, 'order' | '
 
 /** Whether a question about posts leans on the one before it. */
 export function leansBack(tokens: Token[]): boolean {
+  // In "how many were reels?" the subject is left to the last question.
+  if (/many verb (?:not |posted )?(?:format|period|weekdays|hours|term|bound|with) /.test(shapeOf(tokens)) && !has(tokens, 'metric'))
+    return true
   const hasNoun = has(tokens, 'post', 'format', 'posted')
   const asksOwn = has(tokens, 'order', 'statistic', 'many', 'often', 'gap', 'percent', 'trend', 'sinceLast', 'doing', 'when') || (has(tokens, 'metric') && hasNoun) || (has(tokens, 'versus', 'comparative') && allOf(tokens, ...CONDITIONS).length > 1)
   const isOwnRate = metricsIn(tokens).includes('engagementRate') && !has(tokens, 'order', 'that', 'those', 'by', 'again')

@@ -160,7 +160,7 @@ function postsQuery(tokens: Token[]): Query | null {
   if (statistic && statistic !== 'total')
     return has(tokens, 'many', 'posted') ? null : { ask: statistic }
   if (has(tokens, 'many', 'often') || statistic)
-    return position && (position.value ?? 1) === 1 ? null : { ask: 'count' }
+    return position && !/\d(?!th)/.test(position.text) ? null : { ask: 'count' }
   if (has(tokens, 'doing') && !position && !(allOf(tokens, 'post', 'format').some(noun => !noun.isPlural) && has(tokens, 'period', 'term')))
     return has(tokens, 'format', 'term', 'weekdays', 'hours') ? { ask: 'mean' } : { ask: 'summary' }
   return has(tokens, 'post', 'posted', 'format', 'position') && (has(without(tokens, 'format'), ...CONDITIONS) || firstOf(tokens, 'format')?.isPlural) ? { ask: 'list' } : null
@@ -183,7 +183,7 @@ function chooseQuery(tokens: Token[], isCompared: boolean): Query | null {
   if (units.length > 0)
     return groupQuery(tokens, units)
   if (has(tokens, 'trend', 'growth'))
-    return isPlain && metrics.length <= 1 && !has(tokens, 'order', 'many', 'posted') && has(tokens, 'metric', 'post', 'format') ? { ask: 'trend', metrics } : null
+    return isPlain && metrics.length <= 1 && !has(tokens, 'order', 'many', 'posted') && !(has(tokens, 'statistic') && has(tokens, 'period')) && has(tokens, 'metric', 'post', 'format') ? { ask: 'trend', metrics } : null
   if (has(tokens, 'order'))
     return has(tokens, 'posted') && !has(tokens, 'metric', 'post', 'format') && !firstOf(tokens, 'order')!.isQuality ? { ask: 'count', groupBy: has(tokens, 'when') ? 'weekday' : 'format', order: firstOf(tokens, 'order')!.order } : rankQuery(tokens)
   if (!isPlain || (has(tokens, 'when') && !has(tokens, 'position')))

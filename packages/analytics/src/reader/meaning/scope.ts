@@ -6,7 +6,7 @@ import { resolvePeriod } from '../../query/periods.ts'
 import type { Filter, Period, Query } from '../../query/schema.ts'
 import { spanPeriod } from '../language/times.ts'
 import type { Token } from '../language/tokens.ts'
-import { allOf, CONDITIONS, firstOf, has, isAnyOf, shapeOf, without } from '../language/tokens.ts'
+import { allOf, CONDITIONS, firstOf, GLUE, has, isAnyOf, shapeOf, without } from '../language/tokens.ts'
 import { complement, distinct, toFilter } from './conditions.ts'
 import type { Situation } from './situation.ts'
 
@@ -28,6 +28,11 @@ export function resolveEarlier(tokens: Token[], situation: Situation): Token[] {
   return tokens.map((token, index) => {
     const before = tokens.slice(0, index).findLast(other => isAnyOf(other, ['period', 'position']))?.filter
     const isRepeat = before && /^(?:previous|preceding|prior)/.test(token.text) && isEqual(token.filter, before) && !before.period?.calendar
+    const [, unit] = /^(?:previous|prior) (week|month|year)$/.exec(token.text) ?? []
+    const anchor = (before ?? (without(tokens, ...GLUE).length === 1 ? situation.previous?.query.filter : undefined))?.period
+    const previousUnit = unit && anchor && earlierPeriod(anchor, { type: 'earlier', text: '', code: unit }, situation)
+    if (previousUnit)
+      return { type: 'period', text: token.text, filter: { period: previousUnit } }
     if (token.type !== 'earlier' && !isRepeat)
       return token
     const { period, last, skip = 0 } = before ?? situation.previous?.query.filter ?? {}

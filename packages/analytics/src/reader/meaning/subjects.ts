@@ -69,9 +69,9 @@ export const SUBJECTS: Subject[] = [
     read: readAudience,
   },
   {
-    asks: ['growth'],
+    asks: ['growth', 'unfollows'],
     isAbout: isAboutGrowth,
-    accepts: ['followers', 'audience', 'growth', 'trend', 'period', 'many', 'percent', 'price', 'per', 'unit', 'order', 'number', 'rank', 'statistic', 'versus', 'comparative', 'contrast', 'doing', 'between'],
+    accepts: ['followers', 'audience', 'growth', 'trend', 'period', 'many', 'percent', 'price', 'per', 'unit', 'order', 'number', 'rank', 'statistic', 'versus', 'comparative', 'contrast', 'doing', 'between', 'when'],
     read: readGrowth,
   },
   {

@@ -1,0 +1,192 @@
+import { toPlainText } from '@iaa/contracts'
+import * as fc from 'fast-check'
+import { describe, expect, it } from 'vitest'
+import { answersOf, anyAccount, makeAccount, NOW, postIdsOf, studioAccount } from '../../test/accounts.ts'
+import { readQuestion, starterQuestions } from '../index.ts'
+
+const studio = studioAccount()
+
+/** The last reply of a thread, whose turns are joined by " >> ". Context passes through JSON, as it does in storage. */
+function converse(thread, account = studio) {
+  return thread.split(' >> ').reduce((last, text) => readQuestion(text, JSON.parse(JSON.stringify(last.context)), account, NOW), { context: null })
+}
+
+const reels = { formats: ['reel'] }
+const photos = { formats: ['image'] }
+const carousels = { formats: ['carousel'] }
+const days = (from, to) => ({ period: { from, to } })
+const january = days('2027-01-01', '2027-01-31')
+const february = days('2027-02-01', '2027-02-28')
+const bounds = (metric, is, value) => ({ bounds: [{ metric, is, value }] })
+const top = (metric, filter, more) => ({ ask: 'rank', metrics: [metric], order: 'highest', filter, ...more })
+const bottom = (metric, filter, more) => top(metric, filter, { order: 'lowest', ...more })
+const of = (ask, metric, filter, more) => ({ ask, metrics: [metric], filter, ...more })
+const count = (filter, more) => ({ ask: 'count', filter, ...more })
+const audience = (...segments) => ({ ask: 'audience', segments })
+
+const READINGS = {
+  rankings: [
+    ['which post got the most comments?', top('comments')],
+    ['Kindly identify the Reel with the greatest reach in Q4 2026.', top('reach', { ...reels, ...days('2026-10-01', '2026-12-31') })],
+    ['yo what pic flopped the hardest fr 💀', bottom('engagement', photos)],
+    ['what is the carousel with less saves?', bottom('saves', carousels)],
+    ['um show me my top four reals by shares question mark', top('shares', reels, { limit: 4 })],
+    ['wich carosel hav the most lieks', top('likes', carousels)],
+    ['third most liked reel', top('likes', reels, { place: 3 })],
+    ['how many likes did my best post get', top('engagement', undefined, { metrics: ['engagement', 'likes'] })],
+    ['best reel out of my last 20 posts', top('engagement', reels, { among: { last: 20 } })],
+    ['best and worst photo', top('engagement', photos), bottom('engagement', photos)],
+  ],
+  periods: [
+    ['post count last month', count({ period: { calendar: 'last month' } })],
+    ['post count in the past month', count({ period: { lastDays: 30 } })],
+    ['how many posts this past fortnight', count({ period: { lastDays: 14 } })],
+    ['how many posts in May', count(days('2026-05-01', '2026-05-31'))],
+    ['how many posts in March', count(days('2027-03-01', '2027-03-31'))],
+    ['how many posts last March', count(days('2026-03-01', '2026-03-31'))],
+    ['how many posts between Dec 20 and Jan 5', count(days('2026-12-20', '2027-01-05'))],
+    ['how many posts from the first to the tenth of February', count(days('2027-02-01', '2027-02-10'))],
+    ['how many posts from 1/2/2027 to 14/2/2027', count(days('2027-02-01', '2027-02-14'))],
+    ['how many posts after January', count(days('2027-02-01'))],
+    ['how many posts last summer', count(days('2026-06-01', '2026-08-31'))],
+    ['how many posts in January, I mean February', count(february)],
+    ['how many posts between 6 and 9 pm', count({ hours: [18, 19, 20] })],
+  ],
+  conditions: [
+    ['how many posts have two thousand likes or more', count(bounds('likes', 'at least', 2000))],
+    ['how many posts reached over 1.5k people', count(bounds('reach', 'over', 1500))],
+    ['how many posts didn\'t get 200 likes', count(bounds('likes', 'under', 200))],
+    ['how many posts got no comments', count(bounds('comments', 'exactly', 0))],
+    ['how many posts use #kiln but not #ad', count({ mentions: ['#kiln'], without: ['#ad'] })],
+    ['how many posts with hashtag kiln opening', count({ mentions: ['#kilnopening'] })],
+    ['how many posts mention glaze or raku', count({ mentionsAny: ['glaze', 'raku'] })],
+    ['how many posts mention Sunday', count({ mentions: ['sunday'] })],
+    ['how many posts say "for sale"', count({ mentions: ['for sale'] })],
+    ['average likes on my sunday market posts', of('mean', 'likes', { mentions: ['sunday market'] })],
+    ['typical reach excluding reels, photos and carousels', of('median', 'reach', { formats: ['video'] })],
+    ['how many of my last 20 posts were reels', count(reels, { among: { last: 20 } })],
+    ['what % of my reels got over 300 likes', { ask: 'share', filter: bounds('likes', 'over', 300), among: reels }],
+  ],
+  statistics: [
+    ['how many likes did my reels get', of('total', 'likes', reels)],
+    ['how many likes do my reels get', of('mean', 'likes', reels)],
+    ['like and comment counts for the most recent post', { ask: 'list', metrics: ['likes', 'comments'], filter: { last: 1 } }],
+    ['how many likes and how many saves did my last reel get?', { ask: 'list', metrics: ['likes', 'saves'], filter: { last: 1, ...reels } }],
+    ['how many reels a month do I post', { ask: 'frequency', per: 'month', filter: reels }],
+    ['comments per like', { ask: 'ratio', metrics: ['comments', 'likes'] }],
+    ['which day of the week gets the most saves', { ask: 'mean', metrics: ['saves'], groupBy: 'weekday', order: 'highest' }],
+    ['which gets more shares, photos or reels?', of('mean', 'shares', undefined, { compare: [photos, reels] })],
+    ['avg likes with and without #kiln', of('mean', 'likes', undefined, { compare: [{ mentions: ['#kiln'] }, { without: ['#kiln'] }] })],
+    ['did I post more in january or february', count(undefined, { compare: [january, february] })],
+    ['is my reach going up or down', of('trend', 'reach')],
+  ],
+  account: [
+    ['my follower count and engagement rate', { ask: 'followers' }, { ask: 'engagementRate' }],
+    ['how many more followers do I have than 2 weeks ago', { ask: 'growth', filter: { period: { lastDays: 14 } } }],
+    ['US and UK combined share of followers', audience({ places: ['US', 'GB'] })],
+    ['what percent are men over 35', audience({ gender: 'M', minAge: 35 })],
+    ['how many of my followers are in Sao Paulo', { ...audience({ places: ['São Paulo'] }), asCount: true }],
+    ['A paint company wants a story, what do I quote them in quid?', { ask: 'price', deliverable: 'story', currency: 'GBP' }],
+    ['when\'s the best time to post for the most engagement', { ask: 'bestTimes' }],
+  ],
+  talk: [
+    ['I\'ve got a call on Friday and I\'m dreading it, what\'s my engagement rate?', { ask: 'engagementRate' }],
+    ['I posted loads of carousels in January and can\'t remember, which one got the most saves?', top('saves', { ...carousels, ...january })],
+    ['My niece reckons photos are dead. Anyway, how many views do my reels get on average? I want to prove her wrong.', of('mean', 'views', reels)],
+    ['I\'m only asking about February. What was my best post?', top('engagement', february)],
+  ],
+  followUps: [
+    ['top 3 reels by views >> and the bottom?', bottom('views', reels, { limit: 3 })],
+    ['top reel by views >> by saves instead >> just from January', top('saves', { ...reels, ...january })],
+    ['average likes in February >> and the month before?', of('mean', 'likes', january)],
+    ['average likes in February >> how does that compare to January?', of('mean', 'likes', undefined, { compare: [february, january] })],
+    ['average reach on reels >> not reels, carousels', of('mean', 'reach', carousels)],
+    ['how many posts mention glaze >> and raku?', count({ mentions: ['raku'] })],
+    ['how many reels in January >> what was their total reach', of('total', 'reach', { ...reels, ...january })],
+    ['how many posts in January >> Wow, more than I expected. How many were reels?', count({ ...reels, ...january })],
+    ['how many reels in January >> what\'s my best post', top('engagement')],
+    ['followers gained in the past 2 weeks >> and the past 4?', { ask: 'growth', filter: { period: { lastDays: 28 } } }],
+    ['price for a reel in euros >> thanks! >> and a story?', { ask: 'price', deliverable: 'story', currency: 'EUR' }],
+  ],
+}
+
+describe.each(Object.entries(READINGS))('%s', (_, readings) => {
+  it.each(readings.map(([thread, ...queries]) => ({ thread, queries })))('$thread', ({ thread, queries }) => {
+    expect(converse(thread)).toMatchObject({ kind: 'answer' })
+    expect(converse(thread).queries).toEqual(queries)
+  })
+})
+
+it('knows which post "it" is', () => {
+  const [id] = postIdsOf(converse('most liked reel').result)
+  expect(answersOf(converse('most liked reel >> how many saves did it get?').result)).toEqual([studio.posts.find(post => post.id === id).saves])
+})
+
+it.each([
+  'why did my last reel flop',
+  'if I post daily how many followers will I gain',
+  'average likes of my top 5 posts',
+  'which of my funny reels did best',
+  'how many lakes did I get',
+  'best post, ignoring the giveaway',
+  'I did a giveaway last month, how many likes did it get?',
+  'I posted some puppy reels in January, which one did best?',
+  'what percent of my female followers are under 25',
+  'how many posts on 3/4',
+  'how many posts on February 31',
+  'how many posts did I like',
+  'how many posts are about work',
+  'what\'s my bounce rate',
+  'how do I post a reel',
+  'how much should I charge for 3 reels',
+  'give me a story idea to boost sales',
+  'I need three hooks, based on my top reel',
+  'cuál es mi mejor reel',
+  'and the least?',
+  '',
+])('hands over %j', (text) => {
+  expect(converse(text)).toMatchObject({ kind: 'handOver', result: null })
+})
+
+it('fetches evidence for what a handed-over request mentions', () => {
+  expect(converse('Write a haiku inspired by my most shared reel').queries).toEqual([top('shares', reels)])
+  expect(converse('Draft a pitch with my engagement rate and follower count').queries).toEqual(expect.arrayContaining([{ ask: 'engagementRate' }, { ask: 'followers' }]))
+})
+
+it.each([
+  'how many people watched my story',
+  'who stopped following me',
+  'what did people write under my last post',
+  'how many followers does @another.potter have',
+  'which reel brought me the most followers',
+  'what percent of my followers live in Osaka',
+  'price for a reel in yen',
+])('says that it lacks the data for %j', (text) => {
+  expect(converse(text)).toMatchObject({ kind: 'unavailable', result: { isUnavailable: true } })
+})
+
+it('has a reply to greetings and to requests for advice', () => {
+  expect(['hey there!', 'what can you do?', 'how do I grow?'].map(text => converse(text).kind)).toEqual(['smallTalk', 'smallTalk', 'advice'])
+  expect(toPlainText(converse('any tips?', makeAccount([])).result)).toContain('nothing to learn from yet')
+})
+
+it('answers every question that it suggests', async () => {
+  const seeds = ['top post', 'worst reel', 'how many posts', 'total likes', 'median reach by format', 'how often do I post', 'am I growing', 'top cities', 'story price', 'likes reels vs photos']
+  await fc.assert(fc.property(fc.oneof(fc.constant(studio), anyAccount), (account) => {
+    for (const question of [...starterQuestions(account, NOW, Infinity), ...seeds]) {
+      const { result, context } = converse(question, account)
+      expect(result, question).not.toBeNull()
+      for (const next of result.followUps)
+        expect(readQuestion(next, context, account, NOW).result, `${question} >> ${next}`).not.toBeNull()
+    }
+  }), { seed: 5, numRuns: 12 })
+})
+
+it('survives any jumble of words and signs', async () => {
+  const words = [...new Set(Object.values(READINGS).flatMap(readings => readings.flatMap(([thread]) => thread.split(' ')))), '0', '99999999999999999999', '0th', '1/1/0001', '"', '#', '@', '__proto__', 'constructor', '999 years ago', 'last 0 days', '25:00']
+  const jumble = fc.array(fc.constantFrom(...words), { minLength: 1, maxLength: 7 }).map(picked => picked.join(' '))
+  const opening = fc.constantFrom('', ...Object.values(READINGS).flatMap(readings => readings.map(([thread]) => `${thread} >> `)))
+  await fc.assert(fc.property(opening, fc.oneof({ arbitrary: jumble, weight: 9 }, fc.string({ unit: 'binary' })), (before, text) => {
+    expect(toPlainText(converse(before + text).result ?? { blocks: [] })).not.toMatch(/NaN|undefined|Infinity/)
+  }), { seed: 6, numRuns: 1500 })
+}, 30_000)
