@@ -1,8 +1,10 @@
-import type { Result } from '@iaa/contracts'
-import type { StoredAccount, StoredPost } from '../src/index.ts'
 import { hash } from 'node:crypto'
+
+import type { Result } from '@iaa/contracts'
 import { figuresOf } from '@iaa/contracts'
 import * as fc from 'fast-check'
+
+import type { StoredAccount, StoredPost } from '../src/index.ts'
 import { DAY_MS, prepareAccount } from '../src/index.ts'
 
 /** A Thursday, four days after the clocks went forward in New York. */

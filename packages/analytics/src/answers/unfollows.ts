@@ -1,11 +1,12 @@
-import type { Answer, Asked } from './selection.ts'
 import { sumBy } from 'es-toolkit'
+
 import { formatSpan } from '../calendar.ts'
 import { DAY_MS, localTime } from '../local-time.ts'
 import { figure } from '../present/figures.ts'
 import { say, sayCount } from '../present/say.ts'
 import { describePeriod, resolvePeriod } from '../query/periods.ts'
 import { answerGrowth } from './followers.ts'
+import type { Answer, Asked } from './selection.ts'
 import { ANSWER } from './selection.ts'
 
 /** Instagram counts follows and unfollows by its own days, each of which goes with the local day that holds its middle. */

@@ -1,7 +1,8 @@
 import { toPlainText } from '@iaa/contracts'
-import * as fc from 'fast-check'
 import { range } from 'es-toolkit'
+import * as fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
+
 import { answersOf, DEMOGRAPHICS, makeAccount, makePost, noisyPosts, NOW, postIdsOf, studioAccount } from '../../test/accounts.ts'
 import { answerQuery, bestTimes, DAY_MS, engagementRate, findFindings, followerLine, HOUR_MS, priceRange } from '../index.ts'
 
@@ -12,7 +13,7 @@ describe('engagement rate', () => {
   it('averages the last 12 posts over today\'s followers, without those whose likes are hidden', () => {
     const account = makeAccount([makePost(1, { likes: null }), ...range(2, 13).map(day => makePost(day, { likes: 280, comments: 20 })), makePost(20, { likes: 9000 })])
     expect(engagementRate(account)).toMatchObject({ rate: 3, leftOut: 1, outlier: null })
-    expect(textOf(account, { ask: 'engagementRate' })).toMatch(/^Your engagement rate is 3\.00%[^]*1 post is left out/)
+    expect(textOf(account, { ask: 'engagementRate' })).toMatch(/^Your engagement rate is 3\.00%[\s\S]*1 post is left out/)
   })
 
   it('keeps the mean as the headline when one post lifts it, and names that post with the median', () => {
@@ -56,7 +57,7 @@ describe('best times', () => {
   it('ranks only slots of three posts, on the local clock, and never pads the list', () => {
     const account = makeAccount([...scattered, ...mondays])
     expect(bestTimes(account, NOW).top).toEqual([{ weekday: 1, hour: 19, score: 2, posts: 3 }])
-    expect(textOf(account, { ask: 'bestTimes' })).toMatch(/^Your best time to post is Monday at 7 pm\. No other slot[^]*no clear difference/)
+    expect(textOf(account, { ask: 'bestTimes' })).toMatch(/^Your best time to post is Monday at 7 pm\. No other slot[\s\S]*no clear difference/)
   })
 
   it('divides by the followers at the time, and by the earliest count for older posts', () => {

@@ -2,6 +2,7 @@ import { resultSchema, toPlainText } from '@iaa/contracts'
 import * as fc from 'fast-check'
 import { Temporal } from 'temporal-polyfill'
 import { describe, expect, it } from 'vitest'
+
 import { answersOf, anyAccount, makeAccount, makePost, NOW, postIdsOf, ZONES } from '../../test/accounts.ts'
 import { answerQuery, localTime, querySchema, selectPosts, WEEKDAYS } from '../index.ts'
 

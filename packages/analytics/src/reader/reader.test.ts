@@ -1,6 +1,7 @@
 import { toPlainText } from '@iaa/contracts'
 import * as fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
+
 import { answersOf, anyAccount, makeAccount, NOW, postIdsOf, studioAccount } from '../../test/accounts.ts'
 import { readQuestion, starterQuestions } from '../index.ts'
 

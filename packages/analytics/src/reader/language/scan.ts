@@ -116,7 +116,7 @@ function literalMatch(word: string, scanning: Scanning): Match | null {
 /** A word that no pattern took: nothing if it is filler, and otherwise unknown. */
 function looseWord(typed: string[], spelled: string[], index: number, account: Account): Token | null {
   const [before = '', word = '', after = ''] = [spelled[index - 1], spelled[index], spelled[index + 1]]
-  const isDescribing = POSSIBLE_TOPICS.has(word) && !/^(?:you|please|pls|to|i|we|and|just|)$/.test(before) && /^(?:post|reel|photo|carousel|video)s?$/.test(after) && isTopic(word, account)
+  const isDescribing = POSSIBLE_TOPICS.has(word) && !/^(?:you|please|pls|to|i|we|and|just)?$/.test(before) && /^(?:post|reel|photo|carousel|video)s?$/.test(after) && isTopic(word, account)
   if (FILLERS.has(word) && !isDescribing)
     return null
   return { type: 'unknown', text: typed[index]!, isName: !isEnglish(word) && /^(?:in|from|about|and|or|versus)?$/.test(before) }

@@ -110,7 +110,7 @@ function comparisonQuery(tokens: Token[]): Query | null {
     return firstOf(tokens, 'per')?.unit ? { ask: 'frequency', ...asked, per: firstOf(tokens, 'per')!.unit as Query['per'] } : { ask: 'count', ...asked }
   if (has(tokens, 'order') && allOf(tokens, 'post', 'format').some(noun => !noun.isPlural) && !has(tokens, 'per'))
     return rankQuery(tokens)
-  const isAddingUp = allOf(tokens, 'period').length > 1 && metrics.length > 0 && !judging?.isQuality && !has(tokens, 'per', 'each', 'doing')
+  const isAddingUp = allOf(tokens, 'period').length > 1 && metrics.length > 0 && !judging?.isQuality && !has(tokens, 'per', 'each', 'doing', 'trend')
   return firstOf(tokens, 'per')?.unit ? null : { ask: statistic ?? (isAddingUp ? 'total' : 'mean'), ...asked }
 }
 
