@@ -47,7 +47,7 @@ export const TOOL_TEMPLATES = {
   'series-ideas': {
     name: 'Series ideas',
     description: 'Repeatable formats drawn from your best posts.',
-    instructions: 'Look at my best posts of the past 90 days and suggest three series that I could repeat every week. For each, give a name, the post that it grows from, and the first three episodes.',
+    instructions: 'Which are my top 5 posts of the past 90 days? From them, suggest three series that I could repeat every week. For each, give a name, the post that it grows from, and the first three episodes.',
     scopes: ['profile', 'posts', 'insights'],
     inputs: [],
   },

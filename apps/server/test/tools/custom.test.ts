@@ -109,6 +109,15 @@ describe('runs', () => {
     expect(result.blocks.slice(0, 3)).toMatchObject([{ type: 'prose' }, { text: expect.stringContaining('stand-in') }, { text: 'From your account' }])
   })
 
+  it('computes what the instructions ask, and does not mistake directions for questions', async () => {
+    const account = generateAccount({ seed: seed++, posts: 14 })
+    Object.assign(account.posts[9], { caption: 'The talked-about one', likes: 1, comments: 987 })
+    const creator = await connected({ account })
+    expect((await trial(creator, { instructions: 'Which post got the most comments? Write a sequel to it.' })).output).toContain('The talked-about one')
+    const queried = async instructions => (await trial(creator, { instructions })).result.evidence
+    expect(await queried('Reply in the first person. Add no hashtags.')).toEqual(await queried('Write something kind.'))
+  })
+
   it('does not pass on a figure that the model made up', async () => {
     const creator = await connected({ account: generateAccount({ seed: seed++, posts: 14, followers: 12_480 }) })
     model.script({ text: 'You have 12,480 followers. Your posts average 987,654 likes.' })

@@ -50,7 +50,7 @@ export function briefOf(account: Account, lens: Lens): Block[] {
   return kept.get(key) ?? kept.set(key, BRIEF.flatMap(part => readBriefPart(lens, part))).get(key)!
 }
 
-function readAll(lens: Lens, queries: Query[]): Result[] {
+export function readAll(lens: Lens, queries: Query[]): Result[] {
   return uniqBy(queries, query => JSON.stringify(query)).flatMap(query => lens.read(query) ?? [])
 }
 

@@ -6,9 +6,10 @@ import type { CustomToolRow, UserRow } from '@iaa/db'
 import { uniqBy } from 'es-toolkit'
 
 import type { Runtime } from '../../../runtime.ts'
-import { gatherEvidence, previewScopes, writingToResult } from '../../assistant/index.ts'
+import { previewScopes, writingToResult } from '../../assistant/index.ts'
 import { requireAccount } from '../../instagram/index.ts'
 import type { ToolContext, ToolDefinition } from '../definition.ts'
+import { queriesFor } from './evidence.ts'
 
 type CustomToolSpec = Pick<CustomToolRow, 'name' | 'description' | 'instructions' | 'scopes' | 'inputs'>
 
@@ -41,14 +42,13 @@ function chosenPosts({ inputs: fields, scopes }: CustomToolSpec, inputs: ToolInp
 async function run(tool: CustomToolSpec, { account, now, inputs, write }: ToolContext): Promise<Result> {
   const request = fillIn(tool, inputs)
   const chosen = chosenPosts(tool, inputs, account)
-  const writing = await write({ task: TASK, request, scopes: tool.scopes, evidence: chosen.blocks, material: chosen.captions, mayLookUp: true, temperature: 0.7 })
-  if (writing.answeredBy === 'stand-in') {
-    const { blocks, evidence } = gatherEvidence({ account, now }, tool.scopes, request)
-    const computed = [...chosen.blocks, ...blocks]
-    return writingToResult(writing, { blocks: computed.length > 0 ? [{ type: 'heading', text: 'From your account' }, ...computed] : [], evidence })
-  }
+  const queries = queriesFor(request, tool.scopes, account, now)
+  const writing = await write({ task: TASK, request, scopes: tool.scopes, evidence: chosen.blocks, material: chosen.captions, mayLookUp: true, queries, temperature: 0.7 })
   const named = writing.posts.filter(({ id }) => !Object.values(inputs).includes(id))
-  return writingToResult(writing, { blocks: named.length > 0 ? [...chosen.blocks, { type: 'posts', posts: named }] : chosen.blocks, evidence: [] })
+  const cited: Block[] = named.length > 0 ? [{ type: 'posts', posts: named }] : []
+  // The stand-in's text says nothing, so what it was given is shown instead.
+  const computed = [...chosen.blocks, ...writing.answeredBy === 'stand-in' ? writing.lookedUp : cited]
+  return writingToResult(writing, { blocks: computed.length > 0 ? [{ type: 'heading', text: 'From your account' }, ...computed] : [], evidence: [] })
 }
 
 export function defineCustomTool(tool: CustomToolSpec): Omit<ToolDefinition, 'id'> {
