@@ -11,7 +11,7 @@ import { onTestFinished } from 'vitest'
 import { chargeRun } from '../../src/modules/plans/index.ts'
 import { DAY } from '../support/server.ts'
 
-export const WEEKLY_BEST = { name: 'Best post', trigger: { type: 'weekly', weekday: 1, time: '09:00' }, instructions: 'Which post got the most comments?', delivery: 'both' }
+const WEEKLY_BEST = { name: 'Best post', trigger: { type: 'weekly', weekday: 1, time: '09:00' }, instructions: 'Which post got the most comments?', delivery: 'both' }
 
 export const textOf = toPlainText
 

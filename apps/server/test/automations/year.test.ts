@@ -36,7 +36,9 @@ async function enrol(timeZone, index) {
   // Growth tracking's daily check stays on, and must never become a run.
   await change(growth.id, { threshold: 1e9 })
   await change(alert.id, { isEnabled: false })
-  const automations = [{ ...briefing, plans: PLANS }, { ...review, plans: ['elite'] }]
+  // Every plan has the briefing, so it gets a time that the clocks skip or repeat in several of the zones.
+  const trigger = { type: 'daily', time: index % 2 === 0 ? '01:30' : '23:30' }
+  const automations = [{ ...await change(briefing.id, { trigger }), plans: PLANS }, { ...review, plans: ['elite'] }]
   for (const [position, trigger] of CUSTOM_TRIGGERS.entries()) {
     const custom = await creator.api('/automations', { method: 'POST', body: { name: `Custom ${position}`, trigger, instructions: 'How many followers do I have?', delivery: 'inapp' } })
     automations.push({ ...custom, plans: position < 3 ? ['pro', 'elite'] : ['elite'] })

@@ -31,7 +31,7 @@ const triggerDraftSchema = z.object({
 })
 
 /** Takes what fits from a stored trigger or a link's parameters, and fills in the rest. */
-export function toTriggerDraft(given: Trigger | Record<string, unknown>): TriggerDraft {
+function toTriggerDraft(given: Trigger | Record<string, unknown>): TriggerDraft {
   return triggerDraftSchema.parse(given)
 }
 

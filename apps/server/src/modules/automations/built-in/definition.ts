@@ -25,7 +25,7 @@ export interface Report {
   advice?: string
 }
 
-export interface Verdict {
+interface Verdict {
   isMet: boolean
   /** A few words for the automation's row. */
   finding: string
