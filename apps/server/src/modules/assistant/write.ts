@@ -15,7 +15,7 @@ import type { Call } from './model/call.ts'
 import { callModel, modelKind } from './model/call.ts'
 import { ModelFailure } from './model/failure.ts'
 import type { Turn } from './prompt.ts'
-import { instructionsFor, recentMessages } from './prompt.ts'
+import { instructionsFor, messageFor, recentMessages } from './prompt.ts'
 
 const MOST_REPLY_TOKENS = 1500
 const MOST_CALLS = 4
@@ -122,7 +122,7 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
   const ending = await converse(runtime, {
     plan: user.plan,
     instructions: instructionsFor(request.task, formatDate(now, user.timeZone), brief),
-    messages: [...recentMessages(history), { role: 'user', content: `${evidence}\n\n${request.request}`.trim() }],
+    messages: [...recentMessages(history), messageFor(request.request, evidence)],
     tools: mayLookUp ? lookUpTool(query => dossier.lookUp(query)) : undefined,
     maxTokens: Math.min(request.maxTokens ?? Infinity, MOST_REPLY_TOKENS),
     temperature: request.temperature ?? 0.3,

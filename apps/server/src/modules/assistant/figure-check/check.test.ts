@@ -67,6 +67,7 @@ const WRONG = [
   ['You have 5,000 followers in London.', `You have ${WITHHELD} followers in London.`],
   ['Your engagement rate is 71%.', 'Your engagement rate is 3.14%.'],
   ['Your photos average 1,840 likes.', `Your photos average ${WITHHELD} likes.`],
+  ['Your reels got 1,840 likes in total.', `Your reels got ${WITHHELD} likes in total.`],
   ['Men are 71% of your audience.', `Men are ${WITHHELD} of your audience.`],
   ['Your reels get twice the saves.', `Your reels get ${WITHHELD} the saves.`],
   ['You gained three thousand followers.', `You gained ${WITHHELD} followers.`],

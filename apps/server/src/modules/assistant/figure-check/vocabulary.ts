@@ -65,6 +65,7 @@ export const FEE_WORDS = anyOf('charge rates? fees? (?:is|are|be)_worth price pr
 /** Words that tell figures of one measure apart. A claim about one member of a set is not backed by a figure about another. */
 export const QUALIFIER_SETS: RegExp[][] = [
   [/\breels?\b/i, /\bcarousels?\b/i, /\b(?:photos?|images?)\b/i],
+  [/\btotal\b/i, /\b(?:averages?|typical(?:ly)?|median)\b/i],
   [/\b(?:women|females?)\b/i, /\b(?:men|males?)\b/i],
   'mon tues wednes thurs fri satur sun'.split(' ').map(day => new RegExp(`\\b${day}days?\\b`, 'i')),
 ]
