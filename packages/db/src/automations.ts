@@ -1,8 +1,8 @@
-import type { AutomationDelivery, AutomationKind, Result, RunCause, RunProblem, RunStatus, Trigger } from '@iaa/contracts'
+import type { AutomationDelivery, AutomationKind, RunCause, RunProblem, RunStatus, Trigger } from '@iaa/contracts'
 import { sql } from 'drizzle-orm'
 import { boolean, index, integer, jsonb, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 
-import { instant, position } from './columns.ts'
+import { instant, position, storedResult } from './columns.ts'
 import { owner } from './users.ts'
 
 /** One moment of a schedule, in epoch milliseconds, with the local date (YYYY-MM-DD) that it belongs to. */
@@ -66,7 +66,7 @@ export const automationRuns = pgTable('automation_runs', {
   problem: text().$type<RunProblem>(),
   /** The output's headline, or the problem in the creator's words. */
   summary: text(),
-  output: jsonb().$type<Result>(),
+  output: storedResult(),
   /** The Instagram account that it read. */
   username: text(),
   /** Which advice it gave, so that the next briefing gives another. */

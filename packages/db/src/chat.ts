@@ -1,8 +1,8 @@
-import type { ChatMessage, Result } from '@iaa/contracts'
+import type { ChatMessage } from '@iaa/contracts'
 import { sql } from 'drizzle-orm'
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
 
-import { instant, position } from './columns.ts'
+import { instant, position, storedResult } from './columns.ts'
 import { owner } from './users.ts'
 
 export const chatThreads = pgTable('chat_threads', {
@@ -28,7 +28,7 @@ export const chatMessages = pgTable('chat_messages', {
   role: text().$type<ChatMessage['role']>().notNull(),
   status: text().$type<ChatMessage['status']>().notNull(),
   text: text().notNull(),
-  result: jsonb().$type<Result>(),
+  result: storedResult(),
   failure: text(),
   tokens: integer().notNull().default(0),
   nextDelta: integer().notNull().default(0),

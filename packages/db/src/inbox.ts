@@ -1,8 +1,8 @@
-import type { InboxKind, PushDevice, Result } from '@iaa/contracts'
+import type { InboxKind, PushDevice } from '@iaa/contracts'
 import { sql } from 'drizzle-orm'
-import { boolean, index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { boolean, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
 
-import { instant, position } from './columns.ts'
+import { instant, position, storedResult } from './columns.ts'
 import { owner, sessions } from './users.ts'
 
 export const inboxItems = pgTable('inbox_items', {
@@ -15,7 +15,7 @@ export const inboxItems = pgTable('inbox_items', {
   kind: text().$type<InboxKind>().notNull(),
   title: text().notNull(),
   preview: text().notNull(),
-  body: jsonb().$type<Result>().notNull(),
+  body: storedResult().notNull(),
   /** False for a push-only item, unless its push fails. */
   isListed: boolean().notNull().default(true),
   isRead: boolean().notNull().default(false),

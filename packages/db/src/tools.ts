@@ -1,8 +1,8 @@
-import type { Result, Scope, ToolField, ToolInputs, ToolRun } from '@iaa/contracts'
+import type { Scope, ToolField, ToolInputs, ToolRun } from '@iaa/contracts'
 import { sql } from 'drizzle-orm'
 import { boolean, index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
 
-import { instant, position } from './columns.ts'
+import { instant, position, storedResult } from './columns.ts'
 import { owner } from './users.ts'
 
 /** Built-in tools are code, and have no rows. */
@@ -34,7 +34,7 @@ export const toolRuns = pgTable('tool_runs', {
   inputs: jsonb().$type<ToolInputs>().notNull(),
   summary: text().notNull(),
   status: text().$type<ToolRun['status']>().notNull(),
-  result: jsonb().$type<Result>(),
+  result: storedResult(),
   failure: text(),
   isSaved: boolean().notNull().default(false),
   createdAt: instant().notNull(),

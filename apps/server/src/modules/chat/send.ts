@@ -33,7 +33,7 @@ async function storeExchange(runtime: Runtime, userId: string, requestId: string
     select message.id, ${userId}, thread.id, ${requestId}, role, status, text, result, thread.updated_at
     from thread, (values
       (${question.id}::uuid, 'user', 'done', ${question.text}, null),
-      (${reply.id}::uuid, 'assistant', ${reply.status}, ${reply.text}, ${reply.result && JSON.stringify(reply.result)}::jsonb)
+      (${reply.id}::uuid, 'assistant', ${reply.status}, ${reply.text}, ${reply.result && JSON.stringify(reply.result)}::json)
     ) as message (id, role, status, text, result)
     order by role desc
     on conflict do nothing

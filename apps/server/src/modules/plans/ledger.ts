@@ -38,16 +38,23 @@ export function enter(runtime: Runtime, userId: string, meter: Meter, key: strin
   return runtime.transaction(async () => {
     const user = await lockUser(runtime, userId)
     const period = await beginPeriod(runtime, user)
-    const [tally] = await runtime.db
-      .select({ used: count(), isRepeat: sql<boolean>`exists (select from ${ledger} where ${isEntry(userId, meter, key)} and ${COUNTS})` })
-      .from(ledger)
-      .where(and(eq(ledger.userId, userId), eq(ledger.period, period), eq(ledger.meter, meter), COUNTS))
-    const outcome = tally!.isRepeat ? 'repeat' : tally!.used >= PLANS[user.plan][meter] ? 'exhausted' : 'entered'
-    if (outcome === 'entered') {
-      const state = { period, leaseId: lease?.id ?? null, leaseUntil: lease?.until ?? null }
-      await runtime.db.insert(ledger).values({ userId, meter, key, ...state }).onConflictDoUpdate({ target: [ledger.userId, ledger.meter, ledger.key], set: state })
+    // Counts and writes in one round trip, since every answer waits for this.
+    const { rows: [verdict] } = await runtime.db.execute<Pick<Entry, 'outcome'>>(sql`
+      with verdict as (
+        select case
+          when exists (select from ${ledger} where ${isEntry(userId, meter, key)} and ${COUNTS}) then 'repeat'
+          when count(*) >= ${PLANS[user.plan][meter]} then 'exhausted'
+          else 'entered' end as outcome
+        from ${ledger} where user_id = ${userId} and period = ${period} and meter = ${meter} and ${COUNTS}
+      ), written as (
+        insert into ${ledger} (user_id, meter, key, period, lease_id, lease_until)
+        select ${userId}, ${meter}, ${key}, ${period}, ${lease?.id ?? null}, ${lease?.until ?? null} from verdict where outcome = 'entered'
+        on conflict (user_id, meter, key) do update set period = excluded.period, lease_id = excluded.lease_id, lease_until = excluded.lease_until
+      )
+      select outcome from verdict`)
+    const { outcome } = verdict!
+    if (outcome === 'entered')
       runtime.realtime.changed(userId, 'plans')
-    }
     return { outcome, plan: user.plan, period }
   })
 }
