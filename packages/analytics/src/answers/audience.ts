@@ -27,6 +27,10 @@ function sharesChart(demographics: Demographics, by: AudienceGrouping, segment?:
   return { type: 'bars', title: `Followers by ${GROUPING_NAMES[by]}`, bars: ordered.map(share => shareFigure(share)) }
 }
 
+function withArticle(place: string): string {
+  return /^(?:United |Netherlands|Philippines)/.test(place) ? `the ${place}` : place
+}
+
 function describeAges({ minAge, maxAge }: Segment): string {
   if (minAge === undefined)
     return maxAge === undefined ? '' : `under ${maxAge + 1}`
@@ -34,7 +38,7 @@ function describeAges({ minAge, maxAge }: Segment): string {
 }
 
 function describeSegment(demographics: Demographics, segment: Segment): string {
-  const places = segment.places?.flatMap(place => findPlace(demographics, place).map(({ name }) => name)) ?? []
+  const places = segment.places?.flatMap(place => findPlace(demographics, place).map(({ name }) => withArticle(name))) ?? []
   const who = [segment.gender && (segment.gender === 'U' ? 'of unspecified gender' : genderName(segment.gender)), describeAges(segment), places.length > 0 && `in ${listOf(places, 'or')}`]
   return `${segment.isExcluded ? 'not ' : ''}${who.filter(Boolean).join(' ') || 'counted'}`
 }
@@ -76,7 +80,7 @@ function groupBlocks(demographics: Demographics, by: AudienceGrouping, query: Qu
   if (segment && (isPlace || findObstacle(demographics, segment) || segment.places))
     return { blocks: [say`That breakdown is not available: Instagram gives places, and ages in bands with gender, as separate lists.`, sharesChart(demographics, by)], isUnavailable: true }
   const limit = query.limit ?? (query.order || query.place ? 1 : 3)
-  const subject = `share of followers by ${GROUPING_NAMES[by]}${segment ? ` (${describeSegment(demographics, segment)})` : ''}`
+  const subject = { noun: isPlace ? by : 'group', nouns: { city: 'cities', country: 'countries' }[by as string], by: `share of followers${segment ? ` (${describeSegment(demographics, segment)})` : ''}` }
   const lead = sayLeaders(sortFigures(shares, query.order), { ...query, limit }, subject, value => query.asCount ? sayCount(value, 'follower') : say`${value}`)
   return { blocks: [sayAll(lead, isPlace && query.order === 'lowest' && 'Instagram lists only your top places.'), sharesChart(demographics, by, segment)] }
 }
@@ -85,7 +89,7 @@ function overviewBlocks(demographics: Demographics): Pick<Answer, 'blocks'> {
   const groupings = (['gender', 'age', 'country', 'city'] as const).filter(by => audienceShares(demographics, by).length > 0)
   const leaders = groupings.map((by) => {
     const top = audienceShares(demographics, by)[0]!
-    return say`${{ ...shareFigure(top), ...ANSWER }} are ${{ gender: '', age: 'aged ', country: 'in ', city: 'in ' }[by]}${top.label}`
+    return say`${{ ...shareFigure(top), ...ANSWER }} are ${{ gender: '', age: 'aged ', country: 'in ', city: 'in ' }[by]}${withArticle(top.label)}`
   })
   return { blocks: [say`Of your followers, ${sayList(leaders)}.`, ...groupings.map(by => sharesChart(demographics, by))] }
 }

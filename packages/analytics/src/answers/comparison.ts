@@ -49,8 +49,8 @@ function compareOn(asked: Asked, statistic: PostStatistic, sides: Side[]): { tex
   const values = sides.map(side => statistic.take(side.posts, `${statistic.name}, ${side.label}`, side.filter))
   const [a, b] = values
   const { contrast } = asked.query
-  const stated = sides.map((side, index) => values[index] ? say`${{ ...values[index], ...ANSWER }} for ${side.label}` : `${side.posts.length > 0 ? 'unknown for' : 'no'} ${side.label}`)
-  const listing = say`${upperFirst(statistic.name)}: ${sayList(stated, ', and ')}.`
+  const stated = sides.map((side, index) => values[index] ? say`${{ ...values[index], ...ANSWER }} ${statistic.name !== 'posts' && 'for '}${side.label}` : `${side.posts.length > 0 ? 'unknown for' : 'no'} ${side.label}`)
+  const listing = say`${statistic.name === 'posts' ? 'Published' : upperFirst(statistic.name)}: ${sayList(stated, ', and ')}.`
   const bars = sides.flatMap((side, index) => values[index] ? [{ ...values[index], label: upperFirst(side.label), ...statistic.metric && { note: countOf(side.posts.length, 'post') } }] : [])
   return {
     text: contrast && a && b && sides.length === 2 ? sayAll(sayContrast(a, b, contrast), listing) : sayAll(listing, sayVerdict(asked, statistic, sides, values)),

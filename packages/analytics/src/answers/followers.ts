@@ -71,7 +71,7 @@ export function answerFollowers(asked: Asked): Answer {
     if (!snapshot)
       return untrackedAnswer(asked, when, null)
     const count = figure(`followers ${when}`, 'followers', snapshot.followers, ANSWER)
-    return { blocks: [say`You had ${sayCount(count, 'follower')} on ${formatDate(snapshot.takenAt, account.timeZone)}, my last count ${when}.`], evidence: [snapshotStep('Snapshot', snapshot, account)] }
+    return { blocks: [say`You had ${sayCount(count, 'follower')} at my count on ${formatDate(snapshot.takenAt, account.timeZone)}.`], evidence: [snapshotStep('Snapshot', snapshot, account)] }
   }
   const month = followerChange(account, DEFAULT_PERIOD, now)
   const lead = say`You have ${sayCount(figure('followers', 'followers', account.profile.followers, ANSWER), 'follower')}.`
@@ -106,7 +106,7 @@ function answerGrowthGroups(asked: Asked, unit: CalendarUnit): Answer {
     return untrackedAnswer(asked, `by ${unit} ${when}`.trim(), null)
   return {
     blocks: [
-      sayLeaders(sortFigures(changes, query.order), query, `${unit} by net new followers`, value => say`${value}`),
+      sayLeaders(sortFigures(changes, query.order), query, { noun: unit, by: 'net new followers' }, value => say`${value}`),
       { type: 'bars', title: `Net new followers by ${unit}`, bars: changes.slice(-12) },
       note(`${when && `${upperFirst(when)}. `}${describeTracking(account)}.`),
     ],

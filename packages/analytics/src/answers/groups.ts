@@ -20,16 +20,16 @@ const MOST_BARS = 12
 const MOST_NAMED_TIES = 8
 
 /** Names the leader or leaders of labelled figures, which must be sorted the way that the query asks. */
-export function sayLeaders(sorted: Figure[], query: Query, subject: string, sayValue: (value: Figure) => Sentence): Sentence {
+export function sayLeaders(sorted: Figure[], query: Query, { noun, nouns = `${noun}s`, by }: { noun: string, nouns?: string, by: string }, sayValue: (value: Figure) => Sentence): Sentence {
   const start = Math.min(query.place ?? 1, sorted.length) - 1
   const chosen = sorted.slice(start, start + (query.limit ?? 1)).map(value => ({ ...value, ...ANSWER }))
-  const extreme = `${start > 0 ? `${ordinalOf(start + 1)} ` : ''}${query.order ?? 'highest'}`
+  const extreme = `${start > 0 ? `${ordinalOf(start + 1)} ` : ''}${query.order === 'lowest' ? 'lowest' : (start > 0 ? 'highest' : 'top')}`
   const tied = sorted.filter(({ value, label }) => value === chosen.at(-1)!.value && !chosen.some(other => other.label === label)).map(({ label }) => label)
   const tie = tied.length > 0 && `Level with it: ${listOf(tied.length > MOST_NAMED_TIES ? [...tied.slice(0, MOST_NAMED_TIES), 'others'] : tied)}.`
   if (chosen.length > 1)
-    return sayAll(say`${upperFirst(extreme)} ${subject}: ${sayList(chosen.map(value => say`${value.label} (${value})`))}.`, tie)
+    return sayAll(say`By ${by}, your ${extreme} ${nouns} are ${sayList(chosen.map(value => say`${value.label} (${value})`))}.`, tie)
   const next = sorted[start + 1]
-  return sayAll(say`${upperFirst(extreme)} ${subject}: ${chosen[0]!.label}, with ${sayValue(chosen[0]!)}.`, tie || (next && say`Next is ${next.label}, with ${next}.`))
+  return sayAll(say`By ${by}, your ${extreme} ${noun} is ${chosen[0]!.label}, with ${sayValue(chosen[0]!)}.`, tie || (next && say`Next is ${next.label}, with ${next}.`))
 }
 
 export function sortFigures(figures: Figure[], order: Query['order']): Figure[] {
@@ -76,7 +76,7 @@ export function answerGroups(asked: Asked, by: PostGrouping): Answer {
   const isThin = isAverage && groups.find(group => group.label === sorted[0]!.label)!.posts.length < FEWEST_FOR_AVERAGE
   const keepsOrder = by !== 'hashtag' && by !== 'format' && (values.length <= MOST_BARS || (isCalendarUnit(by) && !query.order))
   return withWorking(asked, selection, [
-    sayLeaders(sorted, query, `${name} by ${statistic.metric ? statistic.name : 'number of posts'}`, statistic.sayValue),
+    sayLeaders(sorted, query, { noun: name, nouns: by === 'timeOfDay' ? 'times of day' : undefined, by: statistic.metric ? statistic.name : 'number of posts' }, statistic.sayValue),
     { type: 'bars', title: `${upperFirst(statistic.name)} by ${name}`, bars: keepsOrder ? values.slice(-MOST_BARS) : sorted.slice(0, Math.max(MOST_BARS, query.limit ?? 0)) },
     isThin && note(`${sorted[0]!.label} has only ${sorted[0]!.note}, too few to rely on.`, 'caution'),
     skipsSmall && note(`Each ${name} needs at least ${FEWEST_FOR_AVERAGE} posts to be ranked.`),

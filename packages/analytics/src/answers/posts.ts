@@ -108,6 +108,6 @@ export function answerList(asked: Asked): Answer {
   const values = metrics.length === 1 && shown.length === posts.length && sayList(shown.map(post => postFigure(post, metrics[0]!, account, ANSWER) ?? 'unknown'))
   const lead = words.position || filter.postIds
     ? say`Here are your ${selection.phrase}${metrics.length > 0 && `, with their ${listOf(metrics.map(metric => METRIC_WORDS[metric].name))}`}${values && say`: ${values}`}.`
-    : sayAll(say`You have ${postCount(selection, ANSWER)} ${selection.phrase}.`, shown.length < posts.length && 'These are the newest.')
+    : sayAll(say`You ${words.period ? 'published' : 'have'} ${postCount(selection, ANSWER)} ${selection.phrase}.`, shown.length < posts.length && 'These are the newest.')
   return withWorking(asked, selection, [lead, postsBlock(account, shown, metrics)], { formula: 'Posts that pass the filter' })
 }

@@ -5,6 +5,7 @@ import type { Account, Post } from '../account.ts'
 import { coverageStep, describeLeftOut, note } from '../present/evidence.ts'
 import { figure, postCard } from '../present/figures.ts'
 import { METRIC_WORDS } from '../present/metric-words.ts'
+import { formatNumber } from '../present/numbers.ts'
 import { say } from '../present/say.ts'
 import { countOf } from '../present/words.ts'
 import type { FilterWords } from '../query/describe.ts'
@@ -63,9 +64,16 @@ export function postCount({ posts, phrase }: Selection, more?: Partial<Figure>):
   return figure(phrase, 'posts', posts.length, more)
 }
 
-function describeScope({ query }: Asked, { filter, phrase }: Selection): string {
-  const isLimited = [filter, query.among, ...query.compare ?? []].some(part => part?.period ?? part?.last ?? part?.first ?? part?.postIds)
-  return `${upperFirst(phrase)}${isLimited ? '' : ', all time'}`
+function describeSpan({ query }: Asked, { filter }: Selection): string {
+  return [filter, query.among, ...query.compare ?? []].some(part => part?.period ?? part?.last ?? part?.first ?? part?.postIds) ? '' : ', all time'
+}
+
+/** "Based on 5 reels in December 2026" */
+function describeBasis({ posts, words, phrase }: Selection): string {
+  if (posts.length === 0)
+    return `Looked for ${phrase}`
+  const isWhole = words.position !== '' && phrase.startsWith(words.position)
+  return `Based on ${isWhole ? `your ${phrase}` : `${formatNumber(posts.length)} ${posts.length === 1 ? phrase.replace(words.nouns, words.noun) : phrase}`}`
 }
 
 interface Working {
@@ -76,11 +84,12 @@ interface Working {
 
 /** Ends an answer about posts with the filter and period that it used, and its evidence. */
 export function withWorking(asked: Asked, selection: Selection, blocks: (Block | false)[], { formula, leftOut = [] }: Working): Answer {
-  const scope = describeScope(asked, selection)
-  const sample = [`${countOf(selection.posts.length, 'post')}.`, ...leftOut.map(([metric, count]) => describeLeftOut(count, metric))].filter(Boolean).join(' ')
-  const evidence: EvidenceStep[] = [{ label: 'Filter', detail: scope }, { label: 'Formula', detail: formula }, { label: 'Sample', detail: sample }, coverageStep(asked.account)]
+  const span = describeSpan(asked, selection)
+  const omissions = leftOut.map(([metric, count]) => describeLeftOut(count, metric)).filter(Boolean)
+  const sample = [`${countOf(selection.posts.length, 'post')}.`, ...omissions].join(' ')
+  const evidence: EvidenceStep[] = [{ label: 'Filter', detail: upperFirst(selection.phrase) + span }, { label: 'Formula', detail: formula }, { label: 'Sample', detail: sample }, coverageStep(asked.account)]
   const loading = !asked.account.hasWholeHistory && note('Older posts are still loading, so this may change.', 'caution')
-  return { blocks: [...blocks, note(`${scope}: ${sample}`), loading].filter(block => block !== false), evidence }
+  return { blocks: [...blocks, note([`${describeBasis(selection)}${span}.`, ...omissions].join(' ')), loading].filter(block => block !== false), evidence }
 }
 
 export function noPostsAnswer(asked: Asked, selection: Selection): Answer {

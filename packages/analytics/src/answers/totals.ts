@@ -35,7 +35,7 @@ export function answerCount(asked: Asked): Answer {
   const counted = say`${sayCount(postCount(selection, ANSWER), words.noun, words.nouns)}${words.conditions}${words.period}`
   const lead = isBlind
     ? say`I can confirm ${counted}, but only because Instagram gives no ${METRIC_WORDS[leftOut.find(([, count]) => count > 0)![0]].name} for any of them. The true number is unknown.`
-    : sayAll(say`You have ${counted}${among}.`, posts.length > 0 && posts.length < whole.value && say`That is ${share} of the ${whole} ${query.among ? 'there' : `posts ${wider.period ? 'in that period' : 'I have stored'}`}.`)
+    : sayAll(say`You ${words.period ? 'published' : 'have'} ${counted}${among}.`, posts.length > 0 && posts.length < whole.value && say`That is ${share} of the ${whole} ${query.among ? 'there' : `posts ${wider.period ? 'in that period' : 'I have stored'}`}.`)
   const isShort = posts.length > 0 && posts.length <= MOST_CARDS_WITH_COUNT
   return withWorking(asked, selection, [lead, isShort && postsBlock(account, posts, filter.bounds?.map(bound => bound.metric))], { formula: 'The number of posts that pass the filter', leftOut })
 }

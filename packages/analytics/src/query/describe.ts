@@ -5,7 +5,7 @@ import { difference } from 'es-toolkit'
 import { WEEKDAYS } from '../calendar.ts'
 import { formatMetric, METRIC_WORDS } from '../present/metric-words.ts'
 import { formatNumber } from '../present/numbers.ts'
-import { FORMAT_NOUNS, formatHour, listOf } from '../present/words.ts'
+import { FORMAT_NOUNS, formatHour, listOf, ordinalOf } from '../present/words.ts'
 import { describePeriod } from './periods.ts'
 import type { Bound, Filter } from './schema.ts'
 
@@ -64,7 +64,7 @@ function describePosition({ last, first, skip }: Filter): string {
   if (!size)
     return ''
   if (skip)
-    return size === 1 ? `no. ${skip + 1} ${first ? 'oldest' : 'newest'} ` : `${first ? 'oldest' : 'newest'} no. ${skip + 1}–${skip + size} `
+    return size === 1 ? `${ordinalOf(skip + 1)} ${first ? 'oldest' : 'newest'} ` : `${ordinalOf(skip + 1)} to ${ordinalOf(skip + size)} ${first ? 'oldest' : 'newest'} `
   if (size === 1)
     return first ? 'first ' : 'latest '
   return `${first ? 'first' : 'last'} ${formatNumber(size)} `

@@ -31,8 +31,8 @@ const LONGEST_QUESTION = 700
 const MOST_QUESTIONS = 4
 
 /** "How is my reel doing?" only leads up to a sharper question that follows it. */
-function isOpening({ ask, metrics, groupBy, compare }: Query): boolean {
-  return ask === 'summary' || ask === 'trend' || (['list', 'mean'].includes(ask) && !metrics && !groupBy && !compare)
+function isOpening({ ask, metrics, groupBy, compare, segments }: Query): boolean {
+  return ask === 'summary' || ask === 'trend' || (['list', 'mean', 'audience'].includes(ask) && !metrics && !groupBy && !compare && !segments)
 }
 
 function tokensOf(clauses: Clause[]): Token[] {
@@ -49,7 +49,7 @@ function splitQuestions(clauses: Clause[]): Token[][] {
   const questions: Token[][] = [[]]
   let hasRequest = false
   for (const { kind, tokens } of clauses) {
-    const asksAnew = kind === 'request' && without(tokens, ...GLUE, 'many', 'when', 'posted', 'doing', 'percent', 'comparative').length > 0
+    const asksAnew = kind === 'request' && without(tokens, ...GLUE, 'many', 'when', 'posted', 'doing', 'percent', 'comparative', ...has(questions.at(-1)!, 'growth') && !has(tokens, 'verb') ? ['followers' as const] : []).length > 0
     const isAboutWinner = has(questions.at(-1)!, 'order', 'position') && has(tokens, 'that')
     // "How many likes and how many comments did it get?" has one verb for both.
     const sharesVerb = has(tokens, 'many') && has(questions.at(-1)!, 'many') && !has(questions.at(-1)!, 'verb', 'mine')
@@ -70,6 +70,9 @@ function readAll(questions: Token[][], situation: Situation): Query[] | null {
     const read = interpret(tokens, { ...situation, previous })
     if (!read)
       return null
+    const dropsConditions = queries.some(query => isOpening(query) && Object.keys(query.filter ?? {}).some(key => !read[0]!.filter?.postIds && !JSON.stringify(read[0]).includes(`"${key}"`)))
+    if (dropsConditions)
+      return interpret(questions.flat(), situation)
     const replacesLast = read[0]!.compare && has(tokens, 'that', 'those')
     queries = [...queries.filter(query => !isOpening(query)).slice(0, replacesLast ? -1 : undefined), ...read]
     if (index < questions.length - 1)
@@ -129,7 +132,7 @@ export function readQuestion(text: string, previous: QuestionContext | null, acc
     return sayOnly('unavailable', `A price in that currency is not available. ${CURRENCY_REFUSAL}`, situation)
 
   const isPricing = (has(tokens, 'price', 'currency') || previous?.query.ask === 'price') && !has(tokens, 'metric', 'unknown')
-  const asksAboutStories = has(tokens, 'story') && !isPricing && !/\b(?:charg|quote|fee|price)/.test(wording(clauses))
+  const asksAboutStories = has(tokens, 'story') && !isPricing && !/\b(?:charg|quote|fee\b|price|ask for)/.test(wording(clauses))
   const missing = findMissing(wording(clauses).replaceAll(`@${account.profile.username.toLowerCase()}`, 'me').replaceAll(/\bstor(?:y|ies)\b/g, word => asksAboutStories ? word : ''))
   if (missing)
     return clauses.some(clause => WANTS_HELP.test(clause.text)) ? handOver() : sayMissing(missing, tokens, situation)

@@ -94,6 +94,7 @@ const READINGS = {
     ['I\'ve got a call on Friday and I\'m dreading it, what\'s my engagement rate?', { ask: 'engagementRate' }],
     ['I posted loads of carousels in January and can\'t remember, which one got the most saves?', top('saves', { ...carousels, ...january })],
     ['My niece reckons photos are dead. Anyway, how many views do my reels get on average? I want to prove her wrong.', of('mean', 'views', reels)],
+    ['When I post on a Saturday, how many likes do I average?', of('mean', 'likes', { weekdays: ['Saturday'] })],
     ['I\'m only asking about February. What was my best post?', top('engagement', february)],
   ],
   followUps: [

@@ -11,24 +11,32 @@ const MANNERS = `please pls plz plss kindly thanks thank thx ty tysm cheers ta h
   asap quick quickly q question curious curiosity wondering wonder wondered honest honestly real regards greetings`
 const EMPHASIS = `actually basically literally exactly precisely roughly approximately approx specifically simply seriously truly absolute absolutely definitely possibly perhaps maybe
   currently current presently present now rn atm nowadays single individual whole entire full complete exact precise actual rough ballpark overall altogether grand net general
-  kinda sorta bit little lil wee inclusive inclusively included including include possible available far respect`
-const ASKING = `tell show give list find pull fetch bring look looking looked check checking see know need needed want wanted wish remind confirm provide identify state report indicate specify
-  calculate compute determine work figure figures display name advise inform send supply retrieve obtain ask asking askin asked help try trying go hit run spill drop appreciate grateful able
-  require request requesting interested keen recall remember understand learn view say mind think reckon guess suppose thinking consider considering counting counted taking take
-  rank ranked ranking sort sorted order ordered measured judged judging going break down breakdown broken`
+  kinda sorta bit little lil wee inclusive inclusively included including include possible available far respect
+  genuinely frankly personally obviously clearly totally utterly officially ultimately essentially effectively technically realistically statistically numerically strictly purely merely
+  briefly promptly urgently immediately finally firstly lastly additionally furthermore moreover meanwhile hopefully ideally probably apparently admittedly incidentally particularly especially
+  comparatively relatively proportionally percentagewise respectfully sincerely anymore ish sheer raw outright clear straight simple basic standard official accurate correct true proper
+  reasonable sensible realistic decent appropriate suitable particular specific various arithmetic statistical numerical exhaustive handy useful helpful glad happy ready big`
+// Verbs, each of which also stands for its regular forms.
+const ASKING = `tell show give list find pull fetch bring look check see know need want wish remind confirm provide identify state report indicate specify calculate compute determine
+  work figure display name advise inform send supply retrieve obtain ask help try go hit run spill drop appreciate require request recall remember understand learn view say mind think reckon
+  guess suppose consider count take rank sort order measure judge break clarify verify outline present detail note highlight quantify establish locate grab dig crunch tally enlighten
+  reveal point flag pick hear hope prefer wonder bother trouble update interest
+  shown told given found brought known taken took broken able keen grateful breakdown askin tryna dying`
 const OBJECTS = `instagram insta ig gram account page profile feed grid channel client creator talent data stats statistics numbers metric metrics result results value level score info information details
-  record records recorded history period range window span timeframe date dates calendar basis terms wise thing stuff piece pieces item items answer point moment disclosure label historical historically relevant associated corresponding respective`
-const LINKING = `receive receives received receiving earn earns earned generate generates generated attract attracts attracted achieve achieves achieved garner garnered gather gathered collect collected
-  accumulate accumulated accrued rack racked pulled pulls pulling draw drew drawn bag bagged scored scores land landed lands manage managed end ended ends come comes came coming brought brings obtained
-  register registered produce produced deliver delivered drove drive drives yield yielded clocked stand stands standing sit sits sitting hold holds held went goes gone fall falls fell
-  live lives living based located reside resides residing belong belongs represent represents represented make makes made left leave given gave add added adding tend tends seem seems happen happened
-  getting having expressed identifies identifying turn turned called wanted gets showing shows lie lies sitting boast boasts secure secured net netted rake raked notch notched snag snagged stacked
-  gotta going gonna pulling bring bringing drawing reflect reflects comprise comprises constitute constitutes consist consists accounted situated stay stays classed classified categorised categorized`
+  record records recorded history period range window span timeframe date dates calendar basis terms wise thing stuff piece pieces item items answer point moment disclosure label historical historically relevant associated corresponding respective
+  mark threshold milestone barrier line snapshot rundown readout lowdown tea deets scoop status situation size volume distribution composition set library archive catalogue catalog lot
+  purposes sake regard front department side measure criterion spot position course stretch app platform`
+const LINKING = `receive earn generate attract achieve garner gather collect accumulate accrue amass rack draw bag score land manage end come register produce deliver drive yield clock log
+  stand sit hold fall live reside belong represent make leave add tend seem happen express turn lie boast secure net rake notch snag stack reflect comprise constitute consist account stay
+  class classify categorise categorize appear occur exist remain prove enjoy attain accomplish hover amount equal place spark prompt elicit cover encompass span apply
+  drew drawn came drove stood held went gone fell based located situated made left gave getting having sitting bagged logged netted snagged called gotta gonna`
 
-export const FILLER_WORDS = [GRAMMAR, MANNERS, EMPHASIS, ASKING, OBJECTS, LINKING].join(' ').split(/\s+/)
+const VERBS = [ASKING, LINKING].join(' ').split(/\s+/).flatMap(verb => [verb, `${verb}s`, `${verb.replace(/e$/, '')}ed`, `${verb.replace(/e$/, '')}ing`])
+
+export const FILLER_WORDS = [...[GRAMMAR, MANNERS, EMPHASIS, OBJECTS].join(' ').split(/\s+/), ...VERBS]
 
 /** Fillers that could also be what posts are about, as in "my work posts". */
-export const POSSIBLE_TOPICS = new Set([MANNERS, ASKING, LINKING].join(' ').split(/\s+/))
+export const POSSIBLE_TOPICS = new Set([...MANNERS.split(/\s+/), ...VERBS])
 
 /** Phrases that are harmless although one of their words would count alone. */
 export const FILLER_PHRASES = [
@@ -44,5 +52,6 @@ export const FILLER_PHRASES = [
   '(?<=(?:tell|show|give|gave|for|let|help|to|with|remind|send|provide|ask|get|find) )us(?! dollar| follow| audience| based)|(?:sorry|apologies) if|by any chance|(?:do|did) you happen to|a sec(?:ond)?|(?:quick|small|silly|dumb|random) (?:one|question|thing)|point of view|in general|(?:1th|2th) (?:off|question)',
   '(?<=(?:post|upload|publish) my )next',
   '(?:new|past|previous|separate)(?= (?:posts|reels|photos|carousels|videos|pics)\\b)',
-  'take into account|taking into account|both (?:days|dates) included|on record|in (?:the )?(?:feed|grid)|(?:up|down) to you|not (?:sure|gonna lie)|just (?:curious|wondering|checking|tell|give|want|need|show)|rounded|as a (?:whole|number)|my bad|not (?:too )?bad|if (?:it|that) (?:is |was |were )?(?=just|only)(?:just|only)|(?<=mentions? )(?:anything|something) about',
+  '(?:in|into|on) (?:my|the|our|a) (?:media kit|rate card|pitch|report|deck)|(?<=before \\w+ )(?:started|began)|(?<=after \\w+ )ended|to (?:your|my) knowledge|for the record|to be (?:clear|precise|exact|fair)|in other words|at a glance|on the whole|at the end of the day|when you (?:get|have) a \\w+|whenever you can|at your (?:earliest )?convenience|do me a favou?r|(?:a )?hand with',
+  'take into account|taking into account|both (?:days|dates) included|on record|in (?:the )?(?:feed|grid)|(?:up|down) to you|not (?:sure|gonna lie)|just (?:curious|wondering|checking|tell|give|want|need|show)|rounded|as a (?:whole|number)|my bad|speaking of|(?:go|look|dig|scroll) through|a few times|if i(?= post an? | use )|if (?:i|you) had to(?: pick| choose| guess)?|make up(?= my| the)|up to$|not (?:too )?bad|if (?:it|that) (?:is |was |were )?(?=just|only)(?:just|only)|(?<=mentions? )(?:anything|something) about',
 ]

@@ -125,7 +125,7 @@ const RULES: Rule[] = [
 
   // Dates
   [/between date and date |date (?:to|edge) date /g, (matched, setting) => [undefined, 'until'].includes(firstOf(matched, 'edge')?.code) ? dateRange(matched, setting) : null],
-  [/(?:edge|versus) (?:mine |verb )*date /g, (matched) => {
+  [/(?:edge|versus) (?:mine |verb |that )*date /g, (matched) => {
     const { daysAgo } = matched.at(-1)!
     const isStart = matched[0]!.code === 'since' || /^(?:than|compared)/.test(matched[0]!.text)
     return daysAgo && isStart ? [...allOf(matched, 'versus'), ...made('period', matched, { filter: { period: { lastDays: daysAgo } }, daysAgo })] : null

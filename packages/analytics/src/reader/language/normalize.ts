@@ -115,7 +115,7 @@ const REWRITES: Rewrite[] = [
   [/[^\p{L}\p{M}\p{N}#@_|"/:.]+|\uFE0F/gu, ' '],
   [/(?<![#@]\S*)([a-z])\1{2,}/g, '$1$1'],
   [/\bl(\d+[dwm])\b/g, 'last $1'],
-  [/\b(?:leaving|leave|putting|setting) ((?:[^ |]+ ){1,3})(?:out(?: of (?:it|this))?|aside)\b|(?<=^|\| )([^ |]+ )aside\b(?! from)/g, 'excluding $1$2'],
+  [/\b(?:leaving|leave|putting|setting) ((?:[^ |]+ ){1,3})(?:out(?: of (?:it|this))?|aside|to one side)\b|(?<=^|\| )([^ |]+ )(?:aside|excluded|excepted)\b(?! from)/g, 'excluding $1$2'],
   [/\b(top|last|past|bottom)(?=\d)/g, '$1 '],
   [/(?<![#@]\S*)\b(\d+) ?([dwh]|wks?|mos?|hrs?|days?|weeks?|months?)\b(?<! w)/g, (_, count, unit) => `${count} ${{ d: 'days', w: 'weeks', m: 'months', h: 'hours' }[unit[0]!]}`],
   [/(?<=^| )[a-z][a-z4]*(?= |$)/g, word => LONGHAND.get(word) ?? word],

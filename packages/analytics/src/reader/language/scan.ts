@@ -46,7 +46,7 @@ const matchers = once(() => ENTRIES.map(([pattern, meaning]) => ({ pattern: new 
 const vocabulary = once(() => {
   const patterns = [...[...LEXICON, ...TIMES].map(([pattern]) => pattern), ...[WRITING, ADVICE, ...MISSING.map(({ pattern }) => pattern)].map(({ source }) => source), ...FILLER_PHRASES]
   const written = patterns.flatMap(pattern => pattern.replaceAll(/\\./g, ' ').match(/[a-z]{2,}\??/g) ?? [])
-  return new Set([...written.flatMap(word => word.endsWith('?') ? [word.slice(0, -1), word.slice(0, -2)] : [word]), ...FILLER_WORDS])
+  return new Set([...written.flatMap(word => word.endsWith('?') ? [word.slice(0, -1), word.slice(0, -2)] : [word]), ...FILLER_WORDS.filter(word => isEnglish(word) || !/(?:s|ed|ing)$/.test(word))])
 })
 
 /** Words that follow "mention" or "hashtag" without being what is searched for. */
@@ -61,7 +61,7 @@ interface Match {
 /** Corrects near misses of the vocabulary, but not words that the account's captions use. */
 export function respell(words: string[], account: Account): string[] {
   return words.map((word) => {
-    if (vocabulary().has(word))
+    if (vocabulary().has(word) || FILLERS.has(word))
       return word
     const single = word.replace(/([a-z])\1$/, '$1')
     const corrected = vocabulary().has(single) ? single : nearMiss(word, vocabulary())
@@ -116,7 +116,8 @@ function literalMatch(word: string, scanning: Scanning): Match | null {
 /** A word that no pattern took: nothing if it is filler, and otherwise unknown. */
 function looseWord(typed: string[], spelled: string[], index: number, account: Account): Token | null {
   const [before = '', word = '', after = ''] = [spelled[index - 1], spelled[index], spelled[index + 1]]
-  const isDescribing = POSSIBLE_TOPICS.has(word) && !/^(?:you|please|pls|to|i|we|and|just)?$/.test(before) && /^(?:post|reel|photo|carousel|video)s?$/.test(after) && isTopic(word, account)
+  const standsBeforeNoun = POSSIBLE_TOPICS.has(word) && /^(?:post|reel|photo|carousel|video)s?$/.test(after)
+  const isDescribing = standsBeforeNoun && (before === 'my' || (!/^(?:you|please|pls|to|i|we|and|just)?$/.test(before) && isTopic(word, account)))
   if (FILLERS.has(word) && !isDescribing)
     return null
   return { type: 'unknown', text: typed[index]!, isName: !isEnglish(word) && /^(?:in|from|about|and|or|versus)?$/.test(before) }

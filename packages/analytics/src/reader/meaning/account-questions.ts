@@ -90,7 +90,7 @@ export function readGrowth(tokens: Token[]): Query[] | null {
   }
   if (periods.length > 1 && isComparing(tokens))
     return [{ ask: 'growth', compare: periods.slice(0, 7).map(({ filter }) => filter!), contrast }]
-  if (has(tokens, 'versus') && periods.length === 1 && !periods[0]!.daysAgo)
+  if (has(tokens, 'versus') && periods.length === 1 && !(periods[0]!.daysAgo && periods[0]!.filter!.period!.lastDays))
     return null
   const filter = has(tokens, 'ever') && periods.length === 0 ? { period: {} } : toFilter(periods)
   if (unit && has(tokens, 'each') && has(tokens, 'statistic') && (unit === 'day' || unit === 'week' || unit === 'month'))

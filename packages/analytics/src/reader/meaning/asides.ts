@@ -30,24 +30,25 @@ function restricts({ kind, text, tokens }: Clause, question: Token[]): boolean {
 /** The details of a statement that the question needs: none, some to borrow, or null when there is no telling. */
 function neededDetails({ tokens }: Clause, question: Token[]): Token[] | null {
   const isAboutPosts = has(tokens, 'post', 'posted', 'format', 'metric', 'followers', 'term')
-  const isPassing = (token: Token): boolean => !isAboutPosts && (isAnyOf(token, ['weekdays', 'hours', 'position']) || PASSING_TIME.test(token.text))
+  const isPassing = (token: Token): boolean => !isAboutPosts && ((isAnyOf(token, ['weekdays', 'hours', 'position']) && allOf(tokens, token.type).length === 1 && !token.isPlural) || PASSING_TIME.test(token.text))
   const details = allOf(tokens, ...DETAILS).filter(token => !has(question, token.type) && !isPassing(token) && !(token.type === 'statistic' && token.isQuality))
   if (has(question, 'price'))
-    return has(question, 'format', 'story', 'post') ? allOf(details, 'currency') : allOf(tokens, 'format', 'story', 'post', 'currency', 'number', 'unsure')
-  const isAboutAccount = has(question, 'followers', 'following', 'audience', 'should', ...TRAITS) || firstOf(question, 'metric')?.metric === 'engagementRate'
+    return has(question, 'format', 'story', 'post') ? allOf(details, 'currency') : allOf(tokens.filter((token, index) => token.type !== 'number' || !has(tokens.slice(Math.max(0, index - 1), index + 2), 'currency')), 'format', 'story', 'post', 'currency', 'number', 'unsure')
+  const isAboutAccount = has(question, 'followers', 'following', 'audience', 'should', ...TRAITS) || firstOf(question, 'metric')?.metric === 'engagementRate' || /order unit to posted /.test(shapeOf(question))
   if (isAboutAccount && !has(question, 'those', 'growth') && (has(question, 'mine') || !has(question, 'that')))
     return []
   if (has(question, 'position') && has(question, 'post', 'format') && !has(question, 'those'))
     return []
   const relevant = has(question, 'growth') ? allOf(details, 'period') : details.filter(token => !(has(question, 'ever') && token.type === 'period') && !PASSING_TIME.test(token.text))
   // In "I posted a puppy reel, how did it do?" the words that pick the post are the unknown ones.
-  const isVague = /unknown (?:post|format) |(?:post|format) (?:with|mention) (?:mine )?unknown /.test(shapeOf(tokens)) || (has(question, 'that') && !has(question, 'post', 'format') && !has(tokens, 'position'))
+  const isVague = /unknown (?:post|format) |(?:post|format) (?:with|mention) (?:mine )?unknown /.test(shapeOf(tokens)) || (has(question, 'that') && !has(question, 'post', 'format', 'with') && !has(tokens, 'position'))
   if (isVague && has(question, 'that', 'those', 'one') && !has(question, 'post', 'format'))
     return null
   if (relevant.length === 0)
     return []
-  const pointsBack = has(question, 'one', 'those', 'that', 'each') || !has(question, 'post', 'format', 'posted', 'mine', 'followers')
-  return pointsBack && !isVague && !has(tokens, 'unsure') && !/not (?:\w+ )?(?:format|term|period|weekdays|metric) /.test(shapeOf(tokens)) ? allOf(tokens, 'post', ...relevant.map(({ type }) => type)) : null
+  const setsPeriod = relevant.every(({ type }) => type === 'period') && !has(tokens, 'not') && (!has(tokens, 'unknown') || has(tokens, 'posted'))
+  const pointsBack = setsPeriod || has(question, 'one', 'those', 'that', 'each') || !has(question, 'post', 'format', 'posted', 'mine', 'followers')
+  return pointsBack && !isVague && !has(tokens, 'unsure') && !/not (?:\w+ )?(?:format|term|period|weekdays|metric) /.test(shapeOf(tokens)) ? allOf(tokens, 'post', 'versus', 'comparative', 'or', ...relevant.map(({ type }) => type)) : null
 }
 
 /** The clauses that make up the question. A statement that may or may not bear on it is kept, and marked unsure. */

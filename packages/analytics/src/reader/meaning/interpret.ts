@@ -46,13 +46,14 @@ const MOST_GUESSES = 4
 export function guessQueries(question: Token[], situation: Situation): Query[] {
   const tokens = prepare(question, situation).filter((token, index, all) => token.type !== 'number' || has([all[index - 1], all[index + 1]].filter(other => other !== undefined), 'order'))
   const parts = [tokens, ...splitAt(tokens, 'and')]
-  const guesses = parts.flatMap(part => SUBJECTS.filter(({ isAbout }) => isAbout(part)).slice(0, 2).flatMap(({ accepts, read }) => {
+  const guesses = parts.flatMap(part => SUBJECTS.filter(({ isAbout }) => isAbout(part)).slice(0, has(part, 'post', 'format', 'metric') ? 2 : 1).flatMap(({ accepts, read }) => {
     const understood = allOf(part, ...GLUE, ...accepts)
-    return checked(read(understood)) ?? checked(read(without(understood, 'comparative', 'versus', 'not', 'rest', 'when', 'unit', 'trend', 'growth', 'people'))) ?? []
+    return checked(read(understood)) ?? checked(read(without(understood, 'comparative', 'versus', 'not', 'rest', 'when', 'unit', 'trend', 'growth', 'people'))) ?? checked(read(allOf(understood, ...CONDITIONS, 'post'))) ?? []
   }))
   const { previous } = situation
+  const advice: Query[] = has(tokens, 'should') ? [{ ask: 'findings' }] : []
   const pointedAt: Query[] = previous && has(tokens, 'that', 'those') ? [previous.postIds.length > 0 ? { ask: 'list', filter: { postIds: previous.postIds } } : previous.query] : []
-  return [...new Map([...pointedAt, ...guesses].map(query => [JSON.stringify(query), query])).values()].slice(0, MOST_GUESSES)
+  return [...new Map([...pointedAt, ...guesses, ...advice].map(query => [JSON.stringify(query), query])).values()].slice(0, MOST_GUESSES)
 }
 
 function splitAt(tokens: Token[], type: Token['type']): Token[][] {

@@ -22,6 +22,12 @@ export function settle(tokens: Token[]): Token[] {
     // "Which post did my followers like most?"
     if (isAnyOf(token, ['followers', 'audience']) && after?.type === 'metric' && !after.text.endsWith('s'))
       return []
+    // "The smallest audience" of a post is its reach, unless a metric says otherwise.
+    if (token.type === 'audience' && before?.type === 'order' && has(tokens, 'post', 'format'))
+      return has(tokens, 'metric') ? [] : [{ ...token, type: 'metric', metric: 'reach' }]
+    // "What rate should I put down?" asks for the rate.
+    if (isAnyOf(token, ['should', 'posted']) && /^wh metric should /.test(shapeOf(tokens)) && metricsIn(tokens).join() === 'engagementRate' && !tokens.some(({ text }) => /^(?:have|get)$/.test(text)))
+      return []
     if (token.type === 'position' && token.value === undefined && allOf(tokens.slice(tokens.indexOf(token)), 'post', 'format')[0]?.isPlural)
       return [{ ...token, value: DEFAULT_RECENT, filter: token.filter!.first ? { first: DEFAULT_RECENT } : { last: DEFAULT_RECENT } }]
     // "The video with more views" has nothing to compare with, so it means the most.
@@ -88,7 +94,7 @@ function groupQuery(tokens: Token[], units: Token[]): Query | null {
   const extent = extentOf(tokens)
   const metrics = metricsIn(tokens)
   const order = firstOf(tokens, 'order', 'comparative')
-  const isListing = has(tokens, 'by', 'each', 'per', 'wh', 'versus') || units[0]!.isPlural
+  const isListing = /(?:by|each|per|wh|versus) (?:verb |mine )*unit /.test(shapeOf(tokens)) || units[0]!.isPlural
   if (names.length > 1 || !isPostGrouping(groupBy) || !extent || metrics.length > 1 || !(order || isListing) || /^(?:less|fewer|lower|worse|weaker)/.test(order?.text ?? '') || /order (?:metric )?(?:post|format) /.test(shapeOf(tokens)))
     return null
   const isJudged = metrics.length > 0 || order?.isQuality || has(tokens, 'doing')
@@ -127,6 +133,9 @@ function measureQuery(tokens: Token[], metrics: Metric[]): Query | null {
   const [statistic] = statisticsIn(tokens)
   const position = firstOf(tokens, 'position')
   if (/(?<!metric )many (?:of )?(?:mine )?(?:(?:period|term|weekdays|position) )*(?:post|format) (?!metric )/.test(shapeOf(tokens)) && nouns[0]!.isPlural)
+    return null
+  // "Which reel…" wants a post, and the word that picks it was not understood.
+  if (/^wh (?:of mine )?(?:post|format|one) /.test(shapeOf(tokens)) && !position && !has(tokens, 'bound'))
     return null
   if (per?.unit)
     return { ask: 'total', metrics, per: per.unit as Query['per'] }

@@ -37,7 +37,7 @@ function isAboutBestTimes(tokens: Token[]): boolean {
   const isJudged = has(tokens, 'should') || firstOf(tokens, 'order')?.isQuality === true || /^when to posted $/.test(shapeOf(tokens))
   const isAboutOnePost = /order (?:metric )?(?:post|format) /.test(shapeOf(tokens))
   const isPlanning = has(tokens, 'should', 'when') || /to posted |posted unit |order posted /.test(shapeOf(tokens)) || units.includes('time') || uniq(units).length > 1
-  const isMeasuredOtherwise = has(tokens, 'statistic') || (has(tokens, 'metric') && !has(tokens, 'should', 'when', 'to'))
+  const isMeasuredOtherwise = has(tokens, 'statistic') || (has(tokens, 'metric') && !has(tokens, 'should', 'when', 'to') && !(units.includes('time') && firstOf(tokens, 'metric')!.metric === 'engagement'))
   return isAboutTime && isJudged && isPlanning && !isAboutOnePost && !isMeasuredOtherwise && !has(tokens, 'growth')
 }
 
