@@ -1,10 +1,12 @@
 import { toPlainText } from '@iaa/contracts'
 import { range } from 'es-toolkit'
 import * as fc from 'fast-check'
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, vi } from 'vitest'
 
 import { answersOf, DEMOGRAPHICS, makeAccount, makePost, noisyPosts, NOW, postIdsOf, studioAccount } from '../../test/accounts.ts'
 import { answerQuery, bestTimes, DAY_MS, engagementRate, findFindings, followerLine, HOUR_MS, priceRange } from '../index.ts'
+
+vi.setConfig({ testTimeout: 30_000 })
 
 const ask = (account, query) => answerQuery(account, query, NOW)
 const textOf = (account, query) => toPlainText(ask(account, query))

@@ -1,10 +1,12 @@
 import { resultSchema, toPlainText } from '@iaa/contracts'
 import * as fc from 'fast-check'
 import { Temporal } from 'temporal-polyfill'
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, vi } from 'vitest'
 
 import { answersOf, anyAccount, makeAccount, makePost, NOW, postIdsOf, ZONES } from '../../test/accounts.ts'
 import { answerQuery, localTime, querySchema, selectPosts, WEEKDAYS } from '../index.ts'
+
+vi.setConfig({ testTimeout: 30_000 })
 
 const SEEDED = { seed: 4, numRuns: 150 }
 

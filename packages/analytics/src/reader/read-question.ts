@@ -93,13 +93,13 @@ function readListed(tokens: Token[], situation: Situation): Query[] | null {
   return first && second && isApart ? [...first, ...second] : null
 }
 
-function sayMissing({ reason, nearest }: Missing, tokens: Token[], { account, now, previous }: Situation): Reading {
+function sayMissing({ reason, nearest }: Missing, tokens: Token[], { account, now }: Situation): Reading {
   const period = firstOf(tokens, 'period')?.filter
   const queries = [nearest.ask === 'growth' && period ? { ...nearest, filter: period } : nearest, RECENT_RESPONSE, { ask: 'followers' as const }]
   const answers = queries.values().map(query => answerQuery(account, query, now))
   const near = answers.find(answer => !answer.isUnavailable)!
   const lead = { type: 'text' as const, text: `That is not available. ${reason}. The nearest thing I have:` }
-  return { kind: 'unavailable', queries: [], context: previous, result: { ...near, blocks: [lead, ...near.blocks], isUnavailable: true } }
+  return { kind: 'unavailable', queries: [], context: null, result: { ...near, blocks: [lead, ...near.blocks], isUnavailable: true } }
 }
 
 function sayOnly(kind: 'smallTalk' | 'unavailable', text: string, { account, now, previous }: Situation): Reading {
@@ -111,7 +111,8 @@ function sayOnly(kind: 'smallTalk' | 'unavailable', text: string, { account, now
 export function readQuestion(text: string, previous: QuestionContext | null, account: Account, now: number): Reading {
   const situation = { account, now, previous }
   const everyClause = readClauses(text.slice(0, LONGEST_QUESTION), account, now)
-  const handOver = (): Reading => ({ kind: 'handOver', queries: guessQueries(tokensOf(everyClause), situation), result: null, context: previous })
+  // After a reply that no query describes, a follow-up must not fall back on an older one.
+  const handOver = (): Reading => ({ kind: 'handOver', queries: guessQueries(tokensOf(everyClause), situation), result: null, context: null })
   const wording = (clauses: Clause[]): string => clauses.map(clause => clause.text).filter(Boolean).join(' ')
   const chat = SMALL_TALK.find(([pattern]) => pattern.test(wording(everyClause)))
   if (chat)
@@ -126,7 +127,7 @@ export function readQuestion(text: string, previous: QuestionContext | null, acc
     if (has(tokens, 'position', 'term') || /order (?:metric )?(?:post|format|one) /.test(shapeOf(tokens)))
       return handOver()
     const query: Query = { ask: 'findings' }
-    return { kind: 'advice', queries: [query], result: answerQuery(account, query, now), context: previous }
+    return { kind: 'advice', queries: [query], result: answerQuery(account, query, now), context: null }
   }
   if (has(tokens, 'currency') && allOf(tokens, 'currency').every(({ code }) => code === 'other') && (has(tokens, 'price') || previous?.query.ask === 'price'))
     return sayOnly('unavailable', `A price in that currency is not available. ${CURRENCY_REFUSAL}`, situation)

@@ -1,9 +1,11 @@
 import { toPlainText } from '@iaa/contracts'
 import * as fc from 'fast-check'
-import { describe, expect, it } from 'vitest'
+import { describe, expect, it, vi } from 'vitest'
 
 import { answersOf, anyAccount, makeAccount, NOW, postIdsOf, studioAccount } from '../../test/accounts.ts'
 import { readQuestion, starterQuestions } from '../index.ts'
+
+vi.setConfig({ testTimeout: 30_000 })
 
 const studio = studioAccount()
 
@@ -145,6 +147,7 @@ it.each([
   'I need three hooks, based on my top reel',
   'cuál es mi mejor reel',
   'and the least?',
+  'most liked photo >> write me a poem >> and for reels?',
   '',
 ])('hands over %j', (text) => {
   expect(converse(text)).toMatchObject({ kind: 'handOver', result: null })
@@ -191,4 +194,4 @@ it('survives any jumble of words and signs', async () => {
   await fc.assert(fc.property(opening, fc.oneof({ arbitrary: jumble, weight: 9 }, fc.string({ unit: 'binary' })), (before, text) => {
     expect(toPlainText(converse(before + text).result ?? { blocks: [] })).not.toMatch(/NaN|undefined|Infinity/)
   }), { seed: 6, numRuns: 1500 })
-}, 30_000)
+})

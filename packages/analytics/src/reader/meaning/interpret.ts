@@ -37,7 +37,8 @@ export function interpret(question: Token[], situation: Situation): Query[] | nu
   const namesUnknownPosts = /^(?:those|these)$/.test(pointer?.text ?? '') && !has(tokens.slice(0, tokens.indexOf(pointer!)), 'post', ...CONDITIONS) && subject === SUBJECTS.at(-1) && !has(tokens, 'term', 'bound', 'versus')
   const namesUnknownPost = pointer?.type === 'that' && pointer.text.includes(' ') && !has(tokens, 'order', 'position', 'price', 'period', 'term')
   const searchesForNothing = !has(tokens, 'term') && (has(tokens, 'mention') || (subject === SUBJECTS.at(-1) && !has(tokens, 'unit', 'bound') && /(?:post|format|one) (?:verb )?with (?:period |verb |$)/.test(shapeOf(tokens))))
-  return accountsFor(subject, tokens) && !pointsAtNothing && !namesUnknownPost && !namesUnknownPosts && !searchesForNothing ? checked(subject.read(tokens)) : null
+  const continuesNothing = subject === SUBJECTS.at(-1) && has(tokens.slice(0, 2), 'and', 'again', 'only') && !has(tokens, 'wh', 'many', 'position') && !(has(tokens, 'metric', 'post', 'format') && has(tokens, 'order', 'statistic'))
+  return accountsFor(subject, tokens) && !continuesNothing && !pointsAtNothing && !namesUnknownPost && !namesUnknownPosts && !searchesForNothing ? checked(subject.read(tokens)) : null
 }
 
 const MOST_GUESSES = 4

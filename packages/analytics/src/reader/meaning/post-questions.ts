@@ -26,7 +26,7 @@ export function settle(tokens: Token[]): Token[] {
     if (token.type === 'audience' && before?.type === 'order' && has(tokens, 'post', 'format'))
       return has(tokens, 'metric') ? [] : [{ ...token, type: 'metric', metric: 'reach' }]
     // "What rate should I put down?" asks for the rate.
-    if (isAnyOf(token, ['should', 'posted']) && /^wh metric should /.test(shapeOf(tokens)) && metricsIn(tokens).join() === 'engagementRate' && !tokens.some(({ text }) => /^(?:have|get)$/.test(text)))
+    if (isAnyOf(token, ['should', 'posted']) && shapeOf(tokens).startsWith('wh metric should ') && metricsIn(tokens).join() === 'engagementRate' && !tokens.some(({ text }) => /^(?:have|get)$/.test(text)))
       return []
     if (token.type === 'position' && token.value === undefined && allOf(tokens.slice(tokens.indexOf(token)), 'post', 'format')[0]?.isPlural)
       return [{ ...token, value: DEFAULT_RECENT, filter: token.filter!.first ? { first: DEFAULT_RECENT } : { last: DEFAULT_RECENT } }]
