@@ -183,6 +183,8 @@ test('a long thread pages back with few rows drawn, and the credit after the las
   await page.goto(`/chat/${id}`)
   await expect(page.getByText('how many posts got over 200 likes?')).toBeInViewport()
 
+  await expect(page.getByText('0 AI credits left this month')).toBeVisible()
+
   await page.mouse.move(195, 400)
   await expect(async () => {
     await page.mouse.wheel(0, -20_000)

@@ -3,10 +3,10 @@ import Copy from 'lucide-react-native/icons/copy'
 import type { ReactNode } from 'react'
 
 import { successHaptic } from '@/lib/haptics'
+import { showToast } from '@/lib/toast'
 
 import { Button } from '../ui/button'
 import { IconButton } from '../ui/icon-button'
-import { showToast } from '@/lib/toast'
 
 async function copy(text: string): Promise<void> {
   const isCopied = await Clipboard.setStringAsync(text).catch(() => false)

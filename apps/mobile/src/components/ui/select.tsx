@@ -8,8 +8,8 @@ import { usePalette } from '@/theme'
 
 import type { FieldProps } from './field'
 import { Field } from './field'
-import { useInputStyles } from './input-styles'
 import { Icon } from './icon'
+import { useInputStyles } from './input-styles'
 import { Tappable } from './tappable'
 import { Text } from './text'
 

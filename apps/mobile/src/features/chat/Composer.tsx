@@ -7,6 +7,7 @@ import { ActivityIndicator, View } from 'react-native'
 
 import { Column, IconButton, LengthCounter, Text } from '@/components'
 import { useIsOnline } from '@/lib/connectivity'
+import { useCreditsLeft } from '@/lib/usage'
 import { SPACE, themedStyles, TOUCH_TARGET, TYPE, usePalette } from '@/theme'
 
 import { useChatDrafts, writeDraft } from './drafts'
@@ -14,6 +15,7 @@ import { GrowingInput } from './GrowingInput'
 import type { Sender } from './use-sender'
 
 const SHOW_COUNTER_FROM = MESSAGE_LENGTH.max * 0.9
+const FEW_CREDITS = 10
 
 const useStyles = themedStyles(palette => ({
   box: { flexDirection: 'row', alignItems: 'flex-end', padding: 3, borderRadius: 26 },
@@ -34,6 +36,7 @@ export function Composer({ sender, placeholder, onStop }: Props): ReactNode {
   const styles = useStyles()
   const palette = usePalette()
   const isOnline = useIsOnline()
+  const creditsLeft = useCreditsLeft() ?? Infinity
   const draft = useChatDrafts(drafts => drafts[sender.place] ?? '')
   const canSend = isOnline && !onStop && draft.trim() !== ''
   const send = (): void => canSend ? sender.send(draft) : undefined
@@ -54,13 +57,14 @@ export function Composer({ sender, placeholder, onStop }: Props): ReactNode {
   return (
     <Column gap="xs">
       {sender.problem ? <Text role="alert" kind="detail" tone="bad" style={styles.note}>{sender.problem}</Text> : null}
+      {creditsLeft <= FEW_CREDITS && <Text kind="detail" tone="caution" style={styles.note}>{`${creditsLeft} AI ${creditsLeft === 1 ? 'credit' : 'credits'} left this month`}</Text>}
       {draft.length > SHOW_COUNTER_FROM && <View style={styles.note}><LengthCounter text={draft} limit={MESSAGE_LENGTH.max} /></View>}
       <GlassView style={[styles.box, !isLiquidGlassAvailable() && styles.withoutGlass]}>
         <GrowingInput
           aria-label="Message"
           value={draft}
           editable={isOnline}
-          placeholder={isOnline ? placeholder : 'Reconnect to ask'}
+          placeholder={isOnline ? placeholder : 'You\'re offline'}
           placeholderTextColor={palette.secondary}
           onChangeText={edit}
           onEnter={send}

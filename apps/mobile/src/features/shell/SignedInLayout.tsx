@@ -5,11 +5,13 @@ import { usePushNotifications } from '@/features/inbox/use-push-notifications'
 import { OfflineCache } from '@/features/offline/OfflineCache'
 import { PaywallSheet } from '@/features/plan/PaywallSheet'
 import { useLiveUpdates } from '@/lib/socket'
+import { useUsageTracking } from '@/lib/usage'
 
 import { useStackOptions } from './use-stack-options'
 
 export function SignedInLayout(): ReactNode {
   useLiveUpdates()
+  useUsageTracking()
   usePushNotifications()
   return (
     <OfflineCache>

@@ -9,32 +9,35 @@ import { Text } from '../../ui/text'
 
 const WEEKDAYS = ['Mon', 'Tue', 'Wed', 'Thu', 'Fri', 'Sat', 'Sun']
 const HOURS = Array.from({ length: 24 }, (_, hour) => hour)
-const HOUR_MARKS = ['00:00', '06:00', '12:00', '18:00']
-const FAINTEST = 0.2
+const HOUR_MARKS = ['12 am', '6 am', '12 pm', '6 pm']
+const FAINTEST = 0.35
+// One lucky post would otherwise outshine the slots that the answer names.
+const POSTS_TO_JUDGE = 3
 
 const useStyles = themedStyles(palette => ({
   grid: { gap: 2 },
   line: { flexDirection: 'row', gap: 2 },
   weekday: { width: 32 },
   slot: { flex: 1, borderRadius: 2, backgroundColor: palette.recessed },
-  posted: { backgroundColor: palette.text },
+  judged: { backgroundColor: palette.text },
+  sparse: { boxShadow: `inset 0 0 0 1px ${palette.secondary}` },
   mark: { flex: 1 },
 }))
 
 export function Heatmap({ cells, summary }: BlockOf<'heatmap'>): ReactNode {
   const styles = useStyles()
-  const highest = Math.max(...cells.map(cell => cell.value)) || 1
-  const strengths = new Map(cells.map(cell => [`${cell.weekday} ${cell.hour}`, FAINTEST + (1 - FAINTEST) * cell.value / highest]))
+  const highest = Math.max(0, ...cells.filter(cell => cell.posts >= POSTS_TO_JUDGE).map(cell => cell.value)) || 1
+  const marks = new Map(cells.map(({ weekday, hour, value, posts }) => [
+    `${weekday} ${hour}`,
+    posts >= POSTS_TO_JUDGE ? [styles.judged, { opacity: FAINTEST + (1 - FAINTEST) * value / highest }] : styles.sparse,
+  ]))
   return (
     <Column gap="xs" accessible role="img" aria-label={summary}>
       <View style={styles.grid}>
         {WEEKDAYS.map((name, index) => (
           <View key={name} style={styles.line}>
             <Text kind="meta" tone="secondary" allowFontScaling={false} style={styles.weekday}>{name}</Text>
-            {HOURS.map((hour) => {
-              const opacity = strengths.get(`${index + 1} ${hour}`)
-              return <View key={hour} style={[styles.slot, opacity !== undefined && [styles.posted, { opacity }]]} />
-            })}
+            {HOURS.map(hour => <View key={hour} style={[styles.slot, marks.get(`${index + 1} ${hour}`)]} />)}
           </View>
         ))}
         <View style={styles.line}>
@@ -42,7 +45,7 @@ export function Heatmap({ cells, summary }: BlockOf<'heatmap'>): ReactNode {
           {HOUR_MARKS.map(mark => <Text key={mark} kind="meta" tone="secondary" allowFontScaling={false} style={styles.mark}>{mark}</Text>)}
         </View>
       </View>
-      <Text kind="detail" tone="secondary">Stronger marks did better. Blank hours have no posts.</Text>
+      <Text kind="detail" tone="secondary">{`Stronger marks did better. Outlined hours have fewer than ${POSTS_TO_JUDGE} posts.`}</Text>
     </Column>
   )
 }
