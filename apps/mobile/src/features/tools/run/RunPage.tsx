@@ -37,9 +37,7 @@ export function RunPage({ tool: { id, name, description, inputs: fields, lock },
     send,
     runId,
     onAccepted: forget,
-    onRefused({ paywall, fields: problems = {} }) {
-      if (paywall)
-        openPaywall(paywall, () => void submit())
+    onRefused({ fields: problems = {} }) {
       for (const { key } of fields.filter(({ key }) => problems[`inputs.${key}`])) {
         form.setError(key, { message: problems[`inputs.${key}`] })
         setIsFormOpen(true)
@@ -47,13 +45,11 @@ export function RunPage({ tool: { id, name, description, inputs: fields, lock },
     },
   })
 
-  function submit(): Promise<void> {
-    return form.handleSubmit((inputs) => {
-      Keyboard.dismiss()
-      setIsFormOpen(false)
-      start(inputs)
-    })()
-  }
+  const submit = form.handleSubmit((inputs) => {
+    Keyboard.dismiss()
+    setIsFormOpen(false)
+    start(inputs)
+  })
 
   if (state && !isFormOpen) {
     return (
