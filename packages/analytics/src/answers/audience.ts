@@ -68,7 +68,9 @@ function segmentBlocks(demographics: Demographics, segments: Segment[], query: Q
   const shares = segments.map(segment => segmentShare(demographics, segment, describeSegment(demographics, segment)))
   const stated = shares.map((share, index) => say`${{ ...shareFigure(share, query.asCount), ...ANSWER }}${index === 0 && ' of your followers'} are ${share.label}`)
   const other = sayList(shares.map(share => shareFigure(share, !query.asCount)))
-  return { blocks: [say`${sayList(stated)}. That is ${other} ${query.asCount ? 'of your audience' : 'people'}.`, chart] }
+  const [larger, smaller] = shares.toSorted((a, b) => b.followers - a.followers)
+  const verdict = shares.length === 2 && larger!.followers > smaller!.followers && `More are ${larger!.label}: `
+  return { blocks: [say`${verdict}${sayList(stated)}. That is ${other} ${query.asCount ? 'of your audience' : 'people'}.`, chart] }
 }
 
 function groupBlocks(demographics: Demographics, by: AudienceGrouping, query: Query): Pick<Answer, 'blocks' | 'isUnavailable'> {

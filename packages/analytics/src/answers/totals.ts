@@ -33,9 +33,12 @@ export function answerCount(asked: Asked): Answer {
   const whole = figure(filterPhrase(wider, account.timeZone, now), 'posts', selectPosts(account, wider, now).length)
   const share = figure(`share of ${whole.label.toLowerCase()}`, 'percent', posts.length / (whole.value || 1) * 100)
   const counted = say`${sayCount(postCount(selection, ANSWER), words.noun, words.nouns)}${words.conditions}${words.period}`
+  const stated = posts.length === 0
+    ? { ...say`You ${words.period ? 'published' : 'have'} no ${words.nouns}${words.conditions}${words.period}${among}.`, figures: counted.figures }
+    : say`You ${words.period ? 'published' : 'have'} ${counted}${among}.`
   const lead = isBlind
     ? say`I can confirm ${counted}, but only because Instagram gives no ${METRIC_WORDS[leftOut.find(([, count]) => count > 0)![0]].name} for any of them. The true number is unknown.`
-    : sayAll(say`You ${words.period ? 'published' : 'have'} ${counted}${among}.`, posts.length > 0 && posts.length < whole.value && say`That is ${share} of the ${whole} ${query.among ? 'there' : `posts ${wider.period ? 'in that period' : 'I have stored'}`}.`)
+    : sayAll(stated, posts.length > 0 && posts.length < whole.value && say`That is ${share} of the ${whole} ${query.among ? 'there' : `posts ${wider.period ? 'in that period' : 'I have stored'}`}.`)
   const isShort = posts.length > 0 && posts.length <= MOST_CARDS_WITH_COUNT
   return withWorking(asked, selection, [lead, isShort && postsBlock(account, posts, filter.bounds?.map(bound => bound.metric))], { formula: 'The number of posts that pass the filter', leftOut })
 }

@@ -1,5 +1,5 @@
 import type { Figure, Measure, PostCard } from '@iaa/contracts'
-import { upperFirst } from 'es-toolkit'
+import { round, upperFirst } from 'es-toolkit'
 
 import type { Account, Post } from '../account.ts'
 import { formatDay } from '../calendar.ts'
@@ -14,6 +14,7 @@ const DISPLAYS: Partial<Record<Measure, (value: number) => string>> = {
   percent: formatPercent,
   followerChange: formatSigned,
   ratio: formatMultiple,
+  days: value => formatNumber(value < 1 ? value : round(value, 1)),
 }
 
 /** A figure, shown in the usual way for its measure unless `more` gives a `display`. */

@@ -4,10 +4,10 @@ const upToDecimals = memoize((maximumFractionDigits: number) => new Intl.NumberF
 const twoSignificant = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 2 })
 const twoDecimals = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 2 })
 
-/** In full, with more decimals the smaller it is: "12,480", "1,104.5", "3.25", "0.039". */
+/** In full, with more decimals the smaller it is: "12,480", "104.5", "3.25", "0.039". */
 export function formatNumber(value: number): string {
   const size = Math.abs(value)
-  return (size < 0.1 ? twoSignificant : upToDecimals(size < 10 ? 2 : 1)).format(value + 0)
+  return (size < 0.1 ? twoSignificant : upToDecimals(Number(size < 10) + Number(size < 1000))).format(value + 0)
 }
 
 /** A share that is already in percent: "73.1%". */

@@ -56,6 +56,8 @@ function quoteTerm(term: string): string {
 }
 
 function describeBound({ metric, is, value }: Bound): string {
+  if (is === 'exactly' && value === 0)
+    return metric === 'characters' ? 'an empty caption' : `zero ${METRIC_WORDS[metric].units}`
   return `${is} ${metric === 'engagementRate' ? formatMetric(metric, value) : formatNumber(value)} ${METRIC_WORDS[metric].units}`
 }
 

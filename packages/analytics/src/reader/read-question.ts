@@ -6,6 +6,7 @@ import { answerQueries, answerQuery } from '../answers/answer-query.ts'
 import { starterQuestions } from '../answers/suggestions.ts'
 import { CURRENCY_REFUSAL } from '../formulas/price.ts'
 import type { Query } from '../query/schema.ts'
+import { selectPosts } from '../query/select.ts'
 import { ADVICE, SMALL_TALK, WANTS_HELP, WRITING } from './intents.ts'
 import type { Clause } from './language/clauses.ts'
 import { readClauses } from './language/clauses.ts'
@@ -95,7 +96,10 @@ function readListed(tokens: Token[], situation: Situation): Query[] | null {
 
 function sayMissing({ reason, nearest }: Missing, tokens: Token[], { account, now }: Situation): Reading {
   const period = firstOf(tokens, 'period')?.filter
-  const queries = [nearest.ask === 'growth' && period ? { ...nearest, filter: period } : nearest, RECENT_RESPONSE, { ask: 'followers' as const }]
+  const isAverage = has(tokens, 'statistic') && firstOf(tokens, 'statistic')!.statistic !== 'total'
+  const inPeriod = period && (nearest.ask === 'growth' || (nearest.ask === 'mean' && selectPosts(account, period, now).length > 0))
+  const closest: Query = inPeriod ? { ...nearest, ask: nearest.ask === 'mean' && !isAverage ? 'total' : nearest.ask, filter: { formats: nearest.filter?.formats, ...period } } : nearest
+  const queries = [closest, RECENT_RESPONSE, { ask: 'followers' as const }]
   const answers = queries.values().map(query => answerQuery(account, query, now))
   const near = answers.find(answer => !answer.isUnavailable)!
   const lead = { type: 'text' as const, text: `That is not available. ${reason}. The nearest thing I have:` }

@@ -139,6 +139,7 @@ it.each([
   'how many posts on 3/4',
   'how many posts on February 31',
   'how many posts did I like',
+  'posts with more comments than saves',
   'how many posts are about work',
   'what\'s my bounce rate',
   'how do I post a reel',

@@ -125,6 +125,7 @@ const REWRITES: Rewrite[] = [
   [NUMBER_WORDS, words => words === 'one' ? words : `${numbered.parse(words.replace(/^(?:a )?(?=hundred|thousand|million)/, 'one '))}`],
   [/\b(\d+(?:\.\d+)?|one) k\b/g, (_, size) => `${Math.round((Number(size) || 1) * 1000)}`],
   [/ (?:question mark|full stop|exclamation (?:mark|point)|comma)\b/g, ' | '],
+  [/\b(post|reel|photo|carousel|video|one) before (?:the )?last\b(?! week| month| year| \d| \w+day)/g, '2th last $1'],
   [/\bper cent\b/g, 'percent'],
   [/\bhash tag/g, 'hashtag'],
 ]

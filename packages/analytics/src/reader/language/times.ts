@@ -27,7 +27,7 @@ const EXACT_CLOCK = '(?=\\d{1,2}(?::00| ?[ap]m)|noon|midday|midnight)'
 const DAYS_IN = { hour: 1 / 24, day: 1, week: 7, fortnight: 14, month: 30, quarter: 90, year: 365 }
 const PARTS_OF_DAY: Record<string, [number, number]> = { morning: [5, 12], lunchtime: [11, 14], afternoon: [12, 17], evening: [17, 22], night: [21, 5] }
 const NORTHERN_SEASON_STARTS: Record<string, number> = { spring: 3, summer: 6, autumn: 9, fall: 9, winter: 12 }
-const HOLIDAYS: Record<string, [month: number, date: number]> = { 'christmas eve': [12, 24], 'christmas day': [12, 25], 'new year eve': [12, 31], 'new year day': [1, 1] }
+const HOLIDAYS: Record<string, [month: number, date: number]> = { 'christmas eve': [12, 24], 'christmas': [12, 25], 'new year eve': [12, 31], 'new year': [1, 1] }
 const SOUTHERN_ZONES = /^(?:Australia|Pacific\/Auckland|Africa\/Johannesburg|America\/(?:Argentina|Buenos_Aires|Sao_Paulo|Santiago|Montevideo|Lima|Asuncion))/
 
 export function spanPeriod({ first, last }: DaySpan): Period {
@@ -117,7 +117,7 @@ export const TIMES: Entry<Calendar>[] = [
   [`(?:past|(?:in|over|during|within|for|across) the last|last(?= fortnight)) (?:(one) )?(day|week|fortnight|month|year)s?(?! of)`, countedBack],
   [`(\\d+) (day|week|month)s?(?! ago| before| prior| old)`, countedBack],
   ['(?:last|past) half (?:a )?year', countedBack(['', '6', 'month'])!],
-  [`(?<=on )(christmas (?:day|eve)|new years? (?:day|eve))${YEAR}`, ([, name, year], calendar) => yearly(value => spanAround(dayOf(value, ...HOLIDAYS[name!.replace('years', 'year')]!), 'day'), year, calendar)],
+  [`(?<=(?:on|since|after|before|until) )(christmas(?: day| eve)?|new years?(?: day| eve)?)(?! posts?| reels?)${YEAR}`, ([, name, year], calendar) => yearly(value => spanAround(dayOf(value, ...HOLIDAYS[name!.replace('years', 'year').replace(' day', '')]!), 'day'), year, calendar)],
   [`since (\\d+) (day|week|month)s?(?! ago)`, countedBack],
   ['recently|lately|of late', period({ lastDays: 30 })],
   [`(this|current|last|previous|prior) (?:calendar |full )?${UNIT}s?(?! of ${MONTH}| of 20)`, calendarUnit],

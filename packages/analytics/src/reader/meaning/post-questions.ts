@@ -212,6 +212,9 @@ function settlePace(tokens: Token[]): Token[] {
 
 export function readPostQuestion(question: Token[]): Query | null {
   const tokens = settlePace(question)
+  // "Posts with more comments than saves" is a condition that no filter can state.
+  if (/(?:(?:post|format|one) (?:verb )?with|(?:wh|many) (?:of mine )?(?:post|format|one) verb) comparative metric versus /.test(shapeOf(tokens)))
+    return null
   const conditions = allOf(tokens, ...CONDITIONS)
   const isCompared = isComparing(tokens) && conditions.length > 0 && !(has(tokens, 'unit') && conditions.length < 2) && !(metricsIn(tokens).length > 1 && /metric (?:or|versus) metric /.test(shapeOf(tokens)))
   if (!isCompared && has(tokens, 'versus', 'comparative', 'contrast') && !has(tokens, 'unit') && metricsIn(tokens).length < 2)
