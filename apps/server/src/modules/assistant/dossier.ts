@@ -29,7 +29,7 @@ export class Dossier {
       .slice(0, CAPTIONS.most)
       .flatMap(({ id }) => this.#lens?.account.posts.find(post => post.id === id)?.caption ?? [])
       .map(caption => truncate(caption, { length: CAPTIONS.length, omission: '…' }))
-    const quoted = { ...captions.length > 0 && { captions }, ...material }
+    const quoted = { ...Object.fromEntries(captions.map((caption, index) => [`Caption of post ${index + 1}`, caption])), ...material }
     this.lookedUp.push(...lookedUp)
     this.facts.addBlocks([...computed, ...found])
     stringsIn(quoted).forEach(text => this.facts.addQuotable(text))

@@ -35,12 +35,12 @@ function quote(name: string, text: string, tokens: number): string {
 }
 
 export function describeEvidence(blocks: Block[], material: Record<string, unknown> = {}): string {
-  const quoted = Object.entries(material).map(([name, value]) => `${name}: ${JSON.stringify(value)}`).join('\n')
+  const quoted = Object.entries(material).map(([name, value]) => `${name}: ${typeof value === 'string' ? value.replaceAll(/\n+/g, '\n') : JSON.stringify(value)}`).join('\n')
   return [quote('Computed data', describeBlocks(blocks), BUDGETS.evidence), quote('Quoted text', quoted, BUDGETS.material)].filter(Boolean).join('\n')
 }
 
 export function messageFor(request: string, evidence: string): ModelMessage {
-  return { role: 'user', content: evidence ? `${evidence}\n\nReply to this, using the data where it helps:\n${request}` : request }
+  return { role: 'user', content: evidence ? `${evidence}\n\nRequest: ${request}\n\nNow do what the request asks, in new words of your own. Do not copy the lines above.` : request }
 }
 
 /** What changes least comes first, since model servers cache a prompt's opening. */
