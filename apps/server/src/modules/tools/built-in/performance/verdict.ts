@@ -46,7 +46,7 @@ export function sayWhatMoved(group: PeerGroup): Sentence {
   const reach = standingOf(group, post => post.reach)
   const response = standingOf(group, post => perThousandReached(post, 'engagement'))
   if (!reach?.ratio || !response?.ratio)
-    return say`I can't tell how many saw it from how many responded: that takes reach and like counts, and Instagram gives too few of them here.`
+    return say`Instagram gives too few reach or like counts here to separate the two.`
   const seen = { ahead: 'More people saw it than usual', usual: 'About as many people saw it as usual', behind: group.basis === 'early' ? 'It is still reaching people' : 'Fewer people saw it than usual' }[reach.verdict]
   const responded = { ahead: 'more readily', usual: 'at about the usual rate', behind: 'less readily' }[response.verdict]
   const hasMoved = [reach.verdict === 'ahead' || (reach.verdict === 'behind' && group.basis !== 'early'), response.verdict !== 'usual']

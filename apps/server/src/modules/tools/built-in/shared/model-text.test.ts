@@ -7,7 +7,7 @@ it.each([
   ['bold labels and chatter', 'Sure! Here are three captions:\n\n**Caption 1 (hook):** "first one"\n\n**Caption 2:** "second one"\n\n### Caption 3\nthird one\n\nLet me know if you want more!'],
   ['quotation marks left open', 'Option 1: "first one\nOption 2: "second one\nOption 3: "third one'],
   ['rules', 'first one\n---\nsecond one\n---\nthird one'],
-  ['numbers', '1. “first one”\n2) second one\n3. third one'],
+  ['numbers', '1. “first one”\n2) 「second one」\n3. third one'],
   ['quoted lines', '"first one"\n"second one"\n"third one"'],
   ['bullets', '- first one\n- second one\n- third one'],
   ['an echo of the prompt', '<data name="quoted">\nmy style: "brief"\n</data>\n<data name="quoted">\nOption 1:\n<span>first one\\n</span>\nOption 2: second one\nOption 3: third one'],

@@ -9,9 +9,9 @@ const PREAMBLE = /^(?:(?:sure|certainly|of course|okay|absolutely)[,.!] ?)?(?:he
 const SIGN_OFF = /\n\s*(?:let me know if|feel free to|i hope (?:these|this)|(?:these|this|each|all three) (?:captions?|options?|bio|versions?)\b|\(?note:)[\s\S]*$/i
 
 /** One piece of text, without code fences, emphasis, quotation marks around it or chatter about it. */
-function unwrap(text: string): string {
+export function unwrap(text: string): string {
   const plain = text.replaceAll(/^```\w*$/gm, '').replaceAll(/\*\*|^#+ /gm, '').trim().replace(PREAMBLE, '').replace(SIGN_OFF, '').trim()
-  return plain.replace(/^["“]([^"“”]*)(?:["”](?=\s*(?:#|$))|$)/, '$1').trim()
+  return plain.replace(/^["“「]([^"“”「」]*)(?:["”」](?=\s*(?:#|$))|$)/, '$1').trim()
 }
 
 function stringsIn(value: unknown): string[] {
