@@ -45,7 +45,7 @@ function fitsValue({ readings, before }: Mention, { value: truth }: Fact): boole
 function fitsSubject(clause: string, { postIds }: Subject, fact: Fact): boolean {
   const isAggregate = mentions(clause, AGGREGATE_WORDS)
   // A post's own count is never the account's average, but a ratio or a follower count can stand beside either.
-  const isCount = postMetricSchema.options.includes(fact.measure)
+  const isCount = postMetricSchema.safeParse(fact.measure).success
   if (fact.postId)
     return postIds.length > 0 ? postIds.includes(fact.postId) : !(isAggregate && isCount)
   return postIds.length === 0 || isAggregate || !isCount
