@@ -1,5 +1,5 @@
 /** One way to read a numeral, and the step that it was rounded to. */
-export interface Reading {
+interface Reading {
   value: number
   step: number
 }
