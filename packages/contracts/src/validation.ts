@@ -26,5 +26,5 @@ export function nameKey(name: string): string {
   return name.trim().normalize('NFKC').replace(/\s+/g, ' ').toLowerCase()
 }
 
-/** Chosen by the app for each action that costs something, so that sending it again never charges twice. */
-export const requestIdSchema = z.uuid()
+/** Chosen by the app for each action that costs something, so that sending it again never charges twice. The ledger compares it as text, hence the one case. */
+export const requestIdSchema = z.uuid().toLowerCase()

@@ -8,7 +8,7 @@ import { isEqual } from 'es-toolkit'
 import { invalidFields, needsUpgrade, Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { connectionStatus } from '../instagram/index.ts'
-import { readUsage } from '../plans/index.ts'
+import { noRoomFor, readUsage } from '../plans/index.ts'
 import { lockUser } from '../users/index.ts'
 import { BUILT_INS, builtInOf } from './built-in/index.ts'
 import { checkThresholds } from './checks.ts'
@@ -71,7 +71,7 @@ export function createAutomation(runtime: Runtime, userId: string, input: Automa
     const { plan, timeZone } = await lockUser(runtime, userId)
     const customs = await readEntries(runtime, userId, eq(automations.kind, 'custom'))
     if (customs.length >= PLANS[plan].customAutomations)
-      throw needsUpgrade({ kind: 'limit', limit: 'customAutomations' }, plan)
+      throw noRoomFor('customAutomations', plan)
     requireFreeName(input.name, customs)
     const [created] = await runtime.db.insert(automations).values({ ...input, userId, kind: 'custom', timeZone }).returning()
     return settle(runtime, created!)

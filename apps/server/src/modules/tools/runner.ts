@@ -39,7 +39,7 @@ async function runDefinition(runtime: Runtime, user: UserRow, tool: Pick<ToolDef
   const account = await requireAccount(runtime, user)
   const run: NewRun = {
     userId: user.id,
-    requestId: request.requestId?.toLowerCase() ?? randomUUID(),
+    requestId: request.requestId ?? randomUUID(),
     toolId: tool.id,
     toolName: tool.name,
     username: account.profile.username,

@@ -1,21 +1,20 @@
 import type { CustomTool, PaywallReason, PlanId } from '@iaa/contracts'
-import { explainPaywall, nameKey, PLANS, toToolFields } from '@iaa/contracts'
+import { nameKey, PLANS, toToolFields } from '@iaa/contracts'
 import type { CustomToolRow, UserRow } from '@iaa/db'
 import { customTools } from '@iaa/db'
 import { eq } from 'drizzle-orm'
 
-import { invalidFields, needsUpgrade, notFound, Refusal } from '../../../http/refusal.ts'
+import { invalidFields, notFound } from '../../../http/refusal.ts'
 import type { Runtime } from '../../../runtime.ts'
+import { noRoomFor } from '../../plans/index.ts'
 import { lockUser } from '../../users/index.ts'
-
-const AT_LIMIT: PaywallReason = { kind: 'limit', limit: 'customTools' }
 
 export type OwnedTool = CustomToolRow & { lock: PaywallReason | null }
 
 /** Oldest first. Those past the plan's limit, as after a downgrade, are locked. */
 export async function listCustomTools(runtime: Runtime, user: UserRow): Promise<OwnedTool[]> {
   const rows = await runtime.db.select().from(customTools).where(eq(customTools.userId, user.id)).orderBy(customTools.position)
-  return rows.map((row, index) => ({ ...row, lock: index < PLANS[user.plan].customTools ? null : AT_LIMIT }))
+  return rows.map((row, index) => ({ ...row, lock: index < PLANS[user.plan].customTools ? null : { kind: 'limit', limit: 'customTools' } }))
 }
 
 export function pickTool(owned: OwnedTool[], id: string): OwnedTool {
@@ -29,7 +28,7 @@ export function pickTool(owned: OwnedTool[], id: string): OwnedTool {
 export function checkRoom(owned: OwnedTool[], plan: PlanId, id?: string): void {
   const isBarred = id === undefined ? owned.length >= PLANS[plan].customTools : pickTool(owned, id).lock
   if (isBarred)
-    throw PLANS[plan].isFairUse ? new Refusal(409, 'fair_use_limit', explainPaywall(AT_LIMIT, plan)) : needsUpgrade(AT_LIMIT, plan)
+    throw noRoomFor('customTools', plan)
 }
 
 /** Creates the tool, or with `id` replaces that one. The user's lock makes the limit and the name hold under simultaneous saves. */
