@@ -69,9 +69,9 @@ export async function getRun(runtime: Runtime, user: UserRow, id: string): Promi
 }
 
 /** A run's output, for "Ask about this". */
-export async function findAutomationRunResult(runtime: Runtime, userId: string, id: string): Promise<{ title: string, result: Result } | undefined> {
+export async function findAutomationRunResult(runtime: Runtime, userId: string, id: string): Promise<{ title: string, result: Result, createdAt: Date } | undefined> {
   const row = await findLatest(runtime, userId, eq(automationRuns.id, id))
-  return row?.output ? { title: row.name, result: row.output } : undefined
+  return row?.output ? { title: row.name, result: row.output, createdAt: row.createdAt } : undefined
 }
 
 export interface Briefing {

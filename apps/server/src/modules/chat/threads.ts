@@ -52,10 +52,11 @@ export async function createThread(runtime: Runtime, user: UserRow, { about }: N
   if (!about)
     return insert(null)
 
-  const { title, result } = await readSubject(runtime, user, about)
+  const { title, result, createdAt } = await readSubject(runtime, user, about)
   return runtime.transaction(async () => {
     const thread = await insert(titleFrom(`About ${title}`))
-    await runtime.db.insert(chatMessages).values({ userId: user.id, threadId: thread.id, role: 'assistant', status: 'done', text: toPlainText(result), result, createdAt: now })
+    // The original's date is what ties the copy to the Instagram account that it is about.
+    await runtime.db.insert(chatMessages).values({ userId: user.id, threadId: thread.id, role: 'assistant', status: 'done', text: toPlainText(result), result, createdAt })
     return thread
   })
 }

@@ -35,6 +35,11 @@ export async function connectionStatus(runtime: Runtime, userId: string): Promis
   return (await runtime.db.select({ status: igConnections.status }).from(igConnections).where(isCurrentOf(userId)))[0]?.status ?? 'none'
 }
 
+/** For a query: when the user's current account took another's place. What was made before then is about that other account. */
+export function lastSwitchOf(userId: string): SQL {
+  return sql`(select coalesce(max(${igConnections.replacedAt}), '-infinity') from ${igConnections} where ${igConnections.userId} = ${userId})`
+}
+
 export function graphFor({ services }: Runtime, { userId, accessTokenEnc }: Pick<ConnectionRow, 'userId' | 'accessTokenEnc'>): GraphClient {
   return new GraphClient(services.meta.graphUrl, () => unseal(services.tokenKeys, userId, accessTokenEnc!))
 }

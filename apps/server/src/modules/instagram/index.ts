@@ -1,4 +1,4 @@
-export { connectionStatus, findConnection } from './connections.ts'
+export { connectionStatus, findConnection, lastSwitchOf } from './connections.ts'
 export { exportInstagramData } from './export.ts'
 export { accountChangedQueue, dayOneReadQueue, instagramErasedQueue, simulatedAccountQueue } from './queues.ts'
 export { readInstagramStatus } from './status.ts'

@@ -59,7 +59,7 @@ export async function findPreviousResult(runtime: Runtime, { userId, toolId, use
 }
 
 /** A finished result, for a chat that starts from it. */
-export async function findToolRunResult(runtime: Runtime, userId: string, id: string): Promise<{ title: string, result: Result } | undefined> {
+export async function findToolRunResult(runtime: Runtime, userId: string, id: string): Promise<{ title: string, result: Result, createdAt: Date } | undefined> {
   const [row] = await runtime.db.select().from(toolRuns).where(isOwnRun(userId, id))
-  return row?.result ? { title: row.toolName, result: row.result } : undefined
+  return row?.result ? { title: row.toolName, result: row.result, createdAt: row.createdAt } : undefined
 }
