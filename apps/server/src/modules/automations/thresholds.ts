@@ -32,7 +32,9 @@ function measurePost(metric: 'likes' | 'comments' | 'reach' | 'saves', op: Thres
 }
 
 /** What a threshold watches, as it stood at a moment. Null when that is not known. */
-export function measure({ metric, op }: Threshold, account: Account, at: number): Reading | null {
+export function measure({ metric, op }: Threshold, account: Account, moment: number): Reading | null {
+  // Nothing is known of the time since the last sync: a gap in syncing is not a gap in posting.
+  const at = Math.min(moment, account.syncedAt)
   const posts = account.posts.filter(({ postedAt }) => postedAt <= at)
   switch (metric) {
     case 'followers': {

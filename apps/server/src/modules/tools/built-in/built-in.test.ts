@@ -71,6 +71,14 @@ describe('every tool', () => {
 })
 
 describe('the profile audit', () => {
+  it('does not take the strengths of an audit with no fixes for issues that have gone', async () => {
+    const account = accountOf(alike(20))
+    const blocks = [{ type: 'text', text: 'I found nothing to fix.' }, { type: 'list', isRanked: false, items: [{ title: 'You post steadily' }] }]
+    const { text } = await run('profile-audit', account, { previous: { result: { blocks }, ranAt: NOW } })
+    expect(text).toContain('Since your last audit')
+    expect(text).not.toContain('No longer an issue')
+  })
+
   it('puts an empty bio and a silence before rules of thumb', async () => {
     const { result } = await run('profile-audit', accountOf(alike(20).map((_, index) => ({ hoursAgo: 500 + index * 48 })), { profile: { biography: '' } }))
     expect(result.blocks[1].items.map(fix => fix.title)).toEqual(['You have gone quiet', 'Write a bio', 'Invite comments'])

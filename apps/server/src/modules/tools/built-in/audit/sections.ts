@@ -76,11 +76,11 @@ function changeFigures(now: Figure[], before: Figure[]): Figure[] {
   })
 }
 
-/** An audit's first list is its fixes, and its first figures are its scoreboard. */
+/** An audit's ranked list is its fixes, and its first figures are its scoreboard. */
 export function changesSection(audit: Audit, fixes: Fix[], previous: { result: Result, ranAt: number }): Block[] {
   const { blocks } = previous.result
   const figures = changeFigures(scoreboard(audit), blocks.find(block => block.type === 'figures')?.figures ?? [])
-  const cleared = (blocks.find(block => block.type === 'list')?.items ?? []).filter(({ title }) => !fixes.some(fix => fix.title === title))
+  const cleared = blocks.flatMap(block => block.type === 'list' && block.isRanked ? block.items : []).filter(({ title }) => !fixes.some(fix => fix.title === title))
   const published = audit.account.posts.filter(post => post.postedAt > previous.ranAt).length
   const hasNews = figures.length + cleared.length + published > 0
   return section(
