@@ -1,7 +1,9 @@
 import { buyPlan } from '@iaa/driver/billing'
+import { endInstagramAccess } from '@iaa/driver/instagram'
 import { range } from 'es-toolkit'
 import { describe, expect, it } from 'vitest'
 
+import { checkThresholds } from '../../src/modules/automations/checks.ts'
 import { DAY, HOUR, refusalOf, serveForTests } from '../support/server.ts'
 import { automationKit, textOf } from './support.ts'
 
@@ -46,10 +48,14 @@ describe('the preview', () => {
 })
 
 describe('the limit', () => {
-  it.each([['free', 0], ['pro', 3], ['elite', 50]])('of %s holds at %i under simultaneous creates', async (plan, limit) => {
+  it.each([
+    ['free', 0, [402, 'customAutomations']],
+    ['pro', 3, [402, 'customAutomations']],
+    ['elite', 50, [409, expect.stringContaining('fair-use limit of 50')]],
+  ])('of %s holds at %i under simultaneous creates', async (plan, limit, refusal) => {
     const creator = await newCreator({ plan })
     const outcomes = await Promise.allSettled(range(limit + 5).map(index => creator.create({ name: `Number ${index}` })))
-    expect(outcomes.filter(({ reason }) => reason).map(({ reason }) => [reason.status, reason.data.paywall.limit])).toEqual(range(5).map(() => [402, 'customAutomations']))
+    expect(outcomes.filter(({ reason }) => reason).map(({ reason }) => [reason.status, reason.data.paywall?.limit ?? reason.data.message])).toEqual(range(5).map(() => refusal))
     expect((await creator.api('/automations')).custom).toHaveLength(limit)
   })
 
@@ -103,6 +109,19 @@ it('writes with the model, and delivers the computed evidence without one', asyn
   expect(textOf(output)).toContain('No AI model is connected')
 })
 
+it('computes what its instructions ask, and does not mistake directions for questions', async () => {
+  const creator = await newCreator({ plan: 'pro' })
+  const saved = await creator.create()
+  const outputOf = async instructions => (await creator.runNow(await creator.change(saved, { instructions }))).output
+  setModel('none')
+  expect(await outputOf('Reply in the first person. Add no hashtags.')).toEqual(await outputOf('Write something kind.'))
+
+  const question = 'my top 5 posts of the last 90 days'
+  const [answer] = (await outputOf(`Show ${question}.`)).blocks
+  for (const instructions of [`Show ${question}, and suggest a follow-up to one of them.`, `Suggest one post idea, based on ${question}.`])
+    expect((await outputOf(instructions)).blocks).toContainEqual(answer)
+})
+
 describe('a threshold', () => {
   async function watching(trigger) {
     const creator = await newCreator({ plan: 'pro' })
@@ -146,6 +165,17 @@ describe('a threshold', () => {
     expect((await creator.runs('custom')).map(run => run.name)).toEqual([creator.saved.name])
     await server.advance(18 * HOUR)
     expect((await creator.runs('custom')).map(run => run.name)).toEqual(['Slow', creator.saved.name])
+  })
+
+  it('does not fire on reconnection for what only stale data shows', async () => {
+    const creator = await watching(threshold('daysSincePost', 'above', 4))
+    await endInstagramAccess(creator, 'expired')
+    await server.advance(6 * DAY)
+    instagram.addPost(creator.accountId, {})
+    // The look that a reconnection brings can come before its sync.
+    await checkThresholds(server.runtime, creator.user.id)
+    await server.advance(0)
+    expect(await creator.fired()).toBe(0)
   })
 
   it('notices days without a post', async () => {

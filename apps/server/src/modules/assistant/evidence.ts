@@ -4,8 +4,8 @@ import type { Block, Result, Scope } from '@iaa/contracts'
 import { postMetricSchema } from '@iaa/contracts'
 import { uniqBy } from 'es-toolkit'
 
-import { mentions } from './figure-check/claims.ts'
-import { MEASURE_WORDS } from './figure-check/vocabulary.ts'
+import { measuresNamedIn } from './figure-check/claims.ts'
+import { bestPostsFor, questionsIn } from './instructions.ts'
 import type { Moment } from './lens.ts'
 import { Lens } from './lens.ts'
 
@@ -56,14 +56,14 @@ export function readAll(lens: Lens, queries: Query[]): Result[] {
 
 /** For measures that a text names and the question reader passed over, as it does in languages other than English. */
 function queriesForMeasures(text: string, read: Query[]): Query[] {
-  const named = MEASURE_WORDS.filter(([, words]) => mentions(text, words)).map(([measure]) => measure)
+  const named = measuresNamedIn(text)
   const metrics = postMetricSchema.options.filter(metric => named.includes(metric) && !read.some(query => (query.metrics ?? ['engagement']).includes(metric)))
   if (metrics.length === 0)
     return read.length === 0 && named.includes('posts') ? [{ ask: 'count', groupBy: 'format' }] : []
   return metrics.flatMap((metric): Query[] => [{ ask: 'rank', metrics: [metric] }, { ask: 'mean', metrics: [metric], groupBy: 'format' }])
 }
 
-/** Answers for what a text mentions, so that the model seldom needs to ask. */
+/** Answers for what a chat message mentions, so that the model seldom needs to ask. */
 export function fetchAhead(lens: Lens, text: string, previous: QuestionContext | null = null): Result[] {
   const { queries } = readQuestion(text, previous, lens.account, lens.now)
   return readAll(lens, [...queries, ...queriesForMeasures(text, queries)]).slice(0, MOST_QUERIES_AHEAD)
@@ -77,11 +77,11 @@ export function joinResults(results: Pick<Result, 'blocks' | 'evidence'>[]): Res
   }
 }
 
-/** The computed answer to what `text` mentions, within the scopes; failing that, an overview of them. It needs no model. */
-export function gatherEvidence(moment: Moment, scopes: Scope[], text: string): Result {
+/** The computed answers to what instructions ask; failing that, an overview of the scopes. It needs no model. */
+export function gatherEvidence(moment: Moment, scopes: Scope[], instructions: string): Result {
   const lens = new Lens(moment, scopes)
-  const mentioned = fetchAhead(lens, text)
-  return joinResults(mentioned.length > 0 ? mentioned : readAll(lens, lens.scopes.flatMap(scope => OVERVIEW[scope])))
+  const asked = readAll(lens, questionsIn(lens, instructions))
+  return joinResults(asked.length > 0 ? asked : readAll(lens, [...lens.scopes.flatMap(scope => OVERVIEW[scope]), bestPostsFor(lens, instructions)]))
 }
 
 /** A sample of what each scope opens, read the way that a run would read it. */

@@ -1,5 +1,5 @@
 import { countOf, note } from '@iaa/analytics'
-import type { Block, EvidenceStep, Result } from '@iaa/contracts'
+import type { Block, EvidenceStep, Figure, Result } from '@iaa/contracts'
 
 import { joinResults } from './evidence.ts'
 import { WITHHELD } from './figure-check/check.ts'
@@ -18,6 +18,13 @@ function notesOn({ answeredBy, isCut, tally: { corrected, withheld } }: Writing)
 function checkStep({ tally: { confirmed, corrected, withheld } }: Writing): EvidenceStep {
   const outcome = confirmed + corrected + withheld === 0 ? 'It states no figure about your account' : `Its figures were checked against your data: ${confirmed} confirmed, ${corrected} corrected, ${withheld} left out`
   return { label: 'Figure check', detail: `A model wrote the text. ${outcome}` }
+}
+
+/** More evidence is fetched than a reply needs, so only what the text went on to use is shown: its posts, and a chart that it took a figure from. */
+export function illustrate({ posts, figures, lookedUp }: Writing): Block[] {
+  const isUsed = (bar: Figure): boolean => figures.some(({ measure, value }) => measure === bar.measure && value === bar.value)
+  const chart = lookedUp.find(block => block.type === 'bars' && block.bars.some(isUsed))
+  return [...posts.length > 0 ? [{ type: 'posts' as const, posts }] : [], ...chart ? [chart] : []]
 }
 
 /** The model's words, the notes on them, and then whatever was computed to go with them. */

@@ -30,8 +30,12 @@ function describeBlocks(blocks: Block[]): string {
 }
 
 /** Every line is marked, so a caption cannot pass itself off as our words. Tags would do too, but small models copy them into their replies. */
+function markAsData(text: string): string {
+  return text.replaceAll(/^/gm, '> ')
+}
+
 function quote(name: string, text: string, tokens: number): string {
-  return text && `${name}:\n${clip(text, tokens).replaceAll(/^/gm, '> ')}`
+  return text && `${name}:\n${markAsData(clip(text, tokens))}`
 }
 
 export function describeEvidence(blocks: Block[], material: Record<string, unknown> = {}): string {
@@ -48,13 +52,18 @@ export function instructionsFor(task: string, today: string, brief: Block[]): st
   return [RULES, `Today is ${today}.`, quote('The account', describeBlocks(brief), BUDGETS.brief), task].filter(Boolean).join('\n\n')
 }
 
+/** A draft can be the creator's bio or a caption, so it stays data when it comes back as something that we said. */
+function describeReply({ blocks }: Result): string {
+  return blocks.filter(block => block.type !== 'note').map(block => block.type === 'draft' ? markAsData(describeBlocks([block])) : describeBlocks([block])).join('\n')
+}
+
 /** The latest turns that fit the budget, as strictly alternating messages, which some chat templates insist on. */
 export function recentMessages(history: Turn[]): ModelMessage[] {
   const messages: ModelMessage[] = []
   let room = BUDGETS.history
   for (const { question, reply } of history.toReversed()) {
     const asked = clip(question ?? 'Show me this result.', BUDGETS.message)
-    const answered = clip(describeBlocks(reply.blocks.filter(block => block.type !== 'note')), BUDGETS.message)
+    const answered = clip(describeReply(reply), BUDGETS.message)
     room -= estimateTokenCount(asked + answered)
     if (room < 0)
       break

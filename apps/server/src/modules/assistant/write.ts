@@ -1,4 +1,4 @@
-import type { Account, Query, QuestionContext } from '@iaa/analytics'
+import type { Account, QuestionContext } from '@iaa/analytics'
 import { dataAgeStep, formatDate } from '@iaa/analytics'
 import type { Block, EvidenceStep, Figure, PostCard, Scope } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
@@ -9,6 +9,7 @@ import { Dossier } from './dossier.ts'
 import { briefOf, fetchAhead, joinResults, readAll } from './evidence.ts'
 import type { Tally } from './figure-check/check.ts'
 import { FigureCheck } from './figure-check/check.ts'
+import { queriesForInstructions } from './instructions.ts'
 import { Lens } from './lens.ts'
 import { lookUpTool } from './look-up-tool.ts'
 import type { Call } from './model/call.ts'
@@ -36,8 +37,8 @@ export interface WritingRequest {
   material?: Record<string, unknown>
   /** Fetches evidence for `request`, and offers the query engine as a tool. */
   mayLookUp?: boolean
-  /** With `mayLookUp`, what to fetch in place of what `request` seems to mention. */
-  queries?: Query[]
+  /** `request` is a custom tool's or automation's instructions, not a chat message, so nothing is fetched on a guess. */
+  isInstructions?: boolean
   history?: Turn[]
   /** What "it" and "those" in the request refer to. */
   previous?: QuestionContext | null
@@ -103,7 +104,7 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
   const mayLookUp = lens && lens.scopes.length > 0 && request.mayLookUp
   const dossier = new Dossier(lens)
   const { facts } = dossier
-  const fetched = !mayLookUp ? [] : request.queries ? readAll(lens, request.queries) : fetchAhead(lens, request.request, request.previous)
+  const fetched = !mayLookUp ? [] : request.isInstructions ? readAll(lens, queriesForInstructions(lens, request.request)) : fetchAhead(lens, request.request, request.previous)
   const evidence = dossier.present(fetched, request.evidence, request.material)
   facts.addBlocks([...brief, ...history.flatMap(turn => turn.reply.blocks)])
   for (const words of [request.request, ...history.map(turn => turn.question ?? '')])

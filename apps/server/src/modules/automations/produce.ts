@@ -3,10 +3,10 @@ import { dataAgeStep, note, say, sayAll } from '@iaa/analytics'
 import type { Block, InboxKind, Result, RunProblem, Threshold } from '@iaa/contracts'
 import { describeTrigger, scopeSchema } from '@iaa/contracts'
 import type { AutomationRow, AutomationRunRow, UserRow } from '@iaa/db'
-import { lowerFirst, retry, uniqBy } from 'es-toolkit'
+import { differenceBy, lowerFirst, retry, uniqBy } from 'es-toolkit'
 
 import type { Runtime } from '../../runtime.ts'
-import { gatherEvidence, ModelFailure, modelKind, writeWithModel, writingToResult } from '../assistant/index.ts'
+import { gatherEvidence, illustrate, ModelFailure, modelKind, writeWithModel, writingToResult } from '../assistant/index.ts'
 import { dailyBriefing } from './built-in/daily-briefing.ts'
 import type { BuiltIn, Report } from './built-in/definition.ts'
 import { builtInOf } from './built-in/index.ts'
@@ -82,13 +82,14 @@ async function produceCustom(runtime: Runtime, { automation: { name, trigger, in
 
   try {
     const writing = await retry(
-      () => writeWithModel(runtime, { user, account, task: CUSTOM_TASK, request: instructions, evidence: crossing, mayLookUp: true }),
+      () => writeWithModel(runtime, { user, account, task: CUSTOM_TASK, request: instructions, evidence: crossing, mayLookUp: true, isInstructions: true }),
       { retries: 1, delay: 500, shouldRetry: error => error instanceof ModelFailure && (error.kind === 'unreachable' || error.kind === 'empty') },
     )
     // The stand-in's words are only a sample, so the figures go first.
     if (writing.answeredBy === 'stand-in')
       return outcome({ ...computed(), answeredBy: 'stand-in' }, ...writingToResult(writing).blocks)
-    return outcome(writingToResult(writing, { blocks: writing.lookedUp.filter(({ type }) => type !== 'text'), evidence: [] }))
+    const shown = crossing.flatMap(block => block.type === 'posts' ? block.posts : [])
+    return outcome(writingToResult(writing, { blocks: illustrate({ ...writing, posts: differenceBy(writing.posts, shown, post => post.id) }), evidence: [] }))
   }
   catch (error) {
     if (!(error instanceof ModelFailure))

@@ -1,13 +1,13 @@
 import type { QuestionContext } from '@iaa/analytics'
 import { note, starterQuestions } from '@iaa/analytics'
-import type { Block, Figure, Result } from '@iaa/contracts'
+import type { Result } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
 import { estimateTokenCount } from 'tokenx'
 
 import { Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import type { Moment, Writing } from '../assistant/index.ts'
-import { ModelFailure, modelKind, writeWithModel, writingToResult } from '../assistant/index.ts'
+import { illustrate, ModelFailure, modelKind, writeWithModel, writingToResult } from '../assistant/index.ts'
 import { requireAccount } from '../instagram/index.ts'
 import type { CreditHold } from '../plans/index.ts'
 import { toolOffers, wayOnward } from './computed-reply.ts'
@@ -28,13 +28,6 @@ const TASK = `Reply to the creator's latest message. Put the answer first and ke
 For a question about their results, give the figure from the data. For advice, give at most three specific steps, each tied to something in the data. For a request to write something, write it in their voice, ready to use.`
 
 const CLAIMS_TO_ACT = /\b(?:I(?:['’]ve| have|['’]ll| will)?|has been|is now) (?:now |just )?(?:set (?:up|a|that|it)|scheduled?|remind|notify|alert|(?:send|sent) (?:you|it|the)|posted|published)\b/i
-
-/** Evidence is fetched on a guess, so only what the text went on to use is shown: its posts, and a chart that it took a figure from. */
-function illustrate({ posts, figures, lookedUp }: Writing): Block[] {
-  const isUsed = (bar: Figure): boolean => figures.some(({ measure, value }) => measure === bar.measure && value === bar.value)
-  const chart = lookedUp.find(block => block.type === 'bars' && block.bars.some(isUsed))
-  return [...posts.length > 0 ? [{ type: 'posts' as const, posts }] : [], ...chart ? [chart] : []]
-}
 
 function present(writing: Writing, question: string, moment: Moment): Result {
   const { blocks, followUps } = writing.answeredBy === 'stand-in'

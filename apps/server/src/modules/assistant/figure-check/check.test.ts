@@ -15,6 +15,8 @@ function newCheck() {
     { type: 'bars', title: 'Average likes', bars: [figure('Reels', 'likes', 1840), figure('Photos', 'likes', 612)] },
     { type: 'posts', posts: [post('a', 'Overnight focaccia! 900 likes and I share the recipe', 'reel', 'Jan 4, 2027', 12_480, 36), post('b', 'Rye starter diary', 'image', 'Dec 12, 2026', 955, 8)] },
     { type: 'text', text: 'That is 3.1× your typical reel.', figures: [{ ...figure('Against a typical reel', 'ratio', 3.1), postId: 'a' }] },
+    { type: 'text', text: 'You lost 270 followers since yesterday.', figures: [figure('Net change', 'followerChange', -270, '270')] },
+    { type: 'text', text: 'Your saves are 42% below your usual.', figures: [figure('Gap', 'percent', 42, '42%')] },
     { type: 'text', text: 'Women are 71% of your audience.' },
     { type: 'text', text: 'Your latest post has 955 likes.', figures: [{ ...figure('Likes', 'likes', 955), postId: 'b' }] },
   ])
@@ -40,6 +42,7 @@ const TRUE = [
   'That is 3.1× your typical reel.',
   'Your friend has 77,700 followers.',
   '"Rye starter diary" has eight comments.',
+  'You are down 270 followers, and your saves are 42% lower.',
 ]
 
 const ADVICE = [
@@ -71,6 +74,9 @@ const WRONG = [
   ['Men are 71% of your audience.', `Men are ${WITHHELD} of your audience.`],
   ['Your reels get twice the saves.', `Your reels get ${WITHHELD} the saves.`],
   ['You gained three thousand followers.', `You gained ${WITHHELD} followers.`],
+  ['You gained 270 followers.', `You gained ${WITHHELD} followers.`],
+  ['That was +270 followers.', `That was ${WITHHELD} followers.`],
+  ['Your saves are 42% above your usual.', `Your saves are ${WITHHELD} above your usual.`],
   ['You posted 9 reels last month.', `You posted ${WITHHELD} reels last month.`],
   ['Try more like your top reel, which got 9,999 views.', `Try more like your top reel, which got ${WITHHELD} views.`],
   ['You could charge $900 a reel.', `You could charge ${WITHHELD} a reel.`],

@@ -3,7 +3,9 @@ import { maxBy, minBy } from 'es-toolkit'
 
 import type { Numeral } from './numerals.ts'
 import { findNumerals } from './numerals.ts'
-import { ABOUT_OTHERS, ADVICE_WORDS, CLAIM_WORDS, ENDS_WITH_ADVICE, FEE_WORDS, LABEL_GAP, MEASURE_WORDS, NEUTRAL_UNIT, NOT_A_FIGURE, OPENS_WITH_ADVICE } from './vocabulary.ts'
+import { ABOUT_OTHERS, ADVICE_WORDS, CLAIM_WORDS, DIRECTION_CUES, ENDS_WITH_ADVICE, FEE_WORDS, LABEL_GAP, MEASURE_WORDS, NEUTRAL_UNIT, NOT_A_FIGURE, OPENS_WITH_ADVICE } from './vocabulary.ts'
+
+export type Direction = keyof typeof DIRECTION_CUES
 
 /** A number in a sentence, and what the words around it make of it. */
 export interface Mention extends Numeral {
@@ -15,6 +17,7 @@ export interface Mention extends Numeral {
   /** The words of its clause before it, and after it. */
   before: string
   after: string
+  direction: Direction | undefined
   /** It is stated as true of the account, so it needs evidence. */
   isClaim: boolean
 }
@@ -37,6 +40,10 @@ export function mentions(text: string, words: RegExp): boolean {
   return text.search(words) >= 0
 }
 
+export function measuresNamedIn(text: string): Measure[] {
+  return MEASURE_WORDS.filter(([, words]) => mentions(text, words)).map(([measure]) => measure)
+}
+
 function measureWordsIn(text: string): { measure: Measure, start: number, end: number }[] {
   return MEASURE_WORDS.flatMap(([measure, words]) => Array.from(text.matchAll(words), ({ 0: word, index }) => ({ measure, start: index, end: index + word.length })))
 }
@@ -53,6 +60,11 @@ function measureAround(sentenceBefore: string, before: string, after: string): P
   const isCountOfPosts = /(?:posts?:|number of \w+ is|posted)\W*$/i.test(before)
   const preceding = measureWordsIn(sentenceBefore).filter(word => word.measure !== 'posts' || isCountOfPosts)
   return { measure: maxBy(preceding, word => word.end)?.measure, isLabelled: false }
+}
+
+function directionOf(before: string, after: string): Direction | undefined {
+  const directions = ['up', 'down'] as const
+  return directions.find(way => DIRECTION_CUES[way].before.test(before)) ?? directions.find(way => DIRECTION_CUES[way].after.test(after))
 }
 
 function lastEnd(text: string, words: RegExp): number {
@@ -104,7 +116,8 @@ export function readMentions(text: string): Mention[] {
     const lead = sentence.slice(Math.max(numeral.start - CONTEXT_LENGTH, 0), numeral.start)
     const before = lead.slice(Math.max(lastEnd(lead, CLAUSE_BREAK), 0))
     const after = sentence.slice(last.end, last.end + CONTEXT_LENGTH).split(CLAUSE_BREAK)[0]!
-    const mention = { ...numeral, unit: numeral.unit ?? last.unit, lead, before, after, ...measureAround(lead, before, after) }
+    const sign = /^[+−-]?/.exec(sentence.slice(numeral.start, numeral.end))![0]
+    const mention = { ...numeral, unit: numeral.unit ?? last.unit, lead, before, after, direction: directionOf(before + sign, after), ...measureAround(lead, before, after) }
     return { ...mention, isClaim: isClaim(sentence.slice(numeral.start, last.end + CONTEXT_LENGTH), mention) }
   })
 }

@@ -3,7 +3,7 @@ import type { Block, Figure, Measure, PostCard } from '@iaa/contracts'
 import { figuresOf, FORMAT_NAMES, toPlainText } from '@iaa/contracts'
 import { uniq } from 'es-toolkit'
 
-import type { Mention } from './claims.ts'
+import type { Direction, Mention } from './claims.ts'
 import { blankOut, readMentions } from './claims.ts'
 import { POST_TITLE } from './vocabulary.ts'
 
@@ -13,6 +13,8 @@ export interface Fact {
   measure: Measure | undefined
   /** The words that say what it is a figure of. */
   about: string
+  /** Whether our own text gives it as a rise or a fall. */
+  direction?: Direction
   postId?: string
   figure?: Figure
   /** The user said it, so it passes whichever post it is attached to. */
@@ -26,16 +28,21 @@ export interface PostMention {
 
 const QUOTATION = /["“„「«]([^"“”」»\n]+)["“”」»]/g
 const UNIT_MEASURES: Record<NonNullable<Mention['unit']>, Measure> = { percent: 'percent', ratio: 'ratio', currency: 'price' }
+const CHANGE_MEASURES: Measure[] = ['followerChange', 'percent']
 const SHORTEST_POST_NAME = 4
 
 function comparable(text: string): string {
   return foldText(text).replaceAll(/[^\p{L}\p{N}]+/gu, ' ').trim()
 }
 
+function isValueOf(figure: Figure, { value }: Fact): boolean {
+  return Math.abs(Math.abs(figure.value) - value) <= (Number.isInteger(value) ? 0.5 : 0.05)
+}
+
 /** Our own text is written one way, but a user's "3.140" can be read in two. */
 function factsInText(text: string, isGiven = false): Fact[] {
-  return text.split('\n').flatMap(readMentions).flatMap(({ readings, unit, measure, isLabelled, before, after }) =>
-    readings.slice(0, isGiven ? undefined : 1).map(({ value }) => ({ value, isGiven, measure: unit ? UNIT_MEASURES[unit] : isLabelled ? measure : undefined, about: `${before} ${after}` })))
+  return text.split('\n').flatMap(readMentions).flatMap(({ readings, unit, measure, isLabelled, direction, before, after }) =>
+    readings.slice(0, isGiven ? undefined : 1).map(({ value }) => ({ value, isGiven, direction, measure: unit ? UNIT_MEASURES[unit] : isLabelled ? measure : undefined, about: `${before} ${after}` })))
 }
 
 /** Everything that a reply may state: what code computed, and what the user said. It grows as the model looks things up. */
@@ -70,8 +77,12 @@ export class Facts {
       if (block.type === 'draft')
         this.addQuotable(text)
       const stated = isComputed && block.type !== 'posts' ? factsInText(text.replaceAll(/“.*”/g, blankOut)) : []
-      const isListed = ({ value }: Fact): boolean => figures.some(figure => Math.abs(Math.abs(figure.value) - value) <= (Number.isInteger(value) ? 0.5 : 0.05))
-      this.all.push(...figures.map(figure => this.#toFact(figure, block)), ...stated.filter(fact => !isListed(fact)))
+      const directionOf = (figure: Figure): Direction | undefined =>
+        CHANGE_MEASURES.includes(figure.measure) ? stated.find(fact => fact.direction && isValueOf(figure, fact))?.direction : undefined
+      this.all.push(
+        ...figures.map(figure => ({ ...this.#toFact(figure, block), direction: directionOf(figure) })),
+        ...stated.filter(fact => !figures.some(figure => isValueOf(figure, fact))),
+      )
     }
   }
 

@@ -60,6 +60,11 @@ function fitsQualifiers({ lead, before, after }: Mention, { about }: Fact): bool
   })
 }
 
+/** Values are compared without their sign, so this is what keeps a loss from passing as a gain. */
+function fitsDirection(mention: Mention, fact: Fact): boolean {
+  return !mention.direction || !fact.direction || mention.direction === fact.direction
+}
+
 /** A wrong correction would be an invented number of our own, so one is made only where a single figure can be meant. */
 function correctionFor(mention: Mention, subject: Subject, facts: Fact[]): Figure | undefined {
   const { before, after, measure, unit, isLabelled } = mention
@@ -77,7 +82,7 @@ function correctionFor(mention: Mention, subject: Subject, facts: Fact[]): Figur
 
 export function judge(mention: Mention, subject: Subject, facts: Fact[]): Verdict {
   const clause = `${mention.before} ${mention.after}`
-  const backing = facts.find(fact => fitsValue(mention, fact) && fitsMeasure(mention, fact) && (fact.isGiven || (fitsSubject(clause, subject, fact) && fitsQualifiers(mention, fact))))
+  const backing = facts.find(fact => fitsValue(mention, fact) && fitsMeasure(mention, fact) && (fact.isGiven || (fitsSubject(clause, subject, fact) && fitsQualifiers(mention, fact) && fitsDirection(mention, fact))))
   if (backing)
     return { kind: 'confirmed', figure: backing.figure }
   const figure = correctionFor(mention, subject, facts)

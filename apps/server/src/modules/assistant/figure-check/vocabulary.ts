@@ -60,6 +60,12 @@ export const LABEL_GAP = /^[\s*_+]*(?:(?:new|more|fewer|less|total|extra|additio
 export const POST_TITLE = /(?<!(?:second|third|next|nd|rd|th)[ -])\b(?:(?:most|least)[ -](?:liked|commented|saved|shared|viewed)|latest) (?:post|reel|carousel|photo|video)\b/gi
 
 export const HEDGE_BEFORE = /(?:about|around|roughly|approximately|nearly|almost|close to|over|more than|under|some|[~≈約]|unos|casi|más de|cerca de|environ|etwa|rund|circa)\W*$/i
+/** What marks a number as a rise or a fall: a word before it or its own sign, else a word after it. */
+export const DIRECTION_CUES = {
+  up: { before: /(?:\b(?:gained|added|grew|grown|rose|up)(?: by)?(?: about| around)?[\s*]+|\+)$/i, after: /^[\s*]*(?:above|higher|more)\b/i },
+  down: { before: /(?:\b(?:lost|dropped|fell|fallen|down)(?: by)?(?: about| around)?[\s*]+|[−-])$/i, after: /^[\s*]*(?:below|lower|fewer|less)\b/i },
+}
+
 export const FEE_WORDS = anyOf('charge rates? fees? (?:is|are|be)_worth price pricing quote earn* sponsor* per_(?:post|reel|story) tarifa cobra*')
 
 /** Words that tell figures of one measure apart. A claim about one member of a set is not backed by a figure about another. */

@@ -9,7 +9,6 @@ import type { Runtime } from '../../../runtime.ts'
 import { previewScopes, writingToResult } from '../../assistant/index.ts'
 import { requireAccount } from '../../instagram/index.ts'
 import type { ToolContext, ToolDefinition } from '../definition.ts'
-import { queriesFor } from './evidence.ts'
 
 type CustomToolSpec = Pick<CustomToolRow, 'name' | 'description' | 'instructions' | 'scopes' | 'inputs'>
 
@@ -39,11 +38,10 @@ function chosenPosts({ inputs: fields, scopes }: CustomToolSpec, inputs: ToolInp
   }
 }
 
-async function run(tool: CustomToolSpec, { account, now, inputs, write }: ToolContext): Promise<Result> {
+async function run(tool: CustomToolSpec, { account, inputs, write }: ToolContext): Promise<Result> {
   const request = fillIn(tool, inputs)
   const chosen = chosenPosts(tool, inputs, account)
-  const queries = queriesFor(request, tool.scopes, account, now)
-  const writing = await write({ task: TASK, request, scopes: tool.scopes, evidence: chosen.blocks, material: chosen.captions, mayLookUp: true, queries, temperature: 0.7 })
+  const writing = await write({ task: TASK, request, scopes: tool.scopes, evidence: chosen.blocks, material: chosen.captions, mayLookUp: true, isInstructions: true, temperature: 0.7 })
   const named = writing.posts.filter(({ id }) => !Object.values(inputs).includes(id))
   const cited: Block[] = named.length > 0 ? [{ type: 'posts', posts: named }] : []
   // The stand-in's text says nothing, so what it was given is shown instead.
