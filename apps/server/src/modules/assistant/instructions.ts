@@ -17,7 +17,7 @@ const JOINT = /, and |,? based on |,? (?:and|then) (?=(?:say|suggest|tell|write|
 export function questionsIn({ account, now }: Lens, instructions: string): Query[] {
   function understand(text: string): Query[] {
     const { kind, queries } = readQuestion(text, null, account, now)
-    return kind === 'answer' || kind === 'advice' ? queries : []
+    return kind === 'handOver' ? [] : queries
   }
 
   return instructions.split(/(?<=[.?!])\s+|\n+/, MOST_SENTENCES).flatMap((sentence) => {
