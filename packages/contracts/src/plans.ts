@@ -31,7 +31,7 @@ export const PLANS: Record<PlanId, Plan> = {
   elite: { name: 'Elite', rank: 2, aiCapacity: 'Premium', aiCredits: 5000, automationRuns: 500, customTools: 100, customAutomations: 50, isFairUse: true, hasPriority: true, support: 'Premium' },
 }
 
-export const LOWEST_PLAN_FOR_TIER: Record<ToolTier | AutomationTier, PlanId> = { basic: 'free', core: 'free', advanced: 'pro', all: 'elite' }
+const LOWEST_PLAN_FOR_TIER: Record<ToolTier | AutomationTier, PlanId> = { basic: 'free', core: 'free', advanced: 'pro', all: 'elite' }
 
 export function planIncludes(plan: PlanId, tier: ToolTier | AutomationTier): boolean {
   return PLANS[plan].rank >= PLANS[LOWEST_PLAN_FOR_TIER[tier]].rank
@@ -46,6 +46,11 @@ export const paywallReasonSchema = z.discriminatedUnion('kind', [
   z.object({ kind: z.literal('tier'), feature: z.string(), plan: planIdSchema }),
 ]).meta({ id: 'PaywallReason' })
 export type PaywallReason = z.infer<typeof paywallReasonSchema>
+
+/** Why a plan does not allow a built-in tool or automation, or null if it does. */
+export function tierLock(plan: PlanId, { name, tier }: { name: string, tier: ToolTier | AutomationTier }): PaywallReason | null {
+  return planIncludes(plan, tier) ? null : { kind: 'tier', feature: name, plan: LOWEST_PLAN_FOR_TIER[tier] }
+}
 
 const LIMIT_NOUNS: Record<PlanLimit, string> = {
   aiCredits: 'AI credits a month',

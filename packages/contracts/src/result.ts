@@ -77,6 +77,7 @@ export const blockSchema = z.discriminatedUnion('type', [
 ]).meta({ id: 'Block' })
 export type Block = z.infer<typeof blockSchema>
 export type BlockOf<Type extends Block['type']> = Extract<Block, { type: Type }>
+export type ListItem = BlockOf<'list'>['items'][number]
 
 /** One line of "How I got this", such as the filter, the formula, the sample or the data's age. */
 export const evidenceStepSchema = z.object({ label: z.string(), detail: z.string() })
@@ -95,6 +96,10 @@ export const resultSchema = z.object({
   followUps: z.array(z.string()).optional(),
 }).meta({ id: 'Result' })
 export type Result = z.infer<typeof resultSchema>
+
+export function listItem(title: string, { text, figures }: Pick<BlockOf<'text'>, 'text' | 'figures'>): ListItem {
+  return { title, detail: text, figures }
+}
 
 export function figuresOf(block: Block): Figure[] {
   switch (block.type) {

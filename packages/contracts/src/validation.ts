@@ -21,9 +21,14 @@ export function visibleText(label: string, { min, max }: { min: number, max: num
 export const nameSchema = visibleText('The name', NAME_LENGTH)
 export const instructionsSchema = visibleText('Instructions', INSTRUCTIONS_LENGTH)
 
+/** Each run of spaces and line breaks as one space, and none at the ends. */
+export function oneLine(text: string): string {
+  return text.replace(/\s+/g, ' ').trim()
+}
+
 /** Two names with the same key count as the same name. */
 export function nameKey(name: string): string {
-  return name.trim().normalize('NFKC').replace(/\s+/g, ' ').toLowerCase()
+  return oneLine(name.normalize('NFKC')).toLowerCase()
 }
 
 /** Chosen by the app for each action that costs something, so that sending it again never charges twice. The ledger compares it as text, hence the one case. */

@@ -1,10 +1,11 @@
+import { toPlainText } from '@iaa/contracts'
 import { buyPlan } from '@iaa/driver/billing'
 import { connectInstagram } from '@iaa/driver/instagram'
 import { range } from 'es-toolkit'
 import { describe, expect, it } from 'vitest'
 
 import { DAY, HOUR, refusalOf, serveForTests } from '../support/server.ts'
-import { automationKit, textOf } from './support.ts'
+import { automationKit } from './support.ts'
 
 const server = await serveForTests()
 const { instagram, model } = server.simulators
@@ -23,7 +24,7 @@ it('starts with what the plan allows, and refuses the rest', async () => {
   await buyPlan(creator, 'elite')
   expect(await states()).toEqual(['on', 'on', 'on', 'on'])
   const thisWeek = creator.file.posts.filter(post => Date.parse(post.postedAt) > server.runtime.clock.now() - 7 * DAY)
-  expect(textOf((await creator.runNow(review)).output)).toContain(`You published ${thisWeek.length} posts`)
+  expect(toPlainText((await creator.runNow(review)).output)).toContain(`You published ${thisWeek.length} posts`)
 })
 
 describe('the daily briefing', () => {
@@ -35,9 +36,9 @@ describe('the daily briefing', () => {
       await advanceTo('08:00')
     }
     const briefings = (await creator.inbox()).reverse()
-    expect(textOf(briefings[1].body)).toMatch(/gained 320 followers since yesterday, well above your usual \+\d+ a day/)
+    expect(toPlainText(briefings[1].body)).toMatch(/gained 320 followers since yesterday, well above your usual \+\d+ a day/)
     expect(briefings.at(-1).title).toBe('A quiet day: +20 followers')
-    expect(textOf(briefings.at(-1).body).split(/\s+/).length).toBeLessThan(70)
+    expect(toPlainText(briefings.at(-1).body).split(/\s+/).length).toBeLessThan(70)
     const advice = briefings.map(({ body }) => body.blocks.at(-1).items.at(-1).title)
     expect(advice.filter((title, day) => title === advice[day - 1])).toEqual([])
   })
@@ -123,7 +124,7 @@ describe('the engagement alert', () => {
 
     const alerts = (await creator.inbox()).filter(item => item.kind === 'alert')
     expect(alerts.map(item => item.title)).toEqual([expect.stringContaining('slow start'), expect.stringContaining('taking off')])
-    const text = textOf(alerts[0].body)
+    const text = toPlainText(alerts[0].body)
     expect(text).toContain('got 90 likes + comments in its first 24 hours, 55% below the average of 200 for the 12 posts before it')
     expect(text).toContain('“The big one”, with 1,300. This one is 10% below the median of 100')
     expect(text).toContain(post.permalink)

@@ -1,3 +1,4 @@
+import { toPlainText } from '@iaa/contracts'
 import { buyPlan } from '@iaa/driver/billing'
 import { endInstagramAccess } from '@iaa/driver/instagram'
 import { range } from 'es-toolkit'
@@ -5,7 +6,7 @@ import { describe, expect, it } from 'vitest'
 
 import { checkThresholds } from '../../src/modules/automations/checks.ts'
 import { DAY, HOUR, refusalOf, serveForTests } from '../support/server.ts'
-import { automationKit, textOf } from './support.ts'
+import { automationKit } from './support.ts'
 
 const server = await serveForTests({ at: '2027-03-01T00:00:00Z' })
 const { instagram, model } = server.simulators
@@ -100,13 +101,13 @@ it('writes with the model, and delivers the computed evidence without one', asyn
 
   setModel('connected')
   model.script({ when: saved.instructions, text: 'People had a lot to say: 777 comments.' })
-  expect(textOf((await creator.runNow(saved)).output)).toMatch(/^People had a lot to say: 777 comments\./)
+  expect(toPlainText((await creator.runNow(saved)).output)).toMatch(/^People had a lot to say: 777 comments\./)
 
   server.runtime.services.model = null
   const { status, output } = await creator.runNow(saved)
   expect([status, output.answeredBy]).toEqual(['done', 'analyst'])
-  expect(textOf(output)).toContain(permalink)
-  expect(textOf(output)).toContain('No AI model is connected')
+  expect(toPlainText(output)).toContain(permalink)
+  expect(toPlainText(output)).toContain('No AI model is connected')
 })
 
 it('computes what its instructions ask, and does not mistake directions for questions', async () => {

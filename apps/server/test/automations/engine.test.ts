@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
+import { toPlainText } from '@iaa/contracts'
 import { automationRuns } from '@iaa/db'
 import { buyPlan } from '@iaa/driver/billing'
 import { connectInstagram, endInstagramAccess } from '@iaa/driver/instagram'
@@ -11,7 +12,7 @@ import { runQueue } from '../../src/modules/automations/queues.ts'
 import { abandonRun, performRun } from '../../src/modules/automations/run.ts'
 import { claimDue } from '../../src/modules/automations/sweep.ts'
 import { DAY, HOUR, refusalOf, serveForTests } from '../support/server.ts'
-import { automationKit, textOf } from './support.ts'
+import { automationKit } from './support.ts'
 
 const server = await serveForTests({ at: '2027-03-01T00:00:00Z' })
 const { runtime, simulators: { instagram, model, push } } = server
@@ -68,7 +69,7 @@ describe('an occurrence', () => {
     instagram.setFaults(creator.accountId, { intercept: () => new Response('down', { status: 500 }) })
     await advanceTo('08:00')
     expect(await creator.runs()).toMatchObject([{ status: 'done' }])
-    expect(textOf((await creator.inbox())[0].body)).toContain('uses stored data. Synced 20 hours ago')
+    expect(toPlainText((await creator.inbox())[0].body)).toContain('uses stored data. Synced 20 hours ago')
   })
 
   it('is skipped, free, if its automation was locked or deleted while it waited', async () => {
@@ -130,7 +131,7 @@ describe('the quota', () => {
   it('skips runs at the limit, explains once for each higher limit, and resets on the 1st', async () => {
     await advanceToNextMonth()
     const creator = await newCreator()
-    const notices = async () => (await creator.inbox()).filter(item => item.kind === 'notice').map(item => textOf(item.body))
+    const notices = async () => (await creator.inbox()).filter(item => item.kind === 'notice').map(item => toPlainText(item.body))
     await creator.spend(50)
     await advanceTo('08:00')
     await advanceTo('08:00')
@@ -206,7 +207,7 @@ it('keeps a push-only run\'s text in the history, and pages that history', async
   const runs = [await creator.runNow(briefing), await creator.runNow(briefing), await creator.runNow(briefing)]
   expect(await creator.inbox()).toEqual([])
   expect(push.receivedBy(token).map(({ title }) => title)).toEqual(runs.map(run => run.summary))
-  expect(textOf(runs[0].output)).toContain('10,000 followers')
+  expect(toPlainText(runs[0].output)).toContain('10,000 followers')
 
   const first = await creator.api('/automations/runs?limit=2')
   const second = await creator.api(`/automations/runs?limit=2&before=${first.next}`)

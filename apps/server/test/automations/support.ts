@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto'
 
-import { toPlainText } from '@iaa/contracts'
 import { users } from '@iaa/db'
 import { connectInstagram } from '@iaa/driver/instagram'
 import { generateAccount } from '@iaa/simulators/instagram'
@@ -12,8 +11,6 @@ import { chargeRun } from '../../src/modules/plans/index.ts'
 import { DAY } from '../support/server.ts'
 
 const WEEKLY_BEST = { name: 'Best post', trigger: { type: 'weekly', weekday: 1, time: '09:00' }, instructions: 'Which post got the most comments?', delivery: 'both' }
-
-export const textOf = toPlainText
 
 export function automationKit(server) {
   const { runtime } = server

@@ -2,16 +2,16 @@ import { randomUUID } from 'node:crypto'
 
 import { ask, followReply, sendMessage, startThread } from '@iaa/driver/chat'
 import { openSocket } from '@iaa/driver/creator'
-import { connectInstagram } from '@iaa/driver/instagram'
 import { generateAccount } from '@iaa/simulators/instagram'
 import { onTestFinished } from 'vitest'
+
+import { creditsUsed } from '../support/server.ts'
 
 let seed = 4000
 
 /** A connected creator with a socket and a thread. `request` is one that only a model can answer, and no other test sends it. */
 export async function openChat(server, { plan = 'free', account = generateAccount({ seed: seed++, posts: 20 }) } = {}) {
-  const creator = await server.signIn({ plan })
-  await connectInstagram(creator, account)
+  const creator = await server.signIn({ plan, account })
   const socket = await openSocket(creator)
   onTestFinished(() => void socket.close())
   const thread = await startThread(creator)
@@ -28,7 +28,7 @@ export async function openChat(server, { plan = 'free', account = generateAccoun
     send: (text = request, requestId = undefined) => sendMessage(creator, thread.id, text, requestId),
     ask: (text = request) => ask(creator, socket, text, thread.id),
     follow: begin => followReply(creator, socket, begin),
-    creditsUsed: async () => (await creator.api('/usage')).aiCredits.used,
+    creditsUsed: () => creditsUsed(creator),
   }
 }
 

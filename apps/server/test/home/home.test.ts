@@ -1,4 +1,3 @@
-import { connectInstagram } from '@iaa/driver/instagram'
 import { generateAccount } from '@iaa/simulators/instagram'
 import { expect, it } from 'vitest'
 
@@ -6,11 +5,7 @@ import { DAY, serveForTests } from '../support/server.ts'
 
 const server = await serveForTests()
 
-async function connected(account) {
-  const creator = await server.signIn()
-  await connectInstagram(creator, account)
-  return creator
-}
+const connected = account => server.signIn({ account })
 
 function steadyAccount(seed, posts) {
   const account = generateAccount({ seed, posts, followers: 10_000 })

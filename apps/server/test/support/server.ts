@@ -1,6 +1,7 @@
 import process from 'node:process'
 
 import { signIn } from '@iaa/driver/creator'
+import { connectInstagram } from '@iaa/driver/instagram'
 import { afterAll } from 'vitest'
 
 import { readSettings } from '../../src/config/settings.ts'
@@ -30,10 +31,13 @@ export async function serveForTests({ at = '2027-01-20T15:00:00Z', settings = {}
   return {
     ...server,
     logLines,
-    async signIn({ plan = 'free', ...identity } = {}) {
+    /** With `account`, the creator has connected it and its sync has finished. */
+    async signIn({ plan = 'free', account = null, ...identity } = {}) {
       const creator = await signIn(server.url, identity)
       if (plan !== 'free')
         await changeUser(server.runtime, creator.user.id, { plan, planRenewsAt: null })
+      if (account)
+        await connectInstagram(creator, account)
       return creator
     },
     /** Moves business time on, and waits for everything that comes due. */
@@ -42,6 +46,10 @@ export async function serveForTests({ at = '2027-01-20T15:00:00Z', settings = {}
       await server.runtime.catchUp()
     },
   }
+}
+
+export async function creditsUsed({ api }) {
+  return (await api('/usage')).aiCredits.used
 }
 
 /** The status and error body of a request that must fail. */

@@ -1,23 +1,16 @@
 import { figuresOf } from '@iaa/contracts'
-import { connectInstagram } from '@iaa/driver/instagram'
 import { runTool } from '@iaa/driver/tools'
 import { generateAccount } from '@iaa/simulators/instagram'
 import { expect, it } from 'vitest'
 
-import { refusalOf, serveForTests } from '../support/server.ts'
+import { creditsUsed, refusalOf, serveForTests } from '../support/server.ts'
 
 const demo = await serveForTests()
 const withModel = await serveForTests({ settings: { AI_BASE_URL: `${demo.url}/simulators/model/v1`, AI_MODEL: 'scripted' } })
 
 const INPUTS = { 'caption-generator': { topic: 'A new blue glaze' }, 'brand-outreach': { brand: 'Clayworks', offer: 'One reel about their glaze' } }
 
-async function connect(server, account, plan = 'elite') {
-  const creator = await server.signIn({ plan })
-  await connectInstagram(creator, account)
-  return creator
-}
-
-const creditsUsed = async creator => (await creator.api('/usage')).aiCredits.used
+const connect = (server, account, plan = 'elite') => server.signIn({ plan, account })
 
 it('runs every built-in tool without a model', async () => {
   const creator = await connect(demo, generateAccount({ seed: 'every built-in', posts: 40 }))

@@ -1,13 +1,12 @@
 import { querySchema } from '@iaa/analytics'
 import { scopeSchema, TOOL_TEMPLATES } from '@iaa/contracts'
 import { buyPlan } from '@iaa/driver/billing'
-import { connectInstagram } from '@iaa/driver/instagram'
 import { runTool } from '@iaa/driver/tools'
 import { generateAccount } from '@iaa/simulators/instagram'
 import { chunk } from 'es-toolkit'
 import { beforeEach, describe, expect, it } from 'vitest'
 
-import { refusalOf, serveForTests } from '../support/server.ts'
+import { creditsUsed, refusalOf, serveForTests } from '../support/server.ts'
 
 const server = await serveForTests()
 const { model } = server.simulators
@@ -18,17 +17,12 @@ beforeEach(() => {
   model.configure({ firstTokenMs: 0, tokensPerSecond: 100_000 })
 })
 
-async function connected({ account = generateAccount({ seed: seed++, posts: 14 }), ...options } = {}) {
-  const creator = await server.signIn(options)
-  await connectInstagram(creator, account)
-  return creator
-}
+const connected = (options = {}) => server.signIn({ account: generateAccount({ seed: seed++, posts: 14 }), ...options })
 
 const draft = change => ({ name: 'Hooks', instructions: 'Write three hooks.', scopes: ['posts'], ...change })
 const create = ({ api }, change) => api('/tools', { method: 'POST', body: draft(change) })
 const trial = ({ api }, change, rest) => api('/tools/try', { method: 'POST', body: { draft: draft(change), ...rest } })
 const mine = async ({ api }) => (await api('/tools')).items.filter(tool => tool.isCustom)
-const creditsUsed = async ({ api }) => (await api('/usage')).aiCredits.used
 
 describe('limits and names', () => {
   it.each([['free', 3, 402], ['pro', 10, 402], ['elite', 100, 409]])('holds %s to %i tools under simultaneous creates', async (plan, limit, status) => {

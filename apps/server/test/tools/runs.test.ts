@@ -2,7 +2,6 @@ import { randomUUID } from 'node:crypto'
 
 import { ledger } from '@iaa/db'
 import { buyPlan } from '@iaa/driver/billing'
-import { connectInstagram } from '@iaa/driver/instagram'
 import { runTool } from '@iaa/driver/tools'
 import { generateAccount } from '@iaa/simulators/instagram'
 import { eq } from 'drizzle-orm'
@@ -10,19 +9,13 @@ import { describe, expect, it, onTestFinished, vi } from 'vitest'
 
 import { BUILT_IN_TOOLS } from '../../src/modules/tools/built-in/index.ts'
 import { toolsCapability } from '../../src/modules/tools/capability.ts'
-import { refusalOf, serveForTests } from '../support/server.ts'
+import { creditsUsed, refusalOf, serveForTests } from '../support/server.ts'
 
 const server = await serveForTests()
 const { runtime, simulators: { model } } = server
 let seed = 600
 
-async function connected({ posts = 14, ...options } = {}) {
-  const creator = await server.signIn(options)
-  await connectInstagram(creator, generateAccount({ seed: seed++, posts }))
-  return creator
-}
-
-const creditsUsed = async ({ api }) => (await api('/usage')).aiCredits.used
+const connected = ({ posts = 14, ...options } = {}) => server.signIn({ account: generateAccount({ seed: seed++, posts }), ...options })
 const history = async ({ api }, query) => (await api('/tool-runs', { query })).items
 
 /** A creator with a tool that calls the model, and a word that only this tool's prompts contain. */

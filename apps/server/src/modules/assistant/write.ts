@@ -13,7 +13,7 @@ import { queriesForInstructions } from './instructions.ts'
 import { Lens } from './lens.ts'
 import { lookUpTool } from './look-up-tool.ts'
 import type { Call } from './model/call.ts'
-import { callModel, modelKind } from './model/call.ts'
+import { callModel, writerOf } from './model/call.ts'
 import { ModelFailure } from './model/failure.ts'
 import type { Turn } from './prompt.ts'
 import { instructionsFor, messageFor, recentMessages } from './prompt.ts'
@@ -136,7 +136,7 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
   return {
     ...ending,
     text: text.trimEnd(),
-    answeredBy: modelKind(runtime) === 'stand-in' ? 'stand-in' : 'model',
+    answeredBy: writerOf(runtime),
     figures: check.figures,
     posts: [...check.postIds].flatMap(id => facts.posts.get(id) ?? []),
     tally: check.tally,

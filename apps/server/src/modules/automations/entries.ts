@@ -1,5 +1,5 @@
 import type { PaywallReason, Schedule, Trigger } from '@iaa/contracts'
-import { LOWEST_PLAN_FOR_TIER, planIncludes, PLANS } from '@iaa/contracts'
+import { PLANS, tierLock } from '@iaa/contracts'
 import type { AutomationRow, UserRow } from '@iaa/db'
 import { automations, users } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
@@ -42,12 +42,17 @@ export async function requireEntry(runtime: Runtime, userId: string, id: string)
 export function lockOf({ automation, user, olderCustoms }: Entry): PaywallReason | null {
   const builtIn = builtInOf(automation.kind)
   if (builtIn)
-    return planIncludes(user.plan, builtIn.tier) ? null : { kind: 'tier', feature: builtIn.name, plan: LOWEST_PLAN_FOR_TIER[builtIn.tier] }
+    return tierLock(user.plan, builtIn)
   return olderCustoms < PLANS[user.plan].customAutomations ? null : { kind: 'limit', limit: 'customAutomations' }
 }
 
 export function isActive(entry: Entry): boolean {
   return entry.automation.isEnabled && !lockOf(entry)
+}
+
+/** Its trigger takes a look, and makes a run only if that finds something. */
+export function onlyChecks({ automation }: Entry): boolean {
+  return builtInOf(automation.kind)?.check !== undefined
 }
 
 export function isSchedule(trigger: Trigger): trigger is Schedule {

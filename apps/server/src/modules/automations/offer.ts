@@ -1,6 +1,6 @@
 import { foldText } from '@iaa/analytics'
 import type { BlockOf, CustomTrigger, Threshold } from '@iaa/contracts'
-import { describeTrigger, readAmount, readTimeOfDay, triggerInputSchema, WATCHED_METRIC_NAMES, WEEKDAY_NAMES } from '@iaa/contracts'
+import { describeTrigger, oneLine, readAmount, readTimeOfDay, triggerInputSchema, WATCHED_METRIC_NAMES, WEEKDAY_NAMES } from '@iaa/contracts'
 import { mapValues, upperFirst } from 'es-toolkit'
 
 const WEEKDAY = WEEKDAY_NAMES.join('|')
@@ -24,7 +24,7 @@ interface Request {
 }
 
 function tidy(text: string): string {
-  return text.replace(/\s+/g, ' ').replace(/^(?:[\s,.;:–-]|(?:hey|hi|please|and|can you|could you|would you|will you)\b)+/i, '').replace(/[\s,;:–?-]+$/, '')
+  return oneLine(text).replace(/^(?:[\s,.;:–-]|(?:hey|hi|please|and|can you|could you|would you|will you)\b)+/i, '').replace(/[\s,;:–?-]+$/, '')
 }
 
 function timeOf(text: string): string | null {

@@ -7,8 +7,7 @@ import { isEqual, partition } from 'es-toolkit'
 import type { Runtime } from '../../runtime.ts'
 import { loadAccount } from '../instagram/index.ts'
 import { readUsage } from '../plans/index.ts'
-import { builtInOf } from './built-in/index.ts'
-import type { Entry } from './entries.ts'
+import { onlyChecks } from './entries.ts'
 import type { Demand } from './forecast.ts'
 import { forecastQuota, scheduledDemand } from './forecast.ts'
 import { formatMoment } from './moments.ts'
@@ -17,10 +16,6 @@ import { upcoming } from './schedule.ts'
 import { readTimetable } from './timetable.ts'
 
 const RUNS_LISTED = 3
-
-function onlyChecks({ automation }: Entry): boolean {
-  return builtInOf(automation.kind)?.check !== undefined
-}
 
 /** What a trigger would do if it were saved now, as a new automation or in place of `automationId`'s. */
 export async function previewTrigger(runtime: Runtime, user: UserRow, { trigger, automationId }: { trigger: CustomTrigger, automationId?: string }): Promise<AutomationPreview> {

@@ -6,6 +6,7 @@ import type { AutomationRow, AutomationRunRow, UserRow } from '@iaa/db'
 import { differenceBy, lowerFirst, retry, uniqBy } from 'es-toolkit'
 
 import type { Runtime } from '../../runtime.ts'
+import type { Moment } from '../assistant/index.ts'
 import { gatherEvidence, illustrate, ModelFailure, modelKind, writeWithModel, writingToResult } from '../assistant/index.ts'
 import { dailyBriefing } from './built-in/daily-briefing.ts'
 import type { BuiltIn, Report } from './built-in/definition.ts'
@@ -41,7 +42,7 @@ function toResult({ lead, blocks, evidence, followUps }: Report): Result {
 }
 
 /** What Home shows until the first briefing has run. */
-export function previewBriefing({ account, now }: { account: Account, now: number }): { title: string, body: Result } {
+export function previewBriefing({ account, now }: Moment): { title: string, body: Result } {
   const report = dailyBriefing.report({ account, now })
   return { title: report.title, body: toResult(report) }
 }

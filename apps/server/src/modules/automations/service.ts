@@ -7,7 +7,7 @@ import { isEqual } from 'es-toolkit'
 
 import { invalidFields, needsUpgrade, Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
-import { connectionStatus } from '../instagram/index.ts'
+import { connectionStatus, notConnected } from '../instagram/index.ts'
 import { noRoomFor, readUsage } from '../plans/index.ts'
 import { lockUser } from '../users/index.ts'
 import { BUILT_INS, builtInOf } from './built-in/index.ts'
@@ -133,7 +133,7 @@ export function runNow(runtime: Runtime, userId: string, id: string, requestId: 
     if (lock)
       throw needsUpgrade(lock, user.plan)
     if (await connectionStatus(runtime, userId) !== 'active')
-      throw new Refusal(409, 'not_connected', 'Connect Instagram to run this automation.')
+      throw notConnected('Connect Instagram to run this automation.')
     const { used, limit } = (await readUsage(runtime, user)).automationRuns
     if (used >= limit)
       throw needsUpgrade({ kind: 'limit', limit: 'automationRuns' }, user.plan)

@@ -6,9 +6,8 @@ import { and, desc, eq, inArray, lte, sql } from 'drizzle-orm'
 import { memoize, partition } from 'es-toolkit'
 
 import type { Runtime } from '../../runtime.ts'
-import { builtInOf } from './built-in/index.ts'
 import type { Entry } from './entries.ts'
-import { ENTRY_COLUMNS, isActive } from './entries.ts'
+import { ENTRY_COLUMNS, isActive, onlyChecks } from './entries.ts'
 import { checkQueue, enqueueRuns, priorityOf } from './queues.ts'
 import { latestOccurrence, nextOccurrence } from './schedule.ts'
 
@@ -58,7 +57,7 @@ function claimBatch(runtime: Runtime, batchSize: number): Promise<number> {
     if (steps.length === 0)
       return 0
     await moveOn(runtime, steps)
-    const [checks, runs] = partition(steps.filter(({ entry }) => isActive(entry)), ({ entry }) => builtInOf(entry.automation.kind)?.check !== undefined)
+    const [checks, runs] = partition(steps.filter(({ entry }) => isActive(entry)), ({ entry }) => onlyChecks(entry))
     await enqueueRuns(runtime, runs.map(({ entry, due }) => ({ entry, cause: 'schedule', occasion: `due:${due.at}`, dueAt: due.at })))
     await runtime.jobs.send(checkQueue, ...checks.map(({ entry: { automation, user }, due }) => ({
       data: { userId: user.id, automationId: automation.id, dueAt: due.at },

@@ -68,7 +68,7 @@ export function holds({ op, value }: Threshold, reading: Reading): boolean {
   return op === 'above' ? reading.value > value : reading.value < value
 }
 
-interface Moment {
+interface Circumstances {
   account: Account
   now: number
   mayFire: boolean
@@ -78,7 +78,7 @@ interface Moment {
  * One look at a threshold. It fires when it is armed and its condition holds, and is armed again when the condition
  * is false or a newer post is measured. A second crossing on one day waits for the next day.
  */
-export function look(threshold: Threshold, before: Watch | null, reading: Reading | null, { account, now, mayFire }: Moment): { watch: Watch, fires: boolean } {
+export function look(threshold: Threshold, before: Watch | null, reading: Reading | null, { account, now, mayFire }: Circumstances): { watch: Watch, fires: boolean } {
   const { username } = account.profile
   const postedAt = reading?.post?.postedAt ?? null
   const isTrue = reading !== null && holds(threshold, reading)

@@ -1,4 +1,4 @@
-import { formatDate } from '@iaa/analytics'
+import { DAY_MS, formatDate } from '@iaa/analytics'
 import type { PlanId, Subscription } from '@iaa/contracts'
 import { PLANS } from '@iaa/contracts'
 import type { PurchaseRow, UserRow } from '@iaa/db'
@@ -11,7 +11,6 @@ import { changeUser, lockUser } from '../users/index.ts'
 import { purchaseTaken } from './refusals.ts'
 import type { Standing } from './stores/standing.ts'
 
-const DAY_MS = 86_400_000
 // Both stores keep retrying a failed payment for up to 60 days, and may revive the purchase in that time.
 const REVIVAL_MS = 60 * DAY_MS
 const PURCHASE_ID = [purchases.source, purchases.key]

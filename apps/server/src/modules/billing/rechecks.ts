@@ -1,3 +1,4 @@
+import { DAY_MS, HOUR_MS } from '@iaa/analytics'
 import { PLANS } from '@iaa/contracts'
 import type { PurchaseRow, UserRow } from '@iaa/db'
 import { purchases } from '@iaa/db'
@@ -14,9 +15,9 @@ import { isRefusedReceipt } from './refusals.ts'
 import { askAboutPurchase, logStoreFailure } from './stores/ask.ts'
 import type { Standing } from './stores/standing.ts'
 
-const ASK_AGAIN_MS = 3_600_000
+const ASK_AGAIN_MS = HOUR_MS
 /** How long past its expiry a plan is kept while its store cannot be reached. */
-const OUTAGE_GRACE_MS = 3 * 86_400_000
+const OUTAGE_GRACE_MS = 3 * DAY_MS
 
 // The sweep asks again by itself, so the queue need not.
 export const recheckQueue = declareQueue<JobData>('purchase-recheck', { retryLimit: 0 })

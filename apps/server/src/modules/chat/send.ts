@@ -11,8 +11,10 @@ import { Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { modelKind } from '../assistant/index.ts'
 import { requireAccount } from '../instagram/index.ts'
+import type { CreditHold } from '../plans/index.ts'
 import { chargeCredit, holdCredit } from '../plans/index.ts'
 import { lockUser } from '../users/index.ts'
+import type { ReplyPlan } from './computed-reply.ts'
 import { planReply } from './computed-reply.ts'
 import { findExchange, isOwnMessage, requireMessage, toMessage } from './messages.ts'
 import { interruptReplies } from './relay.ts'
@@ -48,11 +50,24 @@ async function repeatExchange(runtime: Runtime, userId: string, threadId: string
   return exchange
 }
 
+/** A computed reply is charged at once, and a model's holds its credit until it ends. Each way takes the user's lock. */
+async function payFor(runtime: Runtime, userId: string, requestId: string, { result, isFree }: ReplyPlan): Promise<{ isNew: boolean, credit?: CreditHold | null }> {
+  if (isFree) {
+    await lockUser(runtime, userId)
+    return { isNew: true }
+  }
+  if (result)
+    return { isNew: await chargeCredit(runtime, userId, requestId) }
+  const credit = await holdCredit(runtime, userId, requestId)
+  return { isNew: credit !== null, credit }
+}
+
 export async function sendMessage(runtime: Runtime, user: UserRow, threadId: string, { text, requestId }: NewMessage): Promise<Exchange> {
   const [thread, account] = await Promise.all([requireThread(runtime, user.id, threadId), requireAccount(runtime, user)])
   const now = runtime.clock.now()
   const previous = thread.context as QuestionContext | null
-  const { result, context, isFree } = planReply({ account, now: now.getTime() }, text, previous, modelKind(runtime))
+  const plan = planReply({ account, now: now.getTime() }, text, previous, modelKind(runtime))
+  const { result, context } = plan
   const blank = { threadId, status: 'done', text: '', nextDelta: 0, result: null, failure: null, createdAt: now.toISOString() } as const
   const exchange: Exchange = {
     question: { ...blank, id: randomUUID(), role: 'user', text },
@@ -61,8 +76,7 @@ export async function sendMessage(runtime: Runtime, user: UserRow, threadId: str
 
   try {
     await runtime.transaction(async () => {
-      const credit = result ? null : await holdCredit(runtime, user.id, requestId)
-      const isNew = isFree ? await lockUser(runtime, user.id) : result ? await chargeCredit(runtime, user.id, requestId) : credit
+      const { isNew, credit } = await payFor(runtime, user.id, requestId, plan)
       if (!isNew || !await storeExchange(runtime, user.id, requestId, exchange, context))
         throw new TransactionRollbackError()
       if (credit)

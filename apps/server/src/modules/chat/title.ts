@@ -1,3 +1,4 @@
+import { oneLine } from '@iaa/contracts'
 import { upperFirst } from 'es-toolkit'
 
 const LONGEST_TITLE = 60
@@ -5,7 +6,7 @@ const characters = new Intl.Segmenter()
 
 /** A message's opening on one line, cut between words where it can be. */
 export function titleFrom(text: string): string {
-  const line = upperFirst(text.replaceAll(/\s+/g, ' ').trim())
+  const line = upperFirst(oneLine(text))
   if (line.length <= LONGEST_TITLE)
     return line
   const opening = line.slice(0, characters.segment(line).containing(LONGEST_TITLE)!.index)

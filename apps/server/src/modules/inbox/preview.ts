@@ -1,5 +1,5 @@
 import type { Result } from '@iaa/contracts'
-import { toPlainText } from '@iaa/contracts'
+import { oneLine, toPlainText } from '@iaa/contracts'
 
 const PREVIEW_LENGTH = 180
 
@@ -15,5 +15,5 @@ export function previewOf({ blocks }: Result): string {
   const text = opening?.type === 'prose'
     ? opening.markdown.replace(/!?\[([^[\]]*)\]\([^()]*\)/g, '$1').replace(/^(?:#+|[->*]) |\*+|`/gm, '')
     : toPlainText({ blocks: opening ? [opening] : blocks })
-  return shorten(text.replace(/\s+/g, ' ').trim(), PREVIEW_LENGTH)
+  return shorten(oneLine(text), PREVIEW_LENGTH)
 }

@@ -1,5 +1,3 @@
-import { hash, randomBytes } from 'node:crypto'
-
 import type { AccountChoice, ConsentOutcome } from '@iaa/contracts'
 import { APP_RETURN_URL } from '@iaa/contracts'
 import { igConsents } from '@iaa/db'
@@ -8,7 +6,7 @@ import { and, eq, gt, lte, ne, sql } from 'drizzle-orm'
 
 import { invalidFields, Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
-import { lockUser } from '../users/index.ts'
+import { hashSecret, lockUser, newSecret } from '../users/index.ts'
 import { activateConnection } from './connections.ts'
 import { GraphClient } from './graph/client.ts'
 import { GraphFailure } from './graph/failure.ts'
@@ -25,8 +23,6 @@ const LIFETIME = sql`now() + interval '15 minutes'`
 // Short, so that an attempt whose process died does not look busy for long.
 const CONFIRMING = { phase: 'confirming', expiresAt: sql`now() + interval '90 seconds'` } as const
 
-const newSecret = (): string => randomBytes(32).toString('base64url')
-const digest = (secret: string): string => hash('sha256', secret, 'base64url')
 const attemptIsOver = (): Refusal => new Refusal(409, 'consent_expired', 'That attempt to connect has run out. Please start again.')
 
 function allowedReturnUrl({ services }: Runtime, given: string): string {
@@ -41,7 +37,7 @@ function allowedReturnUrl({ services }: Runtime, given: string): string {
 /** Replaces any earlier attempt, and returns the address of Instagram's consent page. */
 export async function startConsent(runtime: Runtime, userId: string, returnUrl = runtime.services.publicUrl): Promise<string> {
   const state = newSecret()
-  const attempt = { phase: 'opened' as const, stateHash: digest(state), returnUrl: allowedReturnUrl(runtime, returnUrl), expiresAt: LIFETIME }
+  const attempt = { phase: 'opened' as const, stateHash: hashSecret(state), returnUrl: allowedReturnUrl(runtime, returnUrl), expiresAt: LIFETIME }
   await runtime.db.insert(igConsents)
     .values({ userId, ...attempt })
     .onConflictDoUpdate({ target: igConsents.userId, set: { ...attempt, id: sql`excluded.id`, codeHash: null, secretEnc: null, choices: [] } })
@@ -53,7 +49,7 @@ export async function startConsent(runtime: Runtime, userId: string, returnUrl =
  * sent someone else's link, so their browser gets a one-time code that works only with the session that started the attempt.
  */
 export async function receiveConsent(runtime: Runtime, { state = '', code, error }: { state?: string, code?: string, error?: string }): Promise<string | null> {
-  const [consent] = await runtime.db.update(igConsents).set({ stateHash: null }).where(and(eq(igConsents.stateHash, digest(state)), CONSENT_IS_LIVE)).returning()
+  const [consent] = await runtime.db.update(igConsents).set({ stateHash: null }).where(and(eq(igConsents.stateHash, hashSecret(state)), CONSENT_IS_LIVE)).returning()
   if (!consent)
     return null
   if (!code || error) {
@@ -62,7 +58,7 @@ export async function receiveConsent(runtime: Runtime, { state = '', code, error
   }
   const oneTimeCode = newSecret()
   await runtime.db.update(igConsents)
-    .set({ phase: 'returned', codeHash: digest(oneTimeCode), secretEnc: seal(runtime.services.tokenKeys, consent.userId, code), expiresAt: LIFETIME })
+    .set({ phase: 'returned', codeHash: hashSecret(oneTimeCode), secretEnc: seal(runtime.services.tokenKeys, consent.userId, code), expiresAt: LIFETIME })
     .where(eq(igConsents.id, consent.id))
   return `${consent.returnUrl}?${new URLSearchParams({ code: oneTimeCode, state })}`
 }
@@ -103,7 +99,7 @@ async function advance(runtime: Runtime, userId: string, phase: Consent['phase']
 
 /** Sending the same code again changes nothing. */
 export async function confirmConsent(runtime: Runtime, userId: string, oneTimeCode: string): Promise<void> {
-  const hasCode = eq(igConsents.codeHash, digest(oneTimeCode))
+  const hasCode = eq(igConsents.codeHash, hashSecret(oneTimeCode))
   const hasAdvanced = await advance(runtime, userId, 'returned', hasCode, async (consent, code) => {
     const grant = await exchangeCode(runtime.services, code)
     const choices = await findSharedAccounts(new GraphClient(runtime.services.meta.graphUrl, () => grant.token))

@@ -61,8 +61,8 @@ export async function loadAccount(runtime: Runtime, user: Reader): Promise<Accou
   return account
 }
 
-export function notConnected(): Refusal {
-  return new Refusal(409, 'not_connected', 'Connect your Instagram account first.')
+export function notConnected(message = 'Connect your Instagram account first.'): Refusal {
+  return new Refusal(409, 'not_connected', message)
 }
 
 export async function requireAccount(runtime: Runtime, user: Reader): Promise<Account> {

@@ -1,5 +1,5 @@
 import type { PlanId, Tool, ToolDetail, ToolList } from '@iaa/contracts'
-import { LOWEST_PLAN_FOR_TIER, planIncludes, PLANS } from '@iaa/contracts'
+import { PLANS, tierLock } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
 
 import type { Runtime } from '../../runtime.ts'
@@ -14,8 +14,7 @@ import { findLatestRun } from './history.ts'
 export type CatalogEntry = ToolDefinition & Pick<ToolDetail, 'lock' | 'custom'>
 
 function builtInEntry(definition: ToolDefinition, plan: PlanId): CatalogEntry {
-  const { name, tier } = definition
-  return { ...definition, custom: null, lock: planIncludes(plan, tier) ? null : { kind: 'tier', feature: name, plan: LOWEST_PLAN_FOR_TIER[tier] } }
+  return { ...definition, custom: null, lock: tierLock(plan, definition) }
 }
 
 export function customEntry(tool: OwnedTool): CatalogEntry {

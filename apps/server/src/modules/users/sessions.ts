@@ -1,20 +1,19 @@
-import { hash, randomBytes } from 'node:crypto'
-
+import { DAY_MS } from '@iaa/analytics'
 import type { UserRow } from '@iaa/db'
 import { sessions, users } from '@iaa/db'
 import { and, eq, gt, lte, sql } from 'drizzle-orm'
 
 import type { Runtime } from '../../runtime.ts'
 import { perRuntime } from '../../runtime.ts'
+import { hashSecret, newSecret } from './secrets.ts'
 
-const LIFETIME_MS = 90 * 86_400_000
+const LIFETIME_MS = 90 * DAY_MS
 
 export interface Session {
   id: string
   user: UserRow
 }
 
-const hashToken = (token: string): string => hash('sha256', token, 'base64url')
 const freshExpiry = (): Date => new Date(Date.now() + LIFETIME_MS)
 
 // Prepared once, since every request runs it.
@@ -27,13 +26,13 @@ const sessionByHash = perRuntime(({ db }) => db
 
 /** Returns the bearer token. Only its hash is stored. */
 export async function openSession(runtime: Runtime, userId: string): Promise<string> {
-  const token = randomBytes(32).toString('base64url')
-  await runtime.db.insert(sessions).values({ userId, tokenHash: hashToken(token), expiresAt: freshExpiry() })
+  const token = newSecret()
+  await runtime.db.insert(sessions).values({ userId, tokenHash: hashSecret(token), expiresAt: freshExpiry() })
   return token
 }
 
 export async function findSession(runtime: Runtime, token: string): Promise<Session | null> {
-  const [session] = await sessionByHash(runtime).execute({ tokenHash: hashToken(token) })
+  const [session] = await sessionByHash(runtime).execute({ tokenHash: hashSecret(token) })
   // A session that is in use never runs out.
   if (session && session.expiresAt.getTime() - Date.now() < LIFETIME_MS / 2)
     await runtime.db.update(sessions).set({ expiresAt: freshExpiry() }).where(eq(sessions.id, session.id))

@@ -36,6 +36,11 @@ export function modelKind({ services: { model } }: Runtime): ServerInfo['model']
   return model === null ? 'none' : model.isStandIn ? 'stand-in' : 'connected'
 }
 
+/** What a model's text is labelled as. */
+export function writerOf(runtime: Runtime): 'model' | 'stand-in' {
+  return modelKind(runtime) === 'stand-in' ? 'stand-in' : 'model'
+}
+
 function modelFor({ services, settings }: Runtime, plan: PlanId): Exclude<LanguageModel, string> {
   if (!services.model)
     throw new ModelFailure('notConnected')

@@ -1,12 +1,12 @@
 import type { Account, Post, Sentence, Slot } from '@iaa/analytics'
 import { BEST_TIMES, bestTimes, countOf, DAY_MS, figure, findPeers, FORMAT_NOUNS, formatHour, formatSigned, HOUR_MS, localTime, pluralOf, say, sayAll, sayAmount, sayChange, sayCount, slotName, standingOf } from '@iaa/analytics'
-import type { EvidenceStep } from '@iaa/contracts'
+import type { EvidenceStep, ListItem } from '@iaa/contracts'
+import { listItem } from '@iaa/contracts'
 import { minBy, upperFirst } from 'es-toolkit'
 
 import { chooseAdvice } from '../readings/advice.ts'
 import { dailyChange, dailyChangeStep, describeSpan, isAboutADay, normalDay } from '../readings/daily-change.ts'
-import type { ListItem } from '../readings/wording.ts'
-import { listItem, namePost, postsBlock, sayGap } from '../readings/wording.ts'
+import { namePost, postsBlock, sayGap } from '../readings/wording.ts'
 import type { BuiltIn, Report, Situation } from './definition.ts'
 
 const NEWS_FOR_DAYS = 3

@@ -1,12 +1,12 @@
 import type { Account, Post } from '@iaa/analytics'
 import { countOf, DAY_MS, describeLeftOut, excerptOf, figure, formatPercent, formatSigned, note, say, sayAmount, sayCount, trendOf } from '@iaa/analytics'
-import type { Block, EvidenceStep } from '@iaa/contracts'
+import type { Block, EvidenceStep, ListItem } from '@iaa/contracts'
+import { listItem } from '@iaa/contracts'
 import { median, upperFirst } from 'es-toolkit'
 
 import type { FirstDay } from '../readings/first-day.ts'
 import { compareFirstDay, FEWEST_EARLIER_POSTS, postsBefore } from '../readings/first-day.ts'
-import type { ListItem } from '../readings/wording.ts'
-import { listItem, namePost, percentGap, postsBlock, sayGap } from '../readings/wording.ts'
+import { namePost, percentGap, postsBlock, sayGap } from '../readings/wording.ts'
 import type { BuiltIn, Report, Situation } from './definition.ts'
 
 /** The post that set it off; or, for Run now, the latest that is a day old. */

@@ -1,10 +1,10 @@
 import type { Account, Finding, Metric } from '@iaa/analytics'
 import { DAY_MS, excerptOf, figure, findFindings, postingGaps, rankPosts, say, sayAmount, sayCount, settledPosts } from '@iaa/analytics'
-import type { EvidenceStep } from '@iaa/contracts'
+import type { EvidenceStep, ListItem } from '@iaa/contracts'
+import { listItem } from '@iaa/contracts'
 import { lowerFirst, maxBy, medianBy, upperFirst } from 'es-toolkit'
 
-import type { ListItem } from './wording.ts'
-import { listItem, namePost } from './wording.ts'
+import { namePost } from './wording.ts'
 
 /** Advice about today may come back after this many other pieces. The rest waits until everything else has had its turn. */
 const TIMELY_REST = 3

@@ -1,6 +1,6 @@
 import type { Account, Post, Sentence } from '@iaa/analytics'
 import { figure, FORMAT_NOUNS, formatShortDay, localTime, postCard, say, weekdayName } from '@iaa/analytics'
-import type { Block, BlockOf } from '@iaa/contracts'
+import type { Block } from '@iaa/contracts'
 import { round } from 'es-toolkit'
 
 const IN_LINE = 0.05
@@ -29,10 +29,4 @@ export function sayGap(value: number, usual: number): Sentence {
 
 export function postsBlock(posts: Post[], account: Account): Block[] {
   return posts.length > 0 ? [{ type: 'posts', posts: posts.map(post => postCard(post, account)) }] : []
-}
-
-export type ListItem = BlockOf<'list'>['items'][number]
-
-export function listItem(title: string, { text, figures }: Pick<Sentence, 'text' | 'figures'>): ListItem {
-  return { title, detail: text, figures }
 }

@@ -1,3 +1,4 @@
+import { DAY_MS } from '@iaa/analytics'
 import { attempt } from 'es-toolkit'
 import { ofetch } from 'ofetch'
 import { z } from 'zod'
@@ -7,7 +8,7 @@ import { failureIn, GraphFailure } from './failure.ts'
 const TIMEOUT_MS = 20_000
 const PAUSE_AT_PERCENT = 95
 const USUAL_PAUSE_MS = 15 * 60_000
-const LONGEST_PAUSE_MS = 86_400_000
+const LONGEST_PAUSE_MS = DAY_MS
 
 const share = z.number().catch(0)
 const usageSchema = z.object({ call_count: share, total_time: share, total_cputime: share, estimated_time_to_regain_access: share })

@@ -1,4 +1,5 @@
 import { measureVoice, note, postsAbout, RATE_POSTS, say } from '@iaa/analytics'
+import { oneLine } from '@iaa/contracts'
 
 import { invalidFields } from '../../../http/refusal.ts'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
@@ -11,8 +12,6 @@ import { cards, report, section } from './shared/report.ts'
 
 // Words that every offer has, and that would match captions on any subject.
 const DEAL_WORDS = /\b(?:reels?|stor(?:y|ies)|posts?|carousels?|photos?|videos?|sponsored|paid|collab\w*|partnership|featur\w+|campaign|content|bundle|package|series|brand|weeks?|months?)\b/gi
-
-const oneLine = (text: string): string => text.replaceAll(/\s+/g, ' ')
 
 async function run(context: ToolContext): Promise<ToolOutcome> {
   const { account, inputs, model } = context

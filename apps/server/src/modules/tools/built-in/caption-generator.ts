@@ -2,7 +2,7 @@ import type { Post, Voice } from '@iaa/analytics'
 import { bodyOf, CAPTION_LIMITS, exampleCaptions, finishCaption, fitWithin, measureVoice, note, repeatsOneOf, say, withoutBorrowedLines } from '@iaa/analytics'
 import { uniq, uniqWith } from 'es-toolkit'
 
-import { ModelFailure } from '../../assistant/index.ts'
+import { ModelFailure, WITHHELD } from '../../assistant/index.ts'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { simpleDrafts } from './captions/simple-drafts.ts'
 import type { Tone } from './captions/tones.ts'
@@ -48,7 +48,7 @@ async function writeCaptions({ write }: ToolContext, { topic, tone, voice, examp
       temperature: 0.8,
     })
     // The last option of a reply that hit the cap stops in mid-sentence.
-    const fresh = splitOptions(text).slice(0, isCut ? -1 : undefined).filter(option => !isUsed(option) && !option.includes('[unverified]')).map(option => finishCaption(withoutBorrowedLines(option, old, voice), topic, voice)).filter(caption => /\p{L}/u.test(bodyOf(caption)) && !isUsed(caption) && !isOnlySignOff(caption))
+    const fresh = splitOptions(text).slice(0, isCut ? -1 : undefined).filter(option => !isUsed(option) && !option.includes(WITHHELD)).map(option => finishCaption(withoutBorrowedLines(option, old, voice), topic, voice)).filter(caption => /\p{L}/u.test(bodyOf(caption)) && !isUsed(caption) && !isOnlySignOff(caption))
     captions = uniqWith([...captions, ...fresh], (a, b) => repeatsOneOf([a])(b)).slice(0, OPTIONS)
   }
   if (captions.length === 0)

@@ -1,4 +1,5 @@
 import type { BlockOf, ToolField } from '@iaa/contracts'
+import { oneLine } from '@iaa/contracts'
 
 import type { ToolDefinition } from '../definition.ts'
 import { bestPostingTimes } from './best-posting-times.ts'
@@ -51,7 +52,7 @@ function choiceNamedIn(text: string, { choices = [] }: ToolField): string | unde
 
 /** The built-in tool that serves a chat message, with as much of its form as the message gives. */
 export function offerTool(message: string): BlockOf<'offer'> | null {
-  const text = message.slice(0, LONGEST_REQUEST).toWellFormed().replaceAll(/\s+/g, ' ').trim()
+  const text = oneLine(message.slice(0, LONGEST_REQUEST).toWellFormed())
   const request = REQUESTS.find(({ asks }) => asks.some(pattern => pattern.test(text)))
   if (!request)
     return null

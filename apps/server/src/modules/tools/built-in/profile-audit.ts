@@ -1,5 +1,6 @@
 import type { Sentence } from '@iaa/analytics'
 import { coverageStep, findFindings, readBio, say, sayAll } from '@iaa/analytics'
+import { listItem } from '@iaa/contracts'
 
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { bioSection } from './audit/bio.ts'
@@ -8,7 +9,7 @@ import { findFixes } from './audit/fixes.ts'
 import { audienceSection, blindSpots, changesSection, formatSection, scoreboard, strengthsSection, trendSection } from './audit/sections.ts'
 import { measureCadence, sayCadence } from './shared/cadence.ts'
 import { recentPosts } from './shared/habits.ts'
-import { ANSWER, item, list, report, section } from './shared/report.ts'
+import { ANSWER, list, report, section } from './shared/report.ts'
 
 const LEADS = ['I found nothing to fix.', 'One fix matters most:', 'Two fixes matter most:', 'These three fixes matter most:']
 
@@ -26,7 +27,7 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   return report(context, {
     answer: [
       say`${LEADS[fixes.length]}`,
-      list(fixes.map(({ title, evidence, action }, rank) => item(title, sayAll(rank === 0 ? asAnswer(evidence) : evidence, action))), true),
+      list(fixes.map(({ title, evidence, action }, rank) => listItem(title, sayAll(rank === 0 ? asAnswer(evidence) : evidence, action))), true),
       { type: 'figures', figures: scoreboard(audit) },
     ],
     sample: recentPosts(account),

@@ -2,6 +2,7 @@ import type { BioReading } from '@iaa/analytics'
 import { assembleBio, BIO_LIMIT, measureVoice, note } from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
 
+import { WITHHELD } from '../../../assistant/index.ts'
 import type { ToolContext } from '../../definition.ts'
 import { splitOptions, unwrap } from '../shared/model-text.ts'
 import { list, section } from '../shared/report.ts'
@@ -21,7 +22,7 @@ const TASK = 'You write Instagram bios. Use only facts from the data. Add no ema
 /** The model's lines that fit, with the creator's own contact line or a blank for one. Null if it made up an address or nothing fits. */
 function adoptBio(reply: string, current: string, reading: BioReading): string | null {
   const written = unwrap((splitOptions(reply)[0] ?? '').replace(/^(?:new )?bio:/i, ''))
-  if (written.includes('[unverified]') || written.match(ADDRESSES)?.some(address => !current.includes(address)))
+  if (written.includes(WITHHELD) || written.match(ADDRESSES)?.some(address => !current.includes(address)))
     return null
   const ownContact = current.split('\n').filter(line => line.match(ADDRESSES)?.some(address => !written.includes(address)))
   const ending = reading.contact ? ownContact : [CONTACT_BLANK]

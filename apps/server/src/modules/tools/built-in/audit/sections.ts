@@ -1,12 +1,13 @@
 import type { Account, Sentence } from '@iaa/analytics'
 import { answerQuery, countOf, describeTracking, engagementRate, figure, followerChange, followerLineBlock, formatDate, formatNumber, formatPercent, formatSigned, metricTrend, say, sayAll, sayAmount, sayChange, trendOf } from '@iaa/analytics'
 import type { Block, Figure, Result } from '@iaa/contracts'
+import { listItem } from '@iaa/contracts'
 import { compact, omit } from 'es-toolkit'
 
 import { sayPace } from '../shared/cadence.ts'
 import { bestRecentPosts, formatResults, recentPosts } from '../shared/habits.ts'
 import type { Part } from '../shared/report.ts'
-import { cards, item, list, section } from '../shared/report.ts'
+import { cards, list, section } from '../shared/report.ts'
 import type { Audit, Fix } from './fixes.ts'
 import { LONG_GAP_DAYS } from './fixes.ts'
 
@@ -27,9 +28,9 @@ export function strengthsSection({ account, now, findings, cadence, bio }: Audit
   const isSteady = (cadence.perWeek ?? 0) >= 2 && Math.max(cadence.longestGap?.days ?? 0, cadence.daysSilent ?? 0) < LONG_GAP_DAYS
   const strengths = compact([
     ...findings.filter(({ kind, detail }) => kind === 'works' && !fixes.some(fix => fix.evidence.text.includes(detail))).map(({ title, detail, figures }) => ({ title, detail, figures })),
-    month?.isWhole && month.change > 0 && item('You are growing', say`You ${sayChange(month.change, 'change in the last 30 days')} in the last 30 days.`),
-    isSteady && item('You post steadily', sayPace(cadence)),
-    Object.values(bio).every(Boolean) && item('Your bio does its job', say`It has a niche, a promise, a contact and a link.`),
+    month?.isWhole && month.change > 0 && listItem('You are growing', say`You ${sayChange(month.change, 'change in the last 30 days')} in the last 30 days.`),
+    isSteady && listItem('You post steadily', sayPace(cadence)),
+    Object.values(bio).every(Boolean) && listItem('Your bio does its job', say`It has a niche, a promise, a contact and a link.`),
   ])
   const [best] = bestRecentPosts(account)
   return section('Strengths', list(strengths.slice(0, MOST_STRENGTHS)), best && say`Your best recent post:`, cards(account, [best]))

@@ -1,6 +1,7 @@
 import type { Account, Post } from '@iaa/analytics'
 import { excerptOf, FORMAT_NOUNS, measureVoice } from '@iaa/analytics'
 
+import { WITHHELD } from '../../../assistant/index.ts'
 import type { ToolContext } from '../../definition.ts'
 import { formatResults } from '../shared/habits.ts'
 import { splitOptions } from '../shared/model-text.ts'
@@ -12,7 +13,7 @@ const TASK = `Suggest one concrete idea for a sponsored Instagram post that the 
 Write one sentence of at most 30 words, in English, starting with "A". No greeting, numbers or hashtags. Do not say that the creator has used or likes the product.`
 
 // Claims about the past or about feelings, which only the creator can know to be true.
-const UNKNOWABLE = /\b(?:I|we)(?:'ve|'m| have| had| am| was| were| already| always| often| recently| really| absolutely| love| adore| used?| worked| partnered| collaborated| swear| rely| bought| tried)\b|\b(?:my|our) (?:favou?rite|go-to|trusted|clients?|past|previous|last)\b|\b(?:fan of|been using|worked with|loyal|for years)\b|\[unverified\]|https?:|@\w/i
+const UNKNOWABLE = /\b(?:I|we)(?:'ve|'m| have| had| am| was| were| already| always| often| recently| really| absolutely| love| adore| used?| worked| partnered| collaborated| swear| rely| bought| tried)\b|\b(?:my|our) (?:favou?rite|go-to|trusted|clients?|past|previous|last)\b|\b(?:fan of|been using|worked with|loyal|for years)\b|https?:|@\w/i
 
 function formatFor(account: Account, offer: string): string {
   const named = /\b(reel|carousel|photo|video|stor(?:y|ies))/i.exec(offer)?.[1]?.toLowerCase().replace('stories', 'story')
@@ -37,5 +38,5 @@ export async function writeIdea({ account, write }: ToolContext, brand: string, 
   })
   const sentences = (splitOptions(text)[0] ?? '').replaceAll('’', '\'').replaceAll(/ ?#\S+/g, '').split(/\n+|(?<=[.!?]) (?=\p{Lu})/u).map(sentence => sentence.trim().replace(/^(?:my |one |the )?(?:\w+ )?idea: /i, ''))
   const [idea] = (isCut ? sentences.slice(0, -1) : sentences).filter(sentence => countWords(sentence) >= 6 && !/^(?:hi|hello|dear|subject)\b|:$/i.test(sentence))
-  return idea && countWords(idea) <= MOST_WORDS && !UNKNOWABLE.test(idea) ? idea.replace(/^An? /, article => article.toLowerCase()) : null
+  return idea && countWords(idea) <= MOST_WORDS && !UNKNOWABLE.test(idea) && !idea.includes(WITHHELD) ? idea.replace(/^An? /, article => article.toLowerCase()) : null
 }

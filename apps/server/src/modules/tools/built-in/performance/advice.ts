@@ -1,16 +1,15 @@
 import type { Account, PeerGroup, Post, Standing } from '@iaa/analytics'
 import { bestTimes, CAPTION_LIMITS, countOf, excerptOf, figure, FORMAT_NOUNS, formatNumber, perThousandReached, say, slotName, standingOf } from '@iaa/analytics'
+import type { ListItem } from '@iaa/contracts'
+import { listItem } from '@iaa/contracts'
 import { maxBy, minBy } from 'es-toolkit'
-
-import type { Item } from '../shared/report.ts'
-import { item } from '../shared/report.ts'
 
 /** A difference smaller than this is not worth a lesson. */
 const WORTH_NOTING = 1.15
 /** Ratios of counts smaller than this are noise. */
 const FEWEST_TYPICAL = 3
 
-export interface Advice extends Item {
+export interface Advice extends ListItem {
   /** How it reads in "Make your next reel, and …". */
   action: string
 }
@@ -55,14 +54,14 @@ function changeOfHabit(account: Account, post: Post, now: number): Advice {
 }
 
 /** One thing to repeat and one to change, from the signals that stand furthest from the peers'. */
-export function advise(account: Account, group: PeerGroup, bestPeer: Post | undefined, now: number): { repeat: Item, change: Advice } {
+export function advise(account: Account, group: PeerGroup, bestPeer: Post | undefined, now: number): { repeat: ListItem, change: Advice } {
   const { post } = group
   const readings = signalsFor(post).flatMap((signal) => {
     const standing = standingOf(group, signal.valueOf)
     return standing && standing.ratio !== null && (!signal.isTotal || standing.typical >= FEWEST_TYPICAL) ? [{ signal, ...standing as Standing & { ratio: number } }] : []
   })
-  const explain = (verb: string, { signal, ratio }: typeof readings[number], [what, guess]: [string, string]): Item =>
-    item(`${verb}: ${what}`, say`It got ${figure(`${signal.name} against typical`, 'ratio', ratio)} your usual ${signal.name}. My guess is that ${guess}.`)
+  const explain = (verb: string, { signal, ratio }: typeof readings[number], [what, guess]: [string, string]): ListItem =>
+    listItem(`${verb}: ${what}`, say`It got ${figure(`${signal.name} against typical`, 'ratio', ratio)} your usual ${signal.name}. My guess is that ${guess}.`)
   const strongest = maxBy(readings.filter(({ ratio }) => ratio >= WORTH_NOTING), ({ ratio }) => ratio)
   const weakest = minBy(readings.filter(({ ratio, signal }) => ratio * WORTH_NOTING <= 1 && !(signal.isTotal && group.basis === 'early')), ({ ratio }) => ratio)
   const fallback = bestPeer

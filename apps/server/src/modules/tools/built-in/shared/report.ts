@@ -1,12 +1,11 @@
-import type { Account, Metric, Post, Sentence } from '@iaa/analytics'
+import type { Account, Metric, Post } from '@iaa/analytics'
 import { countOf, dataAgeStep, formatSpan, note, postCard } from '@iaa/analytics'
-import type { Block, BlockOf, EvidenceStep, Result } from '@iaa/contracts'
+import type { Block, EvidenceStep, ListItem, Result } from '@iaa/contracts'
 import { compact, lowerFirst, uniq, uniqBy } from 'es-toolkit'
 
 import type { ToolContext, ToolOutcome } from '../../definition.ts'
 
 export type Part = Block | false | null | undefined
-export type Item = BlockOf<'list'>['items'][number]
 
 export const ANSWER = { isAnswer: true }
 
@@ -43,11 +42,7 @@ export function section(heading: string, ...parts: Part[]): Block[] {
   return blocks.length > 0 ? [{ type: 'heading', text: heading }, ...blocks] : []
 }
 
-export function item(title: string, { text, figures }: Sentence): Item {
-  return { title, detail: text, figures }
-}
-
-export function list(items: (Item | false | null | undefined)[], isRanked = false): Part {
+export function list(items: (ListItem | false | null | undefined)[], isRanked = false): Part {
   const present = compact(items)
   return present.length > 0 && { type: 'list', isRanked, items: present }
 }
