@@ -122,6 +122,14 @@ describe('credits', () => {
     expect(await chat.creditsUsed()).toBe(1)
   })
 
+  it('still explains a withheld figure after Stop', async () => {
+    const chat = await openChat(server)
+    chat.script({ text: 'You got 987,654 views. And then some.', pausesAfter: 'You got 987,654 views. And' })
+    const { reply: begun } = await chat.send()
+    await vi.waitFor(async () => expect((await stored(chat, begun)).text).toContain('[unverified]'), 20_000)
+    expect((await chat.follow(() => post(chat, begun, 'stop').then(() => begun))).reply.text).toContain('[unverified] marks a figure')
+  })
+
   it('hears of a Stop that another process took', async () => {
     const chat = await openChat(server)
     const begun = await pausedReply(chat)

@@ -5,12 +5,14 @@ import { joinResults } from './evidence.ts'
 import { WITHHELD } from './figure-check/check.ts'
 import type { Writing } from './write.ts'
 
+export const WITHHELD_NOTE: Block = note(`${WITHHELD} marks a figure that I couldn't match to your data, so I left it out.`, 'caution')
+
 /** What a reader must know about a model's text: that it is only a sample, was cut, or had figures changed. */
 function notesOn({ answeredBy, isCut, tally: { corrected, withheld } }: Writing): Block[] {
   return [
     answeredBy === 'stand-in' && note('This text is from the demo\'s stand-in. A written answer needs a connected AI model.', 'caution'),
     corrected > 0 && note(`${countOf(corrected, 'figure')} in this text didn't match your data, so I put in the right one${corrected > 1 ? 's' : ''}.`),
-    withheld > 0 && note(`${WITHHELD} marks a figure that I couldn't match to your data, so I left it out.`, 'caution'),
+    withheld > 0 && WITHHELD_NOTE,
     isCut && note('This reply reached its length limit and was cut.'),
   ].filter(block => block !== false)
 }

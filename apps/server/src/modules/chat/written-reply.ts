@@ -7,7 +7,7 @@ import { estimateTokenCount } from 'tokenx'
 import { Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import type { Moment, Writing } from '../assistant/index.ts'
-import { illustrate, ModelFailure, writerOf, writeWithModel, writingToResult } from '../assistant/index.ts'
+import { illustrate, ModelFailure, WITHHELD, WITHHELD_NOTE, writerOf, writeWithModel, writingToResult } from '../assistant/index.ts'
 import { requireAccount } from '../instagram/index.ts'
 import type { CreditHold } from '../plans/index.ts'
 import { toolOffers, wayOnward } from './computed-reply.ts'
@@ -40,7 +40,8 @@ function present(writing: Writing, question: string, moment: Moment): Result {
 function stoppedOutcome(runtime: Runtime, shown: string): Outcome {
   if (!shown)
     return { failure: 'Stopped before the reply began.' }
-  return { result: { blocks: [{ type: 'prose', markdown: shown }, note('You stopped this reply.')], evidence: [], answeredBy: writerOf(runtime) }, tokens: estimateTokenCount(shown) }
+  const notes = [...shown.includes(WITHHELD) ? [WITHHELD_NOTE] : [], note('You stopped this reply.')]
+  return { result: { blocks: [{ type: 'prose', markdown: shown }, ...notes], evidence: [], answeredBy: writerOf(runtime) }, tokens: estimateTokenCount(shown) }
 }
 
 async function write(runtime: Runtime, { user, reply, previous }: Assignment): Promise<Outcome> {
