@@ -15,10 +15,11 @@ import { answerFindings, answerSummary } from './overview.ts'
 import { answerList, answerRank } from './posts.ts'
 import { answerFollowing, answerProfile } from './profile.ts'
 import { answerEngagementRate, answerPrice } from './rates.ts'
+import { answerRatio } from './ratios.ts'
 import { answerFrequency, answerGaps, answerTrend } from './rhythm.ts'
 import type { Answer, Asked } from './selection.ts'
 import { followUpsFor } from './suggestions.ts'
-import { answerCount, answerRatio, answerShare, answerStatistic } from './totals.ts'
+import { answerCount, answerShare, answerStatistic } from './totals.ts'
 import { answerUnfollows } from './unfollows.ts'
 
 type Answerer = (asked: Asked) => Answer

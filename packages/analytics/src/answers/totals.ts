@@ -3,13 +3,12 @@ import { omit } from 'es-toolkit'
 import { note } from '../present/evidence.ts'
 import { figure } from '../present/figures.ts'
 import { METRIC_WORDS } from '../present/metric-words.ts'
-import { formatNumber, formatPercent } from '../present/numbers.ts'
+import { formatNumber } from '../present/numbers.ts'
 import type { Sentence } from '../present/say.ts'
-import { say, sayAll, sayAmount, sayCount, sayList } from '../present/say.ts'
-import { pluralOf } from '../present/words.ts'
-import { filterPhrase } from '../query/describe.ts'
+import { say, sayAll, sayCount, sayList } from '../present/say.ts'
+import { describeFilter, filterPhrase } from '../query/describe.ts'
 import { metricOf, summarize } from '../query/metrics.ts'
-import type { Metric } from '../query/schema.ts'
+import type { Filter, Metric } from '../query/schema.ts'
 import { selectPosts } from '../query/select.ts'
 import type { Answer, Asked, Selection } from './selection.ts'
 import { ANSWER, metricsOf, noPostsAnswer, postCount, postsBlock, selectFor, unknownMetricAnswer, withWorking } from './selection.ts'
@@ -24,12 +23,17 @@ function unjudged(asked: Asked, { filter, pool }: Selection): { leftOut: [Metric
   return { leftOut, isBlind: leftOut.some(([, count]) => count > 0 && count === candidates.length) }
 }
 
+/** What a count is a share of: "reels with #kiln" of reels, and "reels in May" of the posts in May. */
+function widerThan({ formats, period, ...narrower }: Filter): Filter {
+  return Object.keys(narrower).length > 0 ? { formats, period } : { period }
+}
+
 export function answerCount(asked: Asked): Answer {
   const { account, query, now } = asked
   const selection = selectFor(asked)
   const { posts, words, among, filter } = selection
   const { leftOut, isBlind } = unjudged(asked, selection)
-  const wider = query.among ?? (filter.period && Object.keys(filter).length > 1 ? { period: filter.period } : {})
+  const wider = query.among ?? widerThan(filter)
   const whole = figure(filterPhrase(wider, account.timeZone, now), 'posts', selectPosts(account, wider, now).length)
   const share = figure(`share of ${whole.label.toLowerCase()}`, 'percent', posts.length / (whole.value || 1) * 100)
   const counted = say`${sayCount(postCount(selection, ANSWER), words.noun, words.nouns)}${words.conditions}${words.period}`
@@ -38,7 +42,7 @@ export function answerCount(asked: Asked): Answer {
     : say`You ${words.period ? 'published' : 'have'} ${counted}${among}.`
   const lead = isBlind
     ? say`I can confirm ${counted}, but only because Instagram gives no ${METRIC_WORDS[leftOut.find(([, count]) => count > 0)![0]].name} for any of them. The true number is unknown.`
-    : sayAll(stated, posts.length > 0 && posts.length < whole.value && say`That is ${share} of the ${whole} ${query.among ? 'there' : `posts ${wider.period ? 'in that period' : 'I have stored'}`}.`)
+    : sayAll(stated, posts.length > 0 && posts.length < whole.value && say`That is ${share} of ${query.among ? say`the ${whole} there` : say`your ${whole} ${describeFilter(wider, account.timeZone, now).nouns}${wider.period && ' in that period'}`}.`)
   const isShort = posts.length > 0 && posts.length <= MOST_CARDS_WITH_COUNT
   return withWorking(asked, selection, [lead, isShort && postsBlock(account, posts, filter.bounds?.map(bound => bound.metric))], { formula: 'The number of posts that pass the filter', leftOut })
 }
@@ -62,7 +66,7 @@ export function answerShare(asked: Asked): Answer {
   const fraction = say`${figure(partPhrase, metric ?? 'posts', part)} of ${figure(poolPhrase, metric ?? 'posts', whole)}`
   const lead = metric
     ? say`${share} of the ${METRIC_WORDS[metric].name} on your ${poolPhrase} came from ${partPhrase}: ${fraction}.`
-    : say`${share} of your ${poolPhrase} are ${partPhrase}: ${fraction}.`
+    : say`${share} of your ${poolPhrase} ${partPhrase.startsWith('posts with ') ? partPhrase.replace('posts with', 'have') : `are ${partPhrase}`}: ${fraction}.`
   return withWorking(asked, selection, [lead], { formula: `${formatNumber(part)} ÷ ${formatNumber(whole)} × 100`, leftOut: [...leftOut, ...leftOutOf(asked, pool, [metric])] })
 }
 
@@ -99,26 +103,4 @@ export function answerStatistic(asked: Asked): Answer {
     posts.length === 1 && postsBlock(asked.account, posts, metrics),
     isTotal && metrics.includes('reach') && posts.length > 1 && note('Someone who saw several posts is counted once for each.'),
   ], { formula: taken.map(({ statistic }) => statistic.formula).join('. '), leftOut: leftOutOf(asked, posts, metrics) })
-}
-
-/** The total of the first metric ÷ the total of the second, over posts where both are known. */
-export function answerRatio(asked: Asked): Answer {
-  const { account, query } = asked
-  const selection = selectFor(asked)
-  const [top, bottom = 'reach'] = metricsOf(query)
-  const known = selection.posts.filter(post => metricOf(post, top, account) !== null && metricOf(post, bottom, account) !== null)
-  const leftOut = leftOutOf(asked, selection.posts, [top, bottom])
-  if (selection.posts.length === 0)
-    return noPostsAnswer(asked, selection)
-  if (known.length === 0)
-    return unknownMetricAnswer(asked, selection, leftOut[0]![1] > 0 ? top : bottom)
-  const total = (metric: Metric): number => summarize(known, metric, 'total', account).value ?? 0
-  const [above, below] = [top, bottom].map(metric => sayAmount(figure(`total ${METRIC_WORDS[metric].name}`, metric, total(metric)), metric))
-  const ratio = total(top) / total(bottom)
-  const label = `${METRIC_WORDS[top].name} per ${METRIC_WORDS[bottom].unit}`
-  const stated = query.contrast === 'percent'
-    ? say`${METRIC_WORDS[top].name} equal to ${figure(label, 'percent', ratio * 100, { ...ANSWER, display: formatPercent(ratio * 100) })} of their ${METRIC_WORDS[bottom].name}`
-    : say`${figure(label, 'ratio', ratio, { ...ANSWER, display: formatNumber(ratio) })} ${pluralOf(ratio, METRIC_WORDS[top].unit, METRIC_WORDS[top].units)} per ${METRIC_WORDS[bottom].unit}`
-  const lead = Number.isFinite(ratio) ? say`Your ${selection.phrase} get ${stated}: ${above} against ${below}.` : say`Your ${selection.phrase} have ${above} and ${below}, so there is no ratio.`
-  return withWorking(asked, selection, [lead], { formula: `Total ${METRIC_WORDS[top].name} ÷ total ${METRIC_WORDS[bottom].name}, over posts where both are known`, leftOut })
 }

@@ -19,6 +19,8 @@ const MOST_POSTS = 120
 const FEWEST_EACH_SIDE = 5
 /** A real difference that is smaller than this is not worth changing anything for. */
 const SMALLEST_LIFT = 1.2
+/** Above this share of posts, a trait is a habit already and not something to start. */
+const USUAL_SHARE = 2 / 3
 const FORMAT_METRICS: Metric[] = ['engagement', 'reach', 'saves', 'shares']
 
 interface Trial {
@@ -61,12 +63,13 @@ function toFinding({ trait, metric, z, inside, outside }: Trial, since: number):
   const { text, figures } = say`Your ${figure(trait.posts, 'posts', inside.length)} recent ${trait.posts} typically get ${sayAmount(figure(`typical ${name}, ${trait.posts}`, metric, within), metric)}, against ${figure(`typical ${name}, other posts`, metric, without)} for the other ${figure('other posts', 'posts', outside.length)}${multiple}.`
   const kind = isBetter ? 'works' : 'try'
   const sampleSize = inside.length + outside.length
+  const ifBetter = inside.length > sampleSize * USUAL_SHARE ? 'Most of your posts already do this, so keep it up.' : trait.ifBetter
   return [{
     id: `${kind}:${trait.family}:${trait.id}:${metric}`,
     kind,
     title: `${upperFirst(trait.posts)} ${isBetter ? 'lead' : 'trail'} on ${metric === 'engagement' ? metric : name}`,
     detail: text,
-    action: isBetter ? trait.ifBetter : trait.ifWorse,
+    action: isBetter ? ifBetter : trait.ifWorse,
     figures,
     sampleSize,
     evidence: [{ label: upperFirst(trait.posts), detail: `Median ${name} of ${countOf(sampleSize, 'post')} since ${formatDay(since)}. A rank test puts the difference beyond chance, allowing for every pattern tried` }],

@@ -130,6 +130,11 @@ describe('findings', () => {
     expect(found.filter(ids => ids.length === 1 && ids[0].startsWith('works:format:reel')).length).toBeGreaterThanOrEqual(17)
   })
 
+  it('does not advise starting what most posts already do', () => {
+    const posts = noisyPosts(4, 80).map((post, index) => index % 8 === 0 ? { ...post, mediaType: 'image', likes: 10 } : { ...post, mediaType: 'carousel' })
+    expect(findFindings(makeAccount(posts), NOW).find(({ id }) => id.startsWith('works:format:carousel')).action).toContain('keep it up')
+  })
+
   it('finds a slump and a silence', () => {
     expect(idsOf(noisyPosts(3, 60, post => NOW - post.postedAt < 26 * DAY_MS ? 0.3 : 1))).toContain('slipped:trend:engagement')
     expect(idsOf(noisyPosts(3, 60).slice(10))).toContain('slipped:silence')

@@ -56,6 +56,6 @@ export function postCard(post: Post, account: Account, metrics: Metric[] = []): 
     mediaType: post.mediaType,
     postedOn: formatDay(post.day),
     permalink: post.permalink,
-    figures: [...shown].flatMap(metric => postFigure(post, metric, account) ?? []),
+    figures: [...shown].flatMap(metric => postFigure(post, metric, account, metricOf(post, metric, account) === 1 ? { label: upperFirst(METRIC_WORDS[metric].unit) } : {}) ?? []),
   }
 }

@@ -23,7 +23,7 @@ function describeFormats(formats: MediaType[] = []): { noun: string, nouns: stri
   const others = difference(mediaTypeSchema.options, formats)
   if (formats.length === 0 || others.length === 0)
     return { noun: 'post', nouns: 'posts' }
-  if (others.length === 1)
+  if (others.length === 1 && others[0] !== 'video')
     return { noun: `non-${FORMAT_NOUNS[others[0]!]} post`, nouns: `non-${FORMAT_NOUNS[others[0]!]} posts` }
   const names = formats.map(format => FORMAT_NOUNS[format])
   return { noun: listOf(names, 'or'), nouns: listOf(names.map(name => `${name}s`)) }
@@ -58,7 +58,7 @@ function quoteTerm(term: string): string {
 function describeBound({ metric, is, value }: Bound): string {
   if (is === 'exactly' && value === 0)
     return metric === 'characters' ? 'an empty caption' : `zero ${METRIC_WORDS[metric].units}`
-  return `${is} ${metric === 'engagementRate' ? formatMetric(metric, value) : formatNumber(value)} ${METRIC_WORDS[metric].units}`
+  return `${is} ${metric === 'engagementRate' ? formatMetric(metric, value) : formatNumber(value)} ${METRIC_WORDS[metric][value === 1 ? 'unit' : 'units']}`
 }
 
 function describePosition({ last, first, skip }: Filter): string {

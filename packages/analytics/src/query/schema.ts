@@ -76,7 +76,7 @@ export const querySchema = z.strictObject({
     'findings',
     'summary',
     'profile',
-  ]).describe('rank: best or worst posts. list: newest posts. share: percent of posts. ratio: first metric ÷ second. frequency: posts per week. growth: followers gained. findings: what works'),
+  ]).describe('rank: best or worst posts. list: newest posts. share: percent of posts. ratio: first metric ÷ second; with order, ranks posts by it. frequency: posts per week. growth: followers gained. findings: what works'),
   metrics: z.array(metricSchema).max(7).optional().describe('Default engagement (likes + comments). hashtags and characters measure the caption'),
   filter: filterSchema.optional(),
   among: filterSchema.optional().describe('The pool that filter picks from'),

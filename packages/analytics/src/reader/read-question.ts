@@ -7,7 +7,7 @@ import { starterQuestions } from '../answers/suggestions.ts'
 import { CURRENCY_REFUSAL } from '../formulas/price.ts'
 import type { Query } from '../query/schema.ts'
 import { selectPosts } from '../query/select.ts'
-import { ADVICE, SMALL_TALK, WANTS_HELP, WRITING } from './intents.ts'
+import { ADVICE, NO_QUESTION, SMALL_TALK, WANTS_HELP, WRITING } from './intents.ts'
 import type { Clause } from './language/clauses.ts'
 import { readClauses } from './language/clauses.ts'
 import type { Token } from './language/tokens.ts'
@@ -82,7 +82,7 @@ function readAll(questions: Token[][], situation: Situation): Query[] | null {
   return uniqWith(queries, isEqual)
 }
 
-/** "My follower count and engagement rate" is two questions with no second question word. */
+/** "My follower count and engagement rate" and "best reel and best photo" are two questions with no second question word. */
 function readListed(tokens: Token[], situation: Situation): Query[] | null {
   const at = tokens.findIndex(token => token.type === 'and')
   const parts = [tokens.slice(0, at), tokens.slice(at + 1)]
@@ -91,7 +91,8 @@ function readListed(tokens: Token[], situation: Situation): Query[] | null {
   const [first, second] = parts.map(part => interpret(part, { ...situation, previous: null }))
   const asks = [first, second].map(queries => queries?.[0]!.ask)
   const isApart = asks[0] !== asks[1] && !asks.includes('list') && asks.some(ask => ['followers', 'following', 'engagementRate', 'audience'].includes(ask!))
-  return first && second && isApart ? [...first, ...second] : null
+  const [firstShape, secondShape] = parts.map(part => shapeOf(without(part, ...GLUE)))
+  return first && second && (isApart || (asks[0] === 'rank' && firstShape === secondShape)) ? [...first, ...second] : null
 }
 
 function sayMissing({ reason, nearest }: Missing, tokens: Token[], { account, now }: Situation): Reading {
@@ -123,7 +124,7 @@ export function readQuestion(text: string, previous: QuestionContext | null, acc
     return sayOnly('smallTalk', chat[1], situation)
 
   const isAsking = everyClause.some(({ kind, tokens }) => kind === 'request' && isMeaningful(tokens))
-  if (text.length > LONGEST_QUESTION || everyClause.some(clause => !(isAsking && clause.kind === 'statement') && WRITING.test(clause.text)))
+  if (text.length > LONGEST_QUESTION || everyClause.some(clause => !(isAsking && clause.kind === 'statement') && (WRITING.test(clause.text) || NO_QUESTION.test(clause.text))))
     return handOver()
   const clauses = dropAsides(everyClause, account)
   const tokens = tokensOf(clauses)
@@ -133,11 +134,11 @@ export function readQuestion(text: string, previous: QuestionContext | null, acc
     const query: Query = { ask: 'findings' }
     return { kind: 'advice', queries: [query], result: answerQuery(account, query, now), context: null }
   }
-  if (has(tokens, 'currency') && allOf(tokens, 'currency').every(({ code }) => code === 'other') && (has(tokens, 'price') || previous?.query.ask === 'price'))
+  if (has(tokens, 'currency') && allOf(tokens, 'currency').every(({ code }) => code === 'other') && (has(tokens, 'price') || shapeOf(tokens).startsWith('many ') || previous?.query.ask === 'price'))
     return sayOnly('unavailable', `A price in that currency is not available. ${CURRENCY_REFUSAL}`, situation)
 
   const isPricing = (has(tokens, 'price', 'currency') || previous?.query.ask === 'price') && !has(tokens, 'metric', 'unknown')
-  const asksAboutStories = has(tokens, 'story') && !isPricing && !/\b(?:charg|quote|fee\b|price|ask for)/.test(wording(clauses))
+  const asksAboutStories = has(tokens, 'story') && !isPricing && !/\b(?:charg|quote|fee\b|price|ask for|for (?:an?|one) story$)/.test(wording(clauses))
   const missing = findMissing(wording(clauses).replaceAll(`@${account.profile.username.toLowerCase()}`, 'me').replaceAll(/\bstor(?:y|ies)\b/g, word => asksAboutStories ? word : ''))
   if (missing)
     return clauses.some(clause => WANTS_HELP.test(clause.text)) ? handOver() : sayMissing(missing, tokens, situation)

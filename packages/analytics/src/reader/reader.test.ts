@@ -2,7 +2,7 @@ import { toPlainText } from '@iaa/contracts'
 import * as fc from 'fast-check'
 import { describe, expect, it, vi } from 'vitest'
 
-import { answersOf, anyAccount, makeAccount, NOW, postIdsOf, studioAccount } from '../../test/accounts.ts'
+import { answersOf, anyAccount, makeAccount, makePost, NOW, postIdsOf, studioAccount } from '../../test/accounts.ts'
 import { readQuestion, starterQuestions } from '../index.ts'
 
 vi.setConfig({ testTimeout: 30_000 })
@@ -39,6 +39,11 @@ const READINGS = {
     ['how many likes did my best post get', top('engagement', undefined, { metrics: ['engagement', 'likes'] })],
     ['best reel out of my last 20 posts', top('engagement', reels, { among: { last: 20 } })],
     ['best and worst photo', top('engagement', photos), bottom('engagement', photos)],
+    ['best reel and best photo', top('engagement', reels), top('engagement', photos)],
+    ['what is the post more commented', top('comments')],
+    ['which year had the most posts', { ask: 'count', groupBy: 'year', order: 'highest' }],
+    ['top 3 reels by save rate', { ask: 'ratio', metrics: ['saves', 'reach'], contrast: 'percent', order: 'highest', limit: 3, filter: reels }],
+    ['is Tuesday my best day', { ask: 'mean', groupBy: 'weekday', order: 'highest' }],
   ],
   periods: [
     ['post count last month', count({ period: { calendar: 'last month' } })],
@@ -51,14 +56,23 @@ const READINGS = {
     ['how many posts from the first to the tenth of February', count(days('2027-02-01', '2027-02-10'))],
     ['how many posts from 1/2/2027 to 14/2/2027', count(days('2027-02-01', '2027-02-14'))],
     ['how many posts after January', count(days('2027-02-01'))],
+    ['how many posts from January to now', count(days('2027-01-01'))],
+    ['how many likes do I get on a Sunday', of('mean', 'likes', { weekdays: ['Sunday'] })],
+    ['were my likes up in February', of('mean', 'likes', undefined, { compare: [february, january] })],
+    ['my reach vs last month', of('total', 'reach', undefined, { compare: [{ period: { calendar: 'this month' } }, { period: { calendar: 'last month' } }] })],
     ['how many posts last summer', count(days('2026-06-01', '2026-08-31'))],
     ['how many posts in January, I mean February', count(february)],
+    ['go ahead and total my likes for January', of('total', 'likes', january)],
+    ['average likes in January, sorry, February', of('mean', 'likes', february)],
     ['how many posts between 6 and 9 pm', count({ hours: [18, 19, 20] })],
   ],
   conditions: [
     ['how many posts have two thousand likes or more', count(bounds('likes', 'at least', 2000))],
     ['how many posts reached over 1.5k people', count(bounds('reach', 'over', 1500))],
     ['how many posts didn\'t get 200 likes', count(bounds('likes', 'under', 200))],
+    ['how many posts have more than 1.500 views', count(bounds('views', 'over', 1500))],
+    ['how many posts have more than 1,5k views', count(bounds('views', 'over', 1500))],
+    ['did my last reel get over 500 likes', of('list', 'likes', { last: 1, ...reels })],
     ['how many posts got no comments', count(bounds('comments', 'exactly', 0))],
     ['how many posts use #kiln but not #ad', count({ mentions: ['#kiln'], without: ['#ad'] })],
     ['how many posts with hashtag kiln opening', count({ mentions: ['#kilnopening'] })],
@@ -76,6 +90,11 @@ const READINGS = {
     ['like and comment counts for the most recent post', { ask: 'list', metrics: ['likes', 'comments'], filter: { last: 1 } }],
     ['how many likes and how many saves did my last reel get?', { ask: 'list', metrics: ['likes', 'saves'], filter: { last: 1, ...reels } }],
     ['how many reels a month do I post', { ask: 'frequency', per: 'month', filter: reels }],
+    ['benchmark reels against carousels on saves', of('mean', 'saves', undefined, { compare: [reels, carousels] })],
+    ['net of reels, what are total views', of('total', 'views', { formats: ['image', 'video', 'carousel'] })],
+    ['median likes on photos, don\'t hold back', of('median', 'likes', photos)],
+    ['difference in total likes between January and February', of('total', 'likes', undefined, { compare: [january, february] })],
+    ['reels vs photos on likes between January and February', of('mean', 'likes', days('2027-01-01', '2027-02-28'), { compare: [reels, photos] })],
     ['comments per like', { ask: 'ratio', metrics: ['comments', 'likes'] }],
     ['which day of the week gets the most saves', { ask: 'mean', metrics: ['saves'], groupBy: 'weekday', order: 'highest' }],
     ['which gets more shares, photos or reels?', of('mean', 'shares', undefined, { compare: [photos, reels] })],
@@ -90,6 +109,7 @@ const READINGS = {
     ['what percent are men over 35', audience({ gender: 'M', minAge: 35 })],
     ['how many of my followers are in Sao Paulo', { ...audience({ places: ['São Paulo'] }), asCount: true }],
     ['A paint company wants a story, what do I quote them in quid?', { ask: 'price', deliverable: 'story', currency: 'GBP' }],
+    ['going rate for a story frame in USD', { ask: 'price', deliverable: 'story', currency: 'USD' }],
     ['when\'s the best time to post for the most engagement', { ask: 'bestTimes' }],
   ],
   talk: [
@@ -97,6 +117,8 @@ const READINGS = {
     ['I posted loads of carousels in January and can\'t remember, which one got the most saves?', top('saves', { ...carousels, ...january })],
     ['My niece reckons photos are dead. Anyway, how many views do my reels get on average? I want to prove her wrong.', of('mean', 'views', reels)],
     ['When I post on a Saturday, how many likes do I average?', of('mean', 'likes', { weekdays: ['Saturday'] })],
+    ['league table of my posts by shares, top 5', top('shares', undefined, { limit: 5 })],
+    ['We might open a shop in Brazil. How many followers live there?', { ...audience({ places: ['BR'] }), asCount: true }],
     ['I\'m only asking about February. What was my best post?', top('engagement', february)],
   ],
   followUps: [
@@ -105,6 +127,8 @@ const READINGS = {
     ['average likes in February >> and the month before?', of('mean', 'likes', january)],
     ['average likes in February >> how does that compare to January?', of('mean', 'likes', undefined, { compare: [february, january] })],
     ['average reach on reels >> not reels, carousels', of('mean', 'reach', carousels)],
+    ['top post by reach >> take the reels out', top('reach', { formats: ['image', 'video', 'carousel'] })],
+    ['top post by reach >> filter out reels', top('reach', { formats: ['image', 'video', 'carousel'] })],
     ['how many posts mention glaze >> and raku?', count({ mentions: ['raku'] })],
     ['how many reels in January >> what was their total reach', of('total', 'reach', { ...reels, ...january })],
     ['how many posts in January >> Wow, more than I expected. How many were reels?', count({ ...reels, ...january })],
@@ -126,8 +150,54 @@ it('knows which post "it" is', () => {
   expect(answersOf(converse('most liked reel >> how many saves did it get?').result)).toEqual([studio.posts.find(post => post.id === id).saves])
 })
 
+it('keeps to the posts that it named', () => {
+  const likes = answersOf(converse('top 3 reels by likes').result)
+  expect(answersOf(converse('top 3 reels by likes >> total?').result)).toEqual([likes[0] + likes[1] + likes[2]])
+  expect(postIdsOf(converse('most liked photo >> what about its reach').result)).toEqual(postIdsOf(converse('most liked photo').result))
+})
+
+it('takes a single weekday in the past tense for the latest one', () => {
+  expect(converse('how did Sunday\'s post do').queries).toEqual(converse('how did my post do last Sunday').queries)
+  expect(converse('how did Sunday\'s post do').queries[0].filter).toEqual({ period: { from: expect.any(String), to: expect.any(String) } })
+})
+
+it('counts the posts that beat their average', () => {
+  const likes = studio.posts.filter(post => post.mediaType === 'reel').map(post => post.likes)
+  const average = likes.reduce((sum, value) => sum + value) / likes.length
+  expect(answersOf(converse('how many reels got more likes than my average').result)).toEqual([likes.filter(value => value > average).length])
+})
+
+it('ranks by a ratio, without posts that have none', () => {
+  const account = makeAccount([{ id: 'large', saves: 90, reach: 9000 }, { id: 'keen', saves: 20, reach: 400 }, { id: 'unseen', saves: 1, reach: 0 }, { id: 'unknown', saves: null, reach: 100 }].map((post, age) => makePost(age, post)))
+  const [best, worst] = ['best save rate', 'best save rate >> and the worst?'].map(thread => converse(thread, account).result)
+  expect([postIdsOf(best), answersOf(best)]).toEqual([['keen'], [5]])
+  expect([postIdsOf(worst), answersOf(worst)]).toEqual([['large'], [1]])
+})
+
+it('writes one comment in the singular', () => {
+  expect(toPlainText(converse('latest post', makeAccount([makePost(1, { comments: 1 })])).result)).toContain('100 likes · 1 comment\n')
+})
+
+it('warns when a total for an unfinished period is set against a finished one', () => {
+  const texts = ['total likes this month vs last month', 'average likes this month vs last month', 'total likes january vs february'].map(text => toPlainText(converse(text).result))
+  expect(texts.map(text => text.includes('not over yet'))).toEqual([true, false, false])
+})
+
 it.each([
   'why did my last reel flop',
+  'what do I charge for a mug',
+  'how many posts this time last year',
+  'remind me to post on Friday',
+  'let me know if my likes drop',
+  'what is reach',
+  'what is the average engagement rate on instagram',
+  'how old is my account',
+  'do hashtags help',
+  'how many posts this month, raku?',
+  'median shares for reels >> drop the reel filter',
+  'what do my followers want to see',
+  'across the year, which reel was viewed least',
+  'how many posts have a question about glaze',
   'if I post daily how many followers will I gain',
   'average likes of my top 5 posts',
   'which of my funny reels did best',
@@ -164,6 +234,8 @@ it.each([
   'who stopped following me',
   'what did people write under my last post',
   'how many followers does @another.potter have',
+  'how many followers does nike have',
+  'read out the comments on my last post',
   'which reel brought me the most followers',
   'what percent of my followers live in Osaka',
   'price for a reel in yen',

@@ -14,7 +14,7 @@ interface Setting {
 }
 
 /** A pattern over token types, and what replaces the tokens that it matches; null leaves them. */
-type Rule = [shape: RegExp, rewrite: (matched: Token[], setting: Setting) => Token[] | null]
+type Rule = [shape: RegExp, rewrite: (matched: Token[], setting: Setting, clause: Token[]) => Token[] | null]
 
 const AGE_BAND_STARTS = [13, 18, 25, 35, 45, 55, 65]
 const OLDEST_AGE = 100
@@ -115,7 +115,7 @@ const RULES: Rule[] = [
   [/(?<=(?:posted|post|format|one|those) (?:verb )?(?:not )?with |(?:post|format|one) not )(?:(?:unknown|place) ){1,3}/g, topics],
   [/(?<=term (?:post |format )?(?:and|or|versus) (?:with )?)(?:(?:unknown|place) ){1,3}/g, topics],
   [/(?:unknown ){1,3}(?=(?:and|or|versus) (?:mine )?term )/g, topics],
-  [/(?<=caption verb |^(?:(?:statistic|order|many|metric|format|number|date|by) )*)unknown (?=$|(?:statistic|order|many|metric|date|versus) )/g, (matched, setting) => isCommon(matched[0]!.text) ? null : topics(matched, setting)],
+  [/(?!^unknown $)(?<=caption verb |^(?:(?:statistic|order|many|metric|format|number|date|by) )*)unknown (?=$|(?:statistic|order|many|metric|date|versus) )/g, (matched, setting) => isCommon(matched[0]!.text) ? null : topics(matched, setting)],
   [/(?<=term versus )unknown /g, topics],
   [/hashtag term |term hashtag /g, (matched) => {
     const { text } = firstOf(matched, 'term')!
@@ -123,7 +123,8 @@ const RULES: Rule[] = [
   }],
   [/format post /g, ([format, noun]) => [{ ...format!, isPlural: noun!.isPlural }]],
 
-  // Dates
+  // Dates. "The difference between April and May" names two sides, unless something else is being compared.
+  [/between date and date /g, (matched, _, clause) => has(clause, 'versus', 'contrast') && !/\b(format|term|weekdays|hours) .*\b(?:\1|not|rest) /.test(shapeOf(clause)) ? matched.slice(1) : null],
   [/between date and date |date (?:to|edge) date /g, (matched, setting) => [undefined, 'until'].includes(firstOf(matched, 'edge')?.code) ? dateRange(matched, setting) : null],
   [/(?:edge|versus) (?:mine |verb |that )*date /g, (matched) => {
     const { daysAgo } = matched.at(-1)!
@@ -152,7 +153,7 @@ function applyRule(tokens: Token[], rule: Rule, setting: Setting): Token[] {
   const matches = [...text.matchAll(shape)].filter(({ index }) => index === 0 || text[index - 1] === ' ')
   return matches.reduceRight((result, { 0: matched, index }) => {
     const [start, end] = [indexAt(index), indexAt(index + matched.length)]
-    const replacement = rewrite(tokens.slice(start, end), setting)
+    const replacement = rewrite(tokens.slice(start, end), setting, tokens)
     return replacement ? result.toSpliced(start, end - start, ...replacement) : result
   }, tokens)
 }

@@ -8,7 +8,7 @@ export const QUOTE = '"'
 const SHORTHAND: Record<string, string> = {
   'what': 'whats|wats|wat|wut|wot|wht|whts|whatre',
   'what did': 'whatd',
-  'how': 'hows|hw',
+  'how': 'hows|hw|hiw|hwo|hpw',
   'how did': 'howd',
   'how many': 'howmany|hm',
   'many': 'mny',
@@ -17,6 +17,8 @@ const SHORTHAND: Record<string, string> = {
   'when': 'whens|wen',
   'where': 'wheres',
   'which': 'wich|whch|witch',
+  'what about': 'wb|hbu',
+  'should': 'shud|shld|shd',
   'that': 'thats|dat',
   'the': 'teh|da|tha',
   'i': 'im|ive|id',
@@ -51,7 +53,11 @@ const SHORTHAND: Record<string, string> = {
   'percent': 'pct|percentage|percentages|percents|pc',
   'number': 'num|nr|qty',
   'comments': 'cmts|comms|cmnts',
-  'followers': 'follwers|flwrs|folls|subs|subscribers|fans',
+  'followers': 'follwers|flwrs|folls|subs|subscribers|fans|supporters|readership',
+  'account': 'acc|acct',
+  'zero': 'nil',
+  'afternoon': 'arvo',
+  'christmas': 'xmas|chrissy|crimbo',
   'reels': 'reals',
   'year': 'yr',
   'years': 'yrs',
@@ -78,7 +84,7 @@ const LARGE = 'hundred|thousand|million'
 const NUMBER_WORDS = new RegExp(`\\b(?:${SMALL}|(?:a )?(?:${LARGE}))\\b(?: (?:${SMALL}|${LARGE}|point)\\b|(?<=hundred|thousand) and(?= (?:${SMALL})\\b(?! hundred| thousand)))*`, 'g')
 const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth'.split(' ')
 const ORDINAL_WORDS = new RegExp(`\\b(?:(twenty|thirty) )?(${ORDINALS.join('|')}|thirtieth)\\b`, 'g')
-const MULTIPLES: Record<string, number> = { k: 1e3, thousand: 1e3, grand: 1e3, m: 1e6, mil: 1e6, million: 1e6 }
+const MULTIPLES: Record<string, number> = { k: 1e3, thousand: 1e3, grand: 1e3, lakh: 1e5, m: 1e6, mil: 1e6, million: 1e6, crore: 1e7 }
 
 type Rewrite = [RegExp, string | ((...groups: string[]) => string)]
 
@@ -88,8 +94,10 @@ const REWRITES: Rewrite[] = [
   [/n't\b/g, ' not'],
   [/\b(how|what)'d\b/g, '$1 did'],
   [/'(?:[smd]|ve|ll|re)\b|'/g, ''],
-  [/\b([ap])\.m\b\.?/g, '$1m'],
+  [/\b([ap])(?:\.m\b\.?| m\b)/g, '$1m'],
+  [/\b(?:i\.e|e\.g|tl;dr)\b\.?/g, ' '],
   [/\bu\.([sk])\b\.?(?:a\b\.?)?/g, (_, letter) => letter === 's' ? 'usa' : 'uk'],
+  [/(?<=\bthe )u ([sk])\b(?: a\b)?/g, (_, letter) => letter === 's' ? 'usa' : 'uk'],
   [/\bno\.(?= ?of)|#(?![\p{L}\p{N}_])/gu, ' number '],
   [/#1\b|\bnumber (?:one|1)\b/g, 'top'],
   [/\b(vs|avg|approx|excl|incl|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)\./g, '$1 '],
@@ -99,6 +107,9 @@ const REWRITES: Rewrite[] = [
   [/\bf ?\/ ?m\b/g, 'female versus male'],
   [/(?<=[a-z]) ?\/ ?(?=(?:post|reel|photo|carousel|video|day|week|wk|month|mo)\b)/g, ' per '],
   [/(?<=\d)[, ](?=000\b)|(?<=\d),(?=\d{3}\b)/g, ''],
+  // Much of the world writes 1.500 and 1,5k.
+  [/(?<![\d.])[1-9]\d{0,2}(?:\.\d{3})+(?![\d.]*\d| ?(?:%|percent|[km]\b))/g, number => number.replaceAll('.', '')],
+  [/(?<=\d),(?=\d\d? ?(?:%|[km]\b))/g, '.'],
   [/\b(\d{1,2}(?:st|nd|rd|th)?),(?= ?20\d\d\b)/g, '$1 '],
   [/\b(\d{1,2})\.(\d{1,2})\.(?=20\d\d)/g, '$1/$2/'],
   [/\b(20\d\d)-(\d\d)\b(?:-(\d\d))?/g, (_, year, month, date) => [year, month, date].filter(Boolean).join('/')],
@@ -115,17 +126,22 @@ const REWRITES: Rewrite[] = [
   [/[^\p{L}\p{M}\p{N}#@_|"/:.]+|\uFE0F/gu, ' '],
   [/(?<![#@]\S*)([a-z])\1{2,}/g, '$1$1'],
   [/\bl(\d+[dwm])\b/g, 'last $1'],
-  [/\b(?:leaving|leave|putting|setting) ((?:[^ |]+ ){1,3})(?:out(?: of (?:it|this))?|aside|to one side)\b|(?<=^|\| )([^ |]+ )(?:aside|excluded|excepted)\b(?! from)/g, 'excluding $1$2'],
+  [/\b(?:leaving|leave|putting|setting|take|taking|filter|strip|cut) ((?:[^ |]+ ){1,3})(?:out(?: of (?:it|this))?|aside|to one side)\b|(?<=^|\| )([^ |]+ )(?:aside|excluded|excepted)\b(?! from)/g, 'excluding $1$2'],
   [/\b(top|last|past|bottom)(?=\d)/g, '$1 '],
+  [/(?<=\b(?:after|before|at|from) )(\d\d?) ?h\b/g, '$1:00'],
+  [/(?<=\b(?:charge|ask|likes|views|reach|price|rate) )4(?= (?:an?|my|the) )/g, 'for'],
   [/(?<![#@]\S*)\b(\d+) ?([dwh]|wks?|mos?|hrs?|days?|weeks?|months?)\b(?<! w)/g, (_, count, unit) => `${count} ${{ d: 'days', w: 'weeks', m: 'months', h: 'hours' }[unit[0]!]}`],
   [/(?<=^| )[a-z][a-z4]*(?= |$)/g, word => LONGHAND.get(word) ?? word],
-  [/(?<![#@]\S*)\b(\d+(?:\.\d+)?) ?(k|m|mil|thousand|grand|million)\b/g, (_, size, multiple) => `${Math.round(Number(size) * MULTIPLES[multiple]!)}`],
+  [/(?<![#@]\S*)\b(\d+(?:\.\d+)?) ?(k|m|mil|thousand|grand|lakh|million|crore)\b/g, (_, size, multiple) => `${Math.round(Number(size) * MULTIPLES[multiple]!)}`],
   [ORDINAL_WORDS, (_, tens, word) => `${(tens ? numbered.parse(tens) : 0) + (ORDINALS.indexOf(word) + 1 || 30)}th`],
   [/\b(\d+)(?:st|nd|rd)\b/g, '$1th'],
   [NUMBER_WORDS, words => words === 'one' ? words : `${numbered.parse(words.replace(/^(?:a )?(?=hundred|thousand|million)/, 'one '))}`],
   [/\b(\d+(?:\.\d+)?|one) k\b/g, (_, size) => `${Math.round((Number(size) || 1) * 1000)}`],
   [/ (?:question mark|full stop|exclamation (?:mark|point)|comma)\b/g, ' | '],
   [/\b(post|reel|photo|carousel|video|one) before (?:the )?last\b(?! week| month| year| \d| \w+day)/g, '2th last $1'],
+  [/\b(?:from|between) ((?:[^ |]+ ){1,4}?)(?:to|until|up to|and) (?:now|today|date|the present)\b/g, 'since $1'],
+  [/\b +(?:\| +)?sorry +(?:\| +)?(?!to |for |about |if )(?=\w+(?: \w+)?[ |]*$)/g, ' i mean '],
+  [/\bbetween (?:now|today) and\b/g, 'since'],
   [/\bper cent\b/g, 'percent'],
   [/\bhash tag/g, 'hashtag'],
 ]

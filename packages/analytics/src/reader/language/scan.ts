@@ -39,8 +39,13 @@ function longestFirst(pattern: string): string {
   return alternatives.sort((a, b) => reach(b) - reach(a)).join('|')
 }
 
+/** Look-behinds see whole words, or "the post" would pass for "he post". */
+function wholeWords(pattern: string): string {
+  return pattern.replaceAll(/\(\?<([=!])((?:[^()]|\((?:[^()]|\([^()]*\))*\))*)\)/g, '(?<$1(?<![a-z])(?:$2))')
+}
+
 // A meaning that is a function reads numbered groups, so its alternatives keep their order.
-const matchers = once(() => ENTRIES.map(([pattern, meaning]) => ({ pattern: new RegExp(`(?:${typeof meaning === 'function' ? pattern : longestFirst(pattern)})(?= |$)`, 'y'), meaning })))
+const matchers = once(() => ENTRIES.map(([pattern, meaning]) => ({ pattern: new RegExp(`(?:${wholeWords(typeof meaning === 'function' ? pattern : longestFirst(pattern))})(?= |$)`, 'y'), meaning })))
 
 /** Every word of the tables, those that carry meaning first. */
 const vocabulary = once(() => {

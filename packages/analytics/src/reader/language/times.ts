@@ -100,7 +100,7 @@ function weekdays(from: number, to: number): Meaning {
   return { type: 'weekdays', filter: { weekdays: range(from, (to < from ? to + 7 : to) + 1).map(index => WEEKDAYS[index % 7]!) } }
 }
 
-function latestWeekday(weekday: number, onOrBefore: number): number {
+export function latestWeekday(weekday: number, onOrBefore: number): number {
   return onOrBefore - (weekdayOf(onOrBefore) - weekday + 7) % 7
 }
 
@@ -120,7 +120,7 @@ export const TIMES: Entry<Calendar>[] = [
   [`(?<=(?:on|since|after|before|until) )(christmas(?: day| eve)?|new years?(?: day| eve)?)(?! posts?| reels?)${YEAR}`, ([, name, year], calendar) => yearly(value => spanAround(dayOf(value, ...HOLIDAYS[name!.replace('years', 'year').replace(' day', '')]!), 'day'), year, calendar)],
   [`since (\\d+) (day|week|month)s?(?! ago)`, countedBack],
   ['recently|lately|of late', period({ lastDays: 30 })],
-  [`(this|current|last|previous|prior) (?:calendar |full )?${UNIT}s?(?! of ${MONTH}| of 20)`, calendarUnit],
+  [`(this|current|last|previous|prior|preceding) (?:calendar |full )?${UNIT}s?(?! of ${MONTH}| of 20)`, calendarUnit],
   ['(?:(week|month|year) to date)|(ytd|mtd)', ([, unit, short], calendar) => calendarUnit(['', 'this', unit ?? (short === 'ytd' ? 'year' : 'month')], calendar)],
   [`the ${UNIT} (?:so far|to date)`, ([, unit], calendar) => calendarUnit(['', 'this', unit!], calendar)],
   [`since (?:the )?(?:start|beginning) of (?:the|this) ${UNIT}`, ([, unit], calendar) => calendarUnit(['', 'this', unit!], calendar)],
@@ -132,7 +132,7 @@ export const TIMES: Entry<Calendar>[] = [
     const first = latestWeekday(6, which === 'last' ? today - 2 : today)
     return fixed({ first, last: first + 1 })
   }],
-  [`(?:month of )?(${MONTH})(?: month)?${YEAR}`, ([, name, year], calendar) => yearly(months(monthNumber(name!), 1), year, calendar)],
+  [`(?:(?:(?:in the )?last )?month of )?(${MONTH})(?: month)?${YEAR}`, ([, name, year], calendar) => yearly(months(monthNumber(name!), 1), year, calendar)],
   [`(1th|2th|last|final) (?:(\\d+) )?(half|weeks?|days) of (${MONTH})${YEAR}`, ([, end, count = '1', unit, name, year], calendar) => yearly((value) => {
     const { first, last } = months(monthNumber(name!), 1)(value)
     const length = Math.min(unit === 'half' ? 15 : Number(count) * (unit === 'days' ? 1 : 7), 28)
@@ -149,10 +149,10 @@ export const TIMES: Entry<Calendar>[] = [
   ['(\\d\\d?)/(\\d\\d?)(?:/(?:20)?\\d\\d)?', numericDate],
   ['20\\d\\d/\\d\\d/\\d\\d', ([text], calendar) => writtenDays(text!, text!, undefined, calendar)],
   ['(20\\d\\d)/(0[1-9]|1[0-2])|(0?[1-9]|1[0-2])/(20\\d\\d)', ([, year, month, monthFirst, yearLast], calendar) => yearly(months(Number(month ?? monthFirst), 1), year ?? yearLast, calendar)],
-  [`(?<!(?:than|above|under|below|least|most|exactly|hit|(?:likes|views|reach|comments|saves|shares) over) )(?:year )?(20[0-4]\\d)(?<!2000)(?: year)?${NOT_A_COUNT}`, ([, year], calendar) => yearly(months(1, 12), year, calendar)],
+  [`(?<!(?:than|above|under|below|least|most|exactly|hit|(?:likes|views|reach|comments|saves|shares) over) )(?:year )?(20[0-4]\\d)(?<!2000)(?: (?:calendar )?year)?${NOT_A_COUNT}`, ([, year], calendar) => yearly(months(1, 12), year, calendar)],
   [`(?:q([1-4])|([1-4])th quarter)${YEAR}`, ([, short, long, year], calendar) => yearly(months(Number(short ?? long) * 3 - 2, 3), year, calendar)],
   [`(?:h([12])|([12])th half(?: of the year|(?= of (?:20|last year|this year))))${YEAR}`, ([, short, long, year], calendar) => yearly(months(Number(short ?? long) * 6 - 5, 6), year, calendar)],
-  [`(?:last|this|the|in|during) (spring|summer|autumn|fall|winter)${YEAR}|(spring|summer|autumn|fall) (?:of )?(20\\d\\d)`, ([text, season, year, bareSeason, bareYear], calendar) => {
+  [`(?:last|this|the|in|during|over) (spring|summer|autumn|fall|winter)${YEAR}|(spring|summer|autumn|fall) (?:of )?(20\\d\\d)`, ([text, season, year, bareSeason, bareYear], calendar) => {
     const first = (NORTHERN_SEASON_STARTS[season ?? bareSeason!]! + (SOUTHERN_ZONES.test(calendar.timeZone) ? 5 : -1)) % 12 + 1
     const finished = range(0, -3, -1).map(back => dateOf(calendar.today).year + back).find(value => months(first, 3)(value).last < calendar.today)
     return yearly(months(first, 3), year ?? bareYear ?? (text!.startsWith('last') ? `${finished}` : undefined), calendar)
@@ -162,7 +162,7 @@ export const TIMES: Entry<Calendar>[] = [
   ['(?:before|prior to|earlier than|pre)(?: the (?:start|beginning) of)?', { type: 'edge', code: 'before' }],
   ['(?:until|through|up (?:to|until)(?! \\d)|on or before)(?: and including)?(?: the end of)?|(?:at|by|to) the end of|as of', { type: 'edge', code: 'until' }],
   ['onwards?|(?:or|and) later|(?:and|or) after$', { type: 'edge', code: 'onward' }],
-  [`(${WEEKDAY})(?: (?:to|through) (${WEEKDAY}))?`, ([text, from, to = from]) => ({ ...weekdays(weekdayIndex(from!), weekdayIndex(to!)), isPlural: text!.endsWith('days') })],
+  [`(?:(?:a|any|every) )?(${WEEKDAY})(?: (?:to|through) (${WEEKDAY}))?`, ([text, from, to = from]) => ({ ...weekdays(weekdayIndex(from!), weekdayIndex(to!)), isPlural: text!.endsWith('days') })],
   ['weekends?(?: days?)?|week ends?', { ...weekdays(5, 6), isPlural: true }],
   ['(?<!(?:which|what|best|worst|by|per|each|top|busiest) )weekday|weekdays|week days?|workdays?|(?:working|work|business) days?|during the week(?! of)|midweek', { ...weekdays(0, 4), isPlural: true }],
   ['(morning|lunchtime|afternoon|evening|night)s?', ([, part]) => hours(...PARTS_OF_DAY[part!]!)],

@@ -28,7 +28,9 @@ export function readPrice(tokens: Token[]): Query[] | null {
   const isAboutThePast = allOf(tokens, 'verb').some(({ text }) => text === 'did')
   // Words about the brand or the job do not change the price, but "my bounce rate" is no price at all.
   const isPlainlyPricing = allOf(tokens, 'price').some(({ text }) => /^(?:charg|quote|fee|ask|invoice|bill)/.test(text))
-  if (currencies.length > 1 || (has(tokens, 'unknown') && !isPlainlyPricing) || isAboutThePast || allOf(tokens, 'number').some(({ value }) => value !== 1) || named.some(({ isNegated }) => isNegated) || (items.length > 1 && has(tokens, 'combined', 'statistic')))
+  // Nor is "what do I charge for a mug?" the price of a post.
+  const isAboutElse = items.length > 0 || has(tokens, 'sponsor') ? has(tokens, 'unknown') && !isPlainlyPricing : has(tokens, 'unknown') || (has(tokens, 'followers') && !isPlainlyPricing)
+  if (currencies.length > 1 || isAboutElse || firstOf(tokens, 'per')?.unit || isAboutThePast || allOf(tokens, 'number').some(({ value }) => value !== 1) || named.some(({ isNegated }) => isNegated) || (items.length > 1 && has(tokens, 'combined', 'statistic')))
     return null
   return (items.length > 0 ? items : [undefined]).map(deliverable => ({ ask: 'price', deliverable, currency: currencies[0] }))
 }
@@ -65,7 +67,7 @@ export function readAudience(tokens: Token[]): Query[] | null {
   const isShareOfPart = /(?:percent of |^of )(?:mine )?(?:gender|age|place) (?:\w+ )*verb (?:\w+ )*(?:gender|age|place) /.test(shapeOf(without(tokens, 'wh'))) && !asCount
   const isAverage = allOf(tokens, 'statistic').some(({ statistic }) => statistic !== 'total')
   const alsoAsksCount = /(?:followers many|many followers) (?:verb |mine )*and |and (?:mine )?followers many /.test(shapeOf(tokens))
-  if (!segments || !extent || alsoAsksCount || isShareOfPart || everyUnit.length < allOf(tokens, 'unit').length || (isAverage && segments.length > 0) || has(tokens, 'not'))
+  if (!segments || !extent || shapeOf(tokens).includes('many unit ') || alsoAsksCount || isShareOfPart || everyUnit.length < allOf(tokens, 'unit').length || (isAverage && segments.length > 0) || has(tokens, 'not'))
     return null
   const open = uniq(units.map(({ unit }) => unit as Query['groupBy'])).filter(unit => !has(tokens, unit === 'age' || unit === 'gender' ? unit : 'place'))
   if (open.length === 0)

@@ -48,7 +48,7 @@ function neededDetails({ tokens }: Clause, question: Token[]): Token[] | null {
     return []
   const setsPeriod = relevant.every(({ type }) => type === 'period') && !has(tokens, 'not') && (!has(tokens, 'unknown') || has(tokens, 'posted')) && !question.some(({ text }) => text === 'do')
   const pointsBack = setsPeriod || has(question, 'one', 'those', 'that', 'each') || !has(question, 'post', 'format', 'posted', 'mine', 'followers')
-  return pointsBack && !isVague && !has(tokens, 'unsure') && !/not (?:\w+ )?(?:format|term|period|weekdays|metric) /.test(shapeOf(tokens)) ? allOf(tokens, 'post', 'versus', 'comparative', 'or', ...relevant.map(({ type }) => type)) : null
+  return pointsBack && !isVague && !has(tokens, 'unsure') && !/not (?:\w+ )?(?:format|term|period|weekdays|metric) /.test(shapeOf(tokens)) ? allOf(tokens, 'post', 'by', 'versus', 'comparative', 'or', ...relevant.map(({ type }) => type)) : null
 }
 
 /** The clauses that make up the question. A statement that may or may not bear on it is kept, and marked unsure. */

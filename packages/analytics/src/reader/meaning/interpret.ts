@@ -6,6 +6,7 @@ import type { Token } from '../language/tokens.ts'
 import { allOf, CONDITIONS, firstOf, GLUE, has, shapeOf, without } from '../language/tokens.ts'
 import { applyCorrections, applyNegations } from './conditions.ts'
 import { completeTokens, readFollowUp } from './follow-ups.ts'
+import { fillImplied } from './implied.ts'
 import { settle } from './post-questions.ts'
 import { resolveEarlier } from './scope.ts'
 import type { Situation } from './situation.ts'
@@ -22,7 +23,7 @@ function checked(queries: Query[] | null | undefined): Query[] | null {
 }
 
 function prepare(tokens: Token[], situation: Situation): Token[] {
-  return settle(applyNegations(resolveEarlier(completeTokens(applyCorrections(tokens), situation), situation)))
+  return settle(applyNegations(resolveEarlier(fillImplied(completeTokens(applyCorrections(tokens), situation), situation), situation)))
 }
 
 /** The queries that a question asks for, or null unless every token of it is accounted for. */

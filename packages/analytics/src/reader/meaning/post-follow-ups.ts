@@ -44,7 +44,7 @@ function aboutNamedPosts(tokens: Token[], { postIds, query }: QuestionContext): 
 export function revisePostQuery(tokens: Token[], context: QuestionContext): Query | null {
   const { query: before, postIds } = context
   const namesPosts = (before.ask === 'rank' || before.ask === 'list') && postIds.length > 0
-  const pointsAtOne = !has(tokens, 'order', 'again') && (has(tokens, 'that') || (has(tokens, 'many', 'when') && !has(tokens, 'statistic', 'those', ...CONDITIONS, 'post') && postIds.length === 1))
+  const pointsAtOne = !has(tokens, 'order') && (!has(tokens, 'again') || firstOf(tokens, 'that')?.text === 'its') && (has(tokens, 'that') || (has(tokens, 'many', 'when') && !has(tokens, 'statistic', 'those', ...CONDITIONS, 'post') && postIds.length === 1))
   const picksByPlace = postIds.length > 1 && has(tokens, 'one') && (has(tokens, 'ordinal') || firstOf(tokens, 'position')?.filter?.first === 1)
   if (namesPosts && !has(tokens, 'only', 'not') && (picksByPlace || (pointsAtOne && !has(tokens, 'versus', ...CONDITIONS))))
     return aboutNamedPosts(tokens, context)
@@ -53,7 +53,7 @@ export function revisePostQuery(tokens: Token[], context: QuestionContext): Quer
   const extent = extentOf(tokens)
   if (!added || !extent || has(tokens, 'rest') || (has(tokens, 'not') && !before.filter?.mentions))
     return null
-  const isAboutWinners = before.ask === 'rank' && postIds.length > 1 && has(tokens, 'those')
+  const isAboutWinners = before.ask === 'rank' && postIds.length > 1 && (has(tokens, 'those') || (statisticsIn(tokens).includes('total') && !has(tokens, 'order', 'post', 'ever', ...CONDITIONS)))
   const isAboutPosition = has(tokens, 'those') && before.filter?.last && conditions.length > 0
   const kept = isAboutWinners ? { postIds } : before.filter ?? {}
   const filter = has(tokens, 'not') ? { ...omit(kept, ['mentions']), ...added, without: kept.mentions } : reviseFilter(isAboutPosition ? {} : kept, added, tokens)
@@ -84,6 +84,8 @@ function reviseAsk(tokens: Token[], base: Query, extent: Pick<Query, 'order' | '
     return isShare ? (isNarrowed ? { ask: 'share', among: before.filter, filter: toFilter(allOf(tokens, ...CONDITIONS))! } : null) : own && { ...own, ...STATISTICS.includes(before.ask) && own.groupBy && !statistic && own.ask !== 'count' && { ask: before.ask }, ...scope }
   }
   if (has(tokens, 'order') || extent.limit || extent.place) {
+    if (before.ask === 'ratio')
+      return metrics.length === 0 && !statistic && (extent.order ?? before.order) ? changed({ ...base, place: undefined }, extent) : null
     if (before.groupBy)
       return changed({ ...base, place: undefined }, { ...extent, metrics, ask: statistic })
     const ranked = metrics.length > 0 || before.ask === 'rank' || !firstOf(tokens, 'order')?.isQuality ? inherited : undefined

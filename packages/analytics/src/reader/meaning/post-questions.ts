@@ -95,7 +95,12 @@ function groupQuery(tokens: Token[], units: Token[]): Query | null {
   const metrics = metricsIn(tokens)
   const order = firstOf(tokens, 'order', 'comparative')
   const isListing = /(?:by|each|per|wh|versus) (?:verb |mine )*unit /.test(shapeOf(tokens)) || units[0]!.isPlural
-  if (names.length > 1 || !isPostGrouping(groupBy) || !extent || metrics.length > 1 || !(order || isListing) || /^(?:less|fewer|lower|worse|weaker)/.test(order?.text ?? '') || /order (?:metric )?(?:post|format) /.test(shapeOf(tokens)))
+  // "Which reel…" and "the best reel" want a post, whatever unit stands nearby, but "the most reels" counts them.
+  const isCounting = metrics.length === 0 && !order?.isQuality && allOf(tokens, 'post', 'format').every(noun => noun.isPlural)
+  const wantsPost = /wh (?:verb |of |mine )*(?:post|format) (?!unit )/.test(shapeOf(tokens)) && !/(?:by|each|per) unit /.test(shapeOf(tokens))
+  if (wantsPost || (!isCounting && /order (?:metric )?(?:post|format) /.test(shapeOf(tokens))))
+    return null
+  if (names.length > 1 || !isPostGrouping(groupBy) || !extent || metrics.length > 1 || !(order || isListing) || /^(?:less|fewer|lower|worse|weaker)/.test(order?.text ?? ''))
     return null
   const isJudged = metrics.length > 0 || order?.isQuality || has(tokens, 'doing')
   const usual = isCalendarUnit(groupBy) && metrics.length > 0 && !order?.isQuality && metrics[0] !== 'engagementRate' ? 'total' : 'mean'
@@ -123,7 +128,10 @@ function comparisonQuery(tokens: Token[]): Query | null {
 function ratioQuery(tokens: Token[]): Query | null {
   const rate = firstOf(tokens, 'ratio')
   const metrics = rate?.metric ? [rate.metric, 'reach' as const] : metricsIn(tokens)
-  return metrics.length === 2 && !has(tokens, 'order', 'unit', 'versus', 'comparative') ? { ask: 'ratio', metrics, contrast: rate?.contrast ?? (has(tokens, 'percent') ? 'percent' : undefined) } : null
+  const extent = extentOf(tokens)
+  if (metrics.length !== 2 || !extent || has(tokens, 'unit', 'versus', 'comparative', 'trend', 'growth') || (has(tokens, 'order') ? has(tokens, 'statistic') : extent.limit ?? extent.place))
+    return null
+  return { ask: 'ratio', metrics, ...extent, contrast: rate?.contrast ?? (has(tokens, 'percent') ? 'percent' : undefined) }
 }
 
 /** A metric with no word for what to do with it: tense and number decide. */
@@ -152,7 +160,7 @@ function measureQuery(tokens: Token[], metrics: Metric[]): Query | null {
     return { ask: 'list', metrics }
   if (metrics.join() === 'engagement' && !has(tokens, 'many', ...CONDITIONS))
     return { ask: 'engagementRate' }
-  const isHabit = !isPast && allOf(tokens, 'verb').some(({ text }) => /^(?:get|gets)$/.test(text))
+  const isHabit = !isPast && tokens.some(({ text }) => /^(?:get|gets|use)$/.test(text))
   return { ask: isHabit || has(tokens, 'doing') || !(isPast || has(tokens, 'many', 'period', 'combined', 'ever')) ? 'mean' : 'total', metrics }
 }
 
@@ -184,11 +192,11 @@ function chooseQuery(tokens: Token[], isCompared: boolean): Query | null {
   if (has(tokens, 'gap'))
     return isPlain && metrics.length === 0 ? { ask: firstOf(tokens, 'gap', 'order')!.order === 'highest' ? 'longestGap' : 'averageGap' } : null
   if (has(tokens, 'ratio') ? metrics.length !== 0 || !isCompared : /metric per metric /.test(shapeOf(tokens)))
-    return isPlain ? ratioQuery(tokens) : null
+    return ratioQuery(tokens)
   if (isCompared)
     return comparisonQuery(tokens)
   if (units.length > 0 && has(tokens, 'position') && (firstOf(tokens, 'position')!.value ?? 1) === 1)
-    return has(tokens, 'wh', 'when') && isPlain && units.every(({ unit }) => unit !== 'hashtag') ? { ask: 'list', metrics } : null
+    return has(tokens, 'wh', 'when') && isPlain && units.every(({ unit }) => unit !== 'hashtag' && unit !== 'country' && unit !== 'city') ? { ask: 'list', metrics } : null
   if (units.length > 0)
     return groupQuery(tokens, units)
   if (has(tokens, 'trend', 'growth'))
@@ -217,6 +225,8 @@ export function readPostQuestion(question: Token[]): Query | null {
     return null
   const conditions = allOf(tokens, ...CONDITIONS)
   const isCompared = isComparing(tokens) && conditions.length > 0 && !(has(tokens, 'unit') && conditions.length < 2) && !(metricsIn(tokens).length > 1 && /metric (?:or|versus) metric /.test(shapeOf(tokens)))
+  if (!isCompared && tokens.some(({ text }) => text === 'who'))
+    return null
   if (!isCompared && has(tokens, 'versus', 'comparative', 'contrast') && !has(tokens, 'unit') && metricsIn(tokens).length < 2)
     return null
   const query = chooseQuery(tokens, isCompared)

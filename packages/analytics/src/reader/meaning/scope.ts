@@ -65,7 +65,8 @@ function againstTheRest(tokens: Token[], conditions: Token[]): Scope | null {
   const subject = conditions.length === 1 ? conditions[0] : ['term', 'bound', 'hours', 'weekdays', 'format'].map(type => conditions.filter(token => token.type === type)).find(same => same.length > 0)?.[0]
   const turn = tokens.findIndex(token => isAnyOf(token, ['versus', 'or']))
   const isSplit = turn > 0 && has(tokens.slice(0, turn), ...CONDITIONS) && has(tokens.slice(turn), 'format', 'term', 'weekdays', 'hours')
-  if (!subject || isSplit)
+  const lacksRival = isAnyOf(subject, ['period', 'position']) && !has(tokens, 'versus', 'or', 'rest', 'not')
+  if (!subject || isSplit || lacksRival)
     return null
   const isAgainstAll = !has(tokens, 'rest', 'not') && (subject.type === 'position' || subject.type === 'period' || has(tokens, 'ever') || /(?:versus|comparative) (?:metric )?mine statistic /.test(shapeOf(tokens)))
   const other = isAgainstAll ? {} : complement(subject.filter!)

@@ -17,7 +17,7 @@ export interface Subject {
 /** "My best and worst" and "the mean and median" are two questions about the same posts. */
 function readPostQuestions(tokens: Token[]): Query[] | null {
   const rankings = tokens.filter((token, index) => token.type === 'metric' && tokens[index - 1]?.type === 'order')
-  if (uniq(rankings.map(({ metric }) => metric)).length > 1)
+  if (uniq(rankings.map(({ metric }) => metric)).length > 1 || /order (?:metric )?format and (?:mine )?order (?:metric )?format /.test(shapeOf(tokens)))
     return null
   const orders = uniq(allOf(tokens, 'order').map(({ order }) => order))
   const statistics = statisticsIn(tokens)
@@ -36,7 +36,7 @@ function isAboutBestTimes(tokens: Token[]): boolean {
   const isAboutTime = has(tokens, 'when') || (units.length > 0 && units.every(unit => ['time', 'hour', 'day', 'weekday'].includes(unit!)))
   const isJudged = has(tokens, 'should') || firstOf(tokens, 'order')?.isQuality === true || /^when to posted $/.test(shapeOf(tokens))
   const isAboutOnePost = /order (?:metric )?(?:post|format) /.test(shapeOf(tokens))
-  const isPlanning = has(tokens, 'should', 'when') || /to posted |posted unit |order posted /.test(shapeOf(tokens)) || units.includes('time') || uniq(units).length > 1
+  const isPlanning = has(tokens, 'should', 'when') || /to posted |posted unit |order posted |order unit post $/.test(shapeOf(tokens)) || units.includes('time') || uniq(units).length > 1
   const isMeasuredOtherwise = has(tokens, 'statistic') || (has(tokens, 'metric') && !has(tokens, 'should', 'when', 'to') && !(units.includes('time') && firstOf(tokens, 'metric')!.metric === 'engagement'))
   return isAboutTime && isJudged && isPlanning && !isAboutOnePost && !isMeasuredOtherwise && !has(tokens, 'growth')
 }
