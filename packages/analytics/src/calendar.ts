@@ -1,8 +1,10 @@
+import { WEEKDAY_NAMES } from '@iaa/contracts'
+
 import { DAY_MS, weekdayOf } from './local-time.ts'
 
 // Arithmetic on local days (whole days since 1970), which needs no time zone.
 
-export const WEEKDAYS = ['Monday', 'Tuesday', 'Wednesday', 'Thursday', 'Friday', 'Saturday', 'Sunday'] as const
+export const WEEKDAYS = WEEKDAY_NAMES
 export type Weekday = typeof WEEKDAYS[number]
 export const MONTHS = ['January', 'February', 'March', 'April', 'May', 'June', 'July', 'August', 'September', 'October', 'November', 'December'] as const
 

@@ -4,6 +4,9 @@ import type { Account, Demographics } from '../account.ts'
 import { foldText } from '../captions.ts'
 import type { Segment } from '../query/schema.ts'
 
+/** Instagram describes the audience only of accounts with this many followers. */
+export const AUDIENCE_MINIMUM = 100
+
 export type AudienceGrouping = 'gender' | 'age' | 'ageAndGender' | 'city' | 'country'
 
 export interface AudienceShare {
@@ -26,8 +29,8 @@ export function genderName(gender: string): string {
 export function audienceGap({ demographics, profile, hasInsightsPermission }: Account): string | null {
   if (demographics?.ageGender.some(row => row.followers > 0))
     return null
-  if (profile.followers < 100)
-    return 'Demographics available at 100 followers'
+  if (profile.followers < AUDIENCE_MINIMUM)
+    return `Demographics available at ${AUDIENCE_MINIMUM} followers`
   return hasInsightsPermission ? 'Demographics are not available yet' : 'Demographics are not available without the insights permission'
 }
 

@@ -1,5 +1,5 @@
 import type { Account, StoredAccount } from '@iaa/analytics'
-import { prepareAccount } from '@iaa/analytics'
+import { AUDIENCE_MINIMUM, prepareAccount } from '@iaa/analytics'
 import type { UserRow } from '@iaa/db'
 import { dailyFollows, demographics, igConnections, posts, profileSnapshots } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
@@ -11,7 +11,6 @@ import { Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { perRuntime } from '../../runtime.ts'
 import { connectionStatus, isCurrentOf } from './connections.ts'
-import { AUDIENCE_MINIMUM } from './graph/audience.ts'
 
 type Reader = Pick<UserRow, 'id' | 'timeZone'>
 

@@ -5,9 +5,6 @@ import type { GraphClient } from './client.ts'
 import { optional } from './failure.ts'
 import { followerCount, storableText } from './shapes.ts'
 
-/** Below this, Instagram reports nothing about an account's audience. */
-export const AUDIENCE_MINIMUM = 100
-
 interface BreakdownRow {
   /** Looked up by key, since the order and number of dimensions vary. */
   of: (dimension: string) => string

@@ -1,10 +1,10 @@
-import { DAY_MS, HOUR_MS } from '@iaa/analytics'
+import { AUDIENCE_MINIMUM, DAY_MS, HOUR_MS } from '@iaa/analytics'
 import { dailyFollows, demographics } from '@iaa/db'
 import { and, eq, gt, sql } from 'drizzle-orm'
 import { chunk, range, sumBy } from 'es-toolkit'
 import { Temporal } from 'temporal-polyfill'
 
-import { AUDIENCE_MINIMUM, readDemographics, readFollows } from '../graph/audience.ts'
+import { readDemographics, readFollows } from '../graph/audience.ts'
 import { later } from './schedule.ts'
 import type { Sync } from './session.ts'
 
