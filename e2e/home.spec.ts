@@ -46,7 +46,8 @@ test('Home shows the briefing, the numbers and their working, and its meters fol
   await screenshot(page, 'best-times')
   await page.getByRole('button', { name: 'Back' }).click()
   await expect(page.getByRole('progressbar', { name: 'AI credits' })).toContainText('1/200')
-  await page.getByRole('button', { name: /^Automations/ }).scrollIntoViewIfNeeded()
+  await expect(page.getByRole('button', { name: 'Automations' })).toBeInViewport({ ratio: 1 })
+  await page.getByRole('button', { name: 'Not now' }).scrollIntoViewIfNeeded()
   await screenshot(page, 'home-end')
 })
 

@@ -16,7 +16,7 @@ test('acceptance 4: with 3 custom tools on Free, New tool opens the paywall', as
   for (const name of ['Reel hooks', 'Sunday newsletter', 'Workshop blurb'])
     await createTool(creator, name)
   await page.goto('/tools')
-  await expect(button(page, 'Brand outreach, locked: Pro')).toBeVisible()
+  await expect(button(page, /^Brand outreach.* Locked Pro$/)).toBeVisible()
   await screenshot(page, 'tools')
   await button(page, 'New tool').click()
 

@@ -39,7 +39,7 @@ describe('computed replies', () => {
   it('labels the stand-in\'s text, and offers three questions that it can answer', async () => {
     const { result, text } = await (await openChat(server)).ask()
     expect(result.answeredBy).toBe('stand-in')
-    expect(text).toMatch(/stand-in[\s\S]*needs an AI model/)
+    expect(text).toMatch(/stand-in[\s\S]*can still work out/)
     expect(result.followUps).toHaveLength(3)
   })
 

@@ -45,7 +45,7 @@ export function answerSummary(asked: Asked): Answer {
   const findings = query.filter ? [] : findFindings(account, now).slice(0, 1)
   const lead = sayAll(
     say`${upperFirst(describePeriod(period, account.timeZone, now) || 'so far')} you published ${sayCount(postCount(selection), words.noun, words.nouns)}${words.conditions}${growth?.isWhole && say` and ${sayChange(growth.change, `change${words.period}`)}`}.`,
-    typical.counted > 1 && say`A typical one got ${sayAmount(figure('typical likes + comments', 'engagement', typical.value!), 'engagement')}.`,
+    typical.counted > 1 && say`A typical post got ${sayAmount(figure('typical likes + comments', 'engagement', typical.value!), 'engagement')}.`,
     say`You now have ${sayCount(figure('followers', 'followers', account.profile.followers), 'follower')}${rate && say` and an engagement rate of ${figure('engagement rate', 'engagementRate', rate.rate)}`}.`,
   )
   const answer = withWorking(asked, selection, [

@@ -3,7 +3,7 @@ import { setTimeout as sleep } from 'node:timers/promises'
 
 import type { Behaviour, ChatRequest, Cue } from './script.ts'
 
-const CANNED_TEXT = 'This is sample text from the stand-in model. A connected model would write its answer here, from the figures computed for your account.'
+const CANNED_TEXT = 'A connected AI model would write its answer here, from the figures computed for your account.'
 const CHARACTERS_PER_TOKEN = 4
 
 export interface Performance {

@@ -20,10 +20,11 @@ interface Props {
   kind?: 'icon' | 'quiet' | 'secondary'
   /** For screen readers, where a page has several things to copy. */
   label?: string
+  sharesRow?: boolean
 }
 
-export function CopyButton({ text, kind = 'secondary', label = 'Copy' }: Props): ReactNode {
+export function CopyButton({ text, kind = 'secondary', label = 'Copy', sharesRow }: Props): ReactNode {
   return kind === 'icon'
     ? <IconButton kind="quiet" icon={Copy} label={label} onPress={() => void copy(text)} />
-    : <Button kind={kind} icon={Copy} label="Copy" aria-label={label} onPress={() => void copy(text)} />
+    : <Button kind={kind} icon={Copy} label="Copy" aria-label={label} sharesRow={sharesRow} onPress={() => void copy(text)} />
 }

@@ -18,6 +18,7 @@ const useStyles = themedStyles(palette => ({
   secondary: { backgroundColor: palette.fill },
   danger: { backgroundColor: palette.fill },
   quiet: { paddingHorizontal: SPACE.sm, gap: 6 },
+  sharing: { flexGrow: 1, paddingHorizontal: SPACE.xs, gap: 6 },
   label: { flexShrink: 1, textAlign: 'center' },
 }))
 
@@ -27,17 +28,19 @@ interface Props {
   'kind'?: keyof typeof TONES
   'icon'?: LucideIcon
   'isBusy'?: boolean
+  /** For buttons side by side: they divide the row, and wrap only when their words no longer fit. */
+  'sharesRow'?: boolean
   'disabled'?: boolean
   'aria-label'?: string
   'style'?: StyleProp<ViewStyle>
 }
 
-export function Button({ label, kind = 'primary', icon, isBusy, disabled, style, ...rest }: Props): ReactNode {
+export function Button({ label, kind = 'primary', icon, isBusy, sharesRow, disabled, style, ...rest }: Props): ReactNode {
   const styles = useStyles()
   const palette = usePalette()
   const tone = TONES[kind]
   return (
-    <Tappable {...rest} disabled={disabled || isBusy} aria-busy={isBusy} style={[styles.button, styles[kind], style]}>
+    <Tappable {...rest} disabled={disabled || isBusy} aria-busy={isBusy} style={[styles.button, styles[kind], sharesRow && styles.sharing, style]}>
       {isBusy ? <ActivityIndicator aria-hidden size="small" color={palette[tone]} /> : icon && <Icon icon={icon} size={16} tone={tone} />}
       <Text kind={kind === 'quiet' ? 'label' : 'row'} tone={tone} style={styles.label}>{label}</Text>
     </Tappable>

@@ -14,6 +14,8 @@ const useStyles = themedStyles(palette => ({
   row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, borderBottomWidth: 1, borderColor: palette.hairline },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14, minHeight: 56, paddingVertical: 12 },
   words: { flex: 1, gap: 2 },
+  // A right-to-left title stays above its detail.
+  title: { textAlign: 'left' },
 }))
 
 interface Props {
@@ -38,7 +40,7 @@ export function Row({ title, detail, icon, tone, children, trailing, control, on
     <>
       {icon && <Icon icon={icon} tone={tone ?? 'secondary'} />}
       <View style={styles.words}>
-        <Text kind="row" tone={tone} numberOfLines={2}>{title}</Text>
+        <Text kind="row" tone={tone} numberOfLines={2} style={styles.title}>{title}</Text>
         {detail ? <Text kind="detail" tone="secondary" numberOfLines={3}>{detail}</Text> : null}
         {children}
       </View>

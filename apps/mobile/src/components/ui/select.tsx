@@ -13,6 +13,8 @@ import { useInputStyles } from './input-styles'
 import { Tappable } from './tappable'
 import { Text } from './text'
 
+const WITHOUT_BROWSER_ARROW = { appearance: 'none', paddingRight: 36 }
+
 export interface Option<Value> {
   value: Value
   label: string
@@ -32,6 +34,7 @@ export function Select<Value extends string | number>({ options, value, onChange
   const box = [styles.box, Boolean(field.error) && styles.invalid]
   const chosen = options.find(option => option.value === value)?.label ?? ''
 
+  const arrows = <Icon icon={ChevronsUpDown} size={16} tone="secondary" />
   const picker = (
     <Picker
       aria-label={field.label}
@@ -41,7 +44,7 @@ export function Select<Value extends string | number>({ options, value, onChange
       onValueChange={(_, index) => onChange(options[index]!.value)}
       dropdownIconColor={palette.secondary}
       itemStyle={styles.text}
-      style={Platform.select({ web: [box, styles.text], android: { color: palette.text } })}
+      style={Platform.select({ web: [box, styles.text, WITHOUT_BROWSER_ARROW], android: { color: palette.text } })}
     >
       {options.map(option => <Picker.Item key={option.value} {...option} />)}
     </Picker>
@@ -50,14 +53,19 @@ export function Select<Value extends string | number>({ options, value, onChange
   return (
     <Field {...field}>
       {Platform.select({
-        web: picker,
+        web: (
+          <View style={{ justifyContent: 'center' }}>
+            {picker}
+            <View style={{ position: 'absolute', right: 12, pointerEvents: 'none' }}>{arrows}</View>
+          </View>
+        ),
         android: <View style={[box, { paddingHorizontal: 0 }]}>{picker}</View>,
         // The iOS picker is a tall wheel, so it stays folded until it is wanted.
         ios: (
           <>
             <Tappable aria-label={`${field.label}: ${chosen}`} aria-expanded={isWheelShown} disabled={disabled} onPress={() => setIsWheelShown(!isWheelShown)} style={[box, { flexDirection: 'row', alignItems: 'center' }]}>
               <Text kind="input" style={{ flex: 1 }}>{chosen}</Text>
-              <Icon icon={ChevronsUpDown} size={16} tone="secondary" />
+              {arrows}
             </Tappable>
             {isWheelShown && picker}
           </>

@@ -9,15 +9,16 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context'
 import { COLUMN, CORNER, SPACE, themedStyles } from '@/theme'
 
 import { IconButton } from './icon-button'
-import { Column, Inline } from './stack'
+import { Inline } from './stack'
 import { Text } from './text'
 import { useDismissKey } from './use-dismiss-key'
+import { useFocusTrap } from './use-focus-trap'
 
 const useStyles = themedStyles(palette => ({
   scrim: { backgroundColor: palette.scrim },
   ground: { backgroundColor: palette.raised, borderTopLeftRadius: CORNER.lg, borderTopRightRadius: CORNER.lg, pointerEvents: 'none' },
   grip: { alignSelf: 'center', width: 36, height: 4, marginTop: SPACE.sm, borderRadius: 2, backgroundColor: palette.outline },
-  body: { ...COLUMN, paddingHorizontal: SPACE.lg },
+  body: { ...COLUMN, gap: SPACE.md, paddingHorizontal: SPACE.lg },
   header: { marginRight: -12 },
   title: { flex: 1 },
 }))
@@ -41,8 +42,22 @@ interface Props {
   children: ReactNode
 }
 
-function OpenSheet({ title, onClose, children }: Props): ReactNode {
+function Dialog({ title, onClose, children }: Props): ReactNode {
   const styles = useStyles()
+  const { bottom } = useSafeAreaInsets()
+  const dialogRef = useFocusTrap()
+  return (
+    <View ref={dialogRef} role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={[styles.body, { paddingBottom: bottom + SPACE.lg }]}>
+      <Inline style={styles.header}>
+        <Text role="heading" kind="heading" style={styles.title}>{title}</Text>
+        <IconButton icon={X} kind="quiet" label="Close" onPress={onClose} />
+      </Inline>
+      {children}
+    </View>
+  )
+}
+
+function OpenSheet({ title, onClose, children }: Props): ReactNode {
   const insets = useSafeAreaInsets()
   const sheetRef = useRef<BottomSheetModal>(null)
   useDismissKey(onClose)
@@ -66,13 +81,7 @@ function OpenSheet({ title, onClose, children }: Props): ReactNode {
       handleComponent={Grip}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Column role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={[styles.body, { paddingBottom: insets.bottom + SPACE.lg }]}>
-          <Inline style={styles.header}>
-            <Text role="heading" kind="heading" style={styles.title}>{title}</Text>
-            <IconButton icon={X} kind="quiet" label="Close" onPress={onClose} />
-          </Inline>
-          {children}
-        </Column>
+        <Dialog title={title} onClose={onClose}>{children}</Dialog>
       </BottomSheetScrollView>
     </BottomSheetModal>
   )

@@ -25,13 +25,13 @@ export function AutomationRunContent({ run: { kind, status, cause, summary, outp
     <>
       <Column gap="sm">
         <StatusDot tone={tone} label={`${label} · ${CAUSES[cause]} · ${countsToQuota ? 'Counted as a run' : 'Not counted'}`} />
-        {lateFrom ? <Text kind="detail" tone="secondary">{`It was due ${lateFrom}.`}</Text> : null}
+        {lateFrom ? <Text kind="detail" tone="secondary">{`This is the run for ${lateFrom}.`}</Text> : null}
         {(kind !== 'custom' || status !== 'done') && <Text role="heading" kind={status === 'done' ? 'title' : 'heading'}>{summary}</Text>}
       </Column>
       {output && <ResultView result={output} actions={<><CopyButton kind="quiet" text={toPlainText(output)} /><ReportAction source="automation" result={output} /></>} />}
       <Inline wraps>
-        {remedy && <Button {...remedy} style={{ flexGrow: 1 }} />}
-        {status === 'done' && <Button kind="secondary" icon={MessageCircle} label="Ask about this" onPress={onAsk} style={{ flexGrow: 1 }} />}
+        {remedy && <Button {...remedy} sharesRow />}
+        {status === 'done' && <Button kind="secondary" icon={MessageCircle} label="Ask about this" onPress={onAsk} sharesRow />}
       </Inline>
     </>
   )

@@ -67,7 +67,7 @@ export function AutomationsContent({ list, usage, onCreate, ...actions }: Props)
     <Column gap="lg">
       {usage && <Quota usage={usage} />}
       <Section title="Built in"><AutomationRows automations={builtIn} {...actions} /></Section>
-      <Section title="My automations" action={customLimit > 0 && <Text kind="meta" tone="secondary">{`${custom.length}/${customLimit}`}</Text>}>
+      <Section title="My automations" action={customLimit > 0 && <Text kind="meta" tone="secondary">{`${custom.length} of ${customLimit}`}</Text>}>
         <AutomationRows automations={custom} {...actions} />
         {custom.length === 0 && <Text tone="secondary">Have anything you would ask in chat sent to you on a schedule, or when a number crosses a line.</Text>}
         <Button kind="secondary" icon={hasRoom(list) ? Plus : Lock} label="New automation" onPress={onCreate} style={{ marginTop: SPACE.md }} />

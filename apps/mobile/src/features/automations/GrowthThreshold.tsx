@@ -8,8 +8,9 @@ import { themedStyles } from '@/theme'
 
 const useStyles = themedStyles(palette => ({
   // It covers the hairline of the row above, so that the two read as one.
-  strip: { marginTop: -1, paddingLeft: 34, paddingBottom: 12, borderBottomWidth: 1, borderColor: palette.hairline, backgroundColor: palette.content },
-  input: { width: 76, minHeight: 44, paddingHorizontal: 4, textAlign: 'center' },
+  strip: { marginTop: -1, paddingLeft: 32, paddingBottom: 12, borderBottomWidth: 1, borderColor: palette.hairline, backgroundColor: palette.content },
+  unit: { flexGrow: 1, flexBasis: 68 },
+  input: { width: 68, minHeight: 44, paddingHorizontal: 4, textAlign: 'center' },
 }))
 
 interface Props {
@@ -47,7 +48,7 @@ export function GrowthThreshold({ threshold, isEditable, onChange }: Props): Rea
           onBlur={save}
           style={[input.box, input.text, styles.input, error !== undefined && input.invalid]}
         />
-        <Text kind="detail" tone="secondary">followers, up or down</Text>
+        <Text kind="detail" tone="secondary" style={styles.unit}>followers, up or down</Text>
       </Inline>
       {error ? <Text role="alert" kind="detail" tone="bad">{error}</Text> : null}
     </Column>

@@ -32,9 +32,9 @@ export function SavedActions({ automation, hasChanges }: { automation: Automatio
           disabled={!isUsable}
           isBusy={runNow.isStarting}
           onPress={hasChanges ? () => showToast('Save your changes first, so that the run uses them.') : runNow.start}
-          style={{ flexGrow: 1 }}
+          sharesRow
         />
-        <Button kind="secondary" icon={isEnabled ? Pause : Play} label={isEnabled ? 'Pause' : 'Resume'} disabled={!isUsable} onPress={() => flip(id, !isEnabled)} style={{ flexGrow: 1 }} />
+        <Button kind="secondary" icon={isEnabled ? Pause : Play} label={isEnabled ? 'Pause' : 'Resume'} disabled={!isUsable} onPress={() => flip(id, !isEnabled)} sharesRow />
       </Inline>
     </Column>
   )

@@ -7,15 +7,15 @@ import Wrench from 'lucide-react-native/icons/wrench'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Button, Inline, Meter, ResultView, Row, Section, Spinner } from '@/components'
+import { Button, Column, Inline, Meter, ResultView, Section, Spinner, Text } from '@/components'
 import { SPACE } from '@/theme'
 
 import { BriefingCard } from './BriefingCard'
 
 const SHORTCUTS = [
-  { path: '/chat', icon: MessageCircle, title: 'Chat', detail: 'Your questions and their answers' },
-  { path: '/tools', icon: Wrench, title: 'Tools', detail: 'Audit, best times, rates and captions' },
-  { path: '/automations', icon: CalendarClock, title: 'Automations', detail: 'Briefings and alerts on a schedule' },
+  { path: '/chat', icon: MessageCircle, label: 'Chat' },
+  { path: '/tools', icon: Wrench, label: 'Tools' },
+  { path: '/automations', icon: CalendarClock, label: 'Automations' },
 ]
 
 const styles = StyleSheet.create({
@@ -29,24 +29,25 @@ interface Props {
   /** Absent while offline. */
   onSync?: () => void
   onOpen: (path: string) => void
-  /** Shown under the numbers, once there are some. */
+  /** Shown last, once there are numbers. */
   children: ReactNode
+}
+
+function LastSync({ syncedOn, isSyncing, onSync }: Pick<Props, 'isSyncing' | 'onSync'> & { syncedOn: string }): ReactNode {
+  return onSync
+    ? <Button kind="quiet" icon={RefreshCw} label={syncedOn} aria-label={`Sync now. Last synced ${syncedOn}`} isBusy={isSyncing} onPress={onSync} style={styles.flushRight} />
+    : <Text kind="detail" tone="secondary">{`As of ${syncedOn}`}</Text>
 }
 
 export function HomeContent({ home: { overview, usage }, isSyncing, onSync, onOpen, children }: Props): ReactNode {
   return (
     <>
+      <Column gap="sm">
+        {overview && <BriefingCard briefing={overview.briefing} onOpenRun={runId => onOpen(`/automations/runs/${runId}`)} />}
+        <Inline wraps>{SHORTCUTS.map(({ path, ...shortcut }) => <Button key={path} sharesRow kind="secondary" {...shortcut} onPress={() => onOpen(path)} />)}</Inline>
+      </Column>
       {overview
-        ? (
-            <>
-              <BriefingCard briefing={overview.briefing} onOpenRun={runId => onOpen(`/automations/runs/${runId}`)} />
-              <ResultView
-                result={overview.standing}
-                actions={<Button kind="quiet" icon={RefreshCw} label={overview.syncedOn} aria-label={`Sync now. Last synced ${overview.syncedOn}`} isBusy={isSyncing} disabled={!onSync} onPress={() => onSync?.()} style={styles.flushRight} />}
-              />
-              {children}
-            </>
-          )
+        ? <ResultView result={overview.standing} actions={<LastSync syncedOn={overview.syncedOn} isSyncing={isSyncing} onSync={onSync} />} />
         : <Spinner label="Syncing, check back in a minute." />}
       <Section title={`Usage, resets ${usage.resetsOn}`} action={<Button kind="quiet" label={`${PLANS[usage.plan].name} plan`} onPress={() => onOpen('/plan')} style={styles.flushRight} />}>
         <Inline wraps gap="lg">
@@ -54,7 +55,7 @@ export function HomeContent({ home: { overview, usage }, isSyncing, onSync, onOp
           <View style={styles.meter}><Meter label="Automation runs" {...usage.automationRuns} /></View>
         </Inline>
       </Section>
-      <View>{SHORTCUTS.map(({ path, ...shortcut }) => <Row key={path} {...shortcut} onPress={() => onOpen(path)} />)}</View>
+      {overview && children}
     </>
   )
 }

@@ -1,19 +1,17 @@
 import type { InboxItem } from '@iaa/contracts'
 import type { ReactNode } from 'react'
 
-import { Inline, Row, StatusDot, Text } from '@/components'
+import { Dot, Row, Text } from '@/components'
 
 import { KINDS } from './kinds'
 
 export function InboxRow({ item, onOpen }: { item: InboxItem, onOpen: () => void }): ReactNode {
   const { kind, title, preview, isRead, createdOn } = item
+  const stamp = `${KINDS[kind].name} · ${createdOn}`
   return (
-    <Row icon={KINDS[kind].icon} title={title} tone={isRead ? 'secondary' : 'text'} onPress={onOpen} aria-label={`${isRead ? 'Read' : 'Unread'}: ${title}. ${KINDS[kind].name}, ${createdOn}. ${preview}`}>
+    <Row icon={KINDS[kind].icon} title={title} tone={isRead ? 'secondary' : 'text'} onPress={onOpen} aria-label={`${isRead ? 'Read' : 'Unread'}: ${title}. ${preview} ${stamp}`} trailing={isRead ? undefined : <Dot tone="link" size={8} />}>
       <Text kind="detail" tone="secondary" numberOfLines={2}>{preview}</Text>
-      <Inline wraps gap="md" style={{ rowGap: 0, marginTop: 2 }}>
-        <Text kind="meta" tone="secondary">{`${KINDS[kind].name} · ${createdOn}`}</Text>
-        {!isRead && <StatusDot tone="link" label="Unread" />}
-      </Inline>
+      <Text kind="meta" tone="secondary" style={{ marginTop: 2 }}>{stamp}</Text>
     </Row>
   )
 }

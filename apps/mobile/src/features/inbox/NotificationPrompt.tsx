@@ -33,7 +33,7 @@ export function NotificationPrompt(): ReactNode {
         {pushService.isReal ? ' Without notifications they wait in your Inbox.' : ' In a browser they arrive in your Inbox.'}
       </Text>
       <Inline wraps>
-        <Button label="Turn on notifications" onPress={() => answer(true)} />
+        <Button sharesRow label="Turn on notifications" onPress={() => answer(true)} />
         <Button kind="quiet" label="Not now" onPress={() => answer(false)} />
       </Inline>
     </Panel>

@@ -4,6 +4,7 @@ import Lock from 'lucide-react-native/icons/lock'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
+import { View } from 'react-native'
 
 import { Button, Icon, IconButton, Inline, Row, Section, Text } from '@/components'
 import { SPACE } from '@/theme'
@@ -27,11 +28,10 @@ function ToolRow({ tool, onOpen, onEdit }: { tool: Tool } & Pick<Props, 'onOpen'
       icon={toolIcon(id)}
       title={name}
       detail={description}
-      aria-label={needs ? `${name}, locked: ${needs}` : undefined}
       onPress={() => onOpen(tool)}
       trailing={needs && (
         <Inline gap="xs">
-          <Icon icon={Lock} size={14} tone="secondary" />
+          <View role="img" aria-label="Locked"><Icon icon={Lock} size={14} tone="secondary" /></View>
           <Text kind="detail" tone="secondary">{needs}</Text>
         </Inline>
       )}

@@ -10,7 +10,7 @@ export const WITHHELD_NOTE: Block = note(`${WITHHELD} marks a figure that I coul
 /** What a reader must know about a model's text: that it is only a sample, was cut, or had figures changed. */
 function notesOn({ answeredBy, isCut, tally: { corrected, withheld } }: Writing): Block[] {
   return [
-    answeredBy === 'stand-in' && note('This text is from the demo\'s stand-in. A written answer needs a connected AI model.', 'caution'),
+    answeredBy === 'stand-in' && note('Sample text from the demo\'s stand-in.', 'caution'),
     corrected > 0 && note(`${countOf(corrected, 'figure')} in this text didn't match your data, so I put in the right one${corrected > 1 ? 's' : ''}.`),
     withheld > 0 && WITHHELD_NOTE,
     isCut && note('This reply reached its length limit and was cut.'),

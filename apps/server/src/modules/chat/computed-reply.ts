@@ -20,9 +20,9 @@ export function toolOffers(text: string): Block[] {
 }
 
 /** What keeps a question that needs a model from being a dead end. */
-export function wayOnward({ account, now }: Moment): Required<Pick<Result, 'blocks' | 'followUps'>> {
+export function wayOnward({ account, now }: Moment, question: string): Required<Pick<Result, 'blocks' | 'followUps'>> {
   return {
-    blocks: [say`That one needs an AI model, and none is connected here. I can still work out anything about your posts, audience and growth, such as the questions below.`],
+    blocks: [...toolOffers(question), say`I can still work out anything about your posts, audience and growth, such as the questions below.`],
     followUps: starterQuestions(account, now, 3),
   }
 }
@@ -40,6 +40,6 @@ export function planReply(moment: Moment, text: string, previous: QuestionContex
     return { result: { ...result, blocks: [...result.blocks, ...toolOffers(text)] }, context }
   if (model !== 'none')
     return { result: null, context }
-  const { blocks, followUps } = wayOnward(moment)
-  return { result: { blocks: [...blocks, ...toolOffers(text)], followUps, evidence: [], answeredBy: 'analyst' }, context, isFree: true }
+  const { blocks, followUps } = wayOnward(moment, text)
+  return { result: { blocks: [say`That one needs an AI model, and none is connected here.`, ...blocks], followUps, evidence: [], answeredBy: 'analyst' }, context, isFree: true }
 }

@@ -31,10 +31,10 @@ const CLAIMS_TO_ACT = /\b(?:I(?:['’]ve| have|['’]ll| will)?|has been|is now)
 
 function present(writing: Writing, question: string, moment: Moment): Result {
   const { blocks, followUps } = writing.answeredBy === 'stand-in'
-    ? wayOnward(moment)
-    : { blocks: illustrate(writing), followUps: starterQuestions(moment.account, moment.now, 3) }
+    ? wayOnward(moment, question)
+    : { blocks: [...illustrate(writing), ...toolOffers(question)], followUps: starterQuestions(moment.account, moment.now, 3) }
   const denial = CLAIMS_TO_ACT.test(writing.text) ? [note('Chat can\'t schedule, send or post, so nothing has been set up. Schedules and alerts are in Automations.', 'caution')] : []
-  return { ...writingToResult(writing, { blocks: [...denial, ...blocks, ...toolOffers(question)], evidence: [] }), followUps }
+  return { ...writingToResult(writing, { blocks: [...denial, ...blocks], evidence: [] }), followUps }
 }
 
 function stoppedOutcome(runtime: Runtime, shown: string): Outcome {

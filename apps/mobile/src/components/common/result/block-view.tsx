@@ -33,7 +33,7 @@ function List({ items, isRanked }: BlockOf<'list'>): ReactNode {
     <Column role="list" style={{ gap: 12 }}>
       {items.map(({ title, detail }, index) => (
         <Inline key={`${title}${detail}`} role="listitem" style={styles.item}>
-          <Text aria-hidden={!isRanked} kind="meta" tone="secondary" style={styles.marker}>{isRanked ? index + 1 : '•'}</Text>
+          <Text aria-hidden={!isRanked} kind={isRanked ? 'meta' : 'row'} tone="secondary" style={styles.marker}>{isRanked ? index + 1 : '•'}</Text>
           <View style={styles.itemWords}>
             <Text selectable kind={detail ? 'row' : 'body'}>{title}</Text>
             {detail ? <Text selectable kind="detail" tone="secondary">{detail}</Text> : null}

@@ -28,6 +28,8 @@ const useStyles = themedStyles(palette => ({
   words: { flex: 1, gap: 2 },
 }))
 
+const keepWithUnits = (line: string): string => line.replace(/(\d) \b/g, '$1\u00A0')
+
 /** The format's icon lies under the picture, and is what shows if the picture never comes. */
 function Thumbnail({ post }: { post: Post }): ReactNode {
   const token = useSession(state => state.session?.token)
@@ -49,7 +51,7 @@ export function PostCard({ post, onPress }: { post: Post, onPress?: () => void }
       <View style={styles.words}>
         <Text kind="label" numberOfLines={2}>{post.excerpt || 'No caption'}</Text>
         <Text kind="detail" tone="secondary">{`${FORMAT_NAMES[post.mediaType]} · ${post.postedOn}`}</Text>
-        {post.figures.length > 0 && <Text kind="detail">{postFiguresLine(post)}</Text>}
+        {post.figures.length > 0 && <Text kind="detail">{keepWithUnits(postFiguresLine(post))}</Text>}
       </View>
       {!onPress && <Icon icon={ArrowUpRight} size={16} tone="secondary" />}
     </Tappable>

@@ -44,8 +44,8 @@ export function EditToolScreen(): ReactNode {
   return (
     <ToolEditor key={tool.id} draftKey={draftKey} initial={draftOf(tool)} saved={tool}>
       <Inline wraps>
-        <Button kind="secondary" icon={Copy} label="Duplicate" disabled={!tools} onPress={() => openIfRoom(tools!, { pathname: '/tools/new', params: { copy: tool.id } })} style={{ flexGrow: 1 }} />
-        <Button kind="danger" icon={Trash} label="Delete" aria-label="Delete tool" isBusy={deleting.isPending} disabled={!isOnline} onPress={() => void confirmDelete()} style={{ flexGrow: 1 }} />
+        <Button kind="secondary" icon={Copy} label="Duplicate" disabled={!tools} onPress={() => openIfRoom(tools!, { pathname: '/tools/new', params: { copy: tool.id } })} sharesRow />
+        <Button kind="danger" icon={Trash} label="Delete" aria-label="Delete tool" isBusy={deleting.isPending} disabled={!isOnline} onPress={() => void confirmDelete()} sharesRow />
       </Inline>
     </ToolEditor>
   )

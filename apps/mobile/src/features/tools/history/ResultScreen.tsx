@@ -48,7 +48,7 @@ export function ResultScreen(): ReactNode {
       backTo="/tools/history"
       title={runTitle(run)}
       subtitle={run.createdOn}
-      actions={<IconButton icon={Trash} label="Delete result" disabled={!isOnline || deleting.isPending || state.phase === 'sending' || state.phase === 'running'} onPress={() => void confirmDelete()} />}
+      actions={<IconButton kind="quiet" icon={Trash} label="Delete result" disabled={!isOnline || deleting.isPending || state.phase === 'sending' || state.phase === 'running'} onPress={() => void confirmDelete()} />}
       footer={state.phase === 'done' && <RunActions run={run} onRegenerate={runAgain} />}
     >
       {run.summary ? <Text kind="detail" tone="secondary">{run.summary}</Text> : null}

@@ -5,6 +5,7 @@ import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
 import { Modal, View } from 'react-native'
+import { useReducedMotion } from 'react-native-reanimated'
 import { useDebounce } from 'use-debounce'
 
 import { listPostsInfiniteOptions } from '@/api/@tanstack/react-query.gen'
@@ -16,11 +17,12 @@ import { SPACE } from '@/theme'
 const TYPING_PAUSE_MS = 250
 
 function PostPicker({ onPick, onClose }: { onPick: (post: Post) => void, onClose: () => void }): ReactNode {
+  const isStill = useReducedMotion()
   const [typed, setTyped] = useState('')
   const [search] = useDebounce(typed.trim(), TYPING_PAUSE_MS)
   const posts = usePagedQuery(listPostsInfiniteOptions({ query: { search } }))
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType="slide" aria-label="Choose a post" onRequestClose={onClose}>
+    <Modal statusBarTranslucent navigationBarTranslucent animationType={isStill ? 'none' : 'slide'} aria-label="Choose a post" onRequestClose={onClose}>
       <Page kind="bare" title="Choose a post" scrolls={false} actions={<IconButton icon={X} label="Close" onPress={onClose} />}>
         <View style={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md }}>
           <TextField label="Search captions" inputMode="search" autoCorrect={false} maxLength={100} value={typed} onChangeText={setTyped} />

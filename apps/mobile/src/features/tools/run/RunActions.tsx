@@ -5,7 +5,6 @@ import Bookmark from 'lucide-react-native/icons/bookmark'
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import type { ReactNode } from 'react'
-import { View } from 'react-native'
 
 import { updateToolRunMutation } from '@/api/@tanstack/react-query.gen'
 import { Button, CopyButton, Inline } from '@/components'
@@ -13,8 +12,6 @@ import { useIsOnline } from '@/lib/connectivity'
 import { successHaptic } from '@/lib/haptics'
 
 import { rememberRun } from './use-run'
-
-const GROWS = { flexGrow: 1 }
 
 /** Copy, Save and Regenerate, for a page's footer. */
 export function RunActions({ run, onRegenerate }: { run: ToolRun, onRegenerate?: () => void }): ReactNode {
@@ -28,7 +25,7 @@ export function RunActions({ run, onRegenerate }: { run: ToolRun, onRegenerate?:
   })
   return (
     <Inline wraps>
-      <View style={GROWS}><CopyButton label="Copy result" text={toPlainText(run.result!)} /></View>
+      <CopyButton sharesRow label="Copy result" text={toPlainText(run.result!)} />
       <Button
         kind="secondary"
         icon={run.isSaved ? BookmarkCheck : Bookmark}
@@ -36,9 +33,9 @@ export function RunActions({ run, onRegenerate }: { run: ToolRun, onRegenerate?:
         isBusy={saving.isPending}
         disabled={!isOnline}
         onPress={() => saving.mutate({ path: { id: run.id }, body: { isSaved: !run.isSaved } })}
-        style={GROWS}
+        sharesRow
       />
-      {onRegenerate && <Button kind="secondary" icon={RefreshCw} label="Regenerate" disabled={!isOnline} onPress={onRegenerate} style={GROWS} />}
+      {onRegenerate && <Button kind="secondary" icon={RefreshCw} label="Regenerate" disabled={!isOnline} onPress={onRegenerate} sharesRow />}
     </Inline>
   )
 }

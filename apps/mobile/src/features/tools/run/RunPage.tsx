@@ -5,11 +5,12 @@ import type { ReactNode } from 'react'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
 
-import { Button, Column, Page, Row, Text } from '@/components'
+import { Button, Column, Notice, Page, Row, Text } from '@/components'
 import { useIsOnline } from '@/lib/connectivity'
 import { useDraftForm } from '@/lib/drafts'
 import { openPaywall } from '@/lib/paywall'
 
+import { toolIcon } from '../appearance'
 import { InputField } from './InputField'
 import { RunActions } from './RunActions'
 import { RunOutcome } from './RunOutcome'
@@ -70,8 +71,10 @@ export function RunPage({ tool: { id, name, description, inputs: fields, lock },
   )
   return (
     <Page kind="detail" backTo="/tools" title={name} {...page} footer={footer}>
-      {description ? <Text tone="secondary">{description}</Text> : null}
-      {fields.length > 0 && <Column>{fields.map(field => <InputField key={field.key} field={field} control={form.control} />)}</Column>}
+      {description && fields.length > 0 ? <Text tone="secondary">{description}</Text> : null}
+      {fields.length > 0
+        ? <Column>{fields.map(field => <InputField key={field.key} field={field} control={form.control} />)}</Column>
+        : <Notice icon={toolIcon(id)} title={description || name} detail="There's nothing to fill in." />}
       {children}
     </Page>
   )

@@ -101,9 +101,10 @@ function run(context: ToolContext): ToolOutcome {
   const isToken = price.high < TOKEN_PRICE
   return report(context, {
     answer: [
-      ...answer,
-      cards(account, [reading.outlier]),
+      ...answer.slice(0, 1),
       { type: 'figures', figures: [deliverable, ...DELIVERABLES.filter(item => item !== deliverable)].map(item => rangeFigure(item, priceOf(item), currency)) },
+      ...answer.slice(1),
+      cards(account, [reading.outlier]),
       isToken && note('The formula prices your audience, not your work. At this size, charge for your time or agree on a product in return.', 'caution'),
       reading.leftOut > 0 && note(describeLeftOut(reading.leftOut, 'engagement')),
     ],

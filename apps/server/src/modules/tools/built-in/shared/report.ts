@@ -1,7 +1,7 @@
 import type { Account, Metric, Post } from '@iaa/analytics'
-import { countOf, dataAgeStep, formatSpan, note, postCard } from '@iaa/analytics'
+import { countOf, dataAgeStep, formatDateTime, formatSpan, note, postCard } from '@iaa/analytics'
 import type { Block, EvidenceStep, ListItem, Result } from '@iaa/contracts'
-import { compact, lowerFirst, uniq, uniqBy } from 'es-toolkit'
+import { compact, uniq, uniqBy } from 'es-toolkit'
 
 import type { ToolContext, ToolOutcome } from '../../definition.ts'
 
@@ -26,12 +26,12 @@ function describeSample(posts: Post[]): string {
 
 /** The shape that every built-in tool's result has: the answer, what it rests on, the detail, and one next step. */
 export function report({ account, now }: ToolContext, { answer, sample, detail = [], nextStep, evidence, answeredBy = 'analyst', ...rest }: Report): ToolOutcome {
-  const age = dataAgeStep(account, now)
-  const basis = note(`${describeSample(sample)} · ${lowerFirst(age.detail.replace(/ \(.*/, ''))}`)
+  // A result is kept in History, where "synced just now" would soon be untrue.
+  const basis = note(`${describeSample(sample)} · synced ${formatDateTime(account.syncedAt, account.timeZone)}`)
   return {
     ...rest,
     blocks: compact([...answer, basis, ...detail, ...section('Next step', { type: 'text', text: nextStep })]),
-    evidence: uniqBy([...evidence, age], step => step.label + step.detail),
+    evidence: uniqBy([...evidence, dataAgeStep(account, now)], step => step.label + step.detail),
     answeredBy,
   }
 }

@@ -1,0 +1,129 @@
+import { randomUUID } from 'node:crypto'
+
+import { AxeBuilder } from '@axe-core/playwright'
+import { runTool } from '@iaa/driver/tools'
+
+import { expect, openFromMenu, test } from './support/fixtures.ts'
+
+const TARGETS = 'input, textarea, select, [role=button], [role=link], [role=radio], [role=switch], [role=menuitem]'
+const THUMB = 44
+
+const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' }).first()
+const heading = (page, name) => page.getByRole('heading', { name, exact: true }).first()
+const press = (page, name) => button(page, name).click()
+
+function smallTargets(page) {
+  return page.locator(TARGETS).filter({ visible: true }).evaluateAll((targets, least) => targets
+    .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < least)
+    .map(target => target.ariaLabel ?? target.textContent), THUMB)
+}
+
+/** Once `sign` shows that the screen has loaded, runs every axe rule on it in both themes, and measures its targets. */
+async function audit(page, screen, sign) {
+  await expect(sign).toBeVisible()
+  for (const colorScheme of ['dark', 'light']) {
+    await page.emulateMedia({ colorScheme })
+    await expect(page.locator('[role=main]').filter({ visible: true }).last()).toHaveCSS('background-color', colorScheme === 'dark' ? 'rgb(20, 20, 20)' : 'rgb(255, 255, 255)')
+    // Legacy mode spares a second browser page for each run. It differs only for frames, and the app has none.
+    const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] }).analyze()
+    const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')
+    expect.soft(grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)), `${screen}, ${colorScheme}`).toEqual([])
+  }
+  expect.soft(await smallTargets(page), `${screen}, targets under ${THUMB} points`).toEqual([])
+}
+
+async function auditSheet(page, opener, title, sign = heading(page, title)) {
+  await press(page, opener)
+  await audit(page, title, sign)
+  await page.keyboard.press('Escape')
+  await expect(page.getByRole('dialog')).toHaveCount(0)
+}
+
+test.describe.configure({ mode: 'parallel' })
+test.use({ contextOptions: { reducedMotion: 'reduce' } })
+
+test('Welcome, Connect, Plan and Settings are accessible', async ({ page, signInAs }) => {
+  await page.goto('/')
+  await audit(page, 'Welcome', button(page, 'Continue with Google'))
+  await signInAs({ account: null })
+  await page.goto('/')
+  await audit(page, 'Connect', button(page, 'Connect Instagram'))
+  await page.goto('/plan')
+  await audit(page, 'Plan', button(page, 'Upgrade to Pro'))
+  await openFromMenu(page, 'Settings')
+  await audit(page, 'Settings', page.getByText('Community support'))
+  await auditSheet(page, 'Delete account', 'Confirmation', button(page, 'Delete everything'))
+})
+
+test('Home and Chat are accessible', async ({ page, context, signInAs }) => {
+  await signInAs()
+  await page.goto('/')
+  await audit(page, 'Home', page.getByRole('img', { name: /^From / }))
+  await auditSheet(page, /at a glance/, 'Your account at a glance')
+  await auditSheet(page, 'Menu', 'Menu', page.getByRole('menu'))
+  await openFromMenu(page, 'Chat')
+  await press(page, 'See what you can ask')
+  await audit(page, 'New chat', button(page, /\?$/))
+  await page.getByRole('textbox', { name: 'Message' }).fill('which post got the most comments?')
+  await page.keyboard.press('Enter')
+  await audit(page, 'Thread', button(page, 'Copy'))
+  await auditSheet(page, 'How I got this', 'How I got this')
+  await auditSheet(page, 'Report', 'What\'s wrong with it?')
+  await press(page, 'Back')
+  await expect(button(page, /^Delete which/i)).toBeVisible()
+  await context.setOffline(true)
+  await audit(page, 'Chat, offline', page.getByRole('alert'))
+})
+
+test('Tools, its editor, History and the paywall are accessible', async ({ page, signInAs }) => {
+  await runTool(await signInAs(), 'best-posting-times')
+  await page.goto('/tools')
+  await audit(page, 'Tools', button(page, 'New tool'))
+  await auditSheet(page, /^Brand outreach/, 'Paywall', button(page, 'Upgrade to Pro'))
+  await press(page, 'History')
+  await audit(page, 'History', button(page, /^Best posting times/))
+  await press(page, /^Best posting times/)
+  await audit(page, 'Result', button(page, 'Copy result'))
+
+  await page.goto('/tools/new')
+  await audit(page, 'Templates', button(page, /^Start from scratch/))
+  await press(page, /^Repurpose a top post/)
+  await audit(page, 'Tool editor', button(page, 'Try it'))
+  await auditSheet(page, /^What this tool can see/, 'Scope preview', page.getByRole('dialog').getByRole('heading', { name: 'Insights' }))
+  await press(page, 'Try it')
+  await press(page, 'Run')
+  await audit(page, 'Tool form, with an error', page.getByRole('alert').first())
+  await press(page, /^Post: /)
+  await audit(page, 'Post picker', page.getByRole('dialog').getByRole('button', { name: /likes/ }).first())
+})
+
+test('Automations, its editor and the Inbox are accessible', async ({ page, signInAs }) => {
+  const { api } = await signInAs({ plan: 'pro' })
+  const [briefing] = (await api('/automations')).builtIn
+  await api(`/automations/${briefing.id}/run`, { method: 'POST', body: { requestId: randomUUID() } })
+  await page.goto('/automations')
+  await audit(page, 'Automations', button(page, /^Daily briefing.*Done/))
+  await press(page, /^Daily briefing.*Done/)
+  await audit(page, 'Run', button(page, 'Ask about this'))
+  await press(page, 'Back')
+  await press(page, 'New automation')
+  await press(page, 'Save')
+  await audit(page, 'Automation editor, with errors', page.getByRole('alert').first())
+
+  await page.goto('/inbox')
+  await audit(page, 'Inbox', button(page, /Briefing/))
+  await press(page, /Briefing/)
+  await audit(page, 'Inbox item', button(page, 'Ask about this'))
+})
+
+test('a sheet takes the keyboard\'s focus, keeps it, and gives it back', async ({ page, signInAs }) => {
+  await signInAs({ account: 'newcomer' })
+  await page.goto('/')
+  await button(page, 'How I got this').press('Enter')
+  for (const key of ['Tab', 'Tab', 'Shift+Tab', 'Shift+Tab']) {
+    await expect(page.getByRole('dialog').locator(':focus')).toHaveCount(1)
+    await page.keyboard.press(key)
+  }
+  await page.keyboard.press('Escape')
+  await expect(button(page, 'How I got this')).toBeFocused()
+})
