@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import { AxeBuilder } from '@axe-core/playwright'
+import { endInstagramAccess, giveConsent, returnFromConsent } from '@iaa/driver/instagram'
 import { runTool } from '@iaa/driver/tools'
 
 import { expect, openFromMenu, test } from './support/fixtures.ts'
@@ -45,10 +46,13 @@ test.use({ contextOptions: { reducedMotion: 'reduce' } })
 test('Welcome, Connect, Plan and Settings are accessible', async ({ page, signInAs }) => {
   await page.goto('/')
   await audit(page, 'Welcome', button(page, 'Continue with Google'))
-  await signInAs({ account: null })
+  const creator = await signInAs({ account: null })
   await page.goto('/')
   await audit(page, 'Connect', button(page, 'Connect Instagram'))
-  await page.goto('/plan')
+  await returnFromConsent(creator, await giveConsent(creator, ['personal']))
+  await page.reload()
+  await audit(page, 'Connect, refused', heading(page, 'Switch to a professional account'))
+  await openFromMenu(page, 'Plan')
   await audit(page, 'Plan', button(page, 'Upgrade to Pro'))
   await openFromMenu(page, 'Settings')
   await audit(page, 'Settings', page.getByText('Community support'))
@@ -98,9 +102,9 @@ test('Tools, its editor, History and the paywall are accessible', async ({ page,
 })
 
 test('Automations, its editor and the Inbox are accessible', async ({ page, signInAs }) => {
-  const { api } = await signInAs({ plan: 'pro' })
-  const [briefing] = (await api('/automations')).builtIn
-  await api(`/automations/${briefing.id}/run`, { method: 'POST', body: { requestId: randomUUID() } })
+  const creator = await signInAs({ plan: 'pro' })
+  const [briefing] = (await creator.api('/automations')).builtIn
+  await creator.api(`/automations/${briefing.id}/run`, { method: 'POST', body: { requestId: randomUUID() } })
   await page.goto('/automations')
   await audit(page, 'Automations', button(page, /^Daily briefing.*Done/))
   await press(page, /^Daily briefing.*Done/)
@@ -114,9 +118,14 @@ test('Automations, its editor and the Inbox are accessible', async ({ page, sign
   await audit(page, 'Inbox', button(page, /Briefing/))
   await press(page, /Briefing/)
   await audit(page, 'Inbox item', button(page, 'Ask about this'))
+
+  await endInstagramAccess(creator, 'expired')
+  await creator.api('/ig/refresh', { method: 'POST' })
+  await page.goto('/automations')
+  await audit(page, 'Automations, paused', button(page, 'Reconnect'))
 })
 
-test('a sheet takes the keyboard\'s focus, keeps it, and gives it back', async ({ page, signInAs }) => {
+test('a sheet holds the keyboard\'s focus and gives it back, and Space flips a switch', async ({ page, signInAs }) => {
   await signInAs({ account: 'newcomer' })
   await page.goto('/')
   await button(page, 'How I got this').press('Enter')
@@ -126,4 +135,8 @@ test('a sheet takes the keyboard\'s focus, keeps it, and gives it back', async (
   }
   await page.keyboard.press('Escape')
   await expect(button(page, 'How I got this')).toBeFocused()
+
+  await button(page, 'Automations').press('Enter')
+  await page.getByRole('switch', { name: 'Daily briefing', checked: true }).press('Space')
+  await expect(page.getByRole('switch', { name: 'Daily briefing' })).not.toBeChecked()
 })

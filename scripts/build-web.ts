@@ -7,7 +7,7 @@ import { gzipSync } from 'node:zlib'
 
 const OUTPUT = 'apps/mobile/dist/web'
 const STAMP = join(OUTPUT, '.inputs')
-const INPUTS = ['pnpm-lock.yaml', 'apps/mobile/*.*', 'apps/mobile/{app,assets,public,src}/**/*.*', 'packages/contracts/src/**/*.ts']
+const INPUTS = ['pnpm-lock.yaml', 'apps/mobile/*.{js,json,ts}', 'apps/mobile/{app,assets,public,src}/**/*.*', 'packages/contracts/src/**/*.ts']
 
 const digest = createHash('sha256')
 for (const file of globSync(INPUTS, { withFileTypes: true }).filter(entry => entry.isFile()).map(entry => join(entry.parentPath, entry.name)).sort())

@@ -10,7 +10,7 @@ import { Icon } from './icon'
 import { Tappable } from './tappable'
 import { Text } from './text'
 
-const TONES = { primary: 'inverse', secondary: 'text', quiet: 'secondary', danger: 'bad' } satisfies Record<string, Tone>
+const TONES = { primary: 'inverse', secondary: 'text', quiet: 'secondary', link: 'link', danger: 'bad' } satisfies Record<string, Tone>
 
 const useStyles = themedStyles(palette => ({
   button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, borderRadius: CORNER.md },
@@ -19,6 +19,7 @@ const useStyles = themedStyles(palette => ({
   danger: { backgroundColor: palette.fill },
   quiet: { paddingHorizontal: SPACE.sm, gap: 6 },
   sharing: { flexGrow: 1, paddingHorizontal: SPACE.xs, gap: 6 },
+  link: { paddingHorizontal: SPACE.xs },
   label: { flexShrink: 1, textAlign: 'center' },
 }))
 
@@ -42,7 +43,7 @@ export function Button({ label, kind = 'primary', icon, isBusy, sharesRow, disab
   return (
     <Tappable {...rest} disabled={disabled || isBusy} aria-busy={isBusy} style={[styles.button, styles[kind], sharesRow && styles.sharing, style]}>
       {isBusy ? <ActivityIndicator aria-hidden size="small" color={palette[tone]} /> : icon && <Icon icon={icon} size={16} tone={tone} />}
-      <Text kind={kind === 'quiet' ? 'label' : 'row'} tone={tone} style={styles.label}>{label}</Text>
+      <Text kind={kind === 'quiet' || kind === 'link' ? 'label' : 'row'} tone={tone} style={styles.label}>{label}</Text>
     </Tappable>
   )
 }

@@ -61,7 +61,7 @@ export function Banner({ icon, text, tone = 'secondary', action }: { icon: Lucid
     <Inline role="alert" style={styles.banner}>
       <Icon icon={icon} size={16} tone={tone} />
       <Text kind="detail" style={styles.bannerText}>{text}</Text>
-      {action && <Button kind="quiet" {...action} />}
+      {action && <Button kind="link" {...action} />}
     </Inline>
   )
 }

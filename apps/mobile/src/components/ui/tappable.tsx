@@ -14,6 +14,18 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' |
   style?: StyleProp<ViewStyle>
 }
 
+/** react-native-web lets Space press only buttons, but it is the usual key for a switch or a radio too. */
+function pressOnSpace(role: Props['role'], onPress: () => void): object {
+  function onKeyDown(event: KeyboardEvent): void {
+    if (event.key !== ' ')
+      return
+    event.preventDefault()
+    if (!event.repeat)
+      onPress()
+  }
+  return Platform.OS === 'web' && (role === 'switch' || role === 'radio') ? { onKeyDown } : {}
+}
+
 /** The base of everything that can be pressed: a thumb-sized target that dips and fades under the finger. */
 export function Tappable({ onPress, style, role = 'button', ...rest }: Props): ReactNode {
   const isStill = useReducedMotion()
@@ -24,6 +36,7 @@ export function Tappable({ onPress, style, role = 'button', ...rest }: Props): R
   return (
     <SpringyPressable
       {...rest}
+      {...!rest.disabled && pressOnSpace(role, onPress)}
       role={role}
       onPressIn={() => settleAt(1)}
       onPressOut={() => settleAt(0)}
