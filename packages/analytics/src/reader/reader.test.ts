@@ -28,7 +28,20 @@ const count = (filter, more) => ({ ask: 'count', filter, ...more })
 const audience = (...segments) => ({ ask: 'audience', segments })
 
 const READINGS = {
-  rankings: [
+  'words after the question': [
+    ['how many likes do my reels get, as a rule', of('median', 'likes', reels)],
+    ['how many of my posts are reels? I need it as a percentage', { ask: 'share', filter: reels }],
+    ['most liked reel, customer waiting', top('likes', reels)],
+    ['most liked reel >> and how is it with the shares?', top('shares', reels)],
+    ['percent of followers who are women >> and men, how much?', audience({ gender: 'M' })],
+  ],
+  'other kinds of English': [
+    ['top 2 assets as per views', top('views', undefined, { limit: 2 })],
+    ['which contribution has the most remarks', top('comments')],
+    ['how many posts from 01.02.2027 to 03.02.2027', count(days('2027-02-01', '2027-02-03'))],
+    ['50th percentile of reel views', of('median', 'views', reels)],
+  ],
+  'rankings': [
     ['which post got the most comments?', top('comments')],
     ['Kindly identify the Reel with the greatest reach in Q4 2026.', top('reach', { ...reels, ...days('2026-10-01', '2026-12-31') })],
     ['yo what pic flopped the hardest fr 💀', bottom('engagement', photos)],
@@ -45,7 +58,7 @@ const READINGS = {
     ['top 3 reels by save rate', { ask: 'ratio', metrics: ['saves', 'reach'], contrast: 'percent', order: 'highest', limit: 3, filter: reels }],
     ['is Tuesday my best day', { ask: 'mean', groupBy: 'weekday', order: 'highest' }],
   ],
-  periods: [
+  'periods': [
     ['post count last month', count({ period: { calendar: 'last month' } })],
     ['post count in the past month', count({ period: { lastDays: 30 } })],
     ['how many posts this past fortnight', count({ period: { lastDays: 14 } })],
@@ -66,7 +79,7 @@ const READINGS = {
     ['average likes in January, sorry, February', of('mean', 'likes', february)],
     ['how many posts between 6 and 9 pm', count({ hours: [18, 19, 20] })],
   ],
-  conditions: [
+  'conditions': [
     ['how many posts have two thousand likes or more', count(bounds('likes', 'at least', 2000))],
     ['how many posts reached over 1.5k people', count(bounds('reach', 'over', 1500))],
     ['how many posts didn\'t get 200 likes', count(bounds('likes', 'under', 200))],
@@ -84,7 +97,7 @@ const READINGS = {
     ['how many of my last 20 posts were reels', count(reels, { among: { last: 20 } })],
     ['what % of my reels got over 300 likes', { ask: 'share', filter: bounds('likes', 'over', 300), among: reels }],
   ],
-  statistics: [
+  'statistics': [
     ['how many likes did my reels get', of('total', 'likes', reels)],
     ['how many likes do my reels get', of('mean', 'likes', reels)],
     ['like and comment counts for the most recent post', { ask: 'list', metrics: ['likes', 'comments'], filter: { last: 1 } }],
@@ -102,7 +115,7 @@ const READINGS = {
     ['did I post more in january or february', count(undefined, { compare: [january, february] })],
     ['is my reach going up or down', of('trend', 'reach')],
   ],
-  account: [
+  'account': [
     ['my follower count and engagement rate', { ask: 'followers' }, { ask: 'engagementRate' }],
     ['how many more followers do I have than 2 weeks ago', { ask: 'growth', filter: { period: { lastDays: 14 } } }],
     ['US and UK combined share of followers', audience({ places: ['US', 'GB'] })],
@@ -112,7 +125,7 @@ const READINGS = {
     ['going rate for a story frame in USD', { ask: 'price', deliverable: 'story', currency: 'USD' }],
     ['when\'s the best time to post for the most engagement', { ask: 'bestTimes' }],
   ],
-  talk: [
+  'talk': [
     ['I\'ve got a call on Friday and I\'m dreading it, what\'s my engagement rate?', { ask: 'engagementRate' }],
     ['I posted loads of carousels in January and can\'t remember, which one got the most saves?', top('saves', { ...carousels, ...january })],
     ['My niece reckons photos are dead. Anyway, how many views do my reels get on average? I want to prove her wrong.', of('mean', 'views', reels)],
@@ -121,7 +134,7 @@ const READINGS = {
     ['We might open a shop in Brazil. How many followers live there?', { ...audience({ places: ['BR'] }), asCount: true }],
     ['I\'m only asking about February. What was my best post?', top('engagement', february)],
   ],
-  followUps: [
+  'followUps': [
     ['top 3 reels by views >> and the bottom?', bottom('views', reels, { limit: 3 })],
     ['top reel by views >> by saves instead >> just from January', top('saves', { ...reels, ...january })],
     ['average likes in February >> and the month before?', of('mean', 'likes', january)],
@@ -185,6 +198,21 @@ it('warns when a total for an unfinished period is set against a finished one', 
 
 it.each([
   'why did my last reel flop',
+  'total views for the January report',
+  'best post, Christmas season',
+  'average likes, outliers removed',
+  'how many posts since we opened the shop',
+  'What is my best post? It should have a dog in it.',
+  'average likes on reels, I want it by month',
+  'what is my engagement rate? I want it for January',
+  'what do I charge for a reel? They want three.',
+  'what do I charge for a reel? They want usage rights too',
+  'how many likes did my last post get? It was the one about the kiln',
+  'how many comments did I leave',
+  'how many followers do I need',
+  'how many big posts do I have',
+  'which post got the most likes proportionally',
+  'best post in January >> how many posts did I make then',
   'what do I charge for a mug',
   'how many posts this time last year',
   'remind me to post on Friday',
@@ -232,6 +260,9 @@ it('fetches evidence for what a handed-over request mentions', () => {
 it.each([
   'how many people watched my story',
   'who stopped following me',
+  'who is it that likes my photos most',
+  'did my sister see my last photo',
+  'how many real followers do I have',
   'what did people write under my last post',
   'how many followers does @another.potter have',
   'how many followers does nike have',

@@ -14,7 +14,7 @@ const EMPHASIS = `actually basically literally exactly precisely roughly approxi
   kinda sorta bit little lil wee inclusive inclusively included including include possible available far respect
   genuinely frankly personally obviously clearly totally utterly officially ultimately essentially effectively technically realistically statistically numerically strictly purely merely
   briefly promptly urgently immediately finally firstly lastly additionally furthermore moreover meanwhile hopefully ideally probably apparently admittedly incidentally particularly especially
-  comparatively relatively proportionally percentagewise respectfully sincerely accordingly carefully certainly completely correctly directly entirely fairly fully hence hereby herself himself ourselves namely naturally nevertheless presumably properly
+  respectfully sincerely accordingly carefully certainly completely correctly directly entirely fairly fully hence hereby herself himself ourselves namely naturally nevertheless presumably properly
   reasonably widely somehow surely therefore upon via whatsoever whilst brief gross anymore ish sheer raw outright clear straight simple basic standard official accurate correct true proper
   appreciable noticeable meaningful significant reasonable sensible realistic decent appropriate suitable particular specific various arithmetic statistical numerical exhaustive handy useful helpful glad happy ready big`
 // Verbs, each of which also stands for its regular forms.
@@ -44,16 +44,32 @@ export const POSSIBLE_TOPICS = new Set([...MANNERS.split(/\s+/), ...VERBS])
 export const FILLER_PHRASES = [
   'good (?:morning|afternoon|evening|day)|^(?:morning|afternoon|evening)$|hey (?:guys|man|girl)|^(?:man|girl|boy|guys)|(?<!is |are )(?:man|girl)$',
   'thank you(?: (?:so|very) much)?|many thanks|thanks a (?:lot|million|bunch)|in advance|(?:kind|best|warm) regards|got it|no (?:cap|rush|worries|lie|judgement|judgment|pressure|idea|clue)|(?<!#\\w+ )or (?:not|no|nah|what)$|^(?:i )?do not (?:hold back|ask|judge|laugh|sugarcoat it|worry|know(?: much)?(?: about (?:this|it))?)$|^never done (?:this|it|one) before$|any idea|on god|do the needful(?: and)?(?: share)?',
+  '(?<=comments )underneath|(?<=most )strongly|(?<=followers )strength|(?<=word \\w+ )inside$|as on (?:today|date)',
   'if (?:you (?:can|could|would|please|know|do not mind|have (?:it|that|a \\w+))|possible|any|(?:that|it) (?:is )?(?:ok|okay|alright|possible|makes sense))|(?:wondering|wonder|know|see|check|tell me|grateful|great|appreciate(?: it)?|curious|ask) if',
   'if (?:i|we|you)(?= (?:only |just )?(?:count|look|take|add|consider|exclude|ignore|leave|include|compare|go|rank|sort))|(?<=(?:i|we|you|only|just) )count|count(?= only| just)',
   '(?:can|could|would|will) you(?: please| kindly)?(?: share)?|(?:please|kindly) share|^share(?= (?:the|with me|me) )|(?:may|can|could) (?:i|we) (?:have|get|see)|do you (?:know|have|mind)|is it possible to|(?:i|we) (?:would )?(?:like|love|want|need|wish|have) to',
   'be (?:real|honest|brutal)|i can take it|settle (?:this|it|a bet|an argument|a debate)|(?:out of|just for) (?:interest|curiosity|fun)|long story(?: short)?|true story|days?(?= other than| except| apart)|by the way|you know|one (?:more|last|quick) (?:thing|question)|(?:last|next|1th|another|final) question|^(?:(?:and|ok|okay|so|right) )?(?:one )?(?:last|1th|final|next) (?:thing|one)(?:$|(?= i promise))|for a (?:2th|moment|minute)|before i (?:forget|go)|(?:1th )?of all(?=$| what| which| how)',
   'right now|just now|as (?:of|at) (?:today|now|right now|this moment)|at (?:this|the) (?:moment|minute|point(?: in time)?|time|present time)|these days|(?:so|thus|by) far|(?:to|until) date|how (?:high|low)(?= is| are| was| were)|(?:up )?(?:until|to) (?:now|today)|as things stand|up to date',
   '(?:kind|sort) of(?! post| content| format| media)|more or less(?=$| how| what)|give or take|a (?:lot|bunch|ton|load|few) of|loads of|lots of|as well|at all|off the top of your head|on earth|in the world|(?:real|really) quick',
-  'for (?:a |an |my |the |our |this |her |his |some )?(?:[a-z]+ ){0,2}?(?:kit|pitch|report|update|deck|proposal|presentation|meeting|records|spreadsheet|application|form|manager|agent|agency|review|recap|portfolio|reference|context|purposes|slides?)',
+  'for (?:a |an |my |the |our |this |her |his |some )?(?:[a-z]+ ){0,2}?(?:kit|pitch|report|wrap up|round up|(?<=client |sales |brand )call|update|deck|proposal|presentation|meeting|records|spreadsheet|application|form|manager|agent|agency|review|recap|portfolio|reference|context|purposes|slides?)',
   '(?<=(?:tell|show|give|gave|for|let|help|to|with|remind|send|provide|ask|get|find) )us(?! dollar| follow| audience| based)|(?:sorry|apologies) if|by any chance|(?:do|did) you happen to|a sec(?:ond)?|(?:quick|small|silly|dumb|random) (?:one|question|thing)|point of view|in general|(?:1th|2th) (?:off|question)',
   '(?<=(?:post|upload|publish|drop) my )next|go ahead(?: and)?|or so$|or thereabouts|should (?:like|be (?:interested|grateful|glad))(?: to)?|read (?:me|out)|(?:craic|deal|story) with',
   '(?:new|past|previous|separate)(?= (?:posts|reels|photos|carousels|videos|pics)\\b)',
   '(?:in|into|on) (?:my|the|our|a) (?:media kit|rate card|pitch|report|deck)|(?<=before \\w+ )(?:started|began)|(?<=after \\w+ )ended|to (?:your|my) knowledge|for the record|to be (?:clear|precise|exact|fair)|in other words|at a glance|on the whole|at the end of the day|when you (?:get|have) a \\w+|whenever you can|at your (?:earliest )?convenience|do me a favou?r|(?:a )?hand with',
   'take into account|taking into account|both (?:days|dates) included|on record|in (?:the )?(?:feed|grid)|(?:up|down) to you|not (?:sure|gonna lie)|just (?:curious|wondering|checking|tell|give|want|need|show)|rounded|as a (?:whole|number)|my bad|speaking of|(?<=only |just )(?:care about|interested in)|(?:go|look|dig|scroll) through|a few times|double check|as a matter of (?:fact|interest)|in fact|in reality|group(?:ed)?(?= (?:(?:my|our|the) )?(?:posts |reels |them )?by )|if i(?= post an? | use )|if (?:i|you) had to(?: pick| choose| guess)?|make up(?= my| the)|up to$|not (?:too )?bad|if (?:it|that) (?:is |was |were )?(?=just|only)(?:just|only)|(?<=mentions? )(?:anything|something) about',
+]
+
+const NAMES_POSTS = 'january|february|march|april|may|june|july|august|september|october|november|december|(?:last|this) (?:week|month|quarter|year)s?|weekend|(?:reel|photo|carousel|video)s?'
+
+/** Phrases made of filler that do change the question, in a way that no query can state. */
+export const LOADED_PHRASES = [
+  // "The April report" may be about April, or only due then.
+  `for (?:an?|my|the|our) (?:${NAMES_POSTS}) (?:report|recap|review|update|wrap up|round up)`,
+  // What the creator did or wants, rather than what the posts got
+  '(?:did|do|does|have) (?:i|we|the client) (?:give|given|send|sent|answer|answered|update|updated|report|reported|taken? down|(?:need|want|require)(?! to))',
+  'comments (?:did|do|have) (?:i|we) (?:make|made|leave|left|write|written|post|posted)|(?:got|were|been) (?:reported|updated|taken down)|(?<=followers )(?:know|want|need|think)',
+  // A judgement with no stated limit
+  '(?:big|great|good|decent|amazing|significant|little|quick|simple)(?= (?:posts|reels|photos|carousels|videos)\\b)',
+  // A time that is not named
+  '(?<=did (?:i|we) \\w+ )then$|back then|same dates?|by date|(?<=which )(?:date|period)(?= got| had| has)|in one go|but one$',
 ]

@@ -101,6 +101,7 @@ const REWRITES: Rewrite[] = [
   [/\bno\.(?= ?of)|#(?![\p{L}\p{N}_])/gu, ' number '],
   [/#1\b|\bnumber (?:one|1)\b/g, 'top'],
   [/\b(vs|avg|approx|excl|incl|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)\./g, '$1 '],
+  [/\bv\/s\b/g, 'versus'],
   [/\bw\/o(?:ut)?\b/g, 'without'],
   [/\bw\//g, 'with '],
   [/\bm ?\/ ?f\b/g, 'male versus female'],
@@ -111,7 +112,8 @@ const REWRITES: Rewrite[] = [
   [/(?<![\d.])[1-9]\d{0,2}(?:\.\d{3})+(?![\d.]*\d| ?(?:%|percent|[km]\b))/g, number => number.replaceAll('.', '')],
   [/(?<=\d),(?=\d\d? ?(?:%|[km]\b))/g, '.'],
   [/\b(\d{1,2}(?:st|nd|rd|th)?),(?= ?20\d\d\b)/g, '$1 '],
-  [/\b(\d{1,2})\.(\d{1,2})\.(?=20\d\d)/g, '$1/$2/'],
+  // Where dates are written with dots, the day comes first.
+  [/\b(\d{1,2})\.(\d{1,2})\.(20\d\d)\b/g, (_, date, month, year) => Number(month) > 12 ? `${date}/${month}/${year}` : `${year}/${month.padStart(2, '0')}/${date.padStart(2, '0')}`],
   [/\b(20\d\d)-(\d\d)\b(?:-(\d\d))?/g, (_, year, month, date) => [year, month, date].filter(Boolean).join('/')],
   [/(?<=\d(?:[ap]m|st|nd|rd|th|k)?) ?[-–] ?(?=\d|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]* \d)/g, ' to '],
   [/\b((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|mon|tue|wed|thu|fri|sat)[a-z]*)[-–](?=jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|tue|wed|thu|fri|sat|sun)/g, '$1 to '],

@@ -3,7 +3,7 @@ import { once } from 'es-toolkit'
 import type { Account } from '../../account.ts'
 import { ADVICE, WRITING } from '../intents.ts'
 import { MISSING } from '../unavailable.ts'
-import { FILLER_PHRASES, FILLER_WORDS, POSSIBLE_TOPICS } from './fillers.ts'
+import { FILLER_PHRASES, FILLER_WORDS, LOADED_PHRASES, POSSIBLE_TOPICS } from './fillers.ts'
 import type { Entry } from './lexicon.ts'
 import { LEXICON } from './lexicon.ts'
 import { QUOTE } from './normalize.ts'
@@ -25,7 +25,7 @@ export interface Scanning extends Calendar {
 
 const FILLERS = new Set(FILLER_WORDS)
 const FILLER: Meaning = { type: 'unknown' }
-const ENTRIES: Entry<Calendar>[] = [...FILLER_PHRASES.map((phrase): Entry => [phrase, FILLER]), ...TIMES, ...LEXICON]
+const ENTRIES: Entry<Calendar>[] = [...LOADED_PHRASES.map((phrase): Entry => [phrase, { type: 'unsure' }]), ...FILLER_PHRASES.map((phrase): Entry => [phrase, FILLER]), ...TIMES, ...LEXICON]
 
 /** A regular expression takes its first alternative that fits, so "most often" must come before "most". */
 function longestFirst(pattern: string): string {

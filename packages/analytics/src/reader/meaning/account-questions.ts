@@ -62,7 +62,7 @@ export function readAudience(tokens: Token[]): Query[] | null {
   const extent = extentOf(tokens)
   const everyUnit = audienceUnits(tokens)
   const units = everyUnit.filter(({ text }) => text !== 'where' || !everyUnit.some(({ unit }) => unit === 'city'))
-  const asCount = has(tokens, 'many') && !has(tokens, 'percent') ? true : undefined
+  const asCount = allOf(tokens, 'many').some(({ text }) => text !== 'how much' || has(tokens, 'followers', 'people')) && !has(tokens, 'percent') ? true : undefined
   // "What share of my female followers are under 25?" has another denominator than the rest.
   const isShareOfPart = /(?:percent of |^of )(?:mine )?(?:gender|age|place) (?:\w+ )*verb (?:\w+ )*(?:gender|age|place) /.test(shapeOf(without(tokens, 'wh'))) && !asCount
   const isAverage = allOf(tokens, 'statistic').some(({ statistic }) => statistic !== 'total')
