@@ -63,7 +63,10 @@ function OpenSheet({ title, onClose, children }: Props): ReactNode {
   useDismissKey(onClose)
   useEffect(() => {
     Keyboard.dismiss()
-    sheetRef.current?.present()
+    const sheet = sheetRef.current
+    sheet?.present()
+    // Left to itself, an unmounted sheet closes in a way that a late layout can interrupt, and then stays open for good.
+    return () => sheet?.dismiss()
   }, [])
 
   return (
