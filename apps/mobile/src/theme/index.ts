@@ -1,6 +1,7 @@
-import { useSyncExternalStore } from 'react'
 import type { TextStyle } from 'react-native'
-import { Appearance, StyleSheet } from 'react-native'
+import { StyleSheet } from 'react-native'
+
+import { useIsDark } from './use-is-dark'
 
 // Every colour that is used as text has a contrast of 4.5 on the content, recessed and fill grounds.
 const LIGHT = {
@@ -61,14 +62,8 @@ export const TYPE = {
   input: { fontFamily: FONT.regular, fontSize: 16, lineHeight: 22 },
 } satisfies Record<string, TextStyle>
 
-function watchScheme(onChange: () => void): () => void {
-  const watch = Appearance.addChangeListener(onChange)
-  return () => watch.remove()
-}
-
-/** Not `useColorScheme`: on the web it subscribes anew at every render and can miss a change, which leaves a page half dark. */
 export function usePalette(): Palette {
-  return useSyncExternalStore(watchScheme, () => Appearance.getColorScheme()) === 'dark' ? DARK : LIGHT
+  return useIsDark() ? DARK : LIGHT
 }
 
 /** Makes a hook that gives these styles in the current colour scheme. */
