@@ -1,5 +1,6 @@
 import { Buffer } from 'node:buffer'
 
+import type { ServerInfo } from '@iaa/contracts'
 import { SIMULATED_CREDENTIALS } from '@iaa/simulators/credentials'
 
 import type { Settings } from './settings.ts'
@@ -95,4 +96,8 @@ function demoServices(settings: Settings, ownUrl: string): Services {
 
 export function locateServices(settings: Settings, ownUrl: string): Services {
   return settings.APP_MODE === 'live' ? liveServices(settings) : demoServices(settings, ownUrl)
+}
+
+export function modelKind({ services: { model } }: { services: Services }): ServerInfo['model'] {
+  return model === null ? 'none' : model.isStandIn ? 'stand-in' : 'connected'
 }

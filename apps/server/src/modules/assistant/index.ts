@@ -1,7 +1,7 @@
 export { gatherEvidence, previewScopes } from './evidence.ts'
 export { WITHHELD } from './figure-check/check.ts'
 export type { Moment } from './lens.ts'
-export { modelKind, writerOf } from './model/call.ts'
+export { writerOf } from './model/call.ts'
 export { ModelFailure } from './model/failure.ts'
 export { readModelUsage } from './model/usage.ts'
 export { illustrate, WITHHELD_NOTE, writingToResult } from './present.ts'

@@ -4,6 +4,7 @@ import type { AnyElysia } from 'elysia'
 import { Elysia } from 'elysia'
 import { z } from 'zod'
 
+import { modelKind } from '../../config/services.ts'
 import type { Runtime } from '../../runtime.ts'
 import { verifyGoogleToken } from './google.ts'
 import { changeUser, registerUser, toUser } from './service.ts'
@@ -11,10 +12,11 @@ import { closeSession, openSession } from './sessions.ts'
 import { signedInRoutes } from './signed-in.ts'
 import { timeZoneSchema } from './time-zones.ts'
 
-function describeServer({ settings, services: { google, model } }: Runtime): ServerInfo {
+function describeServer(runtime: Runtime): ServerInfo {
+  const { google } = runtime.services
   return {
-    mode: settings.APP_MODE,
-    model: model === null ? 'none' : model.isStandIn ? 'stand-in' : 'connected',
+    mode: runtime.settings.APP_MODE,
+    model: modelKind(runtime),
     google: { authorizationEndpoint: google.authorizationEndpoint, tokenEndpoint: google.tokenEndpoint, clientIds: google.clientIds },
   }
 }

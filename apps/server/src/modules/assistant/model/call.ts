@@ -1,9 +1,10 @@
 import { createOpenAICompatible } from '@ai-sdk/openai-compatible'
-import type { PlanId, ServerInfo } from '@iaa/contracts'
+import type { PlanId } from '@iaa/contracts'
 import type { FinishReason, LanguageModel, ModelMessage, ToolSet } from 'ai'
 import { APICallError, extractReasoningMiddleware, streamText, wrapLanguageModel } from 'ai'
 import { estimateTokenCount, sliceByTokens } from 'tokenx'
 
+import { modelKind } from '../../../config/services.ts'
 import type { Runtime } from '../../../runtime.ts'
 import { perRuntime } from '../../../runtime.ts'
 import { ModelFailure } from './failure.ts'
@@ -31,10 +32,6 @@ export interface Completion extends Tokens {
 
 const queueOf = perRuntime(({ settings }) => new ModelQueue(settings.AI_CONCURRENCY))
 const modelsWithoutTools = perRuntime(() => new Set<string>())
-
-export function modelKind({ services: { model } }: Runtime): ServerInfo['model'] {
-  return model === null ? 'none' : model.isStandIn ? 'stand-in' : 'connected'
-}
 
 /** What a model's text is labelled as. */
 export function writerOf(runtime: Runtime): 'model' | 'stand-in' {
