@@ -41,4 +41,6 @@ await stop()
 
 // Lines that start with a backslash are for psql, and the embedded database cannot run them.
 const dump = execFileSync('pg_dump', ['--inserts', '--no-owner', postgres.url], { encoding: 'utf8', env: { PATH: POSTGRES_PATH } }).replace(/^\\(?:un)?restrict .*$/gm, '')
-writeFileSync(`${FOLDER}/${manifest.version}.json.gz`, gzipSync(JSON.stringify({ email: EMAIL, dump, replies })))
+// Labels are wording, which a later version is free to improve.
+const frozen = JSON.stringify({ email: EMAIL, dump, replies }, (key, value) => key === 'label' ? undefined : value)
+writeFileSync(`${FOLDER}/${manifest.version}.json.gz`, gzipSync(frozen))
