@@ -31,8 +31,10 @@ test('Home shows the briefing, the numbers and their working, and its meters fol
   await expect(page.getByRole('img', { name: /^From / })).toBeVisible()
   await screenshot(page, 'home')
   await page.getByRole('button', { name: 'Menu' }).click()
+  await expect(page.getByRole('menuitem', { name: 'Home' })).toBeFocused()
   await screenshot(page, 'menu')
   await page.keyboard.press('Escape')
+  await expect(page.getByRole('menuitem')).toHaveCount(0)
 
   await page.getByRole('button', { name: /at a glance/ }).click()
   await expect(page.getByRole('dialog')).toBeVisible()

@@ -47,7 +47,8 @@ test('a refused permission leaves a hint in Settings', async ({ page, signInAs }
   await page.goto('/')
   await expect(page.getByRole('button', { name: 'Turn on notifications' })).toBeVisible()
   await screenshot(page, 'notification-prompt')
-  await page.evaluate(() => localStorage.setItem('push-permission', 'denied'))
+  // The refusal comes with the press. Any sooner, a refetch could see it and take the prompt away.
+  await page.evaluate(() => document.addEventListener('pointerdown', () => localStorage.setItem('push-permission', 'denied'), { capture: true }))
   await page.getByRole('button', { name: 'Turn on notifications' }).click()
   await page.goto('/settings')
   await expect(page.getByText(/go to your Inbox instead/)).toBeVisible()
