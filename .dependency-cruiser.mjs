@@ -2,7 +2,20 @@ const SERVER = '^apps/server/src'
 const APP = '^apps/mobile/src'
 
 /** From the ground up: a module imports only from those before it. */
-const MODULES = ['users', 'plans', 'inbox', 'billing', 'instagram', 'assistant', 'tools', 'automations', 'chat', 'home', 'account', 'demo']
+const MODULES = [
+  'users',
+  'plans',
+  'inbox',
+  'billing',
+  'instagram',
+  'assistant',
+  'tools',
+  'automations',
+  'chat',
+  'home',
+  'account',
+  'demo',
+]
 
 function forbid(name, from, to) {
   return { name, severity: 'error', from, to }
@@ -14,14 +27,35 @@ export default {
     // An import that is not resolved would slip past every other rule.
     forbid('imports-resolve', {}, { couldNotResolve: true, path: '^(@/|@iaa/|\\.)' }),
     ...MODULES.slice(0, -1).map((module, index) =>
-      forbid(`${module}-imports-only-lower-modules`, { path: `${SERVER}/modules/${module}/` }, { path: `${SERVER}/modules/(${MODULES.slice(index + 1).join('|')})/` })),
-    forbid('modules-meet-at-their-index', { path: `${SERVER}/modules/([^/]+)/` }, { path: `${SERVER}/modules/`, pathNot: [`${SERVER}/modules/$1/`, `${SERVER}/modules/[^/]+/index\\.ts$`] }),
-    forbid('server-core-knows-no-feature', { path: `${SERVER}/(config|database|http|jobs|logging)/` }, { path: `${SERVER}/modules/` }),
+      forbid(
+        `${module}-imports-only-lower-modules`,
+        { path: `${SERVER}/modules/${module}/` },
+        { path: `${SERVER}/modules/(${MODULES.slice(index + 1).join('|')})/` },
+      ),
+    ),
+    forbid(
+      'modules-meet-at-their-index',
+      { path: `${SERVER}/modules/([^/]+)/` },
+      { path: `${SERVER}/modules/`, pathNot: [`${SERVER}/modules/$1/`, `${SERVER}/modules/[^/]+/index\\.ts$`] },
+    ),
+    forbid(
+      'server-core-knows-no-feature',
+      { path: `${SERVER}/(config|database|http|jobs|logging)/` },
+      { path: `${SERVER}/modules/` },
+    ),
     forbid('packages-know-no-app', { path: '^packages/' }, { path: '^apps/' }),
     forbid('analytics-is-pure', { path: '^packages/analytics/' }, { path: '^packages/(db|driver|simulators)/' }),
     forbid('app-shares-only-contracts', { path: '^apps/mobile/' }, { path: '^(apps/server|packages/(?!contracts))' }),
-    forbid('base-components-know-no-app', { path: `${APP}/components/ui/` }, { path: `${APP}/(api|components/common|features)/` }),
-    forbid('shared-app-code-knows-no-feature', { path: `${APP}/(components|lib|services|theme)/` }, { path: `${APP}/features/` }),
+    forbid(
+      'base-components-know-no-app',
+      { path: `${APP}/components/ui/` },
+      { path: `${APP}/(api|components/common|features)/` },
+    ),
+    forbid(
+      'shared-app-code-knows-no-feature',
+      { path: `${APP}/(components|lib|services|theme)/` },
+      { path: `${APP}/features/` },
+    ),
   ],
   options: {
     doNotFollow: { path: ['node_modules', `${APP}/api/`] },

@@ -1,4 +1,5 @@
 import { defineConfig } from 'eslint-config-hyoban'
+import leaveLayoutToPrettier from 'eslint-config-prettier/flat'
 
 const NOT_IN_HERMES = ['supportedValuesOf', 'Segmenter', 'RelativeTimeFormat', 'PluralRules']
 
@@ -6,6 +7,7 @@ export default defineConfig(
   {
     react: true,
     tailwindcss: false,
+    stylistic: false,
     ignores: ['apps/mobile/src/api/**', 'packages/db/migrations/**', '**/*.{md,json,jsonl,yaml,yml}'],
   },
   {
@@ -14,7 +16,6 @@ export default defineConfig(
       'e18e/prefer-array-fill': 'off',
       'e18e/prefer-static-regex': 'off',
       'react-google-translate/no-conditional-text-nodes-with-siblings': 'off',
-      'style/jsx-one-expression-per-line': 'off',
       'ts/no-explicit-any': 'error',
     },
   },
@@ -28,12 +29,34 @@ export default defineConfig(
     rules: {
       // Metro inlines settings only where it sees the global `process.env`.
       'node/prefer-global/process': 'off',
-      'no-restricted-properties': ['error', ...NOT_IN_HERMES.map(property => ({ object: 'Intl', property, message: 'Hermes lacks it.' }))],
-      'no-restricted-imports': ['error', { paths: [{ name: 'lucide-react-native', message: 'Import icons by subpath: the barrel adds 2.3 MB.', allowTypeImports: true }] }],
+      'no-restricted-properties': [
+        'error',
+        ...NOT_IN_HERMES.map(property => ({ object: 'Intl', property, message: 'Hermes lacks it.' })),
+      ],
+      'no-restricted-imports': [
+        'error',
+        {
+          paths: [
+            {
+              name: 'lucide-react-native',
+              message: 'Import icons by subpath: the barrel adds 2.3 MB.',
+              allowTypeImports: true,
+            },
+          ],
+        },
+      ],
     },
   },
   {
-    files: ['scripts/**', 'bench/**', 'apps/*/scripts/**', 'bin/**', 'apps/server/src/main.ts', 'apps/server/src/commands/**'],
+    files: [
+      'scripts/**',
+      'bench/**',
+      'apps/*/scripts/**',
+      'bin/**',
+      'apps/server/src/main.ts',
+      'apps/server/src/commands/**',
+    ],
     rules: { 'no-console': 'off', 'antfu/no-top-level-await': 'off' },
   },
+  leaveLayoutToPrettier,
 )

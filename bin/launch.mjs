@@ -8,8 +8,9 @@ import process from 'node:process'
 const require = createRequire(import.meta.url)
 const node = join(require.resolve('node/package.json'), '..', require('node/package.json').bin.node)
 
-const server = spawn(node, [require.resolve('../apps/server/dist/bundle/main.js'), ...process.argv.slice(2)], { stdio: 'inherit' })
+const server = spawn(node, [require.resolve('../apps/server/dist/bundle/main.js'), ...process.argv.slice(2)], {
+  stdio: 'inherit',
+})
 
-for (const signal of ['SIGINT', 'SIGTERM'])
-  process.on(signal, () => server.kill(signal))
+for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => server.kill(signal))
 server.on('exit', code => process.exit(code ?? 1))

@@ -14,9 +14,16 @@ const heading = (page, name) => page.getByRole('heading', { name, exact: true })
 const press = (page, name) => button(page, name).click()
 
 function smallTargets(page) {
-  return page.locator(TARGETS).filter({ visible: true }).evaluateAll((targets, least) => targets
-    .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < least)
-    .map(target => target.ariaLabel ?? target.textContent), THUMB)
+  return page
+    .locator(TARGETS)
+    .filter({ visible: true })
+    .evaluateAll(
+      (targets, least) =>
+        targets
+          .filter(({ offsetWidth, offsetHeight }) => Math.min(offsetWidth, offsetHeight) < least)
+          .map(target => target.ariaLabel ?? target.textContent),
+      THUMB,
+    )
 }
 
 /** Once `sign` shows that the screen has loaded, runs every axe rule on it in both themes, and measures its targets. */
@@ -24,11 +31,22 @@ async function audit(page, screen, sign) {
   await expect(sign).toBeVisible()
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme })
-    await expect(page.locator('[role=main]').filter({ visible: true }).last()).toHaveCSS('background-color', colorScheme === 'dark' ? 'rgb(20, 20, 20)' : 'rgb(255, 255, 255)')
+    await expect(page.locator('[role=main]').filter({ visible: true }).last()).toHaveCSS(
+      'background-color',
+      colorScheme === 'dark' ? 'rgb(20, 20, 20)' : 'rgb(255, 255, 255)',
+    )
     // Legacy mode spares a second browser page for each run. It differs only for frames, and the app has none.
-    const { violations } = await new AxeBuilder({ page }).setLegacyMode().options({ resultTypes: ['violations'] }).analyze()
+    const { violations } = await new AxeBuilder({ page })
+      .setLegacyMode()
+      .options({ resultTypes: ['violations'] })
+      .analyze()
     const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')
-    expect.soft(grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)), `${screen}, ${colorScheme}`).toEqual([])
+    expect
+      .soft(
+        grave.flatMap(({ id, nodes }) => nodes.map(({ html }) => `${id}: ${html}`)),
+        `${screen}, ${colorScheme}`,
+      )
+      .toEqual([])
   }
   expect.soft(await smallTargets(page), `${screen}, targets under ${THUMB} points`).toEqual([])
 }
@@ -72,7 +90,7 @@ test('Home and Chat are accessible', async ({ page, context, signInAs }) => {
   await page.keyboard.press('Enter')
   await audit(page, 'Thread', button(page, 'Copy'))
   await auditSheet(page, 'How I got this', 'How I got this')
-  await auditSheet(page, 'Report', 'What\'s wrong with it?')
+  await auditSheet(page, 'Report', "What's wrong with it?")
   await press(page, 'Back')
   await expect(button(page, /^Delete which/i)).toBeVisible()
   await context.setOffline(true)
@@ -93,7 +111,12 @@ test('Tools, its editor, History and the paywall are accessible', async ({ page,
   await audit(page, 'Templates', button(page, /^Start from scratch/))
   await press(page, /^Repurpose a top post/)
   await audit(page, 'Tool editor', button(page, 'Try it'))
-  await auditSheet(page, /^What this tool can see/, 'Scope preview', page.getByRole('dialog').getByRole('heading', { name: 'Insights' }))
+  await auditSheet(
+    page,
+    /^What this tool can see/,
+    'Scope preview',
+    page.getByRole('dialog').getByRole('heading', { name: 'Insights' }),
+  )
   await press(page, 'Try it')
   await press(page, 'Run')
   await audit(page, 'Tool form, with an error', page.getByRole('alert').first())
@@ -125,7 +148,7 @@ test('Automations, its editor and the Inbox are accessible', async ({ page, sign
   await audit(page, 'Automations, paused', button(page, 'Reconnect'))
 })
 
-test('a sheet holds the keyboard\'s focus and gives it back, and Space flips a switch', async ({ page, signInAs }) => {
+test("a sheet holds the keyboard's focus and gives it back, and Space flips a switch", async ({ page, signInAs }) => {
   await signInAs({ account: 'newcomer' })
   await page.goto('/')
   await button(page, 'How I got this').press('Enter')

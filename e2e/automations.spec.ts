@@ -15,7 +15,7 @@ test('acceptance 5: on Free, creating a custom automation opens the paywall', as
   await expect(page.getByRole('switch', { name: 'Daily briefing' })).toBeChecked()
   await screenshot(page, 'automations-free')
   await page.getByRole('button', { name: 'New automation' }).click()
-  await expect(paywall(page)).toContainText('Free doesn\'t include custom automations.')
+  await expect(paywall(page)).toContainText("Free doesn't include custom automations.")
   await expect(page).toHaveURL(/\/automations$/)
 
   // An offer from chat meets the same paywall, and carries on after the upgrade.
@@ -39,7 +39,11 @@ test('a custom automation is made, previewed, run, paused and deleted', async ({
   await page.getByRole('button', { name: 'New automation' }).click()
   await page.getByRole('textbox', { name: 'Time' }).fill('25:00')
   await page.getByRole('button', { name: 'Save' }).click()
-  await expect(page.getByRole('alert')).toHaveText([/name can't be empty/, /Enter a time of day/, /at least 10 characters/])
+  await expect(page.getByRole('alert')).toHaveText([
+    /name can't be empty/,
+    /Enter a time of day/,
+    /at least 10 characters/,
+  ])
   await screenshot(page, 'automation-errors')
 
   await page.getByRole('radio', { name: 'Posting nudge' }).click()
@@ -74,15 +78,23 @@ test('a custom automation is made, previewed, run, paused and deleted', async ({
 test.describe('as the days go by', () => {
   test.use({ hasOwnServer: true })
 
-  test('acceptance 7: at 50 of 50 runs the briefing is skipped, the inbox explains why, and usage stays at 50', async ({ page, signInAs }) => {
+  test('acceptance 7: at 50 of 50 runs the briefing is skipped, the inbox explains why, and usage stays at 50', async ({
+    page,
+    signInAs,
+  }) => {
     const creator = await signInAs({ account: 'newcomer' })
     // On a month's last day, the next briefing would belong to a new period.
-    const daysLeft = async () => (Date.parse((await creator.api('/usage')).resetsOn) - Date.parse((await creator.api('/demo/clock')).today)) / 86_400_000
-    while (await daysLeft() < 3)
-      await nextDay(creator)
+    const daysLeft = async () =>
+      (Date.parse((await creator.api('/usage')).resetsOn) - Date.parse((await creator.api('/demo/clock')).today)) /
+      86_400_000
+    while ((await daysLeft()) < 3) await nextDay(creator)
     const [briefing] = (await creator.api('/automations')).builtIn
     const { used } = (await creator.api('/usage')).automationRuns
-    await Promise.all(Array.from({ length: 50 - used }, () => creator.api(`/automations/${briefing.id}/run`, { method: 'POST', body: { requestId: randomUUID() } })))
+    await Promise.all(
+      Array.from({ length: 50 - used }, () =>
+        creator.api(`/automations/${briefing.id}/run`, { method: 'POST', body: { requestId: randomUUID() } }),
+      ),
+    )
     await page.goto('/automations')
     await expect(runsMeter(page)).toContainText('50/50')
 
@@ -97,13 +109,19 @@ test.describe('as the days go by', () => {
     await expect(shown(page, /was skipped because you've used all 50 runs/)).toBeVisible()
   })
 
-  test('acceptance 11: with an expired token, automations pause and the reconnect banner shows', async ({ page, signInAs }) => {
+  test('acceptance 11: with an expired token, automations pause and the reconnect banner shows', async ({
+    page,
+    signInAs,
+  }) => {
     const creator = await signInAs({ plan: 'pro' })
     await nextDay(creator)
     await page.goto('/automations')
     await screenshot(page, 'automations-pro')
     for (const name of ['Daily briefing', 'Growth tracking']) {
-      await page.getByRole('button', { name: new RegExp(`^${name}.*Done`) }).first().click()
+      await page
+        .getByRole('button', { name: new RegExp(`^${name}.*Done`) })
+        .first()
+        .click()
       await expect(page.getByRole('button', { name: 'Ask about this' })).toBeVisible()
       await screenshot(page, `automation-run-${name.split(' ')[1]}`)
       await page.getByRole('button', { name: 'Back' }).click()
@@ -111,7 +129,9 @@ test.describe('as the days go by', () => {
 
     await endInstagramAccess(creator, 'expired')
     await nextDay(creator)
-    await expect(page.getByRole('alert').filter({ hasText: 'Automations are paused' }).getByRole('button', { name: 'Reconnect' })).toBeVisible()
+    await expect(
+      page.getByRole('alert').filter({ hasText: 'Automations are paused' }).getByRole('button', { name: 'Reconnect' }),
+    ).toBeVisible()
     await expect(shown(page, 'Paused until you reconnect')).toHaveCount(3)
     await expect(page.getByRole('button', { name: /^Daily briefing.*wasn't connected.*Skipped/ })).toBeVisible()
     await page.getByRole('button', { name: 'Reconnect', exact: true }).scrollIntoViewIfNeeded()

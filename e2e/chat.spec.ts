@@ -19,8 +19,7 @@ async function ask(page, text) {
 
 async function threadWith(creator, ...questions) {
   const { id } = await startThread(creator)
-  for (const question of questions)
-    await sendMessage(creator, id, question)
+  for (const question of questions) await sendMessage(creator, id, question)
   return id
 }
 
@@ -46,7 +45,11 @@ test('acceptance 3: the reply names the post with the most comments', async ({ p
   await expect(page.getByRole('dialog')).toBeHidden()
 })
 
-test('acceptance 10: offline, the input is disabled under a banner and the inbox stays readable', async ({ page, context, signInAs }) => {
+test('acceptance 10: offline, the input is disabled under a banner and the inbox stays readable', async ({
+  page,
+  context,
+  signInAs,
+}) => {
   const creator = await signInAs()
   await endInstagramAccess(creator, 'expired')
   await creator.api('/ig/refresh', { method: 'POST', ignoreResponseError: true })
@@ -56,7 +59,7 @@ test('acceptance 10: offline, the input is disabled under a banner and the inbox
 
   await context.setOffline(true)
   await openFromMenu(page, 'Chat')
-  await expect(shown(page, 'You\'re offline')).toBeVisible()
+  await expect(shown(page, "You're offline")).toBeVisible()
   await expect(composer(page)).toBeDisabled()
   await screenshot(page, 'offline')
   await openFromMenu(page, 'Inbox')
@@ -124,23 +127,34 @@ test('an over-long message is refused and stays in the composer, through a reloa
   await expect(composer(page)).toHaveValue(essay)
 })
 
-test('a message whose answer was lost is answered and charged once when it is sent again', async ({ page, signInAs }) => {
+test('a message whose answer was lost is answered and charged once when it is sent again', async ({
+  page,
+  signInAs,
+}) => {
   const creator = await signInAs()
   await page.goto('/chat/new')
   await page.route('**/messages', route => route.fetch().then(() => route.abort()), { times: 1 })
   await ask(page, MOST_COMMENTS)
-  await expect(page.getByRole('alert')).toContainText('can\'t be reached')
+  await expect(page.getByRole('alert')).toContainText("can't be reached")
   await button(page, 'Send').click()
   await expect(button(page, 'How I got this')).toHaveCount(1)
   expect((await creator.api('/usage')).aiCredits.used).toBe(1)
 })
 
-test('a model\'s reply streams, is whole after a dropped connection, and fetches no image', async ({ page, context, signInAs }) => {
+test("a model's reply streams, is whole after a dropped connection, and fetches no image", async ({
+  page,
+  context,
+  signInAs,
+}) => {
   const creator = await signInAs()
   const addresses = []
   page.on('request', request => addresses.push(request.url()))
   const opening = 'Lead with the **finished loaf**.\n\n'
-  await controlModel(creator, 'script', { when: 'poem about rye', text: `${opening}Then slow down.\n\n- Show the crumb\n- [Ask a question](${creator.serverUrl}/leak)\n\n![chart](${creator.serverUrl}/leak.png)\n\nThat is all.`, pausesAfter: `${opening}Then slow` })
+  await controlModel(creator, 'script', {
+    when: 'poem about rye',
+    text: `${opening}Then slow down.\n\n- Show the crumb\n- [Ask a question](${creator.serverUrl}/leak)\n\n![chart](${creator.serverUrl}/leak.png)\n\nThat is all.`,
+    pausesAfter: `${opening}Then slow`,
+  })
   await page.goto('/chat/new')
   await ask(page, 'Write a poem about rye')
   await expect(page.getByText('finished loaf')).toBeVisible()
@@ -163,7 +177,11 @@ test('a failed reply offers Retry, and Stop keeps what was written', async ({ pa
   const creator = await signInAs()
   await controlModel(creator, 'script', [
     { when: 'poem about oats', failure: 'unauthorized' },
-    { when: 'poem about oats', text: 'Oats at dawn.\n\nOats at dusk. Oats forever.', pausesAfter: 'Oats at dawn.\n\nOats at' },
+    {
+      when: 'poem about oats',
+      text: 'Oats at dawn.\n\nOats at dusk. Oats forever.',
+      pausesAfter: 'Oats at dawn.\n\nOats at',
+    },
   ])
   await page.goto('/chat/new')
   await ask(page, 'Write a poem about oats')
@@ -177,9 +195,15 @@ test('a failed reply offers Retry, and Stop keeps what was written', async ({ pa
   await expect(page.getByText('Oats forever')).toHaveCount(0)
 })
 
-test('a long thread pages back with few rows drawn, and the credit after the last opens the paywall', async ({ page, signInAs }) => {
+test('a long thread pages back with few rows drawn, and the credit after the last opens the paywall', async ({
+  page,
+  signInAs,
+}) => {
   const creator = await signInAs()
-  const id = await threadWith(creator, ...Array.from({ length: 200 }, (_, index) => `how many posts got over ${index + 1} likes?`))
+  const id = await threadWith(
+    creator,
+    ...Array.from({ length: 200 }, (_, index) => `how many posts got over ${index + 1} likes?`),
+  )
   await page.goto(`/chat/${id}`)
   await expect(page.getByText('how many posts got over 200 likes?')).toBeInViewport()
 

@@ -29,7 +29,10 @@ test('acceptance 2: a personal account is refused', async ({ page, signInAs }) =
   expect(await creator.api('/ig/status')).toMatchObject({ state: 'personal', account: null })
 })
 
-test('a creator who denies, or closes the page, can try again and choose among several accounts', async ({ page, signInAs }) => {
+test('a creator who denies, or closes the page, can try again and choose among several accounts', async ({
+  page,
+  signInAs,
+}) => {
   await signInAs({ account: null })
   await page.goto('/connect')
   await consent(page, 'Connect Instagram', 'Deny')
@@ -60,7 +63,7 @@ test('with pop-ups blocked, an expired connection is renewed in the same tab', a
   const creator = await signInAs({ account: 'newcomer' })
   await endInstagramAccess(creator, 'expired')
   await creator.api('/ig/refresh', { method: 'POST' })
-  await page.addInitScript(() => window.open = () => null)
+  await page.addInitScript(() => (window.open = () => null))
   await page.goto('/')
   await page.getByRole('button', { name: 'Reconnect', exact: true }).click({ trial: true })
   await screenshot(page, 'home-expired')
@@ -76,7 +79,7 @@ test('with pop-ups blocked, an expired connection is renewed in the same tab', a
   await expect(page.getByRole('button', { name: 'Reconnect' })).toBeHidden()
 })
 
-test.describe('the demo\'s clock', () => {
+test.describe("the demo's clock", () => {
   test.use({ hasOwnServer: true })
 
   test('the first press of Next day brings a briefing and an alert', async ({ page, signInAs }) => {

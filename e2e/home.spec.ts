@@ -4,7 +4,9 @@ import { generateAccount } from '@iaa/simulators/instagram'
 
 import { expect, screenshot, test } from './support/fixtures.ts'
 
-test('acceptance 1: a new user signs in and connects, and Home shows the platform\'s follower count', async ({ page }) => {
+test("acceptance 1: a new user signs in and connects, and Home shows the platform's follower count", async ({
+  page,
+}) => {
   async function openPopUp(name) {
     const opening = page.waitForEvent('popup')
     await page.getByRole('button', { name }).click()
@@ -25,7 +27,10 @@ test('acceptance 1: a new user signs in and connects, and Home shows the platfor
   await expect(page.getByText('Followers', { exact: true }).locator('..')).toContainText('48,213', { timeout: 60_000 })
 })
 
-test('Home shows the briefing, the numbers and their working, and its meters follow what is used', async ({ page, signInAs }) => {
+test('Home shows the briefing, the numbers and their working, and its meters follow what is used', async ({
+  page,
+  signInAs,
+}) => {
   await signInAs()
   await page.goto('/')
   await expect(page.getByRole('img', { name: /^From / })).toBeVisible()
@@ -62,7 +67,9 @@ test('a new account with no history says since when it is tracked', async ({ pag
 
 test('Home says that it is syncing until the first sync is in', async ({ page, signInAs }) => {
   await signInAs({ account: 'newcomer' })
-  await page.route('**/home', async route => route.fulfill({ json: { ...await (await route.fetch()).json(), overview: null } }))
+  await page.route('**/home', async route =>
+    route.fulfill({ json: { ...(await (await route.fetch()).json()), overview: null } }),
+  )
   await page.goto('/')
   await expect(page.getByText('Syncing, check back in a minute.')).toBeVisible()
   await screenshot(page, 'home-syncing')

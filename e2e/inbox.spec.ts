@@ -48,7 +48,11 @@ test('a refused permission leaves a hint in Settings', async ({ page, signInAs }
   await expect(page.getByRole('button', { name: 'Turn on notifications' })).toBeVisible()
   await screenshot(page, 'notification-prompt')
   // The refusal comes with the press. Any sooner, a refetch could see it and take the prompt away.
-  await page.evaluate(() => document.addEventListener('pointerdown', () => localStorage.setItem('push-permission', 'denied'), { capture: true }))
+  await page.evaluate(() =>
+    document.addEventListener('pointerdown', () => localStorage.setItem('push-permission', 'denied'), {
+      capture: true,
+    }),
+  )
   await page.getByRole('button', { name: 'Turn on notifications' }).click()
   await page.goto('/settings')
   await expect(page.getByText(/go to your Inbox instead/)).toBeVisible()

@@ -12,12 +12,15 @@ const shown = (page, text) => page.getByText(text).filter({ visible: true }).fir
 
 async function askInNewThreads(creator, ...questions) {
   const socket = await openSocket(creator)
-  for (const question of questions)
-    await ask(creator, socket, question)
+  for (const question of questions) await ask(creator, socket, question)
   socket.close()
 }
 
-test('acceptance 10: after a cold start with no network, Chat is disabled and Home, Inbox and History are readable', async ({ page, context, signInAs }) => {
+test('acceptance 10: after a cold start with no network, Chat is disabled and Home, Inbox and History are readable', async ({
+  page,
+  context,
+  signInAs,
+}) => {
   const creator = await signInAs()
   const [briefing] = (await creator.api('/automations')).builtIn
   await creator.api(`/automations/${briefing.id}/run`, { method: 'POST', body: {} })
@@ -43,7 +46,7 @@ test('acceptance 10: after a cold start with no network, Chat is disabled and Ho
   await context.setOffline(true)
   const app = await context.newPage()
   await app.goto('/')
-  await expect(shown(app, 'You\'re offline')).toBeVisible()
+  await expect(shown(app, "You're offline")).toBeVisible()
   await expect(shown(app, 'Engagement rate')).toBeVisible()
   await screenshot(app, 'offline-home')
 
@@ -57,7 +60,7 @@ test('acceptance 10: after a cold start with no network, Chat is disabled and Ho
   await app.goto('/chat')
   await shown(app, KEPT_QUESTION).click()
   await expect(app.getByRole('button', { name: 'Report' })).toBeVisible()
-  await expect(shown(app, 'You\'re offline')).toBeVisible()
+  await expect(shown(app, "You're offline")).toBeVisible()
   await expect(app.getByRole('textbox')).not.toBeEditable()
   await screenshot(app, 'offline-chat')
 
@@ -65,11 +68,14 @@ test('acceptance 10: after a cold start with no network, Chat is disabled and Ho
   await expect(app.getByRole('textbox')).toBeEditable()
   await app.getByRole('button', { name: 'Report' }).click()
   await screenshot(app, 'report')
-  await app.getByRole('button', { name: 'It\'s wrong or misleading' }).click()
+  await app.getByRole('button', { name: "It's wrong or misleading" }).click()
   await expect(shown(app, 'Reported.')).toBeVisible()
 })
 
-test('the stored Home draws before any reply, is never shown to another user, and goes at sign-out', async ({ page, signInAs }) => {
+test('the stored Home draws before any reply, is never shown to another user, and goes at sign-out', async ({
+  page,
+  signInAs,
+}) => {
   const { user } = await signInAs()
   await page.goto('/')
   await expect.poll(() => stored(page)).toContain('Engagement rate')

@@ -10,7 +10,7 @@ test('acceptance 6: buying Pro unlocks custom automations', async ({ page, signI
   await page.goto('/automations')
   await page.getByRole('button', { name: 'New automation' }).click()
   const paywall = page.getByRole('dialog', { name: 'Upgrade your plan' })
-  await expect(paywall).toContainText('Free doesn\'t include custom automations.')
+  await expect(paywall).toContainText("Free doesn't include custom automations.")
   await expect(paywall).toContainText('free in this demo')
   await screenshot(page, 'paywall')
   await paywall.getByRole('button', { name: 'Upgrade to Pro' }).click()
@@ -34,7 +34,9 @@ test('an action that the server refused carries on after the upgrade', async ({ 
   await page.goto(`/tools/history/${run.id}`)
   await page.getByRole('button', { name: 'Regenerate' }).click()
   await page.getByRole('button', { name: 'Upgrade to Pro' }).click()
-  await expect.poll(async () => (await creator.api('/tool-runs')).items.map(({ status }) => status)).toEqual(['done', 'done'])
+  await expect
+    .poll(async () => (await creator.api('/tool-runs')).items.map(({ status }) => status))
+    .toEqual(['done', 'done'])
   await expect(page.getByRole('dialog')).toHaveCount(0)
 })
 
@@ -44,7 +46,10 @@ test('a cancelled or failed purchase leaves the plan unchanged', async ({ page, 
   await expect(currentPlan(page, 'Free')).toBeVisible()
   await screenshot(page, 'plan')
 
-  for (const [outcome, message] of [['Get cancelled', 'The purchase was cancelled.'], ['Fail', 'The store refused the payment.']]) {
+  for (const [outcome, message] of [
+    ['Get cancelled', 'The purchase was cancelled.'],
+    ['Fail', 'The store refused the payment.'],
+  ]) {
     await page.getByRole('radio', { name: outcome }).click()
     await screenshot(page, 'plan-end')
     await page.getByRole('button', { name: 'Upgrade to Pro' }).click()
@@ -58,7 +63,7 @@ test('a purchase that never reached the server is recovered by Restore purchases
   await page.goto('/plan')
   await page.route('**/billing/receipts', route => route.abort(), { times: 1 })
   await page.getByRole('button', { name: 'Upgrade to Elite' }).click()
-  await expect(page.getByText('The server can\'t be reached')).toBeVisible()
+  await expect(page.getByText("The server can't be reached")).toBeVisible()
 
   await page.getByRole('button', { name: 'Restore purchases' }).click()
   await expect(currentPlan(page, 'Elite')).toBeVisible()

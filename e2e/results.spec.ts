@@ -2,27 +2,94 @@ import { randomUUID } from 'node:crypto'
 
 import { expect, screenshot, test } from './support/fixtures.ts'
 
-const figure = (label, value, more = {}) => ({ label, measure: 'likes', value, display: value.toLocaleString('en-US'), ...more })
+const figure = (label, value, more = {}) => ({
+  label,
+  measure: 'likes',
+  value,
+  display: value.toLocaleString('en-US'),
+  ...more,
+})
 
 const EVERY_BLOCK = [
   { type: 'text', text: 'Reels do best: <b>1,840</b> likes each.' },
-  { type: 'figures', figures: [figure('Likes', 1840, { trend: 'up', note: '+12% on last month' }), figure('Saves', 96, { trend: 'down' })] },
-  { type: 'posts', posts: [{ id: 'gone', excerpt: 'A post whose picture cannot be had', mediaType: 'reel', postedOn: 'Jan 4, 2027', permalink: 'https://www.instagram.com/p/abc/', figures: [figure('Likes', 1840)] }] },
-  { type: 'bars', title: 'Likes by format', bars: [figure('Reels', 1840, { note: '12 posts' }), figure('Photos', 610)] },
-  { type: 'line', title: 'Followers', summary: 'From 90 to 120', points: [90, 96, 95, 108, 120].map((value, day) => ({ label: `Jan ${day + 1}`, value, isEstimate: day < 2 })) },
-  { type: 'heatmap', title: 'By day and hour', summary: 'Best on Tuesday at 18:00', cells: [{ weekday: 2, hour: 18, value: 5, posts: 4 }, { weekday: 6, hour: 9, value: 2, posts: 3 }] },
+  {
+    type: 'figures',
+    figures: [
+      figure('Likes', 1840, { trend: 'up', note: '+12% on last month' }),
+      figure('Saves', 96, { trend: 'down' }),
+    ],
+  },
+  {
+    type: 'posts',
+    posts: [
+      {
+        id: 'gone',
+        excerpt: 'A post whose picture cannot be had',
+        mediaType: 'reel',
+        postedOn: 'Jan 4, 2027',
+        permalink: 'https://www.instagram.com/p/abc/',
+        figures: [figure('Likes', 1840)],
+      },
+    ],
+  },
+  {
+    type: 'bars',
+    title: 'Likes by format',
+    bars: [figure('Reels', 1840, { note: '12 posts' }), figure('Photos', 610)],
+  },
+  {
+    type: 'line',
+    title: 'Followers',
+    summary: 'From 90 to 120',
+    points: [90, 96, 95, 108, 120].map((value, day) => ({ label: `Jan ${day + 1}`, value, isEstimate: day < 2 })),
+  },
+  {
+    type: 'heatmap',
+    title: 'By day and hour',
+    summary: 'Best on Tuesday at 18:00',
+    cells: [
+      { weekday: 2, hour: 18, value: 5, posts: 4 },
+      { weekday: 6, hour: 9, value: 2, posts: 3 },
+    ],
+  },
   { type: 'heading', text: 'What to try' },
-  { type: 'list', isRanked: true, items: [{ title: 'Post on Tuesdays', detail: 'They beat every other day.' }, { title: 'Open with a question' }] },
-  { type: 'prose', markdown: '## Next\n\nSee [your reel](https://www.instagram.com/p/abc/), not [this](https://www.instagram.com/p/abc/?secret=1).\n\n1. **Film** it\n2. *Post* it\n\n| Day | Idea |\n|---|---|\n| Mon | Rest |' },
+  {
+    type: 'list',
+    isRanked: true,
+    items: [{ title: 'Post on Tuesdays', detail: 'They beat every other day.' }, { title: 'Open with a question' }],
+  },
+  {
+    type: 'prose',
+    markdown:
+      '## Next\n\nSee [your reel](https://www.instagram.com/p/abc/), not [this](https://www.instagram.com/p/abc/?secret=1).\n\n1. **Film** it\n2. *Post* it\n\n| Day | Idea |\n|---|---|\n| Mon | Rest |',
+  },
   { type: 'draft', label: 'Email', subject: 'A collaboration', text: 'Hello,\nI bake bread.' },
   { type: 'note', tone: 'caution', text: 'Two posts are left out.' },
-  { type: 'offer', label: 'Open the caption generator', opens: 'tool', toolId: 'caption-generator', values: { topic: 'rye & oats' } },
+  {
+    type: 'offer',
+    label: 'Open the caption generator',
+    opens: 'tool',
+    toolId: 'caption-generator',
+    values: { topic: 'rye & oats' },
+  },
 ]
 
-test('every kind of block is drawn, charts have words, and only a result\'s own posts are linked', async ({ page, signInAs }) => {
+test("every kind of block is drawn, charts have words, and only a result's own posts are linked", async ({
+  page,
+  signInAs,
+}) => {
   await signInAs({ account: 'newcomer' })
-  const item = { id: randomUUID(), kind: 'report', title: 'Every block', isRead: true, createdOn: 'Jan 5, 2027', body: { blocks: EVERY_BLOCK, evidence: [], answeredBy: 'model' } }
-  await page.route(`**/inbox/${item.id}`, route => route.request().isNavigationRequest() ? route.fallback() : route.fulfill({ json: item }))
+  const item = {
+    id: randomUUID(),
+    kind: 'report',
+    title: 'Every block',
+    isRead: true,
+    createdOn: 'Jan 5, 2027',
+    body: { blocks: EVERY_BLOCK, evidence: [], answeredBy: 'model' },
+  }
+  await page.route(`**/inbox/${item.id}`, route =>
+    route.request().isNavigationRequest() ? route.fallback() : route.fulfill({ json: item }),
+  )
   await page.setViewportSize({ width: 390, height: 1600 })
   await page.goto(`/inbox/${item.id}`)
 
@@ -33,7 +100,9 @@ test('every kind of block is drawn, charts have words, and only a result\'s own 
   await screenshot(page, 'blocks')
 
   await page.getByRole('button', { name: 'Copy Email' }).click()
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Subject: A collaboration\n\nHello,\nI bake bread.')
+  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
+    'Subject: A collaboration\n\nHello,\nI bake bread.',
+  )
   await page.getByRole('button', { name: 'Open the caption generator' }).click()
   await expect(page.getByRole('textbox', { name: 'Topic' })).toHaveValue('rye & oats')
 })

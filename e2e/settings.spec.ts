@@ -18,7 +18,10 @@ test('a creator changes time zone, exports their data and deletes the account', 
   await page.getByRole('button', { name: 'Save time zone' }).click()
   await expect(page.getByText('Time zone saved')).toBeVisible()
 
-  expect(JSON.parse(await download(page, 'Export my data')).user).toMatchObject({ email: creator.user.email, timeZone: 'Asia/Tokyo' })
+  expect(JSON.parse(await download(page, 'Export my data')).user).toMatchObject({
+    email: creator.user.email,
+    timeZone: 'Asia/Tokyo',
+  })
   expect(await download(page, 'Export my posts')).toMatch(/^\uFEFF"?postedAt/)
 
   await page.getByRole('button', { name: 'Delete account' }).click()

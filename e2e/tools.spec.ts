@@ -8,13 +8,13 @@ import { expect, screenshot, test } from './support/fixtures.ts'
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' })
 const field = (page, name) => page.getByRole('textbox', { name, exact: true })
 const shown = (page, text) => page.getByText(text).filter({ visible: true }).first()
-const createTool = ({ api }, name, rest = {}) => api('/tools', { method: 'POST', body: { name, instructions: 'Write three hooks.', scopes: ['posts'], ...rest } })
+const createTool = ({ api }, name, rest = {}) =>
+  api('/tools', { method: 'POST', body: { name, instructions: 'Write three hooks.', scopes: ['posts'], ...rest } })
 const creditsUsed = async ({ api }) => (await api('/usage')).aiCredits.used
 
 test('acceptance 4: with 3 custom tools on Free, New tool opens the paywall', async ({ page, signInAs }) => {
   const creator = await signInAs()
-  for (const name of ['Reel hooks', 'Sunday newsletter', 'Workshop blurb'])
-    await createTool(creator, name)
+  for (const name of ['Reel hooks', 'Sunday newsletter', 'Workshop blurb']) await createTool(creator, name)
   await page.goto('/tools')
   await expect(button(page, /^Brand outreach.* Locked Pro$/)).toBeVisible()
   await screenshot(page, 'tools')
@@ -35,7 +35,11 @@ test('acceptance 8: best posting times with 8 posts says "Not enough posts yet"'
   expect(await creditsUsed(creator)).toBe(0)
 })
 
-test('acceptance 9: a reel at 10,000 followers and 3% engagement is priced 180–270', async ({ page, context, signInAs }) => {
+test('acceptance 9: a reel at 10,000 followers and 3% engagement is priced 180–270', async ({
+  page,
+  context,
+  signInAs,
+}) => {
   const account = generateAccount({ seed: 509, posts: 12, followers: 10_000, asOf: new Date().toISOString() })
   account.posts.forEach(post => Object.assign(post, { likes: 280, comments: 20 }))
   await signInAs({ account })
@@ -46,7 +50,12 @@ test('acceptance 9: a reel at 10,000 followers and 3% engagement is priced 180�
   await button(page, 'Run').click()
 
   await expect(shown(page, /180\s?–\s?\$?270/)).toBeVisible()
-  await expect(page.getByRole('listitem')).toContainText(['10,000 followers ÷ 1,000 × 10', '× 1.5 for engagement', '× 1.5 for a reel', '$225'])
+  await expect(page.getByRole('listitem')).toContainText([
+    '10,000 followers ÷ 1,000 × 10',
+    '× 1.5 for engagement',
+    '× 1.5 for a reel',
+    '$225',
+  ])
   await screenshot(page, 'rate-result')
   await button(page, 'Copy result').click()
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toMatch(/180\s?–\s?\$?270/)
@@ -55,7 +64,10 @@ test('acceptance 9: a reel at 10,000 followers and 3% engagement is priced 180�
   await expect(page.getByRole('radio', { name: 'Reel' })).toBeChecked()
 })
 
-test('a tool is made from a template, tried, saved, run, edited and deleted, and its result stays in History', async ({ page, signInAs }) => {
+test('a tool is made from a template, tried, saved, run, edited and deleted, and its result stays in History', async ({
+  page,
+  signInAs,
+}) => {
   const creator = await signInAs()
   await page.goto('/tools')
   await button(page, 'New tool').click()
@@ -124,7 +136,7 @@ test('the editor loses nothing to a failed save, going offline or a reload', asy
   await field(page, 'Label of input 1').fill('Mood')
   await field(page, 'Choices of input 1').fill('Calm, loud')
 
-  await page.route('**/tools', route => route.request().method() === 'POST' ? route.abort() : route.fallback())
+  await page.route('**/tools', route => (route.request().method() === 'POST' ? route.abort() : route.fallback()))
   await button(page, 'Save').click()
   await expect(shown(page, 'What you typed is kept')).toBeVisible()
   await page.unroute('**/tools')
@@ -151,7 +163,11 @@ test('a slow run survives a lost answer and a closed screen, and is charged once
   await control('script', { when, text: 'Wait. Here it is.', pausesAfter: 'Wait.' })
 
   await page.goto(`/tools/${id}`)
-  await page.route('**/run', route => route.fetch({ postData: { ...route.request().postDataJSON(), waitSeconds: 0 } }).then(() => route.abort()), { times: 1 })
+  await page.route(
+    '**/run',
+    route => route.fetch({ postData: { ...route.request().postDataJSON(), waitSeconds: 0 } }).then(() => route.abort()),
+    { times: 1 },
+  )
   await button(page, 'Run').click()
   await expect(shown(page, 'No answer yet')).toBeVisible()
   await screenshot(page, 'no-answer')

@@ -7,16 +7,27 @@ import { gzipSync } from 'node:zlib'
 
 const OUTPUT = 'apps/mobile/dist/web'
 const STAMP = join(OUTPUT, '.inputs')
-const INPUTS = ['pnpm-lock.yaml', 'apps/mobile/*.{js,json,ts}', 'apps/mobile/{app,assets,public,src}/**/*.*', 'packages/contracts/src/**/*.ts']
+const INPUTS = [
+  'pnpm-lock.yaml',
+  'apps/mobile/*.{js,json,ts}',
+  'apps/mobile/{app,assets,public,src}/**/*.*',
+  'packages/contracts/src/**/*.ts',
+]
 
 const digest = createHash('sha256')
-for (const file of globSync(INPUTS, { withFileTypes: true }).filter(entry => entry.isFile()).map(entry => join(entry.parentPath, entry.name)).sort())
+for (const file of globSync(INPUTS, { withFileTypes: true })
+  .filter(entry => entry.isFile())
+  .map(entry => join(entry.parentPath, entry.name))
+  .sort())
   digest.update(file).update(readFileSync(file))
 const inputs = digest.digest('hex')
 
 if (!existsSync(STAMP) || readFileSync(STAMP, 'utf8') !== inputs) {
   console.log('Building the web app…')
-  execSync('pnpm -s -F @iaa/mobile build:web', { stdio: ['ignore', 'ignore', 'inherit'], env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' } })
+  execSync('pnpm -s -F @iaa/mobile build:web', {
+    stdio: ['ignore', 'ignore', 'inherit'],
+    env: { ...process.env, EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1' },
+  })
   for (const file of globSync(`${OUTPUT}/**/*.{js,ttf}`))
     writeFileSync(`${file}.gz`, gzipSync(readFileSync(file), { level: 9 }))
   writeFileSync(STAMP, inputs)

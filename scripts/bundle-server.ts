@@ -16,5 +16,7 @@ await build({
   format: 'esm',
   // It finds its WebAssembly files beside itself.
   external: ['@electric-sql/pglite'],
-  banner: { js: 'import { createRequire as createBundleRequire } from \'node:module\'; const require = createBundleRequire(import.meta.url);' },
+  banner: {
+    js: "import { createRequire as createBundleRequire } from 'node:module'; const require = createBundleRequire(import.meta.url);",
+  },
 })

@@ -18,7 +18,9 @@ const FOLDER = 'apps/server/test/releases'
 const EMAIL = 'creator@example.com'
 
 await using postgres = await startPostgres()
-const { url, runtime, stop } = await startServer(readSettings({ PORT: '0', DATABASE_URL: postgres.url }), { stoppedAt: new Date('2027-01-20T15:00:00Z') })
+const { url, runtime, stop } = await startServer(readSettings({ PORT: '0', DATABASE_URL: postgres.url }), {
+  stoppedAt: new Date('2027-01-20T15:00:00Z'),
+})
 const creator = await signIn(url, { email: EMAIL, timeZone: 'Europe/Lisbon' })
 const create = (path: string, body: object): Promise<{ id: string }> => creator.api(path, { method: 'POST', body })
 
@@ -27,20 +29,45 @@ await connectInstagram(creator, 'newcomer')
 const thread = await startThread(creator)
 for (const question of ['Which post got the most comments?', 'Write me a poem'])
   await sendMessage(creator, thread.id, question)
-const tool = await create('/tools', { name: 'Hooks', description: '', instructions: 'Write three hooks for my next reel.', scopes: ['posts'], inputs: [] })
-for (const toolId of [tool.id, 'profile-audit'])
-  await runTool(creator, toolId)
-await create('/automations', { name: 'Quiet spell', trigger: { type: 'daily', time: '09:30' }, instructions: 'Show my best post of the past week.', delivery: 'inapp' })
+const tool = await create('/tools', {
+  name: 'Hooks',
+  description: '',
+  instructions: 'Write three hooks for my next reel.',
+  scopes: ['posts'],
+  inputs: [],
+})
+for (const toolId of [tool.id, 'profile-audit']) await runTool(creator, toolId)
+await create('/automations', {
+  name: 'Quiet spell',
+  trigger: { type: 'daily', time: '09:30' },
+  instructions: 'Show my best post of the past week.',
+  delivery: 'inapp',
+})
 await create('/reports', { source: 'chat', reason: 'wrong', text: 'A reported reply' })
 await runtime.catchUp()
 await create('/demo/next-day', {})
 
-const paths = ['/me', '/usage', '/ig/status', '/ig/posts', '/chat/threads', `/chat/threads/${thread.id}/messages`, `/tools/${tool.id}`, '/tool-runs', '/automations', '/automations/runs', '/inbox']
+const paths = [
+  '/me',
+  '/usage',
+  '/ig/status',
+  '/ig/posts',
+  '/chat/threads',
+  `/chat/threads/${thread.id}/messages`,
+  `/tools/${tool.id}`,
+  '/tool-runs',
+  '/automations',
+  '/automations/runs',
+  '/inbox',
+]
 const replies = Object.fromEntries(await Promise.all(paths.map(async path => [path, await creator.api(path)])))
 await stop()
 
 // Lines that start with a backslash are for psql, and the embedded database cannot run them.
-const dump = execFileSync('pg_dump', ['--inserts', '--no-owner', postgres.url], { encoding: 'utf8', env: { PATH: POSTGRES_PATH } }).replace(/^\\(?:un)?restrict .*$/gm, '')
+const dump = execFileSync('pg_dump', ['--inserts', '--no-owner', postgres.url], {
+  encoding: 'utf8',
+  env: { PATH: POSTGRES_PATH },
+}).replace(/^\\(?:un)?restrict .*$/gm, '')
 // Labels are wording, which a later version is free to improve.
-const frozen = JSON.stringify({ email: EMAIL, dump, replies }, (key, value) => key === 'label' ? undefined : value)
+const frozen = JSON.stringify({ email: EMAIL, dump, replies }, (key, value) => (key === 'label' ? undefined : value))
 writeFileSync(`${FOLDER}/${manifest.version}.json.gz`, gzipSync(frozen))

@@ -4,5 +4,8 @@ import process from 'node:process'
 import { startPostgres } from '../bench/support/postgres-server.ts'
 
 await using postgres = await startPostgres()
-const { status } = spawnSync('vitest', ['run', '--project', 'api', ...process.argv.slice(2)], { stdio: 'inherit', env: { ...process.env, TEST_DATABASE_URL: postgres.url } })
+const { status } = spawnSync('vitest', ['run', '--project', 'api', ...process.argv.slice(2)], {
+  stdio: 'inherit',
+  env: { ...process.env, TEST_DATABASE_URL: postgres.url },
+})
 process.exitCode = status ?? 1

@@ -11,7 +11,10 @@ import manifest from '../package.json' with { type: 'json' }
 import { signIn } from '../packages/driver/src/creator.ts'
 
 using folder = mkdtempDisposableSync(join(tmpdir(), 'iaa-package-'))
-const PATH = process.env.PATH!.split(delimiter).filter(entry => !entry.includes('node_modules')).join(delimiter)
+const PATH = process.env
+  .PATH!.split(delimiter)
+  .filter(entry => !entry.includes('node_modules'))
+  .join(delimiter)
 const outside = { cwd: folder.path, env: { ...process.env, PATH, PORT: '0' } }
 const run = (command: string): string => execSync(command, { ...outside, encoding: 'utf8' }).trim()
 
@@ -25,11 +28,10 @@ const server = spawn(join('node_modules/.bin', manifest.name), { ...outside, std
 try {
   const [url] = /http\S+/.exec(String((await once(server.stdout, 'data'))[0]))!
   const page = await fetch(url, { headers: { accept: 'text/html' } }).then(response => response.text())
-  assert.ok((await fetch(new URL(/src="([^"]+\.js)"/.exec(page)![1]!, url))).ok, 'the web app\'s script is served')
+  assert.ok((await fetch(new URL(/src="([^"]+\.js)"/.exec(page)![1]!, url))).ok, "the web app's script is served")
   assert.equal((await signIn(url)).user.plan, 'free')
   assert.ok(existsSync(join(folder.path, '.data/database')), 'data lives outside node_modules')
-}
-finally {
+} finally {
   server.kill()
 }
 assert.deepEqual(await once(server, 'exit'), [0, null])

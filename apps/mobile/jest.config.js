@@ -1,4 +1,18 @@
-const PUBLISHED_UNCOMPILED = ['.pnpm', 'react-native', '@react-native', 'expo', '@expo', 'standard-navigation', '@gorhom', '@shopify', 'lucide-react-native', 'ofetch', 'marked', 'github-slugger', '@jsamr']
+const PUBLISHED_UNCOMPILED = [
+  '.pnpm',
+  'react-native',
+  '@react-native',
+  'expo',
+  '@expo',
+  'standard-navigation',
+  '@gorhom',
+  '@shopify',
+  'lucide-react-native',
+  'ofetch',
+  'marked',
+  'github-slugger',
+  '@jsamr',
+]
 
 module.exports = {
   testTimeout: 120_000,
@@ -11,6 +25,10 @@ module.exports = {
     setupFilesAfterEnv: ['<rootDir>/test/support/real-network.js'],
     moduleNameMapper: { '^@/(.*)$': '<rootDir>/src/$1' },
     transform: { '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }] },
-    transformIgnorePatterns: [`/node_modules/(?!(${PUBLISHED_UNCOMPILED.join('|')}))`, '/node_modules/react-native-reanimated/plugin/', '/node_modules/@react-native/babel-preset/'],
+    transformIgnorePatterns: [
+      `/node_modules/(?!(${PUBLISHED_UNCOMPILED.join('|')}))`,
+      '/node_modules/react-native-reanimated/plugin/',
+      '/node_modules/@react-native/babel-preset/',
+    ],
   })),
 }

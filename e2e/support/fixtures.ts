@@ -24,7 +24,10 @@ export const test = base.extend({
   /** `test.use({ hasOwnServer: true })` for a test that moves the clock or changes how a simulator treats everyone. */
   hasOwnServer: [false, { option: true }],
 
-  baseURL: [({ hasOwnServer, sharedServerUrl }, provide) => hasOwnServer ? provideServer(provide) : provide(sharedServerUrl), { scope: 'test', timeout: 120_000 }],
+  baseURL: [
+    ({ hasOwnServer, sharedServerUrl }, provide) => (hasOwnServer ? provideServer(provide) : provide(sharedServerUrl)),
+    { scope: 'test', timeout: 120_000 },
+  ],
 
   page: async ({ page }, provide) => {
     const crashes = []
@@ -34,15 +37,14 @@ export const test = base.extend({
   },
 
   /** Makes a new creator, connects `account` (null for none) and gives the browser that session. Open a page afterwards. */
-  signInAs: ({ baseURL, context }, provide) => provide(async ({ account = 'established', plan = 'free', ...identity } = {}) => {
-    const creator = await signIn(baseURL, identity)
-    if (plan !== 'free')
-      await buyPlan(creator, plan)
-    if (account)
-      await connectInstagram(creator, account)
-    await shareSession(context, creator)
-    return creator
-  }),
+  signInAs: ({ baseURL, context }, provide) =>
+    provide(async ({ account = 'established', plan = 'free', ...identity } = {}) => {
+      const creator = await signIn(baseURL, identity)
+      if (plan !== 'free') await buyPlan(creator, plan)
+      if (account) await connectInstagram(creator, account)
+      await shareSession(context, creator)
+      return creator
+    }),
 })
 
 export async function openFromMenu(page, destination) {
@@ -52,8 +54,7 @@ export async function openFromMenu(page, destination) {
 
 /** With SCREENSHOTS set to a folder, saves the screen there in both colour schemes. */
 export async function screenshot(page, name) {
-  if (!process.env.SCREENSHOTS)
-    return
+  if (!process.env.SCREENSHOTS) return
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme })
     await page.waitForTimeout(600)

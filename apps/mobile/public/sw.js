@@ -1,5 +1,5 @@
 // Opens the web app with no network, from the files that src/services/app-files.web.ts has stored. It never handles an API call.
-globalThis.addEventListener('fetch', (event) => {
+globalThis.addEventListener('fetch', event => {
   const { request } = event
   const stored = url => caches.match(url, { ignoreVary: true })
   if (request.mode === 'navigate' && request.method === 'GET')

@@ -6,6 +6,9 @@ import process from 'node:process'
 import { spawnDemoServer } from '../../../bench/support/demo-server.ts'
 
 const server = await spawnDemoServer()
-const jest = spawn('jest', ['--forceExit', '--maxWorkers=2', ...process.argv.slice(2)], { stdio: 'inherit', env: { ...process.env, EXPO_PUBLIC_SERVER_URL: server.url } })
+const jest = spawn('jest', ['--forceExit', '--maxWorkers=2', ...process.argv.slice(2)], {
+  stdio: 'inherit',
+  env: { ...process.env, EXPO_PUBLIC_SERVER_URL: server.url },
+})
 const [code] = await once(jest, 'exit').finally(server.remove)
 process.exitCode = code ?? 1

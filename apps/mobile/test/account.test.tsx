@@ -14,7 +14,7 @@ it('carries on after an upgrade, but not after a cancelled or failed one', async
   const creator = await signInAs({ account: null })
   const carryOn = jest.fn()
   openApp('/plan')
-  const buyFromPaywall = async (outcome) => {
+  const buyFromPaywall = async outcome => {
     await press(outcome, 'radio')
     act(() => openPaywall({ kind: 'tier', feature: 'The weekly review', plan: 'elite' }, carryOn))
     await screen.findByText('The weekly review comes with Elite.')
@@ -38,7 +38,7 @@ it('shows Elite its fair-use number and no upgrade', async () => {
   await signInAs({ account: null, plan: 'elite' })
   openApp('/plan')
   act(() => openPaywall(TOOL_LIMIT))
-  await screen.findByText('You\'ve reached Elite\'s fair-use limit of 100 custom tools. Delete one to make room.')
+  await screen.findByText("You've reached Elite's fair-use limit of 100 custom tools. Delete one to make room.")
   expect(screen.queryByRole('button', { name: /Upgrade/ })).toBeNull()
 })
 
@@ -58,7 +58,9 @@ it('shares an export, then deletes the account and what the device holds of it',
   const { files } = jest.requireMock('expo-file-system')
   openApp('/settings')
   await press(/Export my data/)
-  await waitFor(() => expect(shareAsync).toHaveBeenCalledWith('cache/shared/my-data.json', { mimeType: 'application/json' }))
+  await waitFor(() =>
+    expect(shareAsync).toHaveBeenCalledWith('cache/shared/my-data.json', { mimeType: 'application/json' }),
+  )
   expect(JSON.parse(new TextDecoder().decode(files.get('cache/shared/my-data.json'))).user.id).toBe(creator.user.id)
   await waitFor(async () => expect(await AsyncStorage.getItem('offline-cache')).toContain(creator.user.email))
 

@@ -1,6 +1,6 @@
 import { fireEvent, openApp, press, screen, setOnline, signInAs, typeInto, waitFor } from './support/app'
 
-it('saves a weekly automation with the system\'s time picker, and switches it off', async () => {
+it("saves a weekly automation with the system's time picker, and switches it off", async () => {
   const { api } = await signInAs({ plan: 'pro', account: 'newcomer' })
   const saved = async () => (await api('/automations')).custom
   openApp('/automations')
@@ -17,7 +17,11 @@ it('saves a weekly automation with the system\'s time picker, and switches it of
   setOnline(true)
   await press('Save')
   fireEvent(await screen.findByLabelText('Monday best'), 'valueChange', false)
-  await waitFor(async () => expect(await saved()).toMatchObject([{ name: 'Monday best', trigger: { type: 'weekly', weekday: 1, time: '18:30' }, state: 'off' }]))
+  await waitFor(async () =>
+    expect(await saved()).toMatchObject([
+      { name: 'Monday best', trigger: { type: 'weekly', weekday: 1, time: '18:30' }, state: 'off' },
+    ]),
+  )
   expect(await screen.findByText('Paused')).toBeTruthy()
 })
 

@@ -12,7 +12,7 @@ import { act, openApp, press, screen, setOnline, signInAs, typeInto, waitFor } f
 
 const MOST_COMMENTS = 'which post got the most comments?'
 
-it('goes from Home\'s composer to an answer that shows its work, and deletes the chat', async () => {
+it("goes from Home's composer to an answer that shows its work, and deletes the chat", async () => {
   const creator = await signInAs()
   openApp('/')
   await screen.findByText('Engagement rate')
@@ -36,14 +36,22 @@ it('shows deltas in order, each once, and redraws no other message', async () =>
   const { id: threadId } = await startThread(creator)
   const when = randomUUID()
   await sendMessage(creator, threadId, MOST_COMMENTS)
-  await creator.api('/simulators/model/control/script', { method: 'POST', body: { when, text: 'Roses are red.', pausesAfter: 'Roses are' } })
+  await creator.api('/simulators/model/control/script', {
+    method: 'POST',
+    body: { when, text: 'Roses are red.', pausesAfter: 'Roses are' },
+  })
   const { reply } = await sendMessage(creator, threadId, `Write a poem about ${when}`)
   openApp(`/chat/${threadId}`)
   await screen.findByRole('button', { name: 'Stop' })
   await screen.findByText('Roses are')
   const { nextDelta } = await creator.api(`/chat/messages/${reply.id}`)
 
-  const receive = (step, text) => act(() => socket.listeners('delta').forEach(listener => listener({ threadId, messageId: reply.id, index: nextDelta + step, text })))
+  const receive = (step, text) =>
+    act(() =>
+      socket
+        .listeners('delta')
+        .forEach(listener => listener({ threadId, messageId: reply.id, index: nextDelta + step, text })),
+    )
   const earlierReply = () => screen.UNSAFE_getByType(ResultView).props
   const before = earlierReply()
   receive(0, ' one')
@@ -80,7 +88,7 @@ it('keeps the draft and disables the input while offline', async () => {
   await typeInto('Message', 'half a thought')
   setOnline(false)
 
-  expect(screen.getByText('You\'re offline')).toBeOnTheScreen()
+  expect(screen.getByText("You're offline")).toBeOnTheScreen()
   expect(screen.getByLabelText('Message')).toBeDisabled()
   expect(screen.getByLabelText('Message')).toHaveDisplayValue('half a thought')
 })

@@ -6,14 +6,18 @@ import { SyncProgress } from '@/features/connect/SyncProgress'
 
 import { fireEvent, openApp, press, screen, signInAs, waitFor } from './support/app'
 
-const redirectFrom = async (url, options) => (await fetch(url, { ...options, redirect: 'manual' })).headers.get('location')
+const redirectFrom = async (url, options) =>
+  (await fetch(url, { ...options, redirect: 'manual' })).headers.get('location')
 
 /** Plays the creator on Instagram's page, whose answer reaches the app through our server. */
 function answerConsentWith(fields) {
-  openAuthSessionAsync.mockImplementationOnce(async url => ({ type: 'success', url: await redirectFrom(await redirectFrom(url, { method: 'POST', body: new URLSearchParams(fields) })) }))
+  openAuthSessionAsync.mockImplementationOnce(async url => ({
+    type: 'success',
+    url: await redirectFrom(await redirectFrom(url, { method: 'POST', body: new URLSearchParams(fields) })),
+  }))
 }
 
-it('connects through the app\'s own scheme after a denial, and goes to Home', async () => {
+it("connects through the app's own scheme after a denial, and goes to Home", async () => {
   await signInAs({ account: null })
   openApp('/connect')
   answerConsentWith({ deny: '1' })
@@ -44,6 +48,12 @@ it('disconnects from Settings after asking, and says when the data will go', asy
 })
 
 it('shows only the progress that the server reports', () => {
-  render(<SyncProgress account={{ username: 'a', followers: 1200, postCount: 0, firstSyncStage: 'posts', problem: null }} />)
-  expect(screen.getAllByText(/followers|Reading|Waiting|Done/).map(line => line.props.children)).toEqual(['@a, 1,200 followers', 'Reading…', 'Waiting'])
+  render(
+    <SyncProgress account={{ username: 'a', followers: 1200, postCount: 0, firstSyncStage: 'posts', problem: null }} />,
+  )
+  expect(screen.getAllByText(/followers|Reading|Waiting|Done/).map(line => line.props.children)).toEqual([
+    '@a, 1,200 followers',
+    'Reading…',
+    'Waiting',
+  ])
 })

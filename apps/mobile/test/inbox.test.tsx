@@ -49,7 +49,7 @@ it('opens the item whose notification started the app', async () => {
   await waitFor(() => expect(app.getPathname()).toBe(`/inbox/${item.id}`))
 })
 
-it('gives the reason on Home before the system asks, then sends the device\'s token', async () => {
+it("gives the reason on Home before the system asks, then sends the device's token", async () => {
   await signInAs()
   const requests = jest.spyOn(globalThis, 'fetch')
   jest.mocked(Notifications.requestPermissionsAsync).mockImplementationOnce(async () => {
@@ -60,7 +60,11 @@ it('gives the reason on Home before the system asks, then sends the device\'s to
   await screen.findByText('Hear when something changes')
   expect(Notifications.requestPermissionsAsync).not.toHaveBeenCalled()
   await press('Turn on notifications')
-  await waitFor(() => expect(requests.mock.calls.map(([, init]) => init?.body)).toContain(JSON.stringify({ token: 'device-token', platform: Platform.OS })))
+  await waitFor(() =>
+    expect(requests.mock.calls.map(([, init]) => init?.body)).toContain(
+      JSON.stringify({ token: 'device-token', platform: Platform.OS }),
+    ),
+  )
   expect(screen.queryByText('Hear when something changes')).toBeNull()
 })
 

@@ -6,9 +6,17 @@ import * as Haptics from 'expo-haptics'
 
 import { openApp, press, screen, setOnline, signInAs, typeInto, waitFor } from './support/app'
 
-jest.mock('expo-haptics', () => ({ ...jest.requireActual('expo-haptics'), selectionAsync: jest.fn(), notificationAsync: jest.fn() }))
+jest.mock('expo-haptics', () => ({
+  ...jest.requireActual('expo-haptics'),
+  selectionAsync: jest.fn(),
+  notificationAsync: jest.fn(),
+}))
 
-const createTool = ({ api }, tool) => api('/tools', { method: 'POST', body: { name: 'Hooks', instructions: 'Write three hooks.', scopes: ['posts'], ...tool } })
+const createTool = ({ api }, tool) =>
+  api('/tools', {
+    method: 'POST',
+    body: { name: 'Hooks', instructions: 'Write three hooks.', scopes: ['posts'], ...tool },
+  })
 const creditsUsed = async ({ api }) => (await api('/usage')).aiCredits.used
 
 it('fills a form from a link, then copies, saves and regenerates its result', async () => {
@@ -24,14 +32,26 @@ it('fills a form from a link, then copies, saves and regenerates its result', as
   await press('Regenerate')
   await screen.findByRole('button', { name: 'Save' })
   const inputs = { deliverable: 'story', currency: 'EUR' }
-  expect((await creator.api('/tool-runs')).items).toMatchObject([{ inputs, isSaved: false }, { inputs, isSaved: true }])
+  expect((await creator.api('/tool-runs')).items).toMatchObject([
+    { inputs, isSaved: false },
+    { inputs, isSaved: true },
+  ])
 })
 
 it('shows a bad input beside its field, and retries a failed run for one credit', async () => {
   const creator = await signInAs()
   const when = randomUUID()
-  const { id } = await createTool(creator, { instructions: `Plan ${when} for {Budget}.`, inputs: [{ label: 'Budget', type: 'number' }] })
-  await creator.api('/simulators/model/control/script', { method: 'POST', body: [{ when, failure: 'unauthorized' }, { when, text: 'A plan.' }] })
+  const { id } = await createTool(creator, {
+    instructions: `Plan ${when} for {Budget}.`,
+    inputs: [{ label: 'Budget', type: 'number' }],
+  })
+  await creator.api('/simulators/model/control/script', {
+    method: 'POST',
+    body: [
+      { when, failure: 'unauthorized' },
+      { when, text: 'A plan.' },
+    ],
+  })
   openApp(`/tools/${id}`)
   await typeInto('Budget', 'lots')
   await press('Run')
@@ -48,12 +68,17 @@ it('shows a bad input beside its field, and retries a failed run for one credit'
 
 it('duplicates a tool, whose inputs can be renamed and reordered, and refuses a name that is taken', async () => {
   const creator = await signInAs()
-  const { id } = await createTool(creator, { instructions: 'Hooks about {Topic}, please.', inputs: [{ label: 'Topic', type: 'text' }, { label: 'Count', type: 'number' }] })
+  const { id } = await createTool(creator, {
+    instructions: 'Hooks about {Topic}, please.',
+    inputs: [
+      { label: 'Topic', type: 'text' },
+      { label: 'Count', type: 'number' },
+    ],
+  })
   openApp(`/tools/${id}/edit`)
   await press('Duplicate')
   await screen.findByDisplayValue('Hooks 2')
-  for (const label of ['', 'S', 'Subject'])
-    await typeInto('Label of input 1', label)
+  for (const label of ['', 'S', 'Subject']) await typeInto('Label of input 1', label)
   await press('Move input 2 up')
   await press('Insert {Count} in the instructions')
 
@@ -64,7 +89,11 @@ it('duplicates a tool, whose inputs can be renamed and reordered, and refuses a 
   await press('Save')
   await screen.findByRole('button', { name: 'Run' })
   const copy = (await creator.api('/tools')).items.at(-1)
-  expect(await creator.api(`/tools/${copy.id}`)).toMatchObject({ name: 'More hooks', inputs: [{ label: 'Count' }, { label: 'Subject' }], custom: { instructions: 'Hooks about {Subject}, please. {Count}' } })
+  expect(await creator.api(`/tools/${copy.id}`)).toMatchObject({
+    name: 'More hooks',
+    inputs: [{ label: 'Count' }, { label: 'Subject' }],
+    custom: { instructions: 'Hooks about {Subject}, please. {Count}' },
+  })
 })
 
 it('brings back what was typed after the editor is left, until it is discarded', async () => {

@@ -10,14 +10,19 @@ import { readCases, readJson, typedPath } from './eval/files.ts'
 import { runCase } from './eval/run-case.ts'
 import { openSession } from './eval/session.ts'
 
-await runCommand('npm run eval -- --account ACCOUNT.json --cases CASES.jsonl --out RESULTS.jsonl', ['account', 'cases', 'out'], async (options) => {
-  const [account, cases] = await Promise.all([readJson(options.account, accountFileSchema), readCases(options.cases)])
-  const path = typedPath(options.out)
-  await using out = await mkdir(dirname(path), { recursive: true }).then(() => open(path, 'w')).catch((error: NodeJS.ErrnoException) => {
-    throw new SetupProblem(`Could not write ${options.out} (${error.code}).`)
-  })
-  await using session = await openSession(account, process.env)
-  session.server.simulators!.model.configure({ firstTokenMs: 0, tokensPerSecond: 100_000 })
-  for (const item of cases)
-    await out.write(`${JSON.stringify(await runCase(session, item))}\n`)
-})
+await runCommand(
+  'npm run eval -- --account ACCOUNT.json --cases CASES.jsonl --out RESULTS.jsonl',
+  ['account', 'cases', 'out'],
+  async options => {
+    const [account, cases] = await Promise.all([readJson(options.account, accountFileSchema), readCases(options.cases)])
+    const path = typedPath(options.out)
+    await using out = await mkdir(dirname(path), { recursive: true })
+      .then(() => open(path, 'w'))
+      .catch((error: NodeJS.ErrnoException) => {
+        throw new SetupProblem(`Could not write ${options.out} (${error.code}).`)
+      })
+    await using session = await openSession(account, process.env)
+    session.server.simulators!.model.configure({ firstTokenMs: 0, tokensPerSecond: 100_000 })
+    for (const item of cases) await out.write(`${JSON.stringify(await runCase(session, item))}\n`)
+  },
+)

@@ -45,16 +45,19 @@ export function composeApi(runtime: Runtime): AnyElysia {
   const description = once(() => describeApi(api))
 
   api.get('/openapi.json', () => description(), { detail: { hide: true } })
-  api.get('/health', async () => {
-    await runtime.db.execute(sql`select 1`).catch(() => {
-      throw new Refusal(503, 'not_ready', 'The database is not answering.')
-    })
-    return { status: 'ready' }
-  }, { detail: { hide: true } })
+  api.get(
+    '/health',
+    async () => {
+      await runtime.db.execute(sql`select 1`).catch(() => {
+        throw new Refusal(503, 'not_ready', 'The database is not answering.')
+      })
+      return { status: 'ready' }
+    },
+    { detail: { hide: true } },
+  )
 
   for (const { routes } of runtime.settings.ROLE === 'worker' ? [] : CAPABILITIES) {
-    if (routes)
-      api.use(routes(runtime))
+    if (routes) api.use(routes(runtime))
   }
   return api
 }

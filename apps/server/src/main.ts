@@ -21,18 +21,28 @@ async function serve(): Promise<void> {
   const { runtime, stop } = await startServer(readSettings(process.env))
   let stopping: Promise<void> | undefined
   // A signal can arrive twice, from the terminal and from npm, and must not cut the shutdown short.
-  for (const signal of ['SIGINT', 'SIGTERM'])
-    process.on(signal, () => stopping ??= stop().then(() => process.exit()))
+  for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop().then(() => process.exit())))
   console.log(`Instagram AI Assistant (${runtime.settings.APP_MODE}) is ready at ${runtime.services.publicUrl}`)
 }
 
 async function operate(command: OperatorCommand, values: string[]): Promise<void> {
   // It takes no jobs and none of the running server's ports.
-  const { runtime, stop } = await startServer({ ...readSettings(process.env), ROLE: 'api', HOST: '127.0.0.1', PORT: 0, METRICS_PORT: undefined })
+  const { runtime, stop } = await startServer({
+    ...readSettings(process.env),
+    ROLE: 'api',
+    HOST: '127.0.0.1',
+    PORT: 0,
+    METRICS_PORT: undefined,
+  })
   console.log(await command.run(runtime, ...values).finally(stop))
 }
 
-program.name(manifest.name).description(manifest.description).version(manifest.version).addHelpText('after', SETTINGS_HELP).action(serve)
+program
+  .name(manifest.name)
+  .description(manifest.description)
+  .version(manifest.version)
+  .addHelpText('after', SETTINGS_HELP)
+  .action(serve)
 for (const command of OPERATOR_COMMANDS) {
   const subcommand = program.command(command.usage).description(command.description)
   subcommand.action(() => operate(command, subcommand.args))

@@ -54,7 +54,9 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
   const transactions = new Transactions(connection.db)
 
   const host = Promise.withResolvers<Hono>()
-  const httpServer = createServer(getRequestListener(async (request, node) => (await host.promise).fetch(request, node)))
+  const httpServer = createServer(
+    getRequestListener(async (request, node) => (await host.promise).fetch(request, node)),
+  )
   const url = await listen(httpServer, settings.HOST, settings.PORT)
   const realtime = new Realtime(connection.pool, transactions, log)
   const jobs = new Jobs(connection, transactions, log)
@@ -76,9 +78,14 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
     afterCommit: effect => transactions.afterCommit(effect),
     catchUp,
   }
-  const sweeper = new Sweeper(CAPABILITIES.flatMap(capability => capability.sweeps?.(runtime) ?? []), log)
+  const sweeper = new Sweeper(
+    CAPABILITIES.flatMap(capability => capability.sweeps?.(runtime) ?? []),
+    log,
+  )
 
-  realtime.accept(httpServer, token => findSession(runtime, token).then(session => session && { userId: session.user.id, sessionId: session.id }))
+  realtime.accept(httpServer, token =>
+    findSession(runtime, token).then(session => session && { userId: session.user.id, sessionId: session.id }),
+  )
   opening.defer(() => realtime.close())
   await jobs.open()
   opening.defer(() => jobs.close())
@@ -95,15 +102,21 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
     await background.drain()
   }
 
-  const simulators = settings.APP_MODE === 'demo' && !settings.SIMULATORS_URL
-    ? (await import('@iaa/simulators')).createSimulators({ publicUrl: `${services.publicUrl}/simulators`, now: () => clock.now(), startedAt: installation.createdAt })
-    : undefined
-  host.resolve(createHost({ api: request => gate.pass(request), appOrigins: services.appOrigins, simulators: simulators?.routes }))
+  const simulators =
+    settings.APP_MODE === 'demo' && !settings.SIMULATORS_URL
+      ? (await import('@iaa/simulators')).createSimulators({
+          publicUrl: `${services.publicUrl}/simulators`,
+          now: () => clock.now(),
+          startedAt: installation.createdAt,
+        })
+      : undefined
+  host.resolve(
+    createHost({ api: request => gate.pass(request), appOrigins: services.appOrigins, simulators: simulators?.routes }),
+  )
 
   if (settings.ROLE !== 'api') {
     jobs.startConsuming(CAPABILITIES.flatMap(capability => capability.consumers?.(runtime) ?? []))
-    if (!stoppedAt)
-      sweeper.start()
+    if (!stoppedAt) sweeper.start()
   }
 
   const opened = opening.move()

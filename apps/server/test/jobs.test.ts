@@ -10,7 +10,9 @@ runtime.jobs.startConsuming([consume(queue, 2, work)])
 const send = (...userIds) => runtime.jobs.send(queue, ...userIds.map(userId => ({ data: { userId } })))
 
 it('runs a job only if its transaction commits', async () => {
-  await expect(runtime.transaction(() => send('undone').then(() => Promise.reject(new Error('undo'))))).rejects.toThrow('undo')
+  await expect(runtime.transaction(() => send('undone').then(() => Promise.reject(new Error('undo'))))).rejects.toThrow(
+    'undo',
+  )
   await runtime.transaction(() => send('committed'))
   await runtime.jobs.drain()
   expect(work.mock.calls.map(([data]) => data.userId)).toEqual(['committed'])

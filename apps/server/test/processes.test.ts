@@ -16,7 +16,11 @@ import { POSTGRES_URL } from './support/database.ts'
 const POEM = 'Flour on the table, light on the wall.'
 
 const eventually = check => vi.waitFor(check, { timeout: 120_000, interval: 100 })
-const through = (server, creator) => ({ ...creator, serverUrl: server.url, api: creator.api.create({ baseURL: server.url }) })
+const through = (server, creator) => ({
+  ...creator,
+  serverUrl: server.url,
+  api: creator.api.create({ baseURL: server.url }),
+})
 const creditsUsed = async ({ api }) => (await api('/usage')).aiCredits.used
 
 async function launch({ onTestFinished }, roles, postgresUrl = POSTGRES_URL) {
@@ -36,9 +40,13 @@ async function beginReply({ model }, creator) {
 }
 
 describe.runIf(POSTGRES_URL).concurrent('several processes', { timeout: 240_000 }, () => {
-  it('reach a socket that another holds, and drop no reply in a rolling restart', async (context) => {
+  it('reach a socket that another holds, and drop no reply in a rolling restart', async context => {
     const { expect } = context
-    const { servers: [leaving, staying], simulators, creator } = await launch(context, ['api', 'api', 'worker'])
+    const {
+      servers: [leaving, staying],
+      simulators,
+      creator,
+    } = await launch(context, ['api', 'api', 'worker'])
     await connectInstagram(creator, 'newcomer')
     const elsewhere = through(staying, creator)
     const socket = await openSocket(elsewhere)
@@ -47,7 +55,9 @@ describe.runIf(POSTGRES_URL).concurrent('several processes', { timeout: 240_000 
     socket.on('changed', event => topics.push(...event.topics))
 
     expect(await ask(creator, socket, 'Write a poem')).toMatchObject({ status: 'done' })
-    const { builtIn: [briefing] } = await creator.api('/automations')
+    const {
+      builtIn: [briefing],
+    } = await creator.api('/automations')
     await creator.api(`/automations/${briefing.id}/run`, { method: 'POST', body: {} })
     await eventually(() => expect(topics).toContain('inbox'))
 
@@ -60,9 +70,13 @@ describe.runIf(POSTGRES_URL).concurrent('several processes', { timeout: 240_000 
     expect(await creditsUsed(elsewhere)).toBe(2)
   })
 
-  it('fail a reply whose process was killed, uncharged, and let it be retried', async (context) => {
+  it('fail a reply whose process was killed, uncharged, and let it be retried', async context => {
     const { expect } = context
-    const { servers: [doomed, survivor], simulators, creator } = await launch(context, ['api', 'all'])
+    const {
+      servers: [doomed, survivor],
+      simulators,
+      creator,
+    } = await launch(context, ['api', 'all'])
     await connectInstagram(creator, 'newcomer')
     const reply = await beginReply(simulators, creator)
     await doomed.kill()
@@ -75,24 +89,35 @@ describe.runIf(POSTGRES_URL).concurrent('several processes', { timeout: 240_000 
     expect(await creditsUsed(elsewhere)).toBe(1)
   })
 
-  it('finish a sync whose worker was killed', async (context) => {
+  it('finish a sync whose worker was killed', async context => {
     const { expect } = context
-    const { servers: [, doomed], simulators, creator, start } = await launch(context, ['api', 'worker'])
+    const {
+      servers: [, doomed],
+      simulators,
+      creator,
+      start,
+    } = await launch(context, ['api', 'worker'])
     const account = generateAccount({ seed: 1, posts: 400, asOf: new Date().toISOString() })
     const callback = await giveConsent(creator, [account])
     const killed = Promise.withResolvers()
     simulators.instagram.setFaults(account.profile.id, {
-      intercept: url => url.searchParams.has('after') ? void killed.resolve(doomed.kill()) : undefined,
+      intercept: url => (url.searchParams.has('after') ? void killed.resolve(doomed.kill()) : undefined),
     })
     await returnFromConsent(creator, callback)
     await killed.promise
     expect((await creator.api('/ig/status')).account).toMatchObject({ hasWholeHistory: false })
 
     await start('worker')
-    await eventually(async () => expect((await creator.api('/ig/status')).account).toMatchObject({ status: 'active', hasWholeHistory: true, postCount: 400 }))
+    await eventually(async () =>
+      expect((await creator.api('/ig/status')).account).toMatchObject({
+        status: 'active',
+        hasWholeHistory: true,
+        postCount: 400,
+      }),
+    )
   })
 
-  it('lose nothing acknowledged and charge nothing twice when PostgreSQL crashes under load', async (context) => {
+  it('lose nothing acknowledged and charge nothing twice when PostgreSQL crashes under load', async context => {
     const { expect } = context
     const postgres = await startPostgres()
     context.onTestFinished(() => postgres[Symbol.asyncDispose](), 60_000)
@@ -106,10 +131,12 @@ describe.runIf(POSTGRES_URL).concurrent('several processes', { timeout: 240_000 
     async function keepAsking(text) {
       for (let count = 0; count < 25; count++) {
         const requestId = randomUUID()
-        const { reply } = await eventually(() => sendMessage(creator, thread.id, text, requestId).catch((error) => {
-          refusals++
-          throw error
-        }))
+        const { reply } = await eventually(() =>
+          sendMessage(creator, thread.id, text, requestId).catch(error => {
+            refusals++
+            throw error
+          }),
+        )
         acknowledged.push(reply.id)
         await sleep(50)
       }
@@ -131,14 +158,22 @@ describe.runIf(POSTGRES_URL).concurrent('several processes', { timeout: 240_000 
     socket.close()
   })
 
-  it('rejoin a tool run that another is working on, and retry it for one credit when that one is killed', async (context) => {
+  it('rejoin a tool run that another is working on, and retry it for one credit when that one is killed', async context => {
     const { expect } = context
-    const { servers: [doomed, staying], simulators: { model }, creator } = await launch(context, ['api', 'all'])
+    const {
+      servers: [doomed, staying],
+      simulators: { model },
+      creator,
+    } = await launch(context, ['api', 'all'])
     await connectInstagram(creator, 'newcomer')
     const elsewhere = through(staying, creator)
-    const tool = await creator.api('/tools', { method: 'POST', body: { name: 'Poet', instructions: 'Write a short poem.', scopes: [] } })
+    const tool = await creator.api('/tools', {
+      method: 'POST',
+      body: { name: 'Poet', instructions: 'Write a short poem.', scopes: [] },
+    })
     const requestId = randomUUID()
-    const send = ({ api }, waitSeconds) => api(`/tools/${tool.id}/run`, { method: 'POST', body: { requestId, waitSeconds } })
+    const send = ({ api }, waitSeconds) =>
+      api(`/tools/${tool.id}/run`, { method: 'POST', body: { requestId, waitSeconds } })
     model.script({ text: POEM, pausesAfter: 'Flour on the table, ' })
     const { id } = await send(creator, 0)
     await eventually(() => expect(model.requests).toHaveLength(1))

@@ -30,9 +30,25 @@ async function start(settings) {
 }
 
 it('lists every missing or bad setting at once', async () => {
-  const { message } = await start({ APP_MODE: ' Live ', PORT: 'eighty', AI_BASE_URL: 'http://127.0.0.1:1' }).catch(error => error)
-  expect(message.match(/^ {2}\w+/gm).map(name => name.trim()).sort())
-    .toEqual(['AI_MODEL', 'DATABASE_URL', 'GOOGLE_WEB_CLIENT_ID', 'META_APP_ID', 'META_APP_SECRET', 'META_CONFIG_ID', 'PORT', 'PUBLIC_URL', 'TOKEN_KEYS'])
+  const { message } = await start({ APP_MODE: ' Live ', PORT: 'eighty', AI_BASE_URL: 'http://127.0.0.1:1' }).catch(
+    error => error,
+  )
+  expect(
+    message
+      .match(/^ {2}\w+/gm)
+      .map(name => name.trim())
+      .sort(),
+  ).toEqual([
+    'AI_MODEL',
+    'DATABASE_URL',
+    'GOOGLE_WEB_CLIENT_ID',
+    'META_APP_ID',
+    'META_APP_SECRET',
+    'META_CONFIG_ID',
+    'PORT',
+    'PUBLIC_URL',
+    'TOKEN_KEYS',
+  ])
 })
 
 it('shuts down cleanly and keeps its data', async () => {
@@ -44,25 +60,36 @@ it('shuts down cleanly and keeps its data', async () => {
   expect(await ofetch(`${second.url}/me`, { headers: { authorization: `Bearer ${token}` } })).toEqual(user)
 }, 60_000)
 
-it.skipIf(POSTGRES_URL)('refuses a second process on the embedded database', async () => {
-  const settings = await freshSettings()
-  await start(settings)
-  await expect(start(settings)).rejects.toThrow('Another server is using')
-}, 60_000)
+it.skipIf(POSTGRES_URL)(
+  'refuses a second process on the embedded database',
+  async () => {
+    const settings = await freshSettings()
+    await start(settings)
+    await expect(start(settings)).rejects.toThrow('Another server is using')
+  },
+  60_000,
+)
 
-it.runIf(POSTGRES_URL)('migrates once when several processes start together, and keeps the database to its mode', async () => {
-  const settings = await freshSettings()
-  const servers = await Promise.all(['api', 'api', 'worker'].map(ROLE => start({ ...settings, ROLE })))
-  for (const { url } of servers)
-    expect(await ofetch(`${url}/health`)).toEqual({ status: 'ready' })
-  await expect(start({ ...settings, ...LIVE })).rejects.toThrow('made in demo mode')
-}, 60_000)
+it.runIf(POSTGRES_URL)(
+  'migrates once when several processes start together, and keeps the database to its mode',
+  async () => {
+    const settings = await freshSettings()
+    const servers = await Promise.all(['api', 'api', 'worker'].map(ROLE => start({ ...settings, ROLE })))
+    for (const { url } of servers) expect(await ofetch(`${url}/health`)).toEqual({ status: 'ready' })
+    await expect(start({ ...settings, ...LIVE })).rejects.toThrow('made in demo mode')
+  },
+  60_000,
+)
 
-it.runIf(POSTGRES_URL)('has no simulators or demo routes in live mode', async () => {
-  const PORT = String(await getPort())
-  await start({ ...await freshSettings(), ...LIVE, PORT })
-  const api = ofetch.create({ baseURL: `http://127.0.0.1:${PORT}` })
-  expect(await api('/server-info')).toMatchObject({ mode: 'live', model: 'none' })
-  expect(await refusalOf(api('/simulators/google/keys'))).toMatchObject({ status: 404 })
-  expect(Object.keys((await api('/openapi.json')).paths).filter(path => path.includes('demo'))).toEqual([])
-}, 60_000)
+it.runIf(POSTGRES_URL)(
+  'has no simulators or demo routes in live mode',
+  async () => {
+    const PORT = String(await getPort())
+    await start({ ...(await freshSettings()), ...LIVE, PORT })
+    const api = ofetch.create({ baseURL: `http://127.0.0.1:${PORT}` })
+    expect(await api('/server-info')).toMatchObject({ mode: 'live', model: 'none' })
+    expect(await refusalOf(api('/simulators/google/keys'))).toMatchObject({ status: 404 })
+    expect(Object.keys((await api('/openapi.json')).paths).filter(path => path.includes('demo'))).toEqual([])
+  },
+  60_000,
+)

@@ -10,7 +10,9 @@ const { runtime } = server
 
 it('holds the limit under simultaneous charges, and counts a key once', async () => {
   const { api, user } = await server.signIn()
-  const entries = await Promise.all(Array.from({ length: 70 }, (_, index) => chargeRun(runtime, user.id, `run-${index}`)))
+  const entries = await Promise.all(
+    Array.from({ length: 70 }, (_, index) => chargeRun(runtime, user.id, `run-${index}`)),
+  )
   const entered = entries.findIndex(entry => entry.outcome === 'entered')
   expect(entries.filter(entry => entry.outcome === 'entered')).toHaveLength(50)
   expect(await chargeRun(runtime, user.id, `run-${entered}`)).toMatchObject({ outcome: 'repeat' })
@@ -19,11 +21,20 @@ it('holds the limit under simultaneous charges, and counts a key once', async ()
 
 it('charges a held credit once, and neither a released nor a lapsed one', async () => {
   const { api, user } = await server.signIn()
-  const [kept, released, lapsed] = await Promise.all(['kept', 'released', 'lapsed'].map(key => holdCredit(runtime, user.id, key)))
+  const [kept, released, lapsed] = await Promise.all(
+    ['kept', 'released', 'lapsed'].map(key => holdCredit(runtime, user.id, key)),
+  )
   expect(await holdCredit(runtime, user.id, 'kept')).toBeNull()
-  await runtime.db.update(ledger).set({ leaseUntil: new Date(Date.now() - 1000) }).where(eq(ledger.key, 'lapsed'))
+  await runtime.db
+    .update(ledger)
+    .set({ leaseUntil: new Date(Date.now() - 1000) })
+    .where(eq(ledger.key, 'lapsed'))
   await released.release()
-  expect([await kept.charge(), await lapsed.charge(), await chargeCredit(runtime, user.id, 'kept')]).toEqual([true, false, false])
+  expect([await kept.charge(), await lapsed.charge(), await chargeCredit(runtime, user.id, 'kept')]).toEqual([
+    true,
+    false,
+    false,
+  ])
   expect((await api('/usage')).aiCredits.used).toBe(1)
 })
 

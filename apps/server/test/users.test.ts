@@ -29,7 +29,12 @@ describe('signing in', () => {
   it('keys the user on sub, follows a changed email and keeps the first time zone', async () => {
     const first = await signInWith(await google.issueIdToken('old@example.com', { sub: '1' }), ' asia/tokyo ')
     const second = await signInWith(await google.issueIdToken('new@example.com', { sub: '1' }), 'Europe/Paris')
-    expect(second.user).toMatchObject({ id: first.user.id, email: 'new@example.com', timeZone: 'Asia/Tokyo', plan: 'free' })
+    expect(second.user).toMatchObject({
+      id: first.user.id,
+      email: 'new@example.com',
+      timeZone: 'Asia/Tokyo',
+      plan: 'free',
+    })
   })
 
   it.each([
@@ -38,7 +43,9 @@ describe('signing in', () => {
     ['a past expiry', { exp: Math.floor(Date.now() / 1000) - 400 }],
     ['an unverified email', { email_verified: false }],
   ])('refuses a token with %s', async (_, claims) => {
-    expect(await refusalOf(signInWith(await google.issueIdToken('a@example.com', claims)))).toMatchObject({ status: 401 })
+    expect(await refusalOf(signInWith(await google.issueIdToken('a@example.com', claims)))).toMatchObject({
+      status: 401,
+    })
   })
 
   it('refuses a token that Google did not sign', async () => {
@@ -53,7 +60,7 @@ describe('a session', () => {
     expect(JSON.stringify(await server.runtime.db.select().from(sessions))).not.toContain(token)
   })
 
-  it('ends at sign-out, with its socket, and leaves the user\'s other sessions', async () => {
+  it("ends at sign-out, with its socket, and leaves the user's other sessions", async () => {
     const phone = await server.signIn({ email: 'two@example.com' })
     const tablet = await server.signIn({ email: 'two@example.com' })
     const socket = await openSocket(phone)
@@ -67,13 +74,19 @@ describe('a session', () => {
 
   it('is checked before the body', async () => {
     for (const body of ['{broken', '{"timeZone":7}'])
-      expect(await refusalOf(guest('/me', { method: 'PATCH', body, headers: { 'content-type': 'application/json' } }))).toMatchObject({ status: 401 })
+      expect(
+        await refusalOf(guest('/me', { method: 'PATCH', body, headers: { 'content-type': 'application/json' } })),
+      ).toMatchObject({ status: 401 })
   })
 })
 
 it('names the field and the cause of invalid input', async () => {
   const { api } = await server.signIn()
-  expect(await refusalOf(api('/me', { method: 'PATCH', body: { timeZone: 'Mars/Olympus' } })))
-    .toMatchObject({ status: 400, fields: { timeZone: expect.stringContaining('not a time zone') } })
-  expect(await api('/me', { method: 'PATCH', body: { timeZone: 'america/new york' } })).toMatchObject({ timeZone: 'America/New_York' })
+  expect(await refusalOf(api('/me', { method: 'PATCH', body: { timeZone: 'Mars/Olympus' } }))).toMatchObject({
+    status: 400,
+    fields: { timeZone: expect.stringContaining('not a time zone') },
+  })
+  expect(await api('/me', { method: 'PATCH', body: { timeZone: 'america/new york' } })).toMatchObject({
+    timeZone: 'America/New_York',
+  })
 })

@@ -19,7 +19,7 @@ export interface StoredPost {
   shares: number | null
   views: number | null
   /** Its counts 24 hours after posting, if it was being watched then. */
-  dayOne: { likes: number | null, comments: number | null, reach: number | null, saves: number | null } | null
+  dayOne: { likes: number | null; comments: number | null; reach: number | null; saves: number | null } | null
 }
 
 export interface Profile {
@@ -32,10 +32,10 @@ export interface Profile {
 }
 
 export interface Demographics {
-  ageGender: { age: string, gender: string, followers: number }[]
-  cities: { name: string, followers: number }[]
+  ageGender: { age: string; gender: string; followers: number }[]
+  cities: { name: string; followers: number }[]
   /** Named by two-letter code. */
-  countries: { name: string, followers: number }[]
+  countries: { name: string; followers: number }[]
 }
 
 /** Everything that syncs have stored about one Instagram account. */
@@ -44,9 +44,9 @@ export interface StoredAccount {
   /** Newest first, without posts that have left Instagram's listing. */
   posts: StoredPost[]
   /** Oldest first; the last is the latest sync's. */
-  followerHistory: { takenAt: number, followers: number }[]
+  followerHistory: { takenAt: number; followers: number }[]
   /** Oldest first. Each covers the Instagram day that ends at `endsAt`. */
-  dailyFollows: { endsAt: number, follows: number, unfollows: number }[]
+  dailyFollows: { endsAt: number; follows: number; unfollows: number }[]
   demographics: Demographics | null
   syncedAt: number
   /** False while older posts are still being filled in. */
@@ -76,9 +76,32 @@ function preparePost(post: StoredPost, timeZone: string): Post {
   const foldedCaption = foldText(caption ?? '')
   const engagement = likes === null || comments === null ? null : likes + comments
   // Spelled out because objects built by spreading are several times slower to scan.
-  return { id, mediaType, postedAt, caption, permalink, likes, comments, reach, saves, shares, views, dayOne, day, weekday, hour, engagement, foldedCaption, hashtags: hashtagsOf(foldedCaption) }
+  return {
+    id,
+    mediaType,
+    postedAt,
+    caption,
+    permalink,
+    likes,
+    comments,
+    reach,
+    saves,
+    shares,
+    views,
+    dayOne,
+    day,
+    weekday,
+    hour,
+    engagement,
+    foldedCaption,
+    hashtags: hashtagsOf(foldedCaption),
+  }
 }
 
 export function prepareAccount(stored: StoredAccount, timeZone: string): Account {
-  return { ...stored, timeZone, posts: stored.posts.map(post => preparePost(post, timeZone)).sort((a, b) => b.postedAt - a.postedAt) }
+  return {
+    ...stored,
+    timeZone,
+    posts: stored.posts.map(post => preparePost(post, timeZone)).sort((a, b) => b.postedAt - a.postedAt),
+  }
 }

@@ -1,6 +1,6 @@
 /** Text as it is compared: one letter case, one width, one kind of apostrophe. */
 export function foldText(text: string): string {
-  return text.normalize('NFKC').toLowerCase().replaceAll(/[‘’]/g, '\'')
+  return text.normalize('NFKC').toLowerCase().replaceAll(/[‘’]/g, "'")
 }
 
 export const HASHTAG_PATTERN = /#[\p{L}\p{M}\p{N}_]+/gu

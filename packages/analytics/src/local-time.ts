@@ -2,7 +2,10 @@ import { memoize } from 'es-toolkit'
 import { Temporal } from 'temporal-polyfill'
 
 const dateFormat = memoize((timeZone: string) => new Intl.DateTimeFormat('en-US', { timeZone, dateStyle: 'medium' }))
-const dateTimeFormat = memoize((timeZone: string) => new Intl.DateTimeFormat('en-US', { timeZone, month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' }))
+const dateTimeFormat = memoize(
+  (timeZone: string) =>
+    new Intl.DateTimeFormat('en-US', { timeZone, month: 'short', day: 'numeric', hour: 'numeric', minute: '2-digit' }),
+)
 
 /** "Jan 18, 2027" */
 export function formatDate(instant: number | Date, timeZone: string): string {
@@ -33,7 +36,7 @@ const WEEK_MS = 7 * DAY_MS
 const weeklyOffsets = memoize((timeZone: string) => memoize((week: number) => exactOffset(week * WEEK_MS, timeZone)))
 
 export function weekdayOf(day: number): number {
-  return ((day % 7) + 10) % 7 + 1
+  return (((day % 7) + 10) % 7) + 1
 }
 
 export function localTime(instant: number, timeZone: string): LocalTime {

@@ -9,24 +9,87 @@ import { DAY_MS, prepareAccount } from '../src/index.ts'
 
 /** A Thursday, four days after the clocks went forward in New York. */
 export const NOW = Date.parse('2027-03-18T16:00:00Z')
-export const ZONES = ['America/New_York', 'Europe/London', 'Asia/Kathmandu', 'Australia/Lord_Howe', 'Pacific/Kiritimati', 'America/Santiago']
+export const ZONES = [
+  'America/New_York',
+  'Europe/London',
+  'Asia/Kathmandu',
+  'Australia/Lord_Howe',
+  'Pacific/Kiritimati',
+  'America/Santiago',
+]
 const FORMATS = ['image', 'video', 'carousel', 'reel'] as const
-const CAPTIONS = ['Glaze test #kiln', 'GLAZE day #kilnopening #ad', 'Tea bowls for sale #adventure', 'Sunday market haul #kiln', 'Raku firing, any questions?', null]
+const CAPTIONS = [
+  'Glaze test #kiln',
+  'GLAZE day #kilnopening #ad',
+  'Tea bowls for sale #adventure',
+  'Sunday market haul #kiln',
+  'Raku firing, any questions?',
+  null,
+]
 
 export function makePost(daysAgo: number, more: Partial<StoredPost> = {}): StoredPost {
   const id = more.id ?? `p${daysAgo}`
-  return { id, mediaType: 'image', postedAt: NOW - daysAgo * DAY_MS, caption: `Pot ${id}`, permalink: `https://example.test/${id}`, likes: 100, comments: 0, reach: null, saves: null, shares: null, views: null, dayOne: null, ...more }
+  return {
+    id,
+    mediaType: 'image',
+    postedAt: NOW - daysAgo * DAY_MS,
+    caption: `Pot ${id}`,
+    permalink: `https://example.test/${id}`,
+    likes: 100,
+    comments: 0,
+    reach: null,
+    saves: null,
+    shares: null,
+    views: null,
+    dayOne: null,
+    ...more,
+  }
 }
 
-export function makeAccount(posts: StoredPost[], { followers = 10_000, timeZone = 'America/New_York', ...more }: Partial<StoredAccount> & { followers?: number, timeZone?: string } = {}) {
+export function makeAccount(
+  posts: StoredPost[],
+  {
+    followers = 10_000,
+    timeZone = 'America/New_York',
+    ...more
+  }: Partial<StoredAccount> & { followers?: number; timeZone?: string } = {},
+) {
   const profile = { username: 'clay.studio', name: null, biography: 'Pots', website: null, followers, follows: 80 }
-  return prepareAccount({ profile, posts, followerHistory: [{ takenAt: NOW, followers }], dailyFollows: [], demographics: null, syncedAt: NOW, hasWholeHistory: true, hasInsightsPermission: true, ...more }, timeZone)
+  return prepareAccount(
+    {
+      profile,
+      posts,
+      followerHistory: [{ takenAt: NOW, followers }],
+      dailyFollows: [],
+      demographics: null,
+      syncedAt: NOW,
+      hasWholeHistory: true,
+      hasInsightsPermission: true,
+      ...more,
+    },
+    timeZone,
+  )
 }
 
 export const DEMOGRAPHICS = {
-  ageGender: [['18-24', 'F', 100], ['18-24', 'M', 50], ['25-34', 'F', 400], ['25-34', 'M', 200], ['35-44', 'F', 150], ['45-54', 'U', 60], ['65+', 'M', 40]].map(([age, gender, followers]) => ({ age: `${age}`, gender: `${gender}`, followers: Number(followers) })),
-  cities: [{ name: 'São Paulo, São Paulo (state)', followers: 90 }, { name: 'Leeds, England', followers: 120 }],
-  countries: [{ name: 'GB', followers: 500 }, { name: 'US', followers: 200 }, { name: 'BR', followers: 125 }],
+  ageGender: [
+    ['18-24', 'F', 100],
+    ['18-24', 'M', 50],
+    ['25-34', 'F', 400],
+    ['25-34', 'M', 200],
+    ['35-44', 'F', 150],
+    ['45-54', 'U', 60],
+    ['65+', 'M', 40],
+  ].map(([age, gender, followers]) => ({ age: `${age}`, gender: `${gender}`, followers: Number(followers) })),
+  cities: [
+    { name: 'São Paulo, São Paulo (state)', followers: 90 },
+    { name: 'Leeds, England', followers: 120 },
+  ],
+  countries: [
+    { name: 'GB', followers: 500 },
+    { name: 'US', followers: 200 },
+    { name: 'BR', followers: 125 },
+  ],
 }
 
 /** Eight numbers under 10,000 that look random and depend only on the key. */
@@ -39,31 +102,67 @@ function rollsFor(key: string) {
 export function noisyPosts(seed: number, count: number, lift: (post: StoredPost) => number = () => 1) {
   const rolls = Array.from({ length: count }, (_, index) => rollsFor(`${seed}:${index}`))
   return rolls.map(([format, caption, hour, ...luck], index) => {
-    const post = makePost(index * 2 + hour! / 10_000, { id: `n${index}`, mediaType: FORMATS[format! % 4], caption: CAPTIONS[caption! % CAPTIONS.length] })
+    const post = makePost(index * 2 + hour! / 10_000, {
+      id: `n${index}`,
+      mediaType: FORMATS[format! % 4],
+      caption: CAPTIONS[caption! % CAPTIONS.length],
+    })
     const size = (roll: number, usual: number) => Math.round(usual * lift(post) * Math.exp((roll + luck[0]!) / 10_000))
-    return { ...post, likes: size(luck[1]!, 100), comments: size(luck[2]!, 5), reach: size(luck[3]!, 900), saves: size(luck[4]!, 20), shares: size(luck[2]!, 8), views: size(luck[3]!, 1500) }
+    return {
+      ...post,
+      likes: size(luck[1]!, 100),
+      comments: size(luck[2]!, 5),
+      reach: size(luck[3]!, 900),
+      saves: size(luck[4]!, 20),
+      shares: size(luck[2]!, 8),
+      views: size(luck[3]!, 1500),
+    }
   })
 }
 
 export function studioAccount() {
-  const followerHistory = Array.from({ length: 121 }, (_, day) => ({ takenAt: NOW - (120 - day) * DAY_MS, followers: 8800 + day * 10 }))
+  const followerHistory = Array.from({ length: 121 }, (_, day) => ({
+    takenAt: NOW - (120 - day) * DAY_MS,
+    followers: 8800 + day * 10,
+  }))
   return makeAccount(noisyPosts(1, 200), { followerHistory, demographics: DEMOGRAPHICS })
 }
 
 const count = fc.option(fc.integer({ min: 0, max: 40 }), { freq: 6 })
 
 /** Small accounts in awkward zones, with many ties and unknowns. */
-export const anyAccount = fc.record({
-  timeZone: fc.constantFrom(...ZONES),
-  followers: fc.constantFrom(0, 40, 5000),
-  demographics: fc.constantFrom(null, DEMOGRAPHICS),
-  posts: fc.array(fc.record({ age: fc.noBias(fc.integer({ min: 0, max: 400 * 24 * 4 })), mediaType: fc.constantFrom(...FORMATS), caption: fc.constantFrom(...CAPTIONS), likes: count, comments: count, reach: count, saves: count }), { maxLength: 60, size: 'max' }),
-}).map(({ posts, ...more }) => makeAccount(posts.map(({ age, ...post }, index) => makePost(age / 96, { ...post, id: `a${index}` })), more))
+export const anyAccount = fc
+  .record({
+    timeZone: fc.constantFrom(...ZONES),
+    followers: fc.constantFrom(0, 40, 5000),
+    demographics: fc.constantFrom(null, DEMOGRAPHICS),
+    posts: fc.array(
+      fc.record({
+        age: fc.noBias(fc.integer({ min: 0, max: 400 * 24 * 4 })),
+        mediaType: fc.constantFrom(...FORMATS),
+        caption: fc.constantFrom(...CAPTIONS),
+        likes: count,
+        comments: count,
+        reach: count,
+        saves: count,
+      }),
+      { maxLength: 60, size: 'max' },
+    ),
+  })
+  .map(({ posts, ...more }) =>
+    makeAccount(
+      posts.map(({ age, ...post }, index) => makePost(age / 96, { ...post, id: `a${index}` })),
+      more,
+    ),
+  )
 
 export function answersOf(result: Result) {
-  return result.blocks.flatMap(figuresOf).filter(figure => figure.isAnswer).map(figure => figure.value)
+  return result.blocks
+    .flatMap(figuresOf)
+    .filter(figure => figure.isAnswer)
+    .map(figure => figure.value)
 }
 
 export function postIdsOf(result: Result) {
-  return result.blocks.flatMap(block => block.type === 'posts' ? block.posts.map(post => post.id) : [])
+  return result.blocks.flatMap(block => (block.type === 'posts' ? block.posts.map(post => post.id) : []))
 }

@@ -16,11 +16,13 @@ export const newReportSchema = z.object({
 })
 export type NewReport = z.infer<typeof newReportSchema>
 
-export const supportChannelSchema = z.object({
-  name: z.string(),
-  /** A web or mailto address; null if the operator has set none. */
-  url: z.string().nullable(),
-}).meta({ id: 'SupportChannel' })
+export const supportChannelSchema = z
+  .object({
+    name: z.string(),
+    /** A web or mailto address; null if the operator has set none. */
+    url: z.string().nullable(),
+  })
+  .meta({ id: 'SupportChannel' })
 export type SupportChannel = z.infer<typeof supportChannelSchema>
 
 export const timeZoneChoiceSchema = z.object({ id: z.string(), label: z.string() }).meta({ id: 'TimeZoneChoice' })

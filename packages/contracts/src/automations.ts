@@ -21,46 +21,54 @@ export const automationInputSchema = z.object({
 export type AutomationInput = z.infer<typeof automationInputSchema>
 
 /** A built-in keeps its name, its instructions and its kind of trigger. Only growth tracking has a `threshold`. */
-export const automationChangeSchema = automationInputSchema.extend({ isEnabled: z.boolean(), threshold: growthThresholdSchema }).partial()
+export const automationChangeSchema = automationInputSchema
+  .extend({ isEnabled: z.boolean(), threshold: growthThresholdSchema })
+  .partial()
 export type AutomationChange = z.infer<typeof automationChangeSchema>
 
-export const automationSchema = z.object({
-  id: z.uuid(),
-  kind: automationKindSchema,
-  name: z.string(),
-  /** For a built-in, what it does. */
-  instructions: z.string(),
-  trigger: triggerSchema,
-  threshold: z.int().nullable(),
-  delivery: automationDeliverySchema,
-  /** The user's own switch, which a lock or a lost connection leaves as it is. */
-  isEnabled: z.boolean(),
-  state: z.enum(['on', 'off', 'locked', 'disconnected']),
-  /** Why it is locked. */
-  lock: paywallReasonSchema.nullable(),
-  nextRunAt: z.iso.datetime().nullable(),
-  /** In the user's zone, such as "Tomorrow, 8:00 AM". */
-  nextRunOn: z.string().nullable(),
-  /** The latest look at its condition, and what that found. */
-  lastCheck: z.object({ on: z.string(), finding: z.string() }).nullable(),
-}).meta({ id: 'Automation' })
+export const automationSchema = z
+  .object({
+    id: z.uuid(),
+    kind: automationKindSchema,
+    name: z.string(),
+    /** For a built-in, what it does. */
+    instructions: z.string(),
+    trigger: triggerSchema,
+    threshold: z.int().nullable(),
+    delivery: automationDeliverySchema,
+    /** The user's own switch, which a lock or a lost connection leaves as it is. */
+    isEnabled: z.boolean(),
+    state: z.enum(['on', 'off', 'locked', 'disconnected']),
+    /** Why it is locked. */
+    lock: paywallReasonSchema.nullable(),
+    nextRunAt: z.iso.datetime().nullable(),
+    /** In the user's zone, such as "Tomorrow, 8:00 AM". */
+    nextRunOn: z.string().nullable(),
+    /** The latest look at its condition, and what that found. */
+    lastCheck: z.object({ on: z.string(), finding: z.string() }).nullable(),
+  })
+  .meta({ id: 'Automation' })
 export type Automation = z.infer<typeof automationSchema>
 
-export const automationListSchema = z.object({
-  builtIn: z.array(automationSchema),
-  custom: z.array(automationSchema),
-  plan: planIdSchema,
-}).meta({ id: 'AutomationList' })
+export const automationListSchema = z
+  .object({
+    builtIn: z.array(automationSchema),
+    custom: z.array(automationSchema),
+    plan: planIdSchema,
+  })
+  .meta({ id: 'AutomationList' })
 export type AutomationList = z.infer<typeof automationListSchema>
 
-export const automationPreviewSchema = z.object({
-  sentence: z.string(),
-  /** A schedule's next three runs, in the user's zone. */
-  nextRuns: z.array(z.string()),
-  /** What a threshold would have done over stored history. */
-  replay: z.object({ summary: z.string(), notes: z.array(z.string()) }).nullable(),
-  forecast: z.object({ summary: z.string(), runsOut: z.boolean() }),
-}).meta({ id: 'AutomationPreview' })
+export const automationPreviewSchema = z
+  .object({
+    sentence: z.string(),
+    /** A schedule's next three runs, in the user's zone. */
+    nextRuns: z.array(z.string()),
+    /** What a threshold would have done over stored history. */
+    replay: z.object({ summary: z.string(), notes: z.array(z.string()) }).nullable(),
+    forecast: z.object({ summary: z.string(), runsOut: z.boolean() }),
+  })
+  .meta({ id: 'AutomationPreview' })
 export type AutomationPreview = z.infer<typeof automationPreviewSchema>
 
 export const runStatusSchema = z.enum(['queued', 'running', 'done', 'skipped', 'failed'])
@@ -96,5 +104,7 @@ const runSummaryShape = {
 export const automationRunSummarySchema = z.object(runSummaryShape).meta({ id: 'AutomationRunSummary' })
 export type AutomationRunSummary = z.infer<typeof automationRunSummarySchema>
 
-export const automationRunSchema = z.object({ ...runSummaryShape, output: resultSchema.nullable() }).meta({ id: 'AutomationRun' })
+export const automationRunSchema = z
+  .object({ ...runSummaryShape, output: resultSchema.nullable() })
+  .meta({ id: 'AutomationRun' })
 export type AutomationRun = z.infer<typeof automationRunSchema>

@@ -14,18 +14,22 @@ const briefingSchema = z.object({
   body: resultSchema,
 })
 
-export const homeSchema = z.object({
-  /** Null while no Instagram account is connected. */
-  username: z.string().nullable(),
-  /** Null until the first sync has finished. */
-  overview: z.object({
-    briefing: briefingSchema,
-    /** Followers, the engagement rate and the 30-day line. */
-    standing: resultSchema,
-    /** In the user's zone, ready to show. */
-    syncedOn: z.string(),
-  }).nullable(),
-  usage: usageSchema,
-  unreadCount: z.int(),
-}).meta({ id: 'Home' })
+export const homeSchema = z
+  .object({
+    /** Null while no Instagram account is connected. */
+    username: z.string().nullable(),
+    /** Null until the first sync has finished. */
+    overview: z
+      .object({
+        briefing: briefingSchema,
+        /** Followers, the engagement rate and the 30-day line. */
+        standing: resultSchema,
+        /** In the user's zone, ready to show. */
+        syncedOn: z.string(),
+      })
+      .nullable(),
+    usage: usageSchema,
+    unreadCount: z.int(),
+  })
+  .meta({ id: 'Home' })
 export type Home = z.infer<typeof homeSchema>

@@ -13,32 +13,36 @@ export type ConsentOutcome = z.infer<typeof consentOutcomeSchema>
 export const accountChoiceSchema = z.object({ id: z.string(), username: z.string() }).meta({ id: 'AccountChoice' })
 export type AccountChoice = z.infer<typeof accountChoiceSchema>
 
-export const connectedAccountSchema = z.object({
-  username: z.string(),
-  followers: z.int(),
-  status: connectionStatusSchema,
-  /** Why it is not active, or why the latest sync fell short, for the creator. */
-  problem: z.string().nullable(),
-  /** What the first sync is reading; null once it has finished. */
-  firstSyncStage: z.enum(['posts', 'audience']).nullable(),
-  /** A sync is due or under way. */
-  isSyncing: z.boolean(),
-  lastSyncAt: z.iso.datetime().nullable(),
-  /** The date and time in the user's zone, ready to show. */
-  lastSyncOn: z.string().nullable(),
-  postCount: z.int(),
-  hasWholeHistory: z.boolean(),
-  hasInsightsPermission: z.boolean(),
-  /** The day when its data will be deleted unless it is reconnected, ready to show. */
-  purgesOn: z.string().nullable(),
-}).meta({ id: 'ConnectedAccount' })
+export const connectedAccountSchema = z
+  .object({
+    username: z.string(),
+    followers: z.int(),
+    status: connectionStatusSchema,
+    /** Why it is not active, or why the latest sync fell short, for the creator. */
+    problem: z.string().nullable(),
+    /** What the first sync is reading; null once it has finished. */
+    firstSyncStage: z.enum(['posts', 'audience']).nullable(),
+    /** A sync is due or under way. */
+    isSyncing: z.boolean(),
+    lastSyncAt: z.iso.datetime().nullable(),
+    /** The date and time in the user's zone, ready to show. */
+    lastSyncOn: z.string().nullable(),
+    postCount: z.int(),
+    hasWholeHistory: z.boolean(),
+    hasInsightsPermission: z.boolean(),
+    /** The day when its data will be deleted unless it is reconnected, ready to show. */
+    purgesOn: z.string().nullable(),
+  })
+  .meta({ id: 'ConnectedAccount' })
 export type ConnectedAccount = z.infer<typeof connectedAccountSchema>
 
-export const instagramStatusSchema = z.object({
-  /** The outcome of a recent attempt to connect, or else the state of the account. */
-  state: z.enum(['none', 'syncing', ...connectionStatusSchema.options, ...consentOutcomeSchema.options]),
-  account: connectedAccountSchema.nullable(),
-  /** The shared accounts, while `choosing`. */
-  choices: z.array(accountChoiceSchema),
-}).meta({ id: 'InstagramStatus' })
+export const instagramStatusSchema = z
+  .object({
+    /** The outcome of a recent attempt to connect, or else the state of the account. */
+    state: z.enum(['none', 'syncing', ...connectionStatusSchema.options, ...consentOutcomeSchema.options]),
+    account: connectedAccountSchema.nullable(),
+    /** The shared accounts, while `choosing`. */
+    choices: z.array(accountChoiceSchema),
+  })
+  .meta({ id: 'InstagramStatus' })
 export type InstagramStatus = z.infer<typeof instagramStatusSchema>

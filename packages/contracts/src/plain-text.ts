@@ -1,6 +1,11 @@
 import type { Block, Figure, MediaType, PostCard } from './result.ts'
 
-export const FORMAT_NAMES: Record<MediaType, string> = { image: 'Photo', video: 'Video', carousel: 'Carousel', reel: 'Reel' }
+export const FORMAT_NAMES: Record<MediaType, string> = {
+  image: 'Photo',
+  video: 'Video',
+  carousel: 'Carousel',
+  reel: 'Reel',
+}
 
 function figureLine({ label, display, note }: Figure): string {
   return `${label}: ${display}${note ? ` (${note})` : ''}`
@@ -25,7 +30,12 @@ function blockText(block: Block): string {
     case 'prose':
       return block.markdown
     case 'list':
-      return block.items.map(({ title, detail }, index) => `${block.isRanked ? `${index + 1}.` : '•'} ${title}${detail ? `\n   ${detail}` : ''}`).join('\n')
+      return block.items
+        .map(
+          ({ title, detail }, index) =>
+            `${block.isRanked ? `${index + 1}.` : '•'} ${title}${detail ? `\n   ${detail}` : ''}`,
+        )
+        .join('\n')
     case 'figures':
       return block.figures.map(figureLine).join('\n')
     case 'posts':

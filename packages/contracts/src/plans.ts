@@ -26,12 +26,50 @@ export interface Plan {
 }
 
 export const PLANS: Record<PlanId, Plan> = {
-  free: { name: 'Free', rank: 0, aiCapacity: 'Essential', aiCredits: 200, automationRuns: 50, customTools: 3, customAutomations: 0, isFairUse: false, hasPriority: false, support: 'Community' },
-  pro: { name: 'Pro', rank: 1, aiCapacity: 'Advanced', aiCredits: 1000, automationRuns: 100, customTools: 10, customAutomations: 3, isFairUse: false, hasPriority: false, support: 'Advanced' },
-  elite: { name: 'Elite', rank: 2, aiCapacity: 'Premium', aiCredits: 5000, automationRuns: 500, customTools: 100, customAutomations: 50, isFairUse: true, hasPriority: true, support: 'Premium' },
+  free: {
+    name: 'Free',
+    rank: 0,
+    aiCapacity: 'Essential',
+    aiCredits: 200,
+    automationRuns: 50,
+    customTools: 3,
+    customAutomations: 0,
+    isFairUse: false,
+    hasPriority: false,
+    support: 'Community',
+  },
+  pro: {
+    name: 'Pro',
+    rank: 1,
+    aiCapacity: 'Advanced',
+    aiCredits: 1000,
+    automationRuns: 100,
+    customTools: 10,
+    customAutomations: 3,
+    isFairUse: false,
+    hasPriority: false,
+    support: 'Advanced',
+  },
+  elite: {
+    name: 'Elite',
+    rank: 2,
+    aiCapacity: 'Premium',
+    aiCredits: 5000,
+    automationRuns: 500,
+    customTools: 100,
+    customAutomations: 50,
+    isFairUse: true,
+    hasPriority: true,
+    support: 'Premium',
+  },
 }
 
-const LOWEST_PLAN_FOR_TIER: Record<ToolTier | AutomationTier, PlanId> = { basic: 'free', core: 'free', advanced: 'pro', all: 'elite' }
+const LOWEST_PLAN_FOR_TIER: Record<ToolTier | AutomationTier, PlanId> = {
+  basic: 'free',
+  core: 'free',
+  advanced: 'pro',
+  all: 'elite',
+}
 
 export function planIncludes(plan: PlanId, tier: ToolTier | AutomationTier): boolean {
   return PLANS[plan].rank >= PLANS[LOWEST_PLAN_FOR_TIER[tier]].rank
@@ -41,14 +79,19 @@ export const planLimitSchema = z.enum(['aiCredits', 'automationRuns', 'customToo
 export type PlanLimit = z.infer<typeof planLimitSchema>
 
 /** Why the paywall opens: a limit that was met, or a feature above the user's plan. */
-export const paywallReasonSchema = z.discriminatedUnion('kind', [
-  z.object({ kind: z.literal('limit'), limit: planLimitSchema }),
-  z.object({ kind: z.literal('tier'), feature: z.string(), plan: planIdSchema }),
-]).meta({ id: 'PaywallReason' })
+export const paywallReasonSchema = z
+  .discriminatedUnion('kind', [
+    z.object({ kind: z.literal('limit'), limit: planLimitSchema }),
+    z.object({ kind: z.literal('tier'), feature: z.string(), plan: planIdSchema }),
+  ])
+  .meta({ id: 'PaywallReason' })
 export type PaywallReason = z.infer<typeof paywallReasonSchema>
 
 /** Why a plan does not allow a built-in tool or automation, or null if it does. */
-export function tierLock(plan: PlanId, { name, tier }: { name: string, tier: ToolTier | AutomationTier }): PaywallReason | null {
+export function tierLock(
+  plan: PlanId,
+  { name, tier }: { name: string; tier: ToolTier | AutomationTier },
+): PaywallReason | null {
   return planIncludes(plan, tier) ? null : { kind: 'tier', feature: name, plan: LOWEST_PLAN_FOR_TIER[tier] }
 }
 
@@ -60,8 +103,7 @@ const LIMIT_NOUNS: Record<PlanLimit, string> = {
 }
 
 export function explainPaywall(reason: PaywallReason, planId: PlanId): string {
-  if (reason.kind === 'tier')
-    return `${reason.feature} comes with ${PLANS[reason.plan].name}.`
+  if (reason.kind === 'tier') return `${reason.feature} comes with ${PLANS[reason.plan].name}.`
   const plan = PLANS[planId]
   const allowed = plan[reason.limit]
   return allowed === 0
@@ -71,14 +113,16 @@ export function explainPaywall(reason: PaywallReason, planId: PlanId): string {
 
 const meterSchema = z.object({ used: z.int(), limit: z.int() })
 
-export const usageSchema = z.object({
-  plan: planIdSchema,
-  /** The period's month, as YYYY-MM. */
-  period: z.string(),
-  resetsAt: z.iso.datetime(),
-  /** The reset day in the user's zone, ready to show. */
-  resetsOn: z.string(),
-  aiCredits: meterSchema,
-  automationRuns: meterSchema,
-}).meta({ id: 'Usage' })
+export const usageSchema = z
+  .object({
+    plan: planIdSchema,
+    /** The period's month, as YYYY-MM. */
+    period: z.string(),
+    resetsAt: z.iso.datetime(),
+    /** The reset day in the user's zone, ready to show. */
+    resetsOn: z.string(),
+    aiCredits: meterSchema,
+    automationRuns: meterSchema,
+  })
+  .meta({ id: 'Usage' })
 export type Usage = z.infer<typeof usageSchema>

@@ -11,70 +11,98 @@ export const postMetricSchema = z.enum(['likes', 'comments', 'engagement', 'reac
 export type PostMetric = z.infer<typeof postMetricSchema>
 
 /** What a figure measures. The figure check compares a model's numbers with figures of the same measure. */
-export const measureSchema = z.enum([...postMetricSchema.options, 'posts', 'followers', 'following', 'followerChange', 'engagementRate', 'audienceShare', 'price', 'ratio', 'percent', 'days', 'hashtags', 'characters'])
+export const measureSchema = z.enum([
+  ...postMetricSchema.options,
+  'posts',
+  'followers',
+  'following',
+  'followerChange',
+  'engagementRate',
+  'audienceShare',
+  'price',
+  'ratio',
+  'percent',
+  'days',
+  'hashtags',
+  'characters',
+])
 export type Measure = z.infer<typeof measureSchema>
 
 /** A number that code computed. Rates and shares are in percent. */
-export const figureSchema = z.object({
-  label: z.string(),
-  measure: measureSchema,
-  value: z.number(),
-  /** The value as it is shown, with its unit or sign. */
-  display: z.string(),
-  note: z.string().optional(),
-  trend: z.enum(['up', 'down']).optional(),
-  postId: z.string().optional(),
-  /** It answers the question, as opposed to giving context. */
-  isAnswer: z.boolean().optional(),
-}).meta({ id: 'Figure' })
+export const figureSchema = z
+  .object({
+    label: z.string(),
+    measure: measureSchema,
+    value: z.number(),
+    /** The value as it is shown, with its unit or sign. */
+    display: z.string(),
+    note: z.string().optional(),
+    trend: z.enum(['up', 'down']).optional(),
+    postId: z.string().optional(),
+    /** It answers the question, as opposed to giving context. */
+    isAnswer: z.boolean().optional(),
+  })
+  .meta({ id: 'Figure' })
 export type Figure = z.infer<typeof figureSchema>
 
-export const postCardSchema = z.object({
-  id: z.string(),
-  /** The caption's opening, on one line. */
-  excerpt: z.string(),
-  mediaType: mediaTypeSchema,
-  /** The date in the creator's zone, ready to show. */
-  postedOn: z.string(),
-  permalink: z.string(),
-  figures: z.array(figureSchema),
-}).meta({ id: 'PostCard' })
+export const postCardSchema = z
+  .object({
+    id: z.string(),
+    /** The caption's opening, on one line. */
+    excerpt: z.string(),
+    mediaType: mediaTypeSchema,
+    /** The date in the creator's zone, ready to show. */
+    postedOn: z.string(),
+    permalink: z.string(),
+    figures: z.array(figureSchema),
+  })
+  .meta({ id: 'PostCard' })
 export type PostCard = z.infer<typeof postCardSchema>
 
-export const blockSchema = z.discriminatedUnion('type', [
-  /** Computed words, shown as plain text. `figures` are the numbers that they state. */
-  z.object({ type: z.literal('text'), text: z.string(), figures: z.array(figureSchema).optional() }),
-  /** A model's words, in markdown, after the figure check. `figures` are the computed ones that they state. */
-  z.object({ type: z.literal('prose'), markdown: z.string(), figures: z.array(figureSchema).optional() }),
-  z.object({ type: z.literal('heading'), text: z.string() }),
-  z.object({ type: z.literal('note'), text: z.string(), tone: z.enum(['quiet', 'caution']) }),
-  z.object({
-    type: z.literal('list'),
-    isRanked: z.boolean(),
-    items: z.array(z.object({ title: z.string(), detail: z.string().optional(), figures: z.array(figureSchema).optional() })),
-  }),
-  z.object({ type: z.literal('figures'), figures: z.array(figureSchema) }),
-  z.object({ type: z.literal('posts'), posts: z.array(postCardSchema) }),
-  z.object({ type: z.literal('bars'), title: z.string(), bars: z.array(figureSchema) }),
-  z.object({
-    type: z.literal('line'),
-    title: z.string(),
-    /** The chart in words, for screen readers and Copy. */
-    summary: z.string(),
-    points: z.array(z.object({ label: z.string(), value: z.number(), isEstimate: z.boolean().optional() })),
-  }),
-  z.object({
-    type: z.literal('heatmap'),
-    title: z.string(),
-    summary: z.string(),
-    /** Weekday runs from 1 (Monday) to 7, hour from 0 to 23. Slots with no posts have no cell. */
-    cells: z.array(z.object({ weekday: z.int(), hour: z.int(), value: z.number(), posts: z.int() })),
-  }),
-  /** Text to take elsewhere, with its own Copy. With a subject it can also open in mail. */
-  z.object({ type: z.literal('draft'), label: z.string(), text: z.string(), subject: z.string().optional() }),
-  /** An offer to open a tool's form or the automation editor, filled in. Nothing has been done yet. */
-  z.object({ type: z.literal('offer'), label: z.string(), opens: z.enum(['tool', 'automationEditor']), toolId: z.string().optional(), values: z.record(z.string(), z.string()) }),
-]).meta({ id: 'Block' })
+export const blockSchema = z
+  .discriminatedUnion('type', [
+    /** Computed words, shown as plain text. `figures` are the numbers that they state. */
+    z.object({ type: z.literal('text'), text: z.string(), figures: z.array(figureSchema).optional() }),
+    /** A model's words, in markdown, after the figure check. `figures` are the computed ones that they state. */
+    z.object({ type: z.literal('prose'), markdown: z.string(), figures: z.array(figureSchema).optional() }),
+    z.object({ type: z.literal('heading'), text: z.string() }),
+    z.object({ type: z.literal('note'), text: z.string(), tone: z.enum(['quiet', 'caution']) }),
+    z.object({
+      type: z.literal('list'),
+      isRanked: z.boolean(),
+      items: z.array(
+        z.object({ title: z.string(), detail: z.string().optional(), figures: z.array(figureSchema).optional() }),
+      ),
+    }),
+    z.object({ type: z.literal('figures'), figures: z.array(figureSchema) }),
+    z.object({ type: z.literal('posts'), posts: z.array(postCardSchema) }),
+    z.object({ type: z.literal('bars'), title: z.string(), bars: z.array(figureSchema) }),
+    z.object({
+      type: z.literal('line'),
+      title: z.string(),
+      /** The chart in words, for screen readers and Copy. */
+      summary: z.string(),
+      points: z.array(z.object({ label: z.string(), value: z.number(), isEstimate: z.boolean().optional() })),
+    }),
+    z.object({
+      type: z.literal('heatmap'),
+      title: z.string(),
+      summary: z.string(),
+      /** Weekday runs from 1 (Monday) to 7, hour from 0 to 23. Slots with no posts have no cell. */
+      cells: z.array(z.object({ weekday: z.int(), hour: z.int(), value: z.number(), posts: z.int() })),
+    }),
+    /** Text to take elsewhere, with its own Copy. With a subject it can also open in mail. */
+    z.object({ type: z.literal('draft'), label: z.string(), text: z.string(), subject: z.string().optional() }),
+    /** An offer to open a tool's form or the automation editor, filled in. Nothing has been done yet. */
+    z.object({
+      type: z.literal('offer'),
+      label: z.string(),
+      opens: z.enum(['tool', 'automationEditor']),
+      toolId: z.string().optional(),
+      values: z.record(z.string(), z.string()),
+    }),
+  ])
+  .meta({ id: 'Block' })
 export type Block = z.infer<typeof blockSchema>
 export type BlockOf<Type extends Block['type']> = Extract<Block, { type: Type }>
 export type ListItem = BlockOf<'list'>['items'][number]
@@ -84,17 +112,19 @@ export const evidenceStepSchema = z.object({ label: z.string(), detail: z.string
 export type EvidenceStep = z.infer<typeof evidenceStepSchema>
 
 /** What a chat reply, a tool run and an automation run all produce. */
-export const resultSchema = z.object({
-  blocks: z.array(blockSchema),
-  evidence: z.array(evidenceStepSchema),
-  answeredBy: z.enum(['analyst', 'model', 'stand-in']),
-  /** It says that the data asked for does not exist. */
-  isUnavailable: z.boolean().optional(),
-  /** The model's words stopped at the token cap. */
-  isCut: z.boolean().optional(),
-  /** Questions to ask next. */
-  followUps: z.array(z.string()).optional(),
-}).meta({ id: 'Result' })
+export const resultSchema = z
+  .object({
+    blocks: z.array(blockSchema),
+    evidence: z.array(evidenceStepSchema),
+    answeredBy: z.enum(['analyst', 'model', 'stand-in']),
+    /** It says that the data asked for does not exist. */
+    isUnavailable: z.boolean().optional(),
+    /** The model's words stopped at the token cap. */
+    isCut: z.boolean().optional(),
+    /** Questions to ask next. */
+    followUps: z.array(z.string()).optional(),
+  })
+  .meta({ id: 'Result' })
 export type Result = z.infer<typeof resultSchema>
 
 export function listItem(title: string, { text, figures }: Pick<BlockOf<'text'>, 'text' | 'figures'>): ListItem {

@@ -6,7 +6,17 @@ import { inputsSchemaFor } from './tool-fields.ts'
 const schema = inputsSchemaFor([
   { key: 'topic', label: 'Topic', type: 'text', maxLength: 5, isOptional: true },
   { key: 'budget', label: 'Budget', type: 'number', isOptional: true },
-  { key: 'currency', label: 'Currency', type: 'choice', default: 'USD', choices: [{ value: 'USD', label: 'US dollar' }, { value: 'EUR', label: 'Euro', aliases: ['€'] }], refusal: 'Not near the dollar.' },
+  {
+    key: 'currency',
+    label: 'Currency',
+    type: 'choice',
+    default: 'USD',
+    choices: [
+      { value: 'USD', label: 'US dollar' },
+      { value: 'EUR', label: 'Euro', aliases: ['€'] },
+    ],
+    refusal: 'Not near the dollar.',
+  },
 ])
 const problems = inputs => schema.safeParse(inputs).error?.issues.map(({ path, message }) => `${path}: ${message}`)
 
@@ -28,17 +38,26 @@ it.each([
   expect(schema.parse({ budget }).budget).toBe(value)
 })
 
-it.each(['ten', '1,2,3', '1e400', 'Infinity', '-', '.', '9'.repeat(40)])('refuses %j as a number', (budget) => {
+it.each(['ten', '1,2,3', '1e400', 'Infinity', '-', '.', '9'.repeat(40)])('refuses %j as a number', budget => {
   expect(problems({ budget })).toEqual(['budget: Budget must be a number, such as 12 or 1,200.'])
 })
 
 it('reads back any amount as several locales write it', async () => {
-  await fc.assert(fc.property(fc.integer({ min: 0, max: 1e11 }), fc.constantFrom('en-US', 'en-IN', 'de-DE', 'de-CH', 'fr-FR'), (cents, locale) => {
-    expect(Number(schema.parse({ budget: (cents / 100).toLocaleString(locale, { minimumFractionDigits: 2 }) }).budget)).toBe(cents / 100)
-  }), { seed: 6 })
+  await fc.assert(
+    fc.property(
+      fc.integer({ min: 0, max: 1e11 }),
+      fc.constantFrom('en-US', 'en-IN', 'de-DE', 'de-CH', 'fr-FR'),
+      (cents, locale) => {
+        expect(
+          Number(schema.parse({ budget: (cents / 100).toLocaleString(locale, { minimumFractionDigits: 2 }) }).budget),
+        ).toBe(cents / 100)
+      },
+    ),
+    { seed: 6 },
+  )
 })
 
-it('finds a choice by value, label or alias, in any case, and otherwise refuses in the field\'s words', () => {
+it("finds a choice by value, label or alias, in any case, and otherwise refuses in the field's words", () => {
   expect([' eur ', 'EURO', '€'].map(currency => schema.parse({ currency }).currency)).toEqual(['EUR', 'EUR', 'EUR'])
   expect(problems({ currency: 'JPY' })).toEqual(['currency: Not near the dollar.'])
 })
@@ -54,5 +73,7 @@ it('counts text in visible characters', () => {
 
 it('refuses a misspelt input instead of quietly using the default', () => {
   expect(schema.parse({ Currency: 'eur' })).toEqual({ currency: 'EUR' })
-  expect(problems({ curency: 'EUR' })).toEqual(['curency: This tool has no such input. Its inputs are: topic, budget, currency.'])
+  expect(problems({ curency: 'EUR' })).toEqual([
+    'curency: This tool has no such input. Its inputs are: topic, budget, currency.',
+  ])
 })

@@ -8,24 +8,28 @@ const TEXT_INPUT_LENGTH = 1000
 export const toolFieldTypeSchema = z.enum(['text', 'number', 'choice', 'post'])
 export type ToolFieldType = z.infer<typeof toolFieldTypeSchema>
 
-export const toolFieldSchema = z.object({
-  key: z.string(),
-  label: z.string(),
-  type: toolFieldTypeSchema,
-  isOptional: z.boolean().optional(),
-  /** Taken when the field is left empty. */
-  default: z.string().optional(),
-  /** An example to show in an empty field; for a post, what leaving it empty means. */
-  placeholder: z.string().optional(),
-  /** Text: a box of several lines. */
-  isLong: z.boolean().optional(),
-  /** Text: in visible characters. */
-  maxLength: z.int().optional(),
-  /** A value, its label and its aliases all select a choice, in any letter case. */
-  choices: z.array(z.object({ value: z.string(), label: z.string(), aliases: z.array(z.string()).optional() })).optional(),
-  /** Choice: what to say to a value that is not offered. */
-  refusal: z.string().optional(),
-}).meta({ id: 'ToolField' })
+export const toolFieldSchema = z
+  .object({
+    key: z.string(),
+    label: z.string(),
+    type: toolFieldTypeSchema,
+    isOptional: z.boolean().optional(),
+    /** Taken when the field is left empty. */
+    default: z.string().optional(),
+    /** An example to show in an empty field; for a post, what leaving it empty means. */
+    placeholder: z.string().optional(),
+    /** Text: a box of several lines. */
+    isLong: z.boolean().optional(),
+    /** Text: in visible characters. */
+    maxLength: z.int().optional(),
+    /** A value, its label and its aliases all select a choice, in any letter case. */
+    choices: z
+      .array(z.object({ value: z.string(), label: z.string(), aliases: z.array(z.string()).optional() }))
+      .optional(),
+    /** Choice: what to say to a value that is not offered. */
+    refusal: z.string().optional(),
+  })
+  .meta({ id: 'ToolField' })
 export type ToolField = z.infer<typeof toolFieldSchema>
 
 /** Checked inputs by field key: trimmed text, a plain decimal, a choice's value or a post's id. An empty optional field has no entry. */
@@ -33,7 +37,10 @@ export const toolInputsSchema = z.record(z.string(), z.string())
 export type ToolInputs = z.infer<typeof toolInputsSchema>
 
 /** Inputs as a person or a script gives them. */
-export const typedInputsSchema = z.record(z.string(), z.union([z.string(), z.number()], { error: 'An input must be text or a number.' }).nullable())
+export const typedInputsSchema = z.record(
+  z.string(),
+  z.union([z.string(), z.number()], { error: 'An input must be text or a number.' }).nullable(),
+)
 export type TypedInputs = z.infer<typeof typedInputsSchema>
 
 type Reading = { value: string } | { problem: string }
@@ -45,18 +52,29 @@ function readNumberField({ label }: ToolField, typed: string): Reading {
 
 function readChoice({ label, choices = [], refusal }: ToolField, typed: string): Reading {
   const key = nameKey(typed)
-  const choice = choices.find(({ value, label, aliases = [] }) => [value, label, ...aliases].some(name => nameKey(name) === key))
-  return choice ? { value: choice.value } : { problem: refusal ?? `${label} must be one of: ${choices.map(choice => choice.label).join(', ')}.` }
+  const choice = choices.find(({ value, label, aliases = [] }) =>
+    [value, label, ...aliases].some(name => nameKey(name) === key),
+  )
+  return choice
+    ? { value: choice.value }
+    : { problem: refusal ?? `${label} must be one of: ${choices.map(choice => choice.label).join(', ')}.` }
 }
 
 function readText({ label, maxLength = TEXT_INPUT_LENGTH }: ToolField, typed: string): Reading {
   const length = visibleLength(typed)
   return length > maxLength
-    ? { problem: `${label} can have up to ${maxLength.toLocaleString('en-US')} characters; this has ${length.toLocaleString('en-US')}.` }
+    ? {
+        problem: `${label} can have up to ${maxLength.toLocaleString('en-US')} characters; this has ${length.toLocaleString('en-US')}.`,
+      }
     : { value: typed }
 }
 
-const READERS: Record<ToolFieldType, (field: ToolField, typed: string) => Reading> = { text: readText, number: readNumberField, choice: readChoice, post: readText }
+const READERS: Record<ToolFieldType, (field: ToolField, typed: string) => Reading> = {
+  text: readText,
+  number: readNumberField,
+  choice: readChoice,
+  post: readText,
+}
 
 /** The rules of one tool's form, for the app and the server alike. Its issues are keyed by field. */
 export function inputsSchemaFor(fields: ToolField[]): z.ZodType<ToolInputs, TypedInputs> {
@@ -65,17 +83,20 @@ export function inputsSchemaFor(fields: ToolField[]): z.ZodType<ToolInputs, Type
     const inputs: ToolInputs = {}
     for (const field of fields) {
       const typed = typedByKey.get(nameKey(field.key)) || field.default
-      if (!typed && field.isOptional)
-        continue
+      if (!typed && field.isOptional) continue
       const isPicked = field.type === 'choice' || field.type === 'post'
-      const reading = typed ? READERS[field.type](field, typed) : { problem: isPicked ? `${field.label} needs a choice.` : `${field.label} can't be empty.` }
-      if ('value' in reading)
-        inputs[field.key] = reading.value
-      else
-        context.addIssue({ code: 'custom', path: [field.key], message: reading.problem })
+      const reading = typed
+        ? READERS[field.type](field, typed)
+        : { problem: isPicked ? `${field.label} needs a choice.` : `${field.label} can't be empty.` }
+      if ('value' in reading) inputs[field.key] = reading.value
+      else context.addIssue({ code: 'custom', path: [field.key], message: reading.problem })
     }
     for (const key of Object.keys(given).filter(key => !fields.some(field => nameKey(field.key) === nameKey(key))))
-      context.addIssue({ code: 'custom', path: [key], message: `This tool has no such input. Its inputs are: ${fields.map(field => field.key).join(', ') || 'none'}.` })
+      context.addIssue({
+        code: 'custom',
+        path: [key],
+        message: `This tool has no such input. Its inputs are: ${fields.map(field => field.key).join(', ') || 'none'}.`,
+      })
     return inputs
   })
 }

@@ -9,35 +9,41 @@ import { requestIdSchema } from './validation.ts'
 export const toolGroupSchema = z.enum(['analyze', 'create', 'earn', 'custom'])
 export type ToolGroup = z.infer<typeof toolGroupSchema>
 
-export const toolSchema = z.object({
-  /** A slug for a built-in tool, a UUID for a custom one. */
-  id: z.string(),
-  name: z.string(),
-  description: z.string(),
-  group: toolGroupSchema,
-  tier: toolTierSchema,
-  isCustom: z.boolean(),
-  inputs: z.array(toolFieldSchema),
-  /** Why this user cannot run it now. */
-  lock: paywallReasonSchema.nullable(),
-}).meta({ id: 'Tool' })
+export const toolSchema = z
+  .object({
+    /** A slug for a built-in tool, a UUID for a custom one. */
+    id: z.string(),
+    name: z.string(),
+    description: z.string(),
+    group: toolGroupSchema,
+    tier: toolTierSchema,
+    isCustom: z.boolean(),
+    inputs: z.array(toolFieldSchema),
+    /** Why this user cannot run it now. */
+    lock: paywallReasonSchema.nullable(),
+  })
+  .meta({ id: 'Tool' })
 export type Tool = z.infer<typeof toolSchema>
 
-export const toolListSchema = z.object({
-  items: z.array(toolSchema),
-  plan: planIdSchema,
-  customTools: z.object({ used: z.int(), limit: z.int() }),
-}).meta({ id: 'ToolList' })
+export const toolListSchema = z
+  .object({
+    items: z.array(toolSchema),
+    plan: planIdSchema,
+    customTools: z.object({ used: z.int(), limit: z.int() }),
+  })
+  .meta({ id: 'ToolList' })
 export type ToolList = z.infer<typeof toolListSchema>
 
-export const toolDetailSchema = toolSchema.extend({
-  /** Null for a built-in tool. */
-  custom: z.object({ instructions: z.string(), scopes: z.array(scopeSchema) }).nullable(),
-  /** What the latest run in History was given. */
-  lastInputs: toolInputsSchema,
-  /** That run, while it is still under way. */
-  runningId: z.uuid().nullable(),
-}).meta({ id: 'ToolDetail' })
+export const toolDetailSchema = toolSchema
+  .extend({
+    /** Null for a built-in tool. */
+    custom: z.object({ instructions: z.string(), scopes: z.array(scopeSchema) }).nullable(),
+    /** What the latest run in History was given. */
+    lastInputs: toolInputsSchema,
+    /** That run, while it is still under way. */
+    runningId: z.uuid().nullable(),
+  })
+  .meta({ id: 'ToolDetail' })
 export type ToolDetail = z.infer<typeof toolDetailSchema>
 
 export const runRequestSchema = z.object({
@@ -56,28 +62,32 @@ export const trialRequestSchema = runRequestSchema.extend({
 })
 export type TrialRequest = z.infer<typeof trialRequestSchema>
 
-export const toolRunSchema = z.object({
-  id: z.uuid(),
-  requestId: z.uuid(),
-  /** Null for a trial of an unsaved tool. The tool may since have been deleted. */
-  toolId: z.string().nullable(),
-  toolName: z.string(),
-  inputs: toolInputsSchema,
-  /** The inputs on one line, ready to show. */
-  summary: z.string(),
-  status: z.enum(['running', 'done', 'failed']),
-  result: resultSchema.nullable(),
-  /** Why it failed, written for the creator. */
-  failure: z.string().nullable(),
-  isSaved: z.boolean(),
-  createdAt: z.iso.datetime(),
-  /** The date and time in the user's zone, ready to show. */
-  createdOn: z.string(),
-}).meta({ id: 'ToolRun' })
+export const toolRunSchema = z
+  .object({
+    id: z.uuid(),
+    requestId: z.uuid(),
+    /** Null for a trial of an unsaved tool. The tool may since have been deleted. */
+    toolId: z.string().nullable(),
+    toolName: z.string(),
+    inputs: toolInputsSchema,
+    /** The inputs on one line, ready to show. */
+    summary: z.string(),
+    status: z.enum(['running', 'done', 'failed']),
+    result: resultSchema.nullable(),
+    /** Why it failed, written for the creator. */
+    failure: z.string().nullable(),
+    isSaved: z.boolean(),
+    createdAt: z.iso.datetime(),
+    /** The date and time in the user's zone, ready to show. */
+    createdOn: z.string(),
+  })
+  .meta({ id: 'ToolRun' })
 export type ToolRun = z.infer<typeof toolRunSchema>
 
-export const toolOutputSchema = toolRunSchema.extend({
-  /** The result as plain text; empty while it is running. */
-  output: z.string(),
-}).meta({ id: 'ToolOutput' })
+export const toolOutputSchema = toolRunSchema
+  .extend({
+    /** The result as plain text; empty while it is running. */
+    output: z.string(),
+  })
+  .meta({ id: 'ToolOutput' })
 export type ToolOutput = z.infer<typeof toolOutputSchema>

@@ -9,71 +9,84 @@ export const weekdaySchema = z.literal([1, 2, 3, 4, 5, 6, 7], 'Choose a day of t
 
 const LARGEST_AMOUNT = 1_000_000_000
 
-export const watchedMetricSchema = z.enum(['followers', 'followerChange', 'engagementRate', 'likes', 'comments', 'reach', 'saves', 'daysSincePost'], 'Choose what to watch.')
+export const watchedMetricSchema = z.enum(
+  ['followers', 'followerChange', 'engagementRate', 'likes', 'comments', 'reach', 'saves', 'daysSincePost'],
+  'Choose what to watch.',
+)
 export type WatchedMetric = z.infer<typeof watchedMetricSchema>
 
 export const WATCHED_METRIC_NAMES: Record<WatchedMetric, string> = {
   followers: 'Followers',
   followerChange: 'Daily follower change',
   engagementRate: 'Engagement rate',
-  likes: 'Latest post\'s likes',
-  comments: 'Latest post\'s comments',
-  reach: 'Latest post\'s reach',
-  saves: 'Latest post\'s saves',
+  likes: "Latest post's likes",
+  comments: "Latest post's comments",
+  reach: "Latest post's reach",
+  saves: "Latest post's saves",
   daysSincePost: 'Days since the last post',
 }
 
 const directionSchema = z.enum(['above', 'below'], 'Choose above or below.')
 
 /** A trigger as it is stored and sent. Only the engagement alert has `afterPost`. */
-export const triggerSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('daily'), time: z.string() }),
-  z.object({ type: z.literal('weekly'), weekday: z.int(), time: z.string() }),
-  z.object({ type: z.literal('threshold'), metric: watchedMetricSchema, op: directionSchema, value: z.number() }),
-  z.object({ type: z.literal('afterPost') }),
-]).meta({ id: 'Trigger' })
+export const triggerSchema = z
+  .discriminatedUnion('type', [
+    z.object({ type: z.literal('daily'), time: z.string() }),
+    z.object({ type: z.literal('weekly'), weekday: z.int(), time: z.string() }),
+    z.object({ type: z.literal('threshold'), metric: watchedMetricSchema, op: directionSchema, value: z.number() }),
+    z.object({ type: z.literal('afterPost') }),
+  ])
+  .meta({ id: 'Trigger' })
 export type Trigger = z.infer<typeof triggerSchema>
 export type Schedule = Extract<Trigger, { time: string }>
 export type Threshold = Extract<Trigger, { type: 'threshold' }>
 
 function orIssue<Value>(value: Value | null, context: z.RefinementCtx, message: string): Value {
-  if (value === null)
-    context.addIssue(message)
+  if (value === null) context.addIssue(message)
   return value ?? z.NEVER
 }
 
 const TIME_HELP = 'Enter a time of day, such as 08:30 or 8:30 am.'
-const timeSchema = z.string(TIME_HELP).max(20, TIME_HELP).transform((text, context) => orIssue(readTimeOfDay(text), context, TIME_HELP))
+const timeSchema = z
+  .string(TIME_HELP)
+  .max(20, TIME_HELP)
+  .transform((text, context) => orIssue(readTimeOfDay(text), context, TIME_HELP))
 
 const AMOUNT_HELP = 'Enter a number, such as 500 or 10k.'
-const amountSchema = z.union([z.number(), z.string().max(30)], AMOUNT_HELP)
+const amountSchema = z
+  .union([z.number(), z.string().max(30)], AMOUNT_HELP)
   .transform((typed, context) => orIssue(typeof typed === 'number' ? typed : readAmount(typed), context, AMOUNT_HELP))
   .refine(amount => Math.abs(amount) <= LARGEST_AMOUNT, 'Enter a number up to one billion.')
 
 /** Growth tracking's threshold, in followers gained or lost. */
-export const growthThresholdSchema = amountSchema.refine(amount => Number.isInteger(amount) && amount >= 0, 'Enter a whole number of followers, 0 or more.')
+export const growthThresholdSchema = amountSchema.refine(
+  amount => Number.isInteger(amount) && amount >= 0,
+  'Enter a whole number of followers, 0 or more.',
+)
 
 function problemWith({ metric, op, value }: Threshold): string | undefined {
-  if (metric !== 'engagementRate' && !Number.isInteger(value))
-    return 'Enter a whole number.'
-  if (metric === 'engagementRate' && value > 100)
-    return 'Enter a percentage up to 100, such as 3.25.'
-  if (metric !== 'followerChange' && value < 0)
-    return 'This is never negative. Enter 0 or more.'
+  if (metric !== 'engagementRate' && !Number.isInteger(value)) return 'Enter a whole number.'
+  if (metric === 'engagementRate' && value > 100) return 'Enter a percentage up to 100, such as 3.25.'
+  if (metric !== 'followerChange' && value < 0) return 'This is never negative. Enter 0 or more.'
   if (metric !== 'followerChange' && op === 'below' && value === 0)
     return 'This never goes below 0. Enter a higher number.'
 }
 
 /** A trigger as a person types it. */
-export const triggerInputSchema = z.discriminatedUnion('type', [
-  z.object({ type: z.literal('daily'), time: timeSchema }),
-  z.object({ type: z.literal('weekly'), weekday: weekdaySchema, time: timeSchema }),
-  z.object({ type: z.literal('threshold'), metric: watchedMetricSchema, op: directionSchema, value: amountSchema }).superRefine((threshold, context) => {
-    const message = problemWith(threshold)
-    if (message)
-      context.addIssue({ code: 'custom', path: ['value'], message })
-  }),
-], 'Choose daily, weekly or a threshold.')
+export const triggerInputSchema = z.discriminatedUnion(
+  'type',
+  [
+    z.object({ type: z.literal('daily'), time: timeSchema }),
+    z.object({ type: z.literal('weekly'), weekday: weekdaySchema, time: timeSchema }),
+    z
+      .object({ type: z.literal('threshold'), metric: watchedMetricSchema, op: directionSchema, value: amountSchema })
+      .superRefine((threshold, context) => {
+        const message = problemWith(threshold)
+        if (message) context.addIssue({ code: 'custom', path: ['value'], message })
+      }),
+  ],
+  'Choose daily, weekly or a threshold.',
+)
 export type CustomTrigger = z.infer<typeof triggerInputSchema>
 
 function describeThreshold({ metric, op, value }: Threshold): string {

@@ -3,13 +3,12 @@ const NAMED_TIMES: Record<string, string> = { noon: '12:00', midday: '12:00', mi
 /** "9", "9:30 pm", "21.30", "0930" or "noon" as HH:MM; null if it is not a time of day. */
 export function readTimeOfDay(typed: string): string | null {
   const text = typed.normalize('NFKC').trim().toLowerCase()
-  if (Object.hasOwn(NAMED_TIMES, text))
-    return NAMED_TIMES[text]!
-  const [, hours, minutes = '00', half] = text.match(/^(\d{1,2})(?:[:.h ]?([0-5]\d)(?::00)?|h)?\s*(?:([ap])\.?(?:\s?m\.?)?)?$/) ?? []
+  if (Object.hasOwn(NAMED_TIMES, text)) return NAMED_TIMES[text]!
+  const [, hours, minutes = '00', half] =
+    text.match(/^(\d{1,2})(?:[:.h ]?([0-5]\d)(?::00)?|h)?\s*(?:([ap])\.?(?:\s?m\.?)?)?$/) ?? []
   const hour = Number(hours)
-  if (!(half ? hour >= 1 && hour <= 12 : hour <= 23))
-    return null
-  return `${String(half ? hour % 12 + (half === 'p' ? 12 : 0) : hour).padStart(2, '0')}:${minutes}`
+  if (!(half ? hour >= 1 && hour <= 12 : hour <= 23)) return null
+  return `${String(half ? (hour % 12) + (half === 'p' ? 12 : 0) : hour).padStart(2, '0')}:${minutes}`
 }
 
 /** "08:00" as "8:00 AM". */
@@ -27,12 +26,23 @@ const SUFFIX_EXPONENTS: Record<string, number> = { '': 0, 'k': 3, 'm': 6 }
 
 /** "1,200", "1 200", "1.200,50", "1.2k" or "−50" as a number; null if it is not one. */
 export function readNumber(typed: string): number | null {
-  const [, sign = '', digits = '', suffix = ''] = typed.normalize('NFKC').toLowerCase().replace(/[\s'’]/g, '').replace(/^[−–]/, '-').match(/^([-+]?)([\d.,]{1,24})([km]?)$/) ?? []
+  const [, sign = '', digits = '', suffix = ''] =
+    typed
+      .normalize('NFKC')
+      .toLowerCase()
+      .replace(/[\s'’]/g, '')
+      .replace(/^[−–]/, '-')
+      .match(/^([-+]?)([\d.,]{1,24})([km]?)$/) ?? []
   const toPlain = NUMBER_SHAPES.find(([shape]) => shape.test(digits))?.[1]
   return toPlain ? Number(`${sign}${toPlain(digits)}e${SUFFIX_EXPONENTS[suffix]}`) : null
 }
 
 /** A count or a percentage. Neither has three decimals, so "10.000" is ten thousand. */
 export function readAmount(typed: string): number | null {
-  return readNumber(typed.trim().replace(/%$/, '').replace(/^(\D?[1-9]\d{0,2})\.(\d{3})$/, '$1$2'))
+  return readNumber(
+    typed
+      .trim()
+      .replace(/%$/, '')
+      .replace(/^(\D?[1-9]\d{0,2})\.(\d{3})$/, '$1$2'),
+  )
 }

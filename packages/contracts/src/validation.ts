@@ -8,14 +8,23 @@ export const INSTRUCTIONS_LENGTH = { min: 10, max: 2000 }
 export const visibleLength: (text: string) => number = countGraphemes
 
 /** Trimmed text of a visible length, whose errors name the field. */
-export function visibleText(label: string, { min, max }: { min: number, max: number }): z.ZodString {
-  return z.string().trim().superRefine((text, context) => {
-    const length = visibleLength(text)
-    if (length < min)
-      context.addIssue({ code: 'custom', message: min === 1 ? `${label} can't be empty.` : `${label} must have at least ${min} characters.` })
-    if (length > max)
-      context.addIssue({ code: 'custom', message: `${label} can have up to ${max.toLocaleString('en-US')} characters; this has ${length.toLocaleString('en-US')}.` })
-  })
+export function visibleText(label: string, { min, max }: { min: number; max: number }): z.ZodString {
+  return z
+    .string()
+    .trim()
+    .superRefine((text, context) => {
+      const length = visibleLength(text)
+      if (length < min)
+        context.addIssue({
+          code: 'custom',
+          message: min === 1 ? `${label} can't be empty.` : `${label} must have at least ${min} characters.`,
+        })
+      if (length > max)
+        context.addIssue({
+          code: 'custom',
+          message: `${label} can have up to ${max.toLocaleString('en-US')} characters; this has ${length.toLocaleString('en-US')}.`,
+        })
+    })
 }
 
 export const nameSchema = visibleText('The name', NAME_LENGTH)

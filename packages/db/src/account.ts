@@ -5,13 +5,17 @@ import { instant, position } from './columns.ts'
 import { owner } from './users.ts'
 
 /** AI output that a creator has flagged for the operator. */
-export const reports = pgTable('reports', {
-  userId: owner(),
-  /** Of the text, so that reporting the same output again amends the report. */
-  digest: text().notNull(),
-  position: position(),
-  source: text().$type<ReportSource>().notNull(),
-  reason: text().$type<ReportReason>().notNull(),
-  text: text().notNull(),
-  createdAt: instant().notNull(),
-}, table => [primaryKey({ columns: [table.userId, table.digest] })])
+export const reports = pgTable(
+  'reports',
+  {
+    userId: owner(),
+    /** Of the text, so that reporting the same output again amends the report. */
+    digest: text().notNull(),
+    position: position(),
+    source: text().$type<ReportSource>().notNull(),
+    reason: text().$type<ReportReason>().notNull(),
+    text: text().notNull(),
+    createdAt: instant().notNull(),
+  },
+  table => [primaryKey({ columns: [table.userId, table.digest] })],
+)

@@ -22,66 +22,78 @@ export interface Watch {
   firedAt: number | null
 }
 
-export const automations = pgTable('automations', {
-  id: uuid().primaryKey().defaultRandom(),
-  position: position(),
-  userId: owner(),
-  kind: text().$type<AutomationKind>().notNull(),
-  name: text().notNull(),
-  /** Empty for a built-in. */
-  instructions: text().notNull().default(''),
-  trigger: jsonb().$type<Trigger>().notNull(),
-  /** Growth tracking's, in followers. */
-  threshold: integer(),
-  delivery: text().$type<AutomationDelivery>().notNull().default('both'),
-  isEnabled: boolean().notNull().default(true),
-  /** Null while nothing is scheduled: it is off, locked, waiting for a connection, or not on a clock. */
-  nextRunAt: instant(),
-  /** The zone that `nextRunAt` was worked out in. */
-  timeZone: text().notNull(),
-  lastOccurrence: jsonb().$type<Occurrence>(),
-  watch: jsonb().$type<Watch>(),
-  lastCheck: jsonb().$type<{ at: number, finding: string }>(),
-}, table => [
-  index().on(table.userId, table.position),
-  index().on(table.nextRunAt),
-  uniqueIndex().on(table.userId, table.kind).where(sql`kind <> 'custom'`),
-])
+export const automations = pgTable(
+  'automations',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    position: position(),
+    userId: owner(),
+    kind: text().$type<AutomationKind>().notNull(),
+    name: text().notNull(),
+    /** Empty for a built-in. */
+    instructions: text().notNull().default(''),
+    trigger: jsonb().$type<Trigger>().notNull(),
+    /** Growth tracking's, in followers. */
+    threshold: integer(),
+    delivery: text().$type<AutomationDelivery>().notNull().default('both'),
+    isEnabled: boolean().notNull().default(true),
+    /** Null while nothing is scheduled: it is off, locked, waiting for a connection, or not on a clock. */
+    nextRunAt: instant(),
+    /** The zone that `nextRunAt` was worked out in. */
+    timeZone: text().notNull(),
+    lastOccurrence: jsonb().$type<Occurrence>(),
+    watch: jsonb().$type<Watch>(),
+    lastCheck: jsonb().$type<{ at: number; finding: string }>(),
+  },
+  table => [
+    index().on(table.userId, table.position),
+    index().on(table.nextRunAt),
+    uniqueIndex()
+      .on(table.userId, table.kind)
+      .where(sql`kind <> 'custom'`),
+  ],
+)
 export type AutomationRow = typeof automations.$inferSelect
 
-export const automationRuns = pgTable('automation_runs', {
-  id: uuid().primaryKey().defaultRandom(),
-  position: position(),
-  userId: owner(),
-  /** A run outlives its automation, so that history always accounts for the quota. */
-  automationId: uuid().references(() => automations.id, { onDelete: 'set null' }),
-  kind: text().$type<AutomationKind>().notNull(),
-  name: text().notNull(),
-  /** Names what it runs for, so that the same occasion never makes a second run. */
-  occasion: text().notNull(),
-  cause: text().$type<RunCause>().notNull(),
-  /** The post that set it off. */
-  postId: text(),
-  status: text().$type<RunStatus>().notNull().default('queued'),
-  problem: text().$type<RunProblem>(),
-  /** The output's headline, or the problem in the creator's words. */
-  summary: text(),
-  output: storedResult(),
-  /** The Instagram account that it read. */
-  username: text(),
-  /** Which advice it gave, so that the next briefing gives another. */
-  advice: text(),
-  countsToQuota: boolean().notNull().default(false),
-  /** For a run skipped for lack of quota: the usage period, and the limit that it met. */
-  quotaPeriod: text(),
-  quotaLimit: integer(),
-  dueAt: instant().notNull(),
-  startedAt: instant(),
-  createdAt: instant().notNull(),
-}, table => [
-  unique().on(table.automationId, table.occasion),
-  index().on(table.userId, table.position),
-  index().on(table.userId, table.kind, table.position),
-  index().on(table.userId, table.quotaPeriod).where(sql`quota_period is not null`),
-])
+export const automationRuns = pgTable(
+  'automation_runs',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    position: position(),
+    userId: owner(),
+    /** A run outlives its automation, so that history always accounts for the quota. */
+    automationId: uuid().references(() => automations.id, { onDelete: 'set null' }),
+    kind: text().$type<AutomationKind>().notNull(),
+    name: text().notNull(),
+    /** Names what it runs for, so that the same occasion never makes a second run. */
+    occasion: text().notNull(),
+    cause: text().$type<RunCause>().notNull(),
+    /** The post that set it off. */
+    postId: text(),
+    status: text().$type<RunStatus>().notNull().default('queued'),
+    problem: text().$type<RunProblem>(),
+    /** The output's headline, or the problem in the creator's words. */
+    summary: text(),
+    output: storedResult(),
+    /** The Instagram account that it read. */
+    username: text(),
+    /** Which advice it gave, so that the next briefing gives another. */
+    advice: text(),
+    countsToQuota: boolean().notNull().default(false),
+    /** For a run skipped for lack of quota: the usage period, and the limit that it met. */
+    quotaPeriod: text(),
+    quotaLimit: integer(),
+    dueAt: instant().notNull(),
+    startedAt: instant(),
+    createdAt: instant().notNull(),
+  },
+  table => [
+    unique().on(table.automationId, table.occasion),
+    index().on(table.userId, table.position),
+    index().on(table.userId, table.kind, table.position),
+    index()
+      .on(table.userId, table.quotaPeriod)
+      .where(sql`quota_period is not null`),
+  ],
+)
 export type AutomationRunRow = typeof automationRuns.$inferSelect

@@ -2,66 +2,99 @@ import type { AccountChoice, ConnectionStatus, ConsentOutcome, MediaType } from 
 import type { NotNull } from 'drizzle-orm'
 import { sql } from 'drizzle-orm'
 import type { PgBigInt53BuilderInitial, PgUUIDBuilderInitial } from 'drizzle-orm/pg-core'
-import { bigint, boolean, index, integer, jsonb, pgTable, primaryKey, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
+import {
+  bigint,
+  boolean,
+  index,
+  integer,
+  jsonb,
+  pgTable,
+  primaryKey,
+  text,
+  unique,
+  uniqueIndex,
+  uuid,
+} from 'drizzle-orm/pg-core'
 
 import { instant } from './columns.ts'
 import { owner } from './users.ts'
 
 /** One user's link to one Instagram account. An account that another replaced stays, not current, until its purge. */
-export const igConnections = pgTable('ig_connections', {
-  id: uuid().primaryKey().defaultRandom(),
-  userId: owner(),
-  igUserId: text().notNull(),
-  /** Meta's callbacks may name the account, its system user or its business. */
-  metaIds: text().array().notNull(),
-  isCurrent: boolean().notNull().default(true),
-  profile: jsonb().$type<{ username: string, name: string | null, biography: string, website: string | null, followers: number, follows: number }>().notNull(),
-  accessTokenEnc: text(),
-  tokenExpiresAt: instant(),
-  hasInsightsPermission: boolean().notNull(),
-  status: text().$type<ConnectionStatus>().notNull(),
-  /** Why it is not active, or why the latest sync fell short. */
-  problem: text({ enum: ['expired', 'checkpoint', 'revoked', 'disconnected', 'throttled', 'unavailable', 'personal', 'refused'] }),
-  createdAt: instant().notNull(),
-  /** The latest consent. */
-  connectedAt: instant().notNull(),
-  replacedAt: instant(),
-  purgeAt: instant(),
+export const igConnections = pgTable(
+  'ig_connections',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: owner(),
+    igUserId: text().notNull(),
+    /** Meta's callbacks may name the account, its system user or its business. */
+    metaIds: text().array().notNull(),
+    isCurrent: boolean().notNull().default(true),
+    profile: jsonb()
+      .$type<{
+        username: string
+        name: string | null
+        biography: string
+        website: string | null
+        followers: number
+        follows: number
+      }>()
+      .notNull(),
+    accessTokenEnc: text(),
+    tokenExpiresAt: instant(),
+    hasInsightsPermission: boolean().notNull(),
+    status: text().$type<ConnectionStatus>().notNull(),
+    /** Why it is not active, or why the latest sync fell short. */
+    problem: text({
+      enum: ['expired', 'checkpoint', 'revoked', 'disconnected', 'throttled', 'unavailable', 'personal', 'refused'],
+    }),
+    createdAt: instant().notNull(),
+    /** The latest consent. */
+    connectedAt: instant().notNull(),
+    replacedAt: instant(),
+    purgeAt: instant(),
 
-  /** Goes up whenever stored data changes, which is how every process validates its cache. */
-  dataVersion: integer().notNull().default(0),
-  firstSyncStage: text({ enum: ['posts', 'audience'] }).default('posts'),
-  lastSyncAt: instant(),
-  lastFailureAt: instant(),
-  failures: integer().notNull().default(0),
-  hasWholeHistory: boolean().notNull().default(false),
-  /** Counts walks through the whole listing. */
-  historyPass: integer().notNull().default(0),
-  /** Where the walk that is under way has got to. */
-  historyCursor: jsonb().$type<{ after: string | null, listed: number, hasGaps: boolean }>(),
+    /** Goes up whenever stored data changes, which is how every process validates its cache. */
+    dataVersion: integer().notNull().default(0),
+    firstSyncStage: text({ enum: ['posts', 'audience'] }).default('posts'),
+    lastSyncAt: instant(),
+    lastFailureAt: instant(),
+    failures: integer().notNull().default(0),
+    hasWholeHistory: boolean().notNull().default(false),
+    /** Counts walks through the whole listing. */
+    historyPass: integer().notNull().default(0),
+    /** Where the walk that is under way has got to. */
+    historyCursor: jsonb().$type<{ after: string | null; listed: number; hasGaps: boolean }>(),
 
-  refreshDueAt: instant().notNull(),
-  readingDueAt: instant(),
-  followsDueAt: instant(),
-  historyDueAt: instant(),
-  demographicsDueAt: instant(),
-  /** Nothing scheduled runs before this. */
-  pausedUntil: instant(),
-  nextSyncAt: instant().generatedAlwaysAs(sql`case when status = 'active' then greatest(paused_until, least(refresh_due_at, reading_due_at, follows_due_at, history_due_at)) end`),
-  /** Held by the one sync that may write. */
-  leaseId: uuid(),
-  leaseUntil: instant(),
-}, table => [
-  unique().on(table.userId, table.igUserId),
-  uniqueIndex().on(table.userId).where(sql`is_current`),
-  index().on(table.nextSyncAt),
-  index().on(table.purgeAt),
-  index().using('gin', table.metaIds),
-])
+    refreshDueAt: instant().notNull(),
+    readingDueAt: instant(),
+    followsDueAt: instant(),
+    historyDueAt: instant(),
+    demographicsDueAt: instant(),
+    /** Nothing scheduled runs before this. */
+    pausedUntil: instant(),
+    nextSyncAt: instant().generatedAlwaysAs(
+      sql`case when status = 'active' then greatest(paused_until, least(refresh_due_at, reading_due_at, follows_due_at, history_due_at)) end`,
+    ),
+    /** Held by the one sync that may write. */
+    leaseId: uuid(),
+    leaseUntil: instant(),
+  },
+  table => [
+    unique().on(table.userId, table.igUserId),
+    uniqueIndex()
+      .on(table.userId)
+      .where(sql`is_current`),
+    index().on(table.nextSyncAt),
+    index().on(table.purgeAt),
+    index().using('gin', table.metaIds),
+  ],
+)
 export type ConnectionRow = typeof igConnections.$inferSelect
 
 function connection(): NotNull<PgUUIDBuilderInitial<''>> {
-  return uuid().notNull().references(() => igConnections.id, { onDelete: 'cascade' })
+  return uuid()
+    .notNull()
+    .references(() => igConnections.id, { onDelete: 'cascade' })
 }
 
 // A reel's views can pass 2^31.
@@ -69,53 +102,65 @@ function tally(): PgBigInt53BuilderInitial<''> {
   return bigint({ mode: 'number' })
 }
 
-export const posts = pgTable('posts', {
-  connectionId: connection(),
-  id: text().notNull(),
-  mediaType: text().$type<MediaType>().notNull(),
-  postedAt: instant().notNull(),
-  caption: text(),
-  permalink: text().notNull(),
-  /** Signed by Instagram, and good for a few days. */
-  thumbnailUrl: text(),
-  likes: tally(),
-  comments: tally(),
-  reach: tally(),
-  saves: tally(),
-  shares: tally(),
-  views: tally(),
-  dayOne: jsonb().$type<Record<'likes' | 'comments' | 'reach' | 'saves', number | null>>(),
-  /** It dates from before the account turned professional, so its insights are never asked for again. */
-  predatesInsights: boolean().notNull(),
-  /** The latest history pass in which it was listed. */
-  listedInPass: integer().notNull(),
-  /** It has left Instagram's listing. It is kept in case it returns, since its 24-hour reading cannot be taken again. */
-  isHidden: boolean().notNull().default(false),
-}, table => [primaryKey({ columns: [table.connectionId, table.id] }), index().on(table.connectionId, table.postedAt)])
+export const posts = pgTable(
+  'posts',
+  {
+    connectionId: connection(),
+    id: text().notNull(),
+    mediaType: text().$type<MediaType>().notNull(),
+    postedAt: instant().notNull(),
+    caption: text(),
+    permalink: text().notNull(),
+    /** Signed by Instagram, and good for a few days. */
+    thumbnailUrl: text(),
+    likes: tally(),
+    comments: tally(),
+    reach: tally(),
+    saves: tally(),
+    shares: tally(),
+    views: tally(),
+    dayOne: jsonb().$type<Record<'likes' | 'comments' | 'reach' | 'saves', number | null>>(),
+    /** It dates from before the account turned professional, so its insights are never asked for again. */
+    predatesInsights: boolean().notNull(),
+    /** The latest history pass in which it was listed. */
+    listedInPass: integer().notNull(),
+    /** It has left Instagram's listing. It is kept in case it returns, since its 24-hour reading cannot be taken again. */
+    isHidden: boolean().notNull().default(false),
+  },
+  table => [primaryKey({ columns: [table.connectionId, table.id] }), index().on(table.connectionId, table.postedAt)],
+)
 
-export const profileSnapshots = pgTable('profile_snapshots', {
-  connectionId: connection(),
-  takenAt: instant().notNull(),
-  followers: integer().notNull(),
-  /** These are null in imported history. */
-  follows: integer(),
-  mediaCount: integer(),
-  biography: text(),
-}, table => [primaryKey({ columns: [table.connectionId, table.takenAt] })])
+export const profileSnapshots = pgTable(
+  'profile_snapshots',
+  {
+    connectionId: connection(),
+    takenAt: instant().notNull(),
+    followers: integer().notNull(),
+    /** These are null in imported history. */
+    follows: integer(),
+    mediaCount: integer(),
+    biography: text(),
+  },
+  table => [primaryKey({ columns: [table.connectionId, table.takenAt] })],
+)
 
-export const dailyFollows = pgTable('daily_follows', {
-  connectionId: connection(),
-  endsAt: instant().notNull(),
-  follows: integer().notNull(),
-  unfollows: integer().notNull(),
-}, table => [primaryKey({ columns: [table.connectionId, table.endsAt] })])
+export const dailyFollows = pgTable(
+  'daily_follows',
+  {
+    connectionId: connection(),
+    endsAt: instant().notNull(),
+    follows: integer().notNull(),
+    unfollows: integer().notNull(),
+  },
+  table => [primaryKey({ columns: [table.connectionId, table.endsAt] })],
+)
 
 export const demographics = pgTable('demographics', {
   connectionId: connection().primaryKey(),
   takenAt: instant().notNull(),
-  ageGender: jsonb().$type<{ age: string, gender: string, followers: number }[]>().notNull().default([]),
-  cities: jsonb().$type<{ name: string, followers: number }[]>().notNull().default([]),
-  countries: jsonb().$type<{ name: string, followers: number }[]>().notNull().default([]),
+  ageGender: jsonb().$type<{ age: string; gender: string; followers: number }[]>().notNull().default([]),
+  cities: jsonb().$type<{ name: string; followers: number }[]>().notNull().default([]),
+  countries: jsonb().$type<{ name: string; followers: number }[]>().notNull().default([]),
 })
 
 /** A user's latest attempt to connect. */

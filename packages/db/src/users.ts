@@ -22,12 +22,18 @@ export type UserRow = typeof users.$inferSelect
 
 /** The owning user. Deleting the user deletes the row. */
 export function owner(): NotNull<PgUUIDBuilderInitial<''>> {
-  return uuid().notNull().references(() => users.id, { onDelete: 'cascade' })
+  return uuid()
+    .notNull()
+    .references(() => users.id, { onDelete: 'cascade' })
 }
 
-export const sessions = pgTable('sessions', {
-  id: uuid().primaryKey().defaultRandom(),
-  userId: owner(),
-  tokenHash: text().notNull().unique(),
-  expiresAt: instant().notNull(),
-}, table => [index().on(table.userId), index().on(table.expiresAt)])
+export const sessions = pgTable(
+  'sessions',
+  {
+    id: uuid().primaryKey().defaultRandom(),
+    userId: owner(),
+    tokenHash: text().notNull().unique(),
+    expiresAt: instant().notNull(),
+  },
+  table => [index().on(table.userId), index().on(table.expiresAt)],
+)

@@ -17,7 +17,10 @@ export interface Creator {
 }
 
 /** Signs in to a demo server through the simulated Google page. */
-export async function signIn(serverUrl: string, { email = `${randomUUID()}@example.com`, timeZone = 'UTC' } = {}): Promise<Creator> {
+export async function signIn(
+  serverUrl: string,
+  { email = `${randomUUID()}@example.com`, timeZone = 'UTC' } = {},
+): Promise<Creator> {
   const guest = ofetch.create({ baseURL: serverUrl, retry: false })
   const { google } = await guest<ServerInfo>('/server-info')
   const consent = await ofetch.raw(google.authorizationEndpoint, {
@@ -27,11 +30,19 @@ export async function signIn(serverUrl: string, { email = `${randomUUID()}@examp
     redirect: 'manual',
   })
   const idToken = new URLSearchParams(consent.headers.get('location')?.split('#')[1]).get('id_token')
-  const { token, user } = await guest<{ token: string, user: User }>('/auth/google', { method: 'POST', body: { idToken, timeZone } })
+  const { token, user } = await guest<{ token: string; user: User }>('/auth/google', {
+    method: 'POST',
+    body: { idToken, timeZone },
+  })
   return { serverUrl, token, user, api: guest.create({ headers: { authorization: `Bearer ${token}` } }) }
 }
 
 export function openSocket({ serverUrl, token }: Pick<Creator, 'serverUrl' | 'token'>): Promise<CreatorSocket> {
-  const socket: CreatorSocket = io(serverUrl, { auth: { token }, transports: ['websocket'], forceNew: true, reconnection: false })
+  const socket: CreatorSocket = io(serverUrl, {
+    auth: { token },
+    transports: ['websocket'],
+    forceNew: true,
+    reconnection: false,
+  })
   return new Promise((resolve, reject) => socket.once('connect', () => resolve(socket)).once('connect_error', reject))
 }

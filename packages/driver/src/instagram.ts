@@ -14,7 +14,11 @@ const POLL_MS = 40
 const LONGEST_STALL_MS = 60_000
 
 async function redirectFrom(url: string, form?: Record<string, string>): Promise<string> {
-  const response = await ofetch.raw(url, { redirect: 'manual', retry: false, ...form && { method: 'POST', body: new URLSearchParams(form) } })
+  const response = await ofetch.raw(url, {
+    redirect: 'manual',
+    retry: false,
+    ...(form && { method: 'POST', body: new URLSearchParams(form) }),
+  })
   return response.headers.get('location')!
 }
 
@@ -26,8 +30,15 @@ async function offer(dialogUrl: string, account: SimulatedAccount): Promise<stri
 }
 
 /** Shares these accounts on the simulated consent page, with any other of its `form` fields. Returns the callback address that Instagram sends the browser to. */
-export async function giveConsent(creator: Creator, accounts: SimulatedAccount[], form: Record<string, string> = {}): Promise<string> {
-  const { url } = await creator.api<{ url: string }>('/ig/connect/start', { method: 'POST', body: { returnUrl: creator.serverUrl } })
+export async function giveConsent(
+  creator: Creator,
+  accounts: SimulatedAccount[],
+  form: Record<string, string> = {},
+): Promise<string> {
+  const { url } = await creator.api<{ url: string }>('/ig/connect/start', {
+    method: 'POST',
+    body: { returnUrl: creator.serverUrl },
+  })
   const ids = await Promise.all(accounts.map(account => offer(url, account)))
   return redirectFrom(url, { accounts: ids.join(','), timeZone: creator.user.timeZone, ...form })
 }
@@ -42,16 +53,18 @@ export async function returnFromConsent(creator: Creator, callbackUrl: string): 
 export async function waitForSync(creator: Creator): Promise<InstagramStatus> {
   for (let postCount = -1, movedAt = Date.now(); Date.now() - movedAt < LONGEST_STALL_MS; await sleep(POLL_MS)) {
     const status = await creator.api<InstagramStatus>('/ig/status')
-    if (!status.account?.isSyncing)
-      return status
-    if (status.account.postCount !== postCount)
-      [postCount, movedAt] = [status.account.postCount, Date.now()]
+    if (!status.account?.isSyncing) return status
+    if (status.account.postCount !== postCount) [postCount, movedAt] = [status.account.postCount, Date.now()]
   }
   throw new Error('The sync has stalled. Is a worker running?')
 }
 
 /** Connects through the real consent flow, then waits for the whole sync and the account's follower history. */
-export async function connectInstagram(creator: Creator, account: SimulatedAccount = 'established', form?: Record<string, string>): Promise<InstagramStatus> {
+export async function connectInstagram(
+  creator: Creator,
+  account: SimulatedAccount = 'established',
+  form?: Record<string, string>,
+): Promise<InstagramStatus> {
   await returnFromConsent(creator, await giveConsent(creator, [account], form))
   await creator.api('/demo/follower-history', { method: 'POST' })
   return waitForSync(creator)

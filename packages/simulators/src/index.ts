@@ -31,7 +31,6 @@ export function createSimulators(context: SimulatorContext): Simulators {
     push: createPushSimulator(),
   }
   const routes = new Hono()
-  for (const [name, simulator] of Object.entries(simulators))
-    routes.route(`/${name}`, simulator.routes)
+  for (const [name, simulator] of Object.entries(simulators)) routes.route(`/${name}`, simulator.routes)
   return { ...simulators, routes }
 }

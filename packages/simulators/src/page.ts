@@ -17,8 +17,21 @@ img { width: 100%; border-radius: 12px }`
 /** The frame of every simulated page. It says what it is, so that no one takes it for the real service. */
 export function simulatedPage(title: string, body: Markup): Markup {
   return html`<!doctype html>
-<html lang="en">
-  <head><meta charset="utf-8"><meta name="viewport" content="width=device-width, initial-scale=1"><title>${title}</title><style>${raw(STYLE)}</style></head>
-  <body><main><small>Simulated for the demo</small><h1>${title}</h1>${body}</main></body>
-</html>`
+    <html lang="en">
+      <head>
+        <meta charset="utf-8" />
+        <meta name="viewport" content="width=device-width, initial-scale=1" />
+        <title>${title}</title>
+        <style>
+          ${raw(STYLE)}
+        </style>
+      </head>
+      <body>
+        <main>
+          <small>Simulated for the demo</small>
+          <h1>${title}</h1>
+          ${body}
+        </main>
+      </body>
+    </html>`
 }

@@ -14,10 +14,11 @@ const TIME_OUT_MS = 15_000
 export const NO_ANSWER = 'no_answer'
 
 function explainSilence(error: unknown): string {
-  if (!isOnline())
-    return 'You\'re offline. Reconnect and try again.'
+  if (!isOnline()) return "You're offline. Reconnect and try again."
   const hasTimedOut = /abort|timeout/i.test(String(error))
-  return hasTimedOut ? 'The server took too long to answer. Please try again.' : 'The server can\'t be reached. Please try again.'
+  return hasTimedOut
+    ? 'The server took too long to answer. Please try again.'
+    : "The server can't be reached. Please try again."
 }
 
 client.setConfig({
@@ -35,10 +36,8 @@ client.setConfig({
 
 client.interceptors.error.use((error, response, request): ErrorBody => {
   // A late refusal of an earlier session must not end this one.
-  if (response?.status === 401 && request?.headers.get('authorization') === `Bearer ${sessionToken()}`)
-    endSession()
+  if (response?.status === 401 && request?.headers.get('authorization') === `Bearer ${sessionToken()}`) endSession()
   const body = errorBodySchema.safeParse(error).data
-  if (body?.paywall)
-    openPaywall(body.paywall)
+  if (body?.paywall) openPaywall(body.paywall)
   return body ?? { code: NO_ANSWER, message: explainSilence(error) }
 })

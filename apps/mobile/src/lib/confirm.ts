@@ -8,7 +8,9 @@ interface Question {
   isDestructive?: boolean
 }
 
-export const useQuestion = create<{ open: (Question & { settle: (isConfirmed: boolean) => void }) | null }>(() => ({ open: null }))
+export const useQuestion = create<{ open: (Question & { settle: (isConfirmed: boolean) => void }) | null }>(() => ({
+  open: null,
+}))
 
 /** Resolves to whether the creator agreed. `Alert.alert` would do nothing in a browser. */
 export function askToConfirm(question: Question): Promise<boolean> {

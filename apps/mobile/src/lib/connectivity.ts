@@ -4,7 +4,9 @@ import { useSyncExternalStore } from 'react'
 
 // NetInfo would otherwise ping Google, and the app talks only to its own server.
 NetInfo.configure({ reachabilityShouldRun: () => false })
-onlineManager.setEventListener(setOnline => NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)))
+onlineManager.setEventListener(setOnline =>
+  NetInfo.addEventListener(({ isConnected }) => setOnline(isConnected !== false)),
+)
 
 export function isOnline(): boolean {
   return onlineManager.isOnline()

@@ -10,10 +10,13 @@ import { createJSONStorage, persist } from 'zustand/middleware'
 import { onSessionEnd } from './session'
 
 /** What was typed into a form and not yet saved, by the form's key. It stays on this device until sign-out. */
-export const useDrafts = create(persist<{ drafts: Record<string, FieldValues> }>(
-  () => ({ drafts: {} }),
-  { name: 'drafts', storage: createJSONStorage(() => AsyncStorage), skipHydration: true },
-))
+export const useDrafts = create(
+  persist<{ drafts: Record<string, FieldValues> }>(() => ({ drafts: {} }), {
+    name: 'drafts',
+    storage: createJSONStorage(() => AsyncStorage),
+    skipHydration: true,
+  }),
+)
 const loading = Promise.resolve(useDrafts.persist.rehydrate())
 
 onSessionEnd(() => useDrafts.setState({ drafts: {} }))
@@ -39,7 +42,11 @@ interface DraftForm<Values extends FieldValues, Output> {
 }
 
 /** A form whose unsaved values survive leaving the screen, a failed save and a restart. `key` and `initial` are read once. */
-export function useDraftForm<Values extends FieldValues, Output>(options: { key: string, schema: z.ZodType<Output, Values>, initial: Values }): DraftForm<Values, Output> {
+export function useDraftForm<Values extends FieldValues, Output>(options: {
+  key: string
+  schema: z.ZodType<Output, Values>
+  initial: Values
+}): DraftForm<Values, Output> {
   const [{ key, initial }] = useState(options)
   const form = useForm({ resolver: zodResolver(options.schema), defaultValues: initial as DefaultValues<Values> })
   const [origin, setOrigin] = useState<'draft' | 'initial'>()
@@ -47,8 +54,7 @@ export function useDraftForm<Values extends FieldValues, Output>(options: { key:
   useEffect(() => {
     const subscribing = loading.then(() => {
       const draft = useDrafts.getState().drafts[key]
-      if (draft)
-        form.reset(draft as Values, { keepDefaultValues: true })
+      if (draft) form.reset(draft as Values, { keepDefaultValues: true })
       setOrigin(draft ? 'draft' : 'initial')
       let seen = JSON.stringify(form.getValues())
       return form.subscribe({
@@ -57,13 +63,10 @@ export function useDraftForm<Values extends FieldValues, Output>(options: { key:
           // Through JSON, because the form changes its values in place.
           const typed = JSON.stringify(values)
           // The form also reports when nothing has changed, which must not bring back a forgotten draft.
-          if (typed === seen)
-            return
+          if (typed === seen) return
           seen = typed
-          if (typed === JSON.stringify(initial))
-            dropDraft(key)
-          else
-            keepDraft(key, JSON.parse(typed))
+          if (typed === JSON.stringify(initial)) dropDraft(key)
+          else keepDraft(key, JSON.parse(typed))
         },
       })
     })

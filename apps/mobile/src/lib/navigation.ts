@@ -3,8 +3,6 @@ import { router } from 'expo-router'
 
 /** A screen that was opened from a link has nothing behind it, so it goes to `fallback`. */
 export function goBack(fallback: Href = '/'): void {
-  if (router.canGoBack())
-    router.back()
-  else
-    router.replace(fallback)
+  if (router.canGoBack()) router.back()
+  else router.replace(fallback)
 }

@@ -24,11 +24,10 @@ export const queryClient = new QueryClient({
   mutationCache: new MutationCache({
     onError: (error, variables, _context, mutation) => {
       // After an upgrade the refused action is sent again, unless its own handler names another way to carry on. A second failure comes back here.
-      if (error.paywall)
-        openPaywall(error.paywall, () => void mutation.execute(variables).catch(() => {}))
-      const isHandled = mutation.options.onError || mutation.meta?.showsOwnError || error.paywall || error.code === 'signed_out'
-      if (!isHandled)
-        showToast(error.message)
+      if (error.paywall) openPaywall(error.paywall, () => void mutation.execute(variables).catch(() => {}))
+      const isHandled =
+        mutation.options.onError || mutation.meta?.showsOwnError || error.paywall || error.code === 'signed_out'
+      if (!isHandled) showToast(error.message)
     },
   }),
 })
@@ -39,10 +38,10 @@ const SHOWN_ON_HOME: Topic[] = ['users', 'plans', 'inbox', 'instagram', 'automat
 
 async function refresh(predicate: (query: Query) => boolean): Promise<void> {
   // A first load that is under way is joined, not restarted, and may have been answered before the change.
-  const isLoading = queryClient.isFetching({ predicate: query => predicate(query) && query.state.data === undefined }) > 0
+  const isLoading =
+    queryClient.isFetching({ predicate: query => predicate(query) && query.state.data === undefined }) > 0
   await queryClient.invalidateQueries({ predicate })
-  if (isLoading)
-    await queryClient.invalidateQueries({ predicate })
+  if (isLoading) await queryClient.invalidateQueries({ predicate })
 }
 
 /** Fetches again whatever was read from the routes with these tags. */

@@ -8,10 +8,12 @@ interface Session {
   userId: string
 }
 
-export const useSession = create(persist<{ session: Session | null }>(
-  () => ({ session: null }),
-  { name: 'session', storage: createJSONStorage(() => secretStorage) },
-))
+export const useSession = create(
+  persist<{ session: Session | null }>(() => ({ session: null }), {
+    name: 'session',
+    storage: createJSONStorage(() => secretStorage),
+  }),
+)
 
 export function sessionToken(): string | undefined {
   return useSession.getState().session?.token
@@ -29,7 +31,6 @@ export function endSession(): void {
 /** For whatever holds a user's data on the device and must drop it. */
 export function onSessionEnd(forget: () => void): () => void {
   return useSession.subscribe((now, before) => {
-    if (before.session && !now.session)
-      forget()
+    if (before.session && !now.session) forget()
   })
 }

@@ -28,21 +28,18 @@ export function useLiveUpdates(): void {
 
     // socket.io retries by itself unless the server turned it away. A request tells whether the session has ended.
     function recoverFromRefusal(): void {
-      if (socket.active)
-        return
+      if (socket.active) return
       void refreshTopics('users')
       retry = setTimeout(() => socket.connect(), RETRY_AFTER_REFUSAL_MS)
     }
 
     socket.on('connect_error', recoverFromRefusal).on('disconnect', recoverFromRefusal).connect()
-    const foreground = AppState.addEventListener('change', (state) => {
-      if (state === 'active')
-        void refreshEverything()
+    const foreground = AppState.addEventListener('change', state => {
+      if (state === 'active') void refreshEverything()
     })
     // After a change of network the old connection can look open for most of a minute.
-    const stopWatchingNetwork = onlineManager.subscribe((isOnline) => {
-      if (isOnline)
-        socket.io.engine.close()
+    const stopWatchingNetwork = onlineManager.subscribe(isOnline => {
+      if (isOnline) socket.io.engine.close()
     })
 
     return () => {

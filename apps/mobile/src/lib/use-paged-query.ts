@@ -6,10 +6,15 @@ import { useMemo } from 'react'
 export type PagedQuery<Item> = UseInfiniteQueryResult<InfiniteData<Page<Item>>>
 
 // Only these two: the generator's types for the other options do not resolve.
-type PagedOptions<Item, Key extends QueryKey, Cursor> = Pick<UseInfiniteQueryOptions<Page<Item>, ErrorBody, InfiniteData<Page<Item>>, Key, Cursor>, 'queryKey' | 'queryFn'>
+type PagedOptions<Item, Key extends QueryKey, Cursor> = Pick<
+  UseInfiniteQueryOptions<Page<Item>, ErrorBody, InfiniteData<Page<Item>>, Key, Cursor>,
+  'queryKey' | 'queryFn'
+>
 
 /** Runs a generated `…InfiniteOptions()` with the API's cursors. */
-export function usePagedQuery<Item, Key extends QueryKey, Cursor>(options: PagedOptions<Item, Key, Cursor>): PagedQuery<Item> {
+export function usePagedQuery<Item, Key extends QueryKey, Cursor>(
+  options: PagedOptions<Item, Key, Cursor>,
+): PagedQuery<Item> {
   return useInfiniteQuery<Page<Item>, ErrorBody, InfiniteData<Page<Item>>, Key, Cursor>({
     ...options,
     // The generated query reads an object as "no cursor". Unlike undefined, it survives being stored as JSON.
@@ -23,6 +28,5 @@ export function usePagedItems<Item>({ data }: PagedQuery<Item>): Item[] {
 }
 
 export function loadNextPage<Item>(query: PagedQuery<Item>): void {
-  if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
-    void query.fetchNextPage()
+  if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) void query.fetchNextPage()
 }

@@ -8,8 +8,7 @@ const sharedFolder = (): Directory => new Directory(Paths.cache, 'shared')
 // Not right after sharing: on Android the receiving app may read the file later.
 onSessionEnd(() => {
   const folder = sharedFolder()
-  if (folder.exists)
-    folder.delete()
+  if (folder.exists) folder.delete()
 })
 
 /** Offers a file in the system's share sheet. */

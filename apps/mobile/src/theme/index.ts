@@ -47,10 +47,21 @@ export const CORNER = { sm: 6, md: 10, lg: 16, round: 999 } as const
 export const TOUCH_TARGET = 44
 export const COLUMN = { width: '100%', maxWidth: 672, alignSelf: 'center' } as const
 
-export const FONT = { regular: 'Geist-Regular', medium: 'Geist-Medium', semibold: 'Geist-SemiBold', mono: 'GeistMono-Regular' } as const
+export const FONT = {
+  regular: 'Geist-Regular',
+  medium: 'Geist-Medium',
+  semibold: 'Geist-SemiBold',
+  mono: 'GeistMono-Regular',
+} as const
 
 export const TYPE = {
-  figure: { fontFamily: FONT.semibold, fontSize: 28, lineHeight: 34, letterSpacing: -0.6, fontVariant: ['tabular-nums'] },
+  figure: {
+    fontFamily: FONT.semibold,
+    fontSize: 28,
+    lineHeight: 34,
+    letterSpacing: -0.6,
+    fontVariant: ['tabular-nums'],
+  },
   title: { fontFamily: FONT.semibold, fontSize: 22, lineHeight: 28, letterSpacing: -0.4 },
   heading: { fontFamily: FONT.semibold, fontSize: 16, lineHeight: 22, letterSpacing: -0.1 },
   row: { fontFamily: FONT.medium, fontSize: 15, lineHeight: 20 },
@@ -67,7 +78,9 @@ export function usePalette(): Palette {
 }
 
 /** Makes a hook that gives these styles in the current colour scheme. */
-export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(describe: (palette: Palette) => Styles): () => Styles {
+export function themedStyles<Styles extends StyleSheet.NamedStyles<Styles>>(
+  describe: (palette: Palette) => Styles,
+): () => Styles {
   const [light, dark] = [StyleSheet.create(describe(LIGHT)), StyleSheet.create(describe(DARK))]
   return function useStyles() {
     return usePalette() === DARK ? dark : light

@@ -23,10 +23,8 @@ afterEach(() => {
 /** Makes a new creator on the test's server, connects `account` (null for none) and gives the app that session. */
 export async function signInAs({ account = 'established', plan = 'free' } = {}) {
   const creator = await signIn(SERVER_URL)
-  if (plan !== 'free')
-    await buyPlan(creator, plan)
-  if (account)
-    await connectInstagram(creator, account)
+  if (plan !== 'free') await buyPlan(creator, plan)
+  if (account) await connectInstagram(creator, account)
   beginSession({ token: creator.token, userId: creator.user.id })
   return creator
 }
@@ -53,7 +51,7 @@ export function setOnline(isOnline) {
 
 /** Plays the creator in the next sign-in or consent page: `fields` is the form that they submit. */
 export function answerBrowserWith(fields) {
-  jest.requireMock('expo-web-browser').openAuthSessionAsync.mockImplementationOnce(async (url) => {
+  jest.requireMock('expo-web-browser').openAuthSessionAsync.mockImplementationOnce(async url => {
     const response = await fetch(url, { method: 'POST', body: new URLSearchParams(fields), redirect: 'manual' })
     return { type: 'success', url: response.headers.get('location') }
   })

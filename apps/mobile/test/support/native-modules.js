@@ -2,14 +2,20 @@
 require('react-native-gesture-handler/jestSetup')
 
 jest.mock('react-native-worklets', () => require('react-native-worklets/lib/module/mock'))
-jest.mock('@react-native-async-storage/async-storage', () => require('@react-native-async-storage/async-storage/jest/async-storage-mock'))
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+)
 jest.mock('@react-native-community/netinfo', () => require('@react-native-community/netinfo/jest/netinfo-mock'))
 jest.mock('react-native-keyboard-controller', () => require('react-native-keyboard-controller/jest'))
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker')
 jest.mock('@expo/ui/community/menu', () => ({ MenuView: 'MenuView' }))
 jest.mock('expo-clipboard', () => ({ setStringAsync: jest.fn(async () => true) }))
 jest.mock('expo-font', () => ({ useFonts: jest.fn(() => [true, null]), isLoaded: () => true }))
-jest.mock('expo-constants', () => ({ ...jest.requireActual('expo-constants'), __esModule: true, default: { expoConfig: require('../../app.json').expo } }))
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: require('../../app.json').expo },
+}))
 jest.mock('expo-web-browser', () => ({ ...jest.requireActual('expo-web-browser'), openAuthSessionAsync: jest.fn() }))
 
 // expo-router/testing-library swaps in Reanimated's mock, whose shared values lack get and set.
@@ -23,12 +29,21 @@ jest.mock('@gorhom/bottom-sheet', () => ({ ...require('@gorhom/bottom-sheet/mock
 // Nothing is laid out under jest, so FlashList is told of a screen tall enough for every row.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
   const box = height => () => ({ x: 0, y: 0, width: 390, height })
-  return { ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'), measureParentSize: box(4000), measureFirstChildLayout: box(4000), measureItemLayout: box(60) }
+  return {
+    ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
+    measureParentSize: box(4000),
+    measureFirstChildLayout: box(4000),
+    measureItemLayout: box(60),
+  }
 })
 
 jest.mock('expo-secure-store', () => {
   const secrets = new Map()
-  return { getItem: key => secrets.get(key) ?? null, setItem: (key, value) => secrets.set(key, value), deleteItemAsync: async key => secrets.delete(key) }
+  return {
+    getItem: key => secrets.get(key) ?? null,
+    setItem: (key, value) => secrets.set(key, value),
+    deleteItemAsync: async key => secrets.delete(key),
+  }
 })
 
 jest.mock('expo-crypto', () => {

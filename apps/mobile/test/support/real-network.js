@@ -15,5 +15,7 @@ function fetchOnNewConnection(input, init) {
 Object.defineProperty(globalThis, 'fetch', { value: fetchOnNewConnection, configurable: true, writable: true })
 
 // The driver takes its sample creators from the simulator, which is server code: Node loads it as it is.
-const mockSimulator = node.process.getBuiltinModule('node:module').createRequire(__filename)('@iaa/simulators/instagram')
+const mockSimulator = node.process.getBuiltinModule('node:module').createRequire(__filename)(
+  '@iaa/simulators/instagram',
+)
 jest.mock('@iaa/simulators/instagram', () => mockSimulator)

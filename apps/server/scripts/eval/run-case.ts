@@ -32,8 +32,15 @@ function describeResult(result: Result): Reply {
   const marked = blocks.flatMap(figuresOf).filter(figure => figure.isAnswer)
   // A model's reply answers with the figures that its words state, not with the evidence shown under them.
   const figures = blocks[0]?.type === 'prose' ? figuresOf(blocks[0]) : marked
-  const postIds = uniq(blocks.flatMap(block => block.type === 'posts' ? block.posts.map(post => post.id) : []))
-  return { status: 'done', text: toPlainText(result), postIds, figures: figures.map(figure => figure.value), answeredBy, unavailable: isUnavailable }
+  const postIds = uniq(blocks.flatMap(block => (block.type === 'posts' ? block.posts.map(post => post.id) : [])))
+  return {
+    status: 'done',
+    text: toPlainText(result),
+    postIds,
+    figures: figures.map(figure => figure.value),
+    answeredBy,
+    unavailable: isUnavailable,
+  }
 }
 
 function describeFailure(status: Reply['status'], text: string): Reply {
@@ -44,11 +51,12 @@ async function describe(request: Promise<Pick<ChatMessage, 'result' | 'failure'>
   try {
     const { result, failure } = await request
     return result ? describeResult(result) : describeFailure('failed', failure ?? 'It gave no result.')
-  }
-  catch (error) {
-    if (!(error instanceof FetchError))
-      throw error
-    return describeFailure([400, 404, 413].includes(error.status ?? 0) ? 'refused' : 'failed', (error.data as ErrorBody | undefined)?.message ?? error.message)
+  } catch (error) {
+    if (!(error instanceof FetchError)) throw error
+    return describeFailure(
+      [400, 404, 413].includes(error.status ?? 0) ? 'refused' : 'failed',
+      (error.data as ErrorBody | undefined)?.message ?? error.message,
+    )
   }
 }
 
@@ -58,8 +66,7 @@ async function prepare({ creator, socket }: Session, item: Case): Promise<() => 
     return () => describe(runTool(creator, encodeURIComponent(item.tool), item.inputs as TypedInputs, randomUUID()))
   const thread = await startThread(creator)
   const send = (text: string): Promise<Reply> => describe(ask(creator, socket, text, thread.id))
-  for (const text of item.ask.slice(0, -1))
-    await send(text)
+  for (const text of item.ask.slice(0, -1)) await send(text)
   return () => send(item.ask.at(-1)!)
 }
 
@@ -70,5 +77,11 @@ export async function runCase(session: Session, item: Case): Promise<CaseResult>
   const reply = await request()
   const ms = Math.round((performance.now() - startedAt) * 10) / 10
   const after = await readModelUsage(session.server.runtime)
-  return { id: item.id, ...reply, ms, modelCalls: after.calls - before.calls, promptTokens: after.promptTokens - before.promptTokens }
+  return {
+    id: item.id,
+    ...reply,
+    ms,
+    modelCalls: after.calls - before.calls,
+    promptTokens: after.promptTokens - before.promptTokens,
+  }
 }

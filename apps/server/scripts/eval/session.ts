@@ -26,8 +26,18 @@ export async function openSession(account: AccountFile, environment: Environment
   const directory = opening.adopt(await mkdtemp(join(tmpdir(), 'iaa-eval-')), path => rm(path, { recursive: true }))
   const modelSettings = Object.fromEntries(Object.entries(environment).filter(([name]) => name.startsWith('AI_')))
   // A server with one model, such as llama.cpp's, takes any name.
-  const settings = readSettings({ AI_MODEL: 'default', ...modelSettings, PORT: '0', DATA_DIR: directory, REQUESTS_PER_MINUTE: '0', LOG_LEVEL: 'warn' })
-  const server = opening.adopt(await startServer(settings, { stoppedAt: new Date(account.asOf), logTo: process.stderr }), started => started.stop())
+  const settings = readSettings({
+    AI_MODEL: 'default',
+    ...modelSettings,
+    PORT: '0',
+    DATA_DIR: directory,
+    REQUESTS_PER_MINUTE: '0',
+    LOG_LEVEL: 'warn',
+  })
+  const server = opening.adopt(
+    await startServer(settings, { stoppedAt: new Date(account.asOf), logTo: process.stderr }),
+    started => started.stop(),
+  )
 
   const creator = await signIn(server.url, { timeZone: account.timeZone })
   await changeUser(server.runtime, creator.user.id, { plan: 'elite', planRenewsAt: null })

@@ -9,8 +9,7 @@ export const listReports: OperatorCommand = {
   description: 'print the latest reports of AI output, as JSON (50 unless told)',
   async run(runtime, count = '50') {
     const limit = z.coerce.number().int().min(1).safeParse(count).data
-    if (!limit)
-      throw new SetupProblem(`"${count}" is not a count. Use a whole number such as 100.`)
+    if (!limit) throw new SetupProblem(`"${count}" is not a count. Use a whole number such as 100.`)
     // JSON also keeps a creator's text from being read as terminal codes.
     return JSON.stringify(await readReports(runtime, limit), null, 2)
   },

@@ -11,12 +11,17 @@ export interface Services {
   /** Where the web app is served from: the origins that may call the API and that consent may return to. */
   appOrigins: string[]
   tokenKeys: string[]
-  google: { authorizationEndpoint: string, tokenEndpoint: string, keysUrl: string, clientIds: { web?: string, ios?: string, android?: string } }
-  meta: { dialogUrl: string, graphUrl: string, appId: string, appSecret: string, configId: string }
+  google: {
+    authorizationEndpoint: string
+    tokenEndpoint: string
+    keysUrl: string
+    clientIds: { web?: string; ios?: string; android?: string }
+  }
+  meta: { dialogUrl: string; graphUrl: string; appId: string; appSecret: string; configId: string }
   /** Null in live mode until the operator names a model. */
-  model: { baseUrl: string, name: string, isStandIn: boolean } | null
+  model: { baseUrl: string; name: string; isStandIn: boolean } | null
   pushGatewayUrl: string | null
-  stores: { appleUrl: string, appleSandboxUrl: string, playUrl: string, playTokenUrl: string }
+  stores: { appleUrl: string; appleSandboxUrl: string; playUrl: string; playTokenUrl: string }
   /** Where this process reaches the simulators; null in live mode. */
   simulatorsUrl: string | null
 }
@@ -38,7 +43,11 @@ function liveServices(settings: Settings): Services {
       authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
       tokenEndpoint: 'https://oauth2.googleapis.com/token',
       keysUrl: 'https://www.googleapis.com/oauth2/v3/certs',
-      clientIds: { web: settings.GOOGLE_WEB_CLIENT_ID, ios: settings.GOOGLE_IOS_CLIENT_ID, android: settings.GOOGLE_ANDROID_CLIENT_ID },
+      clientIds: {
+        web: settings.GOOGLE_WEB_CLIENT_ID,
+        ios: settings.GOOGLE_IOS_CLIENT_ID,
+        android: settings.GOOGLE_ANDROID_CLIENT_ID,
+      },
     },
     meta: {
       dialogUrl: 'https://www.facebook.com/dialog/oauth',

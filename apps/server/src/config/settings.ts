@@ -5,11 +5,21 @@ import { z } from 'zod'
 import { certificateFile, missingStoreSettings, privateKeyFile, serviceAccountFile } from './store-keys.ts'
 
 const text = z.string().optional()
-const webAddress = z.url({ protocol: /^https?$/, error: 'must be an http or https address' }).transform(url => url.replace(/\/+$/, '')).optional()
-const whole = (fallback: number, min: number): z.ZodType<number> => z.coerce.number({ error: 'must be a number' }).int().min(min).default(fallback)
+const webAddress = z
+  .url({ protocol: /^https?$/, error: 'must be an http or https address' })
+  .transform(url => url.replace(/\/+$/, ''))
+  .optional()
+const whole = (fallback: number, min: number): z.ZodType<number> =>
+  z.coerce.number({ error: 'must be a number' }).int().min(min).default(fallback)
 const port = z.coerce.number({ error: 'must be a number' }).int().min(0).max(65_535)
-const commaList = z.string().transform(list => list.split(',').map(item => item.trim()).filter(Boolean))
-const word = <const Words extends string[]>(words: Words, fallback: Words[number]): z.ZodType<Words[number]> => z.string().toLowerCase().pipe(z.enum(words)).prefault(fallback)
+const commaList = z.string().transform(list =>
+  list
+    .split(',')
+    .map(item => item.trim())
+    .filter(Boolean),
+)
+const word = <const Words extends string[]>(words: Words, fallback: Words[number]): z.ZodType<Words[number]> =>
+  z.string().toLowerCase().pipe(z.enum(words)).prefault(fallback)
 
 const settingsSchema = z.object({
   APP_MODE: word(['demo', 'live'], 'demo'),
@@ -29,7 +39,12 @@ const settingsSchema = z.object({
   /** For each user; 0 lifts every rate limit. */
   REQUESTS_PER_MINUTE: whole(600, 0),
   /** The first key encrypts; any of them decrypts. */
-  TOKEN_KEYS: commaList.refine(keys => keys.length > 0 && keys.every(key => Buffer.from(key, 'base64').length === 32), 'must be 32-byte keys in base64, separated by commas').optional(),
+  TOKEN_KEYS: commaList
+    .refine(
+      keys => keys.length > 0 && keys.every(key => Buffer.from(key, 'base64').length === 32),
+      'must be 32-byte keys in base64, separated by commas',
+    )
+    .optional(),
 
   GOOGLE_WEB_CLIENT_ID: text,
   GOOGLE_IOS_CLIENT_ID: text,
@@ -38,7 +53,10 @@ const settingsSchema = z.object({
   META_APP_ID: text,
   META_APP_SECRET: text,
   META_CONFIG_ID: text,
-  META_API_VERSION: z.string().regex(/^v\d+\.\d+$/, 'must look like v27.0').default('v27.0'),
+  META_API_VERSION: z
+    .string()
+    .regex(/^v\d+\.\d+$/, 'must look like v27.0')
+    .default('v27.0'),
 
   AI_BASE_URL: webAddress,
   AI_API_KEY: text,
@@ -70,20 +88,29 @@ export type Settings = z.infer<typeof settingsSchema>
 export type Environment = Record<string, string | undefined>
 
 // The embedded database does not flush commits to disk, so real users' data needs PostgreSQL.
-const NEEDED_IN_LIVE = ['PUBLIC_URL', 'DATABASE_URL', 'TOKEN_KEYS', 'GOOGLE_WEB_CLIENT_ID', 'META_APP_ID', 'META_APP_SECRET', 'META_CONFIG_ID'] as const
+const NEEDED_IN_LIVE = [
+  'PUBLIC_URL',
+  'DATABASE_URL',
+  'TOKEN_KEYS',
+  'GOOGLE_WEB_CLIENT_ID',
+  'META_APP_ID',
+  'META_APP_SECRET',
+  'META_CONFIG_ID',
+] as const
 
 /** Something that the operator must put right before the server can start. Shown without a stack trace. */
 export class SetupProblem extends Error {}
 
 export function readSettings(environment: Environment): Settings {
-  const given = Object.fromEntries(Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]))
+  const given = Object.fromEntries(
+    Object.entries(environment).map(([name, value]) => [name, value?.trim() || undefined]),
+  )
   const parsed = settingsSchema.safeParse(given)
   const problems = parsed.error?.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`) ?? []
   if (given.APP_MODE?.toLowerCase() === 'live')
     problems.push(...NEEDED_IN_LIVE.filter(name => !given[name]).map(name => `${name}: live mode needs it`))
   problems.push(...missingStoreSettings(given))
-  if (given.AI_BASE_URL && !given.AI_MODEL)
-    problems.push('AI_MODEL: name the model that AI_BASE_URL serves')
+  if (given.AI_BASE_URL && !given.AI_MODEL) problems.push('AI_MODEL: name the model that AI_BASE_URL serves')
   if (parsed.data && parsed.data.ROLE !== 'all' && !given.DATABASE_URL)
     problems.push('DATABASE_URL: separate API and worker processes need PostgreSQL')
   if (!parsed.success || problems.length > 0)

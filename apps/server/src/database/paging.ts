@@ -10,9 +10,17 @@ interface Selection<Row> {
 /** One page of a selection's matching rows, newest first by the table's `position` column. */
 export async function readPage<Row extends { position: number }, Item>(
   selection: Selection<Row>,
-  { position, where, page, toItem }: { position: PgColumn, where: SQL | undefined, page: PageQuery, toItem: (row: Row) => Item },
+  {
+    position,
+    where,
+    page,
+    toItem,
+  }: { position: PgColumn; where: SQL | undefined; page: PageQuery; toItem: (row: Row) => Item },
 ): Promise<Page<Item>> {
-  const rows = await selection.where(and(where, page.before ? lt(position, page.before) : undefined)).orderBy(desc(position)).limit(page.limit + 1)
+  const rows = await selection
+    .where(and(where, page.before ? lt(position, page.before) : undefined))
+    .orderBy(desc(position))
+    .limit(page.limit + 1)
   const shown = rows.slice(0, page.limit)
   return { items: shown.map(toItem), next: rows.length > shown.length ? shown.at(-1)!.position : null }
 }

@@ -20,8 +20,7 @@ export async function openPostgres(url: string, poolSize: number, log: Logger): 
     // Processes that start together take turns. Closing the connection frees the lock.
     await client.query(`select pg_advisory_lock(hashtext('migrations'))`)
     await migrate(drizzle(client), { migrationsFolder: PATHS.migrations })
-  }
-  finally {
+  } finally {
     client.release(true)
   }
 

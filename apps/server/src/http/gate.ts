@@ -14,7 +14,10 @@ export class Gate {
 
   pass(request: Request): Response | Promise<Response> {
     if (this.#isClosed)
-      return new Refusal(503, 'restarting', 'The server is restarting. Please try again in a moment.').respond({ 'connection': 'close', 'retry-after': '1' })
+      return new Refusal(503, 'restarting', 'The server is restarting. Please try again in a moment.').respond({
+        'connection': 'close',
+        'retry-after': '1',
+      })
     const response = Promise.resolve(this.#handle(request)).finally(() => this.#underWay.delete(response))
     this.#underWay.add(response)
     return response

@@ -23,12 +23,15 @@ export function createHost({ api, appOrigins, simulators }: HostedParts): Hono {
   const tooLarge = new Refusal(413, 'too_large', `A request can be up to ${MAX_BODY_KB} KB.`)
 
   const host = new Hono()
-  if (simulators)
-    host.route('/simulators', simulators)
+  if (simulators) host.route('/simulators', simulators)
   return host
     .use(cors({ origin: appOrigins }))
-    .on(['POST', 'PUT', 'PATCH', 'DELETE'], '*', bodyLimit({ maxSize: MAX_BODY_KB * 1024, onError: () => tooLarge.respond({ connection: 'close' }) }))
-    .all('*', async (context) => {
+    .on(
+      ['POST', 'PUT', 'PATCH', 'DELETE'],
+      '*',
+      bodyLimit({ maxSize: MAX_BODY_KB * 1024, onError: () => tooLarge.respond({ connection: 'close' }) }),
+    )
+    .all('*', async context => {
       const response = await api(context.req.raw)
       // The app's screens share paths with the API, such as /inbox. A browser that opens one sends no session.
       const isUnanswered = context.req.method === 'GET' && [401, 404].includes(response.status)

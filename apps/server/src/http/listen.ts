@@ -10,6 +10,10 @@ export async function listen(server: Server, host: string, port: number): Promis
     throw new SetupProblem(`Could not listen on ${host}:${port} (${error.code}). Choose another port or host.`)
   })
   const bound = server.address() as AddressInfo
-  const address = ['0.0.0.0', '::'].includes(bound.address) ? '127.0.0.1' : bound.family === 'IPv6' ? `[${bound.address}]` : bound.address
+  const address = ['0.0.0.0', '::'].includes(bound.address)
+    ? '127.0.0.1'
+    : bound.family === 'IPv6'
+      ? `[${bound.address}]`
+      : bound.address
   return `http://${address}:${bound.port}`
 }

@@ -22,7 +22,10 @@ export function describeApi(api: AnyElysia): object {
   }
 
   const { paths } = toOpenAPISchema(withJsonBodies(api), undefined, undefined, { zod: toJsonSchema }, '3.1.0')
-  const failure = { description: 'The request failed', content: { 'application/json': { schema: toJsonSchema(errorBodySchema) } } }
+  const failure = {
+    description: 'The request failed',
+    content: { 'application/json': { schema: toJsonSchema(errorBodySchema) } },
+  }
   for (const operation of Object.values(paths).flatMap(path => Object.values(path ?? {})) as { responses?: object }[])
     operation.responses = { ...operation.responses, default: failure }
 

@@ -9,7 +9,7 @@ import { Server } from 'socket.io'
 import type { Transactions } from '../database/transactions.ts'
 
 /** The rooms that a session token may join, or null if it is not a live session. */
-type Admit = (token: string) => Promise<{ userId: string, sessionId: string } | null>
+type Admit = (token: string) => Promise<{ userId: string; sessionId: string } | null>
 
 /** Pushes events to a user's open apps, whichever process holds their sockets. Nothing is sent before its transaction commits. */
 export class Realtime {
@@ -20,21 +20,21 @@ export class Realtime {
   constructor(pool: Pool | null, transactions: Transactions, log: Logger) {
     this.#transactions = transactions
     this.#log = log
-    if (pool)
-      this.#io.adapter(createAdapter(pool, { errorHandler: err => log.warn({ err }, 'socket relay failed') }))
+    if (pool) this.#io.adapter(createAdapter(pool, { errorHandler: err => log.warn({ err }, 'socket relay failed') }))
   }
 
   accept(httpServer: HttpServer, admit: Admit): void {
     this.#io.attach(httpServer).use((socket, next) => {
-      admit(String(socket.handshake.auth.token)).then(async (session) => {
-        if (!session)
-          return next(new Error('signed_out'))
-        await socket.join([session.userId, session.sessionId])
-        next()
-      }).catch((err: unknown) => {
-        this.#log.warn({ err }, 'could not check a socket\'s session')
-        next(new Error('unavailable'))
-      })
+      admit(String(socket.handshake.auth.token))
+        .then(async session => {
+          if (!session) return next(new Error('signed_out'))
+          await socket.join([session.userId, session.sessionId])
+          next()
+        })
+        .catch((err: unknown) => {
+          this.#log.warn({ err }, "could not check a socket's session")
+          next(new Error('unavailable'))
+        })
     })
   }
 

@@ -4,14 +4,14 @@ import { secureHeaders } from 'hono/secure-headers'
 
 import { PATHS } from '../config/paths.ts'
 
-const SELF = '\'self\''
-const NONE = '\'none\''
+const SELF = "'self'"
+const NONE = "'none'"
 
 const HEADERS = secureHeaders({
   contentSecurityPolicy: {
     defaultSrc: [SELF],
     // React Native for Web writes its styles into the page.
-    styleSrc: [SELF, '\'unsafe-inline\''],
+    styleSrc: [SELF, "'unsafe-inline'"],
     imgSrc: [SELF, 'data:', 'blob:'],
     objectSrc: [NONE],
     baseUri: [NONE],
@@ -33,5 +33,7 @@ export function webAppRoutes(): Hono {
       context.header('cache-control', isNamedByContent ? 'public, max-age=31536000, immutable' : 'no-store')
     })
     .get('*', serveStatic({ root: PATHS.webApp, precompressed: true }))
-    .get('*', async (context, next) => context.req.header('accept')?.includes('text/html') ? appShell(context, next) : next())
+    .get('*', async (context, next) =>
+      context.req.header('accept')?.includes('text/html') ? appShell(context, next) : next(),
+    )
 }

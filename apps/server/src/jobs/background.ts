@@ -17,7 +17,6 @@ export class Background {
   }
 
   async drain(): Promise<void> {
-    while (this.#running.size > 0)
-      await Promise.all(this.#running)
+    while (this.#running.size > 0) await Promise.all(this.#running)
   }
 }

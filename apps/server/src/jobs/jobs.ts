@@ -23,28 +23,32 @@ export class Jobs {
     this.#transactions = transactions
     this.#log = log
     // Supervision is what hands a dead worker's jobs to another.
-    this.#boss = new PgBoss({ ...connection.jobStore, schedule: false, superviseIntervalSeconds: 5, monitorIntervalSeconds: 5 })
+    this.#boss = new PgBoss({
+      ...connection.jobStore,
+      schedule: false,
+      superviseIntervalSeconds: 5,
+      monitorIntervalSeconds: 5,
+    })
     this.#boss.on('error', err => log.warn({ err }, 'job upkeep failed'))
   }
 
   async open(): Promise<void> {
     await this.#boss.start()
-    for (const { config: { name, ...options } } of DECLARED_QUEUES)
+    for (const {
+      config: { name, ...options },
+    } of DECLARED_QUEUES)
       await this.#boss.createQueue(name, options)
     // A queue that pg-boss has not cached is looked up outside the caller's transaction, which deadlocks the embedded database.
-    for (const { config } of DECLARED_QUEUES)
-      await this.#boss.findJobs(config.name, { key: 'none' })
+    for (const { config } of DECLARED_QUEUES) await this.#boss.findJobs(config.name, { key: 'none' })
   }
 
   startConsuming(consumers: Consumer[]): void {
-    for (const consumer of consumers)
-      this.#pumps.set(consumer.queue, new Pump(this.#boss, consumer, this.#log))
+    for (const consumer of consumers) this.#pumps.set(consumer.queue, new Pump(this.#boss, consumer, this.#log))
   }
 
   /** Enqueues in the current transaction, so the jobs exist only if it commits. */
   async send<Data extends JobData>(queue: Queue<Data>, ...requests: JobRequest<Data>[]): Promise<void> {
-    if (requests.length === 0)
-      return
+    if (requests.length === 0) return
     await this.#boss.insert(queue.config.name, requests, { db: fromDrizzle(this.#transactions.db, sql) })
     this.#transactions.afterCommit(() => this.#pumps.get(queue)?.wake())
   }
@@ -54,8 +58,8 @@ export class Jobs {
   }
 
   /** How many jobs are due and waiting, in each queue that has any. */
-  async countWaiting(): Promise<{ queue: string, waiting: number }[]> {
-    const { rows } = await this.#transactions.db.execute<{ queue: string, waiting: number }>(
+  async countWaiting(): Promise<{ queue: string; waiting: number }[]> {
+    const { rows } = await this.#transactions.db.execute<{ queue: string; waiting: number }>(
       sql`select name as queue, count(*)::int as waiting from pgboss.job where state < 'active' and start_after <= now() group by name`,
     )
     return rows
@@ -65,8 +69,7 @@ export class Jobs {
   async drain(): Promise<void> {
     const pumps = [...this.#pumps.values()]
     pumps.forEach(pump => pump.wake())
-    while (pumps.some(pump => pump.isBusy))
-      await Promise.all(pumps.map(pump => pump.finishCurrent()))
+    while (pumps.some(pump => pump.isBusy)) await Promise.all(pumps.map(pump => pump.finishCurrent()))
   }
 
   async close(): Promise<void> {

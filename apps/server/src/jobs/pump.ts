@@ -36,14 +36,12 @@ export class Pump {
 
   wake(): void {
     this.#mayHaveMore = true
-    if (this.#filling || this.#isStopped || this.#running.size >= this.#consumer.concurrency)
-      return
+    if (this.#filling || this.#isStopped || this.#running.size >= this.#consumer.concurrency) return
     this.#filling = this.#fill()
       .catch(err => this.#log.warn({ err }, 'could not fetch jobs'))
       .finally(() => {
         this.#filling = undefined
-        if (this.#mayHaveMore)
-          this.wake()
+        if (this.#mayHaveMore) this.wake()
       })
   }
 
@@ -63,18 +61,22 @@ export class Pump {
     this.#mayHaveMore = false
     const batchSize = this.#consumer.concurrency - this.#running.size
     for (const job of await this.#boss.fetch<JobData>(this.#name, { batchSize, includeMetadata: true })) {
-      this.#running.set(job, this.#run(job).catch(err => this.#log.warn({ err }, 'could not record a job\'s outcome')).finally(() => {
-        this.#running.delete(job)
-        this.wake()
-      }))
+      this.#running.set(
+        job,
+        this.#run(job)
+          .catch(err => this.#log.warn({ err }, "could not record a job's outcome"))
+          .finally(() => {
+            this.#running.delete(job)
+            this.wake()
+          }),
+      )
     }
   }
 
   async #run(job: JobWithMetadata<JobData>): Promise<void> {
     try {
       await this.#consumer.work(job.data, { isLast: job.retryCount >= job.retryLimit })
-    }
-    catch (err) {
+    } catch (err) {
       this.#log.warn({ err, attempt: job.retryCount + 1 }, 'job failed')
       await this.#boss.fail(this.#name, job)
       return
@@ -84,6 +86,8 @@ export class Pump {
 
   async #heartbeat(): Promise<void> {
     if (this.#running.size > 0)
-      await this.#boss.touch(this.#name, [...this.#running.keys()]).catch(err => this.#log.warn({ err }, 'could not renew running jobs'))
+      await this.#boss
+        .touch(this.#name, [...this.#running.keys()])
+        .catch(err => this.#log.warn({ err }, 'could not renew running jobs'))
   }
 }

@@ -35,6 +35,10 @@ export interface Consumer {
 }
 
 /** A job runs at least once, so `work` must be safe to repeat. Throwing retries it later. */
-export function consume<Data extends JobData>(queue: Queue<Data>, concurrency: number, work: (data: Data, attempt: Attempt) => Promise<void>): Consumer {
+export function consume<Data extends JobData>(
+  queue: Queue<Data>,
+  concurrency: number,
+  work: (data: Data, attempt: Attempt) => Promise<void>,
+): Consumer {
   return { queue, concurrency, work: work as Consumer['work'] }
 }

@@ -33,14 +33,16 @@ export class Sweeper {
 
   async stop(): Promise<void> {
     this.#timers.forEach(clearInterval)
-    while (this.#running.size > 0)
-      await Promise.all(this.#running.values())
+    while (this.#running.size > 0) await Promise.all(this.#running.values())
   }
 
   #run(sweep: Sweep): Promise<void> {
-    const run = this.#running.get(sweep) ?? sweep.run()
-      .catch(err => this.#log.error({ err, sweep: sweep.name }, 'sweep failed'))
-      .finally(() => this.#running.delete(sweep))
+    const run =
+      this.#running.get(sweep) ??
+      sweep
+        .run()
+        .catch(err => this.#log.error({ err, sweep: sweep.name }, 'sweep failed'))
+        .finally(() => this.#running.delete(sweep))
     this.#running.set(sweep, run)
     return run
   }

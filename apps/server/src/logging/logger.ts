@@ -7,15 +7,19 @@ import { pino } from 'pino'
  * tokens or a creator's words. Only the kind of error, its first line and where it happened are logged.
  */
 function describeError(error: unknown): object {
-  if (error instanceof DrizzleQueryError)
-    return { ...describeError(error.cause), query: error.query }
-  if (!(error instanceof Error))
-    return { type: typeof error }
+  if (error instanceof DrizzleQueryError) return { ...describeError(error.cause), query: error.query }
+  if (!(error instanceof Error)) return { type: typeof error }
   return {
     type: error.name,
     code: 'code' in error ? error.code : undefined,
-    message: error.message.split('\n')[0]?.replace(/\?\S+/g, '').replace(/["{].*/, '…'),
-    stack: error.stack?.split('\n').filter(line => line.startsWith('    at ')).join('\n'),
+    message: error.message
+      .split('\n')[0]
+      ?.replace(/\?\S+/g, '')
+      .replace(/["{].*/, '…'),
+    stack: error.stack
+      ?.split('\n')
+      .filter(line => line.startsWith('    at '))
+      .join('\n'),
   }
 }
 

@@ -15,11 +15,14 @@ import { setPlan } from '../../src/commands/set-plan.ts'
 import { userChangedQueue } from '../../src/modules/users/index.ts'
 import { HOUR, refusalOf, serveForTests } from '../support/server.ts'
 
-const server = await serveForTests({ settings: { SUPPORT_URL_FREE: 'https://example.com/forum?a=1&b=2', SUPPORT_URL_ELITE: 'mailto:help@example.com' } })
+const server = await serveForTests({
+  settings: { SUPPORT_URL_FREE: 'https://example.com/forum?a=1&b=2', SUPPORT_URL_ELITE: 'mailto:help@example.com' },
+})
 const { runtime } = server
 
 const INSTRUCTIONS = 'Say what to post next.'
-const report = ({ api }, text, reason = 'wrong') => api('/reports', { method: 'POST', body: { source: 'chat', reason, text } })
+const report = ({ api }, text, reason = 'wrong') =>
+  api('/reports', { method: 'POST', body: { source: 'chat', reason, text } })
 
 /** Uses every feature on the connected account. */
 async function leaveTraces(creator) {
@@ -38,21 +41,33 @@ async function busyCreator(account) {
   await buyPlan(creator, 'pro')
   await connectInstagram(creator, account)
   await creator.api('/me/push-token', { method: 'PUT', body: { token: `push-${creator.user.id}` } })
-  await creator.api('/tools', { method: 'POST', body: { name: 'Ideas', instructions: INSTRUCTIONS, scopes: ['posts'] } })
-  await creator.api('/automations', { method: 'POST', body: { name: 'Evening', instructions: INSTRUCTIONS, delivery: 'inapp', trigger: { type: 'daily', time: '22:00' } } })
+  await creator.api('/tools', {
+    method: 'POST',
+    body: { name: 'Ideas', instructions: INSTRUCTIONS, scopes: ['posts'] },
+  })
+  await creator.api('/automations', {
+    method: 'POST',
+    body: { name: 'Evening', instructions: INSTRUCTIONS, delivery: 'inapp', trigger: { type: 'daily', time: '22:00' } },
+  })
   await leaveTraces(creator)
   return creator
 }
 
 /** The tables, in any schema, that have a row containing one of these texts. */
 async function tablesMentioning(...texts) {
-  const { rows: tables } = await runtime.db.execute(sql`select schemaname, tablename from pg_tables where schemaname not in ('pg_catalog', 'information_schema')`)
+  const { rows: tables } = await runtime.db.execute(
+    sql`select schemaname, tablename from pg_tables where schemaname not in ('pg_catalog', 'information_schema')`,
+  )
   const found = []
   for (const { schemaname, tablename } of tables) {
-    const mentions = sql.join(texts.map(text => sql`strpos(record::text, ${text}) > 0`), sql` or `)
-    const { rows } = await runtime.db.execute(sql`select 1 from ${sql.identifier(schemaname)}.${sql.identifier(tablename)} record where ${mentions} limit 1`)
-    if (rows.length > 0)
-      found.push(`${schemaname}.${tablename}`)
+    const mentions = sql.join(
+      texts.map(text => sql`strpos(record::text, ${text}) > 0`),
+      sql` or `,
+    )
+    const { rows } = await runtime.db.execute(
+      sql`select 1 from ${sql.identifier(schemaname)}.${sql.identifier(tablename)} record where ${mentions} limit 1`,
+    )
+    if (rows.length > 0) found.push(`${schemaname}.${tablename}`)
   }
   return found
 }
@@ -63,12 +78,18 @@ describe('deleting an account', () => {
     await report(staying, 'Still here')
     const { id: userId, email } = leaving.user
     await runtime.jobs.send(userChangedQueue, { data: { userId }, startAfter: 3600 })
-    const { rows: [connection] } = await runtime.db.execute(sql`select id, ig_user_id from ig_connections where user_id = ${userId}`)
+    const {
+      rows: [connection],
+    } = await runtime.db.execute(sql`select id, ig_user_id from ig_connections where user_id = ${userId}`)
     const marks = [userId, email, connection.id, connection.ig_user_id]
 
     // A new table fails here until this test fills it, or names it as holding nobody's data.
-    const { rows: tables } = await runtime.db.execute(sql`select 'public.' || tablename as name from pg_tables where schemaname = 'public' and tablename not in ('installation', 'model_usage', 'socket_io_attachments')`)
-    expect(await tablesMentioning(...marks)).toEqual(expect.arrayContaining([...tables.map(({ name }) => name), 'pgboss.job']))
+    const { rows: tables } = await runtime.db.execute(
+      sql`select 'public.' || tablename as name from pg_tables where schemaname = 'public' and tablename not in ('installation', 'model_usage', 'socket_io_attachments')`,
+    )
+    expect(await tablesMentioning(...marks)).toEqual(
+      expect.arrayContaining([...tables.map(({ name }) => name), 'pgboss.job']),
+    )
     const othersTables = await tablesMentioning(staying.user.id)
 
     const socket = await openSocket(leaving)
@@ -111,9 +132,9 @@ it('erases what was made from an erased Instagram account, and nothing made from
 })
 
 describe('exports', () => {
-  it('hold the user\'s own data and no secret', async () => {
+  it("hold the user's own data and no secret", async () => {
     const other = await server.signIn()
-    await report(other, 'Another creator\'s words')
+    await report(other, "Another creator's words")
     const creator = await busyCreator(generateAccount({ seed: 'exported', posts: 14 }))
     const data = await creator.api('/account/export')
     expect(data).toMatchObject({
@@ -122,12 +143,25 @@ describe('exports', () => {
       instagram: [{ posts: { length: 14 } }],
       chats: [{ messages: [{ text: 'Which post got the most comments?' }, { role: 'assistant' }] }],
       tools: { custom: [{ instructions: INSTRUCTIONS }], runs: [{ toolId: 'profile-audit' }] },
-      automations: { automations: expect.arrayContaining([expect.objectContaining({ name: 'Evening' })]), runs: [{ status: 'done' }] },
+      automations: {
+        automations: expect.arrayContaining([expect.objectContaining({ name: 'Evening' })]),
+        runs: [{ status: 'done' }],
+      },
       inbox: [{ kind: 'briefing' }],
       reports: [{ reason: 'wrong' }],
     })
-    const { rows: [secrets] } = await runtime.db.execute(sql`select access_token_enc, token_hash from ig_connections join sessions using (user_id) where user_id = ${creator.user.id}`)
-    for (const secret of [...Object.values(secrets), TOKEN_PREFIX, creator.token, `push-${creator.user.id}`, 'Another creator'])
+    const {
+      rows: [secrets],
+    } = await runtime.db.execute(
+      sql`select access_token_enc, token_hash from ig_connections join sessions using (user_id) where user_id = ${creator.user.id}`,
+    )
+    for (const secret of [
+      ...Object.values(secrets),
+      TOKEN_PREFIX,
+      creator.token,
+      `push-${creator.user.id}`,
+      'Another creator',
+    ])
       expect(JSON.stringify(data)).not.toContain(secret)
   })
 
@@ -135,13 +169,17 @@ describe('exports', () => {
     const formulas = ['=1+1', '+44 20', '-5 kg', '@friend hi', '\t=1+1', ' =1+1', '＝1+1']
     const plain = ['Café ☕, "fresh"\nsecond line; =2', '2 + 2']
     const account = generateAccount({ seed: 'spreadsheet', posts: formulas.length + plain.length })
-    account.posts.sort((a, b) => b.postedAt.localeCompare(a.postedAt)).forEach((post, index) => Object.assign(post, { caption: [...formulas, ...plain][index], likes: index === 0 ? null : 0 }))
+    account.posts
+      .sort((a, b) => b.postedAt.localeCompare(a.postedAt))
+      .forEach((post, index) =>
+        Object.assign(post, { caption: [...formulas, ...plain][index], likes: index === 0 ? null : 0 }),
+      )
     const creator = await server.signIn()
     expect(await refusalOf(creator.api('/account/export/posts'))).toMatchObject({ code: 'not_connected' })
     await connectInstagram(creator, account)
 
     const bytes = new Uint8Array(await creator.api('/account/export/posts', { responseType: 'arrayBuffer' }))
-    expect([...bytes.slice(0, 3)]).toEqual([0xEF, 0xBB, 0xBF])
+    expect([...bytes.slice(0, 3)]).toEqual([0xef, 0xbb, 0xbf])
     const rows = parse(bytes, { bom: true, columns: true })
     expect(rows.map(row => row.caption)).toEqual([...formulas.map(caption => `'${caption}`), ...plain])
     expect(rows.slice(0, 2).map(row => row.likes)).toEqual(['', '0'])
@@ -150,7 +188,9 @@ describe('exports', () => {
 
 describe('settings', () => {
   it('give each plan its support channel, or the one below', async () => {
-    const channels = await Promise.all(['free', 'pro', 'elite'].map(async plan => (await server.signIn({ plan })).api('/account/support')))
+    const channels = await Promise.all(
+      ['free', 'pro', 'elite'].map(async plan => (await server.signIn({ plan })).api('/account/support')),
+    )
     expect(channels).toEqual([
       { name: 'Community support', url: 'https://example.com/forum?a=1&b=2' },
       { name: 'Advanced support', url: 'https://example.com/forum?a=1&b=2' },
@@ -158,12 +198,15 @@ describe('settings', () => {
     ])
   })
 
-  it.each(['Asia/Kolkata', 'Asia/Calcutta', 'Etc/GMT+5'])('list each time zone once, %s included when it is the user\'s', async (timeZone) => {
-    const zones = await (await server.signIn({ timeZone })).api('/account/time-zones')
-    expect(zones).toContainEqual({ id: 'America/New_York', label: 'America / New York' })
-    expect(zones.filter(zone => zone.id === timeZone)).toHaveLength(1)
-    expect(zones.filter(zone => /Kolkata|Calcutta/.test(zone.label))).toHaveLength(1)
-  })
+  it.each(['Asia/Kolkata', 'Asia/Calcutta', 'Etc/GMT+5'])(
+    "list each time zone once, %s included when it is the user's",
+    async timeZone => {
+      const zones = await (await server.signIn({ timeZone })).api('/account/time-zones')
+      expect(zones).toContainEqual({ id: 'America/New_York', label: 'America / New York' })
+      expect(zones.filter(zone => zone.id === timeZone)).toHaveLength(1)
+      expect(zones.filter(zone => /Kolkata|Calcutta/.test(zone.label))).toHaveLength(1)
+    },
+  )
 })
 
 describe('the operator', () => {
@@ -172,7 +215,10 @@ describe('the operator', () => {
     await report(creator, 'First')
     await report(creator, 'Second')
     await report(creator, 'Second', 'offensive')
-    expect(JSON.parse(await listReports.run(runtime, '2'))).toMatchObject([{ email: creator.user.email, text: 'Second', reason: 'offensive' }, { text: 'First' }])
+    expect(JSON.parse(await listReports.run(runtime, '2'))).toMatchObject([
+      { email: creator.user.email, text: 'Second', reason: 'offensive' },
+      { text: 'First' },
+    ])
     await expect(listReports.run(runtime, 'many')).rejects.toThrow('not a count')
   })
 
@@ -181,7 +227,9 @@ describe('the operator', () => {
     expect(await setPlan.run(runtime, ' Granted@Example.com', 'ELITE')).toBe('granted@example.com is on Elite.')
     expect((await creator.api('/usage')).plan).toBe('elite')
     await buyPlan(creator, 'pro')
-    expect(await setPlan.run(runtime, creator.user.id, 'free')).toBe('granted@example.com is on Pro, because a purchase of theirs is higher.')
+    expect(await setPlan.run(runtime, creator.user.id, 'free')).toBe(
+      'granted@example.com is on Pro, because a purchase of theirs is higher.',
+    )
     await expect(setPlan.run(runtime, 'granted@example.com', 'gold')).rejects.toThrow('free, pro, elite')
     await expect(setPlan.run(runtime, 'nobody@example.com', 'pro')).rejects.toThrow('sign in once')
   })

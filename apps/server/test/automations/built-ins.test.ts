@@ -36,7 +36,9 @@ describe('the daily briefing', () => {
       await advanceTo('08:00')
     }
     const briefings = (await creator.inbox()).reverse()
-    expect(toPlainText(briefings[1].body)).toMatch(/gained 320 followers since yesterday, well above your usual \+\d+ a day/)
+    expect(toPlainText(briefings[1].body)).toMatch(
+      /gained 320 followers since yesterday, well above your usual \+\d+ a day/,
+    )
     expect(briefings.at(-1).title).toBe('A quiet day: +20 followers')
     expect(toPlainText(briefings.at(-1).body).split(/\s+/).length).toBeLessThan(70)
     const advice = briefings.map(({ body }) => body.blocks.at(-1).items.at(-1).title)
@@ -53,17 +55,28 @@ describe('the daily briefing', () => {
     expect(await onHome()).toBeNull()
   })
 
-  it('takes a model\'s words only when they keep the figures', async () => {
+  it("takes a model's words only when they keep the figures", async () => {
     const creator = await newCreator()
     const briefing = await creator.builtIn('briefing')
     const computed = (await creator.runNow(briefing)).output
     expect(computed.answeredBy).toBe('analyst')
 
     setModel('connected')
-    model.script({ text: `Good news first. ${computed.blocks[0].text}` }, { text: 'You have 77,777 followers!' }, { text: 'What a lovely day.' }, { failure: 'serverError' })
-    expect((await creator.runNow(briefing)).output).toMatchObject({ answeredBy: 'model', blocks: { 0: { markdown: expect.stringContaining('Good news first') } } })
+    model.script(
+      { text: `Good news first. ${computed.blocks[0].text}` },
+      { text: 'You have 77,777 followers!' },
+      { text: 'What a lovely day.' },
+      { failure: 'serverError' },
+    )
+    expect((await creator.runNow(briefing)).output).toMatchObject({
+      answeredBy: 'model',
+      blocks: { 0: { markdown: expect.stringContaining('Good news first') } },
+    })
     for (const _ of range(3))
-      expect(await creator.runNow(briefing)).toMatchObject({ status: 'done', output: { answeredBy: 'analyst', blocks: { 0: computed.blocks[0] } } })
+      expect(await creator.runNow(briefing)).toMatchObject({
+        status: 'done',
+        output: { answeredBy: 'analyst', blocks: { 0: computed.blocks[0] } },
+      })
   })
 })
 
@@ -71,7 +84,7 @@ describe('growth tracking', () => {
   it('alerts strictly past the threshold, up or down, and its other checks are not runs', async () => {
     const creator = await newCreator({ historyDays: 31 })
     await creator.switchOff('briefing')
-    const dayWith = async (followers) => {
+    const dayWith = async followers => {
       instagram.setFollowers(creator.accountId, followers)
       await advanceTo('08:00')
     }
@@ -80,11 +93,19 @@ describe('growth tracking', () => {
     expect([await creator.runs(), await creator.used()]).toEqual([[], 0])
     expect((await creator.builtIn('growthTracking')).lastCheck.finding).toBe('+100 followers')
 
-    const post = instagram.addPost(creator.accountId, { postedAt: new Date(+server.runtime.clock.now() + HOUR).toISOString() })
+    const post = instagram.addPost(creator.accountId, {
+      postedAt: new Date(+server.runtime.clock.now() + HOUR).toISOString(),
+    })
     await dayWith(10_201)
     const [{ title, body }] = await creator.inbox()
     expect(title).toBe('+101 followers since yesterday')
-    expect(body.blocks).toMatchObject([{}, { figures: [{ value: 10_201 }, { value: 101 }, { label: 'Last 7 days' }, { label: 'Last 30 days' }] }, { type: 'line' }, {}, { posts: [{ id: post.id }] }])
+    expect(body.blocks).toMatchObject([
+      {},
+      { figures: [{ value: 10_201 }, { value: 101 }, { label: 'Last 7 days' }, { label: 'Last 30 days' }] },
+      { type: 'line' },
+      {},
+      { posts: [{ id: post.id }] },
+    ])
 
     await creator.change(await creator.builtIn('growthTracking'), { threshold: '10' })
     await dayWith(10_190)
@@ -103,16 +124,22 @@ describe('growth tracking', () => {
 describe('the engagement alert', () => {
   async function postAndWaitADay(creator, counts) {
     const post = instagram.addPost(creator.accountId, counts)
-    for (const _ of range(2))
-      await server.advance(12 * HOUR)
+    for (const _ of range(2)) await server.advance(12 * HOUR)
     return post
   }
 
-  it.each([[150, false], [50, false], [151, true], [49, true]])('with %i against an average of 100, fires: %s', async (engagement, fires) => {
+  it.each([
+    [150, false],
+    [50, false],
+    [151, true],
+    [49, true],
+  ])('with %i against an average of 100, fires: %s', async (engagement, fires) => {
     const creator = await newCreator({ plan: 'pro' })
     await postAndWaitADay(creator, { likes: engagement - 5, comments: 5 })
     expect(await creator.runs('engagementAlert')).toHaveLength(fires ? 1 : 0)
-    expect((await creator.builtIn('engagementAlert')).lastCheck.finding).toBe(`${Math.abs(engagement - 100)}% ${engagement > 100 ? 'above' : 'below'} average`)
+    expect((await creator.builtIn('engagementAlert')).lastCheck.finding).toBe(
+      `${Math.abs(engagement - 100)}% ${engagement > 100 ? 'above' : 'below'} average`,
+    )
   })
 
   it('compares first days with first days, names the outlier, and checks each post once', async () => {
@@ -123,9 +150,14 @@ describe('the engagement alert', () => {
     await server.advance(DAY)
 
     const alerts = (await creator.inbox()).filter(item => item.kind === 'alert')
-    expect(alerts.map(item => item.title)).toEqual([expect.stringContaining('slow start'), expect.stringContaining('taking off')])
+    expect(alerts.map(item => item.title)).toEqual([
+      expect.stringContaining('slow start'),
+      expect.stringContaining('taking off'),
+    ])
     const text = toPlainText(alerts[0].body)
-    expect(text).toContain('got 90 likes + comments in its first 24 hours, 55% below the average of 200 for the 12 posts before it')
+    expect(text).toContain(
+      'got 90 likes + comments in its first 24 hours, 55% below the average of 200 for the 12 posts before it',
+    )
     expect(text).toContain('“The big one”, with 1,300. This one is 10% below the median of 100')
     expect(text).toContain(post.permalink)
   })

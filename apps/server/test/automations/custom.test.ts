@@ -14,25 +14,32 @@ const { advanceTo, newCreator, setModel } = automationKit(server)
 
 const daily = time => ({ type: 'daily', time })
 const threshold = (metric, op, value) => ({ type: 'threshold', metric, op, value })
-const preview = ({ api }, trigger, automationId) => api('/automations/preview', { method: 'POST', body: { trigger, automationId } })
+const preview = ({ api }, trigger, automationId) =>
+  api('/automations/preview', { method: 'POST', body: { trigger, automationId } })
 
 describe('the preview', () => {
   it('lists the next three runs, and forecasts the day that the quota runs out', async () => {
     const creator = await newCreator({ plan: 'pro' })
     const weekly = await preview(creator, { type: 'weekly', weekday: 2, time: '9:30pm' })
     expect(weekly.sentence).toBe('Every Tuesday at 9:30 PM')
-    expect(weekly.nextRuns.map(run => run.replace(/\s/g, ' '))).toEqual(['Tomorrow, 9:30 PM', 'Tue, Mar 9, 9:30 PM', 'Tue, Mar 16, 9:30 PM'])
+    expect(weekly.nextRuns.map(run => run.replace(/\s/g, ' '))).toEqual([
+      'Tomorrow, 9:30 PM',
+      'Tue, Mar 9, 9:30 PM',
+      'Tue, Mar 16, 9:30 PM',
+    ])
     expect(weekly.forecast).toEqual({ runsOut: false, summary: expect.stringContaining('about 34 of your 100 runs') })
 
     // 15 runs are left, and three a day are needed from the 2nd.
     await creator.spend(85)
     const saved = await creator.create({ trigger: daily('09:00') })
-    expect((await preview(creator, daily('10:00'))).forecast).toEqual({ runsOut: true, summary: expect.stringContaining('run out on the 7th') })
+    expect((await preview(creator, daily('10:00'))).forecast).toEqual({
+      runsOut: true,
+      summary: expect.stringContaining('run out on the 7th'),
+    })
     expect((await preview(creator, daily('10:00'), saved.id)).forecast.summary).toContain('run out on the 9th')
 
     await creator.create({ name: 'Another', trigger: daily('10:00') })
-    while (!(await creator.runs()).some(run => run.status === 'skipped'))
-      await advanceTo('11:00')
+    while (!(await creator.runs()).some(run => run.status === 'skipped')) await advanceTo('11:00')
     expect(server.runtime.clock.now().getUTCDate()).toBe(7)
   })
 
@@ -42,8 +49,13 @@ describe('the preview', () => {
       instagram.setFollowers(creator.accountId, followers)
       await server.advance(DAY)
     }
-    expect((await preview(creator, threshold('followerChange', 'above', 50))).replay.summary).toMatch(/^It would have fired 2 times in the last 5 days: /)
-    expect((await preview(creator, threshold('followers', 'above', '10.1k'))).replay).toMatchObject({ summary: expect.stringContaining('fired once'), notes: [expect.stringContaining('already meets it')] })
+    expect((await preview(creator, threshold('followerChange', 'above', 50))).replay.summary).toMatch(
+      /^It would have fired 2 times in the last 5 days: /,
+    )
+    expect((await preview(creator, threshold('followers', 'above', '10.1k'))).replay).toMatchObject({
+      summary: expect.stringContaining('fired once'),
+      notes: [expect.stringContaining('already meets it')],
+    })
     expect((await preview(creator, threshold('likes', 'above', 90))).replay.summary).toContain('would not have fired')
   })
 })
@@ -55,16 +67,21 @@ describe('the limit', () => {
     ['elite', 50, [409, expect.stringContaining('fair-use limit of 50')]],
   ])('of %s holds at %i under simultaneous creates', async (plan, limit, refusal) => {
     const creator = await newCreator({ plan })
-    const outcomes = await Promise.allSettled(range(limit + 5).map(index => creator.create({ name: `Number ${index}` })))
-    expect(outcomes.filter(({ reason }) => reason).map(({ reason }) => [reason.status, reason.data.paywall?.limit ?? reason.data.message])).toEqual(range(5).map(() => refusal))
+    const outcomes = await Promise.allSettled(
+      range(limit + 5).map(index => creator.create({ name: `Number ${index}` })),
+    )
+    expect(
+      outcomes
+        .filter(({ reason }) => reason)
+        .map(({ reason }) => [reason.status, reason.data.paywall?.limit ?? reason.data.message]),
+    ).toEqual(range(5).map(() => refusal))
     expect((await creator.api('/automations')).custom).toHaveLength(limit)
   })
 
   it('locks the newest after a downgrade, until there is room', async () => {
     const creator = await newCreator({ plan: 'elite' })
     const made = []
-    for (const name of ['A', 'B', 'C', 'D'])
-      made.push(await creator.create({ name, trigger: daily('07:00') }))
+    for (const name of ['A', 'B', 'C', 'D']) made.push(await creator.create({ name, trigger: daily('07:00') }))
     await creator.change(made[0], { isEnabled: false })
     await buyPlan(creator, 'pro')
     const states = async () => (await creator.api('/automations')).custom.map(({ state }) => state)
@@ -75,20 +92,38 @@ describe('the limit', () => {
 
     await creator.api(`/automations/${made[1].id}`, { method: 'DELETE' })
     expect(await states()).toEqual(['off', 'on', 'on'])
-    expect((await creator.runs('custom')).find(run => run.name === 'B')).toMatchObject({ automationId: null, status: 'done' })
+    expect((await creator.runs('custom')).find(run => run.name === 'B')).toMatchObject({
+      automationId: null,
+      status: 'done',
+    })
   })
 })
 
-it('checks what is typed, and keeps each creator\'s automations their own', async () => {
+it("checks what is typed, and keeps each creator's automations their own", async () => {
   const [creator, stranger] = [await newCreator({ plan: 'pro' }), await newCreator({ plan: 'pro' })]
   const saved = await creator.create({ name: '  Night owl ', trigger: daily('11.15 PM') })
   expect(saved).toMatchObject({ name: 'Night owl', trigger: daily('23:15') })
-  for (const [input, field] of [[{ name: 'NIGHT  OWL' }, 'name'], [{ name: 'daily briefing' }, 'name'], [{ name: 'x'.repeat(41) }, 'name'], [{ instructions: 'Too short' }, 'instructions'], [{ trigger: daily('25:00') }, 'trigger.time'], [{ trigger: threshold('likes', 'above', 'many') }, 'trigger.value']])
+  for (const [input, field] of [
+    [{ name: 'NIGHT  OWL' }, 'name'],
+    [{ name: 'daily briefing' }, 'name'],
+    [{ name: 'x'.repeat(41) }, 'name'],
+    [{ instructions: 'Too short' }, 'instructions'],
+    [{ trigger: daily('25:00') }, 'trigger.time'],
+    [{ trigger: threshold('likes', 'above', 'many') }, 'trigger.value'],
+  ])
     expect(Object.keys((await refusalOf(creator.create(input))).fields)).toEqual([field])
-  expect(await creator.change(saved, { name: 'Night Owl' })).toMatchObject({ name: 'Night Owl', nextRunAt: saved.nextRunAt })
+  expect(await creator.change(saved, { name: 'Night Owl' })).toMatchObject({
+    name: 'Night Owl',
+    nextRunAt: saved.nextRunAt,
+  })
 
   const run = await creator.runNow(saved)
-  for (const attempt of [() => stranger.change(saved, { isEnabled: false }), () => stranger.runNow(saved), () => stranger.api(`/automations/${saved.id}`, { method: 'DELETE' }), () => stranger.api(`/automations/runs/${run.id}`)])
+  for (const attempt of [
+    () => stranger.change(saved, { isEnabled: false }),
+    () => stranger.runNow(saved),
+    () => stranger.api(`/automations/${saved.id}`, { method: 'DELETE' }),
+    () => stranger.api(`/automations/runs/${run.id}`),
+  ])
     expect(await refusalOf(attempt())).toMatchObject({ status: 404 })
 })
 
@@ -119,7 +154,10 @@ it('computes what its instructions ask, and does not mistake directions for ques
 
   const question = 'my top 5 posts of the last 90 days'
   const [answer] = (await outputOf(`Show ${question}.`)).blocks
-  for (const instructions of [`Show ${question}, and suggest a follow-up to one of them.`, `Suggest one post idea, based on ${question}.`])
+  for (const instructions of [
+    `Show ${question}, and suggest a follow-up to one of them.`,
+    `Suggest one post idea, based on ${question}.`,
+  ])
     expect((await outputOf(instructions)).blocks).toContainEqual(answer)
 })
 
@@ -140,12 +178,20 @@ describe('a threshold', () => {
   it('fires on crossing, at most once a day, and again only after it has been false', async () => {
     const creator = await watching(threshold('followers', 'above', 10_050))
     const firedAfter = async followers => syncWith(creator, followers).then(creator.fired)
-    expect([await firedAfter(10_050), await firedAfter(10_051), await firedAfter(10_060), await firedAfter(10_000), await firedAfter(10_070)]).toEqual([0, 1, 1, 1, 1])
+    expect([
+      await firedAfter(10_050),
+      await firedAfter(10_051),
+      await firedAfter(10_060),
+      await firedAfter(10_000),
+      await firedAfter(10_070),
+    ]).toEqual([0, 1, 1, 1, 1])
     await advanceTo('01:00')
     expect(await firedAfter(10_070)).toBe(2)
     await advanceTo('01:00')
     expect(await firedAfter(10_080)).toBe(2)
-    expect((await creator.inbox()).find(item => item.title === creator.saved.name).preview).toContain('You have 10,070 followers. You asked to hear when your followers rise above 10,050.')
+    expect((await creator.inbox()).find(item => item.title === creator.saved.name).preview).toContain(
+      'You have 10,070 followers. You asked to hear when your followers rise above 10,050.',
+    )
   })
 
   it('does not fire for what was true when it was saved, or crossed while it was paused', async () => {
@@ -183,8 +229,7 @@ describe('a threshold', () => {
     const creator = await watching(threshold('daysSincePost', 'above', 4))
     await server.advance(DAY)
     expect(await creator.fired()).toBe(0)
-    for (const _ of range(2))
-      await server.advance(2 * DAY)
+    for (const _ of range(2)) await server.advance(2 * DAY)
     expect(await creator.fired()).toBe(1)
   })
 })

@@ -15,7 +15,10 @@ import { DAY, HOUR, refusalOf, serveForTests } from '../support/server.ts'
 import { automationKit } from './support.ts'
 
 const server = await serveForTests({ at: '2027-03-01T00:00:00Z' })
-const { runtime, simulators: { instagram, model, push } } = server
+const {
+  runtime,
+  simulators: { instagram, model, push },
+} = server
 const { advanceTo, newCreator, setModel } = automationKit(server)
 
 /** Starts the quota tests early in a month, so that no reset falls inside them. */
@@ -27,14 +30,30 @@ async function advanceToNextMonth() {
 /** A run that is waiting for a worker, with no job yet. */
 async function storeQueuedRun(user, { id: automationId, kind, name }) {
   const now = runtime.clock.now()
-  const [run] = await runtime.db.insert(automationRuns).values({ userId: user.id, automationId, kind, name, occasion: 'test', cause: 'schedule', dueAt: now, createdAt: now }).returning()
+  const [run] = await runtime.db
+    .insert(automationRuns)
+    .values({
+      userId: user.id,
+      automationId,
+      kind,
+      name,
+      occasion: 'test',
+      cause: 'schedule',
+      dueAt: now,
+      createdAt: now,
+    })
+    .returning()
   return run.id
 }
 
 describe('an occurrence', () => {
   it('runs at the local time, after a sync, with one charge and one inbox item', async () => {
     const creator = await newCreator({ timeZone: 'Asia/Kathmandu' })
-    expect(await creator.builtIn('briefing')).toMatchObject({ state: 'on', nextRunAt: '2027-03-02T02:15:00.000Z', nextRunOn: expect.stringMatching(/^Tomorrow, 8:00.AM$/) })
+    expect(await creator.builtIn('briefing')).toMatchObject({
+      state: 'on',
+      nextRunAt: '2027-03-02T02:15:00.000Z',
+      nextRunOn: expect.stringMatching(/^Tomorrow, 8:00.AM$/),
+    })
     await advanceTo('02:13')
     expect(await creator.runs()).toEqual([])
 
@@ -42,8 +61,16 @@ describe('an occurrence', () => {
     await advanceTo('02:15')
     const [run, ...others] = await creator.runs()
     expect(others).toEqual([])
-    expect(run).toMatchObject({ kind: 'briefing', cause: 'schedule', status: 'done', countsToQuota: true, dueAt: '2027-03-02T02:15:00.000Z' })
-    expect(await creator.inbox()).toMatchObject([{ kind: 'briefing', runId: run.id, preview: expect.stringContaining('gained 37 followers') }])
+    expect(run).toMatchObject({
+      kind: 'briefing',
+      cause: 'schedule',
+      status: 'done',
+      countsToQuota: true,
+      dueAt: '2027-03-02T02:15:00.000Z',
+    })
+    expect(await creator.inbox()).toMatchObject([
+      { kind: 'briefing', runId: run.id, preview: expect.stringContaining('gained 37 followers') },
+    ])
     expect(await creator.used()).toBe(1)
   })
 
@@ -61,7 +88,13 @@ describe('an occurrence', () => {
   it('runs only the latest of those missed in downtime', async () => {
     const creator = await newCreator()
     await server.advance(4 * DAY)
-    expect(await creator.runs()).toMatchObject([{ dueAt: new Date(runtime.clock.now() - 4 * HOUR).toISOString(), happenedOn: expect.stringContaining('12:00'), lateFrom: expect.stringContaining('8:00') }])
+    expect(await creator.runs()).toMatchObject([
+      {
+        dueAt: new Date(runtime.clock.now() - 4 * HOUR).toISOString(),
+        happenedOn: expect.stringContaining('12:00'),
+        lateFrom: expect.stringContaining('8:00'),
+      },
+    ])
   })
 
   it('uses stored data, and states its age, when Instagram is down', async () => {
@@ -79,7 +112,10 @@ describe('an occurrence', () => {
     await creator.api(`/automations/${deleted.id}`, { method: 'DELETE' })
     await buyPlan(creator, 'free')
     await Promise.all(runIds.map(runId => performRun(runtime, { userId: creator.user.id, runId })))
-    expect(await creator.runs()).toMatchObject([{ status: 'skipped', problem: 'deleted' }, { status: 'skipped', problem: 'plan' }])
+    expect(await creator.runs()).toMatchObject([
+      { status: 'skipped', problem: 'deleted' },
+      { status: 'skipped', problem: 'plan' },
+    ])
     expect(await creator.used()).toBe(0)
   })
 
@@ -87,7 +123,9 @@ describe('an occurrence', () => {
     const { user, builtIn, runs, inbox, used } = await newCreator()
     const id = await storeQueuedRun(user, await builtIn('briefing'))
     // The check makes every try throw at its last step.
-    await runtime.db.execute(sql.raw(`alter table automation_runs add constraint never_done check (id <> '${id}' or status <> 'done')`))
+    await runtime.db.execute(
+      sql.raw(`alter table automation_runs add constraint never_done check (id <> '${id}' or status <> 'done')`),
+    )
     await runtime.jobs.send(runQueue, { data: { userId: user.id, runId: id }, retryLimit: 0 })
     await server.advance(0)
     await server.advance(0)
@@ -101,9 +139,19 @@ describe('the queue', () => {
     const [free, elite] = [await newCreator(), await newCreator({ plan: 'elite' })]
     await advanceTo('08:00')
     const due = new Date(runtime.clock.now())
-    const runs = (await runtime.db.select().from(automationRuns).where(eq(automationRuns.dueAt, due)).orderBy(automationRuns.position))
+    const runs = await runtime.db
+      .select()
+      .from(automationRuns)
+      .where(eq(automationRuns.dueAt, due))
+      .orderBy(automationRuns.position)
     expect(runs.map(run => run.userId)).toEqual([elite.user.id, free.user.id])
-    const priorities = await Promise.all(runs.map(async ({ id }) => (await runtime.db.execute(sql`select priority from pgboss.job where data->>'runId' = ${id}`)).rows[0].priority))
+    const priorities = await Promise.all(
+      runs.map(
+        async ({ id }) =>
+          (await runtime.db.execute(sql`select priority from pgboss.job where data->>'runId' = ${id}`)).rows[0]
+            .priority,
+      ),
+    )
     expect(priorities[0]).toBeGreaterThan(priorities[1])
   })
 
@@ -119,7 +167,10 @@ describe('the queue', () => {
       expect((await other.runs())[0].status).toBe('done')
       expect(model.requests.at(-1).prompt).toContain('Take your time')
     }, 20_000)
-    expect([(await slowAccount.runs())[0].status, (await slowModel.runs('custom'))[0].status]).toEqual(['queued', 'running'])
+    expect([(await slowAccount.runs())[0].status, (await slowModel.runs('custom'))[0].status]).toEqual([
+      'queued',
+      'running',
+    ])
     answer.resolve()
     model.resume()
     await advancing
@@ -131,14 +182,20 @@ describe('the quota', () => {
   it('skips runs at the limit, explains once for each higher limit, and resets on the 1st', async () => {
     await advanceToNextMonth()
     const creator = await newCreator()
-    const notices = async () => (await creator.inbox()).filter(item => item.kind === 'notice').map(item => toPlainText(item.body))
+    const notices = async () =>
+      (await creator.inbox()).filter(item => item.kind === 'notice').map(item => toPlainText(item.body))
     await creator.spend(50)
     await advanceTo('08:00')
     await advanceTo('08:00')
-    expect(await creator.runs()).toMatchObject(range(2).map(() => ({ status: 'skipped', problem: 'quota', countsToQuota: false })))
+    expect(await creator.runs()).toMatchObject(
+      range(2).map(() => ({ status: 'skipped', problem: 'quota', countsToQuota: false })),
+    )
     expect(await notices()).toEqual([expect.stringMatching(/all 50 runs that Free includes.*on \w+ 1, 2027/)])
     expect(await creator.used()).toBe(50)
-    expect(await refusalOf(creator.runNow(await creator.builtIn('briefing')))).toMatchObject({ status: 402, paywall: { limit: 'automationRuns' } })
+    expect(await refusalOf(creator.runNow(await creator.builtIn('briefing')))).toMatchObject({
+      status: 402,
+      paywall: { limit: 'automationRuns' },
+    })
 
     await buyPlan(creator, 'pro')
     await creator.spend(49)
@@ -157,7 +214,9 @@ describe('the quota', () => {
     const creator = await newCreator()
     const { id } = await creator.switchOff('briefing')
     const body = { requestId: randomUUID() }
-    const answers = await Promise.all(range(3).map(() => creator.api(`/automations/${id}/run`, { method: 'POST', body })))
+    const answers = await Promise.all(
+      range(3).map(() => creator.api(`/automations/${id}/run`, { method: 'POST', body })),
+    )
     await advanceTo('08:00')
     expect(await creator.runs()).toMatchObject([{ id: answers[0].id, cause: 'request', status: 'done' }])
     expect([new Set(answers.map(run => run.id)).size, await creator.used()]).toEqual([1, 1])
@@ -168,7 +227,12 @@ describe('the quota', () => {
     setModel('connected')
     model.script({ failure: 'serverError', times: 2 })
     const run = await creator.runNow(await creator.create())
-    expect(run).toMatchObject({ status: 'failed', problem: 'model', summary: 'The AI model didn\'t answer.', countsToQuota: true })
+    expect(run).toMatchObject({
+      status: 'failed',
+      problem: 'model',
+      summary: "The AI model didn't answer.",
+      countsToQuota: true,
+    })
     expect(run.output.blocks.map(block => block.type)).toContain('posts')
     expect(await creator.api('/usage')).toMatchObject({ automationRuns: { used: 1 }, aiCredits: { used: 0 } })
 
@@ -182,9 +246,10 @@ it('pauses on an expired token, and resumes on reconnect with its switches and n
   const creator = await newCreator({ plan: 'pro' })
   await creator.switchOff('engagementAlert')
   await endInstagramAccess(creator, 'expired')
-  for (const _ of range(3))
-    await advanceTo('08:00')
-  expect(await creator.runs()).toMatchObject([{ kind: 'briefing', status: 'skipped', problem: 'connection', countsToQuota: false }])
+  for (const _ of range(3)) await advanceTo('08:00')
+  expect(await creator.runs()).toMatchObject([
+    { kind: 'briefing', status: 'skipped', problem: 'connection', countsToQuota: false },
+  ])
   expect([await creator.used(), (await creator.inbox()).length]).toEqual([0, 1])
   const states = async () => (await creator.api('/automations')).builtIn.map(({ state }) => state)
   expect(await states()).toEqual(['disconnected', 'disconnected', 'disconnected', 'locked'])
@@ -199,7 +264,7 @@ it('pauses on an expired token, and resumes on reconnect with its switches and n
   expect(await states()).toEqual(['on', 'on', 'off', 'locked'])
 })
 
-it('keeps a push-only run\'s text in the history, and pages that history', async () => {
+it("keeps a push-only run's text in the history, and pages that history", async () => {
   const creator = await newCreator()
   const token = randomUUID()
   await creator.api('/me/push-token', { method: 'PUT', body: { token, platform: 'ios' } })

@@ -10,7 +10,12 @@ import { onTestFinished } from 'vitest'
 import { chargeRun } from '../../src/modules/plans/index.ts'
 import { DAY } from '../support/server.ts'
 
-const WEEKLY_BEST = { name: 'Best post', trigger: { type: 'weekly', weekday: 1, time: '09:00' }, instructions: 'Which post got the most comments?', delivery: 'both' }
+const WEEKLY_BEST = {
+  name: 'Best post',
+  trigger: { type: 'weekly', weekday: 1, time: '09:00' },
+  instructions: 'Which post got the most comments?',
+  delivery: 'both',
+}
 
 export function automationKit(server) {
   const { runtime } = server
@@ -39,7 +44,8 @@ export function automationKit(server) {
       builtIn,
       create: (input = {}) => api('/automations', { method: 'POST', body: { ...WEEKLY_BEST, ...input } }),
       change: ({ id }, body) => api(`/automations/${id}`, { method: 'PATCH', body }),
-      switchOff: async kind => api(`/automations/${(await builtIn(kind)).id}`, { method: 'PATCH', body: { isEnabled: false } }),
+      switchOff: async kind =>
+        api(`/automations/${(await builtIn(kind)).id}`, { method: 'PATCH', body: { isEnabled: false } }),
       runs: async kind => (await api('/automations/runs?limit=100')).items.filter(run => !kind || run.kind === kind),
       inbox: async () => (await api('/inbox?limit=100')).items,
       used: async () => (await api('/usage')).automationRuns.used,

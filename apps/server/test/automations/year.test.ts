@@ -17,9 +17,24 @@ import { Reckoning, TICK } from './reckoning.ts'
 const DAYS = Number(process.env.SIMULATED_DAYS ?? 9)
 const SEED = Number(process.env.SIMULATION_SEED ?? 1)
 const START = '2027-03-27T00:00:00Z'
-const ZONES = ['Australia/Lord_Howe', 'Asia/Kathmandu', 'America/Santiago', 'America/Nuuk', 'Europe/London', 'America/New_York', 'Pacific/Chatham', 'Pacific/Kiritimati', 'Pacific/Pago_Pago']
+const ZONES = [
+  'Australia/Lord_Howe',
+  'Asia/Kathmandu',
+  'America/Santiago',
+  'America/Nuuk',
+  'Europe/London',
+  'America/New_York',
+  'Pacific/Chatham',
+  'Pacific/Kiritimati',
+  'Pacific/Pago_Pago',
+]
 const PLANS = ['pro', 'free', 'elite']
-const CUSTOM_TRIGGERS = [{ type: 'daily', time: '02:15' }, { type: 'daily', time: '23:30' }, { type: 'daily', time: '00:00' }, { type: 'weekly', weekday: 7, time: '01:30' }]
+const CUSTOM_TRIGGERS = [
+  { type: 'daily', time: '02:15' },
+  { type: 'daily', time: '23:30' },
+  { type: 'daily', time: '00:00' },
+  { type: 'weekly', weekday: 7, time: '01:30' },
+]
 
 const server = await serveForTests({ at: START })
 const { db, clock } = server.runtime
@@ -38,9 +53,15 @@ async function enrol(timeZone, index) {
   await change(alert.id, { isEnabled: false })
   // Every plan has the briefing, so it gets a time that the clocks skip or repeat in several of the zones.
   const trigger = { type: 'daily', time: index % 2 === 0 ? '01:30' : '23:30' }
-  const automations = [{ ...await change(briefing.id, { trigger }), plans: PLANS }, { ...review, plans: ['elite'] }]
+  const automations = [
+    { ...(await change(briefing.id, { trigger })), plans: PLANS },
+    { ...review, plans: ['elite'] },
+  ]
   for (const [position, trigger] of CUSTOM_TRIGGERS.entries()) {
-    const custom = await creator.api('/automations', { method: 'POST', body: { name: `Custom ${position}`, trigger, instructions: 'How many followers do I have?', delivery: 'inapp' } })
+    const custom = await creator.api('/automations', {
+      method: 'POST',
+      body: { name: `Custom ${position}`, trigger, instructions: 'How many followers do I have?', delivery: 'inapp' },
+    })
     automations.push({ ...custom, plans: position < 3 ? ['pro', 'elite'] : ['elite'] })
   }
   const plan = PLANS[index % PLANS.length]
@@ -49,7 +70,12 @@ async function enrol(timeZone, index) {
   // They start near their limit, so that the quick version meets it too.
   const spent = { free: 49, pro: 97, elite: 1 }[plan]
   const { period } = await chargeRun(server.runtime, creator.user.id, 'earlier-0')
-  await db.insert(ledger).values(range(spent).map(key => ({ userId: creator.user.id, meter: 'automationRuns', key: `earlier-${key}`, period }))).onConflictDoNothing()
+  await db
+    .insert(ledger)
+    .values(
+      range(spent).map(key => ({ userId: creator.user.id, meter: 'automationRuns', key: `earlier-${key}`, period })),
+    )
+    .onConflictDoNothing()
   reckoning.spend(spent, now())
   return { creator, file, reckoning, change, spent, seenThrough: 0 }
 }
@@ -80,62 +106,84 @@ const EVENTS = {
 }
 
 function pickEvent({ reckoning }) {
-  if (!reckoning.hasAccess && pick(range(4)) === 0)
-    return 'reconnect'
+  if (!reckoning.hasAccess && pick(range(4)) === 0) return 'reconnect'
   const quietSteps = DAYS > 30 ? 80 : 15
-  return pick(['move', 'move', 'changePlan', 'changePlan', 'flipSwitch', reckoning.hasAccess && 'expire', ...Array.from({ length: quietSteps })])
+  return pick([
+    'move',
+    'move',
+    'changePlan',
+    'changePlan',
+    'flipSwitch',
+    reckoning.hasAccess && 'expire',
+    ...Array.from({ length: quietSteps }),
+  ])
 }
 
 async function compare(person, from) {
   const { creator, reckoning } = person
   const expected = reckoning.runsBetween(from, now())
-  const runs = await db.select().from(automationRuns).where(and(eq(automationRuns.userId, creator.user.id), gt(automationRuns.position, person.seenThrough)))
+  const runs = await db
+    .select()
+    .from(automationRuns)
+    .where(and(eq(automationRuns.userId, creator.user.id), gt(automationRuns.position, person.seenThrough)))
   person.seenThrough = Math.max(person.seenThrough, ...runs.map(run => run.position))
   const where = `${reckoning.timeZone} on ${reckoning.plan} at ${clock.now().toISOString()}`
-  expect(runs.map(run => `${run.name} ${run.dueAt.toISOString()}`).sort(), where).toEqual(expected.map(run => `${run.name} ${run.dueAt}`).sort())
+  expect(runs.map(run => `${run.name} ${run.dueAt.toISOString()}`).sort(), where).toEqual(
+    expected.map(run => `${run.name} ${run.dueAt}`).sort(),
+  )
   // When runs race for the last of the quota, any of them may get it.
   expect(runs.map(run => run.problem ?? run.status).sort(), where).toEqual(expected.map(run => run.outcome).sort())
   if (expected.some(run => run.outcome === 'done')) {
-    const { period, automationRuns: { used, limit } } = await creator.api('/usage')
+    const {
+      period,
+      automationRuns: { used, limit },
+    } = await creator.api('/usage')
     expect({ period, used }, where).toEqual({ period: reckoning.period.month, used: reckoning.period.used })
     expect(used, where).toBeLessThanOrEqual(limit)
   }
   return expected.map(run => run.outcome)
 }
 
-it(`misses and doubles no run in ${DAYS} days of moves, plan changes, expiry and downtime`, { timeout: 60_000 + DAYS * 15_000 }, async ({ annotate }) => {
-  const people = []
-  for (const [index, timeZone] of ZONES.entries())
-    people.push(await enrol(timeZone, index))
-  await server.advance(0)
+it(
+  `misses and doubles no run in ${DAYS} days of moves, plan changes, expiry and downtime`,
+  { timeout: 60_000 + DAYS * 15_000 },
+  async ({ annotate }) => {
+    const people = []
+    for (const [index, timeZone] of ZONES.entries()) people.push(await enrol(timeZone, index))
+    await server.advance(0)
 
-  const happened = []
-  for (let step = 1; now() < Date.parse(START) + DAYS * DAY; step++) {
-    const from = now()
-    const isDowntime = step % 40 === 5
-    await server.advance(TICK * (isDowntime ? pick(range(2 * 96, 3 * 96)) : pick(range(1, 80))))
-    happened.push(isDowntime && 'downtime')
-    for (const person of people)
-      happened.push(...await compare(person, from))
-    for (const person of people) {
-      const event = pickEvent(person)
-      if (!event)
-        continue
-      await EVENTS[event](person)
-      await server.advance(0)
-      person.reckoning.review((await person.creator.api('/ig/status')).account?.status === 'active')
-      happened.push(event)
+    const happened = []
+    for (let step = 1; now() < Date.parse(START) + DAYS * DAY; step++) {
+      const from = now()
+      const isDowntime = step % 40 === 5
+      await server.advance(TICK * (isDowntime ? pick(range(2 * 96, 3 * 96)) : pick(range(1, 80))))
+      happened.push(isDowntime && 'downtime')
+      for (const person of people) happened.push(...(await compare(person, from)))
+      for (const person of people) {
+        const event = pickEvent(person)
+        if (!event) continue
+        await EVENTS[event](person)
+        await server.advance(0)
+        person.reckoning.review((await person.creator.api('/ig/status')).account?.status === 'active')
+        happened.push(event)
+      }
     }
-  }
 
-  for (const { creator: { user }, reckoning, spent } of people) {
-    const count = (table, where) => db.$count(table, and(eq(table.userId, user.id), where))
-    const done = await count(automationRuns, eq(automationRuns.status, 'done'))
-    expect(await count(ledger)).toBe(done + spent)
-    expect(await count(inboxItems, isNotNull(inboxItems.runId))).toBe(done)
-    expect(await count(inboxItems, like(inboxItems.title, '%automation runs'))).toBe(reckoning.limitNotices)
-  }
-  const tally = countBy(happened.filter(Boolean), String)
-  expect(Object.keys(tally)).toEqual(expect.arrayContaining(['done', 'quota', 'connection', 'downtime', ...Object.keys(EVENTS)]))
-  await annotate(JSON.stringify(tally))
-})
+    for (const {
+      creator: { user },
+      reckoning,
+      spent,
+    } of people) {
+      const count = (table, where) => db.$count(table, and(eq(table.userId, user.id), where))
+      const done = await count(automationRuns, eq(automationRuns.status, 'done'))
+      expect(await count(ledger)).toBe(done + spent)
+      expect(await count(inboxItems, isNotNull(inboxItems.runId))).toBe(done)
+      expect(await count(inboxItems, like(inboxItems.title, '%automation runs'))).toBe(reckoning.limitNotices)
+    }
+    const tally = countBy(happened.filter(Boolean), String)
+    expect(Object.keys(tally)).toEqual(
+      expect.arrayContaining(['done', 'quota', 'connection', 'downtime', ...Object.keys(EVENTS)]),
+    )
+    await annotate(JSON.stringify(tally))
+  },
+)

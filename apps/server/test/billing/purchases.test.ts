@@ -51,22 +51,34 @@ describe('local receipts', () => {
   it('are refused in live mode', async () => {
     const creator = await server.signIn()
     const live = { ...server.runtime, settings: { ...server.runtime.settings, APP_MODE: 'live' } }
-    await expect(redeemReceipt(live, creator.user.id, { store: 'local', plan: 'elite' })).rejects.toThrow('only in the demo')
+    await expect(redeemReceipt(live, creator.user.id, { store: 'local', plan: 'elite' })).rejects.toThrow(
+      'only in the demo',
+    )
     expect(await planOf(creator)).toBe('free')
   })
 })
 
-describe.each(['apple', 'google'])('a purchase from %s', (store) => {
-  it.each([false, true])('sets the plan that was paid for (sandbox: %s)', async (isSandbox) => {
+describe.each(['apple', 'google'])('a purchase from %s', store => {
+  it.each([false, true])('sets the plan that was paid for (sandbox: %s)', async isSandbox => {
     const { creator, receipt, subscription } = await subscribe(store, { ...ELITE, isSandbox })
-    expect(await creator.api('/me')).toMatchObject({ plan: 'elite', planRenewsAt: subscription.expiresAt.toISOString() })
+    expect(await creator.api('/me')).toMatchObject({
+      plan: 'elite',
+      planRenewsAt: subscription.expiresAt.toISOString(),
+    })
     expect(await redeem(creator, receipt)).toMatchObject({ plan: 'elite', source: store, willRenew: true })
   })
 
   it('goes to one user when several present it at once', async () => {
     const { receipt } = await stores[store].buy(PRO)
     const creators = await Promise.all([1, 2, 3].map(() => server.signIn()))
-    const codes = await Promise.all(creators.map(creator => redeem(creator, receipt).then(() => 'accepted', error => error.data.code)))
+    const codes = await Promise.all(
+      creators.map(creator =>
+        redeem(creator, receipt).then(
+          () => 'accepted',
+          error => error.data.code,
+        ),
+      ),
+    )
     expect(codes.toSorted()).toEqual(['accepted', 'purchase_taken', 'purchase_taken'])
     expect((await Promise.all(creators.map(planOf))).toSorted()).toEqual(['free', 'free', 'pro'])
   })
@@ -83,7 +95,10 @@ describe.each(['apple', 'google'])('a purchase from %s', (store) => {
   it('is refused when refunded, expired or for another product', async () => {
     const creator = await server.signIn()
     for (const order of [{ ...PRO, isRefunded: true }, { ...PRO, expiresAt: inFromNow(-HOUR) }, { productId: 'coins' }])
-      expect(await refusalOf(redeem(creator, (await stores[store].buy(order)).receipt))).toMatchObject({ status: 400, code: 'receipt_refused' })
+      expect(await refusalOf(redeem(creator, (await stores[store].buy(order)).receipt))).toMatchObject({
+        status: 400,
+        code: 'receipt_refused',
+      })
     expect(await planOf(creator)).toBe('free')
   })
 
@@ -115,7 +130,7 @@ describe.each(['apple', 'google'])('a purchase from %s', (store) => {
     expect(await planOf(creator)).toBe('pro')
   })
 
-  it('outlasts the store\'s outage by three days past expiry, and keeps its key out of the logs', async () => {
+  it("outlasts the store's outage by three days past expiry, and keeps its key out of the logs", async () => {
     const { creator, receipt, subscription } = await subscribe(store, { ...PRO, expiresAt: inFromNow(HOUR) })
     faults.isDown = true
     expect(await refusalOf(redeem(creator, receipt))).toMatchObject({ status: 503, code: 'store_unavailable' })
@@ -127,35 +142,49 @@ describe.each(['apple', 'google'])('a purchase from %s', (store) => {
     expect(server.logLines.join()).not.toContain(subscription.id)
   })
 
-  it('does not undo an operator\'s grant when it ends', async () => {
+  it("does not undo an operator's grant when it ends", async () => {
     const { creator, subscription } = await subscribe(store, ELITE)
     expect(await grantPlan(server.runtime, creator.user.id, 'pro')).toMatchObject({ plan: 'elite' })
     subscription.isRefunded = true
     await server.advance(DAY)
-    expect(await creator.api('/billing/subscription')).toEqual({ plan: 'pro', source: 'operator', paidUntil: null, willRenew: false })
+    expect(await creator.api('/billing/subscription')).toEqual({
+      plan: 'pro',
+      source: 'operator',
+      paidUntil: null,
+      willRenew: false,
+    })
   })
 })
 
 describe('an App Store receipt', () => {
-  it.each(Object.entries({
-    'under another root': { intermediate: { issuer: createRoot() } },
-    'from a certificate that is not for receipts': { leaf: { mark: undefined } },
-    'from another intermediate': { intermediate: { mark: undefined } },
-    'from an intermediate that may not issue': { intermediate: { isAuthority: false } },
-    'from an expired certificate': { leaf: { validUntil: new Date('2021-01-01') } },
-    'for another app': { claims: { bundleId: 'com.example.other' } },
-    'from a local test environment': { claims: { environment: 'Xcode' } },
-    'for a purchase that the store does not know': { claims: { originalTransactionId: '7' } },
-  }))('is refused %s', async (_, flaws) => {
+  it.each(
+    Object.entries({
+      'under another root': { intermediate: { issuer: createRoot() } },
+      'from a certificate that is not for receipts': { leaf: { mark: undefined } },
+      'from another intermediate': { intermediate: { mark: undefined } },
+      'from an intermediate that may not issue': { intermediate: { isAuthority: false } },
+      'from an expired certificate': { leaf: { validUntil: new Date('2021-01-01') } },
+      'for another app': { claims: { bundleId: 'com.example.other' } },
+      'from a local test environment': { claims: { environment: 'Xcode' } },
+      'for a purchase that the store does not know': { claims: { originalTransactionId: '7' } },
+    }),
+  )('is refused %s', async (_, flaws) => {
     const { receipt } = await stores.apple.buy(PRO, flaws)
-    expect(await refusalOf(redeem(await server.signIn(), receipt))).toMatchObject({ status: 400, code: 'receipt_refused' })
+    expect(await refusalOf(redeem(await server.signIn(), receipt))).toMatchObject({
+      status: 400,
+      code: 'receipt_refused',
+    })
   })
 
   it('is refused when altered or unreadable', async () => {
     const creator = await server.signIn()
-    const [pro, elite] = await Promise.all([PRO, ELITE].map(async order => (await stores.apple.buy(order)).receipt.signedTransaction.split('.')))
+    const [pro, elite] = await Promise.all(
+      [PRO, ELITE].map(async order => (await stores.apple.buy(order)).receipt.signedTransaction.split('.')),
+    )
     for (const signedTransaction of [[pro[0], elite[1], pro[2]].join('.'), 'not a receipt'])
-      expect(await refusalOf(redeem(creator, { store: 'apple', signedTransaction }))).toMatchObject({ code: 'receipt_refused' })
+      expect(await refusalOf(redeem(creator, { store: 'apple', signedTransaction }))).toMatchObject({
+        code: 'receipt_refused',
+      })
   })
 })
 
@@ -163,7 +192,9 @@ describe('a Play purchase', () => {
   it('is acknowledged, and refused if Play does not know it', async () => {
     const { creator, subscription } = await subscribe('google', PRO)
     expect(subscription.isAcknowledged).toBe(true)
-    expect(await refusalOf(redeem(creator, { store: 'google', purchaseToken: 'unknown' }))).toMatchObject({ code: 'receipt_refused' })
+    expect(await refusalOf(redeem(creator, { store: 'google', purchaseToken: 'unknown' }))).toMatchObject({
+      code: 'receipt_refused',
+    })
   })
 
   it('withdraws the purchase that it replaces for good, whoever holds it', async () => {
@@ -176,6 +207,7 @@ describe('a Play purchase', () => {
 })
 
 it('names each store setting that is missing or unreadable', () => {
-  expect(() => readSettings({ APPLE_KEY_FILE: developer.settings.PLAY_KEY_FILE }))
-    .toThrow(/APPLE_KEY_FILE: must be the path of a private key.*APPLE_ROOT_FILE: checking.*APP_BUNDLE_ID: checking/s)
+  expect(() => readSettings({ APPLE_KEY_FILE: developer.settings.PLAY_KEY_FILE })).toThrow(
+    /APPLE_KEY_FILE: must be the path of a private key.*APPLE_ROOT_FILE: checking.*APP_BUNDLE_ID: checking/s,
+  )
 })

@@ -11,7 +11,10 @@ import { refusalOf, serveForTests } from '../support/server.ts'
 import { nextEvent, openChat } from './support.ts'
 
 const server = await serveForTests()
-const { runtime, simulators: { model } } = server
+const {
+  runtime,
+  simulators: { model },
+} = server
 const usualSettings = { ...runtime.settings }
 const PAUSED = { text: 'Crumb by crumb, we rise together.', pausesAfter: 'Crumb by crumb,' }
 const proseOf = ({ result }) => result.blocks[0].markdown
@@ -54,7 +57,13 @@ describe('streaming', () => {
     model.resume()
     await nextEvent(socket, 'done')
     socket.close()
-    expect(text + deltas.filter(({ index }) => index >= nextDelta).map(delta => delta.text).join('')).toBe(PAUSED.text)
+    expect(
+      text +
+        deltas
+          .filter(({ index }) => index >= nextDelta)
+          .map(delta => delta.text)
+          .join(''),
+    ).toBe(PAUSED.text)
   })
 
   it('finishes and stores a reply that nobody is listening to', async () => {
@@ -69,7 +78,16 @@ describe('streaming', () => {
 describe('failures', () => {
   const LOOK_UP = { toolCalls: [{ name: 'query_account', input: { ask: 'followers' } }] }
   it.each([
-    ...['unauthorized', 'serverError', 'errorEvent', 'noFinishReason', 'malformedChunk', 'connectionCut', 'stall', 'onlyReasoning'].map(failure => [failure, [{ failure }]]),
+    ...[
+      'unauthorized',
+      'serverError',
+      'errorEvent',
+      'noFinishReason',
+      'malformedChunk',
+      'connectionCut',
+      'stall',
+      'onlyReasoning',
+    ].map(failure => [failure, [{ failure }]]),
     ['a blank reply', [{ text: ' \n' }]],
     ['only inline thinking', [{ text: '<think>Hmm.</think>' }]],
     ['endless look-ups', [{ ...LOOK_UP, times: 4 }]],
@@ -86,7 +104,11 @@ describe('failures', () => {
 
     runtime.settings.AI_TIMEOUT_SECONDS = 120
     chat.script({ text: 'Second time lucky.' })
-    const { reply, deltas } = await chat.follow(async () => (await Promise.all([post(chat, failed, 'retry'), post(chat, failed, 'retry')])).find(({ status }) => status === 'sending'))
+    const { reply, deltas } = await chat.follow(async () =>
+      (await Promise.all([post(chat, failed, 'retry'), post(chat, failed, 'retry')])).find(
+        ({ status }) => status === 'sending',
+      ),
+    )
     expect(proseOf(reply)).toBe('Second time lucky.')
     expect(deltas[0].index).toBe(failed.nextDelta)
     expect(await chat.creditsUsed()).toBe(1)
@@ -96,14 +118,20 @@ describe('failures', () => {
   it('fails a reply whose process stopped renewing its credit, and keeps that process from finishing it', async () => {
     const chat = await openChat(server)
     const reply = await pausedReply(chat)
-    await runtime.db.update(ledger).set({ leaseUntil: new Date(0) }).where(eq(ledger.userId, chat.user.id))
+    await runtime.db
+      .update(ledger)
+      .set({ leaseUntil: new Date(0) })
+      .where(eq(ledger.userId, chat.user.id))
     await runtime.catchUp()
-    expect(await stored(chat, reply)).toMatchObject({ status: 'failed', failure: expect.stringContaining('interrupted') })
+    expect(await stored(chat, reply)).toMatchObject({
+      status: 'failed',
+      failure: expect.stringContaining('interrupted'),
+    })
     expect(await chat.creditsUsed()).toBe(0)
     expect((await chat.follow(() => post(chat, reply, 'retry'))).reply.status).toBe('done')
   })
 
-  it('stops calling the model at the operator\'s daily ceiling, but still computes', async () => {
+  it("stops calling the model at the operator's daily ceiling, but still computes", async () => {
     const chat = await openChat(server)
     await chat.ask()
     runtime.settings.AI_DAILY_CALLS = 1
@@ -127,13 +155,21 @@ describe('credits', () => {
     chat.script({ text: 'You got 987,654 views. And then some.', pausesAfter: 'You got 987,654 views. And' })
     const { reply: begun } = await chat.send()
     await vi.waitFor(async () => expect((await stored(chat, begun)).text).toContain('[unverified]'), 20_000)
-    expect((await chat.follow(() => post(chat, begun, 'stop').then(() => begun))).reply.text).toContain('[unverified] marks a figure')
+    expect((await chat.follow(() => post(chat, begun, 'stop').then(() => begun))).reply.text).toContain(
+      '[unverified] marks a figure',
+    )
   })
 
   it('hears of a Stop that another process took', async () => {
     const chat = await openChat(server)
     const begun = await pausedReply(chat)
-    const { reply } = await chat.follow(() => runtime.db.update(chatMessages).set({ isStopped: true }).where(eq(chatMessages.id, begun.id)).then(() => begun))
+    const { reply } = await chat.follow(() =>
+      runtime.db
+        .update(chatMessages)
+        .set({ isStopped: true })
+        .where(eq(chatMessages.id, begun.id))
+        .then(() => begun),
+    )
     expect(proseOf(reply)).toBe(PAUSED.pausesAfter)
   })
 
@@ -145,25 +181,30 @@ describe('credits', () => {
     expect(await chat.creditsUsed()).toBe(0)
   })
 
-  it.each([['after', 1], ['before', 0]])('deleting the thread %s text has shown costs %i', async (when, cost) => {
+  it.each([
+    ['after', 1],
+    ['before', 0],
+  ])('deleting the thread %s text has shown costs %i', async (when, cost) => {
     const chat = await openChat(server)
-    if (when === 'before')
-      chat.script({ pausesAfter: '' })
+    if (when === 'before') chat.script({ pausesAfter: '' })
     await (when === 'after' ? pausedReply(chat) : chat.send())
     await chat.api(`/chat/threads/${chat.thread.id}`, { method: 'DELETE' })
     await runtime.background.drain()
     expect(await chat.creditsUsed()).toBe(cost)
   })
 
-  it.each(['how many followers do I have?', undefined])('answers and charges a repeated request once (%s)', async (text) => {
-    const chat = await openChat(server)
-    const requestId = randomUUID()
-    const exchanges = await Promise.all(range(5).map(() => chat.send(text, requestId)))
-    await runtime.background.drain()
-    exchanges.push(await chat.send(text, requestId))
-    expect(new Set(exchanges.map(({ reply }) => reply.id)).size).toBe(1)
-    expect(await chat.creditsUsed()).toBe(1)
-  })
+  it.each(['how many followers do I have?', undefined])(
+    'answers and charges a repeated request once (%s)',
+    async text => {
+      const chat = await openChat(server)
+      const requestId = randomUUID()
+      const exchanges = await Promise.all(range(5).map(() => chat.send(text, requestId)))
+      await runtime.background.drain()
+      exchanges.push(await chat.send(text, requestId))
+      expect(new Set(exchanges.map(({ reply }) => reply.id)).size).toBe(1)
+      expect(await chat.creditsUsed()).toBe(1)
+    },
+  )
 
   it('gives no free reply for the id of an earlier charge', async () => {
     const chat = await openChat(server)
@@ -175,24 +216,36 @@ describe('credits', () => {
   it('gives the last credit to one of 50 simultaneous requests', async () => {
     const chat = await openChat(server)
     await runtime.transaction(async () => {
-      for (const key of range(199))
-        await chargeCredit(runtime, chat.user.id, `${key}`)
+      for (const key of range(199)) await chargeCredit(runtime, chat.user.id, `${key}`)
     })
-    const statuses = await Promise.all(range(50).map(index => chat.send(index % 2 ? 'hi' : undefined).then(() => 200, error => error.data.paywall && error.status)))
+    const statuses = await Promise.all(
+      range(50).map(index =>
+        chat.send(index % 2 ? 'hi' : undefined).then(
+          () => 200,
+          error => error.data.paywall && error.status,
+        ),
+      ),
+    )
     await runtime.background.drain()
     expect(countBy(statuses, String)).toEqual({ 200: 1, 402: 49 })
     expect(await chat.creditsUsed()).toBe(200)
     expect((await chat.api(`/chat/threads/${chat.thread.id}/messages`)).items).toHaveLength(2)
   })
 
-  it.each([{}, { ignoresMaxTokens: true, omitsUsage: true }])('cuts the whole reply at 1,500 tokens, and charges for it (%o)', async (behaviour) => {
-    const chat = await openChat(server)
-    model.configure({ ...behaviour, tokensPerSecond: 1e6 })
-    chat.script({ text: 'la '.repeat(1000), toolCalls: [{ name: 'query_account', input: { ask: 'followers' } }] }, { text: 'da '.repeat(1000) })
-    const reply = await chat.ask()
-    expect(reply.result.isCut).toBe(true)
-    expect(reply.text).toContain('was cut')
-    expect(proseOf(reply).match(/\w+/g).length).toSatisfy(words => words > 1400 && words <= 1500)
-    expect(await chat.creditsUsed()).toBe(1)
-  })
+  it.each([{}, { ignoresMaxTokens: true, omitsUsage: true }])(
+    'cuts the whole reply at 1,500 tokens, and charges for it (%o)',
+    async behaviour => {
+      const chat = await openChat(server)
+      model.configure({ ...behaviour, tokensPerSecond: 1e6 })
+      chat.script(
+        { text: 'la '.repeat(1000), toolCalls: [{ name: 'query_account', input: { ask: 'followers' } }] },
+        { text: 'da '.repeat(1000) },
+      )
+      const reply = await chat.ask()
+      expect(reply.result.isCut).toBe(true)
+      expect(reply.text).toContain('was cut')
+      expect(proseOf(reply).match(/\w+/g).length).toSatisfy(words => words > 1400 && words <= 1500)
+      expect(await chat.creditsUsed()).toBe(1)
+    },
+  )
 })

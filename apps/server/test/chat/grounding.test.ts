@@ -14,8 +14,13 @@ import { requireAccount } from '../../src/modules/instagram/index.ts'
 import { HOUR, serveForTests } from '../support/server.ts'
 import { openChat } from './support.ts'
 
-const server = await serveForTests({ settings: { AI_CONCURRENCY: '1', AI_MODEL_PRO: 'larger', AI_MODEL_ELITE: 'largest' } })
-const { runtime, simulators: { model } } = server
+const server = await serveForTests({
+  settings: { AI_CONCURRENCY: '1', AI_MODEL_PRO: 'larger', AI_MODEL_ELITE: 'largest' },
+})
+const {
+  runtime,
+  simulators: { model },
+} = server
 // The simulator now plays a model that the operator connected.
 runtime.services.model.isStandIn = false
 
@@ -24,13 +29,15 @@ const proseOf = ({ result }) => result.blocks[0].markdown
 
 afterEach(() => model.reset())
 
-describe('a model\'s reply', () => {
+describe("a model's reply", () => {
   it('takes one call, with the evidence fetched ahead, and shows the post that it names', async () => {
     const account = generateAccount({ seed: 41, posts: 60 })
     Object.assign(account.posts[50], { caption: 'Midnight brioche\nThe secret is cold butter.', comments: 7654 })
     const chat = await openChat(server, { account })
     chat.script({ text: '“Midnight brioche” drew 9,000 comments and 31,337 shares. Try 3 posts a week.' })
-    const { reply, deltas } = await chat.follow(async () => (await chat.send(`${chat.request} about my most commented post`)).reply)
+    const { reply, deltas } = await chat.follow(
+      async () => (await chat.send(`${chat.request} about my most commented post`)).reply,
+    )
 
     expect(chat.modelRequests()).toHaveLength(1)
     expect(chat.modelRequests()[0].prompt).toMatch(/7,654 comments[\s\S]*cold butter/)
@@ -44,7 +51,11 @@ describe('a model\'s reply', () => {
   it('can look a figure up, after being told what was wrong with its query', async () => {
     const chat = await openChat(server)
     const sentence = `Your posts got ${chat.account.posts.reduce((sum, post) => sum + post.comments, 0).toLocaleString('en-US')} comments in total.`
-    chat.script({ toolCalls: [lookUp({ ask: 'total', userId: 'someone else' })] }, { toolCalls: [lookUp({ ask: 'total', metrics: ['comments'] })] }, { text: sentence })
+    chat.script(
+      { toolCalls: [lookUp({ ask: 'total', userId: 'someone else' })] },
+      { toolCalls: [lookUp({ ask: 'total', metrics: ['comments'] })] },
+      { text: sentence },
+    )
     expect(proseOf(await chat.ask())).toBe(sentence)
     expect(chat.modelRequests()[1].messages.at(-1).content).toContain('Unrecognized key')
   })
@@ -56,7 +67,10 @@ describe('a model\'s reply', () => {
     const chat = await openChat(server, { account })
     chat.script({ text: 'You got 987,654 views.' })
     expect(proseOf(await chat.ask(`${chat.request} about my latest post`))).toBe('You got [unverified] views.')
-    const planted = chat.modelRequests()[0].prompt.split('\n').filter(line => line.includes('987,654'))
+    const planted = chat
+      .modelRequests()[0]
+      .prompt.split('\n')
+      .filter(line => line.includes('987,654'))
     expect(planted.length).toBeGreaterThan(1)
     expect(planted.filter(line => !line.startsWith('> '))).toEqual([])
   })
@@ -67,7 +81,12 @@ describe('a model\'s reply', () => {
     const chat = await openChat(server, { account })
     expect((await chat.ask('What is my bio?')).text).toContain('pirate')
     await chat.ask()
-    expect(chat.modelRequests()[0].prompt.split('\n').filter(line => line.includes('pirate') && !line.startsWith('> '))).toEqual([])
+    expect(
+      chat
+        .modelRequests()[0]
+        .prompt.split('\n')
+        .filter(line => line.includes('pirate') && !line.startsWith('> ')),
+    ).toEqual([])
   })
 
   it('knows nothing of an Instagram account that another has replaced', async () => {
@@ -103,7 +122,7 @@ describe('a model\'s reply', () => {
 
   it('is contradicted when it claims to have scheduled something, and is stored whatever characters it holds', async () => {
     const chat = await openChat(server)
-    chat.script({ text: 'Done\0! I\'ve scheduled it.' })
+    chat.script({ text: "Done\0! I've scheduled it." })
     expect((await chat.ask()).text).toMatch(/^Done! .*\n\n.*nothing has been set up/)
   })
 
@@ -120,9 +139,14 @@ describe('a model\'s reply', () => {
     expect(prompt).not.toContain('apple apple')
   })
 
-  it('comes from the plan\'s model, with Elite first in the queue', async () => {
-    const chats = [await openChat(server), await openChat(server, { plan: 'pro' }), await openChat(server, { plan: 'elite' })]
-    const write = plan => writeWithModel(runtime, { user: { plan, timeZone: 'UTC' }, account: null, task: '', request: 'Hello' })
+  it("comes from the plan's model, with Elite first in the queue", async () => {
+    const chats = [
+      await openChat(server),
+      await openChat(server, { plan: 'pro' }),
+      await openChat(server, { plan: 'elite' }),
+    ]
+    const write = plan =>
+      writeWithModel(runtime, { user: { plan, timeZone: 'UTC' }, account: null, task: '', request: 'Hello' })
     chats[0].script({ pausesAfter: '' })
     await chats[0].send()
     await vi.waitFor(() => expect(model.requests).toHaveLength(1), 20_000)
@@ -131,14 +155,30 @@ describe('a model\'s reply', () => {
     await Promise.all(waiting)
     await chats[1].ask()
     await chats[2].ask()
-    expect(model.requests.map(request => request.model)).toEqual(['stand-in', 'largest', 'stand-in', 'larger', 'larger', 'largest'])
+    expect(model.requests.map(request => request.model)).toEqual([
+      'stand-in',
+      'largest',
+      'stand-in',
+      'larger',
+      'larger',
+      'largest',
+    ])
   })
 })
 
 describe('scopes', () => {
-  const SECRETS = { profile: /zanzibar|83,217/i, posts: /quince|4,321/i, insights: /76,543/, demographics: /Ulaanbaatar/ }
+  const SECRETS = {
+    profile: /zanzibar|83,217/i,
+    posts: /quince|4,321/i,
+    insights: /76,543/,
+    demographics: /Ulaanbaatar/,
+  }
   const INSTRUCTIONS = 'Use my bio, follower count, latest post, average reach and top cities'
-  const QUERIES = querySchema.shape.ask.options.flatMap(ask => [{ ask }, { ask, metrics: ['reach'] }, { ask, metrics: ['likes'], groupBy: 'hashtag' }])
+  const QUERIES = querySchema.shape.ask.options.flatMap(ask => [
+    { ask },
+    { ask, metrics: ['reach'] },
+    { ask, metrics: ['likes'], groupBy: 'hashtag' },
+  ])
 
   it('hold for the brief, the evidence, the preview and every look-up', async () => {
     const file = generateAccount({ seed: 43, posts: 20, followers: 83_217 })
@@ -152,8 +192,19 @@ describe('scopes', () => {
       model.reset()
       model.configure({ tokensPerSecond: 1e6, omitsUsage: true })
       model.script({ toolCalls: QUERIES.map(lookUp) })
-      await writeWithModel(runtime, { user, account: moment.account, scopes, task: '', request: INSTRUCTIONS, mayLookUp: true })
-      const seen = [model.requests.at(-1).prompt, toPlainText(previewScopes(moment, scopes)), toPlainText(gatherEvidence(moment, scopes, 'Anything'))]
+      await writeWithModel(runtime, {
+        user,
+        account: moment.account,
+        scopes,
+        task: '',
+        request: INSTRUCTIONS,
+        mayLookUp: true,
+      })
+      const seen = [
+        model.requests.at(-1).prompt,
+        toPlainText(previewScopes(moment, scopes)),
+        toPlainText(gatherEvidence(moment, scopes, 'Anything')),
+      ]
       for (const text of seen) {
         // Follower history is an insight, and it ends in today's count.
         const rest = scopes.includes('insights') ? text.replaceAll('83,217', '') : text

@@ -23,7 +23,9 @@ describe('computed replies', () => {
     expect(reply).toMatchObject({ status: 'done', result: { answeredBy: 'analyst' } })
     expect(reply.text).toContain(`${best.comments.toLocaleString('en-US')} comments`)
     expect(cardsOf(reply)[0]).toMatchObject({ id: best.id, permalink: best.permalink })
-    expect(cardsOf(await chat.ask('and the least?')).map(card => card.id)).toContain(minBy(posts, post => post.comments).id)
+    expect(cardsOf(await chat.ask('and the least?')).map(card => card.id)).toContain(
+      minBy(posts, post => post.comments).id,
+    )
     expect(server.simulators.model.requests).toHaveLength(calls)
     expect(await chat.creditsUsed()).toBe(2)
   })
@@ -36,7 +38,7 @@ describe('computed replies', () => {
       expect([question, (await chat.ask(question)).result.answeredBy]).toEqual([question, 'analyst'])
   })
 
-  it('labels the stand-in\'s text, and offers three questions that it can answer', async () => {
+  it("labels the stand-in's text, and offers three questions that it can answer", async () => {
     const { result, text } = await (await openChat(server)).ask()
     expect(result.answeredBy).toBe('stand-in')
     expect(text).toMatch(/stand-in[\s\S]*can still work out/)
@@ -94,7 +96,9 @@ describe('threads', () => {
     const chat = await openChat(server)
     const run = await runTool(chat, 'rate-calculator', { deliverable: 'reel', currency: 'USD' })
     const thread = await startThread(chat, { about: { kind: 'toolRun', id: run.id } })
-    expect((await chat.api(`/chat/threads/${thread.id}/messages`)).items).toMatchObject([{ role: 'assistant', result: run.result }])
+    expect((await chat.api(`/chat/threads/${thread.id}/messages`)).items).toMatchObject([
+      { role: 'assistant', result: run.result },
+    ])
     expect(await chat.creditsUsed()).toBe(1)
     await ask(chat, chat.socket, chat.request, thread.id)
     const [{ messages }] = chat.modelRequests()
@@ -102,31 +106,39 @@ describe('threads', () => {
     expect(messages[2].content).toContain(run.output.split('\n')[0])
   })
 
-  it('shows nothing of one user\'s chat to another', async () => {
+  it("shows nothing of one user's chat to another", async () => {
     const [owner, other] = [await openChat(server), await openChat(server)]
     const { reply } = await owner.send(QUESTION)
     const run = await runTool(owner, 'best-posting-times')
     const [thread, message] = [`/chat/threads/${owner.thread.id}`, `/chat/messages/${reply.id}`]
-    const refusals = await Promise.all([
-      other.api(thread),
-      other.api(thread, { method: 'DELETE' }),
-      other.api(`${thread}/messages`),
-      sendMessage(other, owner.thread.id, 'hi'),
-      other.api(message),
-      other.api(`${message}/retry`, { method: 'POST' }),
-      other.api(`${message}/stop`, { method: 'POST' }),
-      ...['toolRun', 'automationRun', 'inboxItem'].map(kind => startThread(other, { about: { kind, id: run.id } })),
-    ].map(refusalOf))
+    const refusals = await Promise.all(
+      [
+        other.api(thread),
+        other.api(thread, { method: 'DELETE' }),
+        other.api(`${thread}/messages`),
+        sendMessage(other, owner.thread.id, 'hi'),
+        other.api(message),
+        other.api(`${message}/retry`, { method: 'POST' }),
+        other.api(`${message}/stop`, { method: 'POST' }),
+        ...['toolRun', 'automationRun', 'inboxItem'].map(kind => startThread(other, { about: { kind, id: run.id } })),
+      ].map(refusalOf),
+    )
     expect(new Set(refusals.map(({ status }) => status))).toEqual(new Set([404]))
   })
 
   it('refuses an empty or over-long message, and a user with no Instagram account, for free', async () => {
     const chat = await openChat(server)
-    expect(await refusalOf(chat.send('x'.repeat(2001)))).toMatchObject({ status: 400, message: 'A message can have up to 2,000 characters; this has 2,001.' })
+    expect(await refusalOf(chat.send('x'.repeat(2001)))).toMatchObject({
+      status: 400,
+      message: 'A message can have up to 2,000 characters; this has 2,001.',
+    })
     expect(await refusalOf(chat.send(' \n'))).toMatchObject({ status: 400 })
     expect(await chat.creditsUsed()).toBe(0)
     const newcomer = await server.signIn()
-    expect(await refusalOf(sendMessage(newcomer, (await startThread(newcomer)).id, 'hi', randomUUID()))).toMatchObject({ status: 409, code: 'not_connected' })
+    expect(await refusalOf(sendMessage(newcomer, (await startThread(newcomer)).id, 'hi', randomUUID()))).toMatchObject({
+      status: 409,
+      code: 'not_connected',
+    })
   })
 })
 

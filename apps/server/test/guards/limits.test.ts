@@ -8,15 +8,20 @@ import { refusalOf, serveForTests } from '../support/server.ts'
 const metricsPort = await getPort()
 const server = await serveForTests({ settings: { REQUESTS_PER_MINUTE: '5', METRICS_PORT: String(metricsPort) } })
 
-it('refuses one user\'s requests past the rate, and says how long to wait', async () => {
+it("refuses one user's requests past the rate, and says how long to wait", async () => {
   const [hasty, calm] = [await server.signIn(), await server.signIn()]
   await Promise.all(Array.from({ length: 5 }, () => hasty.api('/me')))
-  expect(await refusalOf(hasty.api('/me'))).toMatchObject({ status: 429, message: expect.stringMatching(/in \d+ seconds/) })
+  expect(await refusalOf(hasty.api('/me'))).toMatchObject({
+    status: 429,
+    message: expect.stringMatching(/in \d+ seconds/),
+  })
   expect(await calm.api('/me')).toEqual(calm.user)
 })
 
 it('serves metrics on their own port only', async () => {
-  expect(await ofetch(`http://127.0.0.1:${metricsPort}/metrics`)).toMatch(/queue_depth[\s\S]*automation_run_lateness_seconds[\s\S]*instagram_sync_errors_total[\s\S]*model_reply_seconds/)
+  expect(await ofetch(`http://127.0.0.1:${metricsPort}/metrics`)).toMatch(
+    /queue_depth[\s\S]*automation_run_lateness_seconds[\s\S]*instagram_sync_errors_total[\s\S]*model_reply_seconds/,
+  )
   expect(await refusalOf(ofetch(`${server.url}/metrics`))).toMatchObject({ status: 404 })
 })
 
@@ -24,6 +29,9 @@ it('logs an error without the values or addresses inside it', async () => {
   const { db, log } = server.runtime
   await db.execute(sql`select ${'private words'}::int`).catch(err => log.error({ err }, 'query'))
   await ofetch(`${server.url}/nowhere?client_secret=private`, { retry: false }).catch(err => log.error({ err }, 'call'))
-  expect(server.logLines.slice(-2).map(line => JSON.parse(line).err.message)).toEqual([expect.stringContaining('invalid input syntax'), expect.stringContaining('GET')])
+  expect(server.logLines.slice(-2).map(line => JSON.parse(line).err.message)).toEqual([
+    expect.stringContaining('invalid input syntax'),
+    expect.stringContaining('GET'),
+  ])
   expect(server.logLines.join()).not.toContain('private')
 })

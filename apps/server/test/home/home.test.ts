@@ -9,8 +9,7 @@ const connected = account => server.signIn({ account })
 
 function steadyAccount(seed, posts) {
   const account = generateAccount({ seed, posts, followers: 10_000 })
-  for (const post of account.posts)
-    Object.assign(post, { likes: 280, comments: 20 })
+  for (const post of account.posts) Object.assign(post, { likes: 280, comments: 20 })
   return account
 }
 
@@ -40,7 +39,10 @@ it('says that the rate is not available without posts', async () => {
 
 it('shows a free summary until the first briefing takes its place', async () => {
   const { api } = await connected(steadyAccount(704, 20))
-  expect(await api('/home')).toMatchObject({ overview: { briefing: { runId: null } }, usage: { aiCredits: { used: 0 }, automationRuns: { used: 0 } } })
+  expect(await api('/home')).toMatchObject({
+    overview: { briefing: { runId: null } },
+    usage: { aiCredits: { used: 0 }, automationRuns: { used: 0 } },
+  })
 
   await server.advance(DAY)
   const home = await api('/home')

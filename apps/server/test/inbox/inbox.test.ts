@@ -7,12 +7,19 @@ import { addNotice, deliver } from '../../src/modules/inbox/index.ts'
 import { refusalOf, serveForTests } from '../support/server.ts'
 
 const server = await serveForTests({ settings: { APP_BUNDLE_ID: 'com.example.assistant' } })
-const { runtime, simulators: { push } } = server
+const {
+  runtime,
+  simulators: { push },
+} = server
 
 async function send(creator, method, overrides = {}) {
   const runId = randomUUID()
   const body = { blocks: [{ type: 'text', text: 'You gained 42 followers.' }], evidence: [], answeredBy: 'analyst' }
-  await deliver(runtime, { userId: creator.user.id, occasion: runId, runId, kind: 'briefing', title: 'Daily briefing', body, ...overrides }, method)
+  await deliver(
+    runtime,
+    { userId: creator.user.id, occasion: runId, runId, kind: 'briefing', title: 'Daily briefing', body, ...overrides },
+    method,
+  )
   await runtime.jobs.drain()
   return runId
 }
@@ -28,11 +35,14 @@ const inboxOf = async creator => (await creator.api('/inbox')).items
 describe('the inbox', () => {
   it('lists newest first, and keeps count of what is unread', async () => {
     const creator = await server.signIn({ timeZone: 'Asia/Tokyo' })
-    for (const title of ['First', 'Second', 'Third'])
-      await send(creator, 'inapp', { title })
+    for (const title of ['First', 'Second', 'Third']) await send(creator, 'inapp', { title })
     const items = await inboxOf(creator)
     expect(items.map(item => item.title)).toEqual(['Third', 'Second', 'First'])
-    expect(items[0]).toMatchObject({ isRead: false, preview: 'You gained 42 followers.', createdOn: expect.stringMatching(/^Jan 21, 12:00\sAM$/) })
+    expect(items[0]).toMatchObject({
+      isRead: false,
+      preview: 'You gained 42 followers.',
+      createdOn: expect.stringMatching(/^Jan 21, 12:00\sAM$/),
+    })
 
     await creator.api(`/inbox/${items[0].id}`, { method: 'PATCH', body: { isRead: true } })
     expect(await creator.api(`/inbox/${items[0].id}`)).toMatchObject({ isRead: true })
@@ -41,12 +51,14 @@ describe('the inbox', () => {
     expect(await creator.api('/inbox/unread')).toEqual({ count: 0 })
   })
 
-  it('keeps one user out of another\'s items', async () => {
+  it("keeps one user out of another's items", async () => {
     const [owner, other] = [await server.signIn(), await server.signIn()]
     await send(owner, 'inapp')
     const [{ id }] = await inboxOf(owner)
     expect(await refusalOf(other.api(`/inbox/${id}`))).toMatchObject({ status: 404 })
-    expect(await refusalOf(other.api(`/inbox/${id}`, { method: 'PATCH', body: { isRead: true } }))).toMatchObject({ status: 404 })
+    expect(await refusalOf(other.api(`/inbox/${id}`, { method: 'PATCH', body: { isRead: true } }))).toMatchObject({
+      status: 404,
+    })
     await other.api('/inbox/read-all', { method: 'POST' })
     expect(await owner.api('/inbox/unread')).toEqual({ count: 1 })
   })
@@ -71,14 +83,25 @@ describe('delivery', () => {
     expect(items).toHaveLength(2)
     expect(await creator.api('/inbox/unread')).toEqual({ count: 2 })
     expect(creator.pushes()).toMatchObject([
-      { platform: 1, topic: 'com.example.assistant', title: 'Daily briefing', message: 'You gained 42 followers.', data: { body: { opens: 'inboxItem', id: items[0].id } } },
+      {
+        platform: 1,
+        topic: 'com.example.assistant',
+        title: 'Daily briefing',
+        message: 'You gained 42 followers.',
+        data: { body: { opens: 'inboxItem', id: items[0].id } },
+      },
       { data: { body: { opens: 'automationRun', id: runId } } },
     ])
   })
 
   it('sends Android its data as text, and no topic, which would broadcast', async () => {
     const creator = await withPhone('android')
-    await addNotice(runtime, { userId: creator.user.id, occasion: 'expired', title: 'Reconnect Instagram', text: 'Automations are paused.' })
+    await addNotice(runtime, {
+      userId: creator.user.id,
+      occasion: 'expired',
+      title: 'Reconnect Instagram',
+      text: 'Automations are paused.',
+    })
     await runtime.jobs.drain()
     const [sent] = creator.pushes()
     expect(JSON.parse(sent.data.body)).toEqual({ opens: 'inboxItem', id: (await inboxOf(creator))[0].id })
@@ -88,7 +111,9 @@ describe('delivery', () => {
   it('makes one item and one push for an occasion, and neither if the transaction fails', async () => {
     const creator = await withPhone()
     const notice = { userId: creator.user.id, occasion: 'undone', title: 'Undone', text: 'Never sent.' }
-    await expect(runtime.transaction(() => addNotice(runtime, notice).then(() => Promise.reject(new Error('undo'))))).rejects.toThrow('undo')
+    await expect(
+      runtime.transaction(() => addNotice(runtime, notice).then(() => Promise.reject(new Error('undo')))),
+    ).rejects.toThrow('undo')
     await Promise.all([1, 2, 3].map(() => send(creator, 'both', { occasion: 'once' })))
     expect(await inboxOf(creator)).toHaveLength(1)
     expect(creator.pushes()).toHaveLength(1)
@@ -104,7 +129,10 @@ describe('delivery', () => {
     expect(withdrawn.pushes()).toEqual([])
   })
 
-  it.each([['ServiceUnavailable', 1], ['Unregistered', 0]])('falls back when a push fails with %s, and drops only a dead token', async (reason, laterPushes) => {
+  it.each([
+    ['ServiceUnavailable', 1],
+    ['Unregistered', 0],
+  ])('falls back when a push fails with %s, and drops only a dead token', async (reason, laterPushes) => {
     const creator = await withPhone()
     push.failFor(creator.pushToken, reason)
     await send(creator, 'push')
@@ -131,8 +159,11 @@ describe('a push token', () => {
     expect(second.pushes().map(sent => sent.title)).toEqual(['For the second'])
   })
 
-  it('goes at sign-out, and leaves the user\'s other phone alone', async () => {
-    const [phone, tablet] = [await withPhone('ios', { email: 'two@example.com' }), await withPhone('android', { email: 'two@example.com' })]
+  it("goes at sign-out, and leaves the user's other phone alone", async () => {
+    const [phone, tablet] = [
+      await withPhone('ios', { email: 'two@example.com' }),
+      await withPhone('android', { email: 'two@example.com' }),
+    ]
     await phone.api('/auth/sign-out', { method: 'POST' })
     await send(tablet, 'both')
     expect([phone.pushes().length, tablet.pushes().length]).toEqual([0, 1])

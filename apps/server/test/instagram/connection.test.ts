@@ -2,7 +2,13 @@ import { Buffer } from 'node:buffer'
 import { randomBytes } from 'node:crypto'
 
 import { igConnections, igConsents, posts, profileSnapshots } from '@iaa/db'
-import { connectInstagram, endInstagramAccess, giveConsent, returnFromConsent, waitForSync } from '@iaa/driver/instagram'
+import {
+  connectInstagram,
+  endInstagramAccess,
+  giveConsent,
+  returnFromConsent,
+  waitForSync,
+} from '@iaa/driver/instagram'
 import { graphError, signRequest, TOKEN_PREFIX } from '@iaa/simulators/instagram'
 import { sql } from 'drizzle-orm'
 import { ofetch } from 'ofetch'
@@ -16,9 +22,14 @@ const { server, runtime, instagram, makeAccount, prepare, connect, sentTo } = aw
 
 const post = (creator, path, body) => creator.api(path, { method: 'POST', body })
 const visit = url => fetch(url, { redirect: 'manual' })
-const codeFrom = async callbackUrl => new URL((await visit(callbackUrl)).headers.get('location')).searchParams.get('code')
+const codeFrom = async callbackUrl =>
+  new URL((await visit(callbackUrl)).headers.get('location')).searchParams.get('code')
 const disconnect = creator => creator.api('/ig/connection', { method: 'DELETE' })
-const storedRows = async () => ({ connections: await runtime.db.$count(igConnections), posts: await runtime.db.$count(posts), snapshots: await runtime.db.$count(profileSnapshots) })
+const storedRows = async () => ({
+  connections: await runtime.db.$count(igConnections),
+  posts: await runtime.db.$count(posts),
+  snapshots: await runtime.db.$count(profileSnapshots),
+})
 const NOTHING = { connections: 0, posts: 0, snapshots: 0 }
 
 describe('consent', () => {
@@ -35,25 +46,44 @@ describe('consent', () => {
     const creator = await server.signIn()
     const files = Array.from({ length: 27 }, () => makeAccount(1))
     const { state, choices } = await returnFromConsent(creator, await giveConsent(creator, files))
-    expect({ state, choices }).toEqual({ state: 'choosing', choices: files.map(({ profile: { id, username } }) => ({ id, username })) })
-    expect(await refusalOf(post(creator, '/ig/connect/choose', { accountId: '17841400000000101' }))).toMatchObject({ status: 409 })
+    expect({ state, choices }).toEqual({
+      state: 'choosing',
+      choices: files.map(({ profile: { id, username } }) => ({ id, username })),
+    })
+    expect(await refusalOf(post(creator, '/ig/connect/choose', { accountId: '17841400000000101' }))).toMatchObject({
+      status: 409,
+    })
     await post(creator, '/ig/connect/choose', { accountId: choices[26].id })
-    expect(await waitForSync(creator)).toMatchObject({ state: 'active', account: { username: choices[26].username }, choices: [] })
+    expect(await waitForSync(creator)).toMatchObject({
+      state: 'active',
+      account: { username: choices[26].username },
+      choices: [],
+    })
   })
 
   it('without the insights permission connects, and reconnecting with it fills in every post', async () => {
     const creator = await prepare(makeAccount(160))
-    expect((await connectInstagram(creator, creator.file, { withholdsInsights: 'on' })).account).toMatchObject({ hasInsightsPermission: false, postCount: 160 })
+    expect((await connectInstagram(creator, creator.file, { withholdsInsights: 'on' })).account).toMatchObject({
+      hasInsightsPermission: false,
+      postCount: 160,
+    })
     await connectInstagram(creator, creator.file)
-    expect(await creator.account()).toMatchObject({ hasInsightsPermission: true, demographics: creator.file.demographics, posts: creator.file.posts.map(({ reach }) => ({ reach })) })
+    expect(await creator.account()).toMatchObject({
+      hasInsightsPermission: true,
+      demographics: creator.file.demographics,
+      posts: creator.file.posts.map(({ reach }) => ({ reach })),
+    })
   })
 
-  it('given on someone else\'s link attaches to neither user', async () => {
+  it("given on someone else's link attaches to neither user", async () => {
     const [sender, recipient] = await Promise.all([server.signIn(), server.signIn()])
     const code = await codeFrom(await giveConsent(sender, ['newcomer']))
     expect(await sender.api('/ig/status')).toMatchObject({ state: 'none' })
     for (const creator of [recipient, sender])
-      expect(await refusalOf(post(creator, '/ig/connect/confirm', { code }))).toMatchObject({ status: 409, code: 'consent_expired' })
+      expect(await refusalOf(post(creator, '/ig/connect/confirm', { code }))).toMatchObject({
+        status: 409,
+        code: 'consent_expired',
+      })
     expect(await storedRows()).toEqual(NOTHING)
   })
 
@@ -78,8 +108,17 @@ describe('consent', () => {
 
   it('returns only to the app', async () => {
     const creator = await server.signIn()
-    for (const returnUrl of ['https://elsewhere.example/connect', `${server.url}@elsewhere.example`, 'iaa://other', 'javascript:alert(1)', ''])
-      expect(await refusalOf(post(creator, '/ig/connect/start', { returnUrl })), returnUrl).toMatchObject({ status: 400, fields: { returnUrl: expect.any(String) } })
+    for (const returnUrl of [
+      'https://elsewhere.example/connect',
+      `${server.url}@elsewhere.example`,
+      'iaa://other',
+      'javascript:alert(1)',
+      '',
+    ])
+      expect(await refusalOf(post(creator, '/ig/connect/start', { returnUrl })), returnUrl).toMatchObject({
+        status: 400,
+        fields: { returnUrl: expect.any(String) },
+      })
     expect((await post(creator, '/ig/connect/start')).url).toContain('config_id=')
   })
 
@@ -116,17 +155,23 @@ describe('a connection', () => {
       instagram.endAccess(creator.id, 'expired')
       await server.advance(6 * HOUR)
       expect(await creator.notices()).toHaveLength(round)
-      expect((await creator.requestsDuring(() => connectInstagram(creator, creator.file))).filter(isListing)).toHaveLength(2)
+      expect(
+        (await creator.requestsDuring(() => connectInstagram(creator, creator.file))).filter(isListing),
+      ).toHaveLength(2)
     }
     expect(await creator.status()).toMatchObject({ state: 'active', account: { postCount: 300, problem: null } })
     expect((await creator.account()).followerHistory).toHaveLength(3)
   })
 
   it.each([
-    ['revoked', 1, (creator) => {
-      instagram.endAccess(creator.id, 'revoked')
-      return creator.refresh()
-    }],
+    [
+      'revoked',
+      1,
+      creator => {
+        instagram.endAccess(creator.id, 'revoked')
+        return creator.refresh()
+      },
+    ],
     ['disconnected', 0, disconnect],
   ])('that is %s drops its token at once and its data after 30 days', async (_, notices, end) => {
     const creator = await connect(makeAccount(3))
@@ -147,23 +192,28 @@ describe('a connection', () => {
     const other = makeAccount(2, { followers: 500 })
     await server.advance(HOUR)
     await connectInstagram(creator, other)
-    expect(await creator.account()).toMatchObject({ posts: other.posts.map(({ id }) => ({ id })), followerHistory: [{ followers: 500 }] })
+    expect(await creator.account()).toMatchObject({
+      posts: other.posts.map(({ id }) => ({ id })),
+      followerHistory: [{ followers: 500 }],
+    })
 
     await server.advance(29 * DAY)
     await connectInstagram(creator, creator.file)
     await server.advance(30 * DAY)
     expect(await storedRows()).toMatchObject({ connections: 1, posts: 4 })
-    expect(new Set((await creator.account()).followerHistory.map(snapshot => snapshot.followers))).toEqual(new Set([10_000]))
+    expect(new Set((await creator.account()).followerHistory.map(snapshot => snapshot.followers))).toEqual(
+      new Set([10_000]),
+    )
   })
 
   it('that ends during a sync gets nothing more written', async () => {
     const creator = await connect(makeAccount(1))
     instagram.addPost(creator.id)
-    creator.setFaults({ intercept: async url => void (isListing(url) && await disconnect(creator)) })
+    creator.setFaults({ intercept: async url => void (isListing(url) && (await disconnect(creator))) })
     expect(await creator.refresh()).toMatchObject({ state: 'revoked', account: { postCount: 1 } })
   })
 
-  it('that is renewed during a sync is not expired by the old token\'s refusal', async () => {
+  it("that is renewed during a sync is not expired by the old token's refusal", async () => {
     const creator = await connect(makeAccount(1))
     creator.setFaults({
       async intercept() {
@@ -177,30 +227,42 @@ describe('a connection', () => {
   })
 })
 
-describe('meta\'s callbacks', () => {
-  const callBack = (path, signed_request) => ofetch(server.url + path, { method: 'POST', body: new URLSearchParams({ signed_request }) })
-  const about = (idJson, issuedAt = runtime.clock.now()) => signRequest(`{"algorithm":"HMAC-SHA256","issued_at":${Math.floor(issuedAt / 1000)},"user_id":${idJson}}`)
+describe("meta's callbacks", () => {
+  const callBack = (path, signed_request) =>
+    ofetch(server.url + path, { method: 'POST', body: new URLSearchParams({ signed_request }) })
+  const about = (idJson, issuedAt = runtime.clock.now()) =>
+    signRequest(`{"algorithm":"HMAC-SHA256","issued_at":${Math.floor(issuedAt / 1000)},"user_id":${idJson}}`)
 
   it('match an id above 2^53 by its exact digits', async () => {
-    const [named, neighbour] = ['17841400000000123', '17841400000000124'].map((id) => {
+    const [named, neighbour] = ['17841400000000123', '17841400000000124'].map(id => {
       const file = makeAccount(1)
       return { ...file, profile: { ...file.profile, id } }
     })
     const creators = [await connect(named), await connect(neighbour)]
     await callBack('/ig/deauthorize', about('17841400000000123'))
-    expect(await Promise.all(creators.map(async creator => (await creator.status()).state))).toEqual(['revoked', 'active'])
+    expect(await Promise.all(creators.map(async creator => (await creator.status()).state))).toEqual([
+      'revoked',
+      'active',
+    ])
   })
 
-  it.each([['account', 0], ['system user', 1], ['business', 2]])('delete everything at once when they name the %s', async (_, index) => {
+  it.each([
+    ['account', 0],
+    ['system user', 1],
+    ['business', 2],
+  ])('delete everything at once when they name the %s', async (_, index) => {
     const creator = await connect(makeAccount(2))
-    const { url, confirmation_code } = await callBack('/ig/data-deletion', about(`"${(await creator.connection()).metaIds[index]}"`))
+    const { url, confirmation_code } = await callBack(
+      '/ig/data-deletion',
+      about(`"${(await creator.connection()).metaIds[index]}"`),
+    )
     expect(await storedRows()).toEqual(NOTHING)
     expect(await sentTo(instagramErasedQueue, creator)).toHaveLength(1)
     expect(await ofetch(url)).toContain(`${confirmation_code} is complete`)
     expect((await visit(`${url}0`)).status).toBe(400)
   })
 
-  it('are refused without Meta\'s signature, and a late one leaves a newer consent alone', async () => {
+  it("are refused without Meta's signature, and a late one leaves a newer consent alone", async () => {
     const creator = await connect(makeAccount(1))
     const [signature] = about('"1"').split('.')
     const [, payload] = about(`"${creator.id}"`).split('.')
@@ -218,11 +280,19 @@ describe('tokens', () => {
     const creator = await connect(makeAccount(2))
     const chooser = await server.signIn()
     const seen = [await returnFromConsent(chooser, await giveConsent(chooser, ['newcomer', 'established']))]
-    seen.push(await runtime.db.select().from(igConsents), await creator.connection(), await exportInstagramData(runtime, creator.user.id))
+    seen.push(
+      await runtime.db.select().from(igConsents),
+      await creator.connection(),
+      await exportInstagramData(runtime, creator.user.id),
+    )
     creator.setFaults({ intercept: () => graphError(190, { message: `Malformed access token ${TOKEN_PREFIX}.abc` }) })
     seen.push(await creator.refresh(), await creator.notices(), instagram.requestsTo(creator.id), server.logLines)
     expect(server.logLines.join()).toContain('sync fell short')
-    expect(JSON.stringify(seen)).not.toMatch(new RegExp(`${TOKEN_PREFIX}|${Buffer.from(TOKEN_PREFIX).toString('base64url').slice(0, 8)}|${runtime.services.meta.appSecret}`))
+    expect(JSON.stringify(seen)).not.toMatch(
+      new RegExp(
+        `${TOKEN_PREFIX}|${Buffer.from(TOKEN_PREFIX).toString('base64url').slice(0, 8)}|${runtime.services.meta.appSecret}`,
+      ),
+    )
   })
 
   it('move to a new key, after which the old one can go; losing a key disconnects no one', async () => {

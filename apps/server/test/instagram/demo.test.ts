@@ -21,7 +21,7 @@ it('the newcomer has 8 posts, under 100 followers and no audience', async () => 
   expect((await loadAccount(runtime, creator.user)).demographics).toBeNull()
 })
 
-it('the established creator comes with follower history, three posting slots in the user\'s own zone, and patterns to find', async () => {
+it("the established creator comes with follower history, three posting slots in the user's own zone, and patterns to find", async () => {
   const creator = await server.signIn({ timeZone: 'Asia/Kathmandu' })
   await returnFromConsent(creator, await giveConsent(creator, ['established']))
   await runtime.catchUp()
@@ -29,7 +29,11 @@ it('the established creator comes with follower history, three posting slots in 
   const now = +runtime.clock.now()
   expect(account.followerHistory.length).toBeGreaterThan(100)
   expect(account.dailyFollows).toHaveLength(29)
-  expect(bestTimes(account, now).top.map(({ weekday, hour }) => [weekday, hour])).toEqual([[2, 19], [7, 10], [4, 12]])
+  expect(bestTimes(account, now).top.map(({ weekday, hour }) => [weekday, hour])).toEqual([
+    [2, 19],
+    [7, 10],
+    [4, 12],
+  ])
   expect(findFindings(account, now).length).toBeGreaterThanOrEqual(3)
   expect(new Set(account.posts.map(post => post.caption)).size).toBe(account.posts.length)
 })
@@ -37,7 +41,14 @@ it('the established creator comes with follower history, three posting slots in 
 it('the first press of "next day" brings a briefing and an alert on Free, whatever the local time', async () => {
   await server.advance(5.5 * HOUR)
   const creators = []
-  for (const timeZone of ['UTC', 'Europe/Moscow', 'Asia/Dubai', 'Australia/Sydney', 'Pacific/Auckland', 'America/Los_Angeles']) {
+  for (const timeZone of [
+    'UTC',
+    'Europe/Moscow',
+    'Asia/Dubai',
+    'Australia/Sydney',
+    'Pacific/Auckland',
+    'America/Los_Angeles',
+  ]) {
     creators.push(await server.signIn({ timeZone }))
     await connectInstagram(creators.at(-1))
   }
@@ -46,7 +57,10 @@ it('the first press of "next day" brings a briefing and an alert on Free, whatev
   expect(runtime.clock.now() - before).toBe(DAY)
   expect((await runtime.db.select().from(installation))[0].clockOffsetMs).toBe(DAY)
   for (const creator of creators)
-    expect((await creator.api('/inbox')).items.map(item => item.kind).sort(), creator.user.timeZone).toEqual(['alert', 'briefing'])
+    expect((await creator.api('/inbox')).items.map(item => item.kind).sort(), creator.user.timeZone).toEqual([
+      'alert',
+      'briefing',
+    ])
 })
 
 it('"next day" stops on the way for a post\'s 24-hour reading', async () => {
@@ -70,7 +84,11 @@ it.runIf(POSTGRES_URL)('workers and API processes follow a clock that another pr
   expect([runtime.clock.now() - workerBefore, api.runtime.clock.now() - apiBefore]).toEqual([DAY, DAY])
 })
 
-it('live mode has none of the demo\'s routes, jobs or sweeps', () => {
+it("live mode has none of the demo's routes, jobs or sweeps", () => {
   const live = { ...runtime, settings: { ...runtime.settings, APP_MODE: 'live', DATABASE_URL: 'postgres://' } }
-  expect([demoCapability.routes(live).routes, demoCapability.consumers(live), demoCapability.sweeps(live)]).toEqual([[], [], []])
+  expect([demoCapability.routes(live).routes, demoCapability.consumers(live), demoCapability.sweeps(live)]).toEqual([
+    [],
+    [],
+    [],
+  ])
 })

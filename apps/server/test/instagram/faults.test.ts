@@ -11,14 +11,14 @@ const { server, runtime, instagram, daysAgo, makeAccount, prepare, connect } = a
 
 const MINUTE = 60_000
 const isLaterPage = url => isListing(url) && url.searchParams.has('after')
-const failing = (applies, respond) => ({ intercept: url => applies(url) ? respond() : undefined })
+const failing = (applies, respond) => ({ intercept: url => (applies(url) ? respond() : undefined) })
 const htmlError = () => new Response('<html>Sorry</html>', { status: 500 })
 const storedIds = async creator => (await creator.account()).posts.map(post => post.id)
 
 /** Its newest 90 days take more than one page. */
 function busyAccount(size) {
   const file = makeAccount(size)
-  file.posts.forEach((post, index) => post.postedAt = daysAgo(2 + index))
+  file.posts.forEach((post, index) => (post.postedAt = daysAgo(2 + index)))
   return file
 }
 
@@ -31,44 +31,74 @@ describe('insights', () => {
   it('are read post by post when every expansion fails', async () => {
     const file = makeAccount(50)
     Object.assign(file.posts[7], WITHOUT_INSIGHTS)
-    const creator = await connect(file, failing(isExpansion, () => graphError(100, { subcode: 2108006 })))
+    const creator = await connect(
+      file,
+      failing(isExpansion, () => graphError(100, { subcode: 2108006 })),
+    )
     expect((await creator.account()).posts.map(post => post.reach)).toEqual(file.posts.map(post => post.reach))
   })
 
-  it.each([false, true])('are not asked for again on posts from before the switch to professional (left out of expansions: %s)', async (omitsMissingInsights) => {
-    const file = makeAccount(30)
-    file.posts.slice(20).forEach(post => Object.assign(post, WITHOUT_INSIGHTS))
-    const creator = await connect(file, { omitsMissingInsights })
-    instagram.changePost(creator.id, file.posts[19].id, { reach: 1 })
-    expect((await creator.requestsDuring(creator.refresh)).filter(isPostInsights)).toEqual([])
-    expect((await creator.account()).posts.slice(19, 21)).toMatchObject([{ reach: 1 }, WITHOUT_INSIGHTS])
-  })
+  it.each([false, true])(
+    'are not asked for again on posts from before the switch to professional (left out of expansions: %s)',
+    async omitsMissingInsights => {
+      const file = makeAccount(30)
+      file.posts.slice(20).forEach(post => Object.assign(post, WITHOUT_INSIGHTS))
+      const creator = await connect(file, { omitsMissingInsights })
+      instagram.changePost(creator.id, file.posts[19].id, { reach: 1 })
+      expect((await creator.requestsDuring(creator.refresh)).filter(isPostInsights)).toEqual([])
+      expect((await creator.account()).posts.slice(19, 21)).toMatchObject([{ reach: 1 }, WITHOUT_INSIGHTS])
+    },
+  )
 
   it('keep reach and saves on a post that refuses views, and views on the others', async () => {
     const file = makeAccount(6)
     const creator = await connect(file, { refusedMetrics: [{ metric: 'views', postId: file.posts[2].id }] })
-    expect((await creator.account()).posts).toMatchObject(file.posts.map(({ reach, saves, shares, views }, index) => ({ reach, saves, shares, views: index === 2 ? null : views })))
+    expect((await creator.account()).posts).toMatchObject(
+      file.posts.map(({ reach, saves, shares, views }, index) => ({
+        reach,
+        saves,
+        shares,
+        views: index === 2 ? null : views,
+      })),
+    )
   })
 
-  it.each(['reach', 'follower_demographics'])('go on without %s once it is retired', async (metric) => {
+  it.each(['reach', 'follower_demographics'])('go on without %s once it is retired', async metric => {
     const creator = await connect(makeAccount(12))
     const [post] = creator.file.posts
     instagram.changePost(creator.id, post.id, { likes: 5, saves: 4 })
     creator.setFaults({ refusedMetrics: [{ metric }] })
     await server.advance(DAY)
     const account = await creator.account()
-    expect(account).toMatchObject({ syncedAt: +runtime.clock.now(), demographics: creator.file.demographics, hasInsightsPermission: true })
+    expect(account).toMatchObject({
+      syncedAt: +runtime.clock.now(),
+      demographics: creator.file.demographics,
+      hasInsightsPermission: true,
+    })
     expect(account.posts[0]).toMatchObject({ likes: 5, saves: 4, reach: post.reach, views: post.views })
     expect((await creator.status()).account.problem).toBeNull()
     await expectNoAlarm(creator)
   })
 
   it('are unknown, with the reason, when every call for them is forbidden, and fill in once they are allowed', async () => {
-    const creator = await connect(makeAccount(160), failing(url => isExpansion(url) || url.pathname.endsWith('/insights'), () => graphError(10)))
-    expect(await creator.account()).toMatchObject({ hasInsightsPermission: false, demographics: null, posts: range(160).map(() => WITHOUT_INSIGHTS) })
+    const creator = await connect(
+      makeAccount(160),
+      failing(
+        url => isExpansion(url) || url.pathname.endsWith('/insights'),
+        () => graphError(10),
+      ),
+    )
+    expect(await creator.account()).toMatchObject({
+      hasInsightsPermission: false,
+      demographics: null,
+      posts: range(160).map(() => WITHOUT_INSIGHTS),
+    })
     expect(instagram.requestsTo(creator.id).filter(isPostInsights).length).toBeLessThanOrEqual(5)
     const { id } = await creator.api('/chat/threads', { method: 'POST', body: {} })
-    const { reply } = await creator.api(`/chat/threads/${id}/messages`, { method: 'POST', body: { text: 'which post had the most reach?', requestId: id } })
+    const { reply } = await creator.api(`/chat/threads/${id}/messages`, {
+      method: 'POST',
+      body: { text: 'which post had the most reach?', requestId: id },
+    })
     expect(JSON.stringify(reply.result.blocks)).toContain('allow insights')
     await expectNoAlarm(creator)
 
@@ -80,13 +110,24 @@ describe('insights', () => {
   it('stay allowed when only one post is forbidden or gone', async () => {
     const file = makeAccount(8)
     const creator = await connect(file, {
-      intercept: url => isExpansion(url) || url.href.includes(file.posts[0].id) ? graphError(10) : url.href.includes(file.posts[1].id) ? graphError(100, { subcode: 33 }) : undefined,
+      intercept: url =>
+        isExpansion(url) || url.href.includes(file.posts[0].id)
+          ? graphError(10)
+          : url.href.includes(file.posts[1].id)
+            ? graphError(100, { subcode: 33 })
+            : undefined,
     })
-    expect(await creator.account()).toMatchObject({ hasInsightsPermission: true, posts: file.posts.map(({ reach }, index) => ({ reach: index < 2 ? null : reach })) })
+    expect(await creator.account()).toMatchObject({
+      hasInsightsPermission: true,
+      posts: file.posts.map(({ reach }, index) => ({ reach: index < 2 ? null : reach })),
+    })
   })
 
   it('never hold up the posts, and are fetched the next day after an outage', async () => {
-    const creator = await connect(makeAccount(160), failing(url => isExpansion(url) || isPostInsights(url), htmlError))
+    const creator = await connect(
+      makeAccount(160),
+      failing(url => isExpansion(url) || isPostInsights(url), htmlError),
+    )
     expect(await storedIds(creator)).toHaveLength(160)
     creator.setFaults({})
     await server.advance(DAY)
@@ -98,17 +139,34 @@ describe('daily follows', () => {
   function accountWithFollows() {
     const pacificDate = runtime.clock.now().toLocaleDateString('en-CA', { timeZone: 'America/Los_Angeles' })
     const midnight = Date.parse(`${pacificDate}T00:00:00-08:00`)
-    return { ...makeAccount(1), dailyFollows: range(-9, 1).map(day => ({ endsAt: new Date(midnight + day * DAY).toISOString(), follows: day && 20 - day, unfollows: day && 3 })) }
+    return {
+      ...makeAccount(1),
+      dailyFollows: range(-9, 1).map(day => ({
+        endsAt: new Date(midnight + day * DAY).toISOString(),
+        follows: day && 20 - day,
+        unfollows: day && 3,
+      })),
+    }
   }
 
-  it('are stored day by day, without the newest day\'s placeholder', async () => {
+  it("are stored day by day, without the newest day's placeholder", async () => {
     const creator = await connect(accountWithFollows())
-    expect((await creator.account()).dailyFollows).toEqual(creator.file.dailyFollows.slice(0, -1).map(day => ({ ...day, endsAt: Date.parse(day.endsAt) })))
+    expect((await creator.account()).dailyFollows).toEqual(
+      creator.file.dailyFollows.slice(0, -1).map(day => ({ ...day, endsAt: Date.parse(day.endsAt) })),
+    )
   })
 
   it('never spread one 30-day total over the days', async () => {
-    const results = [{ dimension_values: ['FOLLOWER'], value: 900 }, { dimension_values: ['NON_FOLLOWER'], value: 350 }]
-    const creator = await connect(accountWithFollows(), failing(isFollows, () => Response.json({ data: [{ total_value: { breakdowns: [{ dimension_keys: ['follow_type'], results }] } }] })))
+    const results = [
+      { dimension_values: ['FOLLOWER'], value: 900 },
+      { dimension_values: ['NON_FOLLOWER'], value: 350 },
+    ]
+    const creator = await connect(
+      accountWithFollows(),
+      failing(isFollows, () =>
+        Response.json({ data: [{ total_value: { breakdowns: [{ dimension_keys: ['follow_type'], results }] } }] }),
+      ),
+    )
     expect((await creator.account()).dailyFollows).toEqual([])
   })
 })
@@ -127,7 +185,10 @@ describe('a refused token', () => {
   it('says why when Meta wants a check cleared', async () => {
     const creator = await connect(makeAccount(1))
     creator.setFaults({ intercept: () => graphError(190, { subcode: 459 }) })
-    expect(await creator.refresh()).toMatchObject({ state: 'expired', account: { problem: expect.stringContaining('confirm something') } })
+    expect(await creator.refresh()).toMatchObject({
+      state: 'expired',
+      account: { problem: expect.stringContaining('confirm something') },
+    })
   })
 })
 
@@ -141,11 +202,13 @@ describe('rate limits', () => {
 
     creator.setFaults({})
     instagram.changePost(creator.id, creator.file.posts[70].id, { likes: 3 })
-    expect(await creator.requestsDuring(async () => {
-      await server.advance(14 * MINUTE)
-      expect(await syncBeforeRun(runtime, creator.user.id)).toBe('stale')
-      expect(await refusalOf(creator.refresh())).toMatchObject({ status: 503 })
-    })).toEqual([])
+    expect(
+      await creator.requestsDuring(async () => {
+        await server.advance(14 * MINUTE)
+        expect(await syncBeforeRun(runtime, creator.user.id)).toBe('stale')
+        expect(await refusalOf(creator.refresh())).toMatchObject({ status: 503 })
+      }),
+    ).toEqual([])
     await server.advance(MINUTE)
     expect((await creator.account()).posts[70].likes).toBe(3)
   })
@@ -161,18 +224,25 @@ describe('rate limits', () => {
   })
 
   it('during the first sync do not keep the creator from Home', async () => {
-    const creator = await connect(makeAccount(60), { intercept: url => isExpansion(url) ? graphError(100) : isPostInsights(url) ? graphError(4) : undefined })
+    const creator = await connect(makeAccount(60), {
+      intercept: url => (isExpansion(url) ? graphError(100) : isPostInsights(url) ? graphError(4) : undefined),
+    })
     expect(await creator.status()).toMatchObject({ state: 'active', account: { postCount: 50 } })
     creator.setFaults({})
     await server.advance(15 * MINUTE)
-    expect(await creator.account()).toMatchObject({ hasWholeHistory: true, demographics: creator.file.demographics, posts: creator.file.posts.map(({ reach }) => ({ reach })) })
+    expect(await creator.account()).toMatchObject({
+      hasWholeHistory: true,
+      demographics: creator.file.demographics,
+      posts: creator.file.posts.map(({ reach }) => ({ reach })),
+    })
   })
 })
 
 describe('other failures', () => {
   it('of one account leave the others to finish, and it is retried', async () => {
     const creators = await Promise.all(range(3).map(() => connect(makeAccount(2))))
-    const areSynced = () => Promise.all(creators.map(async creator => (await creator.account()).syncedAt === +runtime.clock.now()))
+    const areSynced = () =>
+      Promise.all(creators.map(async creator => (await creator.account()).syncedAt === +runtime.clock.now()))
     creators[0].setFaults({
       async intercept() {
         await vi.waitFor(async () => expect(await areSynced()).toEqual([false, true, true]), 15_000)
@@ -193,17 +263,24 @@ describe('other failures', () => {
     down.setFaults({ intercept: () => graphError(2, { status: 500 }) })
     await server.advance(6 * HOUR)
     const retries = await down.requestsDuring(async () => {
-      expect(await refused.requestsDuring(async () => {
-        for (const wait of [15_000, 15_000, 15_000, 5 * HOUR])
-          await server.advance(wait)
-      })).toEqual([])
+      expect(
+        await refused.requestsDuring(async () => {
+          for (const wait of [15_000, 15_000, 15_000, 5 * HOUR]) await server.advance(wait)
+        }),
+      ).toEqual([])
     })
     expect(retries).toHaveLength(3)
     await expectNoAlarm(refused)
   })
 
   it('that ask for less data get smaller pages', async () => {
-    const creator = await connect(makeAccount(75), failing(url => isListing(url) && url.searchParams.get('limit') > 10, () => graphError(1, { status: 500 })))
+    const creator = await connect(
+      makeAccount(75),
+      failing(
+        url => isListing(url) && url.searchParams.get('limit') > 10,
+        () => graphError(1, { status: 500 }),
+      ),
+    )
     expect(await storedIds(creator)).toEqual(creator.file.posts.map(post => post.id))
   })
 
@@ -220,11 +297,20 @@ describe('other failures', () => {
     await expectNoAlarm(creator)
   })
 
-  it('in one entry of a listing cost only that entry\'s update', async () => {
+  it("in one entry of a listing cost only that entry's update", async () => {
     const creator = await connect(makeAccount(2))
     const [first, second] = creator.file.posts
-    const readable = { id: second.id, media_type: 'IMAGE', timestamp: second.postedAt, permalink: second.permalink, like_count: 1, comments_count: 'many' }
-    creator.setFaults(failing(isListing, () => Response.json({ data: [{ id: first.id, media_type: 'HOLOGRAM' }, readable] })))
+    const readable = {
+      id: second.id,
+      media_type: 'IMAGE',
+      timestamp: second.postedAt,
+      permalink: second.permalink,
+      like_count: 1,
+      comments_count: 'many',
+    }
+    creator.setFaults(
+      failing(isListing, () => Response.json({ data: [{ id: first.id, media_type: 'HOLOGRAM' }, readable] })),
+    )
     await server.advance(7 * DAY)
     expect((await creator.account()).posts).toMatchObject([{ likes: first.likes }, { likes: 1, comments: null }])
   })
@@ -234,8 +320,7 @@ describe('a post that is missing', () => {
   it('from a complete listing leaves the account, and from a partial one stays', async () => {
     const creator = await connect(busyAccount(200))
     const [recent, old] = [creator.file.posts[3].id, creator.file.posts[120].id]
-    for (const id of [recent, old])
-      instagram.removePost(creator.id, id)
+    for (const id of [recent, old]) instagram.removePost(creator.id, id)
 
     creator.setFaults(failing(isLaterPage, htmlError))
     await server.advance(7 * DAY)
@@ -243,7 +328,9 @@ describe('a post that is missing', () => {
 
     creator.setFaults({})
     await server.advance(MINUTE)
-    expect(await storedIds(creator)).toEqual(creator.file.posts.map(post => post.id).filter(id => id !== recent && id !== old))
+    expect(await storedIds(creator)).toEqual(
+      creator.file.posts.map(post => post.id).filter(id => id !== recent && id !== old),
+    )
   })
 
   it('leaves even when it was the only one', async () => {
@@ -269,6 +356,9 @@ it('picture links that expire are replaced without a second post, and a picture 
 it('a list of shared accounts that is empty at first is tried again, and one that stays empty connects nothing', async () => {
   const [late, never] = await Promise.all([prepare(makeAccount(1)), prepare(makeAccount(1))])
   late.setFaults({ emptyAccountLists: 1 })
-  const outcomes = await Promise.all([connectInstagram(late, late.file), giveConsent(never, []).then(url => returnFromConsent(never, url))])
+  const outcomes = await Promise.all([
+    connectInstagram(late, late.file),
+    giveConsent(never, []).then(url => returnFromConsent(never, url)),
+  ])
   expect(outcomes).toMatchObject([{ state: 'active' }, { state: 'noAccount', account: null }])
 })

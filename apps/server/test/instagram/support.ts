@@ -18,7 +18,10 @@ export const WITHOUT_INSIGHTS = { reach: null, saves: null, shares: null, views:
 /** A server, and ways to put creators with Instagram accounts of their own on it. */
 export async function serveInstagram(options) {
   const server = await serveForTests(options)
-  const { runtime, simulators: { instagram } } = server
+  const {
+    runtime,
+    simulators: { instagram },
+  } = server
   const ago = milliseconds => new Date(runtime.clock.now() - milliseconds).toISOString()
 
   // Otherwise every move of the clock would also sync the accounts of earlier tests.
@@ -27,7 +30,8 @@ export async function serveInstagram(options) {
     await runtime.db.execute(sql`delete from users`)
   })
 
-  const makeAccount = (posts, recipe) => generateAccount({ seed: randomUUID(), posts, asOf: runtime.clock.now(), ...recipe })
+  const makeAccount = (posts, recipe) =>
+    generateAccount({ seed: randomUUID(), posts, asOf: runtime.clock.now(), ...recipe })
 
   /** A creator who is about to connect `file`, and views of both ends. */
   async function prepare(file) {
@@ -64,7 +68,9 @@ export async function serveInstagram(options) {
 
   /** The payloads that were sent to a queue about this creator, oldest first. */
   async function sentTo(queue, creator) {
-    const { rows } = await runtime.db.execute(sql`select data from pgboss.job where name = ${queue.config.name} and data->>'userId' = ${creator.user.id} order by created_on`)
+    const { rows } = await runtime.db.execute(
+      sql`select data from pgboss.job where name = ${queue.config.name} and data->>'userId' = ${creator.user.id} order by created_on`,
+    )
     return rows.map(row => row.data)
   }
 

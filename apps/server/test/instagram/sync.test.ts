@@ -5,7 +5,13 @@ import { eq, sql } from 'drizzle-orm'
 import { omit, pick, range } from 'es-toolkit'
 import { describe, expect, it, vi } from 'vitest'
 
-import { accountChangedQueue, dayOneReadQueue, loadAccount, requireAccount, syncBeforeRun } from '../../src/modules/instagram/index.ts'
+import {
+  accountChangedQueue,
+  dayOneReadQueue,
+  loadAccount,
+  requireAccount,
+  syncBeforeRun,
+} from '../../src/modules/instagram/index.ts'
 import { DAY, HOUR, refusalOf } from '../support/server.ts'
 import { isFollows, isListing, serveInstagram, WITHOUT_INSIGHTS } from './support.ts'
 
@@ -17,11 +23,15 @@ const postOf = async (creator, id) => (await creator.account()).posts.find(post 
 const down = () => new Response('<html>Sorry</html>', { status: 500 })
 
 describe('the first sync and the backfill', () => {
-  it.each([0, 1, 50, 151])('store an account of %i posts whole', async (size) => {
+  it.each([0, 1, 50, 151])('store an account of %i posts whole', async size => {
     const creator = await connect(makeAccount(size))
     const account = await creator.account()
     expect(account.posts.map(asStored)).toEqual(creator.file.posts.map(asStored))
-    expect(account).toMatchObject({ profile: omit(creator.file.profile, ['id']), demographics: creator.file.demographics, hasWholeHistory: true })
+    expect(account).toMatchObject({
+      profile: omit(creator.file.profile, ['id']),
+      demographics: creator.file.demographics,
+      hasWholeHistory: true,
+    })
     expect(account.followerHistory).toEqual([{ takenAt: +runtime.clock.now(), followers: 10_000 }])
   })
 
@@ -32,16 +42,22 @@ describe('the first sync and the backfill', () => {
     creator.setFaults({
       async intercept(url) {
         const { state, account } = await creator.status()
-        if (state === 'syncing')
-          stages.push(`${account?.firstSyncStage ?? 'profile'}:${account?.postCount ?? 0}`)
+        if (state === 'syncing') stages.push(`${account?.firstSyncStage ?? 'profile'}:${account?.postCount ?? 0}`)
         else
-          atHome ??= { requests: instagram.requestsTo(creator.id).length - 1, account: await creator.account(), isLater: isFollows(url) || url.searchParams.has('after') }
+          atHome ??= {
+            requests: instagram.requestsTo(creator.id).length - 1,
+            account: await creator.account(),
+            isLater: isFollows(url) || url.searchParams.has('after'),
+          }
       },
     })
     await connectInstagram(creator, creator.file)
     expect([...new Set(stages)]).toEqual(['profile:0', 'posts:0', 'audience:50'])
     expect(atHome.requests).toBeLessThanOrEqual(10)
-    expect(atHome).toMatchObject({ isLater: true, account: { hasWholeHistory: false, demographics: creator.file.demographics } })
+    expect(atHome).toMatchObject({
+      isLater: true,
+      account: { hasWholeHistory: false, demographics: creator.file.demographics },
+    })
     expect(atHome.account.posts.filter(post => post.reach > 0)).toHaveLength(50)
   })
 
@@ -56,10 +72,16 @@ describe('the first sync and the backfill', () => {
 
   it('resume from the saved cursor after a worker dies', async () => {
     let pages = 0
-    const creator = await connect(makeAccount(230), { intercept: url => isListing(url) && ++pages > 2 ? down() : undefined })
+    const creator = await connect(makeAccount(230), {
+      intercept: url => (isListing(url) && ++pages > 2 ? down() : undefined),
+    })
     expect((await creator.status()).account).toMatchObject({ postCount: 100, hasWholeHistory: false })
     creator.setFaults({})
-    const leaveLease = until => runtime.db.update(igConnections).set({ pausedUntil: null, leaseId: creator.user.id, leaseUntil: until }).where(eq(igConnections.userId, creator.user.id))
+    const leaveLease = until =>
+      runtime.db
+        .update(igConnections)
+        .set({ pausedUntil: null, leaseId: creator.user.id, leaseUntil: until })
+        .where(eq(igConnections.userId, creator.user.id))
 
     await leaveLease(sql`now() + interval '1 hour'`)
     expect(await creator.requestsDuring(runtime.catchUp)).toEqual([])
@@ -68,13 +90,16 @@ describe('the first sync and the backfill', () => {
     expect((await creator.status()).account).toMatchObject({ postCount: 230, hasWholeHistory: true, problem: null })
   })
 
-  it.each([false, true])('give no demographics under 100 followers (Instagram refuses: %s)', async (refusesSmallAudience) => {
-    const creator = await connect(makeAccount(2, { followers: 99 }), { refusesSmallAudience })
-    expect((await creator.account()).demographics).toBeNull()
-    instagram.setFollowers(creator.id, 100)
-    await server.advance(6 * HOUR)
-    expect((await creator.account()).demographics.ageGender).toEqual(creator.file.demographics.ageGender)
-  })
+  it.each([false, true])(
+    'give no demographics under 100 followers (Instagram refuses: %s)',
+    async refusesSmallAudience => {
+      const creator = await connect(makeAccount(2, { followers: 99 }), { refusesSmallAudience })
+      expect((await creator.account()).demographics).toBeNull()
+      instagram.setFollowers(creator.id, 100)
+      await server.advance(6 * HOUR)
+      expect((await creator.account()).demographics.ageGender).toEqual(creator.file.demographics.ageGender)
+    },
+  )
 })
 
 describe('refreshes', () => {
@@ -84,25 +109,28 @@ describe('refreshes', () => {
     for (const hour of range(1, 13)) {
       await server.advance(HOUR)
       for (const creator of creators) {
-        if ((await creator.account()).syncedAt === +runtime.clock.now())
-          hoursOf.get(creator).push(hour)
+        if ((await creator.account()).syncedAt === +runtime.clock.now()) hoursOf.get(creator).push(hour)
       }
     }
-    expect(Array.from(hoursOf.values(), hours => [hours.length, hours[1] - hours[0]])).toEqual(creators.map(() => [2, 6]))
+    expect(Array.from(hoursOf.values(), hours => [hours.length, hours[1] - hours[0]])).toEqual(
+      creators.map(() => [2, 6]),
+    )
     expect(new Set(Array.from(hoursOf.values(), hours => hours[0])).size).toBeGreaterThan(1)
     expect((await sentTo(accountChangedQueue, creators[0])).filter(job => job.change === 'synced')).toHaveLength(3)
   })
 
   it('cover 90 days each time, and older posts weekly', async () => {
     const file = makeAccount(260)
-    file.posts.forEach((post, index) => post.postedAt = daysAgo(2 + index * 0.7))
+    file.posts.forEach((post, index) => (post.postedAt = daysAgo(2 + index * 0.7)))
     const creator = await connect(file)
     const [within, older] = [file.posts[120].id, file.posts[250].id]
-    for (const id of [within, older])
-      instagram.changePost(creator.id, id, { likes: 7 })
+    for (const id of [within, older]) instagram.changePost(creator.id, id, { likes: 7 })
 
     await server.advance(6 * HOUR)
-    expect([(await postOf(creator, within)).likes, (await postOf(creator, older)).likes]).toEqual([7, file.posts[250].likes])
+    expect([(await postOf(creator, within)).likes, (await postOf(creator, older)).likes]).toEqual([
+      7,
+      file.posts[250].likes,
+    ])
     await server.advance(7 * DAY)
     expect((await postOf(creator, older)).likes).toBe(7)
   })
@@ -112,7 +140,10 @@ describe('refreshes', () => {
     instagram.setFollowers(creator.id, 10_500)
     expect((await creator.refresh()).account.followers).toBe(10_500)
     creator.setFaults({ intercept: down })
-    expect(await refusalOf(creator.refresh())).toMatchObject({ status: 503, message: expect.stringContaining('no need to reconnect') })
+    expect(await refusalOf(creator.refresh())).toMatchObject({
+      status: 503,
+      message: expect.stringContaining('no need to reconnect'),
+    })
   })
 })
 
@@ -130,7 +161,10 @@ describe('the 24-hour reading', () => {
     await server.advance(1000)
     instagram.changePost(creator.id, id, { likes: 800 })
     await creator.refresh()
-    expect((await creator.account()).posts).toMatchObject([{ likes: 800, dayOne: { likes: 500, comments: 9, reach: 4000, saves: null } }, { dayOne: null }])
+    expect((await creator.account()).posts).toMatchObject([
+      { likes: 800, dayOne: { likes: 500, comments: 9, reach: 4000, saves: null } },
+      { dayOne: null },
+    ])
     expect(await sentTo(dayOneReadQueue, creator)).toEqual([{ userId: creator.user.id, postId: id }])
   })
 
@@ -141,7 +175,7 @@ describe('the 24-hour reading', () => {
     expect((await postOf(creator, id)).dayOne).toBeNull()
   })
 
-  it('outlasts a post\'s absence from the listing', async () => {
+  it("outlasts a post's absence from the listing", async () => {
     const creator = await connect(makeAccount(1))
     const post = instagram.addPost(creator.id)
     await server.advance(DAY)
@@ -157,13 +191,23 @@ describe('the 24-hour reading', () => {
 describe('the sync before a run', () => {
   it('is shared within a minute, takes two requests and rewrites only the posts that changed', async () => {
     const creator = await connect(makeAccount(40))
-    const versions = async () => (await runtime.db.select({ id: posts.id, version: sql`xmin::text` }).from(posts).orderBy(posts.id)).map(row => row.version)
+    const versions = async () =>
+      (
+        await runtime.db
+          .select({ id: posts.id, version: sql`xmin::text` })
+          .from(posts)
+          .orderBy(posts.id)
+      ).map(row => row.version)
     const before = await versions()
     instagram.changePost(creator.id, creator.file.posts[0].id, { likes: 1 })
     runtime.clock.offsetMs += 61_000
 
     const requests = await creator.requestsDuring(async () => {
-      expect(await Promise.all(range(3).map(() => syncBeforeRun(runtime, creator.user.id)))).toEqual(['fresh', 'fresh', 'fresh'])
+      expect(await Promise.all(range(3).map(() => syncBeforeRun(runtime, creator.user.id)))).toEqual([
+        'fresh',
+        'fresh',
+        'fresh',
+      ])
       runtime.clock.offsetMs += 59_000
       expect(await syncBeforeRun(runtime, creator.user.id)).toBe('fresh')
     })
@@ -180,7 +224,9 @@ describe('the sync before a run', () => {
     }
     creator.setFaults({ intercept: down })
     expect(await nextRun()).toBe('stale')
-    expect(await creator.requestsDuring(async () => expect(await syncBeforeRun(runtime, creator.user.id)).toBe('stale'))).toEqual([])
+    expect(
+      await creator.requestsDuring(async () => expect(await syncBeforeRun(runtime, creator.user.id)).toBe('stale')),
+    ).toEqual([])
     creator.setFaults({})
     expect(await nextRun()).toBe('fresh')
     instagram.endAccess(creator.id, 'expired')
@@ -193,11 +239,13 @@ describe('the sync before a run', () => {
     let run
     creator.setFaults({
       async intercept(url) {
-        if (run || !url.searchParams.has('after'))
-          return
+        if (run || !url.searchParams.has('after')) return
         runtime.clock.offsetMs += 61_000
         run = syncBeforeRun(runtime, creator.user.id)
-        await vi.waitFor(async () => expect(+(await creator.connection()).refreshDueAt).toBeLessThanOrEqual(+runtime.clock.now()), 10_000)
+        await vi.waitFor(
+          async () => expect(+(await creator.connection()).refreshDueAt).toBeLessThanOrEqual(+runtime.clock.now()),
+          10_000,
+        )
       },
     })
     const requests = await creator.requestsDuring(() => connectInstagram(creator, creator.file))
@@ -212,7 +260,9 @@ describe('the loaded account', () => {
     const creator = await connect(makeAccount(3))
     const first = await creator.account()
     expect(await creator.account()).toBe(first)
-    expect((await loadAccount(runtime, { ...creator.user, timeZone: 'Asia/Tokyo' })).posts[0].hour).toBe((first.posts[0].hour + 9) % 24)
+    expect((await loadAccount(runtime, { ...creator.user, timeZone: 'Asia/Tokyo' })).posts[0].hour).toBe(
+      (first.posts[0].hour + 9) % 24,
+    )
     instagram.addPost(creator.id)
     await creator.refresh()
     expect((await creator.account()).posts).toHaveLength(4)
@@ -221,8 +271,11 @@ describe('the loaded account', () => {
   it('is refused with the reason while there is none', async () => {
     const creator = await prepare(makeAccount(1))
     await expect(requireAccount(runtime, creator.user)).rejects.toMatchObject({ body: { code: 'not_connected' } })
-    creator.setFaults({ intercept: url => isListing(url) ? graphError(2, { status: 503 }) : undefined })
-    expect(await connectInstagram(creator, creator.file)).toMatchObject({ state: 'syncing', account: { problem: expect.stringContaining('keep trying') } })
+    creator.setFaults({ intercept: url => (isListing(url) ? graphError(2, { status: 503 }) : undefined) })
+    expect(await connectInstagram(creator, creator.file)).toMatchObject({
+      state: 'syncing',
+      account: { problem: expect.stringContaining('keep trying') },
+    })
     await expect(requireAccount(runtime, creator.user)).rejects.toMatchObject({ body: { code: 'syncing' } })
     creator.setFaults({})
     await server.advance(15_000)
@@ -231,13 +284,17 @@ describe('the loaded account', () => {
 
   it('can be searched as people type, page by page, and only by its owner', async () => {
     const file = makeAccount(9)
-    file.posts.forEach((post, index) => Object.assign(post, WITHOUT_INSIGHTS, { caption: index % 2 ? `It’s RYE day, 100% (${index})` : 'Other' }))
+    file.posts.forEach((post, index) =>
+      Object.assign(post, WITHOUT_INSIGHTS, { caption: index % 2 ? `It’s RYE day, 100% (${index})` : 'Other' }),
+    )
     const creator = await connect(file)
-    const first = await creator.api('/ig/posts', { query: { search: ' 100%  it\'s rye ', limit: 3 } })
+    const first = await creator.api('/ig/posts', { query: { search: " 100%  it's rye ", limit: 3 } })
     instagram.addPost(creator.id, { caption: 'It’s rye, 100%' })
     await creator.refresh()
-    const second = await creator.api('/ig/posts', { query: { search: '100% it\'s rye', before: first.next } })
-    expect([...first.items, ...second.items].map(card => card.id)).toEqual([1, 3, 5, 7].map(index => file.posts[index].id))
+    const second = await creator.api('/ig/posts', { query: { search: "100% it's rye", before: first.next } })
+    expect([...first.items, ...second.items].map(card => card.id)).toEqual(
+      [1, 3, 5, 7].map(index => file.posts[index].id),
+    )
     expect(second.next).toBeNull()
 
     const stranger = await connect(makeAccount(1))

@@ -18,8 +18,7 @@ async function restore({ DATABASE_URL, DATA_DIR }, dump) {
     const client = new Client(DATABASE_URL)
     await client.connect()
     await client.query(script).finally(() => client.end())
-  }
-  else {
+  } else {
     const embedded = await PGlite.create(join(DATA_DIR, 'database'))
     await embedded.exec(script).finally(() => embedded.close())
   }
@@ -27,20 +26,25 @@ async function restore({ DATABASE_URL, DATA_DIR }, dump) {
 
 const releases = globSync('*.json.gz', { cwd: import.meta.dirname })
 
-it.each(releases)('a restored backup of %s opens whole, and its Instagram token still works', async (file) => {
-  const { email, dump, replies } = JSON.parse(gunzipSync(readFileSync(join(import.meta.dirname, file))))
-  const { settings, remove } = await createTestDatabase()
-  onTestFinished(remove)
-  await restore(settings, dump)
+it.each(releases)(
+  'a restored backup of %s opens whole, and its Instagram token still works',
+  async file => {
+    const { email, dump, replies } = JSON.parse(gunzipSync(readFileSync(join(import.meta.dirname, file))))
+    const { settings, remove } = await createTestDatabase()
+    onTestFinished(remove)
+    await restore(settings, dump)
 
-  const server = await startServer(readSettings({ ...settings, PORT: '0', LOG_LEVEL: 'silent' }), { stoppedAt: new Date('2027-01-20T15:00:00Z') })
-  onTestFinished(server.stop)
-  const { api } = await signIn(server.url, { email })
-  for (const [path, reply] of Object.entries(replies))
-    expect(await api(path), path).toMatchObject(reply)
+    const server = await startServer(readSettings({ ...settings, PORT: '0', LOG_LEVEL: 'silent' }), {
+      stoppedAt: new Date('2027-01-20T15:00:00Z'),
+    })
+    onTestFinished(server.stop)
+    const { api } = await signIn(server.url, { email })
+    for (const [path, reply] of Object.entries(replies)) expect(await api(path), path).toMatchObject(reply)
 
-  server.runtime.clock.offsetMs += 86_400_000
-  await server.runtime.catchUp()
-  expect((await api('/automations/runs')).items.slice(0, 2)).toMatchObject([{ status: 'done' }, { status: 'done' }])
-  expect((await api('/ig/status')).account.lastSyncAt).not.toBe(replies['/ig/status'].account.lastSyncAt)
-}, 60_000)
+    server.runtime.clock.offsetMs += 86_400_000
+    await server.runtime.catchUp()
+    expect((await api('/automations/runs')).items.slice(0, 2)).toMatchObject([{ status: 'done' }, { status: 'done' }])
+    expect((await api('/ig/status')).account.lastSyncAt).not.toBe(replies['/ig/status'].account.lastSyncAt)
+  },
+  60_000,
+)

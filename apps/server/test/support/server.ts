@@ -19,10 +19,13 @@ export const DAY = 24 * HOUR
 export async function serveForTests({ at = '2027-01-20T15:00:00Z', settings = {} } = {}) {
   const database = await createTestDatabase()
   const logLines = []
-  const server = await startServer(readSettings({ PORT: '0', REQUESTS_PER_MINUTE: '0', ...database.settings, ...settings }), {
-    stoppedAt: new Date(at),
-    logTo: { write: line => process.env.TEST_LOGS ? process.stderr.write(line) : logLines.push(line) },
-  })
+  const server = await startServer(
+    readSettings({ PORT: '0', REQUESTS_PER_MINUTE: '0', ...database.settings, ...settings }),
+    {
+      stoppedAt: new Date(at),
+      logTo: { write: line => (process.env.TEST_LOGS ? process.stderr.write(line) : logLines.push(line)) },
+    },
+  )
   afterAll(async () => {
     await server.stop()
     await database.remove()
@@ -34,10 +37,8 @@ export async function serveForTests({ at = '2027-01-20T15:00:00Z', settings = {}
     /** With `account`, the creator has connected it and its sync has finished. */
     async signIn({ plan = 'free', account = null, ...identity } = {}) {
       const creator = await signIn(server.url, identity)
-      if (plan !== 'free')
-        await changeUser(server.runtime, creator.user.id, { plan, planRenewsAt: null })
-      if (account)
-        await connectInstagram(creator, account)
+      if (plan !== 'free') await changeUser(server.runtime, creator.user.id, { plan, planRenewsAt: null })
+      if (account) await connectInstagram(creator, account)
       return creator
     },
     /** Moves business time on, and waits for everything that comes due. */
@@ -56,6 +57,6 @@ export async function creditsUsed({ api }) {
 export function refusalOf(request) {
   return request.then(
     () => Promise.reject(new Error('The request succeeded')),
-    error => error.status ? { status: error.status, ...error.data } : Promise.reject(error),
+    error => (error.status ? { status: error.status, ...error.data } : Promise.reject(error)),
   )
 }

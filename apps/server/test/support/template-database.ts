@@ -8,8 +8,7 @@ import { openEmbedded } from '../../src/database/embedded.ts'
 /** Creating an embedded database takes seconds, so it is done once and each test server gets a copy. */
 export default async function makeTemplate(project) {
   const directory = await mkdtemp(join(tmpdir(), 'iaa-template-'))
-  if (!process.env.TEST_DATABASE_URL)
-    await (await openEmbedded(directory)).close()
+  if (!process.env.TEST_DATABASE_URL) await (await openEmbedded(directory)).close()
   project.provide('templateDataDir', directory)
   return () => rm(directory, { recursive: true })
 }

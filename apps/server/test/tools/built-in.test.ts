@@ -6,9 +6,14 @@ import { expect, it } from 'vitest'
 import { creditsUsed, refusalOf, serveForTests } from '../support/server.ts'
 
 const demo = await serveForTests()
-const withModel = await serveForTests({ settings: { AI_BASE_URL: `${demo.url}/simulators/model/v1`, AI_MODEL: 'scripted' } })
+const withModel = await serveForTests({
+  settings: { AI_BASE_URL: `${demo.url}/simulators/model/v1`, AI_MODEL: 'scripted' },
+})
 
-const INPUTS = { 'caption-generator': { topic: 'A new blue glaze' }, 'brand-outreach': { brand: 'Clayworks', offer: 'One reel about their glaze' } }
+const INPUTS = {
+  'caption-generator': { topic: 'A new blue glaze' },
+  'brand-outreach': { brand: 'Clayworks', offer: 'One reel about their glaze' },
+}
 
 const connect = (server, account, plan = 'elite') => server.signIn({ plan, account })
 
@@ -27,9 +32,17 @@ it('prices a reel at 180 to 270 for 10,000 followers at 3%, however the form is 
   account.posts.forEach(post => Object.assign(post, { likes: 280, comments: 20 }))
   const creator = await connect(demo, account, 'free')
   const { result, output } = await runTool(creator, 'rate-calculator', { deliverable: ' Reels ', currency: '€' })
-  expect(result.blocks.flatMap(figuresOf).filter(figure => figure.isAnswer).map(figure => figure.value)).toEqual([180, 270])
+  expect(
+    result.blocks
+      .flatMap(figuresOf)
+      .filter(figure => figure.isAnswer)
+      .map(figure => figure.value),
+  ).toEqual([180, 270])
   expect(output).toContain('= €225')
-  expect(await refusalOf(runTool(creator, 'rate-calculator', { deliverable: 'reel', currency: 'JPY' }))).toMatchObject({ status: 400, message: expect.stringContaining('converts nothing') })
+  expect(await refusalOf(runTool(creator, 'rate-calculator', { deliverable: 'reel', currency: 'JPY' }))).toMatchObject({
+    status: 400,
+    message: expect.stringContaining('converts nothing'),
+  })
 })
 
 it('charges nothing for "Not enough posts yet"', async () => {
@@ -38,23 +51,31 @@ it('charges nothing for "Not enough posts yet"', async () => {
   expect(await creditsUsed(creator)).toBe(0)
 })
 
-it('shows a model the creator\'s voice, and passes on none of its invented figures', async () => {
+it("shows a model the creator's voice, and passes on none of its invented figures", async () => {
   const account = generateAccount({ seed: 'written captions', posts: 20 })
   const creator = await connect(withModel, account)
   demo.simulators.model.script(
-    { when: 'deep blue', text: 'Option 1: Blue has arrived\nOption 2: Thanks to my 900,000 followers\nOption 3: Would you drink from the sky?' },
+    {
+      when: 'deep blue',
+      text: 'Option 1: Blue has arrived\nOption 2: Thanks to my 900,000 followers\nOption 3: Would you drink from the sky?',
+    },
     { when: 'deep blue', text: 'Option 1: The colour of deep water' },
   )
   const { output, result } = await runTool(creator, 'caption-generator', { topic: 'A deep blue glaze', tone: 'Funny' })
-  expect(output).toMatch(/^Option 1:\nBlue has arrived[\s\S]*Option 2:\nWould you drink[\s\S]*Option 3:\nThe colour of deep water/i)
+  expect(output).toMatch(
+    /^Option 1:\nBlue has arrived[\s\S]*Option 2:\nWould you drink[\s\S]*Option 3:\nThe colour of deep water/i,
+  )
   expect(result.answeredBy).toBe('model')
   expect(demo.simulators.model.requests.at(-1).prompt).toMatch(/Hashtags: About[\s\S]*playful/)
   expect(await creditsUsed(creator)).toBe(1)
 })
 
-it.each(['profile-audit', 'caption-generator', 'brand-outreach'])('fails %s uncharged when the model does', async (id) => {
-  const creator = await connect(withModel, generateAccount({ seed: `failing ${id}`, posts: 5 }))
-  demo.simulators.model.script({ failure: 'unauthorized' })
-  expect(await refusalOf(runTool(creator, id, INPUTS[id]))).toMatchObject({ status: 502 })
-  expect(await creditsUsed(creator)).toBe(0)
-})
+it.each(['profile-audit', 'caption-generator', 'brand-outreach'])(
+  'fails %s uncharged when the model does',
+  async id => {
+    const creator = await connect(withModel, generateAccount({ seed: `failing ${id}`, posts: 5 }))
+    demo.simulators.model.script({ failure: 'unauthorized' })
+    expect(await refusalOf(runTool(creator, id, INPUTS[id]))).toMatchObject({ status: 502 })
+    expect(await creditsUsed(creator)).toBe(0)
+  },
+)

@@ -12,17 +12,24 @@ import { toolsCapability } from '../../src/modules/tools/capability.ts'
 import { creditsUsed, refusalOf, serveForTests } from '../support/server.ts'
 
 const server = await serveForTests()
-const { runtime, simulators: { model } } = server
+const {
+  runtime,
+  simulators: { model },
+} = server
 let seed = 600
 
-const connected = ({ posts = 14, ...options } = {}) => server.signIn({ account: generateAccount({ seed: seed++, posts }), ...options })
+const connected = ({ posts = 14, ...options } = {}) =>
+  server.signIn({ account: generateAccount({ seed: seed++, posts }), ...options })
 const history = async ({ api }, query) => (await api('/tool-runs', { query })).items
 
 /** A creator with a tool that calls the model, and a word that only this tool's prompts contain. */
 async function withWritingTool() {
   const creator = await connected()
   const when = `tool${randomUUID().replaceAll(/[\d-]/g, '')}x${seed}`
-  const tool = await creator.api('/tools', { method: 'POST', body: { name: 'Writer', instructions: `Write a line for ${when}.`, scopes: [] } })
+  const tool = await creator.api('/tools', {
+    method: 'POST',
+    body: { name: 'Writer', instructions: `Write a line for ${when}.`, scopes: [] },
+  })
   const requestId = randomUUID()
   const send = (body = {}) => creator.api(`/tools/${tool.id}/run`, { method: 'POST', body: { requestId, ...body } })
   const calls = () => model.requests.filter(({ prompt }) => prompt.includes(when)).length
@@ -49,7 +56,9 @@ describe('a computed tool', () => {
   it('charges one request once, however often and however it is spelt', async () => {
     const creator = await connected()
     const requestId = randomUUID()
-    const runs = await Promise.all([requestId, requestId, requestId.toUpperCase(), requestId].map(id => runTool(creator, 'rate-calculator', {}, id)))
+    const runs = await Promise.all(
+      [requestId, requestId, requestId.toUpperCase(), requestId].map(id => runTool(creator, 'rate-calculator', {}, id)),
+    )
     expect(new Set(runs.map(run => run.id)).size).toBe(1)
     expect(await creditsUsed(creator)).toBe(1)
   })
@@ -57,16 +66,24 @@ describe('a computed tool', () => {
   it('never lets a paid request id buy another run', async () => {
     const creator = await connected()
     const { id, requestId } = await runTool(creator, 'rate-calculator', { deliverable: 'post' })
-    expect(await refusalOf(runTool(creator, 'rate-calculator', { deliverable: 'story' }, requestId))).toMatchObject({ status: 409, code: 'request_used' })
+    expect(await refusalOf(runTool(creator, 'rate-calculator', { deliverable: 'story' }, requestId))).toMatchObject({
+      status: 409,
+      code: 'request_used',
+    })
     expect(await refusalOf(runTool(creator, 'profile-audit', {}, requestId))).toMatchObject({ status: 409 })
     await creator.api(`/tool-runs/${id}`, { method: 'DELETE' })
-    expect(await refusalOf(runTool(creator, 'rate-calculator', { deliverable: 'post' }, requestId))).toMatchObject({ status: 409 })
+    expect(await refusalOf(runTool(creator, 'rate-calculator', { deliverable: 'post' }, requestId))).toMatchObject({
+      status: 409,
+    })
     expect(await history(creator)).toEqual([])
   })
 
   it('charges nothing for a refused input or for "Not enough posts yet"', async () => {
     const creator = await connected({ posts: 8 })
-    expect(await refusalOf(runTool(creator, 'rate-calculator', { currency: 'JPY' }))).toMatchObject({ status: 400, fields: { 'inputs.currency': expect.stringContaining('dollar') } })
+    expect(await refusalOf(runTool(creator, 'rate-calculator', { currency: 'JPY' }))).toMatchObject({
+      status: 400,
+      fields: { 'inputs.currency': expect.stringContaining('dollar') },
+    })
     expect((await runTool(creator, 'best-posting-times')).output).toContain('Not enough posts yet')
     expect(await creditsUsed(creator)).toBe(0)
     expect(await history(creator)).toHaveLength(1)
@@ -74,10 +91,18 @@ describe('a computed tool', () => {
 
   it('turns a crash into a failed, uncharged run that Retry completes', async () => {
     const creator = await connected()
-    const crash = vi.spyOn(BUILT_IN_TOOLS.find(tool => tool.id === 'rate-calculator'), 'run').mockRejectedValueOnce(new TypeError('internal detail'))
+    const crash = vi
+      .spyOn(
+        BUILT_IN_TOOLS.find(tool => tool.id === 'rate-calculator'),
+        'run',
+      )
+      .mockRejectedValueOnce(new TypeError('internal detail'))
     onTestFinished(() => crash.mockRestore())
     const requestId = randomUUID()
-    expect(await refusalOf(runTool(creator, 'rate-calculator', {}, requestId))).toMatchObject({ status: 502, message: 'Something went wrong on our side.' })
+    expect(await refusalOf(runTool(creator, 'rate-calculator', {}, requestId))).toMatchObject({
+      status: 502,
+      message: 'Something went wrong on our side.',
+    })
     expect(await creditsUsed(creator)).toBe(0)
     await runTool(creator, 'rate-calculator', {}, requestId)
     expect(await history(creator)).toMatchObject([{ status: 'done', failure: null }])
@@ -87,21 +112,50 @@ describe('a computed tool', () => {
 describe('what may be run', () => {
   it('locks tools above the plan, in the list and at run time', async () => {
     const creator = await connected()
-    const locked = async () => (await creator.api('/tools')).items.filter(tool => tool.lock).map(tool => tool.id).toSorted()
+    const locked = async () =>
+      (await creator.api('/tools')).items
+        .filter(tool => tool.lock)
+        .map(tool => tool.id)
+        .toSorted()
     expect(await locked()).toEqual(['brand-outreach', 'post-performance', 'weekly-content-plan'])
-    expect(await refusalOf(runTool(creator, 'post-performance'))).toMatchObject({ status: 402, paywall: { kind: 'tier', plan: 'pro' } })
+    expect(await refusalOf(runTool(creator, 'post-performance'))).toMatchObject({
+      status: 402,
+      paywall: { kind: 'tier', plan: 'pro' },
+    })
     await buyPlan(creator, 'pro')
     expect(await locked()).toEqual(['weekly-content-plan'])
     expect(await runTool(creator, 'post-performance')).toMatchObject({ status: 'done' })
-    expect(await refusalOf(runTool(creator, 'weekly-content-plan'))).toMatchObject({ status: 402, paywall: { plan: 'elite' } })
+    expect(await refusalOf(runTool(creator, 'weekly-content-plan'))).toMatchObject({
+      status: 402,
+      paywall: { plan: 'elite' },
+    })
   })
 
   it('gives the last credit to one of several runs, without calling the model for the rest', async () => {
     const { creator, tool, calls } = await withWritingTool()
-    await runtime.db.insert(ledger).values(Array.from({ length: 199 }, (_, index) => ({ userId: creator.user.id, meter: 'aiCredits', key: `spent-${index}`, period: '2027-01' })))
-    const outcomes = await Promise.all([1, 2, 3].map(() => runTool(creator, tool.id).then(() => 200, error => error.status)))
+    await runtime.db
+      .insert(ledger)
+      .values(
+        Array.from({ length: 199 }, (_, index) => ({
+          userId: creator.user.id,
+          meter: 'aiCredits',
+          key: `spent-${index}`,
+          period: '2027-01',
+        })),
+      )
+    const outcomes = await Promise.all(
+      [1, 2, 3].map(() =>
+        runTool(creator, tool.id).then(
+          () => 200,
+          error => error.status,
+        ),
+      ),
+    )
     expect(outcomes.toSorted()).toEqual([200, 402, 402])
-    expect(await refusalOf(runTool(creator, 'rate-calculator'))).toMatchObject({ status: 402, paywall: { limit: 'aiCredits' } })
+    expect(await refusalOf(runTool(creator, 'rate-calculator'))).toMatchObject({
+      status: 402,
+      paywall: { limit: 'aiCredits' },
+    })
     expect([calls(), await creditsUsed(creator), (await history(creator)).length]).toEqual([1, 200, 1])
   })
 
@@ -126,7 +180,11 @@ describe('a run that calls the model', () => {
     expect((await creator.api(`/tools/${tool.id}`)).runningId).toBe(started.id)
     expect(await send({ waitSeconds: 0 })).toMatchObject({ id: started.id, status: 'running' })
 
-    expect(await resumeUntil(send())).toMatchObject({ id: started.id, status: 'done', output: expect.stringContaining('All done.') })
+    expect(await resumeUntil(send())).toMatchObject({
+      id: started.id,
+      status: 'done',
+      output: expect.stringContaining('All done.'),
+    })
     expect([calls(), await creditsUsed(creator)]).toEqual([1, 1])
   })
 
@@ -144,14 +202,22 @@ describe('a run that calls the model', () => {
   it('fails once its process stops renewing the lease, and a late finish changes nothing', async () => {
     const { creator, when, requestId, send, startHeld } = await withWritingTool()
     await startHeld('Too late.')
-    await runtime.db.update(ledger).set({ leaseUntil: new Date(0) }).where(eq(ledger.key, requestId))
+    await runtime.db
+      .update(ledger)
+      .set({ leaseUntil: new Date(0) })
+      .where(eq(ledger.key, requestId))
     await toolsCapability.sweeps(runtime)[0].run()
     expect([(await history(creator))[0].status, await creditsUsed(creator)]).toEqual(['failed', 0])
 
     model.script({ when, text: 'Second try.' })
     await send()
     await resumeUntil(runtime.background.drain())
-    expect(await history(creator)).toMatchObject([{ status: 'done', result: { blocks: expect.arrayContaining([expect.objectContaining({ markdown: 'Second try.' })]) } }])
+    expect(await history(creator)).toMatchObject([
+      {
+        status: 'done',
+        result: { blocks: expect.arrayContaining([expect.objectContaining({ markdown: 'Second try.' })]) },
+      },
+    ])
     expect(await creditsUsed(creator)).toBe(1)
   })
 })
@@ -177,7 +243,7 @@ describe('history', () => {
     expect(await creditsUsed(creator)).toBe(3)
   })
 
-  it('shows nothing of another user\'s results, even under the same request id', async () => {
+  it("shows nothing of another user's results, even under the same request id", async () => {
     const [owner, other] = [await connected(), await connected()]
     const run = await runTool(owner, 'rate-calculator')
     for (const request of [{}, { method: 'PATCH', body: { isSaved: true } }, { method: 'DELETE' }])

@@ -27,31 +27,38 @@ type Answerer = (asked: Asked) => Answer
 function joinAnswers(answers: Answer[]): Answer {
   return {
     blocks: answers.flatMap(answer => answer.blocks),
-    evidence: uniqBy(answers.flatMap(answer => answer.evidence), step => step.label + step.detail),
-    ...answers.every(answer => answer.isUnavailable) && { isUnavailable: true },
+    evidence: uniqBy(
+      answers.flatMap(answer => answer.evidence),
+      step => step.label + step.detail,
+    ),
+    ...(answers.every(answer => answer.isUnavailable) && { isUnavailable: true }),
   }
 }
 
 /** For a statistic, whose sides and groups go on one chart. */
 function charted(single: Answerer): Answerer {
-  return (asked) => {
+  return asked => {
     const { compare, groupBy } = asked.query
-    if (compare?.length)
-      return answerComparison(asked)
+    if (compare?.length) return answerComparison(asked)
     return isPostGrouping(groupBy) ? answerGroups(asked, groupBy) : single(asked)
   }
 }
 
 /** For an answer that is given once for each side of a comparison. */
 function repeated(single: Answerer): Answerer {
-  return (asked) => {
+  return asked => {
     const { compare, ...query } = asked.query
-    return compare?.length ? joinAnswers(compare.map(side => single({ ...asked, query: { ...query, filter: mergeFilters(query.filter, side) } }))) : single(asked)
+    return compare?.length
+      ? joinAnswers(
+          compare.map(side => single({ ...asked, query: { ...query, filter: mergeFilters(query.filter, side) } })),
+        )
+      : single(asked)
   }
 }
 
 const ANSWERERS: Record<Query['ask'], Answerer> = {
-  rank: asked => isPostGrouping(asked.query.groupBy) ? answerGroups(asked, asked.query.groupBy) : repeated(answerRank)(asked),
+  rank: asked =>
+    isPostGrouping(asked.query.groupBy) ? answerGroups(asked, asked.query.groupBy) : repeated(answerRank)(asked),
   list: repeated(answerList),
   count: charted(answerCount),
   share: repeated(answerShare),
@@ -68,11 +75,13 @@ const ANSWERERS: Record<Query['ask'], Answerer> = {
   growth: answerGrowth,
   unfollows: answerUnfollows,
   audience: answerAudience,
-  engagementRate: (asked) => {
+  engagementRate: asked => {
     // Of chosen posts it is the mean over all of them; only the account's own rate stops at the last 12.
     const { filter = {}, among, compare, groupBy } = asked.query
     const isOwnRate = Object.keys(filter).length === 0 && !among && !compare?.length && !groupBy
-    return isOwnRate ? answerEngagementRate(asked) : charted(answerStatistic)({ ...asked, query: { ...asked.query, ask: 'mean', metrics: ['engagementRate'] } })
+    return isOwnRate
+      ? answerEngagementRate(asked)
+      : charted(answerStatistic)({ ...asked, query: { ...asked.query, ask: 'mean', metrics: ['engagementRate'] } })
   },
   bestTimes: repeated(answerBestTimes),
   price: answerPrice,
@@ -84,7 +93,12 @@ const ANSWERERS: Record<Query['ask'], Answerer> = {
 /** Answers several queries as one result, in order. */
 export function answerQueries(account: Account, queries: [Query, ...Query[]], now: number): Result {
   const { evidence, ...answer } = joinAnswers(queries.map(query => ANSWERERS[query.ask]({ account, query, now })))
-  return { ...answer, evidence: [...evidence, dataAgeStep(account, now)], answeredBy: 'analyst', followUps: followUpsFor(account, queries.at(-1)!, now) }
+  return {
+    ...answer,
+    evidence: [...evidence, dataAgeStep(account, now)],
+    answeredBy: 'analyst',
+    followUps: followUpsFor(account, queries.at(-1)!, now),
+  }
 }
 
 export function answerQuery(account: Account, query: Query, now: number): Result {

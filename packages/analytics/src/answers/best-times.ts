@@ -21,14 +21,24 @@ function sayTop({ top }: BestTimes): Sentence {
   const fewest = figure('posts needed in a slot', 'posts', BEST_TIMES.fewestInSlot)
   if (top.length === 0)
     return say`No single weekday and hour has ${fewest} posts yet, so none can be ranked. Here is the broader pattern.`
-  const shortfall = top.length < BEST_TIMES.slots && say`No other slot has the ${fewest} posts that it takes to be ranked.`
-  return sayAll(`Your best ${pluralOf(top.length, 'time')} to post ${pluralOf(top.length, 'is', 'are')} ${listOf(top.map(slotName))}.`, shortfall)
+  const shortfall =
+    top.length < BEST_TIMES.slots && say`No other slot has the ${fewest} posts that it takes to be ranked.`
+  return sayAll(
+    `Your best ${pluralOf(top.length, 'time')} to post ${pluralOf(top.length, 'is', 'are')} ${listOf(top.map(slotName))}.`,
+    shortfall,
+  )
 }
 
 function patternBlocks(name: string, { groups, leader }: Pattern): Block[] {
   return [
     say`By ${name}, ${leader ? `${leader} is clearly ahead` : 'there is no clear difference'}.`,
-    { type: 'bars', title: `Score by ${name}`, bars: groups.map(({ label, score, posts }) => figure(label, 'engagementRate', score, { note: countOf(posts, 'post') })) },
+    {
+      type: 'bars',
+      title: `Score by ${name}`,
+      bars: groups.map(({ label, score, posts }) =>
+        figure(label, 'engagementRate', score, { note: countOf(posts, 'post') }),
+      ),
+    },
   ]
 }
 
@@ -44,22 +54,28 @@ export function answerBestTimes(asked: Asked): Answer {
   const ranking: Block = {
     type: 'list',
     isRanked: true,
-    items: times.top.map((slot) => {
+    items: times.top.map(slot => {
       const score = figure(slotName(slot), 'engagementRate', slot.score)
-      const { text, figures } = say`Scores ${score} over ${figure(`posts on ${slotName(slot)}`, 'posts', slot.posts)} posts`
+      const { text, figures } =
+        say`Scores ${score} over ${figure(`posts on ${slotName(slot)}`, 'posts', slot.posts)} posts`
       return { title: slotName(slot), detail: text, figures }
     }),
   }
-  return withWorking(asked, selection, [
-    sayTop(times),
-    times.top.length > 0 && ranking,
-    {
-      type: 'heatmap',
-      title: 'Score by weekday and hour',
-      summary: `${countOf(times.postCount - times.leftOut, 'post')} in ${countOf(times.slots.length, 'slot')}, ${account.timeZone} time`,
-      cells: times.slots.map(({ weekday, hour, score, posts }) => ({ weekday, hour, value: score, posts })),
-    },
-    ...patternBlocks('time of day', times.byBand),
-    ...patternBlocks('weekday', times.byWeekday),
-  ], { formula: FORMULA, leftOut: [['engagement', times.leftOut]] })
+  return withWorking(
+    asked,
+    selection,
+    [
+      sayTop(times),
+      times.top.length > 0 && ranking,
+      {
+        type: 'heatmap',
+        title: 'Score by weekday and hour',
+        summary: `${countOf(times.postCount - times.leftOut, 'post')} in ${countOf(times.slots.length, 'slot')}, ${account.timeZone} time`,
+        cells: times.slots.map(({ weekday, hour, score, posts }) => ({ weekday, hour, value: score, posts })),
+      },
+      ...patternBlocks('time of day', times.byBand),
+      ...patternBlocks('weekday', times.byWeekday),
+    ],
+    { formula: FORMULA, leftOut: [['engagement', times.leftOut]] },
+  )
 }

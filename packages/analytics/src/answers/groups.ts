@@ -20,30 +20,43 @@ const MOST_BARS = 12
 const MOST_NAMED_TIES = 8
 
 /** Names the leader or leaders of labelled figures, which must be sorted the way that the query asks. */
-export function sayLeaders(sorted: Figure[], query: Query, { noun, nouns = `${noun}s`, by }: { noun: string, nouns?: string, by: string }, sayValue: (value: Figure) => Sentence): Sentence {
+export function sayLeaders(
+  sorted: Figure[],
+  query: Query,
+  { noun, nouns = `${noun}s`, by }: { noun: string; nouns?: string; by: string },
+  sayValue: (value: Figure) => Sentence,
+): Sentence {
   const start = Math.min(query.place ?? 1, sorted.length) - 1
   const chosen = sorted.slice(start, start + (query.limit ?? 1)).map(value => ({ ...value, ...ANSWER }))
-  const extreme = `${start > 0 ? `${ordinalOf(start + 1)} ` : ''}${query.order === 'lowest' ? 'lowest' : (start > 0 ? 'highest' : 'top')}`
-  const tied = sorted.filter(({ value, label }) => value === chosen.at(-1)!.value && !chosen.some(other => other.label === label)).map(({ label }) => label)
-  const tie = tied.length > 0 && `Level with it: ${listOf(tied.length > MOST_NAMED_TIES ? [...tied.slice(0, MOST_NAMED_TIES), 'others'] : tied)}.`
+  const extreme = `${start > 0 ? `${ordinalOf(start + 1)} ` : ''}${query.order === 'lowest' ? 'lowest' : start > 0 ? 'highest' : 'top'}`
+  const tied = sorted
+    .filter(({ value, label }) => value === chosen.at(-1)!.value && !chosen.some(other => other.label === label))
+    .map(({ label }) => label)
+  const tie =
+    tied.length > 0 &&
+    `Level with it: ${listOf(tied.length > MOST_NAMED_TIES ? [...tied.slice(0, MOST_NAMED_TIES), 'others'] : tied)}.`
   if (chosen.length > 1)
-    return sayAll(say`By ${by}, your ${extreme} ${nouns} are ${sayList(chosen.map(value => say`${value.label} (${value})`))}.`, tie)
+    return sayAll(
+      say`By ${by}, your ${extreme} ${nouns} are ${sayList(chosen.map(value => say`${value.label} (${value})`))}.`,
+      tie,
+    )
   const next = sorted[start + 1]
-  return sayAll(say`By ${by}, your ${extreme} ${noun} is ${chosen[0]!.label}, with ${sayValue(chosen[0]!)}.`, tie || (next && say`Next is ${next.label}, with ${next}.`))
+  return sayAll(
+    say`By ${by}, your ${extreme} ${noun} is ${chosen[0]!.label}, with ${sayValue(chosen[0]!)}.`,
+    tie || (next && say`Next is ${next.label}, with ${next}.`),
+  )
 }
 
 export function sortFigures(figures: Figure[], order: Query['order']): Figure[] {
-  return figures.toSorted((a, b) => order === 'lowest' ? a.value - b.value : b.value - a.value)
+  return figures.toSorted((a, b) => (order === 'lowest' ? a.value - b.value : b.value - a.value))
 }
 
 /** A weekday or month with no posts still has a count, and may be the quietest. */
 function withEmptyGroups({ account, now }: Asked, { filter }: Selection, groups: Group[], by: PostGrouping): Group[] {
   const found = new Map(groups.map(group => [group.label, group]))
   const fill = (labels: readonly string[]): Group[] => labels.map(label => found.get(label) ?? { label, posts: [] })
-  if (by === 'weekday')
-    return fill(filter.weekdays ?? WEEKDAYS)
-  if (!isCalendarUnit(by) || by === 'day' || filter.last || filter.first)
-    return groups
+  if (by === 'weekday') return fill(filter.weekdays ?? WEEKDAYS)
+  if (!isCalendarUnit(by) || by === 'day' || filter.last || filter.first) return groups
   const { first, last, since } = resolvePeriod(filter.period ?? {}, account.timeZone, now)
   const from = Math.max(first, account.posts.at(-1)!.day, since > 0 ? localTime(since, account.timeZone).day : 0)
   const to = Math.max(Math.min(last, localTime(now, account.timeZone).day), groups.at(-1)!.posts[0]!.day)
@@ -54,31 +67,61 @@ function withEmptyGroups({ account, now }: Asked, { filter }: Selection, groups:
 export function answerGroups(asked: Asked, by: PostGrouping): Answer {
   const { query } = asked
   const selection = selectFor(asked)
-  if (selection.posts.length === 0)
-    return noPostsAnswer(asked, selection)
+  if (selection.posts.length === 0) return noPostsAnswer(asked, selection)
   const [metric] = metricsOf(query)
-  const statistic = statisticFor({ ...asked, query: { ...query, per: undefined, ask: query.ask === 'frequency' ? 'count' : query.ask } }, metric)
+  const statistic = statisticFor(
+    { ...asked, query: { ...query, per: undefined, ask: query.ask === 'frequency' ? 'count' : query.ask } },
+    metric,
+  )
   const everyGroup = groupPosts(selection.posts, by)
   const isAverage = statistic.metric !== undefined && query.ask !== 'total'
   const sizeable = everyGroup.filter(group => group.posts.length >= FEWEST_FOR_AVERAGE)
-  const skipsSmall = isAverage && (by === 'hashtag' || by === 'hour') && sizeable.length > 0 && sizeable.length < everyGroup.length
-  const groups = statistic.metric ? (skipsSmall ? sizeable : everyGroup) : withEmptyGroups(asked, selection, everyGroup, by)
+  const skipsSmall =
+    isAverage && (by === 'hashtag' || by === 'hour') && sizeable.length > 0 && sizeable.length < everyGroup.length
+  const groups = statistic.metric
+    ? skipsSmall
+      ? sizeable
+      : everyGroup
+    : withEmptyGroups(asked, selection, everyGroup, by)
   const values = groups.flatMap(({ label, posts }) => {
     const value = statistic.take(posts, label, selection.filter)
-    return value ? [{ ...value, label, ...statistic.metric && { note: countOf(posts.length, 'post') } }] : []
+    return value ? [{ ...value, label, ...(statistic.metric && { note: countOf(posts.length, 'post') }) }] : []
   })
   if (everyGroup.length === 0)
-    return withWorking(asked, selection, [say`None of your ${selection.phrase} has a hashtag.`], { formula: 'Hashtags in captions' })
-  if (values.length === 0)
-    return unknownMetricAnswer(asked, selection, metric)
+    return withWorking(asked, selection, [say`None of your ${selection.phrase} has a hashtag.`], {
+      formula: 'Hashtags in captions',
+    })
+  if (values.length === 0) return unknownMetricAnswer(asked, selection, metric)
   const sorted = sortFigures(values, query.order)
   const { name } = GROUPINGS[by]
   const isThin = isAverage && groups.find(group => group.label === sorted[0]!.label)!.posts.length < FEWEST_FOR_AVERAGE
-  const keepsOrder = by !== 'hashtag' && by !== 'format' && (values.length <= MOST_BARS || (isCalendarUnit(by) && !query.order))
-  return withWorking(asked, selection, [
-    sayLeaders(sorted, query, { noun: name, nouns: by === 'timeOfDay' ? 'times of day' : undefined, by: statistic.metric ? statistic.name : 'number of posts' }, statistic.sayValue),
-    { type: 'bars', title: `${upperFirst(statistic.name)} by ${name}`, bars: keepsOrder ? values.slice(-MOST_BARS) : sorted.slice(0, Math.max(MOST_BARS, query.limit ?? 0)) },
-    isThin && note(`${sorted[0]!.label} has only ${sorted[0]!.note}, too few to rely on.`, 'caution'),
-    skipsSmall && note(`Each ${name} needs at least ${FEWEST_FOR_AVERAGE} posts to be ranked.`),
-  ], { formula: `${statistic.formula}, for each ${name}`, leftOut: leftOutOf(asked, selection.posts, [statistic.metric]) })
+  const keepsOrder =
+    by !== 'hashtag' && by !== 'format' && (values.length <= MOST_BARS || (isCalendarUnit(by) && !query.order))
+  return withWorking(
+    asked,
+    selection,
+    [
+      sayLeaders(
+        sorted,
+        query,
+        {
+          noun: name,
+          nouns: by === 'timeOfDay' ? 'times of day' : undefined,
+          by: statistic.metric ? statistic.name : 'number of posts',
+        },
+        statistic.sayValue,
+      ),
+      {
+        type: 'bars',
+        title: `${upperFirst(statistic.name)} by ${name}`,
+        bars: keepsOrder ? values.slice(-MOST_BARS) : sorted.slice(0, Math.max(MOST_BARS, query.limit ?? 0)),
+      },
+      isThin && note(`${sorted[0]!.label} has only ${sorted[0]!.note}, too few to rely on.`, 'caution'),
+      skipsSmall && note(`Each ${name} needs at least ${FEWEST_FOR_AVERAGE} posts to be ranked.`),
+    ],
+    {
+      formula: `${statistic.formula}, for each ${name}`,
+      leftOut: leftOutOf(asked, selection.posts, [statistic.metric]),
+    },
+  )
 }

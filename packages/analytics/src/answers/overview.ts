@@ -17,17 +17,29 @@ import { postCount, postsBlock, selectFor, withWorking } from './selection.ts'
 const DEFAULT_FINDINGS = 5
 
 export function findingsBlock(findings: Finding[]): Block {
-  return { type: 'list', isRanked: true, items: findings.map(({ title, detail, action, figures }) => ({ title, detail: `${detail} ${action}`, figures })) }
+  return {
+    type: 'list',
+    isRanked: true,
+    items: findings.map(({ title, detail, action, figures }) => ({ title, detail: `${detail} ${action}`, figures })),
+  }
 }
 
 export function answerFindings({ account, query, now }: Asked): Answer {
   const findings = findFindings(account, now).slice(0, query.limit ?? DEFAULT_FINDINGS)
   const evidence = [...findings.flatMap(finding => finding.evidence), coverageStep(account)]
   if (findings.length > 0)
-    return { blocks: [say`Here is what stands out in your recent posts, strongest evidence first.`, findingsBlock(findings)], evidence }
-  const best = rankPosts(account.posts.slice(0, 30), 'engagement', account).slice(0, 3).map(({ post }) => post)
+    return {
+      blocks: [say`Here is what stands out in your recent posts, strongest evidence first.`, findingsBlock(findings)],
+      evidence,
+    }
+  const best = rankPosts(account.posts.slice(0, 30), 'engagement', account)
+    .slice(0, 3)
+    .map(({ post }) => post)
   if (best.length === 0)
-    return { blocks: [say`There is nothing to learn from yet. Publish a few posts, and I will look for what works.`], evidence }
+    return {
+      blocks: [say`There is nothing to learn from yet. Publish a few posts, and I will look for what works.`],
+      evidence,
+    }
   const lead = say`No format, time or hashtag stands out from chance in your posts yet, and I won't invent a pattern. The best lead is what your audience has liked most lately: make a follow-up, change one thing, and compare.`
   return { blocks: [lead, postsBlock(account, best)], evidence }
 }
@@ -45,13 +57,22 @@ export function answerSummary(asked: Asked): Answer {
   const findings = query.filter ? [] : findFindings(account, now).slice(0, 1)
   const lead = sayAll(
     say`${upperFirst(describePeriod(period, account.timeZone, now) || 'so far')} you published ${sayCount(postCount(selection), words.noun, words.nouns)}${words.conditions}${growth?.isWhole && say` and ${sayChange(growth.change, `change${words.period}`)}`}.`,
-    typical.counted > 1 && say`A typical post got ${sayAmount(figure('typical likes + comments', 'engagement', typical.value!), 'engagement')}.`,
+    typical.counted > 1 &&
+      say`A typical post got ${sayAmount(figure('typical likes + comments', 'engagement', typical.value!), 'engagement')}.`,
     say`You now have ${sayCount(figure('followers', 'followers', account.profile.followers), 'follower')}${rate && say` and an engagement rate of ${figure('engagement rate', 'engagementRate', rate.rate)}`}.`,
   )
-  const answer = withWorking(asked, selection, [
-    lead,
-    ...findings.map(({ title, detail, figures }): Block => ({ type: 'text', text: `${title}. ${detail}`, figures })),
-    ...best ? [say`Your best ${words.noun} in that time:`, postsBlock(account, [best.post])] : [],
-  ], { formula: `“Typical” is the median, and “best” is by likes + comments. The engagement rate covers your last ${RATE_POSTS} posts`, leftOut: [['engagement', typical.leftOut]] })
+  const answer = withWorking(
+    asked,
+    selection,
+    [
+      lead,
+      ...findings.map(({ title, detail, figures }): Block => ({ type: 'text', text: `${title}. ${detail}`, figures })),
+      ...(best ? [say`Your best ${words.noun} in that time:`, postsBlock(account, [best.post])] : []),
+    ],
+    {
+      formula: `“Typical” is the median, and “best” is by likes + comments. The engagement rate covers your last ${RATE_POSTS} posts`,
+      leftOut: [['engagement', typical.leftOut]],
+    },
+  )
   return { ...answer, evidence: [...answer.evidence, ...findings.flatMap(finding => finding.evidence)] }
 }

@@ -7,7 +7,12 @@ const evidence = [{ label: 'Source', detail: 'Your Instagram profile' }]
 
 export function answerFollowing({ account: { profile } }: Asked): Answer {
   const following = sayCount(figure('following', 'following', profile.follows, ANSWER), 'account')
-  return { blocks: [say`You follow ${following}, and have ${sayCount(figure('followers', 'followers', profile.followers), 'follower')}.`], evidence }
+  return {
+    blocks: [
+      say`You follow ${following}, and have ${sayCount(figure('followers', 'followers', profile.followers), 'follower')}.`,
+    ],
+    evidence,
+  }
 }
 
 export function answerProfile({ account: { profile } }: Asked): Answer {
@@ -16,5 +21,8 @@ export function answerProfile({ account: { profile } }: Asked): Answer {
     say`You are @${username}${name && ` (${name})`}, with ${sayCount(figure('followers', 'followers', followers), 'follower')}, following ${figure('following', 'following', follows)}.`,
     website ? `Your link is ${website}` : 'Your profile has no link.',
   )
-  return { blocks: [lead, biography ? { type: 'draft', label: 'Your bio', text: biography } : say`Your bio is empty.`], evidence }
+  return {
+    blocks: [lead, biography ? { type: 'draft', label: 'Your bio', text: biography } : say`Your bio is empty.`],
+    evidence,
+  }
 }

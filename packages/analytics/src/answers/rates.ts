@@ -13,7 +13,10 @@ import type { Answer, Asked } from './selection.ts'
 import { ANSWER, postsBlock, selectFor, withWorking } from './selection.ts'
 
 function noRateAnswer(account: Account, subject: string): Answer {
-  const reason = account.profile.followers === 0 ? 'you have no followers yet' : 'it needs at least one recent post with a like count'
+  const reason =
+    account.profile.followers === 0
+      ? 'you have no followers yet'
+      : 'it needs at least one recent post with a like count'
   return { blocks: [say`Your ${subject} is not available: ${reason}.`], evidence: [], isUnavailable: true }
 }
 
@@ -27,35 +30,56 @@ export function answerEngagementRate(asked: Asked): Answer {
   const { account } = asked
   const selection = selectFor(asked, { last: RATE_POSTS })
   const reading = engagementRate(account, selection.posts)
-  if (!reading)
-    return noRateAnswer(account, 'engagement rate')
+  if (!reading) return noRateAnswer(account, 'engagement rate')
   const { rate, medianRate, outlier, leftOut } = reading
-  const secondReading = outlier && say`“${excerptOf(outlier)}” lifts it: the median post gets ${figure('median engagement rate', 'engagementRate', medianRate)}.`
-  return withWorking(asked, selection, [
-    sayAll(say`Your engagement rate is ${figure('engagement rate', 'engagementRate', rate, ANSWER)}, from ${sayBasis(account, reading)}.`, secondReading),
-    outlier !== null && postsBlock(account, [outlier]),
-  ], { formula: `The mean of (likes + comments) ÷ ${formatNumber(account.profile.followers)} followers, over the last ${RATE_POSTS} posts`, leftOut: [['engagement', leftOut]] })
+  const secondReading =
+    outlier &&
+    say`“${excerptOf(outlier)}” lifts it: the median post gets ${figure('median engagement rate', 'engagementRate', medianRate)}.`
+  return withWorking(
+    asked,
+    selection,
+    [
+      sayAll(
+        say`Your engagement rate is ${figure('engagement rate', 'engagementRate', rate, ANSWER)}, from ${sayBasis(account, reading)}.`,
+        secondReading,
+      ),
+      outlier !== null && postsBlock(account, [outlier]),
+    ],
+    {
+      formula: `The mean of (likes + comments) ÷ ${formatNumber(account.profile.followers)} followers, over the last ${RATE_POSTS} posts`,
+      leftOut: [['engagement', leftOut]],
+    },
+  )
 }
 
 export function answerPrice(asked: Asked): Answer {
-  const { account, query: { deliverable, currency = 'USD' } } = asked
+  const {
+    account,
+    query: { deliverable, currency = 'USD' },
+  } = asked
   const reading = engagementRate(account)
-  if (!reading)
-    return noRateAnswer(account, 'price')
+  if (!reading) return noRateAnswer(account, 'price')
   const { followers } = account.profile
-  const money = (label: string, value: number, more?: Partial<Figure>): Figure => figure(label, 'price', value, { display: formatMoney(value, currency), ...more })
+  const money = (label: string, value: number, more?: Partial<Figure>): Figure =>
+    figure(label, 'price', value, { display: formatMoney(value, currency), ...more })
   const sayRange = (item: Deliverable, rate: number, more?: Partial<Figure>): ReturnType<typeof say> => {
     const { low, high } = priceRange(followers, rate, item)
     return say`${money(`${item}, low end`, low, more)}–${money(`${item}, high end`, high, more)} for a ${item}`
   }
   const items = deliverable ? [deliverable] : DELIVERABLES
   const lead = say`Charge ${sayList(items.map(item => sayRange(item, reading.rate, ANSWER)))}, in ${currency}. That rests on a ${figure('engagement rate', 'engagementRate', reading.rate)} engagement rate, from ${sayBasis(account, reading)}.`
-  const secondReading: Block | false = reading.outlier !== null
-    && say`One post, “${excerptOf(reading.outlier)}”, lifts that rate. At your median of ${figure('median engagement rate', 'engagementRate', reading.medianRate)} it would be ${sayList(items.map(item => sayRange(item, reading.medianRate)))}.`
-  const formula = items.map((item) => {
-    const { base, multiplier, factor, middle } = priceRange(followers, reading.rate, item)
-    return `${formatNumber(base)} (followers ÷ 1,000 × 10) × ${multiplier} (for a ${formatRate(reading.rate)} rate) × ${factor} (${item}) = ${formatNumber(middle)}, ± 20%`
-  }).join('. ')
+  const secondReading: Block | false =
+    reading.outlier !== null &&
+    say`One post, “${excerptOf(reading.outlier)}”, lifts that rate. At your median of ${figure('median engagement rate', 'engagementRate', reading.medianRate)} it would be ${sayList(items.map(item => sayRange(item, reading.medianRate)))}.`
+  const formula = items
+    .map(item => {
+      const { base, multiplier, factor, middle } = priceRange(followers, reading.rate, item)
+      return `${formatNumber(base)} (followers ÷ 1,000 × 10) × ${multiplier} (for a ${formatRate(reading.rate)} rate) × ${factor} (${item}) = ${formatNumber(middle)}, ± 20%`
+    })
+    .join('. ')
   const blocks = [lead, secondReading, note('A starting point: usage rights, exclusivity and production are extra.')]
-  return withWorking(asked, selectFor({ ...asked, query: { ask: 'price', filter: { last: RATE_POSTS } } }), blocks, { formula, leftOut: [['engagement', reading.leftOut]] })
+  return withWorking(asked, selectFor({ ...asked, query: { ask: 'price', filter: { last: RATE_POSTS } } }), blocks, {
+    formula,
+    leftOut: [['engagement', reading.leftOut]],
+  })
 }

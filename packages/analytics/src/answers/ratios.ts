@@ -11,7 +11,15 @@ import { metricOf, summarize } from '../query/metrics.ts'
 import type { Metric } from '../query/schema.ts'
 import { MOST_POSTS_SHOWN } from '../query/schema.ts'
 import type { Answer, Asked, Selection } from './selection.ts'
-import { ANSWER, metricsOf, noPostsAnswer, postsBlock, selectFor, unknownMetricAnswer, withWorking } from './selection.ts'
+import {
+  ANSWER,
+  metricsOf,
+  noPostsAnswer,
+  postsBlock,
+  selectFor,
+  unknownMetricAnswer,
+  withWorking,
+} from './selection.ts'
 import { leftOutOf } from './statistic.ts'
 
 type Pair = [top: Metric, bottom: Metric]
@@ -21,21 +29,34 @@ function labelOf(pair: Pair): string {
 }
 
 /** The ratio over some posts, as a figure and as the two amounts behind it. */
-function divide({ account, query }: Asked, posts: Post[], pair: Pair): { ratio: Figure, amounts: Sentence[] } {
+function divide({ account, query }: Asked, posts: Post[], pair: Pair): { ratio: Figure; amounts: Sentence[] } {
   const totals = pair.map(metric => summarize(posts, metric, 'total', account).value ?? 0) as [number, number]
   const value = totals[0] / totals[1]
   const owner = posts.length === 1 && { postId: posts[0]!.id }
   return {
-    ratio: query.contrast === 'percent' ? figure(labelOf(pair), 'percent', value * 100, { ...ANSWER, ...owner }) : figure(labelOf(pair), 'ratio', value, { ...ANSWER, ...owner, display: formatNumber(value) }),
-    amounts: pair.map((metric, index) => sayAmount(figure(`total ${METRIC_WORDS[metric].name}`, metric, totals[index]!, { ...owner }), metric)),
+    ratio:
+      query.contrast === 'percent'
+        ? figure(labelOf(pair), 'percent', value * 100, { ...ANSWER, ...owner })
+        : figure(labelOf(pair), 'ratio', value, { ...ANSWER, ...owner, display: formatNumber(value) }),
+    amounts: pair.map((metric, index) =>
+      sayAmount(figure(`total ${METRIC_WORDS[metric].name}`, metric, totals[index]!, { ...owner }), metric),
+    ),
   }
 }
 
 function sayOverall(asked: Asked, { phrase }: Selection, posts: Post[], pair: Pair): Sentence {
   const [top, bottom] = [METRIC_WORDS[pair[0]], METRIC_WORDS[pair[1]]]
-  const { ratio, amounts: [above, below] } = divide(asked, posts, pair)
-  const stated = ratio.measure === 'percent' ? say`${top.name} equal to ${ratio} of their ${bottom.name}` : say`${ratio} ${pluralOf(ratio.value, top.unit, top.units)} per ${bottom.unit}`
-  return Number.isFinite(ratio.value) ? say`Your ${phrase} get ${stated}: ${above} against ${below}.` : say`Your ${phrase} have ${above} and ${below}, so there is no ratio.`
+  const {
+    ratio,
+    amounts: [above, below],
+  } = divide(asked, posts, pair)
+  const stated =
+    ratio.measure === 'percent'
+      ? say`${top.name} equal to ${ratio} of their ${bottom.name}`
+      : say`${ratio} ${pluralOf(ratio.value, top.unit, top.units)} per ${bottom.unit}`
+  return Number.isFinite(ratio.value)
+    ? say`Your ${phrase} get ${stated}: ${above} against ${below}.`
+    : say`Your ${phrase} have ${above} and ${below}, so there is no ratio.`
 }
 
 /** The posts that the query's order, place and limit pick, with any that tie for the last place. */
@@ -44,9 +65,12 @@ function pickPosts({ account, query }: Asked, posts: Post[], pair: Pair): Post[]
   const ranked = posts
     .map(post => ({ post, value: metricOf(post, top, account)! / metricOf(post, bottom, account)! }))
     .filter(({ value }) => Number.isFinite(value))
-    .sort((a, b) => query.order === 'lowest' ? a.value - b.value : b.value - a.value)
+    .sort((a, b) => (query.order === 'lowest' ? a.value - b.value : b.value - a.value))
   const chosen = ranked.slice((query.place ?? 1) - 1).slice(0, query.limit ?? 1)
-  return ranked.filter(entry => chosen.includes(entry) || entry.value === chosen.at(-1)?.value).slice(0, MOST_POSTS_SHOWN).map(({ post }) => post)
+  return ranked
+    .filter(entry => chosen.includes(entry) || entry.value === chosen.at(-1)?.value)
+    .slice(0, MOST_POSTS_SHOWN)
+    .map(({ post }) => post)
 }
 
 function sayPicked(asked: Asked, { phrase }: Selection, picked: Post[], pair: Pair): Sentence {
@@ -66,13 +90,17 @@ export function answerRatio(asked: Asked): Answer {
   const pair: Pair = [top, bottom]
   const known = selection.posts.filter(post => pair.every(metric => metricOf(post, metric, account) !== null))
   const leftOut = leftOutOf(asked, selection.posts, pair)
-  if (selection.posts.length === 0)
-    return noPostsAnswer(asked, selection)
-  if (known.length === 0)
-    return unknownMetricAnswer(asked, selection, leftOut[0]![1] > 0 ? top : bottom)
+  if (selection.posts.length === 0) return noPostsAnswer(asked, selection)
+  if (known.length === 0) return unknownMetricAnswer(asked, selection, leftOut[0]![1] > 0 ? top : bottom)
   const [above, below] = pair.map(metric => METRIC_WORDS[metric].name)
   const picked = query.order ? pickPosts(asked, known, pair) : []
   return picked.length > 0
-    ? withWorking(asked, selection, [sayPicked(asked, selection, picked, pair), postsBlock(account, picked, pair)], { formula: `Each post's ${above} ÷ its ${below}, ${query.order} first. A post with no ${below} has no ratio`, leftOut })
-    : withWorking(asked, selection, [sayOverall(asked, selection, known, pair)], { formula: `Total ${above} ÷ total ${below}, over posts where both are known`, leftOut })
+    ? withWorking(asked, selection, [sayPicked(asked, selection, picked, pair), postsBlock(account, picked, pair)], {
+        formula: `Each post's ${above} ÷ its ${below}, ${query.order} first. A post with no ${below} has no ratio`,
+        leftOut,
+      })
+    : withWorking(asked, selection, [sayOverall(asked, selection, known, pair)], {
+        formula: `Total ${above} ÷ total ${below}, over posts where both are known`,
+        leftOut,
+      })
 }

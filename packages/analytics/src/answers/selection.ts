@@ -65,13 +65,16 @@ export function postCount({ posts, phrase }: Selection, more?: Partial<Figure>):
 }
 
 function describeSpan({ query }: Asked, { filter }: Selection): string {
-  return [filter, query.among, ...query.compare ?? []].some(part => part?.period ?? part?.last ?? part?.first ?? part?.postIds) ? '' : ', all time'
+  return [filter, query.among, ...(query.compare ?? [])].some(
+    part => part?.period ?? part?.last ?? part?.first ?? part?.postIds,
+  )
+    ? ''
+    : ', all time'
 }
 
 /** "Based on 5 reels in December 2026" */
 function describeBasis({ posts, words, phrase }: Selection): string {
-  if (posts.length === 0)
-    return `Looked for ${phrase}`
+  if (posts.length === 0) return `Looked for ${phrase}`
   const isWhole = words.position !== '' && phrase.startsWith(words.position)
   return `Based on ${isWhole ? `your ${phrase}` : `${formatNumber(posts.length)} ${posts.length === 1 ? phrase.replace(words.nouns, words.noun) : phrase}`}`
 }
@@ -83,29 +86,60 @@ interface Working {
 }
 
 /** Ends an answer about posts with the filter and period that it used, and its evidence. */
-export function withWorking(asked: Asked, selection: Selection, blocks: (Block | false)[], { formula, leftOut = [] }: Working): Answer {
+export function withWorking(
+  asked: Asked,
+  selection: Selection,
+  blocks: (Block | false)[],
+  { formula, leftOut = [] }: Working,
+): Answer {
   const span = describeSpan(asked, selection)
   const omissions = leftOut.map(([metric, count]) => describeLeftOut(count, metric)).filter(Boolean)
   const sample = [`${countOf(selection.posts.length, 'post')}.`, ...omissions].join(' ')
-  const evidence: EvidenceStep[] = [{ label: 'Filter', detail: upperFirst(selection.phrase) + span }, { label: 'Formula', detail: formula }, { label: 'Sample', detail: sample }, coverageStep(asked.account)]
-  const loading = !asked.account.hasWholeHistory && note('Older posts are still loading, so this may change.', 'caution')
-  return { blocks: [...blocks, note([`${describeBasis(selection)}${span}.`, ...omissions].join(' ')), loading].filter(block => block !== false), evidence }
+  const evidence: EvidenceStep[] = [
+    { label: 'Filter', detail: upperFirst(selection.phrase) + span },
+    { label: 'Formula', detail: formula },
+    { label: 'Sample', detail: sample },
+    coverageStep(asked.account),
+  ]
+  const loading =
+    !asked.account.hasWholeHistory && note('Older posts are still loading, so this may change.', 'caution')
+  return {
+    blocks: [...blocks, note([`${describeBasis(selection)}${span}.`, ...omissions].join(' ')), loading].filter(
+      block => block !== false,
+    ),
+    evidence,
+  }
 }
 
 export function noPostsAnswer(asked: Asked, selection: Selection): Answer {
   const { nouns, conditions, period } = selection.words
   const isPastEnd = selection.filter.skip || asked.query.place
-  const text = isPastEnd ? say`You don't have that many ${nouns}${conditions}${period}.` : say`You have no ${nouns}${conditions}${period}${selection.among}.`
-  return withWorking(asked, selection, [{ ...text, figures: [postCount(selection, isPastEnd ? {} : ANSWER)] }], { formula: 'Posts that pass the filter' })
+  const text = isPastEnd
+    ? say`You don't have that many ${nouns}${conditions}${period}.`
+    : say`You have no ${nouns}${conditions}${period}${selection.among}.`
+  return withWorking(asked, selection, [{ ...text, figures: [postCount(selection, isPastEnd ? {} : ANSWER)] }], {
+    formula: 'Posts that pass the filter',
+  })
 }
 
 /** For a metric that is unknown on every selected post. */
 export function unknownMetricAnswer(asked: Asked, selection: Selection, metric: Metric): Answer {
   const { account } = asked
   const isInsight = ['reach', 'saves', 'shares', 'views'].includes(metric)
-  const reason = isInsight && !account.hasInsightsPermission ? 'Reconnect Instagram and allow insights to see it.' : 'Instagram gives none.'
+  const reason =
+    isInsight && !account.hasInsightsPermission
+      ? 'Reconnect Instagram and allow insights to see it.'
+      : 'Instagram gives none.'
   const [best] = rankPosts(selection.posts, 'engagement', account)
-  const nearest = best ? [say`The nearest thing I have is likes and comments${selection.posts.length > 1 && ', where this one leads'}:`, postsBlock(account, [best.post])] : []
+  const nearest = best
+    ? [
+        say`The nearest thing I have is likes and comments${selection.posts.length > 1 && ', where this one leads'}:`,
+        postsBlock(account, [best.post]),
+      ]
+    : []
   const lead = say`Data on ${METRIC_WORDS[metric].name} is not available for ${selection.filter.postIds?.length === 1 ? 'that post' : `your ${selection.phrase}`}. ${reason}`
-  return { ...withWorking(asked, selection, [lead, ...nearest], { formula: 'An unknown value is never counted as zero' }), isUnavailable: true }
+  return {
+    ...withWorking(asked, selection, [lead, ...nearest], { formula: 'An unknown value is never counted as zero' }),
+    isUnavailable: true,
+  }
 }

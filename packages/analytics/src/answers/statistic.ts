@@ -31,12 +31,17 @@ const STATISTIC_WORDS = {
 /** Divides by the days, weeks or months that the filter's period has run. */
 function perUnit({ account, query, now }: Asked, value: number, filter: Filter): number | null {
   const days = activeDays(account, filter.period ?? query.among?.period ?? {}, now)
-  return days > 0 ? value / Math.max(1, days) * DAYS_PER[query.per ?? 'week'] : null
+  return days > 0 ? (value / Math.max(1, days)) * DAYS_PER[query.per ?? 'week'] : null
 }
 
 function countStatistic(asked: Asked): PostStatistic {
   if (asked.query.ask !== 'frequency')
-    return { name: 'posts', formula: 'The number of posts that pass the filter', take: (posts, label) => figure(label, 'posts', posts.length), sayValue: value => sayCount(value, 'post') }
+    return {
+      name: 'posts',
+      formula: 'The number of posts that pass the filter',
+      take: (posts, label) => figure(label, 'posts', posts.length),
+      sayValue: value => sayCount(value, 'post'),
+    }
   const unit = asked.query.per ?? 'week'
   return {
     name: `posts a ${unit}`,
@@ -47,12 +52,14 @@ function countStatistic(asked: Asked): PostStatistic {
 }
 
 export function statisticFor(asked: Asked, metric: Metric): PostStatistic {
-  const { account, query: { ask, per } } = asked
-  if (ask === 'count' || ask === 'share' || ask === 'frequency')
-    return countStatistic(asked)
+  const {
+    account,
+    query: { ask, per },
+  } = asked
+  if (ask === 'count' || ask === 'share' || ask === 'frequency') return countStatistic(asked)
   const kind = ask === 'median' || (ask === 'total' && metric !== 'engagementRate') ? ask : 'mean'
   const unit = kind === 'total' && per ? ` a ${per}` : ''
-  const definition = metric === 'engagementRate' ? '(likes + comments) ÷ today\'s followers' : METRIC_WORDS[metric].name
+  const definition = metric === 'engagementRate' ? "(likes + comments) ÷ today's followers" : METRIC_WORDS[metric].name
   return {
     name: `${unit ? 'average' : STATISTIC_WORDS[kind].name} ${METRIC_WORDS[metric].name}${unit}`,
     formula: `${STATISTIC_WORDS[kind].formula} of each post's ${definition} to date${unit && `, ÷ ${per}s in the period`}`,
@@ -67,5 +74,7 @@ export function statisticFor(asked: Asked, metric: Metric): PostStatistic {
 }
 
 export function leftOutOf({ account }: Asked, posts: Post[], metrics: (Metric | undefined)[]): [Metric, number][] {
-  return [...new Set(metrics)].flatMap(metric => metric ? [[metric, summarize(posts, metric, 'total', account).leftOut]] : [])
+  return [...new Set(metrics)].flatMap(metric =>
+    metric ? [[metric, summarize(posts, metric, 'total', account).leftOut]] : [],
+  )
 }

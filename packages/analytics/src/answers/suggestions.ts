@@ -22,15 +22,26 @@ interface Suggestion {
 function suggestionsFor(account: Account, now: number): Suggestion[] {
   const recent = account.posts.slice(0, RECENT_POSTS)
   const hasPosts = recent.length > 0
-  const [usual, other] = groupPosts(recent, 'format').sort((a, b) => b.posts.length - a.posts.length).map(({ label }) => label.toLowerCase().replace('videos', 'feed videos'))
-  const tag = maxBy(groupPosts(recent, 'hashtag').filter(({ posts }) => posts.length >= 3 && posts.length <= recent.length * 0.7), ({ posts }) => posts.length)
+  const [usual, other] = groupPosts(recent, 'format')
+    .sort((a, b) => b.posts.length - a.posts.length)
+    .map(({ label }) => label.toLowerCase().replace('videos', 'feed videos'))
+  const tag = maxBy(
+    groupPosts(recent, 'hashtag').filter(({ posts }) => posts.length >= 3 && posts.length <= recent.length * 0.7),
+    ({ posts }) => posts.length,
+  )
   const inWindow = selectPosts(account, { period: { lastDays: BEST_TIMES.days } }, now, recent).length
   return [
     { ask: 'list', text: hasPosts && 'How did my latest post do?' },
     { ask: 'mean', text: other && `Do my ${usual} or ${other} get more likes?` },
     { ask: 'bestTimes', text: inWindow >= BEST_TIMES.fewestPosts && 'When is my best time to post?' },
-    { ask: 'rank', text: hasPosts && `What are my top 3 posts by ${recent.some(post => post.saves !== null) ? 'saves' : 'likes'}?` },
-    { ask: 'growth', text: trackingSince(account) <= now - 7 * DAY_MS && 'How many followers did I gain in the past week?' },
+    {
+      ask: 'rank',
+      text: hasPosts && `What are my top 3 posts by ${recent.some(post => post.saves !== null) ? 'saves' : 'likes'}?`,
+    },
+    {
+      ask: 'growth',
+      text: trackingSince(account) <= now - 7 * DAY_MS && 'How many followers did I gain in the past week?',
+    },
     { ask: 'mean', text: tag && `Do posts with ${tag.label} get more likes than those without?` },
     { ask: 'audience', text: !audienceGap(account) && 'Who is my audience?' },
     { ask: 'engagementRate', text: hasPosts && 'What is my engagement rate?' },
@@ -43,14 +54,21 @@ function suggestionsFor(account: Account, now: number): Suggestion[] {
 
 /** Questions worth asking about this account, most interesting first. There are always at least three. */
 export function starterQuestions(account: Account, now: number, limit = 4): string[] {
-  return suggestionsFor(account, now).flatMap(({ text }) => text || []).slice(0, limit)
+  return suggestionsFor(account, now)
+    .flatMap(({ text }) => text || [])
+    .slice(0, limit)
 }
 
 function nextSteps(query: Query): (string | false)[] {
-  const isWide = !query.filter?.period && !query.filter?.last && !query.filter?.postIds && !query.among && !query.compare
+  const isWide =
+    !query.filter?.period && !query.filter?.last && !query.filter?.postIds && !query.among && !query.compare
   const narrower = isWide && 'What about the last 90 days?'
   const steps: Partial<Record<Query['ask'], (string | false)[]>> = {
-    rank: [query.order === 'lowest' ? 'And the highest?' : 'And the lowest?', !query.limit && 'Show the top 5', narrower],
+    rank: [
+      query.order === 'lowest' ? 'And the highest?' : 'And the lowest?',
+      !query.limit && 'Show the top 5',
+      narrower,
+    ],
     count: [!query.compare && !query.groupBy && 'Which of those did best?', 'How often do I post?'],
     total: ['And the average?', narrower],
     mean: ['And the median?', narrower, query.groupBy !== 'format' && 'Which format does best?'],
@@ -58,7 +76,11 @@ function nextSteps(query: Query): (string | false)[] {
     frequency: ['What was my longest gap between posts?', 'Which day do I post most?'],
     followers: ['Am I growing?'],
     growth: ['Which week did I gain the most followers?'],
-    audience: [query.groupBy !== 'city' && 'What are my top cities?', query.groupBy !== 'age' && 'How old are my followers?', query.groupBy !== 'country' && 'What are my top countries?'],
+    audience: [
+      query.groupBy !== 'city' && 'What are my top cities?',
+      query.groupBy !== 'age' && 'How old are my followers?',
+      query.groupBy !== 'country' && 'What are my top countries?',
+    ],
     engagementRate: ['Is my engagement going up or down?', 'What should I charge for a reel?'],
     price: [query.deliverable === 'story' ? 'And for a reel?' : 'And for a story?', 'What is my engagement rate?'],
     bestTimes: ['Which format does best?', 'How often do I post?'],
@@ -68,6 +90,9 @@ function nextSteps(query: Query): (string | false)[] {
 
 export function followUpsFor(account: Account, query: Query, now: number): string[] {
   const steps = nextSteps(query).filter(step => step !== false)
-  const others = steps.length < FOLLOW_UPS ? suggestionsFor(account, now).flatMap(({ ask, text }) => (ask !== query.ask && text) || []) : []
+  const others =
+    steps.length < FOLLOW_UPS
+      ? suggestionsFor(account, now).flatMap(({ ask, text }) => (ask !== query.ask && text) || [])
+      : []
   return [...new Set([...steps, ...others])].slice(0, FOLLOW_UPS)
 }

@@ -19,14 +19,32 @@ export function answerUnfollows(asked: Asked): Answer {
     .filter(({ day, endsAt }) => day >= first && day <= last && endsAt > since && endsAt <= until)
   if (!days[0]) {
     const net = answerGrowth(asked)
-    return { ...net, blocks: [say`Unfollows ${describePeriod(period, account.timeZone, now)} are not available: Instagram has reported none of those days.`, ...net.blocks], isUnavailable: true }
+    return {
+      ...net,
+      blocks: [
+        say`Unfollows ${describePeriod(period, account.timeZone, now)} are not available: Instagram has reported none of those days.`,
+        ...net.blocks,
+      ],
+      isUnavailable: true,
+    }
   }
-  const unfollows = figure('unfollows', 'followerChange', sumBy(days, day => day.unfollows), ANSWER)
-  const follows = figure('follows', 'followerChange', sumBy(days, day => day.follows))
+  const unfollows = figure(
+    'unfollows',
+    'followerChange',
+    sumBy(days, day => day.unfollows),
+    ANSWER,
+  )
+  const follows = figure(
+    'follows',
+    'followerChange',
+    sumBy(days, day => day.follows),
+  )
   const [lost, gained] = [unfollows, follows].map(count => ({ ...count, display: count.display.replace('+', '') }))
   const reported = sayCount(figure('days reported', 'days', days.length), 'day')
   return {
-    blocks: [say`Instagram counted ${sayCount(lost!, 'unfollow')} and ${sayCount(gained!, 'follow')} on the ${reported} that it has reported ${describePeriod(period, account.timeZone, now)} (${formatSpan({ first: days[0].day, last: days.at(-1)!.day })}).`],
-    evidence: [{ label: 'Formula', detail: 'The sum of Instagram\'s daily follows and unfollows' }],
+    blocks: [
+      say`Instagram counted ${sayCount(lost!, 'unfollow')} and ${sayCount(gained!, 'follow')} on the ${reported} that it has reported ${describePeriod(period, account.timeZone, now)} (${formatSpan({ first: days[0].day, last: days.at(-1)!.day })}).`,
+    ],
+    evidence: [{ label: 'Formula', detail: "The sum of Instagram's daily follows and unfollows" }],
   }
 }

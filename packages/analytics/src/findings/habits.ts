@@ -18,12 +18,14 @@ const SMALLEST_CHANGE_PERCENT = 20
 const RECENT_POSTS = 30
 const FEWEST_GAPS = 5
 
-type Draft = Pick<Finding, 'id' | 'kind' | 'title' | 'action' | 'sampleSize' | 'strength'> & { sentence: Sentence, method: string }
+type Draft = Pick<Finding, 'id' | 'kind' | 'title' | 'action' | 'sampleSize' | 'strength'> & {
+  sentence: Sentence
+  method: string
+}
 
 function trendDraft(account: Account, metric: Metric, now: number): Draft | null {
   const trend = metricTrend(account, account.posts, metric, now)
-  if (!trend?.isClear || Math.abs(trend.percent ?? 0) < SMALLEST_CHANGE_PERCENT)
-    return null
+  if (!trend?.isClear || Math.abs(trend.percent ?? 0) < SMALLEST_CHANGE_PERCENT) return null
   const isUp = trend.recent > trend.earlier
   const half = figure('posts in each half', 'posts', trend.postsEach)
   return {
@@ -31,7 +33,9 @@ function trendDraft(account: Account, metric: Metric, now: number): Draft | null
     kind: isUp ? 'works' : 'slipped',
     title: `${upperFirst(metric)} is ${isUp ? 'rising' : 'down'}`,
     sentence: say`Your latest ${half} posts typically got ${sayAmount(figure(`recent typical ${metric}`, metric, trend.recent), metric)}, against ${figure(`earlier typical ${metric}`, metric, trend.earlier)} for the ${half} before.`,
-    action: isUp ? 'Keep to what you have been doing lately.' : 'Revisit the subject and format of your best earlier posts.',
+    action: isUp
+      ? 'Keep to what you have been doing lately.'
+      : 'Revisit the subject and format of your best earlier posts.',
     method: 'The medians of two runs of posts, which a rank test puts beyond chance',
     sampleSize: trend.postsEach * 2,
     strength: isUp ? 3 : 5,
@@ -40,12 +44,10 @@ function trendDraft(account: Account, metric: Metric, now: number): Draft | null
 
 function silenceDraft(account: Account, now: number): Draft | null {
   const gaps = postingGaps(account.posts.slice(0, RECENT_POSTS))
-  if (gaps.length < FEWEST_GAPS)
-    return null
+  if (gaps.length < FEWEST_GAPS) return null
   const usual = medianBy(gaps, gap => gap.days)
   const silent = Math.floor((Math.min(now, account.syncedAt) - account.posts[0]!.postedAt) / DAY_MS)
-  if (silent < 7 || silent < usual * 4)
-    return null
+  if (silent < 7 || silent < usual * 4) return null
   return {
     id: 'slipped:silence',
     kind: 'slipped',
@@ -59,12 +61,14 @@ function silenceDraft(account: Account, now: number): Draft | null {
 }
 
 function paceDraft(account: Account, now: number): Draft | null {
-  const [recent, both] = [28, 112].map(lastDays => selectPosts(account, { period: { lastDays } }, now).length) as [number, number]
+  const [recent, both] = [28, 112].map(lastDays => selectPosts(account, { period: { lastDays } }, now).length) as [
+    number,
+    number,
+  ]
   const before = (both - recent) / 3
   // At a steady pace a quarter of the 16 weeks' posts fall in the last four.
-  const z = (recent - both / 4) / Math.sqrt(both * 3 / 16)
-  if (both === account.posts.length || !(z < 0 && beatsChance(z)))
-    return null
+  const z = (recent - both / 4) / Math.sqrt((both * 3) / 16)
+  if (both === account.posts.length || !(z < 0 && beatsChance(z))) return null
   return {
     id: 'slipped:pace',
     kind: 'slipped',
@@ -79,15 +83,14 @@ function paceDraft(account: Account, now: number): Draft | null {
 
 function lossDraft(account: Account, now: number): Draft | null {
   const month = followerChange(account, { lastDays: 30 }, now)
-  if (!month?.isWhole || -month.change < Math.max(10, month.start.followers * 0.005))
-    return null
+  if (!month?.isWhole || -month.change < Math.max(10, month.start.followers * 0.005)) return null
   return {
     id: 'slipped:followers',
     kind: 'slipped',
     title: 'You are losing followers',
     sentence: say`You are down ${figure('change in the last 30 days', 'followerChange', month.change, { display: formatNumber(-month.change) })} followers in the last 30 days.`,
     action: 'Return to the subjects that people followed you for.',
-    method: 'Today\'s count against the snapshot from 30 days ago',
+    method: "Today's count against the snapshot from 30 days ago",
     sampleSize: selectPosts(account, { period: { lastDays: 30 } }, now).length,
     strength: 6,
   }
@@ -95,6 +98,17 @@ function lossDraft(account: Account, now: number): Draft | null {
 
 /** Changes over time: results, pace and followers. */
 export function habitFindings(account: Account, now: number): Finding[] {
-  const drafts = [trendDraft(account, 'engagement', now) ?? trendDraft(account, 'reach', now), silenceDraft(account, now) ?? paceDraft(account, now), lossDraft(account, now)]
-  return drafts.filter(draft => draft !== null).map(({ sentence, method, ...draft }) => ({ ...draft, detail: sentence.text, figures: sentence.figures, evidence: [{ label: draft.title, detail: method }] }))
+  const drafts = [
+    trendDraft(account, 'engagement', now) ?? trendDraft(account, 'reach', now),
+    silenceDraft(account, now) ?? paceDraft(account, now),
+    lossDraft(account, now),
+  ]
+  return drafts
+    .filter(draft => draft !== null)
+    .map(({ sentence, method, ...draft }) => ({
+      ...draft,
+      detail: sentence.text,
+      figures: sentence.figures,
+      evidence: [{ label: draft.title, detail: method }],
+    }))
 }

@@ -32,20 +32,52 @@ function formatTraits(): Trait[] {
 }
 
 function timingTraits(): Trait[] {
-  const timing = (family: Trait['family'], id: number, when: string, has: Trait['has']): Trait =>
-    ({ id: `${id}`, family, posts: `posts ${when}`, has, ifBetter: `Publish your best work ${when}.`, ifWorse: `Move a few posts ${when} to another time, and compare.` })
+  const timing = (family: Trait['family'], id: number, when: string, has: Trait['has']): Trait => ({
+    id: `${id}`,
+    family,
+    posts: `posts ${when}`,
+    has,
+    ifBetter: `Publish your best work ${when}.`,
+    ifWorse: `Move a few posts ${when} to another time, and compare.`,
+  })
   return [
-    ...range(1, 8).map(weekday => timing('weekday', weekday, `on ${weekdayName(weekday)}s`, post => post.weekday === weekday)),
-    ...range(0, 24, BAND_HOURS).map(hour => timing('time', hour, `between ${formatHour(hour)} and ${formatHour(hour + BAND_HOURS)}`, post => post.hour >= hour && post.hour < hour + BAND_HOURS)),
+    ...range(1, 8).map(weekday =>
+      timing('weekday', weekday, `on ${weekdayName(weekday)}s`, post => post.weekday === weekday),
+    ),
+    ...range(0, 24, BAND_HOURS).map(hour =>
+      timing(
+        'time',
+        hour,
+        `between ${formatHour(hour)} and ${formatHour(hour + BAND_HOURS)}`,
+        post => post.hour >= hour && post.hour < hour + BAND_HOURS,
+      ),
+    ),
   ]
 }
 
 function captionTraits(posts: Post[]): Trait[] {
   const usualLength = medianBy(posts, post => post.foldedCaption.length)
-  const tags = groupPosts(posts, 'hashtag').filter(group => group.posts.length < posts.length * 0.8).sort((a, b) => b.posts.length - a.posts.length).slice(0, MOST_HASHTAGS_TRIED)
+  const tags = groupPosts(posts, 'hashtag')
+    .filter(group => group.posts.length < posts.length * 0.8)
+    .sort((a, b) => b.posts.length - a.posts.length)
+    .slice(0, MOST_HASHTAGS_TRIED)
   return [
-    { id: 'long', family: 'length', posts: 'posts with longer captions', has: post => post.foldedCaption.length > usualLength, ifBetter: 'Give your captions room.', ifWorse: 'Try shorter captions.' },
-    { id: 'asks', family: 'question', posts: 'posts that ask a question', has: post => post.foldedCaption.includes('?'), ifBetter: 'End more captions with a question.', ifWorse: 'Lead with the point instead of a question.' },
+    {
+      id: 'long',
+      family: 'length',
+      posts: 'posts with longer captions',
+      has: post => post.foldedCaption.length > usualLength,
+      ifBetter: 'Give your captions room.',
+      ifWorse: 'Try shorter captions.',
+    },
+    {
+      id: 'asks',
+      family: 'question',
+      posts: 'posts that ask a question',
+      has: post => post.foldedCaption.includes('?'),
+      ifBetter: 'End more captions with a question.',
+      ifWorse: 'Lead with the point instead of a question.',
+    },
     ...tags.map(({ label }): Trait => ({
       id: label,
       family: 'hashtag',

@@ -19,7 +19,7 @@ export interface Slot {
 
 export interface Pattern {
   /** In their natural order. */
-  groups: { label: string, score: number, posts: number }[]
+  groups: { label: string; score: number; posts: number }[]
   /** The best group, if its lead is more than chance. */
   leader: string | null
 }
@@ -41,7 +41,10 @@ export interface BestTimes {
 
 function findPattern(scores: Map<Post, number>, by: PostGrouping): Pattern {
   const posts = [...scores.keys()]
-  const groups = groupPosts(posts, by).map(group => ({ ...group, score: meanBy(group.posts, post => scores.get(post)!) }))
+  const groups = groupPosts(posts, by).map(group => ({
+    ...group,
+    score: meanBy(group.posts, post => scores.get(post)!),
+  }))
   const candidates = groups.filter(group => group.posts.length >= BEST_TIMES.fewestInSlot)
   const best = maxBy(candidates, group => group.score)
   const members = new Set(best?.posts)
@@ -58,10 +61,15 @@ export function bestTimes(account: Account, now: number, pool: Post[] = account.
   for (const post of posts) {
     const followers = followersAt(account, post.postedAt)
     if (post.engagement !== null && followers > 0)
-      scores.set(post, (post.engagement + (post.saves ?? 0)) / followers * 100)
+      scores.set(post, ((post.engagement + (post.saves ?? 0)) / followers) * 100)
   }
   const slots = Object.values(groupBy([...scores.keys()], post => post.weekday * 24 + post.hour))
-    .map(members => ({ weekday: members[0]!.weekday, hour: members[0]!.hour, score: meanBy(members, post => scores.get(post)!), posts: members.length }))
+    .map(members => ({
+      weekday: members[0]!.weekday,
+      hour: members[0]!.hour,
+      score: meanBy(members, post => scores.get(post)!),
+      posts: members.length,
+    }))
     // Equal means can differ in their last bits when they are sums of different lengths.
     .sort((a, b) => Math.round((b.score - a.score) * 1e9) || b.posts - a.posts)
   const hasEnoughPosts = posts.length >= BEST_TIMES.fewestPosts && scores.size > 0

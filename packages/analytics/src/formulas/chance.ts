@@ -8,10 +8,8 @@ function centredRanks(values: number[]): number[] {
   const order = values.map((_, index) => index).sort((a, b) => values[a]! - values[b]!)
   const ranks = values.map(() => 0)
   for (let start = 0, end = 0; start < order.length; start = end) {
-    while (end < order.length && values[order[end]!] === values[order[start]!])
-      end++
-    for (const index of order.slice(start, end))
-      ranks[index] = (start + end - order.length) / 2
+    while (end < order.length && values[order[end]!] === values[order[start]!]) end++
+    for (const index of order.slice(start, end)) ranks[index] = (start + end - order.length) / 2
   }
   return ranks
 }
@@ -24,7 +22,7 @@ export function rankTest(values: number[]): (isChosen: (index: number) => boolea
   const ranks = centredRanks(values)
   const size = ranks.length
   const squares = ranks.reduce((total, rank) => total + rank ** 2, 0)
-  return (isChosen) => {
+  return isChosen => {
     let chosen = 0
     let total = 0
     ranks.forEach((rank, index) => {
@@ -33,7 +31,7 @@ export function rankTest(values: number[]): (isChosen: (index: number) => boolea
         total += rank
       }
     })
-    const variance = chosen * (size - chosen) * squares / (size * (size - 1))
+    const variance = (chosen * (size - chosen) * squares) / (size * (size - 1))
     return variance > 0 ? total / Math.sqrt(variance) : 0
   }
 }
@@ -44,5 +42,8 @@ export function beatsChance(z: number, tries = 1): boolean {
 }
 
 export function differsClearly(a: number[], b: number[], tries = 1): boolean {
-  return beatsChance(rankTest([...a, ...b])(index => index < a.length), tries)
+  return beatsChance(
+    rankTest([...a, ...b])(index => index < a.length),
+    tries,
+  )
 }

@@ -22,8 +22,7 @@ export interface EngagementRate {
 export function engagementRate(account: Account, posts: Post[] = account.posts): EngagementRate | null {
   const recent = posts.slice(0, RATE_POSTS)
   const ranked = rankPosts(recent, 'engagementRate', account)
-  if (!ranked[0])
-    return null
+  if (!ranked[0]) return null
   const rates = ranked.map(({ value }) => value)
   const rate = mean(rates)
   const medianRate = median(rates)

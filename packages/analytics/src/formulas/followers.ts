@@ -9,7 +9,9 @@ export type Snapshot = StoredAccount['followerHistory'][number]
 
 /** The last snapshot at or before an instant. */
 export function snapshotAt({ followerHistory }: Account, instant: number): Snapshot | undefined {
-  return followerHistory[sortedIndexBy(followerHistory, { takenAt: instant + 1, followers: 0 }, snapshot => snapshot.takenAt) - 1]
+  return followerHistory[
+    sortedIndexBy(followerHistory, { takenAt: instant + 1, followers: 0 }, snapshot => snapshot.takenAt) - 1
+  ]
 }
 
 /** For a post older than the history, the earliest count that is known. */
@@ -43,9 +45,13 @@ export function followerChange(account: Account, period: Period, now: number): F
   const before = snapshotAt(account, startsAt)
   const start = before ?? account.followerHistory[0]
   const end = until < now ? snapshotAt(account, until) : followersAtEndOf(account, last, now)
-  if (!start || !end || startsAt > now || end.takenAt <= start.takenAt)
-    return null
-  return { change: end.followers - start.followers, start, end, isWhole: before !== undefined || startsAt === -Infinity }
+  if (!start || !end || startsAt > now || end.takenAt <= start.takenAt) return null
+  return {
+    change: end.followers - start.followers,
+    start,
+    end,
+    isWhole: before !== undefined || startsAt === -Infinity,
+  }
 }
 
 export interface FollowerPoint {
@@ -59,10 +65,15 @@ function estimatedPoints(account: Account, earliest: Snapshot): FollowerPoint[] 
   const points: FollowerPoint[] = []
   const firstTrackedDay = localTime(earliest.takenAt, account.timeZone).day
   let { followers, takenAt: reached } = earliest
-  for (const { endsAt, follows, unfollows } of account.dailyFollows.filter(day => day.endsAt <= earliest.takenAt).reverse()) {
-    if (reached - endsAt > 2.5 * DAY_MS || (points.length > 0 && reached - endsAt > 1.5 * DAY_MS))
-      break
-    points.unshift({ day: localTime(endsAt - DAY_MS / 2, account.timeZone).day, followers: Math.max(0, followers), isEstimate: true })
+  for (const { endsAt, follows, unfollows } of account.dailyFollows
+    .filter(day => day.endsAt <= earliest.takenAt)
+    .reverse()) {
+    if (reached - endsAt > 2.5 * DAY_MS || (points.length > 0 && reached - endsAt > 1.5 * DAY_MS)) break
+    points.unshift({
+      day: localTime(endsAt - DAY_MS / 2, account.timeZone).day,
+      followers: Math.max(0, followers),
+      isEstimate: true,
+    })
     followers -= follows - unfollows
     reached = endsAt
   }
@@ -73,8 +84,13 @@ function estimatedPoints(account: Account, earliest: Snapshot): FollowerPoint[] 
 export function followerLine(account: Account, now: number, days = 30): FollowerPoint[] {
   const today = localTime(now, account.timeZone).day
   const latest = { takenAt: account.syncedAt, followers: account.profile.followers }
-  const points = new Map(estimatedPoints(account, account.followerHistory[0] ?? latest).map(point => [point.day, point]))
-  for (const { takenAt, followers } of [...account.followerHistory.filter(snapshot => snapshot.takenAt > now - (days + 2) * DAY_MS), latest]) {
+  const points = new Map(
+    estimatedPoints(account, account.followerHistory[0] ?? latest).map(point => [point.day, point]),
+  )
+  for (const { takenAt, followers } of [
+    ...account.followerHistory.filter(snapshot => snapshot.takenAt > now - (days + 2) * DAY_MS),
+    latest,
+  ]) {
     const { day } = localTime(takenAt, account.timeZone)
     points.set(day, { day, followers, isEstimate: false })
   }

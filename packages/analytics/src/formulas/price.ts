@@ -1,11 +1,11 @@
 import { clamp } from 'es-toolkit'
 
 export const DELIVERABLES = ['post', 'reel', 'story'] as const
-export type Deliverable = typeof DELIVERABLES[number]
+export type Deliverable = (typeof DELIVERABLES)[number]
 
 /** The formula converts nothing, so it only makes sense in currencies worth about a dollar. */
 export const CURRENCIES = ['USD', 'EUR', 'GBP', 'CHF', 'CAD', 'AUD', 'NZD', 'SGD'] as const
-export type Currency = typeof CURRENCIES[number]
+export type Currency = (typeof CURRENCIES)[number]
 
 export const CURRENCY_REFUSAL = `The formula converts nothing, so it only suits currencies worth about a US dollar: ${CURRENCIES.join(', ')}.`
 
@@ -26,6 +26,13 @@ export function priceRange(followers: number, rate: number, deliverable: Deliver
   // Whole numbers until the last division, so that an end which is exactly half a unit rounds up.
   const fourHundredths = clamp(300 + Math.round(Number((rate * 100).toPrecision(12))), 400, 1200)
   const factor = FACTORS[deliverable]
-  const atPercent = (percent: number): number => followers * fourHundredths * factor * percent / (100 * 400 * 100)
-  return { base: followers / 100, multiplier: fourHundredths / 400, factor, middle: atPercent(100), low: Math.round(atPercent(80)), high: Math.round(atPercent(120)) }
+  const atPercent = (percent: number): number => (followers * fourHundredths * factor * percent) / (100 * 400 * 100)
+  return {
+    base: followers / 100,
+    multiplier: fourHundredths / 400,
+    factor,
+    middle: atPercent(100),
+    low: Math.round(atPercent(80)),
+    high: Math.round(atPercent(120)),
+  }
 }

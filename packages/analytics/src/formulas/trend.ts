@@ -27,11 +27,18 @@ export function settledPosts(posts: Post[], now: number): Post[] {
 
 /** Compares the newer half of `posts` with the older, using at most `most` posts. Null with too few. */
 export function metricTrend(account: Account, posts: Post[], metric: Metric, now: number, most = 24): Trend | null {
-  const values = measurePosts(settledPosts(posts, now), metric, account).slice(0, most).map(({ value }) => value)
-  if (values.length < FEWEST_FOR_TREND)
-    return null
+  const values = measurePosts(settledPosts(posts, now), metric, account)
+    .slice(0, most)
+    .map(({ value }) => value)
+  if (values.length < FEWEST_FOR_TREND) return null
   const postsEach = Math.floor(values.length / 2)
   const halves = [values.slice(0, postsEach), values.slice(postsEach, postsEach * 2)] as const
   const [recent, earlier] = [median(halves[0]), median(halves[1])]
-  return { recent, earlier, percent: earlier > 0 ? (recent / earlier - 1) * 100 : null, postsEach, isClear: recent !== earlier && differsClearly(...halves) }
+  return {
+    recent,
+    earlier,
+    percent: earlier > 0 ? (recent / earlier - 1) * 100 : null,
+    postsEach,
+    isClear: recent !== earlier && differsClearly(...halves),
+  }
 }

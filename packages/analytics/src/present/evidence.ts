@@ -8,19 +8,23 @@ import { METRIC_WORDS } from './metric-words.ts'
 import { countOf, pluralOf } from './words.ts'
 
 function describeAge(age: number): string {
-  if (age < 60_000)
-    return 'just now'
-  const [size, unit] = age < HOUR_MS ? [60_000, 'minute'] : (age < 2 * DAY_MS ? [HOUR_MS, 'hour'] : [DAY_MS, 'day'])
+  if (age < 60_000) return 'just now'
+  const [size, unit] = age < HOUR_MS ? [60_000, 'minute'] : age < 2 * DAY_MS ? [HOUR_MS, 'hour'] : [DAY_MS, 'day']
   return `${countOf(Math.floor(age / size), unit)} ago`
 }
 
 export function dataAgeStep(account: Account, now: number): EvidenceStep {
-  return { label: 'Data age', detail: `Synced ${describeAge(now - account.syncedAt)} (${formatDateTime(account.syncedAt, account.timeZone)}, ${account.timeZone})` }
+  return {
+    label: 'Data age',
+    detail: `Synced ${describeAge(now - account.syncedAt)} (${formatDateTime(account.syncedAt, account.timeZone)}, ${account.timeZone})`,
+  }
 }
 
 export function coverageStep({ posts, hasWholeHistory }: Account): EvidenceStep {
   const oldest = posts.at(-1)
-  const stored = oldest ? `${countOf(posts.length, 'post')} stored, back to ${formatDay(oldest.day)}` : 'No posts stored'
+  const stored = oldest
+    ? `${countOf(posts.length, 'post')} stored, back to ${formatDay(oldest.day)}`
+    : 'No posts stored'
   return { label: 'Coverage', detail: hasWholeHistory ? stored : `${stored}; older posts are still loading` }
 }
 
@@ -30,6 +34,9 @@ export function note(text: string, tone: 'quiet' | 'caution' = 'quiet'): BlockOf
 
 /** "4 posts are left out: Instagram gives no likes for them." Empty when none is. */
 export function describeLeftOut(leftOut: number, metric: Metric): string {
-  const missing = metric === 'engagement' || metric === 'engagementRate' ? 'like or comment count' : METRIC_WORDS[metric].name
-  return leftOut === 0 ? '' : `${countOf(leftOut, 'post is', 'posts are')} left out: Instagram gives no ${missing} for ${pluralOf(leftOut, 'it', 'them')}.`
+  const missing =
+    metric === 'engagement' || metric === 'engagementRate' ? 'like or comment count' : METRIC_WORDS[metric].name
+  return leftOut === 0
+    ? ''
+    : `${countOf(leftOut, 'post is', 'posts are')} left out: Instagram gives no ${missing} for ${pluralOf(leftOut, 'it', 'them')}.`
 }

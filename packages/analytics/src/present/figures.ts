@@ -35,16 +35,25 @@ const graphemes = new Intl.Segmenter()
 export function excerptOf(post: Pick<Post, 'caption'>): string {
   const lines = post.caption?.split('\n', MOST_LINES_READ).filter(line => /[\p{L}\p{N}]/u.test(line)) ?? []
   // A greeting such as "Hello!" names nothing, so a short line runs on into the next.
-  const opening = (lines.reduce((text, line) => text.length < SHORTEST_EXCERPT ? `${text} ${line}`.trim() : text, '') || (post.caption ?? '')).replaceAll(/\s+/g, ' ').trim()
-  if (opening.length <= EXCERPT_LENGTH)
-    return opening || 'No caption'
+  const opening = (
+    lines.reduce((text, line) => (text.length < SHORTEST_EXCERPT ? `${text} ${line}`.trim() : text), '') ||
+    (post.caption ?? '')
+  )
+    .replaceAll(/\s+/g, ' ')
+    .trim()
+  if (opening.length <= EXCERPT_LENGTH) return opening || 'No caption'
   return `${opening.slice(0, graphemes.segment(opening).containing(EXCERPT_LENGTH - 1)!.index).trimEnd()}…`
 }
 
 /** A post's own number, or null when it is unknown. */
 export function postFigure(post: Post, metric: Metric, account: Account, more: Partial<Figure> = {}): Figure | null {
   const value = metricOf(post, metric, account)
-  return value === null ? null : figure(metric === 'characters' ? 'characters' : METRIC_WORDS[metric].name, metric, value, { postId: post.id, ...more })
+  return value === null
+    ? null
+    : figure(metric === 'characters' ? 'characters' : METRIC_WORDS[metric].name, metric, value, {
+        postId: post.id,
+        ...more,
+      })
 }
 
 /** Shows the known ones of `metrics`, then likes and comments. */
@@ -56,6 +65,14 @@ export function postCard(post: Post, account: Account, metrics: Metric[] = []): 
     mediaType: post.mediaType,
     postedOn: formatDay(post.day),
     permalink: post.permalink,
-    figures: [...shown].flatMap(metric => postFigure(post, metric, account, metricOf(post, metric, account) === 1 ? { label: upperFirst(METRIC_WORDS[metric].unit) } : {}) ?? []),
+    figures: [...shown].flatMap(
+      metric =>
+        postFigure(
+          post,
+          metric,
+          account,
+          metricOf(post, metric, account) === 1 ? { label: upperFirst(METRIC_WORDS[metric].unit) } : {},
+        ) ?? [],
+    ),
   }
 }

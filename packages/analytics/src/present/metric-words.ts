@@ -23,10 +23,34 @@ export const METRIC_WORDS: Record<Metric, MetricWords> = {
   shares: counted('share', 'shared'),
   views: counted('view', 'viewed'),
   hashtags: counted('hashtag', 'tagged'),
-  reach: { name: 'reach', unit: 'account reached', units: 'accounts reached', highest: 'highest-reach', lowest: 'lowest-reach' },
-  engagement: { name: 'likes + comments', unit: 'like or comment', units: 'likes + comments', highest: 'best', lowest: 'weakest' },
-  engagementRate: { name: 'engagement rate', unit: 'engagement', units: 'engagement', highest: 'best', lowest: 'weakest' },
-  characters: { name: 'caption length', unit: 'character', units: 'characters', highest: 'longest-captioned', lowest: 'shortest-captioned' },
+  reach: {
+    name: 'reach',
+    unit: 'account reached',
+    units: 'accounts reached',
+    highest: 'highest-reach',
+    lowest: 'lowest-reach',
+  },
+  engagement: {
+    name: 'likes + comments',
+    unit: 'like or comment',
+    units: 'likes + comments',
+    highest: 'best',
+    lowest: 'weakest',
+  },
+  engagementRate: {
+    name: 'engagement rate',
+    unit: 'engagement',
+    units: 'engagement',
+    highest: 'best',
+    lowest: 'weakest',
+  },
+  characters: {
+    name: 'caption length',
+    unit: 'character',
+    units: 'characters',
+    highest: 'longest-captioned',
+    lowest: 'shortest-captioned',
+  },
 }
 
 export function formatMetric(metric: Metric, value: number): string {

@@ -1,6 +1,8 @@
 import { memoize } from 'es-toolkit'
 
-const upToDecimals = memoize((maximumFractionDigits: number) => new Intl.NumberFormat('en-US', { maximumFractionDigits }))
+const upToDecimals = memoize(
+  (maximumFractionDigits: number) => new Intl.NumberFormat('en-US', { maximumFractionDigits }),
+)
 const twoSignificant = new Intl.NumberFormat('en-US', { maximumSignificantDigits: 2 })
 const twoDecimals = new Intl.NumberFormat('en-US', { minimumFractionDigits: 2, maximumFractionDigits: 2 })
 
@@ -30,7 +32,17 @@ export function formatMultiple(ratio: number): string {
   return `${upToDecimals(ratio < 2 ? 2 : 1).format(ratio)}×`
 }
 
-const moneyFormat = memoize((currency: string) => memoize((digits: number) => new Intl.NumberFormat('en-US', { style: 'currency', currency, minimumFractionDigits: digits, maximumFractionDigits: digits })))
+const moneyFormat = memoize((currency: string) =>
+  memoize(
+    (digits: number) =>
+      new Intl.NumberFormat('en-US', {
+        style: 'currency',
+        currency,
+        minimumFractionDigits: digits,
+        maximumFractionDigits: digits,
+      }),
+  ),
+)
 
 /** "€1,164" */
 export function formatMoney(amount: number, currency: string, decimals = 0): string {

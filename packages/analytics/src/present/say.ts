@@ -13,9 +13,8 @@ export function say(words: readonly string[], ...parts: Part[]): Sentence {
   parts.forEach((part, index) => {
     if (part && typeof part === 'object') {
       sentence.text += 'type' in part ? part.text : part.display
-      sentence.figures.push(...'type' in part ? part.figures : [part])
-    }
-    else {
+      sentence.figures.push(...('type' in part ? part.figures : [part]))
+    } else {
       sentence.text += part || ''
     }
     sentence.text += words[index + 1] ?? ''
@@ -25,13 +24,19 @@ export function say(words: readonly string[], ...parts: Part[]): Sentence {
 
 /** "a, b and c" */
 export function sayList(parts: Part[], lastJoiner = ' and '): Sentence {
-  return say(parts.map((_, index) => index === 0 ? '' : (index === parts.length - 1 ? lastJoiner : ', ')), ...parts)
+  return say(
+    parts.map((_, index) => (index === 0 ? '' : index === parts.length - 1 ? lastJoiner : ', ')),
+    ...parts,
+  )
 }
 
 /** The sentences that exist, with spaces between. */
 export function sayAll(...sentences: Part[]): Sentence {
   const present = sentences.filter(Boolean)
-  return say(present.map((_, index) => index === 0 ? '' : ' '), ...present)
+  return say(
+    present.map((_, index) => (index === 0 ? '' : ' ')),
+    ...present,
+  )
 }
 
 /** "1 post", "12 posts" */

@@ -2,7 +2,12 @@ import type { MediaType } from '@iaa/contracts'
 
 import { formatNumber } from './numbers.ts'
 
-export const FORMAT_NOUNS: Record<MediaType, string> = { image: 'photo', video: 'feed video', carousel: 'carousel', reel: 'reel' }
+export const FORMAT_NOUNS: Record<MediaType, string> = {
+  image: 'photo',
+  video: 'feed video',
+  carousel: 'carousel',
+  reel: 'reel',
+}
 
 const LISTS = { and: new Intl.ListFormat('en-GB'), or: new Intl.ListFormat('en-GB', { type: 'disjunction' }) }
 

@@ -19,10 +19,9 @@ export interface FilterWords {
   position: string
 }
 
-function describeFormats(formats: MediaType[] = []): { noun: string, nouns: string } {
+function describeFormats(formats: MediaType[] = []): { noun: string; nouns: string } {
   const others = difference(mediaTypeSchema.options, formats)
-  if (formats.length === 0 || others.length === 0)
-    return { noun: 'post', nouns: 'posts' }
+  if (formats.length === 0 || others.length === 0) return { noun: 'post', nouns: 'posts' }
   if (others.length === 1 && others[0] !== 'video')
     return { noun: `non-${FORMAT_NOUNS[others[0]!]} post`, nouns: `non-${FORMAT_NOUNS[others[0]!]} posts` }
   const names = formats.map(format => FORMAT_NOUNS[format])
@@ -31,23 +30,21 @@ function describeFormats(formats: MediaType[] = []): { noun: string, nouns: stri
 
 function describeWeekdays(weekdays: Filter['weekdays'] = []): string {
   const others = difference(WEEKDAYS, weekdays)
-  if (weekdays.length === 0 || others.length === 0)
-    return ''
-  if (others.join() === 'Saturday,Sunday')
-    return 'on weekdays'
-  if (others.join() === WEEKDAYS.slice(0, 5).join())
-    return 'on weekends'
+  if (weekdays.length === 0 || others.length === 0) return ''
+  if (others.join() === 'Saturday,Sunday') return 'on weekdays'
+  if (others.join() === WEEKDAYS.slice(0, 5).join()) return 'on weekends'
   return others.length < 3 ? `on days other than ${listOf(others)}` : `on ${listOf(weekdays.map(day => `${day}s`))}`
 }
 
 function describeHours(hours: number[] = []): string {
   const has = (hour: number): boolean => hours.includes((hour + 24) % 24)
-  const runs = hours.filter(hour => !has(hour - 1)).map((start) => {
-    let end = start
-    while (has(end))
-      end++
-    return `between ${formatHour(start)} and ${formatHour(end)}`
-  })
+  const runs = hours
+    .filter(hour => !has(hour - 1))
+    .map(start => {
+      let end = start
+      while (has(end)) end++
+      return `between ${formatHour(start)} and ${formatHour(end)}`
+    })
   return listOf(runs, 'or')
 }
 
@@ -63,24 +60,27 @@ function describeBound({ metric, is, value }: Bound): string {
 
 function describePosition({ last, first, skip }: Filter): string {
   const size = first ?? last
-  if (!size)
-    return ''
+  if (!size) return ''
   if (skip)
-    return size === 1 ? `${ordinalOf(skip + 1)} ${first ? 'oldest' : 'newest'} ` : `${ordinalOf(skip + 1)} to ${ordinalOf(skip + size)} ${first ? 'oldest' : 'newest'} `
-  if (size === 1)
-    return first ? 'first ' : 'latest '
+    return size === 1
+      ? `${ordinalOf(skip + 1)} ${first ? 'oldest' : 'newest'} `
+      : `${ordinalOf(skip + 1)} to ${ordinalOf(skip + size)} ${first ? 'oldest' : 'newest'} `
+  if (size === 1) return first ? 'first ' : 'latest '
   return `${first ? 'first' : 'last'} ${formatNumber(size)} `
 }
 
 function spaced(parts: (string | undefined)[]): string {
-  return parts.filter(Boolean).map(part => ` ${part}`).join('')
+  return parts
+    .filter(Boolean)
+    .map(part => ` ${part}`)
+    .join('')
 }
 
 export function describeFilter(filter: Filter, timeZone: string, now: number): FilterWords {
   const having = [
-    ...filter.mentions?.map(quoteTerm) ?? [],
+    ...(filter.mentions?.map(quoteTerm) ?? []),
     listOf(filter.mentionsAny?.map(quoteTerm) ?? [], 'or'),
-    ...filter.bounds?.map(describeBound) ?? [],
+    ...(filter.bounds?.map(describeBound) ?? []),
   ].filter(Boolean)
   const lacking = listOf(filter.without?.map(quoteTerm) ?? [], 'or')
   const { noun, nouns } = describeFormats(filter.formats)
@@ -89,7 +89,12 @@ export function describeFilter(filter: Filter, timeZone: string, now: number): F
     noun: chosen + noun,
     nouns: chosen + nouns,
     position: describePosition(filter),
-    conditions: spaced([having.length > 0 ? `with ${listOf(having)}` : '', lacking && `without ${lacking}`, describeWeekdays(filter.weekdays), describeHours(filter.hours)]),
+    conditions: spaced([
+      having.length > 0 ? `with ${listOf(having)}` : '',
+      lacking && `without ${lacking}`,
+      describeWeekdays(filter.weekdays),
+      describeHours(filter.hours),
+    ]),
     period: spaced([
       filter.period && describePeriod(filter.period, timeZone, now),
       filter.exceptPeriod && `except ${describePeriod(filter.exceptPeriod, timeZone, now)}`,

@@ -21,14 +21,26 @@ interface Grouping {
 export const BAND_HOURS = 3
 
 function calendarGrouping(unit: CalendarUnit): Grouping {
-  return { name: unit, keysOf: post => [spanAround(post.day, unit).first], labelOf: (first: number) => formatSpan(spanAround(first, unit)) }
+  return {
+    name: unit,
+    keysOf: post => [spanAround(post.day, unit).first],
+    labelOf: (first: number) => formatSpan(spanAround(first, unit)),
+  }
 }
 
 export const GROUPINGS = {
-  format: { name: 'format', keysOf: post => [mediaTypeSchema.options.indexOf(post.mediaType)], labelOf: (index: number) => `${FORMAT_NAMES[mediaTypeSchema.options[index]!]}s` },
+  format: {
+    name: 'format',
+    keysOf: post => [mediaTypeSchema.options.indexOf(post.mediaType)],
+    labelOf: (index: number) => `${FORMAT_NAMES[mediaTypeSchema.options[index]!]}s`,
+  },
   weekday: { name: 'weekday', keysOf: post => [post.weekday], labelOf: weekdayName },
   hour: { name: 'hour', keysOf: post => [post.hour], labelOf: formatHour },
-  timeOfDay: { name: 'time of day', keysOf: post => [post.hour - post.hour % BAND_HOURS], labelOf: (hour: number) => `${formatHour(hour)} to ${formatHour(hour + BAND_HOURS)}` },
+  timeOfDay: {
+    name: 'time of day',
+    keysOf: post => [post.hour - (post.hour % BAND_HOURS)],
+    labelOf: (hour: number) => `${formatHour(hour)} to ${formatHour(hour + BAND_HOURS)}`,
+  },
   hashtag: { name: 'hashtag', keysOf: post => post.hashtags, labelOf: (tag: string) => `#${tag}` },
   day: calendarGrouping('day'),
   week: calendarGrouping('week'),
@@ -57,5 +69,7 @@ export function groupPosts(posts: Post[], by: PostGrouping): Group[] {
       groups.set(key, members)
     }
   }
-  return [...groups].sort(([a], [b]) => a < b ? -1 : 1).map(([key, members]) => ({ label: labelOf(key as never), posts: members }))
+  return [...groups]
+    .sort(([a], [b]) => (a < b ? -1 : 1))
+    .map(([key, members]) => ({ label: labelOf(key as never), posts: members }))
 }

@@ -7,11 +7,13 @@ import type { Metric } from './schema.ts'
 export function metricOf(post: Post, metric: Metric, account: Account): number | null {
   switch (metric) {
     case 'engagementRate':
-      return post.engagement === null || account.profile.followers === 0 ? null : post.engagement / account.profile.followers * 100
+      return post.engagement === null || account.profile.followers === 0
+        ? null
+        : (post.engagement / account.profile.followers) * 100
     case 'hashtags':
       return post.hashtags.length
     case 'characters':
-      return [...post.caption ?? ''].length
+      return [...(post.caption ?? '')].length
     default:
       return post[metric]
   }
@@ -27,14 +29,18 @@ export function measurePosts(posts: Post[], metric: Metric, account: Account): M
   const measured: Measured[] = []
   for (const post of posts) {
     const value = metricOf(post, metric, account)
-    if (value !== null)
-      measured.push({ post, value })
+    if (value !== null) measured.push({ post, value })
   }
   return measured
 }
 
 /** Best first (or worst), the newer of two equals first. Posts whose metric is unknown are left out. */
-export function rankPosts(posts: Post[], metric: Metric, account: Account, order: 'highest' | 'lowest' = 'highest'): Measured[] {
+export function rankPosts(
+  posts: Post[],
+  metric: Metric,
+  account: Account,
+  order: 'highest' | 'lowest' = 'highest',
+): Measured[] {
   const direction = order === 'highest' ? -1 : 1
   return measurePosts(posts, metric, account).sort((a, b) => direction * (a.value - b.value))
 }
@@ -52,5 +58,9 @@ export interface Summary {
 
 export function summarize(posts: Post[], metric: Metric, statistic: Statistic, account: Account): Summary {
   const values = measurePosts(posts, metric, account).map(({ value }) => value)
-  return { value: values.length > 0 ? STATISTICS[statistic](values) : null, counted: values.length, leftOut: posts.length - values.length }
+  return {
+    value: values.length > 0 ? STATISTICS[statistic](values) : null,
+    counted: values.length,
+    leftOut: posts.length - values.length,
+  }
 }

@@ -32,13 +32,10 @@ export function resolvePeriod(period: Period, timeZone: string, now: number): Re
 }
 
 function describeDays({ first, last }: DaySpan): string {
-  if (first === -Infinity)
-    return last === Infinity ? '' : `before ${formatDay(last + 1)}`
-  if (last === Infinity)
-    return `since ${formatDay(first)}`
+  if (first === -Infinity) return last === Infinity ? '' : `before ${formatDay(last + 1)}`
+  if (last === Infinity) return `since ${formatDay(first)}`
   const name = formatSpan({ first, last })
-  if (first === last)
-    return `on ${name}`
+  if (first === last) return `on ${name}`
   return `${name.includes(' to ') ? 'from' : 'in'} ${name}`
 }
 
@@ -51,6 +48,10 @@ export function describePeriod(period: Period, timeZone: string, now: number): s
   const span = resolvePeriod(period, timeZone, now)
   const { calendar, lastDays, endsDaysAgo, from, to } = period
   const days = calendar && !from && !to ? `${calendar} (${formatSpan(span)})` : describeDays(span)
-  const rolling = lastDays && (endsDaysAgo ? `in the ${describeLength(lastDays)} up to ${formatDate(span.until, timeZone)}` : `in the last ${describeLength(lastDays)}`)
+  const rolling =
+    lastDays &&
+    (endsDaysAgo
+      ? `in the ${describeLength(lastDays)} up to ${formatDate(span.until, timeZone)}`
+      : `in the last ${describeLength(lastDays)}`)
   return [rolling, days].filter(Boolean).join(' and ')
 }

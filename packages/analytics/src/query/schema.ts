@@ -12,7 +12,9 @@ const metricSchema = z.enum([...postMetricSchema.options, 'engagementRate', 'has
 export type Metric = z.infer<typeof metricSchema>
 
 const periodSchema = z.strictObject({
-  calendar: z.enum(['today', 'yesterday', 'this week', 'last week', 'this month', 'last month', 'this year', 'last year']).optional(),
+  calendar: z
+    .enum(['today', 'yesterday', 'this week', 'last week', 'this month', 'last month', 'this year', 'last year'])
+    .optional(),
   lastDays: z.number().positive().max(36_500).optional(),
   endsDaysAgo: z.number().positive().max(36_500).optional().describe('Moves lastDays back'),
   from: z.iso.date().optional(),
@@ -20,7 +22,11 @@ const periodSchema = z.strictObject({
 })
 export type Period = z.infer<typeof periodSchema>
 
-const boundSchema = z.strictObject({ metric: metricSchema, is: z.enum(['over', 'under', 'at least', 'at most', 'exactly']), value: z.number() })
+const boundSchema = z.strictObject({
+  metric: metricSchema,
+  is: z.enum(['over', 'under', 'at least', 'at most', 'exactly']),
+  value: z.number(),
+})
 export type Bound = z.infer<typeof boundSchema>
 
 const termsSchema = z.array(z.string().trim().min(1).max(100)).max(10)
@@ -52,37 +58,63 @@ const segmentSchema = z.strictObject({
 export type Segment = z.infer<typeof segmentSchema>
 
 export const querySchema = z.strictObject({
-  ask: z.enum([
-    'rank',
-    'list',
-    'count',
-    'share',
-    'total',
-    'mean',
-    'median',
-    'ratio',
-    'frequency',
-    'longestGap',
-    'averageGap',
-    'trend',
-    'followers',
-    'following',
-    'growth',
-    'unfollows',
-    'audience',
-    'engagementRate',
-    'bestTimes',
-    'price',
-    'findings',
-    'summary',
-    'profile',
-  ]).describe('rank: best or worst posts. list: newest posts. share: percent of posts. ratio: first metric ÷ second; with order, ranks posts by it. frequency: posts per week. growth: followers gained. findings: what works'),
-  metrics: z.array(metricSchema).max(7).optional().describe('Default engagement (likes + comments). hashtags and characters measure the caption'),
+  ask: z
+    .enum([
+      'rank',
+      'list',
+      'count',
+      'share',
+      'total',
+      'mean',
+      'median',
+      'ratio',
+      'frequency',
+      'longestGap',
+      'averageGap',
+      'trend',
+      'followers',
+      'following',
+      'growth',
+      'unfollows',
+      'audience',
+      'engagementRate',
+      'bestTimes',
+      'price',
+      'findings',
+      'summary',
+      'profile',
+    ])
+    .describe(
+      'rank: best or worst posts. list: newest posts. share: percent of posts. ratio: first metric ÷ second; with order, ranks posts by it. frequency: posts per week. growth: followers gained. findings: what works',
+    ),
+  metrics: z
+    .array(metricSchema)
+    .max(7)
+    .optional()
+    .describe('Default engagement (likes + comments). hashtags and characters measure the caption'),
   filter: filterSchema.optional(),
   among: filterSchema.optional().describe('The pool that filter picks from'),
   compare: z.array(filterSchema).max(7).optional().describe('Sides to compare, each added to filter'),
   contrast: z.enum(['difference', 'ratio', 'percent']).optional(),
-  groupBy: z.enum(['format', 'weekday', 'hour', 'timeOfDay', 'day', 'week', 'month', 'quarter', 'year', 'hashtag', 'gender', 'age', 'ageAndGender', 'city', 'country']).optional(),
+  groupBy: z
+    .enum([
+      'format',
+      'weekday',
+      'hour',
+      'timeOfDay',
+      'day',
+      'week',
+      'month',
+      'quarter',
+      'year',
+      'hashtag',
+      'gender',
+      'age',
+      'ageAndGender',
+      'city',
+      'country',
+    ])
+    .optional(),
   order: z.enum(['highest', 'lowest']).optional(),
   limit: z.int().positive().max(MOST_POSTS_SHOWN).optional(),
   place: z.int().positive().optional().describe('2 for the second best'),

@@ -28,7 +28,7 @@ function periodTest(period: Period, account: Account, now: number): Test {
 }
 
 function boundTest({ metric, is, value: limit }: Bound, account: Account): Test {
-  return (post) => {
+  return post => {
     const value = metricOf(post, metric, account)
     return value !== null && COMPARISONS[is](value, limit)
   }
@@ -50,17 +50,20 @@ export function selectPosts(account: Account, filter: Filter, now: number, pool:
     ...anyOf(filter.formats, format => post => post.mediaType === format),
     ...anyOf(filter.weekdays, weekday => post => weekdayName(post.weekday) === weekday),
     ...anyOf(filter.hours, hour => post => post.hour === hour),
-    ...filter.period ? [periodTest(filter.period, account, now)] : [],
-    ...filter.exceptPeriod ? [not(periodTest(filter.exceptPeriod, account, now))] : [],
-    ...filter.bounds?.map(bound => boundTest(bound, account)) ?? [],
-    ...filter.mentions?.map(mentionTest) ?? [],
+    ...(filter.period ? [periodTest(filter.period, account, now)] : []),
+    ...(filter.exceptPeriod ? [not(periodTest(filter.exceptPeriod, account, now))] : []),
+    ...(filter.bounds?.map(bound => boundTest(bound, account)) ?? []),
+    ...(filter.mentions?.map(mentionTest) ?? []),
     ...anyOf(filter.mentionsAny, mentionTest),
-    ...filter.without?.map(term => not(mentionTest(term))) ?? [],
+    ...(filter.without?.map(term => not(mentionTest(term))) ?? []),
   ]
   const matches = tests.reduce((posts, test) => posts.filter(test), pool)
   const skip = filter.skip ?? 0
   if (filter.first)
-    return matches.toReversed().slice(skip, skip + filter.first).reverse()
+    return matches
+      .toReversed()
+      .slice(skip, skip + filter.first)
+      .reverse()
   return matches.slice(skip, skip + (filter.last ?? Infinity))
 }
 
@@ -68,6 +71,9 @@ const ACCUMULATING = ['mentions', 'without', 'bounds'] as const
 
 /** `added` replaces what `base` says of the same thing, except that caption terms and bounds add up. */
 export function mergeFilters(base: Filter = {}, added: Filter = {}): Filter {
-  const joined = ACCUMULATING.filter(key => base[key] && added[key]).map(key => [key, [...new Set([...base[key]!, ...added[key]!])]])
+  const joined = ACCUMULATING.filter(key => base[key] && added[key]).map(key => [
+    key,
+    [...new Set([...base[key]!, ...added[key]!])],
+  ])
   return { ...base, ...added, ...Object.fromEntries(joined) }
 }

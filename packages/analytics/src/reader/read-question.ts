@@ -20,12 +20,13 @@ import { findMissing, RECENT_RESPONSE } from './unavailable.ts'
 
 export type { QuestionContext }
 
-export type Reading = { queries: Query[], context: QuestionContext | null } & (
+export type Reading = { queries: Query[]; context: QuestionContext | null } &
   /** `result` is the whole reply. For advice it holds the computed findings, which a model can improve on. */
-  | { kind: 'answer' | 'unavailable' | 'smallTalk' | 'advice', result: Result }
-  /** A model must reply; `queries` fetch what the text mentions. */
-  | { kind: 'handOver', result: null }
-)
+  (
+    | { kind: 'answer' | 'unavailable' | 'smallTalk' | 'advice'; result: Result }
+    /** A model must reply; `queries` fetch what the text mentions. */
+    | { kind: 'handOver'; result: null }
+  )
 
 /** A longer message is more than a plain question. Only its opening is searched for evidence to fetch. */
 const LONGEST_QUESTION = 700
@@ -33,7 +34,11 @@ const MOST_QUESTIONS = 4
 
 /** "How is my reel doing?" only leads up to a sharper question that follows it. */
 function isOpening({ ask, metrics, groupBy, compare, segments }: Query): boolean {
-  return ask === 'summary' || ask === 'trend' || (['list', 'mean', 'audience'].includes(ask) && !metrics && !groupBy && !compare && !segments)
+  return (
+    ask === 'summary' ||
+    ask === 'trend' ||
+    (['list', 'mean', 'audience'].includes(ask) && !metrics && !groupBy && !compare && !segments)
+  )
 }
 
 function tokensOf(clauses: Clause[]): Token[] {
@@ -41,7 +46,8 @@ function tokensOf(clauses: Clause[]): Token[] {
 }
 
 function contextOf(query: Query, result: Result, tokens: Token[]): QuestionContext {
-  const cards = query.ask === 'rank' || query.ask === 'list' ? result.blocks.findLast(block => block.type === 'posts') : undefined
+  const cards =
+    query.ask === 'rank' || query.ask === 'list' ? result.blocks.findLast(block => block.type === 'posts') : undefined
   return { query, postIds: cards?.posts.map(({ id }) => id) ?? [], unitDays: firstOf(tokens, 'period')?.value }
 }
 
@@ -50,11 +56,29 @@ function splitQuestions(clauses: Clause[]): Token[][] {
   const questions: Token[][] = [[]]
   let hasRequest = false
   for (const { kind, tokens } of clauses) {
-    const asksAnew = kind === 'request' && without(tokens, ...GLUE, 'many', 'when', 'posted', 'doing', 'percent', 'comparative', ...has(questions.at(-1)!, 'growth') && !has(tokens, 'verb') ? ['followers' as const] : []).length > 0
+    const asksAnew =
+      kind === 'request' &&
+      without(
+        tokens,
+        ...GLUE,
+        'many',
+        'when',
+        'posted',
+        'doing',
+        'percent',
+        'comparative',
+        ...(has(questions.at(-1)!, 'growth') && !has(tokens, 'verb') ? ['followers' as const] : []),
+      ).length > 0
     const isAboutWinner = has(questions.at(-1)!, 'order', 'position') && has(tokens, 'that')
     // "How many likes and how many comments did it get?" has one verb for both.
     const sharesVerb = has(tokens, 'many') && has(questions.at(-1)!, 'many') && !has(questions.at(-1)!, 'verb', 'mine')
-    if (asksAnew && hasRequest && !isAboutWinner && !sharesVerb && has(tokens, 'wh', 'many', 'often', 'verb', 'when', 'unit'))
+    if (
+      asksAnew &&
+      hasRequest &&
+      !isAboutWinner &&
+      !sharesVerb &&
+      has(tokens, 'wh', 'many', 'often', 'verb', 'when', 'unit')
+    )
       questions.push([])
     questions.at(-1)!.push(...tokens)
     hasRequest ||= asksAnew
@@ -69,11 +93,15 @@ function readAll(questions: Token[][], situation: Situation): Query[] | null {
   let queries: Query[] = []
   for (const [index, tokens] of questions.entries()) {
     const read = interpret(tokens, { ...situation, previous })
-    if (!read)
-      return null
-    const dropsConditions = queries.some(query => isOpening(query) && Object.keys(query.filter ?? {}).some(key => !read[0]!.filter?.postIds && !JSON.stringify(read[0]).includes(`"${key}"`)))
-    if (dropsConditions)
-      return interpret(questions.flat(), situation)
+    if (!read) return null
+    const dropsConditions = queries.some(
+      query =>
+        isOpening(query) &&
+        Object.keys(query.filter ?? {}).some(
+          key => !read[0]!.filter?.postIds && !JSON.stringify(read[0]).includes(`"${key}"`),
+        ),
+    )
+    if (dropsConditions) return interpret(questions.flat(), situation)
     const replacesLast = read[0]!.compare && has(tokens, 'that', 'those')
     queries = [...queries.filter(query => !isOpening(query)).slice(0, replacesLast ? -1 : undefined), ...read]
     if (index < questions.length - 1)
@@ -86,29 +114,51 @@ function readAll(questions: Token[][], situation: Situation): Query[] | null {
 function readListed(tokens: Token[], situation: Situation): Query[] | null {
   const at = tokens.findIndex(token => token.type === 'and')
   const parts = [tokens.slice(0, at), tokens.slice(at + 1)]
-  if (at < 1 || has(tokens, 'period', 'not') || !parts.every(isMeaningful))
-    return null
+  if (at < 1 || has(tokens, 'period', 'not') || !parts.every(isMeaningful)) return null
   const [first, second] = parts.map(part => interpret(part, { ...situation, previous: null }))
   const asks = [first, second].map(queries => queries?.[0]!.ask)
-  const isApart = asks[0] !== asks[1] && !asks.includes('list') && asks.some(ask => ['followers', 'following', 'engagementRate', 'audience'].includes(ask!))
+  const isApart =
+    asks[0] !== asks[1] &&
+    !asks.includes('list') &&
+    asks.some(ask => ['followers', 'following', 'engagementRate', 'audience'].includes(ask!))
   const [firstShape, secondShape] = parts.map(part => shapeOf(without(part, ...GLUE)))
-  return first && second && (isApart || (asks[0] === 'rank' && firstShape === secondShape)) ? [...first, ...second] : null
+  return first && second && (isApart || (asks[0] === 'rank' && firstShape === secondShape))
+    ? [...first, ...second]
+    : null
 }
 
 function sayMissing({ reason, nearest }: Missing, tokens: Token[], { account, now }: Situation): Reading {
   const period = firstOf(tokens, 'period')?.filter
   const isAverage = has(tokens, 'statistic') && firstOf(tokens, 'statistic')!.statistic !== 'total'
-  const inPeriod = period && (nearest.ask === 'growth' || (nearest.ask === 'mean' && selectPosts(account, period, now).length > 0))
-  const closest: Query = inPeriod ? { ...nearest, ask: nearest.ask === 'mean' && !isAverage ? 'total' : nearest.ask, filter: { formats: nearest.filter?.formats, ...period } } : nearest
+  const inPeriod =
+    period && (nearest.ask === 'growth' || (nearest.ask === 'mean' && selectPosts(account, period, now).length > 0))
+  const closest: Query = inPeriod
+    ? {
+        ...nearest,
+        ask: nearest.ask === 'mean' && !isAverage ? 'total' : nearest.ask,
+        filter: { formats: nearest.filter?.formats, ...period },
+      }
+    : nearest
   const queries = [closest, RECENT_RESPONSE, { ask: 'followers' as const }]
   const answers = queries.values().map(query => answerQuery(account, query, now))
   const near = answers.find(answer => !answer.isUnavailable)!
   const lead = { type: 'text' as const, text: `That is not available. ${reason}. The nearest thing I have:` }
-  return { kind: 'unavailable', queries: [], context: null, result: { ...near, blocks: [lead, ...near.blocks], isUnavailable: true } }
+  return {
+    kind: 'unavailable',
+    queries: [],
+    context: null,
+    result: { ...near, blocks: [lead, ...near.blocks], isUnavailable: true },
+  }
 }
 
 function sayOnly(kind: 'smallTalk' | 'unavailable', text: string, { account, now, previous }: Situation): Reading {
-  const result: Result = { blocks: [{ type: 'text', text }], evidence: [], answeredBy: 'analyst', followUps: starterQuestions(account, now, 3), ...kind === 'unavailable' && { isUnavailable: true } }
+  const result: Result = {
+    blocks: [{ type: 'text', text }],
+    evidence: [],
+    answeredBy: 'analyst',
+    followUps: starterQuestions(account, now, 3),
+    ...(kind === 'unavailable' && { isUnavailable: true }),
+  }
   return { kind, queries: [], context: previous, result }
 }
 
@@ -117,14 +167,28 @@ export function readQuestion(text: string, previous: QuestionContext | null, acc
   const situation = { account, now, previous }
   const everyClause = readClauses(text.slice(0, LONGEST_QUESTION), account, now)
   // After a reply that no query describes, a follow-up must not fall back on an older one.
-  const handOver = (): Reading => ({ kind: 'handOver', queries: guessQueries(tokensOf(everyClause), situation), result: null, context: null })
-  const wording = (clauses: Clause[]): string => clauses.map(clause => clause.text).filter(Boolean).join(' ')
+  const handOver = (): Reading => ({
+    kind: 'handOver',
+    queries: guessQueries(tokensOf(everyClause), situation),
+    result: null,
+    context: null,
+  })
+  const wording = (clauses: Clause[]): string =>
+    clauses
+      .map(clause => clause.text)
+      .filter(Boolean)
+      .join(' ')
   const chat = SMALL_TALK.find(([pattern]) => pattern.test(wording(everyClause)))
-  if (chat)
-    return sayOnly('smallTalk', chat[1], situation)
+  if (chat) return sayOnly('smallTalk', chat[1], situation)
 
   const isAsking = everyClause.some(({ kind, tokens }) => kind === 'request' && isMeaningful(tokens))
-  if (text.length > LONGEST_QUESTION || everyClause.some(clause => !(isAsking && clause.kind === 'statement') && (WRITING.test(clause.text) || NO_QUESTION.test(clause.text))))
+  if (
+    text.length > LONGEST_QUESTION ||
+    everyClause.some(
+      clause =>
+        !(isAsking && clause.kind === 'statement') && (WRITING.test(clause.text) || NO_QUESTION.test(clause.text)),
+    )
+  )
     return handOver()
   const clauses = dropAsides(everyClause, account)
   const tokens = tokensOf(clauses)
@@ -134,20 +198,38 @@ export function readQuestion(text: string, previous: QuestionContext | null, acc
     const query: Query = { ask: 'findings' }
     return { kind: 'advice', queries: [query], result: answerQuery(account, query, now), context: null }
   }
-  if (has(tokens, 'currency') && allOf(tokens, 'currency').every(({ code }) => code === 'other') && (has(tokens, 'price') || shapeOf(tokens).startsWith('many ') || previous?.query.ask === 'price'))
+  if (
+    has(tokens, 'currency') &&
+    allOf(tokens, 'currency').every(({ code }) => code === 'other') &&
+    (has(tokens, 'price') || shapeOf(tokens).startsWith('many ') || previous?.query.ask === 'price')
+  )
     return sayOnly('unavailable', `A price in that currency is not available. ${CURRENCY_REFUSAL}`, situation)
 
-  const isPricing = (has(tokens, 'price', 'currency') || previous?.query.ask === 'price') && !has(tokens, 'metric', 'unknown')
-  const asksAboutStories = has(tokens, 'story') && !isPricing && !/\b(?:charg|quote|fee\b|price|ask for|for (?:an?|one) story$)/.test(wording(clauses))
-  const missing = findMissing(wording(clauses).replaceAll(`@${account.profile.username.toLowerCase()}`, 'me').replaceAll(/\bstor(?:y|ies)\b/g, word => asksAboutStories ? word : ''))
+  const isPricing =
+    (has(tokens, 'price', 'currency') || previous?.query.ask === 'price') && !has(tokens, 'metric', 'unknown')
+  const asksAboutStories =
+    has(tokens, 'story') &&
+    !isPricing &&
+    !/\b(?:charg|quote|fee\b|price|ask for|for (?:an?|one) story$)/.test(wording(clauses))
+  const missing = findMissing(
+    wording(clauses)
+      .replaceAll(`@${account.profile.username.toLowerCase()}`, 'me')
+      .replaceAll(/\bstor(?:y|ies)\b/g, word => (asksAboutStories ? word : '')),
+  )
   if (missing)
     return clauses.some(clause => WANTS_HELP.test(clause.text)) ? handOver() : sayMissing(missing, tokens, situation)
 
   const questions = splitQuestions(clauses)
-  const [first, ...others] = (questions.length <= MOST_QUESTIONS ? readAll(questions, situation) : null) ?? readListed(tokens, situation) ?? []
+  const [first, ...others] =
+    (questions.length <= MOST_QUESTIONS ? readAll(questions, situation) : null) ?? readListed(tokens, situation) ?? []
   // "I love reels" asks for nothing.
   if (!first || (first.ask === 'list' && !first.metrics && clauses.every(({ kind }) => kind === 'statement')))
     return handOver()
   const result = answerQueries(account, [first, ...others], now)
-  return { kind: result.isUnavailable ? 'unavailable' : 'answer', queries: [first, ...others], result, context: contextOf(others.at(-1) ?? first, result, tokens) }
+  return {
+    kind: result.isUnavailable ? 'unavailable' : 'answer',
+    queries: [first, ...others],
+    result,
+    context: contextOf(others.at(-1) ?? first, result, tokens),
+  }
 }

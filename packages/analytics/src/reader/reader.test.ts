@@ -11,7 +11,11 @@ const studio = studioAccount()
 
 /** The last reply of a thread, whose turns are joined by " >> ". Context passes through JSON, as it does in storage. */
 function converse(thread, account = studio) {
-  return thread.split(' >> ').reduce((last, text) => readQuestion(text, JSON.parse(JSON.stringify(last.context)), account, NOW), { context: null })
+  return thread
+    .split(' >> ')
+    .reduce((last, text) => readQuestion(text, JSON.parse(JSON.stringify(last.context)), account, NOW), {
+      context: null,
+    })
 }
 
 const reels = { formats: ['reel'] }
@@ -43,7 +47,10 @@ const READINGS = {
   ],
   'rankings': [
     ['which post got the most comments?', top('comments')],
-    ['Kindly identify the Reel with the greatest reach in Q4 2026.', top('reach', { ...reels, ...days('2026-10-01', '2026-12-31') })],
+    [
+      'Kindly identify the Reel with the greatest reach in Q4 2026.',
+      top('reach', { ...reels, ...days('2026-10-01', '2026-12-31') }),
+    ],
     ['yo what pic flopped the hardest fr 💀', bottom('engagement', photos)],
     ['what is the carousel with less saves?', bottom('saves', carousels)],
     ['um show me my top four reals by shares question mark', top('shares', reels, { limit: 4 })],
@@ -55,7 +62,10 @@ const READINGS = {
     ['best reel and best photo', top('engagement', reels), top('engagement', photos)],
     ['what is the post more commented', top('comments')],
     ['which year had the most posts', { ask: 'count', groupBy: 'year', order: 'highest' }],
-    ['top 3 reels by save rate', { ask: 'ratio', metrics: ['saves', 'reach'], contrast: 'percent', order: 'highest', limit: 3, filter: reels }],
+    [
+      'top 3 reels by save rate',
+      { ask: 'ratio', metrics: ['saves', 'reach'], contrast: 'percent', order: 'highest', limit: 3, filter: reels },
+    ],
     ['is Tuesday my best day', { ask: 'mean', groupBy: 'weekday', order: 'highest' }],
   ],
   'periods': [
@@ -72,7 +82,12 @@ const READINGS = {
     ['how many posts from January to now', count(days('2027-01-01'))],
     ['how many likes do I get on a Sunday', of('mean', 'likes', { weekdays: ['Sunday'] })],
     ['were my likes up in February', of('mean', 'likes', undefined, { compare: [february, january] })],
-    ['my reach vs last month', of('total', 'reach', undefined, { compare: [{ period: { calendar: 'this month' } }, { period: { calendar: 'last month' } }] })],
+    [
+      'my reach vs last month',
+      of('total', 'reach', undefined, {
+        compare: [{ period: { calendar: 'this month' } }, { period: { calendar: 'last month' } }],
+      }),
+    ],
     ['how many posts last summer', count(days('2026-06-01', '2026-08-31'))],
     ['how many posts in January, I mean February', count(february)],
     ['go ahead and total my likes for January', of('total', 'likes', january)],
@@ -82,7 +97,7 @@ const READINGS = {
   'conditions': [
     ['how many posts have two thousand likes or more', count(bounds('likes', 'at least', 2000))],
     ['how many posts reached over 1.5k people', count(bounds('reach', 'over', 1500))],
-    ['how many posts didn\'t get 200 likes', count(bounds('likes', 'under', 200))],
+    ["how many posts didn't get 200 likes", count(bounds('likes', 'under', 200))],
     ['how many posts have more than 1.500 views', count(bounds('views', 'over', 1500))],
     ['how many posts have more than 1,5k views', count(bounds('views', 'over', 1500))],
     ['did my last reel get over 500 likes', of('list', 'likes', { last: 1, ...reels })],
@@ -100,18 +115,36 @@ const READINGS = {
   'statistics': [
     ['how many likes did my reels get', of('total', 'likes', reels)],
     ['how many likes do my reels get', of('mean', 'likes', reels)],
-    ['like and comment counts for the most recent post', { ask: 'list', metrics: ['likes', 'comments'], filter: { last: 1 } }],
-    ['how many likes and how many saves did my last reel get?', { ask: 'list', metrics: ['likes', 'saves'], filter: { last: 1, ...reels } }],
+    [
+      'like and comment counts for the most recent post',
+      { ask: 'list', metrics: ['likes', 'comments'], filter: { last: 1 } },
+    ],
+    [
+      'how many likes and how many saves did my last reel get?',
+      { ask: 'list', metrics: ['likes', 'saves'], filter: { last: 1, ...reels } },
+    ],
     ['how many reels a month do I post', { ask: 'frequency', per: 'month', filter: reels }],
     ['benchmark reels against carousels on saves', of('mean', 'saves', undefined, { compare: [reels, carousels] })],
     ['net of reels, what are total views', of('total', 'views', { formats: ['image', 'video', 'carousel'] })],
-    ['median likes on photos, don\'t hold back', of('median', 'likes', photos)],
-    ['difference in total likes between January and February', of('total', 'likes', undefined, { compare: [january, february] })],
-    ['reels vs photos on likes between January and February', of('mean', 'likes', days('2027-01-01', '2027-02-28'), { compare: [reels, photos] })],
+    ["median likes on photos, don't hold back", of('median', 'likes', photos)],
+    [
+      'difference in total likes between January and February',
+      of('total', 'likes', undefined, { compare: [january, february] }),
+    ],
+    [
+      'reels vs photos on likes between January and February',
+      of('mean', 'likes', days('2027-01-01', '2027-02-28'), { compare: [reels, photos] }),
+    ],
     ['comments per like', { ask: 'ratio', metrics: ['comments', 'likes'] }],
-    ['which day of the week gets the most saves', { ask: 'mean', metrics: ['saves'], groupBy: 'weekday', order: 'highest' }],
+    [
+      'which day of the week gets the most saves',
+      { ask: 'mean', metrics: ['saves'], groupBy: 'weekday', order: 'highest' },
+    ],
     ['which gets more shares, photos or reels?', of('mean', 'shares', undefined, { compare: [photos, reels] })],
-    ['avg likes with and without #kiln', of('mean', 'likes', undefined, { compare: [{ mentions: ['#kiln'] }, { without: ['#kiln'] }] })],
+    [
+      'avg likes with and without #kiln',
+      of('mean', 'likes', undefined, { compare: [{ mentions: ['#kiln'] }, { without: ['#kiln'] }] }),
+    ],
     ['did I post more in january or february', count(undefined, { compare: [january, february] })],
     ['is my reach going up or down', of('trend', 'reach')],
   ],
@@ -121,32 +154,50 @@ const READINGS = {
     ['US and UK combined share of followers', audience({ places: ['US', 'GB'] })],
     ['what percent are men over 35', audience({ gender: 'M', minAge: 35 })],
     ['how many of my followers are in Sao Paulo', { ...audience({ places: ['São Paulo'] }), asCount: true }],
-    ['A paint company wants a story, what do I quote them in quid?', { ask: 'price', deliverable: 'story', currency: 'GBP' }],
+    [
+      'A paint company wants a story, what do I quote them in quid?',
+      { ask: 'price', deliverable: 'story', currency: 'GBP' },
+    ],
     ['going rate for a story frame in USD', { ask: 'price', deliverable: 'story', currency: 'USD' }],
-    ['when\'s the best time to post for the most engagement', { ask: 'bestTimes' }],
+    ["when's the best time to post for the most engagement", { ask: 'bestTimes' }],
   ],
   'talk': [
-    ['I\'ve got a call on Friday and I\'m dreading it, what\'s my engagement rate?', { ask: 'engagementRate' }],
-    ['I posted loads of carousels in January and can\'t remember, which one got the most saves?', top('saves', { ...carousels, ...january })],
-    ['My niece reckons photos are dead. Anyway, how many views do my reels get on average? I want to prove her wrong.', of('mean', 'views', reels)],
+    ["I've got a call on Friday and I'm dreading it, what's my engagement rate?", { ask: 'engagementRate' }],
+    [
+      "I posted loads of carousels in January and can't remember, which one got the most saves?",
+      top('saves', { ...carousels, ...january }),
+    ],
+    [
+      'My niece reckons photos are dead. Anyway, how many views do my reels get on average? I want to prove her wrong.',
+      of('mean', 'views', reels),
+    ],
     ['When I post on a Saturday, how many likes do I average?', of('mean', 'likes', { weekdays: ['Saturday'] })],
     ['league table of my posts by shares, top 5', top('shares', undefined, { limit: 5 })],
-    ['We might open a shop in Brazil. How many followers live there?', { ...audience({ places: ['BR'] }), asCount: true }],
-    ['I\'m only asking about February. What was my best post?', top('engagement', february)],
+    [
+      'We might open a shop in Brazil. How many followers live there?',
+      { ...audience({ places: ['BR'] }), asCount: true },
+    ],
+    ["I'm only asking about February. What was my best post?", top('engagement', february)],
   ],
   'followUps': [
     ['top 3 reels by views >> and the bottom?', bottom('views', reels, { limit: 3 })],
     ['top reel by views >> by saves instead >> just from January', top('saves', { ...reels, ...january })],
     ['average likes in February >> and the month before?', of('mean', 'likes', january)],
-    ['average likes in February >> how does that compare to January?', of('mean', 'likes', undefined, { compare: [february, january] })],
+    [
+      'average likes in February >> how does that compare to January?',
+      of('mean', 'likes', undefined, { compare: [february, january] }),
+    ],
     ['average reach on reels >> not reels, carousels', of('mean', 'reach', carousels)],
     ['top post by reach >> take the reels out', top('reach', { formats: ['image', 'video', 'carousel'] })],
     ['top post by reach >> filter out reels', top('reach', { formats: ['image', 'video', 'carousel'] })],
     ['how many posts mention glaze >> and raku?', count({ mentions: ['raku'] })],
     ['how many reels in January >> what was their total reach', of('total', 'reach', { ...reels, ...january })],
     ['how many posts in January >> Wow, more than I expected. How many were reels?', count({ ...reels, ...january })],
-    ['how many reels in January >> what\'s my best post', top('engagement')],
-    ['followers gained in the past 2 weeks >> and the past 4?', { ask: 'growth', filter: { period: { lastDays: 28 } } }],
+    ["how many reels in January >> what's my best post", top('engagement')],
+    [
+      'followers gained in the past 2 weeks >> and the past 4?',
+      { ask: 'growth', filter: { period: { lastDays: 28 } } },
+    ],
     ['price for a reel in euros >> thanks! >> and a story?', { ask: 'price', deliverable: 'story', currency: 'EUR' }],
   ],
 }
@@ -160,39 +211,62 @@ describe.each(Object.entries(READINGS))('%s', (_, readings) => {
 
 it('knows which post "it" is', () => {
   const [id] = postIdsOf(converse('most liked reel').result)
-  expect(answersOf(converse('most liked reel >> how many saves did it get?').result)).toEqual([studio.posts.find(post => post.id === id).saves])
+  expect(answersOf(converse('most liked reel >> how many saves did it get?').result)).toEqual([
+    studio.posts.find(post => post.id === id).saves,
+  ])
 })
 
 it('keeps to the posts that it named', () => {
   const likes = answersOf(converse('top 3 reels by likes').result)
   expect(answersOf(converse('top 3 reels by likes >> total?').result)).toEqual([likes[0] + likes[1] + likes[2]])
-  expect(postIdsOf(converse('most liked photo >> what about its reach').result)).toEqual(postIdsOf(converse('most liked photo').result))
+  expect(postIdsOf(converse('most liked photo >> what about its reach').result)).toEqual(
+    postIdsOf(converse('most liked photo').result),
+  )
 })
 
 it('takes a single weekday in the past tense for the latest one', () => {
-  expect(converse('how did Sunday\'s post do').queries).toEqual(converse('how did my post do last Sunday').queries)
-  expect(converse('how did Sunday\'s post do').queries[0].filter).toEqual({ period: { from: expect.any(String), to: expect.any(String) } })
+  expect(converse("how did Sunday's post do").queries).toEqual(converse('how did my post do last Sunday').queries)
+  expect(converse("how did Sunday's post do").queries[0].filter).toEqual({
+    period: { from: expect.any(String), to: expect.any(String) },
+  })
 })
 
 it('counts the posts that beat their average', () => {
   const likes = studio.posts.filter(post => post.mediaType === 'reel').map(post => post.likes)
   const average = likes.reduce((sum, value) => sum + value) / likes.length
-  expect(answersOf(converse('how many reels got more likes than my average').result)).toEqual([likes.filter(value => value > average).length])
+  expect(answersOf(converse('how many reels got more likes than my average').result)).toEqual([
+    likes.filter(value => value > average).length,
+  ])
 })
 
 it('ranks by a ratio, without posts that have none', () => {
-  const account = makeAccount([{ id: 'large', saves: 90, reach: 9000 }, { id: 'keen', saves: 20, reach: 400 }, { id: 'unseen', saves: 1, reach: 0 }, { id: 'unknown', saves: null, reach: 100 }].map((post, age) => makePost(age, post)))
-  const [best, worst] = ['best save rate', 'best save rate >> and the worst?'].map(thread => converse(thread, account).result)
+  const account = makeAccount(
+    [
+      { id: 'large', saves: 90, reach: 9000 },
+      { id: 'keen', saves: 20, reach: 400 },
+      { id: 'unseen', saves: 1, reach: 0 },
+      { id: 'unknown', saves: null, reach: 100 },
+    ].map((post, age) => makePost(age, post)),
+  )
+  const [best, worst] = ['best save rate', 'best save rate >> and the worst?'].map(
+    thread => converse(thread, account).result,
+  )
   expect([postIdsOf(best), answersOf(best)]).toEqual([['keen'], [5]])
   expect([postIdsOf(worst), answersOf(worst)]).toEqual([['large'], [1]])
 })
 
 it('writes one comment in the singular', () => {
-  expect(toPlainText(converse('latest post', makeAccount([makePost(1, { comments: 1 })])).result)).toContain('100 likes · 1 comment\n')
+  expect(toPlainText(converse('latest post', makeAccount([makePost(1, { comments: 1 })])).result)).toContain(
+    '100 likes · 1 comment\n',
+  )
 })
 
 it('warns when a total for an unfinished period is set against a finished one', () => {
-  const texts = ['total likes this month vs last month', 'average likes this month vs last month', 'total likes january vs february'].map(text => toPlainText(converse(text).result))
+  const texts = [
+    'total likes this month vs last month',
+    'average likes this month vs last month',
+    'total likes january vs february',
+  ].map(text => toPlainText(converse(text).result))
   expect(texts.map(text => text.includes('not over yet'))).toEqual([true, false, false])
 })
 
@@ -239,7 +313,7 @@ it.each([
   'how many posts did I like',
   'posts with more comments than saves',
   'how many posts are about work',
-  'what\'s my bounce rate',
+  "what's my bounce rate",
   'how do I post a reel',
   'how much should I charge for 3 reels',
   'give me a story idea to boost sales',
@@ -248,13 +322,15 @@ it.each([
   'and the least?',
   'most liked photo >> write me a poem >> and for reels?',
   '',
-])('hands over %j', (text) => {
+])('hands over %j', text => {
   expect(converse(text)).toMatchObject({ kind: 'handOver', result: null })
 })
 
 it('fetches evidence for what a handed-over request mentions', () => {
   expect(converse('Write a haiku inspired by my most shared reel').queries).toEqual([top('shares', reels)])
-  expect(converse('Draft a pitch with my engagement rate and follower count').queries).toEqual(expect.arrayContaining([{ ask: 'engagementRate' }, { ask: 'followers' }]))
+  expect(converse('Draft a pitch with my engagement rate and follower count').queries).toEqual(
+    expect.arrayContaining([{ ask: 'engagementRate' }, { ask: 'followers' }]),
+  )
 })
 
 it.each([
@@ -270,32 +346,70 @@ it.each([
   'which reel brought me the most followers',
   'what percent of my followers live in Osaka',
   'price for a reel in yen',
-])('says that it lacks the data for %j', (text) => {
+])('says that it lacks the data for %j', text => {
   expect(converse(text)).toMatchObject({ kind: 'unavailable', result: { isUnavailable: true } })
 })
 
 it('has a reply to greetings and to requests for advice', () => {
-  expect(['hey there!', 'what can you do?', 'how do I grow?'].map(text => converse(text).kind)).toEqual(['smallTalk', 'smallTalk', 'advice'])
+  expect(['hey there!', 'what can you do?', 'how do I grow?'].map(text => converse(text).kind)).toEqual([
+    'smallTalk',
+    'smallTalk',
+    'advice',
+  ])
   expect(toPlainText(converse('any tips?', makeAccount([])).result)).toContain('nothing to learn from yet')
 })
 
 it('answers every question that it suggests', async () => {
-  const seeds = ['top post', 'worst reel', 'how many posts', 'total likes', 'median reach by format', 'how often do I post', 'am I growing', 'top cities', 'story price', 'likes reels vs photos']
-  await fc.assert(fc.property(fc.oneof(fc.constant(studio), anyAccount), (account) => {
-    for (const question of [...starterQuestions(account, NOW, Infinity), ...seeds]) {
-      const { result, context } = converse(question, account)
-      expect(result, question).not.toBeNull()
-      for (const next of result.followUps)
-        expect(readQuestion(next, context, account, NOW).result, `${question} >> ${next}`).not.toBeNull()
-    }
-  }), { seed: 5, numRuns: 12 })
+  const seeds = [
+    'top post',
+    'worst reel',
+    'how many posts',
+    'total likes',
+    'median reach by format',
+    'how often do I post',
+    'am I growing',
+    'top cities',
+    'story price',
+    'likes reels vs photos',
+  ]
+  await fc.assert(
+    fc.property(fc.oneof(fc.constant(studio), anyAccount), account => {
+      for (const question of [...starterQuestions(account, NOW, Infinity), ...seeds]) {
+        const { result, context } = converse(question, account)
+        expect(result, question).not.toBeNull()
+        for (const next of result.followUps)
+          expect(readQuestion(next, context, account, NOW).result, `${question} >> ${next}`).not.toBeNull()
+      }
+    }),
+    { seed: 5, numRuns: 12 },
+  )
 })
 
 it('survives any jumble of words and signs', async () => {
-  const words = [...new Set(Object.values(READINGS).flatMap(readings => readings.flatMap(([thread]) => thread.split(' ')))), '0', '99999999999999999999', '0th', '1/1/0001', '"', '#', '@', '__proto__', 'constructor', '999 years ago', 'last 0 days', '25:00']
+  const words = [
+    ...new Set(Object.values(READINGS).flatMap(readings => readings.flatMap(([thread]) => thread.split(' ')))),
+    '0',
+    '99999999999999999999',
+    '0th',
+    '1/1/0001',
+    '"',
+    '#',
+    '@',
+    '__proto__',
+    'constructor',
+    '999 years ago',
+    'last 0 days',
+    '25:00',
+  ]
   const jumble = fc.array(fc.constantFrom(...words), { minLength: 1, maxLength: 7 }).map(picked => picked.join(' '))
-  const opening = fc.constantFrom('', ...Object.values(READINGS).flatMap(readings => readings.map(([thread]) => `${thread} >> `)))
-  await fc.assert(fc.property(opening, fc.oneof({ arbitrary: jumble, weight: 9 }, fc.string({ unit: 'binary' })), (before, text) => {
-    expect(toPlainText(converse(before + text).result ?? { blocks: [] })).not.toMatch(/NaN|undefined|Infinity/)
-  }), { seed: 6, numRuns: 1500 })
+  const opening = fc.constantFrom(
+    '',
+    ...Object.values(READINGS).flatMap(readings => readings.map(([thread]) => `${thread} >> `)),
+  )
+  await fc.assert(
+    fc.property(opening, fc.oneof({ arbitrary: jumble, weight: 9 }, fc.string({ unit: 'binary' })), (before, text) => {
+      expect(toPlainText(converse(before + text).result ?? { blocks: [] })).not.toMatch(/NaN|undefined|Infinity/)
+    }),
+    { seed: 6, numRuns: 1500 },
+  )
 })

@@ -6,9 +6,12 @@ import { detectLanguage, fitWithin, isContentWord, measureVoice, postsAbout, wor
 
 export const BIO_LIMIT = 150
 
-const CONTACT = /\S@[\w-]+\.\w|[📩📧✉💌📬📨]|\b(?:dms?|e-?mail|contact\w*|conta[tk]\w*|kontakt\w*|[ce]ollabs?|colab\w*|[ie]nquir\w+|bookings?|management|mgmt|whatsapp)\b|問い?合わ?せ|依頼|連絡/u
-const PROMISE = /\b(?:help\w*|teach\w*|shar(?:e|ing)|show(?:ing)?|learn|follow (?:for|along)|how to|tips?|recipes?|guides?|ideas|tutorials?|reviews?|workouts?|videos|notes|lessons|advice|finds|outfits|routines|behind the scenes|inspo|inspiration|daily|weekly|every|new)\b/
-const ROLE = /\b(?:baker|chef|cook|coach|trainer|artist|photographer|designer|stylist|illustrator|writer|author|musician|teacher|nutritionist|dietitian|runner|gardener|potter|travel\w*|food\w*|fitness|fashion|beauty|skincare|makeup|yoga|diy|finance|parenting|gaming)\b/
+const CONTACT =
+  /\S@[\w-]+\.\w|[📩📧✉💌📬📨]|\b(?:dms?|e-?mail|contact\w*|conta[tk]\w*|kontakt\w*|[ce]ollabs?|colab\w*|[ie]nquir\w+|bookings?|management|mgmt|whatsapp)\b|問い?合わ?せ|依頼|連絡/u
+const PROMISE =
+  /\b(?:help\w*|teach\w*|shar(?:e|ing)|show(?:ing)?|learn|follow (?:for|along)|how to|tips?|recipes?|guides?|ideas|tutorials?|reviews?|workouts?|videos|notes|lessons|advice|finds|outfits|routines|behind the scenes|inspo|inspiration|daily|weekly|every|new)\b/
+const ROLE =
+  /\b(?:baker|chef|cook|coach|trainer|artist|photographer|designer|stylist|illustrator|writer|author|musician|teacher|nutritionist|dietitian|runner|gardener|potter|travel\w*|food\w*|fitness|fashion|beauty|skincare|makeup|yoga|diy|finance|parenting|gaming)\b/
 
 /** Whether a bio does each of its four jobs. Null means that it could not be judged. */
 export interface BioReading {
@@ -26,7 +29,8 @@ export function readBio(account: Account): BioReading {
   const hasWords = /\p{L}/u.test(bio)
   const words = wordsOf(`${name ?? ''} ${bio}`).filter(word => isContentWord(word, language))
   const usualTags = voice?.usualHashtags.join(' ') ?? ''
-  const namesNiche = ROLE.test(bio) || words.some(word => usualTags.includes(word) || postsAbout(account, word).length >= 3)
+  const namesNiche =
+    ROLE.test(bio) || words.some(word => usualTags.includes(word) || postsAbout(account, word).length >= 3)
   // The word lists are English, so their silence on another language proves nothing.
   const isEnglish = (language?.code ?? 'en') === 'en'
   return {
@@ -42,8 +46,8 @@ export function assembleBio(account: Account, reading: BioReading): string {
   const niche = measureVoice(account)?.nicheWords.slice(0, 3).map(upperFirst).join(' · ') || '[What you post about]'
   const before = reading.niche === false ? [fitWithin(niche, 45)] : []
   const after = [
-    ...reading.promise === false ? ['[What followers get, and how often]'] : [],
-    ...reading.contact ? [] : ['📩 [your email]'],
+    ...(reading.promise === false ? ['[What followers get, and how often]'] : []),
+    ...(reading.contact ? [] : ['📩 [your email]']),
   ]
   const room = BIO_LIMIT - [...before, '', ...after].join('\n').length
   return [...before, fitWithin(account.profile.biography.trim(), room), ...after].filter(Boolean).join('\n')

@@ -36,16 +36,26 @@ export interface Standing {
 }
 
 function atDayOne(post: Post): Post[] {
-  if (!post.dayOne)
-    return []
+  if (!post.dayOne) return []
   const { likes, comments } = post.dayOne
-  return [{ ...post, ...post.dayOne, shares: null, views: null, engagement: likes === null || comments === null ? null : likes + comments }]
+  return [
+    {
+      ...post,
+      ...post.dayOne,
+      shares: null,
+      views: null,
+      engagement: likes === null || comments === null ? null : likes + comments,
+    },
+  ]
 }
 
 export function findPeers(account: Account, post: Post): PeerGroup {
   const ageMs = Math.max(0, account.syncedAt - post.postedAt)
   const others = account.posts.filter(other => other !== post)
-  const nearest = (posts: Post[]): Post[] => posts.toSorted((a, b) => Math.abs(a.postedAt - post.postedAt) - Math.abs(b.postedAt - post.postedAt)).slice(0, PEERS.most)
+  const nearest = (posts: Post[]): Post[] =>
+    posts
+      .toSorted((a, b) => Math.abs(a.postedAt - post.postedAt) - Math.abs(b.postedAt - post.postedAt))
+      .slice(0, PEERS.most)
   const sameFormat = others.filter(other => other.mediaType === post.mediaType)
 
   const [reading] = ageMs < YOUNG_DAYS * DAY_MS ? atDayOne(post) : []
@@ -63,8 +73,7 @@ export function findPeers(account: Account, post: Post): PeerGroup {
 export function standingOf({ post, peers }: PeerGroup, valueOf: (post: Post) => number | null): Standing | null {
   const value = valueOf(post)
   const values = peers.map(valueOf).filter(known => known !== null)
-  if (value === null || values.length < PEERS.fewest)
-    return null
+  if (value === null || values.length < PEERS.fewest) return null
   const typical = median(values)
   const isAhead = value > quantile(values, 0.75) && value >= typical * NOTABLE_RATIO
   const isBehind = value < quantile(values, 0.25) && value * NOTABLE_RATIO <= typical
@@ -72,7 +81,7 @@ export function standingOf({ post, peers }: PeerGroup, valueOf: (post: Post) => 
     value,
     typical,
     ratio: typical > 0 ? value / typical : null,
-    verdict: isAhead ? 'ahead' : (isBehind ? 'behind' : 'usual'),
+    verdict: isAhead ? 'ahead' : isBehind ? 'behind' : 'usual',
     place: values.filter(other => other > value).length + 1,
     peerCount: values.length,
   }
@@ -81,5 +90,5 @@ export function standingOf({ post, peers }: PeerGroup, valueOf: (post: Post) => 
 /** A count for every 1,000 accounts reached, which measures response apart from distribution. */
 export function perThousandReached(post: Post, metric: 'engagement' | 'comments' | 'saves' | 'shares'): number | null {
   const count = post[metric]
-  return count === null || !post.reach ? null : count / post.reach * 1000
+  return count === null || !post.reach ? null : (count / post.reach) * 1000
 }

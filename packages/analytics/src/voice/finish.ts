@@ -11,8 +11,7 @@ const graphemes = new Intl.Segmenter('en', { granularity: 'grapheme' })
 
 /** Cuts at a sentence's end where one is near. It counts UTF-16 units, the strictest way that a limit can be read. */
 export function fitWithin(text: string, limit: number): string {
-  if (text.length <= limit)
-    return text
+  if (text.length <= limit) return text
   const whole = text.slice(0, graphemes.segment(text).containing(limit)!.index)
   const ending = /^[\s\S]*[.!?。！？\n]/.exec(whole)?.[0] ?? ''
   return (ending.length > limit / 2 ? ending : whole.replace(/\s\S{0,20}$/, '')).trim()
@@ -21,11 +20,13 @@ export function fitWithin(text: string, limit: number): string {
 /** Makes a test for whether a caption's words differ by less than a fifth from one of these, whatever the hashtags, emoji and punctuation. */
 export function repeatsOneOf(captions: string[]): (caption: string) => boolean {
   const known = captions.map(caption => wordingOf(bodyOf(caption)))
-  return (caption) => {
+  return caption => {
     const wording = wordingOf(bodyOf(caption))
-    return known.some((other) => {
+    return known.some(other => {
       const tolerance = Math.max(wording.length, other.length) / 5
-      return other !== '' && Math.abs(wording.length - other.length) <= tolerance && distance(wording, other) <= tolerance
+      return (
+        other !== '' && Math.abs(wording.length - other.length) <= tolerance && distance(wording, other) <= tolerance
+      )
     })
   }
 }
@@ -33,14 +34,24 @@ export function repeatsOneOf(captions: string[]): (caption: string) => boolean {
 /** A line lifted from an example states that post's facts. Sign-offs are meant to be reused. */
 export function withoutBorrowedLines(draft: string, examples: string[], voice: Voice | null): string {
   const borrowed = new Set(examples.flatMap(caption => bodyOf(caption).split('\n').map(wordingOf)))
-  for (const wording of ['', ...(voice?.signOffs ?? []).map(wordingOf)])
-    borrowed.delete(wording)
-  return draft.split('\n').filter(line => !borrowed.has(wordingOf(line))).join('\n')
+  for (const wording of ['', ...(voice?.signOffs ?? []).map(wordingOf)]) borrowed.delete(wording)
+  return draft
+    .split('\n')
+    .filter(line => !borrowed.has(wordingOf(line)))
+    .join('\n')
 }
 
 function inLetterCase(text: string, voice: Voice | null): string {
   // Links are case-sensitive.
-  return text.replaceAll(/\S+/g, word => /^https?:/.test(word) ? word : voice?.letterCase === 'lower' ? word.toLowerCase() : voice?.letterCase === 'upper' ? word.toUpperCase() : word)
+  return text.replaceAll(/\S+/g, word =>
+    /^https?:/.test(word)
+      ? word
+      : voice?.letterCase === 'lower'
+        ? word.toLowerCase()
+        : voice?.letterCase === 'upper'
+          ? word.toUpperCase()
+          : word,
+  )
 }
 
 function chooseHashtags(draft: string, topic: string, voice: Voice | null): string[] {
@@ -53,16 +64,27 @@ function chooseHashtags(draft: string, topic: string, voice: Voice | null): stri
 
 /** Holds a draft to the creator's letter case and hashtag habit, and to Instagram's limits. It tags nobody whom the topic does not name. */
 export function finishCaption(draft: string, topic: string, voice: Voice | null): string {
-  const tags = fitWithin(chooseHashtags(draft, topic, voice).map(tag => `#${tag}`).join(' '), CAPTION_LIMITS.characters / 2)
+  const tags = fitWithin(
+    chooseHashtags(draft, topic, voice)
+      .map(tag => `#${tag}`)
+      .join(' '),
+    CAPTION_LIMITS.characters / 2,
+  )
   const body = bodyOf(draft.replaceAll('＃', '#'))
     .split('\n')
-    .map(line => line
-      .replace(/(?: ?#[\p{L}\p{M}\p{N}_]+)+ *$/u, '')
-      .replaceAll(/#+(?=[\p{L}\p{M}\p{N}_])/gu, '')
-      .replaceAll(/(?<![\w.])@\w(?:[\w.]*\w)?/g, handle => foldText(topic).includes(foldText(handle)) ? handle : '[@handle]')
-      .trimEnd())
+    .map(line =>
+      line
+        .replace(/(?: ?#[\p{L}\p{M}\p{N}_]+)+ *$/u, '')
+        .replaceAll(/#+(?=[\p{L}\p{M}\p{N}_])/gu, '')
+        .replaceAll(/(?<![\w.])@\w(?:[\w.]*\w)?/g, handle =>
+          foldText(topic).includes(foldText(handle)) ? handle : '[@handle]',
+        )
+        .trimEnd(),
+    )
     .join('\n')
     .replaceAll(/\n{3,}/g, '\n\n')
     .trim()
-  return [fitWithin(inLetterCase(body, voice), CAPTION_LIMITS.characters - tags.length - 2), tags].filter(Boolean).join('\n\n')
+  return [fitWithin(inLetterCase(body, voice), CAPTION_LIMITS.characters - tags.length - 2), tags]
+    .filter(Boolean)
+    .join('\n\n')
 }

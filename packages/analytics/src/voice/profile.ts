@@ -32,16 +32,21 @@ export interface Voice {
 
 function letterCaseOf(lines: string[]): Voice['letterCase'] {
   const cased = lines.filter(line => /^\P{L}*[\p{Lu}\p{Ll}]/u.test(line))
-  if (cased.length <= lines.length / 2)
-    return null
+  if (cased.length <= lines.length / 2) return null
   const mostly = (pattern: RegExp): boolean => cased.filter(line => pattern.test(line)).length >= cased.length * 0.8
   return mostly(/^\P{L}*\p{Ll}/u) ? 'lower' : mostly(/^\P{Ll}*$/u) ? 'upper' : 'sentence'
 }
 
 /** Lines that close several captions, and seldom stand anywhere else. */
 function signOffsOf(captions: string[][], atLeast: number): string[] {
-  const endings = Map.groupBy(captions.filter(lines => lines.length > 1).map(lines => lines.at(-1)!), wordingOf)
-  const elsewhere = Map.groupBy(captions.flatMap(lines => lines.slice(0, -1)), wordingOf)
+  const endings = Map.groupBy(
+    captions.filter(lines => lines.length > 1).map(lines => lines.at(-1)!),
+    wordingOf,
+  )
+  const elsewhere = Map.groupBy(
+    captions.flatMap(lines => lines.slice(0, -1)),
+    wordingOf,
+  )
   return [...endings]
     .filter(([wording, lines]) => lines.length >= atLeast && lines.length >= 3 * (elsewhere.get(wording)?.length ?? 0))
     .sort((a, b) => b[1].length - a[1].length)
@@ -50,8 +55,7 @@ function signOffsOf(captions: string[][], atLeast: number): string[] {
 
 function measure({ posts }: Account): Voice | null {
   const sample = posts.filter(post => post.foldedCaption.replaceAll(HASHTAG_PATTERN, '').trim()).slice(0, SAMPLE_SIZE)
-  if (sample.length === 0)
-    return null
+  if (sample.length === 0) return null
   const bodies = sample.map(post => bodyOf(post.caption!))
   const captions = bodies.map(proseLines)
   const lines = captions.flat()
@@ -67,13 +71,22 @@ function measure({ posts }: Account): Voice | null {
     paragraphs: typical(bodies.map(body => body.split(/\n\s*\n/).length)),
     letterCase: letterCaseOf(lines),
     emojiCount: typical(bodies.map(body => emojiIn(body).length)),
-    favouriteEmoji: mostCommon(captions.flatMap(caption => uniq(emojiIn(caption.join(' ')))), 2).slice(0, 4),
-    opener: mostCommon(captions.flatMap(([first]) => first?.match(/^[^,、:『「【]{3,30}(?=[,:] |[、『「【]|$)/)?.[0] ?? []), inShareOfCaptions(0.25))[0] ?? null,
+    favouriteEmoji: mostCommon(
+      captions.flatMap(caption => uniq(emojiIn(caption.join(' ')))),
+      2,
+    ).slice(0, 4),
+    opener:
+      mostCommon(
+        captions.flatMap(([first]) => first?.match(/^[^,、:『「【]{3,30}(?=[,:] |[、『「【]|$)/)?.[0] ?? []),
+        inShareOfCaptions(0.25),
+      )[0] ?? null,
     signOffs: signOffsOf(captions, inShareOfCaptions(0.06)).slice(0, 3),
     hashtagCount: typical(tags.map(list => list.length)),
     usualHashtags,
     // A word that the creator also tags is the surest sign of their niche.
-    nicheWords: partition(subjectWords(lines, language).slice(0, 8), word => usualHashtags.some(tag => tag.includes(word))).flat(),
+    nicheWords: partition(subjectWords(lines, language).slice(0, 8), word =>
+      usualHashtags.some(tag => tag.includes(word)),
+    ).flat(),
   }
 }
 
@@ -81,7 +94,6 @@ const measured = new WeakMap<Account, Voice | null>()
 
 /** Null when no post has a caption. An account is measured once, since it is kept from one sync to the next. */
 export function measureVoice(account: Account): Voice | null {
-  if (!measured.has(account))
-    measured.set(account, measure(account))
+  if (!measured.has(account)) measured.set(account, measure(account))
   return measured.get(account)!
 }

@@ -36,11 +36,14 @@ export const accountFileSchema = z.object({
     isPersonal: z.boolean().optional(),
   }),
   posts: z.array(postSchema),
-  demographics: z.object({
-    ageGender: z.array(z.object({ age: z.string(), gender: z.string(), followers: z.int() })),
-    cities: places,
-    countries: places,
-  }).nullable().default(null),
+  demographics: z
+    .object({
+      ageGender: z.array(z.object({ age: z.string(), gender: z.string(), followers: z.int() })),
+      cities: places,
+      countries: places,
+    })
+    .nullable()
+    .default(null),
   /** What earlier syncs would have stored. The Graph API never serves it. */
   followerHistory: z.array(z.object({ takenAt: instant, followers: z.int() })).nullish(),
   dailyFollows: z.array(z.object({ endsAt: instant, follows: z.int(), unfollows: z.int() })).optional(),

@@ -9,8 +9,7 @@ const positions = new WeakMap<FilePost[], Map<string, number>>()
 
 /** Where a post stands in its account's listing. */
 export function positionOf({ posts }: AccountFile, postId: string): number | undefined {
-  if (!positions.has(posts))
-    positions.set(posts, new Map(posts.map((post, position) => [post.id, position])))
+  if (!positions.has(posts)) positions.set(posts, new Map(posts.map((post, position) => [post.id, position])))
   return positions.get(posts)!.get(postId)
 }
 
@@ -29,13 +28,15 @@ export class Accounts {
   }
 
   put(file: AccountFile): void {
-    this.#uploaded.set(file.profile.id, { ...file, posts: file.posts.toSorted((a, b) => Date.parse(b.postedAt) - Date.parse(a.postedAt)) })
+    this.#uploaded.set(file.profile.id, {
+      ...file,
+      posts: file.posts.toSorted((a, b) => Date.parse(b.postedAt) - Date.parse(a.postedAt)),
+    })
   }
 
   change(id: string, change: (file: AccountFile) => Partial<AccountFile>): void {
     const file = this.#uploaded.get(id)
-    if (!file)
-      throw new Error(`Only an uploaded account can be changed, and ${id} is not one.`)
+    if (!file) throw new Error(`Only an uploaded account can be changed, and ${id} is not one.`)
     this.put({ ...file, ...change(file) })
   }
 
@@ -45,15 +46,19 @@ export class Accounts {
 
   #sample(id: string, timeZone: string): AccountFile | undefined {
     const sample = findSample(id)
-    if (!sample)
-      return
+    if (!sample) return
     // Samples move once a minute, so that a burst of requests shares one.
     const sinceStart = this.#context.now().getTime() - this.#context.startedAt.getTime()
     const now = new Date(this.#context.startedAt.getTime() + Math.floor(sinceStart / MINUTE_MS) * MINUTE_MS)
     const key = `${sample.id} ${timeZone} ${now.getTime()}`
     if (!this.#samples.has(key)) {
       const { profile, ...rest } = sample.at({ ...this.#context, now, timeZone })
-      this.#samples.set(key, { ...rest, asOf: now.toISOString(), timeZone, profile: { ...profile, id: sample.id, username: sample.username } })
+      this.#samples.set(key, {
+        ...rest,
+        asOf: now.toISOString(),
+        timeZone,
+        profile: { ...profile, id: sample.id, username: sample.username },
+      })
     }
     return this.#samples.get(key)
   }

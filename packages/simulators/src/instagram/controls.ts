@@ -28,13 +28,26 @@ export function createControls({ accounts, endedAccess, faults, requests, now }:
     addPost(accountId, given) {
       const id = given?.id ?? `189${randomInt(1e13, 1e14)}`
       const counts = { likes: 300, comments: 12, reach: 3000, saves: 20, shares: 5, views: 4500 }
-      const post: FilePost = { id, mediaType: 'image', postedAt: now().toISOString(), caption: 'Fresh from the kiln', permalink: `https://instagram.example/p/${id}/`, ...counts, ...given }
+      const post: FilePost = {
+        id,
+        mediaType: 'image',
+        postedAt: now().toISOString(),
+        caption: 'Fresh from the kiln',
+        permalink: `https://instagram.example/p/${id}/`,
+        ...counts,
+        ...given,
+      }
       accounts.change(accountId, ({ posts }) => ({ posts: [post, ...posts] }))
       return post
     },
-    changePost: (accountId, postId, change) => accounts.change(accountId, ({ posts }) => ({ posts: posts.map(post => post.id === postId ? { ...post, ...change } : post) })),
-    removePost: (accountId, postId) => accounts.change(accountId, ({ posts }) => ({ posts: posts.filter(post => post.id !== postId) })),
-    setFollowers: (accountId, followers) => accounts.change(accountId, ({ profile }) => ({ profile: { ...profile, followers } })),
+    changePost: (accountId, postId, change) =>
+      accounts.change(accountId, ({ posts }) => ({
+        posts: posts.map(post => (post.id === postId ? { ...post, ...change } : post)),
+      })),
+    removePost: (accountId, postId) =>
+      accounts.change(accountId, ({ posts }) => ({ posts: posts.filter(post => post.id !== postId) })),
+    setFollowers: (accountId, followers) =>
+      accounts.change(accountId, ({ profile }) => ({ profile: { ...profile, followers } })),
     endAccess: (id, how) => endedAccess.end(id, how),
     setFaults: (accountId, given) => void faults.set(accountId, { ...given }),
     requestsTo: accountId => (requests.get(accountId) ?? []).map(href => new URL(href)),
@@ -46,13 +59,17 @@ const accessEndSchema = z.object({ id: z.string(), how: z.enum(['expired', 'revo
 /** The controls that work from another process. */
 export function controlRoutes({ accounts, endedAccess }: World): Hono {
   return new Hono()
-    .onError((error, context) => context.text(error instanceof z.ZodError ? z.prettifyError(error) : error.message, 400))
-    .post('/accounts', async (context) => {
+    .onError((error, context) =>
+      context.text(error instanceof z.ZodError ? z.prettifyError(error) : error.message, 400),
+    )
+    .post('/accounts', async context => {
       accounts.put(accountFileSchema.parse(await context.req.json()))
       return context.body(null, 204)
     })
-    .get('/accounts/:id/follower-history', context => context.json(accounts.find(context.req.param('id'))?.followerHistory ?? []))
-    .post('/end-access', async (context) => {
+    .get('/accounts/:id/follower-history', context =>
+      context.json(accounts.find(context.req.param('id'))?.followerHistory ?? []),
+    )
+    .post('/end-access', async context => {
       const { id, how } = accessEndSchema.parse(await context.req.json())
       endedAccess.end(id, how)
       return context.body(null, 204)

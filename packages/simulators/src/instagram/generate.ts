@@ -22,7 +22,14 @@ export interface AccountRecipe {
 const LONGEST_SPAN_MS = 8 * 365 * DAY_MS
 
 /** An account of any size, with about four posts a week unless that would span more than eight years. The newest is over a day old. */
-export function generateAccount({ seed, posts, followers = 10_000, asOf = '2027-01-20T15:00:00Z', timeZone = 'UTC', historyDays = 0 }: AccountRecipe): AccountFile {
+export function generateAccount({
+  seed,
+  posts,
+  followers = 10_000,
+  asOf = '2027-01-20T15:00:00Z',
+  timeZone = 'UTC',
+  historyDays = 0,
+}: AccountRecipe): AccountFile {
   const dice = createDice(seed)
   const serial = String(crc32(String(seed))).padStart(10, '0')
   const end = new Date(asOf).getTime()
@@ -30,8 +37,15 @@ export function generateAccount({ seed, posts, followers = 10_000, asOf = '2027-
   return {
     asOf: new Date(end).toISOString(),
     timeZone,
-    profile: { id: `1784150${serial}`, username: `studio.${serial}`, name: 'Generated Studio', biography: 'Small-batch stoneware, made slowly', followers, follows: 320 },
-    posts: range(posts).map((index) => {
+    profile: {
+      id: `1784150${serial}`,
+      username: `studio.${serial}`,
+      name: 'Generated Studio',
+      biography: 'Small-batch stoneware, made slowly',
+      followers,
+      follows: 320,
+    },
+    posts: range(posts).map(index => {
       const id = `18${serial}${String(posts - index).padStart(5, '0')}`
       const mediaType = dice.pick(['reel', 'reel', 'carousel', 'carousel', 'image', 'image', 'video'] as const)
       const asksQuestion = dice.chance(0.3)
@@ -39,13 +53,16 @@ export function generateAccount({ seed, posts, followers = 10_000, asOf = '2027-
       return {
         id,
         mediaType,
-        postedAt: new Date(postedAt - postedAt % 1000).toISOString(),
+        postedAt: new Date(postedAt - (postedAt % 1000)).toISOString(),
         permalink: `https://instagram.example/p/${id}/`,
         ...writePotteryPost(dice, { mediaType, turn: index, asksQuestion, isSponsored: dice.chance(0.05) }),
         ...finalCounts(dice, mediaType, followers * 0.03, asksQuestion),
       }
     }),
     demographics: audienceOf(followers),
-    followerHistory: range(-historyDays, 0).map(day => ({ takenAt: new Date(end + day * DAY_MS).toISOString(), followers: Math.round(followers * 1.002 ** (day + dice.between(0, 0.8))) })),
+    followerHistory: range(-historyDays, 0).map(day => ({
+      takenAt: new Date(end + day * DAY_MS).toISOString(),
+      followers: Math.round(followers * 1.002 ** (day + dice.between(0, 0.8))),
+    })),
   }
 }

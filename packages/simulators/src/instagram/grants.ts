@@ -21,7 +21,8 @@ export interface Grant {
 export const TOKEN_PREFIX = 'SIMTOKEN'
 
 const preciseNow = (): number => performance.timeOrigin + performance.now()
-const sign = (text: string): string => createHmac('sha256', SIMULATED_CREDENTIALS.metaAppSecret).update(text).digest('base64url')
+const sign = (text: string): string =>
+  createHmac('sha256', SIMULATED_CREDENTIALS.metaAppSecret).update(text).digest('base64url')
 
 export function issueToken(consent: Omit<Grant, 'systemUserId' | 'issuedAt'>): string {
   const grant: Grant = { ...consent, systemUserId: `271${randomInt(1e13, 1e14)}`, issuedAt: preciseNow() }
@@ -31,7 +32,9 @@ export function issueToken(consent: Omit<Grant, 'systemUserId' | 'issuedAt'>): s
 
 export function readToken(token: string): Grant | undefined {
   const [prefix, body = '', signature] = token.split('.')
-  return prefix === TOKEN_PREFIX && signature === sign(body) ? JSON.parse(Buffer.from(body, 'base64url').toString()) : undefined
+  return prefix === TOKEN_PREFIX && signature === sign(body)
+    ? JSON.parse(Buffer.from(body, 'base64url').toString())
+    : undefined
 }
 
 /** The `signed_request` of a deauthorize or deletion callback. It takes JSON text, so that an id can be a bare number of any size. */
@@ -42,7 +45,7 @@ export function signRequest(payloadJson: string): string {
 
 /** Which tokens have stopped working. */
 export class EndedAccess {
-  readonly #ends = new Map<string, { how: AccessEnd, at: number }>()
+  readonly #ends = new Map<string, { how: AccessEnd; at: number }>()
 
   /** Ends one system user's token, or every token issued so far for an account. */
   end(id: string, how: AccessEnd): void {
@@ -50,7 +53,9 @@ export class EndedAccess {
   }
 
   of(grant: Grant, now: Date): AccessEnd | undefined {
-    const end = [grant.systemUserId, ...grant.accountIds].map(id => this.#ends.get(id)).find(end => end && end.at >= grant.issuedAt)
+    const end = [grant.systemUserId, ...grant.accountIds]
+      .map(id => this.#ends.get(id))
+      .find(end => end && end.at >= grant.issuedAt)
     return end?.how ?? (grant.expiresAt !== null && grant.expiresAt <= now.getTime() ? 'expired' : undefined)
   }
 }

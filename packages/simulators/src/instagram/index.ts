@@ -23,7 +23,14 @@ export interface InstagramSimulator extends InstagramControls {
 }
 
 export function createInstagramSimulator(context: SimulatorContext): InstagramSimulator {
-  const world: World = { ...context, accounts: new Accounts(context), endedAccess: new EndedAccess(), faults: new Map(), requests: new Map(), linkEditions: new Map() }
+  const world: World = {
+    ...context,
+    accounts: new Accounts(context),
+    endedAccess: new EndedAccess(),
+    faults: new Map(),
+    requests: new Map(),
+    linkEditions: new Map(),
+  }
   const routes = new Hono()
     .route('/control', controlRoutes(world))
     .route('/', pictureRoutes(world))

@@ -9,13 +9,25 @@ const startedAt = new Date('2027-01-20T15:00:00Z')
 const { id } = SAMPLES.established
 
 function simulate(daysIn = 0) {
-  return createInstagramSimulator({ publicUrl: 'http://simulators.example', startedAt, now: () => new Date(+startedAt + daysIn * DAY_MS) }).routes
+  return createInstagramSimulator({
+    publicUrl: 'http://simulators.example',
+    startedAt,
+    now: () => new Date(+startedAt + daysIn * DAY_MS),
+  }).routes
 }
 
 async function consent(routes) {
-  const dialog = await routes.request(`/dialog/oauth?client_id=${metaAppId}&config_id=${metaConfigId}&response_type=code&redirect_uri=https://app.example/back`, { method: 'POST', body: new URLSearchParams({ accounts: id }) })
+  const dialog = await routes.request(
+    `/dialog/oauth?client_id=${metaAppId}&config_id=${metaConfigId}&response_type=code&redirect_uri=https://app.example/back`,
+    { method: 'POST', body: new URLSearchParams({ accounts: id }) },
+  )
   const code = new URL(dialog.headers.get('location')).searchParams.get('code')
-  return async (redirect = '&redirect_uri=https://app.example/back') => (await routes.request(`/v27.0/oauth/access_token?client_id=${metaAppId}&client_secret=${metaAppSecret}&code=${code}${redirect}`)).json()
+  return async (redirect = '&redirect_uri=https://app.example/back') =>
+    (
+      await routes.request(
+        `/v27.0/oauth/access_token?client_id=${metaAppId}&client_secret=${metaAppSecret}&code=${code}${redirect}`,
+      )
+    ).json()
 }
 
 const routes = simulate()
@@ -23,10 +35,12 @@ const { access_token } = await (await consent(routes))()
 
 async function graph(path, from = routes) {
   const response = await from.request(`/v27.0/${path}`, { headers: { authorization: `Bearer ${access_token}` } })
-  return { status: response.status, ...await response.json() }
+  return { status: response.status, ...(await response.json()) }
 }
 
-const { data: [newest] } = await graph(`${id}/media?limit=1&fields=like_count,timestamp,permalink`)
+const {
+  data: [newest],
+} = await graph(`${id}/media?limit=1&fields=like_count,timestamp,permalink`)
 
 describe('the Graph API', () => {
   it.each([
@@ -37,8 +51,16 @@ describe('the Graph API', () => {
     ['?ids=', `?ids=${id},${newest.id}`, 500],
     ['a total-only metric as a series', `${id}/insights?metric=views&period=day&metric_type=time_series`, 400],
     ['a series-only metric as a total', `${id}/insights?metric=follower_count&period=day&metric_type=total_value`, 400],
-    ['a window over 30 days', `${id}/insights?metric=views&period=day&metric_type=total_value&since=0&until=2592001`, 400],
-    ['demographics without a timeframe', `${id}/insights?metric=follower_demographics&period=lifetime&metric_type=total_value&breakdown=city`, 400],
+    [
+      'a window over 30 days',
+      `${id}/insights?metric=views&period=day&metric_type=total_value&since=0&until=2592001`,
+      400,
+    ],
+    [
+      'demographics without a timeframe',
+      `${id}/insights?metric=follower_demographics&period=lifetime&metric_type=total_value&breakdown=city`,
+      400,
+    ],
     ['an account that was not shared', `${SAMPLES.newcomer.id}?fields=username`, 400],
   ])('refuses %s with code 100', async (_, path, status) => {
     expect(await graph(path)).toMatchObject({ status, error: { code: 100, type: 'OAuthException' } })
@@ -71,7 +93,7 @@ describe('the established sample', () => {
   it('gains over 100 followers in any 24 hours from the start', async () => {
     const followersAt = async daysIn => (await graph(`${id}?fields=followers_count`, simulate(daysIn))).followers_count
     for (const daysIn of [0, 0.4, 3.7, 30.2, 400])
-      expect(await followersAt(daysIn + 1) - await followersAt(daysIn)).toBeGreaterThan(100)
+      expect((await followersAt(daysIn + 1)) - (await followersAt(daysIn))).toBeGreaterThan(100)
   })
 
   it('has a page behind each permalink', async () => {

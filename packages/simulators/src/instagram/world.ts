@@ -9,13 +9,13 @@ export interface Faults {
   /** A post that has no insights is left without them in an expanded listing, instead of failing all of it. */
   omitsMissingInsights?: boolean
   /** Metrics that give code 100, for every post or for one. */
-  refusedMetrics?: { metric: string, postId?: string }[]
+  refusedMetrics?: { metric: string; postId?: string }[]
   /** How many times the list of shared accounts comes back empty first. */
   emptyAccountLists?: number
   /** Audience metrics under 100 followers give an error instead of an empty list. */
   refusesSmallAudience?: boolean
   /** What the usage headers report. */
-  usage?: { percent: number, minutesToRegain?: number }
+  usage?: { percent: number; minutesToRegain?: number }
   /** Only the picture links of the latest reply work. */
   expiresLinksAtOnce?: boolean
 }

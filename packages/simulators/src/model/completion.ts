@@ -21,11 +21,21 @@ function tokenise(text: string): string[] {
 }
 
 function chunk(delta: object, finishReason: string | null = null): string {
-  return JSON.stringify({ object: 'chat.completion.chunk', choices: [{ index: 0, delta, finish_reason: finishReason }] })
+  return JSON.stringify({
+    object: 'chat.completion.chunk',
+    choices: [{ index: 0, delta, finish_reason: finishReason }],
+  })
 }
 
 function toolCallChunk(calls: NonNullable<Cue['toolCalls']>): string {
-  return chunk({ tool_calls: calls.map(({ name, input }, index) => ({ index, id: randomUUID(), type: 'function', function: { name, arguments: JSON.stringify(input) } })) })
+  return chunk({
+    tool_calls: calls.map(({ name, input }, index) => ({
+      index,
+      id: randomUUID(),
+      type: 'function',
+      function: { name, arguments: JSON.stringify(input) },
+    })),
+  })
 }
 
 /** The data of each server-sent event of one completion. */
@@ -42,14 +52,12 @@ export async function* perform({ request, cue, behaviour, signal, resumed }: Per
   let dueAt = performance.now() + firstTokenMs
   async function spend(count: number): Promise<void> {
     const waitMs = dueAt - performance.now()
-    if (waitMs > 0)
-      await sleep(waitMs, undefined, { signal })
-    dueAt += count * 1000 / tokensPerSecond
+    if (waitMs > 0) await sleep(waitMs, undefined, { signal })
+    dueAt += (count * 1000) / tokensPerSecond
   }
 
   for (const [index, token] of tokens.entries()) {
-    if (index === pauseIndex)
-      await Promise.race([resumed, abandoned])
+    if (index === pauseIndex) await Promise.race([resumed, abandoned])
     await spend(1)
     yield chunk(isReasoning ? { reasoning_content: token } : { content: token })
   }
@@ -67,15 +75,20 @@ export async function* perform({ request, cue, behaviour, signal, resumed }: Per
     case 'connectionCut':
       throw new Error('The simulated model cut the connection.')
     case 'stall':
-      return void await abandoned
+      return void (await abandoned)
     case 'malformedChunk':
       yield '{"choices":['
   }
 
   yield chunk({}, toolCalls ? 'tool_calls' : isReasoning || tokens.length < wanted.length ? 'length' : 'stop')
   if (request.stream_options?.include_usage && !behaviour.omitsUsage) {
-    const promptTokens = Math.ceil((request.prompt.length + JSON.stringify(request.tools ?? []).length) / CHARACTERS_PER_TOKEN)
-    yield JSON.stringify({ choices: [], usage: { prompt_tokens: promptTokens, completion_tokens: tokens.length + callTokens } })
+    const promptTokens = Math.ceil(
+      (request.prompt.length + JSON.stringify(request.tools ?? []).length) / CHARACTERS_PER_TOKEN,
+    )
+    yield JSON.stringify({
+      choices: [],
+      usage: { prompt_tokens: promptTokens, completion_tokens: tokens.length + callTokens },
+    })
   }
   yield '[DONE]'
 }

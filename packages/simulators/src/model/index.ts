@@ -54,32 +54,31 @@ export function createModelSimulator(): ModelSimulator {
 
   function takeCue({ prompt }: ChatRequest): Cue {
     const cue = cues.find(({ when = '' }) => prompt.includes(when))
-    if (cue && --cue.times === 0)
-      cues = cues.filter(other => other !== cue)
+    if (cue && --cue.times === 0) cues = cues.filter(other => other !== cue)
     return cue ?? {}
   }
 
   async function complete(context: Context<{ Bindings: HttpBindings }>): Promise<Response> {
     const body = chatRequestSchema.parse(await context.req.json())
-    const request = { ...body, prompt: body.messages.map(({ content }) => typeof content === 'string' ? content : JSON.stringify(content)).join('\n') }
-    if (requests.push(request) > REQUESTS_KEPT)
-      requests.shift()
-    if (request.tools && behaviour.refusesTools)
-      return refuse(context, 400, `${request.model} does not support tools`)
+    const request = {
+      ...body,
+      prompt: body.messages
+        .map(({ content }) => (typeof content === 'string' ? content : JSON.stringify(content)))
+        .join('\n'),
+    }
+    if (requests.push(request) > REQUESTS_KEPT) requests.shift()
+    if (request.tools && behaviour.refusesTools) return refuse(context, 400, `${request.model} does not support tools`)
     const cue = takeCue(request)
-    if (cue.failure === 'unauthorized')
-      return refuse(context, 401, 'Incorrect API key provided.')
-    if (cue.failure === 'serverError')
-      return refuse(context, 500, 'The server had an error.')
+    if (cue.failure === 'unauthorized') return refuse(context, 401, 'Incorrect API key provided.')
+    if (cue.failure === 'serverError') return refuse(context, 500, 'The server had an error.')
 
-    return streamSSE(context, async (stream) => {
+    return streamSSE(context, async stream => {
       const departure = new AbortController()
       stream.onAbort(() => departure.abort())
       try {
         for await (const data of perform({ request, cue, behaviour, signal: departure.signal, resumed: pause.promise }))
           await stream.writeSSE({ data })
-      }
-      catch {
+      } catch {
         context.env.outgoing.destroy()
       }
     })
@@ -90,8 +89,8 @@ export function createModelSimulator(): ModelSimulator {
     .post('/v1/chat/completions', complete)
     .get('/control/requests', context => context.json(requests))
   for (const [name, control] of Object.entries(controls)) {
-    routes.post(`/control/${name}`, async (context) => {
-      control(JSON.parse(await context.req.text() || 'null'))
+    routes.post(`/control/${name}`, async context => {
+      control(JSON.parse((await context.req.text()) || 'null'))
       return context.body(null, 204)
     })
   }

@@ -10,7 +10,13 @@ export const behaviourSchema = paceSchema.extend({
 })
 export type Behaviour = z.infer<typeof behaviourSchema>
 
-export const USUAL_BEHAVIOUR: Behaviour = { firstTokenMs: 60, tokensPerSecond: 250, refusesTools: false, ignoresMaxTokens: false, omitsUsage: false }
+export const USUAL_BEHAVIOUR: Behaviour = {
+  firstTokenMs: 60,
+  tokensPerSecond: 250,
+  refusesTools: false,
+  ignoresMaxTokens: false,
+  omitsUsage: false,
+}
 
 /** How to answer a coming request. A failure in mid-stream strikes after `text`. */
 export const cueSchema = paceSchema.partial().extend({
@@ -19,7 +25,18 @@ export const cueSchema = paceSchema.partial().extend({
   times: z.int().positive().default(1),
   text: z.string().optional(),
   toolCalls: z.array(z.object({ name: z.string(), input: z.unknown() })).optional(),
-  failure: z.enum(['unauthorized', 'serverError', 'errorEvent', 'noFinishReason', 'malformedChunk', 'connectionCut', 'stall', 'onlyReasoning']).optional(),
+  failure: z
+    .enum([
+      'unauthorized',
+      'serverError',
+      'errorEvent',
+      'noFinishReason',
+      'malformedChunk',
+      'connectionCut',
+      'stall',
+      'onlyReasoning',
+    ])
+    .optional(),
   /** Waits for `resume()` once this much of `text` is out. */
   pausesAfter: z.string().optional(),
 })

@@ -28,22 +28,35 @@ export interface PushSimulator {
 
 export function createPushSimulator(): PushSimulator {
   const failures = new Map<string, string | null>()
-  const received: { token: string, notification: Notification }[] = []
+  const received: { token: string; notification: Notification }[] = []
 
   function push(token: string, notification: Notification): object[] {
     const { platform, title, message, data } = notification
-    const error = Buffer.byteLength(JSON.stringify({ title, message, data })) > MAX_PAYLOAD_BYTES ? 'PayloadTooLarge' : failures.get(token)
+    const error =
+      Buffer.byteLength(JSON.stringify({ title, message, data })) > MAX_PAYLOAD_BYTES
+        ? 'PayloadTooLarge'
+        : failures.get(token)
     if (error)
-      return [{ type: 'failed-push', platform: platform === 1 ? 'ios' : 'android', token: '*'.repeat(token.length), message, error }]
-    if (received.push({ token, notification }) > KEPT_PUSHES)
-      received.shift()
+      return [
+        {
+          type: 'failed-push',
+          platform: platform === 1 ? 'ios' : 'android',
+          token: '*'.repeat(token.length),
+          message,
+          error,
+        },
+      ]
+    if (received.push({ token, notification }) > KEPT_PUSHES) received.shift()
     return []
   }
 
-  const routes = new Hono().post('/api/push', async (context) => {
+  const routes = new Hono().post('/api/push', async context => {
     const notifications = requestSchema.safeParse(await context.req.json().catch(() => null)).data?.notifications
     if (!notifications?.length)
-      return context.json({ code: 400, message: notifications ? 'Notifications field is empty.' : 'Missing notifications field.' }, 400)
+      return context.json(
+        { code: 400, message: notifications ? 'Notifications field is empty.' : 'Missing notifications field.' },
+        400,
+      )
     const sends = notifications.flatMap(notification => notification.tokens.map(token => push(token, notification)))
     return context.json({ success: 'ok', counts: sends.length, logs: sends.flat() })
   })

@@ -14,31 +14,49 @@ type ReceiptFlaws = SignerFlaws & { claims?: Record<string, unknown> }
 
 export interface SimulatedAppStore {
   routes: Hono
-  buy: (order: Order, flaws?: ReceiptFlaws) => Promise<{ subscription: SimulatedSubscription, receipt: { store: 'apple', signedTransaction: string } }>
+  buy: (
+    order: Order,
+    flaws?: ReceiptFlaws,
+  ) => Promise<{ subscription: SimulatedSubscription; receipt: { store: 'apple'; signedTransaction: string } }>
 }
 
-const environmentOf = ({ isSandbox }: SimulatedSubscription): string => isSandbox ? 'Sandbox' : 'Production'
+const environmentOf = ({ isSandbox }: SimulatedSubscription): string => (isSandbox ? 'Sandbox' : 'Production')
 
 export function createAppStore({ bundleId, apple }: StoreDeveloper, now: () => Date): SimulatedAppStore {
   const subscriptions = new Map<string, SimulatedSubscription>()
 
   function sign(subscription: SimulatedSubscription, payload: object, flaws?: ReceiptFlaws): Promise<string> {
-    const common = { originalTransactionId: subscription.id, productId: subscription.productId, environment: environmentOf(subscription), signedDate: now().getTime() }
+    const common = {
+      originalTransactionId: subscription.id,
+      productId: subscription.productId,
+      environment: environmentOf(subscription),
+      signedDate: now().getTime(),
+    }
     return signAs(createReceiptSigner(apple.root, flaws), { ...common, ...payload, ...flaws?.claims })
   }
 
   function signTransaction(subscription: SimulatedSubscription, flaws?: ReceiptFlaws): Promise<string> {
-    return sign(subscription, { bundleId, expiresDate: subscription.expiresAt.getTime(), appAccountToken: subscription.boughtBy }, flaws)
+    return sign(
+      subscription,
+      { bundleId, expiresDate: subscription.expiresAt.getTime(), appAccountToken: subscription.boughtBy },
+      flaws,
+    )
   }
 
   function isDeveloper(authorization = ''): Promise<boolean> {
-    return jwtVerify(authorization.replace('Bearer ', ''), apple.publicKey, { algorithms: ['ES256'], issuer: apple.issuerId, audience: 'appstoreconnect-v1', requiredClaims: ['iat', 'exp'] })
-      .then(({ payload, protectedHeader }) => payload.bid === bundleId && protectedHeader.kid === apple.keyId, () => false)
+    return jwtVerify(authorization.replace('Bearer ', ''), apple.publicKey, {
+      algorithms: ['ES256'],
+      issuer: apple.issuerId,
+      audience: 'appstoreconnect-v1',
+      requiredClaims: ['iat', 'exp'],
+    }).then(
+      ({ payload, protectedHeader }) => payload.bid === bundleId && protectedHeader.kid === apple.keyId,
+      () => false,
+    )
   }
 
-  const routes = new Hono().get('/:environment/inApps/v1/subscriptions/:id', async (context) => {
-    if (!await isDeveloper(context.req.header('authorization')))
-      return context.text('Unauthenticated', 401)
+  const routes = new Hono().get('/:environment/inApps/v1/subscriptions/:id', async context => {
+    if (!(await isDeveloper(context.req.header('authorization')))) return context.text('Unauthenticated', 401)
     const { environment, id } = context.req.param()
     const subscription = subscriptions.get(id)
     if (!subscription || environmentOf(subscription) !== environment)
@@ -47,9 +65,16 @@ export function createAppStore({ bundleId, apple }: StoreDeveloper, now: () => D
       originalTransactionId: id,
       status: STATUS_CODES[phaseOf(subscription, now())],
       signedTransactionInfo: await signTransaction(subscription),
-      signedRenewalInfo: await sign(subscription, { autoRenewStatus: Number(subscription.willRenew), gracePeriodExpiresDate: subscription.graceUntil?.getTime() }),
+      signedRenewalInfo: await sign(subscription, {
+        autoRenewStatus: Number(subscription.willRenew),
+        gracePeriodExpiresDate: subscription.graceUntil?.getTime(),
+      }),
     }
-    return context.json({ environment, bundleId, data: [{ subscriptionGroupIdentifier: '1', lastTransactions: [latest] }] })
+    return context.json({
+      environment,
+      bundleId,
+      data: [{ subscriptionGroupIdentifier: '1', lastTransactions: [latest] }],
+    })
   })
 
   return {
@@ -57,7 +82,10 @@ export function createAppStore({ bundleId, apple }: StoreDeveloper, now: () => D
     async buy(order, flaws) {
       const subscription = openSubscription(String(2_000_000_000 + subscriptions.size), order, now())
       subscriptions.set(subscription.id, subscription)
-      return { subscription, receipt: { store: 'apple', signedTransaction: await signTransaction(subscription, flaws) } }
+      return {
+        subscription,
+        receipt: { store: 'apple', signedTransaction: await signTransaction(subscription, flaws) },
+      }
     },
   }
 }

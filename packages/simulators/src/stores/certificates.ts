@@ -26,9 +26,19 @@ interface CertificateRequest {
   validUntil?: Date
 }
 
-function certify({ commonName, issuer, isAuthority, mark, validUntil = new Date('2049-01-01') }: CertificateRequest): Authority {
+function certify({
+  commonName,
+  issuer,
+  isAuthority,
+  mark,
+  validUntil = new Date('2049-01-01'),
+}: CertificateRequest): Authority {
   const { privateKey, publicKey } = generateKeyPairSync('ec', { namedCurve: 'P-256' })
-  const name = new x509.Name([new x509.RelativeDistinguishedName([new x509.AttributeTypeAndValue({ type: COMMON_NAME, value: new x509.AttributeValue({ utf8String: commonName }) })])])
+  const name = new x509.Name([
+    new x509.RelativeDistinguishedName([
+      new x509.AttributeTypeAndValue({ type: COMMON_NAME, value: new x509.AttributeValue({ utf8String: commonName }) }),
+    ]),
+  ])
   const constraints = AsnConvert.serialize(new x509.BasicConstraints({ cA: isAuthority }))
   const tbsCertificate = new x509.TBSCertificate({
     version: x509.Version.v3,
@@ -37,15 +47,30 @@ function certify({ commonName, issuer, isAuthority, mark, validUntil = new Date(
     issuer: issuer?.name ?? name,
     subject: name,
     validity: new x509.Validity({ notBefore: new Date('2020-01-01'), notAfter: validUntil }),
-    subjectPublicKeyInfo: AsnConvert.parse(publicKey.export({ type: 'spki', format: 'der' }), x509.SubjectPublicKeyInfo),
+    subjectPublicKeyInfo: AsnConvert.parse(
+      publicKey.export({ type: 'spki', format: 'der' }),
+      x509.SubjectPublicKeyInfo,
+    ),
     extensions: new x509.Extensions([
-      new x509.Extension({ extnID: x509.id_ce_basicConstraints, critical: true, extnValue: new OctetString(constraints) }),
-      ...mark ? [new x509.Extension({ extnID: mark, extnValue: new OctetString(ASN1_NULL) })] : [],
+      new x509.Extension({
+        extnID: x509.id_ce_basicConstraints,
+        critical: true,
+        extnValue: new OctetString(constraints),
+      }),
+      ...(mark ? [new x509.Extension({ extnID: mark, extnValue: new OctetString(ASN1_NULL) })] : []),
     ]),
   })
   const signature = sign('sha256', Buffer.from(AsnConvert.serialize(tbsCertificate)), issuer?.key ?? privateKey)
-  const certificate = new x509.Certificate({ tbsCertificate, signatureAlgorithm: ECDSA_WITH_SHA256, signatureValue: new Uint8Array(signature).buffer })
-  return { name, key: privateKey, chain: [Buffer.from(AsnConvert.serialize(certificate)).toString('base64'), ...issuer?.chain ?? []] }
+  const certificate = new x509.Certificate({
+    tbsCertificate,
+    signatureAlgorithm: ECDSA_WITH_SHA256,
+    signatureValue: new Uint8Array(signature).buffer,
+  })
+  return {
+    name,
+    key: privateKey,
+    chain: [Buffer.from(AsnConvert.serialize(certificate)).toString('base64'), ...(issuer?.chain ?? [])],
+  }
 }
 
 export function createRoot(): Authority {
@@ -56,8 +81,20 @@ export function createRoot(): Authority {
 export type SignerFlaws = Partial<Record<'intermediate' | 'leaf', Partial<CertificateRequest>>>
 
 export function createReceiptSigner(root: Authority, flaws: SignerFlaws = {}): Authority {
-  const intermediate = certify({ commonName: 'Simulated Intermediate', issuer: root, isAuthority: true, mark: '1.2.840.113635.100.6.2.1', ...flaws.intermediate })
-  return certify({ commonName: 'Simulated Receipt Signing', issuer: intermediate, isAuthority: false, mark: '1.2.840.113635.100.6.11.1', ...flaws.leaf })
+  const intermediate = certify({
+    commonName: 'Simulated Intermediate',
+    issuer: root,
+    isAuthority: true,
+    mark: '1.2.840.113635.100.6.2.1',
+    ...flaws.intermediate,
+  })
+  return certify({
+    commonName: 'Simulated Receipt Signing',
+    issuer: intermediate,
+    isAuthority: false,
+    mark: '1.2.840.113635.100.6.11.1',
+    ...flaws.leaf,
+  })
 }
 
 export function signAs({ key, chain }: Authority, payload: Record<string, unknown>): Promise<string> {

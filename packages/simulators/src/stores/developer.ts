@@ -10,8 +10,8 @@ import { createRoot } from './certificates.ts'
 /** An app's registration with both stores. */
 export interface StoreDeveloper {
   bundleId: string
-  apple: { root: Authority, keyId: string, issuerId: string, publicKey: KeyObject }
-  play: { email: string, publicKey: KeyObject }
+  apple: { root: Authority; keyId: string; issuerId: string; publicKey: KeyObject }
+  play: { email: string; publicKey: KeyObject }
   /** The server's settings for it. */
   settings: Record<string, string>
 }
@@ -34,7 +34,10 @@ export function createStoreDeveloper(folder: string): StoreDeveloper {
     APPLE_KEY_FILE: save('key.p8', toPem(appleKeys.privateKey)),
     APPLE_KEY_ID: apple.keyId,
     APPLE_ISSUER_ID: apple.issuerId,
-    PLAY_KEY_FILE: save('play.json', JSON.stringify({ type: 'service_account', client_email: play.email, private_key: toPem(playKeys.privateKey) })),
+    PLAY_KEY_FILE: save(
+      'play.json',
+      JSON.stringify({ type: 'service_account', client_email: play.email, private_key: toPem(playKeys.privateKey) }),
+    ),
   }
   return { bundleId, apple, play, settings }
 }

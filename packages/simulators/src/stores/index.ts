@@ -13,7 +13,7 @@ export { createStoreDeveloper } from './developer.ts'
 export interface StoresSimulator {
   routes: Hono
   /** Lists an app in both stores. Until then they know no app and no purchase. */
-  enrol: (developer: StoreDeveloper) => { apple: SimulatedAppStore, google: SimulatedPlay }
+  enrol: (developer: StoreDeveloper) => { apple: SimulatedAppStore; google: SimulatedPlay }
   faults: { isDown: boolean }
 }
 
@@ -23,10 +23,15 @@ export function createStoresSimulator({ now, publicUrl }: SimulatorContext): Sto
 
   return {
     faults,
-    routes: new Hono().all('/*', context => faults.isDown ? context.text('Service Unavailable', 503) : listed.fetch(context.req.raw)),
+    routes: new Hono().all('/*', context =>
+      faults.isDown ? context.text('Service Unavailable', 503) : listed.fetch(context.req.raw),
+    ),
     enrol(developer) {
       const stores = { apple: createAppStore(developer, now), google: createPlay(developer, now) }
-      listed = new Hono().basePath(new URL(`${publicUrl}/stores`).pathname).route('/apple', stores.apple.routes).route('/play', stores.google.routes)
+      listed = new Hono()
+        .basePath(new URL(`${publicUrl}/stores`).pathname)
+        .route('/apple', stores.apple.routes)
+        .route('/play', stores.google.routes)
       return stores
     },
   }

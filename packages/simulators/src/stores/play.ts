@@ -13,7 +13,7 @@ const NOT_FOUND = { error: { code: 404, message: 'The purchase token was not fou
 
 export interface SimulatedPlay {
   routes: Hono
-  buy: (order: Order) => { subscription: SimulatedSubscription, receipt: { store: 'google', purchaseToken: string } }
+  buy: (order: Order) => { subscription: SimulatedSubscription; receipt: { store: 'google'; purchaseToken: string } }
 }
 
 function describe(subscription: SimulatedSubscription, now: Date): object {
@@ -24,7 +24,13 @@ function describe(subscription: SimulatedSubscription, now: Date): object {
     subscriptionState: `SUBSCRIPTION_STATE_${phase === 'active' && !willRenew ? 'CANCELED' : STATES[phase]}`,
     acknowledgementState: `ACKNOWLEDGEMENT_STATE_${isAcknowledged ? 'ACKNOWLEDGED' : 'PENDING'}`,
     // Google's JSON leaves out a false boolean.
-    lineItems: [{ productId, expiryTime: graceUntil ?? expiresAt, autoRenewingPlan: { autoRenewEnabled: willRenew || undefined } }],
+    lineItems: [
+      {
+        productId,
+        expiryTime: graceUntil ?? expiresAt,
+        autoRenewingPlan: { autoRenewEnabled: willRenew || undefined },
+      },
+    ],
     linkedPurchaseToken: replaces,
     externalAccountIdentifiers: boughtBy && { obfuscatedExternalAccountId: boughtBy },
     testPurchase: isSandbox ? {} : undefined,
@@ -37,11 +43,11 @@ export function createPlay({ bundleId, play }: StoreDeveloper, now: () => Date):
 
   const purchases = new Hono()
     .use(bearerAuth({ token: accessToken }))
-    .get('/subscriptionsv2/tokens/:token', (context) => {
+    .get('/subscriptionsv2/tokens/:token', context => {
       const subscription = subscriptions.get(context.req.param('token'))
       return subscription ? context.json(describe(subscription, now())) : context.json(NOT_FOUND, 404)
     })
-    .post('/subscriptions/:productId/tokens/:call', (context) => {
+    .post('/subscriptions/:productId/tokens/:call', context => {
       const [token = '', method] = context.req.param('call').split(':')
       const subscription = subscriptions.get(token)
       if (method !== 'acknowledge' || subscription?.productId !== context.req.param('productId'))
@@ -52,11 +58,20 @@ export function createPlay({ bundleId, play }: StoreDeveloper, now: () => Date):
 
   const routes = new Hono()
     .route(`/androidpublisher/v3/applications/${bundleId}/purchases`, purchases)
-    .post('/token', async (context) => {
+    .post('/token', async context => {
       const { grant_type, assertion } = await context.req.parseBody()
-      const grant = await jwtVerify(String(assertion), play.publicKey, { algorithms: ['RS256'], issuer: play.email, audience: context.req.url, requiredClaims: ['iat', 'exp'] }).catch(() => null)
-      const isValid = grant_type === 'urn:ietf:params:oauth:grant-type:jwt-bearer' && grant?.payload.scope === 'https://www.googleapis.com/auth/androidpublisher'
-      return isValid ? context.json({ access_token: accessToken, token_type: 'Bearer', expires_in: 3599 }) : context.json({ error: 'invalid_grant' }, 400)
+      const grant = await jwtVerify(String(assertion), play.publicKey, {
+        algorithms: ['RS256'],
+        issuer: play.email,
+        audience: context.req.url,
+        requiredClaims: ['iat', 'exp'],
+      }).catch(() => null)
+      const isValid =
+        grant_type === 'urn:ietf:params:oauth:grant-type:jwt-bearer' &&
+        grant?.payload.scope === 'https://www.googleapis.com/auth/androidpublisher'
+      return isValid
+        ? context.json({ access_token: accessToken, token_type: 'Bearer', expires_in: 3599 })
+        : context.json({ error: 'invalid_grant' }, 400)
     })
 
   return {

@@ -21,10 +21,11 @@ export function openSubscription(id: string, order: Order, now: Date): Simulated
   return { id, expiresAt: new Date(now.getTime() + 30 * 86_400_000), willRenew: true, isSandbox: false, ...order }
 }
 
-export function phaseOf({ isRefunded, expiresAt, graceUntil }: SimulatedSubscription, now: Date): 'active' | 'grace' | 'expired' | 'refunded' {
-  if (isRefunded)
-    return 'refunded'
-  if (now < expiresAt)
-    return 'active'
+export function phaseOf(
+  { isRefunded, expiresAt, graceUntil }: SimulatedSubscription,
+  now: Date,
+): 'active' | 'grace' | 'expired' | 'refunded' {
+  if (isRefunded) return 'refunded'
+  if (now < expiresAt) return 'active'
   return graceUntil && now < graceUntil ? 'grace' : 'expired'
 }

@@ -10,9 +10,8 @@ import { IconButton } from '../ui/icon-button'
 
 async function copy(text: string): Promise<void> {
   const isCopied = await Clipboard.setStringAsync(text).catch(() => false)
-  if (isCopied)
-    successHaptic()
-  showToast(isCopied ? 'Copied' : 'That couldn\'t be copied. Select the text instead.')
+  if (isCopied) successHaptic()
+  showToast(isCopied ? 'Copied' : "That couldn't be copied. Select the text instead.")
 }
 
 interface Props {
@@ -24,7 +23,16 @@ interface Props {
 }
 
 export function CopyButton({ text, kind = 'secondary', label = 'Copy', sharesRow }: Props): ReactNode {
-  return kind === 'icon'
-    ? <IconButton kind="quiet" icon={Copy} label={label} onPress={() => void copy(text)} />
-    : <Button kind={kind} icon={Copy} label="Copy" aria-label={label} sharesRow={sharesRow} onPress={() => void copy(text)} />
+  return kind === 'icon' ? (
+    <IconButton kind="quiet" icon={Copy} label={label} onPress={() => void copy(text)} />
+  ) : (
+    <Button
+      kind={kind}
+      icon={Copy}
+      label="Copy"
+      aria-label={label}
+      sharesRow={sharesRow}
+      onPress={() => void copy(text)}
+    />
+  )
 }

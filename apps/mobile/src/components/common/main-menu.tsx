@@ -23,17 +23,23 @@ const DESTINATIONS = [
 
 /** Home stays at the bottom of the stack, so going back from any other root screen leads there. */
 function switchRoot(from: string, to: string): void {
-  if (to === from)
-    return
-  if (to === '/')
-    router.dismissTo(to)
-  else if (from === '/')
-    router.push(to)
-  else
-    router.replace(to)
+  if (to === from) return
+  if (to === '/') router.dismissTo(to)
+  else if (from === '/') router.push(to)
+  else router.replace(to)
 }
 
 export function MainMenu(): ReactNode {
   const here = usePathname()
-  return <AnchoredMenu label="Menu" icon={Menu} items={DESTINATIONS.map(({ path, ...item }) => ({ ...item, isCurrent: path === here, onPress: () => switchRoot(here, path) }))} />
+  return (
+    <AnchoredMenu
+      label="Menu"
+      icon={Menu}
+      items={DESTINATIONS.map(({ path, ...item }) => ({
+        ...item,
+        isCurrent: path === here,
+        onPress: () => switchRoot(here, path),
+      }))}
+    />
+  )
 }

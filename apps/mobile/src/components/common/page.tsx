@@ -48,9 +48,17 @@ interface Props extends BodyProps {
   scrolls?: boolean
 }
 
-function Footer({ children, onHeight }: { children: ReactNode, onHeight?: (height: number) => void }): ReactNode {
+function Footer({ children, onHeight }: { children: ReactNode; onHeight?: (height: number) => void }): ReactNode {
   const { bottom } = useSafeAreaInsets()
-  return <Column gap="sm" onLayout={event => onHeight?.(event.nativeEvent.layout.height)} style={[useStyles().footer, { paddingBottom: bottom + 12 }]}>{children}</Column>
+  return (
+    <Column
+      gap="sm"
+      onLayout={event => onHeight?.(event.nativeEvent.layout.height)}
+      style={[useStyles().footer, { paddingBottom: bottom + 12 }]}
+    >
+      {children}
+    </Column>
+  )
 }
 
 function ScrollingBody({ footer, onRefresh, children }: BodyProps): ReactNode {
@@ -68,7 +76,11 @@ function ScrollingBody({ footer, onRefresh, children }: BodyProps): ReactNode {
       >
         {children}
       </KeyboardAwareScrollView>
-      {footer ? <KeyboardStickyView offset={{ opened: bottom }}><Footer onHeight={setFooterHeight}>{footer}</Footer></KeyboardStickyView> : null}
+      {footer ? (
+        <KeyboardStickyView offset={{ opened: bottom }}>
+          <Footer onHeight={setFooterHeight}>{footer}</Footer>
+        </KeyboardStickyView>
+      ) : null}
     </>
   )
 }
@@ -95,12 +107,29 @@ export function Page({ kind, title, subtitle, actions, backTo, scrolls = true, .
         {kind === 'root' && <MainMenu />}
         {kind === 'detail' && <IconButton icon={ChevronLeft} label="Back" onPress={() => goBack(backTo)} />}
         <View style={styles.fill}>
-          {title ? <Text role="heading" kind={kind === 'detail' || subtitle ? 'heading' : 'title'} numberOfLines={subtitle ? 1 : 2} maxFontSizeMultiplier={1.5}>{title}</Text> : null}
-          {subtitle ? <Text kind="detail" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.5}>{subtitle}</Text> : null}
+          {title ? (
+            <Text
+              role="heading"
+              kind={kind === 'detail' || subtitle ? 'heading' : 'title'}
+              numberOfLines={subtitle ? 1 : 2}
+              maxFontSizeMultiplier={1.5}
+            >
+              {title}
+            </Text>
+          ) : null}
+          {subtitle ? (
+            <Text kind="detail" tone="secondary" numberOfLines={1} maxFontSizeMultiplier={1.5}>
+              {subtitle}
+            </Text>
+          ) : null}
         </View>
         <Inline>{actions}</Inline>
       </Inline>
-      {!isOnline && <View style={styles.banner}><Banner icon={WifiOff} tone="caution" text="You're offline" /></View>}
+      {!isOnline && (
+        <View style={styles.banner}>
+          <Banner icon={WifiOff} tone="caution" text="You're offline" />
+        </View>
+      )}
       {scrolls ? <ScrollingBody {...body} /> : <FixedBody {...body} />}
     </View>
   )

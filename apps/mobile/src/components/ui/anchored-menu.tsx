@@ -26,11 +26,18 @@ export interface AnchoredMenuProps {
 export function AnchoredMenu({ label, icon, items }: AnchoredMenuProps): ReactNode {
   return (
     <MenuView
-      actions={items.map(item => ({ id: item.label, title: item.label, image: item.symbol, state: item.isCurrent ? 'on' : undefined }))}
+      actions={items.map(item => ({
+        id: item.label,
+        title: item.label,
+        image: item.symbol,
+        state: item.isCurrent ? 'on' : undefined,
+      }))}
       onPressAction={({ nativeEvent }) => items.find(item => item.label === nativeEvent.event)?.onPress()}
       style={{ width: TOUCH_TARGET, height: TOUCH_TARGET }}
     >
-      <View accessible role="button" aria-label={label}><IconDisc icon={icon} /></View>
+      <View accessible role="button" aria-label={label}>
+        <IconDisc icon={icon} />
+      </View>
     </MenuView>
   )
 }

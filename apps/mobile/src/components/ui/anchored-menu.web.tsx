@@ -12,7 +12,16 @@ import { Tappable } from './tappable'
 import { Text } from './text'
 
 const useStyles = themedStyles(palette => ({
-  menu: { position: 'absolute', minWidth: 232, padding: 6, borderRadius: CORNER.lg, borderWidth: 1, borderColor: palette.hairline, backgroundColor: palette.raised, boxShadow: '0 8px 28px rgba(0, 0, 0, 0.12)' },
+  menu: {
+    position: 'absolute',
+    minWidth: 232,
+    padding: 6,
+    borderRadius: CORNER.lg,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.raised,
+    boxShadow: '0 8px 28px rgba(0, 0, 0, 0.12)',
+  },
   item: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingHorizontal: 12, borderRadius: CORNER.md },
   label: { flex: 1 },
 }))
@@ -20,8 +29,9 @@ const useStyles = themedStyles(palette => ({
 export function AnchoredMenu({ label, icon, items }: AnchoredMenuProps): ReactNode {
   const styles = useStyles()
   const anchorRef = useRef<View>(null)
-  const [place, setPlace] = useState<{ left: number, top: number } | null>(null)
-  const open = (): void => anchorRef.current?.measureInWindow((left, top, _width, height) => setPlace({ left, top: top + height + SPACE.xs }))
+  const [place, setPlace] = useState<{ left: number; top: number } | null>(null)
+  const open = (): void =>
+    anchorRef.current?.measureInWindow((left, top, _width, height) => setPlace({ left, top: top + height + SPACE.xs }))
   const close = (): void => setPlace(null)
 
   return (
@@ -42,7 +52,9 @@ export function AnchoredMenu({ label, icon, items }: AnchoredMenuProps): ReactNo
                 }}
               >
                 <Icon icon={item.icon} tone="secondary" />
-                <Text kind="row" style={styles.label}>{item.label}</Text>
+                <Text kind="row" style={styles.label}>
+                  {item.label}
+                </Text>
                 {item.isCurrent && <Icon icon={Check} size={16} />}
               </Tappable>
             ))}

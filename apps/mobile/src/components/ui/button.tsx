@@ -10,10 +10,24 @@ import { Icon } from './icon'
 import { Tappable } from './tappable'
 import { Text } from './text'
 
-const TONES = { primary: 'inverse', secondary: 'text', quiet: 'secondary', link: 'link', danger: 'bad' } satisfies Record<string, Tone>
+const TONES = {
+  primary: 'inverse',
+  secondary: 'text',
+  quiet: 'secondary',
+  link: 'link',
+  danger: 'bad',
+} satisfies Record<string, Tone>
 
 const useStyles = themedStyles(palette => ({
-  button: { flexDirection: 'row', alignItems: 'center', justifyContent: 'center', gap: SPACE.sm, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm, borderRadius: CORNER.md },
+  button: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACE.sm,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: SPACE.sm,
+    borderRadius: CORNER.md,
+  },
   primary: { backgroundColor: palette.text },
   secondary: { backgroundColor: palette.fill },
   danger: { backgroundColor: palette.fill },
@@ -36,14 +50,34 @@ interface Props {
   'style'?: StyleProp<ViewStyle>
 }
 
-export function Button({ label, kind = 'primary', icon, isBusy, sharesRow, disabled, style, ...rest }: Props): ReactNode {
+export function Button({
+  label,
+  kind = 'primary',
+  icon,
+  isBusy,
+  sharesRow,
+  disabled,
+  style,
+  ...rest
+}: Props): ReactNode {
   const styles = useStyles()
   const palette = usePalette()
   const tone = TONES[kind]
   return (
-    <Tappable {...rest} disabled={disabled || isBusy} aria-busy={isBusy} style={[styles.button, styles[kind], sharesRow && styles.sharing, style]}>
-      {isBusy ? <ActivityIndicator aria-hidden size="small" color={palette[tone]} /> : icon && <Icon icon={icon} size={16} tone={tone} />}
-      <Text kind={kind === 'quiet' || kind === 'link' ? 'label' : 'row'} tone={tone} style={styles.label}>{label}</Text>
+    <Tappable
+      {...rest}
+      disabled={disabled || isBusy}
+      aria-busy={isBusy}
+      style={[styles.button, styles[kind], sharesRow && styles.sharing, style]}
+    >
+      {isBusy ? (
+        <ActivityIndicator aria-hidden size="small" color={palette[tone]} />
+      ) : (
+        icon && <Icon icon={icon} size={16} tone={tone} />
+      )}
+      <Text kind={kind === 'quiet' || kind === 'link' ? 'label' : 'row'} tone={tone} style={styles.label}>
+        {label}
+      </Text>
     </Tappable>
   )
 }

@@ -10,7 +10,14 @@ import { Tappable } from './tappable'
 import { Text } from './text'
 
 const useStyles = themedStyles(palette => ({
-  chip: { justifyContent: 'center', alignItems: 'center', paddingHorizontal: 14, borderRadius: CORNER.md, borderWidth: 1, borderColor: palette.outline },
+  chip: {
+    justifyContent: 'center',
+    alignItems: 'center',
+    paddingHorizontal: 14,
+    borderRadius: CORNER.md,
+    borderWidth: 1,
+    borderColor: palette.outline,
+  },
   chosen: { backgroundColor: palette.text, borderColor: palette.text },
 }))
 
@@ -20,16 +27,29 @@ interface Props<Value> extends FieldProps {
   onChange: (value: Value) => void
 }
 
-export function ChooseOne<Value extends string | number>({ options, value, onChange, ...field }: Props<Value>): ReactNode {
+export function ChooseOne<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  ...field
+}: Props<Value>): ReactNode {
   const styles = useStyles()
   return (
     <Field {...field}>
       <Inline wraps role="radiogroup" aria-label={field.label}>
-        {options.map((option) => {
+        {options.map(option => {
           const isChosen = option.value === value
           return (
-            <Tappable key={option.value} role="radio" aria-checked={isChosen} onPress={() => onChange(option.value)} style={[styles.chip, isChosen && styles.chosen]}>
-              <Text kind="label" tone={isChosen ? 'inverse' : 'text'}>{option.label}</Text>
+            <Tappable
+              key={option.value}
+              role="radio"
+              aria-checked={isChosen}
+              onPress={() => onChange(option.value)}
+              style={[styles.chip, isChosen && styles.chosen]}
+            >
+              <Text kind="label" tone={isChosen ? 'inverse' : 'text'}>
+                {option.label}
+              </Text>
             </Tappable>
           )
         })}

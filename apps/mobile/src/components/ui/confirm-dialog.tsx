@@ -18,8 +18,7 @@ const useStyles = themedStyles(palette => ({
 export function ConfirmDialogHost(): ReactNode {
   const styles = useStyles()
   const { open } = useQuestion()
-  if (!open)
-    return null
+  if (!open) return null
 
   const answer = (isConfirmed: boolean): void => {
     useQuestion.setState({ open: null })
@@ -27,14 +26,32 @@ export function ConfirmDialogHost(): ReactNode {
   }
 
   return (
-    <Modal transparent statusBarTranslucent navigationBarTranslucent aria-label={open.title} onRequestClose={() => answer(false)}>
+    <Modal
+      transparent
+      statusBarTranslucent
+      navigationBarTranslucent
+      aria-label={open.title}
+      onRequestClose={() => answer(false)}
+    >
       <View style={styles.scrim}>
         <Column gap="sm" style={styles.dialog}>
-          <Text role="heading" kind="heading">{open.title}</Text>
+          <Text role="heading" kind="heading">
+            {open.title}
+          </Text>
           <Text tone="secondary">{open.message}</Text>
           <Inline wraps style={styles.buttons}>
-            <Button kind="secondary" label={open.cancelLabel ?? 'Cancel'} onPress={() => answer(false)} style={styles.button} />
-            <Button kind={open.isDestructive ? 'danger' : 'primary'} label={open.confirmLabel} onPress={() => answer(true)} style={styles.button} />
+            <Button
+              kind="secondary"
+              label={open.cancelLabel ?? 'Cancel'}
+              onPress={() => answer(false)}
+              style={styles.button}
+            />
+            <Button
+              kind={open.isDestructive ? 'danger' : 'primary'}
+              label={open.confirmLabel}
+              onPress={() => answer(true)}
+              style={styles.button}
+            />
           </Inline>
         </Column>
       </View>

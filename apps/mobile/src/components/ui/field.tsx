@@ -10,16 +10,32 @@ export interface FieldProps {
 }
 
 /** A label above a control, and its error or hint below. */
-export function Field({ label, hint, error, aside, children }: FieldProps & { aside?: ReactNode, children: ReactNode }): ReactNode {
+export function Field({
+  label,
+  hint,
+  error,
+  aside,
+  children,
+}: FieldProps & { aside?: ReactNode; children: ReactNode }): ReactNode {
   return (
     <Column style={{ gap: 6 }}>
       <Inline isSpread>
-        <Text kind="label" style={{ flexShrink: 1 }}>{label}</Text>
+        <Text kind="label" style={{ flexShrink: 1 }}>
+          {label}
+        </Text>
         {aside}
       </Inline>
       {children}
-      {error ? <Text role="alert" kind="detail" tone="bad">{error}</Text> : null}
-      {hint && !error ? <Text kind="detail" tone="secondary">{hint}</Text> : null}
+      {error ? (
+        <Text role="alert" kind="detail" tone="bad">
+          {error}
+        </Text>
+      ) : null}
+      {hint && !error ? (
+        <Text kind="detail" tone="secondary">
+          {hint}
+        </Text>
+      ) : null}
     </Column>
   )
 }

@@ -12,11 +12,26 @@ import { Text } from './text'
 const TONES = { outlined: 'text', quiet: 'secondary', primary: 'inverse' } satisfies Record<string, Tone>
 
 const useStyles = themedStyles(palette => ({
-  disc: { width: TOUCH_TARGET, height: TOUCH_TARGET, borderRadius: CORNER.round, alignItems: 'center', justifyContent: 'center' },
+  disc: {
+    width: TOUCH_TARGET,
+    height: TOUCH_TARGET,
+    borderRadius: CORNER.round,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
   outlined: { borderWidth: 1, borderColor: palette.hairline },
   quiet: {},
   primary: { backgroundColor: palette.text, transform: [{ scale: 0.82 }] },
-  badge: { position: 'absolute', top: -2, right: -2, minWidth: 18, paddingHorizontal: 5, borderRadius: CORNER.round, alignItems: 'center', backgroundColor: palette.text },
+  badge: {
+    position: 'absolute',
+    top: -2,
+    right: -2,
+    minWidth: 18,
+    paddingHorizontal: 5,
+    borderRadius: CORNER.round,
+    alignItems: 'center',
+    backgroundColor: palette.text,
+  },
   count: { fontSize: 11 },
 }))
 
@@ -35,13 +50,24 @@ export function IconDisc({ icon, kind = 'outlined', count = 0 }: FaceProps): Rea
       <Icon icon={icon} size={kind === 'quiet' ? 17 : 20} tone={TONES[kind]} />
       {count > 0 && (
         <View style={styles.badge}>
-          <Text kind="label" tone="inverse" maxFontSizeMultiplier={1.2} style={styles.count}>{count > 99 ? '99+' : count}</Text>
+          <Text kind="label" tone="inverse" maxFontSizeMultiplier={1.2} style={styles.count}>
+            {count > 99 ? '99+' : count}
+          </Text>
         </View>
       )}
     </View>
   )
 }
 
-export function IconButton({ label, onPress, disabled, ...face }: FaceProps & { label: string, onPress: () => void, disabled?: boolean }): ReactNode {
-  return <Tappable aria-label={label} onPress={onPress} disabled={disabled}><IconDisc {...face} /></Tappable>
+export function IconButton({
+  label,
+  onPress,
+  disabled,
+  ...face
+}: FaceProps & { label: string; onPress: () => void; disabled?: boolean }): ReactNode {
+  return (
+    <Tappable aria-label={label} onPress={onPress} disabled={disabled}>
+      <IconDisc {...face} />
+    </Tappable>
+  )
 }

@@ -11,7 +11,13 @@ import { Column, Inline } from './stack'
 import { Text } from './text'
 
 const useStyles = themedStyles(palette => ({
-  centre: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', paddingVertical: 48, paddingHorizontal: SPACE.md },
+  centre: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    paddingVertical: 48,
+    paddingHorizontal: SPACE.md,
+  },
   words: { textAlign: 'center', maxWidth: 340 },
   action: { marginTop: SPACE.sm },
   banner: { minHeight: 44, paddingHorizontal: 12, gap: 10, borderRadius: CORNER.md, backgroundColor: palette.recessed },
@@ -37,8 +43,14 @@ export function Notice({ icon, title, detail, action }: NoticeProps): ReactNode 
   return (
     <Column gap="sm" style={styles.centre}>
       <Icon icon={icon} size={24} tone="secondary" />
-      <Text kind="heading" style={styles.words}>{title}</Text>
-      {detail ? <Text tone="secondary" style={styles.words}>{detail}</Text> : null}
+      <Text kind="heading" style={styles.words}>
+        {title}
+      </Text>
+      {detail ? (
+        <Text tone="secondary" style={styles.words}>
+          {detail}
+        </Text>
+      ) : null}
       {action && <Button kind="secondary" {...action} style={styles.action} />}
     </Column>
   )
@@ -49,18 +61,34 @@ export function Spinner({ label }: { label?: string }): ReactNode {
   return (
     <Column style={styles.centre}>
       <ActivityIndicator aria-label={label ?? 'Loading'} color={usePalette().secondary} />
-      {label ? <Text tone="secondary" style={styles.words}>{label}</Text> : null}
+      {label ? (
+        <Text tone="secondary" style={styles.words}>
+          {label}
+        </Text>
+      ) : null}
     </Column>
   )
 }
 
 /** One line about the state of things, above content that is still of use. */
-export function Banner({ icon, text, tone = 'secondary', action }: { icon: LucideIcon, text: string, tone?: Tone, action?: Action }): ReactNode {
+export function Banner({
+  icon,
+  text,
+  tone = 'secondary',
+  action,
+}: {
+  icon: LucideIcon
+  text: string
+  tone?: Tone
+  action?: Action
+}): ReactNode {
   const styles = useStyles()
   return (
     <Inline role="alert" style={styles.banner}>
       <Icon icon={icon} size={16} tone={tone} />
-      <Text kind="detail" style={styles.bannerText}>{text}</Text>
+      <Text kind="detail" style={styles.bannerText}>
+        {text}
+      </Text>
       {action && <Button kind="link" {...action} />}
     </Inline>
   )

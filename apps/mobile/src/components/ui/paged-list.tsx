@@ -13,9 +13,12 @@ import { QueryPlaceholder } from './query-state'
 import { usePullToRefresh } from './use-pull-to-refresh'
 
 export function NextPageState<Item>({ query }: { query: PagedQuery<Item> }): ReactNode {
-  if (query.isFetchingNextPage)
-    return <Spinner />
-  return query.isFetchNextPageError && <Button kind="quiet" label="Older items didn't load. Retry" onPress={() => void query.fetchNextPage()} />
+  if (query.isFetchingNextPage) return <Spinner />
+  return (
+    query.isFetchNextPageError && (
+      <Button kind="quiet" label="Older items didn't load. Retry" onPress={() => void query.fetchNextPage()} />
+    )
+  )
 }
 
 interface Props<Item> {

@@ -14,13 +14,28 @@ interface QueryProgress {
 /** What stands in for a query that has no data yet. */
 export function QueryPlaceholder({ query }: { query: QueryProgress }): ReactNode {
   if (query.isPaused)
-    return <Notice icon={WifiOff} title="This needs a connection" detail="It will load as soon as you're back online." />
+    return (
+      <Notice icon={WifiOff} title="This needs a connection" detail="It will load as soon as you're back online." />
+    )
   if (query.error && !query.isFetching)
-    return <Notice icon={CircleAlert} title="This didn't load" detail={query.error.message} action={{ label: 'Retry', onPress: () => void query.refetch() }} />
+    return (
+      <Notice
+        icon={CircleAlert}
+        title="This didn't load"
+        detail={query.error.message}
+        action={{ label: 'Retry', onPress: () => void query.refetch() }}
+      />
+    )
   return <Spinner />
 }
 
 /** Shows a query's data whenever there is any, even if a later refresh failed. */
-export function QueryState<Data>({ query, children }: { query: QueryProgress & { data: Data | undefined }, children: (data: Data) => ReactNode }): ReactNode {
+export function QueryState<Data>({
+  query,
+  children,
+}: {
+  query: QueryProgress & { data: Data | undefined }
+  children: (data: Data) => ReactNode
+}): ReactNode {
   return query.data === undefined ? <QueryPlaceholder query={query} /> : children(query.data)
 }

@@ -11,7 +11,13 @@ import { Tappable } from './tappable'
 import { Text } from './text'
 
 const useStyles = themedStyles(palette => ({
-  row: { flexDirection: 'row', alignItems: 'center', gap: SPACE.sm, borderBottomWidth: 1, borderColor: palette.hairline },
+  row: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: SPACE.sm,
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+  },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 14, minHeight: 56, paddingVertical: 12 },
   words: { flex: 1, gap: 2 },
   // A right-to-left title stays above its detail.
@@ -40,8 +46,14 @@ export function Row({ title, detail, icon, tone, children, trailing, control, on
     <>
       {icon && <Icon icon={icon} tone={tone ?? 'secondary'} />}
       <View style={styles.words}>
-        <Text kind="row" tone={tone} numberOfLines={2} style={styles.title}>{title}</Text>
-        {detail ? <Text kind="detail" tone="secondary" numberOfLines={3}>{detail}</Text> : null}
+        <Text kind="row" tone={tone} numberOfLines={2} style={styles.title}>
+          {title}
+        </Text>
+        {detail ? (
+          <Text kind="detail" tone="secondary" numberOfLines={3}>
+            {detail}
+          </Text>
+        ) : null}
         {children}
       </View>
       {trailing ?? (onPress && !control && <Icon icon={ChevronRight} size={16} tone="secondary" />)}
@@ -49,7 +61,13 @@ export function Row({ title, detail, icon, tone, children, trailing, control, on
   )
   return (
     <View style={styles.row}>
-      {onPress ? <Tappable {...rest} onPress={onPress} style={styles.main}>{face}</Tappable> : <View style={styles.main}>{face}</View>}
+      {onPress ? (
+        <Tappable {...rest} onPress={onPress} style={styles.main}>
+          {face}
+        </Tappable>
+      ) : (
+        <View style={styles.main}>{face}</View>
+      )}
       {control}
     </View>
   )

@@ -12,11 +12,21 @@ const useStyles = themedStyles(palette => ({
 }))
 
 /** A quiet title over a group of rows. */
-export function Section({ title, action, children }: { title: string, action?: ReactNode, children?: ReactNode }): ReactNode {
+export function Section({
+  title,
+  action,
+  children,
+}: {
+  title: string
+  action?: ReactNode
+  children?: ReactNode
+}): ReactNode {
   return (
     <View>
       <Inline isSpread style={useStyles().title}>
-        <Text role="heading" kind="label" tone="secondary">{title}</Text>
+        <Text role="heading" kind="label" tone="secondary">
+          {title}
+        </Text>
         {action}
       </Inline>
       {children}
@@ -26,5 +36,9 @@ export function Section({ title, action, children }: { title: string, action?: R
 
 /** A recessed ground for the one thing on a page that stands apart. */
 export function Panel({ children }: { children: ReactNode }): ReactNode {
-  return <Column gap="sm" style={useStyles().panel}>{children}</Column>
+  return (
+    <Column gap="sm" style={useStyles().panel}>
+      {children}
+    </Column>
+  )
 }

@@ -27,7 +27,13 @@ interface Props<Value> extends FieldProps {
   disabled?: boolean
 }
 
-export function Select<Value extends string | number>({ options, value, onChange, disabled, ...field }: Props<Value>): ReactNode {
+export function Select<Value extends string | number>({
+  options,
+  value,
+  onChange,
+  disabled,
+  ...field
+}: Props<Value>): ReactNode {
   const styles = useInputStyles()
   const palette = usePalette()
   const [isWheelShown, setIsWheelShown] = useState(false)
@@ -46,7 +52,9 @@ export function Select<Value extends string | number>({ options, value, onChange
       itemStyle={styles.text}
       style={Platform.select({ web: [box, styles.text, WITHOUT_BROWSER_ARROW], android: { color: palette.text } })}
     >
-      {options.map(option => <Picker.Item key={option.value} {...option} />)}
+      {options.map(option => (
+        <Picker.Item key={option.value} {...option} />
+      ))}
     </Picker>
   )
 
@@ -63,8 +71,16 @@ export function Select<Value extends string | number>({ options, value, onChange
         // The iOS picker is a tall wheel, so it stays folded until it is wanted.
         ios: (
           <>
-            <Tappable aria-label={`${field.label}: ${chosen}`} aria-expanded={isWheelShown} disabled={disabled} onPress={() => setIsWheelShown(!isWheelShown)} style={[box, { flexDirection: 'row', alignItems: 'center' }]}>
-              <Text kind="input" style={{ flex: 1 }}>{chosen}</Text>
+            <Tappable
+              aria-label={`${field.label}: ${chosen}`}
+              aria-expanded={isWheelShown}
+              disabled={disabled}
+              onPress={() => setIsWheelShown(!isWheelShown)}
+              style={[box, { flexDirection: 'row', alignItems: 'center' }]}
+            >
+              <Text kind="input" style={{ flex: 1 }}>
+                {chosen}
+              </Text>
               {arrows}
             </Tappable>
             {isWheelShown && picker}

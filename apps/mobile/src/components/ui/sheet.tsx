@@ -16,8 +16,20 @@ import { useFocusTrap } from './use-focus-trap'
 
 const useStyles = themedStyles(palette => ({
   scrim: { backgroundColor: palette.scrim },
-  ground: { backgroundColor: palette.raised, borderTopLeftRadius: CORNER.lg, borderTopRightRadius: CORNER.lg, pointerEvents: 'none' },
-  grip: { alignSelf: 'center', width: 36, height: 4, marginTop: SPACE.sm, borderRadius: 2, backgroundColor: palette.outline },
+  ground: {
+    backgroundColor: palette.raised,
+    borderTopLeftRadius: CORNER.lg,
+    borderTopRightRadius: CORNER.lg,
+    pointerEvents: 'none',
+  },
+  grip: {
+    alignSelf: 'center',
+    width: 36,
+    height: 4,
+    marginTop: SPACE.sm,
+    borderRadius: 2,
+    backgroundColor: palette.outline,
+  },
   body: { ...COLUMN, gap: SPACE.md, paddingHorizontal: SPACE.lg },
   header: { marginRight: -12 },
   title: { flex: 1 },
@@ -25,7 +37,18 @@ const useStyles = themedStyles(palette => ({
 
 // The library's own parts announce themselves as sliders and buttons; Close is the accessible way out.
 function Scrim({ style, ...rest }: BottomSheetBackdropProps): ReactNode {
-  return <BottomSheetBackdrop {...rest} accessible={false} accessibilityRole={null} accessibilityLabel={null} opacity={1} appearsOnIndex={0} disappearsOnIndex={-1} style={[style, useStyles().scrim]} />
+  return (
+    <BottomSheetBackdrop
+      {...rest}
+      accessible={false}
+      accessibilityRole={null}
+      accessibilityLabel={null}
+      opacity={1}
+      appearsOnIndex={0}
+      disappearsOnIndex={-1}
+      style={[style, useStyles().scrim]}
+    />
+  )
 }
 
 function Ground({ style }: BottomSheetBackgroundProps): ReactNode {
@@ -47,9 +70,18 @@ function Dialog({ title, onClose, children }: Props): ReactNode {
   const { bottom } = useSafeAreaInsets()
   const dialogRef = useFocusTrap()
   return (
-    <View ref={dialogRef} role="dialog" aria-modal aria-label={title} onAccessibilityEscape={onClose} style={[styles.body, { paddingBottom: bottom + SPACE.lg }]}>
+    <View
+      ref={dialogRef}
+      role="dialog"
+      aria-modal
+      aria-label={title}
+      onAccessibilityEscape={onClose}
+      style={[styles.body, { paddingBottom: bottom + SPACE.lg }]}
+    >
       <Inline style={styles.header}>
-        <Text role="heading" kind="heading" style={styles.title}>{title}</Text>
+        <Text role="heading" kind="heading" style={styles.title}>
+          {title}
+        </Text>
         <IconButton icon={X} kind="quiet" label="Close" onPress={onClose} />
       </Inline>
       {children}
@@ -84,7 +116,9 @@ function OpenSheet({ title, onClose, children }: Props): ReactNode {
       handleComponent={Grip}
     >
       <BottomSheetScrollView keyboardShouldPersistTaps="handled">
-        <Dialog title={title} onClose={onClose}>{children}</Dialog>
+        <Dialog title={title} onClose={onClose}>
+          {children}
+        </Dialog>
       </BottomSheetScrollView>
     </BottomSheetModal>
   )

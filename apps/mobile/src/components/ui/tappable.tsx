@@ -17,11 +17,9 @@ interface Props extends Omit<PressableProps, 'style' | 'onPress' | 'onPressIn' |
 /** react-native-web lets Space press only buttons, but it is the usual key for a switch or a radio too. */
 function pressOnSpace(role: Props['role'], onPress: () => void): object {
   function onKeyDown(event: KeyboardEvent): void {
-    if (event.key !== ' ')
-      return
+    if (event.key !== ' ') return
     event.preventDefault()
-    if (!event.repeat)
-      onPress()
+    if (!event.repeat) onPress()
   }
   return Platform.OS === 'web' && (role === 'switch' || role === 'radio') ? { onKeyDown } : {}
 }
@@ -30,13 +28,15 @@ function pressOnSpace(role: Props['role'], onPress: () => void): object {
 export function Tappable({ onPress, style, role = 'button', ...rest }: Props): ReactNode {
   const isStill = useReducedMotion()
   const [depth] = useState(() => new Animated.Value(0))
-  const between = (resting: number, pressed: number): Animated.AnimatedInterpolation<number> => depth.interpolate({ inputRange: [0, 1], outputRange: [resting, pressed] })
-  const settleAt = (toValue: number): void => Animated.spring(depth, { toValue, speed: 40, bounciness: 0, useNativeDriver: Platform.OS !== 'web' }).start()
+  const between = (resting: number, pressed: number): Animated.AnimatedInterpolation<number> =>
+    depth.interpolate({ inputRange: [0, 1], outputRange: [resting, pressed] })
+  const settleAt = (toValue: number): void =>
+    Animated.spring(depth, { toValue, speed: 40, bounciness: 0, useNativeDriver: Platform.OS !== 'web' }).start()
 
   return (
     <SpringyPressable
       {...rest}
-      {...!rest.disabled && pressOnSpace(role, onPress)}
+      {...(!rest.disabled && pressOnSpace(role, onPress))}
       role={role}
       onPressIn={() => settleAt(1)}
       onPressOut={() => settleAt(0)}

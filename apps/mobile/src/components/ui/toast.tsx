@@ -12,7 +12,13 @@ const readingTimeMs = (text: string): number => 1800 + text.length * 50
 
 const useStyles = themedStyles(palette => ({
   place: { position: 'absolute', left: SPACE.lg, right: SPACE.lg, alignItems: 'center', pointerEvents: 'none' },
-  toast: { maxWidth: 480, paddingHorizontal: SPACE.md, paddingVertical: 10, borderRadius: CORNER.md, backgroundColor: palette.text },
+  toast: {
+    maxWidth: 480,
+    paddingHorizontal: SPACE.md,
+    paddingVertical: 10,
+    borderRadius: CORNER.md,
+    backgroundColor: palette.text,
+  },
 }))
 
 /** Toasts appear under the top bar, where neither the keyboard nor a sheet covers them. */
@@ -22,15 +28,20 @@ export function ToastHost(): ReactNode {
   const { toast } = useToast()
 
   useEffect(() => {
-    if (!toast)
-      return
+    if (!toast) return
     const timer = setTimeout(() => useToast.setState({ toast: null }), readingTimeMs(toast.text))
     return () => clearTimeout(timer)
   }, [toast])
 
   return (
     <View role="status" style={[styles.place, { top: top + 68 }]}>
-      {toast && <View style={styles.toast}><Text kind="label" tone="inverse">{toast.text}</Text></View>}
+      {toast && (
+        <View style={styles.toast}>
+          <Text kind="label" tone="inverse">
+            {toast.text}
+          </Text>
+        </View>
+      )}
     </View>
   )
 }

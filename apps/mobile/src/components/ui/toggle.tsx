@@ -12,5 +12,15 @@ export interface ToggleProps {
 
 export function Toggle({ label, isOn, onChange, disabled }: ToggleProps): ReactNode {
   const palette = usePalette()
-  return <Switch aria-label={label} value={isOn} onValueChange={onChange} disabled={disabled} hitSlop={8} thumbColor={isOn ? palette.inverse : undefined} trackColor={{ true: palette.text, false: palette.outline }} />
+  return (
+    <Switch
+      aria-label={label}
+      value={isOn}
+      onValueChange={onChange}
+      disabled={disabled}
+      hitSlop={8}
+      thumbColor={isOn ? palette.inverse : undefined}
+      trackColor={{ true: palette.text, false: palette.outline }}
+    />
+  )
 }

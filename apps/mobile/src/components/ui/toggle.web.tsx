@@ -10,8 +10,23 @@ import type { ToggleProps } from './toggle'
 export function Toggle({ label, isOn, onChange, disabled }: ToggleProps): ReactNode {
   const palette = usePalette()
   return (
-    <Tappable role="switch" aria-label={label} aria-checked={isOn} disabled={disabled} onPress={() => onChange(!isOn)} style={{ justifyContent: 'center' }}>
-      <View style={{ width: 44, padding: 3, borderRadius: CORNER.round, alignItems: isOn ? 'flex-end' : 'flex-start', backgroundColor: isOn ? palette.text : palette.outline }}>
+    <Tappable
+      role="switch"
+      aria-label={label}
+      aria-checked={isOn}
+      disabled={disabled}
+      onPress={() => onChange(!isOn)}
+      style={{ justifyContent: 'center' }}
+    >
+      <View
+        style={{
+          width: 44,
+          padding: 3,
+          borderRadius: CORNER.round,
+          alignItems: isOn ? 'flex-end' : 'flex-start',
+          backgroundColor: isOn ? palette.text : palette.outline,
+        }}
+      >
         <View style={{ width: 20, height: 20, borderRadius: CORNER.round, backgroundColor: palette.content }} />
       </View>
     </Tappable>

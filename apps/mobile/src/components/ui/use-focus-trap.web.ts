@@ -7,7 +7,12 @@ import type { View } from 'react-native'
 export function useFocusTrap(): RefObject<View | null> {
   const viewRef = useRef<View & HTMLElement>(null)
   useEffect(() => {
-    const trap = createFocusTrap(viewRef.current!, { allowOutsideClick: true, escapeDeactivates: false, preventScroll: true, tabbableOptions: { displayCheck: 'none' } }).activate()
+    const trap = createFocusTrap(viewRef.current!, {
+      allowOutsideClick: true,
+      escapeDeactivates: false,
+      preventScroll: true,
+      tabbableOptions: { displayCheck: 'none' },
+    }).activate()
     return () => void trap.deactivate()
   }, [])
   return viewRef

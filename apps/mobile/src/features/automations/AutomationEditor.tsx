@@ -25,10 +25,10 @@ import { TriggerPreview } from './TriggerPreview'
 const TEMPLATE_OPTIONS = TEMPLATES.map(({ name }) => ({ value: name, label: name }))
 
 function send(input: AutomationInput, saved?: Automation): Promise<unknown> {
-  if (!saved)
-    return createAutomation({ body: input, throwOnError: true })
+  if (!saved) return createAutomation({ body: input, throwOnError: true })
   const { trigger, delivery } = input
-  const body = saved.kind === 'custom' ? input : { delivery, trigger: saved.trigger.type === 'afterPost' ? undefined : trigger }
+  const body =
+    saved.kind === 'custom' ? input : { delivery, trigger: saved.trigger.type === 'afterPost' ? undefined : trigger }
   return updateAutomation({ path: { id: saved.id }, body, throwOnError: true })
 }
 
@@ -42,7 +42,10 @@ interface Props {
 
 export function AutomationEditor({ draftKey, initial, saved }: Props): ReactNode {
   const { form, isReady, isRestored, discard, forget } = useDraftForm({ key: draftKey, schema: draftSchema, initial })
-  const { control, formState: { isDirty } } = form
+  const {
+    control,
+    formState: { isDirty },
+  } = form
   const [name, trigger, instructions] = useWatch({ control, name: ['name', 'trigger', 'instructions'] })
   const isOnline = useIsOnline()
   const isCustom = !saved || saved.kind === 'custom'
@@ -59,20 +62,46 @@ export function AutomationEditor({ draftKey, initial, saved }: Props): ReactNode
     onError: ({ fields = {}, message, paywall }) => {
       for (const [field, problem] of Object.entries(fields))
         form.setError(field as FieldPath<AutomationDraft>, { message: problem }, { shouldFocus: true })
-      if (!paywall && Object.keys(fields).length === 0)
-        showToast(message)
+      if (!paywall && Object.keys(fields).length === 0) showToast(message)
     },
   })
 
   const page = { kind: 'detail', title: saved?.name ?? 'New automation', backTo: '/automations' } as const
   if (!isReady)
-    return <Page {...page}><Spinner /></Page>
+    return (
+      <Page {...page}>
+        <Spinner />
+      </Page>
+    )
 
-  const offersTemplates = !saved && (instructions === '' || TEMPLATES.some(template => template.instructions === instructions))
+  const offersTemplates =
+    !saved && (instructions === '' || TEMPLATES.some(template => template.instructions === instructions))
   return (
-    <Page {...page} footer={<Button label="Save" disabled={!isOnline} isBusy={save.isPending} onPress={() => void form.handleSubmit(input => save.mutate(input))()} />}>
-      {lock && <Banner icon={Lock} text="This is locked until your plan has room for it." action={{ label: 'Upgrade', onPress: () => openPaywall(lock) }} />}
-      {isRestored && <Banner icon={PencilLine} text="Your unsaved changes are back." action={{ label: 'Discard', onPress: discard }} />}
+    <Page
+      {...page}
+      footer={
+        <Button
+          label="Save"
+          disabled={!isOnline}
+          isBusy={save.isPending}
+          onPress={() => void form.handleSubmit(input => save.mutate(input))()}
+        />
+      }
+    >
+      {lock && (
+        <Banner
+          icon={Lock}
+          text="This is locked until your plan has room for it."
+          action={{ label: 'Upgrade', onPress: () => openPaywall(lock) }}
+        />
+      )}
+      {isRestored && (
+        <Banner
+          icon={PencilLine}
+          text="Your unsaved changes are back."
+          action={{ label: 'Discard', onPress: discard }}
+        />
+      )}
       {!isCustom && <Text>{saved.instructions}</Text>}
       {saved && <SavedActions automation={saved} hasChanges={isDirty} />}
       {offersTemplates && (
@@ -80,7 +109,12 @@ export function AutomationEditor({ draftKey, initial, saved }: Props): ReactNode
           label="Start from a template"
           options={TEMPLATE_OPTIONS}
           value={name}
-          onChange={chosen => form.reset(TEMPLATES.find(template => template.name === chosen), { keepDefaultValues: true })}
+          onChange={chosen =>
+            form.reset(
+              TEMPLATES.find(template => template.name === chosen),
+              { keepDefaultValues: true },
+            )
+          }
         />
       )}
       {isCustom && <FormTextField control={control} name="name" label="Name" limit={NAME_LENGTH.max} />}

@@ -8,30 +8,57 @@ import { ReportAction } from '@/features/report/ReportAction'
 
 import { RUN_STATUSES } from './looks'
 
-const CAUSES: Record<RunCause, string> = { schedule: 'Scheduled', condition: 'Condition met', request: 'Started by you' }
+const CAUSES: Record<RunCause, string> = {
+  schedule: 'Scheduled',
+  condition: 'Condition met',
+  request: 'Started by you',
+}
 
 interface Props {
   run: AutomationRun
   /** What the creator can do about a run that was skipped or failed. */
-  remedy?: { label: string, onPress: () => void }
+  remedy?: { label: string; onPress: () => void }
   onAsk: () => void
 }
 
-export function AutomationRunContent({ run: { kind, status, cause, summary, output, countsToQuota, lateFrom }, remedy, onAsk }: Props): ReactNode {
+export function AutomationRunContent({
+  run: { kind, status, cause, summary, output, countsToQuota, lateFrom },
+  remedy,
+  onAsk,
+}: Props): ReactNode {
   const { label, tone } = RUN_STATUSES[status]
   if (status === 'queued' || status === 'running')
     return <Spinner label={status === 'queued' ? 'Getting the latest from Instagram…' : 'Working it out…'} />
   return (
     <>
       <Column gap="sm">
-        <StatusDot tone={tone} label={`${label} · ${CAUSES[cause]} · ${countsToQuota ? 'Counted as a run' : 'Not counted'}`} />
+        <StatusDot
+          tone={tone}
+          label={`${label} · ${CAUSES[cause]} · ${countsToQuota ? 'Counted as a run' : 'Not counted'}`}
+        />
         {lateFrom ? <Text kind="detail" tone="secondary">{`This is the run for ${lateFrom}.`}</Text> : null}
-        {(kind !== 'custom' || status !== 'done') && <Text role="heading" kind={status === 'done' ? 'title' : 'heading'}>{summary}</Text>}
+        {(kind !== 'custom' || status !== 'done') && (
+          <Text role="heading" kind={status === 'done' ? 'title' : 'heading'}>
+            {summary}
+          </Text>
+        )}
       </Column>
-      {output && <ResultView result={output} actions={<><CopyButton kind="quiet" text={toPlainText(output)} /><ReportAction source="automation" result={output} /></>} />}
+      {output && (
+        <ResultView
+          result={output}
+          actions={
+            <>
+              <CopyButton kind="quiet" text={toPlainText(output)} />
+              <ReportAction source="automation" result={output} />
+            </>
+          }
+        />
+      )}
       <Inline wraps>
         {remedy && <Button {...remedy} sharesRow />}
-        {status === 'done' && <Button kind="secondary" icon={MessageCircle} label="Ask about this" onPress={onAsk} sharesRow />}
+        {status === 'done' && (
+          <Button kind="secondary" icon={MessageCircle} label="Ask about this" onPress={onAsk} sharesRow />
+        )}
       </Inline>
     </>
   )

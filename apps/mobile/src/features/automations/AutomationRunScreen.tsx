@@ -12,11 +12,13 @@ import { AutomationRunContent } from './AutomationRunContent'
 // The socket announces a finished run; this covers a socket that is down.
 const POLL_MS = 3000
 
-function remedyFor({ problem, automationId }: AutomationRun): { label: string, onPress: () => void } | undefined {
-  if (problem === 'quota' || problem === 'plan')
-    return { label: 'See your plan', onPress: () => router.push('/plan') }
+function remedyFor({ problem, automationId }: AutomationRun): { label: string; onPress: () => void } | undefined {
+  if (problem === 'quota' || problem === 'plan') return { label: 'See your plan', onPress: () => router.push('/plan') }
   if (automationId && (problem === 'model' || problem === 'fault'))
-    return { label: 'Open the automation', onPress: () => router.dismissTo({ pathname: '/automations/[id]', params: { id: automationId } }) }
+    return {
+      label: 'Open the automation',
+      onPress: () => router.dismissTo({ pathname: '/automations/[id]', params: { id: automationId } }),
+    }
 }
 
 export function AutomationRunScreen(): ReactNode {
@@ -29,7 +31,13 @@ export function AutomationRunScreen(): ReactNode {
     <Page kind="detail" title={query.data?.name ?? 'Run'} subtitle={query.data?.happenedOn} backTo="/automations">
       {query.data?.problem === 'connection' && <ReconnectBanner />}
       <QueryState query={query}>
-        {run => <AutomationRunContent run={run} remedy={remedyFor(run)} onAsk={() => router.push({ pathname: '/chat/new', params: { about: 'automationRun', id } })} />}
+        {run => (
+          <AutomationRunContent
+            run={run}
+            remedy={remedyFor(run)}
+            onAsk={() => router.push({ pathname: '/chat/new', params: { about: 'automationRun', id } })}
+          />
+        )}
       </QueryState>
     </Page>
   )

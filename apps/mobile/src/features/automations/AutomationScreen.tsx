@@ -13,12 +13,17 @@ export function AutomationScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
   const list = useQuery(listAutomationsOptions())
   const saved = list.data && [...list.data.builtIn, ...list.data.custom].find(automation => automation.id === id)
-  if (saved)
-    return <AutomationEditor key={id} draftKey={`automation:${id}`} initial={draftOf(saved)} saved={saved} />
+  if (saved) return <AutomationEditor key={id} draftKey={`automation:${id}`} initial={draftOf(saved)} saved={saved} />
   return (
     <Page kind="detail" title="Automation" backTo="/automations">
       <QueryState query={list}>
-        {() => <Notice icon={SearchX} title="This automation was deleted" action={{ label: 'See your automations', onPress: () => router.dismissTo('/automations') }} />}
+        {() => (
+          <Notice
+            icon={SearchX}
+            title="This automation was deleted"
+            action={{ label: 'See your automations', onPress: () => router.dismissTo('/automations') }}
+          />
+        )}
       </QueryState>
     </Page>
   )

@@ -14,10 +14,13 @@ function describeProgress({ nextRunOn, lastCheck, threshold }: Automation): stri
 export function AutomationStatus({ automation }: { automation: Automation }): ReactNode {
   const { state, lock, kind } = automation
   if (lock)
-    return <StatusDot tone="secondary" label={lock.kind === 'tier' ? `Comes with ${PLANS[lock.plan].name}` : 'Locked until your plan has room'} />
-  if (state === 'disconnected')
-    return <StatusDot tone="caution" label="Paused until you reconnect" />
-  if (state === 'off')
-    return <StatusDot tone="secondary" label={kind === 'custom' ? 'Paused' : 'Off'} />
+    return (
+      <StatusDot
+        tone="secondary"
+        label={lock.kind === 'tier' ? `Comes with ${PLANS[lock.plan].name}` : 'Locked until your plan has room'}
+      />
+    )
+  if (state === 'disconnected') return <StatusDot tone="caution" label="Paused until you reconnect" />
+  if (state === 'off') return <StatusDot tone="secondary" label={kind === 'custom' ? 'Paused' : 'Off'} />
   return <StatusDot tone="good" label={describeProgress(automation)} />
 }

@@ -20,8 +20,14 @@ interface RowActions {
   onThreshold: (id: string, threshold: number) => void
 }
 
-function AutomationRows({ automations, isOnline, onOpen, onFlip, onThreshold }: RowActions & { automations: Automation[] }): ReactNode {
-  return automations.map((automation) => {
+function AutomationRows({
+  automations,
+  isOnline,
+  onOpen,
+  onFlip,
+  onThreshold,
+}: RowActions & { automations: Automation[] }): ReactNode {
+  return automations.map(automation => {
     const { id, name, trigger, lock, isEnabled, threshold } = automation
     return (
       <Fragment key={id}>
@@ -31,11 +37,20 @@ function AutomationRows({ automations, isOnline, onOpen, onFlip, onThreshold }: 
           detail={describeTrigger(trigger)}
           onPress={() => onOpen(automation)}
           trailing={lock ? <Icon icon={Lock} size={16} tone="secondary" /> : undefined}
-          control={!lock && <Toggle label={name} isOn={isEnabled} disabled={!isOnline} onChange={isOn => onFlip(id, isOn)} />}
+          control={
+            !lock && <Toggle label={name} isOn={isEnabled} disabled={!isOnline} onChange={isOn => onFlip(id, isOn)} />
+          }
         >
           <AutomationStatus automation={automation} />
         </Row>
-        {threshold !== null && !lock && <GrowthThreshold key={threshold} threshold={threshold} isEditable={isOnline} onChange={next => onThreshold(id, next)} />}
+        {threshold !== null && !lock && (
+          <GrowthThreshold
+            key={threshold}
+            threshold={threshold}
+            isEditable={isOnline}
+            onChange={next => onThreshold(id, next)}
+          />
+        )}
       </Fragment>
     )
   })
@@ -47,7 +62,9 @@ function Quota({ usage: { automationRuns, resetsOn } }: { usage: Usage }): React
     <Column gap="sm">
       <Meter label="Automation runs" {...automationRuns} />
       <Text kind="detail" tone={isUsedUp ? 'caution' : 'secondary'}>
-        {isUsedUp ? `All used. Runs are skipped until ${resetsOn}.` : `Resets ${resetsOn}. A check that finds nothing is free.`}
+        {isUsedUp
+          ? `All used. Runs are skipped until ${resetsOn}.`
+          : `Resets ${resetsOn}. A check that finds nothing is free.`}
       </Text>
     </Column>
   )
@@ -66,17 +83,38 @@ export function AutomationsContent({ list, usage, onCreate, ...actions }: Props)
   return (
     <Column gap="lg">
       {usage && <Quota usage={usage} />}
-      <Section title="Built in"><AutomationRows automations={builtIn} {...actions} /></Section>
-      <Section title="My automations" action={customLimit > 0 && <Text kind="meta" tone="secondary">{`${custom.length} of ${customLimit}`}</Text>}>
+      <Section title="Built in">
+        <AutomationRows automations={builtIn} {...actions} />
+      </Section>
+      <Section
+        title="My automations"
+        action={customLimit > 0 && <Text kind="meta" tone="secondary">{`${custom.length} of ${customLimit}`}</Text>}
+      >
         <AutomationRows automations={custom} {...actions} />
-        {custom.length === 0 && <Text tone="secondary">Have anything you would ask in chat sent to you on a schedule, or when a number crosses a line.</Text>}
-        <Button kind="secondary" icon={hasRoom(list) ? Plus : Lock} label="New automation" onPress={onCreate} style={{ marginTop: SPACE.md }} />
+        {custom.length === 0 && (
+          <Text tone="secondary">
+            Have anything you would ask in chat sent to you on a schedule, or when a number crosses a line.
+          </Text>
+        )}
+        <Button
+          kind="secondary"
+          icon={hasRoom(list) ? Plus : Lock}
+          label="New automation"
+          onPress={onCreate}
+          style={{ marginTop: SPACE.md }}
+        />
       </Section>
     </Column>
   )
 }
 
-export function RunRow({ run: { name, summary, status, happenedOn }, onPress }: { run: AutomationRunSummary, onPress: () => void }): ReactNode {
+export function RunRow({
+  run: { name, summary, status, happenedOn },
+  onPress,
+}: {
+  run: AutomationRunSummary
+  onPress: () => void
+}): ReactNode {
   const { label, tone } = RUN_STATUSES[status]
   return (
     <Row title={name} detail={summary ?? undefined} onPress={onPress}>

@@ -4,7 +4,12 @@ import { router } from 'expo-router'
 import History from 'lucide-react-native/icons/history'
 import type { ReactNode } from 'react'
 
-import { getUsageOptions, listAutomationRunsInfiniteOptions, listAutomationsOptions, updateAutomationMutation } from '@/api/@tanstack/react-query.gen'
+import {
+  getUsageOptions,
+  listAutomationRunsInfiniteOptions,
+  listAutomationsOptions,
+  updateAutomationMutation,
+} from '@/api/@tanstack/react-query.gen'
 import { Column, Page, PagedList, QueryState, Section, showToast } from '@/components'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { useIsOnline } from '@/lib/connectivity'
@@ -23,10 +28,8 @@ function openNew(): void {
 
 /** A locked custom one still opens, so that it can be read or deleted. */
 function open({ id, lock }: Automation): void {
-  if (lock?.kind === 'tier')
-    openPaywall(lock)
-  else
-    router.push({ pathname: '/automations/[id]', params: { id } })
+  if (lock?.kind === 'tier') openPaywall(lock)
+  else router.push({ pathname: '/automations/[id]', params: { id } })
 }
 
 export function AutomationsScreen(): ReactNode {
@@ -50,8 +53,12 @@ export function AutomationsScreen(): ReactNode {
           <PagedList
             query={runs}
             renderItem={run => <RunRow run={run} onPress={() => openRun(run.id)} />}
-            empty={{ icon: History, title: 'No runs yet', detail: 'Each run appears here with what it found. Open an automation to run it now.' }}
-            header={(
+            empty={{
+              icon: History,
+              title: 'No runs yet',
+              detail: 'Each run appears here with what it found. Open an automation to run it now.',
+            }}
+            header={
               <Column gap="lg" style={{ paddingTop: SPACE.sm }}>
                 <ReconnectBanner />
                 <AutomationsContent
@@ -61,11 +68,11 @@ export function AutomationsScreen(): ReactNode {
                   onOpen={open}
                   onFlip={flip}
                   onThreshold={(id, threshold) => setThreshold.mutate({ path: { id }, body: { threshold } })}
-                  onCreate={() => hasRoom(automations) ? openNew() : explainNoRoom(automations.plan, openNew)}
+                  onCreate={() => (hasRoom(automations) ? openNew() : explainNoRoom(automations.plan, openNew))}
                 />
                 <Section title="Run history" />
               </Column>
-            )}
+            }
           />
         )}
       </QueryState>

@@ -8,7 +8,14 @@ import { themedStyles } from '@/theme'
 
 const useStyles = themedStyles(palette => ({
   // It covers the hairline of the row above, so that the two read as one.
-  strip: { marginTop: -1, paddingLeft: 32, paddingBottom: 12, borderBottomWidth: 1, borderColor: palette.hairline, backgroundColor: palette.content },
+  strip: {
+    marginTop: -1,
+    paddingLeft: 32,
+    paddingBottom: 12,
+    borderBottomWidth: 1,
+    borderColor: palette.hairline,
+    backgroundColor: palette.content,
+  },
   unit: { flexGrow: 1, flexBasis: 68 },
   input: { width: 68, minHeight: 44, paddingHorizontal: 4, textAlign: 'center' },
 }))
@@ -29,14 +36,15 @@ export function GrowthThreshold({ threshold, isEditable, onChange }: Props): Rea
   function save(): void {
     const parsed = growthThresholdSchema.safeParse(typed)
     setError(parsed.error?.issues[0]?.message)
-    if (parsed.success && parsed.data !== threshold)
-      onChange(parsed.data)
+    if (parsed.success && parsed.data !== threshold) onChange(parsed.data)
   }
 
   return (
     <Column gap="xs" style={styles.strip}>
       <Inline wraps>
-        <Text kind="detail" tone="secondary">Alert me past</Text>
+        <Text kind="detail" tone="secondary">
+          Alert me past
+        </Text>
         <TextInput
           aria-label="Follower change that sets off an alert"
           inputMode="numeric"
@@ -48,9 +56,15 @@ export function GrowthThreshold({ threshold, isEditable, onChange }: Props): Rea
           onBlur={save}
           style={[input.box, input.text, styles.input, error !== undefined && input.invalid]}
         />
-        <Text kind="detail" tone="secondary" style={styles.unit}>followers, up or down</Text>
+        <Text kind="detail" tone="secondary" style={styles.unit}>
+          followers, up or down
+        </Text>
       </Inline>
-      {error ? <Text role="alert" kind="detail" tone="bad">{error}</Text> : null}
+      {error ? (
+        <Text role="alert" kind="detail" tone="bad">
+          {error}
+        </Text>
+      ) : null}
     </Column>
   )
 }

@@ -16,9 +16,16 @@ import { explainNoRoom, hasRoom, NO_ROOM } from './room'
 function NoRoom({ plan }: { plan: PlanId }): ReactNode {
   useEffect(() => explainNoRoom(plan), [plan])
   const title = explainPaywall(NO_ROOM, plan)
-  return PLANS[plan].isFairUse
-    ? <Notice icon={Lock} title={title} detail="Delete one that you no longer need to make room." />
-    : <Notice icon={Lock} title={title} detail="Upgrade, and the editor opens right here." action={{ label: 'See plans', onPress: () => explainNoRoom(plan) }} />
+  return PLANS[plan].isFairUse ? (
+    <Notice icon={Lock} title={title} detail="Delete one that you no longer need to make room." />
+  ) : (
+    <Notice
+      icon={Lock}
+      title={title}
+      detail="Upgrade, and the editor opens right here."
+      action={{ label: 'See plans', onPress: () => explainNoRoom(plan) }}
+    />
+  )
 }
 
 /** Its search parameters fill in the editor, as an offer in chat does. */
@@ -27,8 +34,7 @@ export function NewAutomationScreen(): ReactNode {
   const list = useQuery(listAutomationsOptions())
   // Once open, the editor stays: saving the last one that fits must not bring up the paywall.
   const [isOpen, setIsOpen] = useState(false)
-  if (!isOpen && list.data && hasRoom(list.data))
-    setIsOpen(true)
+  if (!isOpen && list.data && hasRoom(list.data)) setIsOpen(true)
 
   if (isOpen)
     return <AutomationEditor draftKey={`automation:new:${JSON.stringify(params)}`} initial={draftFromLink(params)} />

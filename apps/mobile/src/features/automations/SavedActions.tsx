@@ -16,7 +16,7 @@ import { AutomationStatus } from './AutomationStatus'
 import { useRunNow, useSwitch } from './mutations'
 
 /** The state of a saved automation, with Run now and Pause. */
-export function SavedActions({ automation, hasChanges }: { automation: Automation, hasChanges: boolean }): ReactNode {
+export function SavedActions({ automation, hasChanges }: { automation: Automation; hasChanges: boolean }): ReactNode {
   const { id, isEnabled, lock } = automation
   const isUsable = useIsOnline() && !lock
   const flip = useSwitch()
@@ -34,13 +34,26 @@ export function SavedActions({ automation, hasChanges }: { automation: Automatio
           onPress={hasChanges ? () => showToast('Save your changes first, so that the run uses them.') : runNow.start}
           sharesRow
         />
-        <Button kind="secondary" icon={isEnabled ? Pause : Play} label={isEnabled ? 'Pause' : 'Resume'} disabled={!isUsable} onPress={() => flip(id, !isEnabled)} sharesRow />
+        <Button
+          kind="secondary"
+          icon={isEnabled ? Pause : Play}
+          label={isEnabled ? 'Pause' : 'Resume'}
+          disabled={!isUsable}
+          onPress={() => flip(id, !isEnabled)}
+          sharesRow
+        />
       </Inline>
     </Column>
   )
 }
 
-export function DeleteButton({ automation: { id, name }, onDeleted }: { automation: Automation, onDeleted: () => void }): ReactNode {
+export function DeleteButton({
+  automation: { id, name },
+  onDeleted,
+}: {
+  automation: Automation
+  onDeleted: () => void
+}): ReactNode {
   const remove = useMutation({
     ...deleteAutomationMutation(),
     onSuccess: () => {
@@ -51,9 +64,25 @@ export function DeleteButton({ automation: { id, name }, onDeleted }: { automati
   })
 
   async function confirm(): Promise<void> {
-    if (await askToConfirm({ title: `Delete “${name}”?`, message: 'Its past runs stay in the history.', confirmLabel: 'Delete', isDestructive: true }))
+    if (
+      await askToConfirm({
+        title: `Delete “${name}”?`,
+        message: 'Its past runs stay in the history.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      })
+    )
       remove.mutate({ path: { id } })
   }
 
-  return <Button kind="danger" icon={Trash} label="Delete automation" disabled={!useIsOnline()} isBusy={remove.isPending} onPress={() => void confirm()} />
+  return (
+    <Button
+      kind="danger"
+      icon={Trash}
+      label="Delete automation"
+      disabled={!useIsOnline()}
+      isBusy={remove.isPending}
+      onPress={() => void confirm()}
+    />
+  )
 }

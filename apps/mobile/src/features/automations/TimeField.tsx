@@ -21,7 +21,12 @@ export function TimeField({ value, error, onChange }: TimeFieldProps): ReactNode
   const isDialog = Platform.OS === 'android'
   return (
     <Field label="Time" error={error}>
-      <Tappable aria-label={`Time: ${formatTimeOfDay(time)}`} aria-expanded={isPicking} onPress={() => setIsPicking(!isPicking)} style={[styles.box, { justifyContent: 'center' }]}>
+      <Tappable
+        aria-label={`Time: ${formatTimeOfDay(time)}`}
+        aria-expanded={isPicking}
+        onPress={() => setIsPicking(!isPicking)}
+        style={[styles.box, { justifyContent: 'center' }]}
+      >
         <Text kind="input">{formatTimeOfDay(time)}</Text>
       </Tappable>
       {isPicking && (

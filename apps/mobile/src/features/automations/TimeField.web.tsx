@@ -19,7 +19,7 @@ export function TimeField({ value, error, onChange }: TimeFieldProps): ReactNode
       error={error}
       value={typed ?? (time ? formatTimeOfDay(time) : value)}
       onBlur={() => setTyped(null)}
-      onChangeText={(text) => {
+      onChangeText={text => {
         setTyped(text)
         onChange(readTimeOfDay(text) ?? text)
       }}

@@ -35,17 +35,47 @@ function toTriggerDraft(given: Trigger | Record<string, unknown>): TriggerDraft 
   return triggerDraftSchema.parse(given)
 }
 
-export function draftOf({ name, trigger, instructions, delivery }: Pick<Automation, 'name' | 'trigger' | 'instructions' | 'delivery'>): AutomationDraft {
+export function draftOf({
+  name,
+  trigger,
+  instructions,
+  delivery,
+}: Pick<Automation, 'name' | 'trigger' | 'instructions' | 'delivery'>): AutomationDraft {
   return { name, trigger: toTriggerDraft(trigger), instructions, delivery }
 }
 
 export function draftFromLink(params: Record<string, string | string[] | undefined>): AutomationDraft {
-  return { name: String(params.name ?? ''), trigger: toTriggerDraft(params), instructions: String(params.instructions ?? ''), delivery: 'both' }
+  return {
+    name: String(params.name ?? ''),
+    trigger: toTriggerDraft(params),
+    instructions: String(params.instructions ?? ''),
+    delivery: 'both',
+  }
 }
 
 export const TEMPLATES: AutomationDraft[] = [
-  draftOf({ name: 'Best post of the week', trigger: { type: 'weekly', weekday: 1, time: '09:00' }, instructions: 'Show my best post of the past week, and say what I should repeat from it.', delivery: 'both' }),
-  draftOf({ name: 'Idea of the day', trigger: { type: 'daily', time: '10:00' }, instructions: 'Suggest one post idea, based on my top 5 posts of the last 90 days.', delivery: 'both' }),
-  draftOf({ name: 'Posting nudge', trigger: { type: 'threshold', metric: 'daysSincePost', op: 'above', value: 4 }, instructions: 'Show my top 3 posts of the last 90 days, and suggest a quick follow-up to one of them.', delivery: 'push' }),
-  draftOf({ name: 'Unfollow watch', trigger: { type: 'threshold', metric: 'followerChange', op: 'below', value: -25 }, instructions: 'Show my last 3 posts, and say whether one of them stands out.', delivery: 'both' }),
+  draftOf({
+    name: 'Best post of the week',
+    trigger: { type: 'weekly', weekday: 1, time: '09:00' },
+    instructions: 'Show my best post of the past week, and say what I should repeat from it.',
+    delivery: 'both',
+  }),
+  draftOf({
+    name: 'Idea of the day',
+    trigger: { type: 'daily', time: '10:00' },
+    instructions: 'Suggest one post idea, based on my top 5 posts of the last 90 days.',
+    delivery: 'both',
+  }),
+  draftOf({
+    name: 'Posting nudge',
+    trigger: { type: 'threshold', metric: 'daysSincePost', op: 'above', value: 4 },
+    instructions: 'Show my top 3 posts of the last 90 days, and suggest a quick follow-up to one of them.',
+    delivery: 'push',
+  }),
+  draftOf({
+    name: 'Unfollow watch',
+    trigger: { type: 'threshold', metric: 'followerChange', op: 'below', value: -25 },
+    instructions: 'Show my last 3 posts, and say whether one of them stands out.',
+    delivery: 'both',
+  }),
 ]

@@ -10,14 +10,25 @@ import { ChooseOne, Column, Select, TextField } from '@/components'
 import type { AutomationDraft, TriggerDraft } from './draft'
 import { TimeField } from './TimeField'
 
-const TRIGGER_TYPES = [{ value: 'daily', label: 'Daily' }, { value: 'weekly', label: 'Weekly' }, { value: 'threshold', label: 'Threshold' }] as const
-const DIRECTIONS = [{ value: 'above', label: 'Above' }, { value: 'below', label: 'Below' }] as const
+const TRIGGER_TYPES = [
+  { value: 'daily', label: 'Daily' },
+  { value: 'weekly', label: 'Weekly' },
+  { value: 'threshold', label: 'Threshold' },
+] as const
+const DIRECTIONS = [
+  { value: 'above', label: 'Above' },
+  { value: 'below', label: 'Below' },
+] as const
 const WEEKDAYS = Array.from(weekdaySchema.values, value => ({ value, label: WEEKDAY_NAMES[value - 1]! }))
 const METRICS = watchedMetricSchema.options.map(value => ({ value, label: WATCHED_METRIC_NAMES[value] }))
-const DELIVERIES: { value: AutomationDelivery, label: string }[] = [{ value: 'push', label: 'Push' }, { value: 'inapp', label: 'In-app' }, { value: 'both', label: 'Both' }]
+const DELIVERIES: { value: AutomationDelivery; label: string }[] = [
+  { value: 'push', label: 'Push' },
+  { value: 'inapp', label: 'In-app' },
+  { value: 'both', label: 'Both' },
+]
 
 const DELIVERY_HINTS: Record<AutomationDelivery, string> = {
-  push: 'A notification, kept in the run history. If it can\'t be sent, it goes to your inbox.',
+  push: "A notification, kept in the run history. If it can't be sent, it goes to your inbox.",
   inapp: 'In your inbox, with no notification.',
   both: 'A notification, and a copy in your inbox.',
 }
@@ -38,7 +49,13 @@ function ConditionFields({ trigger: { metric, op, value }, error, onChange }: Co
         label={metric === 'engagementRate' ? 'Percent' : metric === 'daysSincePost' ? 'Days' : 'Number'}
         hint={mayBeNegative ? 'For a loss, choose Below and use a minus sign.' : undefined}
         // Only these keypads have a minus sign.
-        keyboardType={mayBeNegative ? Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }) : metric === 'engagementRate' ? 'decimal-pad' : 'number-pad'}
+        keyboardType={
+          mayBeNegative
+            ? Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' })
+            : metric === 'engagementRate'
+              ? 'decimal-pad'
+              : 'number-pad'
+        }
         value={value}
         error={error}
         onChangeText={value => onChange({ value })}
@@ -53,20 +70,31 @@ interface FormProps<Output> {
 
 /** A built-in keeps its kind of trigger, so `isFixed` leaves out that choice. */
 export function TriggerFields<Output>({ control, isFixed }: FormProps<Output> & { isFixed?: boolean }): ReactNode {
-  const { field: { value: trigger, onChange }, formState: { errors } } = useController({ control, name: 'trigger' })
+  const {
+    field: { value: trigger, onChange },
+    formState: { errors },
+  } = useController({ control, name: 'trigger' })
   const change = (part: Partial<TriggerDraft>): void => onChange({ ...trigger, ...part })
   return (
     <Column>
-      {!isFixed && <ChooseOne label="Trigger" options={TRIGGER_TYPES} value={trigger.type} onChange={type => change({ type })} />}
-      {trigger.type === 'weekly' && <Select label="Day" options={WEEKDAYS} value={trigger.weekday} onChange={weekday => change({ weekday })} />}
-      {trigger.type === 'threshold'
-        ? <ConditionFields trigger={trigger} error={errors.trigger?.value?.message} onChange={change} />
-        : <TimeField value={trigger.time} error={errors.trigger?.time?.message} onChange={time => change({ time })} />}
+      {!isFixed && (
+        <ChooseOne label="Trigger" options={TRIGGER_TYPES} value={trigger.type} onChange={type => change({ type })} />
+      )}
+      {trigger.type === 'weekly' && (
+        <Select label="Day" options={WEEKDAYS} value={trigger.weekday} onChange={weekday => change({ weekday })} />
+      )}
+      {trigger.type === 'threshold' ? (
+        <ConditionFields trigger={trigger} error={errors.trigger?.value?.message} onChange={change} />
+      ) : (
+        <TimeField value={trigger.time} error={errors.trigger?.time?.message} onChange={time => change({ time })} />
+      )}
     </Column>
   )
 }
 
 export function DeliveryField<Output>({ control }: FormProps<Output>): ReactNode {
   const { value, onChange } = useController({ control, name: 'delivery' }).field
-  return <ChooseOne label="Delivery" options={DELIVERIES} hint={DELIVERY_HINTS[value]} value={value} onChange={onChange} />
+  return (
+    <ChooseOne label="Delivery" options={DELIVERIES} hint={DELIVERY_HINTS[value]} value={value} onChange={onChange} />
+  )
 }

@@ -9,13 +9,19 @@ import TrendingUp from 'lucide-react-native/icons/trending-up'
 
 import type { Tone } from '@/theme'
 
-const ICONS: Record<AutomationKind, LucideIcon> = { briefing: Sunrise, growthTracking: TrendingUp, engagementAlert: Activity, weeklyReview: CalendarRange, custom: Clock }
+const ICONS: Record<AutomationKind, LucideIcon> = {
+  briefing: Sunrise,
+  growthTracking: TrendingUp,
+  engagementAlert: Activity,
+  weeklyReview: CalendarRange,
+  custom: Clock,
+}
 
 export function iconOf({ kind, trigger }: Automation): LucideIcon {
   return trigger.type === 'threshold' ? Radar : ICONS[kind]
 }
 
-export const RUN_STATUSES: Record<RunStatus, { label: string, tone: Tone }> = {
+export const RUN_STATUSES: Record<RunStatus, { label: string; tone: Tone }> = {
   queued: { label: 'Queued', tone: 'secondary' },
   running: { label: 'Running', tone: 'link' },
   done: { label: 'Done', tone: 'good' },

@@ -12,8 +12,6 @@ export function hasRoom({ custom, plan }: AutomationList): boolean {
 
 /** Opens the paywall; or, at a fair-use limit that no upgrade raises, says the number. */
 export function explainNoRoom(plan: PlanId, onUpgraded?: () => void): void {
-  if (PLANS[plan].isFairUse)
-    showToast(explainPaywall(NO_ROOM, plan))
-  else
-    openPaywall(NO_ROOM, onUpgraded)
+  if (PLANS[plan].isFairUse) showToast(explainPaywall(NO_ROOM, plan))
+  else openPaywall(NO_ROOM, onUpgraded)
 }

@@ -20,7 +20,16 @@ const FEW_CREDITS = 10
 const useStyles = themedStyles(palette => ({
   box: { flexDirection: 'row', alignItems: 'flex-end', padding: 3, borderRadius: 26 },
   withoutGlass: { borderWidth: 1, borderColor: palette.hairline, backgroundColor: palette.recessed },
-  input: { ...TYPE.input, flex: 1, minHeight: TOUCH_TARGET, maxHeight: 154, paddingVertical: 11, paddingLeft: SPACE.md, paddingRight: SPACE.sm, color: palette.text },
+  input: {
+    ...TYPE.input,
+    flex: 1,
+    minHeight: TOUCH_TARGET,
+    maxHeight: 154,
+    paddingVertical: 11,
+    paddingLeft: SPACE.md,
+    paddingRight: SPACE.sm,
+    color: palette.text,
+  },
   note: { paddingHorizontal: SPACE.md },
   spinner: { width: TOUCH_TARGET, height: TOUCH_TARGET },
 }))
@@ -39,7 +48,7 @@ export function Composer({ sender, placeholder, onStop }: Props): ReactNode {
   const creditsLeft = useCreditsLeft() ?? Infinity
   const draft = useChatDrafts(drafts => drafts[sender.place] ?? '')
   const canSend = isOnline && !onStop && draft.trim() !== ''
-  const send = (): void => canSend ? sender.send(draft) : undefined
+  const send = (): void => (canSend ? sender.send(draft) : undefined)
 
   function edit(text: string): void {
     writeDraft(sender.place, text)
@@ -49,22 +58,38 @@ export function Composer({ sender, placeholder, onStop }: Props): ReactNode {
   function action(): ReactNode {
     if (sender.isSending)
       return <ActivityIndicator aria-label="Sending" color={palette.secondary} style={styles.spinner} />
-    return onStop
-      ? <IconButton kind="primary" icon={Square} label="Stop" disabled={!isOnline} onPress={onStop} />
-      : <IconButton kind="primary" icon={ArrowUp} label="Send" disabled={!canSend} onPress={send} />
+    return onStop ? (
+      <IconButton kind="primary" icon={Square} label="Stop" disabled={!isOnline} onPress={onStop} />
+    ) : (
+      <IconButton kind="primary" icon={ArrowUp} label="Send" disabled={!canSend} onPress={send} />
+    )
   }
 
   return (
     <Column gap="xs">
-      {sender.problem ? <Text role="alert" kind="detail" tone="bad" style={styles.note}>{sender.problem}</Text> : null}
-      {creditsLeft <= FEW_CREDITS && <Text kind="detail" tone="caution" style={styles.note}>{`${creditsLeft} AI ${creditsLeft === 1 ? 'credit' : 'credits'} left this month`}</Text>}
-      {draft.length > SHOW_COUNTER_FROM && <View style={styles.note}><LengthCounter text={draft} limit={MESSAGE_LENGTH.max} /></View>}
+      {sender.problem ? (
+        <Text role="alert" kind="detail" tone="bad" style={styles.note}>
+          {sender.problem}
+        </Text>
+      ) : null}
+      {creditsLeft <= FEW_CREDITS && (
+        <Text
+          kind="detail"
+          tone="caution"
+          style={styles.note}
+        >{`${creditsLeft} AI ${creditsLeft === 1 ? 'credit' : 'credits'} left this month`}</Text>
+      )}
+      {draft.length > SHOW_COUNTER_FROM && (
+        <View style={styles.note}>
+          <LengthCounter text={draft} limit={MESSAGE_LENGTH.max} />
+        </View>
+      )}
       <GlassView style={[styles.box, !isLiquidGlassAvailable() && styles.withoutGlass]}>
         <GrowingInput
           aria-label="Message"
           value={draft}
           editable={isOnline}
-          placeholder={isOnline ? placeholder : 'You\'re offline'}
+          placeholder={isOnline ? placeholder : "You're offline"}
           placeholderTextColor={palette.secondary}
           onChangeText={edit}
           onEnter={send}

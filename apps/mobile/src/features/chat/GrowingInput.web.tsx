@@ -23,5 +23,14 @@ export function GrowingInput({ onEnter, editable, ...input }: GrowingInputProps)
     }
   }
 
-  return <TextInput ref={areaRef} multiline {...input} {...{ disabled: !editable }} onKeyPress={sendOnEnter} style={[input.style, { outlineStyle: 'solid', outlineWidth: 0 }]} />
+  return (
+    <TextInput
+      ref={areaRef}
+      multiline
+      {...input}
+      {...{ disabled: !editable }}
+      onKeyPress={sendOnEnter}
+      style={[input.style, { outlineStyle: 'solid', outlineWidth: 0 }]}
+    />
+  )
 }

@@ -14,7 +14,15 @@ import { useStreamedText } from './reply-stream'
 
 const useStyles = themedStyles(palette => ({
   message: { paddingVertical: SPACE.sm },
-  bubble: { alignSelf: 'flex-end', maxWidth: '86%', marginBottom: SPACE.xs, paddingHorizontal: 14, paddingVertical: 10, borderRadius: CORNER.lg, backgroundColor: palette.fill },
+  bubble: {
+    alignSelf: 'flex-end',
+    maxWidth: '86%',
+    marginBottom: SPACE.xs,
+    paddingHorizontal: 14,
+    paddingVertical: 10,
+    borderRadius: CORNER.lg,
+    backgroundColor: palette.fill,
+  },
 }))
 
 function ReplyUnderWay({ message }: { message: ChatMessage }): ReactNode {
@@ -24,7 +32,9 @@ function ReplyUnderWay({ message }: { message: ChatMessage }): ReactNode {
       {text ? <Markdown text={text} /> : null}
       <Inline role="status">
         <ActivityIndicator aria-hidden size="small" color={usePalette().secondary} />
-        <Text kind="detail" tone="secondary">{text ? 'Writing…' : 'Looking at your account…'}</Text>
+        <Text kind="detail" tone="secondary">
+          {text ? 'Writing…' : 'Looking at your account…'}
+        </Text>
       </Inline>
     </Column>
   )
@@ -39,15 +49,28 @@ interface Props {
 
 function Reply({ message, question, onRetry }: Props): ReactNode {
   const { id, status, text, result, failure } = message
-  if (status === 'sending')
-    return <ReplyUnderWay key={id} message={message} />
+  if (status === 'sending') return <ReplyUnderWay key={id} message={message} />
   if (!result)
-    return <Banner icon={CircleAlert} tone="bad" text={failure ?? 'The reply failed.'} action={{ label: 'Retry', onPress: () => onRetry(id) }} />
+    return (
+      <Banner
+        icon={CircleAlert}
+        tone="bad"
+        text={failure ?? 'The reply failed.'}
+        action={{ label: 'Retry', onPress: () => onRetry(id) }}
+      />
+    )
 
   const actions = (
     <>
       <CopyButton kind="icon" text={text} />
-      {question ? <IconButton kind="quiet" icon={Wrench} label="Make this a tool" onPress={() => router.push({ pathname: '/tools/new', params: { instructions: question } })} /> : null}
+      {question ? (
+        <IconButton
+          kind="quiet"
+          icon={Wrench}
+          label="Make this a tool"
+          onPress={() => router.push({ pathname: '/tools/new', params: { instructions: question } })}
+        />
+      ) : null}
       <ReportAction source="chat" result={result} />
     </>
   )
@@ -58,7 +81,13 @@ export const Message = memo((props: Props): ReactNode => {
   const styles = useStyles()
   return (
     <View style={styles.message}>
-      {props.message.role === 'user' ? <View style={styles.bubble}><Text selectable>{props.message.text}</Text></View> : <Reply {...props} />}
+      {props.message.role === 'user' ? (
+        <View style={styles.bubble}>
+          <Text selectable>{props.message.text}</Text>
+        </View>
+      ) : (
+        <Reply {...props} />
+      )}
     </View>
   )
 })

@@ -33,10 +33,15 @@ export function MessageList({ messages, header, footer, onReachOldest, onRetry }
       list?.scrollToOffset({ offset, animated: false })
   }
 
-  function noteScroll({ nativeEvent: { contentOffset, contentSize, layoutMeasurement } }: NativeSyntheticEvent<NativeScrollEvent>): void {
+  function noteScroll({
+    nativeEvent: { contentOffset, contentSize, layoutMeasurement },
+  }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const isAtEnd = contentOffset.y + layoutMeasurement.height > contentSize.height - SPACE.sm
     const wentBack = contentOffset.y < scrollRef.current.offset
-    scrollRef.current = { offset: contentOffset.y, isFollowing: isAtEnd || (scrollRef.current.isFollowing && !wentBack) }
+    scrollRef.current = {
+      offset: contentOffset.y,
+      isFollowing: isAtEnd || (scrollRef.current.isFollowing && !wentBack),
+    }
   }
 
   useEffect(() => {
@@ -49,7 +54,9 @@ export function MessageList({ messages, header, footer, onReachOldest, onRetry }
       data={messages}
       keyExtractor={message => message.id}
       getItemType={message => message.role}
-      renderItem={({ item, index }) => <Message message={item} question={messages[index - 1]?.text} onRetry={onRetry} />}
+      renderItem={({ item, index }) => (
+        <Message message={item} question={messages[index - 1]?.text} onRetry={onRetry} />
+      )}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       initialScrollIndex={Math.max(messages.length - 2, 0)}

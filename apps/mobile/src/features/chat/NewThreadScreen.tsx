@@ -27,7 +27,16 @@ function ThreadAbout({ kind, id }: ThreadSubject): ReactNode {
 
   return (
     <Page kind="detail" title="New chat" backTo="/chat">
-      {error ? <Notice icon={CircleAlert} title="The chat didn't open" detail={error.message} action={{ label: 'Retry', onPress: open }} /> : <Spinner />}
+      {error ? (
+        <Notice
+          icon={CircleAlert}
+          title="The chat didn't open"
+          detail={error.message}
+          action={{ label: 'Retry', onPress: open }}
+        />
+      ) : (
+        <Spinner />
+      )}
     </Page>
   )
 }
@@ -37,10 +46,19 @@ function EmptyThread(): ReactNode {
   const sender = useSender(undefined, ({ question }) => showThread(question.threadId))
 
   return (
-    <Page kind="detail" title="New chat" backTo="/chat" footer={<Composer sender={sender} placeholder="Ask about your account" />}>
+    <Page
+      kind="detail"
+      title="New chat"
+      backTo="/chat"
+      footer={<Composer sender={sender} placeholder="Ask about your account" />}
+    >
       <Column gap="sm" style={{ flexGrow: 1, justifyContent: 'flex-end' }}>
-        <Text role="heading" kind="title">What would you like to know?</Text>
-        <Text tone="secondary">Answers are worked out from your own posts and audience. Each reply uses one credit.</Text>
+        <Text role="heading" kind="title">
+          What would you like to know?
+        </Text>
+        <Text tone="secondary">
+          Answers are worked out from your own posts and audience. Each reply uses one credit.
+        </Text>
       </Column>
       <Suggestions questions={starters.data?.questions ?? []} onAsk={sender.send} />
     </Page>
@@ -49,9 +67,8 @@ function EmptyThread(): ReactNode {
 
 /** Opens empty or on a result to discuss (`about` and `id`). */
 export function NewThreadScreen(): ReactNode {
-  const { thread, about, id } = useLocalSearchParams<{ thread?: string, about?: string, id?: string }>()
+  const { thread, about, id } = useLocalSearchParams<{ thread?: string; about?: string; id?: string }>()
   const subject = threadSubjectSchema.safeParse({ kind: about, id }).data
-  if (thread)
-    return <Thread key={thread} id={thread} />
+  if (thread) return <Thread key={thread} id={thread} />
   return subject ? <ThreadAbout {...subject} /> : <EmptyThread />
 }

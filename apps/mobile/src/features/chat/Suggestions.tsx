@@ -7,12 +7,25 @@ import { useIsOnline } from '@/lib/connectivity'
 import { SPACE, themedStyles } from '@/theme'
 
 const useStyles = themedStyles(palette => ({
-  suggestion: { flexDirection: 'row', alignItems: 'center', gap: 12, paddingVertical: SPACE.sm, borderTopWidth: 1, borderColor: palette.hairline },
+  suggestion: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    paddingVertical: SPACE.sm,
+    borderTopWidth: 1,
+    borderColor: palette.hairline,
+  },
   words: { flex: 1 },
 }))
 
 /** Questions that are sent with one press. */
-export function Suggestions({ questions, onAsk }: { questions: string[], onAsk: (question: string) => void }): ReactNode {
+export function Suggestions({
+  questions,
+  onAsk,
+}: {
+  questions: string[]
+  onAsk: (question: string) => void
+}): ReactNode {
   const styles = useStyles()
   const isOnline = useIsOnline()
   return (

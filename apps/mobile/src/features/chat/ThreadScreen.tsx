@@ -5,7 +5,12 @@ import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactNode } from 'react'
 import { useCallback, useEffect, useMemo } from 'react'
 
-import { getThreadOptions, listMessagesInfiniteOptions, retryMessageMutation, stopMessageMutation } from '@/api/@tanstack/react-query.gen'
+import {
+  getThreadOptions,
+  listMessagesInfiniteOptions,
+  retryMessageMutation,
+  stopMessageMutation,
+} from '@/api/@tanstack/react-query.gen'
 import { IconButton, NextPageState, Notice, Page, QueryPlaceholder } from '@/components'
 import { useIsOnline } from '@/lib/connectivity'
 import { goBack } from '@/lib/navigation'
@@ -36,7 +41,12 @@ export function Thread({ id }: { id: string }): ReactNode {
   if (thread.error?.code === 'not_found' || thread.error?.fields) {
     return (
       <Page kind="detail" title="Chat" backTo="/chat">
-        <Notice icon={MessageCircleOff} title="This chat is gone" detail="It may have been deleted on another device." action={{ label: 'Go back', onPress: leave }} />
+        <Notice
+          icon={MessageCircleOff}
+          title="This chat is gone"
+          detail="It may have been deleted on another device."
+          action={{ label: 'Go back', onPress: leave }}
+        />
       </Page>
     )
   }
@@ -51,20 +61,34 @@ export function Thread({ id }: { id: string }): ReactNode {
       title={title}
       backTo="/chat"
       scrolls={false}
-      actions={<IconButton kind="quiet" icon={Trash} label="Delete chat" disabled={!isOnline} onPress={() => void deleteThread(id, title)} />}
-      footer={<Composer sender={sender} placeholder="Ask a follow-up" onStop={underWay && (() => stop({ path: { id: underWay.id } }))} />}
+      actions={
+        <IconButton
+          kind="quiet"
+          icon={Trash}
+          label="Delete chat"
+          disabled={!isOnline}
+          onPress={() => void deleteThread(id, title)}
+        />
+      }
+      footer={
+        <Composer
+          sender={sender}
+          placeholder="Ask a follow-up"
+          onStop={underWay && (() => stop({ path: { id: underWay.id } }))}
+        />
+      }
     >
-      {history.data
-        ? (
-            <MessageList
-              messages={messages}
-              header={<NextPageState query={history} />}
-              footer={followUps && !underWay ? <Suggestions questions={followUps} onAsk={sender.send} /> : null}
-              onReachOldest={() => loadNextPage(history)}
-              onRetry={retryReply}
-            />
-          )
-        : <QueryPlaceholder query={history} />}
+      {history.data ? (
+        <MessageList
+          messages={messages}
+          header={<NextPageState query={history} />}
+          footer={followUps && !underWay ? <Suggestions questions={followUps} onAsk={sender.send} /> : null}
+          onReachOldest={() => loadNextPage(history)}
+          onRetry={retryReply}
+        />
+      ) : (
+        <QueryPlaceholder query={history} />
+      )}
     </Page>
   )
 }

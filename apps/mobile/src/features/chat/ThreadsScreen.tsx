@@ -20,16 +20,35 @@ export function ThreadsScreen(): ReactNode {
   const deleteThread = useDeleteThread()
 
   return (
-    <Page kind="root" title="Chat" scrolls={false} actions={<IconButton icon={SquarePen} label="New chat" onPress={startChat} />} footer={<NewChatComposer />}>
+    <Page
+      kind="root"
+      title="Chat"
+      scrolls={false}
+      actions={<IconButton icon={SquarePen} label="New chat" onPress={startChat} />}
+      footer={<NewChatComposer />}
+    >
       <PagedList
         query={threads}
-        empty={{ icon: MessageCircle, title: 'No chats yet', detail: 'Ask about your posts, your audience or your growth.', action: { label: 'See what you can ask', onPress: startChat } }}
+        empty={{
+          icon: MessageCircle,
+          title: 'No chats yet',
+          detail: 'Ask about your posts, your audience or your growth.',
+          action: { label: 'See what you can ask', onPress: startChat },
+        }}
         renderItem={({ id, title, updatedOn }) => (
           <Row
             title={title}
             detail={updatedOn}
             onPress={() => router.push(`/chat/${id}`)}
-            control={<IconButton kind="quiet" icon={Trash} label={`Delete ${title}`} disabled={!isOnline} onPress={() => void deleteThread(id, title)} />}
+            control={
+              <IconButton
+                kind="quiet"
+                icon={Trash}
+                label={`Delete ${title}`}
+                disabled={!isOnline}
+                onPress={() => void deleteThread(id, title)}
+              />
+            }
           />
         )}
       />

@@ -20,8 +20,7 @@ async function readReply(id: string): Promise<ChatMessage['status']> {
   // In one batch, so that the streamed text stays on screen until the finished reply replaces it.
   notifyManager.batch(() => {
     updateMessage(reply)
-    if (reply.status !== 'sending')
-      notifyManager.schedule(() => useDeltas.setState(deltas => omit(deltas, [id]), true))
+    if (reply.status !== 'sending') notifyManager.schedule(() => useDeltas.setState(deltas => omit(deltas, [id]), true))
   })
   return reply.status
 }
@@ -29,14 +28,14 @@ async function readReply(id: string): Promise<ChatMessage['status']> {
 function finish({ threadId, messageId }: ChatEvents['done']): void {
   const known = findMessage(threadId, messageId)
   // If this read fails, the check in useStreamedText makes another.
-  if (known && known.status !== 'done')
-    readReply(messageId).catch(noop)
+  if (known && known.status !== 'done') readReply(messageId).catch(noop)
   // Unless it has overtaken our own request, an unknown reply was asked for on another device.
-  if (!known && queryClient.isMutating({ mutationKey: SENDING }) === 0)
-    void refreshTopics('chat')
+  if (!known && queryClient.isMutating({ mutationKey: SENDING }) === 0) void refreshTopics('chat')
 }
 
-socket.on('delta', ({ messageId, index, text }) => useDeltas.setState(deltas => ({ [messageId]: { ...deltas[messageId], [index]: text } })))
+socket.on('delta', ({ messageId, index, text }) =>
+  useDeltas.setState(deltas => ({ [messageId]: { ...deltas[messageId], [index]: text } })),
+)
 socket.on('done', finish).on('error', finish)
 onSessionEnd(() => useDeltas.setState({}, true))
 
@@ -46,14 +45,13 @@ export function useStreamedText({ id, text, nextDelta }: ChatMessage): string {
   useQuery({
     queryKey: [{ replyUnderWay: id }],
     queryFn: () => readReply(id),
-    refetchInterval: () => socket.connected ? CHECK_EVERY_MS.withSocket : CHECK_EVERY_MS.withoutSocket,
+    refetchInterval: () => (socket.connected ? CHECK_EVERY_MS.withSocket : CHECK_EVERY_MS.withoutSocket),
     gcTime: 0,
   })
 
   return useDeltas(({ [id]: deltas = {} }) => {
     let whole = text
-    for (let index = nextDelta; index in deltas; index++)
-      whole += deltas[index]
+    for (let index = nextDelta; index in deltas; index++) whole += deltas[index]
     return whole
   })
 }

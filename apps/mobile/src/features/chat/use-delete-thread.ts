@@ -14,17 +14,28 @@ export function useDeleteThread(onDeleted?: () => void): (id: string, title: str
     onSuccess: (_, { path }) => {
       writeDraft(path.id, '')
       // Without waiting for the list, so that the offline copy drops it even if the network goes now.
-      queryClient.setQueryData<InfiniteData<Page<ChatThread>>>(listThreadsInfiniteQueryKey(), list => list && {
-        ...list,
-        pages: list.pages.map(page => ({ ...page, items: page.items.filter(thread => thread.id !== path.id) })),
-      })
+      queryClient.setQueryData<InfiniteData<Page<ChatThread>>>(
+        listThreadsInfiniteQueryKey(),
+        list =>
+          list && {
+            ...list,
+            pages: list.pages.map(page => ({ ...page, items: page.items.filter(thread => thread.id !== path.id) })),
+          },
+      )
       onDeleted?.()
       return queryClient.invalidateQueries({ queryKey: listThreadsInfiniteQueryKey() })
     },
   })
 
   return async (id, title) => {
-    if (await askToConfirm({ title: 'Delete this chat?', message: `“${title}” and its messages will be gone for good.`, confirmLabel: 'Delete', isDestructive: true }))
+    if (
+      await askToConfirm({
+        title: 'Delete this chat?',
+        message: `“${title}” and its messages will be gone for good.`,
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      })
+    )
       mutate({ path: { id } })
   }
 }

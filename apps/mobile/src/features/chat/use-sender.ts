@@ -24,20 +24,24 @@ export interface Sender {
 export function useSender(threadId: string | undefined, onSent?: (exchange: Exchange) => void): Sender {
   const place = threadId ?? NEW_CHAT
   // Sending the same words again repeats the same request, so one that timed out is never answered or charged twice.
-  const unconfirmedRef = useRef<{ text: string, requestId: string, threadId?: string }>(null)
+  const unconfirmedRef = useRef<{ text: string; requestId: string; threadId?: string }>(null)
 
   async function deliver(text: string): Promise<Exchange> {
     const invalid = messageTextSchema.safeParse(text).error?.issues[0]
-    if (invalid)
-      throw new Error(invalid.message)
-    if (unconfirmedRef.current?.text !== text)
-      unconfirmedRef.current = { text, requestId: randomUUID(), threadId }
+    if (invalid) throw new Error(invalid.message)
+    if (unconfirmedRef.current?.text !== text) unconfirmedRef.current = { text, requestId: randomUUID(), threadId }
     const attempt = unconfirmedRef.current
     if (!attempt.threadId) {
       attempt.threadId = (await createThread({ body: {}, throwOnError: true })).data.id
       startHistory(attempt.threadId)
     }
-    return (await sendMessage({ path: { id: attempt.threadId }, body: { text, requestId: attempt.requestId }, throwOnError: true })).data
+    return (
+      await sendMessage({
+        path: { id: attempt.threadId },
+        body: { text, requestId: attempt.requestId },
+        throwOnError: true,
+      })
+    ).data
   }
 
   const sending = useMutation<Exchange, Pick<ErrorBody, 'message' | 'paywall'>, string>({
@@ -47,15 +51,17 @@ export function useSender(threadId: string | undefined, onSent?: (exchange: Exch
       unconfirmedRef.current = null
       addExchange(exchange)
       const draft = readDraft(place)
-      if (draft.startsWith(text))
-        writeDraft(place, draft.slice(text.length).trimStart())
+      if (draft.startsWith(text)) writeDraft(place, draft.slice(text.length).trimStart())
     },
     // A suggestion that was refused lands in the composer too, ready to be sent again.
     onError: (_error, text) => writeDraft(place, readDraft(place) || text),
   })
 
   function send(text: string): void {
-    sending.mutate(text, { onSuccess: onSent, onError: ({ paywall }) => paywall && openPaywall(paywall, () => send(text)) })
+    sending.mutate(text, {
+      onSuccess: onSent,
+      onError: ({ paywall }) => paywall && openPaywall(paywall, () => send(text)),
+    })
   }
 
   return {

@@ -41,8 +41,15 @@ function Body({ step, status: { account, choices }, isNewAccountKnown, onChoose 
     case 'choosing':
       return (
         <>
-          <Lead title="Which account?" text="You shared more than one. Pick the one that you want to grow; you can switch later in Settings." />
-          <View>{choices.map(({ id, username }) => <Row key={id} icon={AtSign} title={username || id} disabled={!onChoose} onPress={() => onChoose?.(id)} />)}</View>
+          <Lead
+            title="Which account?"
+            text="You shared more than one. Pick the one that you want to grow; you can switch later in Settings."
+          />
+          <View>
+            {choices.map(({ id, username }) => (
+              <Row key={id} icon={AtSign} title={username || id} disabled={!onChoose} onPress={() => onChoose?.(id)} />
+            ))}
+          </View>
         </>
       )
     default:
@@ -50,9 +57,18 @@ function Body({ step, status: { account, choices }, isNewAccountKnown, onChoose 
   }
 }
 
-function Actions({ step, status: { account }, isNewAccountKnown, isWaitingForConsent, onConnect, onSkipWait }: Props): ReactNode {
+function Actions({
+  step,
+  status: { account },
+  isNewAccountKnown,
+  isWaitingForConsent,
+  onConnect,
+  onSkipWait,
+}: Props): ReactNode {
   if (step === 'syncing')
-    return isNewAccountKnown && account?.problem ? <Button kind="secondary" label="Go to Home" onPress={onSkipWait} /> : null
+    return isNewAccountKnown && account?.problem ? (
+      <Button kind="secondary" label="Go to Home" onPress={onSkipWait} />
+    ) : null
   const firstLabel = account && account.status !== 'active' ? 'Reconnect Instagram' : 'Connect Instagram'
   return (
     <>
@@ -64,7 +80,9 @@ function Actions({ step, status: { account }, isNewAccountKnown, isWaitingForCon
         onPress={() => onConnect?.()}
       />
       <Text kind="detail" tone="secondary" style={styles.smallPrint}>
-        {isWaitingForConsent ? 'Finish on Instagram\'s page, and you\'ll come back here.' : 'By connecting, you agree that your account\'s data is sent to this service\'s AI model to write your answers.'}
+        {isWaitingForConsent
+          ? "Finish on Instagram's page, and you'll come back here."
+          : "By connecting, you agree that your account's data is sent to this service's AI model to write your answers."}
       </Text>
     </>
   )
@@ -78,5 +96,9 @@ export function ConnectContent(props: Props): ReactNode {
       <Actions {...props} />
     </>
   )
-  return <Page kind={status.account && step !== 'syncing' ? 'detail' : 'root'} title="Connect Instagram" footer={footer}><Body {...props} /></Page>
+  return (
+    <Page kind={status.account && step !== 'syncing' ? 'detail' : 'root'} title="Connect Instagram" footer={footer}>
+      <Body {...props} />
+    </Page>
+  )
 }

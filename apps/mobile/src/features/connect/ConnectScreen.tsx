@@ -27,7 +27,7 @@ function stepFor({ state }: InstagramStatus, hasLeftBrowserEarly: boolean): Conn
 
 /** `again` keeps the screen open for someone who is connected already. `code` is in the address when consent returned by a link. */
 export function ConnectScreen(): ReactNode {
-  const { code, again } = useLocalSearchParams<{ code?: string, again?: string }>()
+  const { code, again } = useLocalSearchParams<{ code?: string; again?: string }>()
   const isOnline = useIsOnline()
   const query = useConnection({ mustBeFresh: true })
   const confirming = useMutation({ ...confirmInstagramConsentMutation(), ...THEN_READ_STATUS })
@@ -41,20 +41,28 @@ export function ConnectScreen(): ReactNode {
   })
 
   useEffect(() => {
-    if (code)
-      confirm({ body: { code } })
+    if (code) confirm({ body: { code } })
   }, [code, confirm])
 
   const status = query.data
   const isConnecting = confirming.isPending || choosing.isPending
-  const isDone = status?.state === 'active' && query.isFetchedAfterMount && !isConnecting && (confirming.isSuccess || choosing.isSuccess || (!again && !code))
-  useFocusEffect(useCallback(() => {
-    if (isDone)
-      goHome()
-  }, [isDone]))
+  const isDone =
+    status?.state === 'active' &&
+    query.isFetchedAfterMount &&
+    !isConnecting &&
+    (confirming.isSuccess || choosing.isSuccess || (!again && !code))
+  useFocusEffect(
+    useCallback(() => {
+      if (isDone) goHome()
+    }, [isDone]),
+  )
 
   if (!status)
-    return <Page kind="root" title="Connect Instagram"><QueryPlaceholder query={query} /></Page>
+    return (
+      <Page kind="root" title="Connect Instagram">
+        <QueryPlaceholder query={query} />
+      </Page>
+    )
 
   return (
     <ConnectContent

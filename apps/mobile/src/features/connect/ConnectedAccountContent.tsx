@@ -27,23 +27,48 @@ function describeSync({ postCount, hasWholeHistory, lastSyncOn, status }: Connec
 }
 
 function reasonToReconnect({ purgesOn, status, hasInsightsPermission }: ConnectedAccount): string {
-  if (purgesOn)
-    return `Otherwise its data will be deleted on ${purgesOn}.`
-  if (status === 'expired')
-    return 'Syncing and automations are paused until you do.'
-  return hasInsightsPermission ? 'Or switch to another account.' : 'Allow insights to see reach, saves and your audience.'
+  if (purgesOn) return `Otherwise its data will be deleted on ${purgesOn}.`
+  if (status === 'expired') return 'Syncing and automations are paused until you do.'
+  return hasInsightsPermission
+    ? 'Or switch to another account.'
+    : 'Allow insights to see reach, saves and your audience.'
 }
 
 export function ConnectedAccountContent({ account, isDisabled, onConnect, onDisconnect }: Props): ReactNode {
   if (!account)
-    return <Row icon={AtSign} title="Connect Instagram" detail="No account is connected." disabled={isDisabled} onPress={onConnect} />
+    return (
+      <Row
+        icon={AtSign}
+        title="Connect Instagram"
+        detail="No account is connected."
+        disabled={isDisabled}
+        onPress={onConnect}
+      />
+    )
   return (
     <>
-      <Row icon={AtSign} title={account.username} detail={describeSync(account)} trailing={<StatusDot {...STATUS_DOTS[account.status]} />}>
-        {account.problem ? <Text kind="detail" tone="caution">{account.problem}</Text> : null}
+      <Row
+        icon={AtSign}
+        title={account.username}
+        detail={describeSync(account)}
+        trailing={<StatusDot {...STATUS_DOTS[account.status]} />}
+      >
+        {account.problem ? (
+          <Text kind="detail" tone="caution">
+            {account.problem}
+          </Text>
+        ) : null}
       </Row>
-      <Row icon={RefreshCw} title="Reconnect" detail={reasonToReconnect(account)} disabled={isDisabled} onPress={onConnect} />
-      {account.status !== 'revoked' && <Row icon={Unplug} title="Disconnect" disabled={isDisabled} onPress={() => onDisconnect(account)} />}
+      <Row
+        icon={RefreshCw}
+        title="Reconnect"
+        detail={reasonToReconnect(account)}
+        disabled={isDisabled}
+        onPress={onConnect}
+      />
+      {account.status !== 'revoked' && (
+        <Row icon={Unplug} title="Disconnect" disabled={isDisabled} onPress={() => onDisconnect(account)} />
+      )}
     </>
   )
 }

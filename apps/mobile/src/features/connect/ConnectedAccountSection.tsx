@@ -14,11 +14,22 @@ import { useConnection } from './use-connection'
 export function ConnectedAccountSection(): ReactNode {
   const isOnline = useIsOnline()
   const query = useConnection()
-  const disconnecting = useMutation({ ...disconnectInstagramMutation(), onSuccess: () => refreshTopics('instagram', 'automations') })
+  const disconnecting = useMutation({
+    ...disconnectInstagramMutation(),
+    onSuccess: () => refreshTopics('instagram', 'automations'),
+  })
 
   async function disconnect({ username }: ConnectedAccount): Promise<void> {
-    const message = 'Syncing stops and automations pause. Unless you reconnect within 30 days, its data is deleted, with the chats and results that were made from it.'
-    if (await askToConfirm({ title: `Disconnect @${username}?`, message, confirmLabel: 'Disconnect', isDestructive: true }))
+    const message =
+      'Syncing stops and automations pause. Unless you reconnect within 30 days, its data is deleted, with the chats and results that were made from it.'
+    if (
+      await askToConfirm({
+        title: `Disconnect @${username}?`,
+        message,
+        confirmLabel: 'Disconnect',
+        isDestructive: true,
+      })
+    )
       disconnecting.mutate({})
   }
 

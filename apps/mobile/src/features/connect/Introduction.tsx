@@ -9,12 +9,21 @@ import { Row, Section } from '@/components'
 
 import { Lead } from './Lead'
 
-function leadFor(account: ConnectedAccount | null): { title: string, text: string } {
+function leadFor(account: ConnectedAccount | null): { title: string; text: string } {
   if (!account)
-    return { title: 'Bring in your account', text: 'You need a professional account, either Creator or Business. Switching is free, and you don\'t need a Facebook Page.' }
+    return {
+      title: 'Bring in your account',
+      text: "You need a professional account, either Creator or Business. Switching is free, and you don't need a Facebook Page.",
+    }
   if (account.status === 'active')
-    return { title: 'Connect again', text: `Pick @${account.username} to change what you allow. If you pick another account, this one's data is set aside and deleted after 30 days.` }
-  return { title: 'Pick up where you left off', text: `${account.problem} Reconnect @${account.username}, and your history and automations carry on.` }
+    return {
+      title: 'Connect again',
+      text: `Pick @${account.username} to change what you allow. If you pick another account, this one's data is set aside and deleted after 30 days.`,
+    }
+  return {
+    title: 'Pick up where you left off',
+    text: `${account.problem} Reconnect @${account.username}, and your history and automations carry on.`,
+  }
 }
 
 export function Introduction({ account }: { account: ConnectedAccount | null }): ReactNode {
@@ -22,12 +31,24 @@ export function Introduction({ account }: { account: ConnectedAccount | null }):
     <>
       <Lead {...leadFor(account)} />
       <Section title="What we read">
-        <Row icon={Images} title="Your profile and posts" detail="Bio, captions, likes, comment counts, reach, saves, shares and views." />
+        <Row
+          icon={Images}
+          title="Your profile and posts"
+          detail="Bio, captions, likes, comment counts, reach, saves, shares and views."
+        />
         <Row icon={Users} title="Your audience, as totals" detail="Follower counts, ages, genders and places." />
       </Section>
       <Section title="What happens to it">
-        <Row icon={Sparkles} title="An AI model helps write" detail="Captions and figures are sent to the AI model that this service's operator has chosen." />
-        <Row icon={Lock} title="We only read" detail="We never post, and never see your messages or password. Disconnect at any time." />
+        <Row
+          icon={Sparkles}
+          title="An AI model helps write"
+          detail="Captions and figures are sent to the AI model that this service's operator has chosen."
+        />
+        <Row
+          icon={Lock}
+          title="We only read"
+          detail="We never post, and never see your messages or password. Disconnect at any time."
+        />
       </Section>
     </>
   )

@@ -10,11 +10,31 @@ import { Lead } from './Lead'
 const NOT_LISTED = 'Account not listed? It may still be personal'
 
 const SETBACKS = {
-  denied: { title: 'Connection needed', text: 'Access wasn\'t allowed, so nothing was shared. The assistant needs to read your account to answer questions about it.', stepsTitle: NOT_LISTED },
-  unfinished: { title: 'Connection needed', text: 'Instagram\'s page closed before we heard back. Try again, and carry on until it returns you here.', stepsTitle: NOT_LISTED },
-  noAccount: { title: 'No account came through', text: 'Instagram didn\'t pass an account on to us. That can happen even when you picked one, so try again and check that yours is ticked.', stepsTitle: NOT_LISTED },
-  personal: { title: 'Switch to a professional account', text: 'That is a personal account, and Instagram shares insights only for professional ones. Switching is free, and you keep your posts and followers.', stepsTitle: 'In the Instagram app' },
-  failed: { title: 'That didn\'t go through', text: 'Instagram couldn\'t finish connecting your account. Nothing was changed, so please try again in a moment.', stepsTitle: null },
+  denied: {
+    title: 'Connection needed',
+    text: "Access wasn't allowed, so nothing was shared. The assistant needs to read your account to answer questions about it.",
+    stepsTitle: NOT_LISTED,
+  },
+  unfinished: {
+    title: 'Connection needed',
+    text: "Instagram's page closed before we heard back. Try again, and carry on until it returns you here.",
+    stepsTitle: NOT_LISTED,
+  },
+  noAccount: {
+    title: 'No account came through',
+    text: "Instagram didn't pass an account on to us. That can happen even when you picked one, so try again and check that yours is ticked.",
+    stepsTitle: NOT_LISTED,
+  },
+  personal: {
+    title: 'Switch to a professional account',
+    text: 'That is a personal account, and Instagram shares insights only for professional ones. Switching is free, and you keep your posts and followers.',
+    stepsTitle: 'In the Instagram app',
+  },
+  failed: {
+    title: "That didn't go through",
+    text: "Instagram couldn't finish connecting your account. Nothing was changed, so please try again in a moment.",
+    stepsTitle: null,
+  },
 }
 
 const SWITCH_STEPS = [
@@ -40,7 +60,9 @@ export function Setback({ kind }: { kind: keyof typeof SETBACKS }): ReactNode {
           <Column role="list" style={styles.steps}>
             {SWITCH_STEPS.map((step, index) => (
               <Inline key={step} role="listitem" gap="md" style={styles.step}>
-                <Text kind="meta" tone="secondary">{index + 1}</Text>
+                <Text kind="meta" tone="secondary">
+                  {index + 1}
+                </Text>
                 <Text style={styles.words}>{step}</Text>
               </Inline>
             ))}

@@ -14,18 +14,35 @@ import { Lead } from './Lead'
 import { sayCount } from './say-count'
 
 const STAGES = [
-  { stage: 'profile', icon: User, title: 'Profile', result: ({ username, followers }: ConnectedAccount) => `@${username}, ${sayCount(followers, 'follower')}` },
-  { stage: 'posts', icon: Images, title: 'Latest posts', result: ({ postCount }: ConnectedAccount) => `${sayCount(postCount, 'post')} read` },
+  {
+    stage: 'profile',
+    icon: User,
+    title: 'Profile',
+    result: ({ username, followers }: ConnectedAccount) => `@${username}, ${sayCount(followers, 'follower')}`,
+  },
+  {
+    stage: 'posts',
+    icon: Images,
+    title: 'Latest posts',
+    result: ({ postCount }: ConnectedAccount) => `${sayCount(postCount, 'post')} read`,
+  },
   { stage: 'audience', icon: Users, title: 'Audience', result: () => 'Done' },
 ]
 
 /** What the server has really read so far. Without an account it is still finding out whose this is. */
 export function SyncProgress({ account }: { account: ConnectedAccount | null }): ReactNode {
   const palette = usePalette()
-  const current = !account ? 0 : account.firstSyncStage ? STAGES.findIndex(({ stage }) => stage === account.firstSyncStage) : STAGES.length
+  const current = !account
+    ? 0
+    : account.firstSyncStage
+      ? STAGES.findIndex(({ stage }) => stage === account.firstSyncStage)
+      : STAGES.length
   return (
     <>
-      <Lead title="Learning your account…" text="This takes a few seconds. Older posts fill in afterwards, while you look around." />
+      <Lead
+        title="Learning your account…"
+        text="This takes a few seconds. Older posts fill in afterwards, while you look around."
+      />
       <View>
         {STAGES.map(({ stage, icon, title, result }, index) => (
           <Row
@@ -33,7 +50,13 @@ export function SyncProgress({ account }: { account: ConnectedAccount | null }):
             icon={icon}
             title={title}
             detail={account && index < current ? result(account) : index === current ? 'Reading…' : 'Waiting'}
-            trailing={index < current ? <Icon icon={Check} tone="good" /> : index === current && <ActivityIndicator aria-hidden size="small" color={palette.secondary} />}
+            trailing={
+              index < current ? (
+                <Icon icon={Check} tone="good" />
+              ) : (
+                index === current && <ActivityIndicator aria-hidden size="small" color={palette.secondary} />
+              )
+            }
           />
         ))}
       </View>

@@ -11,6 +11,6 @@ export function useConnection({ mustBeFresh = false } = {}): UseQueryResult<Inst
   return useQuery({
     ...getInstagramStatusOptions(),
     refetchOnMount: mustBeFresh ? 'always' : true,
-    refetchInterval: ({ state: { data } }) => data?.state === 'syncing' ? POLL_MS : false,
+    refetchInterval: ({ state: { data } }) => (data?.state === 'syncing' ? POLL_MS : false),
   })
 }

@@ -33,26 +33,65 @@ interface Props {
   children: ReactNode
 }
 
-function LastSync({ syncedOn, isSyncing, onSync }: Pick<Props, 'isSyncing' | 'onSync'> & { syncedOn: string }): ReactNode {
-  return onSync
-    ? <Button kind="quiet" icon={RefreshCw} label={syncedOn} aria-label={`Sync now. Last synced ${syncedOn}`} isBusy={isSyncing} onPress={onSync} style={styles.flushRight} />
-    : <Text kind="detail" tone="secondary">{`As of ${syncedOn}`}</Text>
+function LastSync({
+  syncedOn,
+  isSyncing,
+  onSync,
+}: Pick<Props, 'isSyncing' | 'onSync'> & { syncedOn: string }): ReactNode {
+  return onSync ? (
+    <Button
+      kind="quiet"
+      icon={RefreshCw}
+      label={syncedOn}
+      aria-label={`Sync now. Last synced ${syncedOn}`}
+      isBusy={isSyncing}
+      onPress={onSync}
+      style={styles.flushRight}
+    />
+  ) : (
+    <Text kind="detail" tone="secondary">{`As of ${syncedOn}`}</Text>
+  )
 }
 
 export function HomeContent({ home: { overview, usage }, isSyncing, onSync, onOpen, children }: Props): ReactNode {
   return (
     <>
       <Column gap="sm">
-        {overview && <BriefingCard briefing={overview.briefing} onOpenRun={runId => onOpen(`/automations/runs/${runId}`)} />}
-        <Inline wraps>{SHORTCUTS.map(({ path, ...shortcut }) => <Button key={path} sharesRow kind="secondary" {...shortcut} onPress={() => onOpen(path)} />)}</Inline>
+        {overview && (
+          <BriefingCard briefing={overview.briefing} onOpenRun={runId => onOpen(`/automations/runs/${runId}`)} />
+        )}
+        <Inline wraps>
+          {SHORTCUTS.map(({ path, ...shortcut }) => (
+            <Button key={path} sharesRow kind="secondary" {...shortcut} onPress={() => onOpen(path)} />
+          ))}
+        </Inline>
       </Column>
-      {overview
-        ? <ResultView result={overview.standing} actions={<LastSync syncedOn={overview.syncedOn} isSyncing={isSyncing} onSync={onSync} />} />
-        : <Spinner label="Syncing, check back in a minute." />}
-      <Section title={`Usage, resets ${usage.resetsOn}`} action={<Button kind="quiet" label={`${PLANS[usage.plan].name} plan`} onPress={() => onOpen('/plan')} style={styles.flushRight} />}>
+      {overview ? (
+        <ResultView
+          result={overview.standing}
+          actions={<LastSync syncedOn={overview.syncedOn} isSyncing={isSyncing} onSync={onSync} />}
+        />
+      ) : (
+        <Spinner label="Syncing, check back in a minute." />
+      )}
+      <Section
+        title={`Usage, resets ${usage.resetsOn}`}
+        action={
+          <Button
+            kind="quiet"
+            label={`${PLANS[usage.plan].name} plan`}
+            onPress={() => onOpen('/plan')}
+            style={styles.flushRight}
+          />
+        }
+      >
         <Inline wraps gap="lg">
-          <View style={styles.meter}><Meter label="AI credits" {...usage.aiCredits} /></View>
-          <View style={styles.meter}><Meter label="Automation runs" {...usage.automationRuns} /></View>
+          <View style={styles.meter}>
+            <Meter label="AI credits" {...usage.aiCredits} />
+          </View>
+          <View style={styles.meter}>
+            <Meter label="Automation runs" {...usage.automationRuns} />
+          </View>
         </Inline>
       </Section>
       {overview && children}

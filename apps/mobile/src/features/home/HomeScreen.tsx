@@ -21,7 +21,7 @@ export function HomeScreen(): ReactNode {
   const query = useQuery({
     ...getHomeOptions(),
     refetchOnMount: 'always',
-    refetchInterval: ({ state: { data } }) => data?.username && !data.overview ? CHECK_FIRST_SYNC_EVERY_MS : false,
+    refetchInterval: ({ state: { data } }) => (data?.username && !data.overview ? CHECK_FIRST_SYNC_EVERY_MS : false),
   })
   const sync = useMutation({ ...refreshInstagramMutation(), onSettled: () => refreshTopics('instagram') })
   const home = query.data
@@ -29,7 +29,13 @@ export function HomeScreen(): ReactNode {
   if (!home?.username) {
     // Only on a fresh answer: a stored one may be from just before the account was connected.
     const needsConnecting = query.isSuccess && query.fetchStatus === 'idle'
-    return needsConnecting ? <Redirect href="/connect" /> : <Page kind="root" title="Home"><QueryPlaceholder query={query} /></Page>
+    return needsConnecting ? (
+      <Redirect href="/connect" />
+    ) : (
+      <Page kind="root" title="Home">
+        <QueryPlaceholder query={query} />
+      </Page>
+    )
   }
 
   const inboxLabel = home.unreadCount > 0 ? `Inbox, ${home.unreadCount} unread` : 'Inbox'
@@ -38,13 +44,20 @@ export function HomeScreen(): ReactNode {
       kind="root"
       title="Home"
       subtitle={`@${home.username}`}
-      actions={<IconButton icon={Inbox} label={inboxLabel} count={home.unreadCount} onPress={() => router.push('/inbox')} />}
+      actions={
+        <IconButton icon={Inbox} label={inboxLabel} count={home.unreadCount} onPress={() => router.push('/inbox')} />
+      }
       footer={home.overview && <NewChatComposer />}
       onRefresh={() => sync.mutateAsync({})}
     >
       <ReconnectBanner />
       <NextDayControl />
-      <HomeContent home={home} isSyncing={sync.isPending} onSync={isOnline ? () => sync.mutate({}) : undefined} onOpen={router.push}>
+      <HomeContent
+        home={home}
+        isSyncing={sync.isPending}
+        onSync={isOnline ? () => sync.mutate({}) : undefined}
+        onOpen={router.push}
+      >
         <NotificationPrompt />
       </HomeContent>
     </Page>

@@ -37,9 +37,18 @@ export function InboxItemScreen(): ReactNode {
       backTo="/inbox"
       title={item && KINDS[item.kind].name}
       actions={item && <IconButton icon={Mail} label="Mark unread" onPress={markUnread} />}
-      footer={item && item.kind !== 'notice' && (
-        <Button kind="secondary" icon={MessageCircle} label="Ask about this" disabled={!isOnline} onPress={() => router.push({ pathname: '/chat/new', params: { about: 'inboxItem', id } })} />
-      )}
+      footer={
+        item &&
+        item.kind !== 'notice' && (
+          <Button
+            kind="secondary"
+            icon={MessageCircle}
+            label="Ask about this"
+            disabled={!isOnline}
+            onPress={() => router.push({ pathname: '/chat/new', params: { about: 'inboxItem', id } })}
+          />
+        )
+      }
     >
       {item?.kind === 'notice' && <ReconnectBanner />}
       <QueryState query={query}>{loaded => <InboxItemContent item={loaded} />}</QueryState>

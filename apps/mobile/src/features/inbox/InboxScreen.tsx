@@ -25,7 +25,17 @@ export function InboxScreen(): ReactNode {
       title="Inbox"
       subtitle={hasUnread ? `${unread.toLocaleString('en-US')} unread` : undefined}
       scrolls={false}
-      actions={hasUnread && <Button kind="quiet" icon={CheckCheck} label="Mark all read" isBusy={markAll.isPending} onPress={() => markAll.mutate({})} />}
+      actions={
+        hasUnread && (
+          <Button
+            kind="quiet"
+            icon={CheckCheck}
+            label="Mark all read"
+            isBusy={markAll.isPending}
+            onPress={() => markAll.mutate({})}
+          />
+        )
+      }
     >
       <PagedList
         query={items}

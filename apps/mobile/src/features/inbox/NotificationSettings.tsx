@@ -10,22 +10,30 @@ import type { PushPermission } from '@/services/push/push-service'
 import { usePushPermission } from './use-push-permission'
 
 const HINTS: Record<PushPermission, string> = {
-  granted: pushService.isReal ? 'Briefings and alerts reach you while the app is closed.' : 'Pushes need the phone app. In a browser, everything arrives in your Inbox.',
+  granted: pushService.isReal
+    ? 'Briefings and alerts reach you while the app is closed.'
+    : 'Pushes need the phone app. In a browser, everything arrives in your Inbox.',
   undecided: 'Briefings and alerts go to your Inbox only.',
-  denied: 'Briefings and alerts go to your Inbox instead. Allow notifications in your device\'s settings to get them.',
+  denied: "Briefings and alerts go to your Inbox instead. Allow notifications in your device's settings to get them.",
 }
 
 export function NotificationSettings(): ReactNode {
   const { permission, request } = usePushPermission()
-  return permission && (
-    <Section title="Notifications">
-      <Row
-        icon={permission === 'granted' ? Bell : BellOff}
-        title={permission === 'granted' ? 'Notifications are on' : 'Notifications are off'}
-        detail={HINTS[permission]}
-        control={permission === 'undecided' ? <Button kind="secondary" label="Turn on" aria-label="Turn on notifications" onPress={request} /> : undefined}
-        onPress={permission !== 'undecided' && pushService.isReal ? () => void Linking.openSettings() : undefined}
-      />
-    </Section>
+  return (
+    permission && (
+      <Section title="Notifications">
+        <Row
+          icon={permission === 'granted' ? Bell : BellOff}
+          title={permission === 'granted' ? 'Notifications are on' : 'Notifications are off'}
+          detail={HINTS[permission]}
+          control={
+            permission === 'undecided' ? (
+              <Button kind="secondary" label="Turn on" aria-label="Turn on notifications" onPress={request} />
+            ) : undefined
+          }
+          onPress={permission !== 'undecided' && pushService.isReal ? () => void Linking.openSettings() : undefined}
+        />
+      </Section>
+    )
   )
 }

@@ -5,7 +5,7 @@ import Info from 'lucide-react-native/icons/info'
 import Sunrise from 'lucide-react-native/icons/sunrise'
 import Zap from 'lucide-react-native/icons/zap'
 
-export const KINDS: Record<InboxKind, { name: string, icon: LucideIcon }> = {
+export const KINDS: Record<InboxKind, { name: string; icon: LucideIcon }> = {
   briefing: { name: 'Briefing', icon: Sunrise },
   alert: { name: 'Alert', icon: Zap },
   report: { name: 'Report', icon: FileText },

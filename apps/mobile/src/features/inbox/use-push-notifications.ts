@@ -25,7 +25,11 @@ function open({ opens, id }: PushTarget): void {
 export function usePushNotifications(): void {
   const { permission } = usePushPermission()
   // As a query it waits for a connection and runs again at each return to the app, which also catches a token that has changed.
-  useQuery({ queryKey: ['pushToken', permission], queryFn: permission ? () => tellServer(permission) : skipToken, gcTime: 0 })
+  useQuery({
+    queryKey: ['pushToken', permission],
+    queryFn: permission ? () => tellServer(permission) : skipToken,
+    gcTime: 0,
+  })
   useEffect(() => pushService.onReceive(() => void refreshTopics('inbox', 'automations')), [])
   useEffect(() => pushService.onOpen(open), [])
 }

@@ -7,7 +7,13 @@ import Constants from 'expo-constants'
 import type { ReactNode } from 'react'
 import { useEffect, useState } from 'react'
 
-import { getAutomationRunOptions, getHomeOptions, listInboxInfiniteOptions, listThreadsInfiniteOptions, listToolRunsInfiniteOptions } from '@/api/@tanstack/react-query.gen'
+import {
+  getAutomationRunOptions,
+  getHomeOptions,
+  listInboxInfiniteOptions,
+  listThreadsInfiniteOptions,
+  listToolRunsInfiniteOptions,
+} from '@/api/@tanstack/react-query.gen'
 import { queryClient } from '@/lib/query-client'
 import { onSessionEnd, useSession } from '@/lib/session'
 import { usePagedQuery } from '@/lib/use-paged-query'
@@ -20,8 +26,7 @@ const MAX_AGE_MS = 30 * 86_400_000
 const SAVE_EVERY_MS = 500
 
 // Otherwise a screen's data would leave the cache, and so the device, five minutes after it was last shown.
-for (const _id of KEPT_OPERATIONS)
-  queryClient.setQueryDefaults([{ _id }], { gcTime: Infinity })
+for (const _id of KEPT_OPERATIONS) queryClient.setQueryDefaults([{ _id }], { gcTime: Infinity })
 
 onSessionEnd(() => void AsyncStorage.removeItem(STORAGE_KEY))
 
@@ -41,7 +46,11 @@ function persistForThisSession(): PersistQueryClientProviderProps['persistOption
         // Saves are delayed, and one can come due after sign-out.
         setItem: async (key, value) => isCurrent() && AsyncStorage.setItem(key, value),
       },
-      serialize: client => JSON.stringify({ ...client, clientState: { mutations: [], queries: selectSnapshot(client.clientState.queries) } }),
+      serialize: client =>
+        JSON.stringify({
+          ...client,
+          clientState: { mutations: [], queries: selectSnapshot(client.clientState.queries) },
+        }),
     }),
   }
 }

@@ -2,7 +2,10 @@ import { dehydrate, QueryClient } from '@tanstack/react-query'
 
 import { isKept, MAX_BYTES, selectSnapshot } from './snapshot'
 
-const pagesOf = (...pages) => ({ pages: pages.map(items => ({ items, next: null })), pageParams: pages.map(() => ({})) })
+const pagesOf = (...pages) => ({
+  pages: pages.map(items => ({ items, next: null })),
+  pageParams: pages.map(() => ({})),
+})
 const messagesOf = id => [{ _id: 'listMessages', _infinite: true, path: { id } }]
 const THREADS = [{ _id: 'listThreads', _infinite: true }]
 
@@ -13,7 +16,9 @@ const namesIn = snapshot => snapshot.map(({ queryKey: [request] }) => request.pa
 it('stays within its size in bytes, dropping the conversations that were read longest ago', () => {
   const client = createClient()
   const ids = ['a', 'b', 'c', 'd']
-  ids.forEach((id, index) => client.setQueryData(messagesOf(id), pagesOf([{ text: '茶'.repeat(MAX_BYTES / 8) }]), { updatedAt: 10 + index }))
+  ids.forEach((id, index) =>
+    client.setQueryData(messagesOf(id), pagesOf([{ text: '茶'.repeat(MAX_BYTES / 8) }]), { updatedAt: 10 + index }),
+  )
   client.setQueryData(THREADS, pagesOf(ids.map(id => ({ id }))), { updatedAt: 1 })
   client.setQueryData([{ _id: 'getHome' }], {}, { updatedAt: 1 })
 
@@ -25,8 +30,7 @@ it('stays within its size in bytes, dropping the conversations that were read lo
 it('keeps two pages of a list, no thread that has left it, and nothing unlisted', () => {
   const client = createClient()
   client.setQueryData(THREADS, pagesOf([{ id: 'listed' }], [], [{ id: 'third page' }]))
-  for (const id of ['listed', 'third page', 'deleted'])
-    client.setQueryData(messagesOf(id), pagesOf([]))
+  for (const id of ['listed', 'third page', 'deleted']) client.setQueryData(messagesOf(id), pagesOf([]))
   client.setQueryData([{ _id: 'listTimeZones' }], [])
 
   const snapshot = snapshotOf(client)
@@ -34,7 +38,10 @@ it('keeps two pages of a list, no thread that has left it, and nothing unlisted'
   expect(snapshot[0].state.data.pages).toHaveLength(2)
 })
 
-it.each([['no_answer', ['getHome']], ['not_found', []]])('after a refresh that fails with %s keeps %j', async (code, kept) => {
+it.each([
+  ['no_answer', ['getHome']],
+  ['not_found', []],
+])('after a refresh that fails with %s keeps %j', async (code, kept) => {
   const client = createClient()
   const queryKey = [{ _id: 'getHome' }]
   client.setQueryData(queryKey, {})

@@ -29,7 +29,12 @@ export const MAX_BYTES = 1_500_000
 const MAX_PAGES = 2
 
 /** The generated client puts a request's parts in its key's first item. */
-function requestOf(queryKey: QueryKey): { _id: keyof typeof api, _infinite?: boolean, path?: { id: string }, query?: { toolId?: string } } {
+function requestOf(queryKey: QueryKey): {
+  _id: keyof typeof api
+  _infinite?: boolean
+  path?: { id: string }
+  query?: { toolId?: string }
+} {
   return queryKey[0] as ReturnType<typeof requestOf>
 }
 
@@ -40,21 +45,35 @@ function rankOf({ queryKey }: Pick<StoredQuery, 'queryKey'>): number {
 /** What was read stays good when a later refresh fails, unless the server said that it is gone. */
 export function isKept(query: Pick<StoredQuery, 'queryKey' | 'state'>): boolean {
   // A tool's own recent runs are refreshed only when it is opened, so they could hold deleted results.
-  return rankOf(query) >= 0 && !requestOf(query.queryKey).query?.toolId && query.state.data !== undefined && query.state.error?.code !== 'not_found'
+  return (
+    rankOf(query) >= 0 &&
+    !requestOf(query.queryKey).query?.toolId &&
+    query.state.data !== undefined &&
+    query.state.error?.code !== 'not_found'
+  )
 }
 
 /** Marked as out of date, so that it is shown at once and fetched again behind that. */
 function trim(query: StoredQuery): StoredQuery {
-  const paged = requestOf(query.queryKey)._infinite ? query.state.data as PagedData : undefined
-  const data = paged ? { pages: paged.pages.slice(0, MAX_PAGES), pageParams: paged.pageParams.slice(0, MAX_PAGES) } : query.state.data
-  return { ...query, state: { ...query.state, data, status: 'success', error: null, fetchStatus: 'idle', isInvalidated: true } }
+  const paged = requestOf(query.queryKey)._infinite ? (query.state.data as PagedData) : undefined
+  const data = paged
+    ? { pages: paged.pages.slice(0, MAX_PAGES), pageParams: paged.pageParams.slice(0, MAX_PAGES) }
+    : query.state.data
+  return {
+    ...query,
+    state: { ...query.state, data, status: 'success', error: null, fetchStatus: 'idle', isInvalidated: true },
+  }
 }
 
 /** A single record is kept only while the thread list or Home leads to it. Those stay current, so they also tell of deletions on another device. */
 function withoutOrphans(queries: StoredQuery[]): StoredQuery[] {
-  const dataOf = (operation: keyof typeof api): unknown => queries.find(({ queryKey }) => requestOf(queryKey)._id === operation)?.state.data
+  const dataOf = (operation: keyof typeof api): unknown =>
+    queries.find(({ queryKey }) => requestOf(queryKey)._id === operation)?.state.data
   const threads = (dataOf('listThreads') as PagedData | undefined)?.pages.flatMap(page => page.items) ?? []
-  const reachable = new Set([...threads.map(thread => thread.id), (dataOf('getHome') as Home | undefined)?.overview?.briefing.runId])
+  const reachable = new Set([
+    ...threads.map(thread => thread.id),
+    (dataOf('getHome') as Home | undefined)?.overview?.briefing.runId,
+  ])
   return queries.filter(({ queryKey }) => {
     const { path } = requestOf(queryKey)
     return !path || reachable.has(path.id)
@@ -67,7 +86,7 @@ export function selectSnapshot(queries: StoredQuery[]): StoredQuery[] {
   let room = MAX_BYTES
   return withoutOrphans(queries.map(trim))
     .sort((a, b) => rankOf(a) - rankOf(b) || b.state.dataUpdatedAt - a.state.dataUpdatedAt)
-    .filter((query) => {
+    .filter(query => {
       const size = encoder.encode(JSON.stringify(query)).length
       const fits = size <= room
       room -= fits ? size : 0

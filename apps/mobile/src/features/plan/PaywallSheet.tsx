@@ -32,22 +32,25 @@ function OpenPaywall({ reason }: { reason: PaywallReason }): ReactNode {
   const latest = useQuery(getUsageOptions())
   // The new plan arrives a moment before the sheet closes, and its limits are not the ones that were met.
   const [usage, setUsage] = useState(latest.data)
-  if (usage !== latest.data && !upgrading.pending)
-    setUsage(latest.data)
+  if (usage !== latest.data && !upgrading.pending) setUsage(latest.data)
 
   const plans = upgradesFrom(usage?.plan ?? 'free', reason)
   return (
     <Sheet isOpen title={plans.length > 0 ? 'Upgrade your plan' : 'Limit reached'} onClose={closePaywall}>
-      {usage
-        ? (
-            <>
-              <Text>{explainPaywall(reason, usage.plan) + describeWayOut(reason, usage, plans.length > 0)}</Text>
-              {!isOnline && <Text role="alert" kind="label" tone="caution">You're offline</Text>}
-              <UpgradeOffers plans={plans} upgrading={upgrading} />
-              {plans.length === 0 && <Button kind="secondary" label="OK" onPress={closePaywall} />}
-            </>
-          )
-        : <QueryPlaceholder query={latest} />}
+      {usage ? (
+        <>
+          <Text>{explainPaywall(reason, usage.plan) + describeWayOut(reason, usage, plans.length > 0)}</Text>
+          {!isOnline && (
+            <Text role="alert" kind="label" tone="caution">
+              You're offline
+            </Text>
+          )}
+          <UpgradeOffers plans={plans} upgrading={upgrading} />
+          {plans.length === 0 && <Button kind="secondary" label="OK" onPress={closePaywall} />}
+        </>
+      ) : (
+        <QueryPlaceholder query={latest} />
+      )}
     </Sheet>
   )
 }

@@ -19,8 +19,7 @@ const SUBSCRIPTION_PAGES: Partial<Record<PlanSource, string>> = {
 }
 
 function describeTerm({ source, paidUntil, willRenew }: Subscription): string | null {
-  if (source === 'operator')
-    return 'Given to you, with no end date'
+  if (source === 'operator') return 'Given to you, with no end date'
   return paidUntil && `${willRenew ? 'Renews' : 'Ends'} on ${paidUntil}`
 }
 
@@ -38,26 +37,46 @@ export function PlanContent({ usage, subscription, upgrading, isRestoring, onRes
   return (
     <>
       <Column gap="xs">
-        <Text kind="label" tone="secondary">Current plan</Text>
-        <Text role="heading" kind="figure">{PLANS[usage.plan].name}</Text>
-        {term ? <Text kind="detail" tone="secondary">{term}</Text> : null}
+        <Text kind="label" tone="secondary">
+          Current plan
+        </Text>
+        <Text role="heading" kind="figure">
+          {PLANS[usage.plan].name}
+        </Text>
+        {term ? (
+          <Text kind="detail" tone="secondary">
+            {term}
+          </Text>
+        ) : null}
       </Column>
 
       <Section title="Usage this period">
         <Column style={{ marginTop: SPACE.sm }}>
           <Meter label="AI credits" {...usage.aiCredits} />
           <Meter label="Automation runs" {...usage.automationRuns} />
-          <Text kind="detail" tone="secondary">{`Resets on ${usage.resetsOn}. One credit is one chat reply or one tool run.`}</Text>
+          <Text
+            kind="detail"
+            tone="secondary"
+          >{`Resets on ${usage.resetsOn}. One credit is one chat reply or one tool run.`}</Text>
         </Column>
       </Section>
 
       <UpgradeOffers plans={upgradesFrom(usage.plan)} upgrading={upgrading} />
 
-      <Section title="Compare plans"><PlanComparison current={usage.plan} /></Section>
+      <Section title="Compare plans">
+        <PlanComparison current={usage.plan} />
+      </Section>
 
       <Column gap="sm">
         <Button kind="secondary" icon={RotateCcw} label="Restore purchases" isBusy={isRestoring} onPress={onRestore} />
-        {subscriptionPage ? <Button kind="secondary" icon={ArrowUpRight} label="Manage subscription" onPress={() => openOutside(subscriptionPage)} /> : null}
+        {subscriptionPage ? (
+          <Button
+            kind="secondary"
+            icon={ArrowUpRight}
+            label="Manage subscription"
+            onPress={() => openOutside(subscriptionPage)}
+          />
+        ) : null}
       </Column>
     </>
   )

@@ -19,7 +19,9 @@ export function PlanScreen(): ReactNode {
       <QueryState query={usage}>
         {data => <PlanContent usage={data} subscription={subscription} upgrading={upgrading} {...restoring} />}
       </QueryState>
-      {usage.data && upgrading.store === 'demo' && <DemoStoreControls isSubscribed={subscription?.source === 'local'} />}
+      {usage.data && upgrading.store === 'demo' && (
+        <DemoStoreControls isSubscribed={subscription?.source === 'local'} />
+      )}
     </Page>
   )
 }

@@ -10,23 +10,47 @@ import type { Upgrading } from './use-billing'
 const STORE_NOTES = {
   demo: 'Upgrades are free in this demo. Nothing is charged.',
   real: 'Renews monthly until you cancel in the store.',
-  none: 'Purchases aren\'t available in this version of the app. Contact support to change your plan.',
+  none: "Purchases aren't available in this version of the app. Contact support to change your plan.",
 }
 
-export function UpgradeOffers({ plans, upgrading: { store, pending, setback, onBuy } }: { plans: PaidPlan[], upgrading: Upgrading }): ReactNode {
-  return plans.length > 0 && (
-    <Column gap="sm">
-      {plans.map((plan, index) => (
-        <Panel key={plan}>
-          <Text kind="heading">{PLANS[plan].name}</Text>
-          <Text kind="detail" tone="secondary">{summarisePlan(plan)}</Text>
-          {store !== 'none' && (
-            <Button kind={index === 0 ? 'primary' : 'secondary'} label={`Upgrade to ${PLANS[plan].name}`} isBusy={pending === plan} disabled={!onBuy} onPress={() => onBuy?.(plan)} />
-          )}
-        </Panel>
-      ))}
-      {setback && <Text role="alert" kind="label" tone={setback.isFailure ? 'bad' : 'text'}>{setback.text}</Text>}
-      {store && <Text kind="detail" tone="secondary">{STORE_NOTES[store]}</Text>}
-    </Column>
+export function UpgradeOffers({
+  plans,
+  upgrading: { store, pending, setback, onBuy },
+}: {
+  plans: PaidPlan[]
+  upgrading: Upgrading
+}): ReactNode {
+  return (
+    plans.length > 0 && (
+      <Column gap="sm">
+        {plans.map((plan, index) => (
+          <Panel key={plan}>
+            <Text kind="heading">{PLANS[plan].name}</Text>
+            <Text kind="detail" tone="secondary">
+              {summarisePlan(plan)}
+            </Text>
+            {store !== 'none' && (
+              <Button
+                kind={index === 0 ? 'primary' : 'secondary'}
+                label={`Upgrade to ${PLANS[plan].name}`}
+                isBusy={pending === plan}
+                disabled={!onBuy}
+                onPress={() => onBuy?.(plan)}
+              />
+            )}
+          </Panel>
+        ))}
+        {setback && (
+          <Text role="alert" kind="label" tone={setback.isFailure ? 'bad' : 'text'}>
+            {setback.text}
+          </Text>
+        )}
+        {store && (
+          <Text kind="detail" tone="secondary">
+            {STORE_NOTES[store]}
+          </Text>
+        )}
+      </Column>
+    )
   )
 }

@@ -4,7 +4,7 @@ import { planIdSchema, planIncludes, PLANS } from '@iaa/contracts'
 export const PLAN_IDS: PlanId[] = planIdSchema.options
 
 const count = (plan: PlanId, limit: PlanLimit): string => PLANS[plan][limit].toLocaleString('en-US')
-const yesOrNo = (isIncluded: boolean): string => isIncluded ? 'Yes' : 'No'
+const yesOrNo = (isIncluded: boolean): string => (isIncluded ? 'Yes' : 'No')
 
 function highestTier(plan: PlanId, lowest: ToolTier | AutomationTier): string {
   const tier = (['all', 'advanced'] as const).find(tier => planIncludes(plan, tier)) ?? lowest
@@ -16,7 +16,7 @@ function customCount(plan: PlanId, limit: PlanLimit): string {
 }
 
 /** The rows of the comparison. Every value is read from the plan table that the server enforces. */
-export const PLAN_FEATURES: { label: string, of: (plan: PlanId) => string }[] = [
+export const PLAN_FEATURES: { label: string; of: (plan: PlanId) => string }[] = [
   { label: 'AI capacity', of: plan => PLANS[plan].aiCapacity },
   { label: 'AI credits a month', of: plan => count(plan, 'aiCredits') },
   { label: 'Built-in tools', of: plan => highestTier(plan, 'basic') },

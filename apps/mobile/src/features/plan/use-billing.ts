@@ -23,13 +23,12 @@ async function redeem(receipt: Receipt): Promise<Subscription> {
 }
 
 async function restore(billing: BillingService | null | undefined): Promise<Subscription> {
-  return (await restorePurchases({ body: { receipts: await billing?.restore() ?? [] }, throwOnError: true })).data
+  return (await restorePurchases({ body: { receipts: (await billing?.restore()) ?? [] }, throwOnError: true })).data
 }
 
 async function buy(billing: BillingService, plan: PaidPlan): Promise<Subscription | null> {
   // The store has been paid already if only the call to our server failed last time.
-  if (await billing.getPlan() === plan)
-    return restore(billing)
+  if ((await billing.getPlan()) === plan) return restore(billing)
   const receipt = await billing.purchase(plan)
   return receipt && redeem(receipt)
 }
@@ -39,7 +38,7 @@ export interface Upgrading {
   /** The plan that is being bought. */
   pending?: PaidPlan
   /** How the last try ended, if not with a new plan. */
-  setback?: { text: string, isFailure: boolean }
+  setback?: { text: string; isFailure: boolean }
   /** Absent while nothing can be bought. */
   onBuy?: (plan: PaidPlan) => void
 }
@@ -49,11 +48,10 @@ export function useUpgrading(onUpgraded?: () => void): Upgrading {
   const billing = useBillingService()
   const isOnline = useIsOnline()
   const purchase = useMutation({
-    mutationFn: ({ from, plan }: { from: BillingService, plan: PaidPlan }) => buy(from, plan),
+    mutationFn: ({ from, plan }: { from: BillingService; plan: PaidPlan }) => buy(from, plan),
     meta: { showsOwnError: true },
     async onSuccess(subscription) {
-      if (!subscription)
-        return
+      if (!subscription) return
       await refreshEverything()
       successHaptic()
       showToast(`You're on ${PLANS[subscription.plan].name}`)
@@ -65,18 +63,24 @@ export function useUpgrading(onUpgraded?: () => void): Upgrading {
   return {
     store: billing === null ? 'none' : billing && (billing === localBilling ? 'demo' : 'real'),
     pending: purchase.isPending ? purchase.variables.plan : undefined,
-    setback: failure ?? (purchase.data === null ? { text: 'The purchase was cancelled. Your plan hasn\'t changed.', isFailure: false } : undefined),
+    setback:
+      failure ??
+      (purchase.data === null
+        ? { text: "The purchase was cancelled. Your plan hasn't changed.", isFailure: false }
+        : undefined),
     onBuy: billing && isOnline && !purchase.isPending ? plan => purchase.mutate({ from: billing, plan }) : undefined,
   }
 }
 
-export function useRestoring(): { isRestoring: boolean, onRestore: () => void } {
+export function useRestoring(): { isRestoring: boolean; onRestore: () => void } {
   const billing = useBillingService()
   const restoring = useMutation({
     mutationFn: () => restore(billing),
     async onSuccess({ plan }) {
       await refreshEverything()
-      showToast(plan === 'free' ? 'There is no purchase to restore.' : `Purchases restored. You're on ${PLANS[plan].name}.`)
+      showToast(
+        plan === 'free' ? 'There is no purchase to restore.' : `Purchases restored. You're on ${PLANS[plan].name}.`,
+      )
     },
   })
   return { isRestoring: restoring.isPending, onRestore: () => restoring.mutate() }

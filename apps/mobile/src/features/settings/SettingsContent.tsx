@@ -16,15 +16,33 @@ import { usePalette } from '@/theme'
 
 import type { AccountAction } from './use-account-actions'
 
-function ActionRow({ isBusy, disabled, ...row }: AccountAction & { icon: LucideIcon, title: string, detail?: string, tone?: Tone, disabled?: boolean }): ReactNode {
+function ActionRow({
+  isBusy,
+  disabled,
+  ...row
+}: AccountAction & { icon: LucideIcon; title: string; detail?: string; tone?: Tone; disabled?: boolean }): ReactNode {
   const { secondary } = usePalette()
-  return <Row {...row} disabled={isBusy || disabled} trailing={isBusy && <ActivityIndicator aria-label="Working" color={secondary} />} />
+  return (
+    <Row
+      {...row}
+      disabled={isBusy || disabled}
+      trailing={isBusy && <ActivityIndicator aria-label="Working" color={secondary} />}
+    />
+  )
 }
 
 function SupportRow({ name, url }: SupportChannel): ReactNode {
-  return url
-    ? <Row icon={LifeBuoy} title={name} detail="Included with your plan" trailing={<Icon icon={ArrowUpRight} size={16} tone="secondary" />} onPress={() => openOutside(url)} />
-    : <Row icon={LifeBuoy} title={name} detail="This server has no support address yet. Ask whoever runs it." />
+  return url ? (
+    <Row
+      icon={LifeBuoy}
+      title={name}
+      detail="Included with your plan"
+      trailing={<Icon icon={ArrowUpRight} size={16} tone="secondary" />}
+      onPress={() => openOutside(url)}
+    />
+  ) : (
+    <Row icon={LifeBuoy} title={name} detail="This server has no support address yet. Ask whoever runs it." />
+  )
 }
 
 interface Props {
@@ -37,10 +55,26 @@ interface Props {
 export function SettingsContent({ user, support, isOnline, actions }: Props): ReactNode {
   return (
     <>
-      {support && <Section title="Help"><SupportRow {...support} /></Section>}
+      {support && (
+        <Section title="Help">
+          <SupportRow {...support} />
+        </Section>
+      )}
       <Section title="Your data">
-        <ActionRow icon={Download} title="Export my data" detail="Everything we store, as JSON" disabled={!isOnline} {...actions.exportData} />
-        <ActionRow icon={Table} title="Export my posts" detail="For a spreadsheet, as CSV" disabled={!isOnline} {...actions.exportPosts} />
+        <ActionRow
+          icon={Download}
+          title="Export my data"
+          detail="Everything we store, as JSON"
+          disabled={!isOnline}
+          {...actions.exportData}
+        />
+        <ActionRow
+          icon={Table}
+          title="Export my posts"
+          detail="For a spreadsheet, as CSV"
+          disabled={!isOnline}
+          {...actions.exportPosts}
+        />
       </Section>
       <Section title="Account">
         <ActionRow icon={LogOut} title="Sign out" detail={user?.email} {...actions.signOut} />

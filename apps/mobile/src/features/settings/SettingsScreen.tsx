@@ -16,7 +16,12 @@ export function SettingsScreen(): ReactNode {
   const isOnline = useIsOnline()
   const me = useQuery(getMeOptions())
   const support = useQuery(getSupportChannelOptions())
-  const actions = { exportData: useExport('data'), exportPosts: useExport('posts'), signOut: useSignOut(), deleteAccount: useAccountDeletion() }
+  const actions = {
+    exportData: useExport('data'),
+    exportPosts: useExport('posts'),
+    signOut: useSignOut(),
+    deleteAccount: useAccountDeletion(),
+  }
   return (
     <Page kind="root" title="Settings" onRefresh={() => refreshTopics('users', 'instagram')}>
       <ConnectedAccountSection />

@@ -27,8 +27,22 @@ export function TimeZoneSetting({ current }: { current: string }): ReactNode {
   const options = zones.data?.map(({ id, label }) => ({ value: id, label })) ?? [{ value: current, label: current }]
   return (
     <Column gap="sm">
-      <Select label="Time zone" hint="Used for posting times, automations and your monthly reset." error={zones.error?.message} options={options} value={timeZone} onChange={setChosen} disabled={!isOnline || !zones.data} />
-      {timeZone !== current && <Button label="Save time zone" isBusy={saving.isPending} onPress={() => saving.mutate({ body: { timeZone } })} />}
+      <Select
+        label="Time zone"
+        hint="Used for posting times, automations and your monthly reset."
+        error={zones.error?.message}
+        options={options}
+        value={timeZone}
+        onChange={setChosen}
+        disabled={!isOnline || !zones.data}
+      />
+      {timeZone !== current && (
+        <Button
+          label="Save time zone"
+          isBusy={saving.isPending}
+          onPress={() => saving.mutate({ body: { timeZone } })}
+        />
+      )}
     </Column>
   )
 }

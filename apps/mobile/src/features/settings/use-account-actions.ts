@@ -18,8 +18,7 @@ const EXPORTS = {
 function useAction(work: () => Promise<void>, question?: Parameters<typeof askToConfirm>[0]): AccountAction {
   const { isPending, mutate } = useMutation({ mutationFn: work })
   async function start(): Promise<void> {
-    if (!question || await askToConfirm(question))
-      mutate()
+    if (!question || (await askToConfirm(question))) mutate()
   }
   return { isBusy: isPending, onPress: () => void start() }
 }
@@ -34,26 +33,33 @@ export function useExport(kind: keyof typeof EXPORTS): AccountAction {
 }
 
 export function useSignOut(): AccountAction {
-  return useAction(async () => {
-    // Its result is ignored: a creator must be able to leave a shared device with no network.
-    await signOut()
-    endSession()
-  }, {
-    title: 'Sign out?',
-    message: 'What is saved on this device for offline reading will be removed. Your automations keep running.',
-    confirmLabel: 'Sign out',
-  })
+  return useAction(
+    async () => {
+      // Its result is ignored: a creator must be able to leave a shared device with no network.
+      await signOut()
+      endSession()
+    },
+    {
+      title: 'Sign out?',
+      message: 'What is saved on this device for offline reading will be removed. Your automations keep running.',
+      confirmLabel: 'Sign out',
+    },
+  )
 }
 
 export function useAccountDeletion(): AccountAction {
-  return useAction(async () => {
-    await deleteAccount({ throwOnError: true })
-    endSession()
-    showToast('Your account has been deleted.')
-  }, {
-    title: 'Delete your account?',
-    message: 'Your Instagram data, chats, tools, automations and inbox are removed at once, and can\'t be brought back. This doesn\'t cancel a subscription: do that in the App Store or Google Play.',
-    confirmLabel: 'Delete everything',
-    isDestructive: true,
-  })
+  return useAction(
+    async () => {
+      await deleteAccount({ throwOnError: true })
+      endSession()
+      showToast('Your account has been deleted.')
+    },
+    {
+      title: 'Delete your account?',
+      message:
+        "Your Instagram data, chats, tools, automations and inbox are removed at once, and can't be brought back. This doesn't cancel a subscription: do that in the App Store or Google Play.",
+      confirmLabel: 'Delete everything',
+      isDestructive: true,
+    },
+  )
 }

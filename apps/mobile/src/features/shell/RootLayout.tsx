@@ -35,25 +35,30 @@ export function RootLayout(): ReactNode {
 
   useEffect(() => void SystemUI.setBackgroundColorAsync(palette.content), [palette])
   useEffect(() => {
-    if (isReady)
-      SplashScreen.hide()
+    if (isReady) SplashScreen.hide()
   }, [isReady])
 
-  return isReady && (
-    <GestureHandlerRootView style={{ flex: 1 }}>
-      <KeyboardProvider>
-        <QueryClientProvider client={queryClient}>
-          <BottomSheetModalProvider>
-            <Stack screenOptions={stackOptions}>
-              <Stack.Protected guard={isSignedIn}><Stack.Screen name="(signed-in)" /></Stack.Protected>
-              <Stack.Protected guard={!isSignedIn}><Stack.Screen name="welcome" /></Stack.Protected>
-            </Stack>
-          </BottomSheetModalProvider>
-          <ConfirmDialogHost />
-          <ToastHost />
-          <StatusBar style="auto" />
-        </QueryClientProvider>
-      </KeyboardProvider>
-    </GestureHandlerRootView>
+  return (
+    isReady && (
+      <GestureHandlerRootView style={{ flex: 1 }}>
+        <KeyboardProvider>
+          <QueryClientProvider client={queryClient}>
+            <BottomSheetModalProvider>
+              <Stack screenOptions={stackOptions}>
+                <Stack.Protected guard={isSignedIn}>
+                  <Stack.Screen name="(signed-in)" />
+                </Stack.Protected>
+                <Stack.Protected guard={!isSignedIn}>
+                  <Stack.Screen name="welcome" />
+                </Stack.Protected>
+              </Stack>
+            </BottomSheetModalProvider>
+            <ConfirmDialogHost />
+            <ToastHost />
+            <StatusBar style="auto" />
+          </QueryClientProvider>
+        </KeyboardProvider>
+      </GestureHandlerRootView>
+    )
   )
 }

@@ -12,18 +12,28 @@ import { ToolsContent } from './ToolsContent'
 
 function openTool({ id, lock }: Tool): void {
   const open = (): void => router.push(`/tools/${id}`)
-  if (lock)
-    openPaywall(lock, open)
-  else
-    open()
+  if (lock) openPaywall(lock, open)
+  else open()
 }
 
 export function ToolsScreen(): ReactNode {
   const query = useTools()
   return (
-    <Page kind="root" title="Tools" onRefresh={query.refetch} actions={<IconButton icon={History} label="History" onPress={() => router.push('/tools/history')} />}>
+    <Page
+      kind="root"
+      title="Tools"
+      onRefresh={query.refetch}
+      actions={<IconButton icon={History} label="History" onPress={() => router.push('/tools/history')} />}
+    >
       <QueryState query={query}>
-        {tools => <ToolsContent tools={tools} onOpen={openTool} onEdit={({ id }) => router.push(`/tools/${id}/edit`)} onNew={() => openIfRoom(tools, '/tools/new')} />}
+        {tools => (
+          <ToolsContent
+            tools={tools}
+            onOpen={openTool}
+            onEdit={({ id }) => router.push(`/tools/${id}/edit`)}
+            onNew={() => openIfRoom(tools, '/tools/new')}
+          />
+        )}
       </QueryState>
     </Page>
   )

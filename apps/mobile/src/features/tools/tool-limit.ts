@@ -18,15 +18,11 @@ export function explainLimit({ plan }: ToolList): string {
 
 /** No upgrade raises a fair-use limit, so it is stated instead of offered. */
 export function offerMoreRoom(tools: ToolList, onUpgraded?: () => void): void {
-  if (PLANS[tools.plan].isFairUse)
-    showToast(explainLimit(tools))
-  else
-    openPaywall(AT_LIMIT, onUpgraded)
+  if (PLANS[tools.plan].isFairUse) showToast(explainLimit(tools))
+  else openPaywall(AT_LIMIT, onUpgraded)
 }
 
 export function openIfRoom(tools: ToolList, editor: Href): void {
-  if (hasRoom(tools))
-    router.push(editor)
-  else
-    offerMoreRoom(tools, () => router.push(editor))
+  if (hasRoom(tools)) router.push(editor)
+  else offerMoreRoom(tools, () => router.push(editor))
 }

@@ -12,8 +12,7 @@ import { WelcomeContent } from './WelcomeContent'
 
 async function signIn(google: ServerInfo['google']): Promise<void> {
   const idToken = await askGoogleForIdToken(google)
-  if (idToken === null)
-    return
+  if (idToken === null) return
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions()
   const { data } = await signInWithGoogle({ body: { idToken, timeZone }, throwOnError: true })
   beginSession({ token: data.token, userId: data.user.id })

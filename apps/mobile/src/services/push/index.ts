@@ -5,7 +5,12 @@ import { Platform } from 'react-native'
 import type { PushPermission, PushService } from './push-service'
 
 Notifications.setNotificationHandler({
-  handleNotification: async () => ({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: false, shouldSetBadge: false }),
+  handleNotification: async () => ({
+    shouldShowBanner: true,
+    shouldShowList: true,
+    shouldPlaySound: false,
+    shouldSetBadge: false,
+  }),
 })
 
 function toPermission({ granted, canAskAgain }: Notifications.NotificationPermissionsStatus): PushPermission {
@@ -15,7 +20,10 @@ function toPermission({ granted, canAskAgain }: Notifications.NotificationPermis
 /** Android 13 neither asks for permission nor gives a token until a channel exists. app.json makes this one the default. */
 async function ensureChannel(): Promise<void> {
   if (Platform.OS === 'android')
-    await Notifications.setNotificationChannelAsync('default', { name: 'Briefings and alerts', importance: Notifications.AndroidImportance.DEFAULT })
+    await Notifications.setNotificationChannelAsync('default', {
+      name: 'Briefings and alerts',
+      importance: Notifications.AndroidImportance.DEFAULT,
+    })
 }
 
 export const pushService: PushService = {
@@ -38,8 +46,7 @@ export const pushService: PushService = {
   onOpen(listener) {
     function report(response: Notifications.NotificationResponse | null): void {
       const target = pushTargetSchema.safeParse(response?.notification.request.content.data).data
-      if (!target)
-        return
+      if (!target) return
       Notifications.clearLastNotificationResponse()
       listener(target)
     }

@@ -17,8 +17,7 @@ export const pushService: PushService = {
   isReal: false,
   getPermission,
   async requestPermission() {
-    if (await getPermission() === 'undecided')
-      await AsyncStorage.setItem(PERMISSION_KEY, 'granted')
+    if ((await getPermission()) === 'undecided') await AsyncStorage.setItem(PERMISSION_KEY, 'granted')
     return getPermission()
   },
   getToken: async () => ({ token, platform: 'local' }),

@@ -13,7 +13,13 @@ import { postsToCsv } from './posts-csv.ts'
 import { exportReports } from './reports.ts'
 
 function attachment(name: string, mimeType: string, text: string): Response {
-  return new Response(text, { headers: { 'content-type': `${mimeType}; charset=utf-8`, 'content-disposition': `attachment; filename="${name}"`, 'cache-control': 'no-store' } })
+  return new Response(text, {
+    headers: {
+      'content-type': `${mimeType}; charset=utf-8`,
+      'content-disposition': `attachment; filename="${name}"`,
+      'cache-control': 'no-store',
+    },
+  })
 }
 
 export async function exportData(runtime: Runtime, user: UserRow): Promise<Response> {

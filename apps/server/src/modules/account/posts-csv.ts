@@ -1,14 +1,35 @@
 import type { StoredPost } from '@iaa/analytics'
 import { stringify } from 'csv-stringify/sync'
 
-const COLUMNS = ['postedAt', 'mediaType', 'caption', 'likes', 'comments', 'reach', 'saves', 'shares', 'views', 'permalink'] satisfies (keyof StoredPost)[]
+const COLUMNS = [
+  'postedAt',
+  'mediaType',
+  'caption',
+  'likes',
+  'comments',
+  'reach',
+  'saves',
+  'shares',
+  'views',
+  'permalink',
+] satisfies (keyof StoredPost)[]
 
 // The library's own `escape_formulas` looks only at the first character, and spreadsheets may trim a cell first.
 const FORMULA_START = /^(?=\s*[=+\-@＝＋－＠])/
 
 /** An unknown count is an empty cell. Ids are left out, since spreadsheets round numbers that long; the link names the post. */
 export function postsToCsv(posts: StoredPost[]): string {
-  const rows = posts.map(post => ({ ...post, postedAt: new Date(post.postedAt).toISOString(), caption: post.caption?.replace(FORMULA_START, '\'') }))
+  const rows = posts.map(post => ({
+    ...post,
+    postedAt: new Date(post.postedAt).toISOString(),
+    caption: post.caption?.replace(FORMULA_START, "'"),
+  }))
   // Without the byte order mark, Excel garbles accents and emoji.
-  return stringify(rows, { columns: COLUMNS, header: true, bom: true, quoted_string: true, record_delimiter: 'windows' })
+  return stringify(rows, {
+    columns: COLUMNS,
+    header: true,
+    bom: true,
+    quoted_string: true,
+    record_delimiter: 'windows',
+  })
 }

@@ -22,7 +22,7 @@ export function accountRoutes(runtime: Runtime): AnyElysia {
   const forUsers = signedInRoutes(runtime, 'users')
     .get('/account/support', ({ user }) => supportChannel(runtime.settings, user.plan), {
       response: supportChannelSchema,
-      detail: { operationId: 'getSupportChannel', summary: 'Read the support channel of the user\'s plan' },
+      detail: { operationId: 'getSupportChannel', summary: "Read the support channel of the user's plan" },
     })
     .get('/account/time-zones', ({ user }) => listTimeZones(user.timeZone), {
       response: z.array(timeZoneChoiceSchema),
@@ -37,13 +37,17 @@ export function accountRoutes(runtime: Runtime): AnyElysia {
     .delete('/account', ({ user }) => deleteAccount(runtime, user.id), {
       detail: { operationId: 'deleteAccount', summary: 'Delete the user and everything stored about them' },
     })
-    .post('/reports', async ({ user, body }) => {
-      await limitReports(user.id)
-      await fileReport(runtime, user.id, body)
-    }, {
-      body: newReportSchema,
-      detail: { operationId: 'fileReport', summary: 'Report AI output to the operator' },
-    })
+    .post(
+      '/reports',
+      async ({ user, body }) => {
+        await limitReports(user.id)
+        await fileReport(runtime, user.id, body)
+      },
+      {
+        body: newReportSchema,
+        detail: { operationId: 'fileReport', summary: 'Report AI output to the operator' },
+      },
+    )
 
   return new Elysia().use(forGuests).use(forUsers)
 }

@@ -25,11 +25,15 @@ export class Dossier {
   /** Returns the text for the prompt. Posts that were looked up come with their captions, for requests such as "write one like it". */
   present(lookedUp: Result[], computed: Block[] = [], material: Record<string, unknown> = {}): string {
     const found = lookedUp.flatMap(result => result.blocks)
-    const captions = found.flatMap(block => block.type === 'posts' ? block.posts : [])
+    const captions = found
+      .flatMap(block => (block.type === 'posts' ? block.posts : []))
       .slice(0, CAPTIONS.most)
       .flatMap(({ id }) => this.#lens?.account.posts.find(post => post.id === id)?.caption ?? [])
       .map(caption => truncate(caption, { length: CAPTIONS.length, omission: '…' }))
-    const quoted = { ...Object.fromEntries(captions.map((caption, index) => [`Caption of post ${index + 1}`, caption])), ...material }
+    const quoted = {
+      ...Object.fromEntries(captions.map((caption, index) => [`Caption of post ${index + 1}`, caption])),
+      ...material,
+    }
     this.lookedUp.push(...lookedUp)
     this.facts.addBlocks([...computed, ...found])
     stringsIn(quoted).forEach(text => this.facts.addQuotable(text))

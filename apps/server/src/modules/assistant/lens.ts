@@ -11,7 +11,15 @@ export interface Moment {
 
 const INSIGHTS: Metric[] = ['reach', 'saves', 'shares', 'views']
 const NO_INSIGHTS = { reach: null, saves: null, shares: null, views: null }
-const NO_CONTENT = { caption: null, foldedCaption: '', hashtags: [], permalink: '', likes: null, comments: null, engagement: null }
+const NO_CONTENT = {
+  caption: null,
+  foldedCaption: '',
+  hashtags: [],
+  permalink: '',
+  likes: null,
+  comments: null,
+  engagement: null,
+}
 
 /** Anything else reads posts. */
 const SCOPES_OF_ASK: Partial<Record<Query['ask'], Scope[]>> = {
@@ -30,22 +38,32 @@ function scopesNeeded({ ask, metrics = [], filter = {}, among, compare = [], gro
   const filters: Filter[] = [filter, among ?? {}, ...compare]
   const used = [...metrics, ...filters.flatMap(({ bounds = [] }) => bounds.map(bound => bound.metric))]
   const readsHistory = ask === 'followers' && filters.some(({ period }) => period)
-  const isInsightTotal = ['total', 'mean', 'median'].includes(ask) && used.length > 0 && used.every(metric => INSIGHTS.includes(metric))
-    && !groupBy && filters.every(part => Object.keys(part).every(key => key === 'period'))
-  if (readsHistory || isInsightTotal)
-    return ['insights']
-  return [...SCOPES_OF_ASK[ask] ?? ['posts'], ...used.flatMap((metric): Scope[] => INSIGHTS.includes(metric) ? ['insights'] : metric === 'engagementRate' ? ['profile'] : [])]
+  const isInsightTotal =
+    ['total', 'mean', 'median'].includes(ask) &&
+    used.length > 0 &&
+    used.every(metric => INSIGHTS.includes(metric)) &&
+    !groupBy &&
+    filters.every(part => Object.keys(part).every(key => key === 'period'))
+  if (readsHistory || isInsightTotal) return ['insights']
+  return [
+    ...(SCOPES_OF_ASK[ask] ?? ['posts']),
+    ...used.flatMap((metric): Scope[] =>
+      INSIGHTS.includes(metric) ? ['insights'] : metric === 'engagementRate' ? ['profile'] : [],
+    ),
+  ]
 }
 
 /** An allowed answer adds context of its own, so what it must not draw on is taken away first. */
 function redact(account: Account, allows: (scope: Scope) => boolean): Account {
-  const hidden = { ...allows('insights') ? {} : NO_INSIGHTS, ...allows('posts') ? {} : NO_CONTENT, dayOne: null }
+  const hidden = { ...(allows('insights') ? {} : NO_INSIGHTS), ...(allows('posts') ? {} : NO_CONTENT), dayOne: null }
   return {
     ...account,
     posts: account.posts.map(post => ({ ...post, ...hidden })),
-    ...!allows('profile') && { profile: { ...account.profile, username: '', name: null, biography: '', website: null, follows: 0 } },
-    ...!allows('insights') && { followerHistory: account.followerHistory.slice(-1), dailyFollows: [] },
-    ...!allows('demographics') && { demographics: null },
+    ...(!allows('profile') && {
+      profile: { ...account.profile, username: '', name: null, biography: '', website: null, follows: 0 },
+    }),
+    ...(!allows('insights') && { followerHistory: account.followerHistory.slice(-1), dailyFollows: [] }),
+    ...(!allows('demographics') && { demographics: null }),
   }
 }
 
@@ -57,7 +75,8 @@ export class Lens {
 
   constructor({ account, now }: Moment, scopes: Scope[] = scopeSchema.options) {
     this.scopes = scopeSchema.options.filter(scope => scopes.includes(scope))
-    this.account = this.scopes.length === scopeSchema.options.length ? account : redact(account, scope => this.allows(scope))
+    this.account =
+      this.scopes.length === scopeSchema.options.length ? account : redact(account, scope => this.allows(scope))
     this.now = now
   }
 
@@ -67,17 +86,20 @@ export class Lens {
 
   /** Null if the query reaches outside the scopes. */
   read(query: Query): Result | null {
-    if (!scopesNeeded(query).every(scope => this.allows(scope)))
-      return null
+    if (!scopesNeeded(query).every(scope => this.allows(scope))) return null
     const result = answerQuery(this.account, query, this.now)
     return { ...result, blocks: result.blocks.filter(block => this.#mayShow(block, query, result)) }
   }
 
   /** Post dates and the follower count stay in the account because formulas need them, so blocks that state them are dropped. */
   #mayShow(block: Block, { ask }: Query, { isUnavailable }: Result): boolean {
-    if (block.type === 'posts')
-      return this.allows('posts')
+    if (block.type === 'posts') return this.allows('posts')
     const countsSegment = ask === 'audience' && !isUnavailable
-    return countsSegment || this.allows('profile') || this.allows('insights') || figuresOf(block).every(({ measure }) => measure !== 'followers')
+    return (
+      countsSegment ||
+      this.allows('profile') ||
+      this.allows('insights') ||
+      figuresOf(block).every(({ measure }) => measure !== 'followers')
+    )
   }
 }

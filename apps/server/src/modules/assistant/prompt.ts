@@ -25,7 +25,9 @@ function clip(text: string, tokens: number): string {
 
 /** Links cost many tokens and tell a model nothing. */
 function describeBlocks(blocks: Block[]): string {
-  const unlinked = blocks.map(block => block.type === 'posts' ? { ...block, posts: block.posts.map(post => ({ ...post, permalink: '' })) } : block)
+  const unlinked = blocks.map(block =>
+    block.type === 'posts' ? { ...block, posts: block.posts.map(post => ({ ...post, permalink: '' })) } : block,
+  )
   return toPlainText({ blocks: unlinked }).replaceAll(/\n+/g, '\n').trim()
 }
 
@@ -39,22 +41,42 @@ function quote(name: string, text: string, tokens: number): string {
 }
 
 export function describeEvidence(blocks: Block[], material: Record<string, unknown> = {}): string {
-  const quoted = Object.entries(material).map(([name, value]) => `${name}: ${typeof value === 'string' ? value.replaceAll(/\n+/g, '\n') : JSON.stringify(value)}`).join('\n')
-  return [quote('Computed data', describeBlocks(blocks), BUDGETS.evidence), quote('Quoted text', quoted, BUDGETS.material)].filter(Boolean).join('\n')
+  const quoted = Object.entries(material)
+    .map(
+      ([name, value]) =>
+        `${name}: ${typeof value === 'string' ? value.replaceAll(/\n+/g, '\n') : JSON.stringify(value)}`,
+    )
+    .join('\n')
+  return [
+    quote('Computed data', describeBlocks(blocks), BUDGETS.evidence),
+    quote('Quoted text', quoted, BUDGETS.material),
+  ]
+    .filter(Boolean)
+    .join('\n')
 }
 
 export function messageFor(request: string, evidence: string): ModelMessage {
-  return { role: 'user', content: evidence ? `${evidence}\n\nRequest: ${request}\n\nNow do what the request asks, in new words of your own. Do not copy the lines above.` : request }
+  return {
+    role: 'user',
+    content: evidence
+      ? `${evidence}\n\nRequest: ${request}\n\nNow do what the request asks, in new words of your own. Do not copy the lines above.`
+      : request,
+  }
 }
 
 /** What changes least comes first, since model servers cache a prompt's opening. */
 export function instructionsFor(task: string, today: string, brief: Block[]): string {
-  return [RULES, `Today is ${today}.`, quote('The account', describeBlocks(brief), BUDGETS.brief), task].filter(Boolean).join('\n\n')
+  return [RULES, `Today is ${today}.`, quote('The account', describeBlocks(brief), BUDGETS.brief), task]
+    .filter(Boolean)
+    .join('\n\n')
 }
 
 /** A draft can be the creator's bio or a caption, so it stays data when it comes back as something that we said. */
 function describeReply({ blocks }: Result): string {
-  return blocks.filter(block => block.type !== 'note').map(block => block.type === 'draft' ? markAsData(describeBlocks([block])) : describeBlocks([block])).join('\n')
+  return blocks
+    .filter(block => block.type !== 'note')
+    .map(block => (block.type === 'draft' ? markAsData(describeBlocks([block])) : describeBlocks([block])))
+    .join('\n')
 }
 
 /** The latest turns that fit the budget, as strictly alternating messages, which some chat templates insist on. */
@@ -65,8 +87,7 @@ export function recentMessages(history: Turn[]): ModelMessage[] {
     const asked = clip(question ?? 'Show me this result.', BUDGETS.message)
     const answered = clip(describeReply(reply), BUDGETS.message)
     room -= estimateTokenCount(asked + answered)
-    if (room < 0)
-      break
+    if (room < 0) break
     messages.unshift({ role: 'user', content: asked }, { role: 'assistant', content: answered })
   }
   return messages

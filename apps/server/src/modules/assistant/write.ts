@@ -84,13 +84,10 @@ async function converse(runtime: Runtime, call: Call): Promise<Pick<Writing, 'is
     // Some servers report `stop` after a tool call.
     const hasLookedUp = completion.messages.some(({ role }) => role === 'tool')
     const isCut = completion.finishReason === 'length' || (hasLookedUp && tokens >= call.maxTokens)
-    if (hasText && (isCut || (completion.finishReason === 'stop' && !hasLookedUp)))
-      return { isCut, tokens }
-    if (isCut || !hasLookedUp)
-      break
+    if (hasText && (isCut || (completion.finishReason === 'stop' && !hasLookedUp))) return { isCut, tokens }
+    if (isCut || !hasLookedUp) break
     messages.push(...completion.messages)
-    if (hasText)
-      call.onText('\n\n')
+    if (hasText) call.onText('\n\n')
   }
   throw new ModelFailure('empty')
 }
@@ -104,11 +101,14 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
   const mayLookUp = lens && lens.scopes.length > 0 && request.mayLookUp
   const dossier = new Dossier(lens)
   const { facts } = dossier
-  const fetched = !mayLookUp ? [] : request.isInstructions ? readAll(lens, queriesForInstructions(lens, request.request)) : fetchAhead(lens, request.request, request.previous)
+  const fetched = !mayLookUp
+    ? []
+    : request.isInstructions
+      ? readAll(lens, queriesForInstructions(lens, request.request))
+      : fetchAhead(lens, request.request, request.previous)
   const evidence = dossier.present(fetched, request.evidence, request.material)
   facts.addBlocks([...brief, ...history.flatMap(turn => turn.reply.blocks)])
-  for (const words of [request.request, ...history.map(turn => turn.question ?? '')])
-    facts.addGiven(words)
+  for (const words of [request.request, ...history.map(turn => turn.question ?? '')]) facts.addGiven(words)
 
   const check = new FigureCheck(facts)
   let text = ''
@@ -116,8 +116,7 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
     // The database refuses NUL and halves of surrogate pairs.
     const piece = (text ? checked : checked.trimStart()).replaceAll('\0', '').toWellFormed()
     text += piece
-    if (piece)
-      request.onText?.(piece)
+    if (piece) request.onText?.(piece)
   }
 
   const ending = await converse(runtime, {
@@ -141,6 +140,6 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
     posts: [...check.postIds].flatMap(id => facts.posts.get(id) ?? []),
     tally: check.tally,
     lookedUp,
-    steps: [...steps, ...lens && steps.length === 0 ? [dataAgeStep(account, now)] : []],
+    steps: [...steps, ...(lens && steps.length === 0 ? [dataAgeStep(account, now)] : [])],
   }
 }

@@ -20,12 +20,20 @@ async function followAccount(runtime: Runtime, { userId }: JobData): Promise<voi
 function consumers(runtime: Runtime): Consumer[] {
   // More than the 54 automations that one user can have, so that a slow account never fills a worker.
   const slots = runtime.settings.DATABASE_URL ? 64 : 8
-  const handle = <Data extends JobData>(queue: Queue<Data>, concurrency: number, work: (runtime: Runtime, data: Data) => Promise<unknown>): Consumer =>
-    consume(queue, concurrency, data => work(runtime, data).then(() => {}, (error: unknown) => {
-      // The user was deleted meanwhile, which leaves nothing to do.
-      if (!(error instanceof Refusal && error.status === 401))
-        throw error
-    }))
+  const handle = <Data extends JobData>(
+    queue: Queue<Data>,
+    concurrency: number,
+    work: (runtime: Runtime, data: Data) => Promise<unknown>,
+  ): Consumer =>
+    consume(queue, concurrency, data =>
+      work(runtime, data).then(
+        () => {},
+        (error: unknown) => {
+          // The user was deleted meanwhile, which leaves nothing to do.
+          if (!(error instanceof Refusal && error.status === 401)) throw error
+        },
+      ),
+    )
   return [
     handle(runQueue, slots + runtime.settings.AI_CONCURRENCY, performRun),
     handle(abandonedRunQueue, 2, abandonRun),

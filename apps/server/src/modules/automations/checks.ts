@@ -17,29 +17,39 @@ import { pauseUntilConnected } from './timetable.ts'
 // A check looks at the account, and makes a run only when it finds something. It costs no quota.
 
 async function checkBuiltIn(runtime: Runtime, request: Omit<RunRequest, 'cause'>): Promise<void> {
-  const { entry: { automation, user }, postId } = request
+  const {
+    entry: { automation, user },
+    postId,
+  } = request
   const account = await loadAccount(runtime, user)
-  if (!account)
-    return
+  if (!account) return
   const now = runtime.clock.now().getTime()
-  const { isMet, finding } = builtInOf(automation.kind)!.check!({ account, now, threshold: automation.threshold, postId })
-  if (isMet)
-    await enqueueRuns(runtime, [{ ...request, cause: 'condition' }])
-  await runtime.db.update(automations).set({ lastCheck: { at: now, finding } }).where(eq(automations.id, automation.id))
+  const { isMet, finding } = builtInOf(automation.kind)!.check!({
+    account,
+    now,
+    threshold: automation.threshold,
+    postId,
+  })
+  if (isMet) await enqueueRuns(runtime, [{ ...request, cause: 'condition' }])
+  await runtime.db
+    .update(automations)
+    .set({ lastCheck: { at: now, finding } })
+    .where(eq(automations.id, automation.id))
   runtime.realtime.changed(user.id, 'automations')
 }
 
 export async function checkOnSchedule(runtime: Runtime, { userId, automationId, dueAt }: CheckJob): Promise<void> {
   const [entry] = await readEntries(runtime, userId, eq(automations.id, automationId))
-  if (!entry || !isActive(entry))
-    return
-  if (await syncBeforeRun(runtime, userId) === 'disconnected')
+  if (!entry || !isActive(entry)) return
+  if ((await syncBeforeRun(runtime, userId)) === 'disconnected')
     await pauseUntilConnected(runtime, userId, automationId)
-  else
-    await checkBuiltIn(runtime, { entry, occasion: `due:${dueAt}`, dueAt })
+  else await checkBuiltIn(runtime, { entry, occasion: `due:${dueAt}`, dueAt })
 }
 
-export async function checkAfterPost(runtime: Runtime, { userId, postId }: { userId: string, postId: string }): Promise<void> {
+export async function checkAfterPost(
+  runtime: Runtime,
+  { userId, postId }: { userId: string; postId: string },
+): Promise<void> {
   const entries = await readEntries(runtime, userId, sql`${automations.trigger}->>'type' = 'afterPost'`)
   for (const entry of entries.filter(isActive))
     await checkBuiltIn(runtime, { entry, occasion: `post:${postId}`, dueAt: runtime.clock.now().getTime(), postId })
@@ -52,9 +62,14 @@ async function checkThreshold(runtime: Runtime, entry: Entry, account: Account):
   const reading = measure(threshold, account, now)
   // A paused or locked one keeps watching, so that a crossing from that time does not fire later.
   const { watch, fires } = look(threshold, before, reading, { account, now, mayFire: isActive(entry) })
-  await runtime.db.update(automations).set({ watch, lastCheck: { at: now, finding: reading?.display ?? 'no figure yet' } }).where(eq(automations.id, id))
+  await runtime.db
+    .update(automations)
+    .set({ watch, lastCheck: { at: now, finding: reading?.display ?? 'no figure yet' } })
+    .where(eq(automations.id, id))
   if (fires)
-    await enqueueRuns(runtime, [{ entry, cause: 'condition', occasion: `crossing:${now}`, dueAt: now, postId: reading?.post?.id }])
+    await enqueueRuns(runtime, [
+      { entry, cause: 'condition', occasion: `crossing:${now}`, dueAt: now, postId: reading?.post?.id },
+    ])
 }
 
 /** Looks at each of the user's thresholds. The user's lock makes a crossing fire once, however many syncs report it. */
@@ -62,11 +77,9 @@ export function checkThresholds(runtime: Runtime, userId: string): Promise<void>
   return runtime.transaction(async () => {
     const user = await lockUser(runtime, userId)
     const entries = await readEntries(runtime, userId, sql`${automations.trigger}->>'type' = 'threshold'`)
-    const account = entries.length > 0 && await loadAccount(runtime, user)
-    if (!account)
-      return
-    for (const entry of entries)
-      await checkThreshold(runtime, entry, account)
+    const account = entries.length > 0 && (await loadAccount(runtime, user))
+    if (!account) return
+    for (const entry of entries) await checkThreshold(runtime, entry, account)
     runtime.realtime.changed(userId, 'automations')
   })
 }

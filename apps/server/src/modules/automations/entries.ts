@@ -24,7 +24,8 @@ export const ENTRY_COLUMNS = {
 }
 
 export function readEntries(runtime: Runtime, userId: string, where?: SQL): Promise<Entry[]> {
-  return runtime.db.select(ENTRY_COLUMNS)
+  return runtime.db
+    .select(ENTRY_COLUMNS)
     .from(automations)
     .innerJoin(users, eq(users.id, automations.userId))
     .where(and(eq(automations.userId, userId), where))
@@ -33,16 +34,14 @@ export function readEntries(runtime: Runtime, userId: string, where?: SQL): Prom
 
 export async function requireEntry(runtime: Runtime, userId: string, id: string): Promise<Entry> {
   const [entry] = await readEntries(runtime, userId, eq(automations.id, id))
-  if (!entry)
-    throw notFound('automation')
+  if (!entry) throw notFound('automation')
   return entry
 }
 
 /** Why the user's plan does not allow it, or null if it does. */
 export function lockOf({ automation, user, olderCustoms }: Entry): PaywallReason | null {
   const builtIn = builtInOf(automation.kind)
-  if (builtIn)
-    return tierLock(user.plan, builtIn)
+  if (builtIn) return tierLock(user.plan, builtIn)
   return olderCustoms < PLANS[user.plan].customAutomations ? null : { kind: 'limit', limit: 'customAutomations' }
 }
 

@@ -37,8 +37,17 @@ function toRun(row: AutomationRunRow, timeZone: string): AutomationRun {
   return { ...toSummary(row, timeZone), output: row.output }
 }
 
-async function findLatest(runtime: Runtime, userId: string, where: SQL | undefined): Promise<AutomationRunRow | undefined> {
-  const [row] = await runtime.db.select().from(automationRuns).where(and(eq(automationRuns.userId, userId), where)).orderBy(desc(automationRuns.position)).limit(1)
+async function findLatest(
+  runtime: Runtime,
+  userId: string,
+  where: SQL | undefined,
+): Promise<AutomationRunRow | undefined> {
+  const [row] = await runtime.db
+    .select()
+    .from(automationRuns)
+    .where(and(eq(automationRuns.userId, userId), where))
+    .orderBy(desc(automationRuns.position))
+    .limit(1)
   return row
 }
 
@@ -52,24 +61,40 @@ export function listRuns(runtime: Runtime, user: UserRow, page: PageQuery): Prom
 }
 
 export async function readAllRuns(runtime: Runtime, user: UserRow): Promise<AutomationRun[]> {
-  const rows = await runtime.db.select().from(automationRuns).where(eq(automationRuns.userId, user.id)).orderBy(automationRuns.position)
+  const rows = await runtime.db
+    .select()
+    .from(automationRuns)
+    .where(eq(automationRuns.userId, user.id))
+    .orderBy(automationRuns.position)
   return rows.map(row => toRun(row, user.timeZone))
 }
 
-export async function findRunFor(runtime: Runtime, user: UserRow, automationId: string, occasion: string): Promise<AutomationRun | undefined> {
-  const row = await findLatest(runtime, user.id, and(eq(automationRuns.automationId, automationId), eq(automationRuns.occasion, occasion)))
+export async function findRunFor(
+  runtime: Runtime,
+  user: UserRow,
+  automationId: string,
+  occasion: string,
+): Promise<AutomationRun | undefined> {
+  const row = await findLatest(
+    runtime,
+    user.id,
+    and(eq(automationRuns.automationId, automationId), eq(automationRuns.occasion, occasion)),
+  )
   return row && toRun(row, user.timeZone)
 }
 
 export async function getRun(runtime: Runtime, user: UserRow, id: string): Promise<AutomationRun> {
   const row = await findLatest(runtime, user.id, eq(automationRuns.id, id))
-  if (!row)
-    throw notFound('run')
+  if (!row) throw notFound('run')
   return toRun(row, user.timeZone)
 }
 
 /** A run's output, for "Ask about this". */
-export async function findAutomationRunResult(runtime: Runtime, userId: string, id: string): Promise<{ title: string, result: Result, createdAt: Date } | undefined> {
+export async function findAutomationRunResult(
+  runtime: Runtime,
+  userId: string,
+  id: string,
+): Promise<{ title: string; result: Result; createdAt: Date } | undefined> {
   const row = await findLatest(runtime, userId, eq(automationRuns.id, id))
   return row?.output ? { title: row.name, result: row.output, createdAt: row.createdAt } : undefined
 }
@@ -84,10 +109,26 @@ export interface Briefing {
 
 /** Of the account that is connected now, never of one that it replaced. */
 export async function latestBriefing(runtime: Runtime, { id, timeZone }: UserRow): Promise<Briefing | null> {
-  const connected = runtime.db.select({ username: sql`${igConnections.profile}->>'username'` }).from(igConnections).where(and(eq(igConnections.userId, id), eq(igConnections.isCurrent, true)))
-  const row = await findLatest(runtime, id, and(eq(automationRuns.kind, 'briefing'), eq(automationRuns.status, 'done'), inArray(automationRuns.username, connected)))
-  if (!row)
-    return null
+  const connected = runtime.db
+    .select({ username: sql`${igConnections.profile}->>'username'` })
+    .from(igConnections)
+    .where(and(eq(igConnections.userId, id), eq(igConnections.isCurrent, true)))
+  const row = await findLatest(
+    runtime,
+    id,
+    and(
+      eq(automationRuns.kind, 'briefing'),
+      eq(automationRuns.status, 'done'),
+      inArray(automationRuns.username, connected),
+    ),
+  )
+  if (!row) return null
   const dayOf = (date: Date): number => localTime(date.getTime(), timeZone).day
-  return { runId: row.id, title: row.summary!, body: row.output!, isToday: dayOf(row.startedAt!) === dayOf(runtime.clock.now()), createdOn: formatDateTime(row.startedAt!, timeZone) }
+  return {
+    runId: row.id,
+    title: row.summary!,
+    body: row.output!,
+    isToday: dayOf(row.startedAt!) === dayOf(runtime.clock.now()),
+    createdOn: formatDateTime(row.startedAt!, timeZone),
+  }
 }

@@ -3,9 +3,18 @@ import { expect, it } from 'vitest'
 import { offerAutomation } from './offer.ts'
 
 it.each([
-  ['every Monday at 9 send me my best post', { type: 'weekly', weekday: '1', time: '09:00', instructions: 'Send me my best post' }],
-  ['Can you send me my top 3 reels every Friday at 5:30pm?', { type: 'weekly', weekday: '5', time: '17:30', instructions: 'Send me my top 3 reels' }],
-  ['EVERY EVENING AT 7, tell me how today went', { type: 'daily', time: '19:00', instructions: 'Tell me how today went' }],
+  [
+    'every Monday at 9 send me my best post',
+    { type: 'weekly', weekday: '1', time: '09:00', instructions: 'Send me my best post' },
+  ],
+  [
+    'Can you send me my top 3 reels every Friday at 5:30pm?',
+    { type: 'weekly', weekday: '5', time: '17:30', instructions: 'Send me my top 3 reels' },
+  ],
+  [
+    'EVERY EVENING AT 7, tell me how today went',
+    { type: 'daily', time: '19:00', instructions: 'Tell me how today went' },
+  ],
   ['give me a post idea every morning', { type: 'daily', time: '08:00', instructions: 'Give me a post idea' }],
   ['send me a weekly summary', { type: 'weekly', weekday: '1', time: '08:00', instructions: 'Send me a summary' }],
   ['remind me on Sundays to plan my week', { type: 'weekly', weekday: '7', instructions: 'Remind me to plan my week' }],
@@ -34,6 +43,6 @@ it.each([
   'tell me when to post',
   'every day I post a reel, is that too much?',
   'send me my best post',
-])('leaves "%s" to be answered now', (text) => {
+])('leaves "%s" to be answered now', text => {
   expect(offerAutomation(text)).toBeNull()
 })

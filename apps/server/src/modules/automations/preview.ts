@@ -18,20 +18,35 @@ import { readTimetable } from './timetable.ts'
 const RUNS_LISTED = 3
 
 /** What a trigger would do if it were saved now, as a new automation or in place of `automationId`'s. */
-export async function previewTrigger(runtime: Runtime, user: UserRow, { trigger, automationId }: { trigger: CustomTrigger, automationId?: string }): Promise<AutomationPreview> {
+export async function previewTrigger(
+  runtime: Runtime,
+  user: UserRow,
+  { trigger, automationId }: { trigger: CustomTrigger; automationId?: string },
+): Promise<AutomationPreview> {
   const { timeZone } = user
   const now = runtime.clock.now().getTime()
   const [{ entries }, usage] = await Promise.all([readTimetable(runtime, user.id), readUsage(runtime, user)])
   const [[edited], others] = partition(entries, ({ automation }) => automation.id === automationId)
-  const demandFrom = (first: number, { type }: Schedule): Demand => scheduledDemand(localTime(first, timeZone).day, type === 'daily' ? 1 : 7)
-  const demands = others.filter(entry => !onlyChecks(entry)).flatMap(({ automation }) => automation.nextRunAt ? [demandFrom(automation.nextRunAt.getTime(), automation.trigger as Schedule)] : [])
-  const forecastWith = (...own: Demand[]): AutomationPreview['forecast'] => forecastQuota([...demands, ...own], usage, now, timeZone)
+  const demandFrom = (first: number, { type }: Schedule): Demand =>
+    scheduledDemand(localTime(first, timeZone).day, type === 'daily' ? 1 : 7)
+  const demands = others
+    .filter(entry => !onlyChecks(entry))
+    .flatMap(({ automation }) =>
+      automation.nextRunAt ? [demandFrom(automation.nextRunAt.getTime(), automation.trigger as Schedule)] : [],
+    )
+  const forecastWith = (...own: Demand[]): AutomationPreview['forecast'] =>
+    forecastQuota([...demands, ...own], usage, now, timeZone)
   const sentence = describeTrigger(trigger)
 
   if (trigger.type === 'threshold') {
     const account = await loadAccount(runtime, user)
     const past = account && replay(trigger, account, now)
-    return { sentence, nextRuns: [], replay: past && { summary: past.summary, notes: past.notes }, forecast: forecastWith(() => past?.runsADay ?? 0) }
+    return {
+      sentence,
+      nextRuns: [],
+      replay: past && { summary: past.summary, notes: past.notes },
+      forecast: forecastWith(() => past?.runsADay ?? 0),
+    }
   }
   const last = edited && isEqual(edited.automation.trigger, trigger) ? edited.automation.lastOccurrence : null
   const next = upcoming(trigger, timeZone, now, last).take(RUNS_LISTED).toArray()

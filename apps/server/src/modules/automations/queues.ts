@@ -22,7 +22,10 @@ const PATIENT = { retryLimit: 10, retryDelay: 1, retryDelayMax: 60 }
 
 /** A run that has used up its tries lands here, so that none stays unfinished. */
 export const abandonedRunQueue = declareQueue<RunJob>('automation-run-abandoned', PATIENT)
-export const runQueue = declareQueue<RunJob>('automation-run', { ...PATIENT, deadLetter: abandonedRunQueue.config.name })
+export const runQueue = declareQueue<RunJob>('automation-run', {
+  ...PATIENT,
+  deadLetter: abandonedRunQueue.config.name,
+})
 export const checkQueue = declareQueue<CheckJob>('automation-check', PATIENT)
 
 export function priorityOf({ plan }: UserRow): number {
@@ -40,13 +43,23 @@ export interface RunRequest {
 
 /** Makes each run and its job together. An occasion that already has its run is passed over. */
 export async function enqueueRuns(runtime: Runtime, requests: RunRequest[]): Promise<void> {
-  if (requests.length === 0)
-    return
+  if (requests.length === 0) return
   const createdAt = runtime.clock.now()
   const priorities = new Map(requests.map(({ entry: { user } }) => [user.id, priorityOf(user)]))
   await runtime.transaction(async () => {
-    const made = await runtime.db.insert(automationRuns)
-      .values(requests.map(({ entry: { automation: { id, userId, kind, name } }, dueAt, ...request }) => ({ ...request, automationId: id, userId, kind, name, dueAt: new Date(dueAt), createdAt })))
+    const made = await runtime.db
+      .insert(automationRuns)
+      .values(
+        requests.map(
+          ({
+            entry: {
+              automation: { id, userId, kind, name },
+            },
+            dueAt,
+            ...request
+          }) => ({ ...request, automationId: id, userId, kind, name, dueAt: new Date(dueAt), createdAt }),
+        ),
+      )
       .onConflictDoNothing()
       .returning({ userId: automationRuns.userId, runId: automationRuns.id })
     await runtime.jobs.send(runQueue, ...made.map(data => ({ data, priority: priorities.get(data.userId) })))

@@ -38,7 +38,10 @@ export function automationRoutes(runtime: Runtime): AnyElysia {
     .post('/automations/preview', ({ user, body }) => previewTrigger(runtime, user, body), {
       body: z.object({ trigger: triggerInputSchema, automationId: z.uuid().optional() }),
       response: automationPreviewSchema,
-      detail: { operationId: 'previewAutomation', summary: 'See what a trigger would do, and what it would cost in runs' },
+      detail: {
+        operationId: 'previewAutomation',
+        summary: 'See what a trigger would do, and what it would cost in runs',
+      },
     })
     .patch('/automations/:id', ({ user, params, body }) => updateAutomation(runtime, user.id, params.id, body), {
       params: byId,
@@ -50,12 +53,16 @@ export function automationRoutes(runtime: Runtime): AnyElysia {
       params: byId,
       detail: { operationId: 'deleteAutomation', summary: 'Delete a custom automation, keeping its runs' },
     })
-    .post('/automations/:id/run', ({ user, params, body }) => runNow(runtime, user.id, params.id, body.requestId ?? randomUUID()), {
-      params: byId,
-      body: z.object({ requestId: requestIdSchema.optional() }),
-      response: automationRunSchema,
-      detail: { operationId: 'runAutomation', summary: 'Run an automation now, which counts as a run' },
-    })
+    .post(
+      '/automations/:id/run',
+      ({ user, params, body }) => runNow(runtime, user.id, params.id, body.requestId ?? randomUUID()),
+      {
+        params: byId,
+        body: z.object({ requestId: requestIdSchema.optional() }),
+        response: automationRunSchema,
+        detail: { operationId: 'runAutomation', summary: 'Run an automation now, which counts as a run' },
+      },
+    )
     .get('/automations/runs', ({ user, query }) => listRuns(runtime, user, query), {
       query: pageQuerySchema,
       response: pageSchema(automationRunSummarySchema),

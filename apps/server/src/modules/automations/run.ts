@@ -47,32 +47,64 @@ async function loadWork(runtime: Runtime, runId: string): Promise<Work | undefin
 }
 
 /** False if the run had already finished. */
-async function updateUnfinished(runtime: Runtime, { id }: AutomationRunRow, change: Partial<AutomationRunRow>): Promise<boolean> {
-  const updated = await runtime.db.update(automationRuns).set(change).where(and(eq(automationRuns.id, id), IS_UNFINISHED)).returning({ id: automationRuns.id })
+async function updateUnfinished(
+  runtime: Runtime,
+  { id }: AutomationRunRow,
+  change: Partial<AutomationRunRow>,
+): Promise<boolean> {
+  const updated = await runtime.db
+    .update(automationRuns)
+    .set(change)
+    .where(and(eq(automationRuns.id, id), IS_UNFINISHED))
+    .returning({ id: automationRuns.id })
   return updated.length > 0
 }
 
 /** Ends a run that cannot go ahead. One that an earlier try has already charged is a failure instead, since it counts. */
-async function skip(runtime: Runtime, run: AutomationRunRow, reason: Pick<AutomationRunRow, 'problem' | 'summary'>): Promise<void> {
-  await runtime.db.update(automationRuns)
+async function skip(
+  runtime: Runtime,
+  run: AutomationRunRow,
+  reason: Pick<AutomationRunRow, 'problem' | 'summary'>,
+): Promise<void> {
+  await runtime.db
+    .update(automationRuns)
     .set({ ...reason, status: sql`case when ${automationRuns.countsToQuota} then 'failed' else 'skipped' end` })
     .where(and(eq(automationRuns.id, run.id), IS_UNFINISHED))
   runtime.realtime.changed(run.userId, 'automations')
 }
 
 async function skipForQuota(runtime: Runtime, run: AutomationRunRow, user: UserRow): Promise<void> {
-  const { period, resetsOn, automationRuns: { limit } } = await readUsage(runtime, user)
-  const isExplained = await runtime.db.$count(automationRuns, and(eq(automationRuns.userId, user.id), eq(automationRuns.quotaPeriod, period), gte(automationRuns.quotaLimit, limit))) > 0
+  const {
+    period,
+    resetsOn,
+    automationRuns: { limit },
+  } = await readUsage(runtime, user)
+  const isExplained =
+    (await runtime.db.$count(
+      automationRuns,
+      and(
+        eq(automationRuns.userId, user.id),
+        eq(automationRuns.quotaPeriod, period),
+        gte(automationRuns.quotaLimit, limit),
+      ),
+    )) > 0
   const summary = `You had used all ${limit} of this month's automation runs.`
-  await updateUnfinished(runtime, run, { status: 'skipped', problem: 'quota', summary, startedAt: null, countsToQuota: false, quotaPeriod: period, quotaLimit: limit })
+  await updateUnfinished(runtime, run, {
+    status: 'skipped',
+    problem: 'quota',
+    summary,
+    startedAt: null,
+    countsToQuota: false,
+    quotaPeriod: period,
+    quotaLimit: limit,
+  })
   runtime.realtime.changed(user.id, 'automations')
-  if (isExplained)
-    return
+  if (isExplained) return
   const { name, isFairUse } = PLANS[user.plan]
   await addNotice(runtime, {
     userId: user.id,
     occasion: `runs-used-up:${period}:${limit}`,
-    title: 'You\'ve used this month\'s automation runs',
+    title: "You've used this month's automation runs",
     text: `“${run.name}” was skipped because you've used all ${limit} runs that ${name} includes each month. Automations start again by themselves on ${resetsOn}${isFairUse ? '' : ', or as soon as you upgrade'}. Skipped runs don't count.`,
   })
 }
@@ -81,58 +113,75 @@ async function skipForQuota(runtime: Runtime, run: AutomationRunRow, user: UserR
 function start(runtime: Runtime, run: AutomationRunRow): Promise<boolean> {
   return runtime.transaction(async () => {
     const user = await lockUser(runtime, run.userId)
-    if (!await updateUnfinished(runtime, run, { status: 'running', countsToQuota: true, startedAt: run.startedAt ?? runtime.clock.now() }))
+    if (
+      !(await updateUnfinished(runtime, run, {
+        status: 'running',
+        countsToQuota: true,
+        startedAt: run.startedAt ?? runtime.clock.now(),
+      }))
+    )
       return false
     const { outcome } = await chargeRun(runtime, user.id, run.id)
-    if (outcome === 'exhausted')
-      await skipForQuota(runtime, run, user)
+    if (outcome === 'exhausted') await skipForQuota(runtime, run, user)
     return outcome !== 'exhausted'
   })
 }
 
-function finish(runtime: Runtime, { run, automation }: Work, { kind, title, body, advice, failure }: Outcome, username?: string): Promise<void> {
+function finish(
+  runtime: Runtime,
+  { run, automation }: Work,
+  { kind, title, body, advice, failure }: Outcome,
+  username?: string,
+): Promise<void> {
   return runtime.transaction(async () => {
     await lockUser(runtime, run.userId)
     // A custom run's title is only its name, which the history already shows.
-    const ending = failure ? { status: 'failed' as const, ...failure } : { status: 'done' as const, summary: run.kind === 'custom' ? previewOf(body) : title, advice }
-    if (!await updateUnfinished(runtime, run, { ...ending, output: body, username }))
-      return
-    await deliver(runtime, { userId: run.userId, occasion: `run:${run.id}`, runId: run.id, kind, title, body }, automation?.delivery ?? 'inapp')
+    const ending = failure
+      ? { status: 'failed' as const, ...failure }
+      : { status: 'done' as const, summary: run.kind === 'custom' ? previewOf(body) : title, advice }
+    if (!(await updateUnfinished(runtime, run, { ...ending, output: body, username }))) return
+    await deliver(
+      runtime,
+      { userId: run.userId, occasion: `run:${run.id}`, runId: run.id, kind, title, body },
+      automation?.delivery ?? 'inapp',
+    )
     runtime.realtime.changed(run.userId, 'automations', 'home')
   })
 }
 
 export async function performRun(runtime: Runtime, { runId }: RunJob): Promise<void> {
   const work = await loadWork(runtime, runId)
-  if (!work)
-    return
+  if (!work) return
   const { run, user, automation } = work
   if (!automation)
     return skip(runtime, run, { problem: 'deleted', summary: 'The automation was deleted before its turn came.' })
   const lock = lockOf({ ...work, automation })
-  if (lock)
-    return skip(runtime, run, { problem: 'plan', summary: explainPaywall(lock, user.plan) })
+  if (lock) return skip(runtime, run, { problem: 'plan', summary: explainPaywall(lock, user.plan) })
 
   if (run.status === 'queued')
     runtime.metrics.runLateness.observe((runtime.clock.now().getTime() - run.dueAt.getTime()) / 1000)
   const sync = await syncBeforeRun(runtime, user.id)
-  const account = sync !== 'disconnected' && await loadAccount(runtime, user)
+  const account = sync !== 'disconnected' && (await loadAccount(runtime, user))
   if (!account) {
     await pauseUntilConnected(runtime, user.id, automation.id)
-    return skip(runtime, run, { problem: 'connection', summary: 'Instagram wasn\'t connected, so there was nothing to read.' })
+    return skip(runtime, run, {
+      problem: 'connection',
+      summary: "Instagram wasn't connected, so there was nothing to read.",
+    })
   }
-  if (!await start(runtime, run))
-    return
-  if (run.cause === 'request')
-    runtime.realtime.changed(user.id, 'automations')
-  if (work.hasThresholds && run.cause !== 'condition')
-    await checkThresholds(runtime, user.id)
-  await finish(runtime, work, await produce(runtime, { ...work, automation, account, isStale: sync === 'stale' }), account.profile.username)
+  if (!(await start(runtime, run))) return
+  if (run.cause === 'request') runtime.realtime.changed(user.id, 'automations')
+  if (work.hasThresholds && run.cause !== 'condition') await checkThresholds(runtime, user.id)
+  await finish(
+    runtime,
+    work,
+    await produce(runtime, { ...work, automation, account, isStale: sync === 'stale' }),
+    account.profile.username,
+  )
 }
 
 /** Ends a run whose every try was cut short. Like any failed run, it counts. */
 export async function abandonRun(runtime: Runtime, { runId }: RunJob): Promise<void> {
   const work = await loadWork(runtime, runId)
-  if (work && await start(runtime, work.run))
-    await finish(runtime, work, faultOf(work.run.name))
+  if (work && (await start(runtime, work.run))) await finish(runtime, work, faultOf(work.run.name))
 }

@@ -16,8 +16,7 @@ function occurrenceOn(day: Temporal.PlainDate, { time }: Schedule, timeZone: str
 
 function* walk(schedule: Schedule, timeZone: string, from: Temporal.PlainDate, days: 1 | -1): Generator<Occurrence> {
   for (let day = from; ; day = day.add({ days })) {
-    if (schedule.type === 'daily' || day.dayOfWeek === schedule.weekday)
-      yield occurrenceOn(day, schedule, timeZone)
+    if (schedule.type === 'daily' || day.dayOfWeek === schedule.weekday) yield occurrenceOn(day, schedule, timeZone)
   }
 }
 
@@ -28,7 +27,12 @@ function servedThrough(last: Occurrence, timeZone: string): string {
 }
 
 /** Every occurrence after `now`, in order and without end. */
-export function upcoming(schedule: Schedule, timeZone: string, now: number, last: Occurrence | null): IteratorObject<Occurrence> {
+export function upcoming(
+  schedule: Schedule,
+  timeZone: string,
+  now: number,
+  last: Occurrence | null,
+): IteratorObject<Occurrence> {
   const served = last ? servedThrough(last, timeZone) : ''
   return walk(schedule, timeZone, dayOf(now, timeZone), 1).filter(({ at, day }) => at > now && day > served)
 }

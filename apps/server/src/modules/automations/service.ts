@@ -20,7 +20,10 @@ import { enqueueRuns } from './queues.ts'
 import { readTimetable, reschedule } from './timetable.ts'
 
 function toAutomation(entry: Entry, isConnected: boolean, now: number): Automation {
-  const { automation: { id, kind, name, instructions, trigger, threshold, delivery, isEnabled, nextRunAt, lastCheck }, user: { timeZone } } = entry
+  const {
+    automation: { id, kind, name, instructions, trigger, threshold, delivery, isEnabled, nextRunAt, lastCheck },
+    user: { timeZone },
+  } = entry
   const lock = lockOf(entry)
   const state = lock ? 'locked' : !isConnected ? 'disconnected' : isEnabled ? 'on' : 'off'
   const next = state === 'on' ? nextRunAt : null
@@ -52,28 +55,34 @@ export async function listAutomations(runtime: Runtime, user: UserRow): Promise<
 }
 
 function requireFreeName(name: string, others: Entry[]): void {
-  const taken = [...BUILT_INS, ...others.map(({ automation }) => automation)].find(other => nameKey(other.name) === nameKey(name))
-  if (taken)
-    throw invalidFields({ name: `You already have an automation called “${taken.name}”.` })
+  const taken = [...BUILT_INS, ...others.map(({ automation }) => automation)].find(
+    other => nameKey(other.name) === nameKey(name),
+  )
+  if (taken) throw invalidFields({ name: `You already have an automation called “${taken.name}”.` })
 }
 
 /** Schedules what was just saved. A threshold takes its first look now, so that only a later crossing fires it. */
 async function settle(runtime: Runtime, { id, userId, trigger }: AutomationRow): Promise<Automation> {
-  if (trigger.type === 'threshold')
-    await checkThresholds(runtime, userId)
+  if (trigger.type === 'threshold') await checkThresholds(runtime, userId)
   const { entries, isConnected } = await reschedule(runtime, userId)
   runtime.realtime.changed(userId, 'automations')
-  return toAutomation(entries.find(({ automation }) => automation.id === id)!, isConnected, runtime.clock.now().getTime())
+  return toAutomation(
+    entries.find(({ automation }) => automation.id === id)!,
+    isConnected,
+    runtime.clock.now().getTime(),
+  )
 }
 
 export function createAutomation(runtime: Runtime, userId: string, input: AutomationInput): Promise<Automation> {
   return runtime.transaction(async () => {
     const { plan, timeZone } = await lockUser(runtime, userId)
     const customs = await readEntries(runtime, userId, eq(automations.kind, 'custom'))
-    if (customs.length >= PLANS[plan].customAutomations)
-      throw noRoomFor('customAutomations', plan)
+    if (customs.length >= PLANS[plan].customAutomations) throw noRoomFor('customAutomations', plan)
     requireFreeName(input.name, customs)
-    const [created] = await runtime.db.insert(automations).values({ ...input, userId, kind: 'custom', timeZone }).returning()
+    const [created] = await runtime.db
+      .insert(automations)
+      .values({ ...input, userId, kind: 'custom', timeZone })
+      .returning()
     return settle(runtime, created!)
   })
 }
@@ -81,28 +90,43 @@ export function createAutomation(runtime: Runtime, userId: string, input: Automa
 function requireFitting(change: AutomationChange, { kind, name, trigger, threshold }: AutomationRow): void {
   if (change.threshold !== undefined && threshold === null)
     throw invalidFields({ threshold: `“${name}” has no follower threshold.` })
-  if (kind === 'custom')
-    return
+  if (kind === 'custom') return
   const fixed = (['name', 'instructions'] as const).find(field => change[field] !== undefined)
-  if (fixed)
-    throw invalidFields({ [fixed]: `A built-in automation keeps its ${fixed}.` })
+  if (fixed) throw invalidFields({ [fixed]: `A built-in automation keeps its ${fixed}.` })
   if (change.trigger && change.trigger.type !== trigger.type)
     throw invalidFields({ trigger: `“${name}” keeps its kind of trigger.` })
 }
 
-export function updateAutomation(runtime: Runtime, userId: string, id: string, change: AutomationChange): Promise<Automation> {
+export function updateAutomation(
+  runtime: Runtime,
+  userId: string,
+  id: string,
+  change: AutomationChange,
+): Promise<Automation> {
   return runtime.transaction(async () => {
     const { plan } = await lockUser(runtime, userId)
     const entry = await requireEntry(runtime, userId, id)
     const lock = lockOf(entry)
-    if (lock && !isEqual(change, { isEnabled: false }))
-      throw needsUpgrade(lock, plan)
+    if (lock && !isEqual(change, { isEnabled: false })) throw needsUpgrade(lock, plan)
     requireFitting(change, entry.automation)
     if (change.name)
-      requireFreeName(change.name, (await readEntries(runtime, userId)).filter(({ automation }) => automation.id !== id))
+      requireFreeName(
+        change.name,
+        (await readEntries(runtime, userId)).filter(({ automation }) => automation.id !== id),
+      )
     // A new trigger starts afresh: a time later today runs today, even if the old time already has.
-    const restart = change.trigger && !isEqual(change.trigger, entry.automation.trigger) && { nextRunAt: null, lastOccurrence: null, watch: null, lastCheck: null }
-    const [updated] = await runtime.db.update(automations).set({ isEnabled: entry.automation.isEnabled, ...change, ...restart }).where(eq(automations.id, id)).returning()
+    const restart = change.trigger &&
+      !isEqual(change.trigger, entry.automation.trigger) && {
+        nextRunAt: null,
+        lastOccurrence: null,
+        watch: null,
+        lastCheck: null,
+      }
+    const [updated] = await runtime.db
+      .update(automations)
+      .set({ isEnabled: entry.automation.isEnabled, ...change, ...restart })
+      .where(eq(automations.id, id))
+      .returning()
     return settle(runtime, updated!)
   })
 }
@@ -127,23 +151,23 @@ export function runNow(runtime: Runtime, userId: string, id: string, requestId: 
     const entry = await requireEntry(runtime, userId, id)
     const occasion = `request:${requestId}`
     const earlier = await findRunFor(runtime, user, id, occasion)
-    if (earlier)
-      return earlier
+    if (earlier) return earlier
     const lock = lockOf(entry)
-    if (lock)
-      throw needsUpgrade(lock, user.plan)
-    if (await connectionStatus(runtime, userId) !== 'active')
+    if (lock) throw needsUpgrade(lock, user.plan)
+    if ((await connectionStatus(runtime, userId)) !== 'active')
       throw notConnected('Connect Instagram to run this automation.')
     const { used, limit } = (await readUsage(runtime, user)).automationRuns
-    if (used >= limit)
-      throw needsUpgrade({ kind: 'limit', limit: 'automationRuns' }, user.plan)
+    if (used >= limit) throw needsUpgrade({ kind: 'limit', limit: 'automationRuns' }, user.plan)
     await enqueueRuns(runtime, [{ entry, cause: 'request', occasion, dueAt: runtime.clock.now().getTime() }])
     runtime.realtime.changed(userId, 'automations')
     return (await findRunFor(runtime, user, id, occasion))!
   })
 }
 
-export async function exportAutomations(runtime: Runtime, user: UserRow): Promise<{ automations: Automation[], runs: AutomationRun[] }> {
+export async function exportAutomations(
+  runtime: Runtime,
+  user: UserRow,
+): Promise<{ automations: Automation[]; runs: AutomationRun[] }> {
   const { builtIn, custom } = await listAutomations(runtime, user)
   return { automations: [...builtIn, ...custom], runs: await readAllRuns(runtime, user) }
 }

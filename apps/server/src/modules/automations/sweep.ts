@@ -17,7 +17,8 @@ const PRIORITY_PLANS = planIdSchema.options.filter(plan => PLANS[plan].hasPriori
 const OWNER_STAYS = sql`exists (select from ${users} staying where staying.id = ${automations.userId} for key share skip locked)`
 
 function lockDue(runtime: Runtime, now: Date, batchSize: number): Promise<Entry[]> {
-  return runtime.db.select(ENTRY_COLUMNS)
+  return runtime.db
+    .select(ENTRY_COLUMNS)
     .from(automations)
     .innerJoin(users, eq(users.id, automations.userId))
     .where(and(lte(automations.nextRunAt, now), OWNER_STAYS))
@@ -34,18 +35,32 @@ interface Step {
 
 function planSteps(entries: Entry[], now: number): Step[] {
   // Rows that come due together mostly share a schedule and a zone.
-  const stepOf = memoize(([schedule, plannedZone, timeZone]: [Schedule, string, string]) => {
-    const due = latestOccurrence(schedule, plannedZone, now)
-    return { due, next: nextOccurrence(schedule, timeZone, now, due) }
-  }, { getCacheKey: key => JSON.stringify(key) })
-  return entries.map(entry => ({ entry, ...stepOf([entry.automation.trigger as Schedule, entry.automation.timeZone, entry.user.timeZone]) }))
+  const stepOf = memoize(
+    ([schedule, plannedZone, timeZone]: [Schedule, string, string]) => {
+      const due = latestOccurrence(schedule, plannedZone, now)
+      return { due, next: nextOccurrence(schedule, timeZone, now, due) }
+    },
+    { getCacheKey: key => JSON.stringify(key) },
+  )
+  return entries.map(entry => ({
+    entry,
+    ...stepOf([entry.automation.trigger as Schedule, entry.automation.timeZone, entry.user.timeZone]),
+  }))
 }
 
 async function moveOn(runtime: Runtime, steps: Step[]): Promise<void> {
-  const moves = steps.map(({ entry, due, next }) => ({ id: entry.automation.id, due, zone: next.timeZone, next: isActive(entry) ? new Date(next.at) : null }))
-  await runtime.db.update(automations)
+  const moves = steps.map(({ entry, due, next }) => ({
+    id: entry.automation.id,
+    due,
+    zone: next.timeZone,
+    next: isActive(entry) ? new Date(next.at) : null,
+  }))
+  await runtime.db
+    .update(automations)
     .set({ nextRunAt: sql`moves.next`, timeZone: sql`moves.zone`, lastOccurrence: sql`moves.due` })
-    .from(sql`jsonb_to_recordset(${JSON.stringify(moves)}::text::jsonb) as moves (id uuid, due jsonb, zone text, next timestamptz)`)
+    .from(
+      sql`jsonb_to_recordset(${JSON.stringify(moves)}::text::jsonb) as moves (id uuid, due jsonb, zone text, next timestamptz)`,
+    )
     .where(eq(automations.id, sql`moves.id`))
 }
 
@@ -54,15 +69,23 @@ function claimBatch(runtime: Runtime, batchSize: number): Promise<number> {
   return runtime.transaction(async () => {
     const now = runtime.clock.now()
     const steps = planSteps(await lockDue(runtime, now, batchSize), now.getTime())
-    if (steps.length === 0)
-      return 0
+    if (steps.length === 0) return 0
     await moveOn(runtime, steps)
-    const [checks, runs] = partition(steps.filter(({ entry }) => isActive(entry)), ({ entry }) => onlyChecks(entry))
-    await enqueueRuns(runtime, runs.map(({ entry, due }) => ({ entry, cause: 'schedule', occasion: `due:${due.at}`, dueAt: due.at })))
-    await runtime.jobs.send(checkQueue, ...checks.map(({ entry: { automation, user }, due }) => ({
-      data: { userId: user.id, automationId: automation.id, dueAt: due.at },
-      priority: priorityOf(user),
-    })))
+    const [checks, runs] = partition(
+      steps.filter(({ entry }) => isActive(entry)),
+      ({ entry }) => onlyChecks(entry),
+    )
+    await enqueueRuns(
+      runtime,
+      runs.map(({ entry, due }) => ({ entry, cause: 'schedule', occasion: `due:${due.at}`, dueAt: due.at })),
+    )
+    await runtime.jobs.send(
+      checkQueue,
+      ...checks.map(({ entry: { automation, user }, due }) => ({
+        data: { userId: user.id, automationId: automation.id, dueAt: due.at },
+        priority: priorityOf(user),
+      })),
+    )
     return steps.length
   })
 }
@@ -71,6 +94,5 @@ export async function claimDue(runtime: Runtime): Promise<void> {
   // The embedded database works on the event loop, where a large batch would stall requests.
   const batchSize = runtime.settings.DATABASE_URL ? 250 : 25
   let claimed = batchSize
-  while (claimed === batchSize)
-    claimed = await claimBatch(runtime, batchSize)
+  while (claimed === batchSize) claimed = await claimBatch(runtime, batchSize)
 }

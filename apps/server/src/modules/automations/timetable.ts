@@ -15,16 +15,17 @@ export interface Timetable {
 }
 
 function rightDueTime(entry: Entry, isConnected: boolean, now: Date): Date | null {
-  const { automation: { trigger, nextRunAt, timeZone, lastOccurrence }, user } = entry
-  if (!isSchedule(trigger) || !isActive(entry) || (!nextRunAt && !isConnected))
-    return null
+  const {
+    automation: { trigger, nextRunAt, timeZone, lastOccurrence },
+    user,
+  } = entry
+  if (!isSchedule(trigger) || !isActive(entry) || (!nextRunAt && !isConnected)) return null
   // One that is already due is left for the sweep, which then plans the next in the new zone.
-  if (nextRunAt && (timeZone === user.timeZone || nextRunAt <= now))
-    return nextRunAt
+  if (nextRunAt && (timeZone === user.timeZone || nextRunAt <= now)) return nextRunAt
   return new Date(nextOccurrence(trigger, user.timeZone, now.getTime(), lastOccurrence).at)
 }
 
-function correctionsTo({ entries, isConnected }: Timetable, now: Date): { entry: Entry, nextRunAt: Date | null }[] {
+function correctionsTo({ entries, isConnected }: Timetable, now: Date): { entry: Entry; nextRunAt: Date | null }[] {
   return entries
     .map(entry => ({ entry, nextRunAt: rightDueTime(entry, isConnected, now) }))
     .filter(({ entry, nextRunAt }) => nextRunAt !== entry.automation.nextRunAt)
@@ -35,7 +36,10 @@ function missingBuiltIns({ entries }: Timetable): typeof BUILT_INS {
 }
 
 async function readStored(runtime: Runtime, userId: string): Promise<Timetable> {
-  return { entries: await readEntries(runtime, userId), isConnected: await connectionStatus(runtime, userId) === 'active' }
+  return {
+    entries: await readEntries(runtime, userId),
+    isConnected: (await connectionStatus(runtime, userId)) === 'active',
+  }
 }
 
 /** Brings a user's due times in line with their switches, plan, zone and connection, and gives them any built-in that they lack. */
@@ -45,17 +49,25 @@ export function reschedule(runtime: Runtime, userId: string): Promise<Timetable>
     const timetable = await readStored(runtime, userId)
     const missing = missingBuiltIns(timetable)
     if (missing.length > 0) {
-      await runtime.db.insert(automations).values(missing.map(({ kind, name, defaults }) => ({ userId, kind, name, timeZone, ...defaults })))
+      await runtime.db
+        .insert(automations)
+        .values(missing.map(({ kind, name, defaults }) => ({ userId, kind, name, timeZone, ...defaults })))
       return reschedule(runtime, userId)
     }
     const now = runtime.clock.now()
-    if (correctionsTo(timetable, now).length === 0)
-      return timetable
+    if (correctionsTo(timetable, now).length === 0) return timetable
 
     // The sweep takes no user lock, so the rows are locked and read again before any is moved.
-    await runtime.db.select({ id: automations.id }).from(automations).where(eq(automations.userId, userId)).for('no key update')
+    await runtime.db
+      .select({ id: automations.id })
+      .from(automations)
+      .where(eq(automations.userId, userId))
+      .for('no key update')
     const locked = { ...timetable, entries: await readEntries(runtime, userId) }
-    for (const { entry: { automation }, nextRunAt } of correctionsTo(locked, now)) {
+    for (const {
+      entry: { automation },
+      nextRunAt,
+    } of correctionsTo(locked, now)) {
       await runtime.db.update(automations).set({ nextRunAt, timeZone }).where(eq(automations.id, automation.id))
       Object.assign(automation, { nextRunAt, timeZone })
     }
@@ -75,7 +87,7 @@ export async function readTimetable(runtime: Runtime, userId: string): Promise<T
 export function pauseUntilConnected(runtime: Runtime, userId: string, automationId: string): Promise<void> {
   return runtime.transaction(async () => {
     await lockUser(runtime, userId)
-    if (await connectionStatus(runtime, userId) !== 'active')
+    if ((await connectionStatus(runtime, userId)) !== 'active')
       await runtime.db.update(automations).set({ nextRunAt: null }).where(eq(automations.id, automationId))
   })
 }

@@ -16,8 +16,7 @@ const REVIVAL_MS = 60 * DAY_MS
 const PURCHASE_ID = [purchases.source, purchases.key]
 
 function nextCheck({ source, expiresAt }: Standing, now: Date): Date | null {
-  if (!expiresAt || now.getTime() - expiresAt.getTime() > REVIVAL_MS)
-    return null
+  if (!expiresAt || now.getTime() - expiresAt.getTime() > REVIVAL_MS) return null
   const tomorrow = new Date(now.getTime() + DAY_MS)
   return source === 'local' || (expiresAt > now && expiresAt < tomorrow) ? expiresAt : tomorrow
 }
@@ -29,7 +28,11 @@ export function listPurchases(runtime: Runtime, userId: string): Promise<Purchas
 /** Of two purchases of one plan, the one that is being paid for is the one to show. */
 async function bestPurchase(runtime: Runtime, userId: string): Promise<PurchaseRow | undefined> {
   const active = (await listPurchases(runtime, userId)).filter(purchase => purchase.isActive && !purchase.isReplaced)
-  return orderBy(active, [purchase => PLANS[purchase.plan].rank, purchase => purchase.expiresAt?.getTime() ?? 0], ['desc', 'desc'])[0]
+  return orderBy(
+    active,
+    [purchase => PLANS[purchase.plan].rank, purchase => purchase.expiresAt?.getTime() ?? 0],
+    ['desc', 'desc'],
+  )[0]
 }
 
 export async function readSubscription(runtime: Runtime, user: UserRow): Promise<Subscription> {
@@ -52,19 +55,23 @@ async function applyBestPurchase(runtime: Runtime, user: UserRow): Promise<UserR
 /** Stores what a store said, and moves the user to the plan that follows. The first user to present a purchase keeps it. */
 export function recordStanding(runtime: Runtime, userId: string, standing: Standing): Promise<UserRow> {
   const now = runtime.clock.now()
-  const state = { ...pick(standing, ['source', 'key', 'plan', 'isActive', 'willRenew', 'isSandbox', 'expiresAt']), checkAt: nextCheck(standing, now) }
+  const state = {
+    ...pick(standing, ['source', 'key', 'plan', 'isActive', 'willRenew', 'isSandbox', 'expiresAt']),
+    checkAt: nextCheck(standing, now),
+  }
   return runtime.transaction(async () => {
     const user = await lockUser(runtime, userId)
-    const saved = await runtime.db.insert(purchases)
+    const saved = await runtime.db
+      .insert(purchases)
       .values({ ...state, userId })
       .onConflictDoUpdate({ target: PURCHASE_ID, set: state, setWhere: eq(purchases.userId, userId) })
       .returning({ key: purchases.key })
-    if (saved.length === 0)
-      throw purchaseTaken()
+    if (saved.length === 0) throw purchaseTaken()
     if (standing.replaces) {
       // If another user holds the old purchase, the check that this makes due moves their plan.
       const withdrawal = { isReplaced: true, checkAt: now }
-      await runtime.db.insert(purchases)
+      await runtime.db
+        .insert(purchases)
         .values({ ...state, ...withdrawal, key: standing.replaces, userId })
         .onConflictDoUpdate({ target: PURCHASE_ID, set: withdrawal, setWhere: eq(purchases.isReplaced, false) })
     }
@@ -74,10 +81,20 @@ export function recordStanding(runtime: Runtime, userId: string, standing: Stand
 
 /** Gives a plan with no end, which no store's answer undoes. `free` takes the grant back. */
 export function grantPlan(runtime: Runtime, userId: string, plan: PlanId): Promise<UserRow> {
-  return recordStanding(runtime, userId, { source: 'operator', key: userId, plan, isActive: plan !== 'free', willRenew: false, isSandbox: false, expiresAt: null })
+  return recordStanding(runtime, userId, {
+    source: 'operator',
+    key: userId,
+    plan,
+    isActive: plan !== 'free',
+    willRenew: false,
+    isSandbox: false,
+    expiresAt: null,
+  })
 }
 
 /** Without the keys: a Play purchase token is all that it takes to present a purchase. */
 export async function exportPurchases(runtime: Runtime, userId: string): Promise<object[]> {
-  return (await listPurchases(runtime, userId)).map(purchase => pick(purchase, ['source', 'plan', 'isActive', 'willRenew', 'expiresAt']))
+  return (await listPurchases(runtime, userId)).map(purchase =>
+    pick(purchase, ['source', 'plan', 'isActive', 'willRenew', 'expiresAt']),
+  )
 }

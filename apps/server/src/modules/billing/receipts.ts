@@ -12,26 +12,28 @@ import type { Standing } from './stores/standing.ts'
 /** A buyer who has deleted their account no longer holds the purchase, so they can restore it to a new one. */
 async function isAnotherUsers(runtime: Runtime, userId: string, { boughtBy }: Standing): Promise<boolean> {
   const buyer = z.uuid().safeParse(boughtBy).data
-  return buyer !== undefined && buyer !== userId && await findUser(runtime, buyer) !== undefined
+  return buyer !== undefined && buyer !== userId && (await findUser(runtime, buyer)) !== undefined
 }
 
-async function claim(runtime: Runtime, userId: string, receipt: Receipt): Promise<{ user: UserRow, standing: Standing }> {
+async function claim(
+  runtime: Runtime,
+  userId: string,
+  receipt: Receipt,
+): Promise<{ user: UserRow; standing: Standing }> {
   const standing = await askAboutReceipt(runtime, userId, receipt)
-  if (await isAnotherUsers(runtime, userId, standing))
-    throw purchaseTaken()
+  if (await isAnotherUsers(runtime, userId, standing)) throw purchaseTaken()
   return { user: await settle(runtime, userId, standing), standing }
 }
 
 export async function redeemReceipt(runtime: Runtime, userId: string, receipt: Receipt): Promise<UserRow> {
   const { user, standing } = await claim(runtime, userId, receipt)
   if (!standing.isActive && receipt.store !== 'local')
-    throw receiptRefused('That subscription isn\'t active: it has ended, was refunded, or is still waiting for payment.')
+    throw receiptRefused("That subscription isn't active: it has ended, was refunded, or is still waiting for payment.")
   return user
 }
 
 export async function restorePurchases(runtime: Runtime, userId: string, receipts: Receipt[]): Promise<UserRow> {
-  for (const receipt of receipts)
-    await claim(runtime, userId, receipt)
+  for (const receipt of receipts) await claim(runtime, userId, receipt)
   await recheckPurchases(runtime, userId)
   return lockUser(runtime, userId)
 }

@@ -32,8 +32,7 @@ export async function settle(runtime: Runtime, userId: string, standing: Standin
 function currentStanding(runtime: Runtime, purchase: PurchaseRow): Promise<Standing> {
   return askAboutPurchase(runtime, purchase).catch((error: unknown) => {
     const isLongExpired = runtime.clock.now().getTime() - purchase.expiresAt!.getTime() > OUTAGE_GRACE_MS
-    if (isRefusedReceipt(error) || isLongExpired)
-      return { ...purchase, isActive: false }
+    if (isRefusedReceipt(error) || isLongExpired) return { ...purchase, isActive: false }
     throw error
   })
 }
@@ -51,23 +50,28 @@ function announceDowngrade(runtime: Runtime, before: UserRow, after: UserRow): P
 export async function recheckPurchases(runtime: Runtime, userId: string): Promise<void> {
   const before = await findUser(runtime, userId)
   const open = (await listPurchases(runtime, userId)).filter(purchase => purchase.checkAt !== null)
-  const outcomes = await Promise.allSettled(open.map(async purchase => settle(runtime, userId, await currentStanding(runtime, purchase))))
+  const outcomes = await Promise.allSettled(
+    open.map(async purchase => settle(runtime, userId, await currentStanding(runtime, purchase))),
+  )
   const after = await findUser(runtime, userId)
   if (before && after && PLANS[after.plan].rank < PLANS[before.plan].rank)
     await announceDowngrade(runtime, before, after)
   const failure = outcomes.find(outcome => outcome.status === 'rejected')
-  if (failure)
-    throw failure.reason
+  if (failure) throw failure.reason
 }
 
 /** Moving `checkAt` claims a purchase for this worker, and is also the retry if its check fails. */
 export function queueDueRechecks(runtime: Runtime): Promise<void> {
   const now = runtime.clock.now()
   return runtime.transaction(async () => {
-    const due = await runtime.db.update(purchases)
+    const due = await runtime.db
+      .update(purchases)
       .set({ checkAt: new Date(now.getTime() + ASK_AGAIN_MS) })
       .where(lte(purchases.checkAt, now))
       .returning({ userId: purchases.userId })
-    await runtime.jobs.send(recheckQueue, ...uniq(due.map(({ userId }) => userId)).map(userId => ({ data: { userId } })))
+    await runtime.jobs.send(
+      recheckQueue,
+      ...uniq(due.map(({ userId }) => userId)).map(userId => ({ data: { userId } })),
+    )
   })
 }

@@ -17,20 +17,31 @@ export function billingRoutes(runtime: Runtime): AnyElysia {
       response: subscriptionSchema,
       detail: { operationId: 'getSubscription', summary: 'Read the plan, where it came from and when it renews' },
     })
-    .post('/billing/receipts', async ({ user, body }) => {
-      await limitStoreCalls(user.id)
-      return readSubscription(runtime, await redeemReceipt(runtime, user.id, body.receipt))
-    }, {
-      body: z.object({ receipt: receiptSchema }),
-      response: subscriptionSchema,
-      detail: { operationId: 'redeemReceipt', summary: 'Verify a purchase and set the plan from it' },
-    })
-    .post('/billing/restore', async ({ user, body }) => {
-      await limitStoreCalls(user.id)
-      return readSubscription(runtime, await restorePurchases(runtime, user.id, body.receipts))
-    }, {
-      body: z.object({ receipts: z.array(receiptSchema).max(4) }),
-      response: subscriptionSchema,
-      detail: { operationId: 'restorePurchases', summary: 'Verify the device\'s receipts, and ask the stores again about known purchases' },
-    })
+    .post(
+      '/billing/receipts',
+      async ({ user, body }) => {
+        await limitStoreCalls(user.id)
+        return readSubscription(runtime, await redeemReceipt(runtime, user.id, body.receipt))
+      },
+      {
+        body: z.object({ receipt: receiptSchema }),
+        response: subscriptionSchema,
+        detail: { operationId: 'redeemReceipt', summary: 'Verify a purchase and set the plan from it' },
+      },
+    )
+    .post(
+      '/billing/restore',
+      async ({ user, body }) => {
+        await limitStoreCalls(user.id)
+        return readSubscription(runtime, await restorePurchases(runtime, user.id, body.receipts))
+      },
+      {
+        body: z.object({ receipts: z.array(receiptSchema).max(4) }),
+        response: subscriptionSchema,
+        detail: {
+          operationId: 'restorePurchases',
+          summary: "Verify the device's receipts, and ask the stores again about known purchases",
+        },
+      },
+    )
 }

@@ -22,13 +22,21 @@ export function toolOffers(text: string): Block[] {
 /** What keeps a question that needs a model from being a dead end. */
 export function wayOnward({ account, now }: Moment, question: string): Required<Pick<Result, 'blocks' | 'followUps'>> {
   return {
-    blocks: [...toolOffers(question), say`I can still work out anything about your posts, audience and growth, such as the questions below.`],
+    blocks: [
+      ...toolOffers(question),
+      say`I can still work out anything about your posts, audience and growth, such as the questions below.`,
+    ],
     followUps: starterQuestions(account, now, 3),
   }
 }
 
 /** Replies at once wherever no model is needed, or none could help. */
-export function planReply(moment: Moment, text: string, previous: QuestionContext | null, model: ServerInfo['model']): ReplyPlan {
+export function planReply(
+  moment: Moment,
+  text: string,
+  previous: QuestionContext | null,
+  model: ServerInfo['model'],
+): ReplyPlan {
   const schedule = offerAutomation(text)
   if (schedule) {
     const lead = say`An automation can do that. Nothing is set up yet: open it below, check the details and save it.`
@@ -38,8 +46,16 @@ export function planReply(moment: Moment, text: string, previous: QuestionContex
   const { kind, result, context } = readQuestion(text, previous, moment.account, moment.now)
   if (result && !(kind === 'advice' && model === 'connected'))
     return { result: { ...result, blocks: [...result.blocks, ...toolOffers(text)] }, context }
-  if (model !== 'none')
-    return { result: null, context }
+  if (model !== 'none') return { result: null, context }
   const { blocks, followUps } = wayOnward(moment, text)
-  return { result: { blocks: [say`That one needs an AI model, and none is connected here.`, ...blocks], followUps, evidence: [], answeredBy: 'analyst' }, context, isFree: true }
+  return {
+    result: {
+      blocks: [say`That one needs an AI model, and none is connected here.`, ...blocks],
+      followUps,
+      evidence: [],
+      answeredBy: 'analyst',
+    },
+    context,
+    isFree: true,
+  }
 }

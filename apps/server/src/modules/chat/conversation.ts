@@ -10,15 +10,24 @@ import type { Attempt } from './relay.ts'
 const MOST_MESSAGES = 17
 
 /** The question that a reply answers, and the finished turns before it, oldest first. Turns about an Instagram account that has since been replaced are left out. */
-export async function readConversation({ db }: Runtime, { id, threadId, userId }: Attempt): Promise<{ question: string, history: Turn[] }> {
+export async function readConversation(
+  { db }: Runtime,
+  { id, threadId, userId }: Attempt,
+): Promise<{ question: string; history: Turn[] }> {
   const own = db.select({ position: chatMessages.position }).from(chatMessages).where(eq(chatMessages.id, id))
-  const [question, ...earlier] = await db.select({ text: chatMessages.text, result: chatMessages.result, isOfThisAccount: sql<boolean>`${gte(chatMessages.createdAt, lastSwitchOf(userId))}` })
+  const [question, ...earlier] = await db
+    .select({
+      text: chatMessages.text,
+      result: chatMessages.result,
+      isOfThisAccount: sql<boolean>`${gte(chatMessages.createdAt, lastSwitchOf(userId))}`,
+    })
     .from(chatMessages)
     .where(and(eq(chatMessages.threadId, threadId), lt(chatMessages.position, own)))
     .orderBy(desc(chatMessages.position))
     .limit(MOST_MESSAGES)
-  if (!question)
-    throw notFound('chat')
-  const history = earlier.flatMap(({ result, isOfThisAccount }, index) => result && isOfThisAccount ? [{ question: earlier[index + 1]?.text ?? null, reply: result }] : [])
+  if (!question) throw notFound('chat')
+  const history = earlier.flatMap(({ result, isOfThisAccount }, index) =>
+    result && isOfThisAccount ? [{ question: earlier[index + 1]?.text ?? null, reply: result }] : [],
+  )
   return { question: question.text, history: history.reverse() }
 }

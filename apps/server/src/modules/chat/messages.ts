@@ -9,7 +9,17 @@ import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { requireThread } from './threads.ts'
 
-export function toMessage({ id, threadId, role, status, text, nextDelta, result, failure, createdAt }: Pick<MessageRow, keyof ChatMessage>): ChatMessage {
+export function toMessage({
+  id,
+  threadId,
+  role,
+  status,
+  text,
+  nextDelta,
+  result,
+  failure,
+  createdAt,
+}: Pick<MessageRow, keyof ChatMessage>): ChatMessage {
   return { id, threadId, role, status, text, nextDelta, result, failure, createdAt: createdAt.toISOString() }
 }
 
@@ -19,25 +29,29 @@ export function isOwnMessage(userId: string, id: string): SQL {
 
 export async function requireMessage(runtime: Runtime, userId: string, id: string): Promise<MessageRow> {
   const [message] = await runtime.db.select().from(chatMessages).where(isOwnMessage(userId, id))
-  if (!message)
-    throw notFound('message')
+  if (!message) throw notFound('message')
   return message
 }
 
-export async function listMessages(runtime: Runtime, userId: string, threadId: string, page: PageQuery): Promise<Page<ChatMessage>> {
+export async function listMessages(
+  runtime: Runtime,
+  userId: string,
+  threadId: string,
+  page: PageQuery,
+): Promise<Page<ChatMessage>> {
   const messages = await readPage(runtime.db.select().from(chatMessages), {
     position: chatMessages.position,
     where: and(eq(chatMessages.threadId, threadId), eq(chatMessages.userId, userId)),
     page,
     toItem: toMessage,
   })
-  if (messages.items.length === 0)
-    await requireThread(runtime, userId, threadId)
+  if (messages.items.length === 0) await requireThread(runtime, userId, threadId)
   return messages
 }
 
 export async function findExchange(runtime: Runtime, userId: string, requestId: string): Promise<Exchange | undefined> {
-  const [question, reply] = await runtime.db.select()
+  const [question, reply] = await runtime.db
+    .select()
     .from(chatMessages)
     .where(and(eq(chatMessages.userId, userId), eq(chatMessages.requestId, requestId)))
     .orderBy(chatMessages.position)

@@ -47,7 +47,9 @@ export class Relay implements Disposable {
 
   /** Text that could not be stored stays unsent, and goes with the next delta. */
   flush(): Promise<void> {
-    this.#sending = this.#sending.then(() => this.#send()).catch(err => this.#runtime.log.warn({ err }, 'could not store a delta'))
+    this.#sending = this.#sending
+      .then(() => this.#send())
+      .catch(err => this.#runtime.log.warn({ err }, 'could not store a delta'))
     return this.#sending
   }
 
@@ -63,10 +65,13 @@ export class Relay implements Disposable {
     const text = this.#unsent
     const isWanted = and(isUnderWay(this.reply), eq(chatMessages.isStopped, false))
     const [row] = text
-      ? await db.update(chatMessages).set({ text: this.shown + text, nextDelta: sql`${chatMessages.nextDelta} + 1` }).where(isWanted).returning({ nextDelta: chatMessages.nextDelta })
+      ? await db
+          .update(chatMessages)
+          .set({ text: this.shown + text, nextDelta: sql`${chatMessages.nextDelta} + 1` })
+          .where(isWanted)
+          .returning({ nextDelta: chatMessages.nextDelta })
       : await db.select({ nextDelta: chatMessages.nextDelta }).from(chatMessages).where(isWanted)
-    if (!row)
-      return this.interruption.abort()
+    if (!row) return this.interruption.abort()
     if (text) {
       this.#unsent = this.#unsent.slice(text.length)
       this.shown += text
@@ -78,7 +83,6 @@ export class Relay implements Disposable {
 /** Spares this process's own replies the wait for their next write. */
 export function interruptReplies(runtime: Runtime, isMeant: (reply: Attempt) => boolean): void {
   for (const relay of openRelays(runtime)) {
-    if (isMeant(relay.reply))
-      relay.interruption.abort()
+    if (isMeant(relay.reply)) relay.interruption.abort()
   }
 }

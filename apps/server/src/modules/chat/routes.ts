@@ -1,4 +1,13 @@
-import { chatMessageSchema, chatThreadSchema, exchangeSchema, newMessageSchema, newThreadSchema, pageQuerySchema, pageSchema, startersSchema } from '@iaa/contracts'
+import {
+  chatMessageSchema,
+  chatThreadSchema,
+  exchangeSchema,
+  newMessageSchema,
+  newThreadSchema,
+  pageQuerySchema,
+  pageSchema,
+  startersSchema,
+} from '@iaa/contracts'
 import type { AnyElysia } from 'elysia'
 import { z } from 'zod'
 
@@ -30,7 +39,7 @@ export function chatRoutes(runtime: Runtime): AnyElysia {
     .get('/chat/threads/:id', ({ user, params }) => getThread(runtime, user, params.id), {
       params,
       response: chatThreadSchema,
-      detail: { operationId: 'getThread', summary: 'Read a thread\'s title' },
+      detail: { operationId: 'getThread', summary: "Read a thread's title" },
     })
     .delete('/chat/threads/:id', ({ user, params }) => deleteThread(runtime, user.id, params.id), {
       params,
@@ -40,19 +49,26 @@ export function chatRoutes(runtime: Runtime): AnyElysia {
       params,
       query: pageQuerySchema,
       response: pageSchema(chatMessageSchema),
-      detail: { operationId: 'listMessages', summary: 'List a thread\'s messages, newest first' },
+      detail: { operationId: 'listMessages', summary: "List a thread's messages, newest first" },
     })
     .post('/chat/threads/:id/messages', ({ user, params, body }) => sendMessage(runtime, user, params.id, body), {
       params,
       body: newMessageSchema,
       response: exchangeSchema,
-      detail: { operationId: 'sendMessage', summary: 'Ask something; a model\'s reply follows on the socket as delta events, then done or error' },
+      detail: {
+        operationId: 'sendMessage',
+        summary: "Ask something; a model's reply follows on the socket as delta events, then done or error",
+      },
     })
-    .get('/chat/messages/:id', async ({ user, params }) => toMessage(await requireMessage(runtime, user.id, params.id)), {
-      params,
-      response: chatMessageSchema,
-      detail: { operationId: 'getMessage', summary: 'Read one message as it stands' },
-    })
+    .get(
+      '/chat/messages/:id',
+      async ({ user, params }) => toMessage(await requireMessage(runtime, user.id, params.id)),
+      {
+        params,
+        response: chatMessageSchema,
+        detail: { operationId: 'getMessage', summary: 'Read one message as it stands' },
+      },
+    )
     .post('/chat/messages/:id/retry', ({ user, params }) => retryMessage(runtime, user, params.id), {
       params,
       response: chatMessageSchema,

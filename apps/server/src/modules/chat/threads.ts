@@ -15,7 +15,12 @@ import { readSubject } from './subjects.ts'
 import { titleFrom } from './title.ts'
 
 function toThread({ id, title, updatedAt }: ThreadRow, timeZone: string): ChatThread {
-  return { id, title: title ?? 'New chat', updatedAt: updatedAt.toISOString(), updatedOn: formatDateTime(updatedAt, timeZone) }
+  return {
+    id,
+    title: title ?? 'New chat',
+    updatedAt: updatedAt.toISOString(),
+    updatedOn: formatDateTime(updatedAt, timeZone),
+  }
 }
 
 function isOwnThread(userId: string, id: string): SQL {
@@ -24,8 +29,7 @@ function isOwnThread(userId: string, id: string): SQL {
 
 export async function requireThread(runtime: Runtime, userId: string, id: string): Promise<ThreadRow> {
   const [thread] = await runtime.db.select().from(chatThreads).where(isOwnThread(userId, id))
-  if (!thread)
-    throw notFound('chat')
+  if (!thread) throw notFound('chat')
   return thread
 }
 
@@ -49,14 +53,23 @@ export async function createThread(runtime: Runtime, user: UserRow, { about }: N
     const [thread] = await runtime.db.insert(chatThreads).values({ userId: user.id, title, updatedAt: now }).returning()
     return toThread(thread!, user.timeZone)
   }
-  if (!about)
-    return insert(null)
+  if (!about) return insert(null)
 
   const { title, result, createdAt } = await readSubject(runtime, user, about)
   return runtime.transaction(async () => {
     const thread = await insert(titleFrom(`About ${title}`))
     // The original's date is what ties the copy to the Instagram account that it is about.
-    await runtime.db.insert(chatMessages).values({ userId: user.id, threadId: thread.id, role: 'assistant', status: 'done', text: toPlainText(result), result, createdAt })
+    await runtime.db
+      .insert(chatMessages)
+      .values({
+        userId: user.id,
+        threadId: thread.id,
+        role: 'assistant',
+        status: 'done',
+        text: toPlainText(result),
+        result,
+        createdAt,
+      })
     return thread
   })
 }
@@ -64,14 +77,20 @@ export async function createThread(runtime: Runtime, user: UserRow, { about }: N
 export async function deleteThread(runtime: Runtime, userId: string, id: string): Promise<void> {
   await runtime.transaction(async () => {
     await lockUser(runtime, userId)
-    const deleted = await runtime.db.delete(chatThreads).where(isOwnThread(userId, id)).returning({ id: chatThreads.id })
-    if (deleted.length === 0)
-      throw notFound('chat')
+    const deleted = await runtime.db
+      .delete(chatThreads)
+      .where(isOwnThread(userId, id))
+      .returning({ id: chatThreads.id })
+    if (deleted.length === 0) throw notFound('chat')
   })
   interruptReplies(runtime, reply => reply.threadId === id)
 }
 
 /** A thread whose first message was refused is never listed, so nobody could delete it. */
 export async function removeEmptyThreads(runtime: Runtime): Promise<void> {
-  await runtime.db.delete(chatThreads).where(and(isNull(chatThreads.title), lt(chatThreads.updatedAt, new Date(runtime.clock.now().getTime() - 7 * DAY_MS))))
+  await runtime.db
+    .delete(chatThreads)
+    .where(
+      and(isNull(chatThreads.title), lt(chatThreads.updatedAt, new Date(runtime.clock.now().getTime() - 7 * DAY_MS))),
+    )
 }

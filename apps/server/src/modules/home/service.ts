@@ -22,7 +22,12 @@ function describeOverview(account: Account, briefing: Overview['briefing'] | nul
 }
 
 export async function readHome(runtime: Runtime, user: UserRow): Promise<Home> {
-  const [account, briefing, usage, unreadCount] = await Promise.all([loadAccount(runtime, user), latestBriefing(runtime, user), readUsage(runtime, user), countUnread(runtime, user.id)])
+  const [account, briefing, usage, unreadCount] = await Promise.all([
+    loadAccount(runtime, user),
+    latestBriefing(runtime, user),
+    readUsage(runtime, user),
+    countUnread(runtime, user.id),
+  ])
   return {
     username: account?.profile.username ?? (await readInstagramStatus(runtime, user)).account?.username ?? null,
     overview: account && describeOverview(account, briefing, runtime.clock.now().getTime()),

@@ -35,48 +35,64 @@ export const pushQueue = declareQueue<PushJob>('push', { retryLimit: 4 })
  */
 export function deliver(runtime: Runtime, item: NewInboxItem, method: 'push' | 'inapp' | 'both'): Promise<void> {
   return runtime.transaction(async () => {
-    const willPush = method !== 'inapp' && runtime.services.pushGatewayUrl
-      ? exists(runtime.db.select({ one: sql`1` }).from(pushTokens).where(phonesOf(item.userId)))
-      : sql`false`
-    const [stored] = await runtime.db.insert(inboxItems)
-      .values({ ...item, preview: previewOf(item.body), isListed: method === 'push' && item.runId ? not(willPush) : true, createdAt: runtime.clock.now() })
+    const willPush =
+      method !== 'inapp' && runtime.services.pushGatewayUrl
+        ? exists(
+            runtime.db
+              .select({ one: sql`1` })
+              .from(pushTokens)
+              .where(phonesOf(item.userId)),
+          )
+        : sql`false`
+    const [stored] = await runtime.db
+      .insert(inboxItems)
+      .values({
+        ...item,
+        preview: previewOf(item.body),
+        isListed: method === 'push' && item.runId ? not(willPush) : true,
+        createdAt: runtime.clock.now(),
+      })
       .onConflictDoNothing()
       .returning({ id: inboxItems.id, isListed: inboxItems.isListed, willPush: sql<boolean>`${willPush}` })
-    if (stored?.willPush)
-      await runtime.jobs.send(pushQueue, { data: { userId: item.userId, itemId: stored.id } })
-    if (stored?.isListed)
-      runtime.realtime.changed(item.userId, 'inbox', 'home')
+    if (stored?.willPush) await runtime.jobs.send(pushQueue, { data: { userId: item.userId, itemId: stored.id } })
+    if (stored?.isListed) runtime.realtime.changed(item.userId, 'inbox', 'home')
   })
 }
 
 /** A few words from the app itself, such as why automations have paused. They go to the inbox and to the user's phones. */
-export function addNotice(runtime: Runtime, { text, ...item }: Omit<NewInboxItem, 'kind' | 'body'> & { text: string }): Promise<void> {
-  return deliver(runtime, { ...item, kind: 'notice', body: { blocks: [{ type: 'text', text }], evidence: [], answeredBy: 'analyst' } }, 'both')
+export function addNotice(
+  runtime: Runtime,
+  { text, ...item }: Omit<NewInboxItem, 'kind' | 'body'> & { text: string },
+): Promise<void> {
+  return deliver(
+    runtime,
+    { ...item, kind: 'notice', body: { blocks: [{ type: 'text', text }], evidence: [], answeredBy: 'analyst' } },
+    'both',
+  )
 }
 
 /** A push counts as delivered once any of the user's phones takes it. */
 export async function pushItem(runtime: Runtime, { userId, itemId }: PushJob): Promise<void> {
   const [item] = await runtime.db.select().from(inboxItems).where(eq(inboxItems.id, itemId))
-  if (!item || item.isRead)
-    return
+  if (!item || item.isRead) return
   const push: Push = {
     title: shorten(item.title, PUSH_TITLE_LENGTH),
     message: item.preview,
-    target: item.isListed || !item.runId ? { opens: 'inboxItem', id: item.id } : { opens: 'automationRun', id: item.runId },
+    target:
+      item.isListed || !item.runId ? { opens: 'inboxItem', id: item.id } : { opens: 'automationRun', id: item.runId },
   }
   const phones = await runtime.db.select().from(pushTokens).where(phonesOf(userId))
-  const outcomes = await Promise.all(phones.map(async (phone) => {
-    const outcome = await pushToDevice(runtime, phone, push)
-    if (outcome === 'gone')
-      await runtime.db.delete(pushTokens).where(eq(pushTokens.token, phone.token))
-    return outcome
-  }))
-  if (outcomes.includes('sent'))
-    return
+  const outcomes = await Promise.all(
+    phones.map(async phone => {
+      const outcome = await pushToDevice(runtime, phone, push)
+      if (outcome === 'gone') await runtime.db.delete(pushTokens).where(eq(pushTokens.token, phone.token))
+      return outcome
+    }),
+  )
+  if (outcomes.includes('sent')) return
   if (!item.isListed) {
     await runtime.db.update(inboxItems).set({ isListed: true }).where(eq(inboxItems.id, itemId))
     runtime.realtime.changed(userId, 'inbox', 'home')
   }
-  if (outcomes.includes('failed'))
-    throw new Error('No phone took the push')
+  if (outcomes.includes('failed')) throw new Error('No phone took the push')
 }

@@ -16,10 +16,17 @@ export async function forgetDevice(runtime: Runtime, sessionId: string): Promise
 }
 
 /** The token replaces this session's last one, and leaves whoever held it before. */
-export function registerDevice(runtime: Runtime, holder: { userId: string, sessionId: string }, device: PushDevice): Promise<void> {
+export function registerDevice(
+  runtime: Runtime,
+  holder: { userId: string; sessionId: string },
+  device: PushDevice,
+): Promise<void> {
   return runtime.transaction(async () => {
     await lockUser(runtime, holder.userId)
     await forgetDevice(runtime, holder.sessionId)
-    await runtime.db.insert(pushTokens).values({ ...device, ...holder }).onConflictDoUpdate({ target: pushTokens.token, set: { ...device, ...holder } })
+    await runtime.db
+      .insert(pushTokens)
+      .values({ ...device, ...holder })
+      .onConflictDoUpdate({ target: pushTokens.token, set: { ...device, ...holder } })
   })
 }

@@ -14,8 +14,12 @@ export interface Push {
 export type PushOutcome = 'sent' | 'gone' | 'failed'
 
 // gorush answers 200 whatever happens. It lists failures only when it runs with `core.sync: true`.
-const replySchema = z.object({ counts: z.number(), logs: z.array(z.object({ type: z.string(), error: z.string().optional() })).nullish() })
-const DEAD_TOKEN = /unregistered|not-?registered|BadDeviceToken|ExpiredToken|entity was not found|not a valid FCM registration token/i
+const replySchema = z.object({
+  counts: z.number(),
+  logs: z.array(z.object({ type: z.string(), error: z.string().optional() })).nullish(),
+})
+const DEAD_TOKEN =
+  /unregistered|not-?registered|BadDeviceToken|ExpiredToken|entity was not found|not a valid FCM registration token/i
 
 /** expo-notifications reads a push's data from `body`: an object on iOS, JSON text on Android. */
 function platformFields({ settings }: Runtime, platform: PushDevice['platform'], target: PushTarget): object {
@@ -26,22 +30,25 @@ function platformFields({ settings }: Runtime, platform: PushDevice['platform'],
 }
 
 /** One device a request, since gorush masks the tokens in its reply. A repeated push replaces the first on the phone. */
-export async function pushToDevice(runtime: Runtime, { token, platform }: PushDevice, { title, message, target }: Push): Promise<PushOutcome> {
+export async function pushToDevice(
+  runtime: Runtime,
+  { token, platform }: PushDevice,
+  { title, message, target }: Push,
+): Promise<PushOutcome> {
   try {
-    const { counts, logs } = replySchema.parse(await ofetch(`${runtime.services.pushGatewayUrl}/api/push`, {
-      method: 'POST',
-      body: { notifications: [{ tokens: [token], title, message, ...platformFields(runtime, platform, target) }] },
-      timeout: 15_000,
-    }))
+    const { counts, logs } = replySchema.parse(
+      await ofetch(`${runtime.services.pushGatewayUrl}/api/push`, {
+        method: 'POST',
+        body: { notifications: [{ tokens: [token], title, message, ...platformFields(runtime, platform, target) }] },
+        timeout: 15_000,
+      }),
+    )
     const failure = logs?.find(entry => entry.type === 'failed-push')
-    if (DEAD_TOKEN.test(failure?.error ?? ''))
-      return 'gone'
+    if (DEAD_TOKEN.test(failure?.error ?? '')) return 'gone'
     // A platform that is switched off in the gateway is dropped without a log, and only the count shows it.
-    if (!failure && counts > 0)
-      return 'sent'
+    if (!failure && counts > 0) return 'sent'
     runtime.log.warn({ platform }, 'the push gateway did not send a push')
-  }
-  catch (err) {
+  } catch (err) {
     runtime.log.warn({ err }, 'could not reach the push gateway')
   }
   return 'failed'

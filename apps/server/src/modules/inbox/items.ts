@@ -13,23 +13,43 @@ function listedFor(userId: string, ...conditions: SQL[]): SQL | undefined {
   return and(eq(inboxItems.userId, userId), eq(inboxItems.isListed, true), ...conditions)
 }
 
-function toInboxItem({ id, kind, title, preview, body, runId, isRead, createdAt }: InboxRow, { timeZone }: UserRow): InboxItem {
-  return { id, kind, title, preview, body, runId, isRead, createdAt: createdAt.toISOString(), createdOn: formatDateTime(createdAt, timeZone) }
+function toInboxItem(
+  { id, kind, title, preview, body, runId, isRead, createdAt }: InboxRow,
+  { timeZone }: UserRow,
+): InboxItem {
+  return {
+    id,
+    kind,
+    title,
+    preview,
+    body,
+    runId,
+    isRead,
+    createdAt: createdAt.toISOString(),
+    createdOn: formatDateTime(createdAt, timeZone),
+  }
 }
 
 function found(row: InboxRow | undefined): InboxRow {
-  if (!row)
-    throw notFound('inbox item')
+  if (!row) throw notFound('inbox item')
   return row
 }
 
 export function listInbox(runtime: Runtime, user: UserRow, page: PageQuery): Promise<Page<InboxItem>> {
-  return readPage(runtime.db.select().from(inboxItems), { position: inboxItems.position, where: listedFor(user.id), page, toItem: row => toInboxItem(row, user) })
+  return readPage(runtime.db.select().from(inboxItems), {
+    position: inboxItems.position,
+    where: listedFor(user.id),
+    page,
+    toItem: row => toInboxItem(row, user),
+  })
 }
 
 /** Refuses with 404 unless the item is in this user's inbox. */
 export async function getInboxItem(runtime: Runtime, user: UserRow, id: string): Promise<InboxItem> {
-  const [row] = await runtime.db.select().from(inboxItems).where(listedFor(user.id, eq(inboxItems.id, id)))
+  const [row] = await runtime.db
+    .select()
+    .from(inboxItems)
+    .where(listedFor(user.id, eq(inboxItems.id, id)))
   return toInboxItem(found(row), user)
 }
 
@@ -43,13 +63,20 @@ export function countUnread(runtime: Runtime, userId: string): Promise<number> {
 }
 
 export async function setRead(runtime: Runtime, user: UserRow, id: string, isRead: boolean): Promise<InboxItem> {
-  const [row] = await runtime.db.update(inboxItems).set({ isRead }).where(listedFor(user.id, eq(inboxItems.id, id))).returning()
+  const [row] = await runtime.db
+    .update(inboxItems)
+    .set({ isRead })
+    .where(listedFor(user.id, eq(inboxItems.id, id)))
+    .returning()
   const item = toInboxItem(found(row), user)
   runtime.realtime.changed(user.id, 'inbox', 'home')
   return item
 }
 
 export async function markAllRead(runtime: Runtime, userId: string): Promise<void> {
-  await runtime.db.update(inboxItems).set({ isRead: true }).where(listedFor(userId, not(inboxItems.isRead)))
+  await runtime.db
+    .update(inboxItems)
+    .set({ isRead: true })
+    .where(listedFor(userId, not(inboxItems.isRead)))
   runtime.realtime.changed(userId, 'inbox', 'home')
 }

@@ -6,14 +6,20 @@ const PREVIEW_LENGTH = 180
 /** Cuts by code point, which bounds a push's size in bytes and never splits a surrogate pair. */
 export function shorten(text: string, length: number): string {
   const points = [...text]
-  return points.length <= length ? text : `${points.slice(0, length - 1).join('').replace(/\s\S{0,20}$/, '')}…`
+  return points.length <= length
+    ? text
+    : `${points
+        .slice(0, length - 1)
+        .join('')
+        .replace(/\s\S{0,20}$/, '')}…`
 }
 
 /** A result's first words on one line, for a row of the inbox and for a push. */
 export function previewOf({ blocks }: Result): string {
   const opening = blocks.find(block => block.type === 'text' || block.type === 'prose')
-  const text = opening?.type === 'prose'
-    ? opening.markdown.replace(/!?\[([^[\]]*)\]\([^()]*\)/g, '$1').replace(/^(?:#+|[->*]) |\*+|`/gm, '')
-    : toPlainText({ blocks: opening ? [opening] : blocks })
+  const text =
+    opening?.type === 'prose'
+      ? opening.markdown.replace(/!?\[([^[\]]*)\]\([^()]*\)/g, '$1').replace(/^(?:#+|[->*]) |\*+|`/gm, '')
+      : toPlainText({ blocks: opening ? [opening] : blocks })
   return shorten(oneLine(text), PREVIEW_LENGTH)
 }

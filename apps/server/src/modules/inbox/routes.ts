@@ -34,10 +34,14 @@ export function inboxRoutes(runtime: Runtime): AnyElysia {
       response: inboxItemSchema,
       detail: { operationId: 'updateInboxItem', summary: 'Mark an item as read or unread' },
     })
-    .put('/me/push-token', ({ user, sessionId, body }) => registerDevice(runtime, { userId: user.id, sessionId }, body), {
-      body: pushDeviceSchema,
-      detail: { operationId: 'setPushToken', summary: 'Send pushes to this device until it signs out' },
-    })
+    .put(
+      '/me/push-token',
+      ({ user, sessionId, body }) => registerDevice(runtime, { userId: user.id, sessionId }, body),
+      {
+        body: pushDeviceSchema,
+        detail: { operationId: 'setPushToken', summary: 'Send pushes to this device until it signs out' },
+      },
+    )
     .delete('/me/push-token', ({ sessionId }) => forgetDevice(runtime, sessionId), {
       detail: { operationId: 'removePushToken', summary: 'Stop sending pushes to this device' },
     })

@@ -32,7 +32,10 @@ export async function findConnection(runtime: Runtime, userId: string): Promise<
 }
 
 export async function connectionStatus(runtime: Runtime, userId: string): Promise<ConnectionStatus | 'none'> {
-  return (await runtime.db.select({ status: igConnections.status }).from(igConnections).where(isCurrentOf(userId)))[0]?.status ?? 'none'
+  return (
+    (await runtime.db.select({ status: igConnections.status }).from(igConnections).where(isCurrentOf(userId)))[0]
+      ?.status ?? 'none'
+  )
 }
 
 /** For a query: when the user's current account took another's place. What was made before then is about that other account. */
@@ -40,7 +43,10 @@ export function lastSwitchOf(userId: string): SQL {
   return sql`(select coalesce(max(${igConnections.replacedAt}), '-infinity') from ${igConnections} where ${igConnections.userId} = ${userId})`
 }
 
-export function graphFor({ services }: Runtime, { userId, accessTokenEnc }: Pick<ConnectionRow, 'userId' | 'accessTokenEnc'>): GraphClient {
+export function graphFor(
+  { services }: Runtime,
+  { userId, accessTokenEnc }: Pick<ConnectionRow, 'userId' | 'accessTokenEnc'>,
+): GraphClient {
   return new GraphClient(services.meta.graphUrl, () => unseal(services.tokenKeys, userId, accessTokenEnc!))
 }
 
@@ -55,15 +61,30 @@ function purgeDate(now: Date): SQL {
 }
 
 /** Makes this account the user's current one. One that was connected before keeps its data, and any other starts its countdown. Needs the user's lock. */
-export async function activateConnection(runtime: Runtime, userId: string, { igUserId, profile, grant }: { igUserId: string, profile: Profile, grant: Grant }): Promise<void> {
+export async function activateConnection(
+  runtime: Runtime,
+  userId: string,
+  { igUserId, profile, grant }: { igUserId: string; profile: Profile; grant: Grant },
+): Promise<void> {
   const now = runtime.clock.now()
-  await runtime.db.update(igConnections)
-    .set({ ...WITHOUT_ACCESS, isCurrent: false, status: 'revoked', problem: 'disconnected', replacedAt: now, purgeAt: purgeDate(now) })
+  await runtime.db
+    .update(igConnections)
+    .set({
+      ...WITHOUT_ACCESS,
+      isCurrent: false,
+      status: 'revoked',
+      problem: 'disconnected',
+      replacedAt: now,
+      purgeAt: purgeDate(now),
+    })
     .where(and(isCurrentOf(userId), ne(igConnections.igUserId, igUserId)))
 
-  const lackedInsights = and(eq(igConnections.userId, userId), eq(igConnections.igUserId, igUserId), eq(igConnections.hasInsightsPermission, false))
-  if (grant.hasInsightsPermission)
-    await runtime.db.update(igConnections).set(insightsGained(now)).where(lackedInsights)
+  const lackedInsights = and(
+    eq(igConnections.userId, userId),
+    eq(igConnections.igUserId, igUserId),
+    eq(igConnections.hasInsightsPermission, false),
+  )
+  if (grant.hasInsightsPermission) await runtime.db.update(igConnections).set(insightsGained(now)).where(lackedInsights)
 
   const access = {
     ...WITHOUT_ACCESS,
@@ -75,11 +96,21 @@ export async function activateConnection(runtime: Runtime, userId: string, { igU
     connectedAt: now,
     refreshDueAt: now,
   }
-  const [connection] = await runtime.db.insert(igConnections)
+  const [connection] = await runtime.db
+    .insert(igConnections)
     .values({ ...access, userId, igUserId, profile, createdAt: now })
     .onConflictDoUpdate({
       target: [igConnections.userId, igConnections.igUserId],
-      set: { ...access, isCurrent: true, problem: null, replacedAt: null, purgeAt: null, pausedUntil: null, lastFailureAt: null, failures: 0 },
+      set: {
+        ...access,
+        isCurrent: true,
+        problem: null,
+        replacedAt: null,
+        purgeAt: null,
+        pausedUntil: null,
+        lastFailureAt: null,
+        failures: 0,
+      },
     })
     .returning()
 
@@ -90,22 +121,38 @@ export async function activateConnection(runtime: Runtime, userId: string, { igU
 }
 
 /** Drops the token of the user's current connection, if `condition` still holds for it. The creator is told once, unless they did it here. */
-export function endAccess(runtime: Runtime, userId: string, problem: 'expired' | 'checkpoint' | 'revoked' | 'disconnected', condition?: SQL): Promise<void> {
+export function endAccess(
+  runtime: Runtime,
+  userId: string,
+  problem: 'expired' | 'checkpoint' | 'revoked' | 'disconnected',
+  condition?: SQL,
+): Promise<void> {
   const status = problem === 'revoked' || problem === 'disconnected' ? 'revoked' : 'expired'
   return runtime.transaction(async () => {
     const user = await lockUser(runtime, userId)
-    if (problem === 'disconnected')
-      await runtime.db.delete(igConsents).where(eq(igConsents.userId, userId))
-    const [ended] = await runtime.db.update(igConnections)
-      .set({ ...WITHOUT_ACCESS, status, problem, purgeAt: status === 'revoked' ? purgeDate(runtime.clock.now()) : null })
-      .where(and(isCurrentOf(userId), inArray(igConnections.status, status === 'revoked' ? ['active', 'expired'] : ['active']), condition))
+    if (problem === 'disconnected') await runtime.db.delete(igConsents).where(eq(igConsents.userId, userId))
+    const [ended] = await runtime.db
+      .update(igConnections)
+      .set({
+        ...WITHOUT_ACCESS,
+        status,
+        problem,
+        purgeAt: status === 'revoked' ? purgeDate(runtime.clock.now()) : null,
+      })
+      .where(
+        and(
+          isCurrentOf(userId),
+          inArray(igConnections.status, status === 'revoked' ? ['active', 'expired'] : ['active']),
+          condition,
+        ),
+      )
       .returning()
-    if (!ended)
-      return
+    if (!ended) return
     await announceStatus(runtime, userId)
-    if (problem === 'disconnected')
-      return
-    const outlook = ended.purgeAt ? `Your data is kept until ${formatDate(ended.purgeAt, user.timeZone)}, and then deleted.` : 'Nothing has been lost.'
+    if (problem === 'disconnected') return
+    const outlook = ended.purgeAt
+      ? `Your data is kept until ${formatDate(ended.purgeAt, user.timeZone)}, and then deleted.`
+      : 'Nothing has been lost.'
     await addNotice(runtime, {
       userId,
       // The change of status above happens once, so each notice is an occasion of its own.
@@ -118,14 +165,24 @@ export function endAccess(runtime: Runtime, userId: string, problem: 'expired' |
 
 /** Erases each matching connection with everything read through it. */
 export async function eraseConnections(runtime: Runtime, condition: SQL): Promise<void> {
-  for (const { userId } of await runtime.db.selectDistinct({ userId: igConnections.userId }).from(igConnections).where(condition)) {
+  for (const { userId } of await runtime.db
+    .selectDistinct({ userId: igConnections.userId })
+    .from(igConnections)
+    .where(condition)) {
     await runtime.transaction(async () => {
       await lockUser(runtime, userId)
-      const erased = await runtime.db.delete(igConnections).where(and(eq(igConnections.userId, userId), condition)).returning()
+      const erased = await runtime.db
+        .delete(igConnections)
+        .where(and(eq(igConnections.userId, userId), condition))
+        .returning()
       const now = runtime.clock.now()
-      await runtime.jobs.send(instagramErasedQueue, ...erased.map(({ createdAt, replacedAt }) => ({ data: { userId, since: createdAt.toISOString(), until: (replacedAt ?? now).toISOString() } })))
-      if (erased.some(connection => connection.isCurrent))
-        await announceStatus(runtime, userId)
+      await runtime.jobs.send(
+        instagramErasedQueue,
+        ...erased.map(({ createdAt, replacedAt }) => ({
+          data: { userId, since: createdAt.toISOString(), until: (replacedAt ?? now).toISOString() },
+        })),
+      )
+      if (erased.some(connection => connection.isCurrent)) await announceStatus(runtime, userId)
     })
   }
 }

@@ -9,12 +9,23 @@ const POST_EXPORT = omit(getTableColumns(posts), ['connectionId', 'thumbnailUrl'
 /** Everything held about each account that the user has connected, hidden posts included, and no token. */
 export async function exportInstagramData(runtime: Runtime, userId: string): Promise<object[]> {
   const exported: object[] = []
-  for (const { id, igUserId, profile, status, isCurrent, createdAt, lastSyncAt, purgeAt } of await runtime.db.select().from(igConnections).where(eq(igConnections.userId, userId))) {
+  for (const { id, igUserId, profile, status, isCurrent, createdAt, lastSyncAt, purgeAt } of await runtime.db
+    .select()
+    .from(igConnections)
+    .where(eq(igConnections.userId, userId))) {
     exported.push({
       account: { igUserId, ...profile, status, isCurrent, createdAt, lastSyncAt, purgeAt },
       posts: await runtime.db.select(POST_EXPORT).from(posts).where(eq(posts.connectionId, id)).orderBy(posts.postedAt),
-      profileSnapshots: await runtime.db.select().from(profileSnapshots).where(eq(profileSnapshots.connectionId, id)).orderBy(profileSnapshots.takenAt),
-      dailyFollows: await runtime.db.select().from(dailyFollows).where(eq(dailyFollows.connectionId, id)).orderBy(dailyFollows.endsAt),
+      profileSnapshots: await runtime.db
+        .select()
+        .from(profileSnapshots)
+        .where(eq(profileSnapshots.connectionId, id))
+        .orderBy(profileSnapshots.takenAt),
+      dailyFollows: await runtime.db
+        .select()
+        .from(dailyFollows)
+        .where(eq(dailyFollows.connectionId, id))
+        .orderBy(dailyFollows.endsAt),
       demographics: (await runtime.db.select().from(demographics).where(eq(demographics.connectionId, id)))[0] ?? null,
     })
   }

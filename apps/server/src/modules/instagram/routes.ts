@@ -32,47 +32,68 @@ export function instagramRoutes(runtime: Runtime): AnyElysia {
       response: instagramStatusSchema,
       detail: { operationId: 'getInstagramStatus', summary: 'Read the state of the Instagram connection' },
     })
-    .post('/ig/connect/start', async ({ user, body }) => ({ url: await startConsent(runtime, user.id, body?.returnUrl) }), {
-      body: z.object({ returnUrl: z.string().max(500).optional() }).optional(),
-      response: z.object({ url: z.string() }),
-      detail: { operationId: 'startInstagramConsent', summary: 'Get the address of Instagram\'s consent page' },
-    })
+    .post(
+      '/ig/connect/start',
+      async ({ user, body }) => ({ url: await startConsent(runtime, user.id, body?.returnUrl) }),
+      {
+        body: z.object({ returnUrl: z.string().max(500).optional() }).optional(),
+        response: z.object({ url: z.string() }),
+        detail: { operationId: 'startInstagramConsent', summary: "Get the address of Instagram's consent page" },
+      },
+    )
     .post('/ig/connect/confirm', ({ user, body }) => statusAfter(user, confirmConsent(runtime, user.id, body.code)), {
       body: z.object({ code: z.string().max(200) }),
       response: instagramStatusSchema,
-      detail: { operationId: 'confirmInstagramConsent', summary: 'Finish connecting with the one-time code that consent returned' },
+      detail: {
+        operationId: 'confirmInstagramConsent',
+        summary: 'Finish connecting with the one-time code that consent returned',
+      },
     })
-    .post('/ig/connect/choose', ({ user, body }) => statusAfter(user, chooseAccount(runtime, user.id, body.accountId)), {
-      body: z.object({ accountId: graphId }),
-      response: instagramStatusSchema,
-      detail: { operationId: 'chooseInstagramAccount', summary: 'Connect one of several shared accounts' },
-    })
+    .post(
+      '/ig/connect/choose',
+      ({ user, body }) => statusAfter(user, chooseAccount(runtime, user.id, body.accountId)),
+      {
+        body: z.object({ accountId: graphId }),
+        response: instagramStatusSchema,
+        detail: { operationId: 'chooseInstagramAccount', summary: 'Connect one of several shared accounts' },
+      },
+    )
     .delete('/ig/connection', ({ user }) => statusAfter(user, endAccess(runtime, user.id, 'disconnected')), {
       response: instagramStatusSchema,
-      detail: { operationId: 'disconnectInstagram', summary: 'Drop the token, and delete the account\'s data in 30 days' },
+      detail: {
+        operationId: 'disconnectInstagram',
+        summary: "Drop the token, and delete the account's data in 30 days",
+      },
     })
-    .post('/ig/refresh', async ({ user }) => {
-      await limitRefreshes(user.id)
-      const freshness = await syncOnRequest(runtime, user.id)
-      const status = await readInstagramStatus(runtime, user)
-      if (!status.account)
-        throw notConnected()
-      if (freshness === 'stale' && status.account.problem)
-        throw new Refusal(503, 'instagram_unavailable', status.account.problem)
-      return status
-    }, {
-      response: instagramStatusSchema,
-      detail: { operationId: 'refreshInstagram', summary: 'Read the profile and the newest posts now' },
-    })
+    .post(
+      '/ig/refresh',
+      async ({ user }) => {
+        await limitRefreshes(user.id)
+        const freshness = await syncOnRequest(runtime, user.id)
+        const status = await readInstagramStatus(runtime, user)
+        if (!status.account) throw notConnected()
+        if (freshness === 'stale' && status.account.problem)
+          throw new Refusal(503, 'instagram_unavailable', status.account.problem)
+        return status
+      },
+      {
+        response: instagramStatusSchema,
+        detail: { operationId: 'refreshInstagram', summary: 'Read the profile and the newest posts now' },
+      },
+    )
     .get('/ig/posts', ({ user, query }) => searchPosts(runtime, user, query), {
       // Elysia splits a query value at its commas.
-      query: pageQuerySchema.extend({ search: z.preprocess(parts => Array.isArray(parts) ? parts.join(',') : parts, z.string().max(200)).default('') }),
+      query: pageQuerySchema.extend({
+        search: z
+          .preprocess(parts => (Array.isArray(parts) ? parts.join(',') : parts), z.string().max(200))
+          .default(''),
+      }),
       response: pageSchema(postCardSchema),
       detail: { operationId: 'listPosts', summary: 'List posts, newest first, or search their captions' },
     })
     .get('/ig/posts/:id/thumbnail', ({ user, params }) => fetchThumbnail(runtime, user.id, params.id), {
       params: z.object({ id: graphId }),
-      detail: { operationId: 'getPostThumbnail', summary: 'Fetch a post\'s picture' },
+      detail: { operationId: 'getPostThumbnail', summary: "Fetch a post's picture" },
     })
 
   return new Elysia().use(metaRoutes(runtime)).use(forUsers)

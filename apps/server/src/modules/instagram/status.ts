@@ -12,7 +12,8 @@ import { explainProblem } from './problems.ts'
 import { isDue } from './sync/schedule.ts'
 
 function describeAccount(connection: ConnectionRow, postCount: number, now: Date, timeZone: string): ConnectedAccount {
-  const { profile, status, problem, firstSyncStage, lastSyncAt, hasWholeHistory, hasInsightsPermission, purgeAt } = connection
+  const { profile, status, problem, firstSyncStage, lastSyncAt, hasWholeHistory, hasInsightsPermission, purgeAt } =
+    connection
   return {
     username: profile.username,
     followers: profile.followers,
@@ -29,7 +30,10 @@ function describeAccount(connection: ConnectionRow, postCount: number, now: Date
   }
 }
 
-export async function readInstagramStatus(runtime: Runtime, user: Pick<UserRow, 'id' | 'timeZone'>): Promise<InstagramStatus> {
+export async function readInstagramStatus(
+  runtime: Runtime,
+  user: Pick<UserRow, 'id' | 'timeZone'>,
+): Promise<InstagramStatus> {
   const [row] = await runtime.db
     .select({
       connection: igConnections,
@@ -41,7 +45,13 @@ export async function readInstagramStatus(runtime: Runtime, user: Pick<UserRow, 
     .leftJoin(igConnections, isCurrentOf(user.id))
     .leftJoin(igConsents, and(eq(igConsents.userId, user.id), CONSENT_IS_LIVE))
     .where(eq(users.id, user.id))
-  const account = row?.connection ? describeAccount(row.connection, row.postCount, runtime.clock.now(), user.timeZone) : null
+  const account = row?.connection
+    ? describeAccount(row.connection, row.postCount, runtime.clock.now(), user.timeZone)
+    : null
   const isLearning = row?.phase === 'confirming' || (account?.status === 'active' && account.firstSyncStage !== null)
-  return { state: consentOutcomeSchema.safeParse(row?.phase).data ?? (isLearning ? 'syncing' : account?.status ?? 'none'), account, choices: row?.choices ?? [] }
+  return {
+    state: consentOutcomeSchema.safeParse(row?.phase).data ?? (isLearning ? 'syncing' : (account?.status ?? 'none')),
+    account,
+    choices: row?.choices ?? [],
+  }
 }

@@ -20,7 +20,13 @@ function approximateBytes({ posts, followerHistory }: Account): number {
   return 4000 + followerHistory.length * 60 + sumBy(posts, post => 500 + post.foldedCaption.length * 4)
 }
 
-const cache = perRuntime(() => new LRUCache<string, { stamp: string, account: Account }>({ maxSize: CACHE_BYTES, sizeCalculation: ({ account }) => approximateBytes(account) }))
+const cache = perRuntime(
+  () =>
+    new LRUCache<string, { stamp: string; account: Account }>({
+      maxSize: CACHE_BYTES,
+      sizeCalculation: ({ account }) => approximateBytes(account),
+    }),
+)
 
 const milliseconds = (column: string): SQL => sql.raw(`round(date_part('epoch', ${column}) * 1000)::bigint`)
 
@@ -43,18 +49,18 @@ async function readStoredAccount(runtime: Runtime, connectionId: string): Promis
 
 /** The user's account, ready for questions, or null until one has synced. It is shared between requests: never change it. */
 export async function loadAccount(runtime: Runtime, user: Reader): Promise<Account | null> {
-  const { rows: [current] } = await runtime.db.execute<{ id: string, version: number }>(
+  const {
+    rows: [current],
+  } = await runtime.db.execute<{ id: string; version: number }>(
     sql`select id, data_version as version from ${igConnections} where user_id = ${user.id} and is_current and last_sync_at is not null`,
   )
   const stamp = `${current?.id} ${current?.version} ${user.timeZone}`
   const cached = cache(runtime).get(user.id)
-  if (cached?.stamp === stamp)
-    return cached.account
+  if (cached?.stamp === stamp) return cached.account
 
   cache(runtime).delete(user.id)
-  const stored = current && await readStoredAccount(runtime, current.id)
-  if (!stored)
-    return null
+  const stored = current && (await readStoredAccount(runtime, current.id))
+  if (!stored) return null
   const account = prepareAccount(stored, user.timeZone)
   cache(runtime).set(user.id, { stamp, account })
   return account
@@ -66,18 +72,28 @@ export function notConnected(message = 'Connect your Instagram account first.'):
 
 export async function requireAccount(runtime: Runtime, user: Reader): Promise<Account> {
   const account = await loadAccount(runtime, user)
-  if (account)
-    return account
-  throw await connectionStatus(runtime, user.id) === 'active' ? new Refusal(409, 'syncing', 'Syncing, check back in a minute.') : notConnected()
+  if (account) return account
+  throw (await connectionStatus(runtime, user.id)) === 'active'
+    ? new Refusal(409, 'syncing', 'Syncing, check back in a minute.')
+    : notConnected()
 }
 
 /** Adds follower totals from before the account was connected. Snapshots that syncs took are never replaced. */
-export function importFollowerHistory(runtime: Runtime, userId: string, history: { takenAt: string | Date, followers: number }[]): Promise<void> {
+export function importFollowerHistory(
+  runtime: Runtime,
+  userId: string,
+  history: { takenAt: string | Date; followers: number }[],
+): Promise<void> {
   return runtime.transaction(async () => {
-    const [connection] = await runtime.db.update(igConnections).set({ dataVersion: sql`${igConnections.dataVersion} + 1` }).where(isCurrentOf(userId)).returning()
-    if (!connection)
-      throw notConnected()
-    const earlier = history.map(({ takenAt, followers }) => ({ connectionId: connection.id, takenAt: new Date(takenAt), followers })).filter(row => row.takenAt < connection.createdAt)
+    const [connection] = await runtime.db
+      .update(igConnections)
+      .set({ dataVersion: sql`${igConnections.dataVersion} + 1` })
+      .where(isCurrentOf(userId))
+      .returning()
+    if (!connection) throw notConnected()
+    const earlier = history
+      .map(({ takenAt, followers }) => ({ connectionId: connection.id, takenAt: new Date(takenAt), followers }))
+      .filter(row => row.takenAt < connection.createdAt)
     for (const rows of chunk(earlier, 5000))
       await runtime.db.insert(profileSnapshots).values(rows).onConflictDoNothing()
     runtime.realtime.changed(userId, 'home')

@@ -16,40 +16,57 @@ const PICTURE_TYPES = ['image/jpeg', 'image/png', 'image/webp', 'image/heic']
 
 export function isPictureLink({ simulatorsUrl }: Pick<Services, 'simulatorsUrl'>, link: string): boolean {
   const url = URL.parse(link)
-  if (!url)
-    return false
-  return simulatorsUrl ? url.href.startsWith(`${simulatorsUrl}/instagram/pictures/`) : url.protocol === 'https:' && url.port === '' && /\.(?:cdninstagram\.com|fbcdn\.net)$/.test(url.hostname)
+  if (!url) return false
+  return simulatorsUrl
+    ? url.href.startsWith(`${simulatorsUrl}/instagram/pictures/`)
+    : url.protocol === 'https:' && url.port === '' && /\.(?:cdninstagram\.com|fbcdn\.net)$/.test(url.hostname)
 }
 
 async function download(link: string): Promise<Response | undefined> {
-  const response = await ofetch.raw(link, { responseType: 'stream', redirect: 'error', retry: false, ignoreResponseError: true, signal: AbortSignal.timeout(TIMEOUT_MS) })
+  const response = await ofetch.raw(link, {
+    responseType: 'stream',
+    redirect: 'error',
+    retry: false,
+    ignoreResponseError: true,
+    signal: AbortSignal.timeout(TIMEOUT_MS),
+  })
   const type = response.headers.get('content-type') ?? ''
-  if (!response.ok || !response._data || !PICTURE_TYPES.includes(type))
-    return void await response._data?.cancel()
+  if (!response.ok || !response._data || !PICTURE_TYPES.includes(type)) return void (await response._data?.cancel())
   const parts: Uint8Array<ArrayBuffer>[] = []
   let size = 0
   for await (const part of response._data) {
     size += part.length
-    if (size > LARGEST_BYTES)
-      return
+    if (size > LARGEST_BYTES) return
     parts.push(part as Uint8Array<ArrayBuffer>)
   }
-  return new Response(new Blob(parts), { headers: { 'content-type': type, 'cache-control': 'private, max-age=86400', 'vary': 'authorization', 'x-content-type-options': 'nosniff' } })
+  return new Response(new Blob(parts), {
+    headers: {
+      'content-type': type,
+      'cache-control': 'private, max-age=86400',
+      'vary': 'authorization',
+      'x-content-type-options': 'nosniff',
+    },
+  })
 }
 
 /** The picture of one of the user's posts. Instagram's links last only days, so one that fails is asked for afresh. */
 export async function fetchThumbnail(runtime: Runtime, userId: string, postId: string): Promise<Response> {
-  const [found] = await runtime.db.select({ link: posts.thumbnailUrl, connection: igConnections })
+  const [found] = await runtime.db
+    .select({ link: posts.thumbnailUrl, connection: igConnections })
     .from(igConnections)
     .innerJoin(posts, and(eq(posts.connectionId, igConnections.id), eq(posts.id, postId), eq(posts.isHidden, false)))
     .where(isCurrentOf(userId))
-  const tryLink = async (link: string | null): Promise<Response | undefined> => link && isPictureLink(runtime.services, link) ? download(link).catch(() => undefined) : undefined
+  const tryLink = async (link: string | null): Promise<Response | undefined> =>
+    link && isPictureLink(runtime.services, link) ? download(link).catch(() => undefined) : undefined
 
   let picture = await tryLink(found?.link ?? null)
   if (!picture && found?.link && found.connection.status === 'active' && !found.connection.problem) {
     const renewed = await orFailure(readThumbnailUrl(graphFor(runtime, found.connection), postId))
     if (!(renewed instanceof GraphFailure)) {
-      await runtime.db.update(posts).set({ thumbnailUrl: renewed }).where(and(eq(posts.connectionId, found.connection.id), eq(posts.id, postId)))
+      await runtime.db
+        .update(posts)
+        .set({ thumbnailUrl: renewed })
+        .where(and(eq(posts.connectionId, found.connection.id), eq(posts.id, postId)))
       picture = await tryLink(renewed)
     }
   }

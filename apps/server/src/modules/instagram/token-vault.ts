@@ -15,7 +15,9 @@ export function seal(keys: string[], userId: string, secret: string): string {
   const nonce = randomBytes(12)
   const cipher = createCipheriv(CIPHER, Buffer.from(keys[0]!, 'base64'), nonce).setAAD(Buffer.from(userId))
   const encrypted = Buffer.concat([cipher.update(secret), cipher.final()])
-  return newestKeyPrefix(keys) + [nonce, encrypted, cipher.getAuthTag()].map(part => part.toString('base64url')).join('.')
+  return (
+    newestKeyPrefix(keys) + [nonce, encrypted, cipher.getAuthTag()].map(part => part.toString('base64url')).join('.')
+  )
 }
 
 export function canUnseal(keys: string[], sealed: string): boolean {
@@ -25,9 +27,10 @@ export function canUnseal(keys: string[], sealed: string): boolean {
 export function unseal(keys: string[], userId: string, sealed: string): string {
   const [name, ...parts] = sealed.split('.')
   const key = keys.find(key => keyName(key) === name)
-  if (!key)
-    throw new Error('A stored token was encrypted with a key that TOKEN_KEYS no longer lists')
+  if (!key) throw new Error('A stored token was encrypted with a key that TOKEN_KEYS no longer lists')
   const [nonce, encrypted, tag] = parts.map(part => Buffer.from(part, 'base64url'))
-  const decipher = createDecipheriv(CIPHER, Buffer.from(key, 'base64'), nonce!, { authTagLength: 16 }).setAAD(Buffer.from(userId)).setAuthTag(tag!)
+  const decipher = createDecipheriv(CIPHER, Buffer.from(key, 'base64'), nonce!, { authTagLength: 16 })
+    .setAAD(Buffer.from(userId))
+    .setAuthTag(tag!)
   return Buffer.concat([decipher.update(encrypted!), decipher.final()]).toString()
 }

@@ -20,8 +20,7 @@ export interface CreditHold {
 }
 
 function isNew({ outcome, plan }: Entry): boolean {
-  if (outcome === 'exhausted')
-    throw needsUpgrade({ kind: 'limit', limit: 'aiCredits' }, plan)
+  if (outcome === 'exhausted') throw needsUpgrade({ kind: 'limit', limit: 'aiCredits' }, plan)
   return outcome === 'entered'
 }
 
@@ -33,19 +32,25 @@ export async function chargeCredit(runtime: Runtime, userId: string, requestId: 
 /** Reserves a credit for work that takes a while. Null if this request is already charged or under way; refuses with 402 when none is left. */
 export async function holdCredit(runtime: Runtime, userId: string, requestId: string): Promise<CreditHold | null> {
   const leaseId = randomUUID()
-  if (!isNew(await enter(runtime, userId, 'aiCredits', requestId, { id: leaseId, until: LEASE_END })))
-    return null
+  if (!isNew(await enter(runtime, userId, 'aiCredits', requestId, { id: leaseId, until: LEASE_END }))) return null
 
   const isOurs = and(isEntry(userId, 'aiCredits', requestId), eq(ledger.leaseId, leaseId), COUNTS)
   let renewal: NodeJS.Timeout | undefined
   runtime.afterCommit(() => {
-    renewal = setInterval(() => runtime.background.track(runtime.db.update(ledger).set({ leaseUntil: LEASE_END }).where(isOurs)), RENEW_EVERY_MS).unref()
+    renewal = setInterval(
+      () => runtime.background.track(runtime.db.update(ledger).set({ leaseUntil: LEASE_END }).where(isOurs)),
+      RENEW_EVERY_MS,
+    ).unref()
   })
 
   return {
     async charge() {
       clearInterval(renewal)
-      const charged = await runtime.db.update(ledger).set({ leaseId: null, leaseUntil: null }).where(isOurs).returning({ key: ledger.key })
+      const charged = await runtime.db
+        .update(ledger)
+        .set({ leaseId: null, leaseUntil: null })
+        .where(isOurs)
+        .returning({ key: ledger.key })
       return charged.length > 0
     },
     async release() {

@@ -34,12 +34,20 @@ async function beginPeriod(runtime: Runtime, user: UserRow): Promise<string> {
 }
 
 /** Charges one credit or run, or with a `lease` only reserves it. Atomic, and it joins the caller's transaction. */
-export function enter(runtime: Runtime, userId: string, meter: Meter, key: string, lease?: { id: string, until: SQL }): Promise<Entry> {
+export function enter(
+  runtime: Runtime,
+  userId: string,
+  meter: Meter,
+  key: string,
+  lease?: { id: string; until: SQL },
+): Promise<Entry> {
   return runtime.transaction(async () => {
     const user = await lockUser(runtime, userId)
     const period = await beginPeriod(runtime, user)
     // Counts and writes in one round trip, since every answer waits for this.
-    const { rows: [verdict] } = await runtime.db.execute<Pick<Entry, 'outcome'>>(sql`
+    const {
+      rows: [verdict],
+    } = await runtime.db.execute<Pick<Entry, 'outcome'>>(sql`
       with verdict as (
         select case
           when exists (select from ${ledger} where ${isEntry(userId, meter, key)} and ${COUNTS}) then 'repeat'
@@ -53,8 +61,7 @@ export function enter(runtime: Runtime, userId: string, meter: Meter, key: strin
       )
       select outcome from verdict`)
     const { outcome } = verdict!
-    if (outcome === 'entered')
-      runtime.realtime.changed(userId, 'plans')
+    if (outcome === 'entered') runtime.realtime.changed(userId, 'plans')
     return { outcome, plan: user.plan, period }
   })
 }
@@ -66,11 +73,15 @@ export function chargeRun(runtime: Runtime, userId: string, occurrence: string):
 
 export async function readUsage(runtime: Runtime, user: UserRow): Promise<Usage> {
   const period = currentPeriod(user, runtime.clock.now())
-  const tallies = await runtime.db.select({ meter: ledger.meter, used: count() })
+  const tallies = await runtime.db
+    .select({ meter: ledger.meter, used: count() })
     .from(ledger)
     .where(and(eq(ledger.userId, user.id), eq(ledger.period, period.label), COUNTS))
     .groupBy(ledger.meter)
-  const read = (meter: Meter): Usage[Meter] => ({ used: tallies.find(tally => tally.meter === meter)?.used ?? 0, limit: PLANS[user.plan][meter] })
+  const read = (meter: Meter): Usage[Meter] => ({
+    used: tallies.find(tally => tally.meter === meter)?.used ?? 0,
+    limit: PLANS[user.plan][meter],
+  })
   return {
     plan: user.plan,
     period: period.label,

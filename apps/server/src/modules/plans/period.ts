@@ -11,11 +11,20 @@ export interface UsagePeriod {
  * The period that `now` falls in. A period's end is fixed when it begins and the next always has a later
  * label, so that changing time zone never resets usage early or twice.
  */
-export function currentPeriod({ timeZone, usagePeriod, usagePeriodEndsAt }: Pick<UserRow, 'timeZone' | 'usagePeriod' | 'usagePeriodEndsAt'>, now: Date): UsagePeriod {
+export function currentPeriod(
+  { timeZone, usagePeriod, usagePeriodEndsAt }: Pick<UserRow, 'timeZone' | 'usagePeriod' | 'usagePeriodEndsAt'>,
+  now: Date,
+): UsagePeriod {
   if (usagePeriod && usagePeriodEndsAt && now < usagePeriodEndsAt)
     return { label: usagePeriod, endsAt: usagePeriodEndsAt }
-  const local = Temporal.Instant.fromEpochMilliseconds(now.getTime()).toZonedDateTimeISO(timeZone).toPlainDate().toPlainYearMonth()
-  const month = usagePeriod && local.toString() <= usagePeriod ? Temporal.PlainYearMonth.from(usagePeriod).add({ months: 1 }) : local
+  const local = Temporal.Instant.fromEpochMilliseconds(now.getTime())
+    .toZonedDateTimeISO(timeZone)
+    .toPlainDate()
+    .toPlainYearMonth()
+  const month =
+    usagePeriod && local.toString() <= usagePeriod
+      ? Temporal.PlainYearMonth.from(usagePeriod).add({ months: 1 })
+      : local
   const end = month.add({ months: 1 }).toPlainDate({ day: 1 }).toZonedDateTime(timeZone)
   return { label: month.toString(), endsAt: new Date(end.epochMilliseconds) }
 }

@@ -27,8 +27,7 @@ interface Attempt {
 }
 
 function explain(runtime: Runtime, run: NewRun, error: unknown): string {
-  if (error instanceof ModelFailure || error instanceof Refusal)
-    return error.message
+  if (error instanceof ModelFailure || error instanceof Refusal) return error.message
   runtime.log.error({ err: error, toolId: run.toolId }, 'tool crashed')
   return 'Something went wrong on our side.'
 }
@@ -57,20 +56,18 @@ export function attemptRun(runtime: Runtime, { user, account, run, perform }: Wo
   async function work(): Promise<ToolRunRow | void> {
     try {
       const { isFree = false, ...result } = await perform(context)
-      return await (reservation ? finishRun(runtime, run, await reservation, result, isFree) : recordResult(runtime, run, result, isFree))
-    }
-    catch (error) {
-      if (reservation)
-        return failRun(runtime, run, await reservation, explain(runtime, run, error))
-      if (error instanceof Refusal || error instanceof RepeatedRequest)
-        throw error
+      return await (reservation
+        ? finishRun(runtime, run, await reservation, result, isFree)
+        : recordResult(runtime, run, result, isFree))
+    } catch (error) {
+      if (reservation) return failRun(runtime, run, await reservation, explain(runtime, run, error))
+      if (error instanceof Refusal || error instanceof RepeatedRequest) throw error
       return recordFailure(runtime, run, explain(runtime, run, error))
     }
   }
 
   const ended = work().catch((error: unknown) => {
-    if (!(error instanceof RepeatedRequest))
-      throw error
+    if (!(error instanceof RepeatedRequest)) throw error
   })
   // The request reports an error if it is still waiting. If it is not, the lease lapses and the sweep fails the run.
   runtime.background.track(ended.catch(noop))

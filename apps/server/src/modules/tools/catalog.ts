@@ -18,7 +18,12 @@ function builtInEntry(definition: ToolDefinition, plan: PlanId): CatalogEntry {
 }
 
 export function customEntry(tool: OwnedTool): CatalogEntry {
-  return { ...defineCustomTool(tool), id: tool.id, lock: tool.lock, custom: { instructions: tool.instructions, scopes: tool.scopes } }
+  return {
+    ...defineCustomTool(tool),
+    id: tool.id,
+    lock: tool.lock,
+    custom: { instructions: tool.instructions, scopes: tool.scopes },
+  }
 }
 
 export function toTool({ id, name, description, group, tier, inputs, lock, custom }: CatalogEntry): Tool {
@@ -42,5 +47,10 @@ export async function listTools(runtime: Runtime, user: UserRow): Promise<ToolLi
 export async function readTool(runtime: Runtime, user: UserRow, id: string): Promise<ToolDetail> {
   const entry = await findTool(runtime, user, id)
   const latest = await findLatestRun(runtime, user.id, entry.id)
-  return { ...toTool(entry), custom: entry.custom, lastInputs: latest?.inputs ?? {}, runningId: latest?.status === 'running' ? latest.id : null }
+  return {
+    ...toTool(entry),
+    custom: entry.custom,
+    lastInputs: latest?.inputs ?? {},
+    runningId: latest?.status === 'running' ? latest.id : null,
+  }
 }

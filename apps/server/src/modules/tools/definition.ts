@@ -10,7 +10,7 @@ export interface ToolContext {
   /** Already checked against the fields. A post's id is one of `account.posts`. */
   inputs: ToolInputs
   /** This tool's latest result in History for the same Instagram account. Read only when called. */
-  previous: () => Promise<{ result: Result, ranAt: number } | null>
+  previous: () => Promise<{ result: Result; ranAt: number } | null>
   model: ServerInfo['model']
   /** Calls the model, about this account unless `account` is null. The first call reserves the run's credit. */
   write: (request: Omit<WritingRequest, 'user' | 'account'> & { account?: Account | null }) => Promise<Writing>

@@ -6,8 +6,15 @@ import { omit } from 'es-toolkit'
 import type { Runtime } from '../../runtime.ts'
 import { toToolRun } from './history.ts'
 
-export async function exportTools(runtime: Runtime, user: UserRow): Promise<{ custom: object[], runs: object[] }> {
-  const custom = await runtime.db.select().from(customTools).where(eq(customTools.userId, user.id)).orderBy(customTools.position)
+export async function exportTools(runtime: Runtime, user: UserRow): Promise<{ custom: object[]; runs: object[] }> {
+  const custom = await runtime.db
+    .select()
+    .from(customTools)
+    .where(eq(customTools.userId, user.id))
+    .orderBy(customTools.position)
   const runs = await runtime.db.select().from(toolRuns).where(eq(toolRuns.userId, user.id)).orderBy(toolRuns.position)
-  return { custom: custom.map(tool => omit(tool, ['userId', 'position', 'nameKey'])), runs: runs.map(run => toToolRun(run, user.timeZone)) }
+  return {
+    custom: custom.map(tool => omit(tool, ['userId', 'position', 'nameKey'])),
+    runs: runs.map(run => toToolRun(run, user.timeZone)),
+  }
 }

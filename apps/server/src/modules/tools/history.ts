@@ -10,8 +10,24 @@ import { readPage } from '../../database/paging.ts'
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 
-export function toToolRun({ id, requestId, toolId, toolName, inputs, summary, status, result, failure, isSaved, createdAt }: ToolRunRow, timeZone: string): ToolRun {
-  return { id, requestId, toolId, toolName, inputs, summary, status, result, failure, isSaved, createdAt: createdAt.toISOString(), createdOn: formatDateTime(createdAt, timeZone) }
+export function toToolRun(
+  { id, requestId, toolId, toolName, inputs, summary, status, result, failure, isSaved, createdAt }: ToolRunRow,
+  timeZone: string,
+): ToolRun {
+  return {
+    id,
+    requestId,
+    toolId,
+    toolName,
+    inputs,
+    summary,
+    status,
+    result,
+    failure,
+    isSaved,
+    createdAt: createdAt.toISOString(),
+    createdOn: formatDateTime(createdAt, timeZone),
+  }
 }
 
 function isOwnRun(userId: string, id: string): SQL | undefined {
@@ -19,15 +35,22 @@ function isOwnRun(userId: string, id: string): SQL | undefined {
 }
 
 function existing<Row>([row]: Row[]): Row {
-  if (!row)
-    throw notFound('result')
+  if (!row) throw notFound('result')
   return row
 }
 
-export function listRuns(runtime: Runtime, user: UserRow, { filter, toolId, ...page }: PageQuery & { filter: 'all' | 'saved', toolId?: string }): Promise<Page<ToolRun>> {
+export function listRuns(
+  runtime: Runtime,
+  user: UserRow,
+  { filter, toolId, ...page }: PageQuery & { filter: 'all' | 'saved'; toolId?: string },
+): Promise<Page<ToolRun>> {
   return readPage(runtime.db.select().from(toolRuns), {
     position: toolRuns.position,
-    where: and(eq(toolRuns.userId, user.id), filter === 'saved' ? sql`${toolRuns.isSaved}` : undefined, toolId ? eq(toolRuns.toolId, toolId) : undefined),
+    where: and(
+      eq(toolRuns.userId, user.id),
+      filter === 'saved' ? sql`${toolRuns.isSaved}` : undefined,
+      toolId ? eq(toolRuns.toolId, toolId) : undefined,
+    ),
     page,
     toItem: row => toToolRun(row, user.timeZone),
   })
@@ -48,18 +71,38 @@ export async function deleteRun(runtime: Runtime, userId: string, id: string): P
   runtime.realtime.changed(userId, 'tools')
 }
 
-export async function findLatestRun(runtime: Runtime, userId: string, toolId: string, condition?: SQL): Promise<ToolRunRow | undefined> {
-  const [row] = await runtime.db.select().from(toolRuns).where(and(eq(toolRuns.userId, userId), eq(toolRuns.toolId, toolId), condition)).orderBy(desc(toolRuns.position)).limit(1)
+export async function findLatestRun(
+  runtime: Runtime,
+  userId: string,
+  toolId: string,
+  condition?: SQL,
+): Promise<ToolRunRow | undefined> {
+  const [row] = await runtime.db
+    .select()
+    .from(toolRuns)
+    .where(and(eq(toolRuns.userId, userId), eq(toolRuns.toolId, toolId), condition))
+    .orderBy(desc(toolRuns.position))
+    .limit(1)
   return row
 }
 
-export async function findPreviousResult(runtime: Runtime, { userId, toolId, username }: Pick<ToolRunRow, 'userId' | 'toolId' | 'username'>): Promise<{ result: Result, ranAt: number } | null> {
-  const row = toolId === null ? undefined : await findLatestRun(runtime, userId, toolId, and(eq(toolRuns.status, 'done'), eq(toolRuns.username, username)))
+export async function findPreviousResult(
+  runtime: Runtime,
+  { userId, toolId, username }: Pick<ToolRunRow, 'userId' | 'toolId' | 'username'>,
+): Promise<{ result: Result; ranAt: number } | null> {
+  const row =
+    toolId === null
+      ? undefined
+      : await findLatestRun(runtime, userId, toolId, and(eq(toolRuns.status, 'done'), eq(toolRuns.username, username)))
   return row?.result ? { result: row.result, ranAt: row.createdAt.getTime() } : null
 }
 
 /** A finished result, for a chat that starts from it. */
-export async function findToolRunResult(runtime: Runtime, userId: string, id: string): Promise<{ title: string, result: Result, createdAt: Date } | undefined> {
+export async function findToolRunResult(
+  runtime: Runtime,
+  userId: string,
+  id: string,
+): Promise<{ title: string; result: Result; createdAt: Date } | undefined> {
   const [row] = await runtime.db.select().from(toolRuns).where(isOwnRun(userId, id))
   return row?.result ? { title: row.toolName, result: row.result, createdAt: row.createdAt } : undefined
 }

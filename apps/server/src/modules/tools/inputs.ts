@@ -12,7 +12,9 @@ export function checkInputs(fields: ToolField[], typed: TypedInputs): ToolInputs
   const schema = schemas.get(fields) ?? schemas.set(fields, inputsSchemaFor(fields)).get(fields)!
   const { data, error } = schema.safeParse(typed)
   if (error)
-    throw invalidFields(Object.fromEntries(error.issues.map(issue => [`inputs.${issue.path.join('.')}`, issue.message])))
+    throw invalidFields(
+      Object.fromEntries(error.issues.map(issue => [`inputs.${issue.path.join('.')}`, issue.message])),
+    )
   return data
 }
 
@@ -26,8 +28,7 @@ function showInput({ key, label, type, choices }: ToolField, value: string, acco
       return choices!.find(choice => choice.value === value)!.label
     case 'post': {
       const post = account.posts.find(post => post.id === value)
-      if (!post)
-        throw invalidFields({ [`inputs.${key}`]: 'That post is not on your account. Choose another.' })
+      if (!post) throw invalidFields({ [`inputs.${key}`]: 'That post is not on your account. Choose another.' })
       return `“${excerptOf(post)}”`
     }
   }
@@ -35,5 +36,8 @@ function showInput({ key, label, type, choices }: ToolField, value: string, acco
 
 /** The inputs on one line, for History. Refuses a post that is not on this account. */
 export function summarizeInputs(fields: ToolField[], inputs: ToolInputs, account: StoredAccount): string {
-  return fields.filter(({ key }) => Object.hasOwn(inputs, key)).map(field => showInput(field, inputs[field.key]!, account)).join(' · ')
+  return fields
+    .filter(({ key }) => Object.hasOwn(inputs, key))
+    .map(field => showInput(field, inputs[field.key]!, account))
+    .join(' · ')
 }

@@ -1,4 +1,17 @@
-import { customToolSchema, pageQuerySchema, pageSchema, resultSchema, runRequestSchema, scopeSchema, toolDetailSchema, toolListSchema, toolOutputSchema, toolRunSchema, toolSchema, trialRequestSchema } from '@iaa/contracts'
+import {
+  customToolSchema,
+  pageQuerySchema,
+  pageSchema,
+  resultSchema,
+  runRequestSchema,
+  scopeSchema,
+  toolDetailSchema,
+  toolListSchema,
+  toolOutputSchema,
+  toolRunSchema,
+  toolSchema,
+  trialRequestSchema,
+} from '@iaa/contracts'
 import type { AnyElysia } from 'elysia'
 import { z } from 'zod'
 
@@ -18,7 +31,7 @@ export function toolRoutes(runtime: Runtime): AnyElysia {
   return signedInRoutes(runtime, 'tools')
     .get('/tools', ({ user }) => listTools(runtime, user), {
       response: toolListSchema,
-      detail: { operationId: 'listTools', summary: 'List the built-in tools and the user\'s own' },
+      detail: { operationId: 'listTools', summary: "List the built-in tools and the user's own" },
     })
     .post('/tools', async ({ user, body }) => toTool(customEntry(await saveCustomTool(runtime, user.id, body))), {
       body: customToolSchema,
@@ -40,12 +53,16 @@ export function toolRoutes(runtime: Runtime): AnyElysia {
       response: toolDetailSchema,
       detail: { operationId: 'getTool', summary: 'Read a tool, with its last inputs' },
     })
-    .put('/tools/:id', async ({ user, params, body }) => toTool(customEntry(await saveCustomTool(runtime, user.id, body, params.id))), {
-      params,
-      body: customToolSchema,
-      response: toolSchema,
-      detail: { operationId: 'updateTool', summary: 'Replace a custom tool' },
-    })
+    .put(
+      '/tools/:id',
+      async ({ user, params, body }) => toTool(customEntry(await saveCustomTool(runtime, user.id, body, params.id))),
+      {
+        params,
+        body: customToolSchema,
+        response: toolSchema,
+        detail: { operationId: 'updateTool', summary: 'Replace a custom tool' },
+      },
+    )
     .delete('/tools/:id', ({ user, params }) => deleteCustomTool(runtime, user.id, params.id), {
       params,
       detail: { operationId: 'deleteTool', summary: 'Delete a custom tool; its results stay in History' },
@@ -57,7 +74,10 @@ export function toolRoutes(runtime: Runtime): AnyElysia {
       detail: { operationId: 'runTool', summary: 'Run a tool and return its output' },
     })
     .get('/tool-runs', ({ user, query }) => listRuns(runtime, user, query), {
-      query: pageQuerySchema.extend({ filter: z.enum(['all', 'saved']).default('all'), toolId: z.string().max(100).optional() }),
+      query: pageQuerySchema.extend({
+        filter: z.enum(['all', 'saved']).default('all'),
+        toolId: z.string().max(100).optional(),
+      }),
       response: pageSchema(toolRunSchema),
       detail: { operationId: 'listToolRuns', summary: 'List History, newest first' },
     })

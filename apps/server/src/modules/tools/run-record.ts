@@ -12,27 +12,39 @@ import { lockUser } from '../users/index.ts'
 
 // Each step here changes a run's row and its credit in one transaction, so neither is ever without the other.
 
-export type NewRun = Pick<ToolRunRow, 'userId' | 'requestId' | 'toolId' | 'toolName' | 'username' | 'inputs' | 'summary' | 'createdAt'>
+export type NewRun = Pick<
+  ToolRunRow,
+  'userId' | 'requestId' | 'toolId' | 'toolName' | 'username' | 'inputs' | 'summary' | 'createdAt'
+>
 type RunKey = Pick<NewRun, 'userId' | 'requestId'>
 
 /** This request id is already under way or finished, perhaps in another process. */
 export class RepeatedRequest extends Error {}
 
-const isRun = ({ userId, requestId }: RunKey): SQL | undefined => and(eq(toolRuns.userId, userId), eq(toolRuns.requestId, requestId))
+const isRun = ({ userId, requestId }: RunKey): SQL | undefined =>
+  and(eq(toolRuns.userId, userId), eq(toolRuns.requestId, requestId))
 
 export async function findRun(runtime: Runtime, key: RunKey): Promise<ToolRunRow | undefined> {
   return (await runtime.db.select().from(toolRuns).where(isRun(key)))[0]
 }
 
 /** A retry takes over the row of the attempt that failed, and moves it to the top of History. A finished row is never replaced. */
-async function writeRow(runtime: Runtime, run: NewRun, state: Pick<ToolRunRow, 'status' | 'result' | 'failure'>): Promise<ToolRunRow> {
+async function writeRow(
+  runtime: Runtime,
+  run: NewRun,
+  state: Pick<ToolRunRow, 'status' | 'result' | 'failure'>,
+): Promise<ToolRunRow> {
   const values = { ...run, ...state }
-  const [made] = await runtime.db.insert(toolRuns)
+  const [made] = await runtime.db
+    .insert(toolRuns)
     .values(values)
-    .onConflictDoUpdate({ target: [toolRuns.userId, toolRuns.requestId], set: { ...values, position: sql`default` }, setWhere: ne(toolRuns.status, 'done') })
+    .onConflictDoUpdate({
+      target: [toolRuns.userId, toolRuns.requestId],
+      set: { ...values, position: sql`default` },
+      setWhere: ne(toolRuns.status, 'done'),
+    })
     .returning({ id: toolRuns.id, position: toolRuns.position, isSaved: toolRuns.isSaved })
-  if (!made)
-    throw new RepeatedRequest()
+  if (!made) throw new RepeatedRequest()
   runtime.realtime.changed(run.userId, 'tools')
   return { ...values, ...made }
 }
@@ -40,8 +52,7 @@ async function writeRow(runtime: Runtime, run: NewRun, state: Pick<ToolRunRow, '
 /** Stores a result that needed no model. */
 export function recordResult(runtime: Runtime, run: NewRun, result: Result, isFree: boolean): Promise<ToolRunRow> {
   return runtime.transaction(async () => {
-    if (!isFree && !await chargeCredit(runtime, run.userId, run.requestId))
-      throw new RepeatedRequest()
+    if (!isFree && !(await chargeCredit(runtime, run.userId, run.requestId))) throw new RepeatedRequest()
     return writeRow(runtime, run, { status: 'done', result, failure: null })
   })
 }
@@ -55,21 +66,24 @@ export function recordFailure(runtime: Runtime, run: NewRun, failure: string): P
 export function beginRun(runtime: Runtime, run: NewRun): Promise<CreditHold> {
   return runtime.transaction(async () => {
     const hold = await holdCredit(runtime, run.userId, run.requestId)
-    if (!hold)
-      throw new RepeatedRequest()
+    if (!hold) throw new RepeatedRequest()
     await writeRow(runtime, run, { status: 'running', result: null, failure: null })
     return hold
   })
 }
 
 /** A result whose reservation has lapsed is dropped: the run already counts as failed, and may have been retried. */
-export function finishRun(runtime: Runtime, run: RunKey, hold: CreditHold, result: Result, isFree: boolean): Promise<void> {
+export function finishRun(
+  runtime: Runtime,
+  run: RunKey,
+  hold: CreditHold,
+  result: Result,
+  isFree: boolean,
+): Promise<void> {
   return runtime.transaction(async () => {
     await lockUser(runtime, run.userId)
-    if (isFree)
-      await hold.release()
-    else if (!await hold.charge())
-      return
+    if (isFree) await hold.release()
+    else if (!(await hold.charge())) return
     await runtime.db.update(toolRuns).set({ status: 'done', result, failure: null }).where(isRun(run))
     runtime.realtime.changed(run.userId, 'tools')
   })
@@ -83,11 +97,17 @@ export async function failRun(runtime: Runtime, run: RunKey, hold: CreditHold, f
 }
 
 /** Fails the runs, or the one run, that no living process is working on. */
-export async function failAbandonedRuns(runtime: Runtime, only?: RunKey, failure = 'This run was interrupted.'): Promise<void> {
-  const failed = await runtime.db.update(toolRuns)
+export async function failAbandonedRuns(
+  runtime: Runtime,
+  only?: RunKey,
+  failure = 'This run was interrupted.',
+): Promise<void> {
+  const failed = await runtime.db
+    .update(toolRuns)
     .set({ status: 'failed', failure })
-    .where(and(eq(toolRuns.status, 'running'), only && isRun(only), creditHasLapsed(toolRuns.userId, toolRuns.requestId)))
+    .where(
+      and(eq(toolRuns.status, 'running'), only && isRun(only), creditHasLapsed(toolRuns.userId, toolRuns.requestId)),
+    )
     .returning({ userId: toolRuns.userId })
-  for (const userId of uniq(failed.map(row => row.userId)))
-    runtime.realtime.changed(userId, 'tools', 'plans')
+  for (const userId of uniq(failed.map(row => row.userId))) runtime.realtime.changed(userId, 'tools', 'plans')
 }

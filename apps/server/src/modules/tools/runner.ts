@@ -26,15 +26,23 @@ async function follow(runtime: Runtime, run: NewRun, deadline: number): Promise<
   while (true) {
     const row = await findRun(runtime, run)
     if (!row || row.toolId !== run.toolId || !isEqual(row.inputs, run.inputs))
-      throw new Refusal(409, 'request_used', 'That request was already used, for a different run or for one that has been deleted. Run the tool again.')
-    if (row.status !== 'running' || Date.now() >= deadline)
-      return row
+      throw new Refusal(
+        409,
+        'request_used',
+        'That request was already used, for a different run or for one that has been deleted. Run the tool again.',
+      )
+    if (row.status !== 'running' || Date.now() >= deadline) return row
     await sleep(POLL_MS)
     await failAbandonedRuns(runtime, run)
   }
 }
 
-async function runDefinition(runtime: Runtime, user: UserRow, tool: Pick<ToolDefinition, 'name' | 'inputs' | 'run'> & { id: string | null }, request: RunRequest): Promise<ToolOutput> {
+async function runDefinition(
+  runtime: Runtime,
+  user: UserRow,
+  tool: Pick<ToolDefinition, 'name' | 'inputs' | 'run'> & { id: string | null },
+  request: RunRequest,
+): Promise<ToolOutput> {
   const inputs = checkInputs(tool.inputs, request.inputs)
   const account = await requireAccount(runtime, user)
   const run: NewRun = {
@@ -50,22 +58,37 @@ async function runDefinition(runtime: Runtime, user: UserRow, tool: Pick<ToolDef
 
   const deadline = Date.now() + (request.waitSeconds ?? Infinity) * 1000
   const { begun, ended } = attemptRun(runtime, { user, account, run, perform: tool.run })
-  const waitedEnough = request.waitSeconds === undefined ? ended : begun.then(() => sleep(Math.max(0, deadline - Date.now()), undefined, { ref: false }))
-  const row = await Promise.race([ended, waitedEnough]) ?? await follow(runtime, run, deadline)
-  if (row.status === 'failed')
-    throw new Refusal(502, 'run_failed', row.failure!)
+  const waitedEnough =
+    request.waitSeconds === undefined
+      ? ended
+      : begun.then(() => sleep(Math.max(0, deadline - Date.now()), undefined, { ref: false }))
+  const row = (await Promise.race([ended, waitedEnough])) ?? (await follow(runtime, run, deadline))
+  if (row.status === 'failed') throw new Refusal(502, 'run_failed', row.failure!)
   return { ...toToolRun(row, user.timeZone), output: row.result ? toPlainText(row.result) : '' }
 }
 
-export async function runTool(runtime: Runtime, user: UserRow, toolId: string, request: RunRequest): Promise<ToolOutput> {
+export async function runTool(
+  runtime: Runtime,
+  user: UserRow,
+  toolId: string,
+  request: RunRequest,
+): Promise<ToolOutput> {
   const tool = await findTool(runtime, user, toolId)
-  if (tool.lock)
-    throw needsUpgrade(tool.lock, user.plan)
+  if (tool.lock) throw needsUpgrade(tool.lock, user.plan)
   return runDefinition(runtime, user, tool, request)
 }
 
 /** Runs an unsaved draft. It needs the same room as saving it would, or trials would be a way around the limit. */
-export async function tryDraft(runtime: Runtime, user: UserRow, { draft, toolId, ...request }: TrialRequest): Promise<ToolOutput> {
+export async function tryDraft(
+  runtime: Runtime,
+  user: UserRow,
+  { draft, toolId, ...request }: TrialRequest,
+): Promise<ToolOutput> {
   checkRoom(await listCustomTools(runtime, user), user.plan, toolId)
-  return runDefinition(runtime, user, { ...defineCustomTool({ ...draft, inputs: toToolFields(draft.inputs) }), id: null }, request)
+  return runDefinition(
+    runtime,
+    user,
+    { ...defineCustomTool({ ...draft, inputs: toToolFields(draft.inputs) }), id: null },
+    request,
+  )
 }

@@ -5,12 +5,28 @@ import { Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { perRuntime } from '../../runtime.ts'
 
-const identitySchema = z.object({ sub: z.string().min(1), email: z.string(), email_verified: z.literal(true), name: z.string().optional() })
+const identitySchema = z.object({
+  sub: z.string().min(1),
+  email: z.string(),
+  email_verified: z.literal(true),
+  name: z.string().optional(),
+})
 export type GoogleIdentity = z.infer<typeof identitySchema>
 
 const googleKeys = perRuntime(({ services }) => createRemoteJWKSet(new URL(services.google.keysUrl)))
 
-const BAD_TOKEN_ERRORS = [errors.JWSInvalid, errors.JWTInvalid, errors.JWTExpired, errors.JWTClaimValidationFailed, errors.JWSSignatureVerificationFailed, errors.JWKSNoMatchingKey, errors.JWKSMultipleMatchingKeys, errors.JOSEAlgNotAllowed, errors.JOSENotSupported, z.ZodError]
+const BAD_TOKEN_ERRORS = [
+  errors.JWSInvalid,
+  errors.JWTInvalid,
+  errors.JWTExpired,
+  errors.JWTClaimValidationFailed,
+  errors.JWSSignatureVerificationFailed,
+  errors.JWKSNoMatchingKey,
+  errors.JWKSMultipleMatchingKeys,
+  errors.JOSEAlgNotAllowed,
+  errors.JOSENotSupported,
+  z.ZodError,
+]
 
 export async function verifyGoogleToken(runtime: Runtime, idToken: string): Promise<GoogleIdentity> {
   try {
@@ -22,11 +38,10 @@ export async function verifyGoogleToken(runtime: Runtime, idToken: string): Prom
       clockTolerance: 300,
     })
     return identitySchema.parse(payload)
-  }
-  catch (err) {
+  } catch (err) {
     if (BAD_TOKEN_ERRORS.some(kind => err instanceof kind))
       throw new Refusal(401, 'sign_in_refused', 'Google could not confirm that sign-in. Please try again.')
-    runtime.log.warn({ err }, 'could not get Google\'s signing keys')
-    throw new Refusal(503, 'google_unavailable', 'Google isn\'t answering right now. Please try again in a moment.')
+    runtime.log.warn({ err }, "could not get Google's signing keys")
+    throw new Refusal(503, 'google_unavailable', "Google isn't answering right now. Please try again in a moment.")
   }
 }

@@ -17,7 +17,11 @@ function describeServer(runtime: Runtime): ServerInfo {
   return {
     mode: runtime.settings.APP_MODE,
     model: modelKind(runtime),
-    google: { authorizationEndpoint: google.authorizationEndpoint, tokenEndpoint: google.tokenEndpoint, clientIds: google.clientIds },
+    google: {
+      authorizationEndpoint: google.authorizationEndpoint,
+      tokenEndpoint: google.tokenEndpoint,
+      clientIds: google.clientIds,
+    },
   }
 }
 
@@ -27,15 +31,19 @@ export function userRoutes(runtime: Runtime): AnyElysia {
       response: serverInfoSchema,
       detail: { operationId: 'getServerInfo', summary: 'Describe this server' },
     })
-    .post('/auth/google', async ({ body }) => {
-      const user = await registerUser(runtime, await verifyGoogleToken(runtime, body.idToken), body.timeZone)
-      return { token: await openSession(runtime, user.id), user: toUser(user) }
-    }, {
-      // A device that reports a zone we don't know must still get in; Settings can correct it.
-      body: z.object({ idToken: z.string().max(8192), timeZone: timeZoneSchema.catch('UTC') }),
-      response: z.object({ token: z.string(), user: userSchema }),
-      detail: { operationId: 'signInWithGoogle', summary: 'Trade a Google ID token for a session' },
-    })
+    .post(
+      '/auth/google',
+      async ({ body }) => {
+        const user = await registerUser(runtime, await verifyGoogleToken(runtime, body.idToken), body.timeZone)
+        return { token: await openSession(runtime, user.id), user: toUser(user) }
+      },
+      {
+        // A device that reports a zone we don't know must still get in; Settings can correct it.
+        body: z.object({ idToken: z.string().max(8192), timeZone: timeZoneSchema.catch('UTC') }),
+        response: z.object({ token: z.string(), user: userSchema }),
+        detail: { operationId: 'signInWithGoogle', summary: 'Trade a Google ID token for a session' },
+      },
+    )
 
   const forUsers = signedInRoutes(runtime, 'users')
     .get('/me', ({ user }) => toUser(user), {

@@ -17,9 +17,14 @@ export function toUser({ id, googleSub, email, displayName, timeZone, plan, plan
 }
 
 /** The device's zone counts only at sign-up; after that it is the user's setting. */
-export async function registerUser(runtime: Runtime, { sub, email, name }: GoogleIdentity, timeZone: string): Promise<UserRow> {
+export async function registerUser(
+  runtime: Runtime,
+  { sub, email, name }: GoogleIdentity,
+  timeZone: string,
+): Promise<UserRow> {
   const profile = { email, displayName: name ?? email.split('@')[0]! }
-  const [user] = await runtime.db.insert(users)
+  const [user] = await runtime.db
+    .insert(users)
     .values({ ...profile, googleSub: sub, timeZone, createdAt: runtime.clock.now() })
     .onConflictDoUpdate({ target: users.googleSub, set: profile })
     .returning()
@@ -32,12 +37,14 @@ export async function findUser(runtime: Runtime, userId: string): Promise<UserRo
 
 /** By id or email address. Google's id is the key, so an address that changed hands can match several. */
 export function findUsersNamed(runtime: Runtime, name: string): Promise<UserRow[]> {
-  return runtime.db.select().from(users).where(sql`${name.trim().toLowerCase()} in (lower(${users.email}), ${users.id}::text)`)
+  return runtime.db
+    .select()
+    .from(users)
+    .where(sql`${name.trim().toLowerCase()} in (lower(${users.email}), ${users.id}::text)`)
 }
 
 function stillExisting(user: UserRow | undefined): UserRow {
-  if (!user)
-    throw new Refusal(401, 'signed_out', 'This account was deleted.')
+  if (!user) throw new Refusal(401, 'signed_out', 'This account was deleted.')
   return user
 }
 
@@ -46,7 +53,11 @@ export async function lockUser(runtime: Runtime, userId: string): Promise<UserRo
   return stillExisting((await runtime.db.select().from(users).where(eq(users.id, userId)).for('no key update'))[0])
 }
 
-export function changeUser(runtime: Runtime, userId: string, change: { timeZone: string } | { plan: PlanId, planRenewsAt: Date | null }): Promise<UserRow> {
+export function changeUser(
+  runtime: Runtime,
+  userId: string,
+  change: { timeZone: string } | { plan: PlanId; planRenewsAt: Date | null },
+): Promise<UserRow> {
   return runtime.transaction(async () => {
     const [user] = await runtime.db.update(users).set(change).where(eq(users.id, userId)).returning()
     await runtime.jobs.send(userChangedQueue, { data: { userId } })

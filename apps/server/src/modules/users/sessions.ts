@@ -17,12 +17,14 @@ export interface Session {
 const freshExpiry = (): Date => new Date(Date.now() + LIFETIME_MS)
 
 // Prepared once, since every request runs it.
-const sessionByHash = perRuntime(({ db }) => db
-  .select({ id: sessions.id, expiresAt: sessions.expiresAt, user: users })
-  .from(sessions)
-  .innerJoin(users, eq(users.id, sessions.userId))
-  .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`)))
-  .prepare('session_by_hash'))
+const sessionByHash = perRuntime(({ db }) =>
+  db
+    .select({ id: sessions.id, expiresAt: sessions.expiresAt, user: users })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(and(eq(sessions.tokenHash, sql.placeholder('tokenHash')), gt(sessions.expiresAt, sql`now()`)))
+    .prepare('session_by_hash'),
+)
 
 /** Returns the bearer token. Only its hash is stored. */
 export async function openSession(runtime: Runtime, userId: string): Promise<string> {

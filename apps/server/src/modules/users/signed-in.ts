@@ -8,16 +8,18 @@ import type { Runtime } from '../../runtime.ts'
 import { perRuntime } from '../../runtime.ts'
 import { findSession } from './sessions.ts'
 
-type Caller = { user: UserRow, sessionId: string }
-type SignedInRoutes = Elysia<'', { decorator: Record<never, never>, store: Record<never, never>, derive: Caller, resolve: Record<never, never> }>
+type Caller = { user: UserRow; sessionId: string }
+type SignedInRoutes = Elysia<
+  '',
+  { decorator: Record<never, never>; store: Record<never, never>; derive: Caller; resolve: Record<never, never> }
+>
 
 const requestLimit = perRuntime(({ settings }) => createRateLimit(settings, settings.REQUESTS_PER_MINUTE, 60))
 
 async function identify(runtime: Runtime, request: Request): Promise<Caller> {
   const token = request.headers.get('authorization')?.match(/^Bearer (\S+)$/i)?.[1]
-  const session = token && await findSession(runtime, token)
-  if (!session)
-    throw new Refusal(401, 'signed_out', 'Please sign in again.')
+  const session = token && (await findSession(runtime, token))
+  if (!session) throw new Refusal(401, 'signed_out', 'Please sign in again.')
   await requestLimit(runtime)(session.user.id)
   return { user: session.user, sessionId: session.id }
 }
@@ -27,5 +29,7 @@ export function signedInRoutes(runtime: Runtime, topic: Topic): SignedInRoutes {
   const callers = new WeakMap<Request, Caller>()
   return new Elysia({ detail: { tags: [topic], security: [{ session: [] }] } })
     .onParse(async ({ request }) => void callers.set(request, await identify(runtime, request)))
-    .derive(async ({ request }) => callers.get(request) ?? await identify(runtime, request)) as unknown as SignedInRoutes
+    .derive(
+      async ({ request }) => callers.get(request) ?? (await identify(runtime, request)),
+    ) as unknown as SignedInRoutes
 }

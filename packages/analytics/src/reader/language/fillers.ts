@@ -33,7 +33,10 @@ const LINKING = `receive earn generate attract achieve garner gather collect acc
   class classify categorise categorize appear occur exist remain prove enjoy attain accomplish hover amount equal place spark prompt invite elicit cover encompass span apply
   became resident domiciled drew drawn came drove stood held went gone fell based located situated made left gave getting having sitting bagged logged netted snagged called gotta gonna`
 
-const VERBS = [ASKING, LINKING].join(' ').split(/\s+/).flatMap(verb => [verb, `${verb}s`, `${verb.replace(/e$/, '')}ed`, `${verb.replace(/e$/, '')}ing`])
+const VERBS = [ASKING, LINKING]
+  .join(' ')
+  .split(/\s+/)
+  .flatMap(verb => [verb, `${verb}s`, `${verb.replace(/e$/, '')}ed`, `${verb.replace(/e$/, '')}ing`])
 
 export const FILLER_WORDS = [...[GRAMMAR, MANNERS, EMPHASIS, OBJECTS].join(' ').split(/\s+/), ...VERBS]
 
@@ -59,7 +62,8 @@ export const FILLER_PHRASES = [
   'take into account|taking into account|both (?:days|dates) included|on record|in (?:the )?(?:feed|grid)|(?:up|down) to you|not (?:sure|gonna lie)|just (?:curious|wondering|checking|tell|give|want|need|show)|rounded|as a (?:whole|number)|my bad|speaking of|(?<=only |just )(?:care about|interested in)|(?:go|look|dig|scroll) through|a few times|double check|as a matter of (?:fact|interest)|in fact|in reality|group(?:ed)?(?= (?:(?:my|our|the) )?(?:posts |reels |them )?by )|if i(?= post an? | use )|if (?:i|you) had to(?: pick| choose| guess)?|make up(?= my| the)|up to$|not (?:too )?bad|if (?:it|that) (?:is |was |were )?(?=just|only)(?:just|only)|(?<=mentions? )(?:anything|something) about',
 ]
 
-const NAMES_POSTS = 'january|february|march|april|may|june|july|august|september|october|november|december|(?:last|this) (?:week|month|quarter|year)s?|weekend|(?:reel|photo|carousel|video)s?'
+const NAMES_POSTS =
+  'january|february|march|april|may|june|july|august|september|october|november|december|(?:last|this) (?:week|month|quarter|year)s?|weekend|(?:reel|photo|carousel|video)s?'
 
 /** Phrases made of filler that do change the question, in a way that no query can state. */
 export const LOADED_PHRASES = [

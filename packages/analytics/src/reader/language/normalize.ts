@@ -77,14 +77,32 @@ const SHORTHAND: Record<string, string> = {
   'excluding': 'excl',
   'including': 'incl',
 }
-const LONGHAND = new Map(Object.entries(SHORTHAND).flatMap(([full, shorts]) => shorts.split('|').map(short => [short, full])))
+const LONGHAND = new Map(
+  Object.entries(SHORTHAND).flatMap(([full, shorts]) => shorts.split('|').map(short => [short, full])),
+)
 
-const SMALL = 'zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen|eighteen|nineteen|twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety'
+const SMALL =
+  'zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen|eighteen|nineteen|twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety'
 const LARGE = 'hundred|thousand|million'
-const NUMBER_WORDS = new RegExp(`\\b(?:${SMALL}|(?:a )?(?:${LARGE}))\\b(?: (?:${SMALL}|${LARGE}|point)\\b|(?<=hundred|thousand) and(?= (?:${SMALL})\\b(?! hundred| thousand)))*`, 'g')
-const ORDINALS = 'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth'.split(' ')
+const NUMBER_WORDS = new RegExp(
+  `\\b(?:${SMALL}|(?:a )?(?:${LARGE}))\\b(?: (?:${SMALL}|${LARGE}|point)\\b|(?<=hundred|thousand) and(?= (?:${SMALL})\\b(?! hundred| thousand)))*`,
+  'g',
+)
+const ORDINALS =
+  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth'.split(
+    ' ',
+  )
 const ORDINAL_WORDS = new RegExp(`\\b(?:(twenty|thirty) )?(${ORDINALS.join('|')}|thirtieth)\\b`, 'g')
-const MULTIPLES: Record<string, number> = { k: 1e3, thousand: 1e3, grand: 1e3, lakh: 1e5, m: 1e6, mil: 1e6, million: 1e6, crore: 1e7 }
+const MULTIPLES: Record<string, number> = {
+  k: 1e3,
+  thousand: 1e3,
+  grand: 1e3,
+  lakh: 1e5,
+  m: 1e6,
+  mil: 1e6,
+  million: 1e6,
+  crore: 1e7,
+}
 
 type Rewrite = [RegExp, string | ((...groups: string[]) => string)]
 
@@ -96,8 +114,8 @@ const REWRITES: Rewrite[] = [
   [/'(?:[smd]|ve|ll|re)\b|'/g, ''],
   [/\b([ap])(?:\.m\b\.?| m\b)/g, '$1m'],
   [/\b(?:i\.e|e\.g|tl;dr)\b\.?/g, ' '],
-  [/\bu\.([sk])\b\.?(?:a\b\.?)?/g, (_, letter) => letter === 's' ? 'usa' : 'uk'],
-  [/(?<=\bthe )u ([sk])\b(?: a\b)?/g, (_, letter) => letter === 's' ? 'usa' : 'uk'],
+  [/\bu\.([sk])\b\.?(?:a\b\.?)?/g, (_, letter) => (letter === 's' ? 'usa' : 'uk')],
+  [/(?<=\bthe )u ([sk])\b(?: a\b)?/g, (_, letter) => (letter === 's' ? 'usa' : 'uk')],
   [/\bno\.(?= ?of)|#(?![\p{L}\p{N}_])/gu, ' number '],
   [/#1\b|\bnumber (?:one|1)\b/g, 'top'],
   [/\b(vs|avg|approx|excl|incl|jan|feb|mar|apr|jun|jul|aug|sept?|oct|nov|dec)\./g, '$1 '],
@@ -113,31 +131,57 @@ const REWRITES: Rewrite[] = [
   [/(?<=\d),(?=\d\d? ?(?:%|[km]\b))/g, '.'],
   [/\b(\d{1,2}(?:st|nd|rd|th)?),(?= ?20\d\d\b)/g, '$1 '],
   // Where dates are written with dots, the day comes first.
-  [/\b(\d{1,2})\.(\d{1,2})\.(20\d\d)\b/g, (_, date, month, year) => Number(month) > 12 ? `${date}/${month}/${year}` : `${year}/${month.padStart(2, '0')}/${date.padStart(2, '0')}`],
+  [
+    /\b(\d{1,2})\.(\d{1,2})\.(20\d\d)\b/g,
+    (_, date, month, year) =>
+      Number(month) > 12 ? `${date}/${month}/${year}` : `${year}/${month.padStart(2, '0')}/${date.padStart(2, '0')}`,
+  ],
   [/\b(20\d\d)-(\d\d)\b(?:-(\d\d))?/g, (_, year, month, date) => [year, month, date].filter(Boolean).join('/')],
-  [/(?<=\d(?:[ap]m|st|nd|rd|th|k)?) ?[-–] ?(?=\d|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]* \d)/g, ' to '],
-  [/\b((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|mon|tue|wed|thu|fri|sat)[a-z]*)[-–](?=jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|tue|wed|thu|fri|sat|sun)/g, '$1 to '],
+  [
+    /(?<=\d(?:[ap]m|st|nd|rd|th|k)?) ?[-–] ?(?=\d|(?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec)[a-z]* \d)/g,
+    ' to ',
+  ],
+  [
+    /\b((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|mon|tue|wed|thu|fri|sat)[a-z]*)[-–](?=jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|tue|wed|thu|fri|sat|sun)/g,
+    '$1 to ',
+  ],
   [/(?<=\dk?)\+/g, ' or more '],
   [/>=|≥/g, ' at least '],
   [/<=|≤/g, ' at most '],
   [/<3(?!\d)/g, ' '],
   [/(?<![a-z])\$|\bus\$/g, ' usd '],
-  [/[%<>&+€£¥]/g, sign => ` ${{ '%': 'percent', '<': 'under', '>': 'over', '€': 'eur', '£': 'gbp', '¥': 'jpy' }[sign] ?? 'and'} `],
+  [
+    /[%<>&+€£¥]/g,
+    sign => ` ${{ '%': 'percent', '<': 'under', '>': 'over', '€': 'eur', '£': 'gbp', '¥': 'jpy' }[sign] ?? 'and'} `,
+  ],
   [/(?<!\d)\/|\/(?!\d)/g, ' or '],
   [/(?<!@[\w.]{0,30})\.(?!\d)|\.\B|:(?!\d\d)|[,;!?()\n—。、]| [-–]+ /g, ' | '],
   [/[^\p{L}\p{M}\p{N}#@_|"/:.]+|\uFE0F/gu, ' '],
   [/(?<![#@]\S*)([a-z])\1{2,}/g, '$1$1'],
   [/\bl(\d+[dwm])\b/g, 'last $1'],
-  [/\b(?:leaving|leave|putting|setting|take|taking|filter|strip|cut) ((?:[^ |]+ ){1,3})(?:out(?: of (?:it|this))?|aside|to one side)\b|(?<=^|\| )([^ |]+ )(?:aside|excluded|excepted)\b(?! from)/g, 'excluding $1$2'],
+  [
+    /\b(?:leaving|leave|putting|setting|take|taking|filter|strip|cut) ((?:[^ |]+ ){1,3})(?:out(?: of (?:it|this))?|aside|to one side)\b|(?<=^|\| )([^ |]+ )(?:aside|excluded|excepted)\b(?! from)/g,
+    'excluding $1$2',
+  ],
   [/\b(top|last|past|bottom)(?=\d)/g, '$1 '],
   [/(?<=\b(?:after|before|at|from) )(\d\d?) ?h\b/g, '$1:00'],
   [/(?<=\b(?:charge|ask|likes|views|reach|price|rate) )4(?= (?:an?|my|the) )/g, 'for'],
-  [/(?<![#@]\S*)\b(\d+) ?([dwh]|wks?|mos?|hrs?|days?|weeks?|months?)\b(?<! w)/g, (_, count, unit) => `${count} ${{ d: 'days', w: 'weeks', m: 'months', h: 'hours' }[unit[0]!]}`],
+  [
+    /(?<![#@]\S*)\b(\d+) ?([dwh]|wks?|mos?|hrs?|days?|weeks?|months?)\b(?<! w)/g,
+    (_, count, unit) => `${count} ${{ d: 'days', w: 'weeks', m: 'months', h: 'hours' }[unit[0]!]}`,
+  ],
   [/(?<=^| )[a-z][a-z4]*(?= |$)/g, word => LONGHAND.get(word) ?? word],
-  [/(?<![#@]\S*)\b(\d+(?:\.\d+)?) ?(k|m|mil|thousand|grand|lakh|million|crore)\b/g, (_, size, multiple) => `${Math.round(Number(size) * MULTIPLES[multiple]!)}`],
+  [
+    /(?<![#@]\S*)\b(\d+(?:\.\d+)?) ?(k|m|mil|thousand|grand|lakh|million|crore)\b/g,
+    (_, size, multiple) => `${Math.round(Number(size) * MULTIPLES[multiple]!)}`,
+  ],
   [ORDINAL_WORDS, (_, tens, word) => `${(tens ? numbered.parse(tens) : 0) + (ORDINALS.indexOf(word) + 1 || 30)}th`],
   [/\b(\d+)(?:st|nd|rd)\b/g, '$1th'],
-  [NUMBER_WORDS, words => words === 'one' ? words : `${numbered.parse(words.replace(/^(?:a )?(?=hundred|thousand|million)/, 'one '))}`],
+  [
+    NUMBER_WORDS,
+    words =>
+      words === 'one' ? words : `${numbered.parse(words.replace(/^(?:a )?(?=hundred|thousand|million)/, 'one '))}`,
+  ],
   [/\b(\d+(?:\.\d+)?|one) k\b/g, (_, size) => `${Math.round((Number(size) || 1) * 1000)}`],
   [/ (?:question mark|full stop|exclamation (?:mark|point)|comma)\b/g, ' | '],
   [/\b(post|reel|photo|carousel|video|one) before (?:the )?last\b(?! week| month| year| \d| \w+day)/g, '2th last $1'],
@@ -157,11 +201,16 @@ export interface NormalText {
 /** Brings the many ways of typing the same thing to one. */
 export function normalize(typed: string): NormalText {
   const quotes: string[] = []
-  const unquoted = foldText(typed)
-    .replaceAll(/["“”«「『]([^"“”»」』]{1,100})["“”»」』]|(?<![\p{L}\p{N}])'([^']{1,100})'(?![\p{L}\p{N}])|["“”]/gu, (_, double?: string, single?: string) => {
+  const unquoted = foldText(typed).replaceAll(
+    /["“”«「『]([^"“”»」』]{1,100})["“”»」』]|(?<![\p{L}\p{N}])'([^']{1,100})'(?![\p{L}\p{N}])|["“”]/gu,
+    (_, double?: string, single?: string) => {
       const quote = (double ?? single)?.replace(/[,.?]$/, '').trim()
       return quote && quotes.push(quote) ? ` ${QUOTE} ` : ' '
-    })
-  const text = REWRITES.reduce((current, [pattern, replacement]) => current.replaceAll(pattern, replacement as string), unquoted)
+    },
+  )
+  const text = REWRITES.reduce(
+    (current, [pattern, replacement]) => current.replaceAll(pattern, replacement as string),
+    unquoted,
+  )
   return { text: text.replaceAll(/ +/g, ' ').trim(), quotes }
 }

@@ -29,13 +29,17 @@ const NICKNAMES: Record<string, string> = {
 }
 
 function plainName(place: string): string {
-  return foldPlace(place).replaceAll(/\P{L}+/gu, ' ').trim()
+  return foldPlace(place)
+    .replaceAll(/\P{L}+/gu, ' ')
+    .trim()
 }
 
 const knownPlaces = once(() => {
   const letters = range(65, 91).map(code => String.fromCodePoint(code))
   // Retired codes share a name with today's, such as UK with GB, and a locale turns them into it.
-  const codes = letters.flatMap(first => letters.map(second => first + second)).filter(code => countryName(code) !== code && new Intl.Locale(`und-${code}`).region === code)
+  const codes = letters
+    .flatMap(first => letters.map(second => first + second))
+    .filter(code => countryName(code) !== code && new Intl.Locale(`und-${code}`).region === code)
   return new Map([
     ...codes.map(code => [plainName(countryName(code)), code] as const),
     ...Object.entries(NICKNAMES).flatMap(([place, names]) => names.split('|').map(name => [name, place] as const)),
@@ -45,13 +49,12 @@ const knownPlaces = once(() => {
 const MOST_WORDS = 4
 
 /** The country or listed city that `words` begin with, and how many of them name it. */
-export function placeAt(words: string[], account: Account): { place: string, length: number } | null {
+export function placeAt(words: string[], account: Account): { place: string; length: number } | null {
   const cities = account.demographics?.cities ?? []
   for (let length = Math.min(MOST_WORDS, words.length); length > 0; length--) {
     const name = foldPlace(words.slice(0, length).join(' '))
     const place = knownPlaces().get(name) ?? cityNames(cities).get(name)
-    if (place)
-      return { place, length }
+    if (place) return { place, length }
   }
   return null
 }
@@ -66,6 +69,9 @@ const namesOfCities = new WeakMap<object, Map<string, string>>()
 
 function cityNames(cities: { name: string }[]): Map<string, string> {
   if (!namesOfCities.has(cities))
-    namesOfCities.set(cities, new Map(cities.flatMap(({ name }) => [name, name.split(',')[0]!].map(form => [plainName(form), form]))))
+    namesOfCities.set(
+      cities,
+      new Map(cities.flatMap(({ name }) => [name, name.split(',')[0]!].map(form => [plainName(form), form]))),
+    )
   return namesOfCities.get(cities)!
 }

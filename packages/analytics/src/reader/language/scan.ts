@@ -25,7 +25,12 @@ export interface Scanning extends Calendar {
 
 const FILLERS = new Set(FILLER_WORDS)
 const FILLER: Meaning = { type: 'unknown' }
-const ENTRIES: Entry<Calendar>[] = [...LOADED_PHRASES.map((phrase): Entry => [phrase, { type: 'unsure' }]), ...FILLER_PHRASES.map((phrase): Entry => [phrase, FILLER]), ...TIMES, ...LEXICON]
+const ENTRIES: Entry<Calendar>[] = [
+  ...LOADED_PHRASES.map((phrase): Entry => [phrase, { type: 'unsure' }]),
+  ...FILLER_PHRASES.map((phrase): Entry => [phrase, FILLER]),
+  ...TIMES,
+  ...LEXICON,
+]
 
 /** A regular expression takes its first alternative that fits, so "most often" must come before "most". */
 function longestFirst(pattern: string): string {
@@ -45,17 +50,33 @@ function wholeWords(pattern: string): string {
 }
 
 // A meaning that is a function reads numbered groups, so its alternatives keep their order.
-const matchers = once(() => ENTRIES.map(([pattern, meaning]) => ({ pattern: new RegExp(`(?:${wholeWords(typeof meaning === 'function' ? pattern : longestFirst(pattern))})(?= |$)`, 'y'), meaning })))
+const matchers = once(() =>
+  ENTRIES.map(([pattern, meaning]) => ({
+    pattern: new RegExp(
+      `(?:${wholeWords(typeof meaning === 'function' ? pattern : longestFirst(pattern))})(?= |$)`,
+      'y',
+    ),
+    meaning,
+  })),
+)
 
 /** Every word of the tables, those that carry meaning first. */
 const vocabulary = once(() => {
-  const patterns = [...[...LEXICON, ...TIMES].map(([pattern]) => pattern), ...[WRITING, ADVICE, ...MISSING.map(({ pattern }) => pattern)].map(({ source }) => source), ...FILLER_PHRASES]
+  const patterns = [
+    ...[...LEXICON, ...TIMES].map(([pattern]) => pattern),
+    ...[WRITING, ADVICE, ...MISSING.map(({ pattern }) => pattern)].map(({ source }) => source),
+    ...FILLER_PHRASES,
+  ]
   const written = patterns.flatMap(pattern => pattern.replaceAll(/\\./g, ' ').match(/[a-z]{2,}\??/g) ?? [])
-  return new Set([...written.flatMap(word => word.endsWith('?') ? [word.slice(0, -1), word.slice(0, -2)] : [word]), ...FILLER_WORDS.filter(word => isEnglish(word) || !/(?:s|ed|ing)$/.test(word))])
+  return new Set([
+    ...written.flatMap(word => (word.endsWith('?') ? [word.slice(0, -1), word.slice(0, -2)] : [word])),
+    ...FILLER_WORDS.filter(word => isEnglish(word) || !/(?:s|ed|ing)$/.test(word)),
+  ])
 })
 
 /** Words that follow "mention" or "hashtag" without being what is searched for. */
-const NOT_A_TERM = /^(?:the|a|an|of|my|any|either|neither|both|in|on|at|it|that|them|this|i|is|are|was|do|does|did|and|or|not|with|to|for|per|words?|phrase|term|keyword|hashtags?|tag|about|anything|something|someone|anyone|emojis?|questions?|links?|specifically|versus|gets?|got|has|have|should|works?|by|["#].*)$/
+const NOT_A_TERM =
+  /^(?:the|a|an|of|my|any|either|neither|both|in|on|at|it|that|them|this|i|is|are|was|do|does|did|and|or|not|with|to|for|per|words?|phrase|term|keyword|hashtags?|tag|about|anything|something|someone|anyone|emojis?|questions?|links?|specifically|versus|gets?|got|has|have|should|works?|by|["#].*)$/
 
 interface Match {
   /** Null for filler. */
@@ -65,9 +86,8 @@ interface Match {
 
 /** Corrects near misses of the vocabulary, but not words that the account's captions use. */
 export function respell(words: string[], account: Account): string[] {
-  return words.map((word) => {
-    if (vocabulary().has(word) || FILLERS.has(word))
-      return word
+  return words.map(word => {
+    if (vocabulary().has(word) || FILLERS.has(word)) return word
     const single = word.replace(/([a-z])\1$/, '$1')
     const corrected = vocabulary().has(single) ? single : nearMiss(word, vocabulary())
     return corrected && !isTopic(word, account) && !placeAt([word], account) ? corrected : word
@@ -75,17 +95,18 @@ export function respell(words: string[], account: Account): string[] {
 }
 
 function tableMatch(text: string, offset: number, calendar: Calendar): Match | null {
-  let best: { groups: RegExpExecArray, meaning: Entry<Calendar>[1] } | undefined
+  let best: { groups: RegExpExecArray; meaning: Entry<Calendar>[1] } | undefined
   for (const { pattern, meaning } of matchers()) {
     pattern.lastIndex = offset
     const groups = pattern.exec(text)
-    if (groups && groups[0].length > (best?.groups[0].length ?? 0))
-      best = { groups, meaning }
+    if (groups && groups[0].length > (best?.groups[0].length ?? 0)) best = { groups, meaning }
   }
-  if (!best)
-    return null
+  if (!best) return null
   const [matched] = best.groups
-  const meaning = typeof best.meaning === 'function' ? best.meaning(best.groups, calendar) ?? { type: 'unsure' as const } : best.meaning
+  const meaning =
+    typeof best.meaning === 'function'
+      ? (best.meaning(best.groups, calendar) ?? { type: 'unsure' as const })
+      : best.meaning
   return { token: meaning === FILLER ? null : { ...meaning, text: matched }, length: matched.split(' ').length }
 }
 
@@ -93,28 +114,31 @@ function tableMatch(text: string, offset: number, calendar: Calendar): Match | n
 function announcedTerm(typed: string[], earlier: Token[], { account, original }: Scanning): Match | null {
   const [word = ''] = typed
   const before = earlier.at(earlier.at(-1)?.text === 'neither' ? -2 : -1)
-  if (NOT_A_TERM.test(word))
-    return null
+  if (NOT_A_TERM.test(word)) return null
   if (before?.type === 'hashtag' && !before.text.endsWith('s')) {
     const found = hashtagAt(typed, account) ?? (vocabulary().has(word) ? null : { tag: word, length: 1 })
     return found && { token: termToken(`#${found.tag}`), length: found.length }
   }
-  const isBeforeCaption = /^\S+ in (?:the |its |their |my )?captions?\b/.test(typed.join(' ')) && isAnyOf(before, ['with', 'verb', 'not'])
-  if (before?.type !== 'mention' && !isBeforeCaption)
-    return null
+  const isBeforeCaption =
+    /^\S+ in (?:the |its |their |my )?captions?\b/.test(typed.join(' ')) && isAnyOf(before, ['with', 'verb', 'not'])
+  if (before?.type !== 'mention' && !isBeforeCaption) return null
   const pair = typed.slice(0, 2).join(' ')
-  const isPair = typed.length > 1 && !NOT_A_TERM.test(typed[1]!) && !FILLERS.has(typed[1]!) && !/^(?:without|last|but|than)$/.test(typed[1]!) && isTopic(pair, account)
+  const isPair =
+    typed.length > 1 &&
+    !NOT_A_TERM.test(typed[1]!) &&
+    !FILLERS.has(typed[1]!) &&
+    !/^(?:without|last|but|than)$/.test(typed[1]!) &&
+    isTopic(pair, account)
   const term = isPair ? pair : searchWord(word, account)
   // "None" is an answer only for a word that was plainly meant as a search, and that reached here as it was typed.
-  const isDoubtful = !original.includes(word) || (!isInCaptions(term, account) && (before?.code === 'topic' || FILLERS.has(word)))
+  const isDoubtful =
+    !original.includes(word) || (!isInCaptions(term, account) && (before?.code === 'topic' || FILLERS.has(word)))
   return { token: isDoubtful ? { type: 'unsure', text: word } : termToken(term), length: isPair ? 2 : 1 }
 }
 
 function literalMatch(word: string, scanning: Scanning): Match | null {
-  if (word === QUOTE)
-    return { token: termToken(scanning.quotes.shift() ?? word), length: 1 }
-  if (word === `@${scanning.account.profile.username.toLowerCase()}`)
-    return { token: null, length: 1 }
+  if (word === QUOTE) return { token: termToken(scanning.quotes.shift() ?? word), length: 1 }
+  if (word === `@${scanning.account.profile.username.toLowerCase()}`) return { token: null, length: 1 }
   return word.startsWith('#') ? { token: termToken(word), length: 1 } : null
 }
 
@@ -122,10 +146,15 @@ function literalMatch(word: string, scanning: Scanning): Match | null {
 function looseWord(typed: string[], spelled: string[], index: number, account: Account): Token | null {
   const [before = '', word = '', after = ''] = [spelled[index - 1], spelled[index], spelled[index + 1]]
   const standsBeforeNoun = POSSIBLE_TOPICS.has(word) && /^(?:post|reel|photo|carousel|video)s?$/.test(after)
-  const isDescribing = standsBeforeNoun && (before === 'my' || (!/^(?:you|please|pls|to|i|we|and|just)?$/.test(before) && isTopic(word, account)))
-  if (FILLERS.has(word) && !isDescribing)
-    return null
-  return { type: 'unknown', text: typed[index]!, isName: !isEnglish(word) && /^(?:in|from|about|and|or|versus)?$/.test(before) }
+  const isDescribing =
+    standsBeforeNoun &&
+    (before === 'my' || (!/^(?:you|please|pls|to|i|we|and|just)?$/.test(before) && isTopic(word, account)))
+  if (FILLERS.has(word) && !isDescribing) return null
+  return {
+    type: 'unknown',
+    text: typed[index]!,
+    isName: !isEnglish(word) && /^(?:in|from|about|and|or|versus)?$/.test(before),
+  }
 }
 
 /** Turns one clause into tokens. `typed` and `spelled` are its words before and after `respell`. */
@@ -134,13 +163,25 @@ export function scan(typed: string[], spelled: string[], scanning: Scanning): To
   const tokens: Token[] = []
   for (let index = 0, offset = 0; index < spelled.length;) {
     const word = spelled[index]!
-    const known = literalMatch(word, scanning) ?? (typed.slice(Math.max(0, index - 2), index).includes('in') && tokens.at(-1)?.text !== typed[index - 1] ? null : announcedTerm(typed.slice(index, index + 5), tokens, scanning)) ?? tableMatch(text, offset, scanning)
+    const known =
+      literalMatch(word, scanning) ??
+      (typed.slice(Math.max(0, index - 2), index).includes('in') && tokens.at(-1)?.text !== typed[index - 1]
+        ? null
+        : announcedTerm(typed.slice(index, index + 5), tokens, scanning)) ??
+      tableMatch(text, offset, scanning)
     const place = known?.token?.type === 'term' ? null : placeAt(typed.slice(index, index + 4), scanning.account)
-    const { token, length }: Match = place && place.length > (known?.length ?? 0)
-      ? { token: { type: 'place', text: typed.slice(index, index + place.length).join(' '), segment: { places: [place.place] } }, length: place.length }
-      : known ?? { token: looseWord(typed, spelled, index, scanning.account), length: 1 }
-    if (token)
-      tokens.push(token)
+    const { token, length }: Match =
+      place && place.length > (known?.length ?? 0)
+        ? {
+            token: {
+              type: 'place',
+              text: typed.slice(index, index + place.length).join(' '),
+              segment: { places: [place.place] },
+            },
+            length: place.length,
+          }
+        : (known ?? { token: looseWord(typed, spelled, index, scanning.account), length: 1 })
+    if (token) tokens.push(token)
     offset += spelled.slice(index, index + length).join(' ').length + 1
     index += length
   }

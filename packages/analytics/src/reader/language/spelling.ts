@@ -28,10 +28,14 @@ function slips(a: string, b: string): number {
 
 /** The candidate that `word` is a slip of the thumb away from; the earliest of equals. A real word is never a slip: "lakes" is not "likes". */
 export function nearMiss(word: string, candidates: Iterable<string>): string | undefined {
-  if (!/^[a-z]{3,20}$/.test(word) || isEnglish(word))
-    return undefined
+  if (!/^[a-z]{3,20}$/.test(word) || isEnglish(word)) return undefined
   const allowed = word.length >= 8 ? 2 : 1
-  const near = [...candidates].filter(candidate => candidate.length > 3 && Math.abs(candidate.length - word.length) <= allowed && (candidate[0] === word[0] || (word.length > 5 && candidate.length === word.length)))
+  const near = [...candidates].filter(
+    candidate =>
+      candidate.length > 3 &&
+      Math.abs(candidate.length - word.length) <= allowed &&
+      (candidate[0] === word[0] || (word.length > 5 && candidate.length === word.length)),
+  )
   const best = minBy(near, candidate => slips(word, candidate))
   return best !== undefined && slips(word, best) <= allowed ? best : undefined
 }

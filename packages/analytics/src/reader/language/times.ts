@@ -15,23 +15,41 @@ export interface Calendar {
   text: string
 }
 
-const MONTH = '(?:january|february|march|april|may(?! i | we )|june|july|august|september|october|november|december|jan|feb|mar|apr|jun|jul|aug|sept|sep|oct|nov|dec)'
-const WEEKDAY = '(?:mondays?|tuesdays?|wednesdays?|thursdays?|fridays?|saturdays?|sundays?|mon|tues|tue|weds|wed|thurs|thur|thu|fri|sat|sun)'
+const MONTH =
+  '(?:january|february|march|april|may(?! i | we )|june|july|august|september|october|november|december|jan|feb|mar|apr|jun|jul|aug|sept|sep|oct|nov|dec)'
+const WEEKDAY =
+  '(?:mondays?|tuesdays?|wednesdays?|thursdays?|fridays?|saturdays?|sundays?|mon|tues|tue|weds|wed|thurs|thur|thu|fri|sat|sun)'
 const DATE = '(?:[12]\\d|3[01]|0?[1-9])(?:th)?'
-const NOT_A_COUNT = '(?! (?:or more |or less |or fewer )?(?:likes|comments|views|saves|shares|reach|people|accounts|followers))'
+const NOT_A_COUNT =
+  '(?! (?:or more |or less |or fewer )?(?:likes|comments|views|saves|shares|reach|people|accounts|followers))'
 const YEAR = `(?: (?:of |in )?(20[0-4]\\d|(?:last|this) year)${NOT_A_COUNT})?`
 const UNIT = '(day|week|month|quarter|year)'
 const CLOCK = '(\\d{1,2})(?::00)?(?: ?([ap]m)| oclock)?|(noon|midday|midnight)'
 const EXACT_CLOCK = '(?=\\d{1,2}(?::00| ?[ap]m)|noon|midday|midnight)'
 
 const DAYS_IN = { hour: 1 / 24, day: 1, week: 7, fortnight: 14, month: 30, quarter: 90, year: 365 }
-const PARTS_OF_DAY: Record<string, [number, number]> = { morning: [5, 12], lunchtime: [11, 14], afternoon: [12, 17], evening: [17, 22], night: [21, 5] }
+const PARTS_OF_DAY: Record<string, [number, number]> = {
+  morning: [5, 12],
+  lunchtime: [11, 14],
+  afternoon: [12, 17],
+  evening: [17, 22],
+  night: [21, 5],
+}
 const NORTHERN_SEASON_STARTS: Record<string, number> = { spring: 3, summer: 6, autumn: 9, fall: 9, winter: 12 }
-const HOLIDAYS: Record<string, [month: number, date: number]> = { 'christmas eve': [12, 24], 'christmas': [12, 25], 'new year eve': [12, 31], 'new year': [1, 1] }
-const SOUTHERN_ZONES = /^(?:Australia|Pacific\/Auckland|Africa\/Johannesburg|America\/(?:Argentina|Buenos_Aires|Sao_Paulo|Santiago|Montevideo|Lima|Asuncion))/
+const HOLIDAYS: Record<string, [month: number, date: number]> = {
+  'christmas eve': [12, 24],
+  'christmas': [12, 25],
+  'new year eve': [12, 31],
+  'new year': [1, 1],
+}
+const SOUTHERN_ZONES =
+  /^(?:Australia|Pacific\/Auckland|Africa\/Johannesburg|America\/(?:Argentina|Buenos_Aires|Sao_Paulo|Santiago|Montevideo|Lima|Asuncion))/
 
 export function spanPeriod({ first, last }: DaySpan): Period {
-  return { ...Number.isFinite(first) && { from: toIsoDate(first) }, ...Number.isFinite(last) && { to: toIsoDate(last) } }
+  return {
+    ...(Number.isFinite(first) && { from: toIsoDate(first) }),
+    ...(Number.isFinite(last) && { to: toIsoDate(last) }),
+  }
 }
 
 function period(value: Period, more?: Partial<Meaning>): Meaning {
@@ -40,12 +58,22 @@ function period(value: Period, more?: Partial<Meaning>): Meaning {
 
 /** Days that need no year. `calendar` keeps the name that the creator used, if no rule makes a range of it. */
 function fixed(span: DaySpan, calendar?: Period['calendar']): Meaning {
-  return { type: 'date', date: { inYear: () => span, year: dateOf(span.first).year }, ...calendar && { filter: { period: { calendar } } } }
+  return {
+    type: 'date',
+    date: { inYear: () => span, year: dateOf(span.first).year },
+    ...(calendar && { filter: { period: { calendar } } }),
+  }
 }
 
 function yearly(inYear: (year: number) => DaySpan, year: string | undefined, { today }: Calendar): Meaning {
   const thisYear = dateOf(today).year
-  return { type: 'date', date: { inYear, year: year ? { 'this year': thisYear, 'last year': thisYear - 1 }[year] ?? Number(year) : undefined } }
+  return {
+    type: 'date',
+    date: {
+      inYear,
+      year: year ? ({ 'this year': thisYear, 'last year': thisYear - 1 }[year] ?? Number(year)) : undefined,
+    },
+  }
 }
 
 function months(first: number, count: number): (year: number) => DaySpan {
@@ -61,116 +89,240 @@ function weekdayIndex(name: string): number {
 }
 
 /** From one written date to another in the same month. Null for a date that does not exist. */
-function writtenDays(from: string, to: string, year: string | undefined, calendar: Calendar, parser = en.strict): Meaning | null {
+function writtenDays(
+  from: string,
+  to: string,
+  year: string | undefined,
+  calendar: Calendar,
+  parser = en.strict,
+): Meaning | null {
   // A leap year, so that February 29 can be read before its year is known.
   const [start, end] = [from, to].map(text => parser.parse(text, new Date(2024, 6, 1))[0]?.start)
-  if (!start?.isCertain('day') || !end?.isCertain('day') || start.get('day')! > end.get('day')!)
-    return null
-  const inYear = (value: number): DaySpan => ({ first: dayOf(value, start.get('month')!, start.get('day')!), last: dayOf(value, end.get('month')!, end.get('day')!) })
+  if (!start?.isCertain('day') || !end?.isCertain('day') || start.get('day')! > end.get('day')!) return null
+  const inYear = (value: number): DaySpan => ({
+    first: dayOf(value, start.get('month')!, start.get('day')!),
+    last: dayOf(value, end.get('month')!, end.get('day')!),
+  })
   return yearly(inYear, year ?? (start.isCertain('year') ? `${start.get('year')}` : undefined), calendar)
 }
 
 function numericDate([text, a, b]: string[], calendar: Calendar): Meaning | null {
   const isDayFirst = /(?<![\d/])(?:1[3-9]|[23]\d)\/\d/.test(calendar.text)
   const isMonthFirst = /(?<![\d/])\d\d?\/(?:1[3-9]|[23]\d)\b/.test(calendar.text)
-  if (isDayFirst === isMonthFirst && Number(a) !== Number(b))
-    return null
+  if (isDayFirst === isMonthFirst && Number(a) !== Number(b)) return null
   return writtenDays(text!, text!, undefined, calendar, isDayFirst ? en.GB : en.casual)
 }
 
 function countedBack([, count = '1', unit]: string[]): Meaning | null {
   const size = { 'one': 1, 'couple': 2, 'couple of': 2 }[count] ?? Number(count)
   const each = DAYS_IN[unit as keyof typeof DAYS_IN]
-  const lastDays = unit === 'month' && size % 12 === 0 ? size / 12 * DAYS_IN.year : size * each
+  const lastDays = unit === 'month' && size % 12 === 0 ? (size / 12) * DAYS_IN.year : size * each
   return lastDays > 0 && lastDays <= 36_500 ? period({ lastDays }, { value: each }) : null
 }
 
 function hourOf([hour, half, name]: (string | undefined)[], impliedHalf?: string): number {
-  if (name)
-    return name === 'midnight' ? 0 : 12
+  if (name) return name === 'midnight' ? 0 : 12
   const side = half ?? impliedHalf
-  return side && Number(hour) <= 12 ? Number(hour) % 12 + (side === 'pm' ? 12 : 0) : Number(hour)
+  return side && Number(hour) <= 12 ? (Number(hour) % 12) + (side === 'pm' ? 12 : 0) : Number(hour)
 }
 
 function hours(from: number, until: number): Meaning | null {
-  return from > 23 || until > 24 || from === until ? null : { type: 'hours', filter: { hours: range(from, until > from ? until : until + 24).map(hour => hour % 24) } }
+  return from > 23 || until > 24 || from === until
+    ? null
+    : { type: 'hours', filter: { hours: range(from, until > from ? until : until + 24).map(hour => hour % 24) } }
 }
 
 function weekdays(from: number, to: number): Meaning {
-  return { type: 'weekdays', filter: { weekdays: range(from, (to < from ? to + 7 : to) + 1).map(index => WEEKDAYS[index % 7]!) } }
+  return {
+    type: 'weekdays',
+    filter: { weekdays: range(from, (to < from ? to + 7 : to) + 1).map(index => WEEKDAYS[index % 7]!) },
+  }
 }
 
 export function latestWeekday(weekday: number, onOrBefore: number): number {
-  return onOrBefore - (weekdayOf(onOrBefore) - weekday + 7) % 7
+  return onOrBefore - ((weekdayOf(onOrBefore) - weekday + 7) % 7)
 }
 
 function calendarUnit([, which, unit]: string[], { today }: Calendar): Meaning {
   const isCurrent = which === 'this' || which === 'current'
-  const name = unit === 'quarter' || unit === 'day' ? undefined : `${isCurrent ? 'this' : 'last'} ${unit}` as Period['calendar']
+  const name =
+    unit === 'quarter' || unit === 'day' ? undefined : (`${isCurrent ? 'this' : 'last'} ${unit}` as Period['calendar'])
   return fixed(spanAround(today, unit as CalendarUnit, isCurrent ? 0 : -1), name)
 }
 
 export const TIMES: Entry<Calendar>[] = [
-  ['today|todays|tonight|this (?:morning|afternoon|evening)', (_, { today }) => fixed({ first: today, last: today }, 'today')],
+  [
+    'today|todays|tonight|this (?:morning|afternoon|evening)',
+    (_, { today }) => fixed({ first: today, last: today }, 'today'),
+  ],
   ['yesterday|yesterdays|last night', (_, { today }) => fixed({ first: today - 1, last: today - 1 }, 'yesterday')],
-  [`(?:last|past|previous|preceding|prior|trailing|recent|latest|most recent) (\\d+|one|couple of|couple) (hour|day|week|month|quarter|year)s?`, countedBack],
-  [`(?:past|(?:in|over|during|within|for|across) the last|last(?= fortnight)) (?:(one) )?(day|week|fortnight|month|year)s?(?! of)`, countedBack],
+  [
+    `(?:last|past|previous|preceding|prior|trailing|recent|latest|most recent) (\\d+|one|couple of|couple) (hour|day|week|month|quarter|year)s?`,
+    countedBack,
+  ],
+  [
+    `(?:past|(?:in|over|during|within|for|across) the last|last(?= fortnight)) (?:(one) )?(day|week|fortnight|month|year)s?(?! of)`,
+    countedBack,
+  ],
   [`(\\d+) (day|week|month)s?(?! ago| before| prior| old)`, countedBack],
   ['(?:last|past) half (?:a )?year', countedBack(['', '6', 'month'])!],
-  [`(?<=(?:on|since|after|before|until) )(christmas(?: day| eve)?|new years?(?: day| eve)?)(?! posts?| reels?)${YEAR}`, ([, name, year], calendar) => yearly(value => spanAround(dayOf(value, ...HOLIDAYS[name!.replace('years', 'year').replace(' day', '')]!), 'day'), year, calendar)],
+  [
+    `(?<=(?:on|since|after|before|until) )(christmas(?: day| eve)?|new years?(?: day| eve)?)(?! posts?| reels?)${YEAR}`,
+    ([, name, year], calendar) =>
+      yearly(
+        value => spanAround(dayOf(value, ...HOLIDAYS[name!.replace('years', 'year').replace(' day', '')]!), 'day'),
+        year,
+        calendar,
+      ),
+  ],
   [`since (\\d+) (day|week|month)s?(?! ago)`, countedBack],
   ['recently|lately|of late', period({ lastDays: 30 })],
   [`(this|current|last|previous|prior|preceding) (?:calendar |full )?${UNIT}s?(?! of ${MONTH}| of 20)`, calendarUnit],
-  ['(?:(week|month|year) to date)|(ytd|mtd)', ([, unit, short], calendar) => calendarUnit(['', 'this', unit ?? (short === 'ytd' ? 'year' : 'month')], calendar)],
+  [
+    '(?:(week|month|year) to date)|(ytd|mtd)',
+    ([, unit, short], calendar) => calendarUnit(['', 'this', unit ?? (short === 'ytd' ? 'year' : 'month')], calendar),
+  ],
   [`the ${UNIT} (?:so far|to date)`, ([, unit], calendar) => calendarUnit(['', 'this', unit!], calendar)],
-  [`since (?:the )?(?:start|beginning) of (?:the|this) ${UNIT}`, ([, unit], calendar) => calendarUnit(['', 'this', unit!], calendar)],
-  [`(\\d{1,3}|a|one) ${UNIT}s? (?:ago|back)`, ([, count, unit], { today }) => ({ ...fixed(spanAround(today, unit as CalendarUnit, -(Number(count) || 1))), daysAgo: (Number(count) || 1) * DAYS_IN[unit as CalendarUnit] })],
+  [
+    `since (?:the )?(?:start|beginning) of (?:the|this) ${UNIT}`,
+    ([, unit], calendar) => calendarUnit(['', 'this', unit!], calendar),
+  ],
+  [
+    `(\\d{1,3}|a|one) ${UNIT}s? (?:ago|back)`,
+    ([, count, unit], { today }) => ({
+      ...fixed(spanAround(today, unit as CalendarUnit, -(Number(count) || 1))),
+      daysAgo: (Number(count) || 1) * DAYS_IN[unit as CalendarUnit],
+    }),
+  ],
   [`${UNIT} before (?:last|yesterday)`, ([, unit], { today }) => fixed(spanAround(today, unit as CalendarUnit, -2))],
-  [`(?:(\\d+) )?(?:day|week|month|quarter|year|period|one|post)s? (?:before|prior|earlier)(?: that| it| them| those| to that)?(?=$| and| or| versus)|(\\d+) before(?: that| them| those)?$|before that|(?<=this (?:week|month|year) (?:versus|or|than|compared to|compared with) )last$|(?:previous|prior) (?:period|one)`, ([text, count, bare]) => ({ type: 'earlier', value: Number(count ?? bare) || undefined, code: /day|week|month|quarter|year/.exec(text!)?.[0] })],
-  [`(?:last|this past|this) (${WEEKDAY})`, ([, name], { today }) => fixed(spanAround(latestWeekday(weekdayIndex(name!) + 1, today - 1), 'day'))],
-  ['(last|this past|past|this|over the) weekend', ([, which], { today }) => {
-    const first = latestWeekday(6, which === 'last' ? today - 2 : today)
-    return fixed({ first, last: first + 1 })
-  }],
-  [`(?:(?:(?:in the )?last )?month of )?(${MONTH})(?: month)?${YEAR}`, ([, name, year], calendar) => yearly(months(monthNumber(name!), 1), year, calendar)],
-  [`(1th|2th|last|final) (?:(\\d+) )?(half|weeks?|days) of (${MONTH})${YEAR}`, ([, end, count = '1', unit, name, year], calendar) => yearly((value) => {
-    const { first, last } = months(monthNumber(name!), 1)(value)
-    const length = Math.min(unit === 'half' ? 15 : Number(count) * (unit === 'days' ? 1 : 7), 28)
-    if (end === '2th')
-      return { first: first + length, last: unit === 'half' ? last : first + length * 2 - 1 }
-    return end === '1th' ? { first, last: first + length - 1 } : { first: last - length + 1, last }
-  }, year, calendar)],
-  [`(?:last|this past) (${MONTH})`, ([, name], calendar) => {
-    const { year, month } = dateOf(calendar.today)
-    return yearly(months(monthNumber(name!), 1), `${monthNumber(name!) < month ? year : year - 1}`, calendar)
-  }],
-  [`(${MONTH}) (?:the )?(${DATE})(?: (?:to|through|until|and) (?:the )?(${DATE})(?! (?:of )?${MONTH}))?(?! (?:posts|reels|best|worst|most))${YEAR}`, ([text, month, from, to = from, year], calendar) => text!.includes(' and ') && !calendar.text.includes('between') ? null : writtenDays(`${month} ${from}`, `${month} ${to}`, year, calendar, en.casual)],
-  [`(?<!top |bottom |last )(?:(${DATE}) (?:to|through|until|(?<=between (?:the )?\\w+ )and) (?:the )?)?(${DATE}) (?:of )?(${MONTH})(?! (?:posts|reels))${YEAR}`, ([, from, to, month, year], calendar) => writtenDays(`${month} ${from ?? to}`, `${month} ${to}`, year, calendar, en.casual)],
+  [
+    `(?:(\\d+) )?(?:day|week|month|quarter|year|period|one|post)s? (?:before|prior|earlier)(?: that| it| them| those| to that)?(?=$| and| or| versus)|(\\d+) before(?: that| them| those)?$|before that|(?<=this (?:week|month|year) (?:versus|or|than|compared to|compared with) )last$|(?:previous|prior) (?:period|one)`,
+    ([text, count, bare]) => ({
+      type: 'earlier',
+      value: Number(count ?? bare) || undefined,
+      code: /day|week|month|quarter|year/.exec(text!)?.[0],
+    }),
+  ],
+  [
+    `(?:last|this past|this) (${WEEKDAY})`,
+    ([, name], { today }) => fixed(spanAround(latestWeekday(weekdayIndex(name!) + 1, today - 1), 'day')),
+  ],
+  [
+    '(last|this past|past|this|over the) weekend',
+    ([, which], { today }) => {
+      const first = latestWeekday(6, which === 'last' ? today - 2 : today)
+      return fixed({ first, last: first + 1 })
+    },
+  ],
+  [
+    `(?:(?:(?:in the )?last )?month of )?(${MONTH})(?: month)?${YEAR}`,
+    ([, name, year], calendar) => yearly(months(monthNumber(name!), 1), year, calendar),
+  ],
+  [
+    `(1th|2th|last|final) (?:(\\d+) )?(half|weeks?|days) of (${MONTH})${YEAR}`,
+    ([, end, count = '1', unit, name, year], calendar) =>
+      yearly(
+        value => {
+          const { first, last } = months(monthNumber(name!), 1)(value)
+          const length = Math.min(unit === 'half' ? 15 : Number(count) * (unit === 'days' ? 1 : 7), 28)
+          if (end === '2th') return { first: first + length, last: unit === 'half' ? last : first + length * 2 - 1 }
+          return end === '1th' ? { first, last: first + length - 1 } : { first: last - length + 1, last }
+        },
+        year,
+        calendar,
+      ),
+  ],
+  [
+    `(?:last|this past) (${MONTH})`,
+    ([, name], calendar) => {
+      const { year, month } = dateOf(calendar.today)
+      return yearly(months(monthNumber(name!), 1), `${monthNumber(name!) < month ? year : year - 1}`, calendar)
+    },
+  ],
+  [
+    `(${MONTH}) (?:the )?(${DATE})(?: (?:to|through|until|and) (?:the )?(${DATE})(?! (?:of )?${MONTH}))?(?! (?:posts|reels|best|worst|most))${YEAR}`,
+    ([text, month, from, to = from, year], calendar) =>
+      text!.includes(' and ') && !calendar.text.includes('between')
+        ? null
+        : writtenDays(`${month} ${from}`, `${month} ${to}`, year, calendar, en.casual),
+  ],
+  [
+    `(?<!top |bottom |last )(?:(${DATE}) (?:to|through|until|(?<=between (?:the )?\\w+ )and) (?:the )?)?(${DATE}) (?:of )?(${MONTH})(?! (?:posts|reels))${YEAR}`,
+    ([, from, to, month, year], calendar) =>
+      writtenDays(`${month} ${from ?? to}`, `${month} ${to}`, year, calendar, en.casual),
+  ],
   ['(\\d\\d?)/(\\d\\d?)(?:/(?:20)?\\d\\d)?', numericDate],
   ['20\\d\\d/\\d\\d/\\d\\d', ([text], calendar) => writtenDays(text!, text!, undefined, calendar)],
-  ['(20\\d\\d)/(0[1-9]|1[0-2])|(0?[1-9]|1[0-2])/(20\\d\\d)', ([, year, month, monthFirst, yearLast], calendar) => yearly(months(Number(month ?? monthFirst), 1), year ?? yearLast, calendar)],
-  [`(?<!(?:than|above|under|below|least|most|exactly|hit|(?:likes|views|reach|comments|saves|shares) over) )(?:year )?(20[0-4]\\d)(?<!2000)(?: (?:calendar )?year)?${NOT_A_COUNT}`, ([, year], calendar) => yearly(months(1, 12), year, calendar)],
-  [`(?:q([1-4])|([1-4])th quarter)${YEAR}`, ([, short, long, year], calendar) => yearly(months(Number(short ?? long) * 3 - 2, 3), year, calendar)],
-  [`(?:h([12])|([12])th half(?: of the year|(?= of (?:20|last year|this year))))${YEAR}`, ([, short, long, year], calendar) => yearly(months(Number(short ?? long) * 6 - 5, 6), year, calendar)],
-  [`(?:last|this|the|in|during|over) (spring|summer|autumn|fall|winter)${YEAR}|(spring|summer|autumn|fall) (?:of )?(20\\d\\d)`, ([text, season, year, bareSeason, bareYear], calendar) => {
-    const first = (NORTHERN_SEASON_STARTS[season ?? bareSeason!]! + (SOUTHERN_ZONES.test(calendar.timeZone) ? 5 : -1)) % 12 + 1
-    const finished = range(0, -3, -1).map(back => dateOf(calendar.today).year + back).find(value => months(first, 3)(value).last < calendar.today)
-    return yearly(months(first, 3), year ?? bareYear ?? (text!.startsWith('last') ? `${finished}` : undefined), calendar)
-  }],
-  ['(since|starting(?: from| in| on)?|on or after)(?: the (?:start|beginning) of)?|from the (?:start|beginning) of', { type: 'edge', code: 'since' }],
+  [
+    '(20\\d\\d)/(0[1-9]|1[0-2])|(0?[1-9]|1[0-2])/(20\\d\\d)',
+    ([, year, month, monthFirst, yearLast], calendar) =>
+      yearly(months(Number(month ?? monthFirst), 1), year ?? yearLast, calendar),
+  ],
+  [
+    `(?<!(?:than|above|under|below|least|most|exactly|hit|(?:likes|views|reach|comments|saves|shares) over) )(?:year )?(20[0-4]\\d)(?<!2000)(?: (?:calendar )?year)?${NOT_A_COUNT}`,
+    ([, year], calendar) => yearly(months(1, 12), year, calendar),
+  ],
+  [
+    `(?:q([1-4])|([1-4])th quarter)${YEAR}`,
+    ([, short, long, year], calendar) => yearly(months(Number(short ?? long) * 3 - 2, 3), year, calendar),
+  ],
+  [
+    `(?:h([12])|([12])th half(?: of the year|(?= of (?:20|last year|this year))))${YEAR}`,
+    ([, short, long, year], calendar) => yearly(months(Number(short ?? long) * 6 - 5, 6), year, calendar),
+  ],
+  [
+    `(?:last|this|the|in|during|over) (spring|summer|autumn|fall|winter)${YEAR}|(spring|summer|autumn|fall) (?:of )?(20\\d\\d)`,
+    ([text, season, year, bareSeason, bareYear], calendar) => {
+      const first =
+        ((NORTHERN_SEASON_STARTS[season ?? bareSeason!]! + (SOUTHERN_ZONES.test(calendar.timeZone) ? 5 : -1)) % 12) + 1
+      const finished = range(0, -3, -1)
+        .map(back => dateOf(calendar.today).year + back)
+        .find(value => months(first, 3)(value).last < calendar.today)
+      return yearly(
+        months(first, 3),
+        year ?? bareYear ?? (text!.startsWith('last') ? `${finished}` : undefined),
+        calendar,
+      )
+    },
+  ],
+  [
+    '(since|starting(?: from| in| on)?|on or after)(?: the (?:start|beginning) of)?|from the (?:start|beginning) of',
+    { type: 'edge', code: 'since' },
+  ],
   ['after(?: the end of)?|later than', { type: 'edge', code: 'after' }],
   ['(?:before|prior to|earlier than|pre)(?: the (?:start|beginning) of)?', { type: 'edge', code: 'before' }],
-  ['(?:until|through|up (?:to|until)(?! \\d)|on or before)(?: and including)?(?: the end of)?|(?:at|by|to) the end of|as of', { type: 'edge', code: 'until' }],
+  [
+    '(?:until|through|up (?:to|until)(?! \\d)|on or before)(?: and including)?(?: the end of)?|(?:at|by|to) the end of|as of',
+    { type: 'edge', code: 'until' },
+  ],
   ['onwards?|(?:or|and) later|(?:and|or) after$', { type: 'edge', code: 'onward' }],
-  [`(?:(?:a|any|every) )?(${WEEKDAY})(?: (?:to|through) (${WEEKDAY}))?`, ([text, from, to = from]) => ({ ...weekdays(weekdayIndex(from!), weekdayIndex(to!)), isPlural: text!.endsWith('days') })],
+  [
+    `(?:(?:a|any|every) )?(${WEEKDAY})(?: (?:to|through) (${WEEKDAY}))?`,
+    ([text, from, to = from]) => ({
+      ...weekdays(weekdayIndex(from!), weekdayIndex(to!)),
+      isPlural: text!.endsWith('days'),
+    }),
+  ],
   ['weekends?(?: days?)?|week ends?', { ...weekdays(5, 6), isPlural: true }],
-  ['(?<!(?:which|what|best|worst|by|per|each|top|busiest) )weekday|weekdays|week days?|workdays?|(?:working|work|business) days?|during the week(?! of)|midweek', { ...weekdays(0, 4), isPlural: true }],
+  [
+    '(?<!(?:which|what|best|worst|by|per|each|top|busiest) )weekday|weekdays|week days?|workdays?|(?:working|work|business) days?|during the week(?! of)|midweek',
+    { ...weekdays(0, 4), isPlural: true },
+  ],
   ['(morning|lunchtime|afternoon|evening|night)s?', ([, part]) => hours(...PARTS_OF_DAY[part!]!)],
-  [`(?:between |from )?(?:${CLOCK}) (?:and|to|until) ${EXACT_CLOCK}(?:${CLOCK})`, ([, ...parts]) => {
-    const until = hourOf(parts.slice(3))
-    const from = hourOf(parts, parts[4])
-    return hours(!parts[1] && from > until && from >= 12 && until > 0 ? from - 12 : from, until)
-  }],
-  [`(after|from|before|until) ${EXACT_CLOCK}(?:${CLOCK})`, ([, side, ...parts]) => side === 'after' || side === 'from' ? hours(hourOf(parts), 24) : hours(0, hourOf(parts))],
-  [`${EXACT_CLOCK}(?:${CLOCK})(?: (or later|onwards?|or after))?`, ([, ...parts]) => hours(hourOf(parts), parts[3] ? 24 : hourOf(parts) + 1)],
+  [
+    `(?:between |from )?(?:${CLOCK}) (?:and|to|until) ${EXACT_CLOCK}(?:${CLOCK})`,
+    ([, ...parts]) => {
+      const until = hourOf(parts.slice(3))
+      const from = hourOf(parts, parts[4])
+      return hours(!parts[1] && from > until && from >= 12 && until > 0 ? from - 12 : from, until)
+    },
+  ],
+  [
+    `(after|from|before|until) ${EXACT_CLOCK}(?:${CLOCK})`,
+    ([, side, ...parts]) => (side === 'after' || side === 'from' ? hours(hourOf(parts), 24) : hours(0, hourOf(parts))),
+  ],
+  [
+    `${EXACT_CLOCK}(?:${CLOCK})(?: (or later|onwards?|or after))?`,
+    ([, ...parts]) => hours(hourOf(parts), parts[3] ? 24 : hourOf(parts) + 1),
+  ],
 ]

@@ -6,17 +6,84 @@ export const CONDITIONS = ['format', 'period', 'weekdays', 'hours', 'term', 'bou
 /** Tokens that narrow down the audience. Each carries a `segment`. */
 export const TRAITS = ['gender', 'age', 'place'] as const
 /** Tokens that shape a sentence but ask for nothing by themselves. */
-export const GLUE = ['wh', 'verb', 'of', 'by', 'with', 'and', 'or', 'to', 'mine', 'people', 'again', 'only', 'one', 'that', 'those', 'ever', 'mention', 'caption', 'each', 'combined'] as const
+export const GLUE = [
+  'wh',
+  'verb',
+  'of',
+  'by',
+  'with',
+  'and',
+  'or',
+  'to',
+  'mine',
+  'people',
+  'again',
+  'only',
+  'one',
+  'that',
+  'those',
+  'ever',
+  'mention',
+  'caption',
+  'each',
+  'combined',
+] as const
 
-export type TokenType = typeof CONDITIONS[number] | typeof TRAITS[number] | typeof GLUE[number]
+export type TokenType =
+  | (typeof CONDITIONS)[number]
+  | (typeof TRAITS)[number]
+  | (typeof GLUE)[number]
   // What is measured
-  | 'post' | 'posted' | 'metric' | 'hashtag' | 'followers' | 'following' | 'audience' | 'profile' | 'price' | 'story' | 'sponsor' | 'currency'
+  | 'post'
+  | 'posted'
+  | 'metric'
+  | 'hashtag'
+  | 'followers'
+  | 'following'
+  | 'audience'
+  | 'profile'
+  | 'price'
+  | 'story'
+  | 'sponsor'
+  | 'currency'
   // What is asked of it
-  | 'many' | 'statistic' | 'percent' | 'ratio' | 'order' | 'comparative' | 'versus' | 'contrast' | 'rest' | 'often' | 'gap' | 'sinceLast' | 'trend' | 'growth' | 'doing' | 'should' | 'when' | 'unit' | 'per' | 'limit' | 'rank'
+  | 'many'
+  | 'statistic'
+  | 'percent'
+  | 'ratio'
+  | 'order'
+  | 'comparative'
+  | 'versus'
+  | 'contrast'
+  | 'rest'
+  | 'often'
+  | 'gap'
+  | 'sinceLast'
+  | 'trend'
+  | 'growth'
+  | 'doing'
+  | 'should'
+  | 'when'
+  | 'unit'
+  | 'per'
+  | 'limit'
+  | 'rank'
   // Parts that grammar rules combine
-  | 'number' | 'ordinal' | 'is' | 'orBeyond' | 'between' | 'edge' | 'date' | 'earlier' | 'newest' | 'oldest' | 'not' | 'years'
+  | 'number'
+  | 'ordinal'
+  | 'is'
+  | 'orBeyond'
+  | 'between'
+  | 'edge'
+  | 'date'
+  | 'earlier'
+  | 'newest'
+  | 'oldest'
+  | 'not'
+  | 'years'
   // A word that may change the answer in a way that no query can express, and a word that is not known at all
-  | 'unsure' | 'unknown'
+  | 'unsure'
+  | 'unknown'
 
 export type Unit = NonNullable<Query['groupBy']> | 'post' | 'time'
 
@@ -34,7 +101,7 @@ export interface Meaning {
   /** A currency's code, or which side of a date an edge keeps. */
   code?: string
   /** The days that a date covers in a given year, with that year if the text gave it. */
-  date?: { inYear: (year: number) => DaySpan, year?: number }
+  date?: { inYear: (year: number) => DaySpan; year?: number }
   /** For "two weeks ago", which can also be where a period starts. */
   daysAgo?: number
   isPlural?: boolean

@@ -27,7 +27,9 @@ export function isInCaptions(phrase: string, account: Account): boolean {
 
 /** Whether the account writes about this. Plain words must occur whole, so that "art" is not found in "starter". */
 export function isTopic(phrase: string, account: Account): boolean {
-  return /^[a-z]+$/.test(phrase) ? indexOf(account).words.has(phrase) : /\p{L}/u.test(phrase) && isInCaptions(phrase, account)
+  return /^[a-z]+$/.test(phrase)
+    ? indexOf(account).words.has(phrase)
+    : /\p{L}/u.test(phrase) && isInCaptions(phrase, account)
 }
 
 export function termToken(term: string): Token {
@@ -35,21 +37,23 @@ export function termToken(term: string): Token {
 }
 
 /** The account's hashtag that `words` begin with, even if dictation split it up, and how many of them spell it. */
-export function hashtagAt(words: string[], account: Account): { tag: string, length: number } | null {
+export function hashtagAt(words: string[], account: Account): { tag: string; length: number } | null {
   for (let length = Math.min(MOST_TAG_WORDS, words.length); length > 0; length--) {
     const tag = words.slice(0, length).join('')
-    if (indexOf(account).hashtags.has(tag))
-      return { tag, length }
+    if (indexOf(account).hashtags.has(tag)) return { tag, length }
   }
   return null
 }
 
 /** A word that the question says to search for, respelled only if no caption has it and one has nearly it. */
 export function searchWord(word: string, account: Account): string {
-  return isInCaptions(word, account) ? word : nearMiss(word, indexOf(account).words) ?? word
+  return isInCaptions(word, account) ? word : (nearMiss(word, indexOf(account).words) ?? word)
 }
 
 /** A topic as captions write it, or undefined if they do not. */
 export function topicOf(phrase: string, account: Account): string | undefined {
-  return [...new Set([phrase, phrase.replaceAll(' ', '-')])].find(form => isTopic(form, account)) ?? nearMiss(phrase, indexOf(account).words)
+  return (
+    [...new Set([phrase, phrase.replaceAll(' ', '-')])].find(form => isTopic(form, account)) ??
+    nearMiss(phrase, indexOf(account).words)
+  )
 }

@@ -18,16 +18,32 @@ const POSTS = SUBJECTS.at(-1)!
 export function completeTokens(tokens: Token[], { previous, account }: Situation): Token[] {
   const { filter } = previous?.query ?? {}
   const isShort = without(tokens, ...GLUE, 'is').length === 1
-  const isAboutPlaces = has(tokens, 'followers', 'audience') ? has(tokens, 'percent') || /many of /.test(shapeOf(tokens)) : isShort && previous?.query.segments?.[0]?.places
+  const isAboutPlaces = has(tokens, 'followers', 'audience')
+    ? has(tokens, 'percent') || /many of /.test(shapeOf(tokens))
+    : isShort && previous?.query.segments?.[0]?.places
   const isNewLimit = isShort && filter?.bounds?.length === 1 && has(tokens, 'number')
-  return (isNewLimit ? without(tokens, 'is') : tokens).map((token) => {
+  return (isNewLimit ? without(tokens, 'is') : tokens).map(token => {
     if (token.isName && isAboutPlaces)
       return { type: 'place', text: token.text, segment: { places: [likelyPlace(token.text, account)] } }
     if (isNewLimit && token.type === 'number')
-      return { type: 'bound', text: token.text, filter: { bounds: [{ ...filter.bounds![0]!, value: token.value!, is: firstOf(tokens, 'is')?.is ?? filter.bounds![0]!.is }] } }
-    const count = token.type === 'position' || (token.type === 'number' && previous?.query.ask !== 'rank') ? token.value : undefined
+      return {
+        type: 'bound',
+        text: token.text,
+        filter: {
+          bounds: [
+            { ...filter.bounds![0]!, value: token.value!, is: firstOf(tokens, 'is')?.is ?? filter.bounds![0]!.is },
+          ],
+        },
+      }
+    const count =
+      token.type === 'position' || (token.type === 'number' && previous?.query.ask !== 'rank') ? token.value : undefined
     if (isShort && count && count <= 1000 && filter?.period?.lastDays && !has(tokens, 'one'))
-      return { type: 'period', text: token.text, value: previous!.unitDays, filter: { period: { lastDays: count * (previous!.unitDays ?? 1) } } }
+      return {
+        type: 'period',
+        text: token.text,
+        value: previous!.unitDays,
+        filter: { period: { lastDays: count * (previous!.unitDays ?? 1) } },
+      }
     if (isShort && count && Number.isInteger(count) && count <= 1e6 && token.type === 'number' && filter?.last)
       return { ...token, type: 'position', filter: { last: count } }
     const topic = isShort && token.type === 'unknown' && filter?.mentions && topicOf(token.text, account)
@@ -40,56 +56,99 @@ function reviseAudience(tokens: Token[], before: Query): Query[] | null {
   if (before.groupBy && extent && has(tokens, 'number', 'ordinal', 'order') && !has(tokens, 'unit', ...TRAITS))
     return [changed({ ...before, place: undefined }, extent)]
   const [own, ...others] = readAudience(tokens) ?? []
-  if (!own || others.length > 0)
-    return null
-  const asCount = has(tokens, 'percent') ? undefined : own.asCount ?? before.asCount
+  if (!own || others.length > 0) return null
+  const asCount = has(tokens, 'percent') ? undefined : (own.asCount ?? before.asCount)
   if (audienceUnits(tokens).length > 0 && own.groupBy)
-    return [{ ...own, asCount, order: own.order ?? before.order, limit: has(tokens, 'number', 'order') ? own.limit : before.limit ?? own.limit }]
-  if (!own.segments?.length)
-    return [{ ...before, asCount }]
-  if (has(tokens, 'those') && !asCount)
-    return null
+    return [
+      {
+        ...own,
+        asCount,
+        order: own.order ?? before.order,
+        limit: has(tokens, 'number', 'order') ? own.limit : (before.limit ?? own.limit),
+      },
+    ]
+  if (!own.segments?.length) return [{ ...before, asCount }]
+  if (has(tokens, 'those') && !asCount) return null
   // "And men?" after "women aged 18 to 24" keeps the ages; a place stands alone.
   const [earlier, second] = before.segments ?? []
-  const kept = earlier && !second && !earlier.places && !earlier.isExcluded && !has(tokens, 'place') && (has(tokens, 'those', 'only') || (earlier.gender && (earlier.minAge ?? earlier.maxAge)))
+  const kept =
+    earlier &&
+    !second &&
+    !earlier.places &&
+    !earlier.isExcluded &&
+    !has(tokens, 'place') &&
+    (has(tokens, 'those', 'only') || (earlier.gender && (earlier.minAge ?? earlier.maxAge)))
   const base = kept ? omit(earlier, has(tokens, 'age') ? ['minAge', 'maxAge'] : []) : {}
   return [{ ask: 'audience', asCount, segments: own.segments.map(segment => ({ ...base, ...segment })) }]
 }
 
 function reviseGrowth(tokens: Token[], before: Query): Query[] | null {
-  const earlier: Token[] = before.filter?.period && (!has(tokens, 'period', 'ever') || (has(tokens, 'versus', 'comparative') && allOf(tokens, 'period').length === 1)) ? [{ type: 'period', text: '', filter: before.filter }] : []
-  const unit: Token[] = before.groupBy && !has(tokens, 'unit', 'per') ? [{ type: 'unit', text: '', unit: before.groupBy }] : []
+  const earlier: Token[] =
+    before.filter?.period &&
+    (!has(tokens, 'period', 'ever') || (has(tokens, 'versus', 'comparative') && allOf(tokens, 'period').length === 1))
+      ? [{ type: 'period', text: '', filter: before.filter }]
+      : []
+  const unit: Token[] =
+    before.groupBy && !has(tokens, 'unit', 'per') ? [{ type: 'unit', text: '', unit: before.groupBy }] : []
   const [own] = readGrowth([...earlier, ...unit, ...tokens]) ?? []
-  return own ? [{ ...own, per: own.per ?? (own.groupBy ? undefined : before.per), contrast: own.contrast ?? before.contrast, order: own.order ?? before.order }] : null
+  return own
+    ? [
+        {
+          ...own,
+          per: own.per ?? (own.groupBy ? undefined : before.per),
+          contrast: own.contrast ?? before.contrast,
+          order: own.order ?? before.order,
+        },
+      ]
+    : null
 }
 
 /** The reading of a question that leans on the last one: undefined if it does not, and null if it does but is unclear. */
 export function readFollowUp(tokens: Token[], own: Subject, previous: QuestionContext): Query[] | null | undefined {
   const { query: before } = previous
   const subject = SUBJECTS.find(({ asks }) => asks.includes(before.ask))
-  const isUnplaced = own === POSTS && !has(tokens, 'metric', 'posted') && !(has(tokens, 'post', 'format') && has(tokens, 'order', 'many', 'position'))
-  if (!subject || (own !== subject && !isUnplaced))
-    return undefined
+  const isUnplaced =
+    own === POSTS &&
+    !has(tokens, 'metric', 'posted') &&
+    !(has(tokens, 'post', 'format') && has(tokens, 'order', 'many', 'position'))
+  if (!subject || (own !== subject && !isUnplaced)) return undefined
   if (subject === POSTS) {
-    if (!leansBack(tokens))
-      return undefined
+    if (!leansBack(tokens)) return undefined
     const query = accountsFor(POSTS, without(tokens, 'ordinal')) && revisePostQuery(tokens, previous)
     return query ? [query] : null
   }
-  if (!accountsFor(before.ask === 'followers' ? SUBJECTS.find(({ asks }) => asks.includes('growth'))! : subject, tokens) || (own !== subject && has(tokens, 'unknown')))
+  if (
+    !accountsFor(
+      before.ask === 'followers' ? SUBJECTS.find(({ asks }) => asks.includes('growth'))! : subject,
+      tokens,
+    ) ||
+    (own !== subject && has(tokens, 'unknown'))
+  )
     return undefined
-  const isComplete = own === subject && has(tokens, 'followers', 'audience') && has(tokens, 'wh', 'many', 'percent') && !has(tokens, 'those')
+  const isComplete =
+    own === subject &&
+    has(tokens, 'followers', 'audience') &&
+    has(tokens, 'wh', 'many', 'percent') &&
+    !has(tokens, 'those')
   switch (before.ask) {
     case 'price':
       return readPrice(tokens)?.map(query => changed(before, query)) ?? null
     case 'audience':
-      return isComplete || !has(tokens, ...TRAITS, 'unit', 'order', 'number', 'many', 'percent', 'ordinal') ? undefined : reviseAudience(tokens, before)
+      return isComplete || !has(tokens, ...TRAITS, 'unit', 'order', 'number', 'many', 'percent', 'ordinal')
+        ? undefined
+        : reviseAudience(tokens, before)
     case 'growth':
-      return isComplete || !has(tokens, 'period', 'ever', 'percent', 'per', 'order') ? undefined : reviseGrowth(tokens, before)
+      return isComplete || !has(tokens, 'period', 'ever', 'percent', 'per', 'order')
+        ? undefined
+        : reviseGrowth(tokens, before)
     case 'unfollows':
-      return own !== subject && has(tokens, 'period') ? subject.read([...tokens, { type: 'growth', text: '', code: 'unfollows' }]) : undefined
+      return own !== subject && has(tokens, 'period')
+        ? subject.read([...tokens, { type: 'growth', text: '', code: 'unfollows' }])
+        : undefined
     case 'followers':
-      return own !== subject && has(tokens, 'period') ? subject.read([...tokens, { type: 'followers', text: '' }]) : undefined
+      return own !== subject && has(tokens, 'period')
+        ? subject.read([...tokens, { type: 'followers', text: '' }])
+        : undefined
     case 'bestTimes':
       return own !== subject && has(tokens, 'format', 'weekdays') ? subject.read(tokens) : undefined
     default:

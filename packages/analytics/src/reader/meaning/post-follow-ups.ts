@@ -19,13 +19,20 @@ export function changed(query: Query, changes: Partial<Query>): Query {
 function reviseFilter(before: Filter, added: Filter, tokens: Token[]): Filter {
   const narrows = has(tokens, 'those', 'only') || /many verb /.test(shapeOf(tokens))
   const dropped: (keyof Filter)[] = [
-    ...!narrows && (added.mentions || added.mentionsAny) ? ['mentions', 'mentionsAny', 'without'] as const : [],
-    ...added.without?.some(term => before.mentions?.includes(term)) ? ['mentions'] as const : [],
-    ...!narrows && added.bounds ? ['bounds'] as const : [],
-    ...has(tokens, 'ever') ? ['period', 'exceptPeriod', 'last', 'first', 'skip'] as const : [],
-    ...added.last || added.first || (added.period && !narrows && (before.last ?? 0) > 1) ? ['last', 'first', 'skip'] as const : [],
-    ...(added.last ?? 0) > 1 && !narrows ? ['period'] as const : [],
-    ...has(tokens, 'post') && !has(tokens, 'format', 'those') && (tokens.length < 5 || has(tokens, 'order', 'many')) && !has(tokens, 'per', 'term', 'weekdays', 'period') ? ['formats'] as const : [],
+    ...(!narrows && (added.mentions || added.mentionsAny) ? (['mentions', 'mentionsAny', 'without'] as const) : []),
+    ...(added.without?.some(term => before.mentions?.includes(term)) ? (['mentions'] as const) : []),
+    ...(!narrows && added.bounds ? (['bounds'] as const) : []),
+    ...(has(tokens, 'ever') ? (['period', 'exceptPeriod', 'last', 'first', 'skip'] as const) : []),
+    ...(added.last || added.first || (added.period && !narrows && (before.last ?? 0) > 1)
+      ? (['last', 'first', 'skip'] as const)
+      : []),
+    ...((added.last ?? 0) > 1 && !narrows ? (['period'] as const) : []),
+    ...(has(tokens, 'post') &&
+    !has(tokens, 'format', 'those') &&
+    (tokens.length < 5 || has(tokens, 'order', 'many')) &&
+    !has(tokens, 'per', 'term', 'weekdays', 'period')
+      ? (['formats'] as const)
+      : []),
   ]
   return mergeFilters(omit(before, dropped), added)
 }
@@ -33,72 +40,182 @@ function reviseFilter(before: Filter, added: Filter, tokens: Token[]): Filter {
 function aboutNamedPosts(tokens: Token[], { postIds, query }: QuestionContext): Query | null {
   const place = firstOf(tokens, 'ordinal')?.value ?? (firstOf(tokens, 'position')?.filter?.first === 1 ? 1 : undefined)
   const chosen = place ? postIds.slice(place - 1, place) : postIds
-  const isAnswerable = without(tokens, ...GLUE, 'metric', 'many', 'when', 'posted', 'doing', 'unit', 'post', 'sinceLast', ...place ? ['ordinal', 'position'] as const : [], 'statistic').length === 0
-  if (chosen.length === 0 || !isAnswerable || (chosen.length > 1 && has(tokens, 'that')))
-    return null
+  const isAnswerable =
+    without(
+      tokens,
+      ...GLUE,
+      'metric',
+      'many',
+      'when',
+      'posted',
+      'doing',
+      'unit',
+      'post',
+      'sinceLast',
+      ...(place ? (['ordinal', 'position'] as const) : []),
+      'statistic',
+    ).length === 0
+  if (chosen.length === 0 || !isAnswerable || (chosen.length > 1 && has(tokens, 'that'))) return null
   const metrics = metricsIn(tokens)
-  return { ask: chosen.length > 1 ? statisticsIn(tokens)[0] ?? 'list' : 'list', filter: { postIds: chosen }, metrics: metrics.length === 0 && has(tokens, 'many') ? query.metrics : metrics }
+  return {
+    ask: chosen.length > 1 ? (statisticsIn(tokens)[0] ?? 'list') : 'list',
+    filter: { postIds: chosen },
+    metrics: metrics.length === 0 && has(tokens, 'many') ? query.metrics : metrics,
+  }
 }
 
 /** A new ask about the same posts, or the same ask with something changed. */
 export function revisePostQuery(tokens: Token[], context: QuestionContext): Query | null {
   const { query: before, postIds } = context
   const namesPosts = (before.ask === 'rank' || before.ask === 'list') && postIds.length > 0
-  const pointsAtOne = !has(tokens, 'order') && (!has(tokens, 'again') || firstOf(tokens, 'that')?.text === 'its') && (has(tokens, 'that') || (has(tokens, 'many', 'when') && !has(tokens, 'statistic', 'those', ...CONDITIONS, 'post') && postIds.length === 1))
-  const picksByPlace = postIds.length > 1 && has(tokens, 'one') && (has(tokens, 'ordinal') || firstOf(tokens, 'position')?.filter?.first === 1)
-  if (namesPosts && !has(tokens, 'only', 'not') && (picksByPlace || (pointsAtOne && !has(tokens, 'versus', ...CONDITIONS))))
+  const pointsAtOne =
+    !has(tokens, 'order') &&
+    (!has(tokens, 'again') || firstOf(tokens, 'that')?.text === 'its') &&
+    (has(tokens, 'that') ||
+      (has(tokens, 'many', 'when') &&
+        !has(tokens, 'statistic', 'those', ...CONDITIONS, 'post') &&
+        postIds.length === 1))
+  const picksByPlace =
+    postIds.length > 1 &&
+    has(tokens, 'one') &&
+    (has(tokens, 'ordinal') || firstOf(tokens, 'position')?.filter?.first === 1)
+  if (
+    namesPosts &&
+    !has(tokens, 'only', 'not') &&
+    (picksByPlace || (pointsAtOne && !has(tokens, 'versus', ...CONDITIONS)))
+  )
     return aboutNamedPosts(tokens, context)
   const conditions = allOf(tokens, ...CONDITIONS)
   const added = toFilter(conditions, has(tokens, 'or'))
   const extent = extentOf(tokens)
-  if (!added || !extent || has(tokens, 'rest') || (has(tokens, 'not') && !before.filter?.mentions))
-    return null
-  const isAboutWinners = before.ask === 'rank' && postIds.length > 1 && (has(tokens, 'those') || (statisticsIn(tokens).includes('total') && !has(tokens, 'order', 'post', 'ever', ...CONDITIONS)))
+  if (!added || !extent || has(tokens, 'rest') || (has(tokens, 'not') && !before.filter?.mentions)) return null
+  const isAboutWinners =
+    before.ask === 'rank' &&
+    postIds.length > 1 &&
+    (has(tokens, 'those') ||
+      (statisticsIn(tokens).includes('total') && !has(tokens, 'order', 'post', 'ever', ...CONDITIONS)))
   const isAboutPosition = has(tokens, 'those') && before.filter?.last && conditions.length > 0
-  const kept = isAboutWinners ? { postIds } : before.filter ?? {}
-  const filter = has(tokens, 'not') ? { ...omit(kept, ['mentions']), ...added, without: kept.mentions } : reviseFilter(isAboutPosition ? {} : kept, added, tokens)
+  const kept = isAboutWinners ? { postIds } : (before.filter ?? {})
+  const filter = has(tokens, 'not')
+    ? { ...omit(kept, ['mentions']), ...added, without: kept.mentions }
+    : reviseFilter(isAboutPosition ? {} : kept, added, tokens)
   const changesSide = before.compare?.some(side => Object.keys(side).some(key => key in added))
-  const base: Query = { ...before, filter, among: isAboutPosition ? kept : before.among, compare: changesSide ? undefined : before.compare }
+  const base: Query = {
+    ...before,
+    filter,
+    among: isAboutPosition ? kept : before.among,
+    compare: changesSide ? undefined : before.compare,
+  }
   if (before.ask === 'share' && added.period && before.among?.period)
     Object.assign(base, { filter: omit(filter, ['period']), among: { ...before.among, period: added.period } })
   return reviseAsk(tokens, base, extent, before)
 }
 
-function reviseAsk(tokens: Token[], base: Query, extent: Pick<Query, 'order' | 'limit' | 'place'>, before: Query): Query | null {
+function reviseAsk(
+  tokens: Token[],
+  base: Query,
+  extent: Pick<Query, 'order' | 'limit' | 'place'>,
+  before: Query,
+): Query | null {
   const metrics = metricsIn(tokens)
   const [statistic] = statisticsIn(tokens)
-  const inherited = metrics.length > 0 ? metrics : before.metrics ?? (before.ask === 'engagementRate' ? ['engagementRate' as const] : undefined)
+  const inherited =
+    metrics.length > 0
+      ? metrics
+      : (before.metrics ?? (before.ask === 'engagementRate' ? ['engagementRate' as const] : undefined))
   const scope = { filter: base.filter, among: base.among }
   if (has(tokens, 'versus', 'comparative', 'contrast')) {
     const added = toFilter(allOf(tokens, ...CONDITIONS))!
     const keys = Object.keys(added) as (keyof Filter)[]
     const earlier = omitBy(before.filter ?? {}, (_, key) => !keys.includes(key))
-    const isComparable = keys.length === 1 && keys[0]! in earlier && allOf(tokens, ...CONDITIONS).length === 1 && [...STATISTICS, 'count', 'engagementRate'].includes(before.ask)
-    return isComparable ? changed({ ...before, filter: omit(before.filter!, keys), compare: [earlier, added] }, { metrics }) : null
+    const isComparable =
+      keys.length === 1 &&
+      keys[0]! in earlier &&
+      allOf(tokens, ...CONDITIONS).length === 1 &&
+      [...STATISTICS, 'count', 'engagementRate'].includes(before.ask)
+    return isComparable
+      ? changed({ ...before, filter: omit(before.filter!, keys), compare: [earlier, added] }, { metrics })
+      : null
   }
-  if (has(tokens, 'unit', 'percent', 'trend', 'often', 'gap', 'ratio', 'growth', 'when', 'sinceLast') || firstOf(tokens, 'per')?.unit) {
-    const borrowed: Token[] = metrics.length === 0 && !has(tokens, 'percent', 'posted', 'often', 'gap') ? (inherited ?? []).slice(0, 1).map(metric => ({ type: 'metric', text: '', metric })) : []
+  if (
+    has(tokens, 'unit', 'percent', 'trend', 'often', 'gap', 'ratio', 'growth', 'when', 'sinceLast') ||
+    firstOf(tokens, 'per')?.unit
+  ) {
+    const borrowed: Token[] =
+      metrics.length === 0 && !has(tokens, 'percent', 'posted', 'often', 'gap')
+        ? (inherited ?? []).slice(0, 1).map(metric => ({ type: 'metric', text: '', metric }))
+        : []
     const isShare = has(tokens, 'percent') && before.ask === 'count'
-    const own = isShare ? null : readPostQuestion([...without(tokens, ...CONDITIONS), ...borrowed, { type: 'post', text: '', isPlural: true }])
+    const own = isShare
+      ? null
+      : readPostQuestion([...without(tokens, ...CONDITIONS), ...borrowed, { type: 'post', text: '', isPlural: true }])
     const isNarrowed = has(tokens, ...CONDITIONS)
-    return isShare ? (isNarrowed ? { ask: 'share', among: before.filter, filter: toFilter(allOf(tokens, ...CONDITIONS))! } : null) : own && { ...own, ...STATISTICS.includes(before.ask) && own.groupBy && !statistic && own.ask !== 'count' && { ask: before.ask }, ...scope }
+    return isShare
+      ? isNarrowed
+        ? { ask: 'share', among: before.filter, filter: toFilter(allOf(tokens, ...CONDITIONS))! }
+        : null
+      : own && {
+          ...own,
+          ...(STATISTICS.includes(before.ask) &&
+            own.groupBy &&
+            !statistic &&
+            own.ask !== 'count' && { ask: before.ask }),
+          ...scope,
+        }
   }
   if (has(tokens, 'order') || extent.limit || extent.place) {
     if (before.ask === 'ratio')
-      return metrics.length === 0 && !statistic && (extent.order ?? before.order) ? changed({ ...base, place: undefined }, extent) : null
-    if (before.groupBy)
-      return changed({ ...base, place: undefined }, { ...extent, metrics, ask: statistic })
-    const ranked = metrics.length > 0 || before.ask === 'rank' || !firstOf(tokens, 'order')?.isQuality ? inherited : undefined
-    const isUnclear = statistic || before.compare || metrics.length > 1 || (before.ask !== 'rank' && !has(tokens, 'order')) || (!ranked?.length && !firstOf(tokens, 'order')?.isQuality)
-    const keepsLimit = before.ask === 'rank' && !extent.place && !allOf(tokens, 'one', 'post').some(noun => !noun.isPlural) && !has(tokens, 'those')
-    return isUnclear ? null : changed({ ask: 'rank', ...scope, ...before.ask === 'rank' && { order: before.order }, limit: keepsLimit ? before.limit : undefined }, { ...extent, metrics: ranked?.slice(0, 1) })
+      return metrics.length === 0 && !statistic && (extent.order ?? before.order)
+        ? changed({ ...base, place: undefined }, extent)
+        : null
+    if (before.groupBy) return changed({ ...base, place: undefined }, { ...extent, metrics, ask: statistic })
+    const ranked =
+      metrics.length > 0 || before.ask === 'rank' || !firstOf(tokens, 'order')?.isQuality ? inherited : undefined
+    const isUnclear =
+      statistic ||
+      before.compare ||
+      metrics.length > 1 ||
+      (before.ask !== 'rank' && !has(tokens, 'order')) ||
+      (!ranked?.length && !firstOf(tokens, 'order')?.isQuality)
+    const keepsLimit =
+      before.ask === 'rank' &&
+      !extent.place &&
+      !allOf(tokens, 'one', 'post').some(noun => !noun.isPlural) &&
+      !has(tokens, 'those')
+    return isUnclear
+      ? null
+      : changed(
+          {
+            ask: 'rank',
+            ...scope,
+            ...(before.ask === 'rank' && { order: before.order }),
+            limit: keepsLimit ? before.limit : undefined,
+          },
+          { ...extent, metrics: ranked?.slice(0, 1) },
+        )
   }
-  if (has(tokens, 'many') && metrics.length === 0 && !statistic && (has(tokens, 'those', 'post', 'format', 'posted', 'bound', 'term') || before.ask === 'count'))
+  if (
+    has(tokens, 'many') &&
+    metrics.length === 0 &&
+    !statistic &&
+    (has(tokens, 'those', 'post', 'format', 'posted', 'bound', 'term') || before.ask === 'count')
+  )
     return { ask: 'count', ...scope, compare: base.compare }
   if (statistic || has(tokens, 'per')) {
     const isUnmeasured = !inherited?.length && ['count', 'frequency', 'share'].includes(before.ask)
     const isOne = base.filter?.last === 1 || base.filter?.postIds?.length === 1
-    return isUnmeasured ? (statistic === 'total' ? { ask: 'count', ...scope } : null) : { ask: statistic ?? 'mean', metrics: inherited, ...scope, ...isOne && { filter: omit(base.filter!, ['last', 'postIds']) }, compare: base.compare, groupBy: base.groupBy }
+    return isUnmeasured
+      ? statistic === 'total'
+        ? { ask: 'count', ...scope }
+        : null
+      : {
+          ask: statistic ?? 'mean',
+          metrics: inherited,
+          ...scope,
+          ...(isOne && { filter: omit(base.filter!, ['last', 'postIds']) }),
+          compare: base.compare,
+          groupBy: base.groupBy,
+        }
   }
   if (metrics.length > 0 && !['rank', 'list', 'trend', ...STATISTICS].includes(before.ask))
     return has(tokens, 'many', 'those') && before.ask === 'count' ? { ask: 'total', metrics, ...scope } : null
@@ -110,17 +227,39 @@ function reviseAsk(tokens: Token[], base: Query, extent: Pick<Query, 'order' | '
 /** Whether a question about posts leans on the one before it. */
 export function leansBack(tokens: Token[]): boolean {
   // In "how many were reels?" the subject is left to the last question.
-  if (/many verb (?:not |posted )?(?:format|period|weekdays|hours|term|bound|with) /.test(shapeOf(tokens)) && !has(tokens, 'metric'))
+  if (
+    /many verb (?:not |posted )?(?:format|period|weekdays|hours|term|bound|with) /.test(shapeOf(tokens)) &&
+    !has(tokens, 'metric')
+  )
     return true
   const hasNoun = has(tokens, 'post', 'format', 'posted')
-  const asksOwn = has(tokens, 'order', 'statistic', 'many', 'often', 'gap', 'percent', 'trend', 'sinceLast', 'doing', 'when') || (has(tokens, 'metric') && hasNoun) || (has(tokens, 'versus', 'comparative') && allOf(tokens, ...CONDITIONS).length > 1)
-  const isOwnRate = metricsIn(tokens).includes('engagementRate') && !has(tokens, 'order', 'that', 'those', 'by', 'again')
-  if (isOwnRate || (has(tokens, 'versus', 'comparative') && allOf(tokens, ...CONDITIONS).length > 1 && has(tokens, 'metric')))
+  const asksOwn =
+    has(tokens, 'order', 'statistic', 'many', 'often', 'gap', 'percent', 'trend', 'sinceLast', 'doing', 'when') ||
+    (has(tokens, 'metric') && hasNoun) ||
+    (has(tokens, 'versus', 'comparative') && allOf(tokens, ...CONDITIONS).length > 1)
+  const isOwnRate =
+    metricsIn(tokens).includes('engagementRate') && !has(tokens, 'order', 'that', 'those', 'by', 'again')
+  if (
+    isOwnRate ||
+    (has(tokens, 'versus', 'comparative') && allOf(tokens, ...CONDITIONS).length > 1 && has(tokens, 'metric'))
+  )
     return false
-  if (!asksOwn && !(has(tokens, 'wh') && has(tokens, 'position')))
-    return true
-  const isSelfContained = hasNoun || (has(tokens, 'mine') && has(tokens, 'metric', 'unit', 'doing')) || has(tokens, 'often') || (has(tokens, 'unit') && has(tokens, 'wh'))
-  const isPointing = has(tokens, 'that', 'those') && !has(tokens.slice(0, tokens.indexOf(firstOf(tokens, 'that', 'those')!)), 'post', 'format')
-  const continues = has(tokens.slice(0, 2), 'and', 'again') && (!has(tokens, 'wh', 'many') || !has(tokens, 'period', 'term', 'weekdays', 'position', 'bound'))
-  return !isSelfContained || isPointing || (continues && !has(tokens, 'position')) || (has(tokens, 'again') && !has(tokens, 'wh', 'many'))
+  if (!asksOwn && !(has(tokens, 'wh') && has(tokens, 'position'))) return true
+  const isSelfContained =
+    hasNoun ||
+    (has(tokens, 'mine') && has(tokens, 'metric', 'unit', 'doing')) ||
+    has(tokens, 'often') ||
+    (has(tokens, 'unit') && has(tokens, 'wh'))
+  const isPointing =
+    has(tokens, 'that', 'those') &&
+    !has(tokens.slice(0, tokens.indexOf(firstOf(tokens, 'that', 'those')!)), 'post', 'format')
+  const continues =
+    has(tokens.slice(0, 2), 'and', 'again') &&
+    (!has(tokens, 'wh', 'many') || !has(tokens, 'period', 'term', 'weekdays', 'position', 'bound'))
+  return (
+    !isSelfContained ||
+    isPointing ||
+    (continues && !has(tokens, 'position')) ||
+    (has(tokens, 'again') && !has(tokens, 'wh', 'many'))
+  )
 }

@@ -3,7 +3,14 @@ import { uniq } from 'es-toolkit'
 import type { Query } from '../../query/schema.ts'
 import type { Token, TokenType } from '../language/tokens.ts'
 import { allOf, CONDITIONS, firstOf, GLUE, has, shapeOf, TRAITS, without } from '../language/tokens.ts'
-import { audienceUnits, readAudience, readBestTimes, readFollowers, readGrowth, readPrice } from './account-questions.ts'
+import {
+  audienceUnits,
+  readAudience,
+  readBestTimes,
+  readFollowers,
+  readGrowth,
+  readPrice,
+} from './account-questions.ts'
 import { readPostQuestion, statisticsIn } from './post-questions.ts'
 
 export interface Subject {
@@ -17,35 +24,60 @@ export interface Subject {
 /** "My best and worst" and "the mean and median" are two questions about the same posts. */
 function readPostQuestions(tokens: Token[]): Query[] | null {
   const rankings = tokens.filter((token, index) => token.type === 'metric' && tokens[index - 1]?.type === 'order')
-  if (uniq(rankings.map(({ metric }) => metric)).length > 1 || /order (?:metric )?format and (?:mine )?order (?:metric )?format /.test(shapeOf(tokens)))
+  if (
+    uniq(rankings.map(({ metric }) => metric)).length > 1 ||
+    /order (?:metric )?format and (?:mine )?order (?:metric )?format /.test(shapeOf(tokens))
+  )
     return null
   const orders = uniq(allOf(tokens, 'order').map(({ order }) => order))
   const statistics = statisticsIn(tokens)
-  if ((orders.length > 1 && !/order (?:number |metric |post |format )*(?:and|versus) (?:mine |number )*order /.test(shapeOf(tokens))) || (orders.length > 1 && (allOf(tokens, 'format').length > 1 || allOf(tokens, 'metric').length > 1)) || (statistics.length > 1 && (allOf(tokens, 'metric').length > 1 || !has(tokens, 'and', 'versus'))))
+  if (
+    (orders.length > 1 &&
+      !/order (?:number |metric |post |format )*(?:and|versus) (?:mine |number )*order /.test(shapeOf(tokens))) ||
+    (orders.length > 1 && (allOf(tokens, 'format').length > 1 || allOf(tokens, 'metric').length > 1)) ||
+    (statistics.length > 1 && (allOf(tokens, 'metric').length > 1 || !has(tokens, 'and', 'versus')))
+  )
     return null
   const plain = orders.length > 1 || statistics.length > 1 ? without(tokens, 'versus') : tokens
-  const versions = orders.length > 1
-    ? orders.map(order => plain.filter(token => token.type !== 'order' || token.order === order))
-    : (statistics.length > 1 ? statistics.map(name => plain.filter(token => token.type !== 'statistic' || token.statistic === name)) : [plain])
+  const versions =
+    orders.length > 1
+      ? orders.map(order => plain.filter(token => token.type !== 'order' || token.order === order))
+      : statistics.length > 1
+        ? statistics.map(name => plain.filter(token => token.type !== 'statistic' || token.statistic === name))
+        : [plain]
   const queries = versions.map(readPostQuestion)
-  return queries.includes(null) ? null : queries as Query[]
+  return queries.includes(null) ? null : (queries as Query[])
 }
 
 function isAboutBestTimes(tokens: Token[]): boolean {
   const units = allOf(tokens, 'unit').map(({ unit }) => unit)
-  const isAboutTime = has(tokens, 'when') || (units.length > 0 && units.every(unit => ['time', 'hour', 'day', 'weekday'].includes(unit!)))
-  const isJudged = has(tokens, 'should') || firstOf(tokens, 'order')?.isQuality === true || /^when to posted $/.test(shapeOf(tokens))
+  const isAboutTime =
+    has(tokens, 'when') || (units.length > 0 && units.every(unit => ['time', 'hour', 'day', 'weekday'].includes(unit!)))
+  const isJudged =
+    has(tokens, 'should') || firstOf(tokens, 'order')?.isQuality === true || /^when to posted $/.test(shapeOf(tokens))
   const isAboutOnePost = /order (?:metric )?(?:post|format) /.test(shapeOf(tokens))
-  const isPlanning = has(tokens, 'should', 'when') || /to posted |posted unit |order posted |order unit post $/.test(shapeOf(tokens)) || units.includes('time') || uniq(units).length > 1
-  const isMeasuredOtherwise = has(tokens, 'statistic') || (has(tokens, 'metric') && !has(tokens, 'should', 'when', 'to') && !(units.includes('time') && firstOf(tokens, 'metric')!.metric === 'engagement'))
+  const isPlanning =
+    has(tokens, 'should', 'when') ||
+    /to posted |posted unit |order posted |order unit post $/.test(shapeOf(tokens)) ||
+    units.includes('time') ||
+    uniq(units).length > 1
+  const isMeasuredOtherwise =
+    has(tokens, 'statistic') ||
+    (has(tokens, 'metric') &&
+      !has(tokens, 'should', 'when', 'to') &&
+      !(units.includes('time') && firstOf(tokens, 'metric')!.metric === 'engagement'))
   return isAboutTime && isJudged && isPlanning && !isAboutOnePost && !isMeasuredOtherwise && !has(tokens, 'growth')
 }
 
 function isAboutGrowth(tokens: Token[]): boolean {
-  if (!has(tokens, 'followers', 'audience'))
-    return has(tokens, 'growth') && !has(tokens, 'metric', 'post', 'format')
+  if (!has(tokens, 'followers', 'audience')) return has(tokens, 'growth') && !has(tokens, 'metric', 'post', 'format')
   const isHolding = allOf(tokens, 'verb').some(({ text }) => /^(?:have|had|was|is)$/.test(text))
-  return has(tokens, 'growth', 'trend', 'per', 'comparative', 'contrast', 'versus', 'unit') || (has(tokens, 'period') && !isHolding && !/^(?:today|until|as of|at the end|by the end)/.test(firstOf(tokens, 'period')!.text))
+  return (
+    has(tokens, 'growth', 'trend', 'per', 'comparative', 'contrast', 'versus', 'unit') ||
+    (has(tokens, 'period') &&
+      !isHolding &&
+      !/^(?:today|until|as of|at the end|by the end)/.test(firstOf(tokens, 'period')!.text))
+  )
 }
 
 /** The first that a question is about reads it. */
@@ -53,25 +85,101 @@ export const SUBJECTS: Subject[] = [
   {
     asks: ['price'],
     isAbout: tokens => has(tokens, 'currency') || (has(tokens, 'price') && !has(tokens, 'growth')),
-    accepts: ['price', 'currency', 'format', 'story', 'post', 'posted', 'sponsor', 'should', 'many', 'number', 'per', 'versus', 'statistic', 'unknown', 'followers', 'audience'],
+    accepts: [
+      'price',
+      'currency',
+      'format',
+      'story',
+      'post',
+      'posted',
+      'sponsor',
+      'should',
+      'many',
+      'number',
+      'per',
+      'versus',
+      'statistic',
+      'unknown',
+      'followers',
+      'audience',
+    ],
     read: readPrice,
   },
   {
     asks: ['bestTimes'],
     isAbout: isAboutBestTimes,
-    accepts: ['when', 'unit', 'should', 'order', 'post', 'posted', 'format', 'weekdays', 'metric', 'period', 'number', 'doing', 'audience', 'followers'],
+    accepts: [
+      'when',
+      'unit',
+      'should',
+      'order',
+      'post',
+      'posted',
+      'format',
+      'weekdays',
+      'metric',
+      'period',
+      'number',
+      'doing',
+      'audience',
+      'followers',
+    ],
     read: readBestTimes,
   },
   {
     asks: ['audience'],
-    isAbout: tokens => has(tokens, ...TRAITS) || audienceUnits(tokens).length > 0 || (has(tokens, 'audience') && !has(tokens, 'many', 'growth', 'trend', 'metric')) || (has(tokens, 'followers') && firstOf(tokens, 'wh')?.text === 'who'),
-    accepts: [...TRAITS, 'audience', 'followers', 'unit', 'percent', 'many', 'order', 'number', 'rank', 'ordinal', 'years', 'versus', 'comparative', 'ratio', 'statistic', 'between', 'per', 'doing'],
+    isAbout: tokens =>
+      has(tokens, ...TRAITS) ||
+      audienceUnits(tokens).length > 0 ||
+      (has(tokens, 'audience') && !has(tokens, 'many', 'growth', 'trend', 'metric')) ||
+      (has(tokens, 'followers') && firstOf(tokens, 'wh')?.text === 'who'),
+    accepts: [
+      ...TRAITS,
+      'audience',
+      'followers',
+      'unit',
+      'percent',
+      'many',
+      'order',
+      'number',
+      'rank',
+      'ordinal',
+      'years',
+      'versus',
+      'comparative',
+      'ratio',
+      'statistic',
+      'between',
+      'per',
+      'doing',
+    ],
     read: readAudience,
   },
   {
     asks: ['growth', 'unfollows'],
     isAbout: isAboutGrowth,
-    accepts: ['followers', 'audience', 'growth', 'trend', 'period', 'many', 'percent', 'price', 'per', 'unit', 'order', 'number', 'rank', 'statistic', 'versus', 'comparative', 'contrast', 'doing', 'between', 'when'],
+    accepts: [
+      'followers',
+      'audience',
+      'growth',
+      'trend',
+      'period',
+      'many',
+      'percent',
+      'price',
+      'per',
+      'unit',
+      'order',
+      'number',
+      'rank',
+      'statistic',
+      'versus',
+      'comparative',
+      'contrast',
+      'doing',
+      'between',
+      'when',
+    ],
     read: readGrowth,
   },
   {
@@ -80,11 +188,58 @@ export const SUBJECTS: Subject[] = [
     accepts: ['followers', 'following', 'audience', 'many', 'statistic', 'period', 'doing'],
     read: readFollowers,
   },
-  { asks: ['profile'], isAbout: tokens => has(tokens, 'profile'), accepts: ['profile'], read: tokens => has(tokens, 'wh') || has(tokens, 'mine') ? [{ ask: 'profile' }] : null },
   {
-    asks: ['rank', 'list', 'count', 'share', 'total', 'mean', 'median', 'ratio', 'frequency', 'longestGap', 'averageGap', 'trend', 'engagementRate', 'summary'],
+    asks: ['profile'],
+    isAbout: tokens => has(tokens, 'profile'),
+    accepts: ['profile'],
+    read: tokens => (has(tokens, 'wh') || has(tokens, 'mine') ? [{ ask: 'profile' }] : null),
+  },
+  {
+    asks: [
+      'rank',
+      'list',
+      'count',
+      'share',
+      'total',
+      'mean',
+      'median',
+      'ratio',
+      'frequency',
+      'longestGap',
+      'averageGap',
+      'trend',
+      'engagementRate',
+      'summary',
+    ],
     isAbout: () => true,
-    accepts: [...CONDITIONS, 'post', 'posted', 'metric', 'many', 'statistic', 'percent', 'ratio', 'order', 'comparative', 'versus', 'contrast', 'rest', 'often', 'gap', 'sinceLast', 'trend', 'growth', 'doing', 'when', 'unit', 'per', 'rank', 'number', 'not', 'between'],
+    accepts: [
+      ...CONDITIONS,
+      'post',
+      'posted',
+      'metric',
+      'many',
+      'statistic',
+      'percent',
+      'ratio',
+      'order',
+      'comparative',
+      'versus',
+      'contrast',
+      'rest',
+      'often',
+      'gap',
+      'sinceLast',
+      'trend',
+      'growth',
+      'doing',
+      'when',
+      'unit',
+      'per',
+      'rank',
+      'number',
+      'not',
+      'between',
+    ],
     read: readPostQuestions,
   },
 ]

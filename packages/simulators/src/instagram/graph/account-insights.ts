@@ -9,7 +9,13 @@ const LONGEST_WINDOW_SECONDS = 30 * 86_400
 const TOTAL_ONLY = ['follower_demographics', 'follows_and_unfollows', 'views', 'likes', 'comments', 'saves', 'shares']
 
 function breakdownOf(keys: string[], rows: [values: string[], value: number][]): object {
-  return { total_value: { breakdowns: [{ dimension_keys: keys, results: rows.map(([dimension_values, value]) => ({ dimension_values, value })) }] } }
+  return {
+    total_value: {
+      breakdowns: [
+        { dimension_keys: keys, results: rows.map(([dimension_values, value]) => ({ dimension_values, value })) },
+      ],
+    },
+  }
 }
 
 function windowOf({ url, world }: Call): (instant: string) => boolean {
@@ -30,37 +36,65 @@ function demographics({ url, account }: Call): object | undefined {
   if (!['this_month', 'this_week'].includes(timeframe))
     refuse(100, '(#100) timeframe must be one of the following values: this_month, this_week')
   const breakdown = url.searchParams.get('breakdown')
-  if (!account.demographics || !breakdown)
-    return
+  if (!account.demographics || !breakdown) return
   const { ageGender, cities, countries } = account.demographics
   if (breakdown === 'age,gender')
-    return breakdownOf(['timeframe', 'age', 'gender'], ageGender.map(row => [[timeframe.toUpperCase(), row.age, row.gender], row.followers]))
-  if (breakdown !== 'city' && breakdown !== 'country')
-    refuse(1, 'An unknown error has occurred.', { status: 500 })
+    return breakdownOf(
+      ['timeframe', 'age', 'gender'],
+      ageGender.map(row => [[timeframe.toUpperCase(), row.age, row.gender], row.followers]),
+    )
+  if (breakdown !== 'city' && breakdown !== 'country') refuse(1, 'An unknown error has occurred.', { status: 500 })
   // Instagram's rows come in no useful order.
-  return breakdownOf([breakdown], (breakdown === 'city' ? cities : countries).slice(0, 45).toReversed().map(row => [[row.name], row.followers]))
+  return breakdownOf(
+    [breakdown],
+    (breakdown === 'city' ? cities : countries)
+      .slice(0, 45)
+      .toReversed()
+      .map(row => [[row.name], row.followers]),
+  )
 }
 
 function followsAndUnfollows(call: Call): object | undefined {
   if (call.url.searchParams.get('breakdown') !== 'follow_type')
     refuse(1, 'An unknown error has occurred.', { status: 500 })
   const days = daysIn(call)
-  return days.length === 0 ? undefined : breakdownOf(['follow_type'], [[['FOLLOWER'], sumBy(days, day => day.follows)], [['NON_FOLLOWER'], sumBy(days, day => day.unfollows)]])
+  return days.length === 0
+    ? undefined
+    : breakdownOf(
+        ['follow_type'],
+        [
+          [['FOLLOWER'], sumBy(days, day => day.follows)],
+          [['NON_FOLLOWER'], sumBy(days, day => day.unfollows)],
+        ],
+      )
 }
 
 function readMetric(call: Call, metric: string): object | undefined {
   const { url, account, faults } = call
   const isTotal = url.searchParams.get('metric_type') === 'total_value'
-  if ((!TOTAL_ONLY.includes(metric) && metric !== 'follower_count') || faults.refusedMetrics?.some(refused => refused.metric === metric))
+  if (
+    (!TOTAL_ONLY.includes(metric) && metric !== 'follower_count') ||
+    faults.refusedMetrics?.some(refused => refused.metric === metric)
+  )
     refuse(100, `(#100) ${metric} is not a valid insights metric`)
   if (isTotal !== TOTAL_ONLY.includes(metric))
-    refuse(100, `(#100) The metric ${metric} ${isTotal ? 'is incompatible' : 'should be specified'} with parameter metric_type=total_value`)
+    refuse(
+      100,
+      `(#100) The metric ${metric} ${isTotal ? 'is incompatible' : 'should be specified'} with parameter metric_type=total_value`,
+    )
   if (url.searchParams.get('period') !== (metric === 'follower_demographics' ? 'lifetime' : 'day'))
     refuse(100, `(#100) That period is incompatible with the metric ${metric}`)
 
   if (!metric.startsWith('follow')) {
     const isInWindow = windowOf(call)
-    return { total_value: { value: sumBy(account.posts.filter(post => isInWindow(post.postedAt)), post => post[metric as 'views'] ?? 0) } }
+    return {
+      total_value: {
+        value: sumBy(
+          account.posts.filter(post => isInWindow(post.postedAt)),
+          post => post[metric as 'views'] ?? 0,
+        ),
+      },
+    }
   }
   if (account.profile.followers < 100)
     return faults.refusesSmallAudience ? refuse(100, '(#100) Not enough followers for this metric') : undefined
@@ -73,7 +107,7 @@ export function accountInsights(call: Call): object {
   requireInsightsPermission(call)
   const period = call.url.searchParams.get('period')
   return {
-    data: (call.url.searchParams.get('metric') ?? '').split(',').flatMap((name) => {
+    data: (call.url.searchParams.get('metric') ?? '').split(',').flatMap(name => {
       const reading = readMetric(call, name)
       return reading ? { name, period, ...reading, id: `${call.account.profile.id}/insights/${name}/${period}` } : []
     }),

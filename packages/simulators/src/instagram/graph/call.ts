@@ -13,23 +13,31 @@ export interface Call {
 }
 
 export function requireInsightsPermission({ grant }: Call): void {
-  if (!grant.hasInsights)
-    refuse(10, '(#10) Application does not have permission for this action')
+  if (!grant.hasInsights) refuse(10, '(#10) Application does not have permission for this action')
 }
 
 /** The fields that a request names, each from its reader. An unknown field fails the whole call, and a null is left out. */
-export function selectFields(url: URL, readers: Record<string, (argument: string) => unknown>): Record<string, unknown> {
+export function selectFields(
+  url: URL,
+  readers: Record<string, (argument: string) => unknown>,
+): Record<string, unknown> {
   const selected: Record<string, unknown> = { id: readers.id!('') }
-  for (const [, name = '', argument = ''] of (url.searchParams.get('fields') ?? '').matchAll(/(\w+)(?:\.metric\(([^)]*)\))?/g)) {
-    if (!Object.hasOwn(readers, name))
-      refuse(100, `(#100) Tried accessing nonexisting field (${name})`)
+  for (const [, name = '', argument = ''] of (url.searchParams.get('fields') ?? '').matchAll(
+    /(\w+)(?:\.metric\(([^)]*)\))?/g,
+  )) {
+    if (!Object.hasOwn(readers, name)) refuse(100, `(#100) Tried accessing nonexisting field (${name})`)
     selected[name] = readers[name]!(argument) ?? undefined
   }
   return selected
 }
 
 /** One page of a list. Cursors are there even when nothing follows; only `next` says that something does. */
-export function pageOf(url: URL, data: unknown[], cursors: { before: string, after: string }, hasMore: boolean): object {
+export function pageOf(
+  url: URL,
+  data: unknown[],
+  cursors: { before: string; after: string },
+  hasMore: boolean,
+): object {
   const next = new URL(url)
   next.searchParams.set('after', cursors.after)
   return data.length === 0 ? { data } : { data, paging: { cursors, next: hasMore ? next.href : undefined } }

@@ -10,8 +10,14 @@ interface ErrorDetails {
 }
 
 /** Meta's error envelope. Its `type` says OAuthException whatever went wrong. */
-export function graphError(code: number, { subcode, status = 400, message = 'An error occurred' }: ErrorDetails = {}): Response {
-  return Response.json({ error: { message, type: 'OAuthException', code, error_subcode: subcode, fbtrace_id: randomUUID().slice(0, 11) } }, { status })
+export function graphError(
+  code: number,
+  { subcode, status = 400, message = 'An error occurred' }: ErrorDetails = {},
+): Response {
+  return Response.json(
+    { error: { message, type: 'OAuthException', code, error_subcode: subcode, fbtrace_id: randomUUID().slice(0, 11) } },
+    { status },
+  )
 }
 
 export function refuse(code: number, message: string, details: Omit<ErrorDetails, 'message'> = {}): never {

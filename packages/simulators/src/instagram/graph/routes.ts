@@ -33,14 +33,20 @@ function listSharedAccounts(world: World, url: URL, grant: Grant, faults: Faults
   }
   const start = Number(url.searchParams.get('after') ?? 0)
   const ids = grant.accountIds.slice(start, start + pageSize(url))
-  const data = ids.map(id => selectFields(url, { id: () => id, username: () => world.accounts.find(id, grant.timeZone)?.profile.username }))
-  return pageOf(url, data, { before: String(start), after: String(start + ids.length) }, start + ids.length < grant.accountIds.length)
+  const data = ids.map(id =>
+    selectFields(url, { id: () => id, username: () => world.accounts.find(id, grant.timeZone)?.profile.username }),
+  )
+  return pageOf(
+    url,
+    data,
+    { before: String(start), after: String(start + ids.length) },
+    start + ids.length < grant.accountIds.length,
+  )
 }
 
 function readNode(call: Call, id: string, edge: string | undefined): object {
   const { account, url } = call
-  if (account.profile.isPersonal)
-    refuse(10, '(#10) The Instagram account type is not business or creator')
+  if (account.profile.isPersonal) refuse(10, '(#10) The Instagram account type is not business or creator')
   if (id === account.profile.id && [undefined, 'media', 'insights'].includes(edge))
     return edge === 'media' ? listMedia(call) : edge === 'insights' ? accountInsights(call) : describeProfile(call)
   const post = account.posts[positionOf(account, id) ?? -1]
@@ -49,27 +55,41 @@ function readNode(call: Call, id: string, edge: string | undefined): object {
   return edge ? postInsights(call, post, url.searchParams.get('metric') ?? '') : describePosts(call, [post])[0]!
 }
 
-function usageHeaders(accountId: string, { usage: { percent, minutesToRegain = 0 } = { percent: 1 } }: Faults): Record<string, string> {
+function usageHeaders(
+  accountId: string,
+  { usage: { percent, minutesToRegain = 0 } = { percent: 1 } }: Faults,
+): Record<string, string> {
   return {
     'x-app-usage': JSON.stringify({ call_count: 1, total_time: 1, total_cputime: 1 }),
-    'x-business-use-case-usage': JSON.stringify({ [accountId]: [{ type: 'instagram', call_count: percent, total_cputime: 1, total_time: 1, estimated_time_to_regain_access: minutesToRegain }] }),
+    'x-business-use-case-usage': JSON.stringify({
+      [accountId]: [
+        {
+          type: 'instagram',
+          call_count: percent,
+          total_cputime: 1,
+          total_time: 1,
+          estimated_time_to_regain_access: minutesToRegain,
+        },
+      ],
+    }),
   }
 }
 
 function record({ requests }: World, accountId: string, url: URL): void {
   const kept = requests.get(accountId) ?? []
-  if (kept.push(url.href) > REQUESTS_KEPT)
-    kept.shift()
+  if (kept.push(url.href) > REQUESTS_KEPT) kept.shift()
   requests.set(accountId, kept)
 }
 
 /** The part of the Graph API that takes a creator's token. */
 export function graphRoutes(world: World): Hono {
-  return new Hono().on('GET', ['/:id/:edge?', '/*'], async (context) => {
+  return new Hono().on('GET', ['/:id/:edge?', '/*'], async context => {
     const { id = '', edge }: Record<string, string | undefined> = context.req.param()
     const url = new URL(context.req.url)
-    const grant = readToken(context.req.header('authorization')?.replace('Bearer ', '') ?? url.searchParams.get('access_token') ?? '')
-      ?? refuse(190, 'Invalid OAuth access token - Cannot parse access token')
+    const grant =
+      readToken(
+        context.req.header('authorization')?.replace('Bearer ', '') ?? url.searchParams.get('access_token') ?? '',
+      ) ?? refuse(190, 'Invalid OAuth access token - Cannot parse access token')
     const shared = grant.accountIds.flatMap(accountId => world.accounts.find(accountId, grant.timeZone) ?? [])
     const account = shared.find(file => file.profile.id === id || positionOf(file, id) !== undefined) ?? shared[0]
     const accountId = account?.profile.id ?? grant.systemUserId
@@ -77,21 +97,21 @@ export function graphRoutes(world: World): Hono {
     record(world, accountId, url)
 
     const intercepted = await faults.intercept?.(url)
-    if (intercepted)
-      return intercepted
+    if (intercepted) return intercepted
     const end = world.endedAccess.of(grant, world.now())
     if (end)
-      refuse(190, `Error validating access token: ${end === 'revoked' ? 'The user has not authorized application' : 'Session has expired'}`, { subcode: end === 'revoked' ? 458 : 463 })
-    if (url.searchParams.has('ids'))
-      refuse(100, '(#100) The ids parameter is no longer supported', { status: 500 })
+      refuse(
+        190,
+        `Error validating access token: ${end === 'revoked' ? 'The user has not authorized application' : 'Session has expired'}`,
+        { subcode: end === 'revoked' ? 458 : 463 },
+      )
+    if (url.searchParams.has('ids')) refuse(100, '(#100) The ids parameter is no longer supported', { status: 500 })
 
     const reply = (body: object): Response => context.json(body, 200, usageHeaders(accountId, faults))
     if (id === 'me' && edge === 'assigned_instagram_accounts')
       return reply(listSharedAccounts(world, url, grant, faults))
-    if (id === 'me')
-      return reply({ client_business_id: `1${grant.systemUserId.slice(3)}` })
-    if (!account)
-      refuse(100, `Unsupported get request. Object with ID '${id}' does not exist`, { subcode: 33 })
+    if (id === 'me') return reply({ client_business_id: `1${grant.systemUserId.slice(3)}` })
+    if (!account) refuse(100, `Unsupported get request. Object with ID '${id}' does not exist`, { subcode: 33 })
     return reply(readNode({ world, url, grant, account, faults }, id, edge))
   })
 }

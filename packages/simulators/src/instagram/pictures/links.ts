@@ -18,7 +18,11 @@ export function signPictureLinks({ world, url, account }: Call): (post: FilePost
   return post => `${root}/${picturePath(post)}?account=${account.profile.id}&edition=${edition}&oe=${expiry}`
 }
 
-export function linkHasExpired(world: World, { account = '', edition, oe }: Record<string, string | undefined>): boolean {
-  const isSuperseded = world.faults.get(account)?.expiresLinksAtOnce && Number(edition) !== world.linkEditions.get(account)
+export function linkHasExpired(
+  world: World,
+  { account = '', edition, oe }: Record<string, string | undefined>,
+): boolean {
+  const isSuperseded =
+    world.faults.get(account)?.expiresLinksAtOnce && Number(edition) !== world.linkEditions.get(account)
   return isSuperseded || (oe !== undefined && Number.parseInt(oe, 16) * 1000 < world.now().getTime())
 }

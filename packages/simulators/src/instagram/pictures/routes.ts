@@ -16,25 +16,40 @@ import { potteryScene } from './pottery.ts'
 export function pictureRoutes(world: World): Hono {
   const painted = new LRUCache<string, Uint8Array<ArrayBuffer>>({
     max: 300,
-    memoMethod: (key) => {
+    memoMethod: key => {
       const dice = createDice(key)
       return new Uint8Array(paint(potteryScene(key.split('/')[0]!, dice) ?? landscapeScene(dice)))
     },
   })
 
   return new Hono()
-    .get('/pictures/:subject/:postId', context => linkHasExpired(world, context.req.query())
-      ? context.text('URL signature expired', 403)
-      : context.body(painted.memo(`${context.req.param('subject')}/${context.req.param('postId')}`), 200, { 'content-type': 'image/png' }))
-    .get('/p/:accountId/:postId', (context) => {
+    .get('/pictures/:subject/:postId', context =>
+      linkHasExpired(world, context.req.query())
+        ? context.text('URL signature expired', 403)
+        : context.body(painted.memo(`${context.req.param('subject')}/${context.req.param('postId')}`), 200, {
+            'content-type': 'image/png',
+          }),
+    )
+    .get('/p/:accountId/:postId', context => {
       const account = world.accounts.find(context.req.param('accountId'), zoneOrUtc(context.req.query('timeZone')))
       const post = account?.posts[positionOf(account, context.req.param('postId')) ?? -1]
       if (!account || !post)
-        return context.html(simulatedPage('This post isn\'t available', html`<p>It may have been removed.</p>`), 404)
-      const postedOn = new Date(post.postedAt).toLocaleString('en-US', { timeZone: account.timeZone, dateStyle: 'medium', timeStyle: 'short' })
-      return context.html(simulatedPage(`@${account.profile.username}`, html`
-        <img src="${world.publicUrl}/instagram/${picturePath(post)}" alt="The post's picture">
-        <p>${post.likes?.toLocaleString('en-US')} likes · ${post.comments?.toLocaleString('en-US')} comments · ${postedOn}</p>
-        <div style="white-space: pre-line">${post.caption}</div>`))
+        return context.html(simulatedPage("This post isn't available", html`<p>It may have been removed.</p>`), 404)
+      const postedOn = new Date(post.postedAt).toLocaleString('en-US', {
+        timeZone: account.timeZone,
+        dateStyle: 'medium',
+        timeStyle: 'short',
+      })
+      return context.html(
+        simulatedPage(
+          `@${account.profile.username}`,
+          html` <img src="${world.publicUrl}/instagram/${picturePath(post)}" alt="The post's picture" />
+            <p>
+              ${post.likes?.toLocaleString('en-US')} likes · ${post.comments?.toLocaleString('en-US')} comments ·
+              ${postedOn}
+            </p>
+            <div style="white-space: pre-line">${post.caption}</div>`,
+        ),
+      )
     })
 }

@@ -30,12 +30,13 @@ const FORMATS = ['reel', 'image', 'carousel', 'reel', 'carousel', 'image', 'reel
 /** Since the breakout reel every day brings over 100 followers, so growth tracking has something to report. */
 const gainOn = memoize((day: number): number => {
   const dice = createDice(`gain:${day}`)
-  if (day >= BREAKOUT_DAY)
-    return Math.round(dice.between(120, 175) + 260 * 0.5 ** (day - BREAKOUT_DAY))
+  if (day >= BREAKOUT_DAY) return Math.round(dice.between(120, 175) + 260 * 0.5 ** (day - BREAKOUT_DAY))
   return Math.round(dice.chance(0.1) ? dice.between(-14, 4) : dice.between(14, 58) + (dice.chance(0.08) ? 55 : 0))
 })
 
-const followersAtStartOf = memoize((day: number): number => 12_400 + sum(range(FIRST_DAY, day).map(earlier => gainOn(earlier))))
+const followersAtStartOf = memoize(
+  (day: number): number => 12_400 + sum(range(FIRST_DAY, day).map(earlier => gainOn(earlier))),
+)
 
 function followersAt(instant: number, startedAt: Date): number {
   const days = (instant - startedAt.getTime()) / DAY_MS
@@ -46,12 +47,11 @@ function followersAt(instant: number, startedAt: Date): number {
 function planPosts({ startedAt, now, timeZone, publicUrl }: SampleMoment): FilePost[] {
   const dayZero = localDate(startedAt, timeZone)
   const turns = { reel: 0, image: 0, carousel: 0 }
-  return range(FIRST_DAY, dayZero.until(localDate(now, timeZone)).days + 1).flatMap((day) => {
+  return range(FIRST_DAY, dayZero.until(localDate(now, timeZone)).days + 1).flatMap(day => {
     const dice = createDice(`post:${day}`)
     const habit = HABITS.at((dayZero.dayOfWeek - 1 + day) % 7)!
     const isBreakout = day === BREAKOUT_DAY
-    if (!dice.chance(habit.odds) && !isBreakout)
-      return []
+    if (!dice.chance(habit.odds) && !isBreakout) return []
     const mediaType = isBreakout ? 'reel' : FORMATS[sum(Object.values(turns)) % FORMATS.length]!
     const asksQuestion = dice.chance(0.35)
     const isSponsored = dice.chance(0.06) && !isBreakout
@@ -60,7 +60,12 @@ function planPosts({ startedAt, now, timeZone, publicUrl }: SampleMoment): FileP
     return {
       id,
       mediaType,
-      postedAt: localInstant(dayZero.add({ days: day }), timeZone, dice.pick(habit.hours), Math.floor(dice.between(0, 45))),
+      postedAt: localInstant(
+        dayZero.add({ days: day }),
+        timeZone,
+        dice.pick(habit.hours),
+        Math.floor(dice.between(0, 45)),
+      ),
       permalink: postPageUrl(publicUrl, ID, id, timeZone),
       ...writePotteryPost(dice, { mediaType, turn: turns[mediaType]++, asksQuestion, isSponsored }),
       ...finalCounts(dice, mediaType, followersAtStartOf(day) * 0.031 * lift, asksQuestion),
@@ -71,9 +76,11 @@ function planPosts({ startedAt, now, timeZone, publicUrl }: SampleMoment): FileP
 function dailyFollows({ startedAt, now }: SampleMoment): AccountFile['dailyFollows'] {
   const today = localDate(now, 'America/Los_Angeles')
   const startOf = (date: Temporal.PlainDate): string => localInstant(date, 'America/Los_Angeles')
-  return range(32).map((daysAgo) => {
+  return range(32).map(daysAgo => {
     const endsAt = startOf(today.subtract({ days: daysAgo }))
-    const net = followersAt(Date.parse(endsAt), startedAt) - followersAt(Date.parse(startOf(today.subtract({ days: daysAgo + 1 }))), startedAt)
+    const net =
+      followersAt(Date.parse(endsAt), startedAt) -
+      followersAt(Date.parse(startOf(today.subtract({ days: daysAgo + 1 }))), startedAt)
     const unfollows = Math.round(createDice(endsAt).between(15, 30))
     return { endsAt, follows: net + unfollows, unfollows }
   })
@@ -90,7 +97,8 @@ export const established: Sample = {
     return {
       profile: {
         name: 'Slow Kiln Studio',
-        biography: 'Small-batch stoneware from a very small studio 🏺\nWheel videos, glaze notes and honest failures\nShop updates on Sundays',
+        biography:
+          'Small-batch stoneware from a very small studio 🏺\nWheel videos, glaze notes and honest failures\nShop updates on Sundays',
         website: 'https://slowkiln.example',
         followers,
         follows: 486,

@@ -5,7 +5,7 @@ import type { Sample } from './sample.ts'
 const personal: Sample = {
   id: '17841400000000103',
   username: 'just.for.friends',
-  description: 'A personal account, which Instagram won\'t share',
+  description: "A personal account, which Instagram won't share",
   at: () => ({ profile: { followers: 212, follows: 305, isPersonal: true }, posts: [], demographics: null }),
 }
 

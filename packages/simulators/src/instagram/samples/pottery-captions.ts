@@ -11,7 +11,7 @@ const REEL_OPENINGS = [
   'Dipping {glaze} is the most satisfying four seconds of my week',
   'POV: you said "just one more {pot}" two hours ago',
   'Pack an order with me: one {glaze} {pot}, off to its new home 📦',
-  'I cut a {pot} in half so you can see how even the walls (aren\'t) ✂️',
+  "I cut a {pot} in half so you can see how even the walls (aren't) ✂️",
   'Before and after the kiln. Yes, that grey sludge turns into {glaze}',
   'A quiet morning at the wheel, one {pot} at a time',
   'Recreating the first {pot} I ever made, six years later',
@@ -27,7 +27,7 @@ const CAROUSEL_OPENINGS = [
   'The only six tools I use to make a {pot}',
   'My {glaze} test tiles, with the firing notes for each',
   'Centering, explained the way I wish someone had told me',
-  'A beginner\'s guide to drying a {pot} slowly enough',
+  "A beginner's guide to drying a {pot} slowly enough",
   'How I photograph a {pot} with one window and a sheet of paper',
   'Every stage of a {glaze} {pot}, from wedging to the shelf',
 ]
@@ -41,7 +41,7 @@ const PHOTO_OPENINGS = [
   'The {glaze} broke so softly over the rim of this {pot}',
   'One {pot} survived from a shelf of nine. Pottery keeps you humble',
   'Studio corner, tidied for exactly as long as this photo took',
-  'New shape! I\'ve been sketching this {pot} for months',
+  "New shape! I've been sketching this {pot} for months",
   'Seconds sale soon. This {glaze} {pot} has one tiny pinhole',
   'Slow day, cold hands, good {pot} 🤎',
 ]
@@ -55,16 +55,22 @@ const SPONSORED_OPENINGS = [
 const MIDDLES = [
   'Fired to cone 6 and cooled overnight. The waiting never gets easier.',
   'I left the base bare so you can feel the clay when you hold it.',
-  'Go slower than you think you need to. That\'s honestly the whole secret.',
-  'It took four rounds of tests to get here, and I\'d do them all again.',
+  "Go slower than you think you need to. That's honestly the whole secret.",
+  "It took four rounds of tests to get here, and I'd do them all again.",
   'Everything shrinks about 12% in the kiln, and it still surprises me.',
   'Made in my very small studio, mostly to the sound of rain.',
   'Not perfect, but you can see where my hands were, and I like that.',
   'Thank you for being so kind about the last batch. It means a lot.',
-  'I nearly put this one in the reclaim bucket. Glad I didn\'t.',
+  "I nearly put this one in the reclaim bucket. Glad I didn't.",
 ]
 
-const QUESTIONS = ['Which glaze should I try next?', 'Matte or glossy, what would you pick?', 'What should I make next week?', 'Would you keep it or sell it?', 'What do you struggle with most at the wheel?']
+const QUESTIONS = [
+  'Which glaze should I try next?',
+  'Matte or glossy, what would you pick?',
+  'What should I make next week?',
+  'Would you keep it or sell it?',
+  'What do you struggle with most at the wheel?',
+]
 const SIGN_OFFS = ['Shop link is in my bio.', 'More soon 🤎', 'Back to the wheel.', 'Happy making!', '']
 const HASHTAGS = ['#pottery', '#ceramics', '#wheelthrown', '#handmade', '#stoneware', '#studiopottery', '#slowmade']
 const OPENINGS = { reel: REEL_OPENINGS, video: REEL_OPENINGS, carousel: CAROUSEL_OPENINGS, image: PHOTO_OPENINGS }
@@ -78,12 +84,28 @@ interface Brief {
 }
 
 /** A caption in one potter's voice, and the picture that goes with it. */
-export function writePotteryPost(dice: Dice, { mediaType, turn, asksQuestion, isSponsored }: Brief): { caption: string, picture: string } {
+export function writePotteryPost(
+  dice: Dice,
+  { mediaType, turn, asksQuestion, isSponsored }: Brief,
+): { caption: string; picture: string } {
   const pot = dice.pick(POT_NAMES)
   const glaze = dice.pick(GLAZE_NAMES)
   const openings = isSponsored ? SPONSORED_OPENINGS : OPENINGS[mediaType]
-  const opening = openings.at(turn % openings.length)!.replaceAll('{pot}', pot).replaceAll('{glaze}', glaze)
-  const hashtags = new Set([isSponsored ? '#ad' : mediaType === 'carousel' ? '#potterytips' : '#pottery', dice.pick(HASHTAGS), dice.pick(HASHTAGS), dice.pick(HASHTAGS)])
-  const paragraphs = [opening, dice.pick(MIDDLES), dice.pick(asksQuestion ? QUESTIONS : SIGN_OFFS), [...hashtags].join(' ')]
+  const opening = openings
+    .at(turn % openings.length)!
+    .replaceAll('{pot}', pot)
+    .replaceAll('{glaze}', glaze)
+  const hashtags = new Set([
+    isSponsored ? '#ad' : mediaType === 'carousel' ? '#potterytips' : '#pottery',
+    dice.pick(HASHTAGS),
+    dice.pick(HASHTAGS),
+    dice.pick(HASHTAGS),
+  ])
+  const paragraphs = [
+    opening,
+    dice.pick(MIDDLES),
+    dice.pick(asksQuestion ? QUESTIONS : SIGN_OFFS),
+    [...hashtags].join(' '),
+  ]
   return { caption: paragraphs.filter(Boolean).join('\n\n'), picture: `${pot}-${glaze}` }
 }

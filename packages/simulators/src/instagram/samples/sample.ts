@@ -15,7 +15,9 @@ export interface Sample {
   username: string
   /** How the consent page introduces it. */
   description: string
-  at: (moment: SampleMoment) => Omit<AccountFile, 'asOf' | 'timeZone' | 'profile'> & { profile: Omit<AccountFile['profile'], 'id' | 'username'> }
+  at: (
+    moment: SampleMoment,
+  ) => Omit<AccountFile, 'asOf' | 'timeZone' | 'profile'> & { profile: Omit<AccountFile['profile'], 'id' | 'username'> }
 }
 
 export function localDate(instant: Date, timeZone: string): Temporal.PlainDate {

@@ -33,10 +33,18 @@ function List({ items, isRanked }: BlockOf<'list'>): ReactNode {
     <Column role="list" style={{ gap: 12 }}>
       {items.map(({ title, detail }, index) => (
         <Inline key={`${title}${detail}`} role="listitem" style={styles.item}>
-          <Text aria-hidden={!isRanked} kind={isRanked ? 'meta' : 'row'} tone="secondary" style={styles.marker}>{isRanked ? index + 1 : '•'}</Text>
+          <Text aria-hidden={!isRanked} kind={isRanked ? 'meta' : 'row'} tone="secondary" style={styles.marker}>
+            {isRanked ? index + 1 : '•'}
+          </Text>
           <View style={styles.itemWords}>
-            <Text selectable kind={detail ? 'row' : 'body'}>{title}</Text>
-            {detail ? <Text selectable kind="detail" tone="secondary">{detail}</Text> : null}
+            <Text selectable kind={detail ? 'row' : 'body'}>
+              {title}
+            </Text>
+            {detail ? (
+              <Text selectable kind="detail" tone="secondary">
+                {detail}
+              </Text>
+            ) : null}
           </View>
         </Inline>
       ))}
@@ -47,12 +55,20 @@ function List({ items, isRanked }: BlockOf<'list'>): ReactNode {
 function Draft({ label, subject, text }: BlockOf<'draft'>): ReactNode {
   return (
     <Panel>
-      <Text kind="label" tone="secondary">{label}</Text>
-      {subject ? <Text selectable kind="row">{subject}</Text> : null}
+      <Text kind="label" tone="secondary">
+        {label}
+      </Text>
+      {subject ? (
+        <Text selectable kind="row">
+          {subject}
+        </Text>
+      ) : null}
       <Text selectable>{text}</Text>
       <Inline wraps style={styles.draftActions}>
         <CopyButton kind="quiet" label={`Copy ${label}`} text={subject ? `Subject: ${subject}\n\n${text}` : text} />
-        {subject ? <Button kind="quiet" icon={Mail} label="Open in mail" onPress={() => openOutside(mailLink(subject, text))} /> : null}
+        {subject ? (
+          <Button kind="quiet" icon={Mail} label="Open in mail" onPress={() => openOutside(mailLink(subject, text))} />
+        ) : null}
       </Inline>
     </Panel>
   )
@@ -63,43 +79,82 @@ function mailLink(subject: string, body: string): string {
 }
 
 function acceptOffer({ opens, toolId = '', values }: BlockOf<'offer'>): void {
-  router.push({ pathname: opens === 'tool' ? `/tools/${encodeURIComponent(toolId)}` : '/automations/new', params: values })
+  router.push({
+    pathname: opens === 'tool' ? `/tools/${encodeURIComponent(toolId)}` : '/automations/new',
+    params: values,
+  })
 }
 
-function Chart({ title, children }: { title: string, children: ReactNode }): ReactNode {
+function Chart({ title, children }: { title: string; children: ReactNode }): ReactNode {
   return (
     <Column gap="sm">
-      <Text kind="label" tone="secondary">{title}</Text>
+      <Text kind="label" tone="secondary">
+        {title}
+      </Text>
       {children}
     </Column>
   )
 }
 
-export function BlockView({ block, knownLinks }: { block: Block, knownLinks: string[] }): ReactNode {
+export function BlockView({ block, knownLinks }: { block: Block; knownLinks: string[] }): ReactNode {
   switch (block.type) {
     case 'text':
       return <Text selectable>{block.text}</Text>
     case 'prose':
       return <Markdown text={block.markdown} knownLinks={knownLinks} />
     case 'heading':
-      return <Text role="heading" kind="heading" style={styles.heading}>{block.text}</Text>
+      return (
+        <Text role="heading" kind="heading" style={styles.heading}>
+          {block.text}
+        </Text>
+      )
     case 'note':
-      return <Text selectable kind="detail" tone={block.tone === 'caution' ? 'caution' : 'secondary'}>{block.text}</Text>
+      return (
+        <Text selectable kind="detail" tone={block.tone === 'caution' ? 'caution' : 'secondary'}>
+          {block.text}
+        </Text>
+      )
     case 'list':
       return <List {...block} />
     case 'figures':
       return <FigureGrid figures={block.figures} />
     case 'posts':
-      return <Column gap="sm">{block.posts.map(post => <PostCard key={post.id} post={post} />)}</Column>
+      return (
+        <Column gap="sm">
+          {block.posts.map(post => (
+            <PostCard key={post.id} post={post} />
+          ))}
+        </Column>
+      )
     case 'bars':
-      return <Chart title={block.title}><BarChart bars={block.bars} /></Chart>
+      return (
+        <Chart title={block.title}>
+          <BarChart bars={block.bars} />
+        </Chart>
+      )
     case 'line':
-      return <Chart title={block.title}><LineChart {...block} /></Chart>
+      return (
+        <Chart title={block.title}>
+          <LineChart {...block} />
+        </Chart>
+      )
     case 'heatmap':
-      return <Chart title={block.title}><Heatmap {...block} /></Chart>
+      return (
+        <Chart title={block.title}>
+          <Heatmap {...block} />
+        </Chart>
+      )
     case 'draft':
       return <Draft {...block} />
     case 'offer':
-      return <Button kind="secondary" icon={ArrowRight} label={block.label} onPress={() => acceptOffer(block)} style={styles.offer} />
+      return (
+        <Button
+          kind="secondary"
+          icon={ArrowRight}
+          label={block.label}
+          onPress={() => acceptOffer(block)}
+          style={styles.offer}
+        />
+      )
   }
 }

@@ -11,8 +11,9 @@ import { Column } from '../../ui/stack'
 import { Text } from '../../ui/text'
 
 const AUTHORSHIP: Record<Result['answeredBy'], string> = {
-  'analyst': 'Computed from your account\'s data. No AI model wrote any of it.',
-  'model': 'An AI model wrote the words. Figures about your account were computed from your data, and the words were checked against them.',
+  'analyst': "Computed from your account's data. No AI model wrote any of it.",
+  'model':
+    'An AI model wrote the words. Figures about your account were computed from your data, and the words were checked against them.',
   'stand-in': 'The figures were computed from your data. The words are sample text, because this demo has no AI model.',
 }
 
@@ -21,15 +22,25 @@ export function Evidence({ result }: { result: Result }): ReactNode {
   const [isOpen, setIsOpen] = useState(false)
   return (
     <>
-      <Button kind="quiet" icon={Sigma} label="How I got this" onPress={() => setIsOpen(true)} style={{ marginLeft: -SPACE.sm }} />
+      <Button
+        kind="quiet"
+        icon={Sigma}
+        label="How I got this"
+        onPress={() => setIsOpen(true)}
+        style={{ marginLeft: -SPACE.sm }}
+      />
       <Sheet title="How I got this" isOpen={isOpen} onClose={() => setIsOpen(false)}>
         {result.evidence.map(({ label, detail }) => (
           <Column key={`${label}${detail}`} accessible style={{ gap: 2 }}>
-            <Text kind="label" tone="secondary">{label}</Text>
+            <Text kind="label" tone="secondary">
+              {label}
+            </Text>
             <Text>{detail}</Text>
           </Column>
         ))}
-        <Text kind="detail" tone="secondary">{AUTHORSHIP[result.answeredBy]}</Text>
+        <Text kind="detail" tone="secondary">
+          {AUTHORSHIP[result.answeredBy]}
+        </Text>
       </Sheet>
     </>
   )

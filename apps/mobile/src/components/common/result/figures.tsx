@@ -27,21 +27,36 @@ const styles = StyleSheet.create({
 export function FigureGrid({ figures }: { figures: Figure[] }): ReactNode {
   const kind = figures.length > 2 ? 'title' : 'figure'
   const digitWidth = TYPE[kind].fontSize * useWindowDimensions().fontScale * DIGIT_WIDTH
-  const flexBasis = Math.max(0, ...figures.map(({ display, trend }) => display.length * digitWidth + (trend ? TREND_WIDTH : 0)))
+  const flexBasis = Math.max(
+    0,
+    ...figures.map(({ display, trend }) => display.length * digitWidth + (trend ? TREND_WIDTH : 0)),
+  )
   return (
     <Inline wraps gap="md" style={styles.grid}>
       {figures.map(({ label, display, note, trend }) => (
         <View key={label} accessible style={[styles.tile, { flexBasis }]}>
-          <Text kind="detail" tone="secondary">{label}</Text>
+          <Text kind="detail" tone="secondary">
+            {label}
+          </Text>
           <Inline>
-            <Text kind={kind} style={styles.shrinks}>{display}</Text>
+            <Text kind={kind} style={styles.shrinks}>
+              {display}
+            </Text>
             {trend && (
               <View role="img" aria-label={trend}>
-                <Icon icon={trend === 'up' ? TrendingUp : TrendingDown} size={16} tone={trend === 'up' ? 'good' : 'bad'} />
+                <Icon
+                  icon={trend === 'up' ? TrendingUp : TrendingDown}
+                  size={16}
+                  tone={trend === 'up' ? 'good' : 'bad'}
+                />
               </View>
             )}
           </Inline>
-          {note ? <Text kind="detail" tone="secondary">{note}</Text> : null}
+          {note ? (
+            <Text kind="detail" tone="secondary">
+              {note}
+            </Text>
+          ) : null}
         </View>
       ))}
     </Inline>

@@ -27,25 +27,40 @@ const useStyles = themedStyles(palette => ({
 export function Heatmap({ cells, summary }: BlockOf<'heatmap'>): ReactNode {
   const styles = useStyles()
   const highest = Math.max(0, ...cells.filter(cell => cell.posts >= POSTS_TO_JUDGE).map(cell => cell.value)) || 1
-  const marks = new Map(cells.map(({ weekday, hour, value, posts }) => [
-    `${weekday} ${hour}`,
-    posts >= POSTS_TO_JUDGE ? [styles.judged, { opacity: FAINTEST + (1 - FAINTEST) * value / highest }] : styles.sparse,
-  ]))
+  const marks = new Map(
+    cells.map(({ weekday, hour, value, posts }) => [
+      `${weekday} ${hour}`,
+      posts >= POSTS_TO_JUDGE
+        ? [styles.judged, { opacity: FAINTEST + ((1 - FAINTEST) * value) / highest }]
+        : styles.sparse,
+    ]),
+  )
   return (
     <Column gap="xs" accessible role="img" aria-label={summary}>
       <View style={styles.grid}>
         {WEEKDAYS.map((name, index) => (
           <View key={name} style={styles.line}>
-            <Text kind="meta" tone="secondary" allowFontScaling={false} style={styles.weekday}>{name}</Text>
-            {HOURS.map(hour => <View key={hour} style={[styles.slot, marks.get(`${index + 1} ${hour}`)]} />)}
+            <Text kind="meta" tone="secondary" allowFontScaling={false} style={styles.weekday}>
+              {name}
+            </Text>
+            {HOURS.map(hour => (
+              <View key={hour} style={[styles.slot, marks.get(`${index + 1} ${hour}`)]} />
+            ))}
           </View>
         ))}
         <View style={styles.line}>
           <View style={styles.weekday} />
-          {HOUR_MARKS.map(mark => <Text key={mark} kind="meta" tone="secondary" allowFontScaling={false} style={styles.mark}>{mark}</Text>)}
+          {HOUR_MARKS.map(mark => (
+            <Text key={mark} kind="meta" tone="secondary" allowFontScaling={false} style={styles.mark}>
+              {mark}
+            </Text>
+          ))}
         </View>
       </View>
-      <Text kind="detail" tone="secondary">{`Stronger marks did better. Outlined hours have fewer than ${POSTS_TO_JUDGE} posts.`}</Text>
+      <Text
+        kind="detail"
+        tone="secondary"
+      >{`Stronger marks did better. Outlined hours have fewer than ${POSTS_TO_JUDGE} posts.`}</Text>
     </Column>
   )
 }

@@ -14,14 +14,25 @@ const NO_LINKS: string[] = []
 
 /** A model can be talked into writing an address that carries private data. So no image is fetched, and only known links open. */
 class GuardedRenderer extends Renderer {
-  constructor(private readonly knownLinks: string[], private readonly plain?: TextStyle) {
+  constructor(
+    private readonly knownLinks: string[],
+    private readonly plain?: TextStyle,
+  ) {
     super()
   }
 
   override link(children: string | ReactNode[], href: string, style?: TextStyle): ReactNode {
-    if (!this.knownLinks.includes(href) && !INSTAGRAM_HELP.test(href))
-      return this.text(children, this.plain)
-    return <Text key={this.getKey()} role="link" onPress={() => openOutside(href)} style={[style, { textDecorationLine: 'underline' }]}>{children}</Text>
+    if (!this.knownLinks.includes(href) && !INSTAGRAM_HELP.test(href)) return this.text(children, this.plain)
+    return (
+      <Text
+        key={this.getKey()}
+        role="link"
+        onPress={() => openOutside(href)}
+        style={[style, { textDecorationLine: 'underline' }]}
+      >
+        {children}
+      </Text>
+    )
   }
 
   override image(_uri: string, alt = ''): ReactNode {
@@ -35,7 +46,15 @@ class GuardedRenderer extends Renderer {
 
 function markdownStyles(palette: Palette): MarkedStyles {
   const text = { ...TYPE.body, color: palette.text }
-  const heading = { ...TYPE.heading, color: palette.text, fontWeight: 'normal', marginVertical: 0, marginTop: SPACE.xs, paddingBottom: 0, borderBottomWidth: 0 } as const
+  const heading = {
+    ...TYPE.heading,
+    color: palette.text,
+    fontWeight: 'normal',
+    marginVertical: 0,
+    marginTop: SPACE.xs,
+    paddingBottom: 0,
+    borderBottomWidth: 0,
+  } as const
   return {
     text,
     li: text,
@@ -58,7 +77,7 @@ function markdownStyles(palette: Palette): MarkedStyles {
   }
 }
 
-export function Markdown({ text, knownLinks = NO_LINKS }: { text: string, knownLinks?: string[] }): ReactNode {
+export function Markdown({ text, knownLinks = NO_LINKS }: { text: string; knownLinks?: string[] }): ReactNode {
   const palette = usePalette()
   const styles = useMemo(() => markdownStyles(palette), [palette])
   // A renderer numbers its elements on from its last use. A new one each time keeps their keys steady while text streams in.

@@ -23,8 +23,24 @@ import { Text } from '../../ui/text'
 const FORMAT_ICONS: Record<MediaType, LucideIcon> = { image: Photo, video: Video, carousel: Images, reel: Clapperboard }
 
 const useStyles = themedStyles(palette => ({
-  card: { flexDirection: 'row', alignItems: 'center', gap: 12, padding: 10, borderRadius: CORNER.lg, borderWidth: 1, borderColor: palette.hairline },
-  thumbnail: { width: 60, height: 60, alignItems: 'center', justifyContent: 'center', overflow: 'hidden', borderRadius: CORNER.sm, backgroundColor: palette.fill },
+  card: {
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 12,
+    padding: 10,
+    borderRadius: CORNER.lg,
+    borderWidth: 1,
+    borderColor: palette.hairline,
+  },
+  thumbnail: {
+    width: 60,
+    height: 60,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    borderRadius: CORNER.sm,
+    backgroundColor: palette.fill,
+  },
   words: { flex: 1, gap: 2 },
 }))
 
@@ -33,23 +49,46 @@ const keepWithUnits = (line: string): string => line.replace(/(\d) \b/g, '$1\u00
 /** The format's icon lies under the picture, and is what shows if the picture never comes. */
 function Thumbnail({ post }: { post: Post }): ReactNode {
   const token = useSession(state => state.session?.token)
-  const source = useMemo(() => ({ uri: `${SERVER_URL}/ig/posts/${encodeURIComponent(post.id)}/thumbnail`, headers: { authorization: `Bearer ${token}` } }), [post.id, token])
+  const source = useMemo(
+    () => ({
+      uri: `${SERVER_URL}/ig/posts/${encodeURIComponent(post.id)}/thumbnail`,
+      headers: { authorization: `Bearer ${token}` },
+    }),
+    [post.id, token],
+  )
   return (
     <View aria-hidden style={useStyles().thumbnail}>
       <Icon icon={FORMAT_ICONS[post.mediaType]} tone="secondary" />
-      <Image source={source} recyclingKey={post.id} cachePolicy="memory" accessibilityLabel="" style={StyleSheet.absoluteFill} />
+      <Image
+        source={source}
+        recyclingKey={post.id}
+        cachePolicy="memory"
+        accessibilityLabel=""
+        style={StyleSheet.absoluteFill}
+      />
     </View>
   )
 }
 
 /** Opens the post on Instagram, unless it is given something else to do. */
-export function PostCard({ post, onPress }: { post: Post, onPress?: () => void }): ReactNode {
+export function PostCard({ post, onPress }: { post: Post; onPress?: () => void }): ReactNode {
   const styles = useStyles()
   return (
-    <Tappable {...onPress ? { onPress } : { role: 'link', accessibilityHint: 'Opens the post on Instagram', onPress: () => openOutside(post.permalink) }} style={styles.card}>
+    <Tappable
+      {...(onPress
+        ? { onPress }
+        : {
+            role: 'link',
+            accessibilityHint: 'Opens the post on Instagram',
+            onPress: () => openOutside(post.permalink),
+          })}
+      style={styles.card}
+    >
       <Thumbnail post={post} />
       <View style={styles.words}>
-        <Text kind="label" numberOfLines={2}>{post.excerpt || 'No caption'}</Text>
+        <Text kind="label" numberOfLines={2}>
+          {post.excerpt || 'No caption'}
+        </Text>
         <Text kind="detail" tone="secondary">{`${FORMAT_NAMES[post.mediaType]} · ${post.postedOn}`}</Text>
         {post.figures.length > 0 && <Text kind="detail">{keepWithUnits(postFiguresLine(post))}</Text>}
       </View>

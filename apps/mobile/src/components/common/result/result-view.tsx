@@ -14,17 +14,25 @@ interface Props {
 
 /** Draws any chat reply, tool result, briefing or alert. */
 export function ResultView({ result, actions }: Props): ReactNode {
-  const permalinks = result.blocks.flatMap(block => block.type === 'posts' ? block.posts.map(post => post.permalink) : [])
+  const permalinks = result.blocks.flatMap(block =>
+    block.type === 'posts' ? block.posts.map(post => post.permalink) : [],
+  )
   const hasEvidence = result.evidence.length > 0
   return (
     <View>
       <Column>
-        {result.blocks.map((block, position) => ({ block, position })).map(({ block, position }) => <BlockView key={position} block={block} knownLinks={permalinks} />)}
+        {result.blocks
+          .map((block, position) => ({ block, position }))
+          .map(({ block, position }) => (
+            <BlockView key={position} block={block} knownLinks={permalinks} />
+          ))}
       </Column>
       {(hasEvidence || actions) && (
         <Inline isSpread wraps style={{ marginTop: 4, rowGap: 0 }}>
           {hasEvidence && <Evidence result={result} />}
-          <Inline wraps style={{ gap: 0 }}>{actions}</Inline>
+          <Inline wraps style={{ gap: 0 }}>
+            {actions}
+          </Inline>
         </Inline>
       )}
     </View>

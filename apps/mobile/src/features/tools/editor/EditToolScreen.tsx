@@ -32,20 +32,46 @@ export function EditToolScreen(): ReactNode {
 
   const tool = query.data
   if (!tool)
-    return <Page kind="detail" backTo="/tools" title="Edit tool"><QueryPlaceholder query={query} /></Page>
-  if (!tool.isCustom)
-    return <Redirect href={`/tools/${tool.id}`} />
+    return (
+      <Page kind="detail" backTo="/tools" title="Edit tool">
+        <QueryPlaceholder query={query} />
+      </Page>
+    )
+  if (!tool.isCustom) return <Redirect href={`/tools/${tool.id}`} />
 
   const confirmDelete = async (): Promise<void> => {
-    if (await askToConfirm({ title: `Delete “${tool.name}”?`, message: 'Its results stay in History.', confirmLabel: 'Delete', isDestructive: true }))
+    if (
+      await askToConfirm({
+        title: `Delete “${tool.name}”?`,
+        message: 'Its results stay in History.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      })
+    )
       deleting.mutate({ path: { id: tool.id } })
   }
 
   return (
     <ToolEditor key={tool.id} draftKey={draftKey} initial={draftOf(tool)} saved={tool}>
       <Inline wraps>
-        <Button kind="secondary" icon={Copy} label="Duplicate" disabled={!tools} onPress={() => openIfRoom(tools!, { pathname: '/tools/new', params: { copy: tool.id } })} sharesRow />
-        <Button kind="danger" icon={Trash} label="Delete" aria-label="Delete tool" isBusy={deleting.isPending} disabled={!isOnline} onPress={() => void confirmDelete()} sharesRow />
+        <Button
+          kind="secondary"
+          icon={Copy}
+          label="Duplicate"
+          disabled={!tools}
+          onPress={() => openIfRoom(tools!, { pathname: '/tools/new', params: { copy: tool.id } })}
+          sharesRow
+        />
+        <Button
+          kind="danger"
+          icon={Trash}
+          label="Delete"
+          aria-label="Delete tool"
+          isBusy={deleting.isPending}
+          disabled={!isOnline}
+          onPress={() => void confirmDelete()}
+          sharesRow
+        />
       </Inline>
     </ToolEditor>
   )

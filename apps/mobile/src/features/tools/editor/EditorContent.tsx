@@ -1,5 +1,12 @@
 import type { CustomInputDraft } from '@iaa/contracts'
-import { DESCRIPTION_LENGTH, INSTRUCTIONS_LENGTH, NAME_LENGTH, SCOPE_WORDS, scopeSchema, strayReferences } from '@iaa/contracts'
+import {
+  DESCRIPTION_LENGTH,
+  INSTRUCTIONS_LENGTH,
+  NAME_LENGTH,
+  SCOPE_WORDS,
+  scopeSchema,
+  strayReferences,
+} from '@iaa/contracts'
 import { uniq } from 'es-toolkit'
 import Eye from 'lucide-react-native/icons/eye'
 import Plus from 'lucide-react-native/icons/plus'
@@ -14,9 +21,10 @@ import { InputsEditor } from './InputsEditor'
 
 function hintFor(instructions: string, inputs: CustomInputDraft[]): string | undefined {
   const [stray] = strayReferences(instructions, inputs)
-  if (stray)
-    return `${stray} isn't one of the inputs below, so it stays as it is typed.`
-  return inputs.length === 0 ? 'Say what to write, as you would to an assistant. Figures come from your account.' : undefined
+  if (stray) return `${stray} isn't one of the inputs below, so it stays as it is typed.`
+  return inputs.length === 0
+    ? 'Say what to write, as you would to an assistant. Figures come from your account.'
+    : undefined
 }
 
 function InstructionsField({ form }: { form: ToolForm }): ReactNode {
@@ -47,7 +55,16 @@ function InstructionsField({ form }: { form: ToolForm }): ReactNode {
       />
       {references.length > 0 && (
         <Inline wraps style={{ gap: 0, marginHorizontal: -8 }}>
-          {references.map(reference => <Button key={reference} kind="quiet" icon={Plus} label={reference} aria-label={`Insert ${reference} in the instructions`} onPress={() => insert(reference)} />)}
+          {references.map(reference => (
+            <Button
+              key={reference}
+              kind="quiet"
+              icon={Plus}
+              label={reference}
+              aria-label={`Insert ${reference} in the instructions`}
+              onPress={() => insert(reference)}
+            />
+          ))}
         </Inline>
       )}
     </Column>
@@ -55,20 +72,35 @@ function InstructionsField({ form }: { form: ToolForm }): ReactNode {
 }
 
 function ScopeRows({ form }: { form: ToolForm }): ReactNode {
-  const { field: { value: scopes, onChange } } = useController({ control: form.control, name: 'scopes', rules: { deps: 'inputs' } })
-  return scopeSchema.options.map((scope) => {
+  const {
+    field: { value: scopes, onChange },
+  } = useController({ control: form.control, name: 'scopes', rules: { deps: 'inputs' } })
+  return scopeSchema.options.map(scope => {
     const { name, detail } = SCOPE_WORDS[scope]
-    const toggle = <Toggle label={name} isOn={scopes.includes(scope)} onChange={isOn => onChange(isOn ? [...scopes, scope] : scopes.filter(other => other !== scope))} />
+    const toggle = (
+      <Toggle
+        label={name}
+        isOn={scopes.includes(scope)}
+        onChange={isOn => onChange(isOn ? [...scopes, scope] : scopes.filter(other => other !== scope))}
+      />
+    )
     return <Row key={scope} title={name} detail={detail} control={toggle} />
   })
 }
 
-export function EditorContent({ form, onPreview }: { form: ToolForm, onPreview: () => void }): ReactNode {
+export function EditorContent({ form, onPreview }: { form: ToolForm; onPreview: () => void }): ReactNode {
   return (
     <>
       <Column>
         <FormTextField control={form.control} name="name" label="Name" limit={NAME_LENGTH.max} />
-        <FormTextField control={form.control} name="description" label="Description (optional)" limit={DESCRIPTION_LENGTH.max} multiline style={{ minHeight: 68 }} />
+        <FormTextField
+          control={form.control}
+          name="description"
+          label="Description (optional)"
+          limit={DESCRIPTION_LENGTH.max}
+          multiline
+          style={{ minHeight: 68 }}
+        />
         <InstructionsField form={form} />
       </Column>
       <InputsEditor form={form} />

@@ -13,7 +13,7 @@ import { Button, ChooseOne, Column, IconButton, Inline, Panel, Section, Text, Te
 
 import type { ToolForm } from './drafts'
 
-const TYPES: { value: ToolFieldType, label: string }[] = [
+const TYPES: { value: ToolFieldType; label: string }[] = [
   { value: 'text', label: 'Text' },
   { value: 'number', label: 'Number' },
   { value: 'choice', label: 'Choice' },
@@ -27,24 +27,48 @@ interface InputProps {
 
 /** The instructions' references to this input follow its label as it is retyped. */
 function LabelField({ form, index }: InputProps): ReactNode {
-  const { field: { ref, value = '', onChange, onBlur }, fieldState } = useController({ control: form.control, name: `inputs.${index}.label` })
+  const {
+    field: { ref, value = '', onChange, onBlur },
+    fieldState,
+  } = useController({ control: form.control, name: `inputs.${index}.label` })
   const referredToAsRef = useRef(value)
 
   function rename(label: string): void {
-    const isTaken = form.getValues('inputs')!.some((other, position) => position !== index && nameKey(other.label) === nameKey(label))
+    const isTaken = form
+      .getValues('inputs')!
+      .some((other, position) => position !== index && nameKey(other.label) === nameKey(label))
     if (label.trim() && !isTaken && !/[{}]/.test(label)) {
       const old = nameKey(referredToAsRef.current)
-      form.setValue('instructions', replaceReferences(form.getValues('instructions'), name => old && nameKey(name) === old ? `{${label.trim()}}` : undefined))
+      form.setValue(
+        'instructions',
+        replaceReferences(form.getValues('instructions'), name =>
+          old && nameKey(name) === old ? `{${label.trim()}}` : undefined,
+        ),
+      )
       referredToAsRef.current = label
     }
     onChange(label)
   }
 
-  return <TextField ref={ref} label="Label" aria-label={`Label of input ${index + 1}`} placeholder="Topic" value={value} onChangeText={rename} onBlur={onBlur} error={fieldState.error?.message} />
+  return (
+    <TextField
+      ref={ref}
+      label="Label"
+      aria-label={`Label of input ${index + 1}`}
+      placeholder="Topic"
+      value={value}
+      onChangeText={rename}
+      onBlur={onBlur}
+      error={fieldState.error?.message}
+    />
+  )
 }
 
 function ChoicesField({ form, index }: InputProps): ReactNode {
-  const { field: { ref, value = [], onChange, onBlur }, fieldState } = useController({ control: form.control, name: `inputs.${index}.choices` })
+  const {
+    field: { ref, value = [], onChange, onBlur },
+    fieldState,
+  } = useController({ control: form.control, name: `inputs.${index}.choices` })
   return (
     <TextField
       ref={ref}
@@ -64,19 +88,29 @@ function InputSettings({ form, index }: InputProps): ReactNode {
   const { field: isOptional } = useController({ control: form.control, name: `inputs.${index}.isOptional` })
 
   function changeType(chosen: ToolFieldType): void {
-    if (chosen === 'post')
-      form.setValue('scopes', union(form.getValues('scopes'), ['posts']))
+    if (chosen === 'post') form.setValue('scopes', union(form.getValues('scopes'), ['posts']))
     type.onChange(chosen)
   }
 
   return (
     <Column>
       <LabelField form={form} index={index} />
-      <ChooseOne label="Kind" options={TYPES} value={type.value!} onChange={changeType} error={fieldState.error?.message} hint={type.value === 'post' ? 'You pick one of your posts each time.' : undefined} />
+      <ChooseOne
+        label="Kind"
+        options={TYPES}
+        value={type.value!}
+        onChange={changeType}
+        error={fieldState.error?.message}
+        hint={type.value === 'post' ? 'You pick one of your posts each time.' : undefined}
+      />
       {type.value === 'choice' && <ChoicesField form={form} index={index} />}
       <Inline isSpread>
         <Text kind="label">Can be left empty</Text>
-        <Toggle label={`Input ${index + 1} can be left empty`} isOn={isOptional.value ?? false} onChange={isOptional.onChange} />
+        <Toggle
+          label={`Input ${index + 1} can be left empty`}
+          isOn={isOptional.value ?? false}
+          onChange={isOptional.onChange}
+        />
       </Inline>
     </Column>
   )
@@ -85,21 +119,47 @@ function InputSettings({ form, index }: InputProps): ReactNode {
 export function InputsEditor({ form }: { form: ToolForm }): ReactNode {
   const { fields, append, remove, swap } = useFieldArray({ control: form.control, name: 'inputs' })
   return (
-    <Section title="Inputs" action={<Text kind="meta" tone="secondary">{`${fields.length} of ${MAX_TOOL_INPUTS}`}</Text>}>
+    <Section
+      title="Inputs"
+      action={<Text kind="meta" tone="secondary">{`${fields.length} of ${MAX_TOOL_INPUTS}`}</Text>}
+    >
       <Column gap="sm">
-        {fields.length === 0 && <Text kind="detail" tone="secondary">Something to fill in each time you run it, such as a topic or one of your posts.</Text>}
+        {fields.length === 0 && (
+          <Text kind="detail" tone="secondary">
+            Something to fill in each time you run it, such as a topic or one of your posts.
+          </Text>
+        )}
         {fields.map(({ id }, index) => (
           <Panel key={id}>
             <Inline style={{ gap: 0, marginTop: -12, marginRight: -12, marginBottom: -8 }}>
               <Text kind="row" style={{ flex: 1 }}>{`Input ${index + 1}`}</Text>
-              <IconButton kind="quiet" icon={ArrowUp} label={`Move input ${index + 1} up`} disabled={index === 0} onPress={() => swap(index, index - 1)} />
-              <IconButton kind="quiet" icon={ArrowDown} label={`Move input ${index + 1} down`} disabled={index === fields.length - 1} onPress={() => swap(index, index + 1)} />
+              <IconButton
+                kind="quiet"
+                icon={ArrowUp}
+                label={`Move input ${index + 1} up`}
+                disabled={index === 0}
+                onPress={() => swap(index, index - 1)}
+              />
+              <IconButton
+                kind="quiet"
+                icon={ArrowDown}
+                label={`Move input ${index + 1} down`}
+                disabled={index === fields.length - 1}
+                onPress={() => swap(index, index + 1)}
+              />
               <IconButton kind="quiet" icon={X} label={`Remove input ${index + 1}`} onPress={() => remove(index)} />
             </Inline>
             <InputSettings form={form} index={index} />
           </Panel>
         ))}
-        {fields.length < MAX_TOOL_INPUTS && <Button kind="secondary" icon={Plus} label="Add an input" onPress={() => append({ label: '', type: 'text', choices: [], isOptional: false })} />}
+        {fields.length < MAX_TOOL_INPUTS && (
+          <Button
+            kind="secondary"
+            icon={Plus}
+            label="Add an input"
+            onPress={() => append({ label: '', type: 'text', choices: [], isOptional: false })}
+          />
+        )}
       </Column>
     </Section>
   )

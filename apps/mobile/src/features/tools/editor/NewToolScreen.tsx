@@ -15,14 +15,22 @@ import { StartContent } from './StartContent'
 import { ToolEditor } from './ToolEditor'
 
 function Frame({ children }: { children: ReactNode }): ReactNode {
-  return <Page kind="detail" backTo="/tools" title="New tool">{children}</Page>
+  return (
+    <Page kind="detail" backTo="/tools" title="New tool">
+      {children}
+    </Page>
+  )
 }
 
 function AtLimit({ tools }: { tools: ToolList }): ReactNode {
   const offer = useEffectEvent(() => offerMoreRoom(tools))
   useEffect(() => offer(), [])
   const action = PLANS[tools.plan].isFairUse ? undefined : { label: 'See plans', onPress: () => offerMoreRoom(tools) }
-  return <Frame><Notice icon={Lock} title="No room for another tool" detail={explainLimit(tools)} action={action} /></Frame>
+  return (
+    <Frame>
+      <Notice icon={Lock} title="No room for another tool" detail={explainLimit(tools)} action={action} />
+    </Frame>
+  )
 }
 
 function Start(): ReactNode {
@@ -31,39 +39,62 @@ function Start(): ReactNode {
     .map(([key, draft]) => ({ from: key.slice(NEW_TOOL_DRAFTS.length), draft: draft as CustomToolDraft }))
   return (
     <Frame>
-      <StartContent unfinished={unfinished} onStart={from => router.push({ pathname: '/tools/new', params: { from } })} onDiscard={from => dropDraft(NEW_TOOL_DRAFTS + from)} />
+      <StartContent
+        unfinished={unfinished}
+        onStart={from => router.push({ pathname: '/tools/new', params: { from } })}
+        onDiscard={from => dropDraft(NEW_TOOL_DRAFTS + from)}
+      />
     </Frame>
   )
 }
 
-function NewEditor({ from, draft, tools }: { from: string, draft: CustomToolDraft, tools: ToolList }): ReactNode {
+function NewEditor({ from, draft, tools }: { from: string; draft: CustomToolDraft; tools: ToolList }): ReactNode {
   return <ToolEditor key={from} draftKey={NEW_TOOL_DRAFTS + from} initial={asNewTool(draft, tools.items)} />
 }
 
-function Duplicate({ toolId, tools }: { toolId: string, tools: ToolList }): ReactNode {
+function Duplicate({ toolId, tools }: { toolId: string; tools: ToolList }): ReactNode {
   const query = useTool(toolId)
-  return query.data ? <NewEditor from={toolId} draft={draftOf(query.data)} tools={tools} /> : <Frame><QueryPlaceholder query={query} /></Frame>
+  return query.data ? (
+    <NewEditor from={toolId} draft={draftOf(query.data)} tools={tools} />
+  ) : (
+    <Frame>
+      <QueryPlaceholder query={query} />
+    </Frame>
+  )
 }
 
 /** Opens on the templates, or in the editor when the link gives a template or draft (`from`), a tool to `copy`, or `instructions` from chat. */
 export function NewToolScreen(): ReactNode {
-  const { from, copy, instructions } = useLocalSearchParams<{ from?: string, copy?: string, instructions?: string }>()
+  const { from, copy, instructions } = useLocalSearchParams<{ from?: string; copy?: string; instructions?: string }>()
   const query = useTools()
   const tools = query.data
   // Once in, the creator stays in: saving the last tool that fits must not bring up the paywall.
   const [isAdmitted, setIsAdmitted] = useState(false)
-  if (!isAdmitted && tools && hasRoom(tools))
-    setIsAdmitted(true)
+  if (!isAdmitted && tools && hasRoom(tools)) setIsAdmitted(true)
 
   if (!tools)
-    return <Frame><QueryPlaceholder query={query} /></Frame>
-  if (!isAdmitted && !hasRoom(tools))
-    return <AtLimit tools={tools} />
-  if (copy)
-    return <Duplicate toolId={copy} tools={tools} />
+    return (
+      <Frame>
+        <QueryPlaceholder query={query} />
+      </Frame>
+    )
+  if (!isAdmitted && !hasRoom(tools)) return <AtLimit tools={tools} />
+  if (copy) return <Duplicate toolId={copy} tools={tools} />
   if (instructions)
-    return <NewEditor from={`chat:${[...instructions].slice(0, 200).join('')}`} draft={toolFromMessage(instructions)} tools={tools} />
+    return (
+      <NewEditor
+        from={`chat:${[...instructions].slice(0, 200).join('')}`}
+        draft={toolFromMessage(instructions)}
+        tools={tools}
+      />
+    )
   if (from)
-    return <NewEditor from={from} draft={Object.entries(TOOL_TEMPLATES).find(([id]) => id === from)?.[1] ?? BLANK_TOOL} tools={tools} />
+    return (
+      <NewEditor
+        from={from}
+        draft={Object.entries(TOOL_TEMPLATES).find(([id]) => id === from)?.[1] ?? BLANK_TOOL}
+        tools={tools}
+      />
+    )
   return <Start />
 }

@@ -26,31 +26,62 @@ const ICONS: Record<ToolTemplateId, LucideIcon> = {
 }
 
 interface Props {
-  unfinished: { from: string, draft: CustomToolDraft }[]
+  unfinished: { from: string; draft: CustomToolDraft }[]
   onStart: (from: string) => void
   onDiscard: (from: string) => void
 }
 
 export function StartContent({ unfinished, onStart, onDiscard }: Props): ReactNode {
   async function confirmDiscard(from: string): Promise<void> {
-    if (await askToConfirm({ title: 'Discard this draft?', message: 'It hasn\'t been saved as a tool.', confirmLabel: 'Discard', isDestructive: true }))
+    if (
+      await askToConfirm({
+        title: 'Discard this draft?',
+        message: "It hasn't been saved as a tool.",
+        confirmLabel: 'Discard',
+        isDestructive: true,
+      })
+    )
       onDiscard(from)
   }
 
   return (
     <>
-      <Row icon={Plus} title="Start from scratch" detail="Write your own instructions." onPress={() => onStart('blank')} />
+      <Row
+        icon={Plus}
+        title="Start from scratch"
+        detail="Write your own instructions."
+        onPress={() => onStart('blank')}
+      />
       {unfinished.length > 0 && (
         <Section title="Unfinished">
           {unfinished.map(({ from, draft }) => {
             const name = draft.name.trim() || 'Untitled'
-            const discard = <IconButton kind="quiet" icon={X} label={`Discard ${name}`} onPress={() => void confirmDiscard(from)} />
-            return <Row key={from} icon={FilePen} title={name} detail={draft.instructions} onPress={() => onStart(from)} control={discard} />
+            const discard = (
+              <IconButton kind="quiet" icon={X} label={`Discard ${name}`} onPress={() => void confirmDiscard(from)} />
+            )
+            return (
+              <Row
+                key={from}
+                icon={FilePen}
+                title={name}
+                detail={draft.instructions}
+                onPress={() => onStart(from)}
+                control={discard}
+              />
+            )
           })}
         </Section>
       )}
       <Section title="Templates">
-        {Object.entries(TOOL_TEMPLATES).map(([id, { name, description }]) => <Row key={id} icon={ICONS[id as ToolTemplateId]} title={name} detail={description} onPress={() => onStart(id)} />)}
+        {Object.entries(TOOL_TEMPLATES).map(([id, { name, description }]) => (
+          <Row
+            key={id}
+            icon={ICONS[id as ToolTemplateId]}
+            title={name}
+            detail={description}
+            onPress={() => onStart(id)}
+          />
+        ))}
       </Section>
     </>
   )

@@ -34,17 +34,23 @@ interface Props {
 export function ToolEditor({ draftKey, initial, saved, children }: Props): ReactNode {
   const isOnline = useIsOnline()
   const [isPreviewOpen, setIsPreviewOpen] = useState(false)
-  const { form, isReady, isRestored, discard, forget } = useDraftForm({ key: draftKey, schema: customToolSchema, initial })
+  const { form, isReady, isRestored, discard, forget } = useDraftForm({
+    key: draftKey,
+    schema: customToolSchema,
+    initial,
+  })
 
   const saving = useMutation({
-    mutationFn: (body: CustomTool) => saved ? updateTool({ path: { id: saved.id }, body, throwOnError: true }) : createTool({ body, throwOnError: true }),
+    mutationFn: (body: CustomTool) =>
+      saved
+        ? updateTool({ path: { id: saved.id }, body, throwOnError: true })
+        : createTool({ body, throwOnError: true }),
     onSuccess({ data: tool }) {
       forget()
       successHaptic()
       showToast('Tool saved')
       void refreshTopics('tools')
-      if (saved)
-        return goBack('/tools')
+      if (saved) return goBack('/tools')
       router.dismissTo('/tools')
       router.push(`/tools/${tool.id}`)
     },
@@ -56,21 +62,48 @@ export function ToolEditor({ draftKey, initial, saved, children }: Props): React
 
   const lock = saved?.lock
   const hasInvalidField = Object.keys(form.formState.errors).length > 0
-  const problem = hasInvalidField ? 'Some fields need attention.' : saving.error && !saving.error.fields && `Not saved. ${saving.error.message} What you typed is kept.`
+  const problem = hasInvalidField
+    ? 'Some fields need attention.'
+    : saving.error && !saving.error.fields && `Not saved. ${saving.error.message} What you typed is kept.`
   const footer = (
     <>
-      {problem ? <Text role="alert" kind="detail" tone="bad">{problem}</Text> : null}
+      {problem ? (
+        <Text role="alert" kind="detail" tone="bad">
+          {problem}
+        </Text>
+      ) : null}
       <Inline>
-        <Button kind="secondary" icon={Play} label="Try it" disabled={!isOnline} onPress={form.handleSubmit(draft => openTrial({ draft, toolId: saved?.id }))} style={{ flex: 1 }} />
-        <Button label="Save" isBusy={saving.isPending} disabled={!isOnline} onPress={form.handleSubmit(tool => saving.mutate(tool))} style={{ flex: 1 }} />
+        <Button
+          kind="secondary"
+          icon={Play}
+          label="Try it"
+          disabled={!isOnline}
+          onPress={form.handleSubmit(draft => openTrial({ draft, toolId: saved?.id }))}
+          style={{ flex: 1 }}
+        />
+        <Button
+          label="Save"
+          isBusy={saving.isPending}
+          disabled={!isOnline}
+          onPress={form.handleSubmit(tool => saving.mutate(tool))}
+          style={{ flex: 1 }}
+        />
       </Inline>
     </>
   )
 
   return (
     <Page kind="detail" backTo="/tools" title={saved ? 'Edit tool' : 'New tool'} footer={isReady && footer}>
-      {lock && <Banner icon={Lock} text="This tool is past your plan's limit. Upgrade, or delete another, to use it." action={{ label: 'Upgrade', onPress: () => openPaywall(lock) }} />}
-      {isRestored && <Banner icon={FilePen} text="Your unsaved changes are back." action={{ label: 'Discard', onPress: discard }} />}
+      {lock && (
+        <Banner
+          icon={Lock}
+          text="This tool is past your plan's limit. Upgrade, or delete another, to use it."
+          action={{ label: 'Upgrade', onPress: () => openPaywall(lock) }}
+        />
+      )}
+      {isRestored && (
+        <Banner icon={FilePen} text="Your unsaved changes are back." action={{ label: 'Discard', onPress: discard }} />
+      )}
       {isReady && <EditorContent form={form} onPreview={() => setIsPreviewOpen(true)} />}
       {children}
       <Sheet isOpen={isPreviewOpen} title="What this tool can see" onClose={() => setIsPreviewOpen(false)}>

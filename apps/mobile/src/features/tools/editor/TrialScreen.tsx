@@ -10,8 +10,7 @@ import { useTrial } from './trial'
 
 export function TrialScreen(): ReactNode {
   const { trial, lastInputs } = useTrial()
-  if (!trial)
-    return <Redirect href="/tools" />
+  if (!trial) return <Redirect href="/tools" />
 
   const fields = toToolFields(trial.draft.inputs)
   return (
@@ -19,7 +18,7 @@ export function TrialScreen(): ReactNode {
       tool={{ ...trial.draft, id: 'trial', inputs: fields, lock: null }}
       subtitle="Trial of your unsaved draft"
       values={firstValues(fields, {}, lastInputs)}
-      send={(request) => {
+      send={request => {
         useTrial.setState({ lastInputs: request.inputs })
         return tryTool({ body: { ...request, ...trial }, throwOnError: true })
       }}

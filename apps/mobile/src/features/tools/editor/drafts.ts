@@ -7,7 +7,13 @@ export type ToolForm = UseFormReturn<CustomToolDraft, unknown, CustomTool>
 /** Each way of starting a tool keeps its own draft, so that starting another overwrites nothing. */
 export const NEW_TOOL_DRAFTS = 'new-tool:'
 
-export const BLANK_TOOL: CustomToolDraft = { name: '', description: '', instructions: '', scopes: ['profile', 'posts'], inputs: [] }
+export const BLANK_TOOL: CustomToolDraft = {
+  name: '',
+  description: '',
+  instructions: '',
+  scopes: ['profile', 'posts'],
+  inputs: [],
+}
 
 export function draftOf({ name, description, inputs, custom }: ToolDetail): CustomToolDraft {
   return { ...BLANK_TOOL, name, description, ...custom, inputs: toInputDrafts(inputs) }
@@ -29,5 +35,10 @@ export function toolFromMessage(message: string): CustomToolDraft {
   const opening = [...message.trim().split(/[.?!\n。？！]/)[0]!]
   const fitting = opening.slice(0, NAME_LENGTH.max).join('')
   const name = opening.length > NAME_LENGTH.max ? fitting.replace(/\s+\S*$/, '') : fitting
-  return { ...BLANK_TOOL, name: name.replace(/^./u, first => first.toUpperCase()), instructions: message, scopes: scopeSchema.options }
+  return {
+    ...BLANK_TOOL,
+    name: name.replace(/^./u, first => first.toUpperCase()),
+    instructions: message,
+    scopes: scopeSchema.options,
+  }
 }

@@ -10,7 +10,7 @@ interface Trial {
 }
 
 /** A draft is too long for an address, so it is handed over here. Its inputs are kept for the next try. */
-export const useTrial = create<{ trial: Trial | null, lastInputs: ToolInputs }>(() => ({ trial: null, lastInputs: {} }))
+export const useTrial = create<{ trial: Trial | null; lastInputs: ToolInputs }>(() => ({ trial: null, lastInputs: {} }))
 onSessionEnd(() => useTrial.setState(useTrial.getInitialState()))
 
 export function openTrial(trial: Trial): void {

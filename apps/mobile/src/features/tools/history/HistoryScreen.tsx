@@ -12,10 +12,18 @@ import { SPACE } from '@/theme'
 
 import { RunRow } from './RunRow'
 
-const FILTERS = [{ value: 'all', label: 'All' }, { value: 'saved', label: 'Saved' }] as const
+const FILTERS = [
+  { value: 'all', label: 'All' },
+  { value: 'saved', label: 'Saved' },
+] as const
 
 const EMPTY = {
-  all: { icon: History, title: 'No results yet', detail: 'Every tool that you run leaves its result here.', action: { label: 'Choose a tool', onPress: () => router.dismissTo('/tools') } },
+  all: {
+    icon: History,
+    title: 'No results yet',
+    detail: 'Every tool that you run leaves its result here.',
+    action: { label: 'Choose a tool', onPress: () => router.dismissTo('/tools') },
+  },
   saved: { icon: Bookmark, title: 'Nothing saved yet', detail: 'Tap Save on a result to find it here.' },
 }
 

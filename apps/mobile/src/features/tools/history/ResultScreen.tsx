@@ -34,11 +34,22 @@ export function ResultScreen(): ReactNode {
 
   const run = query.data
   if (!run || !state)
-    return <Page kind="detail" backTo="/tools/history"><QueryPlaceholder query={query} /></Page>
+    return (
+      <Page kind="detail" backTo="/tools/history">
+        <QueryPlaceholder query={query} />
+      </Page>
+    )
 
   const runAgain = tools?.some(tool => tool.id === run.toolId) ? repeat : undefined
   const confirmDelete = async (): Promise<void> => {
-    if (await askToConfirm({ title: 'Delete this result?', message: 'It will be removed from History for good.', confirmLabel: 'Delete', isDestructive: true }))
+    if (
+      await askToConfirm({
+        title: 'Delete this result?',
+        message: 'It will be removed from History for good.',
+        confirmLabel: 'Delete',
+        isDestructive: true,
+      })
+    )
       deleting.mutate({ path: { id: run.id } })
   }
 
@@ -48,10 +59,22 @@ export function ResultScreen(): ReactNode {
       backTo="/tools/history"
       title={runTitle(run)}
       subtitle={run.createdOn}
-      actions={<IconButton kind="quiet" icon={Trash} label="Delete result" disabled={!isOnline || deleting.isPending || state.phase === 'sending' || state.phase === 'running'} onPress={() => void confirmDelete()} />}
+      actions={
+        <IconButton
+          kind="quiet"
+          icon={Trash}
+          label="Delete result"
+          disabled={!isOnline || deleting.isPending || state.phase === 'sending' || state.phase === 'running'}
+          onPress={() => void confirmDelete()}
+        />
+      }
       footer={state.phase === 'done' && <RunActions run={run} onRegenerate={runAgain} />}
     >
-      {run.summary ? <Text kind="detail" tone="secondary">{run.summary}</Text> : null}
+      {run.summary ? (
+        <Text kind="detail" tone="secondary">
+          {run.summary}
+        </Text>
+      ) : null}
       <RunOutcome state={state} onRetry={runAgain} />
     </Page>
   )

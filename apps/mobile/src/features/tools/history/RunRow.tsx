@@ -8,20 +8,31 @@ import { Icon, Inline, Row, StatusDot, Text } from '@/components'
 import { runTitle, toolIcon } from '../appearance'
 
 /** Under its own tool, a run is named by its time instead. */
-export function RunRow({ run, isUnderItsTool }: { run: ToolRun, isUnderItsTool?: boolean }): ReactNode {
+export function RunRow({ run, isUnderItsTool }: { run: ToolRun; isUnderItsTool?: boolean }): ReactNode {
   const { id, toolId, summary, status, isSaved, createdOn } = run
   const hasMarks = !isUnderItsTool || status !== 'done' || isSaved
   return (
-    <Row icon={isUnderItsTool ? undefined : toolIcon(toolId)} title={isUnderItsTool ? createdOn : runTitle(run)} detail={summary} onPress={() => router.push(`/tools/history/${id}`)}>
+    <Row
+      icon={isUnderItsTool ? undefined : toolIcon(toolId)}
+      title={isUnderItsTool ? createdOn : runTitle(run)}
+      detail={summary}
+      onPress={() => router.push(`/tools/history/${id}`)}
+    >
       {hasMarks && (
         <Inline wraps>
-          {!isUnderItsTool && <Text kind="meta" tone="secondary">{createdOn}</Text>}
+          {!isUnderItsTool && (
+            <Text kind="meta" tone="secondary">
+              {createdOn}
+            </Text>
+          )}
           {status === 'running' && <StatusDot label="Running" tone="caution" />}
           {status === 'failed' && <StatusDot label="Failed" tone="bad" />}
           {isSaved && (
             <Inline gap="xs">
               <Icon icon={BookmarkCheck} size={13} tone="secondary" />
-              <Text kind="detail" tone="secondary">Saved</Text>
+              <Text kind="detail" tone="secondary">
+                Saved
+              </Text>
             </Inline>
           )}
         </Inline>

@@ -15,23 +15,41 @@ interface Props {
   control: Control<TypedInputs, unknown, ToolInputs>
 }
 
-function PickedField({ field: { key, type, choices = [], placeholder, isOptional }, label, control }: Props): ReactNode {
+function PickedField({
+  field: { key, type, choices = [], placeholder, isOptional },
+  label,
+  control,
+}: Props): ReactNode {
   const { field, fieldState } = useController({ control, name: key })
   const shared = { label, value: String(field.value ?? ''), onChange: field.onChange, error: fieldState.error?.message }
-  if (type === 'post')
-    return <PostField {...shared} placeholder={placeholder} isOptional={isOptional} />
-  if (choices.length <= MOST_CHIPS && !isOptional)
-    return <ChooseOne {...shared} options={choices} />
+  if (type === 'post') return <PostField {...shared} placeholder={placeholder} isOptional={isOptional} />
+  if (choices.length <= MOST_CHIPS && !isOptional) return <ChooseOne {...shared} options={choices} />
   // A link can bring a value that is not offered. It is shown, so that its refusal makes sense.
-  const stranger = choices.some(choice => choice.value === shared.value) || !shared.value ? [] : [{ value: shared.value, label: shared.value }]
-  const blank = isOptional || !shared.value ? [{ value: '', label: placeholder ?? (isOptional ? 'None' : 'Choose…') }] : []
-  return <Select {...shared} options={[...blank, ...stranger, ...choices.map(({ value, label }) => ({ value, label }))]} />
+  const stranger =
+    choices.some(choice => choice.value === shared.value) || !shared.value
+      ? []
+      : [{ value: shared.value, label: shared.value }]
+  const blank =
+    isOptional || !shared.value ? [{ value: '', label: placeholder ?? (isOptional ? 'None' : 'Choose…') }] : []
+  return (
+    <Select {...shared} options={[...blank, ...stranger, ...choices.map(({ value, label }) => ({ value, label }))]} />
+  )
 }
 
 export function InputField({ field, control }: Omit<Props, 'label'>): ReactNode {
   const { key, type, isOptional, isLong, placeholder, maxLength } = field
   const label = isOptional && type !== 'post' ? `${field.label} (optional)` : field.label
-  return type === 'text' || type === 'number'
-    ? <FormTextField control={control} name={key} label={label} placeholder={placeholder} multiline={isLong} limit={isLong ? maxLength : undefined} inputMode={type === 'number' ? 'decimal' : 'text'} />
-    : <PickedField field={field} label={label} control={control} />
+  return type === 'text' || type === 'number' ? (
+    <FormTextField
+      control={control}
+      name={key}
+      label={label}
+      placeholder={placeholder}
+      multiline={isLong}
+      limit={isLong ? maxLength : undefined}
+      inputMode={type === 'number' ? 'decimal' : 'text'}
+    />
+  ) : (
+    <PickedField field={field} label={label} control={control} />
+  )
 }

@@ -9,30 +9,70 @@ import { useReducedMotion } from 'react-native-reanimated'
 import { useDebounce } from 'use-debounce'
 
 import { listPostsInfiniteOptions } from '@/api/@tanstack/react-query.gen'
-import { Button, Field, Icon, IconButton, Page, PagedList, PostCard, Tappable, Text, TextField, useInputStyles } from '@/components'
+import {
+  Button,
+  Field,
+  Icon,
+  IconButton,
+  Page,
+  PagedList,
+  PostCard,
+  Tappable,
+  Text,
+  TextField,
+  useInputStyles,
+} from '@/components'
 import { onSessionEnd } from '@/lib/session'
 import { usePagedQuery } from '@/lib/use-paged-query'
 import { SPACE } from '@/theme'
 
 const TYPING_PAUSE_MS = 250
 
-function PostPicker({ onPick, onClose }: { onPick: (post: Post) => void, onClose: () => void }): ReactNode {
+function PostPicker({ onPick, onClose }: { onPick: (post: Post) => void; onClose: () => void }): ReactNode {
   const isStill = useReducedMotion()
   const [typed, setTyped] = useState('')
   const [search] = useDebounce(typed.trim(), TYPING_PAUSE_MS)
   const posts = usePagedQuery(listPostsInfiniteOptions({ query: { search } }))
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType={isStill ? 'none' : 'slide'} aria-label="Choose a post" onRequestClose={onClose}>
-      <Page kind="bare" title="Choose a post" scrolls={false} actions={<IconButton icon={X} label="Close" onPress={onClose} />}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={isStill ? 'none' : 'slide'}
+      aria-label="Choose a post"
+      onRequestClose={onClose}
+    >
+      <Page
+        kind="bare"
+        title="Choose a post"
+        scrolls={false}
+        actions={<IconButton icon={X} label="Close" onPress={onClose} />}
+      >
         <View style={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md }}>
-          <TextField label="Search captions" inputMode="search" autoCorrect={false} maxLength={100} value={typed} onChangeText={setTyped} />
+          <TextField
+            label="Search captions"
+            inputMode="search"
+            autoCorrect={false}
+            maxLength={100}
+            value={typed}
+            onChangeText={setTyped}
+          />
         </View>
         <PagedList
           query={posts}
-          renderItem={post => <View style={{ paddingBottom: SPACE.sm }}><PostCard post={post} onPress={() => onPick(post)} /></View>}
-          empty={search
-            ? { icon: SearchX, title: 'No caption has those words', detail: 'Try one word, or a hashtag.' }
-            : { icon: SearchX, title: 'No posts yet', detail: 'Posts appear here a few hours after you publish them.' }}
+          renderItem={post => (
+            <View style={{ paddingBottom: SPACE.sm }}>
+              <PostCard post={post} onPress={() => onPick(post)} />
+            </View>
+          )}
+          empty={
+            search
+              ? { icon: SearchX, title: 'No caption has those words', detail: 'Try one word, or a hashtag.' }
+              : {
+                  icon: SearchX,
+                  title: 'No posts yet',
+                  detail: 'Posts appear here a few hours after you publish them.',
+                }
+          }
         />
       </Page>
     </Modal>
@@ -54,7 +94,14 @@ interface Props {
 const pickedPosts = new Map<string, Post>()
 onSessionEnd(() => pickedPosts.clear())
 
-export function PostField({ label, value, onChange, error, placeholder = 'Choose a post', isOptional }: Props): ReactNode {
+export function PostField({
+  label,
+  value,
+  onChange,
+  error,
+  placeholder = 'Choose a post',
+  isOptional,
+}: Props): ReactNode {
   const styles = useInputStyles()
   const [isPicking, setIsPicking] = useState(false)
   const post = pickedPosts.get(value)
@@ -67,15 +114,35 @@ export function PostField({ label, value, onChange, error, placeholder = 'Choose
   }
 
   return (
-    <Field label={label} error={error} aside={isOptional && value ? <Button kind="quiet" label="Clear" aria-label={`Clear ${label}`} onPress={() => onChange('')} style={{ marginVertical: -12 }} /> : null}>
-      {post
-        ? <PostCard post={post} onPress={() => setIsPicking(true)} />
-        : (
-            <Tappable aria-label={`${label}: ${words}`} onPress={() => setIsPicking(true)} style={[styles.box, Boolean(error) && styles.invalid, { flexDirection: 'row', alignItems: 'center' }]}>
-              <Text kind="input" style={{ flex: 1 }}>{words}</Text>
-              <Icon icon={ChevronsUpDown} size={16} tone="secondary" />
-            </Tappable>
-          )}
+    <Field
+      label={label}
+      error={error}
+      aside={
+        isOptional && value ? (
+          <Button
+            kind="quiet"
+            label="Clear"
+            aria-label={`Clear ${label}`}
+            onPress={() => onChange('')}
+            style={{ marginVertical: -12 }}
+          />
+        ) : null
+      }
+    >
+      {post ? (
+        <PostCard post={post} onPress={() => setIsPicking(true)} />
+      ) : (
+        <Tappable
+          aria-label={`${label}: ${words}`}
+          onPress={() => setIsPicking(true)}
+          style={[styles.box, Boolean(error) && styles.invalid, { flexDirection: 'row', alignItems: 'center' }]}
+        >
+          <Text kind="input" style={{ flex: 1 }}>
+            {words}
+          </Text>
+          <Icon icon={ChevronsUpDown} size={16} tone="secondary" />
+        </Tappable>
+      )}
       {isPicking && <PostPicker onPick={pick} onClose={() => setIsPicking(false)} />}
     </Field>
   )

@@ -14,7 +14,7 @@ import { successHaptic } from '@/lib/haptics'
 import { rememberRun } from './use-run'
 
 /** Copy, Save and Regenerate, for a page's footer. */
-export function RunActions({ run, onRegenerate }: { run: ToolRun, onRegenerate?: () => void }): ReactNode {
+export function RunActions({ run, onRegenerate }: { run: ToolRun; onRegenerate?: () => void }): ReactNode {
   const isOnline = useIsOnline()
   const saving = useMutation({
     ...updateToolRunMutation(),
@@ -35,7 +35,16 @@ export function RunActions({ run, onRegenerate }: { run: ToolRun, onRegenerate?:
         onPress={() => saving.mutate({ path: { id: run.id }, body: { isSaved: !run.isSaved } })}
         sharesRow
       />
-      {onRegenerate && <Button kind="secondary" icon={RefreshCw} label="Regenerate" disabled={!isOnline} onPress={onRegenerate} sharesRow />}
+      {onRegenerate && (
+        <Button
+          kind="secondary"
+          icon={RefreshCw}
+          label="Regenerate"
+          disabled={!isOnline}
+          onPress={onRegenerate}
+          sharesRow
+        />
+      )}
     </Inline>
   )
 }

@@ -16,11 +16,13 @@ function Writing(): ReactNode {
     const timer = setInterval(() => setSeconds(passed => passed + 1), 1000)
     return () => clearInterval(timer)
   }, [])
-  return <Spinner label={`Writing…${seconds > 2 ? ` ${seconds} s` : ''}\nYou can leave. The result will be in History.`} />
+  return (
+    <Spinner label={`Writing…${seconds > 2 ? ` ${seconds} s` : ''}\nYou can leave. The result will be in History.`} />
+  )
 }
 
 /** A run's progress, its failure or its result. */
-export function RunOutcome({ state, onRetry }: { state: RunState, onRetry?: () => void }): ReactNode {
+export function RunOutcome({ state, onRetry }: { state: RunState; onRetry?: () => void }): ReactNode {
   const isOnline = useIsOnline()
   switch (state.phase) {
     case 'sending':
@@ -41,7 +43,13 @@ export function RunOutcome({ state, onRetry }: { state: RunState, onRetry?: () =
       return (
         <Column gap="sm">
           <ResultView result={result!} actions={<ReportAction source="tool" result={result!} />} />
-          <Button kind="secondary" icon={MessageCircle} label="Ask about this" disabled={!isOnline} onPress={() => router.push({ pathname: '/chat/new', params: { about: 'toolRun', id } })} />
+          <Button
+            kind="secondary"
+            icon={MessageCircle}
+            label="Ask about this"
+            disabled={!isOnline}
+            onPress={() => router.push({ pathname: '/chat/new', params: { about: 'toolRun', id } })}
+          />
         </Column>
       )
     }

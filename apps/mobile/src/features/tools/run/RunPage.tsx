@@ -30,10 +30,21 @@ interface Props {
 }
 
 /** A tool's form, which gives way to its run. Built-in tools, custom tools and trials all use it. */
-export function RunPage({ tool: { id, name, description, inputs: fields, lock }, values, send, runId, children, ...page }: Props): ReactNode {
+export function RunPage({
+  tool: { id, name, description, inputs: fields, lock },
+  values,
+  send,
+  runId,
+  children,
+  ...page
+}: Props): ReactNode {
   const isOnline = useIsOnline()
   const [isFormOpen, setIsFormOpen] = useState(!runId)
-  const { form, isReady, forget } = useDraftForm<TypedInputs, ToolInputs>({ key: `run:${id}:${JSON.stringify(values)}`, schema: inputsSchemaFor(fields), initial: values })
+  const { form, isReady, forget } = useDraftForm<TypedInputs, ToolInputs>({
+    key: `run:${id}:${JSON.stringify(values)}`,
+    schema: inputsSchemaFor(fields),
+    initial: values,
+  })
   const { state, start, repeat } = useRun({
     send,
     runId,
@@ -46,7 +57,7 @@ export function RunPage({ tool: { id, name, description, inputs: fields, lock },
     },
   })
 
-  const submit = form.handleSubmit((inputs) => {
+  const submit = form.handleSubmit(inputs => {
     Keyboard.dismiss()
     setIsFormOpen(false)
     start(inputs)
@@ -54,9 +65,20 @@ export function RunPage({ tool: { id, name, description, inputs: fields, lock },
 
   if (state && !isFormOpen) {
     return (
-      <Page kind="detail" backTo="/tools" title={name} {...page} footer={state.phase === 'done' && <RunActions run={state.run} onRegenerate={repeat} />}>
+      <Page
+        kind="detail"
+        backTo="/tools"
+        title={name}
+        {...page}
+        footer={state.phase === 'done' && <RunActions run={state.run} onRegenerate={repeat} />}
+      >
         {fields.length > 0 && (state.phase === 'done' || state.phase === 'failed') && (
-          <Row icon={SlidersHorizontal} title="Change inputs" detail={state.phase === 'done' ? state.run.summary : undefined} onPress={() => setIsFormOpen(true)} />
+          <Row
+            icon={SlidersHorizontal}
+            title="Change inputs"
+            detail={state.phase === 'done' ? state.run.summary : undefined}
+            onPress={() => setIsFormOpen(true)}
+          />
         )}
         <RunOutcome state={state} onRetry={repeat} />
       </Page>
@@ -65,16 +87,28 @@ export function RunPage({ tool: { id, name, description, inputs: fields, lock },
 
   const footer = (
     <>
-      <Button label={lock ? 'Unlock' : 'Run'} disabled={!isOnline || !isReady} onPress={() => lock ? openPaywall(lock) : void submit()} />
-      <Text kind="detail" tone="secondary" style={{ textAlign: 'center' }}>{lock ? 'Your plan doesn\'t include this tool.' : 'A result uses 1 AI credit.'}</Text>
+      <Button
+        label={lock ? 'Unlock' : 'Run'}
+        disabled={!isOnline || !isReady}
+        onPress={() => (lock ? openPaywall(lock) : void submit())}
+      />
+      <Text kind="detail" tone="secondary" style={{ textAlign: 'center' }}>
+        {lock ? "Your plan doesn't include this tool." : 'A result uses 1 AI credit.'}
+      </Text>
     </>
   )
   return (
     <Page kind="detail" backTo="/tools" title={name} {...page} footer={footer}>
       {description && fields.length > 0 ? <Text tone="secondary">{description}</Text> : null}
-      {fields.length > 0
-        ? <Column>{fields.map(field => <InputField key={field.key} field={field} control={form.control} />)}</Column>
-        : <Notice icon={toolIcon(id)} title={description || name} detail="There's nothing to fill in." />}
+      {fields.length > 0 ? (
+        <Column>
+          {fields.map(field => (
+            <InputField key={field.key} field={field} control={form.control} />
+          ))}
+        </Column>
+      ) : (
+        <Notice icon={toolIcon(id)} title={description || name} detail="There's nothing to fill in." />
+      )}
       {children}
     </Page>
   )

@@ -18,7 +18,11 @@ export function ToolScreen(): ReactNode {
   const recent = useQuery(listToolRunsOptions({ query: { toolId, limit: 3 } })).data?.items ?? []
   const tool = query.data
   if (!tool)
-    return <Page kind="detail" backTo="/tools"><QueryPlaceholder query={query} /></Page>
+    return (
+      <Page kind="detail" backTo="/tools">
+        <QueryPlaceholder query={query} />
+      </Page>
+    )
 
   return (
     <RunPage
@@ -28,9 +32,19 @@ export function ToolScreen(): ReactNode {
       values={firstValues(tool.inputs, linked, tool.lastInputs)}
       send={sendTo(tool.id)}
       runId={Object.keys(linked).length === 0 ? tool.runningId : null}
-      actions={tool.isCustom && <IconButton icon={Pencil} label="Edit tool" onPress={() => router.push(`/tools/${tool.id}/edit`)} />}
+      actions={
+        tool.isCustom && (
+          <IconButton icon={Pencil} label="Edit tool" onPress={() => router.push(`/tools/${tool.id}/edit`)} />
+        )
+      }
     >
-      {recent.length > 0 && <Section title="Recent results">{recent.map(run => <RunRow key={run.id} run={run} isUnderItsTool />)}</Section>}
+      {recent.length > 0 && (
+        <Section title="Recent results">
+          {recent.map(run => (
+            <RunRow key={run.id} run={run} isUnderItsTool />
+          ))}
+        </Section>
+      )}
     </RunPage>
   )
 }

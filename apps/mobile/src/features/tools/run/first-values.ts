@@ -2,7 +2,9 @@ import type { ToolField, ToolInputs } from '@iaa/contracts'
 import { inputsSchemaFor } from '@iaa/contracts'
 
 function tidy(field: ToolField, value: unknown): string | undefined {
-  return typeof value === 'string' ? inputsSchemaFor([field]).safeParse({ [field.key]: value }).data?.[field.key] : undefined
+  return typeof value === 'string'
+    ? inputsSchemaFor([field]).safeParse({ [field.key]: value }).data?.[field.key]
+    : undefined
 }
 
 /**
@@ -12,10 +14,17 @@ function tidy(field: ToolField, value: unknown): string | undefined {
 export function firstValues(fields: ToolField[], linked: Record<string, unknown>, last: ToolInputs): ToolInputs {
   // A link is about something new, so words from the last run would be about the wrong thing.
   const isLinked = fields.some(({ key }) => typeof linked[key] === 'string')
-  return Object.fromEntries(fields.map((field) => {
-    const given = linked[field.key]
-    const isRemembered = field.type !== 'post' && !(isLinked && field.type === 'text')
-    const value = typeof given === 'string' ? tidy(field, given) ?? given : isRemembered ? tidy(field, last[field.key]) : undefined
-    return [field.key, value ?? field.default ?? '']
-  }))
+  return Object.fromEntries(
+    fields.map(field => {
+      const given = linked[field.key]
+      const isRemembered = field.type !== 'post' && !(isLinked && field.type === 'text')
+      const value =
+        typeof given === 'string'
+          ? (tidy(field, given) ?? given)
+          : isRemembered
+            ? tidy(field, last[field.key])
+            : undefined
+      return [field.key, value ?? field.default ?? '']
+    }),
+  )
 }

@@ -21,10 +21,10 @@ export function sendTo(toolId: string): SendRun {
   return body => runTool({ path: { id: toolId }, body, throwOnError: true })
 }
 
-export type RunState
-  = | { phase: 'sending' }
-    | { phase: 'running' | 'done', run: ToolRun }
-    | { phase: 'failed', message: string, mayHaveRun: boolean }
+export type RunState =
+  | { phase: 'sending' }
+  | { phase: 'running' | 'done'; run: ToolRun }
+  | { phase: 'failed'; message: string; mayHaveRun: boolean }
 
 export function rememberRun(run: ToolRun): void {
   queryClient.setQueryData(getToolRunQueryKey({ path: { id: run.id } }), run)
@@ -33,21 +33,26 @@ export function rememberRun(run: ToolRun): void {
 
 /** History's pages hold whole results, so one opens at once, and offline too. */
 function findInHistory(id: string): ToolRun | undefined {
-  return queryClient.getQueriesData<InfiniteData<Page<ToolRun>> | Page<ToolRun>>({ queryKey: [{ _id: 'listToolRuns' }] })
-    .flatMap(([, data]) => data && 'pages' in data ? data.pages : data ?? [])
+  return queryClient
+    .getQueriesData<InfiniteData<Page<ToolRun>> | Page<ToolRun>>({ queryKey: [{ _id: 'listToolRuns' }] })
+    .flatMap(([, data]) => (data && 'pages' in data ? data.pages : (data ?? [])))
     .flatMap(page => page.items)
     .find(run => run.id === id)
 }
 
 function stateOf(run: ToolRun | undefined, isSending: boolean, error: ErrorBody | null): RunState | null {
-  if (isSending)
-    return { phase: 'sending' }
+  if (isSending) return { phase: 'sending' }
   // The paywall and the form's fields show these themselves.
   if (error && !error.paywall && !error.fields)
-    return { phase: 'failed', message: error.message, mayHaveRun: [NO_ANSWER, 'server_error', 'restarting'].includes(error.code) }
-  if (!run)
-    return null
-  return run.status === 'failed' ? { phase: 'failed', message: run.failure!, mayHaveRun: false } : { phase: run.status, run }
+    return {
+      phase: 'failed',
+      message: error.message,
+      mayHaveRun: [NO_ANSWER, 'server_error', 'restarting'].includes(error.code),
+    }
+  if (!run) return null
+  return run.status === 'failed'
+    ? { phase: 'failed', message: run.failure!, mayHaveRun: false }
+    : { phase: run.status, run }
 }
 
 export interface Runner {
@@ -89,10 +94,20 @@ export function useRun({ send, runId, onAccepted, onRefused }: Options): Runner 
 
   function start(inputs: ToolInputs): void {
     // Sending an unsettled request again rejoins or retries its run, where a new id would charge a second time.
-    const unsettled = sending.error ? sending.error.code !== 'request_used' && sending.variables : query.data?.status !== 'done' && query.data
-    sending.mutate({ inputs, requestId: unsettled && isEqual(unsettled.inputs, inputs) ? unsettled.requestId : randomUUID() })
+    const unsettled = sending.error
+      ? sending.error.code !== 'request_used' && sending.variables
+      : query.data?.status !== 'done' && query.data
+    sending.mutate({
+      inputs,
+      requestId: unsettled && isEqual(unsettled.inputs, inputs) ? unsettled.requestId : randomUUID(),
+    })
   }
 
   const state = stateOf(query.data, sending.isPending, sending.error)
-  return { state, query, start, repeat: () => start((state?.phase === 'done' ? state.run : sending.variables ?? query.data!).inputs) }
+  return {
+    state,
+    query,
+    start,
+    repeat: () => start((state?.phase === 'done' ? state.run : (sending.variables ?? query.data!)).inputs),
+  }
 }

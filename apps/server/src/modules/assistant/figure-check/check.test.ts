@@ -5,20 +5,52 @@ import { FigureCheck, WITHHELD } from './check.ts'
 import { Facts } from './facts.ts'
 
 const figure = (label, measure, value, display = value.toLocaleString('en-US')) => ({ label, measure, value, display })
-const post = (id, excerpt, mediaType, postedOn, likes, comments) => ({ id, excerpt, mediaType, postedOn, permalink: `https://example.com/${id}`, figures: [figure('Likes', 'likes', likes), figure('Comments', 'comments', comments)] })
+const post = (id, excerpt, mediaType, postedOn, likes, comments) => ({
+  id,
+  excerpt,
+  mediaType,
+  postedOn,
+  permalink: `https://example.com/${id}`,
+  figures: [figure('Likes', 'likes', likes), figure('Comments', 'comments', comments)],
+})
 
 function newCheck() {
   const facts = new Facts()
   facts.addGiven('My friend has 77,700 followers')
   facts.addBlocks([
-    { type: 'figures', figures: [figure('Followers', 'followers', 41_230), figure('Engagement rate', 'engagementRate', 3.14, '3.14%'), figure('Posts', 'posts', 221)] },
+    {
+      type: 'figures',
+      figures: [
+        figure('Followers', 'followers', 41_230),
+        figure('Engagement rate', 'engagementRate', 3.14, '3.14%'),
+        figure('Posts', 'posts', 221),
+      ],
+    },
     { type: 'bars', title: 'Average likes', bars: [figure('Reels', 'likes', 1840), figure('Photos', 'likes', 612)] },
-    { type: 'posts', posts: [post('a', 'Overnight focaccia! 900 likes and I share the recipe', 'reel', 'Jan 4, 2027', 12_480, 36), post('b', 'Rye starter diary', 'image', 'Dec 12, 2026', 955, 8)] },
-    { type: 'text', text: 'That is 3.1× your typical reel.', figures: [{ ...figure('Against a typical reel', 'ratio', 3.1), postId: 'a' }] },
-    { type: 'text', text: 'You lost 270 followers since yesterday.', figures: [figure('Net change', 'followerChange', -270, '270')] },
+    {
+      type: 'posts',
+      posts: [
+        post('a', 'Overnight focaccia! 900 likes and I share the recipe', 'reel', 'Jan 4, 2027', 12_480, 36),
+        post('b', 'Rye starter diary', 'image', 'Dec 12, 2026', 955, 8),
+      ],
+    },
+    {
+      type: 'text',
+      text: 'That is 3.1× your typical reel.',
+      figures: [{ ...figure('Against a typical reel', 'ratio', 3.1), postId: 'a' }],
+    },
+    {
+      type: 'text',
+      text: 'You lost 270 followers since yesterday.',
+      figures: [figure('Net change', 'followerChange', -270, '270')],
+    },
     { type: 'text', text: 'Your saves are 42% below your usual.', figures: [figure('Gap', 'percent', 42, '42%')] },
     { type: 'text', text: 'Women are 71% of your audience.' },
-    { type: 'text', text: 'Your latest post has 955 likes.', figures: [{ ...figure('Likes', 'likes', 955), postId: 'b' }] },
+    {
+      type: 'text',
+      text: 'Your latest post has 955 likes.',
+      figures: [{ ...figure('Likes', 'likes', 955), postId: 'b' }],
+    },
   ])
   return new FigureCheck(facts)
 }
@@ -100,10 +132,16 @@ describe('the figure check', () => {
   })
 
   it('shows the same text however the stream is cut', async () => {
-    const sentences = fc.array(fc.constantFrom(...TRUE, ...ADVICE, ...WRONG.map(([text]) => text)), { minLength: 1, maxLength: 4 })
-    await fc.assert(fc.property(sentences, fc.integer({ min: 1, max: 9 }), (parts, size) => {
-      const text = parts.join(' ')
-      expect(checked(...text.match(new RegExp(`[^]{1,${size}}`, 'g')))).toBe(checked(text))
-    }), { seed: 4, numRuns: 200 })
+    const sentences = fc.array(fc.constantFrom(...TRUE, ...ADVICE, ...WRONG.map(([text]) => text)), {
+      minLength: 1,
+      maxLength: 4,
+    })
+    await fc.assert(
+      fc.property(sentences, fc.integer({ min: 1, max: 9 }), (parts, size) => {
+        const text = parts.join(' ')
+        expect(checked(...text.match(new RegExp(`[^]{1,${size}}`, 'g')))).toBe(checked(text))
+      }),
+      { seed: 4, numRuns: 200 },
+    )
   })
 })

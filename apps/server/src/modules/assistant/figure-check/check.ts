@@ -14,7 +14,8 @@ export type Tally = Record<Verdict['kind'], number>
 // A full stop ends a sentence only once the next character shows that it is no decimal point.
 const SENTENCE_END = /(?<!\b(?:vs|approx|[ap]\.m|Jan|Feb|Aug|Sept?|Oct|Nov|Dec))[.!?](?=\s)|[。！？\n]/g
 const OPEN_QUOTATION = /(?:[“„「«]|(?<![\p{L}\p{N}.,!?])")[^"“”」»\n]*$/u
-const REFERS_BACK = /^\W*(?:it|its|that (?:one|post|reel)|this (?:one|post|reel)|likes|comments|saves|shares|views|reach)\b/i
+const REFERS_BACK =
+  /^\W*(?:it|its|that (?:one|post|reel)|this (?:one|post|reel)|likes|comments|saves|shares|views|reach)\b/i
 
 /**
  * Checks a model's figures as its text streams. Text flows straight through up to a number, which waits for the
@@ -53,7 +54,9 @@ export class FigureCheck {
 
   #sentenceLength(): number {
     const text = this.#facts.hideQuotations(this.#sentence)
-    const end = [...text.matchAll(SENTENCE_END)].find(({ 0: mark, index }) => mark === '\n' || !OPEN_QUOTATION.test(text.slice(0, index)))
+    const end = [...text.matchAll(SENTENCE_END)].find(
+      ({ 0: mark, index }) => mark === '\n' || !OPEN_QUOTATION.test(text.slice(0, index)),
+    )
     return end ? end.index + 1 : 0
   }
 
@@ -61,40 +64,43 @@ export class FigureCheck {
     const tail = /[+−-]?(?:[\p{Sc}\uD800-\uDBFF]|([a-z]+))?$/iu.exec(this.#sentence)!
     const isOpen = tail[1] === undefined || mayBecomeNumeral(tail[1])
     const multiple = /\b(?:twice|double|triple) \w*$/i.exec(this.#sentence)
-    return Math.min(findNumerals(this.#sentence)[0]?.start ?? Infinity, multiple?.index ?? Infinity, isOpen ? tail.index : this.#sentence.length)
+    return Math.min(
+      findNumerals(this.#sentence)[0]?.start ?? Infinity,
+      multiple?.index ?? Infinity,
+      isOpen ? tail.index : this.#sentence.length,
+    )
   }
 
   #subjectOf({ start }: Mention, named: PostMention[]): Subject {
-    if (named.length === 0)
-      return { postIds: this.#lastPostIds, isCertain: false }
+    if (named.length === 0) return { postIds: this.#lastPostIds, isCertain: false }
     // In "500 likes on A and 300 on B" the figures come first, so which post is whose is left open.
     const nearest = named.findLast(post => post.start < start)
     const isOpen = !nearest || findNumerals(this.#sentence.slice(0, named[0]!.start)).length > 0
-    return { postIds: named.filter(post => isOpen || post.start === nearest.start).map(post => post.id), isCertain: named.length === 1 }
+    return {
+      postIds: named.filter(post => isOpen || post.start === nearest.start).map(post => post.id),
+      isCertain: named.length === 1,
+    }
   }
 
   #finishSentence(length: number): string {
     const sentence = this.#sentence.slice(0, length)
     const named = this.#facts.postsNamedIn(sentence)
     named.forEach(({ id }) => this.postIds.add(id))
-    if (sentence.trim() && !REFERS_BACK.test(sentence))
-      this.#lastPostIds = []
+    if (sentence.trim() && !REFERS_BACK.test(sentence)) this.#lastPostIds = []
 
     let [shown, from] = ['', this.#released]
     for (const mention of readMentions(this.#facts.hideQuotations(sentence)).filter(({ isClaim }) => isClaim)) {
       const verdict = judge(mention, this.#subjectOf(mention, named), this.#facts.all)
       this.tally[verdict.kind]++
-      if (verdict.figure)
-        this.figures.push(verdict.figure)
-      if (verdict.figure?.postId)
-        this.postIds.add(verdict.figure.postId)
+      if (verdict.figure) this.figures.push(verdict.figure)
+      if (verdict.figure?.postId) this.postIds.add(verdict.figure.postId)
       if (verdict.kind !== 'confirmed') {
-        shown += sentence.slice(from, mention.start) + (verdict.kind === 'corrected' ? verdict.figure.display : WITHHELD)
+        shown +=
+          sentence.slice(from, mention.start) + (verdict.kind === 'corrected' ? verdict.figure.display : WITHHELD)
         from = mention.end
       }
     }
-    if (named.length > 0)
-      this.#lastPostIds = named.map(post => post.id)
+    if (named.length > 0) this.#lastPostIds = named.map(post => post.id)
     this.#sentence = this.#sentence.slice(length)
     this.#released = Math.max(this.#released - length, 0)
     return shown + sentence.slice(from)

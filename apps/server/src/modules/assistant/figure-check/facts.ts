@@ -27,12 +27,18 @@ export interface PostMention {
 }
 
 const QUOTATION = /["“„「«]([^"“”」»\n]+)["“”」»]/g
-const UNIT_MEASURES: Record<NonNullable<Mention['unit']>, Measure> = { percent: 'percent', ratio: 'ratio', currency: 'price' }
+const UNIT_MEASURES: Record<NonNullable<Mention['unit']>, Measure> = {
+  percent: 'percent',
+  ratio: 'ratio',
+  currency: 'price',
+}
 const CHANGE_MEASURES: Measure[] = ['followerChange', 'percent']
 const SHORTEST_POST_NAME = 4
 
 function comparable(text: string): string {
-  return foldText(text).replaceAll(/[^\p{L}\p{N}]+/gu, ' ').trim()
+  return foldText(text)
+    .replaceAll(/[^\p{L}\p{N}]+/gu, ' ')
+    .trim()
 }
 
 function isValueOf(figure: Figure, { value }: Fact): boolean {
@@ -41,15 +47,27 @@ function isValueOf(figure: Figure, { value }: Fact): boolean {
 
 /** Our own text is written one way, but a user's "3.140" can be read in two. */
 function factsInText(text: string, isGiven = false): Fact[] {
-  return text.split('\n').flatMap(readMentions).flatMap(({ readings, unit, measure, isLabelled, direction, before, after }) =>
-    readings.slice(0, isGiven ? undefined : 1).map(({ value }) => ({ value, isGiven, direction, measure: unit ? UNIT_MEASURES[unit] : isLabelled ? measure : undefined, about: `${before} ${after}` })))
+  return text
+    .split('\n')
+    .flatMap(readMentions)
+    .flatMap(({ readings, unit, measure, isLabelled, direction, before, after }) =>
+      readings
+        .slice(0, isGiven ? undefined : 1)
+        .map(({ value }) => ({
+          value,
+          isGiven,
+          direction,
+          measure: unit ? UNIT_MEASURES[unit] : isLabelled ? measure : undefined,
+          about: `${before} ${after}`,
+        })),
+    )
 }
 
 /** Everything that a reply may state: what code computed, and what the user said. It grows as the model looks things up. */
 export class Facts {
   readonly all: Fact[] = []
   readonly posts = new Map<string, PostCard>()
-  readonly #titles: { title: string, id: string }[] = []
+  readonly #titles: { title: string; id: string }[] = []
   readonly #quotable: string[] = []
 
   /** The user's own words. */
@@ -63,7 +81,7 @@ export class Facts {
   }
 
   addBlocks(blocks: Block[]): void {
-    for (const post of blocks.flatMap(block => block.type === 'posts' ? block.posts : [])) {
+    for (const post of blocks.flatMap(block => (block.type === 'posts' ? block.posts : []))) {
       this.posts.set(post.id, post)
       this.addQuotable(post.excerpt)
     }
@@ -73,12 +91,15 @@ export class Facts {
       const isComputed = block.type !== 'prose' && block.type !== 'draft'
       const ids = uniq(figures.flatMap(figure => figure.postId ?? []))
       if (block.type === 'text')
-        this.#titles.push(...(text.match(POST_TITLE) ?? []).flatMap(title => ids.map(id => ({ title: comparable(title), id }))))
-      if (block.type === 'draft')
-        this.addQuotable(text)
+        this.#titles.push(
+          ...(text.match(POST_TITLE) ?? []).flatMap(title => ids.map(id => ({ title: comparable(title), id }))),
+        )
+      if (block.type === 'draft') this.addQuotable(text)
       const stated = isComputed && block.type !== 'posts' ? factsInText(text.replaceAll(/“.*”/g, blankOut)) : []
       const directionOf = (figure: Figure): Direction | undefined =>
-        CHANGE_MEASURES.includes(figure.measure) ? stated.find(fact => fact.direction && isValueOf(figure, fact))?.direction : undefined
+        CHANGE_MEASURES.includes(figure.measure)
+          ? stated.find(fact => fact.direction && isValueOf(figure, fact))?.direction
+          : undefined
       this.all.push(
         ...figures.map(figure => ({ ...this.#toFact(figure, block), direction: directionOf(figure) })),
         ...stated.filter(fact => !figures.some(figure => isValueOf(figure, fact))),
@@ -90,7 +111,9 @@ export class Facts {
   hideQuotations(text: string): string {
     return text.replaceAll(QUOTATION, (quotation, inner: string) => {
       const words = comparable(inner)
-      return /\p{L}/u.test(words) && this.#quotable.some(source => source.includes(words)) ? blankOut(quotation) : quotation
+      return /\p{L}/u.test(words) && this.#quotable.some(source => source.includes(words))
+        ? blankOut(quotation)
+        : quotation
     })
   }
 
@@ -99,12 +122,20 @@ export class Facts {
     const posts = [...this.posts.values()]
     const byCaption = [...text.matchAll(QUOTATION)].flatMap(({ 1: inner, index }) => {
       const words = comparable(inner!)
-      const isSame = (excerpt: string): boolean => Math.min(excerpt.length, words.length) >= SHORTEST_POST_NAME && (excerpt.includes(words) || words.startsWith(excerpt))
+      const isSame = (excerpt: string): boolean =>
+        Math.min(excerpt.length, words.length) >= SHORTEST_POST_NAME &&
+        (excerpt.includes(words) || words.startsWith(excerpt))
       return posts.filter(post => isSame(comparable(post.excerpt))).map(({ id }) => ({ id, start: index }))
     })
     const byTitle = [...text.matchAll(POST_TITLE)].flatMap(({ 0: named, index }) =>
-      uniq(this.#titles.filter(({ title, id }) => title === comparable(named) && this.posts.has(id)).map(({ id }) => id)).map(id => ({ id, start: index })))
-    const byDate = posts.map(({ id, postedOn }) => ({ id, start: text.search(new RegExp(`\\b${postedOn.slice(0, 3)}[a-z]*\\.? ${/\d+/.exec(postedOn)}(?!\\d)`)) }))
+      uniq(
+        this.#titles.filter(({ title, id }) => title === comparable(named) && this.posts.has(id)).map(({ id }) => id),
+      ).map(id => ({ id, start: index })),
+    )
+    const byDate = posts.map(({ id, postedOn }) => ({
+      id,
+      start: text.search(new RegExp(`\\b${postedOn.slice(0, 3)}[a-z]*\\.? ${/\d+/.exec(postedOn)}(?!\\d)`)),
+    }))
     const named = [byCaption, byTitle, byDate.filter(({ start }) => start >= 0)].find(found => found.length > 0) ?? []
     return named.sort((a, b) => a.start - b.start)
   }
@@ -112,6 +143,12 @@ export class Facts {
   #toFact(figure: Figure, block: Block): Fact {
     const { value, measure, label, note = '', postId } = figure
     const post = this.posts.get(postId ?? '')
-    return { value: Math.abs(value), measure, figure, postId, about: post ? FORMAT_NAMES[post.mediaType] : `${label} ${note} ${'title' in block ? block.title : ''}` }
+    return {
+      value: Math.abs(value),
+      measure,
+      figure,
+      postId,
+      about: post ? FORMAT_NAMES[post.mediaType] : `${label} ${note} ${'title' in block ? block.title : ''}`,
+    }
   }
 }

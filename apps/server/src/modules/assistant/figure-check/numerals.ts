@@ -13,16 +13,21 @@ export interface Numeral {
   unit: 'percent' | 'ratio' | 'currency' | undefined
 }
 
-const SCALES: Record<string, number> = Object.fromEntries(Object.entries({
-  1e3: 'k thousand mil mila mille tsd tausend тыс bin rb ribu ألف हज़ार 千 천',
-  1e4: '万 萬 만',
-  1e5: 'lakh लाख',
-  1e6: 'm million millions millón millones milhão milhões milioni millionen mio млн milyon juta مليون',
-  1e8: '億 亿 억',
-  1e9: 'billion',
-}).flatMap(([scale, words]) => words.split(' ').map(word => [word, Number(scale)])))
+const SCALES: Record<string, number> = Object.fromEntries(
+  Object.entries({
+    1e3: 'k thousand mil mila mille tsd tausend тыс bin rb ribu ألف हज़ार 千 천',
+    1e4: '万 萬 만',
+    1e5: 'lakh लाख',
+    1e6: 'm million millions millón millones milhão milhões milioni millionen mio млн milyon juta مليون',
+    1e8: '億 亿 억',
+    1e9: 'billion',
+  }).flatMap(([scale, words]) => words.split(' ').map(word => [word, Number(scale)])),
+)
 
-const SMALL_WORDS = 'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(' ')
+const SMALL_WORDS =
+  'zero one two three four five six seven eight nine ten eleven twelve thirteen fourteen fifteen sixteen seventeen eighteen nineteen'.split(
+    ' ',
+  )
 const TENS_WORDS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ')
 const WORD_VALUES: Record<string, number> = {
   ...Object.fromEntries(SMALL_WORDS.map((word, index) => [word, index])),
@@ -37,19 +42,21 @@ const WORD_VALUES: Record<string, number> = {
 
 const NUMBER_WORD = `(?:${[...SMALL_WORDS, ...TENS_WORDS, 'hundred', 'thousand', 'million'].join('|')})\\b`
 const WORD_END = '(?![\\p{Script=Latin}\\p{Script=Cyrillic}])'
-const NUMERAL = new RegExp([
-  '(?<sign>(?<![\\p{L}\\p{N}%])[+−-])?(?<symbol>\\p{Sc})?',
-  '(?:(?<digits>\\p{Nd}+(?:[.,\'’٫٬．，]\\p{Nd}+|(?<!\\p{Nd}{4})[ \\u00A0\\u202F]\\p{Nd}{3}(?!\\p{Nd}))*)',
-  `(?:\\s?(?<scale>${Object.keys(SCALES).join('|')})${WORD_END}(?<rest>(?<=[万萬만])\\p{Nd}[\\p{Nd},]*)?)?`,
-  `|(?<![\\p{L}'’])(?<words>${NUMBER_WORD}(?:(?:[ -]|(?<=hundred) and )${NUMBER_WORD})*)|\\b(?<multiple>twice|double|triple)(?= (?:as|the|your)\\b))`,
-  `(?:\\s?(?:(?<percent>[%％٪]|per ?cent\\b|por ciento)|(?<ratio>[×倍배]|x${WORD_END}|times(?= (?:as|the|your|more|higher|better)\\b))|(?<code>\\p{Sc}(?!\\p{Nd})|(?:usd|eur|gbp|chf|cad|aud|nzd|sgd|dollars|euros)\\b)))?`,
-].join(''), 'giu')
+const NUMERAL = new RegExp(
+  [
+    '(?<sign>(?<![\\p{L}\\p{N}%])[+−-])?(?<symbol>\\p{Sc})?',
+    "(?:(?<digits>\\p{Nd}+(?:[.,'’٫٬．，]\\p{Nd}+|(?<!\\p{Nd}{4})[ \\u00A0\\u202F]\\p{Nd}{3}(?!\\p{Nd}))*)",
+    `(?:\\s?(?<scale>${Object.keys(SCALES).join('|')})${WORD_END}(?<rest>(?<=[万萬만])\\p{Nd}[\\p{Nd},]*)?)?`,
+    `|(?<![\\p{L}'’])(?<words>${NUMBER_WORD}(?:(?:[ -]|(?<=hundred) and )${NUMBER_WORD})*)|\\b(?<multiple>twice|double|triple)(?= (?:as|the|your)\\b))`,
+    `(?:\\s?(?:(?<percent>[%％٪]|per ?cent\\b|por ciento)|(?<ratio>[×倍배]|x${WORD_END}|times(?= (?:as|the|your|more|higher|better)\\b))|(?<code>\\p{Sc}(?!\\p{Nd})|(?:usd|eur|gbp|chf|cad|aud|nzd|sgd|dollars|euros)\\b)))?`,
+  ].join(''),
+  'giu',
+)
 
 /** Unicode keeps each script's digits in a run that starts at zero. */
 function asciiDigit(digit: string): string {
   let steps = 0
-  while (/\p{Nd}/u.test(String.fromCodePoint(digit.codePointAt(0)! - steps - 1)))
-    steps++
+  while (/\p{Nd}/u.test(String.fromCodePoint(digit.codePointAt(0)! - steps - 1))) steps++
   return String(steps % 10)
 }
 
@@ -64,28 +71,30 @@ function readDigits(digits: string): Reading[] {
   const whole = wholeReading(Number(groups.join('')))
   const decimal = { value: Number(`${groups.slice(0, -1).join('')}.${last}`), step: 10 ** -last.length }
   const lastMark = marks.at(-1)
-  if (!lastMark || !/[.,٫．，]/.test(lastMark) || (marks.length > 1 && lastMark === marks[0]))
-    return [whole]
+  if (!lastMark || !/[.,٫．，]/.test(lastMark) || (marks.length > 1 && lastMark === marks[0])) return [whole]
   return last.length === 3 && marks.length === 1 ? [whole, decimal] : [decimal]
 }
 
 function readWords(words: string): Reading {
   let [total, group] = [0, 0]
-  for (const value of words.toLowerCase().split(/[ -]/).map(word => WORD_VALUES[word] ?? 0)) {
-    if (value >= 1000)
-      [total, group] = [total + (group || 1) * value, 0]
-    else
-      group = value === 100 ? (group || 1) * 100 : group + value
+  for (const value of words
+    .toLowerCase()
+    .split(/[ -]/)
+    .map(word => WORD_VALUES[word] ?? 0)) {
+    if (value >= 1000) [total, group] = [total + (group || 1) * value, 0]
+    else group = value === 100 ? (group || 1) * 100 : group + value
   }
   return wholeReading(total + group)
 }
 
 function readingsOf({ digits, scale, rest, words, multiple }: Record<string, string | undefined>): Reading[] {
-  if (!digits)
-    return [readWords((words ?? multiple)!)]
+  if (!digits) return [readWords((words ?? multiple)!)]
   const factor = SCALES[scale?.toLowerCase() ?? ''] ?? 1
   const [remainder] = rest ? readDigits(rest) : []
-  return readDigits(digits).map(({ value, step }) => ({ value: value * factor + (remainder?.value ?? 0), step: remainder?.step ?? step * factor }))
+  return readDigits(digits).map(({ value, step }) => ({
+    value: value * factor + (remainder?.value ?? 0),
+    step: remainder?.step ?? step * factor,
+  }))
 }
 
 /** Finds numbers in any script's digits and separators, and in English words. */
@@ -94,7 +103,13 @@ export function findNumerals(text: string): Numeral[] {
     start: index,
     end: index + source.length,
     readings: readingsOf(groups),
-    unit: groups.percent ? 'percent' : groups.ratio || groups.multiple ? 'ratio' : groups.symbol || groups.code ? 'currency' : undefined,
+    unit: groups.percent
+      ? 'percent'
+      : groups.ratio || groups.multiple
+        ? 'ratio'
+        : groups.symbol || groups.code
+          ? 'currency'
+          : undefined,
   }))
 }
 

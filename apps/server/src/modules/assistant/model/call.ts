@@ -39,42 +39,68 @@ export function writerOf(runtime: Runtime): 'model' | 'stand-in' {
 }
 
 function modelFor({ services, settings }: Runtime, plan: PlanId): Exclude<LanguageModel, string> {
-  if (!services.model)
-    throw new ModelFailure('notConnected')
-  const name = { free: undefined, pro: settings.AI_MODEL_PRO, elite: settings.AI_MODEL_ELITE ?? settings.AI_MODEL_PRO }[plan] ?? services.model.name
-  const provider = createOpenAICompatible({ name: 'operator', baseURL: services.model.baseUrl, apiKey: settings.AI_API_KEY, includeUsage: true })
+  if (!services.model) throw new ModelFailure('notConnected')
+  const name =
+    { free: undefined, pro: settings.AI_MODEL_PRO, elite: settings.AI_MODEL_ELITE ?? settings.AI_MODEL_PRO }[plan] ??
+    services.model.name
+  const provider = createOpenAICompatible({
+    name: 'operator',
+    baseURL: services.model.baseUrl,
+    apiKey: settings.AI_API_KEY,
+    includeUsage: true,
+  })
   return wrapLanguageModel({ model: provider(name), middleware: extractReasoningMiddleware({ tagName: 'think' }) })
 }
 
 /** The SDK reports most failures as parts of the stream and then ends normally, so every part is looked at. */
-async function readCompletion(model: LanguageModel, { plan: _, maxTokens, signal, onText, ...call }: Call, timeoutMs: number): Promise<Completion> {
+async function readCompletion(
+  model: LanguageModel,
+  { plan: _, maxTokens, signal, onText, ...call }: Call,
+  timeoutMs: number,
+): Promise<Completion> {
   const leave = new AbortController()
-  const abortSignal = AbortSignal.any([leave.signal, ...signal ? [signal] : []])
-  const response = streamText({ ...call, model, abortSignal, maxOutputTokens: maxTokens, maxRetries: 0, timeout: { totalMs: timeoutMs }, onError: () => {} })
-  const estimate = { promptTokens: estimateTokenCount(call.instructions + JSON.stringify(call.messages)), replyTokens: 0 }
+  const abortSignal = AbortSignal.any([leave.signal, ...(signal ? [signal] : [])])
+  const response = streamText({
+    ...call,
+    model,
+    abortSignal,
+    maxOutputTokens: maxTokens,
+    maxRetries: 0,
+    timeout: { totalMs: timeoutMs },
+    onError: () => {},
+  })
+  const estimate = {
+    promptTokens: estimateTokenCount(call.instructions + JSON.stringify(call.messages)),
+    replyTokens: 0,
+  }
   try {
     for await (const part of response.stream) {
-      if (part.type === 'error')
-        throw part.error
-      if (part.type === 'abort')
-        throw new ModelFailure('timedOut')
+      if (part.type === 'error') throw part.error
+      if (part.type === 'abort') throw new ModelFailure('timedOut')
       if (part.type === 'finish') {
         const { inputTokens, outputTokens } = part.totalUsage
-        return { finishReason: part.finishReason, messages: await response.responseMessages, promptTokens: inputTokens || estimate.promptTokens, replyTokens: outputTokens || estimate.replyTokens }
+        return {
+          finishReason: part.finishReason,
+          messages: await response.responseMessages,
+          promptTokens: inputTokens || estimate.promptTokens,
+          replyTokens: outputTokens || estimate.replyTokens,
+        }
       }
       // Some servers ignore the cap or report no usage, so the reply is counted here as well.
-      const text = part.type === 'text-delta' || part.type === 'reasoning-delta' ? part.text : part.type === 'tool-input-delta' ? part.delta : ''
+      const text =
+        part.type === 'text-delta' || part.type === 'reasoning-delta'
+          ? part.text
+          : part.type === 'tool-input-delta'
+            ? part.delta
+            : ''
       const room = maxTokens - estimate.replyTokens
       estimate.replyTokens += estimateTokenCount(text)
       const isOver = estimate.replyTokens > maxTokens
-      if (part.type === 'text-delta')
-        onText(isOver ? sliceByTokens(text, 0, room) : text)
-      if (isOver)
-        return { ...estimate, replyTokens: maxTokens, finishReason: 'length', messages: [] }
+      if (part.type === 'text-delta') onText(isOver ? sliceByTokens(text, 0, room) : text)
+      if (isOver) return { ...estimate, replyTokens: maxTokens, finishReason: 'length', messages: [] }
     }
     throw new ModelFailure('unreachable')
-  }
-  finally {
+  } finally {
     leave.abort()
   }
 }
@@ -82,10 +108,12 @@ async function readCompletion(model: LanguageModel, { plan: _, maxTokens, signal
 async function attempt(runtime: Runtime, model: LanguageModel, call: Call): Promise<Completion> {
   const day = await countCall(runtime)
   const stopTimer = runtime.metrics.modelLatency.startTimer({ outcome: 'failed' })
-  const completion = await readCompletion(model, call, runtime.settings.AI_TIMEOUT_SECONDS * 1000).catch((error: unknown) => {
-    stopTimer(call.signal?.aborted ? { outcome: 'stopped' } : {})
-    throw error
-  })
+  const completion = await readCompletion(model, call, runtime.settings.AI_TIMEOUT_SECONDS * 1000).catch(
+    (error: unknown) => {
+      stopTimer(call.signal?.aborted ? { outcome: 'stopped' } : {})
+      throw error
+    },
+  )
   stopTimer({ outcome: 'done' })
   await countTokens(runtime, day, completion)
   return completion
@@ -98,27 +126,31 @@ export async function callModel(runtime: Runtime, call: Call): Promise<Completio
   const plainCall = { ...call, tools: undefined, toolChoice: undefined }
 
   async function ask(): Promise<Completion> {
-    if (!call.tools || withoutTools.has(model.modelId))
-      return attempt(runtime, model, plainCall)
+    if (!call.tools || withoutTools.has(model.modelId)) return attempt(runtime, model, plainCall)
     return attempt(runtime, model, call).catch((error: unknown) => {
       const { statusCode = 0, responseBody = '' } = APICallError.isInstance(error) ? error : {}
       if (/tool|function/i.test(responseBody) && /support|require|enable|allow|permit/i.test(responseBody))
         withoutTools.add(model.modelId)
       // A refusal that gives no reason may still be about the tools.
-      else if (![400, 422].includes(statusCode))
-        throw error
+      else if (![400, 422].includes(statusCode)) throw error
       return attempt(runtime, model, plainCall)
     })
   }
 
   try {
     return await queueOf(runtime).run(call.plan, ask, call.signal)
-  }
-  catch (error) {
+  } catch (error) {
     call.signal?.throwIfAborted()
     const failure = error instanceof ModelFailure ? error : new ModelFailure('unreachable')
     // The SDK's errors carry the prompt, so only their kind is logged.
-    runtime.log.warn({ kind: failure.kind, error: (error as Error | undefined)?.name, status: APICallError.isInstance(error) ? error.statusCode : undefined }, 'model call failed')
+    runtime.log.warn(
+      {
+        kind: failure.kind,
+        error: (error as Error | undefined)?.name,
+        status: APICallError.isInstance(error) ? error.statusCode : undefined,
+      },
+      'model call failed',
+    )
     throw failure
   }
 }

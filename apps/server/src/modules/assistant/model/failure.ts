@@ -1,7 +1,8 @@
 const EXPLANATIONS = {
   notConnected: 'Writing needs an AI model, and this server has none connected.',
-  ceiling: 'The AI model has reached this server\'s limit for today. Questions about your figures still work; try this one again tomorrow.',
-  unreachable: 'The AI model isn\'t answering right now. Please try again.',
+  ceiling:
+    "The AI model has reached this server's limit for today. Questions about your figures still work; try this one again tomorrow.",
+  unreachable: "The AI model isn't answering right now. Please try again.",
   timedOut: 'The AI model took too long. Please try again.',
   empty: 'The AI model gave no answer. Please try again.',
 }

@@ -10,7 +10,12 @@ it('puts Elite first, except ahead of a call that has already waited long', asyn
   const gate = Promise.withResolvers()
   const order = []
   const calls = [queue.run('free', () => gate.promise)]
-  for (const [name, plan, waitMs] of [['old free', 'free', 31_000], ['pro', 'pro', 1], ['free', 'free', 1], ['elite', 'elite', 1]]) {
+  for (const [name, plan, waitMs] of [
+    ['old free', 'free', 31_000],
+    ['pro', 'pro', 1],
+    ['free', 'free', 1],
+    ['elite', 'elite', 1],
+  ]) {
     calls.push(queue.run(plan, async () => order.push(name)))
     vi.advanceTimersByTime(waitMs)
   }

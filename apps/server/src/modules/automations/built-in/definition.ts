@@ -38,7 +38,7 @@ export interface BuiltIn {
   tier: AutomationTier
   inboxKind: InboxKind
   /** Where each user's own settings start. */
-  defaults: { trigger: Trigger, threshold?: number }
+  defaults: { trigger: Trigger; threshold?: number }
   /** With a check, the trigger only takes a look, and there is a run only when the check is met. */
   check?: (situation: Situation) => Verdict
   report: (situation: Situation) => Report

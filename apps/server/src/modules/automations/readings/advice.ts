@@ -1,5 +1,16 @@
 import type { Account, Finding, Metric } from '@iaa/analytics'
-import { DAY_MS, excerptOf, figure, findFindings, postingGaps, rankPosts, say, sayAmount, sayCount, settledPosts } from '@iaa/analytics'
+import {
+  DAY_MS,
+  excerptOf,
+  figure,
+  findFindings,
+  postingGaps,
+  rankPosts,
+  say,
+  sayAmount,
+  sayCount,
+  settledPosts,
+} from '@iaa/analytics'
 import type { EvidenceStep, ListItem } from '@iaa/contracts'
 import { listItem } from '@iaa/contracts'
 import { lowerFirst, maxBy, medianBy, upperFirst } from 'es-toolkit'
@@ -21,26 +32,48 @@ export interface Advice {
 
 function timelyAdvice(account: Account, now: number): Advice[] {
   const [latest] = account.posts
-  if (!latest)
-    return []
+  if (!latest) return []
   const age = (now - latest.postedAt) / DAY_MS
   if (age < 1.5 && latest.comments !== null && latest.comments > 1) {
     const comments = sayCount(figure('comments', 'comments', latest.comments, { postId: latest.id }), 'comment')
-    return [{ key: 'reply', item: listItem('Reply to your comments', say`${upperFirst(namePost(latest, account, now))} has ${comments}, and people are still finding it.`) }]
+    return [
+      {
+        key: 'reply',
+        item: listItem(
+          'Reply to your comments',
+          say`${upperFirst(namePost(latest, account, now))} has ${comments}, and people are still finding it.`,
+        ),
+      },
+    ]
   }
   const gaps = postingGaps(account.posts.slice(0, 20))
   const usual = Math.max(1, Math.round(medianBy(gaps, gap => gap.days)))
-  if (gaps.length < FEWEST_TO_RANK || Math.floor(age) <= usual * 1.5)
-    return []
-  return [{ key: 'post', item: listItem('Get a post out today', say`You usually leave ${sayCount(figure('usual gap', 'days', usual), 'day')} between posts.`) }]
+  if (gaps.length < FEWEST_TO_RANK || Math.floor(age) <= usual * 1.5) return []
+  return [
+    {
+      key: 'post',
+      item: listItem(
+        'Get a post out today',
+        say`You usually leave ${sayCount(figure('usual gap', 'days', usual), 'day')} between posts.`,
+      ),
+    },
+  ]
 }
 
-const FROM_PAST_POSTS: { metric: Metric, title: string, claim: string }[] = [
+const FROM_PAST_POSTS: { metric: Metric; title: string; claim: string }[] = [
   { metric: 'saves', title: 'Make a sequel to your most saved post', claim: 'People keep it to come back to' },
-  { metric: 'comments', title: 'Turn a comment into your next post', claim: 'Look there for a question that you can answer' },
+  {
+    metric: 'comments',
+    title: 'Turn a comment into your next post',
+    claim: 'Look there for a question that you can answer',
+  },
   { metric: 'engagement', title: 'Pin your best recent post', claim: 'Let it be the first thing that visitors see' },
   { metric: 'shares', title: 'Reuse the opening of your most shared post', claim: 'It is what people pass on' },
-  { metric: 'reach', title: 'Bring your widest-reaching post back in a Story', claim: 'Your newest followers may have missed it' },
+  {
+    metric: 'reach',
+    title: 'Bring your widest-reaching post back in a Story',
+    claim: 'Your newest followers may have missed it',
+  },
 ]
 
 function pastPostAdvice(account: Account, now: number): Advice[] {
@@ -48,10 +81,14 @@ function pastPostAdvice(account: Account, now: number): Advice[] {
   return FROM_PAST_POSTS.flatMap(({ metric, title, claim }) => {
     const ranked = rankPosts(recent, metric, account)
     const [best] = ranked
-    if (!best || best.value < SMALLEST_TO_CITE || ranked.length < FEWEST_TO_RANK)
-      return []
+    if (!best || best.value < SMALLEST_TO_CITE || ranked.length < FEWEST_TO_RANK) return []
     const amount = sayAmount(figure(metric, metric, best.value, { postId: best.post.id }), metric)
-    return [{ key: `past:${metric}`, item: listItem(title, say`“${excerptOf(best.post)}” leads your last 90 days with ${amount}. ${claim}.`) }]
+    return [
+      {
+        key: `past:${metric}`,
+        item: listItem(title, say`“${excerptOf(best.post)}” leads your last 90 days with ${amount}. ${claim}.`),
+      },
+    ]
   })
 }
 
@@ -64,17 +101,34 @@ function fromFinding({ id, kind, action, detail, figures, evidence }: Finding): 
 }
 
 const GENERAL_ADVICE: Advice[] = [
-  { key: 'poll', item: listItem('Ask your followers what they want next', say`A poll in your Story takes a minute, and the answer is your next post.`) },
-  { key: 'neighbours', item: listItem('Comment on a few accounts in your niche', say`A thoughtful comment puts your name in front of people who already like the subject.`) },
-  { key: 'bio', item: listItem('Read your bio as a stranger would', say`Its first line should say what someone gets by following you.`) },
+  {
+    key: 'poll',
+    item: listItem(
+      'Ask your followers what they want next',
+      say`A poll in your Story takes a minute, and the answer is your next post.`,
+    ),
+  },
+  {
+    key: 'neighbours',
+    item: listItem(
+      'Comment on a few accounts in your niche',
+      say`A thoughtful comment puts your name in front of people who already like the subject.`,
+    ),
+  },
+  {
+    key: 'bio',
+    item: listItem(
+      'Read your bio as a stranger would',
+      say`Its first line should say what someone gets by following you.`,
+    ),
+  },
 ]
 
 /** The most useful thing to do that was not advised lately, and never the one advised last. `recent` is newest first. */
 export function chooseAdvice(account: Account, now: number, recent: string[]): Advice {
   const timely = timelyAdvice(account, now).find(({ key }) => !recent.slice(0, TIMELY_REST).includes(key))
-  if (timely)
-    return timely
+  if (timely) return timely
   const own = [...findFindings(account, now).map(fromFinding), ...pastPostAdvice(account, now)]
   const lasting = own.length < ENOUGH_ADVICE ? [...own, ...GENERAL_ADVICE] : own
-  return maxBy(lasting, ({ key }) => recent.includes(key) ? recent.indexOf(key) : recent.length)!
+  return maxBy(lasting, ({ key }) => (recent.includes(key) ? recent.indexOf(key) : recent.length))!
 }

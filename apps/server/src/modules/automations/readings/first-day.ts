@@ -30,16 +30,17 @@ export interface FirstDay {
   withReading: number
   leftOut: number
   /** The earlier post that lifts the mean more than 25% above the median. */
-  outlier: { post: Post, value: number } | null
+  outlier: { post: Post; value: number } | null
 }
 
 /** A post's first day against the 12 posts before it. Null when its counts are hidden or fewer than 3 of those have any. */
 export function compareFirstDay(account: Account, post: Post): FirstDay | null {
   const value = firstDayEngagement(post)
   const earlier = postsBefore(account, post)
-  const known = earlier.filter(other => firstDayEngagement(other) !== null).map(other => ({ post: other, value: firstDayEngagement(other)! }))
-  if (value === null || known.length < FEWEST_EARLIER_POSTS)
-    return null
+  const known = earlier
+    .filter(other => firstDayEngagement(other) !== null)
+    .map(other => ({ post: other, value: firstDayEngagement(other)! }))
+  if (value === null || known.length < FEWEST_EARLIER_POSTS) return null
   const values = known.map(other => other.value)
   const readings = earlier.map(dayOneEngagement).filter(reading => reading !== null)
   const total = sum(values)

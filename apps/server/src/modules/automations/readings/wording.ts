@@ -9,7 +9,9 @@ const IN_LINE = 0.05
 export function namePost({ day, weekday, mediaType }: Post, { timeZone }: Account, now: number): string {
   const daysAgo = localTime(now, timeZone).day - day
   const format = FORMAT_NOUNS[mediaType]
-  return daysAgo < 7 ? `${['today', 'yesterday'][daysAgo] ?? weekdayName(weekday)}'s ${format}` : `your ${format} from ${formatShortDay(day)}`
+  return daysAgo < 7
+    ? `${['today', 'yesterday'][daysAgo] ?? weekdayName(weekday)}'s ${format}`
+    : `your ${format} from ${formatShortDay(day)}`
 }
 
 /** How far a value is from the usual one, in whole percent; with a decimal where rounding would hide which side of the alert's 50% it is on. */
@@ -20,10 +22,8 @@ export function percentGap(value: number, usual: number): number {
 
 /** "42% above", "2.4×" or "in line with", to be followed by what it is compared with. */
 export function sayGap(value: number, usual: number): Sentence {
-  if (Math.abs(value - usual) <= usual * IN_LINE)
-    return say`in line with`
-  if (value >= usual * 2)
-    return usual === 0 ? say`above` : say`${figure('against the usual', 'ratio', value / usual)}`
+  if (Math.abs(value - usual) <= usual * IN_LINE) return say`in line with`
+  if (value >= usual * 2) return usual === 0 ? say`above` : say`${figure('against the usual', 'ratio', value / usual)}`
   return say`${figure('gap', 'percent', percentGap(value, usual))} ${value > usual ? 'above' : 'below'}`
 }
 

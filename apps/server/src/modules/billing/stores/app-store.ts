@@ -25,26 +25,47 @@ const transactionSchema = z.object({
 })
 const renewalSchema = z.object({ autoRenewStatus: z.number(), gracePeriodExpiresDate: z.number().optional() })
 const statusesSchema = z.object({
-  data: z.array(z.object({
-    lastTransactions: z.array(z.object({ originalTransactionId: z.string(), status: z.number(), signedTransactionInfo: z.string(), signedRenewalInfo: z.string() })),
-  })),
+  data: z.array(
+    z.object({
+      lastTransactions: z.array(
+        z.object({
+          originalTransactionId: z.string(),
+          status: z.number(),
+          signedTransactionInfo: z.string(),
+          signedRenewalInfo: z.string(),
+        }),
+      ),
+    }),
+  ),
 })
 
 type AppStorePurchase = Pick<PurchaseRow, 'key' | 'isSandbox'>
 
 // readSettings has checked that these come together.
-function credentials({ settings }: Runtime): { root: X509Certificate, key: KeyObject, keyId: string, issuer: string, bundleId: string } {
-  if (!settings.APPLE_ROOT_FILE)
-    throw storeUnavailable('This server is not set up for App Store purchases.')
-  return { root: settings.APPLE_ROOT_FILE, key: settings.APPLE_KEY_FILE!, keyId: settings.APPLE_KEY_ID!, issuer: settings.APPLE_ISSUER_ID!, bundleId: settings.APP_BUNDLE_ID! }
+function credentials({ settings }: Runtime): {
+  root: X509Certificate
+  key: KeyObject
+  keyId: string
+  issuer: string
+  bundleId: string
+} {
+  if (!settings.APPLE_ROOT_FILE) throw storeUnavailable('This server is not set up for App Store purchases.')
+  return {
+    root: settings.APPLE_ROOT_FILE,
+    key: settings.APPLE_KEY_FILE!,
+    keyId: settings.APPLE_KEY_ID!,
+    issuer: settings.APPLE_ISSUER_ID!,
+    bundleId: settings.APP_BUNDLE_ID!,
+  }
 }
 
 /** Which purchase a receipt is for. That says nothing of its state: a refunded receipt still verifies. */
 export async function identifyAppStoreReceipt(runtime: Runtime, signedTransaction: string): Promise<AppStorePurchase> {
   const { root, bundleId } = credentials(runtime)
-  const transaction = await readAppleSigned(signedTransaction, root).then(payload => transactionSchema.parse(payload)).catch(() => null)
-  if (transaction?.bundleId !== bundleId)
-    throw receiptRefused('That is not an App Store receipt for this app.')
+  const transaction = await readAppleSigned(signedTransaction, root)
+    .then(payload => transactionSchema.parse(payload))
+    .catch(() => null)
+  if (transaction?.bundleId !== bundleId) throw receiptRefused('That is not an App Store receipt for this app.')
   return { key: transaction.originalTransactionId, isSandbox: transaction.environment === 'Sandbox' }
 }
 
@@ -58,12 +79,16 @@ export async function askAppStore(runtime: Runtime, { key, isSandbox }: AppStore
     .setIssuedAt()
     .setExpirationTime('5m')
     .sign(signingKey)
-  const statuses = await ofetch(`${isSandbox ? appleSandboxUrl : appleUrl}/inApps/v1/subscriptions/${key}`, { ...STORE_CALL, headers: { authorization: `Bearer ${token}` } })
-    .catch((error: FetchError) => Promise.reject(error.status === 404 ? receiptRefused() : error))
+  const statuses = await ofetch(`${isSandbox ? appleSandboxUrl : appleUrl}/inApps/v1/subscriptions/${key}`, {
+    ...STORE_CALL,
+    headers: { authorization: `Bearer ${token}` },
+  }).catch((error: FetchError) => Promise.reject(error.status === 404 ? receiptRefused() : error))
 
-  const latest = statusesSchema.parse(statuses).data.flatMap(group => group.lastTransactions).find(last => last.originalTransactionId === key)
-  if (!latest)
-    throw receiptRefused()
+  const latest = statusesSchema
+    .parse(statuses)
+    .data.flatMap(group => group.lastTransactions)
+    .find(last => last.originalTransactionId === key)
+  if (!latest) throw receiptRefused()
   const transaction = transactionSchema.parse(await readAppleSigned(latest.signedTransactionInfo, root))
   const renewal = renewalSchema.parse(await readAppleSigned(latest.signedRenewalInfo, root))
   return {

@@ -14,7 +14,10 @@ const certificateSchema = z.string().transform(der => new X509Certificate(Buffer
 const chainSchema = z.tuple([certificateSchema, certificateSchema, z.string()])
 
 function hasMark(certificate: X509Certificate, mark: string): boolean {
-  return AsnConvert.parse(certificate.raw, Certificate).tbsCertificate.extensions?.some(({ extnID }) => extnID === mark) ?? false
+  return (
+    AsnConvert.parse(certificate.raw, Certificate).tbsCertificate.extensions?.some(({ extnID }) => extnID === mark) ??
+    false
+  )
 }
 
 function isIssuedBy(certificate: X509Certificate, issuer: X509Certificate): boolean {
@@ -26,13 +29,15 @@ export async function readAppleSigned(jws: string, root: X509Certificate): Promi
   const [leaf, intermediate] = chainSchema.parse(decodeProtectedHeader(jws).x5c)
   const payload = decodeJwt(jws)
   const signedAt = new Date(z.number().parse(payload.signedDate))
-  const isTrusted = isIssuedBy(intermediate, root)
-    && isIssuedBy(leaf, intermediate)
-    && hasMark(intermediate, INTERMEDIATE_MARK)
-    && hasMark(leaf, RECEIPT_SIGNER_MARK)
-    && [leaf, intermediate, root].every(({ validFromDate, validToDate }) => validFromDate <= signedAt && signedAt <= validToDate)
-  if (!isTrusted)
-    throw new Error('The certificates are not the App Store\'s')
+  const isTrusted =
+    isIssuedBy(intermediate, root) &&
+    isIssuedBy(leaf, intermediate) &&
+    hasMark(intermediate, INTERMEDIATE_MARK) &&
+    hasMark(leaf, RECEIPT_SIGNER_MARK) &&
+    [leaf, intermediate, root].every(
+      ({ validFromDate, validToDate }) => validFromDate <= signedAt && signedAt <= validToDate,
+    )
+  if (!isTrusted) throw new Error("The certificates are not the App Store's")
   await compactVerify(jws, leaf.publicKey, { algorithms: ['ES256'] })
   return payload
 }

@@ -12,13 +12,15 @@ import type { Standing } from './standing.ts'
 
 /** A failed call's own message holds its address, and so the purchase token. Only its status is logged. */
 export function logStoreFailure(runtime: Runtime, error: unknown): void {
-  runtime.log.warn(error instanceof FetchError ? { status: error.status ?? 'no reply' } : { err: error }, 'a call to an app store failed')
+  runtime.log.warn(
+    error instanceof FetchError ? { status: error.status ?? 'no reply' } : { err: error },
+    'a call to an app store failed',
+  )
 }
 
 function orUnavailable(runtime: Runtime, asking: Promise<Standing>): Promise<Standing> {
   return asking.catch((error: unknown) => {
-    if (error instanceof Refusal)
-      throw error
+    if (error instanceof Refusal) throw error
     logStoreFailure(runtime, error)
     throw storeUnavailable()
   })
@@ -27,7 +29,10 @@ function orUnavailable(runtime: Runtime, asking: Promise<Standing>): Promise<Sta
 export async function askAboutReceipt(runtime: Runtime, userId: string, receipt: Receipt): Promise<Standing> {
   switch (receipt.store) {
     case 'apple':
-      return orUnavailable(runtime, askAppStore(runtime, await identifyAppStoreReceipt(runtime, receipt.signedTransaction)))
+      return orUnavailable(
+        runtime,
+        askAppStore(runtime, await identifyAppStoreReceipt(runtime, receipt.signedTransaction)),
+      )
     case 'google':
       return orUnavailable(runtime, askPlay(runtime, receipt.purchaseToken))
     case 'local':
@@ -42,7 +47,9 @@ export async function askAboutPurchase(runtime: Runtime, purchase: PurchaseRow):
     case 'google':
       return orUnavailable(runtime, askPlay(runtime, purchase.key))
     case 'local':
-      return purchase.expiresAt! > runtime.clock.now() ? purchase : localStanding(runtime, purchase.userId, purchase.plan)
+      return purchase.expiresAt! > runtime.clock.now()
+        ? purchase
+        : localStanding(runtime, purchase.userId, purchase.plan)
     case 'operator':
       return purchase
   }

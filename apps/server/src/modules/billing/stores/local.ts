@@ -7,9 +7,18 @@ import type { Standing } from './standing.ts'
 
 /** The demo's store: every plan is free of charge, and renews a month from now. */
 export function localStanding(runtime: Runtime, userId: string, plan: PlanId): Standing {
-  if (runtime.settings.APP_MODE !== 'demo')
-    throw receiptRefused('Test purchases work only in the demo.')
-  const renewal = Temporal.Instant.fromEpochMilliseconds(runtime.clock.now().getTime()).toZonedDateTimeISO('UTC').add({ months: 1 })
+  if (runtime.settings.APP_MODE !== 'demo') throw receiptRefused('Test purchases work only in the demo.')
+  const renewal = Temporal.Instant.fromEpochMilliseconds(runtime.clock.now().getTime())
+    .toZonedDateTimeISO('UTC')
+    .add({ months: 1 })
   const isActive = plan !== 'free'
-  return { source: 'local', key: userId, plan, isActive, willRenew: isActive, isSandbox: true, expiresAt: isActive ? new Date(renewal.epochMilliseconds) : null }
+  return {
+    source: 'local',
+    key: userId,
+    plan,
+    isActive,
+    willRenew: isActive,
+    isSandbox: true,
+    expiresAt: isActive ? new Date(renewal.epochMilliseconds) : null,
+  }
 }

@@ -29,8 +29,7 @@ const purchaseSchema = z.object({
 })
 
 async function requestAccessToken({ settings, services: { stores } }: Runtime): Promise<string> {
-  if (!settings.PLAY_KEY_FILE)
-    throw storeUnavailable('This server is not set up for Google Play purchases.')
+  if (!settings.PLAY_KEY_FILE) throw storeUnavailable('This server is not set up for Google Play purchases.')
   const assertion = await new SignJWT({ scope: 'https://www.googleapis.com/auth/androidpublisher' })
     .setProtectedHeader({ alg: 'RS256', typ: 'JWT' })
     .setIssuer(settings.PLAY_KEY_FILE.email)
@@ -43,7 +42,10 @@ async function requestAccessToken({ settings, services: { stores } }: Runtime): 
   return z.object({ access_token: z.string() }).parse(grant).access_token
 }
 
-const accessTokens = perRuntime(runtime => new LRUCache<'play', string>({ max: 1, ttl: TOKEN_REUSE_MS, fetchMethod: () => requestAccessToken(runtime) }))
+const accessTokens = perRuntime(
+  runtime =>
+    new LRUCache<'play', string>({ max: 1, ttl: TOKEN_REUSE_MS, fetchMethod: () => requestAccessToken(runtime) }),
+)
 
 export async function askPlay(runtime: Runtime, token: string): Promise<Standing> {
   const callPlay = ofetch.create({
@@ -51,8 +53,11 @@ export async function askPlay(runtime: Runtime, token: string): Promise<Standing
     baseURL: `${runtime.services.stores.playUrl}/androidpublisher/v3/applications/${runtime.settings.APP_BUNDLE_ID}/purchases`,
     headers: { authorization: `Bearer ${await accessTokens(runtime).forceFetch('play')}` },
   })
-  const purchase = purchaseSchema.parse(await callPlay(`/subscriptionsv2/tokens/${token}`)
-    .catch((error: FetchError) => Promise.reject(UNKNOWN_PURCHASE_STATUSES.includes(error.status ?? 0) ? receiptRefused() : error)))
+  const purchase = purchaseSchema.parse(
+    await callPlay(`/subscriptionsv2/tokens/${token}`).catch((error: FetchError) =>
+      Promise.reject(UNKNOWN_PURCHASE_STATUSES.includes(error.status ?? 0) ? receiptRefused() : error),
+    ),
+  )
 
   const [{ productId, expiryTime, autoRenewingPlan }] = purchase.lineItems
   const state = purchase.subscriptionState.replace('SUBSCRIPTION_STATE_', '')
@@ -71,6 +76,8 @@ export async function askPlay(runtime: Runtime, token: string): Promise<Standing
     boughtBy: purchase.externalAccountIdentifiers?.obfuscatedExternalAccountId,
     // An upgrade that is not yet paid for leaves the old purchase in force.
     replaces: isActive ? purchase.linkedPurchaseToken : undefined,
-    acknowledge: awaitsAcknowledgement ? () => callPlay(`/subscriptions/${productId}/tokens/${token}:acknowledge`, { method: 'POST', body: {} }) : undefined,
+    acknowledge: awaitsAcknowledgement
+      ? () => callPlay(`/subscriptions/${productId}/tokens/${token}:acknowledge`, { method: 'POST', body: {} })
+      : undefined,
   }
 }

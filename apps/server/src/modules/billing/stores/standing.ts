@@ -20,7 +20,6 @@ export const STORE_CALL = { timeout: 6000, retry: false } as const
 
 export function planOfProduct(productId: string): PlanId {
   const plan = findKey(STORE_PRODUCTS, product => product === productId)
-  if (!plan)
-    throw receiptRefused('That purchase is not one of this app\'s plans.')
+  if (!plan) throw receiptRefused("That purchase is not one of this app's plans.")
   return plan
 }

@@ -11,7 +11,12 @@ const USUAL_PAUSE_MS = 15 * 60_000
 const LONGEST_PAUSE_MS = DAY_MS
 
 const share = z.number().catch(0)
-const usageSchema = z.object({ call_count: share, total_time: share, total_cputime: share, estimated_time_to_regain_access: share })
+const usageSchema = z.object({
+  call_count: share,
+  total_time: share,
+  total_cputime: share,
+  estimated_time_to_regain_access: share,
+})
 const accountUsageSchema = z.record(z.string(), z.array(usageSchema))
 
 function parseJson(text: string | null | undefined): unknown {
@@ -20,10 +25,17 @@ function parseJson(text: string | null | undefined): unknown {
 
 /** How long the usage headers ask us to wait; 0 if they don't. */
 function pauseAskedBy(headers: Headers): number {
-  const accounts = Object.values(accountUsageSchema.safeParse(parseJson(headers.get('x-business-use-case-usage'))).data ?? {}).flat()
+  const accounts = Object.values(
+    accountUsageSchema.safeParse(parseJson(headers.get('x-business-use-case-usage'))).data ?? {},
+  ).flat()
   const usages = accounts.concat(usageSchema.safeParse(parseJson(headers.get('x-app-usage'))).data ?? [])
-  const stated = Math.max(Number(headers.get('retry-after')) * 1000 || 0, ...usages.map(usage => usage.estimated_time_to_regain_access * 60_000))
-  const isNearLimit = usages.some(usage => Math.max(usage.call_count, usage.total_time, usage.total_cputime) >= PAUSE_AT_PERCENT)
+  const stated = Math.max(
+    Number(headers.get('retry-after')) * 1000 || 0,
+    ...usages.map(usage => usage.estimated_time_to_regain_access * 60_000),
+  )
+  const isNearLimit = usages.some(
+    usage => Math.max(usage.call_count, usage.total_time, usage.total_cputime) >= PAUSE_AT_PERCENT,
+  )
   return Math.min(stated, LONGEST_PAUSE_MS) || (isNearLimit ? USUAL_PAUSE_MS : 0)
 }
 
@@ -40,28 +52,38 @@ export class GraphClient {
     this.#token = token
   }
 
-  async get<Reply>(path: string, query: Record<string, string | number | null>, schema: z.ZodType<Reply>): Promise<Reply> {
-    if (this.pauseMs > 0)
-      throw new GraphFailure('throttled')
-    const parameters = new URLSearchParams(Object.entries(query).flatMap(([name, value]) => value === null ? [] : [[name, String(value)]] satisfies [string, string][]))
-    const response = await ofetch.raw(`${this.#baseUrl}/${path}?${parameters}`, {
-      headers: { authorization: `Bearer ${this.#token()}` },
-      responseType: 'text',
-      ignoreResponseError: true,
-      redirect: 'error',
-      retry: false,
-      // ofetch's own time-out ends when the headers arrive.
-      signal: AbortSignal.timeout(TIMEOUT_MS),
-    }).catch(() => Promise.reject(new GraphFailure('unavailable')))
+  async get<Reply>(
+    path: string,
+    query: Record<string, string | number | null>,
+    schema: z.ZodType<Reply>,
+  ): Promise<Reply> {
+    if (this.pauseMs > 0) throw new GraphFailure('throttled')
+    const parameters = new URLSearchParams(
+      Object.entries(query).flatMap(([name, value]) =>
+        value === null ? [] : ([[name, String(value)]] satisfies [string, string][]),
+      ),
+    )
+    const response = await ofetch
+      .raw(`${this.#baseUrl}/${path}?${parameters}`, {
+        headers: { authorization: `Bearer ${this.#token()}` },
+        responseType: 'text',
+        ignoreResponseError: true,
+        redirect: 'error',
+        retry: false,
+        // ofetch's own time-out ends when the headers arrive.
+        signal: AbortSignal.timeout(TIMEOUT_MS),
+      })
+      .catch(() => Promise.reject(new GraphFailure('unavailable')))
 
     const body = parseJson(response._data)
     const failure = failureIn(response.status, body)
-    this.pauseMs = Math.max(this.pauseMs, pauseAskedBy(response.headers) || (failure?.kind === 'throttled' ? USUAL_PAUSE_MS : 0))
-    if (failure)
-      throw failure
+    this.pauseMs = Math.max(
+      this.pauseMs,
+      pauseAskedBy(response.headers) || (failure?.kind === 'throttled' ? USUAL_PAUSE_MS : 0),
+    )
+    if (failure) throw failure
     const reply = schema.safeParse(body)
-    if (!reply.success)
-      throw new GraphFailure('unavailable')
+    if (!reply.success) throw new GraphFailure('unavailable')
     return reply.data
   }
 }

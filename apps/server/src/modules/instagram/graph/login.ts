@@ -23,7 +23,8 @@ export interface Grant {
   metaIds: string[]
 }
 
-const appClient = ({ meta }: Services): GraphClient => new GraphClient(meta.graphUrl, () => `${meta.appId}|${meta.appSecret}`)
+const appClient = ({ meta }: Services): GraphClient =>
+  new GraphClient(meta.graphUrl, () => `${meta.appId}|${meta.appSecret}`)
 
 export function dialogUrl({ meta, publicUrl }: Services, state: string): string {
   return `${meta.dialogUrl}?${new URLSearchParams({ client_id: meta.appId, config_id: meta.configId, redirect_uri: publicUrl + CALLBACK_PATH, response_type: 'code', override_default_response_type: 'true', state })}`
@@ -38,31 +39,57 @@ export async function exchangeCode(services: Services, code: string): Promise<Gr
   )
   // A connection works without either answer: the first sync finds out about insights for itself.
   const [inspection, business] = await Promise.all([
-    orFailure(appClient(services).get('debug_token', { input_token: token }, z.object({ data: z.object({ scopes: z.array(z.string()), user_id: graphId.optional() }) }))),
-    orFailure(new GraphClient(meta.graphUrl, () => token).get('me', { fields: 'client_business_id' }, z.object({ client_business_id: graphId }))),
+    orFailure(
+      appClient(services).get(
+        'debug_token',
+        { input_token: token },
+        z.object({ data: z.object({ scopes: z.array(z.string()), user_id: graphId.optional() }) }),
+      ),
+    ),
+    orFailure(
+      new GraphClient(meta.graphUrl, () => token).get(
+        'me',
+        { fields: 'client_business_id' },
+        z.object({ client_business_id: graphId }),
+      ),
+    ),
   ])
   const details = inspection instanceof GraphFailure ? undefined : inspection.data
   return {
     token,
     expiresInSeconds: expires_in || null,
     hasInsightsPermission: details?.scopes.includes('instagram_manage_insights') ?? true,
-    metaIds: [details?.user_id, business instanceof GraphFailure ? undefined : business.client_business_id].filter(id => id !== undefined),
+    metaIds: [details?.user_id, business instanceof GraphFailure ? undefined : business.client_business_id].filter(
+      id => id !== undefined,
+    ),
   }
 }
 
-const accountPageSchema = z.object({ data: z.array(z.object({ id: graphId, username: storableText.catch('') })), paging: nextCursor })
+const accountPageSchema = z.object({
+  data: z.array(z.object({ id: graphId, username: storableText.catch('') })),
+  paging: nextCursor,
+})
 
-async function listAccounts(graph: GraphClient, after: string | null = null, room = MOST_ACCOUNTS): Promise<AccountChoice[]> {
-  const { data, paging: next } = await graph.get('me/assigned_instagram_accounts', { fields: 'id,username', after }, accountPageSchema)
-  return next && data.length > 0 && data.length < room ? [...data, ...await listAccounts(graph, next, room - data.length)] : data
+async function listAccounts(
+  graph: GraphClient,
+  after: string | null = null,
+  room = MOST_ACCOUNTS,
+): Promise<AccountChoice[]> {
+  const { data, paging: next } = await graph.get(
+    'me/assigned_instagram_accounts',
+    { fields: 'id,username', after },
+    accountPageSchema,
+  )
+  return next && data.length > 0 && data.length < room
+    ? [...data, ...(await listAccounts(graph, next, room - data.length))]
+    : data
 }
 
 /** The list can be empty for a few seconds although the creator picked an account. */
 export async function findSharedAccounts(graph: GraphClient): Promise<AccountChoice[]> {
   for (const wait of EMPTY_LIST_WAITS_MS) {
     const accounts = await listAccounts(graph)
-    if (accounts.length > 0)
-      return accounts
+    if (accounts.length > 0) return accounts
     await sleep(wait)
   }
   return listAccounts(graph)

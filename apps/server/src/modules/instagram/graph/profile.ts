@@ -21,6 +21,20 @@ const profileSchema = z.object({
 })
 
 export async function readProfile(graph: GraphClient, igUserId: string): Promise<ProfileReading> {
-  const { username, name, biography, website, followers_count, follows_count, media_count } = await graph.get(igUserId, { fields: Object.keys(profileSchema.shape).join(',') }, profileSchema)
-  return { profile: { username, name, biography: biography ?? '', website, followers: followers_count, follows: follows_count }, mediaCount: media_count }
+  const { username, name, biography, website, followers_count, follows_count, media_count } = await graph.get(
+    igUserId,
+    { fields: Object.keys(profileSchema.shape).join(',') },
+    profileSchema,
+  )
+  return {
+    profile: {
+      username,
+      name,
+      biography: biography ?? '',
+      website,
+      followers: followers_count,
+      follows: follows_count,
+    },
+    mediaCount: media_count,
+  }
 }

@@ -14,7 +14,8 @@ export const followerCount = z.int32().nonnegative()
 export const optionalCount = z.int().nonnegative().nullable().catch(null)
 
 /** The cursor of the next page. Cursors also come on the last one, and `next` itself can hold the token. */
-export const nextCursor = z.object({ next: z.string().optional(), cursors: z.object({ after: storableText.optional() }).optional() })
+export const nextCursor = z
+  .object({ next: z.string().optional(), cursors: z.object({ after: storableText.optional() }).optional() })
   .refine(({ next, cursors }) => !next || cursors?.after)
   .optional()
-  .transform(paging => paging?.next ? paging.cursors!.after! : null)
+  .transform(paging => (paging?.next ? paging.cursors!.after! : null))

@@ -22,41 +22,56 @@ function offersAudience({ connection }: Sync): boolean {
 /** A part that Instagram does not give this time keeps its last reading, and is asked for again at the next refresh. */
 export async function syncDemographics(sync: Sync): Promise<void> {
   const { runtime, graph, connection } = sync
-  if (!offersAudience(sync))
-    return
+  if (!offersAudience(sync)) return
   const parts = await readDemographics(graph, connection.igUserId)
-  if (!Object.values(parts).some(Boolean))
-    return
+  if (!Object.values(parts).some(Boolean)) return
   const reading = { ...parts, takenAt: runtime.clock.now() }
-  await sync.save({ demographicsDueAt: Object.values(parts).every(Boolean) ? later(reading.takenAt, DEMOGRAPHICS_EVERY_MS) : null }, async () => {
-    await runtime.db.insert(demographics).values({ connectionId: connection.id, ...reading }).onConflictDoUpdate({ target: demographics.connectionId, set: reading })
-  })
+  await sync.save(
+    { demographicsDueAt: Object.values(parts).every(Boolean) ? later(reading.takenAt, DEMOGRAPHICS_EVERY_MS) : null },
+    async () => {
+      await runtime.db
+        .insert(demographics)
+        .values({ connectionId: connection.id, ...reading })
+        .onConflictDoUpdate({ target: demographics.connectionId, set: reading })
+    },
+  )
 }
 
 /** Instagram's days end at midnight US Pacific, wherever the creator lives. Oldest first. */
-function finishedDays(now: Date): { startsAt: Date, endsAt: Date }[] {
-  const today = Temporal.Instant.fromEpochMilliseconds(now.getTime()).toZonedDateTimeISO('America/Los_Angeles').startOfDay()
+function finishedDays(now: Date): { startsAt: Date; endsAt: Date }[] {
+  const today = Temporal.Instant.fromEpochMilliseconds(now.getTime())
+    .toZonedDateTimeISO('America/Los_Angeles')
+    .startOfDay()
   const midnights = range(-DAYS_KEPT_BY_INSTAGRAM, 1).map(days => new Date(today.add({ days }).epochMilliseconds))
   return midnights.slice(1).map((endsAt, index) => ({ startsAt: midnights[index]!, endsAt }))
 }
 
-async function readNewDays({ runtime, graph, connection }: Sync, now: Date): Promise<typeof dailyFollows.$inferInsert[]> {
+async function readNewDays(
+  { runtime, graph, connection }: Sync,
+  now: Date,
+): Promise<(typeof dailyFollows.$inferInsert)[]> {
   const days = finishedDays(now)
   const total = await readFollows(graph, connection.igUserId, days[0]!.startsAt, days.at(-1)!.endsAt)
-  if (!total)
-    return []
-  const stored = await runtime.db.select().from(dailyFollows).where(and(eq(dailyFollows.connectionId, connection.id), gt(dailyFollows.endsAt, days[0]!.startsAt)))
+  if (!total) return []
+  const stored = await runtime.db
+    .select()
+    .from(dailyFollows)
+    .where(and(eq(dailyFollows.connectionId, connection.id), gt(dailyFollows.endsAt, days[0]!.startsAt)))
   const isSettling = (endsAt: Date): boolean => later(endsAt, SETTLES_AFTER_MS) > now
-  const wanted = days.filter(({ endsAt }) => isSettling(later(endsAt, DAY_MS)) || !stored.some(day => +day.endsAt === +endsAt))
+  const wanted = days.filter(
+    ({ endsAt }) => isSettling(later(endsAt, DAY_MS)) || !stored.some(day => +day.endsAt === +endsAt),
+  )
 
-  const read: typeof dailyFollows.$inferInsert[] = []
+  const read: (typeof dailyFollows.$inferInsert)[] = []
   for (const batch of chunk(wanted, DAYS_AT_ONCE)) {
-    await Promise.all(batch.map(async ({ startsAt, endsAt }) => {
-      const day = await readFollows(graph, connection.igUserId, startsAt, endsAt)
-      // The newest days can be placeholders of zero.
-      if (day && (day.follows + day.unfollows > 0 || !isSettling(endsAt)))
-        read.push({ connectionId: connection.id, endsAt, ...day })
-    }))
+    await Promise.all(
+      batch.map(async ({ startsAt, endsAt }) => {
+        const day = await readFollows(graph, connection.igUserId, startsAt, endsAt)
+        // The newest days can be placeholders of zero.
+        if (day && (day.follows + day.unfollows > 0 || !isSettling(endsAt)))
+          read.push({ connectionId: connection.id, endsAt, ...day })
+      }),
+    )
   }
   // Days that add up to far more than the whole window are that window's total, repeated.
   return sumBy(read, day => day.follows + day.unfollows) > 1.5 * (total.follows + total.unfollows) ? [] : read
@@ -67,12 +82,14 @@ export async function syncDailyFollows(sync: Sync): Promise<void> {
   const now = sync.runtime.clock.now()
   const days = offersAudience(sync) ? await readNewDays(sync, now) : []
   await sync.finish({ followsDueAt: later(now, DAY_MS) }, async () => {
-    if (days.length === 0)
-      return
-    await sync.runtime.db.insert(dailyFollows).values(days).onConflictDoUpdate({
-      target: [dailyFollows.connectionId, dailyFollows.endsAt],
-      set: { follows: sql`excluded.follows`, unfollows: sql`excluded.unfollows` },
-    })
+    if (days.length === 0) return
+    await sync.runtime.db
+      .insert(dailyFollows)
+      .values(days)
+      .onConflictDoUpdate({
+        target: [dailyFollows.connectionId, dailyFollows.endsAt],
+        set: { follows: sql`excluded.follows`, unfollows: sql`excluded.unfollows` },
+      })
     sync.runtime.realtime.changed(sync.connection.userId, 'home')
   })
 }

@@ -22,10 +22,11 @@ export async function walkHistory(sync: Sync): Promise<void> {
   const { historyCursor, historyPass, hasInsightsPermission, hasWholeHistory, userId } = sync.connection
   const cursor = historyCursor!
 
-  const page = await orFailure(createPostReader(sync, { skipsInsights: !hasInsightsPermission }).readPage(cursor.after, PAGE_SIZE))
+  const page = await orFailure(
+    createPostReader(sync, { skipsInsights: !hasInsightsPermission }).readPage(cursor.after, PAGE_SIZE),
+  )
   if (page instanceof GraphFailure) {
-    if (page.kind !== 'refused')
-      throw page
+    if (page.kind !== 'refused') throw page
     // Most likely the cursor has gone stale. That is no reason to hold up the refreshes.
     return sync.finish({ historyCursor: null, historyDueAt: later(runtime.clock.now(), REFRESH_EVERY_MS) })
   }
@@ -39,13 +40,19 @@ export async function walkHistory(sync: Sync): Promise<void> {
   const listed = cursor.listed + (page.posts.length + page.unreadableIds.length || (page.next ? PAGE_SIZE : 0))
   const hasGaps = cursor.hasGaps || page.hasGaps
   const isComplete = !page.next || listed >= MOST_POSTS
-  await sync.finish(isComplete ? walkCompleted(runtime.clock.now(), hasGaps) : { historyCursor: { after: page.next, listed, hasGaps } }, async () => {
-    await write()
-    const oldest = page.posts.at(-1)?.postedAt
-    // Posts beyond the listing's limit still exist, though Instagram no longer shows them.
-    if (isComplete && listed > 0 && (listed < MOST_POSTS || oldest))
-      await hidePosts(sync, lt(posts.listedInPass, historyPass), listed < MOST_POSTS ? undefined : gt(posts.postedAt, oldest!))
-    if (!hasWholeHistory)
-      runtime.realtime.changed(userId, 'instagram', ...isComplete ? ['home' as const] : [])
-  })
+  await sync.finish(
+    isComplete ? walkCompleted(runtime.clock.now(), hasGaps) : { historyCursor: { after: page.next, listed, hasGaps } },
+    async () => {
+      await write()
+      const oldest = page.posts.at(-1)?.postedAt
+      // Posts beyond the listing's limit still exist, though Instagram no longer shows them.
+      if (isComplete && listed > 0 && (listed < MOST_POSTS || oldest))
+        await hidePosts(
+          sync,
+          lt(posts.listedInPass, historyPass),
+          listed < MOST_POSTS ? undefined : gt(posts.postedAt, oldest!),
+        )
+      if (!hasWholeHistory) runtime.realtime.changed(userId, 'instagram', ...(isComplete ? ['home' as const] : []))
+    },
+  )
 }

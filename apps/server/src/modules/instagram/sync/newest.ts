@@ -5,7 +5,15 @@ import { minBy } from 'es-toolkit'
 import type { PostPage } from '../graph/post-reader.ts'
 import type { ProfileReading } from '../graph/profile.ts'
 import { readProfile } from '../graph/profile.ts'
-import { createPostReader, hidePosts, MOST_POSTS, PAGE_SIZE, readingTimeOf, storeDayOneReadings, storePosts } from './post-store.ts'
+import {
+  createPostReader,
+  hidePosts,
+  MOST_POSTS,
+  PAGE_SIZE,
+  readingTimeOf,
+  storeDayOneReadings,
+  storePosts,
+} from './post-store.ts'
 import { later } from './schedule.ts'
 import type { Changes, Sync } from './session.ts'
 
@@ -27,16 +35,25 @@ export interface Unsaved {
   listed: number
 }
 
-async function storeSnapshot({ runtime, connection }: Sync, { profile: { followers, follows, biography }, mediaCount }: ProfileReading, takenAt: Date): Promise<void> {
+async function storeSnapshot(
+  { runtime, connection }: Sync,
+  { profile: { followers, follows, biography }, mediaCount }: ProfileReading,
+  takenAt: Date,
+): Promise<void> {
   const counts = { followers, follows, biography, mediaCount }
-  await runtime.db.insert(profileSnapshots)
+  await runtime.db
+    .insert(profileSnapshots)
     .values({ connectionId: connection.id, takenAt, ...counts })
     .onConflictDoUpdate({ target: [profileSnapshots.connectionId, profileSnapshots.takenAt], set: counts })
 }
 
 /** Reads the profile and the newest posts. Pages are kept as they come, but a missing post is hidden only once the whole stretch has been read. */
 export async function readNewest(sync: Sync, depth: Depth): Promise<Unsaved> {
-  const { runtime, graph, connection: { igUserId, hasInsightsPermission, firstSyncStage } } = sync
+  const {
+    runtime,
+    graph,
+    connection: { igUserId, hasInsightsPermission, firstSyncStage },
+  } = sync
   const reader = createPostReader(sync, { skipsInsights: !hasInsightsPermission && !depth.isThorough })
   const reading = depth.readsProfile ? await readProfile(graph, igUserId) : undefined
   const listedIds: string[] = []
@@ -49,28 +66,45 @@ export async function readNewest(sync: Sync, depth: Depth): Promise<Unsaved> {
     listedIds.push(...page.posts.map(post => post.id), ...page.unreadableIds)
     readingTimes.push(...page.posts.map(readingTimeOf).filter(time => time > now))
 
-    const changes: Changes = { hasInsightsPermission: reader.hasInsightsPermission, ...isFirst && reading && { profile: reading.profile, lastSyncAt: firstSyncStage ? null : now } }
+    const changes: Changes = {
+      hasInsightsPermission: reader.hasInsightsPermission,
+      ...(isFirst && reading && { profile: reading.profile, lastSyncAt: firstSyncStage ? null : now }),
+    }
     const write = async (): Promise<void> => {
-      if (isFirst && reading)
-        await storeSnapshot(sync, reading, now)
+      if (isFirst && reading) await storeSnapshot(sync, reading, now)
       await storePosts(sync, page, { renewsLinks: depth.isThorough })
       await storeDayOneReadings(sync, page.posts, now)
     }
-    const isDeepEnough = !page.next || !oldest || listedIds.length >= MOST_POSTS || (listedIds.length >= depth.posts && later(oldest, depth.ageMs) <= now)
+    const isDeepEnough =
+      !page.next ||
+      !oldest ||
+      listedIds.length >= MOST_POSTS ||
+      (listedIds.length >= depth.posts && later(oldest, depth.ageMs) <= now)
     if (isDeepEnough || page.interruption) {
       // An empty listing proves nothing while the profile still counts posts.
-      const isConclusive = isDeepEnough && (oldest !== undefined || (!page.next && (listedIds.length > 0 || reading?.mediaCount === 0)))
+      const isConclusive =
+        isDeepEnough && (oldest !== undefined || (!page.next && (listedIds.length > 0 || reading?.mediaCount === 0)))
       const isWholeListing = !page.next && listedIds.length < MOST_POSTS
       const nextReading = minBy(readingTimes, Number) ?? null
       return {
         lastPage: page,
         listed: listedIds.length,
         // A shallow read may not have reached the post whose reading is next.
-        changes: { ...changes, readingDueAt: isDeepEnough && depth.ageMs > 0 ? nextReading : sql`least(${igConnections.readingDueAt}, ${nextReading?.toISOString() ?? null})` },
+        changes: {
+          ...changes,
+          readingDueAt:
+            isDeepEnough && depth.ageMs > 0
+              ? nextReading
+              : sql`least(${igConnections.readingDueAt}, ${nextReading?.toISOString() ?? null})`,
+        },
         async write() {
           await write()
           if (isConclusive)
-            await hidePosts(sync, notInArray(posts.id, listedIds), isWholeListing || !oldest ? undefined : gt(posts.postedAt, oldest))
+            await hidePosts(
+              sync,
+              notInArray(posts.id, listedIds),
+              isWholeListing || !oldest ? undefined : gt(posts.postedAt, oldest),
+            )
         },
       }
     }
@@ -80,7 +114,11 @@ export async function readNewest(sync: Sync, depth: Depth): Promise<Unsaved> {
 }
 
 /** Saves the end of a read. If its insights were cut short the posts are kept, and the sync then fails, to be tried again. */
-export async function finishNewest(sync: Sync, { changes, write, lastPage: { interruption } }: Unsaved, announce?: () => Promise<void>): Promise<void> {
+export async function finishNewest(
+  sync: Sync,
+  { changes, write, lastPage: { interruption } }: Unsaved,
+  announce?: () => Promise<void>,
+): Promise<void> {
   if (interruption) {
     await sync.save(changes, write)
     throw interruption

@@ -26,38 +26,42 @@ interface Demand {
 
 const POLL_MS = 100
 
-function outcomeWithoutSync({ lastSyncAt, lastFailureAt, problem, pausedUntil, firstSyncStage }: ConnectionRow, sharedAfter: Date, now: Date): Freshness | undefined {
-  if (lastSyncAt && lastSyncAt > sharedAfter)
-    return 'fresh'
+function outcomeWithoutSync(
+  { lastSyncAt, lastFailureAt, problem, pausedUntil, firstSyncStage }: ConnectionRow,
+  sharedAfter: Date,
+  now: Date,
+): Freshness | undefined {
+  if (lastSyncAt && lastSyncAt > sharedAfter) return 'fresh'
   // An outage is worth another try, but a rate limit is not, and only its own job makes a first sync.
   const mustWait = pausedUntil !== null && pausedUntil > now && (problem === 'throttled' || firstSyncStage !== null)
-  if (mustWait || (lastFailureAt && lastFailureAt > sharedAfter))
-    return 'stale'
+  if (mustWait || (lastFailureAt && lastFailureAt > sharedAfter)) return 'stale'
 }
 
-async function syncOnDemand(runtime: Runtime, userId: string, { sharesWithinMs, patienceMs, work }: Demand): Promise<Freshness> {
+async function syncOnDemand(
+  runtime: Runtime,
+  userId: string,
+  { sharesWithinMs, patienceMs, work }: Demand,
+): Promise<Freshness> {
   const sharedAfter = later(runtime.clock.now(), -sharesWithinMs)
   const givesUpAt = Date.now() + patienceMs
   for (let hasFailed = false; ;) {
     const connection = await findConnection(runtime, userId)
-    if (connection?.status !== 'active')
-      return 'disconnected'
+    if (connection?.status !== 'active') return 'disconnected'
     const now = runtime.clock.now()
     const known = outcomeWithoutSync(connection, sharedAfter, now)
-    if (known || hasFailed || Date.now() > givesUpAt)
-      return known ?? 'stale'
+    if (known || hasFailed || Date.now() > givesUpAt) return known ?? 'stale'
 
     // The version makes sure that no other sync has finished since we looked.
-    const outcome = connection.firstSyncStage ? null : await withSync(runtime, userId, eq(igConnections.dataVersion, connection.dataVersion), work)
+    const outcome = connection.firstSyncStage
+      ? null
+      : await withSync(runtime, userId, eq(igConnections.dataVersion, connection.dataVersion), work)
     if (outcome && !outcome.hasFailed) {
       // A scheduled job that met our lease has given up.
-      if (isDue(outcome.connection.nextSyncAt, now))
-        await requestSync(runtime, [userId], SYNC_PRIORITY.scheduled)
+      if (isDue(outcome.connection.nextSyncAt, now)) await requestSync(runtime, [userId], SYNC_PRIORITY.scheduled)
       return 'fresh'
     }
     hasFailed = outcome !== null
-    if (hasFailed)
-      continue
+    if (hasFailed) continue
     // A walk through the history takes the lease page after page, but lets a due refresh go first.
     if (connection.historyCursor && !isDue(connection.refreshDueAt, now))
       await runtime.db.update(igConnections).set({ refreshDueAt: now }).where(eq(igConnections.id, connection.id))
@@ -71,11 +75,15 @@ const syncsForRuns = perRuntime(() => new Map<string, Promise<Freshness>>())
 export function syncBeforeRun(runtime: Runtime, userId: string): Promise<Freshness> {
   const underWay = syncsForRuns(runtime)
   if (!underWay.has(userId)) {
-    underWay.set(userId, syncOnDemand(runtime, userId, {
-      sharesWithinMs: 60_000,
-      patienceMs: 30_000,
-      work: async sync => finishNewest(sync, await readNewest(sync, { posts: 25, ageMs: 0, readsProfile: true, isThorough: false })),
-    }).finally(() => underWay.delete(userId)))
+    underWay.set(
+      userId,
+      syncOnDemand(runtime, userId, {
+        sharesWithinMs: 60_000,
+        patienceMs: 30_000,
+        work: async sync =>
+          finishNewest(sync, await readNewest(sync, { posts: 25, ageMs: 0, readsProfile: true, isThorough: false })),
+      }).finally(() => underWay.delete(userId)),
+    )
   }
   return underWay.get(userId)!
 }
@@ -85,6 +93,9 @@ export function syncOnRequest(runtime: Runtime, userId: string): Promise<Freshne
   return syncOnDemand(runtime, userId, {
     sharesWithinMs: 0,
     patienceMs: 10_000,
-    work: async sync => finishNewest(sync, await readNewest(sync, { posts: 50, ageMs: 0, readsProfile: true, isThorough: false }), () => announceSync(sync)),
+    work: async sync =>
+      finishNewest(sync, await readNewest(sync, { posts: 50, ageMs: 0, readsProfile: true, isThorough: false }), () =>
+        announceSync(sync),
+      ),
   })
 }

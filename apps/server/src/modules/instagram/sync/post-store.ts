@@ -16,26 +16,41 @@ export const PAGE_SIZE = 50
 /** After this age a post's counts would no longer pass for its 24-hour reading. */
 export const LATEST_READING_MS = DAY_MS + 6 * HOUR_MS
 
-export function createPostReader({ runtime, connection, graph }: Sync, options: { skipsInsights: boolean }): PostReader {
-  return new PostReader({
-    graph,
-    igUserId: connection.igUserId,
-    async findPredating(postIds) {
-      const found = await runtime.db.select({ id: posts.id }).from(posts).where(and(eq(posts.connectionId, connection.id), inArray(posts.id, postIds), posts.predatesInsights))
-      return new Set(found.map(post => post.id))
+export function createPostReader(
+  { runtime, connection, graph }: Sync,
+  options: { skipsInsights: boolean },
+): PostReader {
+  return new PostReader(
+    {
+      graph,
+      igUserId: connection.igUserId,
+      async findPredating(postIds) {
+        const found = await runtime.db
+          .select({ id: posts.id })
+          .from(posts)
+          .where(and(eq(posts.connectionId, connection.id), inArray(posts.id, postIds), posts.predatesInsights))
+        return new Set(found.map(post => post.id))
+      },
     },
-  }, options)
+    options,
+  )
 }
 
 /**
  * An insight that this reading lacks keeps its last known value, while a like count that has been hidden becomes unknown.
  * Picture links differ in every reply, so with `renewsLinks` off a post is only written if something else changed.
  */
-export async function storePosts({ runtime, connection }: Sync, listing: Listing, { renewsLinks }: { renewsLinks: boolean }): Promise<void> {
+export async function storePosts(
+  { runtime, connection }: Sync,
+  listing: Listing,
+  { renewsLinks }: { renewsLinks: boolean },
+): Promise<void> {
   if (listing.unreadableIds.length > 0)
-    await runtime.db.update(posts).set({ listedInPass: connection.historyPass }).where(and(eq(posts.connectionId, connection.id), inArray(posts.id, listing.unreadableIds)))
-  if (listing.posts.length === 0)
-    return
+    await runtime.db
+      .update(posts)
+      .set({ listedInPass: connection.historyPass })
+      .where(and(eq(posts.connectionId, connection.id), inArray(posts.id, listing.unreadableIds)))
+  if (listing.posts.length === 0) return
   const rows = JSON.stringify(listing.posts.map(({ insights, ...post }) => ({ ...post, ...insights })))
   await runtime.db.execute(sql`
     insert into ${posts} as stored (connection_id, listed_in_pass, id, media_type, posted_at, caption, permalink, thumbnail_url, likes, comments, reach, saves, shares, views, predates_insights)
@@ -54,19 +69,35 @@ export async function storePosts({ runtime, connection }: Sync, listing: Listing
 }
 
 export async function hidePosts({ runtime, connection }: Sync, ...conditions: (SQL | undefined)[]): Promise<void> {
-  await runtime.db.update(posts).set({ isHidden: true }).where(and(eq(posts.connectionId, connection.id), eq(posts.isHidden, false), ...conditions))
+  await runtime.db
+    .update(posts)
+    .set({ isHidden: true })
+    .where(and(eq(posts.connectionId, connection.id), eq(posts.isHidden, false), ...conditions))
 }
 
 export const readingTimeOf = (post: ListedPost): Date => later(post.postedAt, DAY_MS)
 
 /** Keeps the counts of posts that have just turned 24 hours old, unless they were older than that at connection. */
-export async function storeDayOneReadings({ runtime, connection }: Sync, listed: ListedPost[], now: Date): Promise<void> {
-  const due = listed.filter(post => readingTimeOf(post) >= connection.connectedAt && readingTimeOf(post) <= now && now <= later(post.postedAt, LATEST_READING_MS))
+export async function storeDayOneReadings(
+  { runtime, connection }: Sync,
+  listed: ListedPost[],
+  now: Date,
+): Promise<void> {
+  const due = listed.filter(
+    post =>
+      readingTimeOf(post) >= connection.connectedAt &&
+      readingTimeOf(post) <= now &&
+      now <= later(post.postedAt, LATEST_READING_MS),
+  )
   for (const { id, likes, comments, insights } of due) {
-    const taken = await runtime.db.update(posts)
+    const taken = await runtime.db
+      .update(posts)
       .set({ dayOne: { likes, comments, reach: insights?.reach ?? null, saves: insights?.saves ?? null } })
       .where(and(eq(posts.connectionId, connection.id), eq(posts.id, id), isNull(posts.dayOne)))
       .returning({ id: posts.id })
-    await runtime.jobs.send(dayOneReadQueue, ...taken.map(post => ({ data: { userId: connection.userId, postId: post.id } })))
+    await runtime.jobs.send(
+      dayOneReadQueue,
+      ...taken.map(post => ({ data: { userId: connection.userId, postId: post.id } })),
+    )
   }
 }

@@ -27,7 +27,7 @@ export function isDue(dueAt: Date | null, now: Date): boolean {
 
 /** Each account has a moment of its own in the six hours, so refreshes stay spread out, also after downtime. */
 export function nextRefreshAfter(now: Date, igUserId: string): Date {
-  return later(now, REFRESH_EVERY_MS - (now.getTime() + crc32(igUserId)) % REFRESH_EVERY_MS)
+  return later(now, REFRESH_EVERY_MS - ((now.getTime() + crc32(igUserId)) % REFRESH_EVERY_MS))
 }
 
 /** Schedules what could not be read without the insights permission. */
@@ -40,7 +40,14 @@ export function requestSync(runtime: Runtime, userIds: string[], priority: numbe
 }
 
 export async function requestDueSyncs(runtime: Runtime): Promise<void> {
-  const due = await runtime.db.select({ userId: igConnections.userId }).from(igConnections).where(and(lte(igConnections.nextSyncAt, runtime.clock.now()), LEASE_IS_FREE))
+  const due = await runtime.db
+    .select({ userId: igConnections.userId })
+    .from(igConnections)
+    .where(and(lte(igConnections.nextSyncAt, runtime.clock.now()), LEASE_IS_FREE))
   for (const batch of chunk(due, 1000))
-    await requestSync(runtime, batch.map(row => row.userId), SYNC_PRIORITY.scheduled)
+    await requestSync(
+      runtime,
+      batch.map(row => row.userId),
+      SYNC_PRIORITY.scheduled,
+    )
 }

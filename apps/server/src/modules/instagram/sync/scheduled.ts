@@ -20,12 +20,20 @@ export async function announceSync({ runtime, connection: { userId } }: Sync): P
 
 /** The profile, one page of posts and the demographics: enough for Home, in five calls when all goes well. */
 async function firstSync(sync: Sync): Promise<void> {
-  const { runtime, connection: { userId, igUserId } } = sync
-  const { changes, write, lastPage, listed } = await readNewest(sync, { posts: PAGE_SIZE, ageMs: 0, readsProfile: true, isThorough: true })
+  const {
+    runtime,
+    connection: { userId, igUserId },
+  } = sync
+  const { changes, write, lastPage, listed } = await readNewest(sync, {
+    posts: PAGE_SIZE,
+    ageMs: 0,
+    readsProfile: true,
+    isThorough: true,
+  })
   await sync.save({ ...changes, firstSyncStage: 'audience' }, write)
   runtime.realtime.changed(userId, 'instagram')
 
-  const outcome = lastPage.interruption ?? await orFailure(syncDemographics(sync))
+  const outcome = lastPage.interruption ?? (await orFailure(syncDemographics(sync)))
   const now = runtime.clock.now()
   const synced = { firstSyncStage: null, lastSyncAt: now, followsDueAt: now, historyDueAt: now }
   if (outcome instanceof GraphFailure) {
@@ -33,41 +41,54 @@ async function firstSync(sync: Sync): Promise<void> {
     await sync.save(synced, () => announceSync(sync))
     throw outcome
   }
-  const history = lastPage.next ? { historyCursor: { after: lastPage.next, listed, hasGaps: lastPage.hasGaps } } : walkCompleted(now, lastPage.hasGaps)
+  const history = lastPage.next
+    ? { historyCursor: { after: lastPage.next, listed, hasGaps: lastPage.hasGaps } }
+    : walkCompleted(now, lastPage.hasGaps)
   await sync.finish({ ...synced, ...history, refreshDueAt: nextRefreshAfter(now, igUserId) }, () => announceSync(sync))
 }
 
 async function refresh(sync: Sync): Promise<void> {
-  const { runtime, connection: { igUserId, demographicsDueAt, hasInsightsPermission } } = sync
-  const { changes, write, lastPage } = await readNewest(sync, { posts: PAGE_SIZE, ageMs: 90 * DAY_MS, readsProfile: true, isThorough: true })
+  const {
+    runtime,
+    connection: { igUserId, demographicsDueAt, hasInsightsPermission },
+  } = sync
+  const { changes, write, lastPage } = await readNewest(sync, {
+    posts: PAGE_SIZE,
+    ageMs: 90 * DAY_MS,
+    readsProfile: true,
+    isThorough: true,
+  })
   await sync.save(changes, write)
-  if (lastPage.interruption)
-    throw lastPage.interruption
+  if (lastPage.interruption) throw lastPage.interruption
   const now = runtime.clock.now()
-  if (isDue(demographicsDueAt ?? now, now))
-    await syncDemographics(sync)
+  if (isDue(demographicsDueAt ?? now, now)) await syncDemographics(sync)
   const hasGainedInsights = !hasInsightsPermission && sync.connection.hasInsightsPermission
-  await sync.finish({ refreshDueAt: nextRefreshAfter(now, igUserId), ...hasGainedInsights && insightsGained(now) }, () => announceSync(sync))
+  await sync.finish(
+    { refreshDueAt: nextRefreshAfter(now, igUserId), ...(hasGainedInsights && insightsGained(now)) },
+    () => announceSync(sync),
+  )
 }
 
 async function takeReadings(sync: Sync): Promise<void> {
-  await finishNewest(sync, await readNewest(sync, { posts: 10, ageMs: LATEST_READING_MS, readsProfile: false, isThorough: false }))
+  await finishNewest(
+    sync,
+    await readNewest(sync, { posts: 10, ageMs: LATEST_READING_MS, readsProfile: false, isThorough: false }),
+  )
 }
 
 function mostUrgentStep({ connection, runtime }: Sync): (sync: Sync) => Promise<void> {
   const now = runtime.clock.now()
-  if (connection.firstSyncStage)
-    return firstSync
-  if (isDue(connection.refreshDueAt, now))
-    return refresh
-  if (isDue(connection.readingDueAt, now))
-    return takeReadings
+  if (connection.firstSyncStage) return firstSync
+  if (isDue(connection.refreshDueAt, now)) return refresh
+  if (isDue(connection.readingDueAt, now)) return takeReadings
   return isDue(connection.followsDueAt, now) ? syncDailyFollows : walkHistory
 }
 
 /** Takes one step and queues up again, so that a long history never keeps other accounts waiting. */
 export async function syncNextStep(runtime: Runtime, userId: string): Promise<void> {
-  const step = await withSync(runtime, userId, lte(igConnections.nextSyncAt, runtime.clock.now()), sync => mostUrgentStep(sync)(sync))
+  const step = await withSync(runtime, userId, lte(igConnections.nextSyncAt, runtime.clock.now()), sync =>
+    mostUrgentStep(sync)(sync),
+  )
   if (step && !step.hasFailed && isDue(step.connection.nextSyncAt, runtime.clock.now()))
     await requestSync(runtime, [userId], SYNC_PRIORITY.continued)
 }

@@ -37,14 +37,25 @@ class Superseded extends Error {}
 function setback({ connection, graph, runtime }: Sync, kind: GraphFailure['kind']): Changes {
   const now = runtime.clock.now()
   const problem = graph.pauseMs > 0 ? 'throttled' : kind === 'unavailable' || kind === 'personal' ? kind : 'refused'
-  const waitMs = graph.pauseMs || Math.min(REFRESH_EVERY_MS, problem === 'unavailable' ? FIRST_RETRY_MS * 2 ** connection.failures : Infinity)
-  return { ...RELEASED, problem, failures: connection.failures + 1, lastFailureAt: now, pausedUntil: later(now, waitMs) }
+  const waitMs =
+    graph.pauseMs ||
+    Math.min(REFRESH_EVERY_MS, problem === 'unavailable' ? FIRST_RETRY_MS * 2 ** connection.failures : Infinity)
+  return {
+    ...RELEASED,
+    problem,
+    failures: connection.failures + 1,
+    lastFailureAt: now,
+    pausedUntil: later(now, waitMs),
+  }
 }
 
 async function recordFailure(sync: Sync, isOurs: SQL, error: unknown): Promise<void> {
   const { runtime, connection } = sync
   const kind = error instanceof GraphFailure ? error.kind : 'unavailable'
-  runtime.log[error instanceof GraphFailure ? 'warn' : 'error']({ err: error, connectionId: connection.id }, 'sync fell short')
+  runtime.log[error instanceof GraphFailure ? 'warn' : 'error'](
+    { err: error, connectionId: connection.id },
+    'sync fell short',
+  )
   runtime.metrics.syncErrors.inc({ kind })
   if (kind === 'expired' || kind === 'checkpoint' || kind === 'revoked')
     return endAccess(runtime, connection.userId, kind, isOurs)
@@ -56,45 +67,57 @@ async function recordFailure(sync: Sync, isOurs: SQL, error: unknown): Promise<v
  * Runs `work` while holding the lease of the user's active connection, if the lease is free and `condition` holds.
  * Null if it did not start. A failure is recorded on the connection, not thrown.
  */
-export async function withSync(runtime: Runtime, userId: string, condition: SQL | undefined, work: (sync: Sync) => Promise<void>): Promise<{ connection: ConnectionRow, hasFailed: boolean } | null> {
+export async function withSync(
+  runtime: Runtime,
+  userId: string,
+  condition: SQL | undefined,
+  work: (sync: Sync) => Promise<void>,
+): Promise<{ connection: ConnectionRow; hasFailed: boolean } | null> {
   const leaseId = randomUUID()
-  const [connection] = await runtime.db.update(igConnections)
+  const [connection] = await runtime.db
+    .update(igConnections)
     .set({ leaseId, leaseUntil: LEASE_END })
     .where(and(isCurrentOf(userId), eq(igConnections.status, 'active'), LEASE_IS_FREE, condition))
     .returning()
-  if (!connection)
-    return null
+  if (!connection) return null
 
   const isOurs = and(eq(igConnections.id, connection.id), eq(igConnections.leaseId, leaseId))!
   const sync: Sync = {
     runtime,
     connection,
     graph: graphFor(runtime, connection),
-    save: (changes, write) => runtime.transaction(async () => {
-      const [saved] = await runtime.db.update(igConnections).set({ ...changes, dataVersion: sql`${igConnections.dataVersion} + 1` }).where(isOurs).returning()
-      if (!saved)
-        throw new Superseded()
-      sync.connection = saved
-      await write?.()
-    }),
+    save: (changes, write) =>
+      runtime.transaction(async () => {
+        const [saved] = await runtime.db
+          .update(igConnections)
+          .set({ ...changes, dataVersion: sql`${igConnections.dataVersion} + 1` })
+          .where(isOurs)
+          .returning()
+        if (!saved) throw new Superseded()
+        sync.connection = saved
+        await write?.()
+      }),
     finish(changes, write) {
       const { pauseMs } = sync.graph
-      const pause = pauseMs > 0 ? { problem: 'throttled' as const, pausedUntil: later(runtime.clock.now(), pauseMs) } : { problem: null, pausedUntil: null }
+      const pause =
+        pauseMs > 0
+          ? { problem: 'throttled' as const, pausedUntil: later(runtime.clock.now(), pauseMs) }
+          : { problem: null, pausedUntil: null }
       return sync.save({ ...changes, ...RELEASED, ...pause, failures: 0, lastFailureAt: null }, write)
     },
   }
 
-  const renewal = setInterval(() => runtime.background.track(runtime.db.update(igConnections).set({ leaseUntil: LEASE_END }).where(isOurs)), RENEW_EVERY_MS)
+  const renewal = setInterval(
+    () => runtime.background.track(runtime.db.update(igConnections).set({ leaseUntil: LEASE_END }).where(isOurs)),
+    RENEW_EVERY_MS,
+  )
   try {
     await work(sync)
     return { connection: sync.connection, hasFailed: false }
-  }
-  catch (error) {
-    if (!(error instanceof Superseded))
-      await recordFailure(sync, isOurs, error)
+  } catch (error) {
+    if (!(error instanceof Superseded)) await recordFailure(sync, isOurs, error)
     return { connection: sync.connection, hasFailed: true }
-  }
-  finally {
+  } finally {
     clearInterval(renewal)
   }
 }

@@ -1,5 +1,22 @@
 import type { BestTimes, Post, Sentence, Slot } from '@iaa/analytics'
-import { answerQuery, beatsChance, BEST_TIMES, bestTimes, countOf, describeLeftOut, figure, FORMAT_NOUNS, formatShortDay, note, rankTest, say, sayAll, sayCount, selectPosts, slotName } from '@iaa/analytics'
+import {
+  answerQuery,
+  beatsChance,
+  BEST_TIMES,
+  bestTimes,
+  countOf,
+  describeLeftOut,
+  figure,
+  FORMAT_NOUNS,
+  formatShortDay,
+  note,
+  rankTest,
+  say,
+  sayAll,
+  sayCount,
+  selectPosts,
+  slotName,
+} from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
 import { maxBy, uniq } from 'es-toolkit'
 
@@ -29,19 +46,31 @@ function sayConfidence(times: BestTimes): Sentence {
       ? say`Fairly. The ${count} posts on ${slotName(best)} beat your others by more than luck would explain.`
       : say`Treat it as a lead, not a rule. ${slotName(best)} rests on ${count} posts, and there is no clear difference between them and your others yet.`,
     isOneFormat && `All of them are ${FORMAT_NOUNS[format!]}s, so the format may deserve the credit.`,
-    highest !== best && say`${slotName(highest)} scores higher still, but on only ${sayCount(figure(`posts on ${slotName(highest)}`, 'posts', highest.posts), 'post')}, which is too few to rank.`,
+    highest !== best &&
+      say`${slotName(highest)} scores higher still, but on only ${sayCount(figure(`posts on ${slotName(highest)}`, 'posts', highest.posts), 'post')}, which is too few to rank.`,
   )
 }
 
 /** The leader and its closest rival. Two more posts are enough to get any slot that has one ranked. */
 function slotsToTest({ top, slots }: BestTimes): Pick<Slot, 'weekday' | 'hour'>[] {
   const [first, ...others] = uniq([...top, ...slots.filter(slot => slot.posts > 1), ...slots])
-  const rival = others.find(slot => slot.weekday !== first!.weekday) ?? { weekday: (first!.weekday + 2) % 7 + 1, hour: first!.hour }
+  const rival = others.find(slot => slot.weekday !== first!.weekday) ?? {
+    weekday: ((first!.weekday + 2) % 7) + 1,
+    hour: first!.hour,
+  }
   return [first!, rival]
 }
 
 function markAnswers(block: Block): Block {
-  return block.type === 'list' ? { ...block, items: block.items.map(entry => ({ ...entry, figures: entry.figures?.map((stated, index) => index === 0 ? { ...stated, ...ANSWER } : stated) })) } : block
+  return block.type === 'list'
+    ? {
+        ...block,
+        items: block.items.map(entry => ({
+          ...entry,
+          figures: entry.figures?.map((stated, index) => (index === 0 ? { ...stated, ...ANSWER } : stated)),
+        })),
+      }
+    : block
 }
 
 function run(context: ToolContext): ToolOutcome {
@@ -53,22 +82,35 @@ function run(context: ToolContext): ToolOutcome {
   const sample = selectPosts(account, { period: { lastDays: BEST_TIMES.days } }, now)
   if (!times.hasEnoughPosts) {
     const missing = BEST_TIMES.fewestPosts - times.postCount
-    const nextStep = missing > 0
-      ? `Publish ${countOf(missing, 'more post')}, and keep to the same two or three weekly slots: a slot is ranked once it has ${BEST_TIMES.fewestInSlot}. This run cost no credit.`
-      : 'Scores need like counts and at least one follower. Show like counts on your posts in Instagram, then run this again. This run cost no credit.'
+    const nextStep =
+      missing > 0
+        ? `Publish ${countOf(missing, 'more post')}, and keep to the same two or three weekly slots: a slot is ranked once it has ${BEST_TIMES.fewestInSlot}. This run cost no credit.`
+        : 'Scores need like counts and at least one follower. Show like counts on your posts in Instagram, then run this again. This run cost no credit.'
     return report(context, { answer: blocks, sample, nextStep, evidence, isFree: true })
   }
 
   const chartsFrom = blocks.findIndex(block => block.type === 'heatmap')
-  const test = slotsToTest(times).map(slot => ({ slot, day: nextDayOf(slot, account, now) })).sort((a, b) => a.day - b.day)
+  const test = slotsToTest(times)
+    .map(slot => ({ slot, day: nextDayOf(slot, account, now) }))
+    .sort((a, b) => a.day - b.day)
   const format = FORMAT_NOUNS[formatResults(account)[0]!.format]
   return report(context, {
-    answer: [...blocks.slice(0, chartsFrom).map(markAnswers), times.leftOut > 0 && note(describeLeftOut(times.leftOut, 'engagement'))],
+    answer: [
+      ...blocks.slice(0, chartsFrom).map(markAnswers),
+      times.leftOut > 0 && note(describeLeftOut(times.leftOut, 'engagement')),
+    ],
     sample,
     detail: [
       ...section('How sure is this?', sayConfidence(times)),
       ...section('The broader pattern', ...blocks.slice(chartsFrom)),
-      ...section('The best post in each slot', cards(account, times.top.map(slot => maxBy(postsIn(slot, times), post => times.scores.get(post)!)), ['saves'])),
+      ...section(
+        'The best post in each slot',
+        cards(
+          account,
+          times.top.map(slot => maxBy(postsIn(slot, times), post => times.scores.get(post)!)),
+          ['saves'],
+        ),
+      ),
       ...section(
         'A two-week test',
         say`Publish a ${format} at each of these times, so that only the time changes. Then run this again from ${formatShortDay(test.at(-1)!.day + 9)}.`,

@@ -6,30 +6,77 @@ import { describe, expect, it, vi } from 'vitest'
 import { BUILT_IN_TOOLS } from './index.ts'
 
 const NOW = Date.parse('2027-01-20T15:00:00Z')
-const INPUTS = { deliverable: 'reel', currency: 'USD', topic: 'A new blue glaze', tone: 'usual', brand: 'Clayworks', offer: 'One reel about their glaze' }
+const INPUTS = {
+  deliverable: 'reel',
+  currency: 'USD',
+  topic: 'A new blue glaze',
+  tone: 'usual',
+  brand: 'Clayworks',
+  offer: 'One reel about their glaze',
+}
 
 function accountOf(posts, { profile = {}, timeZone = 'UTC', now = NOW, ...rest } = {}) {
-  return prepareAccount({
-    profile: { username: 'studio', name: 'Studio', biography: 'Handmade mugs', website: null, followers: 10_000, follows: 10, ...profile },
-    posts: posts.map(({ hoursAgo, ...post }, index) => ({
-      id: `p${index}`,
-      permalink: `https://instagram.example/p/${index}`,
-      postedAt: now - (hoursAgo ?? (index + 1) * 72) * HOUR_MS,
-      ...{ mediaType: 'reel', caption: `Mug number ${index}`, likes: 290, comments: 10, reach: 5000, saves: 50, shares: 10, views: null, dayOne: null },
-      ...post,
-    })),
-    ...{ followerHistory: [], dailyFollows: [], demographics: null, syncedAt: now, hasWholeHistory: true, hasInsightsPermission: true },
-    ...rest,
-  }, timeZone)
+  return prepareAccount(
+    {
+      profile: {
+        username: 'studio',
+        name: 'Studio',
+        biography: 'Handmade mugs',
+        website: null,
+        followers: 10_000,
+        follows: 10,
+        ...profile,
+      },
+      posts: posts.map(({ hoursAgo, ...post }, index) => ({
+        id: `p${index}`,
+        permalink: `https://instagram.example/p/${index}`,
+        postedAt: now - (hoursAgo ?? (index + 1) * 72) * HOUR_MS,
+        ...{
+          mediaType: 'reel',
+          caption: `Mug number ${index}`,
+          likes: 290,
+          comments: 10,
+          reach: 5000,
+          saves: 50,
+          shares: 10,
+          views: null,
+          dayOne: null,
+        },
+        ...post,
+      })),
+      ...{
+        followerHistory: [],
+        dailyFollows: [],
+        demographics: null,
+        syncedAt: now,
+        hasWholeHistory: true,
+        hasInsightsPermission: true,
+      },
+      ...rest,
+    },
+    timeZone,
+  )
 }
 
 const alike = (count, post = {}) => Array.from({ length: count }).fill(post)
 
 async function run(id, account, { inputs, previous = null, replies, now = NOW } = {}) {
   const write = vi.fn(async () => ({ text: replies.shift() ?? '', isCut: false }))
-  const context = { account, now, inputs: { ...INPUTS, ...inputs }, previous: async () => previous, model: replies ? 'connected' : 'stand-in', write }
+  const context = {
+    account,
+    now,
+    inputs: { ...INPUTS, ...inputs },
+    previous: async () => previous,
+    model: replies ? 'connected' : 'stand-in',
+    write,
+  }
   const result = await BUILT_IN_TOOLS.find(tool => tool.id === id).run(context)
-  return { result, write, text: toPlainText(result), drafts: result.blocks.filter(block => block.type === 'draft').map(draft => draft.text) }
+  return {
+    result,
+    write,
+    text: toPlainText(result),
+    drafts: result.blocks.filter(block => block.type === 'draft').map(draft => draft.text),
+  }
 }
 
 describe('every tool', () => {
@@ -37,7 +84,17 @@ describe('every tool', () => {
   const post = fc.record({
     hoursAgo: fc.nat(3000),
     mediaType: fc.constantFrom('image', 'video', 'carousel', 'reel'),
-    caption: fc.oneof(fc.constantFrom(null, '', '#only #tags', '✨', '今日は新しい器を焼きました。ぜひ見てください✨\n#陶芸', 'Glaze day? $& (*'), fc.string({ unit: 'grapheme', maxLength: 80 })),
+    caption: fc.oneof(
+      fc.constantFrom(
+        null,
+        '',
+        '#only #tags',
+        '✨',
+        '今日は新しい器を焼きました。ぜひ見てください✨\n#陶芸',
+        'Glaze day? $& (*',
+      ),
+      fc.string({ unit: 'grapheme', maxLength: 80 }),
+    ),
     likes: count,
     comments: count,
     reach: count,
@@ -49,71 +106,105 @@ describe('every tool', () => {
     posts: fc.array(post, { maxLength: 30, size: 'max' }),
     timeZone: fc.constantFrom('UTC', 'Australia/Lord_Howe', 'Asia/Kathmandu', 'America/Santiago', 'Europe/London'),
     now: fc.nat(365).map(days => NOW + days * DAY_MS),
-    profile: fc.record({ followers: fc.constantFrom(0, 1, 42, 5000), name: fc.constantFrom(null, 'Studio'), biography: fc.constantFrom('', '陶芸家です', 'word '.repeat(30)) }),
+    profile: fc.record({
+      followers: fc.constantFrom(0, 1, 42, 5000),
+      name: fc.constantFrom(null, 'Studio'),
+      biography: fc.constantFrom('', '陶芸家です', 'word '.repeat(30)),
+    }),
   })
 
-  it('gives a whole, honest result on any account, however thin', () => fc.assert(fc.asyncProperty(situation, async ({ posts, ...setting }) => {
-    const account = accountOf(posts, setting)
-    for (const { id } of BUILT_IN_TOOLS) {
-      const { result, text } = await run(id, account, setting)
-      resultSchema.parse(result)
-      expect(text, id).not.toMatch(/NaN|∞|Infinity|undefined|\bnull\b|\bfalse\b|\[object/)
-      expect(text, id).toMatch(/(Based on \d+ posts?, .+|No posts to go on) · synced/)
-      expect(result.blocks.at(-2), id).toEqual({ type: 'heading', text: 'Next step' })
-      for (const { display, postId, measure, value } of result.blocks.flatMap(figuresOf).filter(stated => stated.isAnswer || stated.postId)) {
-        if (postId && measure in account.posts[0] && id !== 'post-performance')
-          expect(value).toBe(account.posts.find(stored => stored.id === postId)[measure])
-        else if (!postId)
-          expect(text.slice(0, 400), id).toContain(display)
-      }
-    }
-  }), { seed: 5, numRuns: 120 }))
+  it('gives a whole, honest result on any account, however thin', () =>
+    fc.assert(
+      fc.asyncProperty(situation, async ({ posts, ...setting }) => {
+        const account = accountOf(posts, setting)
+        for (const { id } of BUILT_IN_TOOLS) {
+          const { result, text } = await run(id, account, setting)
+          resultSchema.parse(result)
+          expect(text, id).not.toMatch(/NaN|∞|Infinity|undefined|\bnull\b|\bfalse\b|\[object/)
+          expect(text, id).toMatch(/(Based on \d+ posts?, .+|No posts to go on) · synced/)
+          expect(result.blocks.at(-2), id).toEqual({ type: 'heading', text: 'Next step' })
+          for (const { display, postId, measure, value } of result.blocks
+            .flatMap(figuresOf)
+            .filter(stated => stated.isAnswer || stated.postId)) {
+            if (postId && measure in account.posts[0] && id !== 'post-performance')
+              expect(value).toBe(account.posts.find(stored => stored.id === postId)[measure])
+            else if (!postId) expect(text.slice(0, 400), id).toContain(display)
+          }
+        }
+      }),
+      { seed: 5, numRuns: 120 },
+    ))
 })
 
 describe('the profile audit', () => {
   it('does not take the strengths of an audit with no fixes for issues that have gone', async () => {
     const account = accountOf(alike(20))
-    const blocks = [{ type: 'text', text: 'I found nothing to fix.' }, { type: 'list', isRanked: false, items: [{ title: 'You post steadily' }] }]
+    const blocks = [
+      { type: 'text', text: 'I found nothing to fix.' },
+      { type: 'list', isRanked: false, items: [{ title: 'You post steadily' }] },
+    ]
     const { text } = await run('profile-audit', account, { previous: { result: { blocks }, ranAt: NOW } })
     expect(text).toContain('Since your last audit')
     expect(text).not.toContain('No longer an issue')
   })
 
   it('puts an empty bio and a silence before rules of thumb', async () => {
-    const { result } = await run('profile-audit', accountOf(alike(20).map((_, index) => ({ hoursAgo: 500 + index * 48 })), { profile: { biography: '' } }))
-    expect(result.blocks[1].items.map(fix => fix.title)).toEqual(['You have gone quiet', 'Write a bio', 'Invite comments'])
+    const { result } = await run(
+      'profile-audit',
+      accountOf(
+        alike(20).map((_, index) => ({ hoursAgo: 500 + index * 48 })),
+        { profile: { biography: '' } },
+      ),
+    )
+    expect(result.blocks[1].items.map(fix => fix.title)).toEqual([
+      'You have gone quiet',
+      'Write a bio',
+      'Invite comments',
+    ])
   })
 
   it('says what changed since the last one', async () => {
     const before = await run('profile-audit', accountOf(alike(20), { profile: { biography: '' } }))
-    const after = await run('profile-audit', accountOf(alike(20), { profile: { followers: 10_250 } }), { previous: { result: before.result, ranAt: NOW - 7 * DAY_MS } })
+    const after = await run('profile-audit', accountOf(alike(20), { profile: { followers: 10_250 } }), {
+      previous: { result: before.result, ranAt: NOW - 7 * DAY_MS },
+    })
     expect(after.text).toContain('You have published 2 posts since Jan 13, 2027.')
     expect(after.text).toContain('Followers: +250 (was 10,000)')
     expect(after.text).toContain('No longer an issue: Write a bio')
   })
 
-  it('holds a model\'s bio to the limit, and refuses an address that it made up', async () => {
-    const long = await run('profile-audit', accountOf(alike(20)), { replies: [`Here is your new bio:\nMugs, thrown by hand.\n${'More and more words. '.repeat(20)}`] })
+  it("holds a model's bio to the limit, and refuses an address that it made up", async () => {
+    const long = await run('profile-audit', accountOf(alike(20)), {
+      replies: [`Here is your new bio:\nMugs, thrown by hand.\n${'More and more words. '.repeat(20)}`],
+    })
     expect(long.drafts[0]).toMatch(/^Mugs, thrown by hand\.\n/)
     expect(long.drafts[0].length).toBeLessThanOrEqual(BIO_LIMIT)
-    const invented = await run('profile-audit', accountOf(alike(20)), { replies: ['Mugs by hand. Write to hello@studio.example'] })
+    const invented = await run('profile-audit', accountOf(alike(20)), {
+      replies: ['Mugs by hand. Write to hello@studio.example'],
+    })
     expect(invented.drafts[0]).toMatch(/^Handmade mugs\n/)
   })
 })
 
 describe('best posting times', () => {
-  it('dates its test in the creator\'s zone, and is frank about a small sample', async () => {
+  it("dates its test in the creator's zone, and is frank about a small sample", async () => {
     // In Tokyo it is already Thursday, and these went out on Wednesdays at 7 pm and Mondays at 7 pm.
-    const weekly = (hoursAgo, likes) => alike(5).map((_, week) => ({ hoursAgo: hoursAgo + week * 168, likes: likes + week * 40 }))
-    const { text } = await run('best-posting-times', accountOf([...weekly(5, 330), ...weekly(53, 300)], { timeZone: 'Asia/Tokyo' }))
+    const weekly = (hoursAgo, likes) =>
+      alike(5).map((_, week) => ({ hoursAgo: hoursAgo + week * 168, likes: likes + week * 40 }))
+    const { text } = await run(
+      'best-posting-times',
+      accountOf([...weekly(5, 330), ...weekly(53, 300)], { timeZone: 'Asia/Tokyo' }),
+    )
     expect(text).toMatch(/^Your best times to post are Wednesday at 7 pm and Monday at 7 pm\./)
     expect(text).toContain('Treat it as a lead, not a rule')
-    expect(text).toContain('• Monday, Jan 25 at 7 pm\n• Wednesday, Jan 27 at 7 pm\n• Monday, Feb 1 at 7 pm\n• Wednesday, Feb 3 at 7 pm')
+    expect(text).toContain(
+      '• Monday, Jan 25 at 7 pm\n• Wednesday, Jan 27 at 7 pm\n• Monday, Feb 1 at 7 pm\n• Wednesday, Feb 3 at 7 pm',
+    )
   })
 })
 
 describe('the rate calculator', () => {
-  it('keeps the formula\'s price first, and gives a brand the rate without the outlier', async () => {
+  it("keeps the formula's price first, and gives a brand the rate without the outlier", async () => {
     const { text, drafts } = await run('rate-calculator', accountOf([{ likes: 3890 }, ...alike(11)]))
     expect(text).toMatch(/^Charge \$270–\$405 for a reel/)
     expect(text).toContain('it would be $180–$270')
@@ -132,29 +223,46 @@ describe('post performance', () => {
   const analyze = async (post, others = alike(12)) => (await run('post-performance', accountOf([post, ...others]))).text
 
   it('tells reach from response', async () => {
-    expect(await analyze({ likes: 590, reach: 10_000 })).toMatch(/^This reel did better than usual: 600 .*\(2×\)\. It ranks 1st of 13[\s\S]*Reach moved\./)
+    expect(await analyze({ likes: 590, reach: 10_000 })).toMatch(
+      /^This reel did better than usual: 600 .*\(2×\)\. It ranks 1st of 13[\s\S]*Reach moved\./,
+    )
     expect(await analyze({ likes: 140 })).toMatch(/^This reel did worse than usual[\s\S]*Response moved\./)
   })
 
   it('compares only with the same format', async () => {
-    expect(await analyze({}, [...alike(8, { mediaType: 'image', likes: 5000 }), ...alike(4)])).toMatch(/^This reel is within your usual range.*of 5 reels/)
+    expect(await analyze({}, [...alike(8, { mediaType: 'image', likes: 5000 }), ...alike(4)])).toMatch(
+      /^This reel is within your usual range.*of 5 reels/,
+    )
   })
 
-  it('does not hold a post\'s youth against it', async () => {
+  it("does not hold a post's youth against it", async () => {
     const dayOne = { likes: 95, comments: 5, reach: 1500, saves: 10 }
     expect(await analyze({ hoursAgo: 5, likes: 40 })).toMatch(/^It is too early for a verdict/)
-    expect(await analyze({ hoursAgo: 30, likes: 200, dayOne: { ...dayOne, likes: 195 } }, alike(12, { dayOne }))).toMatch(/^This reel did better than usual: 200 likes \+ comments in its first 24 hours, against 100/)
+    expect(
+      await analyze({ hoursAgo: 30, likes: 200, dayOne: { ...dayOne, likes: 195 } }, alike(12, { dayOne })),
+    ).toMatch(/^This reel did better than usual: 200 likes \+ comments in its first 24 hours, against 100/)
   })
 })
 
 describe('the caption generator', () => {
   const published = 'pulled these mugs from the kiln at dawn\n\nwhich one is yours?\n\n#pottery #ad'
-  const account = accountOf(['trimming day, all afternoon', 'handles are the hardest part', 'a shelf of seconds'].map(line => ({ caption: `${line}\n\nwhich one is yours?\n\n#pottery` })).concat({ caption: published }))
+  const account = accountOf(
+    ['trimming day, all afternoon', 'handles are the hardest part', 'a shelf of seconds']
+      .map(line => ({ caption: `${line}\n\nwhich one is yours?\n\n#pottery` }))
+      .concat({ caption: published }),
+  )
 
   it('drops repeats of old captions and of each other, and asks once more', async () => {
-    const replies = [`Option 1: ${published.toUpperCase()}\nOption 2: Blue Has Arrived #ad #a #b\nOption 3: Blue has arrived!`, '1. Meet the colour of deep water\n2. Would you drink from the sky?']
+    const replies = [
+      `Option 1: ${published.toUpperCase()}\nOption 2: Blue Has Arrived #ad #a #b\nOption 3: Blue has arrived!`,
+      '1. Meet the colour of deep water\n2. Would you drink from the sky?',
+    ]
     const { drafts, write } = await run('caption-generator', account, { replies })
-    expect(drafts).toEqual(['blue has arrived\n\n#pottery', 'meet the colour of deep water\n\n#pottery', 'would you drink from the sky?\n\n#pottery'])
+    expect(drafts).toEqual([
+      'blue has arrived\n\n#pottery',
+      'meet the colour of deep water\n\n#pottery',
+      'would you drink from the sky?\n\n#pottery',
+    ])
     expect(write).toHaveBeenCalledTimes(2)
   })
 
@@ -171,7 +279,11 @@ describe('the caption generator', () => {
   })
 
   it('puts no English sentences into a Japanese caption', async () => {
-    const { drafts } = await run('caption-generator', accountOf(alike(5, { caption: '今日は新しい器を焼きました。\nぜひ見てください✨' })), { inputs: { topic: '青い釉薬' } })
+    const { drafts } = await run(
+      'caption-generator',
+      accountOf(alike(5, { caption: '今日は新しい器を焼きました。\nぜひ見てください✨' })),
+      { inputs: { topic: '青い釉薬' } },
+    )
     expect(drafts).toHaveLength(3)
     for (const draft of drafts)
       expect(draft.replace(/\[.*\]/, '')).toMatch(/^[^a-z]*青い釉薬[^a-z]*ぜひ見てください✨$/i)
@@ -182,8 +294,12 @@ describe('brand outreach', () => {
   const account = accountOf([{ likes: 9000, reach: 90_000 }, { caption: 'Testing a new glaze' }, ...alike(10)])
 
   it('quotes typical figures and the closest post, and leaves blanks for the rest', async () => {
-    const { drafts: [email] } = await run('brand-outreach', account)
-    expect(email).toContain('I have 10,000 followers and a typical engagement rate of 3.00%, and a typical post reaches 5,000 accounts. [Who follows you')
+    const {
+      drafts: [email],
+    } = await run('brand-outreach', account)
+    expect(email).toContain(
+      'I have 10,000 followers and a typical engagement rate of 3.00%, and a typical post reaches 5,000 accounts. [Who follows you',
+    )
     expect(email).toContain('https://instagram.example/p/1\n')
   })
 
@@ -192,14 +308,23 @@ describe('brand outreach', () => {
     ['A reel showing why I love Clayworks glazes so much.', false],
     ['A reel with the glaze I’ve been using for years.', false],
     ['A reel like the one from when I worked with Kilnco.', false],
-  ])('takes the model\'s idea only if it claims nothing: %s', async (idea, isTaken) => {
-    const { drafts: [email] } = await run('brand-outreach', account, { replies: [idea] })
+  ])("takes the model's idea only if it claims nothing: %s", async (idea, isTaken) => {
+    const {
+      drafts: [email],
+    } = await run('brand-outreach', account, { replies: [idea] })
     expect(email.includes(idea.slice(2, 30))).toBe(isTaken)
   })
 
   it('stays under 150 words, or asks for a shorter offer before any model call', async () => {
-    const { drafts: [email] } = await run('brand-outreach', account, { inputs: { offer: 'go '.repeat(50).trim() }, replies: [`A reel ${'of it '.repeat(21)}now.`] })
+    const {
+      drafts: [email],
+    } = await run('brand-outreach', account, {
+      inputs: { offer: 'go '.repeat(50).trim() },
+      replies: [`A reel ${'of it '.repeat(21)}now.`],
+    })
     expect(email.split(/\s+/).length).toBeLessThan(150)
-    await expect(run('brand-outreach', account, { inputs: { offer: 'a '.repeat(119).trim() } })).rejects.toThrow('Shorten the offer')
+    await expect(run('brand-outreach', account, { inputs: { offer: 'a '.repeat(119).trim() } })).rejects.toThrow(
+      'Shorten the offer',
+    )
   })
 })

@@ -1,5 +1,16 @@
 import type { Post, Voice } from '@iaa/analytics'
-import { bodyOf, CAPTION_LIMITS, exampleCaptions, finishCaption, fitWithin, measureVoice, note, repeatsOneOf, say, withoutBorrowedLines } from '@iaa/analytics'
+import {
+  bodyOf,
+  CAPTION_LIMITS,
+  exampleCaptions,
+  finishCaption,
+  fitWithin,
+  measureVoice,
+  note,
+  repeatsOneOf,
+  say,
+  withoutBorrowedLines,
+} from '@iaa/analytics'
 import { uniq, uniqWith } from 'es-toolkit'
 
 import { ModelFailure, WITHHELD } from '../../assistant/index.ts'
@@ -32,7 +43,10 @@ interface Commission {
 }
 
 /** Up to three new and distinct captions. A reply that gives fewer is followed by one more call. */
-async function writeCaptions({ write }: ToolContext, { topic, tone, voice, examples, isUsed }: Commission): Promise<string[]> {
+async function writeCaptions(
+  { write }: ToolContext,
+  { topic, tone, voice, examples, isUsed }: Commission,
+): Promise<string[]> {
   const old = examples.map(post => post.caption!)
   const isOnlySignOff = repeatsOneOf(voice?.signOffs ?? [])
   let captions: string[] = []
@@ -42,17 +56,25 @@ async function writeCaptions({ write }: ToolContext, { topic, tone, voice, examp
       task: TASK,
       request: `My new post is about: ${topic}\n\nWrite 3 new Instagram captions for it${voice?.language ? ` in ${voice.language.name}` : ''}, ${tone.manner}. ${FORM}`,
       material: {
-        ...voice && { 'my style': describeVoice(voice).filter(({ title }) => title !== 'Subjects').map(({ title, detail }) => `${title}: ${detail}`).join('. ') },
+        ...(voice && {
+          'my style': describeVoice(voice)
+            .filter(({ title }) => title !== 'Subjects')
+            .map(({ title, detail }) => `${title}: ${detail}`)
+            .join('. '),
+        }),
         'my old captions': old.map(caption => fitWithin(bodyOf(caption), EXAMPLE_LENGTH)),
       },
       temperature: 0.8,
     })
     // The last option of a reply that hit the cap stops in mid-sentence.
-    const fresh = splitOptions(text).slice(0, isCut ? -1 : undefined).filter(option => !isUsed(option) && !option.includes(WITHHELD)).map(option => finishCaption(withoutBorrowedLines(option, old, voice), topic, voice)).filter(caption => /\p{L}/u.test(bodyOf(caption)) && !isUsed(caption) && !isOnlySignOff(caption))
+    const fresh = splitOptions(text)
+      .slice(0, isCut ? -1 : undefined)
+      .filter(option => !isUsed(option) && !option.includes(WITHHELD))
+      .map(option => finishCaption(withoutBorrowedLines(option, old, voice), topic, voice))
+      .filter(caption => /\p{L}/u.test(bodyOf(caption)) && !isUsed(caption) && !isOnlySignOff(caption))
     captions = uniqWith([...captions, ...fresh], (a, b) => repeatsOneOf([a])(b)).slice(0, OPTIONS)
   }
-  if (captions.length === 0)
-    throw new ModelFailure('empty')
+  if (captions.length === 0) throw new ModelFailure('empty')
   return captions
 }
 
@@ -62,29 +84,66 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   const tone = TONES[inputs.tone as keyof typeof TONES]
   const voice = measureVoice(account)
   const examples = exampleCaptions(account, topic, EXAMPLES)
-  const offered = (await context.previous())?.result.blocks.flatMap(block => block.type === 'draft' ? [block.text] : []) ?? []
+  const offered =
+    (await context.previous())?.result.blocks.flatMap(block => (block.type === 'draft' ? [block.text] : [])) ?? []
   const isPublished = repeatsOneOf(account.posts.map(post => post.caption ?? ''))
 
-  const written = model === 'stand-in' ? [] : await writeCaptions(context, { topic, tone, voice, examples, isUsed: caption => offered.includes(caption) || isPublished(caption) })
-  const simple = written.length < OPTIONS ? simpleDrafts(topic, tone, voice).map(draft => finishCaption(draft, topic, voice)) : []
+  const written =
+    model === 'stand-in'
+      ? []
+      : await writeCaptions(context, {
+          topic,
+          tone,
+          voice,
+          examples,
+          isUsed: caption => offered.includes(caption) || isPublished(caption),
+        })
+  const simple =
+    written.length < OPTIONS ? simpleDrafts(topic, tone, voice).map(draft => finishCaption(draft, topic, voice)) : []
   // Regenerate moves on to the drafts that the last run did not show.
-  const spare = uniq([...simple.filter(draft => !offered.includes(draft)), ...simple]).values().filter(draft => !isPublished(draft)).take(OPTIONS - written.length)
+  const spare = uniq([...simple.filter(draft => !offered.includes(draft)), ...simple])
+    .values()
+    .filter(draft => !isPublished(draft))
+    .take(OPTIONS - written.length)
   const captions = [...written, ...spare]
 
   return report(context, {
     answer: [
-      model === 'stand-in' && note('Simple drafts, put together from your topic and your measured voice, because this demo has no AI model. Connect one with AI_BASE_URL and AI_MODEL for written captions.', 'caution'),
-      ...captions.map((text, index) => ({ type: 'draft' as const, label: `Option ${index + 1}${index < written.length ? '' : ' (simple draft)'}`, text })),
-      captions.length === 0 && say`Every draft that I can put together repeats one of your captions. Try a different topic.`,
+      model === 'stand-in' &&
+        note(
+          'Simple drafts, put together from your topic and your measured voice, because this demo has no AI model. Connect one with AI_BASE_URL and AI_MODEL for written captions.',
+          'caution',
+        ),
+      ...captions.map((text, index) => ({
+        type: 'draft' as const,
+        label: `Option ${index + 1}${index < written.length ? '' : ' (simple draft)'}`,
+        text,
+      })),
+      captions.length === 0 &&
+        say`Every draft that I can put together repeats one of your captions. Try a different topic.`,
     ],
     sample: voice?.sample ?? [],
     detail: voice
-      ? section('What I learned from', list(describeVoice(voice)), say`Your closest recent captions, topped up with those that did best:`, cards(account, examples))
-      : [note('You have no captions yet, so these are in a plain voice. They will sound more like you with every post.')],
+      ? section(
+          'What I learned from',
+          list(describeVoice(voice)),
+          say`Your closest recent captions, topped up with those that did best:`,
+          cards(account, examples),
+        )
+      : [
+          note(
+            'You have no captions yet, so these are in a plain voice. They will sound more like you with every post.',
+          ),
+        ],
     nextStep: captions.some(caption => caption.includes('['))
       ? 'Pick one, fill in the brackets, and copy it.'
       : 'Pick one, add a detail that only you know, and copy it.',
-    evidence: [{ label: 'Checks', detail: `Each option has at most ${CAPTION_LIMITS.characters.toLocaleString('en-US')} characters and ${CAPTION_LIMITS.hashtags} hashtags, and differs from every caption that you have published` }],
+    evidence: [
+      {
+        label: 'Checks',
+        detail: `Each option has at most ${CAPTION_LIMITS.characters.toLocaleString('en-US')} characters and ${CAPTION_LIMITS.hashtags} hashtags, and differs from every caption that you have published`,
+      },
+    ],
     answeredBy: model === 'stand-in' ? 'stand-in' : 'model',
     followUps: ['When should I post?'],
   })
@@ -97,8 +156,21 @@ export const captionGenerator: ToolDefinition = {
   group: 'create',
   tier: 'basic',
   inputs: [
-    { key: 'topic', label: 'Topic', type: 'text', isLong: true, maxLength: 500, placeholder: 'What the post shows, and any detail to mention' },
-    { key: 'tone', label: 'Tone', type: 'choice', default: 'usual', choices: Object.entries(TONES).map(([value, { label, aliases }]) => ({ value, label, aliases })) },
+    {
+      key: 'topic',
+      label: 'Topic',
+      type: 'text',
+      isLong: true,
+      maxLength: 500,
+      placeholder: 'What the post shows, and any detail to mention',
+    },
+    {
+      key: 'tone',
+      label: 'Tone',
+      type: 'choice',
+      default: 'usual',
+      choices: Object.entries(TONES).map(([value, { label, aliases }]) => ({ value, label, aliases })),
+    },
   ],
   run,
 }

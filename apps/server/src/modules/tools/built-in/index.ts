@@ -10,4 +10,12 @@ import { weeklyContentPlan } from './weekly-content-plan.ts'
 export { offerTool } from './offer.ts'
 
 /** In the order that the Tools screen shows them. */
-export const BUILT_IN_TOOLS: ToolDefinition[] = [profileAudit, bestPostingTimes, postPerformance, captionGenerator, weeklyContentPlan, rateCalculator, brandOutreach]
+export const BUILT_IN_TOOLS: ToolDefinition[] = [
+  profileAudit,
+  bestPostingTimes,
+  postPerformance,
+  captionGenerator,
+  weeklyContentPlan,
+  rateCalculator,
+  brandOutreach,
+]

@@ -6,12 +6,25 @@ import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { bioSection } from './audit/bio.ts'
 import type { Audit } from './audit/fixes.ts'
 import { findFixes } from './audit/fixes.ts'
-import { audienceSection, blindSpots, changesSection, formatSection, scoreboard, strengthsSection, trendSection } from './audit/sections.ts'
+import {
+  audienceSection,
+  blindSpots,
+  changesSection,
+  formatSection,
+  scoreboard,
+  strengthsSection,
+  trendSection,
+} from './audit/sections.ts'
 import { measureCadence, sayCadence } from './shared/cadence.ts'
 import { recentPosts } from './shared/habits.ts'
 import { ANSWER, list, report, section } from './shared/report.ts'
 
-const LEADS = ['I found nothing to fix.', 'One fix matters most:', 'Two fixes matter most:', 'These three fixes matter most:']
+const LEADS = [
+  'I found nothing to fix.',
+  'One fix matters most:',
+  'Two fixes matter most:',
+  'These three fixes matter most:',
+]
 
 function asAnswer(sentence: Sentence): Sentence {
   return { ...sentence, figures: sentence.figures.map(stated => ({ ...stated, ...ANSWER })) }
@@ -19,7 +32,13 @@ function asAnswer(sentence: Sentence): Sentence {
 
 async function run(context: ToolContext): Promise<ToolOutcome> {
   const { account, now } = context
-  const audit: Audit = { account, now, findings: findFindings(account, now), bio: readBio(account), cadence: measureCadence(account, now) }
+  const audit: Audit = {
+    account,
+    now,
+    findings: findFindings(account, now),
+    bio: readBio(account),
+    cadence: measureCadence(account, now),
+  }
   const allFixes = findFixes(audit)
   const fixes = allFixes.slice(0, 3)
   const previous = await context.previous()
@@ -27,12 +46,17 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   return report(context, {
     answer: [
       say`${LEADS[fixes.length]}`,
-      list(fixes.map(({ title, evidence, action }, rank) => listItem(title, sayAll(rank === 0 ? asAnswer(evidence) : evidence, action))), true),
+      list(
+        fixes.map(({ title, evidence, action }, rank) =>
+          listItem(title, sayAll(rank === 0 ? asAnswer(evidence) : evidence, action)),
+        ),
+        true,
+      ),
       { type: 'figures', figures: scoreboard(audit) },
     ],
     sample: recentPosts(account),
     detail: [
-      ...previous ? changesSection(audit, allFixes, previous) : [],
+      ...(previous ? changesSection(audit, allFixes, previous) : []),
       ...strengthsSection(audit, fixes),
       ...bio.blocks,
       ...section('Cadence', sayCadence(audit.cadence)),
@@ -43,9 +67,16 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
     ],
     nextStep: `${fixes[0]?.action.replace(' below', ' above') ?? 'Keep going as you are.'} Run another audit in a month to see what changed.`,
     evidence: [
-      { label: 'Ranking', detail: 'An empty profile or a silence comes first, then patterns that your own results prove, then rules of thumb' },
+      {
+        label: 'Ranking',
+        detail:
+          'An empty profile or a silence comes first, then patterns that your own results prove, then rules of thumb',
+      },
       ...audit.findings.flatMap(finding => finding.evidence),
-      { label: 'Bio', detail: 'Checked for words that also appear in your captions and hashtags, and for common English phrases' },
+      {
+        label: 'Bio',
+        detail: 'Checked for words that also appear in your captions and hashtags, and for common English phrases',
+      },
       coverageStep(account),
     ],
     answeredBy: bio.isWritten ? 'model' : 'analyst',

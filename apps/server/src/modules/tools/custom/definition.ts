@@ -12,28 +12,45 @@ import type { ToolContext, ToolDefinition } from '../definition.ts'
 
 type CustomToolSpec = Pick<CustomToolRow, 'name' | 'description' | 'instructions' | 'scopes' | 'inputs'>
 
-const TASK = 'The creator made a tool, and their message is its instructions. Carry them out and give only the finished result, with no preamble. If they need data that you were not given, say which data is missing.'
+const TASK =
+  'The creator made a tool, and their message is its instructions. Carry them out and give only the finished result, with no preamble. If they need data that you were not given, say which data is missing.'
 
 /** The instructions with each input in its place. Inputs that they never mention are listed after them. */
 function fillIn({ instructions, inputs: fields }: CustomToolSpec, inputs: ToolInputs): string {
   // A caption is only ever quoted data, so a post is named here and given separately.
-  const wordsFor = ({ key, label, type }: ToolField): string => !Object.hasOwn(inputs, key) ? '(not given)' : type === 'post' ? `the post quoted as “${label}”` : inputs[key]!
+  const wordsFor = ({ key, label, type }: ToolField): string =>
+    !Object.hasOwn(inputs, key) ? '(not given)' : type === 'post' ? `the post quoted as “${label}”` : inputs[key]!
   const unmentioned = new Set(fields.filter(({ key }) => Object.hasOwn(inputs, key)))
-  const filled = replaceReferences(instructions, (name) => {
+  const filled = replaceReferences(instructions, name => {
     const field = findReferenced(fields, name)
-    if (field)
-      unmentioned.delete(field)
+    if (field) unmentioned.delete(field)
     return field && wordsFor(field)
   })
   return [filled, ...Array.from(unmentioned, field => `${field.label}: ${wordsFor(field)}`)].join('\n')
 }
 
 /** The rules let a tool ask for a post only if it may see posts. Reach and saves need their own scope. */
-function chosenPosts({ inputs: fields, scopes }: CustomToolSpec, inputs: ToolInputs, account: Account): { blocks: Block[], captions: Record<string, string> } {
-  const metrics: PostMetric[] = scopes.includes('insights') ? ['likes', 'comments', 'reach', 'saves'] : ['likes', 'comments']
-  const chosen = fields.flatMap(({ key, label, type }) => type === 'post' ? account.posts.filter(post => post.id === inputs[key]).map(post => ({ label, post })) : [])
+function chosenPosts(
+  { inputs: fields, scopes }: CustomToolSpec,
+  inputs: ToolInputs,
+  account: Account,
+): { blocks: Block[]; captions: Record<string, string> } {
+  const metrics: PostMetric[] = scopes.includes('insights')
+    ? ['likes', 'comments', 'reach', 'saves']
+    : ['likes', 'comments']
+  const chosen = fields.flatMap(({ key, label, type }) =>
+    type === 'post' ? account.posts.filter(post => post.id === inputs[key]).map(post => ({ label, post })) : [],
+  )
   return {
-    blocks: chosen.length > 0 ? [{ type: 'posts', posts: uniqBy(chosen, ({ post }) => post.id).map(({ post }) => postCard(post, account, metrics)) }] : [],
+    blocks:
+      chosen.length > 0
+        ? [
+            {
+              type: 'posts',
+              posts: uniqBy(chosen, ({ post }) => post.id).map(({ post }) => postCard(post, account, metrics)),
+            },
+          ]
+        : [],
     captions: Object.fromEntries(chosen.map(({ label, post }) => [label, post.caption ?? ''])),
   }
 }
@@ -41,20 +58,45 @@ function chosenPosts({ inputs: fields, scopes }: CustomToolSpec, inputs: ToolInp
 async function run(tool: CustomToolSpec, { account, inputs, write }: ToolContext): Promise<Result> {
   const request = fillIn(tool, inputs)
   const chosen = chosenPosts(tool, inputs, account)
-  const writing = await write({ task: TASK, request, scopes: tool.scopes, evidence: chosen.blocks, material: chosen.captions, mayLookUp: true, isInstructions: true, temperature: 0.7 })
+  const writing = await write({
+    task: TASK,
+    request,
+    scopes: tool.scopes,
+    evidence: chosen.blocks,
+    material: chosen.captions,
+    mayLookUp: true,
+    isInstructions: true,
+    temperature: 0.7,
+  })
   const named = writing.posts.filter(({ id }) => !Object.values(inputs).includes(id))
   const cited: Block[] = named.length > 0 ? [{ type: 'posts', posts: named }] : []
   // The stand-in's text says nothing, so what it was given is shown instead.
-  const computed = [...chosen.blocks, ...writing.answeredBy === 'stand-in' ? writing.lookedUp : cited]
-  return writingToResult(writing, { blocks: computed.length > 0 ? [{ type: 'heading', text: 'From your account' }, ...computed] : [], evidence: [] })
+  const computed = [...chosen.blocks, ...(writing.answeredBy === 'stand-in' ? writing.lookedUp : cited)]
+  return writingToResult(writing, {
+    blocks: computed.length > 0 ? [{ type: 'heading', text: 'From your account' }, ...computed] : [],
+    evidence: [],
+  })
 }
 
 export function defineCustomTool(tool: CustomToolSpec): Omit<ToolDefinition, 'id'> {
-  return { name: tool.name, description: tool.description, group: 'custom', tier: 'basic', inputs: tool.inputs, run: context => run(tool, context) }
+  return {
+    name: tool.name,
+    description: tool.description,
+    group: 'custom',
+    tier: 'basic',
+    inputs: tool.inputs,
+    run: context => run(tool, context),
+  }
 }
 
 export async function previewTool(runtime: Runtime, user: UserRow, scopes: Scope[]): Promise<Result> {
-  const preview = previewScopes({ account: await requireAccount(runtime, user), now: runtime.clock.now().getTime() }, scopes)
-  const intro = scopes.length > 0 ? [note('A sample of your real data. A run can look up more of these kinds, and nothing else.')] : []
+  const preview = previewScopes(
+    { account: await requireAccount(runtime, user), now: runtime.clock.now().getTime() },
+    scopes,
+  )
+  const intro =
+    scopes.length > 0
+      ? [note('A sample of your real data. A run can look up more of these kinds, and nothing else.')]
+      : []
   return { ...preview, blocks: [...intro, ...preview.blocks] }
 }

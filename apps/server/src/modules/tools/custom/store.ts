@@ -13,22 +13,27 @@ export type OwnedTool = CustomToolRow & { lock: PaywallReason | null }
 
 /** Oldest first. Those past the plan's limit, as after a downgrade, are locked. */
 export async function listCustomTools(runtime: Runtime, user: UserRow): Promise<OwnedTool[]> {
-  const rows = await runtime.db.select().from(customTools).where(eq(customTools.userId, user.id)).orderBy(customTools.position)
-  return rows.map((row, index) => ({ ...row, lock: index < PLANS[user.plan].customTools ? null : { kind: 'limit', limit: 'customTools' } }))
+  const rows = await runtime.db
+    .select()
+    .from(customTools)
+    .where(eq(customTools.userId, user.id))
+    .orderBy(customTools.position)
+  return rows.map((row, index) => ({
+    ...row,
+    lock: index < PLANS[user.plan].customTools ? null : { kind: 'limit', limit: 'customTools' },
+  }))
 }
 
 export function pickTool(owned: OwnedTool[], id: string): OwnedTool {
   const tool = owned.find(tool => tool.id === id)
-  if (!tool)
-    throw notFound('tool')
+  if (!tool) throw notFound('tool')
   return tool
 }
 
 /** Refuses unless the plan allows working on the tool with this id, or on a new one. */
 export function checkRoom(owned: OwnedTool[], plan: PlanId, id?: string): void {
   const isBarred = id === undefined ? owned.length >= PLANS[plan].customTools : pickTool(owned, id).lock
-  if (isBarred)
-    throw noRoomFor('customTools', plan)
+  if (isBarred) throw noRoomFor('customTools', plan)
 }
 
 /** Creates the tool, or with `id` replaces that one. The user's lock makes the limit and the name hold under simultaneous saves. */
@@ -39,12 +44,15 @@ export function saveCustomTool(runtime: Runtime, userId: string, tool: CustomToo
     checkRoom(owned, user.plan, id)
     const values = { ...tool, nameKey: nameKey(tool.name), inputs: toToolFields(tool.inputs) }
     const namesake = owned.find(other => other.nameKey === values.nameKey && other.id !== id)
-    if (namesake)
-      throw invalidFields({ name: `You already have a tool called “${namesake.name}”.` })
+    if (namesake) throw invalidFields({ name: `You already have a tool called “${namesake.name}”.` })
 
-    const [row] = id === undefined
-      ? await runtime.db.insert(customTools).values({ ...values, userId, createdAt: runtime.clock.now() }).returning()
-      : await runtime.db.update(customTools).set(values).where(eq(customTools.id, id)).returning()
+    const [row] =
+      id === undefined
+        ? await runtime.db
+            .insert(customTools)
+            .values({ ...values, userId, createdAt: runtime.clock.now() })
+            .returning()
+        : await runtime.db.update(customTools).set(values).where(eq(customTools.id, id)).returning()
     runtime.realtime.changed(userId, 'tools')
     return { ...row!, lock: null }
   })

@@ -13,10 +13,14 @@ const TASK = `Suggest one concrete idea for a sponsored Instagram post that the 
 Write one sentence of at most 30 words, in English, starting with "A". No greeting, numbers or hashtags. Do not say that the creator has used or likes the product.`
 
 // Claims about the past or about feelings, which only the creator can know to be true.
-const UNKNOWABLE = /\b(?:I|we)(?:'ve|'m| have| had| am| was| were| already| always| often| recently| really| absolutely| love| adore| used?| worked| partnered| collaborated| swear| rely| bought| tried)\b|\b(?:my|our) (?:favou?rite|go-to|trusted|clients?|past|previous|last)\b|\b(?:fan of|been using|worked with|loyal|for years)\b|https?:|@\w/i
+const UNKNOWABLE =
+  /\b(?:I|we)(?:'ve|'m| have| had| am| was| were| already| always| often| recently| really| absolutely| love| adore| used?| worked| partnered| collaborated| swear| rely| bought| tried)\b|\b(?:my|our) (?:favou?rite|go-to|trusted|clients?|past|previous|last)\b|\b(?:fan of|been using|worked with|loyal|for years)\b|https?:|@\w/i
 
 function formatFor(account: Account, offer: string): string {
-  const named = /\b(reel|carousel|photo|video|stor(?:y|ies))/i.exec(offer)?.[1]?.toLowerCase().replace('stories', 'story')
+  const named = /\b(reel|carousel|photo|video|stor(?:y|ies))/i
+    .exec(offer)?.[1]
+    ?.toLowerCase()
+    .replace('stories', 'story')
   return named ?? FORMAT_NOUNS[formatResults(account)[0]?.format ?? 'reel']
 }
 
@@ -28,15 +32,32 @@ export function plainIdea(account: Account, brand: string, offer: string, exampl
 }
 
 /** The model writes this one sentence. Null when nothing in its reply is safe to send in the creator's name. */
-export async function writeIdea({ account, write }: ToolContext, brand: string, offer: string, example: Post | undefined): Promise<string | null> {
+export async function writeIdea(
+  { account, write }: ToolContext,
+  brand: string,
+  offer: string,
+  example: Post | undefined,
+): Promise<string | null> {
   const { text, isCut } = await write({
     account: null,
     task: TASK,
     request: `The brand is ${brand}. My offer: ${offer}\nDescribe one ${formatFor(account, offer)} idea in one sentence. ${brand} will read it, so use that name and never "they" or "their".`,
-    material: { 'my bio': account.profile.biography, 'subjects of my posts': measureVoice(account)?.nicheWords ?? [], ...example && { 'a post of mine': excerptOf(example) } },
+    material: {
+      'my bio': account.profile.biography,
+      'subjects of my posts': measureVoice(account)?.nicheWords ?? [],
+      ...(example && { 'a post of mine': excerptOf(example) }),
+    },
     temperature: 0.7,
   })
-  const sentences = (splitOptions(text)[0] ?? '').replaceAll('’', '\'').replaceAll(/ ?#\S+/g, '').split(/\n+|(?<=[.!?]) (?=\p{Lu})/u).map(sentence => sentence.trim().replace(/^(?:my |one |the )?(?:\w+ )?idea: /i, ''))
-  const [idea] = (isCut ? sentences.slice(0, -1) : sentences).filter(sentence => countWords(sentence) >= 6 && !/^(?:hi|hello|dear|subject)\b|:$/i.test(sentence))
-  return idea && countWords(idea) <= MOST_WORDS && !UNKNOWABLE.test(idea) && !idea.includes(WITHHELD) ? idea.replace(/^An? /, article => article.toLowerCase()) : null
+  const sentences = (splitOptions(text)[0] ?? '')
+    .replaceAll('’', "'")
+    .replaceAll(/ ?#\S+/g, '')
+    .split(/\n+|(?<=[.!?]) (?=\p{Lu})/u)
+    .map(sentence => sentence.trim().replace(/^(?:my |one |the )?(?:\w+ )?idea: /i, ''))
+  const [idea] = (isCut ? sentences.slice(0, -1) : sentences).filter(
+    sentence => countWords(sentence) >= 6 && !/^(?:hi|hello|dear|subject)\b|:$/i.test(sentence),
+  )
+  return idea && countWords(idea) <= MOST_WORDS && !UNKNOWABLE.test(idea) && !idea.includes(WITHHELD)
+    ? idea.replace(/^An? /, article => article.toLowerCase())
+    : null
 }

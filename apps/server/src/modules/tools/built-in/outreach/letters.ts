@@ -19,17 +19,20 @@ export function countWords(text: string): number {
 }
 
 export function sayAudience(account: Account): Sentence | null {
-  if (audienceGap(account))
-    return null
-  const shares = (['gender', 'age', 'country'] as const).flatMap((by) => {
+  if (audienceGap(account)) return null
+  const shares = (['gender', 'age', 'country'] as const).flatMap(by => {
     const [top] = audienceShares(account.demographics!, by)
     const percent = Math.round(top?.percent ?? 0)
-    return !top || top.label === 'unspecified' ? [] : [say`${figure(top.label, 'audienceShare', percent)} are ${{ gender: '', age: 'aged ', country: 'in ' }[by]}${by === 'country' ? top.label.replace(/^(?=United |Netherlands|Philippines)/, 'the ') : top.label}`]
+    return !top || top.label === 'unspecified'
+      ? []
+      : [
+          say`${figure(top.label, 'audienceShare', percent)} are ${{ gender: '', age: 'aged ', country: 'in ' }[by]}${by === 'country' ? top.label.replace(/^(?=United |Netherlands|Philippines)/, 'the ') : top.label}`,
+        ]
   })
   return say`Of my followers, ${sayList(shares)}.`
 }
 
-const asSentence = (text: string): string => /[.!?。！？]$/.test(text) ? text : `${text}.`
+const asSentence = (text: string): string => (/[.!?。！？]$/.test(text) ? text : `${text}.`)
 
 function signature({ profile }: Account): string {
   return `${profile.name || '[your name]'}\ninstagram.com/${profile.username}`
@@ -39,15 +42,25 @@ function signature({ profile }: Account): string {
 export function composeEmail({ account, brand, offer, idea, example }: Pitch): BlockOf<'draft'> | null {
   const audience = sayAudience(account)?.text ?? '[Who follows you, in one line.]'
   const link = example ? `You can see my work here: ${example.permalink}` : ''
-  const text = [[audience, link], ['', link], ['', '']].map(([who, where]) => [
-    'Hi [name],',
-    `I run @${account.profile.username} on Instagram, and I'd like to work with ${asSentence(brand)} [One true line on why you chose them.]`,
-    `My idea: ${asSentence(idea)} ${where}`,
-    `${sayCredentials(account).text} ${who}`,
-    `What I'm proposing: ${asSentence(offer)}`,
-    'Would you like me to send a short outline and my rates?',
-    signature(account),
-  ].map(paragraph => paragraph.trim()).join('\n\n')).find(email => countWords(email) < EMAIL_WORD_LIMIT)
+  const text = [
+    [audience, link],
+    ['', link],
+    ['', ''],
+  ]
+    .map(([who, where]) =>
+      [
+        'Hi [name],',
+        `I run @${account.profile.username} on Instagram, and I'd like to work with ${asSentence(brand)} [One true line on why you chose them.]`,
+        `My idea: ${asSentence(idea)} ${where}`,
+        `${sayCredentials(account).text} ${who}`,
+        `What I'm proposing: ${asSentence(offer)}`,
+        'Would you like me to send a short outline and my rates?',
+        signature(account),
+      ]
+        .map(paragraph => paragraph.trim())
+        .join('\n\n'),
+    )
+    .find(email => countWords(email) < EMAIL_WORD_LIMIT)
   return text ? { type: 'draft', label: 'Email', subject: subjectOf(account, brand), text } : null
 }
 
@@ -56,7 +69,11 @@ function subjectOf({ profile }: Account, brand: string): string {
 }
 
 export function composeDirectMessage({ account, brand, idea }: Pitch): BlockOf<'draft'> {
-  return { type: 'draft', label: 'DM version', text: `Hi ${brand} team! I have an idea for you: ${asSentence(idea)} ${sayCredentials(account).text} Who is the best person to email about it?` }
+  return {
+    type: 'draft',
+    label: 'DM version',
+    text: `Hi ${brand} team! I have an idea for you: ${asSentence(idea)} ${sayCredentials(account).text} Who is the best person to email about it?`,
+  }
 }
 
 export function composeFollowUp({ account, brand, offer }: Pitch): BlockOf<'draft'> {

@@ -1,5 +1,16 @@
 import type { PeerGroup, Sentence, Standing } from '@iaa/analytics'
-import { figure, FORMAT_NOUNS, METRIC_WORDS, ordinalOf, perThousandReached, say, sayAll, sayAmount, standingOf, trendOf } from '@iaa/analytics'
+import {
+  figure,
+  FORMAT_NOUNS,
+  METRIC_WORDS,
+  ordinalOf,
+  perThousandReached,
+  say,
+  sayAll,
+  sayAmount,
+  standingOf,
+  trendOf,
+} from '@iaa/analytics'
 import type { Figure } from '@iaa/contracts'
 
 import { ANSWER } from '../shared/report.ts'
@@ -8,11 +19,11 @@ import { ANSWER } from '../shared/report.ts'
 const YARDSTICKS = ['engagement', 'reach', 'comments'] as const
 
 export interface Verdict extends Standing {
-  metric: typeof YARDSTICKS[number]
+  metric: (typeof YARDSTICKS)[number]
 }
 
 export function judgePost(group: PeerGroup): Verdict | undefined {
-  return YARDSTICKS.flatMap((metric) => {
+  return YARDSTICKS.flatMap(metric => {
     const standing = standingOf(group, post => post[metric])
     return standing ? [{ ...standing, metric }] : []
   })[0]
@@ -29,11 +40,18 @@ export function isTooEarly({ basis }: PeerGroup, { verdict }: Standing): boolean
 export function sayVerdict(group: PeerGroup, standing: Verdict): Sentence {
   const { metric, value, typical, ratio, verdict, place, peerCount } = standing
   const [format, noun] = [FORMAT_NOUNS[group.post.mediaType], peerNoun(group)]
-  const amount = sayAmount(figure(METRIC_WORDS[metric].name, metric, value, { ...ANSWER, postId: group.post.id }), metric)
+  const amount = sayAmount(
+    figure(METRIC_WORDS[metric].name, metric, value, { ...ANSWER, postId: group.post.id }),
+    metric,
+  )
   const usual = figure(`typical ${METRIC_WORDS[metric].name}`, metric, Math.round(typical))
   if (isTooEarly(group, standing))
     return say`It is too early for a verdict. This ${format} has ${amount} so far, and your ${noun}s typically finish at ${usual}.`
-  const headline = { ahead: 'did better than usual', usual: 'is within your usual range', behind: 'did worse than usual' }[verdict]
+  const headline = {
+    ahead: 'did better than usual',
+    usual: 'is within your usual range',
+    behind: 'did worse than usual',
+  }[verdict]
   const when = { dayOne: ' in its first 24 hours', early: ' already', totals: '' }[group.basis]
   return sayAll(
     say`This ${format} ${headline}: ${amount}${when}, against ${usual} for a typical ${noun}${group.basis === 'dayOne' && ' at that age'}${ratio !== null && say` (${figure('against typical', 'ratio', ratio)})`}.`,
@@ -47,22 +65,63 @@ export function sayWhatMoved(group: PeerGroup): Sentence {
   const response = standingOf(group, post => perThousandReached(post, 'engagement'))
   if (!reach?.ratio || !response?.ratio)
     return say`Instagram gives too few reach or like counts here to separate the two.`
-  const seen = { ahead: 'More people saw it than usual', usual: 'About as many people saw it as usual', behind: group.basis === 'early' ? 'It is still reaching people' : 'Fewer people saw it than usual' }[reach.verdict]
-  const responded = { ahead: 'more readily', usual: 'at about the usual rate', behind: 'less readily' }[response.verdict]
-  const hasMoved = [reach.verdict === 'ahead' || (reach.verdict === 'behind' && group.basis !== 'early'), response.verdict !== 'usual']
-  const summary = hasMoved[0] ? (hasMoved[1] ? 'Both moved.' : 'Reach moved.') : (hasMoved[1] ? 'Response moved.' : 'Neither moved much.')
+  const seen = {
+    ahead: 'More people saw it than usual',
+    usual: 'About as many people saw it as usual',
+    behind: group.basis === 'early' ? 'It is still reaching people' : 'Fewer people saw it than usual',
+  }[reach.verdict]
+  const responded = { ahead: 'more readily', usual: 'at about the usual rate', behind: 'less readily' }[
+    response.verdict
+  ]
+  const hasMoved = [
+    reach.verdict === 'ahead' || (reach.verdict === 'behind' && group.basis !== 'early'),
+    response.verdict !== 'usual',
+  ]
+  const summary = hasMoved[0]
+    ? hasMoved[1]
+      ? 'Both moved.'
+      : 'Reach moved.'
+    : hasMoved[1]
+      ? 'Response moved.'
+      : 'Neither moved much.'
   return say`${summary} ${seen} (${figure('reach against typical', 'ratio', reach.ratio)}), and they liked or commented ${responded} (${figure('response against typical', 'ratio', response.ratio)}).`
 }
 
 export function responseFigures(group: PeerGroup): Figure[] {
-  const shown = (label: string, measure: Figure['measure'], standing: Standing | null, value: number | null): Figure[] => {
+  const shown = (
+    label: string,
+    measure: Figure['measure'],
+    standing: Standing | null,
+    value: number | null,
+  ): Figure[] => {
     const round = (amount: number): number => Math.round(amount * 10) / 10
-    const trend = standing && standing.verdict !== 'usual' && !(measure === 'reach' && isTooEarly(group, standing)) ? trendOf(standing.value - standing.typical) : {}
-    return value === null ? [] : [figure(label, measure, round(value), { ...trend, ...standing && { note: `typically ${figure(label, measure, round(standing.typical)).display}` } })]
+    const trend =
+      standing && standing.verdict !== 'usual' && !(measure === 'reach' && isTooEarly(group, standing))
+        ? trendOf(standing.value - standing.typical)
+        : {}
+    return value === null
+      ? []
+      : [
+          figure(label, measure, round(value), {
+            ...trend,
+            ...(standing && { note: `typically ${figure(label, measure, round(standing.typical)).display}` }),
+          }),
+        ]
   }
   return [
-    ...shown('accounts reached', 'reach', standingOf(group, post => post.reach), group.post.reach),
+    ...shown(
+      'accounts reached',
+      'reach',
+      standingOf(group, post => post.reach),
+      group.post.reach,
+    ),
     ...(['saves', 'comments', 'shares'] as const).flatMap(metric =>
-      shown(`${metric} per 1,000 reached`, metric, standingOf(group, post => perThousandReached(post, metric)), perThousandReached(group.post, metric))),
+      shown(
+        `${metric} per 1,000 reached`,
+        metric,
+        standingOf(group, post => perThousandReached(post, metric)),
+        perThousandReached(group.post, metric),
+      ),
+    ),
   ]
 }

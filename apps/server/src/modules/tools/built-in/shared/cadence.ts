@@ -1,5 +1,15 @@
 import type { Account, Gap, Post, Sentence } from '@iaa/analytics'
-import { activeDays, DAY_MS, figure, formatShortDay, postingGaps, say, sayAll, sayCount, selectPosts } from '@iaa/analytics'
+import {
+  activeDays,
+  DAY_MS,
+  figure,
+  formatShortDay,
+  postingGaps,
+  say,
+  sayAll,
+  sayCount,
+  selectPosts,
+} from '@iaa/analytics'
 import { maxBy } from 'es-toolkit'
 
 const PERIOD = { lastDays: 90 }
@@ -21,7 +31,7 @@ export function measureCadence(account: Account, now: number): Cadence {
   const [latest] = account.posts
   return {
     posts,
-    perWeek: days >= FEWEST_DAYS ? Math.round(posts.length / days * 70) / 10 : null,
+    perWeek: days >= FEWEST_DAYS ? Math.round((posts.length / days) * 70) / 10 : null,
     longestGap: maxBy(postingGaps(account.posts.slice(0, posts.length + 1)), gap => gap.days),
     daysSilent: latest ? Math.max(0, Math.floor((account.syncedAt - latest.postedAt) / DAY_MS)) : null,
   }
@@ -41,6 +51,8 @@ export function sayCadence(cadence: Cadence): Sentence {
   return sayAll(
     sayPace(cadence),
     longestGap && longestGap.days >= 1 && sayGap(longestGap),
-    daysSilent !== null && daysSilent > 0 && say`Your last post was ${sayCount(figure('days since the last post', 'days', daysSilent), 'day')} ago.`,
+    daysSilent !== null &&
+      daysSilent > 0 &&
+      say`Your last post was ${sayCount(figure('days since the last post', 'days', daysSilent), 'day')} ago.`,
   )
 }

@@ -1,5 +1,14 @@
 import type { Account, Post, Slot } from '@iaa/analytics'
-import { formatHour, formatShortDay, groupPosts, localTime, rankPosts, settledPosts, summarize, weekdayName } from '@iaa/analytics'
+import {
+  formatHour,
+  formatShortDay,
+  groupPosts,
+  localTime,
+  rankPosts,
+  settledPosts,
+  summarize,
+  weekdayName,
+} from '@iaa/analytics'
 import type { MediaType } from '@iaa/contracts'
 
 const RECENT_POSTS = 50
@@ -23,14 +32,23 @@ export function bestRecentPosts(account: Account): Post[] {
 
 /** The formats of the recent posts, best first. One with too few posts to judge comes last. */
 export function formatResults(account: Account): FormatResult[] {
-  const merit = ({ posts, typical }: FormatResult): number => posts < FEWEST_IN_FORMAT ? -1 : typical ?? -1
+  const merit = ({ posts, typical }: FormatResult): number => (posts < FEWEST_IN_FORMAT ? -1 : (typical ?? -1))
   return groupPosts(recentPosts(account), 'format')
-    .map(({ label, posts }) => ({ format: posts[0]!.mediaType, label, posts: posts.length, typical: summarize(settledPosts(posts, account.syncedAt), 'engagement', 'median', account).value }))
+    .map(({ label, posts }) => ({
+      format: posts[0]!.mediaType,
+      label,
+      posts: posts.length,
+      typical: summarize(settledPosts(posts, account.syncedAt), 'engagement', 'median', account).value,
+    }))
     .sort((a, b) => merit(b) - merit(a) || b.posts - a.posts)
 }
 
 /** The local day on which a slot next begins. */
-export function nextDayOf({ weekday, hour }: Pick<Slot, 'weekday' | 'hour'>, { timeZone }: Account, now: number): number {
+export function nextDayOf(
+  { weekday, hour }: Pick<Slot, 'weekday' | 'hour'>,
+  { timeZone }: Account,
+  now: number,
+): number {
   const today = localTime(now, timeZone)
   const ahead = (weekday - today.weekday + 7) % 7
   return today.day + (ahead === 0 && hour <= today.hour ? 7 : ahead)

@@ -21,11 +21,16 @@ interface Report extends Pick<ToolOutcome, 'isFree' | 'isUnavailable' | 'followU
 
 function describeSample(posts: Post[]): string {
   const days = posts.map(post => post.day)
-  return posts.length === 0 ? 'No posts to go on' : `Based on ${countOf(posts.length, 'post')}, ${formatSpan({ first: Math.min(...days), last: Math.max(...days) })}`
+  return posts.length === 0
+    ? 'No posts to go on'
+    : `Based on ${countOf(posts.length, 'post')}, ${formatSpan({ first: Math.min(...days), last: Math.max(...days) })}`
 }
 
 /** The shape that every built-in tool's result has: the answer, what it rests on, the detail, and one next step. */
-export function report({ account, now }: ToolContext, { answer, sample, detail = [], nextStep, evidence, answeredBy = 'analyst', ...rest }: Report): ToolOutcome {
+export function report(
+  { account, now }: ToolContext,
+  { answer, sample, detail = [], nextStep, evidence, answeredBy = 'analyst', ...rest }: Report,
+): ToolOutcome {
   // A result is kept in History, where "synced just now" would soon be untrue.
   const basis = note(`${describeSample(sample)} · synced ${formatDateTime(account.syncedAt, account.timeZone)}`)
   return {

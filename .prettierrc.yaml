@@ -1,0 +1,5 @@
+singleQuote: true
+semi: false
+printWidth: 120
+arrowParens: avoid
+quoteProps: consistent
