@@ -60,6 +60,8 @@ export const startersSchema = z.object({ questions: z.array(z.string()) })
 export interface ChatEvents {
   /** Numbered, since deltas can overtake each other between server processes. A retried reply carries on from its `nextDelta`. */
   delta: { threadId: string; messageId: string; index: number; text: string }
+  /** What the assistant is looking at while its tools run. It is not stored, and the next delta replaces it. */
+  activity: { threadId: string; messageId: string; label: string }
   done: { threadId: string; messageId: string }
   error: { threadId: string; messageId: string; reason: string }
 }

@@ -47,6 +47,8 @@ function blockText(block: Block): string {
       return `${block.title}: ${block.summary}`
     case 'draft':
       return [`${block.label}:`, block.subject && `Subject: ${block.subject}`, block.text].filter(Boolean).join('\n')
+    case 'noteChange':
+      return `${block.change === 'saved' ? 'Saved to' : 'Removed from'} About me: ${block.text}`
     case 'offer':
       return ''
   }

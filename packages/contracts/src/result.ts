@@ -10,7 +10,7 @@ export type Scope = z.infer<typeof scopeSchema>
 export const postMetricSchema = z.enum(['likes', 'comments', 'engagement', 'reach', 'saves', 'shares', 'views'])
 export type PostMetric = z.infer<typeof postMetricSchema>
 
-/** What a figure measures. The figure check compares a model's numbers with figures of the same measure. */
+/** What a figure measures. */
 export const measureSchema = z.enum([
   ...postMetricSchema.options,
   'posts',
@@ -25,6 +25,7 @@ export const measureSchema = z.enum([
   'days',
   'hashtags',
   'characters',
+  'other',
 ])
 export type Measure = z.infer<typeof measureSchema>
 
@@ -41,6 +42,10 @@ export const figureSchema = z
     postId: z.string().optional(),
     /** It answers the question, as opposed to giving context. */
     isAnswer: z.boolean().optional(),
+    /** For a linked figure: the posts and period behind it, in code's own words. */
+    basis: z.string().optional(),
+    /** For a figure from the sandbox: the code that computed it. */
+    working: z.string().optional(),
   })
   .meta({ id: 'Figure' })
 export type Figure = z.infer<typeof figureSchema>
@@ -63,7 +68,7 @@ export const blockSchema = z
   .discriminatedUnion('type', [
     /** Computed words, shown as plain text. `figures` are the numbers that they state. */
     z.object({ type: z.literal('text'), text: z.string(), figures: z.array(figureSchema).optional() }),
-    /** A model's words, in markdown, after the figure check. `figures` are the computed ones that they state. */
+    /** A model's words, in markdown. A link such as `[50.5k](figure:2)` ties a number to `figures[2]`. */
     z.object({ type: z.literal('prose'), markdown: z.string(), figures: z.array(figureSchema).optional() }),
     z.object({ type: z.literal('heading'), text: z.string() }),
     z.object({ type: z.literal('note'), text: z.string(), tone: z.enum(['quiet', 'caution']) }),
@@ -93,13 +98,20 @@ export const blockSchema = z
     }),
     /** Text to take elsewhere, with its own Copy. With a subject it can also open in mail. */
     z.object({ type: z.literal('draft'), label: z.string(), text: z.string(), subject: z.string().optional() }),
-    /** An offer to open a tool's form or the automation editor, filled in. Nothing has been done yet. */
+    /** An offer to open a tool's form or an editor, filled in. Nothing has been done yet. */
     z.object({
       type: z.literal('offer'),
       label: z.string(),
-      opens: z.enum(['tool', 'automationEditor']),
+      opens: z.enum(['tool', 'automationEditor', 'toolEditor']),
       toolId: z.string().optional(),
       values: z.record(z.string(), z.string()),
+    }),
+    /** The assistant saved or removed one of the creator's notes, which the reply offers to undo. */
+    z.object({
+      type: z.literal('noteChange'),
+      change: z.enum(['saved', 'removed']),
+      noteId: z.uuid(),
+      text: z.string(),
     }),
   ])
   .meta({ id: 'Block' })
@@ -126,6 +138,9 @@ export const resultSchema = z
   })
   .meta({ id: 'Result' })
 export type Result = z.infer<typeof resultSchema>
+
+/** What a linked figure's address starts with; its index in the block's `figures` follows. */
+export const FIGURE_LINK = 'figure:'
 
 export function listItem(title: string, { text, figures }: Pick<BlockOf<'text'>, 'text' | 'figures'>): ListItem {
   return { title, detail: text, figures }
