@@ -6,6 +6,13 @@ import { localTime } from './local-time.ts'
 
 // Instants are epoch milliseconds. Null means that Instagram did not say, which is never the same as zero.
 
+/** What a post is about. Null until it has been labelled. */
+export interface PostLabels {
+  subject: string | null
+  hook: string | null
+  isSponsored: boolean | null
+}
+
 export interface StoredPost {
   id: string
   mediaType: MediaType
@@ -20,7 +27,57 @@ export interface StoredPost {
   views: number | null
   /** Its counts 24 hours after posting, if it was being watched then. */
   dayOne: { likes: number | null; comments: number | null; reach: number | null; saves: number | null } | null
+  /** Reels only: the average time watched. */
+  watchSeconds: number | null
+  /** Reels only: the percentage of plays, from 0 to 100, that were left within three seconds. */
+  skipRate: number | null
+  /** What people did after seeing it. Instagram gives these three for feed posts, never for reels. */
+  follows: number | null
+  profileVisits: number | null
+  bioLinkTaps: number | null
+  /** A reel shown only to non-followers: the creator's word, else Instagram's hint. It sets no baseline. */
+  isTrial: boolean
+  /** Another account owns it, so it reached that audience too, and only its likes and comments are known. */
+  isCollab: boolean
+  labels: PostLabels
 }
+
+/** A story as last read before it expired. */
+export interface Story {
+  id: string
+  postedAt: number
+  caption: string | null
+  reach: number | null
+  views: number | null
+  replies: number | null
+  shares: number | null
+  follows: number | null
+  profileVisits: number | null
+  /** Taps on its link sticker. */
+  linkTaps: number | null
+}
+
+/** The distinct accounts that anything of the creator's reached in a window, ads included. Windows never add up. */
+export interface ReachSplit {
+  days: number
+  endsAt: number
+  followers: number
+  nonFollowers: number
+}
+
+/** Someone else's words, under one of the creator's posts. Its author is not kept. */
+export interface PostComment {
+  id: string
+  postId: string
+  text: string
+  postedAt: number
+  likes: number | null
+  /** The creator has replied to it. */
+  isAnswered: boolean
+}
+
+/** Data that Instagram may withhold. `watchTime` includes skip rate; `postActions` is follows, visits and link taps. */
+export type OptionalData = 'watchTime' | 'postActions' | 'reachSplit' | 'stories' | 'comments' | 'collabs'
 
 export interface Profile {
   username: string
@@ -48,6 +105,14 @@ export interface StoredAccount {
   /** Oldest first. Each covers the Instagram day that ends at `endsAt`. */
   dailyFollows: { endsAt: number; follows: number; unfollows: number }[]
   demographics: Demographics | null
+  /** Newest first, from the day of connection: Instagram keeps none past 24 hours. */
+  stories: Story[]
+  /** Newest first, and the longer first of two that end together. */
+  reachSplits: ReachSplit[]
+  /** Newest first: the latest top-level comments on recent posts, not all that `comments` counts. */
+  recentComments: PostComment[]
+  /** Why a kind of data is missing, as a sentence for the creator. With no entry, empty means that there is none. */
+  whyMissing: Partial<Record<OptionalData, string>>
   syncedAt: number
   /** False while older posts are still being filled in. */
   hasWholeHistory: boolean
@@ -89,6 +154,14 @@ function preparePost(post: StoredPost, timeZone: string): Post {
     shares,
     views,
     dayOne,
+    watchSeconds: post.watchSeconds,
+    skipRate: post.skipRate,
+    follows: post.follows,
+    profileVisits: post.profileVisits,
+    bioLinkTaps: post.bioLinkTaps,
+    isTrial: post.isTrial,
+    isCollab: post.isCollab,
+    labels: post.labels,
     day,
     weekday,
     hour,

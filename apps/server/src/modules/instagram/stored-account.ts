@@ -34,8 +34,11 @@ const milliseconds = (column: string): SQL => sql.raw(`round(date_part('epoch', 
 async function readStoredAccount(runtime: Runtime, connectionId: string): Promise<StoredAccount | undefined> {
   const { rows } = await runtime.db.execute<StoredAccount & Record<string, unknown>>(sql`
     select c.profile, ${milliseconds('c.last_sync_at')}::float8 as "syncedAt", c.has_whole_history as "hasWholeHistory", c.has_insights_permission as "hasInsightsPermission",
+      '[]'::json as stories, '[]'::json as "reachSplits", '[]'::json as "recentComments", '{}'::json as "whyMissing",
       (select coalesce(json_agg(listed), '[]') from (
-        select id, media_type as "mediaType", ${milliseconds('posted_at')} as "postedAt", caption, permalink, likes, comments, reach, saves, shares, views, day_one as "dayOne"
+        select id, media_type as "mediaType", ${milliseconds('posted_at')} as "postedAt", caption, permalink, likes, comments, reach, saves, shares, views, day_one as "dayOne",
+          null as "watchSeconds", null as "skipRate", null as follows, null as "profileVisits", null as "bioLinkTaps", false as "isTrial", false as "isCollab",
+          json_build_object('subject', null, 'hook', null, 'isSponsored', null) as labels
         from ${posts} where connection_id = c.id and not is_hidden order by posted_at desc, id desc) listed) as posts,
       (select coalesce(json_agg(snapshot), '[]') from (
         select ${milliseconds('taken_at')} as "takenAt", followers from ${profileSnapshots} where connection_id = c.id order by taken_at) snapshot) as "followerHistory",
