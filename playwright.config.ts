@@ -1,8 +1,7 @@
 import process from 'node:process'
 
+import { findChromium } from '@iaa/harness/browser'
 import { defineConfig } from '@playwright/test'
-
-import { findChromium } from './bench/support/browser.ts'
 
 export default defineConfig({
   testDir: 'e2e',

@@ -4,9 +4,10 @@ import { execFileSync } from 'node:child_process'
 import { writeFileSync } from 'node:fs'
 import { gzipSync } from 'node:zlib'
 
+import { POSTGRES_PATH, startPostgres } from '@iaa/harness/postgres-server'
+
 import { readSettings } from '../apps/server/src/config/settings.ts'
 import { startServer } from '../apps/server/src/server.ts'
-import { POSTGRES_PATH, startPostgres } from '../bench/support/postgres-server.ts'
 import manifest from '../package.json' with { type: 'json' }
 import { buyPlan } from '../packages/driver/src/billing.ts'
 import { sendMessage, startThread } from '../packages/driver/src/chat.ts'

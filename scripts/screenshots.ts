@@ -1,11 +1,11 @@
 import { writeFile } from 'node:fs/promises'
 import { join } from 'node:path'
 
+import { findChromium, shareSession } from '@iaa/harness/browser'
+import { spawnDemoServer } from '@iaa/harness/demo-server'
 import type { Browser, Page } from '@playwright/test'
 import { chromium } from '@playwright/test'
 
-import { findChromium, shareSession } from '../bench/support/browser.ts'
-import { spawnDemoServer } from '../bench/support/demo-server.ts'
 import { buyPlan } from '../packages/driver/src/billing.ts'
 import { ask } from '../packages/driver/src/chat.ts'
 import type { Creator } from '../packages/driver/src/creator.ts'

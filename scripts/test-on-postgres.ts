@@ -1,7 +1,7 @@
 import { spawnSync } from 'node:child_process'
 import process from 'node:process'
 
-import { startPostgres } from '../bench/support/postgres-server.ts'
+import { startPostgres } from '@iaa/harness/postgres-server'
 
 await using postgres = await startPostgres()
 const { status } = spawnSync('vitest', ['run', '--project', 'api', ...process.argv.slice(2)], {

@@ -4,10 +4,9 @@ import process from 'node:process'
 import { buyPlan } from '@iaa/driver/billing'
 import { signIn } from '@iaa/driver/creator'
 import { connectInstagram } from '@iaa/driver/instagram'
+import { shareSession } from '@iaa/harness/browser'
+import { spawnDemoServer } from '@iaa/harness/demo-server'
 import { expect, test as base } from '@playwright/test'
-
-import { shareSession } from '../../bench/support/browser.ts'
-import { spawnDemoServer } from '../../bench/support/demo-server.ts'
 
 export { expect }
 

@@ -3,7 +3,7 @@ import { spawn } from 'node:child_process'
 import { once } from 'node:events'
 import process from 'node:process'
 
-import { spawnDemoServer } from '../../../bench/support/demo-server.ts'
+import { spawnDemoServer } from '@iaa/harness/demo-server'
 
 const server = await spawnDemoServer()
 const jest = spawn('jest', ['--forceExit', '--maxWorkers=2', ...process.argv.slice(2)], {

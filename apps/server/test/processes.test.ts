@@ -6,11 +6,11 @@ import { buyPlan } from '@iaa/driver/billing'
 import { ask, sendMessage, startThread } from '@iaa/driver/chat'
 import { openSocket, signIn } from '@iaa/driver/creator'
 import { connectInstagram, giveConsent, returnFromConsent } from '@iaa/driver/instagram'
+import { createCluster } from '@iaa/harness/cluster'
+import { startPostgres } from '@iaa/harness/postgres-server'
 import { generateAccount } from '@iaa/simulators/instagram'
 import { describe, it, vi } from 'vitest'
 
-import { createCluster } from '../../../bench/support/cluster.ts'
-import { startPostgres } from '../../../bench/support/postgres-server.ts'
 import { POSTGRES_URL } from './support/database.ts'
 
 const POEM = 'Flour on the table, light on the wall.'

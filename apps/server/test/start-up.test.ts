@@ -1,9 +1,9 @@
 import { signIn } from '@iaa/driver/creator'
+import { spawnServer } from '@iaa/harness/server-process'
 import getPort from 'get-port'
 import { ofetch } from 'ofetch'
 import { expect, it, onTestFinished } from 'vitest'
 
-import { spawnServer } from '../../../bench/support/server-process.ts'
 import { createTestDatabase, POSTGRES_URL } from './support/database.ts'
 import { refusalOf } from './support/server.ts'
 

@@ -3,9 +3,8 @@ import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 import process from 'node:process'
 
+import { createScratchDatabase } from '@iaa/harness/scratch-database'
 import { inject } from 'vitest'
-
-import { createScratchDatabase } from '../../../../bench/support/scratch-database.ts'
 
 /** With TEST_DATABASE_URL, the API tests run on that PostgreSQL server, each file in a database of its own. */
 export const POSTGRES_URL = process.env.TEST_DATABASE_URL
