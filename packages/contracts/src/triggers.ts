@@ -51,6 +51,7 @@ const timeSchema = z
   .string(TIME_HELP)
   .max(20, TIME_HELP)
   .transform((text, context) => orIssue(readTimeOfDay(text), context, TIME_HELP))
+  .describe("HH:MM, in the creator's own time zone")
 
 const AMOUNT_HELP = 'Enter a number, such as 500 or 10k.'
 const amountSchema = z
@@ -72,21 +73,41 @@ function problemWith({ metric, op, value }: Threshold): string | undefined {
     return 'This never goes below 0. Enter a higher number.'
 }
 
-/** A trigger as a person types it. */
-export const triggerInputSchema = z.discriminatedUnion(
-  'type',
-  [
-    z.object({ type: z.literal('daily'), time: timeSchema }),
-    z.object({ type: z.literal('weekly'), weekday: weekdaySchema, time: timeSchema }),
-    z
-      .object({ type: z.literal('threshold'), metric: watchedMetricSchema, op: directionSchema, value: amountSchema })
-      .superRefine((threshold, context) => {
-        const message = problemWith(threshold)
-        if (message) context.addIssue({ code: 'custom', path: ['value'], message })
-      }),
-  ],
-  'Choose daily, weekly or a threshold.',
-)
+const METRIC_GUIDE = [
+  'followers: the total',
+  'followerChange: net followers in a day, negative for a loss',
+  'engagementRate: the rate itself, in percent',
+  'likes, comments, reach, saves: a count on the latest post',
+  'daysSincePost: days without posting',
+].join('. ')
+
+/** A trigger as a person types it. Its descriptions are what the assistant reads when it proposes one. */
+export const triggerInputSchema = z
+  .discriminatedUnion(
+    'type',
+    [
+      z.object({ type: z.literal('daily'), time: timeSchema }).describe('Once a day, all seven days'),
+      z
+        .object({ type: z.literal('weekly'), weekday: weekdaySchema.describe('1 is Monday'), time: timeSchema })
+        .describe('Once a week, on one day'),
+      z
+        .object({
+          type: z.literal('threshold'),
+          metric: watchedMetricSchema.describe(METRIC_GUIDE),
+          op: directionSchema.describe('Strictly above or below the value'),
+          value: amountSchema.describe("In the metric's unit"),
+        })
+        .superRefine((threshold, context) => {
+          const message = problemWith(threshold)
+          if (message) context.addIssue({ code: 'custom', path: ['value'], message })
+        })
+        .describe('When a figure crosses a line. It is looked at every few hours, and fires at most once a day'),
+    ],
+    'Choose daily, weekly or a threshold.',
+  )
+  .describe(
+    'No other schedule exists: not hourly, monthly, one-off, or several chosen weekdays. If asked for one, say so, and name the nearest that does',
+  )
 export type CustomTrigger = z.infer<typeof triggerInputSchema>
 
 function describeThreshold({ metric, op, value }: Threshold): string {

@@ -1,3 +1,4 @@
+export { automationOffer } from './editor-offer.ts'
 export { findAutomationRunResult, latestBriefing } from './history.ts'
 export { offerAutomation } from './offer.ts'
 export { previewBriefing } from './produce.ts'
