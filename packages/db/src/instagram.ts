@@ -5,6 +5,7 @@ import type { PgBigInt53BuilderInitial, PgUUIDBuilderInitial } from 'drizzle-orm
 import {
   bigint,
   boolean,
+  doublePrecision,
   index,
   integer,
   jsonb,
@@ -39,6 +40,19 @@ export const igConnections = pgTable(
         follows: number
       }>()
       .notNull(),
+    /** Signed by Instagram, and good for a few days. */
+    avatarUrl: text(),
+    /** A follower count too far from the last one to be believed until it is seen again. */
+    doubtedFollowers: jsonb().$type<{ followers: number; since: number }>(),
+    reachSplits: jsonb()
+      .$type<{ days: number; endsAt: number; followers: number; nonFollowers: number }[]>()
+      .notNull()
+      .default([]),
+    /** How the latest reading of each optional kind of data went. */
+    extraOutcomes: jsonb()
+      .$type<Partial<Record<string, 'read' | 'forbidden' | 'refused' | 'unavailable'>>>()
+      .notNull()
+      .default({}),
     accessTokenEnc: text(),
     tokenExpiresAt: instant(),
     hasInsightsPermission: boolean().notNull(),
@@ -63,17 +77,18 @@ export const igConnections = pgTable(
     /** Counts walks through the whole listing. */
     historyPass: integer().notNull().default(0),
     /** Where the walk that is under way has got to. */
-    historyCursor: jsonb().$type<{ after: string | null; listed: number; hasGaps: boolean }>(),
+    historyCursor: jsonb().$type<{ after: string | null; listed: number; hasGaps: boolean; lastId?: string }>(),
 
     refreshDueAt: instant().notNull(),
     readingDueAt: instant(),
     followsDueAt: instant(),
     historyDueAt: instant(),
     demographicsDueAt: instant(),
+    extrasDueAt: instant(),
     /** Nothing scheduled runs before this. */
     pausedUntil: instant(),
     nextSyncAt: instant().generatedAlwaysAs(
-      sql`case when status = 'active' then greatest(paused_until, least(refresh_due_at, reading_due_at, follows_due_at, history_due_at)) end`,
+      sql`case when status = 'active' then greatest(paused_until, least(refresh_due_at, reading_due_at, follows_due_at, history_due_at, extras_due_at)) end`,
     ),
     /** Held by the one sync that may write. */
     leaseId: uuid(),
@@ -102,6 +117,12 @@ function tally(): PgBigInt53BuilderInitial<''> {
   return bigint({ mode: 'number' })
 }
 
+interface Labels {
+  subject?: string | null
+  hook?: string | null
+  isSponsored?: boolean | null
+}
+
 export const posts = pgTable(
   'posts',
   {
@@ -120,6 +141,25 @@ export const posts = pgTable(
     shares: tally(),
     views: tally(),
     dayOne: jsonb().$type<Record<'likes' | 'comments' | 'reach' | 'saves', number | null>>(),
+    watchSeconds: doublePrecision(),
+    skipRate: doublePrecision(),
+    follows: tally(),
+    profileVisits: tally(),
+    bioLinkTaps: tally(),
+    /** When the five above were last asked for. */
+    attentionReadAt: instant(),
+    /** When its comments were last read, and how many it counted then. */
+    commentsReadAt: instant(),
+    commentsWhenRead: tally(),
+    /** A reel that is kept off the grid, as every trial reel is. Null if Instagram has not said. */
+    isOffGrid: boolean(),
+    /** The creator's word on whether it is a trial reel, which no sync changes. */
+    trialCorrection: boolean(),
+    /** It comes from the listing of collabs, not from the account's own. */
+    isCollab: boolean().notNull().default(false),
+    labels: jsonb().$type<Labels>(),
+    /** The creator's own labels. Each key that is present hides the one in `labels`. */
+    labelCorrections: jsonb().$type<Labels>(),
     /** It dates from before the account turned professional, so its insights are never asked for again. */
     predatesInsights: boolean().notNull(),
     /** The latest history pass in which it was listed. */
@@ -128,6 +168,39 @@ export const posts = pgTable(
     isHidden: boolean().notNull().default(false),
   },
   table => [primaryKey({ columns: [table.connectionId, table.id] }), index().on(table.connectionId, table.postedAt)],
+)
+
+export const stories = pgTable(
+  'stories',
+  {
+    connectionId: connection(),
+    id: text().notNull(),
+    postedAt: instant().notNull(),
+    caption: text(),
+    reach: tally(),
+    views: tally(),
+    replies: tally(),
+    shares: tally(),
+    follows: tally(),
+    profileVisits: tally(),
+    linkTaps: tally(),
+  },
+  table => [primaryKey({ columns: [table.connectionId, table.id] })],
+)
+
+/** Only on recent posts, and without their authors. */
+export const postComments = pgTable(
+  'post_comments',
+  {
+    connectionId: connection(),
+    postId: text().notNull(),
+    id: text().notNull(),
+    text: text().notNull(),
+    postedAt: instant().notNull(),
+    likes: tally(),
+    isAnswered: boolean().notNull(),
+  },
+  table => [primaryKey({ columns: [table.connectionId, table.postId, table.id] })],
 )
 
 export const profileSnapshots = pgTable(
