@@ -1,4 +1,4 @@
-import { maxBy } from 'es-toolkit'
+import { maxBy, uniq, zip } from 'es-toolkit'
 
 import type { Account } from '../account.ts'
 import { audienceGap } from '../formulas/audience.ts'
@@ -9,7 +9,7 @@ import { groupPosts } from '../query/groups.ts'
 import type { Query } from '../query/schema.ts'
 import { selectPosts } from '../query/select.ts'
 
-// Every question here is one that the reader answers without a model.
+// A data chip is a question that the reader answers without a model. An open one needs a model.
 
 const RECENT_POSTS = 60
 const FOLLOW_UPS = 3
@@ -17,6 +17,11 @@ const FOLLOW_UPS = 3
 interface Suggestion {
   ask: Query['ask']
   text: string | false | undefined
+}
+
+interface ChipOptions {
+  /** Advice and writing are offered too. */
+  hasModel?: boolean
 }
 
 function suggestionsFor(account: Account, now: number): Suggestion[] {
@@ -52,47 +57,70 @@ function suggestionsFor(account: Account, now: number): Suggestion[] {
   ]
 }
 
+function openStarters({ posts }: Account): string[] {
+  return posts.length > 0
+    ? ['What should I post this week?', 'Write three hooks in my voice', 'How can I grow faster?']
+    : ['What should my first posts be?', 'Help me write my bio']
+}
+
 /** Questions worth asking about this account, most interesting first. There are always at least three. */
-export function starterQuestions(account: Account, now: number, limit = 4): string[] {
-  return suggestionsFor(account, now)
-    .flatMap(({ text }) => text || [])
-    .slice(0, limit)
+export function starterQuestions(account: Account, now: number, limit = 4, { hasModel }: ChipOptions = {}): string[] {
+  const data = suggestionsFor(account, now).flatMap(({ text }) => text || [])
+  return (hasModel ? zip(data, openStarters(account)).flat().filter(Boolean) : data).slice(0, limit)
 }
 
-function nextSteps(query: Query): (string | false)[] {
-  const isWide =
-    !query.filter?.period && !query.filter?.last && !query.filter?.postIds && !query.among && !query.compare
-  const narrower = isWide && 'What about the last 90 days?'
-  const steps: Partial<Record<Query['ask'], (string | false)[]>> = {
-    rank: [
-      query.order === 'lowest' ? 'And the highest?' : 'And the lowest?',
-      !query.limit && 'Show the top 5',
-      narrower,
-    ],
-    count: [!query.compare && !query.groupBy && 'Which of those did best?', 'How often do I post?'],
-    total: ['And the average?', narrower],
-    mean: ['And the median?', narrower, query.groupBy !== 'format' && 'Which format does best?'],
-    median: ['And the average?', narrower],
-    frequency: ['What was my longest gap between posts?', 'Which day do I post most?'],
-    followers: ['Am I growing?'],
-    growth: ['Which week did I gain the most followers?'],
-    audience: [
-      query.groupBy !== 'city' && 'What are my top cities?',
-      query.groupBy !== 'age' && 'How old are my followers?',
-      query.groupBy !== 'country' && 'What are my top countries?',
-    ],
-    engagementRate: ['Is my engagement going up or down?', 'What should I charge for a reel?'],
-    price: [query.deliverable === 'story' ? 'And for a reel?' : 'And for a story?', 'What is my engagement rate?'],
-    bestTimes: ['Which format does best?', 'How often do I post?'],
-  }
-  return steps[query.ask] ?? []
+function isWide({ filter, among, compare }: Query): boolean {
+  return !filter?.period && !filter?.last && !filter?.postIds && !among && !compare
 }
 
-export function followUpsFor(account: Account, query: Query, now: number): string[] {
-  const steps = nextSteps(query).filter(step => step !== false)
+/** Each with the asks that it follows, and when. */
+const NEXT_STEPS: [text: string, after: Query['ask'][], fits?: (query: Query) => boolean][] = [
+  ['And the lowest?', ['rank'], ({ order }) => order !== 'lowest'],
+  ['And the highest?', ['rank'], ({ order }) => order === 'lowest'],
+  ['Show the top 5', ['rank'], ({ limit, filter }) => !limit && !filter?.postIds],
+  ['Which of those did best?', ['count'], ({ compare, groupBy }) => !compare && !groupBy],
+  ['And the average?', ['total', 'median']],
+  ['And the median?', ['mean']],
+  ['What about the last 90 days?', ['rank', 'total', 'mean', 'median'], isWide],
+  ['Which format does best?', ['mean', 'bestTimes'], ({ groupBy }) => groupBy !== 'format'],
+  ['How often do I post?', ['count', 'bestTimes']],
+  ['What was my longest gap between posts?', ['frequency']],
+  ['Which day do I post most?', ['frequency']],
+  ['Am I growing?', ['followers']],
+  ['Which week did I gain the most followers?', ['growth']],
+  ['What are my top cities?', ['audience'], ({ groupBy }) => groupBy !== 'city'],
+  ['How old are my followers?', ['audience'], ({ groupBy }) => groupBy !== 'age'],
+  ['What are my top countries?', ['audience'], ({ groupBy }) => groupBy !== 'country'],
+  ['Is my engagement going up or down?', ['engagementRate']],
+  ['What should I charge for a reel?', ['engagementRate']],
+  ['And for a reel?', ['price'], ({ deliverable }) => deliverable === 'story'],
+  ['And for a story?', ['price'], ({ deliverable }) => deliverable !== 'story'],
+  ['What is my engagement rate?', ['price']],
+]
+
+const OPEN_STEPS: Partial<Record<Query['ask'], string>> = {
+  rank: 'What can I learn from that?',
+  list: 'Suggest a follow-up post',
+  price: 'Write a reply to a brand with that price',
+  audience: 'What should I post for this audience?',
+  bestTimes: 'Plan my next week of posts',
+  followers: 'How can I grow faster?',
+  growth: 'How can I grow faster?',
+  engagementRate: 'How can I raise it?',
+}
+
+/** Chips to show under the answer to a query. */
+export function followUpsFor(account: Account, query: Query, now: number, { hasModel }: ChipOptions = {}): string[] {
+  const steps = NEXT_STEPS.filter(([, after, fits]) => after.includes(query.ask) && (fits?.(query) ?? true))
   const others =
     steps.length < FOLLOW_UPS
       ? suggestionsFor(account, now).flatMap(({ ask, text }) => (ask !== query.ask && text) || [])
       : []
-  return [...new Set([...steps, ...others])].slice(0, FOLLOW_UPS)
+  const data = uniq([...steps.map(([text]) => text), ...others])
+  return (hasModel ? [OPEN_STEPS[query.ask] ?? 'What should I do about that?', ...data] : data).slice(0, FOLLOW_UPS)
+}
+
+/** Whether a text is one of our own data chips, which need no model whatever they ask. */
+export function isDataChip(text: string, account: Account, now: number): boolean {
+  return NEXT_STEPS.some(([step]) => step === text) || starterQuestions(account, now, Infinity).includes(text)
 }

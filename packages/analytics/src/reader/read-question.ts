@@ -7,20 +7,25 @@ import { starterQuestions } from '../answers/suggestions.ts'
 import { CURRENCY_REFUSAL } from '../formulas/price.ts'
 import type { Query } from '../query/schema.ts'
 import { selectPosts } from '../query/select.ts'
+import type { QuestionContext, Situation } from './context.ts'
+import { subjectOf } from './context.ts'
 import { ADVICE, NO_QUESTION, SMALL_TALK, WANTS_HELP, WRITING } from './intents.ts'
 import type { Clause } from './language/clauses.ts'
-import { readClauses } from './language/clauses.ts'
+import { LONGEST_QUESTION, readClauses } from './language/clauses.ts'
 import type { Token } from './language/tokens.ts'
 import { allOf, firstOf, GLUE, has, shapeOf, without } from './language/tokens.ts'
 import { dropAsides, isMeaningful } from './meaning/asides.ts'
 import { guessQueries, interpret } from './meaning/interpret.ts'
-import type { QuestionContext, Situation } from './meaning/situation.ts'
+import { isPlainQuestion } from './plain.ts'
 import type { Missing } from './unavailable.ts'
 import { findMissing, RECENT_RESPONSE } from './unavailable.ts'
 
-export type { QuestionContext }
-
-export type Reading = { queries: Query[]; context: QuestionContext | null } &
+export type ParsedQuestion = {
+  queries: Query[]
+  context: QuestionContext | null
+  /** Code may answer even when a model is attached: a self-contained question for one figure or one ranking. */
+  isPlain: boolean
+} &
   /** `result` is the whole reply. For advice it holds the computed findings, which a model can improve on. */
   (
     | { kind: 'answer' | 'unavailable' | 'smallTalk' | 'advice'; result: Result }
@@ -28,8 +33,6 @@ export type Reading = { queries: Query[]; context: QuestionContext | null } &
     | { kind: 'handOver'; result: null }
   )
 
-/** A longer message is more than a plain question. Only its opening is searched for evidence to fetch. */
-const LONGEST_QUESTION = 700
 const MOST_QUESTIONS = 4
 
 /** "How is my reel doing?" only leads up to a sharper question that follows it. */
@@ -45,7 +48,7 @@ function tokensOf(clauses: Clause[]): Token[] {
   return clauses.flatMap(({ tokens }) => tokens)
 }
 
-function contextOf(query: Query, result: Result, tokens: Token[]): QuestionContext {
+function contextAfter(query: Query, result: Result, tokens: Token[]): QuestionContext {
   const cards =
     query.ask === 'rank' || query.ask === 'list' ? result.blocks.findLast(block => block.type === 'posts') : undefined
   return { query, postIds: cards?.posts.map(({ id }) => id) ?? [], unitDays: firstOf(tokens, 'period')?.value }
@@ -105,7 +108,7 @@ function readAll(questions: Token[][], situation: Situation): Query[] | null {
     const replacesLast = read[0]!.compare && has(tokens, 'that', 'those')
     queries = [...queries.filter(query => !isOpening(query)).slice(0, replacesLast ? -1 : undefined), ...read]
     if (index < questions.length - 1)
-      previous = contextOf(read.at(-1)!, answerQuery(account, read.at(-1)!, now), tokens)
+      previous = contextAfter(read.at(-1)!, answerQuery(account, read.at(-1)!, now), tokens)
   }
   return uniqWith(queries, isEqual)
 }
@@ -127,7 +130,11 @@ function readListed(tokens: Token[], situation: Situation): Query[] | null {
     : null
 }
 
-function sayMissing({ reason, nearest }: Missing, tokens: Token[], { account, now }: Situation): Reading {
+function sayMissing(
+  { reason, nearest }: Missing,
+  tokens: Token[],
+  { account, now, previous }: Situation,
+): ParsedQuestion {
   const period = firstOf(tokens, 'period')?.filter
   const isAverage = has(tokens, 'statistic') && firstOf(tokens, 'statistic')!.statistic !== 'total'
   const inPeriod =
@@ -146,12 +153,17 @@ function sayMissing({ reason, nearest }: Missing, tokens: Token[], { account, no
   return {
     kind: 'unavailable',
     queries: [],
-    context: null,
+    isPlain: false,
+    context: subjectOf(previous),
     result: { ...near, blocks: [lead, ...near.blocks], isUnavailable: true },
   }
 }
 
-function sayOnly(kind: 'smallTalk' | 'unavailable', text: string, { account, now, previous }: Situation): Reading {
+function sayOnly(
+  kind: 'smallTalk' | 'unavailable',
+  text: string,
+  { account, now, previous }: Situation,
+): ParsedQuestion {
   const result: Result = {
     blocks: [{ type: 'text', text }],
     evidence: [],
@@ -159,19 +171,25 @@ function sayOnly(kind: 'smallTalk' | 'unavailable', text: string, { account, now
     followUps: starterQuestions(account, now, 3),
     ...(kind === 'unavailable' && { isUnavailable: true }),
   }
-  return { kind, queries: [], context: previous, result }
+  return { kind, queries: [], context: previous, result, isPlain: false }
 }
 
 /** Answers a message from the account's data if all of it is understood, and otherwise says what a model will need. */
-export function readQuestion(text: string, previous: QuestionContext | null, account: Account, now: number): Reading {
+export function readQuestion(
+  text: string,
+  previous: QuestionContext | null,
+  account: Account,
+  now: number,
+): ParsedQuestion {
   const situation = { account, now, previous }
   const everyClause = readClauses(text.slice(0, LONGEST_QUESTION), account, now)
   // After a reply that no query describes, a follow-up must not fall back on an older one.
-  const handOver = (): Reading => ({
+  const handOver = (): ParsedQuestion => ({
     kind: 'handOver',
     queries: guessQueries(tokensOf(everyClause), situation),
     result: null,
-    context: null,
+    isPlain: false,
+    context: subjectOf(previous, !has(tokensOf(everyClause), 'post', 'format')),
   })
   const wording = (clauses: Clause[]): string =>
     clauses
@@ -196,7 +214,7 @@ export function readQuestion(text: string, previous: QuestionContext | null, acc
     if (has(tokens, 'position', 'term') || /order (?:metric )?(?:post|format|one) /.test(shapeOf(tokens)))
       return handOver()
     const query: Query = { ask: 'findings' }
-    return { kind: 'advice', queries: [query], result: answerQuery(account, query, now), context: null }
+    return { kind: 'advice', queries: [query], result: answerQuery(account, query, now), context: null, isPlain: false }
   }
   if (
     has(tokens, 'currency') &&
@@ -220,8 +238,12 @@ export function readQuestion(text: string, previous: QuestionContext | null, acc
     return clauses.some(clause => WANTS_HELP.test(clause.text)) ? handOver() : sayMissing(missing, tokens, situation)
 
   const questions = splitQuestions(clauses)
-  const [first, ...others] =
-    (questions.length <= MOST_QUESTIONS ? readAll(questions, situation) : null) ?? readListed(tokens, situation) ?? []
+  const { currency } = subjectOf(previous) ?? {}
+  const [first, ...others] = (
+    (questions.length <= MOST_QUESTIONS ? readAll(questions, situation) : null) ??
+    readListed(tokens, situation) ??
+    []
+  ).map(query => (query.ask === 'price' && currency ? { currency, ...query } : query))
   // "I love reels" asks for nothing.
   if (!first || (first.ask === 'list' && !first.metrics && clauses.every(({ kind }) => kind === 'statement')))
     return handOver()
@@ -230,6 +252,10 @@ export function readQuestion(text: string, previous: QuestionContext | null, acc
     kind: result.isUnavailable ? 'unavailable' : 'answer',
     queries: [first, ...others],
     result,
-    context: contextOf(others.at(-1) ?? first, result, tokens),
+    context: { ...contextAfter(others.at(-1) ?? first, result, tokens), currency: first.currency ?? currency },
+    isPlain:
+      !result.isUnavailable &&
+      isPlainQuestion(text, everyClause, [first, ...others]) &&
+      isEqual(interpret(tokens, { ...situation, previous: null }), [first]),
   }
 }

@@ -13,7 +13,12 @@ export interface Clause {
   /** Its respelled words, with caption searches blanked. */
   text: string
   tokens: Token[]
+  /** The words that were passed over as filler. */
+  skipped: string[]
 }
+
+/** A longer message is more than a question. */
+export const LONGEST_QUESTION = 700
 
 const WANTING =
   '(?:i|we) (?:just |really |would |also |still )*(?:want|need|like|love|wish|have|require|trying|am trying) to (?:know|see|find|check|understand|ask|figure|confirm)|(?:i|we) (?:just |really |would |also )*(?:need|want|like|require) (?:the|my|our|a (?:list|count|total|breakdown|figure|number))|(?:i|we) (?:would )?(?:need|want|like) you to'
@@ -59,11 +64,12 @@ export function readClauses(typedText: string, account: Account, now: number): C
     .filter(Boolean)
     .map(clause => {
       const spelled = clause.split(' ')
-      const tokens = combine(scan(typed.splice(0, spelled.length), spelled, scanning), scanning)
+      const scanned = scan(typed.splice(0, spelled.length), spelled, scanning)
+      const tokens = combine(scanned.tokens, scanning)
       const blanked = tokens.reduce(
         (rest, token) => (token.type === 'term' ? rest.replace(token.text, '_') : rest),
         clause,
       )
-      return { kind: kindOf(clause, tokens), text: blanked, tokens }
+      return { kind: kindOf(clause, tokens), text: blanked, tokens, skipped: scanned.skipped }
     })
 }

@@ -158,9 +158,10 @@ function looseWord(typed: string[], spelled: string[], index: number, account: A
 }
 
 /** Turns one clause into tokens. `typed` and `spelled` are its words before and after `respell`. */
-export function scan(typed: string[], spelled: string[], scanning: Scanning): Token[] {
+export function scan(typed: string[], spelled: string[], scanning: Scanning): { tokens: Token[]; skipped: string[] } {
   const text = spelled.join(' ')
   const tokens: Token[] = []
+  const skipped: string[] = []
   for (let index = 0, offset = 0; index < spelled.length;) {
     const word = spelled[index]!
     const known =
@@ -182,8 +183,9 @@ export function scan(typed: string[], spelled: string[], scanning: Scanning): To
           }
         : (known ?? { token: looseWord(typed, spelled, index, scanning.account), length: 1 })
     if (token) tokens.push(token)
+    else skipped.push(...spelled.slice(index, index + length))
     offset += spelled.slice(index, index + length).join(' ').length + 1
     index += length
   }
-  return tokens
+  return { tokens, skipped }
 }

@@ -146,6 +146,13 @@ export function dropAsides(clauses: Clause[], account: Account): Clause[] {
     const details = clause.kind === 'statement' ? neededDetails(clause, question) : []
     return details?.length === 0
       ? []
-      : [{ kind: 'fragment' as const, text: '', tokens: details ?? [{ type: 'unsure' as const, text: clause.text }] }]
+      : [
+          {
+            kind: 'fragment' as const,
+            text: '',
+            skipped: [],
+            tokens: details ?? [{ type: 'unsure' as const, text: clause.text }],
+          },
+        ]
   })
 }

@@ -1,6 +1,7 @@
 import { omit } from 'es-toolkit'
 
 import type { Query } from '../../query/schema.ts'
+import type { QuestionContext, Situation } from '../context.ts'
 import { likelyPlace } from '../language/places.ts'
 import type { Token } from '../language/tokens.ts'
 import { allOf, firstOf, GLUE, has, shapeOf, TRAITS, without } from '../language/tokens.ts'
@@ -8,7 +9,6 @@ import { termToken, topicOf } from '../language/topics.ts'
 import { audienceUnits, readAudience, readGrowth, readPrice } from './account-questions.ts'
 import { changed, leansBack, revisePostQuery } from './post-follow-ups.ts'
 import { extentOf } from './post-questions.ts'
-import type { QuestionContext, Situation } from './situation.ts'
 import type { Subject } from './subjects.ts'
 import { accountsFor, SUBJECTS } from './subjects.ts'
 

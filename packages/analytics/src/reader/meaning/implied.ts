@@ -6,11 +6,11 @@ import { summarize } from '../../query/metrics.ts'
 import { resolvePeriod } from '../../query/periods.ts'
 import type { Period } from '../../query/schema.ts'
 import { selectPosts } from '../../query/select.ts'
+import type { Situation } from '../context.ts'
 import { latestWeekday, spanPeriod } from '../language/times.ts'
 import type { Token } from '../language/tokens.ts'
 import { allOf, firstOf, GLUE, has, isAnyOf, shapeOf, without } from '../language/tokens.ts'
 import { toFilter } from './conditions.ts'
-import type { Situation } from './situation.ts'
 
 // What people leave unsaid. Each step returns the tokens with it spelled out, or undefined if it does not apply.
 

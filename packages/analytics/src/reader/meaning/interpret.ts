@@ -2,6 +2,7 @@ import { isPlainObject, isUndefined, omitBy } from 'es-toolkit'
 
 import type { Query } from '../../query/schema.ts'
 import { querySchema } from '../../query/schema.ts'
+import type { Situation } from '../context.ts'
 import type { Token } from '../language/tokens.ts'
 import { allOf, CONDITIONS, firstOf, GLUE, has, shapeOf, without } from '../language/tokens.ts'
 import { applyCorrections, applyNegations } from './conditions.ts'
@@ -9,7 +10,6 @@ import { completeTokens, readFollowUp } from './follow-ups.ts'
 import { fillImplied } from './implied.ts'
 import { settle } from './post-questions.ts'
 import { resolveEarlier } from './scope.ts'
-import type { Situation } from './situation.ts'
 import { accountsFor, SUBJECTS } from './subjects.ts'
 
 function isBlank(value: unknown): boolean {

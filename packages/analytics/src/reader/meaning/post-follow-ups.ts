@@ -2,11 +2,11 @@ import { isUndefined, omit, omitBy } from 'es-toolkit'
 
 import type { Filter, Query } from '../../query/schema.ts'
 import { mergeFilters } from '../../query/select.ts'
+import type { QuestionContext } from '../context.ts'
 import type { Token } from '../language/tokens.ts'
 import { allOf, CONDITIONS, firstOf, GLUE, has, shapeOf, without } from '../language/tokens.ts'
 import { toFilter } from './conditions.ts'
 import { extentOf, metricsIn, readPostQuestion, statisticsIn } from './post-questions.ts'
-import type { QuestionContext } from './situation.ts'
 
 const STATISTICS: Query['ask'][] = ['total', 'mean', 'median']
 
@@ -86,6 +86,7 @@ export function revisePostQuery(tokens: Token[], context: QuestionContext): Quer
   )
     return aboutNamedPosts(tokens, context)
   const conditions = allOf(tokens, ...CONDITIONS)
+  if (before.filter?.postIds?.length === 1 && has(tokens, 'order', ...CONDITIONS)) return null
   const added = toFilter(conditions, has(tokens, 'or'))
   const extent = extentOf(tokens)
   if (!added || !extent || has(tokens, 'rest') || (has(tokens, 'not') && !before.filter?.mentions)) return null

@@ -4,11 +4,11 @@ import type { CalendarUnit } from '../../calendar.ts'
 import { spanAround } from '../../calendar.ts'
 import { resolvePeriod } from '../../query/periods.ts'
 import type { Filter, Period, Query } from '../../query/schema.ts'
+import type { Situation } from '../context.ts'
 import { spanPeriod } from '../language/times.ts'
 import type { Token } from '../language/tokens.ts'
 import { allOf, CONDITIONS, firstOf, GLUE, has, isAnyOf, shapeOf, without } from '../language/tokens.ts'
 import { complement, distinct, toFilter } from './conditions.ts'
-import type { Situation } from './situation.ts'
 
 /** Which posts a question is about. */
 export type Scope = Pick<Query, 'filter' | 'among' | 'compare'>
