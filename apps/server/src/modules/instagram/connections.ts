@@ -47,7 +47,7 @@ export function graphFor(
   { services }: Runtime,
   { userId, accessTokenEnc }: Pick<ConnectionRow, 'userId' | 'accessTokenEnc'>,
 ): GraphClient {
-  return new GraphClient(services.meta.graphUrl, () => unseal(services.tokenKeys, userId, accessTokenEnc!))
+  return new GraphClient(services.meta, () => unseal(services.tokenKeys, userId, accessTokenEnc!))
 }
 
 async function announceStatus(runtime: Runtime, userId: string): Promise<void> {

@@ -106,7 +106,7 @@ async function conclude(
 }
 
 async function connectAccount(runtime: Runtime, consent: Consent, grant: Grant, igUserId: string): Promise<void> {
-  const { profile } = await readProfile(new GraphClient(runtime.services.meta.graphUrl, () => grant.token), igUserId)
+  const { profile } = await readProfile(new GraphClient(runtime.services.meta, () => grant.token), igUserId)
   await runtime.transaction(async () => {
     await lockUser(runtime, consent.userId)
     if (await conclude(runtime, consent, 'connected'))
@@ -143,7 +143,7 @@ export async function confirmConsent(runtime: Runtime, userId: string, oneTimeCo
   const hasCode = eq(igConsents.codeHash, hashSecret(oneTimeCode))
   const hasAdvanced = await advance(runtime, userId, 'returned', hasCode, async (consent, code) => {
     const grant = await exchangeCode(runtime.services, code)
-    const choices = await findSharedAccounts(new GraphClient(runtime.services.meta.graphUrl, () => grant.token))
+    const choices = await findSharedAccounts(new GraphClient(runtime.services.meta, () => grant.token))
     if (choices.length === 1) return connectAccount(runtime, consent, grant, choices[0]!.id)
     return choices.length === 0
       ? conclude(runtime, consent, 'noAccount')

@@ -1,8 +1,11 @@
+import { createHmac } from 'node:crypto'
+
 import { DAY_MS } from '@iaa/analytics'
 import { attempt } from 'es-toolkit'
 import { ofetch } from 'ofetch'
 import { z } from 'zod'
 
+import type { Services } from '../../../config/services.ts'
 import { failureIn, GraphFailure } from './failure.ts'
 
 const TIMEOUT_MS = 20_000
@@ -43,12 +46,12 @@ function pauseAskedBy(headers: Headers): number {
 export class GraphClient {
   /** Above 0 once Instagram has asked for a pause. This client then makes no more calls, since each would prolong it. */
   pauseMs = 0
-  readonly #baseUrl: string
+  readonly #meta: Services['meta']
   readonly #token: () => string
 
   /** The token is read at each call, so that one that cannot be decrypted fails like any other call. */
-  constructor(baseUrl: string, token: () => string) {
-    this.#baseUrl = baseUrl
+  constructor(meta: Services['meta'], token: () => string) {
+    this.#meta = meta
     this.#token = token
   }
 
@@ -63,9 +66,12 @@ export class GraphClient {
         value === null ? [] : ([[name, String(value)]] satisfies [string, string][]),
       ),
     )
+    const token = this.#token()
+    // An app with "Require App Secret" on refuses calls without it, so a stolen token is useless alone.
+    parameters.set('appsecret_proof', createHmac('sha256', this.#meta.appSecret).update(token).digest('hex'))
     const response = await ofetch
-      .raw(`${this.#baseUrl}/${path}?${parameters}`, {
-        headers: { authorization: `Bearer ${this.#token()}` },
+      .raw(`${this.#meta.graphUrl}/${path}?${parameters}`, {
+        headers: { authorization: `Bearer ${token}` },
         responseType: 'text',
         ignoreResponseError: true,
         redirect: 'error',

@@ -23,11 +23,20 @@ export interface Grant {
   metaIds: string[]
 }
 
-const appClient = ({ meta }: Services): GraphClient =>
-  new GraphClient(meta.graphUrl, () => `${meta.appId}|${meta.appSecret}`)
+const appClient = ({ meta }: Services): GraphClient => new GraphClient(meta, () => `${meta.appId}|${meta.appSecret}`)
 
 export function dialogUrl({ meta, publicUrl }: Services, state: string): string {
-  return `${meta.dialogUrl}?${new URLSearchParams({ client_id: meta.appId, config_id: meta.configId, redirect_uri: publicUrl + CALLBACK_PATH, response_type: 'code', override_default_response_type: 'true', state })}`
+  const query = new URLSearchParams({
+    client_id: meta.appId,
+    config_id: meta.configId,
+    redirect_uri: publicUrl + CALLBACK_PATH,
+    response_type: 'code',
+    override_default_response_type: 'true',
+    // Otherwise someone who is signed in to Facebook is not offered Instagram's sign-in.
+    prompt: 'login',
+    state,
+  })
+  return `${meta.dialogUrl}?${query}`
 }
 
 export async function exchangeCode(services: Services, code: string): Promise<Grant> {
@@ -47,7 +56,7 @@ export async function exchangeCode(services: Services, code: string): Promise<Gr
       ),
     ),
     orFailure(
-      new GraphClient(meta.graphUrl, () => token).get(
+      new GraphClient(meta, () => token).get(
         'me',
         { fields: 'client_business_id' },
         z.object({ client_business_id: graphId }),
