@@ -7,6 +7,7 @@ export { followUpsFor, isDataChip, starterQuestions } from './answers/suggestion
 export * from './calendar.ts'
 export * from './captions.ts'
 export * from './findings/findings.ts'
+export * from './findings/questions.ts'
 export * from './formulas/audience.ts'
 export * from './formulas/best-times.ts'
 export * from './formulas/cadence.ts'
