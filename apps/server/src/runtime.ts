@@ -27,6 +27,8 @@ export interface Runtime {
   jobs: Jobs
   background: Background
   realtime: Realtime
+  /** Fires when shutdown begins. */
+  stopping: AbortSignal
   /** Runs every sweep, then waits for the work that is due in this process. */
   catchUp: () => Promise<void>
 }

@@ -62,6 +62,7 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
   const jobs = new Jobs(connection, transactions, log)
   const background = new Background(log)
   const services = locateServices(settings, url)
+  const stopping = new AbortController()
   const runtime: Runtime = {
     settings,
     services,
@@ -76,6 +77,7 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
     },
     transaction: work => transactions.run(work),
     afterCommit: effect => transactions.afterCommit(effect),
+    stopping: stopping.signal,
     catchUp,
   }
   const sweeper = new Sweeper(
@@ -119,6 +121,7 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
     if (!stoppedAt) sweeper.start()
   }
 
+  opening.defer(() => stopping.abort())
   const opened = opening.move()
   return { url, runtime, simulators, stop: () => opened.disposeAsync() }
 }

@@ -1,5 +1,6 @@
 import { Buffer } from 'node:buffer'
 
+import { attempt } from 'es-toolkit'
 import { z } from 'zod'
 
 import { certificateFile, missingStoreSettings, privateKeyFile, serviceAccountFile } from './store-keys.ts'
@@ -18,6 +19,10 @@ const commaList = z.string().transform(list =>
     .map(item => item.trim())
     .filter(Boolean),
 )
+const jsonObject = z
+  .string()
+  .transform(json => attempt((): unknown => JSON.parse(json))[1])
+  .pipe(z.record(z.string(), z.unknown(), { error: 'must be a JSON object, such as {"top_p": 0.9}' }))
 const word = <const Words extends string[]>(words: Words, fallback: Words[number]): z.ZodType<Words[number]> =>
   z.string().toLowerCase().pipe(z.enum(words)).prefault(fallback)
 
@@ -63,6 +68,11 @@ const settingsSchema = z.object({
   AI_MODEL: text,
   AI_MODEL_PRO: text,
   AI_MODEL_ELITE: text,
+  AI_CONTEXT_TOKENS: whole(128_000, 4000),
+  AI_REASONING_EFFORT: z.string().toLowerCase().optional(),
+  /** What reasoning, tool calls and figure references may take in one call, on top of what the creator reads. */
+  AI_REASONING_TOKENS: whole(6000, 0),
+  AI_EXTRA_BODY: jsonObject.optional(),
   AI_CONCURRENCY: whole(8, 1),
   AI_TIMEOUT_SECONDS: whole(120, 1),
   AI_DAILY_CALLS: whole(100_000, 1),

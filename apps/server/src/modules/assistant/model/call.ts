@@ -2,13 +2,12 @@ import { createOpenAICompatible } from '@ai-sdk/openai-compatible'
 import type { PlanId } from '@iaa/contracts'
 import type { FinishReason, LanguageModel, ModelMessage, ToolSet } from 'ai'
 import { APICallError, extractReasoningMiddleware, streamText, wrapLanguageModel } from 'ai'
+import PQueue from 'p-queue'
 import { estimateTokenCount, sliceByTokens } from 'tokenx'
 
-import { modelKind } from '../../../config/services.ts'
 import type { Runtime } from '../../../runtime.ts'
 import { perRuntime } from '../../../runtime.ts'
 import { ModelFailure } from './failure.ts'
-import { ModelQueue } from './queue.ts'
 import type { Tokens } from './usage.ts'
 import { countCall, countTokens } from './usage.ts'
 
@@ -30,13 +29,10 @@ export interface Completion extends Tokens {
   messages: ModelMessage[]
 }
 
-const queueOf = perRuntime(({ settings }) => new ModelQueue(settings.AI_CONCURRENCY))
+const queueOf = perRuntime(({ settings }) => new PQueue({ concurrency: settings.AI_CONCURRENCY }))
 const modelsWithoutTools = perRuntime(() => new Set<string>())
 
-/** What a model's text is labelled as. */
-export function writerOf(runtime: Runtime): 'model' | 'stand-in' {
-  return modelKind(runtime) === 'stand-in' ? 'stand-in' : 'model'
-}
+export { writerOf } from './connection.ts'
 
 function modelFor({ services, settings }: Runtime, plan: PlanId): Exclude<LanguageModel, string> {
   if (!services.model) throw new ModelFailure('notConnected')
@@ -138,7 +134,7 @@ export async function callModel(runtime: Runtime, call: Call): Promise<Completio
   }
 
   try {
-    return await queueOf(runtime).run(call.plan, ask, call.signal)
+    return await queueOf(runtime).add(ask, { signal: call.signal })
   } catch (error) {
     call.signal?.throwIfAborted()
     const failure = error instanceof ModelFailure ? error : new ModelFailure('unreachable')
