@@ -1,7 +1,8 @@
 import type { ReportReason, ReportSource } from '@iaa/contracts'
-import { pgTable, primaryKey, text } from 'drizzle-orm/pg-core'
+import { index, pgTable, primaryKey, text } from 'drizzle-orm/pg-core'
 
 import { instant, position } from './columns.ts'
+import { instagramAccount } from './ownership.ts'
 import { owner } from './users.ts'
 
 /** AI output that a creator has flagged for the operator. */
@@ -9,6 +10,7 @@ export const reports = pgTable(
   'reports',
   {
     userId: owner(),
+    connectionId: instagramAccount(),
     /** Of the text, so that reporting the same output again amends the report. */
     digest: text().notNull(),
     position: position(),
@@ -17,5 +19,5 @@ export const reports = pgTable(
     text: text().notNull(),
     createdAt: instant().notNull(),
   },
-  table => [primaryKey({ columns: [table.userId, table.digest] })],
+  table => [primaryKey({ columns: [table.userId, table.digest] }), index().on(table.connectionId)],
 )

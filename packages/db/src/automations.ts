@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm'
 import { boolean, index, integer, jsonb, pgTable, text, unique, uniqueIndex, uuid } from 'drizzle-orm/pg-core'
 
 import { instant, position, storedResult } from './columns.ts'
+import { instagramAccount } from './ownership.ts'
 import { owner } from './users.ts'
 
 /** One moment of a schedule, in epoch milliseconds, with the local date (YYYY-MM-DD) that it belongs to. */
@@ -43,7 +44,7 @@ export const automations = pgTable(
     timeZone: text().notNull(),
     lastOccurrence: jsonb().$type<Occurrence>(),
     watch: jsonb().$type<Watch>(),
-    lastCheck: jsonb().$type<{ at: number; finding: string }>(),
+    lastCheck: jsonb().$type<{ at: number; finding: string; connectionId: string }>(),
   },
   table => [
     index().on(table.userId, table.position),
@@ -61,6 +62,7 @@ export const automationRuns = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     position: position(),
     userId: owner(),
+    connectionId: instagramAccount(),
     /** A run outlives its automation, so that history always accounts for the quota. */
     automationId: uuid().references(() => automations.id, { onDelete: 'set null' }),
     kind: text().$type<AutomationKind>().notNull(),
@@ -75,8 +77,6 @@ export const automationRuns = pgTable(
     /** The output's headline, or the problem in the creator's words. */
     summary: text(),
     output: storedResult(),
-    /** The Instagram account that it read. */
-    username: text(),
     /** Which advice it gave, so that the next briefing gives another. */
     advice: text(),
     countsToQuota: boolean().notNull().default(false),
@@ -90,6 +90,7 @@ export const automationRuns = pgTable(
   table => [
     unique().on(table.automationId, table.occasion),
     index().on(table.userId, table.position),
+    index().on(table.connectionId),
     index().on(table.userId, table.kind, table.position),
     index()
       .on(table.userId, table.quotaPeriod)

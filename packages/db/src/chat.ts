@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm'
 import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
 
 import { instant, position, storedResult } from './columns.ts'
+import { instagramAccount } from './ownership.ts'
 import { owner } from './users.ts'
 
 export const chatThreads = pgTable(
@@ -12,6 +13,7 @@ export const chatThreads = pgTable(
     /** Renewed by each message, so that the list runs by latest activity. */
     position: position(),
     userId: owner(),
+    connectionId: instagramAccount(),
     /** Null until the thread has a message. */
     title: text(),
     /** What the question reader needs for a follow-up such as "and the least?". */
@@ -20,6 +22,7 @@ export const chatThreads = pgTable(
   },
   table => [
     index().on(table.userId, table.position),
+    index().on(table.connectionId),
     index()
       .on(table.updatedAt)
       .where(sql`${table.title} is null`),

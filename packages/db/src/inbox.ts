@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm'
 import { boolean, index, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
 
 import { instant, position, storedResult } from './columns.ts'
+import { instagramAccount } from './ownership.ts'
 import { owner, sessions } from './users.ts'
 
 export const inboxItems = pgTable(
@@ -11,6 +12,7 @@ export const inboxItems = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     position: position(),
     userId: owner(),
+    connectionId: instagramAccount(),
     /** Names the occasion, such as a run or an expiry, so that it is written once. */
     occasion: text().notNull(),
     runId: uuid(),
@@ -26,6 +28,7 @@ export const inboxItems = pgTable(
   table => [
     unique().on(table.userId, table.occasion),
     index().on(table.userId, table.position),
+    index().on(table.connectionId),
     index('inbox_items_unread')
       .on(table.userId)
       .where(sql`is_listed and not is_read`),

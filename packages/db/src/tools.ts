@@ -3,6 +3,7 @@ import { sql } from 'drizzle-orm'
 import { boolean, index, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
 
 import { instant, position, storedResult } from './columns.ts'
+import { instagramAccount } from './ownership.ts'
 import { owner } from './users.ts'
 
 /** Built-in tools are code, and have no rows. */
@@ -30,13 +31,12 @@ export const toolRuns = pgTable(
     id: uuid().primaryKey().defaultRandom(),
     position: position(),
     userId: owner(),
+    connectionId: instagramAccount(),
     /** Also the key of its credit in the ledger. */
     requestId: uuid().notNull(),
     /** Not a foreign key: a result outlives its tool. Null for a trial. */
     toolId: text(),
     toolName: text().notNull(),
-    /** The Instagram account that it read, so that one account's result is never compared with another's. */
-    username: text().notNull(),
     inputs: jsonb().$type<ToolInputs>().notNull(),
     summary: text().notNull(),
     status: text().$type<ToolRun['status']>().notNull(),
@@ -48,6 +48,7 @@ export const toolRuns = pgTable(
   table => [
     unique().on(table.userId, table.requestId),
     index().on(table.userId, table.position),
+    index().on(table.connectionId),
     index().on(table.userId, table.toolId, table.position),
     index('tool_runs_saved')
       .on(table.userId, table.position)

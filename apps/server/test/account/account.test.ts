@@ -13,7 +13,7 @@ import { describe, expect, it } from 'vitest'
 import { listReports } from '../../src/commands/list-reports.ts'
 import { setPlan } from '../../src/commands/set-plan.ts'
 import { userChangedQueue } from '../../src/modules/users/index.ts'
-import { HOUR, refusalOf, serveForTests } from '../support/server.ts'
+import { refusalOf, serveForTests } from '../support/server.ts'
 
 const server = await serveForTests({
   settings: { SUPPORT_URL_FREE: 'https://example.com/forum?a=1&b=2', SUPPORT_URL_ELITE: 'mailto:help@example.com' },
@@ -112,11 +112,9 @@ describe('deleting an account', () => {
 it('erases what was made from an erased Instagram account, and nothing made from the next', async () => {
   const erased = generateAccount({ seed: 'erased', posts: 14 })
   const creator = await busyCreator(erased)
-  await server.advance(HOUR)
-  await connectInstagram(creator, generateAccount({ seed: 'next', posts: 14 }))
-  await server.advance(HOUR)
   const [earlierAudit] = (await creator.api('/tool-runs')).items
   await startThread(creator, { about: { kind: 'toolRun', id: earlierAudit.id } })
+  await connectInstagram(creator, generateAccount({ seed: 'next', posts: 14 }))
   await leaveTraces(creator)
   const counts = async () => {
     const { chats, tools, automations, inbox, reports } = await creator.api('/account/export')

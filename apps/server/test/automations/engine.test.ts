@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import { toPlainText } from '@iaa/contracts'
-import { automationRuns } from '@iaa/db'
+import { automationRuns, currentAccountOf } from '@iaa/db'
 import { buyPlan } from '@iaa/driver/billing'
 import { connectInstagram, endInstagramAccess } from '@iaa/driver/instagram'
 import { eq, sql } from 'drizzle-orm'
@@ -34,6 +34,7 @@ async function storeQueuedRun(user, { id: automationId, kind, name }) {
     .insert(automationRuns)
     .values({
       userId: user.id,
+      connectionId: currentAccountOf(user.id),
       automationId,
       kind,
       name,

@@ -17,7 +17,16 @@ async function send(creator, method, overrides = {}) {
   const body = { blocks: [{ type: 'text', text: 'You gained 42 followers.' }], evidence: [], answeredBy: 'analyst' }
   await deliver(
     runtime,
-    { userId: creator.user.id, occasion: runId, runId, kind: 'briefing', title: 'Daily briefing', body, ...overrides },
+    {
+      userId: creator.user.id,
+      connectionId: null,
+      occasion: runId,
+      runId,
+      kind: 'briefing',
+      title: 'Daily briefing',
+      body,
+      ...overrides,
+    },
     method,
   )
   await runtime.jobs.drain()

@@ -1,10 +1,10 @@
 import { consume } from '../../jobs/queue.ts'
 import type { Capability } from '../../runtime.ts'
 import { instagramErasedQueue } from '../instagram/index.ts'
-import { eraseDerivedData } from './erasure.ts'
+import { eraseUnownedRows } from './erasure.ts'
 import { accountRoutes } from './routes.ts'
 
 export const accountCapability: Capability = {
   routes: accountRoutes,
-  consumers: runtime => [consume(instagramErasedQueue, 2, span => eraseDerivedData(runtime, span))],
+  consumers: runtime => [consume(instagramErasedQueue, 2, ({ userId }) => eraseUnownedRows(runtime, userId))],
 }

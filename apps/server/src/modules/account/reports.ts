@@ -1,7 +1,7 @@
 import { hash } from 'node:crypto'
 
 import type { NewReport } from '@iaa/contracts'
-import { reports, users } from '@iaa/db'
+import { currentAccountOf, reports, users } from '@iaa/db'
 import { desc, eq } from 'drizzle-orm'
 
 import type { Runtime } from '../../runtime.ts'
@@ -11,7 +11,13 @@ const REPORT = { createdAt: reports.createdAt, source: reports.source, reason: r
 export async function fileReport(runtime: Runtime, userId: string, report: NewReport): Promise<void> {
   await runtime.db
     .insert(reports)
-    .values({ ...report, userId, digest: hash('sha256', report.text), createdAt: runtime.clock.now() })
+    .values({
+      ...report,
+      userId,
+      connectionId: currentAccountOf(userId),
+      digest: hash('sha256', report.text),
+      createdAt: runtime.clock.now(),
+    })
     .onConflictDoUpdate({ target: [reports.userId, reports.digest], set: report })
 }
 

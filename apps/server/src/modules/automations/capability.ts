@@ -4,7 +4,7 @@ import { consume } from '../../jobs/queue.ts'
 import type { Capability, Runtime } from '../../runtime.ts'
 import { accountChangedQueue, dayOneReadQueue } from '../instagram/index.ts'
 import { userChangedQueue } from '../users/index.ts'
-import { checkAfterPost, checkOnSchedule, checkThresholds } from './checks.ts'
+import { checkAfterPost, checkOnSchedule, checkThresholds, forgetOtherAccounts } from './checks.ts'
 import { abandonedRunQueue, checkQueue, runQueue } from './queues.ts'
 import { automationRoutes } from './routes.ts'
 import { abandonRun, performRun } from './run.ts'
@@ -12,6 +12,7 @@ import { claimDue } from './sweep.ts'
 import { reschedule } from './timetable.ts'
 
 async function followAccount(runtime: Runtime, { userId }: JobData): Promise<void> {
+  await forgetOtherAccounts(runtime, userId)
   await reschedule(runtime, userId)
   await checkThresholds(runtime, userId)
   runtime.realtime.changed(userId, 'automations')

@@ -1,9 +1,9 @@
-import type { Account } from '@iaa/analytics'
 import type { Threshold } from '@iaa/contracts'
-import { automations } from '@iaa/db'
-import { eq, sql } from 'drizzle-orm'
+import { automations, currentAccountOf } from '@iaa/db'
+import { and, eq, isNotNull, sql } from 'drizzle-orm'
 
 import type { Runtime } from '../../runtime.ts'
+import type { CurrentAccount } from '../instagram/index.ts'
 import { loadAccount, syncBeforeRun } from '../instagram/index.ts'
 import { lockUser } from '../users/index.ts'
 import { builtInOf } from './built-in/index.ts'
@@ -33,7 +33,7 @@ async function checkBuiltIn(runtime: Runtime, request: Omit<RunRequest, 'cause'>
   if (isMet) await enqueueRuns(runtime, [{ ...request, cause: 'condition' }])
   await runtime.db
     .update(automations)
-    .set({ lastCheck: { at: now, finding } })
+    .set({ lastCheck: { at: now, finding, connectionId: account.connectionId } })
     .where(eq(automations.id, automation.id))
   runtime.realtime.changed(user.id, 'automations')
 }
@@ -55,7 +55,7 @@ export async function checkAfterPost(
     await checkBuiltIn(runtime, { entry, occasion: `post:${postId}`, dueAt: runtime.clock.now().getTime(), postId })
 }
 
-async function checkThreshold(runtime: Runtime, entry: Entry, account: Account): Promise<void> {
+async function checkThreshold(runtime: Runtime, entry: Entry, account: CurrentAccount): Promise<void> {
   const { id, trigger, watch: before } = entry.automation
   const threshold = trigger as Threshold
   const now = runtime.clock.now().getTime()
@@ -64,12 +64,24 @@ async function checkThreshold(runtime: Runtime, entry: Entry, account: Account):
   const { watch, fires } = look(threshold, before, reading, { account, now, mayFire: isActive(entry) })
   await runtime.db
     .update(automations)
-    .set({ watch, lastCheck: { at: now, finding: reading?.display ?? 'no figure yet' } })
+    .set({
+      watch,
+      lastCheck: { at: now, finding: reading?.display ?? 'no figure yet', connectionId: account.connectionId },
+    })
     .where(eq(automations.id, id))
   if (fires)
     await enqueueRuns(runtime, [
       { entry, cause: 'condition', occasion: `crossing:${now}`, dueAt: now, postId: reading?.post?.id },
     ])
+}
+
+/** What a check saw is about one account, and goes when that is no longer the current one. */
+export async function forgetOtherAccounts(runtime: Runtime, userId: string): Promise<void> {
+  const isOfAnother = sql`(${automations.lastCheck}->>'connectionId')::uuid is distinct from ${currentAccountOf(userId)}`
+  await runtime.db
+    .update(automations)
+    .set({ lastCheck: null, watch: null })
+    .where(and(eq(automations.userId, userId), isNotNull(automations.lastCheck), isOfAnother))
 }
 
 /** Looks at each of the user's thresholds. The user's lock makes a crossing fire once, however many syncs report it. */

@@ -1,9 +1,9 @@
 import { formatDateTime, localTime } from '@iaa/analytics'
 import type { AutomationRun, AutomationRunSummary, Page, PageQuery, Result } from '@iaa/contracts'
 import type { AutomationRunRow, UserRow } from '@iaa/db'
-import { automationRuns, igConnections } from '@iaa/db'
+import { automationRuns, shownTo } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
-import { and, desc, eq, getTableColumns, inArray, sql } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, isNotNull } from 'drizzle-orm'
 import { omit } from 'es-toolkit'
 
 import { readPage } from '../../database/paging.ts'
@@ -45,7 +45,7 @@ async function findLatest(
   const [row] = await runtime.db
     .select()
     .from(automationRuns)
-    .where(and(eq(automationRuns.userId, userId), where))
+    .where(and(shownTo(automationRuns, userId), where))
     .orderBy(desc(automationRuns.position))
     .limit(1)
   return row
@@ -54,7 +54,7 @@ async function findLatest(
 export function listRuns(runtime: Runtime, user: UserRow, page: PageQuery): Promise<Page<AutomationRunSummary>> {
   return readPage(runtime.db.select(SUMMARY_COLUMNS).from(automationRuns), {
     position: automationRuns.position,
-    where: eq(automationRuns.userId, user.id),
+    where: shownTo(automationRuns, user.id),
     page,
     toItem: row => toSummary(row, user.timeZone),
   })
@@ -109,18 +109,10 @@ export interface Briefing {
 
 /** Of the account that is connected now, never of one that it replaced. */
 export async function latestBriefing(runtime: Runtime, { id, timeZone }: UserRow): Promise<Briefing | null> {
-  const connected = runtime.db
-    .select({ username: sql`${igConnections.profile}->>'username'` })
-    .from(igConnections)
-    .where(and(eq(igConnections.userId, id), eq(igConnections.isCurrent, true)))
   const row = await findLatest(
     runtime,
     id,
-    and(
-      eq(automationRuns.kind, 'briefing'),
-      eq(automationRuns.status, 'done'),
-      inArray(automationRuns.username, connected),
-    ),
+    and(eq(automationRuns.kind, 'briefing'), eq(automationRuns.status, 'done'), isNotNull(automationRuns.connectionId)),
   )
   if (!row) return null
   const dayOf = (date: Date): number => localTime(date.getTime(), timeZone).day

@@ -1,7 +1,7 @@
 import type { RunCause } from '@iaa/contracts'
 import { PLANS } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
-import { automationRuns } from '@iaa/db'
+import { automationRuns, currentAccountOf } from '@iaa/db'
 
 import type { JobData } from '../../jobs/queue.ts'
 import { declareQueue } from '../../jobs/queue.ts'
@@ -57,7 +57,16 @@ export async function enqueueRuns(runtime: Runtime, requests: RunRequest[]): Pro
             },
             dueAt,
             ...request
-          }) => ({ ...request, automationId: id, userId, kind, name, dueAt: new Date(dueAt), createdAt }),
+          }) => ({
+            ...request,
+            automationId: id,
+            userId,
+            connectionId: currentAccountOf(userId),
+            kind,
+            name,
+            dueAt: new Date(dueAt),
+            createdAt,
+          }),
         ),
       )
       .onConflictDoNothing()

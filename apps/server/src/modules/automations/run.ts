@@ -35,7 +35,8 @@ async function loadWork(runtime: Runtime, runId: string): Promise<Work | undefin
       ...ENTRY_COLUMNS,
       run: automationRuns,
       recentAdvice: sql<string[]>`array_remove(array(
-        select advice from ${automationRuns} earlier where earlier.user_id = ${users.id} and earlier.kind = ${automationRuns.kind} and earlier.status = 'done'
+        select advice from ${automationRuns} earlier where earlier.user_id = ${users.id} and earlier.connection_id = ${automationRuns.connectionId}
+        and earlier.kind = ${automationRuns.kind} and earlier.status = 'done'
         order by earlier.position desc limit ${ADVICE_REMEMBERED}), null)`,
       hasThresholds: sql<boolean>`exists (select from ${automations} other where other.user_id = ${users.id} and other.trigger->>'type' = 'threshold')`,
     })
@@ -103,6 +104,7 @@ async function skipForQuota(runtime: Runtime, run: AutomationRunRow, user: UserR
   const { name, isFairUse } = PLANS[user.plan]
   await addNotice(runtime, {
     userId: user.id,
+    connectionId: null,
     occasion: `runs-used-up:${period}:${limit}`,
     title: "You've used this month's automation runs",
     text: `“${run.name}” was skipped because you've used all ${limit} runs that ${name} includes each month. Automations start again by themselves on ${resetsOn}${isFairUse ? '' : ', or as soon as you upgrade'}. Skipped runs don't count.`,
@@ -131,7 +133,6 @@ function finish(
   runtime: Runtime,
   { run, automation }: Work,
   { kind, title, body, advice, failure }: Outcome,
-  username?: string,
 ): Promise<void> {
   return runtime.transaction(async () => {
     await lockUser(runtime, run.userId)
@@ -139,10 +140,18 @@ function finish(
     const ending = failure
       ? { status: 'failed' as const, ...failure }
       : { status: 'done' as const, summary: run.kind === 'custom' ? previewOf(body) : title, advice }
-    if (!(await updateUnfinished(runtime, run, { ...ending, output: body, username }))) return
+    if (!(await updateUnfinished(runtime, run, { ...ending, output: body }))) return
     await deliver(
       runtime,
-      { userId: run.userId, occasion: `run:${run.id}`, runId: run.id, kind, title, body },
+      {
+        userId: run.userId,
+        connectionId: run.connectionId,
+        occasion: `run:${run.id}`,
+        runId: run.id,
+        kind,
+        title,
+        body,
+      },
       automation?.delivery ?? 'inapp',
     )
     runtime.realtime.changed(run.userId, 'automations', 'home')
@@ -169,15 +178,12 @@ export async function performRun(runtime: Runtime, { runId }: RunJob): Promise<v
       summary: "Instagram wasn't connected, so there was nothing to read.",
     })
   }
+  if (account.connectionId !== run.connectionId)
+    return skip(runtime, run, { problem: 'connection', summary: 'Another account was connected before its turn came.' })
   if (!(await start(runtime, run))) return
   if (run.cause === 'request') runtime.realtime.changed(user.id, 'automations')
   if (work.hasThresholds && run.cause !== 'condition') await checkThresholds(runtime, user.id)
-  await finish(
-    runtime,
-    work,
-    await produce(runtime, { ...work, automation, account, isStale: sync === 'stale' }),
-    account.profile.username,
-  )
+  await finish(runtime, work, await produce(runtime, { ...work, automation, account, isStale: sync === 'stale' }))
 }
 
 /** Ends a run whose every try was cut short. Like any failed run, it counts. */

@@ -40,6 +40,7 @@ function currentStanding(runtime: Runtime, purchase: PurchaseRow): Promise<Stand
 function announceDowngrade(runtime: Runtime, before: UserRow, after: UserRow): Promise<void> {
   return addNotice(runtime, {
     userId: after.id,
+    connectionId: null,
     occasion: `plan-ended:${before.plan}:${runtime.clock.now().toISOString().slice(0, 10)}`,
     title: `Your ${PLANS[before.plan].name} plan has ended`,
     text: `You're now on ${PLANS[after.plan].name}. Nothing was deleted: tools and automations past its limits are locked until there is room for them again.`,

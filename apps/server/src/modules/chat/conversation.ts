@@ -1,33 +1,31 @@
 import { chatMessages } from '@iaa/db'
-import { and, desc, eq, gte, lt, sql } from 'drizzle-orm'
+import { and, desc, eq, lt } from 'drizzle-orm'
 
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import type { Turn } from '../assistant/index.ts'
-import { lastSwitchOf } from '../instagram/index.ts'
 import type { Attempt } from './relay.ts'
 
 const MOST_MESSAGES = 17
 
-/** The question that a reply answers, and the finished turns before it, oldest first. Turns about an Instagram account that has since been replaced are left out. */
+/** The question that a reply answers, and the finished turns before it, oldest first. */
 export async function readConversation(
   { db }: Runtime,
-  { id, threadId, userId }: Attempt,
+  { id, threadId }: Attempt,
 ): Promise<{ question: string; history: Turn[] }> {
   const own = db.select({ position: chatMessages.position }).from(chatMessages).where(eq(chatMessages.id, id))
   const [question, ...earlier] = await db
     .select({
       text: chatMessages.text,
       result: chatMessages.result,
-      isOfThisAccount: sql<boolean>`${gte(chatMessages.createdAt, lastSwitchOf(userId))}`,
     })
     .from(chatMessages)
     .where(and(eq(chatMessages.threadId, threadId), lt(chatMessages.position, own)))
     .orderBy(desc(chatMessages.position))
     .limit(MOST_MESSAGES)
   if (!question) throw notFound('chat')
-  const history = earlier.flatMap(({ result, isOfThisAccount }, index) =>
-    result && isOfThisAccount ? [{ question: earlier[index + 1]?.text ?? null, reply: result }] : [],
+  const history = earlier.flatMap(({ result }, index) =>
+    result ? [{ question: earlier[index + 1]?.text ?? null, reply: result }] : [],
   )
   return { question: question.text, history: history.reverse() }
 }

@@ -39,14 +39,13 @@ export async function listMessages(
   threadId: string,
   page: PageQuery,
 ): Promise<Page<ChatMessage>> {
-  const messages = await readPage(runtime.db.select().from(chatMessages), {
+  await requireThread(runtime, userId, threadId)
+  return readPage(runtime.db.select().from(chatMessages), {
     position: chatMessages.position,
     where: and(eq(chatMessages.threadId, threadId), eq(chatMessages.userId, userId)),
     page,
     toItem: toMessage,
   })
-  if (messages.items.length === 0) await requireThread(runtime, userId, threadId)
-  return messages
 }
 
 export async function findExchange(runtime: Runtime, userId: string, requestId: string): Promise<Exchange | undefined> {

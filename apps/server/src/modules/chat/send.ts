@@ -4,7 +4,7 @@ import type { QuestionContext } from '@iaa/analytics'
 import type { ChatMessage, Exchange, NewMessage } from '@iaa/contracts'
 import { toPlainText } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
-import { chatMessages, chatThreads } from '@iaa/db'
+import { chatMessages, chatThreads, currentAccountOf } from '@iaa/db'
 import { and, eq, sql, TransactionRollbackError } from 'drizzle-orm'
 
 import { modelKind } from '../../config/services.ts'
@@ -33,7 +33,8 @@ async function storeExchange(
   const { rows } = (await runtime.db.execute(sql`
     with thread as (
       update ${chatThreads}
-      set position = default, title = coalesce(title, ${titleFrom(question.text)}), updated_at = ${question.createdAt}, context = ${JSON.stringify(context)}::jsonb
+      set position = default, title = coalesce(title, ${titleFrom(question.text)}), updated_at = ${question.createdAt}, context = ${JSON.stringify(context)}::jsonb,
+        connection_id = coalesce(connection_id, ${currentAccountOf(userId)})
       where id = ${question.threadId}
       returning id, updated_at
     )

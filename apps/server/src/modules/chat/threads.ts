@@ -2,7 +2,7 @@ import { DAY_MS, formatDateTime } from '@iaa/analytics'
 import type { ChatThread, NewThread, Page, PageQuery } from '@iaa/contracts'
 import { toPlainText } from '@iaa/contracts'
 import type { ThreadRow, UserRow } from '@iaa/db'
-import { chatMessages, chatThreads } from '@iaa/db'
+import { chatMessages, chatThreads, currentAccountOf, shownTo } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
 import { and, eq, isNotNull, isNull, lt } from 'drizzle-orm'
 
@@ -24,7 +24,7 @@ function toThread({ id, title, updatedAt }: ThreadRow, timeZone: string): ChatTh
 }
 
 function isOwnThread(userId: string, id: string): SQL {
-  return and(eq(chatThreads.id, id), eq(chatThreads.userId, userId))!
+  return and(eq(chatThreads.id, id), shownTo(chatThreads, userId))!
 }
 
 export async function requireThread(runtime: Runtime, userId: string, id: string): Promise<ThreadRow> {
@@ -40,7 +40,7 @@ export async function getThread(runtime: Runtime, user: UserRow, id: string): Pr
 export function listThreads(runtime: Runtime, user: UserRow, page: PageQuery): Promise<Page<ChatThread>> {
   return readPage(runtime.db.select().from(chatThreads), {
     position: chatThreads.position,
-    where: and(eq(chatThreads.userId, user.id), isNotNull(chatThreads.title)),
+    where: and(shownTo(chatThreads, user.id), isNotNull(chatThreads.title)),
     page,
     toItem: row => toThread(row, user.timeZone),
   })
@@ -50,7 +50,10 @@ export function listThreads(runtime: Runtime, user: UserRow, page: PageQuery): P
 export async function createThread(runtime: Runtime, user: UserRow, { about }: NewThread): Promise<ChatThread> {
   const now = runtime.clock.now()
   async function insert(title: string | null): Promise<ChatThread> {
-    const [thread] = await runtime.db.insert(chatThreads).values({ userId: user.id, title, updatedAt: now }).returning()
+    const [thread] = await runtime.db
+      .insert(chatThreads)
+      .values({ userId: user.id, connectionId: currentAccountOf(user.id), title, updatedAt: now })
+      .returning()
     return toThread(thread!, user.timeZone)
   }
   if (!about) return insert(null)
@@ -58,18 +61,15 @@ export async function createThread(runtime: Runtime, user: UserRow, { about }: N
   const { title, result, createdAt } = await readSubject(runtime, user, about)
   return runtime.transaction(async () => {
     const thread = await insert(titleFrom(`About ${title}`))
-    // The original's date is what ties the copy to the Instagram account that it is about.
-    await runtime.db
-      .insert(chatMessages)
-      .values({
-        userId: user.id,
-        threadId: thread.id,
-        role: 'assistant',
-        status: 'done',
-        text: toPlainText(result),
-        result,
-        createdAt,
-      })
+    await runtime.db.insert(chatMessages).values({
+      userId: user.id,
+      threadId: thread.id,
+      role: 'assistant',
+      status: 'done',
+      text: toPlainText(result),
+      result,
+      createdAt,
+    })
     return thread
   })
 }

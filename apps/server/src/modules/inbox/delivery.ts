@@ -14,6 +14,8 @@ const PUSH_TITLE_LENGTH = 80
 
 export interface NewInboxItem {
   userId: string
+  /** The Instagram account that it is about, or null if it is about none. */
+  connectionId: string | null
   /** A second item for the same occasion is dropped, and is not pushed. */
   occasion: string
   kind: InboxKind

@@ -1,7 +1,7 @@
 import { formatDateTime } from '@iaa/analytics'
 import type { InboxItem, Page, PageQuery } from '@iaa/contracts'
 import type { InboxRow, UserRow } from '@iaa/db'
-import { inboxItems } from '@iaa/db'
+import { inboxItems, shownTo } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
 import { and, desc, eq, not } from 'drizzle-orm'
 
@@ -10,7 +10,7 @@ import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 
 function listedFor(userId: string, ...conditions: SQL[]): SQL | undefined {
-  return and(eq(inboxItems.userId, userId), eq(inboxItems.isListed, true), ...conditions)
+  return and(shownTo(inboxItems, userId), eq(inboxItems.isListed, true), ...conditions)
 }
 
 function toInboxItem(
@@ -54,7 +54,11 @@ export async function getInboxItem(runtime: Runtime, user: UserRow, id: string):
 }
 
 export async function exportInbox(runtime: Runtime, user: UserRow): Promise<InboxItem[]> {
-  const rows = await runtime.db.select().from(inboxItems).where(listedFor(user.id)).orderBy(desc(inboxItems.position))
+  const rows = await runtime.db
+    .select()
+    .from(inboxItems)
+    .where(and(eq(inboxItems.userId, user.id), inboxItems.isListed))
+    .orderBy(desc(inboxItems.position))
   return rows.map(row => toInboxItem(row, user))
 }
 

@@ -38,11 +38,6 @@ export async function connectionStatus(runtime: Runtime, userId: string): Promis
   )
 }
 
-/** For a query: when the user's current account took another's place. What was made before then is about that other account. */
-export function lastSwitchOf(userId: string): SQL {
-  return sql`(select coalesce(max(${igConnections.replacedAt}), '-infinity') from ${igConnections} where ${igConnections.userId} = ${userId})`
-}
-
 export function graphFor(
   { services }: Runtime,
   { userId, accessTokenEnc }: Pick<ConnectionRow, 'userId' | 'accessTokenEnc'>,
@@ -52,7 +47,7 @@ export function graphFor(
 
 async function announceStatus(runtime: Runtime, userId: string): Promise<void> {
   await runtime.jobs.send(accountChangedQueue, { data: { userId, change: 'status' } })
-  runtime.realtime.changed(userId, 'instagram', 'home', 'tools', 'automations')
+  runtime.realtime.changed(userId, 'instagram', 'home', 'chat', 'tools', 'automations', 'inbox')
 }
 
 // A purge that is already counting down keeps its date.
@@ -155,6 +150,7 @@ export function endAccess(
       : 'Nothing has been lost.'
     await addNotice(runtime, {
       userId,
+      connectionId: ended.id,
       // The change of status above happens once, so each notice is an occasion of its own.
       occasion: `instagram-${status}:${randomUUID()}`,
       title: 'Reconnect Instagram',
@@ -163,7 +159,7 @@ export function endAccess(
   })
 }
 
-/** Erases each matching connection with everything read through it. */
+/** Erases each matching connection with everything read through it or made from it. */
 export async function eraseConnections(runtime: Runtime, condition: SQL): Promise<void> {
   for (const { userId } of await runtime.db
     .selectDistinct({ userId: igConnections.userId })
@@ -175,13 +171,8 @@ export async function eraseConnections(runtime: Runtime, condition: SQL): Promis
         .delete(igConnections)
         .where(and(eq(igConnections.userId, userId), condition))
         .returning()
-      const now = runtime.clock.now()
-      await runtime.jobs.send(
-        instagramErasedQueue,
-        ...erased.map(({ createdAt, replacedAt }) => ({
-          data: { userId, since: createdAt.toISOString(), until: (replacedAt ?? now).toISOString() },
-        })),
-      )
+      await runtime.jobs.send(instagramErasedQueue, { data: { userId } })
+      runtime.realtime.changed(userId, 'instagram')
       if (erased.some(connection => connection.isCurrent)) await announceStatus(runtime, userId)
     })
   }

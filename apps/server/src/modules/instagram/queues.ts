@@ -7,8 +7,8 @@ export const accountChangedQueue = declareQueue<JobData & { change: 'synced' | '
 /** A post's 24-hour reading has just been stored. */
 export const dayOneReadQueue = declareQueue<JobData & { postId: string }>('instagram-day-one-read')
 
-/** An account's data was erased, so what was made from it between these instants must go too. */
-export const instagramErasedQueue = declareQueue<JobData & { since: string; until: string }>('instagram-erased')
+/** An account's data was erased. */
+export const instagramErasedQueue = declareQueue<JobData>('instagram-erased')
 
 /** A simulated account was connected for the first time. Sent only in the demo. */
 export const simulatedAccountQueue = declareQueue<JobData>('instagram-simulated-account')

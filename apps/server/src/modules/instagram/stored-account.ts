@@ -14,6 +14,9 @@ import { connectionStatus, isCurrentOf } from './connections.ts'
 
 type Reader = Pick<UserRow, 'id' | 'timeZone'>
 
+/** `connectionId` is the key of every row that is made from it. */
+export type CurrentAccount = Account & { connectionId: string }
+
 const CACHE_BYTES = 96 * 1024 * 1024
 
 function approximateBytes({ posts, followerHistory }: Account): number {
@@ -22,7 +25,7 @@ function approximateBytes({ posts, followerHistory }: Account): number {
 
 const cache = perRuntime(
   () =>
-    new LRUCache<string, { stamp: string; account: Account }>({
+    new LRUCache<string, { stamp: string; account: CurrentAccount }>({
       maxSize: CACHE_BYTES,
       sizeCalculation: ({ account }) => approximateBytes(account),
     }),
@@ -51,7 +54,7 @@ async function readStoredAccount(runtime: Runtime, connectionId: string): Promis
 }
 
 /** The user's account, ready for questions, or null until one has synced. It is shared between requests: never change it. */
-export async function loadAccount(runtime: Runtime, user: Reader): Promise<Account | null> {
+export async function loadAccount(runtime: Runtime, user: Reader): Promise<CurrentAccount | null> {
   const {
     rows: [current],
   } = await runtime.db.execute<{ id: string; version: number }>(
@@ -64,7 +67,7 @@ export async function loadAccount(runtime: Runtime, user: Reader): Promise<Accou
   cache(runtime).delete(user.id)
   const stored = current && (await readStoredAccount(runtime, current.id))
   if (!stored) return null
-  const account = prepareAccount(stored, user.timeZone)
+  const account = { ...prepareAccount(stored, user.timeZone), connectionId: current.id }
   cache(runtime).set(user.id, { stamp, account })
   return account
 }
@@ -73,7 +76,7 @@ export function notConnected(message = 'Connect your Instagram account first.'):
   return new Refusal(409, 'not_connected', message)
 }
 
-export async function requireAccount(runtime: Runtime, user: Reader): Promise<Account> {
+export async function requireAccount(runtime: Runtime, user: Reader): Promise<CurrentAccount> {
   const account = await loadAccount(runtime, user)
   if (account) return account
   throw (await connectionStatus(runtime, user.id)) === 'active'

@@ -1,7 +1,7 @@
 import { formatDateTime } from '@iaa/analytics'
 import type { Page, PageQuery, Result, ToolRun } from '@iaa/contracts'
 import type { ToolRunRow, UserRow } from '@iaa/db'
-import { toolRuns } from '@iaa/db'
+import { shownTo, toolRuns } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
 import { and, desc, eq, sql } from 'drizzle-orm'
 import { z } from 'zod'
@@ -31,7 +31,7 @@ export function toToolRun(
 }
 
 function isOwnRun(userId: string, id: string): SQL | undefined {
-  return z.guid().safeParse(id).success ? and(eq(toolRuns.userId, userId), eq(toolRuns.id, id)) : sql`false`
+  return z.guid().safeParse(id).success ? and(shownTo(toolRuns, userId), eq(toolRuns.id, id)) : sql`false`
 }
 
 function existing<Row>([row]: Row[]): Row {
@@ -47,7 +47,7 @@ export function listRuns(
   return readPage(runtime.db.select().from(toolRuns), {
     position: toolRuns.position,
     where: and(
-      eq(toolRuns.userId, user.id),
+      shownTo(toolRuns, user.id),
       filter === 'saved' ? sql`${toolRuns.isSaved}` : undefined,
       toolId ? eq(toolRuns.toolId, toolId) : undefined,
     ),
@@ -80,7 +80,7 @@ export async function findLatestRun(
   const [row] = await runtime.db
     .select()
     .from(toolRuns)
-    .where(and(eq(toolRuns.userId, userId), eq(toolRuns.toolId, toolId), condition))
+    .where(and(shownTo(toolRuns, userId), eq(toolRuns.toolId, toolId), condition))
     .orderBy(desc(toolRuns.position))
     .limit(1)
   return row
@@ -88,12 +88,17 @@ export async function findLatestRun(
 
 export async function findPreviousResult(
   runtime: Runtime,
-  { userId, toolId, username }: Pick<ToolRunRow, 'userId' | 'toolId' | 'username'>,
+  { userId, toolId, connectionId }: Pick<ToolRunRow, 'userId' | 'toolId'> & { connectionId: string },
 ): Promise<{ result: Result; ranAt: number } | null> {
   const row =
     toolId === null
       ? undefined
-      : await findLatestRun(runtime, userId, toolId, and(eq(toolRuns.status, 'done'), eq(toolRuns.username, username)))
+      : await findLatestRun(
+          runtime,
+          userId,
+          toolId,
+          and(eq(toolRuns.status, 'done'), eq(toolRuns.connectionId, connectionId)),
+        )
   return row?.result ? { result: row.result, ranAt: row.createdAt.getTime() } : null
 }
 

@@ -14,8 +14,8 @@ import { lockUser } from '../users/index.ts'
 
 export type NewRun = Pick<
   ToolRunRow,
-  'userId' | 'requestId' | 'toolId' | 'toolName' | 'username' | 'inputs' | 'summary' | 'createdAt'
->
+  'userId' | 'requestId' | 'toolId' | 'toolName' | 'inputs' | 'summary' | 'createdAt'
+> & { connectionId: string }
 type RunKey = Pick<NewRun, 'userId' | 'requestId'>
 
 /** This request id is already under way or finished, perhaps in another process. */

@@ -50,7 +50,7 @@ async function runDefinition(
     requestId: request.requestId ?? randomUUID(),
     toolId: tool.id,
     toolName: tool.name,
-    username: account.profile.username,
+    connectionId: account.connectionId,
     inputs,
     summary: summarizeInputs(tool.inputs, inputs, account),
     createdAt: runtime.clock.now(),
