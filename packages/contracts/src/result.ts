@@ -25,6 +25,11 @@ export const measureSchema = z.enum([
   'days',
   'hashtags',
   'characters',
+  'watchSeconds',
+  'skipRate',
+  'follows',
+  'profileVisits',
+  'bioLinkTaps',
   'other',
 ])
 export type Measure = z.infer<typeof measureSchema>

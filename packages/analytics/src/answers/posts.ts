@@ -1,6 +1,6 @@
 import type { Post } from '../account.ts'
 import { formatDay, weekdayName } from '../calendar.ts'
-import { SETTLING_DAYS } from '../formulas/trend.ts'
+import { SETTLING_DAYS, timesTypical, TYPICAL, typicalOf } from '../formulas/typical.ts'
 import { DAY_MS, formatDateTime, localTime } from '../local-time.ts'
 import { note } from '../present/evidence.ts'
 import { excerptOf, figure, postFigure } from '../present/figures.ts'
@@ -9,7 +9,7 @@ import type { Sentence } from '../present/say.ts'
 import { say, sayAll, sayAmount, sayCount, sayList } from '../present/say.ts'
 import { FORMAT_NOUNS, listOf, ordinalOf, pluralOf } from '../present/words.ts'
 import type { Measured } from '../query/metrics.ts'
-import { metricOf, rankPosts, summarize } from '../query/metrics.ts'
+import { metricOf, rankPosts } from '../query/metrics.ts'
 import type { Metric } from '../query/schema.ts'
 import { MOST_POSTS_SHOWN } from '../query/schema.ts'
 import type { Answer, Asked, Selection } from './selection.ts'
@@ -24,25 +24,20 @@ import {
   withWorking,
 } from './selection.ts'
 
-const FEWEST_FOR_TYPICAL = 5
 const DEFAULT_LISTED = 10
 
 /** "That is 3.1× your typical reel (916 likes)." Null when there are too few of its format to say. */
 function sayAgainstTypical({ account, now }: Asked, post: Post, metric: Metric): Sentence | null {
-  const value = metricOf(post, metric, account)
-  const typical = summarize(
-    account.posts.filter(other => other.mediaType === post.mediaType),
-    metric,
-    'median',
-    account,
-  )
-  if (value === null || !typical.value || typical.counted < FEWEST_FOR_TYPICAL) return null
+  if (post.isTrial) return say`It is a trial reel, shown only to non-followers.`
+  const times = timesTypical(account, post, metric)
+  if (times === null) return null
+  const { value, basis, isCurrent } = typicalOf(account, metric, post)!
   const noun = FORMAT_NOUNS[post.mediaType]
-  const multiple = figure(`${METRIC_WORDS[metric].name} against a typical ${noun}`, 'ratio', value / typical.value, {
+  const multiple = figure(`${METRIC_WORDS[metric].name} against a typical ${noun}`, 'ratio', times, {
     postId: post.id,
   })
   const isYoung = now - post.postedAt < SETTLING_DAYS * DAY_MS
-  return say`That is ${multiple} your typical ${noun} (${sayAmount(figure(`typical ${noun}`, metric, typical.value), metric)})${isYoung && ', and it is still new'}.`
+  return say`That is ${multiple} your typical ${noun}${!isCurrent && ' at the time'} (${sayAmount(figure(`typical ${noun}`, metric, value, { basis }), metric)})${isYoung && ', and it is still new'}.`
 }
 
 function sayAmounts({ account }: Asked, post: Post, metrics: Metric[]): Sentence {
@@ -104,7 +99,7 @@ export function answerRank(asked: Asked): Answer {
       winners.length > MOST_POSTS_SHOWN && note('Too many tie to show them all, so these are the newest.'),
     ],
     {
-      formula: `Sorted by ${METRIC_WORDS[metric].name}, ${query.order ?? 'highest'} first. “Typical” is the median of every stored post in that format`,
+      formula: `Sorted by ${METRIC_WORDS[metric].name}, ${query.order ?? 'highest'} first. “Typical” is the median of the last ${TYPICAL.posts} posts in that format, or for an older post of those around it`,
       leftOut: [[metric, selection.posts.length - ranked.length]],
     },
   )

@@ -2,14 +2,14 @@ import type { Block, Figure } from '@iaa/contracts'
 
 import type { Account } from '../account.ts'
 import type { EngagementRate } from '../formulas/engagement-rate.ts'
-import { engagementRate, RATE_POSTS } from '../formulas/engagement-rate.ts'
+import { engagementRate, RATE_POSTS, ratePosts } from '../formulas/engagement-rate.ts'
 import type { Deliverable } from '../formulas/price.ts'
 import { DELIVERABLES, priceRange } from '../formulas/price.ts'
 import { note } from '../present/evidence.ts'
 import { excerptOf, figure } from '../present/figures.ts'
 import { formatMoney, formatNumber, formatRate } from '../present/numbers.ts'
 import { say, sayAll, sayCount, sayList } from '../present/say.ts'
-import type { Answer, Asked } from './selection.ts'
+import type { Answer, Asked, Selection } from './selection.ts'
 import { ANSWER, postsBlock, selectFor, withWorking } from './selection.ts'
 
 function noRateAnswer(account: Account, subject: string): Answer {
@@ -20,6 +20,10 @@ function noRateAnswer(account: Account, subject: string): Answer {
   return { blocks: [say`Your ${subject} is not available: ${reason}.`], evidence: [], isUnavailable: true }
 }
 
+function rateSelection(asked: Asked): Selection {
+  return { ...selectFor(asked, { last: RATE_POSTS }), posts: ratePosts(asked.account.posts) }
+}
+
 function sayBasis(account: Account, { posts, leftOut }: EngagementRate): ReturnType<typeof say> {
   const size = posts.length + leftOut
   const followers = sayCount(figure('followers', 'followers', account.profile.followers), 'follower')
@@ -28,11 +32,11 @@ function sayBasis(account: Account, { posts, leftOut }: EngagementRate): ReturnT
 
 export function answerEngagementRate(asked: Asked): Answer {
   const { account } = asked
-  const selection = selectFor(asked, { last: RATE_POSTS })
-  const reading = engagementRate(account, selection.posts)
-  if (!reading) return noRateAnswer(account, 'engagement rate')
-  const { rate, medianRate, outlier, leftOut } = reading
-  const secondReading =
+  const selection = rateSelection(asked)
+  const engagement = engagementRate(account, selection.posts)
+  if (!engagement) return noRateAnswer(account, 'engagement rate')
+  const { rate, medianRate, outlier, leftOut } = engagement
+  const caveat =
     outlier &&
     say`“${excerptOf(outlier)}” lifts it: the median post gets ${figure('median engagement rate', 'engagementRate', medianRate)}.`
   return withWorking(
@@ -40,8 +44,8 @@ export function answerEngagementRate(asked: Asked): Answer {
     selection,
     [
       sayAll(
-        say`Your engagement rate is ${figure('engagement rate', 'engagementRate', rate, ANSWER)}, from ${sayBasis(account, reading)}.`,
-        secondReading,
+        say`Your engagement rate is ${figure('engagement rate', 'engagementRate', rate, ANSWER)}, from ${sayBasis(account, engagement)}.`,
+        caveat,
       ),
       outlier !== null && postsBlock(account, [outlier]),
     ],
@@ -57,8 +61,8 @@ export function answerPrice(asked: Asked): Answer {
     account,
     query: { deliverable, currency = 'USD' },
   } = asked
-  const reading = engagementRate(account)
-  if (!reading) return noRateAnswer(account, 'price')
+  const engagement = engagementRate(account)
+  if (!engagement) return noRateAnswer(account, 'price')
   const { followers } = account.profile
   const money = (label: string, value: number, more?: Partial<Figure>): Figure =>
     figure(label, 'price', value, { display: formatMoney(value, currency), ...more })
@@ -67,19 +71,19 @@ export function answerPrice(asked: Asked): Answer {
     return say`${money(`${item}, low end`, low, more)}–${money(`${item}, high end`, high, more)} for a ${item}`
   }
   const items = deliverable ? [deliverable] : DELIVERABLES
-  const lead = say`Charge ${sayList(items.map(item => sayRange(item, reading.rate, ANSWER)))}, in ${currency}. That rests on a ${figure('engagement rate', 'engagementRate', reading.rate)} engagement rate, from ${sayBasis(account, reading)}.`
-  const secondReading: Block | false =
-    reading.outlier !== null &&
-    say`One post, “${excerptOf(reading.outlier)}”, lifts that rate. At your median of ${figure('median engagement rate', 'engagementRate', reading.medianRate)} it would be ${sayList(items.map(item => sayRange(item, reading.medianRate)))}.`
+  const lead = say`Charge ${sayList(items.map(item => sayRange(item, engagement.rate, ANSWER)))}, in ${currency}. That rests on a ${figure('engagement rate', 'engagementRate', engagement.rate)} engagement rate, from ${sayBasis(account, engagement)}.`
+  const caveat: Block | false =
+    engagement.outlier !== null &&
+    say`One post, “${excerptOf(engagement.outlier)}”, lifts that rate. At your median of ${figure('median engagement rate', 'engagementRate', engagement.medianRate)} it would be ${sayList(items.map(item => sayRange(item, engagement.medianRate)))}.`
   const formula = items
     .map(item => {
-      const { base, multiplier, factor, middle } = priceRange(followers, reading.rate, item)
-      return `${formatNumber(base)} (followers ÷ 1,000 × 10) × ${multiplier} (for a ${formatRate(reading.rate)} rate) × ${factor} (${item}) = ${formatNumber(middle)}, ± 20%`
+      const { base, multiplier, factor, middle } = priceRange(followers, engagement.rate, item)
+      return `${formatNumber(base)} (followers ÷ 1,000 × 10) × ${multiplier} (for a ${formatRate(engagement.rate)} rate) × ${factor} (${item}) = ${formatNumber(middle)}, ± 20%`
     })
     .join('. ')
-  const blocks = [lead, secondReading, note('A starting point: usage rights, exclusivity and production are extra.')]
-  return withWorking(asked, selectFor({ ...asked, query: { ask: 'price', filter: { last: RATE_POSTS } } }), blocks, {
+  const blocks = [lead, caveat, note('A starting point: usage rights, exclusivity and production are extra.')]
+  return withWorking(asked, rateSelection(asked), blocks, {
     formula,
-    leftOut: [['engagement', reading.leftOut]],
+    leftOut: [['engagement', engagement.leftOut]],
   })
 }

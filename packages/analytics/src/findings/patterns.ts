@@ -3,7 +3,7 @@ import { groupBy, mapValues, medianBy, partition, uniqBy, upperFirst } from 'es-
 import type { Account, Post } from '../account.ts'
 import { formatDay } from '../calendar.ts'
 import { beatsChance, rankTest } from '../formulas/chance.ts'
-import { settledPosts } from '../formulas/trend.ts'
+import { settledPosts } from '../formulas/typical.ts'
 import { figure } from '../present/figures.ts'
 import { METRIC_WORDS } from '../present/metric-words.ts'
 import { say, sayAmount } from '../present/say.ts'

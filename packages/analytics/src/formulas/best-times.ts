@@ -6,6 +6,7 @@ import { groupPosts } from '../query/groups.ts'
 import { selectPosts } from '../query/select.ts'
 import { beatsChance, rankTest } from './chance.ts'
 import { followersAt } from './followers.ts'
+import { setsBaseline } from './typical.ts'
 
 export const BEST_TIMES = { days: 90, fewestPosts: 10, fewestInSlot: 3, slots: 3 }
 
@@ -56,7 +57,7 @@ function findPattern(scores: Map<Post, number>, by: PostGrouping): Pattern {
 }
 
 export function bestTimes(account: Account, now: number, pool: Post[] = account.posts): BestTimes {
-  const posts = selectPosts(account, { period: { lastDays: BEST_TIMES.days } }, now, pool)
+  const posts = selectPosts(account, { period: { lastDays: BEST_TIMES.days } }, now, pool).filter(setsBaseline)
   const scores = new Map<Post, number>()
   for (const post of posts) {
     const followers = followersAt(account, post.postedAt)

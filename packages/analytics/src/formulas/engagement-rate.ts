@@ -2,6 +2,7 @@ import { mean, median } from 'es-toolkit'
 
 import type { Account, Post } from '../account.ts'
 import { rankPosts } from '../query/metrics.ts'
+import { setsBaseline } from './typical.ts'
 
 export const RATE_POSTS = 12
 export const OUTLIER_LIFT = 1.25
@@ -18,9 +19,14 @@ export interface EngagementRate {
   outlier: Post | null
 }
 
+/** The posts that the rate covers. */
+export function ratePosts(posts: Post[]): Post[] {
+  return posts.values().filter(setsBaseline).take(RATE_POSTS).toArray()
+}
+
 /** The mean of (likes + comments) ÷ today's followers over the newest 12 of `posts`. Null with no such post or no followers. */
 export function engagementRate(account: Account, posts: Post[] = account.posts): EngagementRate | null {
-  const recent = posts.slice(0, RATE_POSTS)
+  const recent = ratePosts(posts)
   const ranked = rankPosts(recent, 'engagementRate', account)
   if (!ranked[0]) return null
   const rates = ranked.map(({ value }) => value)

@@ -1,14 +1,10 @@
-import { median } from 'es-toolkit'
-
 import type { Account, Post } from '../account.ts'
-import { DAY_MS } from '../local-time.ts'
 import { measurePosts } from '../query/metrics.ts'
 import type { Metric } from '../query/schema.ts'
 import { differsClearly } from './chance.ts'
+import { middleOf, settledPosts } from './typical.ts'
 
 export const FEWEST_FOR_TREND = 8
-/** Younger posts are still collecting, and would always look like a dip. */
-export const SETTLING_DAYS = 2
 
 export interface Trend {
   /** The medians of the newer and the older half. */
@@ -21,10 +17,6 @@ export interface Trend {
   isClear: boolean
 }
 
-export function settledPosts(posts: Post[], now: number): Post[] {
-  return posts.filter(post => post.postedAt <= now - SETTLING_DAYS * DAY_MS)
-}
-
 /** Compares the newer half of `posts` with the older, using at most `most` posts. Null with too few. */
 export function metricTrend(account: Account, posts: Post[], metric: Metric, now: number, most = 24): Trend | null {
   const values = measurePosts(settledPosts(posts, now), metric, account)
@@ -33,7 +25,7 @@ export function metricTrend(account: Account, posts: Post[], metric: Metric, now
   if (values.length < FEWEST_FOR_TREND) return null
   const postsEach = Math.floor(values.length / 2)
   const halves = [values.slice(0, postsEach), values.slice(postsEach, postsEach * 2)] as const
-  const [recent, earlier] = [median(halves[0]), median(halves[1])]
+  const [recent, earlier] = [middleOf(halves[0]), middleOf(halves[1])]
   return {
     recent,
     earlier,

@@ -12,6 +12,8 @@ const DISPLAYS: Partial<Record<Measure, (value: number) => string>> = {
   engagementRate: formatRate,
   audienceShare: formatPercent,
   percent: formatPercent,
+  skipRate: formatPercent,
+  watchSeconds: value => formatNumber(round(value, 1)),
   followerChange: formatSigned,
   ratio: formatMultiple,
   days: value => formatNumber(value < 1 ? value : round(value, 1)),
@@ -50,10 +52,15 @@ export function postFigure(post: Post, metric: Metric, account: Account, more: P
   const value = metricOf(post, metric, account)
   return value === null
     ? null
-    : figure(metric === 'characters' ? 'characters' : METRIC_WORDS[metric].name, metric, value, {
-        postId: post.id,
-        ...more,
-      })
+    : figure(
+        METRIC_WORDS[metric][metric === 'characters' || metric === 'watchSeconds' ? 'units' : 'name'],
+        metric,
+        value,
+        {
+          postId: post.id,
+          ...more,
+        },
+      )
 }
 
 /** Shows the known ones of `metrics`, then likes and comments. */

@@ -1,5 +1,5 @@
 import type { Metric } from '../query/schema.ts'
-import { formatNumber, formatRate } from './numbers.ts'
+import { formatNumber, formatPercent, formatRate } from './numbers.ts'
 
 interface MetricWords {
   /** As in "by reach". */
@@ -16,6 +16,11 @@ function counted(unit: string, done: string): MetricWords {
   return { name: `${unit}s`, unit, units: `${unit}s`, highest: `most ${done}`, lowest: `least ${done}` }
 }
 
+/** Something that a post led to. Its amount follows in the sentence, so "top" says enough. */
+function led(unit: string): MetricWords {
+  return { name: `${unit}s`, unit, units: `${unit}s`, highest: 'top', lowest: 'bottom' }
+}
+
 export const METRIC_WORDS: Record<Metric, MetricWords> = {
   likes: counted('like', 'liked'),
   comments: counted('comment', 'commented'),
@@ -23,6 +28,17 @@ export const METRIC_WORDS: Record<Metric, MetricWords> = {
   shares: counted('share', 'shared'),
   views: counted('view', 'viewed'),
   hashtags: counted('hashtag', 'tagged'),
+  follows: led('follow'),
+  profileVisits: led('profile visit'),
+  bioLinkTaps: led('bio-link tap'),
+  watchSeconds: {
+    name: 'watch time',
+    unit: 'second watched',
+    units: 'seconds watched',
+    highest: 'longest-watched',
+    lowest: 'shortest-watched',
+  },
+  skipRate: { name: 'skip rate', unit: 'skipped', units: 'skipped', highest: 'most skipped', lowest: 'least skipped' },
   reach: {
     name: 'reach',
     unit: 'account reached',
@@ -54,5 +70,6 @@ export const METRIC_WORDS: Record<Metric, MetricWords> = {
 }
 
 export function formatMetric(metric: Metric, value: number): string {
+  if (metric === 'skipRate') return formatPercent(value)
   return metric === 'engagementRate' ? formatRate(value) : formatNumber(value)
 }

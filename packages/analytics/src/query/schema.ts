@@ -8,7 +8,17 @@ import { CURRENCIES, DELIVERABLES } from '../formulas/price.ts'
 
 export const MOST_POSTS_SHOWN = 25
 
-const metricSchema = z.enum([...postMetricSchema.options, 'engagementRate', 'hashtags', 'characters'])
+const metricSchema = z.enum([
+  ...postMetricSchema.options,
+  'engagementRate',
+  'watchSeconds',
+  'skipRate',
+  'follows',
+  'profileVisits',
+  'bioLinkTaps',
+  'hashtags',
+  'characters',
+])
 export type Metric = z.infer<typeof metricSchema>
 
 const periodSchema = z.strictObject({

@@ -1,11 +1,10 @@
-import { median } from 'es-toolkit'
 import { quantile } from 'simple-statistics'
 
 import type { Account, Post } from '../account.ts'
-import { settledPosts, SETTLING_DAYS } from '../formulas/trend.ts'
+import { baselinePosts, middleOf, setsBaseline, SETTLING_DAYS, TYPICAL } from '../formulas/typical.ts'
 import { DAY_MS } from '../local-time.ts'
 
-export const PEERS = { fewest: 3, most: 12 }
+export const PEERS = { fewest: TYPICAL.fewest, most: TYPICAL.posts }
 /** Until then a post's total is not a fair match for older posts' totals, so 24-hour readings are preferred. */
 const YOUNG_DAYS = 7
 const NOTABLE_RATIO = 1.2
@@ -13,7 +12,9 @@ const NOTABLE_RATIO = 1.2
 export interface PeerGroup {
   /** On the `dayOne` basis, this and the peers hold their 24-hour counts. */
   post: Post
-  /** The posts published nearest to it, which met about the same audience. */
+  /** The posts that make what is typical, which can include the post itself. */
+  baseline: Post[]
+  /** The others among them. */
   peers: Post[]
   isSameFormat: boolean
   /** `early` sets a post that is still collecting against finished ones, so it can only be shown to lead. */
@@ -24,7 +25,7 @@ export interface PeerGroup {
 
 export interface Standing {
   value: number
-  /** The peers' median. */
+  /** The baseline's median. */
   typical: number
   /** Null when the typical value is zero. */
   ratio: number | null
@@ -51,30 +52,31 @@ function atDayOne(post: Post): Post[] {
 
 export function findPeers(account: Account, post: Post): PeerGroup {
   const ageMs = Math.max(0, account.syncedAt - post.postedAt)
-  const others = account.posts.filter(other => other !== post)
-  const nearest = (posts: Post[]): Post[] =>
-    posts
-      .toSorted((a, b) => Math.abs(a.postedAt - post.postedAt) - Math.abs(b.postedAt - post.postedAt))
-      .slice(0, PEERS.most)
-  const sameFormat = others.filter(other => other.mediaType === post.mediaType)
+  const others = (posts: Post[]): Post[] => posts.filter(other => other !== post)
 
-  const [reading] = ageMs < YOUNG_DAYS * DAY_MS ? atDayOne(post) : []
-  const readings = reading ? sameFormat.flatMap(atDayOne) : []
-  if (reading && readings.length >= PEERS.fewest)
-    return { post: reading, peers: nearest(readings), isSameFormat: true, basis: 'dayOne', ageMs }
+  const [firstDay] = ageMs < YOUNG_DAYS * DAY_MS ? atDayOne(post) : []
+  const firstDays = others(firstDay ? account.posts : [])
+    .filter(other => other.mediaType === post.mediaType && setsBaseline(other))
+    .flatMap(atDayOne)
+    .slice(0, PEERS.most)
+  if (firstDay && firstDays.length >= PEERS.fewest)
+    return { post: firstDay, baseline: firstDays, peers: firstDays, isSameFormat: true, basis: 'dayOne', ageMs }
 
-  const settled = settledPosts(sameFormat, account.syncedAt)
-  const isSameFormat = settled.length >= PEERS.fewest
-  const peers = nearest(isSameFormat ? settled : settledPosts(others, account.syncedAt))
-  return { post, peers, isSameFormat, basis: ageMs < SETTLING_DAYS * DAY_MS ? 'early' : 'totals', ageMs }
+  const isSameFormat = others(baselinePosts(account, post.mediaType, post)).length >= PEERS.fewest
+  const baseline = baselinePosts(account, isSameFormat ? post.mediaType : undefined, post)
+  const basis = ageMs < SETTLING_DAYS * DAY_MS ? 'early' : 'totals'
+  return { post, baseline, peers: others(baseline), isSameFormat, basis, ageMs }
 }
 
 /** Null when the value is unknown for the post, or known for too few peers. */
-export function standingOf({ post, peers }: PeerGroup, valueOf: (post: Post) => number | null): Standing | null {
+export function standingOf(
+  { post, baseline, peers }: PeerGroup,
+  valueOf: (post: Post) => number | null,
+): Standing | null {
   const value = valueOf(post)
   const values = peers.map(valueOf).filter(known => known !== null)
   if (value === null || values.length < PEERS.fewest) return null
-  const typical = median(values)
+  const typical = middleOf(baseline.map(valueOf).filter(known => known !== null))
   const isAhead = value > quantile(values, 0.75) && value >= typical * NOTABLE_RATIO
   const isBehind = value < quantile(values, 0.25) && value * NOTABLE_RATIO <= typical
   return {

@@ -224,7 +224,7 @@ describe('post performance', () => {
 
   it('tells reach from response', async () => {
     expect(await analyze({ likes: 590, reach: 10_000 })).toMatch(
-      /^This reel did better than usual: 600 .*\(2×\)\. It ranks 1st of 13[\s\S]*Reach moved\./,
+      /^This reel did better than usual: 600 .*\(2×\)\. It ranks 1st of 12[\s\S]*Reach moved\./,
     )
     expect(await analyze({ likes: 140 })).toMatch(/^This reel did worse than usual[\s\S]*Response moved\./)
   })
