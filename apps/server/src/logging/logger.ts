@@ -12,6 +12,8 @@ function describeError(error: unknown): object {
   return {
     type: error.name,
     code: 'code' in error ? error.code : undefined,
+    subcode: 'subcode' in error ? error.subcode : undefined,
+    traceId: 'traceId' in error ? error.traceId : undefined,
     message: error.message
       .split('\n')[0]
       ?.replace(/\?\S+/g, '')

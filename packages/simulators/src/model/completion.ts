@@ -1,15 +1,18 @@
 import { randomUUID } from 'node:crypto'
 import { setTimeout as sleep } from 'node:timers/promises'
 
-import type { Behaviour, ChatRequest, Cue } from './script.ts'
+import type { Dialect } from './dialects.ts'
+import type { Behaviour, ChatRequest, Cue, ToolCall } from './script.ts'
 
 const CANNED_TEXT = 'A connected AI model would write its answer here, from the figures computed for your account.'
-const CHARACTERS_PER_TOKEN = 4
+const THOUGHT = 'Privately, I should weigh this first.'
+export const CHARACTERS_PER_TOKEN = 4
 
 export interface Performance {
   request: ChatRequest
   cue: Cue
   behaviour: Behaviour
+  dialect: Dialect
   /** Fires when the client goes away. */
   signal: AbortSignal
   resumed: Promise<void>
@@ -27,25 +30,38 @@ function chunk(delta: object, finishReason: string | null = null): string {
   })
 }
 
-function toolCallChunk(calls: NonNullable<Cue['toolCalls']>): string {
+function toolCallChunk(calls: ToolCall[], { callFields }: Dialect): string {
   return chunk({
     tool_calls: calls.map(({ name, input }, index) => ({
       index,
       id: randomUUID(),
       type: 'function',
       function: { name, arguments: JSON.stringify(input) },
+      ...callFields,
     })),
   })
 }
 
 /** The data of each server-sent event of one completion. */
-export async function* perform({ request, cue, behaviour, signal, resumed }: Performance): AsyncGenerator<string> {
+export async function* perform({
+  request,
+  cue,
+  behaviour,
+  dialect,
+  signal,
+  resumed,
+}: Performance): AsyncGenerator<string> {
   const { firstTokenMs, tokensPerSecond } = { ...behaviour, ...cue }
   const abandoned = new Promise(resolve => signal.addEventListener('abort', resolve))
-  const toolCalls = request.tools ? cue.toolCalls : undefined
+  const toolCalls = request.tools && !dialect.writeCall ? cue.toolCalls : undefined
+  const writtenCalls = dialect.writeCall && cue.toolCalls?.map(dialect.writeCall).join('\n')
   const isReasoning = cue.failure === 'onlyReasoning'
-  const wanted = tokenise(cue.text ?? (toolCalls ? '' : CANNED_TEXT))
-  const tokens = wanted.slice(0, behaviour.ignoresMaxTokens ? undefined : request.max_tokens)
+  const wanted = tokenise((cue.text ?? (toolCalls || writtenCalls ? '' : CANNED_TEXT)) + (writtenCalls ?? ''))
+  const limit = behaviour.ignoresMaxTokens
+    ? Infinity
+    : (request.max_completion_tokens ?? request.max_tokens ?? Infinity)
+  const { hiddenTokens = 0 } = dialect
+  const tokens = wanted.slice(0, Math.max(0, limit - hiddenTokens))
   const pauseIndex = cue.pausesAfter === undefined ? -1 : tokenise(cue.pausesAfter).length
   const callTokens = toolCalls ? Math.ceil(JSON.stringify(toolCalls).length / CHARACTERS_PER_TOKEN) : 0
 
@@ -56,6 +72,7 @@ export async function* perform({ request, cue, behaviour, signal, resumed }: Per
     dueAt += (count * 1000) / tokensPerSecond
   }
 
+  for (const delta of dialect.think?.(THOUGHT) ?? []) yield chunk(delta)
   for (const [index, token] of tokens.entries()) {
     if (index === pauseIndex) await Promise.race([resumed, abandoned])
     await spend(1)
@@ -64,7 +81,7 @@ export async function* perform({ request, cue, behaviour, signal, resumed }: Per
   if (toolCalls) {
     await spend(callTokens)
     await spend(0)
-    yield toolCallChunk(toolCalls)
+    yield toolCallChunk(toolCalls, dialect)
   }
 
   switch (cue.failure) {
@@ -80,14 +97,15 @@ export async function* perform({ request, cue, behaviour, signal, resumed }: Per
       yield '{"choices":['
   }
 
-  yield chunk({}, toolCalls ? 'tool_calls' : isReasoning || tokens.length < wanted.length ? 'length' : 'stop')
+  const isCut = isReasoning || tokens.length < wanted.length
+  yield chunk({}, cue.ending ?? (toolCalls ? 'tool_calls' : isCut ? 'length' : (dialect.ending ?? 'stop')))
   if (request.stream_options?.include_usage && !behaviour.omitsUsage) {
     const promptTokens = Math.ceil(
       (request.prompt.length + JSON.stringify(request.tools ?? []).length) / CHARACTERS_PER_TOKEN,
     )
     yield JSON.stringify({
       choices: [],
-      usage: { prompt_tokens: promptTokens, completion_tokens: tokens.length + callTokens },
+      usage: { prompt_tokens: promptTokens, completion_tokens: hiddenTokens + tokens.length + callTokens },
     })
   }
   yield '[DONE]'

@@ -4,7 +4,8 @@ import { Hono } from 'hono'
 import { streamSSE } from 'hono/streaming'
 import { z } from 'zod'
 
-import { perform } from './completion.ts'
+import { CHARACTERS_PER_TOKEN, perform } from './completion.ts'
+import { DIALECTS } from './dialects.ts'
 import type { Behaviour, ChatRequest, Cue } from './script.ts'
 import { behaviourSchema, chatRequestSchema, cueSchema, USUAL_BEHAVIOUR } from './script.ts'
 
@@ -26,7 +27,8 @@ export interface ModelSimulator {
 }
 
 function refuse(context: Context, status: 400 | 401 | 500, message: string): Response {
-  return context.json({ error: { message, type: status === 500 ? 'server_error' : 'invalid_request_error' } }, status)
+  const type = status === 500 ? 'server_error' : 'invalid_request_error'
+  return context.json({ error: { message, type } }, status, { 'x-should-retry': 'false' })
 }
 
 export function createModelSimulator(): ModelSimulator {
@@ -60,15 +62,20 @@ export function createModelSimulator(): ModelSimulator {
 
   async function complete(context: Context<{ Bindings: HttpBindings }>): Promise<Response> {
     const body = chatRequestSchema.parse(await context.req.json())
+    const dialect = DIALECTS[body.model] ?? {}
     const request = {
       ...body,
       prompt: body.messages
         .map(({ content }) => (typeof content === 'string' ? content : JSON.stringify(content)))
-        .join('\n'),
+        .join('\n')
+        .slice(-(dialect.contextTokens ?? Infinity) * CHARACTERS_PER_TOKEN),
     }
     if (requests.push(request) > REQUESTS_KEPT) requests.shift()
     if (request.tools && behaviour.refusesTools) return refuse(context, 400, `${request.model} does not support tools`)
+    const objection = dialect.refuse?.(request)
+    if (objection) return context.json(objection, 400)
     const cue = takeCue(request)
+    if (cue.refusal) return Response.json(cue.refusal.body ?? {}, cue.refusal)
     if (cue.failure === 'unauthorized') return refuse(context, 401, 'Incorrect API key provided.')
     if (cue.failure === 'serverError') return refuse(context, 500, 'The server had an error.')
 
@@ -76,7 +83,14 @@ export function createModelSimulator(): ModelSimulator {
       const departure = new AbortController()
       stream.onAbort(() => departure.abort())
       try {
-        for await (const data of perform({ request, cue, behaviour, signal: departure.signal, resumed: pause.promise }))
+        for await (const data of perform({
+          request,
+          cue,
+          behaviour,
+          dialect,
+          signal: departure.signal,
+          resumed: pause.promise,
+        }))
           await stream.writeSSE({ data })
       } catch {
         context.env.outgoing.destroy()

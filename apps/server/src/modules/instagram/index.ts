@@ -1,5 +1,7 @@
 export { connectionStatus, findConnection } from './connections.ts'
 export { exportInstagramData } from './export.ts'
+export { GraphFailure } from './graph/failure.ts'
+export { checkAppCredentials } from './graph/login.ts'
 export { accountChangedQueue, dayOneReadQueue, instagramErasedQueue, simulatedAccountQueue } from './queues.ts'
 export { readInstagramStatus } from './status.ts'
 export type { CurrentAccount } from './stored-account.ts'

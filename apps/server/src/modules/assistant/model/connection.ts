@@ -20,8 +20,6 @@ export interface Connection {
 }
 
 function connect({ services, settings, log }: Runtime, name: string): Connection {
-  const { baseUrl, isStandIn } = services.model!
-
   /** The least that does the job: every field that is sent is one that some server refuses. */
   function usual(request: WireRequest): WireRequest {
     return {
@@ -34,11 +32,11 @@ function connect({ services, settings, log }: Runtime, name: string): Connection
   return {
     name,
     dialect: new Dialect(log.child({ model: name })),
-    habit: new ReasoningHabit(isStandIn),
+    habit: new ReasoningHabit(services.model!.isStandIn),
     client: adapt =>
       createOpenAICompatible({
         name: 'operator',
-        baseURL: baseUrl,
+        baseURL: services.model!.baseUrl,
         apiKey: settings.AI_API_KEY,
         includeUsage: true,
         // The operator's own fields may guard privacy or cost, so no adaptation touches them.

@@ -20,11 +20,16 @@ export class GraphFailure extends Error {
   override readonly name = 'GraphFailure'
   readonly kind: FailureKind
   readonly code: number | undefined
+  readonly subcode: number | undefined
+  /** What Meta's support asks for. */
+  readonly traceId: string | undefined
 
-  constructor(kind: FailureKind, code?: number) {
+  constructor(kind: FailureKind, code?: number, subcode?: number, traceId?: string) {
     super(`Instagram call failed: ${kind}`)
     this.kind = kind
     this.code = code
+    this.subcode = subcode
+    this.traceId = traceId
   }
 
   get endsAccess(): boolean {
@@ -43,6 +48,7 @@ const envelopeSchema = z.object({
     error_subcode: z.number().nullish(),
     message: z.string().catch(''),
     is_transient: z.boolean().nullish(),
+    fbtrace_id: z.string().max(64).optional().catch(undefined),
   }),
 })
 
@@ -65,7 +71,7 @@ function kindOf({
 /** Goes by Meta's code. Its `type` and the HTTP status say the same for an expired token, a limit and a bad metric. */
 export function failureIn(status: number, body: unknown): GraphFailure | undefined {
   const error = envelopeSchema.safeParse(body).data?.error
-  if (error) return new GraphFailure(kindOf(error), error.code)
+  if (error) return new GraphFailure(kindOf(error), error.code, error.error_subcode ?? undefined, error.fbtrace_id)
   return status === 200 ? undefined : new GraphFailure(status === 429 ? 'throttled' : 'unavailable')
 }
 

@@ -25,6 +25,12 @@ export interface Grant {
 
 const appClient = ({ meta }: Services): GraphClient => new GraphClient(meta, () => `${meta.appId}|${meta.appSecret}`)
 
+/** Rejects with a `GraphFailure` unless Meta takes the app's id and secret. */
+export async function checkAppCredentials(services: Services): Promise<void> {
+  const { appId, appSecret } = services.meta
+  await appClient(services).get('debug_token', { input_token: `${appId}|${appSecret}` }, z.object({ data: z.object() }))
+}
+
 export function dialogUrl({ meta, publicUrl }: Services, state: string): string {
   const query = new URLSearchParams({
     client_id: meta.appId,
