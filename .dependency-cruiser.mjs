@@ -52,6 +52,11 @@ export default {
       { path: `${APP}/(api|components/common|features)/` },
     ),
     forbid(
+      'the-gallery-is-not-shipped',
+      { path: '^apps/mobile/', pathNot: [`${APP}/gallery/`, '\\.fixtures\\.tsx?$'] },
+      { path: [`${APP}/gallery/`, '\\.fixtures\\.tsx?$'] },
+    ),
+    forbid(
       'shared-app-code-knows-no-feature',
       { path: `${APP}/(components|lib|services|theme)/` },
       { path: `${APP}/features/` },

@@ -10,8 +10,6 @@ const PUBLISHED_UNCOMPILED = [
   'lucide-react-native',
   'ofetch',
   'marked',
-  'github-slugger',
-  '@jsamr',
 ]
 
 module.exports = {

@@ -1,3 +1,5 @@
+import type { MarkdownNode, Span } from './markdown.ts'
+import { parseMarkdown, textOf } from './markdown.ts'
 import type { Block, Figure, MediaType, PostCard } from './result.ts'
 
 export const FORMAT_NAMES: Record<MediaType, string> = {
@@ -21,6 +23,40 @@ function postLines(post: PostCard): string {
   return `“${post.excerpt}” · ${facts}\n${post.permalink}`
 }
 
+/** A table's row on one line, such as "Reel — Likes: 1,840 · Saves: 96". */
+function rowLine(header: Span[][], [name = [], ...cells]: Span[][]): string {
+  const facts = cells
+    .map((cell, index) => [textOf(header[index + 1]!), textOf(cell)])
+    .filter(([, value]) => value)
+    .map(fact => fact.filter(Boolean).join(': '))
+  return [textOf(name), facts.join(' · ')].filter(Boolean).join(' — ')
+}
+
+function nodeText(node: MarkdownNode): string {
+  switch (node.type) {
+    case 'paragraph':
+    case 'heading':
+      return textOf(node.spans)
+    case 'list':
+      return node.items
+        .map(({ marker, nodes }) => `${marker} ${nodes.map(nodeText).join('\n').replace(/\n(?!\n)/g, '\n   ')}`)
+        .join('\n')
+    case 'quote':
+      return markdownText(node.nodes)
+    case 'table':
+      return node.rows.map(row => rowLine(node.header, row)).join('\n')
+    case 'code':
+      return node.text
+    case 'rule':
+      return ''
+  }
+}
+
+/** Parsed markdown as the words that it shows, with no marks and no addresses behind them. */
+export function markdownText(nodes: MarkdownNode[]): string {
+  return nodes.map(nodeText).filter(Boolean).join('\n\n')
+}
+
 function blockText(block: Block): string {
   switch (block.type) {
     case 'text':
@@ -28,7 +64,7 @@ function blockText(block: Block): string {
     case 'note':
       return block.text
     case 'prose':
-      return block.markdown
+      return markdownText(parseMarkdown(block.markdown))
     case 'list':
       return block.items
         .map(

@@ -1,6 +1,6 @@
 export { CopyButton } from './common/copy-button'
 export { Page } from './common/page'
-export { Markdown } from './common/result/markdown'
+export { Markdown } from './common/result/markdown/markdown'
 export { PostCard } from './common/result/post-card'
 export { ResultView } from './common/result/result-view'
 export { Button } from './ui/button'

@@ -36,7 +36,7 @@ interface BodyProps {
   children?: ReactNode
 }
 
-interface Props extends BodyProps {
+export interface PageProps extends BodyProps {
   /** A root page has the menu, a detail page has Back, and a bare page has neither. */
   kind: 'root' | 'detail' | 'bare'
   title?: string
@@ -97,7 +97,7 @@ function FixedBody({ footer, children }: BodyProps): ReactNode {
 }
 
 /** The frame of every screen: top bar, offline banner, safe areas, keyboard and one centred column. */
-export function Page({ kind, title, subtitle, actions, backTo, scrolls = true, ...body }: Props): ReactNode {
+export function Page({ kind, title, subtitle, actions, backTo, scrolls = true, ...body }: PageProps): ReactNode {
   const styles = useStyles()
   const { top, left, right } = useSafeAreaInsets()
   const isOnline = useIsOnline()

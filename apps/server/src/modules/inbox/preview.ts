@@ -17,9 +17,6 @@ export function shorten(text: string, length: number): string {
 /** A result's first words on one line, for a row of the inbox and for a push. */
 export function previewOf({ blocks }: Result): string {
   const opening = blocks.find(block => block.type === 'text' || block.type === 'prose')
-  const text =
-    opening?.type === 'prose'
-      ? opening.markdown.replace(/!?\[([^[\]]*)\]\([^()]*\)/g, '$1').replace(/^(?:#+|[->*]) |\*+|`/gm, '')
-      : toPlainText({ blocks: opening ? [opening] : blocks })
+  const text = toPlainText({ blocks: opening ? [opening] : blocks })
   return shorten(oneLine(text), PREVIEW_LENGTH)
 }

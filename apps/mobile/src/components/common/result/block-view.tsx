@@ -1,22 +1,19 @@
 import type { Block, BlockOf } from '@iaa/contracts'
 import { router } from 'expo-router'
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
-import Mail from 'lucide-react-native/icons/mail'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { openOutside } from '@/lib/links'
 import { SPACE } from '@/theme'
 
 import { Button } from '../../ui/button'
-import { Panel } from '../../ui/section'
 import { Column, Inline } from '../../ui/stack'
 import { Text } from '../../ui/text'
-import { CopyButton } from '../copy-button'
+import { Draft } from './draft'
 import { BarChart, FigureGrid } from './figures'
 import { Heatmap } from './heatmap'
 import { LineChart } from './line-chart'
-import { Markdown } from './markdown'
+import { Markdown } from './markdown/markdown'
 import { PostCard } from './post-card'
 
 const styles = StyleSheet.create({
@@ -24,7 +21,6 @@ const styles = StyleSheet.create({
   item: { alignItems: 'baseline' },
   marker: { minWidth: 14 },
   itemWords: { flex: 1, gap: 2 },
-  draftActions: { margin: -SPACE.sm, marginTop: -SPACE.xs },
   offer: { alignSelf: 'flex-start' },
 })
 
@@ -52,37 +48,13 @@ function List({ items, isRanked }: BlockOf<'list'>): ReactNode {
   )
 }
 
-function Draft({ label, subject, text }: BlockOf<'draft'>): ReactNode {
-  return (
-    <Panel>
-      <Text kind="label" tone="secondary">
-        {label}
-      </Text>
-      {subject ? (
-        <Text selectable kind="row">
-          {subject}
-        </Text>
-      ) : null}
-      <Text selectable>{text}</Text>
-      <Inline wraps style={styles.draftActions}>
-        <CopyButton kind="quiet" label={`Copy ${label}`} text={subject ? `Subject: ${subject}\n\n${text}` : text} />
-        {subject ? (
-          <Button kind="quiet" icon={Mail} label="Open in mail" onPress={() => openOutside(mailLink(subject, text))} />
-        ) : null}
-      </Inline>
-    </Panel>
-  )
-}
-
-function mailLink(subject: string, body: string): string {
-  return `mailto:?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body.replace(/\r?\n/g, '\r\n'))}`
-}
-
 function acceptOffer({ opens, toolId = '', values }: BlockOf<'offer'>): void {
-  router.push({
-    pathname: opens === 'tool' ? `/tools/${encodeURIComponent(toolId)}` : '/automations/new',
-    params: values,
-  })
+  const paths = {
+    tool: `/tools/${encodeURIComponent(toolId)}`,
+    toolEditor: '/tools/new',
+    automationEditor: '/automations/new',
+  }
+  router.push({ pathname: paths[opens], params: values })
 }
 
 function Chart({ title, children }: { title: string; children: ReactNode }): ReactNode {
@@ -101,7 +73,7 @@ export function BlockView({ block, knownLinks }: { block: Block; knownLinks: str
     case 'text':
       return <Text selectable>{block.text}</Text>
     case 'prose':
-      return <Markdown text={block.markdown} knownLinks={knownLinks} />
+      return <Markdown text={block.markdown} figures={block.figures} knownLinks={knownLinks} />
     case 'heading':
       return (
         <Text role="heading" kind="heading" style={styles.heading}>

@@ -4,6 +4,7 @@ import { View } from 'react-native'
 
 import { Column, Inline } from '../../ui/stack'
 import { BlockView } from './block-view'
+import { byPosition } from './by-position'
 import { Evidence } from './evidence'
 
 interface Props {
@@ -21,11 +22,7 @@ export function ResultView({ result, actions }: Props): ReactNode {
   return (
     <View>
       <Column>
-        {result.blocks
-          .map((block, position) => ({ block, position }))
-          .map(({ block, position }) => (
-            <BlockView key={position} block={block} knownLinks={permalinks} />
-          ))}
+        {byPosition(result.blocks, block => <BlockView block={block} knownLinks={permalinks} />)}
       </Column>
       {(hasEvidence || actions) && (
         <Inline isSpread wraps style={{ marginTop: 4, rowGap: 0 }}>

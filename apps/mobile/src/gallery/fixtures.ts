@@ -1,0 +1,22 @@
+import type { ComponentType, ReactElement } from 'react'
+import { createElement } from 'react'
+
+import type { PageProps } from '@/components/common/page'
+import { Page } from '@/components/common/page'
+
+/** A component's states, by name. */
+export type Fixtures = Record<string, ReactElement>
+
+/** The default export of a `….fixtures.ts`. Give `page` for a component that does not draw its own. */
+export function defineFixtures<Props extends object>(
+  component: ComponentType<Props>,
+  states: Record<string, NoInfer<Props>>,
+  page?: PageProps,
+): Fixtures {
+  return Object.fromEntries(
+    Object.entries(states).map(([name, props]) => {
+      const content = createElement(component, props)
+      return [name, page ? createElement(Page, page, content) : content]
+    }),
+  )
+}

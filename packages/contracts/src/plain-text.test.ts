@@ -1,0 +1,56 @@
+import * as fc from 'fast-check'
+import { expect, it } from 'vitest'
+
+import { parseMarkdown } from './markdown.ts'
+import { toPlainText } from './plain-text.ts'
+
+const plain = markdown => toPlainText({ blocks: [{ type: 'prose', markdown }] })
+
+it.each([
+  '3~5 hashtags and 15~30 seconds',
+  'It takes ~3 weeks, or ~20 days',
+  'Thank @_name_ and @__other__ today',
+  'Use #my_tag_ and #_陶芸_ and #_one #two_',
+  '#sourdough #rye\n#bread',
+  '3*50 and 2*$20',
+  'Hi <brand>, it is <b>me</b> & my shop',
+  '[Name]: hello',
+  'One\n.\n.\nTwo',
+  'Write to first_last_@example.com or see https://example.com/a_b_c',
+])('keeps %j as it is', text => {
+  expect(plain(text)).toBe(text)
+})
+
+it.each([
+  ['## Next\n\n**Bold**, *slanted*, _too_, ~~gone~~ and `code`', 'Next\n\nBold, slanted, too, gone and code'],
+  ['You reached **[50.5k](figure:2)** people', 'You reached 50.5k people'],
+  ['[A link](https://example.com/?secret=1) ![a chart](https://example.com/a.png)', 'A link a chart'],
+  ['**@_name_** has 5\\* reviews', '@_name_ has 5* reviews'],
+  ['> Rye day\n> is here\n>\n> #rye #my_tag_\n\n---\n\nDone', 'Rye day\nis here\n\n#rye #my_tag_\n\nDone'],
+  ['3. Film\n   - close up\n4. Post', '3. Film\n   • close up\n4. Post'],
+  ['- [ ] Film\n- [x] Post', '☐ Film\n☑ Post'],
+  ['- [ ] Film\n\n- [x] Post', '☐ Film\n☑ Post'],
+  [
+    '| Format | Likes | Saves |\n|---|--:|--:|\n| **Reel** | [1,840](figure:0) | 96 |\n| Photo | 610 | |',
+    'Reel — Likes: 1,840 · Saves: 96\nPhoto — Likes: 610',
+  ],
+  ['one<br>two', 'one\ntwo'],
+])('takes the marks out of %j', (markdown, text) => {
+  expect(plain(markdown)).toBe(text)
+})
+
+it('gives a linked figure as one span, whatever marks it holds', () => {
+  expect(parseMarkdown('[**4.2**%](figure:0)')).toEqual([
+    { type: 'paragraph', spans: [{ text: '4.2%', href: 'figure:0' }] },
+  ])
+})
+
+it('never loses a word among marks', () => {
+  const mark = fc.constantFrom(...'* ** _ ~ ~~ # @ > - ` [ ] < \\ 1. --- <br>'.split(' '), ' ', '\n', '\n\n')
+  fc.assert(
+    fc.property(fc.array(mark), fc.array(mark), (before, after) => {
+      expect(plain(`${before.join('')} loaf ${after.join('')}`.replace(/`{3,}|~{3,}/g, ''))).toContain('loaf')
+    }),
+    { seed: 13, numRuns: 500 },
+  )
+})
