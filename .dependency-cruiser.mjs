@@ -8,6 +8,7 @@ const MODULES = [
   'inbox',
   'billing',
   'instagram',
+  'notes',
   'assistant',
   'tools',
   'automations',

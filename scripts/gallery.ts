@@ -3,7 +3,7 @@ import { join } from 'node:path'
 import process from 'node:process'
 
 import { findChromium } from '@iaa/harness/browser'
-import { openGallery, photograph, PHONE, sideBySide } from '@iaa/harness/gallery'
+import { openGallery, PHONE, photograph, sideBySide } from '@iaa/harness/gallery'
 import { chromium } from '@playwright/test'
 
 const OUTPUT = join(import.meta.dirname, '../.cache/gallery')

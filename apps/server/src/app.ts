@@ -16,6 +16,7 @@ import { demoCapability } from './modules/demo/capability.ts'
 import { homeCapability } from './modules/home/capability.ts'
 import { inboxCapability } from './modules/inbox/capability.ts'
 import { instagramCapability } from './modules/instagram/capability.ts'
+import { notesCapability } from './modules/notes/capability.ts'
 import { plansCapability } from './modules/plans/capability.ts'
 import { toolsCapability } from './modules/tools/capability.ts'
 import { usersCapability } from './modules/users/capability.ts'
@@ -28,6 +29,7 @@ export const CAPABILITIES: Capability[] = [
   inboxCapability,
   billingCapability,
   instagramCapability,
+  notesCapability,
   assistantCapability,
   toolsCapability,
   automationsCapability,

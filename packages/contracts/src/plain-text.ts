@@ -39,7 +39,13 @@ function nodeText(node: MarkdownNode): string {
       return textOf(node.spans)
     case 'list':
       return node.items
-        .map(({ marker, nodes }) => `${marker} ${nodes.map(nodeText).join('\n').replace(/\n(?!\n)/g, '\n   ')}`)
+        .map(
+          ({ marker, nodes }) =>
+            `${marker} ${nodes
+              .map(nodeText)
+              .join('\n')
+              .replace(/\n(?!\n)/g, '\n   ')}`,
+        )
         .join('\n')
     case 'quote':
       return markdownText(node.nodes)

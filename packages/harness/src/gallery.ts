@@ -43,7 +43,9 @@ export async function photograph(page: Page, state: string, colorScheme: Picture
 
 /** Lays pictures out as a row of phones, and gives the element to take a screenshot of. */
 export async function sideBySide(page: Page, pictures: Picture[]): Promise<Locator> {
-  const images = pictures.map(({ png, colorScheme }) => `<img class="${colorScheme}" src="data:image/png;base64,${png}">`)
+  const images = pictures.map(
+    ({ png, colorScheme }) => `<img class="${colorScheme}" src="data:image/png;base64,${png}">`,
+  )
   await page.setContent(`
     <style>
       main { display: flex; gap: 32px; width: max-content; padding: 32px; border-radius: 24px; background: #ebebeb }

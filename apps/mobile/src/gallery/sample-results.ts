@@ -46,7 +46,10 @@ export const CHARTS: Block[] = [
   { type: 'text', text: 'Reels do best: 1,840 likes each.' },
   {
     type: 'figures',
-    figures: [figure('Likes', 1840, { trend: 'up', note: '+12% on last month' }), figure('Saves', 96, { trend: 'down' })],
+    figures: [
+      figure('Likes', 1840, { trend: 'up', note: '+12% on last month' }),
+      figure('Saves', 96, { trend: 'down' }),
+    ],
   },
   {
     type: 'posts',
@@ -61,7 +64,11 @@ export const CHARTS: Block[] = [
       },
     ],
   },
-  { type: 'bars', title: 'Likes by format', bars: [figure('Reels', 1840, { note: '12 posts' }), figure('Photos', 610)] },
+  {
+    type: 'bars',
+    title: 'Likes by format',
+    bars: [figure('Reels', 1840, { note: '12 posts' }), figure('Photos', 610)],
+  },
   {
     type: 'line',
     title: 'Followers',

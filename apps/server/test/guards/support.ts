@@ -56,6 +56,7 @@ export function validBodies(marker) {
     createAutomation: automation,
     updateAutomation: automation,
     sendMessage: { text: `hello ${marker}`, requestId: randomUUID() },
+    updateNote: { text: `Note ${marker}` },
     updateInboxItem: { isRead: true },
     updateToolRun: { isSaved: true },
   }
@@ -74,6 +75,7 @@ export async function furnishedCreator(server, seed, marker) {
   const toolRun = await runTool(creator, tool.id)
   const automation = await create('/automations', createAutomation)
   const run = await create(`/automations/${automation.id}/run`, {})
+  const note = await create('/notes', { text: `I am ${marker}` })
   const thread = await startThread(creator)
   const { reply } = await sendMessage(creator, thread.id, `Write a poem about ${marker}`)
   await server.runtime.catchUp()
@@ -82,7 +84,7 @@ export async function furnishedCreator(server, seed, marker) {
   } = await creator.api('/inbox')
   return {
     ...creator,
-    ids: [tool, toolRun, automation, run, thread, reply, inboxItem, account.posts[0]].map(({ id }) => id),
+    ids: [tool, toolRun, automation, run, note, thread, reply, inboxItem, account.posts[0]].map(({ id }) => id),
   }
 }
 

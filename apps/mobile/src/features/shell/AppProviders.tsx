@@ -32,9 +32,7 @@ export function AppProviders({ children }: { children: ReactNode }): ReactNode {
       <GestureHandlerRootView style={{ flex: 1 }}>
         <KeyboardProvider>
           <QueryClientProvider client={queryClient}>
-            <BottomSheetModalProvider>
-              {children}
-            </BottomSheetModalProvider>
+            <BottomSheetModalProvider>{children}</BottomSheetModalProvider>
             <ConfirmDialogHost />
             <ToastHost />
             <StatusBar style="auto" />

@@ -18,14 +18,14 @@ export function RootLayout(): ReactNode {
   const isSignedIn = useSession(state => state.session !== null)
   return (
     <AppProviders>
-<Stack screenOptions={stackOptions}>
-                <Stack.Protected guard={isSignedIn}>
-                  <Stack.Screen name="(signed-in)" />
-                </Stack.Protected>
-                <Stack.Protected guard={!isSignedIn}>
-                  <Stack.Screen name="welcome" />
-                </Stack.Protected>
-              </Stack>
+      <Stack screenOptions={stackOptions}>
+        <Stack.Protected guard={isSignedIn}>
+          <Stack.Screen name="(signed-in)" />
+        </Stack.Protected>
+        <Stack.Protected guard={!isSignedIn}>
+          <Stack.Screen name="welcome" />
+        </Stack.Protected>
+      </Stack>
     </AppProviders>
   )
 }

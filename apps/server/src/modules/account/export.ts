@@ -7,6 +7,7 @@ import { exportPurchases } from '../billing/index.ts'
 import { exportChats } from '../chat/index.ts'
 import { exportInbox } from '../inbox/index.ts'
 import { exportInstagramData, requireAccount } from '../instagram/index.ts'
+import { exportNotes } from '../notes/index.ts'
 import { readUsage } from '../plans/index.ts'
 import { exportTools } from '../tools/index.ts'
 import { postsToCsv } from './posts-csv.ts'
@@ -29,6 +30,7 @@ export async function exportData(runtime: Runtime, user: UserRow): Promise<Respo
     usage: await readUsage(runtime, user),
     purchases: await exportPurchases(runtime, user.id),
     instagram: await exportInstagramData(runtime, user.id),
+    notes: await exportNotes(runtime, user.id),
     chats: await exportChats(runtime, user.id),
     tools: await exportTools(runtime, user),
     automations: await exportAutomations(runtime, user),

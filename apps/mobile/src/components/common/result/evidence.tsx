@@ -42,7 +42,9 @@ export function Evidence({ result }: { result: Result }): ReactNode {
         style={{ marginLeft: -SPACE.sm }}
       />
       <Sheet title="How I got this" isOpen={isOpen} onClose={() => setIsOpen(false)}>
-        {byPosition(result.evidence, step => <Step {...step} />)}
+        {byPosition(result.evidence, step => (
+          <Step {...step} />
+        ))}
         <Text kind="detail" tone="secondary">
           {AUTHORSHIP[result.answeredBy]}
         </Text>

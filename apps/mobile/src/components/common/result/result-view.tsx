@@ -22,7 +22,9 @@ export function ResultView({ result, actions }: Props): ReactNode {
   return (
     <View>
       <Column>
-        {byPosition(result.blocks, block => <BlockView block={block} knownLinks={permalinks} />)}
+        {byPosition(result.blocks, block => (
+          <BlockView block={block} knownLinks={permalinks} />
+        ))}
       </Column>
       {(hasEvidence || actions) && (
         <Inline isSpread wraps style={{ marginTop: 4, rowGap: 0 }}>

@@ -12,8 +12,9 @@ import { Text } from '../../../ui/text'
 import { byPosition } from '../by-position'
 import { DraftPanel } from '../draft'
 import { FigureSheet } from './figure-sheet'
-import type { LinkTargets } from './spans'
-import { LinkTargetsContext, Spans } from './spans'
+import type { LinkTargets } from './link-targets'
+import { LinkTargetsContext } from './link-targets'
+import { Spans } from './spans'
 import { Table } from './table'
 
 const useStyles = themedStyles(palette => ({

@@ -1,7 +1,7 @@
-import type { Figure, Span } from '@iaa/contracts'
+import type { Span } from '@iaa/contracts'
 import { FIGURE_LINK, textOf } from '@iaa/contracts'
 import type { ComponentProps, ReactNode } from 'react'
-import { createContext, use } from 'react'
+import { use } from 'react'
 import type { TextProps } from 'react-native'
 import { Text as NativeText } from 'react-native'
 
@@ -10,6 +10,7 @@ import { FONT, themedStyles } from '@/theme'
 
 import { Text } from '../../../ui/text'
 import { byPosition } from '../by-position'
+import { LinkTargetsContext } from './link-targets'
 
 const INSTAGRAM_HELP = /^https:\/\/(?:help|creators)\.instagram\.com(?:\/[\w/-]*)?$/
 
@@ -21,15 +22,6 @@ const useStyles = themedStyles(palette => ({
   link: { textDecorationLine: 'underline' },
   figure: { textDecorationLine: 'underline', textDecorationStyle: 'dotted', textDecorationColor: palette.secondary },
 }))
-
-export interface LinkTargets {
-  figures?: Figure[]
-  /** A model can be talked into writing an address that carries private data, so only these open. */
-  knownLinks?: string[]
-  onOpenFigure?: (figure: Figure) => void
-}
-
-export const LinkTargetsContext = createContext<LinkTargets>({})
 
 function SpanView({ text, isBold, isItalic, isStruck, isCode, href = '' }: Span): ReactNode {
   const styles = useStyles()

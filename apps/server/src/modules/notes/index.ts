@@ -1,0 +1,1 @@
+export { exportNotes, listNotes, removeNote, saveNote } from './service.ts'
