@@ -47,7 +47,7 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
 
   const connection = settings.DATABASE_URL
     ? await openPostgres(settings.DATABASE_URL, settings.DATABASE_POOL_SIZE, log)
-    : await (await import('./database/embedded.ts')).openEmbedded(settings.DATA_DIR)
+    : await (await import('./database/embedded/open.ts')).openEmbedded(settings.DATA_DIR, log)
   opening.defer(connection.close)
   const installation = await claimInstallation(connection.db, settings.APP_MODE, stoppedAt ?? new Date())
   const clock = new Clock(installation.clockOffsetMs, stoppedAt)
@@ -81,7 +81,7 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
     catchUp,
   }
   const sweeper = new Sweeper(
-    CAPABILITIES.flatMap(capability => capability.sweeps?.(runtime) ?? []),
+    [...CAPABILITIES.flatMap(capability => capability.sweeps?.(runtime) ?? []), ...connection.sweeps],
     log,
   )
 

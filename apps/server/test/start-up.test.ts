@@ -1,3 +1,5 @@
+import process from 'node:process'
+
 import { signIn } from '@iaa/driver/creator'
 import { spawnServer } from '@iaa/harness/server-process'
 import getPort from 'get-port'
@@ -61,11 +63,14 @@ it('shuts down cleanly and keeps its data', async () => {
 }, 60_000)
 
 it.skipIf(POSTGRES_URL)(
-  'refuses a second process on the embedded database',
+  'refuses a second process on the embedded database, even while the first is suspended',
   async () => {
     const settings = await freshSettings()
-    await start(settings)
+    const first = await start(settings)
+    process.kill(first.pid, 'SIGSTOP')
     await expect(start(settings)).rejects.toThrow('Another server is using')
+    await first.kill()
+    await start(settings)
   },
   60_000,
 )

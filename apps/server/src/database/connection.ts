@@ -2,6 +2,8 @@ import type { PgDatabase, PgQueryResultHKT } from 'drizzle-orm/pg-core'
 import type { Pool } from 'pg'
 import type { ConstructorOptions } from 'pg-boss'
 
+import type { Sweep } from '../jobs/sweeper.ts'
+
 interface Rows<Row> {
   rows: Row[]
 }
@@ -20,5 +22,7 @@ export interface Connection {
   pool: Pool | null
   /** How pg-boss reaches the same database. */
   jobStore: Pick<ConstructorOptions, 'db' | 'backend'>
+  /** Upkeep that the database does not do for itself. */
+  sweeps: Sweep[]
   close: () => Promise<void>
 }

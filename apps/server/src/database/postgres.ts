@@ -28,6 +28,7 @@ export async function openPostgres(url: string, poolSize: number, log: Logger): 
     db: drizzle(pool, { casing: 'snake_case' }),
     pool,
     jobStore: { db: { executeSql: (text, values) => pool.query(text, values) } },
+    sweeps: [],
     close: () => pool.end(),
   }
 }
