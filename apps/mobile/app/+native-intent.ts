@@ -1,4 +1,8 @@
-/** Android also hands the router the link that ends a sign-in. expo-auth-session reads that link, and the screen stays as it is. */
+import { useReturningLink } from '@/features/welcome/returning-link'
+
+/** Android hands the router the link that ends a sign-in, even when the browser session misses it. The screen stays as it is. */
 export function redirectSystemPath({ path }: { path: string }): string | null {
-  return /^[\w.]+:\/+oauthredirect\b/.test(path) ? null : path
+  if (!/^[\w.]+:\/+oauthredirect\b/.test(path)) return path
+  useReturningLink.setState({ link: path })
+  return null
 }

@@ -1,11 +1,15 @@
 import process from 'node:process'
+import { styleText } from 'node:util'
 
 import { program } from 'commander'
+import { renderUnicodeCompact } from 'uqr'
 
 import manifest from '../../../package.json' with { type: 'json' }
 import type { OperatorCommand } from './commands/command.ts'
 import { OPERATOR_COMMANDS } from './commands/index.ts'
+import { readPhoneSettings } from './config/phone.ts'
 import { readSettings, SetupProblem } from './config/settings.ts'
+import { linkWithKey } from './http/demo-key.ts'
 import { startServer } from './server.ts'
 
 const SETTINGS_HELP = `
@@ -17,11 +21,21 @@ Settings come from the environment. With none, it serves a demo on sample data.
   APP_MODE=live           real Google and Instagram; lists what else it needs
 docs/settings.md has them all.`
 
-async function serve(): Promise<void> {
-  const { runtime, stop } = await startServer(readSettings(process.env))
+function invitation(link: string): string {
+  // White on black whatever the terminal's theme, since the code's light squares are the drawn ones.
+  const code = renderUnicodeCompact(link, { border: 2 }).replace(/.+/g, line =>
+    styleText(['whiteBright', 'bgBlack'], line),
+  )
+  return `${code}\nScan this with a phone on the same network, or open ${link}\nAnyone who has the link can sign in.`
+}
+
+async function serve({ phone }: { phone?: boolean }): Promise<void> {
+  const settings = phone ? readPhoneSettings(process.env) : readSettings(process.env)
+  const { runtime, stop } = await startServer(settings)
   let stopping: Promise<void> | undefined
   // A signal can arrive twice, from the terminal and from npm, and must not cut the shutdown short.
   for (const signal of ['SIGINT', 'SIGTERM']) process.on(signal, () => (stopping ??= stop().then(() => process.exit())))
+  if (settings.DEMO_KEY) console.log(invitation(linkWithKey(runtime.services.publicUrl, settings.DEMO_KEY)))
   console.log(`Instagram AI Assistant (${runtime.settings.APP_MODE}) is ready at ${runtime.services.publicUrl}`)
 }
 
@@ -41,6 +55,7 @@ program
   .name(manifest.name)
   .description(manifest.description)
   .version(manifest.version)
+  .option('--phone', 'open the demo to a phone on this network, through a QR code')
   .addHelpText('after', SETTINGS_HELP)
   .action(serve)
 for (const command of OPERATOR_COMMANDS) {

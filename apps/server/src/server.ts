@@ -12,6 +12,7 @@ import type { Settings } from './config/settings.ts'
 import { claimInstallation } from './database/installation.ts'
 import { openPostgres } from './database/postgres.ts'
 import { Transactions } from './database/transactions.ts'
+import { behindDemoKey } from './http/demo-key.ts'
 import { Gate } from './http/gate.ts'
 import { createHost } from './http/host.ts'
 import { listen } from './http/listen.ts'
@@ -112,9 +113,12 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
           startedAt: installation.createdAt,
         })
       : undefined
-  host.resolve(
-    createHost({ api: request => gate.pass(request), appOrigins: services.appOrigins, simulators: simulators?.routes }),
-  )
+  const routes = createHost({
+    api: request => gate.pass(request),
+    appOrigins: services.appOrigins,
+    simulators: simulators?.routes,
+  })
+  host.resolve(settings.DEMO_KEY ? behindDemoKey(routes, settings.DEMO_KEY, url) : routes)
 
   if (settings.ROLE !== 'api') {
     jobs.startConsuming(CAPABILITIES.flatMap(capability => capability.consumers?.(runtime) ?? []))

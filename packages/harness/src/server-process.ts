@@ -15,8 +15,8 @@ export interface ServerProcess {
 }
 
 /** Starts the real server on a free port and waits until it is ready. Rejects with its message if it refuses to start. */
-export async function spawnServer(settings: Record<string, string>): Promise<ServerProcess> {
-  const child = spawn(process.execPath, [MAIN], {
+export async function spawnServer(settings: Record<string, string>, flags: string[] = []): Promise<ServerProcess> {
+  const child = spawn(process.execPath, [MAIN, ...flags], {
     env: { PORT: '0', LOG_LEVEL: 'error', REQUESTS_PER_MINUTE: '0', ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
   })

@@ -49,10 +49,16 @@ export function setOnline(isOnline) {
   act(() => onlineManager.setOnline(isOnline))
 }
 
+/** Submits a sign-in or consent page's form, and follows the redirects to the link that leaves the browser. */
+export async function linkAfter(url, fields) {
+  const init = fields && { method: 'POST', body: new URLSearchParams(fields) }
+  const location = (await fetch(url, { ...init, redirect: 'manual' })).headers.get('location')
+  return location.startsWith('http') ? linkAfter(location) : location
+}
+
 /** Plays the creator in the next sign-in or consent page: `fields` is the form that they submit. */
 export function answerBrowserWith(fields) {
-  jest.requireMock('expo-web-browser').openAuthSessionAsync.mockImplementationOnce(async url => {
-    const response = await fetch(url, { method: 'POST', body: new URLSearchParams(fields), redirect: 'manual' })
-    return { type: 'success', url: response.headers.get('location') }
-  })
+  jest
+    .requireMock('expo-web-browser')
+    .openAuthSessionAsync.mockImplementationOnce(async url => ({ type: 'success', url: await linkAfter(url, fields) }))
 }

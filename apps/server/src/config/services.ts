@@ -3,6 +3,7 @@ import { Buffer } from 'node:buffer'
 import type { ServerInfo } from '@iaa/contracts'
 import { SIMULATED_CREDENTIALS } from '@iaa/simulators/credentials'
 
+import { localNetworkAddress } from './phone.ts'
 import type { Settings } from './settings.ts'
 
 /** Where the outside services are, and how to sign in to them. This is all that differs between demo and live. */
@@ -14,7 +15,10 @@ export interface Services {
   google: {
     authorizationEndpoint: string
     tokenEndpoint: string
+    /** The token endpoint, as this process reaches it. */
+    exchangeUrl: string
     keysUrl: string
+    webClientSecret: string | undefined
     clientIds: { web?: string; ios?: string; android?: string }
   }
   meta: { dialogUrl: string; graphUrl: string; appId: string; appSecret: string; configId: string }
@@ -42,7 +46,9 @@ function liveServices(settings: Settings): Services {
     google: {
       authorizationEndpoint: 'https://accounts.google.com/o/oauth2/v2/auth',
       tokenEndpoint: 'https://oauth2.googleapis.com/token',
+      exchangeUrl: 'https://oauth2.googleapis.com/token',
       keysUrl: 'https://www.googleapis.com/oauth2/v3/certs',
+      webClientSecret: settings.GOOGLE_WEB_CLIENT_SECRET,
       clientIds: {
         web: settings.GOOGLE_WEB_CLIENT_ID,
         ios: settings.GOOGLE_IOS_CLIENT_ID,
@@ -69,11 +75,14 @@ function liveServices(settings: Settings): Services {
 }
 
 function demoServices(settings: Settings, ownUrl: string): Services {
-  const localhostUrl = `http://localhost:${new URL(ownUrl).port}`
-  const publicUrl = settings.PUBLIC_URL ?? localhostUrl
+  const { port } = new URL(ownUrl)
+  const localhostUrl = `http://localhost:${port}`
+  const forPhones = (): string =>
+    ['0.0.0.0', '::'].includes(settings.HOST) ? `http://${localNetworkAddress()}:${port}` : ownUrl
+  const publicUrl = settings.PUBLIC_URL ?? (settings.DEMO_KEY ? forPhones() : localhostUrl)
   const forBrowsers = settings.SIMULATORS_URL ?? `${publicUrl}/simulators`
   const simulatorsUrl = settings.SIMULATORS_URL ?? `${ownUrl}/simulators`
-  const { googleClientId, metaAppId, metaAppSecret, metaConfigId } = SIMULATED_CREDENTIALS
+  const { googleClientId, googleClientSecret, metaAppId, metaAppSecret, metaConfigId } = SIMULATED_CREDENTIALS
   return {
     publicUrl,
     appOrigins: [new URL(publicUrl).origin, localhostUrl, ownUrl, ...settings.APP_ORIGINS],
@@ -81,7 +90,9 @@ function demoServices(settings: Settings, ownUrl: string): Services {
     google: {
       authorizationEndpoint: `${forBrowsers}/google/authorize`,
       tokenEndpoint: `${forBrowsers}/google/token`,
+      exchangeUrl: `${simulatorsUrl}/google/token`,
       keysUrl: `${simulatorsUrl}/google/keys`,
+      webClientSecret: googleClientSecret,
       clientIds: { web: googleClientId, ios: googleClientId, android: googleClientId },
     },
     meta: {

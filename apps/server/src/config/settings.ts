@@ -34,6 +34,8 @@ const settingsSchema = z.object({
   PUBLIC_URL: webAddress,
   /** Origins besides PUBLIC_URL's that serve the web app. */
   APP_ORIGINS: commaList.default([]),
+  /** With it, the demo admits only browsers that have opened the link that it prints. */
+  DEMO_KEY: z.string().min(16, 'must be at least 16 characters').optional(),
   DATA_DIR: z.string().default('.data'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
   DATABASE_POOL_SIZE: whole(20, 4),
@@ -52,6 +54,7 @@ const settingsSchema = z.object({
     .optional(),
 
   GOOGLE_WEB_CLIENT_ID: text,
+  GOOGLE_WEB_CLIENT_SECRET: text,
   GOOGLE_IOS_CLIENT_ID: text,
   GOOGLE_ANDROID_CLIENT_ID: text,
 
@@ -119,6 +122,8 @@ export function readSettings(environment: Environment): Settings {
   const problems = parsed.error?.issues.map(issue => `${issue.path.join('.')}: ${issue.message}`) ?? []
   if (given.APP_MODE?.toLowerCase() === 'live')
     problems.push(...NEEDED_IN_LIVE.filter(name => !given[name]).map(name => `${name}: live mode needs it`))
+  if (parsed.data?.APP_MODE === 'live' && given.DEMO_KEY)
+    problems.push('DEMO_KEY, --phone: these are for the demo only')
   problems.push(...missingStoreSettings(given))
   if (given.AI_BASE_URL && !given.AI_MODEL) problems.push('AI_MODEL: name the model that AI_BASE_URL serves')
   if (parsed.data && parsed.data.ROLE !== 'all' && !given.DATABASE_URL)

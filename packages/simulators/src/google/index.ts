@@ -73,7 +73,10 @@ export function createGoogleSimulator(): GoogleSimulator {
       return reply({ code })
     })
     .post('/token', async context => {
-      const { code, code_verifier, redirect_uri } = await context.req.parseBody()
+      const { code, code_verifier, redirect_uri, client_secret } = await context.req.parseBody()
+      // Only a web client may return to a web address, and it has to prove itself.
+      if (/^https?:/.test(String(redirect_uri)) && client_secret !== SIMULATED_CREDENTIALS.googleClientSecret)
+        return context.json({ error: 'invalid_client' }, 401)
       const grant = grants.get(String(code))
       grants.delete(String(code))
       if (!grant || grant.redirectUri !== redirect_uri || grant.challenge !== sha256(String(code_verifier)))

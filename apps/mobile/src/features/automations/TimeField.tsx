@@ -1,10 +1,12 @@
 import { formatTimeOfDay, readTimeOfDay } from '@iaa/contracts'
 import DateTimePicker from '@react-native-community/datetimepicker'
 import type { ReactNode } from 'react'
-import { useState } from 'react'
+import { useCallback, useEffect, useRef, useState } from 'react'
 import { Platform } from 'react-native'
 
 import { Field, Tappable, Text, useInputStyles } from '@/components'
+
+const IS_DIALOG = Platform.OS === 'android'
 
 export interface TimeFieldProps {
   /** As typed, or as HH:MM from a picker. */
@@ -18,7 +20,16 @@ export function TimeField({ value, error, onChange }: TimeFieldProps): ReactNode
   const styles = useInputStyles()
   const [isPicking, setIsPicking] = useState(false)
   const time = readTimeOfDay(value) ?? '09:00'
-  const isDialog = Platform.OS === 'android'
+
+  // Android's dialog reopens with the old time whenever a handler changes identity.
+  const onChangeRef = useRef(onChange)
+  useEffect(() => void (onChangeRef.current = onChange))
+  const close = useCallback(() => setIsPicking(false), [])
+  const pick = useCallback((_: unknown, picked: Date) => {
+    setIsPicking(!IS_DIALOG)
+    onChangeRef.current(picked.toISOString().slice(11, 16))
+  }, [])
+
   return (
     <Field label="Time" error={error}>
       <Tappable
@@ -33,14 +44,11 @@ export function TimeField({ value, error, onChange }: TimeFieldProps): ReactNode
         <DateTimePicker
           testID="time-picker"
           mode="time"
-          display={isDialog ? 'default' : 'spinner'}
+          display={IS_DIALOG ? 'default' : 'spinner'}
           timeZoneName="UTC"
           value={new Date(`2027-01-15T${time}:00Z`)}
-          onDismiss={() => setIsPicking(false)}
-          onValueChange={(_, picked) => {
-            setIsPicking(!isDialog)
-            onChange(picked.toISOString().slice(11, 16))
-          }}
+          onDismiss={close}
+          onValueChange={pick}
         />
       )}
     </Field>

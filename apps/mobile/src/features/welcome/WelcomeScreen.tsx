@@ -1,20 +1,21 @@
-import type { ServerInfo } from '@iaa/contracts'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
+import { useEffect } from 'react'
 
 import { signInWithGoogle } from '@/api'
 import { getServerInfoOptions } from '@/api/@tanstack/react-query.gen'
 import { useIsOnline } from '@/lib/connectivity'
 import { beginSession } from '@/lib/session'
 
-import { askGoogleForIdToken } from './google-sign-in'
+import { proofFrom, visitGoogle } from './google-sign-in'
+import { useReturningLink } from './returning-link'
 import { WelcomeContent } from './WelcomeContent'
 
-async function signIn(google: ServerInfo['google']): Promise<void> {
-  const idToken = await askGoogleForIdToken(google)
-  if (idToken === null) return
+async function signIn(link: string): Promise<void> {
+  const proof = await proofFrom(link)
+  if (!proof) return
   const { timeZone } = new Intl.DateTimeFormat().resolvedOptions()
-  const { data } = await signInWithGoogle({ body: { idToken, timeZone }, throwOnError: true })
+  const { data } = await signInWithGoogle({ body: { ...proof, timeZone }, throwOnError: true })
   beginSession({ token: data.token, userId: data.user.id })
 }
 
@@ -23,15 +24,28 @@ export function WelcomeScreen(): ReactNode {
   // Read ahead of the press: browsers only allow a pop-up that follows one closely.
   const server = useQuery(getServerInfoOptions())
   const signingIn = useMutation({ mutationFn: signIn, meta: { showsOwnError: true } })
+  const visiting = useMutation({
+    mutationFn: visitGoogle,
+    meta: { showsOwnError: true },
+    onMutate: () => signingIn.reset(),
+    onSuccess: link => link && useReturningLink.setState({ link }),
+  })
   const { data } = server
+
+  // A link can come from the browser session, from the system or from both, and each is followed once.
+  const link = useReturningLink(state => state.link)
+  const { mutate: follow } = signingIn
+  useEffect(() => {
+    if (link) follow(link)
+  }, [link, follow])
 
   return (
     <WelcomeContent
       isDemo={data?.mode === 'demo'}
-      isBusy={signingIn.isPending || server.isLoading}
-      problem={(signingIn.error ?? server.error)?.message}
+      isBusy={visiting.isPending || signingIn.isPending || server.isLoading}
+      problem={(visiting.error ?? signingIn.error ?? server.error)?.message}
       onRetry={server.isError ? () => void server.refetch() : undefined}
-      onSignIn={data && isOnline ? () => signingIn.mutate(data.google) : undefined}
+      onSignIn={data && isOnline ? () => visiting.mutate(data.google) : undefined}
     />
   )
 }

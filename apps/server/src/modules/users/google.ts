@@ -28,6 +28,12 @@ const BAD_TOKEN_ERRORS = [
   z.ZodError,
 ]
 
+export const signInRefused = (): Refusal =>
+  new Refusal(401, 'sign_in_refused', 'Google could not confirm that sign-in. Please try again.')
+
+export const googleUnavailable = (): Refusal =>
+  new Refusal(503, 'google_unavailable', "Google isn't answering right now. Please try again in a moment.")
+
 export async function verifyGoogleToken(runtime: Runtime, idToken: string): Promise<GoogleIdentity> {
   try {
     const { payload } = await jwtVerify(idToken, googleKeys(runtime), {
@@ -39,9 +45,8 @@ export async function verifyGoogleToken(runtime: Runtime, idToken: string): Prom
     })
     return identitySchema.parse(payload)
   } catch (err) {
-    if (BAD_TOKEN_ERRORS.some(kind => err instanceof kind))
-      throw new Refusal(401, 'sign_in_refused', 'Google could not confirm that sign-in. Please try again.')
+    if (BAD_TOKEN_ERRORS.some(kind => err instanceof kind)) throw signInRefused()
     runtime.log.warn({ err }, "could not get Google's signing keys")
-    throw new Refusal(503, 'google_unavailable', "Google isn't answering right now. Please try again in a moment.")
+    throw googleUnavailable()
   }
 }

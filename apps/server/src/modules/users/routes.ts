@@ -1,5 +1,5 @@
 import type { ServerInfo } from '@iaa/contracts'
-import { serverInfoSchema, userSchema } from '@iaa/contracts'
+import { googleProofSchema, serverInfoSchema, userSchema } from '@iaa/contracts'
 import type { AnyElysia } from 'elysia'
 import { Elysia } from 'elysia'
 import { z } from 'zod'
@@ -7,6 +7,7 @@ import { z } from 'zod'
 import { modelKind } from '../../config/services.ts'
 import type { Runtime } from '../../runtime.ts'
 import { verifyGoogleToken } from './google.ts'
+import { exchangeRelayedCode, relayRoutes, relayUrl } from './google-relay.ts'
 import { changeUser, registerUser, toUser } from './service.ts'
 import { closeSession, openSession } from './sessions.ts'
 import { signedInRoutes } from './signed-in.ts'
@@ -20,6 +21,7 @@ function describeServer(runtime: Runtime): ServerInfo {
     google: {
       authorizationEndpoint: google.authorizationEndpoint,
       tokenEndpoint: google.tokenEndpoint,
+      relayUrl: relayUrl(runtime.services),
       clientIds: google.clientIds,
     },
   }
@@ -34,14 +36,18 @@ export function userRoutes(runtime: Runtime): AnyElysia {
     .post(
       '/auth/google',
       async ({ body }) => {
-        const user = await registerUser(runtime, await verifyGoogleToken(runtime, body.idToken), body.timeZone)
+        const idToken = 'idToken' in body ? body.idToken : await exchangeRelayedCode(runtime.services, body)
+        const user = await registerUser(runtime, await verifyGoogleToken(runtime, idToken), body.timeZone)
         return { token: await openSession(runtime, user.id), user: toUser(user) }
       },
       {
         // A device that reports a zone we don't know must still get in; Settings can correct it.
-        body: z.object({ idToken: z.string().max(8192), timeZone: timeZoneSchema.catch('UTC') }),
+        body: z.union(googleProofSchema.options.map(proof => proof.extend({ timeZone: timeZoneSchema.catch('UTC') }))),
         response: z.object({ token: z.string(), user: userSchema }),
-        detail: { operationId: 'signInWithGoogle', summary: 'Trade a Google ID token for a session' },
+        detail: {
+          operationId: 'signInWithGoogle',
+          summary: 'Trade a Google ID token, or a relayed code, for a session',
+        },
       },
     )
 
@@ -59,5 +65,5 @@ export function userRoutes(runtime: Runtime): AnyElysia {
       detail: { operationId: 'signOut', summary: 'End this session' },
     })
 
-  return new Elysia().use(forGuests).use(forUsers)
+  return new Elysia().use(forGuests).use(relayRoutes()).use(forUsers)
 }

@@ -1,0 +1,2 @@
+// Only browsers withhold anything on plain http.
+export {}
