@@ -1,6 +1,6 @@
 import type { ChatMessage } from '@iaa/contracts'
 import { sql } from 'drizzle-orm'
-import { boolean, index, integer, jsonb, pgTable, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { boolean, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
 
 import { instant, position, storedResult } from './columns.ts'
 import { instagramAccount } from './ownership.ts'
@@ -62,3 +62,16 @@ export const chatMessages = pgTable(
   ],
 )
 export type MessageRow = typeof chatMessages.$inferSelect
+
+/** The text of a reply that is being written, so that a delta adds a row and does not rewrite the whole. */
+export const chatDeltas = pgTable(
+  'chat_deltas',
+  {
+    messageId: uuid()
+      .notNull()
+      .references(() => chatMessages.id, { onDelete: 'cascade' }),
+    index: integer().notNull(),
+    text: text().notNull(),
+  },
+  table => [primaryKey({ columns: [table.messageId, table.index] })],
+)

@@ -1,13 +1,21 @@
 import type { ChatMessage, Exchange, Page, PageQuery } from '@iaa/contracts'
 import type { MessageRow } from '@iaa/db'
-import { chatMessages } from '@iaa/db'
+import { chatDeltas, chatMessages } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
-import { and, eq } from 'drizzle-orm'
+import { and, eq, getTableColumns, sql } from 'drizzle-orm'
 
 import { readPage } from '../../database/paging.ts'
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { requireThread } from './threads.ts'
+
+/** A message's columns, with the text so far of a reply that is being written. */
+const WITH_DELTAS = {
+  ...getTableColumns(chatMessages),
+  text: sql<string>`case when status = 'sending'
+    then (select coalesce(string_agg(text, '' order by index), '') from ${chatDeltas} where message_id = id)
+    else text end`,
+}
 
 export function toMessage({
   id,
@@ -28,7 +36,7 @@ export function isOwnMessage(userId: string, id: string): SQL {
 }
 
 export async function requireMessage(runtime: Runtime, userId: string, id: string): Promise<MessageRow> {
-  const [message] = await runtime.db.select().from(chatMessages).where(isOwnMessage(userId, id))
+  const [message] = await runtime.db.select(WITH_DELTAS).from(chatMessages).where(isOwnMessage(userId, id))
   if (!message) throw notFound('message')
   return message
 }
@@ -40,7 +48,7 @@ export async function listMessages(
   page: PageQuery,
 ): Promise<Page<ChatMessage>> {
   await requireThread(runtime, userId, threadId)
-  return readPage(runtime.db.select().from(chatMessages), {
+  return readPage(runtime.db.select(WITH_DELTAS).from(chatMessages), {
     position: chatMessages.position,
     where: and(eq(chatMessages.threadId, threadId), eq(chatMessages.userId, userId)),
     page,
@@ -50,7 +58,7 @@ export async function listMessages(
 
 export async function findExchange(runtime: Runtime, userId: string, requestId: string): Promise<Exchange | undefined> {
   const [question, reply] = await runtime.db
-    .select()
+    .select(WITH_DELTAS)
     .from(chatMessages)
     .where(and(eq(chatMessages.userId, userId), eq(chatMessages.requestId, requestId)))
     .orderBy(chatMessages.position)

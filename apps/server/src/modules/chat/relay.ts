@@ -1,5 +1,5 @@
 import type { MessageRow } from '@iaa/db'
-import { chatMessages } from '@iaa/db'
+import { chatDeltas, chatMessages } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
 import { and, eq, sql } from 'drizzle-orm'
 import { throttle } from 'es-toolkit'
@@ -64,18 +64,21 @@ export class Relay implements Disposable {
     const { id, threadId, userId } = this.reply
     const text = this.#unsent
     const isWanted = and(isUnderWay(this.reply), eq(chatMessages.isStopped, false))
-    const [row] = text
-      ? await db
-          .update(chatMessages)
-          .set({ text: this.shown + text, nextDelta: sql`${chatMessages.nextDelta} + 1` })
-          .where(isWanted)
-          .returning({ nextDelta: chatMessages.nextDelta })
-      : await db.select({ nextDelta: chatMessages.nextDelta }).from(chatMessages).where(isWanted)
+    const {
+      rows: [row],
+    } = await db.execute<{ index: number }>(
+      text
+        ? sql`
+          with counted as (update ${chatMessages} set next_delta = next_delta + 1 where ${isWanted} returning id, next_delta)
+          insert into ${chatDeltas} (message_id, index, text) select id, next_delta - 1, ${text} from counted
+          returning index`
+        : sql`select next_delta as index from ${chatMessages} where ${isWanted}`,
+    )
     if (!row) return this.interruption.abort()
     if (text) {
       this.#unsent = this.#unsent.slice(text.length)
       this.shown += text
-      realtime.send(userId, 'delta', { threadId, messageId: id, index: row.nextDelta - 1, text })
+      realtime.send(userId, 'delta', { threadId, messageId: id, index: row.index, text })
     }
   }
 }

@@ -1,6 +1,6 @@
 import type { Result } from '@iaa/contracts'
 import { toPlainText } from '@iaa/contracts'
-import { chatMessages } from '@iaa/db'
+import { chatDeltas, chatMessages } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
 import { and, eq } from 'drizzle-orm'
 
@@ -15,13 +15,21 @@ export type Outcome = { result: Result; tokens: number } | { failure: string }
 
 export const INTERRUPTED = 'This reply was interrupted on our side. Please try again.'
 
-async function failReplies(runtime: Runtime, where: SQL | undefined, failure: string): Promise<void> {
-  const failed = await runtime.db
+async function endReplies(runtime: Runtime, where: SQL | undefined, outcome: Outcome): Promise<void> {
+  const ended = await runtime.db
     .update(chatMessages)
-    .set({ status: 'failed', text: '', failure })
+    .set(
+      'failure' in outcome
+        ? { ...outcome, status: 'failed', text: '' }
+        : { ...outcome, status: 'done', text: toPlainText(outcome.result) },
+    )
     .where(where)
     .returning({ userId: chatMessages.userId, threadId: chatMessages.threadId, messageId: chatMessages.id })
-  for (const { userId, ...reply } of failed) runtime.realtime.send(userId, 'error', { ...reply, reason: failure })
+  for (const { userId, ...reply } of ended) {
+    await runtime.db.delete(chatDeltas).where(eq(chatDeltas.messageId, reply.messageId))
+    if ('failure' in outcome) runtime.realtime.send(userId, 'error', { ...reply, reason: outcome.failure })
+    else runtime.realtime.send(userId, 'done', reply)
+  }
 }
 
 /** Ends an attempt, and its credit with it. The charge stands even if the thread is gone, since its text was shown. */
@@ -36,14 +44,9 @@ export async function settleReply(
       await lockUser(runtime, reply.userId)
       if ('failure' in outcome || !(await credit.charge())) {
         await credit.release()
-        return failReplies(runtime, isUnderWay(reply), 'failure' in outcome ? outcome.failure : INTERRUPTED)
+        return endReplies(runtime, isUnderWay(reply), 'failure' in outcome ? outcome : { failure: INTERRUPTED })
       }
-      const finished = await runtime.db
-        .update(chatMessages)
-        .set({ ...outcome, status: 'done', text: toPlainText(outcome.result) })
-        .where(isUnderWay(reply))
-        .returning({ threadId: chatMessages.threadId, messageId: chatMessages.id })
-      finished.forEach(event => runtime.realtime.send(reply.userId, 'done', event))
+      await endReplies(runtime, isUnderWay(reply), outcome)
     })
     .catch(async (error: unknown) => {
       // Otherwise this process would keep the reservation alive for good.
@@ -54,9 +57,9 @@ export async function settleReply(
 
 /** A reply whose process died stops renewing its credit. */
 export function failAbandonedReplies(runtime: Runtime): Promise<void> {
-  return failReplies(
-    runtime,
-    and(eq(chatMessages.status, 'sending'), creditHasLapsed(chatMessages.userId, chatMessages.requestId)),
-    INTERRUPTED,
+  const isAbandoned = and(
+    eq(chatMessages.status, 'sending'),
+    creditHasLapsed(chatMessages.userId, chatMessages.requestId),
   )
+  return runtime.transaction(() => endReplies(runtime, isAbandoned, { failure: INTERRUPTED }))
 }
