@@ -6,8 +6,10 @@ import { renderUnicodeCompact } from 'uqr'
 
 import manifest from '../../../package.json' with { type: 'json' }
 import type { OperatorCommand } from './commands/command.ts'
+import { runDoctor } from './commands/doctor/index.ts'
 import { OPERATOR_COMMANDS } from './commands/index.ts'
 import { readPhoneSettings } from './config/phone.ts'
+import type { Settings } from './config/settings.ts'
 import { readSettings, SetupProblem } from './config/settings.ts'
 import { linkWithKey } from './http/demo-key.ts'
 import { startServer } from './server.ts'
@@ -39,15 +41,17 @@ async function serve({ phone }: { phone?: boolean }): Promise<void> {
   console.log(`Instagram AI Assistant (${runtime.settings.APP_MODE}) is ready at ${runtime.services.publicUrl}`)
 }
 
+/** A command takes no jobs and none of the running server's ports. */
+function commandSettings(): Settings {
+  return { ...readSettings(process.env), ROLE: 'api', HOST: '127.0.0.1', PORT: 0, METRICS_PORT: undefined }
+}
+
+async function doctor(): Promise<void> {
+  process.exitCode = (await runDoctor(commandSettings(), console.log)) ? 0 : 1
+}
+
 async function operate(command: OperatorCommand, values: string[]): Promise<void> {
-  // It takes no jobs and none of the running server's ports.
-  const { runtime, stop } = await startServer({
-    ...readSettings(process.env),
-    ROLE: 'api',
-    HOST: '127.0.0.1',
-    PORT: 0,
-    METRICS_PORT: undefined,
-  })
+  const { runtime, stop } = await startServer(commandSettings())
   console.log(await command.run(runtime, ...values).finally(stop))
 }
 
@@ -58,6 +62,10 @@ program
   .option('--phone', 'open the demo to a phone on this network, through a QR code')
   .addHelpText('after', SETTINGS_HELP)
   .action(serve)
+program
+  .command('doctor')
+  .description('try the model, the database, Meta and the push gateway, and say what to change')
+  .action(doctor)
 for (const command of OPERATOR_COMMANDS) {
   const subcommand = program.command(command.usage).description(command.description)
   subcommand.action(() => operate(command, subcommand.args))

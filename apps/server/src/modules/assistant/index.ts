@@ -1,6 +1,7 @@
 export { gatherEvidence, previewScopes } from './evidence.ts'
 export { WITHHELD } from './figure-check/check.ts'
 export type { Moment } from './lens.ts'
+export { checkModels } from './model/checkup/check.ts'
 export { writerOf } from './model/connection.ts'
 export { ModelFailure } from './model/failure.ts'
 export { askForObject } from './model/object.ts'

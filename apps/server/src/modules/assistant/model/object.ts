@@ -1,7 +1,6 @@
 import type { UserRow } from '@iaa/db'
 import type { JSONSchema7, ModelMessage, ToolSet } from 'ai'
-import { jsonSchema, streamText, tool } from 'ai'
-import { noop } from 'es-toolkit'
+import { jsonSchema, tool } from 'ai'
 import { z } from 'zod'
 
 import type { Runtime } from '../../../runtime.ts'
@@ -9,6 +8,7 @@ import { ModelFailure } from './failure.ts'
 import { objectsIn } from './json-in-text.ts'
 import type { SessionOptions } from './session.ts'
 import { openModel } from './session.ts'
+import { askWhole } from './whole-reply.ts'
 
 const TRIES = 2
 
@@ -19,19 +19,6 @@ export interface ObjectRequest<Value> extends SessionOptions {
   prompt: string | ModelMessage[]
   /** An object at its top, as a tool's input must be. */
   schema: z.ZodType<Value>
-}
-
-/** Every object that a reply offers, as a call or in its text. */
-async function readObjects({ stream }: Pick<ReturnType<typeof streamText>, 'stream'>): Promise<unknown[]> {
-  const inputs: unknown[] = []
-  let text = ''
-  for await (const part of stream) {
-    if (part.type === 'error') throw part.error
-    if (part.type === 'abort') throw new ModelFailure('timedOut')
-    if (part.type === 'tool-call') inputs.push(part.input)
-    if (part.type === 'text-delta') text += part.text
-  }
-  return [...inputs, ...objectsIn(text).reverse()]
 }
 
 /**
@@ -46,30 +33,21 @@ export async function askForObject<Value>(
   const inputSchema = jsonSchema(z.toJSONSchema(schema, { target: 'draft-7', io: 'input' }) as JSONSchema7)
   const messages: ModelMessage[] = typeof prompt === 'string' ? [{ role: 'user', content: prompt }] : [...prompt]
   using session = openModel(runtime, user, options)
-  try {
-    for (let tries = 0; tries < TRIES; tries++) {
-      const offered = await readObjects(
-        streamText({
-          model: session.model,
-          instructions: `${instructions}\n\nGive your answer by calling the tool "answer" once.`,
-          messages,
-          tools: { answer: tool({ description: 'Hands in the answer.', inputSchema }) } as ToolSet,
-          abortSignal: session.signal,
-          maxRetries: 0,
-          onError: noop,
-        }),
-      )
-      const results = offered.map(value => schema.safeParse(value))
-      const fit = results.find(result => result.success)
-      if (fit) return fit.data
-      const problem = results[0]?.error ? z.prettifyError(results[0].error) : 'It held no JSON object.'
-      messages.push(
-        { role: 'assistant', content: JSON.stringify(offered[0] ?? {}) },
-        { role: 'user', content: `That answer does not fit the tool's schema. Call "answer" again.\n${problem}` },
-      )
-    }
-    throw new ModelFailure('empty')
-  } catch (error) {
-    throw session.failureOf(error)
+  for (let tries = 0; tries < TRIES; tries++) {
+    const { toolInputs, text } = await askWhole(session, {
+      instructions: `${instructions}\n\nGive your answer by calling the tool "answer" once.`,
+      messages,
+      tools: { answer: tool({ description: 'Hands in the answer.', inputSchema }) } as ToolSet,
+    })
+    const offered = [...toolInputs, ...objectsIn(text).reverse()]
+    const results = offered.map(value => schema.safeParse(value))
+    const fit = results.find(result => result.success)
+    if (fit) return fit.data
+    const problem = results[0]?.error ? z.prettifyError(results[0].error) : 'It held no JSON object.'
+    messages.push(
+      { role: 'assistant', content: JSON.stringify(offered[0] ?? {}) },
+      { role: 'user', content: `That answer does not fit the tool's schema. Call "answer" again.\n${problem}` },
+    )
   }
+  throw session.failureOf(new ModelFailure('empty'))
 }
