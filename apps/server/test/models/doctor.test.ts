@@ -10,7 +10,7 @@ import { readSettings } from '../../src/config/settings.ts'
 import { checkModels } from '../../src/modules/assistant/index.ts'
 import { POSTGRES_URL } from '../support/database.ts'
 import { serveForTests } from '../support/server.ts'
-import { refusal, useModel } from './support.ts'
+import { refusal, setModel } from './support.ts'
 
 const server = await serveForTests()
 const { runtime, simulators } = server
@@ -26,7 +26,7 @@ const ABLE_MODEL = [
 ]
 
 async function examine(name, cues, settings) {
-  useModel(server, name, settings)
+  setModel(server, name, settings)
   simulators.model.script(...cues)
   const findings = await Array.fromAsync(checkModels(runtime))
   return Object.fromEntries(findings.map(({ subject, verdict, detail }) => [subject, `${verdict}: ${detail}`]))

@@ -10,7 +10,7 @@ export const LOOK_UP = { toolCalls: [{ name: 'look_up', input: { about: 'likes' 
 export const refusal = (status, error, headers) => ({ refusal: { status, body: { error }, headers } })
 
 /** For one test, the server's model has this name. By default it is one that the server knows nothing about yet. */
-export function useModel({ runtime, simulators }, name = randomUUID(), settings = {}) {
+export function setModel({ runtime, simulators }, name = randomUUID(), settings = {}) {
   const before = { model: runtime.services.model, settings: { ...runtime.settings } }
   runtime.services.model = { ...before.model, name, isStandIn: false }
   Object.assign(runtime.settings, settings)
@@ -50,4 +50,6 @@ export async function converse({ runtime }, options = {}) {
 }
 
 export const logged = ({ logLines, runtime }, message) =>
-  logLines.map(line => JSON.parse(line)).filter(({ msg, model }) => msg === message && model === runtime.services.model.name)
+  logLines
+    .map(line => JSON.parse(line))
+    .filter(({ msg, model }) => msg === message && model === runtime.services.model.name)

@@ -21,7 +21,11 @@ async function inspect(client: Client, mode: Settings['APP_MODE']): Promise<Find
   }
   return mayCreate
     ? { subject, verdict: 'ok', detail: `PostgreSQL ${version} answers, and this user may create the tables.` }
-    : { subject, verdict: 'failed', detail: "This user may not create schemas and tables. Make it the database's owner." }
+    : {
+        subject,
+        verdict: 'failed',
+        detail: "This user may not create schemas and tables. Make it the database's owner.",
+      }
 }
 
 /** Only reads, so it is safe beside a running server and before an upgrade. */

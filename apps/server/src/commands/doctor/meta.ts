@@ -19,5 +19,9 @@ export async function checkMeta({ services }: Runtime): Promise<Finding> {
   }
   return services.simulatorsUrl
     ? { subject, verdict: 'skipped', detail: 'The demo uses a simulator. Set APP_MODE=live to check your app.' }
-    : { subject, verdict: 'ok', detail: "Meta accepts the app's id and secret. Only a consent can prove META_CONFIG_ID." }
+    : {
+        subject,
+        verdict: 'ok',
+        detail: "Meta accepts the app's id and secret. Only a consent can prove META_CONFIG_ID.",
+      }
 }

@@ -21,7 +21,11 @@ export async function checkPush({ PUSH_GATEWAY_URL, APP_BUNDLE_ID, APP_MODE }: S
     })
     .catch(() => null)
   if (!response)
-    return { subject, verdict: 'failed', detail: 'Nothing answers. Check PUSH_GATEWAY_URL, and that gorush is running.' }
+    return {
+      subject,
+      verdict: 'failed',
+      detail: 'Nothing answers. Check PUSH_GATEWAY_URL, and that gorush is running.',
+    }
   if (response.status !== 400 || !/notifications field/i.test(response._data ?? '')) {
     const detail = `It answered ${response.status}, but not as gorush does. Give PUSH_GATEWAY_URL without /api/push.`
     return { subject, verdict: 'failed', detail }

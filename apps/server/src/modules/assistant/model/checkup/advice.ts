@@ -13,7 +13,8 @@ function remedyFor({ status, code }: ServerError): string {
   if (status === undefined) return 'Check AI_BASE_URL, and that this machine can reach it.'
   if (status === 401 || status === 403) return 'Check AI_API_KEY, and that the key may use this model.'
   if (status === 402 || code === 'insufficient_quota') return "Add credit to the provider's account."
-  if (status === 404) return "Check the model's name, and that AI_BASE_URL stops before /chat/completions, often at /v1."
+  if (status === 404)
+    return "Check the model's name, and that AI_BASE_URL stops before /chat/completions, often at /v1."
   if (status === 429) return "The provider's rate limit was reached. Raise it, or lower AI_CONCURRENCY."
   if (status >= 500) return "The fault is at the model's server. Try again, or read its log."
   return "Check the model's name, AI_API_KEY and AI_EXTRA_BODY. A field set to null in AI_EXTRA_BODY is never sent."

@@ -9,7 +9,8 @@ import { TOOLS_IN_PROMPT, WITHOUT_PICTURES } from '../adaptations.ts'
 import type { Dialect } from '../dialect.ts'
 import { MORE_CONTEXT } from './advice.ts'
 
-const GREEN_SQUARE = 'iVBORw0KGgoAAAANSUhEUgAAAEAAAABAAQMAAACQp+OdAAAAA1BMVEUAqgDzkmm5AAAAD0lEQVR42mNgGAWjgHwAAAJAAAHgTR1EAAAAAElFTkSuQmCC'
+const GREEN_SQUARE =
+  'iVBORw0KGgoAAAANSUhEUgAAAEAAAABAAQMAAACQp+OdAAAAA1BMVEUAqgDzkmm5AAAAD0lEQVR42mNgGAWjgHwAAAJAAAHgTR1EAAAAAElFTkSuQmCC'
 // About the most that a reply sends: the view, the tools, a thread's history and a few look-ups.
 const LONG_PROMPT_TOKENS = 20_000
 
