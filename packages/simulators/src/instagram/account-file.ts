@@ -4,6 +4,31 @@ const instant = z.iso.datetime({ offset: true })
 const count = z.int().nullable().default(null)
 const places = z.array(z.object({ name: z.string(), followers: z.int() }))
 
+const optionalCount = z.int().nullish()
+
+const commentSchema = z.object({
+  id: z.string(),
+  text: z.string(),
+  postedAt: instant,
+  username: z.string().optional(),
+  likes: optionalCount,
+  isAnswered: z.boolean().optional(),
+  isHidden: z.boolean().optional(),
+})
+
+const storySchema = z.object({
+  id: z.string(),
+  postedAt: instant,
+  caption: z.string().nullish(),
+  reach: optionalCount,
+  views: optionalCount,
+  replies: optionalCount,
+  shares: optionalCount,
+  follows: optionalCount,
+  profileVisits: optionalCount,
+  linkTaps: optionalCount,
+})
+
 const postSchema = z.object({
   id: z.string(),
   mediaType: z.enum(['image', 'video', 'carousel', 'reel']),
@@ -16,6 +41,19 @@ const postSchema = z.object({
   saves: count,
   shares: count,
   views: count,
+  /** These two are served for reels only, and the next three for all but reels. */
+  watchSeconds: z.number().nullish(),
+  /** From 0 to 100. */
+  skipRate: z.number().nullish(),
+  follows: optionalCount,
+  profileVisits: optionalCount,
+  bioLinkTaps: optionalCount,
+  /** A reel that is kept off the grid. */
+  isTrial: z.boolean().optional(),
+  /** Another account owns it, so it is listed apart and has no insights. */
+  isCollab: z.boolean().optional(),
+  /** Its top-level comments. */
+  commentList: z.array(commentSchema).optional(),
   /** What its generated picture shows. */
   picture: z.string().optional(),
 })
@@ -47,10 +85,15 @@ export const accountFileSchema = z.object({
   /** What earlier syncs would have stored. The Graph API never serves it. */
   followerHistory: z.array(z.object({ takenAt: instant, followers: z.int() })).nullish(),
   dailyFollows: z.array(z.object({ endsAt: instant, follows: z.int(), unfollows: z.int() })).optional(),
+  dailyReach: z.array(z.object({ endsAt: instant, followers: z.int(), nonFollowers: z.int() })).optional(),
+  /** Each is served for 24 hours. */
+  stories: z.array(storySchema).optional(),
 })
 
 export type AccountFile = z.infer<typeof accountFileSchema>
 export type FilePost = AccountFile['posts'][number]
+
+export type FileStory = z.infer<typeof storySchema>
 
 export const DAY_MS = 86_400_000
 

@@ -3,12 +3,13 @@ import { LRUCache } from 'lru-cache'
 import type { SimulatorContext } from '../context.ts'
 import type { AccountFile, FilePost } from './account-file.ts'
 import { findSample } from './samples/index.ts'
+import { findPeer } from './samples/peers.ts'
 
 const MINUTE_MS = 60_000
 const positions = new WeakMap<FilePost[], Map<string, number>>()
 
-/** Where a post stands in its account's listing. */
-export function positionOf({ posts }: AccountFile, postId: string): number | undefined {
+/** Where a post stands in a list. */
+export function positionOf({ posts }: Pick<AccountFile, 'posts'>, postId: string): number | undefined {
   if (!positions.has(posts)) positions.set(posts, new Map(posts.map((post, position) => [post.id, position])))
   return positions.get(posts)!.get(postId)
 }
@@ -42,6 +43,14 @@ export class Accounts {
 
   find(id: string, timeZone = 'UTC'): AccountFile | undefined {
     return this.#uploaded.get(id) ?? this.#sample(id, timeZone)
+  }
+
+  findByUsername(username: string, timeZone: string): AccountFile | undefined {
+    return (
+      this.uploaded.find(file => file.profile.username === username) ??
+      this.#sample(username, timeZone) ??
+      findPeer(username, this.#context.now())
+    )
   }
 
   #sample(id: string, timeZone: string): AccountFile | undefined {

@@ -55,7 +55,7 @@ export function generateAccount({
         mediaType,
         postedAt: new Date(postedAt - (postedAt % 1000)).toISOString(),
         permalink: `https://instagram.example/p/${id}/`,
-        ...writePotteryPost(dice, { mediaType, turn: index, asksQuestion, isSponsored: dice.chance(0.05) }),
+        ...writePotteryPost(dice, { kind: dice.chance(0.05) ? 'sponsored' : mediaType, turn: index, asksQuestion }),
         ...finalCounts(dice, mediaType, followers * 0.03, asksQuestion),
       }
     }),

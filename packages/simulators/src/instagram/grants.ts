@@ -11,6 +11,7 @@ export interface Grant {
   systemUserId: string
   accountIds: string[]
   hasInsights: boolean
+  hasComments?: boolean
   timeZone: string
   /** In real time, to a fraction of a millisecond. */
   issuedAt: number

@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
+import { compact } from 'es-toolkit'
 import { Hono } from 'hono'
 import { html } from 'hono/html'
 import { LRUCache } from 'lru-cache'
@@ -22,7 +23,7 @@ function consentForm({ accounts }: World): Markup {
     .slice(-UPLOADS_OFFERED)
     .map(({ profile }) => ({ ...profile, description: 'From an account file' }))
   return html` <p>
-      Instagram AI Assistant will be able to read the profile, posts and insights of the sample creator that you choose.
+      Instagram AI Assistant will be able to read the profile, posts, comments and insights of the sample creator that you choose.
     </p>
     <form method="post">
       <input type="hidden" name="timeZone" id="zone" />
@@ -33,6 +34,9 @@ function consentForm({ accounts }: World): Markup {
         <div style="display: grid; gap: 8px">
           <label style="display: flex; gap: 8px; align-items: center"
             ><input type="checkbox" name="withholdsInsights" /> Withhold the insights permission</label
+          >
+          <label style="display: flex; gap: 8px; align-items: center"
+            ><input type="checkbox" name="withholdsComments" /> Withhold the comments permission</label
           >
           <button name="accounts" value="${SAMPLES.established.id},${SAMPLES.newcomer.id}">Share both creators</button>
           <button name="accounts" value="">Share no account</button>
@@ -72,6 +76,7 @@ export function loginRoutes(world: World): Hono {
           .filter(Boolean)
           .map(name => findSample(name)?.id ?? name),
         hasInsights: !form.withholdsInsights,
+        hasComments: !form.withholdsComments,
         timeZone: zoneOrUtc(form.timeZone),
         expiresAt: form.lastsDays ? world.now().getTime() + Number(form.lastsDays) * DAY_MS : null,
       })
@@ -111,7 +116,7 @@ export function loginRoutes(world: World): Hono {
               type: 'SYSTEM_USER',
               user_id: grant.systemUserId,
               expires_at: Math.floor((grant.expiresAt ?? 0) / 1000),
-              scopes: grant.hasInsights ? ['instagram_basic', 'instagram_manage_insights'] : ['instagram_basic'],
+              scopes: compact(['instagram_basic', grant.hasInsights && 'instagram_manage_insights', grant.hasComments && 'instagram_manage_comments']),
             }
           : { is_valid: false, scopes: [] },
       })

@@ -16,6 +16,10 @@ export interface Faults {
   refusesSmallAudience?: boolean
   /** What the usage headers report. */
   usage?: { percent: number; minutesToRegain?: number }
+  /** A day that ends exactly at `since` is outside the window. */
+  excludesWindowStart?: boolean
+  /** The last page of posts points to a next one, which is the same page again. */
+  repeatsLastPage?: boolean
   /** Only the picture links of the latest reply work. */
   expiresLinksAtOnce?: boolean
 }

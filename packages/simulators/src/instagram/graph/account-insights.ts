@@ -1,29 +1,20 @@
-import { sumBy } from 'es-toolkit'
+import { sum, sumBy } from 'es-toolkit'
 
 import type { AccountFile } from '../account-file.ts'
 import type { Call } from './call.ts'
-import { graphTime, requireInsightsPermission } from './call.ts'
+import { breakdownOf, graphTime, requireInsightsPermission } from './call.ts'
 import { refuse } from './errors.ts'
 
 const LONGEST_WINDOW_SECONDS = 30 * 86_400
-const TOTAL_ONLY = ['follower_demographics', 'follows_and_unfollows', 'views', 'likes', 'comments', 'saves', 'shares']
+const TOTAL_ONLY = ['follower_demographics', 'reach', 'follows_and_unfollows', 'views', 'likes', 'comments', 'saves', 'shares']
 
-function breakdownOf(keys: string[], rows: [values: string[], value: number][]): object {
-  return {
-    total_value: {
-      breakdowns: [
-        { dimension_keys: keys, results: rows.map(([dimension_values, value]) => ({ dimension_values, value })) },
-      ],
-    },
-  }
-}
-
-function windowOf({ url, world }: Call): (instant: string) => boolean {
+function windowOf({ url, world, faults }: Call): (instant: string) => boolean {
   const until = Number(url.searchParams.get('until') ?? world.now().getTime() / 1000)
   const since = Number(url.searchParams.get('since') ?? until - 86_400)
   if (until - since > LONGEST_WINDOW_SECONDS)
     refuse(100, '(#100) There cannot be more than 30 days (2592000 s) between since and until.')
-  return instant => Date.parse(instant) > since * 1000 && Date.parse(instant) <= until * 1000
+  const first = since * 1000 + (faults.excludesWindowStart ? 1 : 0)
+  return instant => Date.parse(instant) >= first && Date.parse(instant) <= until * 1000
 }
 
 function daysIn(call: Call): NonNullable<AccountFile['dailyFollows']> {
@@ -54,19 +45,29 @@ function demographics({ url, account }: Call): object | undefined {
   )
 }
 
-function followsAndUnfollows(call: Call): object | undefined {
-  if (call.url.searchParams.get('breakdown') !== 'follow_type')
-    refuse(1, 'An unknown error has occurred.', { status: 500 })
+function byFollowType({ url }: Call, totals: [follower: number, nonFollower: number] | undefined): object {
+  if (url.searchParams.get('breakdown') !== 'follow_type') refuse(1, 'An unknown error has occurred.', { status: 500 })
+  return totals
+    ? breakdownOf(['follow_type'], [[['NON_FOLLOWER'], totals[1]], [['UNKNOWN'], 1], [['FOLLOWER'], totals[0]]])
+    : { total_value: null }
+}
+
+/** Reach counts an account once, so each day after the largest adds only a share of its own. */
+function distinct(daily: number[], newShare: number): number {
+  const largest = Math.max(...daily)
+  return Math.round(largest + (sum(daily) - largest) * newShare)
+}
+
+function reach(call: Call): object {
+  const isInWindow = windowOf(call)
+  const days = call.account.dailyReach?.filter(day => isInWindow(day.endsAt)) ?? []
+  const followers = Math.min(call.account.profile.followers, distinct(days.map(day => day.followers), 0.15))
+  return byFollowType(call, days.length === 0 ? undefined : [followers, distinct(days.map(day => day.nonFollowers), 0.8)])
+}
+
+function followsAndUnfollows(call: Call): object {
   const days = daysIn(call)
-  return days.length === 0
-    ? undefined
-    : breakdownOf(
-        ['follow_type'],
-        [
-          [['FOLLOWER'], sumBy(days, day => day.follows)],
-          [['NON_FOLLOWER'], sumBy(days, day => day.unfollows)],
-        ],
-      )
+  return byFollowType(call, days.length === 0 ? undefined : [sumBy(days, day => day.follows), sumBy(days, day => day.unfollows)])
 }
 
 function readMetric(call: Call, metric: string): object | undefined {
@@ -85,6 +86,7 @@ function readMetric(call: Call, metric: string): object | undefined {
   if (url.searchParams.get('period') !== (metric === 'follower_demographics' ? 'lifetime' : 'day'))
     refuse(100, `(#100) That period is incompatible with the metric ${metric}`)
 
+  if (metric === 'reach') return reach(call)
   if (!metric.startsWith('follow')) {
     const isInWindow = windowOf(call)
     return {

@@ -16,19 +16,14 @@ export function requireInsightsPermission({ grant }: Call): void {
   if (!grant.hasInsights) refuse(10, '(#10) Application does not have permission for this action')
 }
 
-/** The fields that a request names, each from its reader. An unknown field fails the whole call, and a null is left out. */
-export function selectFields(
-  url: URL,
-  readers: Record<string, (argument: string) => unknown>,
-): Record<string, unknown> {
-  const selected: Record<string, unknown> = { id: readers.id!('') }
-  for (const [, name = '', argument = ''] of (url.searchParams.get('fields') ?? '').matchAll(
-    /(\w+)(?:\.metric\(([^)]*)\))?/g,
-  )) {
-    if (!Object.hasOwn(readers, name)) refuse(100, `(#100) Tried accessing nonexisting field (${name})`)
-    selected[name] = readers[name]!(argument) ?? undefined
+export function breakdownOf(keys: string[], rows: [values: string[], value: number][]): object {
+  return {
+    total_value: {
+      breakdowns: [
+        { dimension_keys: keys, results: rows.map(([dimension_values, value]) => ({ dimension_values, value })) },
+      ],
+    },
   }
-  return selected
 }
 
 /** One page of a list. Cursors are there even when nothing follows; only `next` says that something does. */
@@ -43,8 +38,15 @@ export function pageOf(
   return data.length === 0 ? { data } : { data, paging: { cursors, next: hasMore ? next.href : undefined } }
 }
 
-export function pageSize(url: URL): number {
-  return Math.min(Number(url.searchParams.get('limit')) || 25, 100)
+export function pageSize(url: URL, largest = 100): number {
+  return Math.min(Number(url.searchParams.get('limit')) || 25, largest)
+}
+
+/** The requested page of a short list, whose cursors are positions. */
+export function pageFrom<Item>(url: URL, items: Item[], describe: (item: Item) => object, largest?: number): object {
+  const start = Number(url.searchParams.get('after') ?? 0)
+  const end = Math.min(items.length, start + pageSize(url, largest))
+  return pageOf(url, items.slice(start, end).map(describe), { before: String(start), after: String(end) }, end < items.length)
 }
 
 /** "2027-01-03T17:05:09+0000" */

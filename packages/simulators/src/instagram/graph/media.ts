@@ -1,96 +1,87 @@
 import { Buffer } from 'node:buffer'
 
-import type { FilePost } from '../account-file.ts'
+import { memoize } from 'es-toolkit'
+
+import type { AccountFile, FilePost } from '../account-file.ts'
 import { predatesInsights } from '../account-file.ts'
 import { positionOf } from '../accounts.ts'
 import { signPictureLinks } from '../pictures/links.ts'
 import type { Call } from './call.ts'
-import { graphTime, pageOf, pageSize, requireInsightsPermission, selectFields } from './call.ts'
+import { graphTime, pageFrom, pageOf, pageSize } from './call.ts'
 import { refuse } from './errors.ts'
+import { selectFields } from './fields.ts'
+import { postInsights } from './media-insights.ts'
 
 const LISTING_LIMIT = 10_000
 const MEDIA_TYPES = { image: 'IMAGE', video: 'VIDEO', reel: 'VIDEO', carousel: 'CAROUSEL_ALBUM' }
-const METRICS = new Map(
-  Object.entries({
-    reach: 'reach',
-    saved: 'saves',
-    shares: 'shares',
-    views: 'views',
-    likes: 'likes',
-    comments: 'comments',
-  } as const),
-)
 
-export function postInsights(call: Call, post: FilePost, metricList: string): object {
-  requireInsightsPermission(call)
-  const metrics = metricList.split(',')
-  const isRefused = (name: string): boolean =>
-    !METRICS.has(name) ||
-    !!call.faults.refusedMetrics?.some(({ metric, postId = post.id }) => metric === name && postId === post.id)
-  if (metrics.some(isRefused))
-    refuse(
-      100,
-      `(#100) The Media Insights API does not support the ${metrics.find(isRefused)} metric for this media product type.`,
-    )
-  if (predatesInsights(post)) refuse(100, 'Invalid parameter', { subcode: 2108006 })
+const withoutCollabs = memoize((posts: FilePost[]) => posts.filter(post => !post.isCollab), { cache: new WeakMap() as Map<FilePost[], FilePost[]> })
+
+/** The posts that the account itself owns. */
+export const listedPosts = ({ posts }: AccountFile): FilePost[] => withoutCollabs(posts)
+
+export function publicFields(post: FilePost): Record<string, () => unknown> {
   return {
-    data: metrics.flatMap(name => {
-      const value = post[METRICS.get(name)!]
-      return value === null
-        ? []
-        : { name, period: 'lifetime', values: [{ value }], title: name, id: `${post.id}/insights/${name}/lifetime` }
-    }),
+    id: () => post.id,
+    caption: () => post.caption,
+    media_type: () => MEDIA_TYPES[post.mediaType],
+    media_product_type: () => (post.mediaType === 'reel' ? 'REELS' : 'FEED'),
+    permalink: () => post.permalink,
+    timestamp: () => graphTime(post.postedAt),
+    like_count: () => post.likes,
+    comments_count: () => post.comments,
   }
 }
 
-export function describePosts(call: Call, posts: FilePost[]): object[] {
+/** Describes posts for one reply. */
+export function postDescriber(call: Call): (post: FilePost) => object {
   const linkTo = signPictureLinks(call)
-  return posts.map(post => {
+  return post => {
     const isVideo = MEDIA_TYPES[post.mediaType] === 'VIDEO'
     return selectFields(call.url, {
-      id: () => post.id,
-      caption: () => post.caption,
-      media_type: () => MEDIA_TYPES[post.mediaType],
-      media_product_type: () => (post.mediaType === 'reel' ? 'REELS' : 'FEED'),
+      ...publicFields(post),
       media_url: () => (isVideo ? null : linkTo(post)),
       thumbnail_url: () => (isVideo ? linkTo(post) : null),
-      permalink: () => post.permalink,
-      timestamp: () => graphTime(post.postedAt),
-      like_count: () => post.likes,
-      comments_count: () => post.comments,
-      insights: metrics =>
-        call.faults.omitsMissingInsights && predatesInsights(post) ? null : postInsights(call, post, metrics),
+      is_shared_to_feed: () => (post.mediaType === 'reel' ? !post.isTrial : null),
+      insights: ({ argument }) =>
+        call.faults.omitsMissingInsights && predatesInsights(post) ? null : postInsights(call, post, argument),
     })
-  })
+  }
 }
 
 const cursorOf = (post: FilePost | undefined): string =>
   Buffer.from(`${post?.id} ${post?.postedAt}`).toString('base64url')
 
-function firstPostedBy({ posts }: Call['account'], instant: number): number {
+function firstPostedBy(posts: FilePost[], instant: number): number {
   const position = posts.findIndex(post => Date.parse(post.postedAt) <= instant)
   return position === -1 ? posts.length : position
 }
 
-function positionAfter({ account }: Call, cursor: string): number {
+function positionAfter(posts: FilePost[], cursor: string): number {
   const [id = '', postedAt = ''] = Buffer.from(cursor, 'base64url').toString().split(' ')
   if (Number.isNaN(Date.parse(postedAt))) refuse(100, '(#100) The after cursor is not valid')
-  const position = positionOf(account, id)
-  return position === undefined ? firstPostedBy(account, Date.parse(postedAt)) : position + 1
+  const position = positionOf({ posts }, id)
+  return position === undefined ? firstPostedBy(posts, Date.parse(postedAt)) : position + 1
 }
 
 export function listMedia(call: Call): object {
-  const { url, account, world } = call
+  const { url, account, world, faults } = call
+  const listed = listedPosts(account)
   // A post dated ahead of its file appears when the clock gets there.
-  const newest = firstPostedBy(account, Math.max(world.now().getTime(), Date.parse(account.asOf)))
-  const end = Math.min(account.posts.length, newest + LISTING_LIMIT)
+  const newest = firstPostedBy(listed, Math.max(world.now().getTime(), Date.parse(account.asOf)))
+  const end = Math.min(listed.length, newest + LISTING_LIMIT)
   const after = url.searchParams.get('after')
-  const start = after ? positionAfter(call, after) : newest
-  const posts = account.posts.slice(start, Math.min(end, start + pageSize(url)))
+  const asked = after ? positionAfter(listed, after) : newest
+  const start = faults.repeatsLastPage && asked >= end ? Math.max(newest, end - pageSize(url)) : asked
+  const posts = listed.slice(start, Math.min(end, start + pageSize(url)))
   return pageOf(
     url,
-    describePosts(call, posts),
+    posts.map(postDescriber(call)),
     { before: cursorOf(posts[0]), after: cursorOf(posts.at(-1)) },
-    start + posts.length < end,
+    faults.repeatsLastPage || start + posts.length < end,
   )
+}
+
+export function listCollabs(call: Call): object {
+  return pageFrom(call.url, call.account.posts.filter(post => post.isCollab), postDescriber(call))
 }

@@ -3,26 +3,34 @@ import { Hono } from 'hono'
 import { positionOf } from '../accounts.ts'
 import type { Grant } from '../grants.ts'
 import { readToken } from '../grants.ts'
+import { signPictureLinks } from '../pictures/links.ts'
 import type { Faults, World } from '../world.ts'
 import { accountInsights } from './account-insights.ts'
 import type { Call } from './call.ts'
-import { pageOf, pageSize, selectFields } from './call.ts'
+import { pageFrom } from './call.ts'
+import { listComments } from './comments.ts'
+import { discover } from './discovery.ts'
 import { refuse } from './errors.ts'
-import { describePosts, listMedia, postInsights } from './media.ts'
+import { selectFields } from './fields.ts'
+import { listCollabs, listMedia, postDescriber } from './media.ts'
+import { postInsights, storyInsights } from './media-insights.ts'
+import { listStories, liveStories } from './stories.ts'
 
 const REQUESTS_KEPT = 2000
 
-function describeProfile({ url, account: { profile, posts } }: Call): object {
-  return selectFields(url, {
+function describeProfile(call: Call): object {
+  const { profile, posts } = call.account
+  return selectFields(call.url, {
     id: () => profile.id,
     username: () => profile.username,
     name: () => profile.name,
     biography: () => profile.biography || null,
     website: () => profile.website,
-    profile_picture_url: () => null,
+    profile_picture_url: () => signPictureLinks(call)({ id: profile.id, picture: posts.at(-1)?.picture }),
     followers_count: () => profile.followers,
     follows_count: () => profile.follows,
     media_count: () => profile.mediaCount ?? posts.length,
+    business_discovery: request => discover(call, request),
   })
 }
 
@@ -31,28 +39,31 @@ function listSharedAccounts(world: World, url: URL, grant: Grant, faults: Faults
     faults.emptyAccountLists--
     return { data: [] }
   }
-  const start = Number(url.searchParams.get('after') ?? 0)
-  const ids = grant.accountIds.slice(start, start + pageSize(url))
-  const data = ids.map(id =>
+  return pageFrom(url, grant.accountIds, id =>
     selectFields(url, { id: () => id, username: () => world.accounts.find(id, grant.timeZone)?.profile.username }),
-  )
-  return pageOf(
-    url,
-    data,
-    { before: String(start), after: String(start + ids.length) },
-    start + ids.length < grant.accountIds.length,
   )
 }
 
+const ACCOUNT_EDGES = new Map<string | undefined, (call: Call) => object>([
+  [undefined, describeProfile],
+  ['media', listMedia],
+  ['insights', accountInsights],
+  ['stories', listStories],
+  ['collaborative_media', listCollabs],
+])
+
 function readNode(call: Call, id: string, edge: string | undefined): object {
-  const { account, url } = call
+  const { account, url, world } = call
   if (account.profile.isPersonal) refuse(10, '(#10) The Instagram account type is not business or creator')
-  if (id === account.profile.id && [undefined, 'media', 'insights'].includes(edge))
-    return edge === 'media' ? listMedia(call) : edge === 'insights' ? accountInsights(call) : describeProfile(call)
+  if (id === account.profile.id && ACCOUNT_EDGES.has(edge)) return ACCOUNT_EDGES.get(edge)!(call)
+  const metrics = url.searchParams.get('metric') ?? ''
   const post = account.posts[positionOf(account, id) ?? -1]
-  if (!post || (edge && edge !== 'insights'))
-    refuse(100, `Unsupported get request. Object with ID '${id}' does not exist`, { subcode: 33 })
-  return edge ? postInsights(call, post, url.searchParams.get('metric') ?? '') : describePosts(call, [post])[0]!
+  if (post && edge === undefined) return postDescriber(call)(post)
+  if (post && edge === 'insights') return postInsights(call, post, metrics)
+  if (post && edge === 'comments') return listComments(call, post)
+  const story = liveStories(account, world.now()).find(story => story.id === id)
+  if (story && edge === 'insights') return storyInsights(call, story, metrics)
+  refuse(100, `Unsupported get request. Object with ID '${id}' does not exist`, { subcode: 33 })
 }
 
 function usageHeaders(
@@ -86,12 +97,10 @@ export function graphRoutes(world: World): Hono {
   return new Hono().on('GET', ['/:id/:edge?', '/*'], async context => {
     const { id = '', edge }: Record<string, string | undefined> = context.req.param()
     const url = new URL(context.req.url)
-    const grant =
-      readToken(
-        context.req.header('authorization')?.replace('Bearer ', '') ?? url.searchParams.get('access_token') ?? '',
-      ) ?? refuse(190, 'Invalid OAuth access token - Cannot parse access token')
+    const token = context.req.header('authorization')?.replace('Bearer ', '') ?? url.searchParams.get('access_token') ?? ''
+    const grant = readToken(token) ?? refuse(190, 'Invalid OAuth access token - Cannot parse access token')
     const shared = grant.accountIds.flatMap(accountId => world.accounts.find(accountId, grant.timeZone) ?? [])
-    const account = shared.find(file => file.profile.id === id || positionOf(file, id) !== undefined) ?? shared[0]
+    const account = shared.find(file => file.profile.id === id || positionOf(file, id) !== undefined || file.stories?.some(story => story.id === id)) ?? shared[0]
     const accountId = account?.profile.id ?? grant.systemUserId
     const faults = world.faults.get(accountId) ?? {}
     record(world, accountId, url)

@@ -1,56 +1,6 @@
-import type { FilePost } from '../account-file.ts'
 import type { Dice } from '../dice.ts'
 import { GLAZE_NAMES, POT_NAMES } from '../pictures/pottery.ts'
-
-const REEL_OPENINGS = [
-  'Throwing a {pot} in 30 seconds (it took eleven minutes)',
-  'Kiln opening! Wait for the {glaze} {pot} on the bottom shelf 🔥',
-  'Sound on for this one. Trimming the foot of a {pot} 🎧',
-  'From a lump of clay to a {glaze} {pot}, three weeks in one take',
-  'The {pot} that collapsed twice before it finally stood up',
-  'Dipping {glaze} is the most satisfying four seconds of my week',
-  'POV: you said "just one more {pot}" two hours ago',
-  'Pack an order with me: one {glaze} {pot}, off to its new home 📦',
-  "I cut a {pot} in half so you can see how even the walls (aren't) ✂️",
-  'Before and after the kiln. Yes, that grey sludge turns into {glaze}',
-  'A quiet morning at the wheel, one {pot} at a time',
-  'Recreating the first {pot} I ever made, six years later',
-  'Reclaiming a month of failed pots into one new {pot} ♻️',
-]
-
-const CAROUSEL_OPENINGS = [
-  '5 mistakes I made on my first hundred {pot}s',
-  'How I layer {glaze}, coat by coat. Save this for glaze day',
-  'What one handmade {pot} really costs me to make',
-  'Same {pot}, same {glaze} glaze, four different clays. Swipe to compare',
-  'Why your {pot} cracked, and how to stop the next one',
-  'The only six tools I use to make a {pot}',
-  'My {glaze} test tiles, with the firing notes for each',
-  'Centering, explained the way I wish someone had told me',
-  "A beginner's guide to drying a {pot} slowly enough",
-  'How I photograph a {pot} with one window and a sheet of paper',
-  'Every stage of a {glaze} {pot}, from wedging to the shelf',
-]
-
-const PHOTO_OPENINGS = [
-  'Morning light on a {glaze} {pot} ☀️',
-  'Still warm from the kiln: {glaze} on speckled stoneware',
-  'This {pot} was meant for the shop, but I think it lives here now',
-  'Shop update on Sunday, with a small run of {glaze} {pot}s',
-  'A little wonky and all the better for it',
-  'The {glaze} broke so softly over the rim of this {pot}',
-  'One {pot} survived from a shelf of nine. Pottery keeps you humble',
-  'Studio corner, tidied for exactly as long as this photo took',
-  "New shape! I've been sketching this {pot} for months",
-  'Seconds sale soon. This {glaze} {pot} has one tiny pinhole',
-  'Slow day, cold hands, good {pot} 🤎',
-]
-
-const SPONSORED_OPENINGS = [
-  'Testing a new speckled clay on this {pot}, and it throws like butter',
-  'My new trimming tools arrived, so naturally I made a {pot}',
-  'A month with a quieter wheel. Here is the first {glaze} {pot} off it',
-]
+import { CAROUSEL_OPENINGS, PHOTO_OPENINGS, REEL_OPENINGS, SERIES_TRIALS, SPONSORED_OPENINGS } from './pottery-openings.ts'
 
 const MIDDLES = [
   'Fired to cone 6 and cooled overnight. The waiting never gets easier.',
@@ -62,6 +12,20 @@ const MIDDLES = [
   'Not perfect, but you can see where my hands were, and I like that.',
   'Thank you for being so kind about the last batch. It means a lot.',
   "I nearly put this one in the reclaim bucket. Glad I didn't.",
+  'The clay was softer than usual, so I had to be quick.',
+  'I wrote everything down this time, which is new for me.',
+  'Some days the wheel and I agree about everything.',
+  'My teacher used to say that the tenth one is the first good one.',
+  'The studio was nine degrees, and the water was colder.',
+  'I learned this the expensive way, over a whole kiln load.',
+  'A few of you asked about it last week, so here it is.',
+  'There is clay in my hair, my tea and somehow my phone.',
+  'I still hold my breath at this part.',
+  'Small changes, repeated a lot. That is most of the job.',
+  'It looked like nothing at all until the second firing.',
+  'The radio was on and I lost track of the afternoon.',
+  'Next time I would leave a bit more weight in the base.',
+  'Six years in and I am still a beginner at something every week.',
 ]
 
 const QUESTIONS = [
@@ -73,30 +37,40 @@ const QUESTIONS = [
 ]
 const SIGN_OFFS = ['Shop link is in my bio.', 'More soon 🤎', 'Back to the wheel.', 'Happy making!', '']
 const HASHTAGS = ['#pottery', '#ceramics', '#wheelthrown', '#handmade', '#stoneware', '#studiopottery', '#slowmade']
-const OPENINGS = { reel: REEL_OPENINGS, video: REEL_OPENINGS, carousel: CAROUSEL_OPENINGS, image: PHOTO_OPENINGS }
+const OPENINGS = {
+  reel: REEL_OPENINGS,
+  video: REEL_OPENINGS,
+  carousel: CAROUSEL_OPENINGS,
+  image: PHOTO_OPENINGS,
+  sponsored: SPONSORED_OPENINGS,
+  series: SERIES_TRIALS.map(trial => `Will it survive? Episode {number}: ${trial}`),
+}
+const FIRST_HASHTAGS: Partial<Record<PostKind, string>> = { sponsored: '#ad', series: '#willitsurvive', carousel: '#potterytips' }
+
+export type PostKind = keyof typeof OPENINGS
 
 interface Brief {
-  mediaType: FilePost['mediaType']
-  /** Posts of one format with consecutive turns never open alike. */
+  kind: PostKind
+  /** How many posts of its kind came before. */
   turn: number
   asksQuestion: boolean
-  isSponsored: boolean
 }
 
 /** A caption in one potter's voice, and the picture that goes with it. */
 export function writePotteryPost(
   dice: Dice,
-  { mediaType, turn, asksQuestion, isSponsored }: Brief,
+  { kind, turn, asksQuestion }: Brief,
 ): { caption: string; picture: string } {
   const pot = dice.pick(POT_NAMES)
   const glaze = dice.pick(GLAZE_NAMES)
-  const openings = isSponsored ? SPONSORED_OPENINGS : OPENINGS[mediaType]
+  const openings = OPENINGS[kind]
   const opening = openings
     .at(turn % openings.length)!
+    .replace('{number}', String(turn + 1))
     .replaceAll('{pot}', pot)
     .replaceAll('{glaze}', glaze)
   const hashtags = new Set([
-    isSponsored ? '#ad' : mediaType === 'carousel' ? '#potterytips' : '#pottery',
+    FIRST_HASHTAGS[kind] ?? '#pottery',
     dice.pick(HASHTAGS),
     dice.pick(HASHTAGS),
     dice.pick(HASHTAGS),

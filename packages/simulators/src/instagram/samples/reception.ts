@@ -1,10 +1,11 @@
-import { mapValues, pick } from 'es-toolkit'
+import { clamp, mapValues, orderBy, pick } from 'es-toolkit'
 
 import type { AccountFile, FilePost } from '../account-file.ts'
 import type { Dice } from '../dice.ts'
 
-const COUNTS = ['likes', 'comments', 'reach', 'saves', 'shares', 'views'] as const
-type Counts = Record<(typeof COUNTS)[number], number>
+type Counts = Record<'likes' | 'comments' | 'reach' | 'saves' | 'shares' | 'views', number>
+
+const GROWING = ['likes', 'comments', 'reach', 'saves', 'shares', 'views', 'follows', 'profileVisits', 'bioLinkTaps'] as const
 
 // Likes against an average post; the others for each like.
 const BY_FORMAT = {
@@ -37,15 +38,51 @@ export function finalCounts(
   )
 }
 
-const SETTLED_AFTER_HOURS = 14 * 24
-const curve = (hours: number): number => hours / (hours + 5)
+/** Reels that travel hold people longer. Carousels win follows, and posts about the shop send people to the link. */
+export function finalAttention(
+  dice: Dice,
+  { mediaType, reach, caption }: FilePost,
+  hold: number,
+): Partial<FilePost> {
+  const tenths = (value: number): number => Math.round(value * 10) / 10
+  if (mediaType === 'reel')
+    return {
+      watchSeconds: tenths(dice.between(7.5, 11) * hold),
+      skipRate: tenths(dice.between(39, 49) / Math.sqrt(hold)),
+    }
+  const isAboutShop = /\b(?:shop|sale)\b/i.test(caption!.split('\n')[0]!)
+  const visits = reach! * dice.between(0.014, 0.022) * (isAboutShop ? 1.8 : 1)
+  return {
+    profileVisits: Math.round(visits),
+    follows: Math.round(reach! * (mediaType === 'carousel' ? 0.004 : 0.0012) * dice.between(0.7, 1.3)),
+    bioLinkTaps: Math.round(visits * (isAboutShop ? 0.3 : 0.06) * dice.between(0.7, 1.3)),
+  }
+}
 
-/** The posts that exist at `now`, newest first, each with the part of its final counts that it has gathered. */
+const HOUR_MS = 3_600_000
+const SETTLED_AFTER_HOURS = 14 * 24
+const HALF_AFTER_HOURS = 5
+const curve = (hours: number): number => hours / (hours + HALF_AFTER_HOURS)
+
+/** The part of its final counts that something has gathered by `now`. */
+export function shareGathered(postedAt: string, now: Date): number {
+  const hours = (now.getTime() - Date.parse(postedAt)) / HOUR_MS
+  return curve(clamp(hours, 0, SETTLED_AFTER_HOURS)) / curve(SETTLED_AFTER_HOURS)
+}
+
+/** When a post has gathered that part of its final counts. */
+export function instantOfShare({ postedAt }: FilePost, share: number): string {
+  const height = share * curve(SETTLED_AFTER_HOURS)
+  return new Date(Date.parse(postedAt) + ((HALF_AFTER_HOURS * height) / (1 - height)) * HOUR_MS).toISOString()
+}
+
+/** The posts that exist at `now`, newest first, each with what it has gathered so far. */
 export function postsAt(now: Date, finished: FilePost[]): FilePost[] {
-  return finished.toReversed().flatMap(post => {
-    const hours = (now.getTime() - Date.parse(post.postedAt)) / 3_600_000
-    const share = curve(Math.min(hours, SETTLED_AFTER_HOURS)) / curve(SETTLED_AFTER_HOURS)
-    return hours < 0 ? [] : { ...post, ...mapValues(pick(post, COUNTS), count => Math.round(count! * share)) }
+  const exists = ({ postedAt }: { postedAt: string }): boolean => Date.parse(postedAt) <= now.getTime()
+  return orderBy(finished.filter(exists), ['postedAt'], ['desc']).map(post => {
+    const share = shareGathered(post.postedAt, now)
+    const counts = mapValues(pick(post, GROWING), count => count && Math.round(count * share))
+    return { ...post, ...(counts as Counts), commentList: post.commentList?.filter(exists) }
   })
 }
 
