@@ -13,7 +13,7 @@ import {
   syncBeforeRun,
 } from '../../src/modules/instagram/index.ts'
 import { DAY, HOUR, refusalOf } from '../support/server.ts'
-import { isFollows, isListing, serveInstagram, WITHOUT_INSIGHTS } from './support.ts'
+import { isListing, serveInstagram, WITHOUT_INSIGHTS } from './support.ts'
 
 const { server, runtime, instagram, ago, daysAgo, makeAccount, prepare, connect, sentTo } = await serveInstagram()
 
@@ -47,7 +47,7 @@ describe('the first sync and the backfill', () => {
           atHome ??= {
             requests: instagram.requestsTo(creator.id).length - 1,
             account: await creator.account(),
-            isLater: isFollows(url) || url.searchParams.has('after'),
+            isLater: url.pathname.endsWith('/stories'),
           }
       },
     })

@@ -23,7 +23,8 @@ function consentForm({ accounts }: World): Markup {
     .slice(-UPLOADS_OFFERED)
     .map(({ profile }) => ({ ...profile, description: 'From an account file' }))
   return html` <p>
-      Instagram AI Assistant will be able to read the profile, posts, comments and insights of the sample creator that you choose.
+      Instagram AI Assistant will be able to read the profile, posts, comments and insights of the sample creator that
+      you choose.
     </p>
     <form method="post">
       <input type="hidden" name="timeZone" id="zone" />
@@ -116,7 +117,11 @@ export function loginRoutes(world: World): Hono {
               type: 'SYSTEM_USER',
               user_id: grant.systemUserId,
               expires_at: Math.floor((grant.expiresAt ?? 0) / 1000),
-              scopes: compact(['instagram_basic', grant.hasInsights && 'instagram_manage_insights', grant.hasComments && 'instagram_manage_comments']),
+              scopes: compact([
+                'instagram_basic',
+                grant.hasInsights && 'instagram_manage_insights',
+                grant.hasComments && 'instagram_manage_comments',
+              ]),
             }
           : { is_valid: false, scopes: [] },
       })

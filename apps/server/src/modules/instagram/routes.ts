@@ -17,7 +17,7 @@ import { searchPosts } from './post-search.ts'
 import { readInstagramStatus } from './status.ts'
 import { notConnected } from './stored-account.ts'
 import { syncOnRequest } from './sync/on-demand.ts'
-import { fetchThumbnail } from './thumbnails.ts'
+import { pictureResponse, readAvatar, readPostPicture } from './thumbnails.ts'
 
 export function instagramRoutes(runtime: Runtime): AnyElysia {
   const limitRefreshes = createRateLimit(runtime.settings, 3, 60)
@@ -91,9 +91,16 @@ export function instagramRoutes(runtime: Runtime): AnyElysia {
       response: pageSchema(postCardSchema),
       detail: { operationId: 'listPosts', summary: 'List posts, newest first, or search their captions' },
     })
-    .get('/ig/posts/:id/thumbnail', ({ user, params }) => fetchThumbnail(runtime, user.id, params.id), {
-      params: z.object({ id: graphId }),
-      detail: { operationId: 'getPostThumbnail', summary: "Fetch a post's picture" },
+    .get(
+      '/ig/posts/:id/thumbnail',
+      async ({ user, params }) => pictureResponse(await readPostPicture(runtime, user.id, params.id)),
+      {
+        params: z.object({ id: graphId }),
+        detail: { operationId: 'getPostThumbnail', summary: "Fetch a post's picture" },
+      },
+    )
+    .get('/ig/avatar', async ({ user }) => pictureResponse(await readAvatar(runtime, user.id)), {
+      detail: { operationId: 'getAvatar', summary: "Fetch the account's profile picture" },
     })
 
   return new Elysia().use(metaRoutes(runtime)).use(forUsers)

@@ -1,7 +1,7 @@
 import type { Account, StoredAccount } from '@iaa/analytics'
 import { AUDIENCE_MINIMUM, prepareAccount } from '@iaa/analytics'
-import type { UserRow } from '@iaa/db'
-import { dailyFollows, demographics, igConnections, posts, profileSnapshots } from '@iaa/db'
+import type { ConnectionRow, UserRow } from '@iaa/db'
+import { dailyFollows, demographics, igConnections, postComments, posts, profileSnapshots, stories } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
 import { sql } from 'drizzle-orm'
 import { chunk, sumBy } from 'es-toolkit'
@@ -11,6 +11,7 @@ import { Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { perRuntime } from '../../runtime.ts'
 import { connectionStatus, isCurrentOf } from './connections.ts'
+import { explainMissing } from './why-missing.ts'
 
 type Reader = Pick<UserRow, 'id' | 'timeZone'>
 
@@ -19,8 +20,16 @@ export type CurrentAccount = Account & { connectionId: string }
 
 const CACHE_BYTES = 96 * 1024 * 1024
 
-function approximateBytes({ posts, followerHistory }: Account): number {
-  return 4000 + followerHistory.length * 60 + sumBy(posts, post => 500 + post.foldedCaption.length * 4)
+const STORIES_LOADED = 300
+
+function approximateBytes({ posts, followerHistory, stories, recentComments }: Account): number {
+  return (
+    4000 +
+    followerHistory.length * 60 +
+    stories.length * 300 +
+    sumBy(recentComments, comment => 200 + comment.text.length * 2) +
+    sumBy(posts, post => 650 + post.foldedCaption.length * 4)
+  )
 }
 
 const cache = perRuntime(
@@ -33,24 +42,52 @@ const cache = perRuntime(
 
 const milliseconds = (column: string): SQL => sql.raw(`round(date_part('epoch', ${column}) * 1000)::bigint`)
 
+const listOf = (query: SQL): SQL => sql`(select coalesce(json_agg(item), '[]') from (${query}) item)`
+
+const POSTS = listOf(sql`
+  select id, media_type as "mediaType", ${milliseconds('posted_at')} as "postedAt", caption, permalink,
+    likes, comments, reach, saves, shares, views, day_one as "dayOne", watch_seconds as "watchSeconds",
+    skip_rate as "skipRate", follows, profile_visits as "profileVisits", bio_link_taps as "bioLinkTaps",
+    coalesce(trial_correction, is_off_grid, false) as "isTrial", is_collab as "isCollab",
+    '{"subject": null, "hook": null, "isSponsored": null}'::jsonb
+      || coalesce(labels, '{}') || coalesce(label_corrections, '{}') as labels
+  from ${posts} where connection_id = c.id and not is_hidden order by posted_at desc, id desc`)
+
+const STORIES = listOf(sql`
+  select id, ${milliseconds('posted_at')} as "postedAt", caption, reach, views, replies, shares, follows,
+    profile_visits as "profileVisits", link_taps as "linkTaps"
+  from ${stories} where connection_id = c.id order by posted_at desc limit ${STORIES_LOADED}`)
+
+const COMMENTS = listOf(sql`
+  select said.id, post_id as "postId", text, ${milliseconds('said.posted_at')} as "postedAt", said.likes,
+    is_answered as "isAnswered"
+  from ${postComments} said join ${posts} post on post.connection_id = c.id and post.id = post_id and not is_hidden
+  where said.connection_id = c.id order by said.posted_at desc, said.id`)
+
+const FOLLOWER_HISTORY = listOf(sql`
+  select ${milliseconds('taken_at')} as "takenAt", followers
+  from ${profileSnapshots} where connection_id = c.id order by taken_at`)
+
+const DAILY_FOLLOWS = listOf(sql`
+  select ${milliseconds('ends_at')} as "endsAt", follows, unfollows
+  from ${dailyFollows} where connection_id = c.id order by ends_at`)
+
 /** One statement, so that it sees one moment of the account even while a sync is writing. */
 async function readStoredAccount(runtime: Runtime, connectionId: string): Promise<StoredAccount | undefined> {
-  const { rows } = await runtime.db.execute<StoredAccount & Record<string, unknown>>(sql`
-    select c.profile, ${milliseconds('c.last_sync_at')}::float8 as "syncedAt", c.has_whole_history as "hasWholeHistory", c.has_insights_permission as "hasInsightsPermission",
-      '[]'::json as stories, '[]'::json as "reachSplits", '[]'::json as "recentComments", '{}'::json as "whyMissing",
-      (select coalesce(json_agg(listed), '[]') from (
-        select id, media_type as "mediaType", ${milliseconds('posted_at')} as "postedAt", caption, permalink, likes, comments, reach, saves, shares, views, day_one as "dayOne",
-          null as "watchSeconds", null as "skipRate", null as follows, null as "profileVisits", null as "bioLinkTaps", false as "isTrial", false as "isCollab",
-          json_build_object('subject', null, 'hook', null, 'isSponsored', null) as labels
-        from ${posts} where connection_id = c.id and not is_hidden order by posted_at desc, id desc) listed) as posts,
-      (select coalesce(json_agg(snapshot), '[]') from (
-        select ${milliseconds('taken_at')} as "takenAt", followers from ${profileSnapshots} where connection_id = c.id order by taken_at) snapshot) as "followerHistory",
-      (select coalesce(json_agg(daily), '[]') from (
-        select ${milliseconds('ends_at')} as "endsAt", follows, unfollows from ${dailyFollows} where connection_id = c.id order by ends_at) daily) as "dailyFollows",
+  const { rows } = await runtime.db.execute<
+    Omit<StoredAccount, 'whyMissing'> & Pick<ConnectionRow, 'extraOutcomes'>
+  >(sql`
+    select c.profile, ${milliseconds('c.last_sync_at')}::float8 as "syncedAt",
+      c.has_whole_history as "hasWholeHistory", c.has_insights_permission as "hasInsightsPermission",
+      c.reach_splits as "reachSplits", c.extra_outcomes as "extraOutcomes",
+      ${POSTS} as posts, ${STORIES} as stories, ${COMMENTS} as "recentComments",
+      ${FOLLOWER_HISTORY} as "followerHistory", ${DAILY_FOLLOWS} as "dailyFollows",
       (select json_build_object('ageGender', age_gender, 'cities', cities, 'countries', countries) from ${demographics}
         where connection_id = c.id and (c.profile->>'followers')::int >= ${AUDIENCE_MINIMUM}) as demographics
     from ${igConnections} c where c.id = ${connectionId}`)
-  return rows[0]
+  if (!rows[0]) return
+  const { extraOutcomes, ...account } = rows[0]
+  return { ...account, whyMissing: explainMissing(account, extraOutcomes) }
 }
 
 /** The user's account, ready for questions, or null until one has synced. It is shared between requests: never change it. */
@@ -84,11 +121,11 @@ export async function requireAccount(runtime: Runtime, user: Reader): Promise<Cu
     : notConnected()
 }
 
-/** Adds follower totals from before the account was connected. Snapshots that syncs took are never replaced. */
-export function importFollowerHistory(
+/** Changes the user's stored account outside a sync, in one transaction, and has every process load it afresh. */
+export function changeStoredAccount(
   runtime: Runtime,
   userId: string,
-  history: { takenAt: string | Date; followers: number }[],
+  change: (connection: ConnectionRow) => Promise<void>,
 ): Promise<void> {
   return runtime.transaction(async () => {
     const [connection] = await runtime.db
@@ -97,11 +134,22 @@ export function importFollowerHistory(
       .where(isCurrentOf(userId))
       .returning()
     if (!connection) throw notConnected()
+    await change(connection)
+    runtime.realtime.changed(userId, 'instagram', 'home')
+  })
+}
+
+/** Adds follower totals from before the account was connected. Snapshots that syncs took are never replaced. */
+export function importFollowerHistory(
+  runtime: Runtime,
+  userId: string,
+  history: { takenAt: string | Date; followers: number }[],
+): Promise<void> {
+  return changeStoredAccount(runtime, userId, async connection => {
     const earlier = history
       .map(({ takenAt, followers }) => ({ connectionId: connection.id, takenAt: new Date(takenAt), followers }))
       .filter(row => row.takenAt < connection.createdAt)
     for (const rows of chunk(earlier, 5000))
       await runtime.db.insert(profileSnapshots).values(rows).onConflictDoNothing()
-    runtime.realtime.changed(userId, 'home')
   })
 }

@@ -1,3 +1,5 @@
+import { Buffer } from 'node:buffer'
+
 import { igConnections, posts } from '@iaa/db'
 import { and, eq } from 'drizzle-orm'
 import { ofetch } from 'ofetch'
@@ -5,7 +7,7 @@ import { ofetch } from 'ofetch'
 import type { Services } from '../../config/services.ts'
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
-import { graphFor, isCurrentOf } from './connections.ts'
+import { findConnection, graphFor, isCurrentOf } from './connections.ts'
 import { GraphFailure, orFailure } from './graph/failure.ts'
 import { readThumbnailUrl } from './graph/media.ts'
 
@@ -22,7 +24,12 @@ export function isPictureLink({ simulatorsUrl }: Pick<Services, 'simulatorsUrl'>
     : url.protocol === 'https:' && url.port === '' && /\.(?:cdninstagram\.com|fbcdn\.net)$/.test(url.hostname)
 }
 
-async function download(link: string): Promise<Response | undefined> {
+export interface Picture {
+  bytes: Uint8Array<ArrayBuffer>
+  mediaType: string
+}
+
+async function download(link: string): Promise<Picture | undefined> {
   const response = await ofetch.raw(link, {
     responseType: 'stream',
     redirect: 'error',
@@ -39,9 +46,18 @@ async function download(link: string): Promise<Response | undefined> {
     if (size > LARGEST_BYTES) return
     parts.push(part as Uint8Array<ArrayBuffer>)
   }
-  return new Response(new Blob(parts), {
+  return { bytes: Buffer.concat(parts), mediaType: type }
+}
+
+async function tryLink({ services }: Runtime, link: string | null | undefined): Promise<Picture | undefined> {
+  return link && isPictureLink(services, link) ? download(link).catch(() => undefined) : undefined
+}
+
+export function pictureResponse(picture: Picture | undefined): Response {
+  if (!picture) throw notFound('picture')
+  return new Response(picture.bytes, {
     headers: {
-      'content-type': type,
+      'content-type': picture.mediaType,
       'cache-control': 'private, max-age=86400',
       'vary': 'authorization',
       'x-content-type-options': 'nosniff',
@@ -50,16 +66,14 @@ async function download(link: string): Promise<Response | undefined> {
 }
 
 /** The picture of one of the user's posts. Instagram's links last only days, so one that fails is asked for afresh. */
-export async function fetchThumbnail(runtime: Runtime, userId: string, postId: string): Promise<Response> {
+export async function readPostPicture(runtime: Runtime, userId: string, postId: string): Promise<Picture | undefined> {
   const [found] = await runtime.db
     .select({ link: posts.thumbnailUrl, connection: igConnections })
     .from(igConnections)
     .innerJoin(posts, and(eq(posts.connectionId, igConnections.id), eq(posts.id, postId), eq(posts.isHidden, false)))
     .where(isCurrentOf(userId))
-  const tryLink = async (link: string | null): Promise<Response | undefined> =>
-    link && isPictureLink(runtime.services, link) ? download(link).catch(() => undefined) : undefined
 
-  let picture = await tryLink(found?.link ?? null)
+  let picture = await tryLink(runtime, found?.link)
   if (!picture && found?.link && found.connection.status === 'active' && !found.connection.problem) {
     const renewed = await orFailure(readThumbnailUrl(graphFor(runtime, found.connection), postId))
     if (!(renewed instanceof GraphFailure)) {
@@ -67,8 +81,13 @@ export async function fetchThumbnail(runtime: Runtime, userId: string, postId: s
         .update(posts)
         .set({ thumbnailUrl: renewed })
         .where(and(eq(posts.connectionId, found.connection.id), eq(posts.id, postId)))
-      picture = await tryLink(renewed)
+      picture = await tryLink(runtime, renewed)
     }
   }
-  return picture ?? Promise.reject(notFound('picture'))
+  return picture
+}
+
+/** Every sync renews its link. */
+export async function readAvatar(runtime: Runtime, userId: string): Promise<Picture | undefined> {
+  return tryLink(runtime, (await findConnection(runtime, userId))?.avatarUrl)
 }

@@ -6,7 +6,16 @@ import { breakdownOf, graphTime, requireInsightsPermission } from './call.ts'
 import { refuse } from './errors.ts'
 
 const LONGEST_WINDOW_SECONDS = 30 * 86_400
-const TOTAL_ONLY = ['follower_demographics', 'reach', 'follows_and_unfollows', 'views', 'likes', 'comments', 'saves', 'shares']
+const TOTAL_ONLY = [
+  'follower_demographics',
+  'reach',
+  'follows_and_unfollows',
+  'views',
+  'likes',
+  'comments',
+  'saves',
+  'shares',
+]
 
 function windowOf({ url, world, faults }: Call): (instant: string) => boolean {
   const until = Number(url.searchParams.get('until') ?? world.now().getTime() / 1000)
@@ -48,7 +57,14 @@ function demographics({ url, account }: Call): object | undefined {
 function byFollowType({ url }: Call, totals: [follower: number, nonFollower: number] | undefined): object {
   if (url.searchParams.get('breakdown') !== 'follow_type') refuse(1, 'An unknown error has occurred.', { status: 500 })
   return totals
-    ? breakdownOf(['follow_type'], [[['NON_FOLLOWER'], totals[1]], [['UNKNOWN'], 1], [['FOLLOWER'], totals[0]]])
+    ? breakdownOf(
+        ['follow_type'],
+        [
+          [['NON_FOLLOWER'], totals[1]],
+          [['UNKNOWN'], 1],
+          [['FOLLOWER'], totals[0]],
+        ],
+      )
     : { total_value: null }
 }
 
@@ -61,13 +77,33 @@ function distinct(daily: number[], newShare: number): number {
 function reach(call: Call): object {
   const isInWindow = windowOf(call)
   const days = call.account.dailyReach?.filter(day => isInWindow(day.endsAt)) ?? []
-  const followers = Math.min(call.account.profile.followers, distinct(days.map(day => day.followers), 0.15))
-  return byFollowType(call, days.length === 0 ? undefined : [followers, distinct(days.map(day => day.nonFollowers), 0.8)])
+  const followers = Math.min(
+    call.account.profile.followers,
+    distinct(
+      days.map(day => day.followers),
+      0.15,
+    ),
+  )
+  return byFollowType(
+    call,
+    days.length === 0
+      ? undefined
+      : [
+          followers,
+          distinct(
+            days.map(day => day.nonFollowers),
+            0.8,
+          ),
+        ],
+  )
 }
 
 function followsAndUnfollows(call: Call): object {
   const days = daysIn(call)
-  return byFollowType(call, days.length === 0 ? undefined : [sumBy(days, day => day.follows), sumBy(days, day => day.unfollows)])
+  return byFollowType(
+    call,
+    days.length === 0 ? undefined : [sumBy(days, day => day.follows), sumBy(days, day => day.unfollows)],
+  )
 }
 
 function readMetric(call: Call, metric: string): object | undefined {

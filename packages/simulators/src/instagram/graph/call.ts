@@ -46,7 +46,12 @@ export function pageSize(url: URL, largest = 100): number {
 export function pageFrom<Item>(url: URL, items: Item[], describe: (item: Item) => object, largest?: number): object {
   const start = Number(url.searchParams.get('after') ?? 0)
   const end = Math.min(items.length, start + pageSize(url, largest))
-  return pageOf(url, items.slice(start, end).map(describe), { before: String(start), after: String(end) }, end < items.length)
+  return pageOf(
+    url,
+    items.slice(start, end).map(describe),
+    { before: String(start), after: String(end) },
+    end < items.length,
+  )
 }
 
 /** "2027-01-03T17:05:09+0000" */

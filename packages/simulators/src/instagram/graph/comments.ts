@@ -21,7 +21,11 @@ export function listComments({ url, grant, account }: Call, { commentList = [] }
         like_count: () => comment.likes,
         hidden: () => comment.isHidden ?? false,
         replies: ({ fields }) => {
-          const reply = { id: () => `${comment.id}1`, text: () => 'Thank you!', username: () => account.profile.username }
+          const reply = {
+            id: () => `${comment.id}1`,
+            text: () => 'Thank you!',
+            username: () => account.profile.username,
+          }
           return comment.isAnswered ? { data: [selectFields(fields, reply)] } : null
         },
       }),

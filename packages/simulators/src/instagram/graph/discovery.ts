@@ -19,7 +19,10 @@ export function discover({ world, grant }: Call, { argument: username, fields }:
       data: listedPosts(other)
         .slice(0, POSTS_SHOWN)
         .map(post =>
-          selectFields(fields, { ...publicFields(post), view_count: () => (post.mediaType === 'reel' ? post.views : null) }),
+          selectFields(fields, {
+            ...publicFields(post),
+            view_count: () => (post.mediaType === 'reel' ? post.views : null),
+          }),
         ),
     }),
   })

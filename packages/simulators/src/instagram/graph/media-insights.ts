@@ -46,7 +46,14 @@ function describe({ url }: Call, id: string, figures: Figures, metrics: string[]
       const value = figures[name] ?? null
       if (value === null) return []
       const total = breakdown && breakdownOf([breakdown], value > 0 ? [[['bio_link_clicked'], value]] : [])
-      return { name, period: 'lifetime', values: [{ value }], ...(total || {}), title: name, id: `${id}/insights/${name}/lifetime` }
+      return {
+        name,
+        period: 'lifetime',
+        values: [{ value }],
+        ...(total || {}),
+        title: name,
+        id: `${id}/insights/${name}/lifetime`,
+      }
     }),
   }
 }
@@ -63,7 +70,15 @@ export function postInsights(call: Call, post: FilePost, metricList: string): ob
 export function storyInsights(call: Call, story: FileStory, metricList: string): object {
   requireInsightsPermission(call)
   const { id, reach, views, replies, shares, follows } = story
-  const figures = { reach, views, replies, shares, follows, profile_visits: story.profileVisits, link_clicks: story.linkTaps }
+  const figures = {
+    reach,
+    views,
+    replies,
+    shares,
+    follows,
+    profile_visits: story.profileVisits,
+    link_clicks: story.linkTaps,
+  }
   requireSupported(call, id, figures, metricList.split(','))
   if ((reach ?? 0) < FEWEST_STORY_VIEWERS) refuse(10, '(#10) Not enough viewers for the media to show insights')
   return describe(call, id, figures, metricList.split(','))

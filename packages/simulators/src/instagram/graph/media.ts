@@ -15,7 +15,9 @@ import { postInsights } from './media-insights.ts'
 const LISTING_LIMIT = 10_000
 const MEDIA_TYPES = { image: 'IMAGE', video: 'VIDEO', reel: 'VIDEO', carousel: 'CAROUSEL_ALBUM' }
 
-const withoutCollabs = memoize((posts: FilePost[]) => posts.filter(post => !post.isCollab), { cache: new WeakMap() as Map<FilePost[], FilePost[]> })
+const withoutCollabs = memoize((posts: FilePost[]) => posts.filter(post => !post.isCollab), {
+  cache: new WeakMap() as Map<FilePost[], FilePost[]>,
+})
 
 /** The posts that the account itself owns. */
 export const listedPosts = ({ posts }: AccountFile): FilePost[] => withoutCollabs(posts)
@@ -83,5 +85,9 @@ export function listMedia(call: Call): object {
 }
 
 export function listCollabs(call: Call): object {
-  return pageFrom(call.url, call.account.posts.filter(post => post.isCollab), postDescriber(call))
+  return pageFrom(
+    call.url,
+    call.account.posts.filter(post => post.isCollab),
+    postDescriber(call),
+  )
 }

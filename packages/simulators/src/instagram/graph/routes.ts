@@ -97,10 +97,15 @@ export function graphRoutes(world: World): Hono {
   return new Hono().on('GET', ['/:id/:edge?', '/*'], async context => {
     const { id = '', edge }: Record<string, string | undefined> = context.req.param()
     const url = new URL(context.req.url)
-    const token = context.req.header('authorization')?.replace('Bearer ', '') ?? url.searchParams.get('access_token') ?? ''
+    const token =
+      context.req.header('authorization')?.replace('Bearer ', '') ?? url.searchParams.get('access_token') ?? ''
     const grant = readToken(token) ?? refuse(190, 'Invalid OAuth access token - Cannot parse access token')
     const shared = grant.accountIds.flatMap(accountId => world.accounts.find(accountId, grant.timeZone) ?? [])
-    const account = shared.find(file => file.profile.id === id || positionOf(file, id) !== undefined || file.stories?.some(story => story.id === id)) ?? shared[0]
+    const account =
+      shared.find(
+        file =>
+          file.profile.id === id || positionOf(file, id) !== undefined || file.stories?.some(story => story.id === id),
+      ) ?? shared[0]
     const accountId = account?.profile.id ?? grant.systemUserId
     const faults = world.faults.get(accountId) ?? {}
     record(world, accountId, url)

@@ -117,7 +117,12 @@ export function planPosts({ startedAt, now, timeZone, publicUrl }: SampleMoment)
     const { day, hour, minute, mediaType, caption, picture, isTrial, isCollab } = plan
     const id = `${idPrefix}${String(day - FIRST_DAY).padStart(6, '0')}`
     const post: FilePost = {
-      id, mediaType, caption, picture, isTrial, isCollab,
+      id,
+      mediaType,
+      caption,
+      picture,
+      isTrial,
+      isCollab,
       postedAt: localInstant(dayZero.add({ days: day }), timeZone, hour, minute),
       permalink: postPageUrl(publicUrl, ESTABLISHED_ID, id, timeZone),
       ...finalCounts(dice, mediaType, followersAtStartOf(day) * 0.031 * plan.lift, plan.asksQuestion ?? false),

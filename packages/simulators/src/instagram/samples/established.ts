@@ -34,7 +34,11 @@ function dailyReach({ now }: SampleMoment, posts: FilePost[]): AccountFile['dail
   return instagramDays(now, 60).map(({ startsAt, endsAt }) => {
     const ofDay = posts.filter(post => Date.parse(post.postedAt) > startsAt && post.postedAt <= endsAt)
     const strangers = Math.round(sumBy(ofDay, strangersOf))
-    return { endsAt, followers: 1500 + sumBy(ofDay, post => post.reach ?? 0) - strangers, nonFollowers: 200 + strangers }
+    return {
+      endsAt,
+      followers: 1500 + sumBy(ofDay, post => post.reach ?? 0) - strangers,
+      nonFollowers: 200 + strangers,
+    }
   })
 }
 

@@ -1,6 +1,12 @@
 import type { Dice } from '../dice.ts'
 import { GLAZE_NAMES, POT_NAMES } from '../pictures/pottery.ts'
-import { CAROUSEL_OPENINGS, PHOTO_OPENINGS, REEL_OPENINGS, SERIES_TRIALS, SPONSORED_OPENINGS } from './pottery-openings.ts'
+import {
+  CAROUSEL_OPENINGS,
+  PHOTO_OPENINGS,
+  REEL_OPENINGS,
+  SERIES_TRIALS,
+  SPONSORED_OPENINGS,
+} from './pottery-openings.ts'
 
 const MIDDLES = [
   'Fired to cone 6 and cooled overnight. The waiting never gets easier.',
@@ -45,7 +51,11 @@ const OPENINGS = {
   sponsored: SPONSORED_OPENINGS,
   series: SERIES_TRIALS.map(trial => `Will it survive? Episode {number}: ${trial}`),
 }
-const FIRST_HASHTAGS: Partial<Record<PostKind, string>> = { sponsored: '#ad', series: '#willitsurvive', carousel: '#potterytips' }
+const FIRST_HASHTAGS: Partial<Record<PostKind, string>> = {
+  sponsored: '#ad',
+  series: '#willitsurvive',
+  carousel: '#potterytips',
+}
 
 export type PostKind = keyof typeof OPENINGS
 

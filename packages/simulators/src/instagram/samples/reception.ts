@@ -5,7 +5,17 @@ import type { Dice } from '../dice.ts'
 
 type Counts = Record<'likes' | 'comments' | 'reach' | 'saves' | 'shares' | 'views', number>
 
-const GROWING = ['likes', 'comments', 'reach', 'saves', 'shares', 'views', 'follows', 'profileVisits', 'bioLinkTaps'] as const
+const GROWING = [
+  'likes',
+  'comments',
+  'reach',
+  'saves',
+  'shares',
+  'views',
+  'follows',
+  'profileVisits',
+  'bioLinkTaps',
+] as const
 
 // Likes against an average post; the others for each like.
 const BY_FORMAT = {
@@ -39,11 +49,7 @@ export function finalCounts(
 }
 
 /** Reels that travel hold people longer. Carousels win follows, and posts about the shop send people to the link. */
-export function finalAttention(
-  dice: Dice,
-  { mediaType, reach, caption }: FilePost,
-  hold: number,
-): Partial<FilePost> {
+export function finalAttention(dice: Dice, { mediaType, reach, caption }: FilePost, hold: number): Partial<FilePost> {
   const tenths = (value: number): number => Math.round(value * 10) / 10
   if (mediaType === 'reel')
     return {

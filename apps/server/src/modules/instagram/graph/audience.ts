@@ -1,32 +1,9 @@
 import type { Demographics } from '@iaa/analytics'
-import { z } from 'zod'
 
 import type { GraphClient } from './client.ts'
 import { optional } from './failure.ts'
-import { followerCount, storableText } from './shapes.ts'
-
-interface BreakdownRow {
-  /** Looked up by key, since the order and number of dimensions vary. */
-  of: (dimension: string) => string
-  value: number
-}
-
-const breakdownSchema = z.object({
-  dimension_keys: z.array(z.string()),
-  results: z.array(z.object({ dimension_values: z.array(storableText), value: followerCount })).default([]),
-})
-
-const rowsSchema = z
-  .object({
-    data: z.array(z.object({ total_value: z.object({ breakdowns: z.array(breakdownSchema).default([]) }).optional() })),
-  })
-  .transform(({ data }): BreakdownRow[] => {
-    const { dimension_keys: keys = [], results = [] } = data[0]?.total_value?.breakdowns[0] ?? {}
-    return results.map(({ dimension_values, value }) => ({
-      of: dimension => dimension_values[keys.indexOf(dimension)] ?? '',
-      value,
-    }))
-  })
+import type { BreakdownRow } from './insights.ts'
+import { breakdownRowsSchema } from './insights.ts'
 
 /** A part that failed or came back empty is left out. */
 export async function readDemographics(graph: GraphClient, igUserId: string): Promise<Partial<Demographics>> {
@@ -42,7 +19,7 @@ export async function readDemographics(graph: GraphClient, igUserId: string): Pr
             timeframe: 'this_month',
             breakdown,
           },
-          rowsSchema,
+          breakdownRowsSchema,
         ),
       )
       return rows?.length ? rows : undefined
@@ -59,27 +36,33 @@ export async function readDemographics(graph: GraphClient, igUserId: string): Pr
   }
 }
 
-/** One total for the whole window, or nothing where Instagram does not offer it. */
+/** One total for the days from one of Instagram's midnights to another, or nothing where it does not offer one. */
+export async function readByFollowType(
+  graph: GraphClient,
+  igUserId: string,
+  metric: 'reach' | 'follows_and_unfollows',
+  startsAt: Date,
+  endsAt: Date,
+): Promise<{ followers: number; nonFollowers: number } | undefined> {
+  // Both ends may be inclusive, and the day that ends at the start must stay out either way.
+  const window = { since: startsAt.getTime() / 1000 + 1, until: endsAt.getTime() / 1000 }
+  const rows = await graph.get(
+    `${igUserId}/insights`,
+    { metric, period: 'day', metric_type: 'total_value', breakdown: 'follow_type', ...window },
+    breakdownRowsSchema,
+  )
+  const [followers, nonFollowers] = ['FOLLOWER', 'NON_FOLLOWER'].map(
+    followType => rows?.find(row => row.of('follow_type') === followType)?.value,
+  )
+  if ((followers ?? nonFollowers) !== undefined) return { followers: followers ?? 0, nonFollowers: nonFollowers ?? 0 }
+}
+
 export async function readFollows(
   graph: GraphClient,
   igUserId: string,
-  since: Date,
-  until: Date,
+  startsAt: Date,
+  endsAt: Date,
 ): Promise<{ follows: number; unfollows: number } | undefined> {
-  const window = { since: since.getTime() / 1000, until: until.getTime() / 1000 }
-  const rows = await optional(
-    graph.get(
-      `${igUserId}/insights`,
-      {
-        metric: 'follows_and_unfollows',
-        period: 'day',
-        metric_type: 'total_value',
-        breakdown: 'follow_type',
-        ...window,
-      },
-      rowsSchema,
-    ),
-  )
-  const total = (followType: string): number => rows?.find(row => row.of('follow_type') === followType)?.value ?? 0
-  return rows?.length ? { follows: total('FOLLOWER'), unfollows: total('NON_FOLLOWER') } : undefined
+  const total = await optional(readByFollowType(graph, igUserId, 'follows_and_unfollows', startsAt, endsAt))
+  return total && { follows: total.followers, unfollows: total.nonFollowers }
 }

@@ -36,6 +36,11 @@ export class GraphFailure extends Error {
     return ['expired', 'checkpoint', 'revoked'].includes(this.kind)
   }
 
+  /** The same call would fail again, whatever the creator allows. */
+  get isAboutTheRequest(): boolean {
+    return ['predatesInsights', 'gone', 'refused'].includes(this.kind)
+  }
+
   /** No other call with this token would fare better now. */
   get stopsCalls(): boolean {
     return this.endsAccess || this.kind === 'throttled'

@@ -2,8 +2,9 @@ import { chunk, dropRightWhile } from 'es-toolkit'
 
 import type { GraphClient } from './client.ts'
 import { GraphFailure, optional, orFailure } from './failure.ts'
-import type { Insights, ListedPost, Listing } from './media.ts'
-import { listMedia, POST_METRICS, readPostInsights } from './media.ts'
+import { MetricReader } from './insights.ts'
+import type { ListedPost, Listing } from './media.ts'
+import { insightsOf, listMedia, POST_METRICS } from './media.ts'
 
 const CALLS_AT_ONCE = 5
 const SMALL_PAGE = 10
@@ -11,6 +12,8 @@ const SMALL_PAGE = 10
 export interface PostPage extends Listing {
   /** Some insights are missing for a reason that may pass. */
   hasGaps: boolean
+  /** Instagram began to repeat itself, so the listing ends here though older posts may exist. */
+  isCutShort: boolean
   /** What stopped the reading of insights. The posts are good all the same. */
   interruption?: GraphFailure
 }
@@ -18,6 +21,8 @@ export interface PostPage extends Listing {
 interface Source {
   graph: GraphClient
   igUserId: string
+  /** The insights of posts older than this are false. */
+  insightsSince: Date
   /** Which of these posts are known to date from before the account turned professional. */
   findPredating: (postIds: string[]) => Promise<Set<string>>
 }
@@ -27,23 +32,31 @@ export class PostReader {
   /** Undefined until a reply has shown it either way. */
   hasInsightsPermission: boolean | undefined
   readonly #source: Source
-  /** The metrics that worked for the last post that refused the full set. */
-  #fewerMetrics: string[] = []
+  readonly #metrics: MetricReader
 
   constructor(source: Source, { skipsInsights }: { skipsInsights: boolean }) {
     this.#source = source
+    this.#metrics = new MetricReader(source.graph, POST_METRICS)
     this.hasInsightsPermission = skipsInsights ? false : undefined
   }
 
-  async readPage(after: string | null, limit: number): Promise<PostPage> {
+  /** `lastId` is that of the last post on the page before. */
+  async readPage(after: string | null, limit: number, lastId?: string): Promise<PostPage> {
     const expanded = this.hasInsightsPermission === false ? undefined : await this.#listWithInsights(after, limit)
-    const page: PostPage = { ...(expanded ?? (await this.#listPlainly(after, limit))), hasGaps: false }
+    const listing = expanded ?? (await this.#listPlainly(after, limit))
+    const isCutShort = after !== null && (listing.next === after || (!!lastId && listing.posts.at(-1)?.id === lastId))
+    const page: PostPage = { ...listing, next: isCutShort ? null : listing.next, isCutShort, hasGaps: false }
     if (this.hasInsightsPermission !== false) {
       const outcome = await orFailure(this.#fillInsights(page, after, !expanded))
       page.interruption = outcome instanceof GraphFailure ? outcome : undefined
     }
     if (page.posts.some(post => post.insights || post.predatesInsights)) this.hasInsightsPermission = true
+    for (const post of page.posts) if (this.#isTooOld(post)) post.insights = null
     return page
+  }
+
+  #isTooOld(post: ListedPost): boolean {
+    return post.postedAt < this.#source.insightsSince
   }
 
   #listWithInsights(after: string | null, limit: number): Promise<Listing | undefined> {
@@ -60,13 +73,14 @@ export class PostReader {
   }
 
   async #fillInsights(page: PostPage, after: string | null, expansionFailed: boolean): Promise<void> {
-    const unread = (): ListedPost[] => page.posts.filter(post => !post.insights && !post.predatesInsights)
+    const hasNone = (post: ListedPost): boolean => post.predatesInsights || this.#isTooOld(post)
+    const unread = (): ListedPost[] => page.posts.filter(post => !post.insights && !hasNone(post))
     if (unread().length === 0) return
     const predating = await this.#source.findPredating(unread().map(post => post.id))
     page.posts.forEach(post => (post.predatesInsights = predating.has(post.id)))
 
     // One old post fails a whole expansion, so try again without those at the end of the page.
-    const newer = dropRightWhile(page.posts, post => post.predatesInsights)
+    const newer = dropRightWhile(page.posts, hasNone)
     if (expansionFailed && newer.length > 0 && newer.length < page.posts.length) {
       const again = await this.#listWithInsights(after, newer.length)
       newer.forEach(post => (post.insights = again?.posts.find(other => other.id === post.id)?.insights ?? null))
@@ -90,33 +104,11 @@ export class PostReader {
   }
 
   async #fillPost(post: ListedPost): Promise<GraphFailure | undefined> {
-    let outcome = await this.#ask(post, POST_METRICS)
-    if (isRefused(outcome) && this.#fewerMetrics.length > 0) outcome = await this.#ask(post, this.#fewerMetrics)
-    if (isRefused(outcome)) outcome = await this.#askOneByOne(post)
+    const outcome = await orFailure(this.#metrics.read(post.id))
     if (outcome instanceof GraphFailure) {
       post.predatesInsights = outcome.kind === 'predatesInsights'
       return outcome
     }
-    post.insights = outcome
+    post.insights = insightsOf(outcome)
   }
-
-  /** One unsupported metric fails a whole call, and only the localised message says which. */
-  async #askOneByOne(post: ListedPost): Promise<Insights | GraphFailure> {
-    const accepted: string[] = []
-    for (const metric of POST_METRICS) {
-      const outcome = await this.#ask(post, [metric])
-      if (!(outcome instanceof GraphFailure)) accepted.push(metric)
-      else if (!isRefused(outcome)) return outcome
-    }
-    this.#fewerMetrics = accepted
-    return accepted.length > 0 ? this.#ask(post, accepted) : new GraphFailure('refused')
-  }
-
-  #ask(post: ListedPost, metrics: string[]): Promise<Insights | GraphFailure> {
-    return orFailure(readPostInsights(this.#source.graph, post.id, metrics))
-  }
-}
-
-function isRefused(outcome: Insights | GraphFailure): boolean {
-  return outcome instanceof GraphFailure && outcome.kind === 'refused'
 }

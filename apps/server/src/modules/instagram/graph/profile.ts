@@ -8,6 +8,7 @@ export interface ProfileReading {
   profile: Profile
   /** No guide to the length of the listing. */
   mediaCount: number | null
+  avatarUrl: string | null
 }
 
 const profileSchema = z.object({
@@ -15,26 +16,24 @@ const profileSchema = z.object({
   name: optionalText,
   biography: optionalText,
   website: optionalText,
+  profile_picture_url: optionalText,
   followers_count: followerCount,
   follows_count: followerCount,
   media_count: followerCount.nullable().catch(null),
 })
 
 export async function readProfile(graph: GraphClient, igUserId: string): Promise<ProfileReading> {
-  const { username, name, biography, website, followers_count, follows_count, media_count } = await graph.get(
-    igUserId,
-    { fields: Object.keys(profileSchema.shape).join(',') },
-    profileSchema,
-  )
+  const read = await graph.get(igUserId, { fields: Object.keys(profileSchema.shape).join(',') }, profileSchema)
   return {
     profile: {
-      username,
-      name,
-      biography: biography ?? '',
-      website,
-      followers: followers_count,
-      follows: follows_count,
+      username: read.username,
+      name: read.name,
+      biography: read.biography ?? '',
+      website: read.website,
+      followers: read.followers_count,
+      follows: read.follows_count,
     },
-    mediaCount: media_count,
+    mediaCount: read.media_count,
+    avatarUrl: read.profile_picture_url,
   }
 }

@@ -8,6 +8,12 @@ export const storableText = z.string().transform(text => text.replaceAll('\0', '
 
 export const optionalText = storableText.nullable().catch(null)
 
+/** Meta writes its offset without a colon, which strict parsers refuse. */
+export const graphTime = z
+  .string()
+  .transform(text => new Date(text))
+  .pipe(z.date())
+
 export const followerCount = z.int32().nonnegative()
 
 /** Missing or nonsensical is unknown, never zero. */

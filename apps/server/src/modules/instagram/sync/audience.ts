@@ -1,15 +1,13 @@
-import { AUDIENCE_MINIMUM, DAY_MS, HOUR_MS } from '@iaa/analytics'
+import { AUDIENCE_MINIMUM, DAY_MS } from '@iaa/analytics'
 import { dailyFollows, demographics } from '@iaa/db'
 import { and, eq, gt, sql } from 'drizzle-orm'
 import { chunk, range, sumBy } from 'es-toolkit'
-import { Temporal } from 'temporal-polyfill'
 
 import { readDemographics, readFollows } from '../graph/audience.ts'
-import { later } from './schedule.ts'
+import { instagramMidnight } from './instagram-days.ts'
+import { DAILY_MS, later } from './schedule.ts'
 import type { Sync } from './session.ts'
 
-// A little under a day, so that the fourth refresh finds them due.
-const DEMOGRAPHICS_EVERY_MS = 23 * HOUR_MS
 const SETTLES_AFTER_MS = 2 * DAY_MS
 // Instagram refuses a window over 30 days, which 30 days across a clock change would be.
 const DAYS_KEPT_BY_INSTAGRAM = 29
@@ -27,7 +25,7 @@ export async function syncDemographics(sync: Sync): Promise<void> {
   if (!Object.values(parts).some(Boolean)) return
   const reading = { ...parts, takenAt: runtime.clock.now() }
   await sync.save(
-    { demographicsDueAt: Object.values(parts).every(Boolean) ? later(reading.takenAt, DEMOGRAPHICS_EVERY_MS) : null },
+    { demographicsDueAt: Object.values(parts).every(Boolean) ? later(reading.takenAt, DAILY_MS) : null },
     async () => {
       await runtime.db
         .insert(demographics)
@@ -37,12 +35,9 @@ export async function syncDemographics(sync: Sync): Promise<void> {
   )
 }
 
-/** Instagram's days end at midnight US Pacific, wherever the creator lives. Oldest first. */
+/** Oldest first. */
 function finishedDays(now: Date): { startsAt: Date; endsAt: Date }[] {
-  const today = Temporal.Instant.fromEpochMilliseconds(now.getTime())
-    .toZonedDateTimeISO('America/Los_Angeles')
-    .startOfDay()
-  const midnights = range(-DAYS_KEPT_BY_INSTAGRAM, 1).map(days => new Date(today.add({ days }).epochMilliseconds))
+  const midnights = range(DAYS_KEPT_BY_INSTAGRAM, -1, -1).map(daysAgo => instagramMidnight(now, daysAgo))
   return midnights.slice(1).map((endsAt, index) => ({ startsAt: midnights[index]!, endsAt }))
 }
 

@@ -23,7 +23,7 @@ export async function walkHistory(sync: Sync): Promise<void> {
   const cursor = historyCursor!
 
   const page = await orFailure(
-    createPostReader(sync, { skipsInsights: !hasInsightsPermission }).readPage(cursor.after, PAGE_SIZE),
+    createPostReader(sync, { skipsInsights: !hasInsightsPermission }).readPage(cursor.after, PAGE_SIZE, cursor.lastId),
   )
   if (page instanceof GraphFailure) {
     if (page.kind !== 'refused') throw page
@@ -40,17 +40,21 @@ export async function walkHistory(sync: Sync): Promise<void> {
   const listed = cursor.listed + (page.posts.length + page.unreadableIds.length || (page.next ? PAGE_SIZE : 0))
   const hasGaps = cursor.hasGaps || page.hasGaps
   const isComplete = !page.next || listed >= MOST_POSTS
+  const { id: lastId, postedAt: oldest } = page.posts.at(-1) ?? {}
+  // Posts beyond the listing's limit, or its repeats, may still exist though Instagram does not show them.
+  const isWholeListing = listed < MOST_POSTS && !page.isCutShort
   await sync.finish(
-    isComplete ? walkCompleted(runtime.clock.now(), hasGaps) : { historyCursor: { after: page.next, listed, hasGaps } },
+    isComplete
+      ? walkCompleted(runtime.clock.now(), hasGaps)
+      : { historyCursor: { after: page.next, listed, hasGaps, lastId } },
     async () => {
       await write()
-      const oldest = page.posts.at(-1)?.postedAt
-      // Posts beyond the listing's limit still exist, though Instagram no longer shows them.
-      if (isComplete && listed > 0 && (listed < MOST_POSTS || oldest))
+      if (isComplete && listed > 0 && (isWholeListing || oldest))
         await hidePosts(
           sync,
+          { isCollab: false },
           lt(posts.listedInPass, historyPass),
-          listed < MOST_POSTS ? undefined : gt(posts.postedAt, oldest!),
+          isWholeListing ? undefined : gt(posts.postedAt, oldest!),
         )
       if (!hasWholeHistory) runtime.realtime.changed(userId, 'instagram', ...(isComplete ? ['home' as const] : []))
     },

@@ -1,10 +1,10 @@
-import { igConnections, posts, profileSnapshots } from '@iaa/db'
+import { igConnections, posts } from '@iaa/db'
 import { gt, notInArray, sql } from 'drizzle-orm'
 import { minBy } from 'es-toolkit'
 
 import type { PostPage } from '../graph/post-reader.ts'
-import type { ProfileReading } from '../graph/profile.ts'
 import { readProfile } from '../graph/profile.ts'
+import { weighProfile } from './follower-count.ts'
 import {
   createPostReader,
   hidePosts,
@@ -35,18 +35,6 @@ export interface Unsaved {
   listed: number
 }
 
-async function storeSnapshot(
-  { runtime, connection }: Sync,
-  { profile: { followers, follows, biography }, mediaCount }: ProfileReading,
-  takenAt: Date,
-): Promise<void> {
-  const counts = { followers, follows, biography, mediaCount }
-  await runtime.db
-    .insert(profileSnapshots)
-    .values({ connectionId: connection.id, takenAt, ...counts })
-    .onConflictDoUpdate({ target: [profileSnapshots.connectionId, profileSnapshots.takenAt], set: counts })
-}
-
 /** Reads the profile and the newest posts. Pages are kept as they come, but a missing post is hidden only once the whole stretch has been read. */
 export async function readNewest(sync: Sync, depth: Depth): Promise<Unsaved> {
   const {
@@ -59,19 +47,24 @@ export async function readNewest(sync: Sync, depth: Depth): Promise<Unsaved> {
   const listedIds: string[] = []
   const readingTimes: Date[] = []
 
-  for (let after: string | null = null, isFirst = true; ; isFirst = false) {
-    const page: PostPage = await reader.readPage(after, Math.min(depth.posts, PAGE_SIZE))
+  for (let previous: PostPage | undefined; ;) {
+    const page: PostPage = await reader.readPage(
+      previous?.next ?? null,
+      Math.min(depth.posts, PAGE_SIZE),
+      previous?.posts.at(-1)?.id,
+    )
     const now = runtime.clock.now()
     const oldest = page.posts.at(-1)?.postedAt
     listedIds.push(...page.posts.map(post => post.id), ...page.unreadableIds)
     readingTimes.push(...page.posts.map(readingTimeOf).filter(time => time > now))
 
+    const profile = !previous && reading ? await weighProfile(sync, reading, now) : undefined
     const changes: Changes = {
       hasInsightsPermission: reader.hasInsightsPermission,
-      ...(isFirst && reading && { profile: reading.profile, lastSyncAt: firstSyncStage ? null : now }),
+      ...(profile && { ...profile.changes, lastSyncAt: firstSyncStage ? null : now }),
     }
     const write = async (): Promise<void> => {
-      if (isFirst && reading) await storeSnapshot(sync, reading, now)
+      await profile?.write()
       await storePosts(sync, page, { renewsLinks: depth.isThorough })
       await storeDayOneReadings(sync, page.posts, now)
     }
@@ -81,10 +74,11 @@ export async function readNewest(sync: Sync, depth: Depth): Promise<Unsaved> {
       listedIds.length >= MOST_POSTS ||
       (listedIds.length >= depth.posts && later(oldest, depth.ageMs) <= now)
     if (isDeepEnough || page.interruption) {
+      const isWholeListing = !page.next && !page.isCutShort && listedIds.length < MOST_POSTS
       // An empty listing proves nothing while the profile still counts posts.
       const isConclusive =
-        isDeepEnough && (oldest !== undefined || (!page.next && (listedIds.length > 0 || reading?.mediaCount === 0)))
-      const isWholeListing = !page.next && listedIds.length < MOST_POSTS
+        isDeepEnough &&
+        (oldest !== undefined || (isWholeListing && (listedIds.length > 0 || reading?.mediaCount === 0)))
       const nextReading = minBy(readingTimes, Number) ?? null
       return {
         lastPage: page,
@@ -102,6 +96,7 @@ export async function readNewest(sync: Sync, depth: Depth): Promise<Unsaved> {
           if (isConclusive)
             await hidePosts(
               sync,
+              { isCollab: false },
               notInArray(posts.id, listedIds),
               isWholeListing || !oldest ? undefined : gt(posts.postedAt, oldest),
             )
@@ -109,7 +104,7 @@ export async function readNewest(sync: Sync, depth: Depth): Promise<Unsaved> {
       }
     }
     await sync.save(changes, write)
-    after = page.next
+    previous = page
   }
 }
 

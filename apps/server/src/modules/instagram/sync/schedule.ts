@@ -12,6 +12,9 @@ import { syncQueue } from '../queues.ts'
 
 export const REFRESH_EVERY_MS = 6 * HOUR_MS
 
+/** A little under a day, so that the fourth refresh finds it due. */
+export const DAILY_MS = 23 * HOUR_MS
+
 /** Someone is watching a first sync, while no one waits for older posts. */
 export const SYNC_PRIORITY = { first: 2, scheduled: 1, continued: 0 }
 

@@ -6,6 +6,7 @@ import type { Runtime } from '../../../runtime.ts'
 import { GraphFailure, orFailure } from '../graph/failure.ts'
 import { accountChangedQueue } from '../queues.ts'
 import { syncDailyFollows, syncDemographics } from './audience.ts'
+import { syncExtras } from './extras/index.ts'
 import { walkCompleted, walkHistory } from './history.ts'
 import { finishNewest, readNewest } from './newest.ts'
 import { LATEST_READING_MS, PAGE_SIZE } from './post-store.ts'
@@ -35,14 +36,14 @@ async function firstSync(sync: Sync): Promise<void> {
 
   const outcome = lastPage.interruption ?? (await orFailure(syncDemographics(sync)))
   const now = runtime.clock.now()
-  const synced = { firstSyncStage: null, lastSyncAt: now, followsDueAt: now, historyDueAt: now }
+  const synced = { firstSyncStage: null, lastSyncAt: now, extrasDueAt: now, followsDueAt: now, historyDueAt: now }
   if (outcome instanceof GraphFailure) {
     // Home need not wait out a pause. The refresh stays due, and fetches what is missing.
     await sync.save(synced, () => announceSync(sync))
     throw outcome
   }
   const history = lastPage.next
-    ? { historyCursor: { after: lastPage.next, listed, hasGaps: lastPage.hasGaps } }
+    ? { historyCursor: { after: lastPage.next, listed, hasGaps: lastPage.hasGaps, lastId: lastPage.posts.at(-1)?.id } }
     : walkCompleted(now, lastPage.hasGaps)
   await sync.finish({ ...synced, ...history, refreshDueAt: nextRefreshAfter(now, igUserId) }, () => announceSync(sync))
 }
@@ -64,7 +65,7 @@ async function refresh(sync: Sync): Promise<void> {
   if (isDue(demographicsDueAt ?? now, now)) await syncDemographics(sync)
   const hasGainedInsights = !hasInsightsPermission && sync.connection.hasInsightsPermission
   await sync.finish(
-    { refreshDueAt: nextRefreshAfter(now, igUserId), ...(hasGainedInsights && insightsGained(now)) },
+    { refreshDueAt: nextRefreshAfter(now, igUserId), extrasDueAt: now, ...(hasGainedInsights && insightsGained(now)) },
     () => announceSync(sync),
   )
 }
@@ -81,6 +82,7 @@ function mostUrgentStep({ connection, runtime }: Sync): (sync: Sync) => Promise<
   if (connection.firstSyncStage) return firstSync
   if (isDue(connection.refreshDueAt, now)) return refresh
   if (isDue(connection.readingDueAt, now)) return takeReadings
+  if (isDue(connection.extrasDueAt, now)) return syncExtras
   return isDue(connection.followsDueAt, now) ? syncDailyFollows : walkHistory
 }
 
