@@ -6,6 +6,7 @@ import { once } from 'es-toolkit'
 import { respondToError } from './http/errors.ts'
 import { checkInput } from './http/input.ts'
 import { describeApi } from './http/openapi.ts'
+import { createGuestLimit } from './http/rate-limit.ts'
 import { Refusal } from './http/refusal.ts'
 import { accountCapability } from './modules/account/capability.ts'
 import { assistantCapability } from './modules/assistant/capability.ts'
@@ -40,10 +41,14 @@ export const CAPABILITIES: Capability[] = [
 ]
 
 export function composeApi(runtime: Runtime): AnyElysia {
+  const limitGuests = createGuestLimit(runtime.settings)
   const api: AnyElysia = new Elysia()
     .onError({ as: 'global' }, ({ error }) => respondToError(error, runtime.log))
     .onTransform({ as: 'global' }, ({ body }) => checkInput(body))
     .onBeforeHandle({ as: 'global' }, ({ query, params }) => checkInput({ ...query, ...params }))
+    .onBeforeHandle({ as: 'global' }, async context =>
+      'user' in context || context.route === '/health' ? undefined : limitGuests(context.request, context.route),
+    )
   const description = once(() => describeApi(api))
 
   api.get('/openapi.json', () => description(), { detail: { hide: true } })

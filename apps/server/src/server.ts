@@ -1,3 +1,4 @@
+import type { IncomingMessage } from 'node:http'
 import { createServer } from 'node:http'
 
 import { getRequestListener } from '@hono/node-server'
@@ -12,6 +13,7 @@ import type { Settings } from './config/settings.ts'
 import { claimInstallation } from './database/installation.ts'
 import { openPostgres } from './database/postgres.ts'
 import { Transactions } from './database/transactions.ts'
+import { clientStamper } from './http/client-address.ts'
 import { behindDemoKey } from './http/demo-key.ts'
 import { Gate } from './http/gate.ts'
 import { createHost } from './http/host.ts'
@@ -55,8 +57,11 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
   const transactions = new Transactions(connection.db)
 
   const host = Promise.withResolvers<Hono>()
+  const stampClient = clientStamper(settings.TRUSTED_PROXIES)
   const httpServer = createServer(
-    getRequestListener(async (request, node) => (await host.promise).fetch(request, node)),
+    getRequestListener(async (request, node) =>
+      (await host.promise).fetch(stampClient(request, node.incoming as IncomingMessage), node),
+    ),
   )
   const url = await listen(httpServer, settings.HOST, settings.PORT)
   const realtime = new Realtime(connection.pool, transactions, log)

@@ -46,6 +46,7 @@ it('resets on the local 1st, and neither early nor twice when the zone changes',
   expect(await api('/usage')).toMatchObject({ period: '2027-01', aiCredits: { used: 1 } })
 
   await moveTo('Pacific/Honolulu')
+  expect((await api('/usage')).resetsOn).toBe('Feb 1, 2027')
   await server.advance(12 * HOUR)
   expect(await api('/usage')).toMatchObject({ period: '2027-02', aiCredits: { used: 0 } })
   await chargeCredit(runtime, user.id, 'february')

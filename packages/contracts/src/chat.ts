@@ -1,5 +1,6 @@
 import { z } from 'zod'
 
+import { BROKEN_LINK } from './errors.ts'
 import { resultSchema } from './result.ts'
 import { requestIdSchema, visibleText } from './validation.ts'
 
@@ -7,7 +8,7 @@ export const MESSAGE_LENGTH = { min: 1, max: 2000 }
 
 /** A result that a thread discusses. */
 export const threadSubjectSchema = z
-  .object({ kind: z.enum(['toolRun', 'automationRun', 'inboxItem']), id: z.uuid() })
+  .object({ kind: z.enum(['toolRun', 'automationRun', 'inboxItem']), id: z.uuid(BROKEN_LINK) })
   .meta({ id: 'ThreadSubject' })
 export type ThreadSubject = z.infer<typeof threadSubjectSchema>
 

@@ -15,3 +15,9 @@ export const errorBodySchema = z
   })
   .meta({ id: 'ErrorBody' })
 export type ErrorBody = z.infer<typeof errorBodySchema>
+
+/** For an id that cannot be one. */
+export const BROKEN_LINK = "That link doesn't lead anywhere. Part of it may be missing."
+
+/** Sending a Save again with the same `requestId`, as after a lost reply, updates what the first one created. */
+export const repeatableSchema = z.object({ requestId: z.uuid().optional() })

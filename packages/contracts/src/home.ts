@@ -26,6 +26,8 @@ export const homeSchema = z
         standing: resultSchema,
         /** In the user's zone, ready to show. */
         syncedOn: z.string(),
+        /** Says what is missing, once syncs have stopped. */
+        staleNotice: z.string().nullable(),
       })
       .nullable(),
     usage: usageSchema,

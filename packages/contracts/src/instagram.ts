@@ -32,6 +32,10 @@ export const connectedAccountSchema = z
     hasInsightsPermission: z.boolean(),
     /** The day when its data will be deleted unless it is reconnected, ready to show. */
     purgesOn: z.string().nullable(),
+    /** The day when its data would be deleted if another account took its place today. */
+    purgesOnIfReplaced: z.string(),
+    /** Instagram says that it is no longer a professional account. */
+    isPersonal: z.boolean(),
   })
   .meta({ id: 'ConnectedAccount' })
 export type ConnectedAccount = z.infer<typeof connectedAccountSchema>
@@ -41,6 +45,8 @@ export const instagramStatusSchema = z
     /** The outcome of a recent attempt to connect, or else the state of the account. */
     state: z.enum(['none', 'syncing', ...connectionStatusSchema.options, ...consentOutcomeSchema.options]),
     account: connectedAccountSchema.nullable(),
+    /** Accounts that another replaced, with the day when each one's data will be deleted. */
+    setAside: z.array(z.object({ username: z.string(), purgesOn: z.string() })),
     /** The shared accounts, while `choosing`. */
     choices: z.array(accountChoiceSchema),
   })

@@ -1,6 +1,7 @@
 import { Buffer } from 'node:buffer'
 
 import { attempt } from 'es-toolkit'
+import proxyaddr from 'proxy-addr'
 import { z } from 'zod'
 
 import { certificateFile, missingStoreSettings, privateKeyFile, serviceAccountFile } from './store-keys.ts'
@@ -36,6 +37,10 @@ const settingsSchema = z.object({
   APP_ORIGINS: commaList.default([]),
   /** With it, the demo admits only browsers that have opened the link that it prints. */
   DEMO_KEY: z.string().min(16, 'must be at least 16 characters').optional(),
+  /** Whose X-Forwarded-For is believed. */
+  TRUSTED_PROXIES: commaList
+    .refine(list => !attempt(() => proxyaddr.compile(list))[0], 'must be addresses or ranges, such as 10.0.0.0/8')
+    .default(['loopback', 'uniquelocal']),
   DATA_DIR: z.string().default('.data'),
   DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/, error: 'must be a postgres:// address' }).optional(),
   DATABASE_POOL_SIZE: whole(20, 4),
@@ -88,6 +93,8 @@ const settingsSchema = z.object({
   APPLE_KEY_ID: text,
   APPLE_ISSUER_ID: text,
   PLAY_KEY_FILE: serviceAccountFile,
+  /** The email addresses whose test purchases count, such as a store reviewer's. */
+  SANDBOX_BUYERS: commaList.default([]),
 
   SUPPORT_URL_FREE: z.url().optional(),
   SUPPORT_URL_PRO: z.url().optional(),

@@ -1,3 +1,4 @@
+import { BROKEN_LINK } from '@iaa/contracts'
 import { NotFoundError, ParseError, ValidationError } from 'elysia'
 import type { Logger } from 'pino'
 
@@ -10,6 +11,7 @@ function toRefusal(error: unknown): Refusal | undefined {
     return error.cause instanceof Refusal
       ? error.cause
       : new Refusal(400, 'unreadable', "The request's body is not valid JSON.")
+  if (error instanceof ValidationError && error.type === 'params') return new Refusal(404, 'not_found', BROKEN_LINK)
   if (error instanceof ValidationError && error.type !== 'response')
     return invalidFields(Object.fromEntries(error.all.map(issue => [issue.path, issue.message])))
 }

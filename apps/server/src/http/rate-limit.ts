@@ -1,6 +1,7 @@
 import { RateLimiterMemory } from 'rate-limiter-flexible'
 
 import type { Settings } from '../config/settings.ts'
+import { clientOf } from './client-address.ts'
 import { Refusal } from './refusal.ts'
 
 export type RateLimit = (key: string) => Promise<void>
@@ -18,4 +19,10 @@ export function createRateLimit(settings: Settings, calls: number, seconds: numb
       )
     })
   }
+}
+
+/** For each client and route. Roomy, since a mobile network puts many phones behind one address. */
+export function createGuestLimit(settings: Settings): (request: Request, route: string) => Promise<void> {
+  const [limitReads, limitWrites] = [createRateLimit(settings, 300, 60), createRateLimit(settings, 60, 60)]
+  return (request, route) => (request.method === 'GET' ? limitReads : limitWrites)(`${clientOf(request)} ${route}`)
 }

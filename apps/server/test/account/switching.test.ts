@@ -41,7 +41,12 @@ it("shows only the current account's rows, and purges only the other's, however 
   expect(ofFirst.length).toBeGreaterThanOrEqual(4)
   expect(await lastChecks(creator)).not.toEqual([])
 
+  const { purgesOnIfReplaced } = (await creator.api('/ig/status')).account
+  expect(purgesOnIfReplaced).toBe('Feb 20, 2027')
   expect(await switchTo(creator, second)).toEqual([])
+  expect((await creator.api('/ig/status')).setAside).toEqual([
+    { username: first.profile.username, purgesOn: purgesOnIfReplaced },
+  ])
   expect(await lastChecks(creator)).toEqual([])
   expect(await creator.api('/home')).toMatchObject({ unreadCount: 0, overview: { briefing: { runId: null } } })
   const [thread, toolRun] = ofFirst

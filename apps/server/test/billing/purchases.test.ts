@@ -14,7 +14,7 @@ import { DAY, HOUR, refusalOf, serveForTests } from '../support/server.ts'
 
 const keyFolder = mkdtempSync(join(tmpdir(), 'store-keys-'))
 const developer = createStoreDeveloper(keyFolder)
-const server = await serveForTests({ settings: developer.settings })
+const server = await serveForTests({ settings: { ...developer.settings, SANDBOX_BUYERS: 'Reviewer@example.com' } })
 const stores = server.simulators.stores.enrol(developer)
 const { faults } = server.simulators.stores
 
@@ -36,6 +36,13 @@ async function subscribe(store, order) {
 }
 
 describe('local receipts', () => {
+  it('never lower the plan when restored', async () => {
+    const creator = await server.signIn()
+    expect(await restore(creator, { store: 'local', plan: 'pro' })).toMatchObject({ plan: 'pro' })
+    await buyPlan(creator, 'elite')
+    expect(await restore(creator, { store: 'local', plan: 'pro' })).toMatchObject({ plan: 'elite' })
+  })
+
   it('move between plans, and renew by themselves', async () => {
     const creator = await server.signIn()
     const bought = await buyPlan(creator, 'pro')
@@ -59,8 +66,17 @@ describe('local receipts', () => {
 })
 
 describe.each(['apple', 'google'])('a purchase from %s', store => {
-  it.each([false, true])('sets the plan that was paid for (sandbox: %s)', async isSandbox => {
-    const { creator, receipt, subscription } = await subscribe(store, { ...ELITE, isSandbox })
+  it('counts a test purchase only for a user whom the operator names', async () => {
+    const [tester, reviewer] = [await server.signIn(), await server.signIn({ email: 'reviewer@example.com' })]
+    const buy = async () => (await stores[store].buy({ ...ELITE, isSandbox: true })).receipt
+    const receipt = await buy()
+    expect((await refusalOf(redeem(tester, receipt))).message).toContain('test purchase')
+    expect(await restore(tester, receipt)).toMatchObject({ plan: 'free' })
+    expect(await redeem(reviewer, await buy())).toMatchObject({ plan: 'elite' })
+  })
+
+  it('sets the plan that was paid for', async () => {
+    const { creator, receipt, subscription } = await subscribe(store, ELITE)
     expect(await creator.api('/me')).toMatchObject({
       plan: 'elite',
       planRenewsAt: subscription.expiresAt.toISOString(),

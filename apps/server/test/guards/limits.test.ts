@@ -18,6 +18,20 @@ it("refuses one user's requests past the rate, and says how long to wait", async
   expect(await calm.api('/me')).toEqual(calm.user)
 })
 
+it('limits sign-in for each client behind the proxy, whatever the client itself claims', async () => {
+  const attempt = async (client, index) => {
+    const headers = {
+      'content-type': 'application/json',
+      'x-forwarded-for': `198.51.100.${index}, ${client}`,
+      'x-client-address': `${index}`,
+    }
+    return (await fetch(`${server.url}/auth/google`, { method: 'POST', headers, body: '{"idToken":"no"}' })).status
+  }
+  const statuses = await Promise.all(Array.from({ length: 65 }, (_, index) => attempt(`2001:db8::${index + 1}`, index)))
+  expect(statuses.filter(status => status === 429)).toHaveLength(5)
+  expect(await attempt('203.0.113.7', 1)).not.toBe(429)
+})
+
 it('serves metrics on their own port only', async () => {
   expect(await ofetch(`http://127.0.0.1:${metricsPort}/metrics`)).toMatch(
     /queue_depth[\s\S]*automation_run_lateness_seconds[\s\S]*instagram_sync_errors_total[\s\S]*model_reply_seconds/,

@@ -25,6 +25,14 @@ it('gives followers and the engagement rate, with their working', async () => {
   expect(standing.evidence).toContainEqual({ label: 'Formula', detail: expect.stringContaining('÷ 10,000 followers') })
 })
 
+it('says how many of the last posts count when likes are hidden', async () => {
+  const account = steadyAccount(705, 20)
+  for (const post of account.posts.slice(0, 5)) post.likes = null
+  const { api } = await connected(account)
+  const [{ figures }, { text }] = (await api('/home')).overview.standing.blocks
+  expect([figures[1].note, text]).toEqual(['7 of the last 12 posts', expect.stringContaining('5 posts are left out')])
+})
+
 it('names a post that lifts the rate, and gives the median', async () => {
   const account = steadyAccount(702, 12)
   Object.assign(account.posts[3], { likes: 9000, caption: 'The one that took off' })

@@ -140,8 +140,11 @@ describe('delivery', () => {
 
   it.each([
     ['ServiceUnavailable', 1],
+    ['', 1],
+    ['BadDeviceToken', 1],
+    ['Requested entity was not found.', 1],
     ['Unregistered', 0],
-  ])('falls back when a push fails with %s, and drops only a dead token', async (reason, laterPushes) => {
+  ])('falls back when a push fails with "%s", and drops only a dead token', async (reason, laterPushes) => {
     const creator = await withPhone()
     push.failFor(creator.pushToken, reason)
     await send(creator, 'push')

@@ -35,7 +35,7 @@ const NOTHING = { connections: 0, posts: 0, snapshots: 0 }
 describe('consent', () => {
   it('that is denied, or is for a personal account, connects nothing and can be tried again', async () => {
     const creator = await server.signIn()
-    expect(await creator.api('/ig/status')).toEqual({ state: 'none', account: null, choices: [] })
+    expect(await creator.api('/ig/status')).toEqual({ state: 'none', account: null, setAside: [], choices: [] })
     expect(await connectInstagram(creator, 'newcomer', { deny: '1' })).toMatchObject({ state: 'denied', account: null })
     expect(await connectInstagram(creator, 'personal')).toMatchObject({ state: 'personal', account: null })
     expect(await storedRows()).toEqual(NOTHING)

@@ -7,7 +7,7 @@ import type { Metric } from '../query/schema.ts'
 import { METRIC_WORDS } from './metric-words.ts'
 import { countOf, pluralOf } from './words.ts'
 
-function describeAge(age: number): string {
+export function describeAge(age: number): string {
   if (age < 60_000) return 'just now'
   const [size, unit] = age < HOUR_MS ? [60_000, 'minute'] : age < 2 * DAY_MS ? [HOUR_MS, 'hour'] : [DAY_MS, 'day']
   return `${countOf(Math.floor(age / size), unit)} ago`

@@ -5,6 +5,7 @@ import type { Account } from '../account.ts'
 import { answerQueries, answerQuery } from '../answers/answer-query.ts'
 import { starterQuestions } from '../answers/suggestions.ts'
 import { CURRENCY_REFUSAL } from '../formulas/price.ts'
+import { staleNotice, withNotice } from '../present/staleness.ts'
 import type { Query } from '../query/schema.ts'
 import { selectPosts } from '../query/select.ts'
 import type { QuestionContext, Situation } from './context.ts'
@@ -247,10 +248,11 @@ export function readQuestion(
   // "I love reels" asks for nothing.
   if (!first || (first.ask === 'list' && !first.metrics && clauses.every(({ kind }) => kind === 'statement')))
     return handOver()
-  const result = answerQueries(account, [first, ...others], now)
+  const queries: [Query, ...Query[]] = [first, ...others]
+  const result = withNotice(answerQueries(account, queries, now), staleNotice(account, now, queries))
   return {
     kind: result.isUnavailable ? 'unavailable' : 'answer',
-    queries: [first, ...others],
+    queries,
     result,
     context: { ...contextAfter(others.at(-1) ?? first, result, tokens), currency: first.currency ?? currency },
     isPlain:

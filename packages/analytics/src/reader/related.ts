@@ -3,6 +3,7 @@ import type { Result } from '@iaa/contracts'
 import type { Account } from '../account.ts'
 import { answerQuery } from '../answers/answer-query.ts'
 import type { Currency } from '../formulas/price.ts'
+import { staleNotice, withNotice } from '../present/staleness.ts'
 import type { Query } from '../query/schema.ts'
 import { selectPosts } from '../query/select.ts'
 import type { QuestionContext, Situation } from './context.ts'
@@ -58,7 +59,7 @@ export function relatedFigures(
     candidatesFor(tokens, wording, { account, now, previous })
       .filter(query => query !== false)
       .values()
-      .map(query => answerQuery(account, query, now))
+      .map(query => withNotice(answerQuery(account, query, now), staleNotice(account, now, [query])))
       .find(result => !result.isUnavailable) ?? null
   )
 }

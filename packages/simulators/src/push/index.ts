@@ -22,13 +22,14 @@ export interface PushSimulator {
   routes: Hono
   /** What the phone with this token was sent, oldest first. */
   receivedBy: (token: string) => Notification[]
-  /** Makes pushes to a token fail from now on with Apple's or Firebase's reason, such as `Unregistered`. Null ends it. */
+  /** Makes pushes to a token fail from now on with Apple's or Firebase's reason, such as `Unregistered`. An empty one is the silence that bad Firebase keys give. Null ends it. */
   failFor: (token: string, reason: string | null) => void
 }
 
 export function createPushSimulator(): PushSimulator {
   const failures = new Map<string, string | null>()
   const received: { token: string; notification: Notification }[] = []
+  const accepted = { ios: { push_success: 0 }, android: { push_success: 0 } }
 
   function push(token: string, notification: Notification): object[] {
     const { platform, title, message, data } = notification
@@ -36,6 +37,7 @@ export function createPushSimulator(): PushSimulator {
       Buffer.byteLength(JSON.stringify({ title, message, data })) > MAX_PAYLOAD_BYTES
         ? 'PayloadTooLarge'
         : failures.get(token)
+    if (error === '') return []
     if (error)
       return [
         {
@@ -46,6 +48,7 @@ export function createPushSimulator(): PushSimulator {
           error,
         },
       ]
+    accepted[platform === 1 ? 'ios' : 'android'].push_success++
     if (received.push({ token, notification }) > KEPT_PUSHES) received.shift()
     return []
   }
@@ -60,6 +63,7 @@ export function createPushSimulator(): PushSimulator {
     const sends = notifications.flatMap(notification => notification.tokens.map(token => push(token, notification)))
     return context.json({ success: 'ok', counts: sends.length, logs: sends.flat() })
   })
+  routes.get('/api/stat/app', context => context.json(accepted))
 
   return {
     routes,

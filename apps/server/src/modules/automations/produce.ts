@@ -1,5 +1,5 @@
 import type { Account } from '@iaa/analytics'
-import { dataAgeStep, note, say, sayAll } from '@iaa/analytics'
+import { dataAgeStep, lastReadNote, note, say, sayAll, withNotice } from '@iaa/analytics'
 import type { Block, InboxKind, Result, RunProblem, Threshold } from '@iaa/contracts'
 import { describeTrigger, scopeSchema } from '@iaa/contracts'
 import type { AutomationRow, AutomationRunRow, UserRow } from '@iaa/db'
@@ -181,16 +181,14 @@ export async function produce(runtime: Runtime, order: Order): Promise<Outcome> 
   const builtIn = builtInOf(order.automation.kind)
   try {
     const outcome = await (builtIn ? produceBuiltIn(runtime, builtIn, order) : produceCustom(runtime, order))
-    const age = dataAgeStep(order.account, runtime.clock.now().getTime())
-    const warning = order.isStale
-      ? [note(`Instagram didn't answer, so this uses stored data. ${age.detail}.`, 'caution')]
-      : []
-    const { blocks, evidence } = outcome.body
+    const now = runtime.clock.now().getTime()
+    const age = dataAgeStep(order.account, now)
+    const { blocks, evidence } = withNotice(outcome.body, order.isStale ? lastReadNote(order.account, now) : null)
     return {
       ...outcome,
       body: {
         ...outcome.body,
-        blocks: [...blocks, ...warning],
+        blocks,
         evidence: uniqBy([...evidence, age], step => step.label === age.label || step),
       },
     }

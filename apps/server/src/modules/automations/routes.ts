@@ -10,6 +10,7 @@ import {
   automationSchema,
   pageQuerySchema,
   pageSchema,
+  repeatableSchema,
   requestIdSchema,
   triggerInputSchema,
 } from '@iaa/contracts'
@@ -30,7 +31,8 @@ export function automationRoutes(runtime: Runtime): AnyElysia {
       response: automationListSchema,
       detail: { operationId: 'listAutomations', summary: 'List built-in and custom automations' },
     })
-    .post('/automations', ({ user, body }) => createAutomation(runtime, user.id, body), {
+    .post('/automations', ({ user, body, query }) => createAutomation(runtime, user.id, body, query.requestId), {
+      query: repeatableSchema,
       body: automationInputSchema,
       response: automationSchema,
       detail: { operationId: 'createAutomation', summary: 'Create a custom automation' },

@@ -5,6 +5,7 @@ import { automations } from '@iaa/db'
 import { eq } from 'drizzle-orm'
 import { isEqual } from 'es-toolkit'
 
+import { rowIdFor } from '../../database/request-row-id.ts'
 import { invalidFields, needsUpgrade, Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { connectionStatus, notConnected } from '../instagram/index.ts'
@@ -73,15 +74,22 @@ async function settle(runtime: Runtime, { id, userId, trigger }: AutomationRow):
   )
 }
 
-export function createAutomation(runtime: Runtime, userId: string, input: AutomationInput): Promise<Automation> {
+export function createAutomation(
+  runtime: Runtime,
+  userId: string,
+  input: AutomationInput,
+  requestId?: string,
+): Promise<Automation> {
   return runtime.transaction(async () => {
     const { plan, timeZone } = await lockUser(runtime, userId)
     const customs = await readEntries(runtime, userId, eq(automations.kind, 'custom'))
+    const id = rowIdFor(userId, input.name, requestId)
+    if (customs.some(({ automation }) => automation.id === id)) return updateAutomation(runtime, userId, id, input)
     if (customs.length >= PLANS[plan].customAutomations) throw noRoomFor('customAutomations', plan)
     requireFreeName(input.name, customs)
     const [created] = await runtime.db
       .insert(automations)
-      .values({ ...input, userId, kind: 'custom', timeZone })
+      .values({ ...input, id, userId, kind: 'custom', timeZone })
       .returning()
     return settle(runtime, created!)
   })

@@ -52,15 +52,23 @@ async function applyBestPurchase(runtime: Runtime, user: UserRow): Promise<UserR
   return isSame ? user : changeUser(runtime, user.id, change)
 }
 
+/** A store's test purchases cost nothing, so they count only for the users whom the operator names. */
+export function isUnpaid({ settings }: Runtime, { email }: UserRow, { source, isSandbox }: Standing): boolean {
+  return (
+    isSandbox && source !== 'local' && !settings.SANDBOX_BUYERS.some(name => name.toLowerCase() === email.toLowerCase())
+  )
+}
+
 /** Stores what a store said, and moves the user to the plan that follows. The first user to present a purchase keeps it. */
 export function recordStanding(runtime: Runtime, userId: string, standing: Standing): Promise<UserRow> {
   const now = runtime.clock.now()
-  const state = {
-    ...pick(standing, ['source', 'key', 'plan', 'isActive', 'willRenew', 'isSandbox', 'expiresAt']),
-    checkAt: nextCheck(standing, now),
-  }
   return runtime.transaction(async () => {
     const user = await lockUser(runtime, userId)
+    const state = {
+      ...pick(standing, ['source', 'key', 'plan', 'willRenew', 'isSandbox', 'expiresAt']),
+      isActive: standing.isActive && !isUnpaid(runtime, user, standing),
+      checkAt: nextCheck(standing, now),
+    }
     const saved = await runtime.db
       .insert(purchases)
       .values({ ...state, userId })

@@ -1,5 +1,5 @@
 import type { Account } from '@iaa/analytics'
-import { formatDateTime } from '@iaa/analytics'
+import { formatDateTime, staleNotice } from '@iaa/analytics'
 import type { Home } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
 
@@ -18,6 +18,7 @@ function describeOverview(account: Account, briefing: Overview['briefing'] | nul
     briefing: briefing ?? { ...previewBriefing({ account, now }), runId: null, isToday: true, createdOn: syncedOn },
     standing: describeStanding(account, now),
     syncedOn,
+    staleNotice: staleNotice(account, now)?.text ?? null,
   }
 }
 

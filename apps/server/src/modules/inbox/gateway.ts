@@ -10,23 +10,41 @@ export interface Push {
   target: PushTarget
 }
 
-/** `gone` means that the token will never work again, as after the app is removed. */
-export type PushOutcome = 'sent' | 'gone' | 'failed'
+/** `gone`: the token will never work again, as after the app is removed. `unconfirmed`: another try would tell no more. */
+export type PushOutcome = 'sent' | 'gone' | 'unconfirmed' | 'failed'
 
-// gorush answers 200 whatever happens. It lists failures only when it runs with `core.sync: true`.
+const CALL = { timeout: 15_000 }
+
+// gorush answers 200 whatever happens. It lists failures only when it runs with `core.sync: true`, and then not all.
 const replySchema = z.object({
-  counts: z.number(),
-  logs: z.array(z.object({ type: z.string(), error: z.string().optional() })).nullish(),
+  logs: z.array(z.object({ type: z.string(), error: z.string().default('') })).nullish(),
 })
-const DEAD_TOKEN =
-  /unregistered|not-?registered|BadDeviceToken|ExpiredToken|entity was not found|not a valid FCM registration token/i
+const tallySchema = z.object({ push_success: z.number() })
+const statsSchema = z.object({ ios: tallySchema, android: tallySchema })
+
+const DEAD_TOKEN = /unregistered|not-?registered|ExpiredToken/i
+// A good token gets these too, from a gateway that is set to the wrong environment, app or project.
+const DOUBTED_TOKEN = /DeviceToken|entity was not found|not a valid FCM registration token|SenderId/i
 
 /** expo-notifications reads a push's data from `body`: an object on iOS, JSON text on Android. */
 function platformFields({ settings }: Runtime, platform: PushDevice['platform'], target: PushTarget): object {
   // `topic` is the bundle id on iOS. On Android it would broadcast to a Firebase topic of that name.
   return platform === 'ios'
-    ? { platform: 1, topic: settings.APP_BUNDLE_ID, push_type: 'alert', collapse_id: target.id, data: { body: target } }
+    ? {
+        platform: 1,
+        topic: settings.APP_BUNDLE_ID,
+        push_type: 'alert',
+        sound: 'default',
+        collapse_id: target.id,
+        data: { body: target },
+      }
     : { platform: 2, android: { notification: { tag: target.id } }, data: { body: JSON.stringify(target) } }
+}
+
+/** How many pushes Apple or Firebase has accepted from the gateway, which is the only sign of success that it gives. */
+async function countAccepted({ services }: Runtime, platform: PushDevice['platform']): Promise<number> {
+  const stats = statsSchema.parse(await ofetch(`${services.pushGatewayUrl}/api/stat/app`, CALL))
+  return stats[platform === 'ios' ? 'ios' : 'android'].push_success
 }
 
 /** One device a request, since gorush masks the tokens in its reply. A repeated push replaces the first on the phone. */
@@ -36,20 +54,23 @@ export async function pushToDevice(
   { title, message, target }: Push,
 ): Promise<PushOutcome> {
   try {
-    const { counts, logs } = replySchema.parse(
+    // A gateway that hides its figures still gets the push, which can then never be confirmed.
+    const acceptedBefore = await countAccepted(runtime, platform).catch(() => null)
+    const { logs } = replySchema.parse(
       await ofetch(`${runtime.services.pushGatewayUrl}/api/push`, {
+        ...CALL,
         method: 'POST',
         body: { notifications: [{ tokens: [token], title, message, ...platformFields(runtime, platform, target) }] },
-        timeout: 15_000,
       }),
     )
-    const failure = logs?.find(entry => entry.type === 'failed-push')
-    if (DEAD_TOKEN.test(failure?.error ?? '')) return 'gone'
-    // A platform that is switched off in the gateway is dropped without a log, and only the count shows it.
-    if (!failure && counts > 0) return 'sent'
-    runtime.log.warn({ platform }, 'the push gateway did not send a push')
+    const reason = logs?.find(entry => entry.type === 'failed-push')?.error
+    if (reason === undefined && acceptedBefore !== null && (await countAccepted(runtime, platform)) > acceptedBefore)
+      return 'sent'
+    if (DEAD_TOKEN.test(reason ?? '')) return 'gone'
+    runtime.log.warn({ platform, reason }, 'the push gateway did not confirm a push: check its keys and settings')
+    return reason === undefined || DOUBTED_TOKEN.test(reason) ? 'unconfirmed' : 'failed'
   } catch (err) {
     runtime.log.warn({ err }, 'could not reach the push gateway')
+    return 'failed'
   }
-  return 'failed'
 }

@@ -18,5 +18,7 @@ export function shorten(text: string, length: number): string {
 export function previewOf({ blocks }: Result): string {
   const opening = blocks.find(block => block.type === 'text' || block.type === 'prose')
   const text = toPlainText({ blocks: opening ? [opening] : blocks })
-  return shorten(oneLine(text), PREVIEW_LENGTH)
+  const [first] = blocks
+  const caution = opening && first?.type === 'note' && first.tone === 'caution' ? first.text : ''
+  return shorten(oneLine(`${caution} ${text}`), PREVIEW_LENGTH)
 }

@@ -18,7 +18,7 @@ import { accountChangedQueue, instagramErasedQueue, simulatedAccountQueue } from
 import { insightsGained, later, requestSync, SYNC_PRIORITY } from './sync/schedule.ts'
 import { seal, unseal } from './token-vault.ts'
 
-const KEPT_FOR_MS = 30 * DAY_MS
+export const KEPT_FOR_MS = 30 * DAY_MS
 
 // Without its lease, a sync that is still running can write nothing.
 const WITHOUT_ACCESS = { accessTokenEnc: null, tokenExpiresAt: null, leaseId: null, leaseUntil: null }

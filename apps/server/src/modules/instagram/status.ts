@@ -3,13 +3,13 @@ import type { ConnectedAccount, InstagramStatus } from '@iaa/contracts'
 import { consentOutcomeSchema } from '@iaa/contracts'
 import type { ConnectionRow, UserRow } from '@iaa/db'
 import { igConnections, igConsents, posts, users } from '@iaa/db'
-import { and, eq } from 'drizzle-orm'
+import { and, eq, not } from 'drizzle-orm'
 
 import type { Runtime } from '../../runtime.ts'
-import { isCurrentOf } from './connections.ts'
+import { isCurrentOf, KEPT_FOR_MS } from './connections.ts'
 import { CONSENT_IS_LIVE } from './consent.ts'
 import { explainProblem } from './problems.ts'
-import { isDue } from './sync/schedule.ts'
+import { isDue, later } from './sync/schedule.ts'
 
 function describeAccount(connection: ConnectionRow, postCount: number, now: Date, timeZone: string): ConnectedAccount {
   const { profile, status, problem, firstSyncStage, lastSyncAt, hasWholeHistory, hasInsightsPermission, purgeAt } =
@@ -27,7 +27,24 @@ function describeAccount(connection: ConnectionRow, postCount: number, now: Date
     hasWholeHistory,
     hasInsightsPermission,
     purgesOn: purgeAt && formatDate(purgeAt, timeZone),
+    purgesOnIfReplaced: formatDate(purgeAt ?? later(now, KEPT_FOR_MS), timeZone),
+    isPersonal: problem === 'personal',
   }
+}
+
+async function listSetAside(
+  runtime: Runtime,
+  user: Pick<UserRow, 'id' | 'timeZone'>,
+): Promise<InstagramStatus['setAside']> {
+  const rows = await runtime.db
+    .select({ profile: igConnections.profile, purgeAt: igConnections.purgeAt })
+    .from(igConnections)
+    .where(and(eq(igConnections.userId, user.id), not(igConnections.isCurrent)))
+    .orderBy(igConnections.purgeAt)
+  return rows.map(({ profile, purgeAt }) => ({
+    username: profile.username,
+    purgesOn: formatDate(purgeAt!, user.timeZone),
+  }))
 }
 
 export async function readInstagramStatus(
@@ -52,6 +69,7 @@ export async function readInstagramStatus(
   return {
     state: consentOutcomeSchema.safeParse(row?.phase).data ?? (isLearning ? 'syncing' : (account?.status ?? 'none')),
     account,
+    setAside: await listSetAside(runtime, user),
     choices: row?.choices ?? [],
   }
 }

@@ -1,4 +1,4 @@
-import { formatDate } from '@iaa/analytics'
+import { formatDay, fromIsoDate, spanAround } from '@iaa/analytics'
 import type { PlanId, Usage } from '@iaa/contracts'
 import { PLANS } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
@@ -86,7 +86,8 @@ export async function readUsage(runtime: Runtime, user: UserRow): Promise<Usage>
     plan: user.plan,
     period: period.label,
     resetsAt: period.endsAt.toISOString(),
-    resetsOn: formatDate(period.endsAt, user.timeZone),
+    // From the label: after a change of zone, the fixed end can fall on the evening before.
+    resetsOn: formatDay(spanAround(fromIsoDate(`${period.label}-01`), 'month', 1).first),
     aiCredits: read('aiCredits'),
     automationRuns: read('automationRuns'),
   }

@@ -1,4 +1,5 @@
 import type { Account } from '@iaa/analytics'
+import { staleNotice, withNotice } from '@iaa/analytics'
 import type { ToolRunRow, UserRow } from '@iaa/db'
 import { noop } from 'es-toolkit'
 
@@ -55,7 +56,7 @@ export function attemptRun(runtime: Runtime, { user, account, run, perform }: Wo
 
   async function work(): Promise<ToolRunRow | void> {
     try {
-      const { isFree = false, ...result } = await perform(context)
+      const { isFree = false, ...result } = withNotice(await perform(context), staleNotice(account, context.now))
       return await (reservation
         ? finishRun(runtime, run, await reservation, result, isFree)
         : recordResult(runtime, run, result, isFree))

@@ -2,6 +2,7 @@ import {
   customToolSchema,
   pageQuerySchema,
   pageSchema,
+  repeatableSchema,
   resultSchema,
   runRequestSchema,
   scopeSchema,
@@ -33,11 +34,16 @@ export function toolRoutes(runtime: Runtime): AnyElysia {
       response: toolListSchema,
       detail: { operationId: 'listTools', summary: "List the built-in tools and the user's own" },
     })
-    .post('/tools', async ({ user, body }) => toTool(customEntry(await saveCustomTool(runtime, user.id, body))), {
-      body: customToolSchema,
-      response: toolSchema,
-      detail: { operationId: 'createTool', summary: 'Create a custom tool' },
-    })
+    .post(
+      '/tools',
+      async ({ user, body, query }) => toTool(customEntry(await saveCustomTool(runtime, user.id, body, query))),
+      {
+        query: repeatableSchema,
+        body: customToolSchema,
+        response: toolSchema,
+        detail: { operationId: 'createTool', summary: 'Create a custom tool' },
+      },
+    )
     .get('/tools/preview', ({ user, query }) => previewTool(runtime, user, query.scopes), {
       query: z.object({ scopes: scopeList }),
       response: resultSchema,
@@ -55,7 +61,7 @@ export function toolRoutes(runtime: Runtime): AnyElysia {
     })
     .put(
       '/tools/:id',
-      async ({ user, params, body }) => toTool(customEntry(await saveCustomTool(runtime, user.id, body, params.id))),
+      async ({ user, params, body }) => toTool(customEntry(await saveCustomTool(runtime, user.id, body, params))),
       {
         params,
         body: customToolSchema,

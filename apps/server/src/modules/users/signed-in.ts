@@ -18,7 +18,13 @@ const requestLimit = perRuntime(({ settings }) => createRateLimit(settings, sett
 
 async function identify(runtime: Runtime, request: Request): Promise<Caller> {
   const token = request.headers.get('authorization')?.match(/^Bearer (\S+)$/i)?.[1]
-  const session = token && (await findSession(runtime, token))
+  // Elysia would report any other error from here as a body that cannot be read.
+  const session =
+    token &&
+    (await findSession(runtime, token).catch((err: unknown) => {
+      runtime.log.error({ err }, 'could not read the session')
+      throw new Refusal(503, 'not_ready', "The server's database isn't answering. Please try again in a moment.")
+    }))
   if (!session) throw new Refusal(401, 'signed_out', 'Please sign in again.')
   await requestLimit(runtime)(session.user.id)
   return { user: session.user, sessionId: session.id }

@@ -4,6 +4,7 @@ import type { CustomToolRow, UserRow } from '@iaa/db'
 import { customTools } from '@iaa/db'
 import { eq } from 'drizzle-orm'
 
+import { rowIdFor } from '../../../database/request-row-id.ts'
 import { invalidFields, notFound } from '../../../http/refusal.ts'
 import type { Runtime } from '../../../runtime.ts'
 import { noRoomFor } from '../../plans/index.ts'
@@ -36,11 +37,18 @@ export function checkRoom(owned: OwnedTool[], plan: PlanId, id?: string): void {
   if (isBarred) throw noRoomFor('customTools', plan)
 }
 
-/** Creates the tool, or with `id` replaces that one. The user's lock makes the limit and the name hold under simultaneous saves. */
-export function saveCustomTool(runtime: Runtime, userId: string, tool: CustomTool, id?: string): Promise<OwnedTool> {
+/** Creates the tool, or replaces the one with this `id` or from this request. The user's lock makes the limit and the name hold under simultaneous saves. */
+export function saveCustomTool(
+  runtime: Runtime,
+  userId: string,
+  tool: CustomTool,
+  target: { id?: string; requestId?: string },
+): Promise<OwnedTool> {
   return runtime.transaction(async () => {
     const user = await lockUser(runtime, userId)
     const owned = await listCustomTools(runtime, user)
+    const newId = rowIdFor(userId, tool.name, target.requestId)
+    const id = target.id ?? owned.find(other => other.id === newId)?.id
     checkRoom(owned, user.plan, id)
     const values = { ...tool, nameKey: nameKey(tool.name), inputs: toToolFields(tool.inputs) }
     const namesake = owned.find(other => other.nameKey === values.nameKey && other.id !== id)
@@ -50,7 +58,7 @@ export function saveCustomTool(runtime: Runtime, userId: string, tool: CustomToo
       id === undefined
         ? await runtime.db
             .insert(customTools)
-            .values({ ...values, userId, createdAt: runtime.clock.now() })
+            .values({ ...values, id: newId, userId, createdAt: runtime.clock.now() })
             .returning()
         : await runtime.db.update(customTools).set(values).where(eq(customTools.id, id)).returning()
     runtime.realtime.changed(userId, 'tools')
