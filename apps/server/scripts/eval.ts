@@ -2,19 +2,18 @@ import { mkdir, open } from 'node:fs/promises'
 import { dirname } from 'node:path'
 import process from 'node:process'
 
-import { accountFileSchema } from '@iaa/simulators/instagram'
-
 import { SetupProblem } from '../src/config/settings.ts'
+import { readAccount } from './eval/account.ts'
 import { runCommand } from './eval/command.ts'
-import { readCases, readJson, typedPath } from './eval/files.ts'
+import { readCases, typedPath } from './eval/files.ts'
 import { runCase } from './eval/run-case.ts'
 import { openSession } from './eval/session.ts'
 
 await runCommand(
-  'npm run eval -- --account ACCOUNT.json --cases CASES.jsonl --out RESULTS.jsonl',
+  'npm run eval -- --account ACCOUNT.json --cases CASES.jsonl --out RESULTS.jsonl\nor --account EXPORT.csv --followers N [--zone ZONE]',
   ['account', 'cases', 'out'],
   async options => {
-    const [account, cases] = await Promise.all([readJson(options.account, accountFileSchema), readCases(options.cases)])
+    const [account, cases] = await Promise.all([readAccount(options.account, options), readCases(options.cases)])
     const path = typedPath(options.out)
     await using out = await mkdir(dirname(path), { recursive: true })
       .then(() => open(path, 'w'))
@@ -25,4 +24,5 @@ await runCommand(
     session.server.simulators!.model.configure({ firstTokenMs: 0, tokensPerSecond: 100_000 })
     for (const item of cases) await out.write(`${JSON.stringify(await runCase(session, item))}\n`)
   },
+  ['followers', 'zone'],
 )

@@ -36,6 +36,8 @@ export interface Runtime {
 /** What a module adds to the server. */
 export interface Capability {
   routes?: (runtime: Runtime) => AnyElysia
+  /** Runs at start-up, before any job. */
+  prepare?: (runtime: Runtime) => Promise<void>
   consumers?: (runtime: Runtime) => Consumer[]
   sweeps?: (runtime: Runtime) => Sweep[]
 }

@@ -122,9 +122,11 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
     api: request => gate.pass(request),
     appOrigins: services.appOrigins,
     simulators: simulators?.routes,
+    takesExports: settings.APP_MODE === 'demo',
   })
   host.resolve(settings.DEMO_KEY ? behindDemoKey(routes, settings.DEMO_KEY, url) : routes)
 
+  for (const capability of CAPABILITIES) await capability.prepare?.(runtime)
   if (settings.ROLE !== 'api') {
     jobs.startConsuming(CAPABILITIES.flatMap(capability => capability.consumers?.(runtime) ?? []))
     if (!stoppedAt) sweeper.start()

@@ -30,6 +30,8 @@ export const connectedAccountSchema = z
     postCount: z.int(),
     hasWholeHistory: z.boolean(),
     hasInsightsPermission: z.boolean(),
+    /** It comes from an export, and never changes by itself. */
+    isSnapshot: z.boolean(),
     /** The day when its data will be deleted unless it is reconnected, ready to show. */
     purgesOn: z.string().nullable(),
     /** The day when its data would be deleted if another account took its place today. */

@@ -56,6 +56,8 @@ export const igConnections = pgTable(
     accessTokenEnc: text(),
     tokenExpiresAt: instant(),
     hasInsightsPermission: boolean().notNull(),
+    /** Made from an export in the demo. It is read once, since reading it again would make old figures look new. */
+    isSnapshot: boolean().notNull().default(false),
     status: text().$type<ConnectionStatus>().notNull(),
     /** Why it is not active, or why the latest sync fell short. */
     problem: text({

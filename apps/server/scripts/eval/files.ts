@@ -1,3 +1,4 @@
+import type { Buffer } from 'node:buffer'
 import { readFile } from 'node:fs/promises'
 import { resolve } from 'node:path'
 import process from 'node:process'
@@ -21,11 +22,14 @@ export function typedPath(path: string): string {
   return resolve(process.env.INIT_CWD ?? '.', path)
 }
 
-async function readText(path: string): Promise<string> {
-  const text = await readFile(typedPath(path), 'utf8').catch((error: NodeJS.ErrnoException) => {
+export function readBytes(path: string): Promise<Buffer> {
+  return readFile(typedPath(path)).catch((error: NodeJS.ErrnoException) => {
     throw new SetupProblem(`Could not read ${path} (${error.code}).`)
   })
-  return text.trim()
+}
+
+async function readText(path: string): Promise<string> {
+  return (await readBytes(path)).toString().trim()
 }
 
 function parse<Value>(json: string, schema: z.ZodType<Value>, place: string): Value {

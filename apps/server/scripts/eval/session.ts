@@ -13,6 +13,7 @@ import { readSettings } from '../../src/config/settings.ts'
 import { changeUser } from '../../src/modules/users/index.ts'
 import type { RunningServer } from '../../src/server.ts'
 import { startServer } from '../../src/server.ts'
+import type { ExportedAccount } from './account.ts'
 
 export interface Session extends AsyncDisposable {
   server: RunningServer
@@ -21,7 +22,7 @@ export interface Session extends AsyncDisposable {
 }
 
 /** The real server on a temporary database, at the account's moment, with an Elite user who has connected it. Only the model's settings are taken from `environment`. */
-export async function openSession(account: AccountFile, environment: Environment): Promise<Session> {
+export async function openSession(account: AccountFile | ExportedAccount, environment: Environment): Promise<Session> {
   await using opening = new AsyncDisposableStack()
   const directory = opening.adopt(await mkdtemp(join(tmpdir(), 'iaa-eval-')), path => rm(path, { recursive: true }))
   const modelSettings = Object.fromEntries(Object.entries(environment).filter(([name]) => name.startsWith('AI_')))
@@ -41,7 +42,7 @@ export async function openSession(account: AccountFile, environment: Environment
 
   const creator = await signIn(server.url, { timeZone: account.timeZone })
   await changeUser(server.runtime, creator.user.id, { plan: 'elite', planRenewsAt: null })
-  await connectInstagram(creator, account)
+  await ('connect' in account ? account.connect(creator) : connectInstagram(creator, account))
   const socket = opening.adopt(await openSocket(creator), opened => void opened.close())
   const opened = opening.move()
   return { server, creator, socket, [Symbol.asyncDispose]: () => opened.disposeAsync() }

@@ -1,5 +1,7 @@
 import { existsSync } from 'node:fs'
 
+import { POST_EXPORT_MAX_BYTES, POST_EXPORT_PATH, POST_EXPORT_TOO_LARGE } from '@iaa/contracts'
+import type { MiddlewareHandler } from 'hono'
 import { Hono } from 'hono'
 import { bodyLimit } from 'hono/body-limit'
 import { cors } from 'hono/cors'
@@ -15,21 +17,27 @@ interface HostedParts {
   api: Handler
   appOrigins: string[]
   simulators: Hono | undefined
+  /** The demo takes a CSV of posts, which is far over the usual limit. */
+  takesExports: boolean
+}
+
+function limitTo(maxSize: number, message: string): MiddlewareHandler {
+  return bodyLimit({ maxSize, onError: () => new Refusal(413, 'too_large', message).respond({ connection: 'close' }) })
 }
 
 /** What stands in front of the API: the body limit, the web app and, in the demo, the simulators. */
-export function createHost({ api, appOrigins, simulators }: HostedParts): Hono {
+export function createHost({ api, appOrigins, simulators, takesExports }: HostedParts): Hono {
   const webApp = existsSync(PATHS.webApp) ? webAppRoutes() : undefined
-  const tooLarge = new Refusal(413, 'too_large', `A request can be up to ${MAX_BODY_KB} KB.`)
+  const usualLimit = limitTo(MAX_BODY_KB * 1024, `A request can be up to ${MAX_BODY_KB} KB.`)
+  // In base64, beside its details.
+  const exportLimit = limitTo((POST_EXPORT_MAX_BYTES * 4) / 3 + MAX_BODY_KB * 1024, POST_EXPORT_TOO_LARGE)
 
   const host = new Hono()
   if (simulators) host.route('/simulators', simulators)
   return host
     .use(cors({ origin: appOrigins }))
-    .on(
-      ['POST', 'PUT', 'PATCH', 'DELETE'],
-      '*',
-      bodyLimit({ maxSize: MAX_BODY_KB * 1024, onError: () => tooLarge.respond({ connection: 'close' }) }),
+    .on(['POST', 'PUT', 'PATCH', 'DELETE'], '*', (context, next) =>
+      (takesExports && context.req.path === POST_EXPORT_PATH ? exportLimit : usualLimit)(context, next),
     )
     .all('*', async context => {
       const response = await api(context.req.raw)

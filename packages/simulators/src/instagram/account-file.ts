@@ -54,8 +54,8 @@ const postSchema = z.object({
   isCollab: z.boolean().optional(),
   /** Its top-level comments. */
   commentList: z.array(commentSchema).optional(),
-  /** What its generated picture shows. */
-  picture: z.string().optional(),
+  /** What its generated picture shows; null for no picture. */
+  picture: z.string().nullish(),
 })
 
 /** One Instagram account at one moment. A null is a key that Instagram leaves out. */
@@ -72,6 +72,8 @@ export const accountFileSchema = z.object({
     follows: z.int(),
     mediaCount: z.int().nullish(),
     isPersonal: z.boolean().optional(),
+    /** The consent page does not offer it. */
+    isUnlisted: z.boolean().optional(),
   }),
   posts: z.array(postSchema),
   demographics: z

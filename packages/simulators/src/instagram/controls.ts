@@ -6,6 +6,7 @@ import { z } from 'zod'
 import type { FilePost } from './account-file.ts'
 import { accountFileSchema } from './account-file.ts'
 import type { AccessEnd } from './grants.ts'
+import { issueToken } from './grants.ts'
 import type { Faults, World } from './world.ts'
 
 /** What a test can do to an account. Only uploaded accounts can be changed, since everyone shares the samples. */
@@ -66,6 +67,16 @@ export function controlRoutes({ accounts, endedAccess }: World): Hono {
       accounts.put(accountFileSchema.parse(await context.req.json()))
       return context.body(null, 204)
     })
+    .post('/accounts/:id/token', context =>
+      context.json({
+        token: issueToken({
+          accountIds: [context.req.param('id')],
+          hasInsights: true,
+          timeZone: 'UTC',
+          expiresAt: null,
+        }),
+      }),
+    )
     .get('/accounts/:id/follower-history', context =>
       context.json(accounts.find(context.req.param('id'))?.followerHistory ?? []),
     )

@@ -20,6 +20,7 @@ const UPLOADS_OFFERED = 5
 
 function consentForm({ accounts }: World): Markup {
   const uploads = accounts.uploaded
+    .filter(({ profile }) => !profile.isUnlisted)
     .slice(-UPLOADS_OFFERED)
     .map(({ profile }) => ({ ...profile, description: 'From an account file' }))
   return html` <p>

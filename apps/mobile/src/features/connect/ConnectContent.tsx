@@ -30,6 +30,8 @@ interface Props {
   onConnect?: () => void
   onChoose?: (accountId: string) => void
   onSkipWait: () => void
+  /** Only in the demo. */
+  onUseExport?: () => void
 }
 
 function Body({ step, status: { account, choices }, isNewAccountKnown, onChoose }: Props): ReactNode {
@@ -64,6 +66,7 @@ function Actions({
   isWaitingForConsent,
   onConnect,
   onSkipWait,
+  onUseExport,
 }: Props): ReactNode {
   if (step === 'syncing')
     return isNewAccountKnown && account?.problem ? (
@@ -79,6 +82,7 @@ function Actions({
         disabled={!onConnect}
         onPress={() => onConnect?.()}
       />
+      {onUseExport && <Button kind="secondary" label="Use my own export" onPress={onUseExport} />}
       <Text kind="detail" tone="secondary" style={styles.smallPrint}>
         {isWaitingForConsent
           ? "Finish on Instagram's page, and you'll come back here."

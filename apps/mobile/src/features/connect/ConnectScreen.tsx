@@ -6,6 +6,7 @@ import { useCallback, useEffect } from 'react'
 
 import { chooseInstagramAccountMutation, confirmInstagramConsentMutation } from '@/api/@tanstack/react-query.gen'
 import { Page, QueryPlaceholder } from '@/components'
+import { useExportOffer } from '@/features/own-export/use-export-offer'
 import { useIsOnline } from '@/lib/connectivity'
 import { refreshTopics } from '@/lib/query-client'
 
@@ -29,6 +30,7 @@ function stepFor({ state }: InstagramStatus, hasLeftBrowserEarly: boolean): Conn
 export function ConnectScreen(): ReactNode {
   const { code, again } = useLocalSearchParams<{ code?: string; again?: string }>()
   const isOnline = useIsOnline()
+  const openExport = useExportOffer()
   const query = useConnection({ mustBeFresh: true })
   const confirming = useMutation({ ...confirmInstagramConsentMutation(), ...THEN_READ_STATUS })
   const choosing = useMutation({ ...chooseInstagramAccountMutation(), ...THEN_READ_STATUS })
@@ -74,6 +76,7 @@ export function ConnectScreen(): ReactNode {
       onConnect={isOnline ? () => asking.mutate() : undefined}
       onChoose={isOnline ? accountId => choosing.mutate({ body: { accountId } }) : undefined}
       onSkipWait={goHome}
+      onUseExport={openExport}
     />
   )
 }

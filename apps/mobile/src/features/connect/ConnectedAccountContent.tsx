@@ -51,7 +51,12 @@ export function ConnectedAccountContent({ account, isDisabled, onConnect, onDisc
         icon={AtSign}
         title={account.username}
         detail={describeSync(account)}
-        trailing={<StatusDot {...STATUS_DOTS[account.status]} />}
+        trailing={
+          <StatusDot
+            {...STATUS_DOTS[account.status]}
+            {...(account.isSnapshot && account.status === 'active' && { label: 'Snapshot' })}
+          />
+        }
       >
         {account.problem ? (
           <Text kind="detail" tone="caution">

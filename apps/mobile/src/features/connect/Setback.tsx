@@ -1,10 +1,7 @@
 import type { ReactNode } from 'react'
-import { StyleSheet } from 'react-native'
-
-import { Column, Inline, Section, Text } from '@/components'
-import { SPACE } from '@/theme'
 
 import { Lead } from './Lead'
+import { Steps } from './Steps'
 
 // Instagram just leaves a personal account out of its list, so the steps also go with outcomes that only hint at one.
 const NOT_LISTED = 'Account not listed? It may still be personal'
@@ -44,31 +41,12 @@ const SWITCH_STEPS = [
   'Come back here and tap "Try again".',
 ]
 
-const styles = StyleSheet.create({
-  steps: { marginTop: SPACE.sm },
-  step: { alignItems: 'baseline' },
-  words: { flex: 1 },
-})
-
 export function Setback({ kind }: { kind: keyof typeof SETBACKS }): ReactNode {
   const { stepsTitle, ...lead } = SETBACKS[kind]
   return (
     <>
       <Lead {...lead} />
-      {stepsTitle && (
-        <Section title={stepsTitle}>
-          <Column role="list" style={styles.steps}>
-            {SWITCH_STEPS.map((step, index) => (
-              <Inline key={step} role="listitem" gap="md" style={styles.step}>
-                <Text kind="meta" tone="secondary">
-                  {index + 1}
-                </Text>
-                <Text style={styles.words}>{step}</Text>
-              </Inline>
-            ))}
-          </Column>
-        </Section>
-      )}
+      {stepsTitle && <Steps title={stepsTitle} steps={SWITCH_STEPS} />}
     </>
   )
 }

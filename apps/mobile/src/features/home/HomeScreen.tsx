@@ -9,6 +9,7 @@ import { NewChatComposer } from '@/features/chat/NewChatComposer'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { NextDayControl } from '@/features/demo/NextDayControl'
 import { NotificationPrompt } from '@/features/inbox/NotificationPrompt'
+import { SnapshotBanner } from '@/features/own-export/SnapshotBanner'
 import { useIsOnline } from '@/lib/connectivity'
 import { refreshTopics } from '@/lib/query-client'
 
@@ -51,6 +52,7 @@ export function HomeScreen(): ReactNode {
       onRefresh={() => sync.mutateAsync({})}
     >
       <ReconnectBanner />
+      <SnapshotBanner />
       <NextDayControl />
       <HomeContent
         home={home}

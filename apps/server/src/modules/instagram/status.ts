@@ -26,6 +26,7 @@ function describeAccount(connection: ConnectionRow, postCount: number, now: Date
     postCount,
     hasWholeHistory,
     hasInsightsPermission,
+    isSnapshot: connection.isSnapshot,
     purgesOn: purgeAt && formatDate(purgeAt, timeZone),
     purgesOnIfReplaced: formatDate(purgeAt ?? later(now, KEPT_FOR_MS), timeZone),
     isPersonal: problem === 'personal',

@@ -14,7 +14,7 @@ export function picturePath(post: Pictured): string {
 }
 
 /** Like the real CDN's, every reply's links are new, and they run out. */
-export function signPictureLinks({ world, url, account }: Call): (post: Pictured) => string {
+export function signPictureLinks({ world, url, account }: Call): (post: Pictured) => string | null {
   // A reply without a link leaves the earlier ones alone.
   const edition = once(() => {
     world.linkEditions.set(account.profile.id, (world.linkEditions.get(account.profile.id) ?? 0) + 1)
@@ -22,7 +22,10 @@ export function signPictureLinks({ world, url, account }: Call): (post: Pictured
   })
   const root = url.href.slice(0, url.href.search(/\/v\d+\.\d+\//))
   const expiry = Math.floor((world.now().getTime() + LINK_LIFETIME_MS) / 1000).toString(16)
-  return post => `${root}/${picturePath(post)}?account=${account.profile.id}&edition=${edition()}&oe=${expiry}`
+  return post =>
+    post.picture === null
+      ? null
+      : `${root}/${picturePath(post)}?account=${account.profile.id}&edition=${edition()}&oe=${expiry}`
 }
 
 export function linkHasExpired(

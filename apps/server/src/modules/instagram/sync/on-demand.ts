@@ -47,6 +47,7 @@ async function syncOnDemand(
   for (let hasFailed = false; ;) {
     const connection = await findConnection(runtime, userId)
     if (connection?.status !== 'active') return 'disconnected'
+    if (connection.isSnapshot) return 'stale'
     const now = runtime.clock.now()
     const known = outcomeWithoutSync(connection, sharedAfter, now)
     if (known || hasFailed || Date.now() > givesUpAt) return known ?? 'stale'

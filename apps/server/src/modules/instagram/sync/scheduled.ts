@@ -77,9 +77,15 @@ async function takeReadings(sync: Sync): Promise<void> {
   )
 }
 
+/** Holds the schedule until the account is connected again. */
+function rest(sync: Sync): Promise<void> {
+  return sync.save({ leaseId: null, leaseUntil: null, readingDueAt: null, pausedUntil: new Date('9999-01-01') })
+}
+
 function mostUrgentStep({ connection, runtime }: Sync): (sync: Sync) => Promise<void> {
   const now = runtime.clock.now()
   if (connection.firstSyncStage) return firstSync
+  if (connection.isSnapshot) return connection.hasWholeHistory ? rest : walkHistory
   if (isDue(connection.refreshDueAt, now)) return refresh
   if (isDue(connection.readingDueAt, now)) return takeReadings
   if (isDue(connection.extrasDueAt, now)) return syncExtras

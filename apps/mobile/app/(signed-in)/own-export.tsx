@@ -1,0 +1,1 @@
+export { OwnExportScreen as default } from '@/features/own-export/OwnExportScreen'
