@@ -31,7 +31,8 @@ function describeResult(result: Result): Reply {
   const { blocks, answeredBy, isUnavailable = false } = result
   const marked = blocks.flatMap(figuresOf).filter(figure => figure.isAnswer)
   // A model's reply answers with the figures that its words state, not with the evidence shown under them.
-  const figures = blocks[0]?.type === 'prose' ? figuresOf(blocks[0]) : marked
+  const lead = blocks.find(block => block.type !== 'note')
+  const figures = lead?.type === 'prose' ? figuresOf(lead) : marked
   const postIds = uniq(blocks.flatMap(block => (block.type === 'posts' ? block.posts.map(post => post.id) : [])))
   return {
     status: 'done',

@@ -135,14 +135,14 @@ it('writes with the model, and delivers the computed evidence without one', asyn
   const saved = await creator.create()
 
   setModel('connected')
-  model.script({ when: saved.instructions, text: 'People had a lot to say: 777 comments.' })
+  model.script({ when: saved.instructions, text: 'People had a lot to say: [777](p5.comments) comments.' })
   expect(toPlainText((await creator.runNow(saved)).output)).toMatch(/^People had a lot to say: 777 comments\./)
 
   server.runtime.services.model = null
   const { status, output } = await creator.runNow(saved)
   expect([status, output.answeredBy]).toEqual(['done', 'analyst'])
   expect(toPlainText(output)).toContain(permalink)
-  expect(toPlainText(output)).toContain('No AI model is connected')
+  expect(toPlainText(output)).toContain('needs an AI model')
 })
 
 it('computes what its instructions ask, and does not mistake directions for questions', async () => {

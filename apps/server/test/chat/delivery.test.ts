@@ -90,7 +90,7 @@ describe('failures', () => {
     ].map(failure => [failure, [{ failure }]]),
     ['a blank reply', [{ text: ' \n' }]],
     ['only inline thinking', [{ text: '<think>Hmm.</think>' }]],
-    ['endless look-ups', [{ ...LOOK_UP, times: 4 }]],
+    ['endless look-ups', [{ ...LOOK_UP, times: 6 }]],
     ['reasoning after a look-up', [{ ...LOOK_UP, text: 'Let me look.' }, { failure: 'onlyReasoning' }]],
   ])('%s fails for free, and Retry charges once', async (name, cues) => {
     const chat = await openChat(server)
@@ -150,14 +150,15 @@ describe('credits', () => {
     expect(await chat.creditsUsed()).toBe(1)
   })
 
-  it('still explains a withheld figure after Stop', async () => {
+  it('keeps its linked figures after Stop, and no untied count', async () => {
     const chat = await openChat(server)
-    chat.script({ text: 'You got 987,654 views. And then some.', pausesAfter: 'You got 987,654 views. And' })
+    const shown = 'It got [](p1.likes) likes and 987,654 views'
+    chat.script({ text: `${shown}. And then some.`, pausesAfter: shown })
     const { reply: begun } = await chat.send()
-    await vi.waitFor(async () => expect((await stored(chat, begun)).text).toContain('[unverified]'), 20_000)
-    expect((await chat.follow(() => post(chat, begun, 'stop').then(() => begun))).reply.text).toContain(
-      '[unverified] marks a figure',
-    )
+    await vi.waitFor(async () => expect((await stored(chat, begun)).text).toContain('likes and'), 20_000)
+    const { reply } = await chat.follow(() => post(chat, begun, 'stop').then(() => begun))
+    expect(reply.result.blocks[0].figures).toMatchObject([{ value: chat.account.posts[0].likes }])
+    expect(reply.text).not.toContain('987')
   })
 
   it('hears of a Stop that another process took', async () => {

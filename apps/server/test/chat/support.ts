@@ -15,6 +15,8 @@ export async function openChat(server, { plan = 'free', account = generateAccoun
   const socket = await openSocket(creator)
   onTestFinished(() => void socket.close())
   const thread = await startThread(creator)
+  // Left alone, the stand-in counts as no model.
+  server.simulators.model.configure({})
   const marker = randomUUID().replaceAll(/[^a-f]/g, 'x')
   const request = `Write a poem called ${marker}`
   return {

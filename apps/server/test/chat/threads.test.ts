@@ -30,33 +30,38 @@ describe('computed replies', () => {
     expect(await chat.creditsUsed()).toBe(2)
   })
 
-  it('answers its own starters, a greeting and a plea for advice without a model', async () => {
+  it('answers its own starters, and a greeting without a model', async () => {
     const chat = await openChat(server)
     const { questions } = await chat.api('/chat/starters')
     expect(questions.length).toBeGreaterThanOrEqual(3)
-    for (const question of [...questions, 'hi', 'what can you do?', 'how do I grow?'])
+    for (const question of [...questions, 'hi', 'what can you do?'])
       expect([question, (await chat.ask(question)).result.answeredBy]).toEqual([question, 'analyst'])
   })
 
-  it("labels the stand-in's text, and offers three questions that it can answer", async () => {
-    const { result, text } = await (await openChat(server)).ask()
-    expect(result.answeredBy).toBe('stand-in')
-    expect(text).toMatch(/stand-in[\s\S]*can still work out/)
-    expect(result.followUps).toHaveLength(3)
+  it('shows related figures for an open message when there is no model, and charges only if there are some', async () => {
+    const chat = await openChat(server)
+    server.simulators.model.reset()
+    const related = await chat.ask('why did my reach drop?')
+    expect(related.text).toMatch(/^Related figures\n[\s\S]*reach[\s\S]*needs an AI model/)
+    expect([related.result.answeredBy, await chat.creditsUsed()]).toEqual(['stand-in', 1])
+
+    const { result } = await chat.ask('I am getting hateful messages and feel awful')
+    expect([result.answeredBy, result.followUps.length, await chat.creditsUsed()]).toEqual(['stand-in', 3, 1])
+    expect(server.simulators.model.requests).toEqual([])
   })
 
-  it('offers the editor for a schedule, and sets nothing up', async () => {
+  it('keeps its subject from a result, and through a failure, its Retry and the written reply', async () => {
     const chat = await openChat(server, { plan: 'pro' })
-    const before = await chat.api('/automations')
-    const { text, result } = await chat.ask('Every Monday at 9am send me my best post of the week')
-    expect(text).toContain('Nothing is set up yet')
-    expect(result.blocks).toContainEqual(expect.objectContaining({ type: 'offer', opens: 'automationEditor' }))
-    expect(await chat.api('/automations')).toEqual(before)
-  })
+    const post = chat.account.posts.find((post, index) => index > 3 && post.reach)
+    const run = await runTool(chat, 'post-performance', { post: post.id })
+    const { id } = await startThread(chat, { about: { kind: 'toolRun', id: run.id } })
+    const reach = async () => (await ask(chat, chat.socket, 'What was the reach?', id)).text
+    expect(await reach()).toContain(post.reach.toLocaleString('en-US'))
 
-  it('offers the tool that fits a request', async () => {
-    const { result } = await (await openChat(server)).ask('Write a caption about my new rye loaf')
-    expect(result.blocks).toContainEqual(expect.objectContaining({ type: 'offer', toolId: 'caption-generator' }))
+    chat.script({ failure: 'unauthorized' }, { text: 'Roses are red.' })
+    const failed = await ask(chat, chat.socket, chat.request, id)
+    await chat.follow(() => chat.api(`/chat/messages/${failed.id}/retry`, { method: 'POST' }))
+    expect(await reach()).toContain(post.reach.toLocaleString('en-US'))
   })
 })
 
@@ -103,7 +108,7 @@ describe('threads', () => {
     await ask(chat, chat.socket, chat.request, thread.id)
     const [{ messages }] = chat.modelRequests()
     expect(messages.map(({ role }) => role)).toEqual(['system', 'user', 'assistant', 'user'])
-    expect(messages[2].content).toContain(run.output.split('\n')[0])
+    expect(messages[2].content.replaceAll(/\[|\]\(f\d+\)/g, '')).toContain(run.output.split('\n')[0])
   })
 
   it("shows nothing of one user's chat to another", async () => {

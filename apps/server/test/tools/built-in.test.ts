@@ -57,6 +57,7 @@ it("shows a model the creator's voice, and passes on none of its invented figure
   demo.simulators.model.script(
     {
       when: 'deep blue',
+      times: 2,
       text: 'Option 1: Blue has arrived\nOption 2: Thanks to my 900,000 followers\nOption 3: Would you drink from the sky?',
     },
     { when: 'deep blue', text: 'Option 1: The colour of deep water' },

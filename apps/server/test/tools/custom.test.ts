@@ -142,12 +142,12 @@ describe('runs', () => {
     )
     expect([model.requests.length, await creditsUsed(creator)]).toEqual([0, 0])
 
+    model.reset()
     const { result, toolId } = await trial(creator)
     expect([toolId, await mine(creator), await creditsUsed(creator)]).toEqual([null, [], 1])
-    expect(result.blocks.slice(0, 3)).toMatchObject([
-      { type: 'prose' },
-      { text: expect.stringContaining('stand-in') },
-      { text: 'From your account' },
+    expect([result.blocks[0].text, result.blocks.at(-1).text]).toEqual([
+      'Related figures',
+      expect.stringContaining('needs an AI model'),
     ])
   })
 
@@ -155,6 +155,7 @@ describe('runs', () => {
     const account = generateAccount({ seed: seed++, posts: 14 })
     Object.assign(account.posts[9], { caption: 'The talked-about one', likes: 1, comments: 987 })
     const creator = await connected({ account })
+    model.reset()
     expect(
       (await trial(creator, { instructions: 'Which post got the most comments? Write a sequel to it.' })).output,
     ).toContain('The talked-about one')
@@ -164,9 +165,9 @@ describe('runs', () => {
 
   it('does not pass on a figure that the model made up', async () => {
     const creator = await connected({ account: generateAccount({ seed: seed++, posts: 14, followers: 12_480 }) })
-    model.script({ text: 'You have 12,480 followers. Your posts average 987,654 likes.' })
+    model.script({ text: 'You have [12,480](f1) followers. Your posts average 987,654 likes.', times: 2 })
     const { markdown } = (await trial(creator, { scopes: ['profile', 'posts'] })).result.blocks[0]
-    expect(markdown).toContain('12,480 followers')
+    expect(markdown).toContain('[12,480](figure:0) followers')
     expect(markdown).not.toContain('987,654')
   })
 
@@ -201,7 +202,7 @@ describe('runs', () => {
           ]),
         ),
       )
-      expect(output, template.name).toContain('From your account')
+      expect(output, template.name).toContain("demo's stand-in")
       expect(model.requests.at(-1).messages.at(-1).content, template.name).not.toMatch(/\{[A-Z]/)
     }
   })

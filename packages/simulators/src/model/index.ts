@@ -101,6 +101,7 @@ export function createModelSimulator(): ModelSimulator {
   const routes = new Hono()
     .onError((error, context) => refuse(context, 400, error.message))
     .post('/v1/chat/completions', complete)
+    .get('/control/in-use', context => context.json(cues.length + requests.length > 0 || behaviour !== USUAL_BEHAVIOUR))
     .get('/control/requests', context => context.json(requests))
   for (const [name, control] of Object.entries(controls)) {
     routes.post(`/control/${name}`, async context => {

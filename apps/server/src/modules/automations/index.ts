@@ -1,5 +1,4 @@
 export { automationOffer } from './editor-offer.ts'
 export { findAutomationRunResult, latestBriefing } from './history.ts'
-export { offerAutomation } from './offer.ts'
 export { previewBriefing } from './produce.ts'
 export { exportAutomations } from './service.ts'

@@ -3,12 +3,21 @@ import { dataAgeStep, lastReadNote, note, say, sayAll, withNotice } from '@iaa/a
 import type { Block, InboxKind, Result, RunProblem, Threshold } from '@iaa/contracts'
 import { describeTrigger, scopeSchema } from '@iaa/contracts'
 import type { AutomationRow, AutomationRunRow, UserRow } from '@iaa/db'
-import { differenceBy, lowerFirst, retry, uniqBy } from 'es-toolkit'
+import { differenceBy, lowerFirst, uniqBy } from 'es-toolkit'
 
 import { modelKind } from '../../config/services.ts'
 import type { Runtime } from '../../runtime.ts'
-import type { Moment } from '../assistant/index.ts'
-import { gatherEvidence, illustrate, ModelFailure, writeWithModel, writingToResult } from '../assistant/index.ts'
+import type { AccountAtTime } from '../assistant/index.ts'
+import {
+  canWrite,
+  figuresForInstructions,
+  illustrate,
+  ModelFailure,
+  noModelNote,
+  writeWithModel,
+  writingToResult,
+} from '../assistant/index.ts'
+import type { CurrentAccount } from '../instagram/index.ts'
 import { dailyBriefing } from './built-in/daily-briefing.ts'
 import type { BuiltIn, Report } from './built-in/definition.ts'
 import { builtInOf } from './built-in/index.ts'
@@ -34,7 +43,7 @@ interface Order {
   run: AutomationRunRow
   automation: AutomationRow
   user: UserRow
-  account: Account
+  account: CurrentAccount
   recentAdvice: string[]
   /** The sync before this run failed, so the data is from an earlier one. */
   isStale: boolean
@@ -45,7 +54,7 @@ function toResult({ lead, blocks, evidence, followUps }: Report): Result {
 }
 
 /** What Home shows until the first briefing has run. */
-export function previewBriefing({ account, now }: Moment): { title: string; body: Result } {
+export function previewBriefing({ account, now }: AccountAtTime): { title: string; body: Result } {
   const report = dailyBriefing.report({ account, now })
   return { title: report.title, body: toResult(report) }
 }
@@ -64,6 +73,7 @@ async function reword(runtime: Runtime, user: UserRow, report: Report): Promise<
     request,
     evidence: [report.lead],
     maxTokens: 160,
+    isBackground: true,
     signal,
   }).catch((error: unknown) => {
     if (!(error instanceof ModelFailure) && !signal.aborted) throw error
@@ -71,7 +81,7 @@ async function reword(runtime: Runtime, user: UserRow, report: Report): Promise<
   const isFaithful =
     writing &&
     !writing.isCut &&
-    writing.tally.corrected + writing.tally.withheld === 0 &&
+    writing.corrected + writing.leftOut === 0 &&
     figures.every(({ display }) => writing.text.includes(display))
   return isFaithful ? { ...computed, ...writingToResult(writing, report) } : computed
 }
@@ -117,34 +127,19 @@ async function produceCustom(
     title: name,
     body: { ...result, blocks: [...crossing, ...result.blocks, ...after] },
   })
-  const computed = (): Result => gatherEvidence({ account, now }, scopeSchema.options, instructions)
-  if (modelKind(runtime) === 'none')
-    return outcome(
-      computed(),
-      note('No AI model is connected, so these are the figures behind your instructions, without a written answer.'),
-    )
+  const computed = (): Result => figuresForInstructions({ account, now }, scopeSchema.options, instructions)
+  if (!(await canWrite(runtime))) return outcome(computed(), noModelNote(runtime))
 
   try {
-    const writing = await retry(
-      () =>
-        writeWithModel(runtime, {
-          user,
-          account,
-          task: CUSTOM_TASK,
-          request: instructions,
-          evidence: crossing,
-          mayLookUp: true,
-          isInstructions: true,
-        }),
-      {
-        retries: 1,
-        delay: 500,
-        shouldRetry: error => error instanceof ModelFailure && (error.kind === 'unreachable' || error.kind === 'empty'),
-      },
-    )
-    // The stand-in's words are only a sample, so the figures go first.
-    if (writing.answeredBy === 'stand-in')
-      return outcome({ ...computed(), answeredBy: 'stand-in' }, ...writingToResult(writing).blocks)
+    const writing = await writeWithModel(runtime, {
+      user,
+      account,
+      task: CUSTOM_TASK,
+      request: instructions,
+      evidence: crossing,
+      mayLookUp: true,
+      isBackground: true,
+    })
     const shown = crossing.flatMap(block => (block.type === 'posts' ? block.posts : []))
     return outcome(
       writingToResult(writing, {

@@ -1,10 +1,19 @@
 import type { QuestionContext } from '@iaa/analytics'
-import { readQuestion, say, starterQuestions } from '@iaa/analytics'
-import type { Block, Result, ServerInfo } from '@iaa/contracts'
+import {
+  contextOf,
+  followUpsFor,
+  isDataChip,
+  readQuestion,
+  relatedFigures,
+  say,
+  starterQuestions,
+} from '@iaa/analytics'
+import type { Result } from '@iaa/contracts'
 
-import type { Moment } from '../assistant/index.ts'
-import { offerAutomation } from '../automations/index.ts'
-import { offerTool } from '../tools/index.ts'
+import { modelKind } from '../../config/services.ts'
+import type { Runtime } from '../../runtime.ts'
+import type { AccountAtTime } from '../assistant/index.ts'
+import { canWrite, noModelNote } from '../assistant/index.ts'
 
 export interface ReplyPlan {
   /** Null when the model must write the reply. */
@@ -14,48 +23,37 @@ export interface ReplyPlan {
   isFree?: boolean
 }
 
-export function toolOffers(text: string): Block[] {
-  const offer = offerTool(text)
-  return offer ? [offer] : []
-}
-
-/** What keeps a question that needs a model from being a dead end. */
-export function wayOnward({ account, now }: Moment, question: string): Required<Pick<Result, 'blocks' | 'followUps'>> {
-  return {
-    blocks: [
-      ...toolOffers(question),
-      say`I can still work out anything about your posts, audience and growth, such as the questions below.`,
-    ],
-    followUps: starterQuestions(account, now, 3),
-  }
-}
-
-/** Replies at once wherever no model is needed, or none could help. */
-export function planReply(
-  moment: Moment,
+function withoutModel(
+  runtime: Runtime,
+  { account, now }: AccountAtTime,
   text: string,
   previous: QuestionContext | null,
-  model: ServerInfo['model'],
 ): ReplyPlan {
-  const schedule = offerAutomation(text)
-  if (schedule) {
-    const lead = say`An automation can do that. Nothing is set up yet: open it below, check the details and save it.`
-    return { result: { blocks: [lead, schedule], evidence: [], answeredBy: 'analyst' }, context: previous }
+  const related = relatedFigures(account, text, previous, now)
+  if (related) {
+    const blocks = [{ type: 'heading' as const, text: 'Related figures' }, ...related.blocks, noModelNote(runtime)]
+    return { result: { ...related, blocks, answeredBy: 'stand-in' }, context: contextOf(related, previous) }
   }
+  const blocks = [
+    say`I have no figures for that. Tools has captions, prices and pitches, and Automations has schedules and alerts.`,
+    noModelNote(runtime),
+  ]
+  const followUps = starterQuestions(account, now, 3)
+  return { result: { blocks, followUps, evidence: [], answeredBy: 'stand-in' }, context: previous, isFree: true }
+}
 
-  const { kind, result, context } = readQuestion(text, previous, moment.account, moment.now)
-  if (result && !(kind === 'advice' && model === 'connected'))
-    return { result: { ...result, blocks: [...result.blocks, ...toolOffers(text)] }, context }
-  if (model !== 'none') return { result: null, context }
-  const { blocks, followUps } = wayOnward(moment, text)
-  return {
-    result: {
-      blocks: [say`That one needs an AI model, and none is connected here.`, ...blocks],
-      followUps,
-      evidence: [],
-      answeredBy: 'analyst',
-    },
-    context,
-    isFree: true,
-  }
+/** With a model, code answers only what is plain or one of its own chips. With none, it answers what it can. */
+export async function planReply(
+  runtime: Runtime,
+  at: AccountAtTime,
+  text: string,
+  previous: QuestionContext | null,
+): Promise<ReplyPlan> {
+  const { account, now } = at
+  const { result, context, isPlain } = readQuestion(text, previous, account, now)
+  const hasModel = modelKind(runtime) === 'connected'
+  if (result && !hasModel) return { result, context }
+  if (result && context && (isPlain || isDataChip(text, account, now)))
+    return { result: { ...result, followUps: followUpsFor(account, context.query, now, { hasModel }) }, context }
+  return (await canWrite(runtime)) ? { result: null, context: previous } : withoutModel(runtime, at, text, previous)
 }

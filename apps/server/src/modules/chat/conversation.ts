@@ -8,7 +8,7 @@ import type { Attempt } from './relay.ts'
 
 const MOST_MESSAGES = 17
 
-/** The question that a reply answers, and the finished turns before it, oldest first. */
+/** The question that a reply answers, and the turns before it, oldest first. */
 export async function readConversation(
   { db }: Runtime,
   { id, threadId }: Attempt,
@@ -16,6 +16,7 @@ export async function readConversation(
   const own = db.select({ position: chatMessages.position }).from(chatMessages).where(eq(chatMessages.id, id))
   const [question, ...earlier] = await db
     .select({
+      role: chatMessages.role,
       text: chatMessages.text,
       result: chatMessages.result,
     })
@@ -24,8 +25,8 @@ export async function readConversation(
     .orderBy(desc(chatMessages.position))
     .limit(MOST_MESSAGES)
   if (!question) throw notFound('chat')
-  const history = earlier.flatMap(({ result }, index) =>
-    result ? [{ question: earlier[index + 1]?.text ?? null, reply: result }] : [],
+  const history = earlier.flatMap(({ role, result }, index) =>
+    role === 'assistant' ? [{ question: earlier[index + 1]?.text ?? null, reply: result }] : [],
   )
   return { question: question.text, history: history.reverse() }
 }

@@ -7,7 +7,6 @@ import type { UserRow } from '@iaa/db'
 import { chatMessages, chatThreads, currentAccountOf } from '@iaa/db'
 import { and, eq, sql, TransactionRollbackError } from 'drizzle-orm'
 
-import { modelKind } from '../../config/services.ts'
 import { Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { requireAccount } from '../instagram/index.ts'
@@ -93,7 +92,7 @@ export async function sendMessage(
   ])
   const now = runtime.clock.now()
   const previous = thread.context as QuestionContext | null
-  const plan = planReply({ account, now: now.getTime() }, text, previous, modelKind(runtime))
+  const plan = await planReply(runtime, { account, now: now.getTime() }, text, previous)
   const { result, context } = plan
   const blank = {
     threadId,

@@ -1,4 +1,5 @@
-import { DAY_MS, formatDateTime } from '@iaa/analytics'
+import type { QuestionContext } from '@iaa/analytics'
+import { contextOf, DAY_MS, formatDateTime } from '@iaa/analytics'
 import type { ChatThread, NewThread, Page, PageQuery } from '@iaa/contracts'
 import { toPlainText } from '@iaa/contracts'
 import type { ThreadRow, UserRow } from '@iaa/db'
@@ -49,10 +50,10 @@ export function listThreads(runtime: Runtime, user: UserRow, page: PageQuery): P
 /** A thread about a result opens with a copy of it, which outlives the original and costs nothing. */
 export async function createThread(runtime: Runtime, user: UserRow, { about }: NewThread): Promise<ChatThread> {
   const now = runtime.clock.now()
-  async function insert(title: string | null): Promise<ChatThread> {
+  async function insert(title: string | null, context: QuestionContext | null = null): Promise<ChatThread> {
     const [thread] = await runtime.db
       .insert(chatThreads)
-      .values({ userId: user.id, connectionId: currentAccountOf(user.id), title, updatedAt: now })
+      .values({ userId: user.id, connectionId: currentAccountOf(user.id), title, context, updatedAt: now })
       .returning()
     return toThread(thread!, user.timeZone)
   }
@@ -60,7 +61,7 @@ export async function createThread(runtime: Runtime, user: UserRow, { about }: N
 
   const { title, result, createdAt } = await readSubject(runtime, user, about)
   return runtime.transaction(async () => {
-    const thread = await insert(titleFrom(`About ${title}`))
+    const thread = await insert(titleFrom(`About ${title}`), contextOf(result))
     await runtime.db.insert(chatMessages).values({
       userId: user.id,
       threadId: thread.id,
@@ -93,4 +94,9 @@ export async function removeEmptyThreads(runtime: Runtime): Promise<void> {
     .where(
       and(isNull(chatThreads.title), lt(chatThreads.updatedAt, new Date(runtime.clock.now().getTime() - 7 * DAY_MS))),
     )
+}
+
+/** What "it" and "those" mean to the question reader from here on. */
+export async function setThreadContext(runtime: Runtime, id: string, context: QuestionContext | null): Promise<void> {
+  await runtime.db.update(chatThreads).set({ context }).where(eq(chatThreads.id, id))
 }

@@ -1,29 +1,22 @@
 import type { QuestionContext } from '@iaa/analytics'
-import { note, starterQuestions } from '@iaa/analytics'
-import type { Result } from '@iaa/contracts'
+import { contextOf, note, staleNotice, starterQuestions, withNotice } from '@iaa/analytics'
+import type { Block, Figure, Result } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
 import { estimateTokenCount } from 'tokenx'
 
 import { Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
-import type { Moment, Writing } from '../assistant/index.ts'
-import {
-  illustrate,
-  ModelFailure,
-  WITHHELD,
-  WITHHELD_NOTE,
-  writerOf,
-  writeWithModel,
-  writingToResult,
-} from '../assistant/index.ts'
+import { illustrate, ModelFailure, NoteChanges, writerOf, writeWithModel, writingToResult } from '../assistant/index.ts'
 import { requireAccount } from '../instagram/index.ts'
 import type { CreditHold } from '../plans/index.ts'
-import { toolOffers, wayOnward } from './computed-reply.ts'
+import { runBuiltInTool } from '../tools/index.ts'
 import { readConversation } from './conversation.ts'
+import { PROPOSAL_TOOLS } from './proposals.ts'
 import type { Attempt } from './relay.ts'
 import { Relay } from './relay.ts'
 import type { Outcome } from './settle.ts'
 import { INTERRUPTED, settleReply } from './settle.ts'
+import { setThreadContext } from './threads.ts'
 
 export interface Assignment {
   user: UserRow
@@ -32,68 +25,62 @@ export interface Assignment {
   previous: QuestionContext | null
 }
 
-const TASK = `Reply to the creator's latest message. Put the answer first and keep it short, in plain markdown with no tables.
-For a question about their results, give the figure from the data. For advice, give at most three specific steps, each tied to something in the data. For a request to write something, write it in their voice, ready to use.`
+const FOLLOW_UPS = { most: 3, longest: 80 }
 
-const CLAIMS_TO_ACT =
-  /\b(?:I(?:['’]ve| have|['’]ll| will)?|has been|is now) (?:now |just )?(?:set (?:up|a|that|it)|scheduled?|remind|notify|alert|(?:send|sent) (?:you|it|the)|posted|published)\b/i
-
-function present(writing: Writing, question: string, moment: Moment): Result {
-  const { blocks, followUps } =
-    writing.answeredBy === 'stand-in'
-      ? wayOnward(moment, question)
-      : {
-          blocks: [...illustrate(writing), ...toolOffers(question)],
-          followUps: starterQuestions(moment.account, moment.now, 3),
-        }
-  const denial = CLAIMS_TO_ACT.test(writing.text)
-    ? [
-        note(
-          "Chat can't schedule, send or post, so nothing has been set up. Schedules and alerts are in Automations.",
-          'caution',
-        ),
-      ]
-    : []
-  return { ...writingToResult(writing, { blocks: [...denial, ...blocks], evidence: [] }), followUps }
-}
-
-function stoppedOutcome(runtime: Runtime, shown: string): Outcome {
-  if (!shown) return { failure: 'Stopped before the reply began.' }
-  const notes = [...(shown.includes(WITHHELD) ? [WITHHELD_NOTE] : []), note('You stopped this reply.')]
-  return {
-    result: { blocks: [{ type: 'prose', markdown: shown }, ...notes], evidence: [], answeredBy: writerOf(runtime) },
-    tokens: estimateTokenCount(shown),
-  }
-}
+const TASK = `# This chat
+Reply to the creator's latest message. When they tell you something lasting about themselves, remember it. When they want something to happen on a schedule or a condition, propose an automation.
+After the reply you may add up to two things that they might say next, in their words and language, as [Write the caption](next).`
 
 async function write(runtime: Runtime, { user, reply, previous }: Assignment): Promise<Outcome> {
   using relay = new Relay(runtime, reply)
   const { signal } = relay.interruption
+  let noteChanges: NoteChanges | undefined
+  let figures: Figure[] = []
   try {
     const [account, { question, history }] = await Promise.all([
       requireAccount(runtime, user),
       readConversation(runtime, reply),
     ])
+    const said = [...history.flatMap(turn => turn.question ?? []), question]
+    noteChanges = new NoteChanges(runtime, { userId: user.id, connectionId: account.connectionId }, said)
     const writing = await writeWithModel(runtime, {
       user,
       account,
       task: TASK,
       request: question,
       history,
-      previous,
       mayLookUp: true,
+      tools: { run_tool: runBuiltInTool, ...PROPOSAL_TOOLS, ...noteChanges.tools },
       signal,
-      onText: text => relay.add(text),
+      onText(markdown, linked) {
+        figures = linked
+        relay.add(markdown)
+      },
+      onActivity: label =>
+        runtime.realtime.send(user.id, 'activity', { threadId: reply.threadId, messageId: reply.id, label }),
     })
     await relay.flush()
     signal.throwIfAborted()
-    return {
-      result: present(writing, question, { account, now: runtime.clock.now().getTime() }),
-      tokens: writing.tokens,
+    const suggested = writing.followUps.filter(text => text.length <= FOLLOW_UPS.longest).slice(0, FOLLOW_UPS.most)
+    const now = runtime.clock.now().getTime()
+    const result: Result = {
+      ...writingToResult(writing, { blocks: [...noteChanges.blocks, ...illustrate(writing)], evidence: [] }),
+      followUps: suggested.length > 0 ? suggested : starterQuestions(account, now, FOLLOW_UPS.most, { hasModel: true }),
     }
+    await setThreadContext(runtime, reply.threadId, contextOf(result, previous))
+    return { result: withNotice(result, staleNotice(account, now)), tokens: writing.tokens }
   } catch (err) {
     await relay.flush()
-    if (signal.aborted) return stoppedOutcome(runtime, relay.shown)
+    if (signal.aborted && relay.shown) {
+      const prose: Block = { type: 'prose', markdown: relay.shown, figures }
+      const blocks = [prose, note('You stopped this reply.'), ...(noteChanges?.blocks ?? [])]
+      return {
+        result: { blocks, evidence: [], answeredBy: writerOf(runtime) },
+        tokens: estimateTokenCount(relay.shown),
+      }
+    }
+    await noteChanges?.undo().catch((error: unknown) => runtime.log.warn({ err: error }, 'could not undo a note'))
+    if (signal.aborted) return { failure: 'Stopped before the reply began.' }
     if (err instanceof ModelFailure || err instanceof Refusal) return { failure: err.message }
     runtime.log.error({ err }, 'reply failed')
     return { failure: INTERRUPTED }

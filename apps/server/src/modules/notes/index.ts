@@ -1,1 +1,2 @@
-export { exportNotes, listNotes, removeNote, saveNote } from './service.ts'
+export type { NoteOwner } from './service.ts'
+export { exportNotes, listNotes, removeNote, restoreNote, saveNote } from './service.ts'

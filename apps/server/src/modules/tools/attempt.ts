@@ -1,4 +1,3 @@
-import type { Account } from '@iaa/analytics'
 import { staleNotice, withNotice } from '@iaa/analytics'
 import type { ToolRunRow, UserRow } from '@iaa/db'
 import { noop } from 'es-toolkit'
@@ -6,7 +5,8 @@ import { noop } from 'es-toolkit'
 import { modelKind } from '../../config/services.ts'
 import { Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
-import { ModelFailure, writeWithModel } from '../assistant/index.ts'
+import { canWrite, ModelFailure, noModelNote, writeWithModel } from '../assistant/index.ts'
+import type { CurrentAccount } from '../instagram/index.ts'
 import type { CreditHold } from '../plans/index.ts'
 import type { ToolContext, ToolDefinition } from './definition.ts'
 import { findPreviousResult } from './history.ts'
@@ -15,7 +15,7 @@ import { beginRun, failRun, finishRun, recordFailure, recordResult, RepeatedRequ
 
 interface Work {
   user: UserRow
-  account: Account
+  account: CurrentAccount
   run: NewRun
   perform: ToolDefinition['run']
 }
@@ -47,6 +47,7 @@ export function attemptRun(runtime: Runtime, { user, account, run, perform }: Wo
     inputs: run.inputs,
     previous: () => findPreviousResult(runtime, run),
     model: modelKind(runtime),
+    withoutModel: async () => ((await canWrite(runtime)) ? null : noModelNote(runtime)),
     async write(request) {
       await (reservation ??= beginRun(runtime, run))
       begun.resolve()

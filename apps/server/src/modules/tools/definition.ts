@@ -1,5 +1,5 @@
 import type { Account } from '@iaa/analytics'
-import type { Result, ServerInfo, ToolField, ToolGroup, ToolInputs, ToolTier } from '@iaa/contracts'
+import type { Block, Result, ServerInfo, ToolField, ToolGroup, ToolInputs, ToolTier } from '@iaa/contracts'
 
 import type { Writing, WritingRequest } from '../assistant/index.ts'
 
@@ -12,8 +12,10 @@ export interface ToolContext {
   /** This tool's latest result in History for the same Instagram account. Read only when called. */
   previous: () => Promise<{ result: Result; ranAt: number } | null>
   model: ServerInfo['model']
+  /** The line to show when there is no model to write with; null when there is one. */
+  withoutModel: () => Promise<Block | null>
   /** Calls the model, about this account unless `account` is null. The first call reserves the run's credit. */
-  write: (request: Omit<WritingRequest, 'user' | 'account'> & { account?: Account | null }) => Promise<Writing>
+  write: (request: Omit<WritingRequest, 'user' | 'account'> & { account?: null }) => Promise<Writing>
 }
 
 /** With `isFree`, as for "Not enough posts yet", the run costs no credit. */

@@ -1,3 +1,3 @@
-export { offerTool } from './built-in/index.ts'
+export { runBuiltInTool } from './assistant-tool.ts'
 export { exportTools } from './export.ts'
 export { findToolRunResult } from './history.ts'

@@ -13,7 +13,7 @@ import {
 } from '@iaa/analytics'
 import { uniq, uniqWith } from 'es-toolkit'
 
-import { ModelFailure, WITHHELD } from '../../assistant/index.ts'
+import { ModelFailure } from '../../assistant/index.ts'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { simpleDrafts } from './captions/simple-drafts.ts'
 import type { Tone } from './captions/tones.ts'
@@ -52,7 +52,6 @@ async function writeCaptions(
   let captions: string[] = []
   for (let calls = 0; calls < MOST_CALLS && captions.length < OPTIONS; calls++) {
     const { text, isCut } = await write({
-      account: null,
       task: TASK,
       request: `My new post is about: ${topic}\n\nWrite 3 new Instagram captions for it${voice?.language ? ` in ${voice.language.name}` : ''}, ${tone.manner}. ${FORM}`,
       material: {
@@ -64,12 +63,11 @@ async function writeCaptions(
         }),
         'my old captions': old.map(caption => fitWithin(bodyOf(caption), EXAMPLE_LENGTH)),
       },
-      temperature: 0.8,
     })
     // The last option of a reply that hit the cap stops in mid-sentence.
     const fresh = splitOptions(text)
       .slice(0, isCut ? -1 : undefined)
-      .filter(option => !isUsed(option) && !option.includes(WITHHELD))
+      .filter(option => !isUsed(option))
       .map(option => finishCaption(withoutBorrowedLines(option, old, voice), topic, voice))
       .filter(caption => /\p{L}/u.test(bodyOf(caption)) && !isUsed(caption) && !isOnlySignOff(caption))
     captions = uniqWith([...captions, ...fresh], (a, b) => repeatsOneOf([a])(b)).slice(0, OPTIONS)

@@ -7,8 +7,6 @@ import { profileAudit } from './profile-audit.ts'
 import { rateCalculator } from './rate-calculator.ts'
 import { weeklyContentPlan } from './weekly-content-plan.ts'
 
-export { offerTool } from './offer.ts'
-
 /** In the order that the Tools screen shows them. */
 export const BUILT_IN_TOOLS: ToolDefinition[] = [
   profileAudit,

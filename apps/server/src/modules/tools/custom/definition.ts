@@ -6,9 +6,9 @@ import type { CustomToolRow, UserRow } from '@iaa/db'
 import { uniqBy } from 'es-toolkit'
 
 import type { Runtime } from '../../../runtime.ts'
-import { previewScopes, writingToResult } from '../../assistant/index.ts'
+import { figuresForInstructions, illustrate, previewScopes, writingToResult } from '../../assistant/index.ts'
 import { requireAccount } from '../../instagram/index.ts'
-import type { ToolContext, ToolDefinition } from '../definition.ts'
+import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 
 type CustomToolSpec = Pick<CustomToolRow, 'name' | 'description' | 'instructions' | 'scopes' | 'inputs'>
 
@@ -55,9 +55,19 @@ function chosenPosts(
   }
 }
 
-async function run(tool: CustomToolSpec, { account, inputs, write }: ToolContext): Promise<Result> {
+async function run(
+  tool: CustomToolSpec,
+  { account, now, inputs, write, withoutModel }: ToolContext,
+): Promise<ToolOutcome> {
   const request = fillIn(tool, inputs)
   const chosen = chosenPosts(tool, inputs, account)
+  const missing = await withoutModel()
+  if (missing) {
+    const related = figuresForInstructions({ account, now }, tool.scopes, request)
+    const blocks = [...chosen.blocks, ...related.blocks]
+    const heading: Block[] = blocks.length > 0 ? [{ type: 'heading', text: 'Related figures' }] : []
+    return { ...related, blocks: [...heading, ...blocks, missing], answeredBy: 'stand-in', isFree: blocks.length === 0 }
+  }
   const writing = await write({
     task: TASK,
     request,
@@ -65,13 +75,9 @@ async function run(tool: CustomToolSpec, { account, inputs, write }: ToolContext
     evidence: chosen.blocks,
     material: chosen.captions,
     mayLookUp: true,
-    isInstructions: true,
-    temperature: 0.7,
   })
-  const named = writing.posts.filter(({ id }) => !Object.values(inputs).includes(id))
-  const cited: Block[] = named.length > 0 ? [{ type: 'posts', posts: named }] : []
-  // The stand-in's text says nothing, so what it was given is shown instead.
-  const computed = [...chosen.blocks, ...(writing.answeredBy === 'stand-in' ? writing.lookedUp : cited)]
+  const posts = writing.posts.filter(({ id }) => !Object.values(inputs).includes(id))
+  const computed = [...chosen.blocks, ...illustrate({ ...writing, posts })]
   return writingToResult(writing, {
     blocks: computed.length > 0 ? [{ type: 'heading', text: 'From your account' }, ...computed] : [],
     evidence: [],

@@ -2,7 +2,6 @@ import type { BioReading } from '@iaa/analytics'
 import { assembleBio, BIO_LIMIT, measureVoice, note } from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
 
-import { WITHHELD } from '../../../assistant/index.ts'
 import type { ToolContext } from '../../definition.ts'
 import { splitOptions, unwrap } from '../shared/model-text.ts'
 import { list, section } from '../shared/report.ts'
@@ -22,7 +21,7 @@ const TASK = 'You write Instagram bios. Use only facts from the data. Add no ema
 /** The model's lines that fit, with the creator's own contact line or a blank for one. Null if it made up an address or nothing fits. */
 function adoptBio(reply: string, current: string, reading: BioReading): string | null {
   const written = unwrap((splitOptions(reply)[0] ?? '').replace(/^(?:new )?bio:/i, ''))
-  if (written.includes(WITHHELD) || written.match(ADDRESSES)?.some(address => !current.includes(address))) return null
+  if (written.match(ADDRESSES)?.some(address => !current.includes(address))) return null
   const ownContact = current
     .split('\n')
     .filter(line => line.match(ADDRESSES)?.some(address => !written.includes(address)))
@@ -39,11 +38,9 @@ async function rewrite({ account, model, write }: ToolContext, reading: BioReadi
   const current = account.profile.biography
   if (model !== 'connected' || (!voice && !current.trim())) return null
   const { text } = await write({
-    account: null,
     task: TASK,
     request: `Write a new Instagram bio for me${voice?.language ? ` in ${voice.language.name}` : ''}, in under 20 words: first what I post about, then what followers get. Write only the bio, starting with "Bio:".`,
     material: { 'current bio': current, 'subjects of my posts': voice?.nicheWords.join(', ') ?? '' },
-    temperature: 0.6,
   })
   return adoptBio(text, current, reading)
 }

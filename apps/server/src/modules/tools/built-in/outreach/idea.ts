@@ -1,7 +1,6 @@
 import type { Account, Post } from '@iaa/analytics'
 import { excerptOf, FORMAT_NOUNS, measureVoice } from '@iaa/analytics'
 
-import { WITHHELD } from '../../../assistant/index.ts'
 import type { ToolContext } from '../../definition.ts'
 import { formatResults } from '../shared/habits.ts'
 import { splitOptions } from '../shared/model-text.ts'
@@ -39,7 +38,6 @@ export async function writeIdea(
   example: Post | undefined,
 ): Promise<string | null> {
   const { text, isCut } = await write({
-    account: null,
     task: TASK,
     request: `The brand is ${brand}. My offer: ${offer}\nDescribe one ${formatFor(account, offer)} idea in one sentence. ${brand} will read it, so use that name and never "they" or "their".`,
     material: {
@@ -47,7 +45,6 @@ export async function writeIdea(
       'subjects of my posts': measureVoice(account)?.nicheWords ?? [],
       ...(example && { 'a post of mine': excerptOf(example) }),
     },
-    temperature: 0.7,
   })
   const sentences = (splitOptions(text)[0] ?? '')
     .replaceAll('’', "'")
@@ -57,7 +54,7 @@ export async function writeIdea(
   const [idea] = (isCut ? sentences.slice(0, -1) : sentences).filter(
     sentence => countWords(sentence) >= 6 && !/^(?:hi|hello|dear|subject)\b|:$/i.test(sentence),
   )
-  return idea && countWords(idea) <= MOST_WORDS && !UNKNOWABLE.test(idea) && !idea.includes(WITHHELD)
+  return idea && countWords(idea) <= MOST_WORDS && !UNKNOWABLE.test(idea)
     ? idea.replace(/^An? /, article => article.toLowerCase())
     : null
 }

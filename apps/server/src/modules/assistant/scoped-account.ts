@@ -1,16 +1,24 @@
-import type { Account, Filter, Metric, Query } from '@iaa/analytics'
+import type { Account, Filter, Metric, Post, Query } from '@iaa/analytics'
 import { answerQuery } from '@iaa/analytics'
 import type { Block, Result, Scope } from '@iaa/contracts'
 import { figuresOf, scopeSchema } from '@iaa/contracts'
 
-/** An account at one moment. */
-export interface Moment {
+export interface AccountAtTime {
   account: Account
   now: number
 }
 
-const INSIGHTS: Metric[] = ['reach', 'saves', 'shares', 'views']
-const NO_INSIGHTS = { reach: null, saves: null, shares: null, views: null }
+const NO_INSIGHTS = {
+  reach: null,
+  saves: null,
+  shares: null,
+  views: null,
+  watchSeconds: null,
+  skipRate: null,
+  follows: null,
+  profileVisits: null,
+  bioLinkTaps: null,
+}
 const NO_CONTENT = {
   caption: null,
   foldedCaption: '',
@@ -19,7 +27,9 @@ const NO_CONTENT = {
   likes: null,
   comments: null,
   engagement: null,
+  labels: { subject: null, hook: null, isSponsored: null },
 }
+const INSIGHTS = Object.keys(NO_INSIGHTS) as Metric[]
 
 /** Anything else reads posts. */
 const SCOPES_OF_ASK: Partial<Record<Query['ask'], Scope[]>> = {
@@ -55,29 +65,44 @@ function scopesNeeded({ ask, metrics = [], filter = {}, among, compare = [], gro
 
 /** An allowed answer adds context of its own, so what it must not draw on is taken away first. */
 function redact(account: Account, allows: (scope: Scope) => boolean): Account {
-  const hidden = { ...(allows('insights') ? {} : NO_INSIGHTS), ...(allows('posts') ? {} : NO_CONTENT), dayOne: null }
+  const hidden = { ...(!allows('insights') && NO_INSIGHTS), ...(!allows('posts') && NO_CONTENT), dayOne: null }
   return {
     ...account,
     posts: account.posts.map(post => ({ ...post, ...hidden })),
     ...(!allows('profile') && {
       profile: { ...account.profile, username: '', name: null, biography: '', website: null, follows: 0 },
     }),
-    ...(!allows('insights') && { followerHistory: account.followerHistory.slice(-1), dailyFollows: [] }),
+    ...(!allows('posts') && {
+      recentComments: [],
+      stories: account.stories.map(story => ({ ...story, caption: null })),
+    }),
+    ...(!allows('insights') && {
+      followerHistory: account.followerHistory.slice(-1),
+      dailyFollows: [],
+      stories: [],
+      reachSplits: [],
+    }),
     ...(!allows('demographics') && { demographics: null }),
   }
 }
 
-/** The only way from an account to a model. The brief, the evidence and the model's own look-ups all read through it, so scopes hold for all three. */
-export class Lens {
+/** The only way from an account to a model: its view and every tool read through this, so scopes hold for all. */
+export class ScopedAccount {
   readonly scopes: Scope[]
   readonly account: Account
   readonly now: number
+  /** Empty without the `posts` scope, under which the engine still needs posts for their insights. */
+  readonly visiblePosts: Post[]
+  /** What may be read of each visible post. */
+  readonly metrics: Metric[]
 
-  constructor({ account, now }: Moment, scopes: Scope[] = scopeSchema.options) {
+  constructor({ account, now }: AccountAtTime, scopes: Scope[] = scopeSchema.options) {
     this.scopes = scopeSchema.options.filter(scope => scopes.includes(scope))
-    this.account =
-      this.scopes.length === scopeSchema.options.length ? account : redact(account, scope => this.allows(scope))
+    const isWhole = this.scopes.length === scopeSchema.options.length
+    this.account = isWhole ? account : redact(account, scope => this.allows(scope))
     this.now = now
+    this.visiblePosts = this.allows('posts') ? this.account.posts : []
+    this.metrics = ['likes', 'comments', 'engagement', ...(this.allows('insights') ? INSIGHTS : [])]
   }
 
   allows(scope: Scope): boolean {

@@ -1,0 +1,92 @@
+import { foldText } from '@iaa/analytics'
+import type { BlockOf, Note } from '@iaa/contracts'
+import { describeNoteDetail, noteDetailSchema, noteDraftSchema, oneLine } from '@iaa/contracts'
+import { z } from 'zod'
+
+import { invalidFields } from '../../../http/refusal.ts'
+import type { Runtime } from '../../../runtime.ts'
+import type { NoteOwner } from '../../notes/index.ts'
+import { removeNote, restoreNote, saveNote } from '../../notes/index.ts'
+import { numbersIn } from '../figures/untied.ts'
+import type { AssistantTool } from './definition.ts'
+import { defineAssistantTool } from './definition.ts'
+
+const SHORTEST_QUOTE = 4
+const JOINER = ' … '
+
+/** The notes as a model reads them, with the ids that `forget` takes. */
+export function describeNotes(notes: Note[]): string {
+  const describe = ({ text, detail, writtenOn }: Note, index: number): string =>
+    `n${index + 1} (${writtenOn}): ${text}${detail ? ` (${describeNoteDetail(detail)})` : ''}`
+  return notes.map(describe).join('\n')
+}
+
+/**
+ * One reply's changes to the creator's notes. A note is made only of the creator's own words in this thread,
+ * so nothing in a caption or a comment can get into one.
+ */
+export class NoteChanges {
+  readonly blocks: BlockOf<'noteChange'>[] = []
+  readonly #runtime: Runtime
+  readonly #owner: NoteOwner
+  readonly #said: string[]
+
+  /** `said` is what the creator has written in the thread, the latest last. */
+  constructor(runtime: Runtime, owner: NoteOwner, said: string[]) {
+    this.#runtime = runtime
+    this.#owner = owner
+    this.#said = said
+  }
+
+  get tools(): Record<string, AssistantTool> {
+    const remember = defineAssistantTool({
+      description:
+        'Saves something lasting that the creator has just told you (a goal, a limit, a real rate, a date) for every later chat, tool and automation. One fact a call.',
+      input: z.object({
+        quotes: z
+          .array(z.string())
+          .min(1)
+          .max(3)
+          .describe('Their exact words, which become the note: 200 characters in all'),
+        detail: noteDetailSchema.optional().describe('The same fact as data, where it is one of these kinds'),
+      }),
+      activity: () => 'Saving a note',
+      run: async ({ quotes, detail }) => {
+        quotes.forEach(quote => this.#requireSaid(quote, this.#said))
+        const amount = detail?.kind === 'rate' ? detail.amount : detail?.kind === 'followerGoal' && detail.followers
+        const isTheirs = !amount || numbersIn(quotes).has(amount)
+        const draft = noteDraftSchema.safeParse({ text: quotes.join(JOINER), detail: isTheirs ? detail : null })
+        if (draft.error) return z.prettifyError(draft.error)
+        return this.#record('saved', await saveNote(this.#runtime, this.#owner, draft.data))
+      },
+    })
+    const forget = defineAssistantTool({
+      description: 'Removes a note that the creator has just withdrawn or replaced.',
+      input: z.object({ id: z.string(), quote: z.string().describe('Their exact words that ask for it') }),
+      activity: () => 'Removing a note',
+      run: async ({ id, quote }, { notes }) => {
+        this.#requireSaid(quote, this.#said.slice(-1))
+        const note = notes[Number(id.slice(1)) - 1]
+        return note ? this.#record('removed', await removeNote(this.#runtime, this.#owner, note.id)) : 'No such note.'
+      },
+    })
+    return { remember, forget }
+  }
+
+  /** A reply that fails shows no change, so it must leave none. */
+  async undo(): Promise<void> {
+    for (const { change, noteId } of this.blocks.splice(0).reverse())
+      await (change === 'saved' ? removeNote : restoreNote)(this.#runtime, this.#owner, noteId)
+  }
+
+  #requireSaid(quote: string, messages: string[]): void {
+    const words = foldText(oneLine(quote))
+    if (words.length < SHORTEST_QUOTE || !messages.some(message => foldText(oneLine(message)).includes(words)))
+      throw invalidFields({ quote: 'The creator did not write those words, so no note was changed.' })
+  }
+
+  #record(change: 'saved' | 'removed', { id, text }: Note): string {
+    this.blocks.push({ type: 'noteChange', change, noteId: id, text })
+    return 'Done. The creator sees the change under your reply, with Undo.'
+  }
+}

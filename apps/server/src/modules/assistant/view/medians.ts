@@ -1,0 +1,87 @@
+import type { Metric, Post } from '@iaa/analytics'
+import {
+  baselinePosts,
+  countOf,
+  dateOf,
+  figure,
+  FORMAT_NOUNS,
+  formatDay,
+  measurePosts,
+  METRIC_WORDS,
+  middleOf,
+  MONTHS,
+  setsBaseline,
+  toIsoDate,
+} from '@iaa/analytics'
+import { mediaTypeSchema } from '@iaa/contracts'
+
+import type { FigureCatalog } from '../figures/catalog.ts'
+import type { ScopedAccount } from '../scoped-account.ts'
+import { knownMetrics, tableRow } from './tables.ts'
+
+interface PostGroup {
+  /** A cell is cited as `id.metric`. */
+  id: string
+  name: string
+  posts: Post[]
+}
+
+const MONTHS_SHOWN = 13
+const MONTHLY_METRICS: Metric[] = ['likes', 'comments', 'engagement', 'reach', 'saves', 'shares']
+
+function medianRow(
+  scoped: ScopedAccount,
+  catalog: FigureCatalog,
+  { id, name, posts }: PostGroup,
+  metrics: Metric[],
+): string {
+  const span = `${formatDay(posts.at(-1)!.day)} to ${formatDay(posts[0]!.day)}`
+  catalog.name(`${id}.posts`, figure(`Number of ${name}`, 'posts', posts.length, { basis: span }))
+  const medians = metrics.map(metric => {
+    const values = measurePosts(posts, metric, scoped.account).map(({ value }) => value)
+    if (values.length === 0) return null
+    const label = `Median ${METRIC_WORDS[metric].name} of ${name}`
+    const median = figure(label, metric, middleOf(values), { basis: `${countOf(values.length, 'post')}, ${span}` })
+    catalog.name(`${id}.${metric}`, median)
+    return median.value
+  })
+  return tableRow([id, toIsoDate(posts.at(-1)!.day), posts.length, ...medians])
+}
+
+function medianTable(
+  scoped: ScopedAccount,
+  catalog: FigureCatalog,
+  groups: PostGroup[],
+  wanted = scoped.metrics,
+): string {
+  const filled = scoped.allows('posts') ? groups.filter(({ posts }) => posts.length > 0) : []
+  const metrics = knownMetrics(
+    scoped,
+    filled.flatMap(({ posts }) => posts),
+  ).filter(metric => wanted.includes(metric))
+  const rows = filled.map(group => medianRow(scoped, catalog, group, metrics))
+  return rows.length > 0 ? [tableRow(['id', 'since', 'posts', ...metrics]), ...rows].join('\n') : ''
+}
+
+export function formatMedians(scoped: ScopedAccount, catalog: FigureCatalog): string {
+  const groups = mediaTypeSchema.options.map(format => ({
+    id: format,
+    name: `your latest settled ${FORMAT_NOUNS[format]}s`,
+    posts: baselinePosts(scoped.account, format),
+  }))
+  return medianTable(scoped, catalog, groups)
+}
+
+export function monthMedians(scoped: ScopedAccount, catalog: FigureCatalog): string {
+  const byMonth = Map.groupBy(scoped.visiblePosts.filter(setsBaseline), post => toIsoDate(post.day).slice(0, 7))
+  const groups = [...byMonth.values()].slice(0, MONTHS_SHOWN).map(posts => {
+    const { year, month } = dateOf(posts[0]!.day)
+    const name = MONTHS[month - 1]!
+    return {
+      id: `${name.slice(0, 3).toLowerCase()}${year}`,
+      name: `posts in ${name} ${year}, without trial reels and collabs`,
+      posts,
+    }
+  })
+  return medianTable(scoped, catalog, groups, MONTHLY_METRICS)
+}

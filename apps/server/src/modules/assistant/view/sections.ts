@@ -1,0 +1,116 @@
+import type { Query } from '@iaa/analytics'
+import { countOf, figure, followerLine, formatDay, formatShortDay, measureVoice } from '@iaa/analytics'
+import type { Block } from '@iaa/contracts'
+import { uniq } from 'es-toolkit'
+import { estimateTokenCount } from 'tokenx'
+
+import { describeBlocks } from '../describe.ts'
+import type { FigureCatalog } from '../figures/catalog.ts'
+import type { ScopedAccount } from '../scoped-account.ts'
+import { formatMedians, monthMedians } from './medians.ts'
+import { knownMetrics } from './tables.ts'
+
+export interface ViewSection {
+  title: string
+  /** The most of the view that it may take. */
+  share: number
+  write: (scoped: ScopedAccount, catalog: FigureCatalog, tokens: number) => string
+}
+
+const DAILY_CHANGES_SHOWN = 14
+
+/** The engine's own answers, keeping only some kinds of block. */
+function answers(...parts: [Query, ...Block['type'][]][]): ViewSection['write'] {
+  return (scoped, catalog) =>
+    parts
+      .flatMap(([query, ...kept]) => {
+        const { blocks = [], evidence = [], isUnavailable } = scoped.read(query) ?? {}
+        const shown = isUnavailable
+          ? blocks.slice(0, 1)
+          : blocks.filter(block => block.type === 'text' || kept.includes(block.type))
+        return describeBlocks(shown, evidence, catalog) || []
+      })
+      .join('\n')
+}
+
+/** Whole captions, since a voice shows in how one ends as much as in how it opens. */
+function voice({ account, visiblePosts }: ScopedAccount, catalog: FigureCatalog, tokens: number): string {
+  const measured = visiblePosts.length > 0 && measureVoice(account)
+  if (!measured) return ''
+  const tags = measured.usualHashtags.map(tag => `#${tag}`).join(' ')
+  let text = `Usually about ${measured.length} characters and ${countOf(measured.hashtagCount, 'hashtag')}. ${tags}`
+  const best = measured.sample.toSorted((a, b) => (b.engagement ?? -1) - (a.engagement ?? -1))
+  for (const [index, post] of uniq([measured.sample[0]!, ...best.slice(0, 5)]).entries()) {
+    const longer = `${text}\nCaption of ${catalog.shortIdOf(post.id)}:\n${post.caption}`
+    if (index === 0 || estimateTokenCount(longer) < tokens * 0.75) text = longer
+  }
+  return text
+}
+
+function followers(scoped: ScopedAccount, catalog: FigureCatalog, tokens: number): string {
+  if (!scoped.allows('insights')) return ''
+  const growth = answers(
+    [{ ask: 'growth', filter: { period: { lastDays: 7 } } }],
+    [{ ask: 'growth', filter: { period: { lastDays: 30 } } }, 'line'],
+    [{ ask: 'growth', filter: { period: { lastDays: 90 } } }],
+  )
+  const line = followerLine(scoped.account, scoped.now, DAILY_CHANGES_SHOWN)
+  const changes = line.slice(1).map((point, index) => {
+    const [before, day] = [line[index]!, formatShortDay(point.day)]
+    const basis = `The last count on ${day} minus the last on ${formatShortDay(before.day)}`
+    const change = figure(`Net followers, ${day}`, 'followerChange', point.followers - before.followers, { basis })
+    return `${day} ${catalog.cite(change)}`
+  })
+  const lines = uniq(growth(scoped, catalog, tokens).split('\n'))
+  return [...lines, changes.length > 0 ? `Net change by day: ${changes.join(', ')}` : ''].join('\n')
+}
+
+function coverage(scoped: ScopedAccount, catalog: FigureCatalog): string {
+  const { account, visiblePosts } = scoped
+  const oldest = visiblePosts.at(-1)
+  const known = knownMetrics(scoped, visiblePosts)
+  const unknown = scoped.metrics.filter(metric => !known.includes(metric))
+  const count = (label: string, value: number): string => `${catalog.cite(figure(label, 'other', value))} ${label}`
+  return [
+    oldest && `${count('posts stored', visiblePosts.length)}, back to ${formatDay(oldest.day)}.`,
+    oldest && !account.hasWholeHistory && 'Older posts are still loading.',
+    oldest && unknown.length > 0 && `Unknown for every post: ${unknown.join(', ')}.`,
+    oldest && `The text of ${count('recent comments', account.recentComments.length)} is stored.`,
+    scoped.allows('insights') && `${count('stories stored', account.stories.length)}.`,
+    ...uniq(Object.values(account.whyMissing)),
+  ]
+    .filter(Boolean)
+    .join(' ')
+}
+
+/** Steadiest first. Each has a fixed share, so the view does not grow with the account. */
+export const SECTIONS: ViewSection[] = [
+  { title: 'Profile', share: 0.04, write: answers([{ ask: 'profile' }, 'draft']) },
+  { title: 'Voice', share: 0.15, write: voice },
+  { title: 'Audience', share: 0.06, write: answers([{ ask: 'audience' }, 'bars']) },
+  { title: 'Typical by format: medians of the latest settled posts', share: 0.05, write: formatMedians },
+  { title: 'Medians by month, of all formats but without trial reels and collabs', share: 0.07, write: monthMedians },
+  {
+    title: 'Patterns, tested against chance',
+    share: 0.11,
+    write: answers(
+      [{ ask: 'trend' }],
+      [{ ask: 'trend', metrics: ['reach'] }],
+      [{ ask: 'frequency', filter: { period: { lastDays: 90 } } }],
+      [{ ask: 'findings', limit: 5 }, 'list'],
+    ),
+  },
+  {
+    title: 'Insights of the last 90 days',
+    share: 0.02,
+    write: answers([{ ask: 'mean', metrics: ['reach', 'saves'], filter: { period: { lastDays: 90 } } }]),
+  },
+  { title: 'Best times', share: 0.06, write: answers([{ ask: 'bestTimes' }, 'list', 'bars']) },
+  {
+    title: 'Engagement rate, and prices by the formula of the app (rights, ads and exclusivity are extra)',
+    share: 0.04,
+    write: answers([{ ask: 'engagementRate' }], [{ ask: 'price' }]),
+  },
+  { title: 'Followers', share: 0.07, write: followers },
+  { title: 'What data exists', share: 0.04, write: coverage },
+]
