@@ -2,6 +2,7 @@ import { bestTimes, findFindings } from '@iaa/analytics'
 import { installation } from '@iaa/db'
 import { connectInstagram, giveConsent, returnFromConsent } from '@iaa/driver/instagram'
 import { sql } from 'drizzle-orm'
+import { medianBy } from 'es-toolkit'
 import { expect, it, onTestFinished } from 'vitest'
 
 import { demoCapability } from '../../src/modules/demo/capability.ts'
@@ -35,7 +36,16 @@ it("the established creator comes with follower history, three posting slots in 
     [4, 12],
   ])
   expect(findFindings(account, now).length).toBeGreaterThanOrEqual(3)
-  expect(new Set(account.posts.map(post => post.caption)).size).toBe(account.posts.length)
+  expect(new Set(account.posts.map(post => post.caption.split('\n')[0])).size).toBe(account.posts.length)
+
+  expect(account.whyMissing).toEqual({})
+  const reels = account.posts.filter(post => post.mediaType === 'reel')
+  const typicalLikes = posts => medianBy(posts, post => post.likes)
+  expect(typicalLikes(reels.filter(post => post.hashtags.includes('willitsurvive')))).toBeGreaterThan(1.4 * typicalLikes(reels))
+  expect([reels.filter(post => post.isTrial).length, reels.filter(post => post.skipRate > 65).length]).toEqual([1, 1])
+  const aboutClasses = account.recentComments.filter(comment => /course|lessons|workshops/.test(comment.text))
+  expect(new Set(aboutClasses.map(comment => comment.postId)).size).toBeGreaterThan(5)
+  expect(aboutClasses.filter(comment => comment.isAnswered)).toEqual([])
 })
 
 it('the first press of "next day" brings a briefing and an alert on Free, whatever the local time', async () => {

@@ -5,14 +5,12 @@ import { describe, expect, it, vi } from 'vitest'
 
 import { syncBeforeRun } from '../../src/modules/instagram/index.ts'
 import { DAY, HOUR, refusalOf } from '../support/server.ts'
-import { isExpansion, isFollows, isListing, isPostInsights, serveInstagram, WITHOUT_INSIGHTS } from './support.ts'
+import { failing, htmlError, isExpansion, isFollows, isListing, isPostInsights, pacificMidnight, serveInstagram, WITHOUT_INSIGHTS } from './support.ts'
 
 const { server, runtime, instagram, daysAgo, makeAccount, prepare, connect } = await serveInstagram()
 
 const MINUTE = 60_000
 const isLaterPage = url => isListing(url) && url.searchParams.has('after')
-const failing = (applies, respond) => ({ intercept: url => (applies(url) ? respond() : undefined) })
-const htmlError = () => new Response('<html>Sorry</html>', { status: 500 })
 const storedIds = async creator => (await creator.account()).posts.map(post => post.id)
 
 /** Its newest 90 days take more than one page. */
@@ -107,6 +105,19 @@ describe('insights', () => {
     expect((await creator.account()).posts.map(post => post.reach)).toEqual(creator.file.posts.map(post => post.reach))
   })
 
+  it.each([false, true])('that Instagram has forgotten are unknown, and never replace good ones (post by post: %s)', async isPostByPost => {
+    const file = makeAccount(2)
+    file.posts[0].postedAt = daysAgo(695)
+    file.posts[1].postedAt = daysAgo(1100)
+    const creator = await connect(file, failing(url => isPostByPost && isExpansion(url), () => graphError(100)))
+    instagram.changePost(creator.id, file.posts[0].id, { likes: 9 })
+    await server.advance(30 * DAY)
+    expect((await creator.account()).posts).toMatchObject([
+      { likes: 9, reach: file.posts[0].reach, views: file.posts[0].views },
+      { likes: file.posts[1].likes, ...WITHOUT_INSIGHTS },
+    ])
+  })
+
   it('stay allowed when only one post is forbidden or gone', async () => {
     const file = makeAccount(8)
     const creator = await connect(file, {
@@ -137,20 +148,18 @@ describe('insights', () => {
 
 describe('daily follows', () => {
   function accountWithFollows() {
-    const pacificDate = runtime.clock.now().toLocaleDateString('en-CA', { timeZone: 'America/Los_Angeles' })
-    const midnight = Date.parse(`${pacificDate}T00:00:00-08:00`)
     return {
       ...makeAccount(1),
       dailyFollows: range(-9, 1).map(day => ({
-        endsAt: new Date(midnight + day * DAY).toISOString(),
+        endsAt: pacificMidnight(runtime, -day),
         follows: day && 20 - day,
         unfollows: day && 3,
       })),
     }
   }
 
-  it("are stored day by day, without the newest day's placeholder", async () => {
-    const creator = await connect(accountWithFollows())
+  it.each([false, true])("are stored day by day, without the newest day's placeholder (window's start left out: %s)", async excludesWindowStart => {
+    const creator = await connect(accountWithFollows(), { excludesWindowStart })
     expect((await creator.account()).dailyFollows).toEqual(
       creator.file.dailyFollows.slice(0, -1).map(day => ({ ...day, endsAt: Date.parse(day.endsAt) })),
     )
@@ -168,6 +177,61 @@ describe('daily follows', () => {
       ),
     )
     expect((await creator.account()).dailyFollows).toEqual([])
+  })
+})
+
+describe('a wild follower count', () => {
+  const countsOf = async creator => {
+    const { profile, followerHistory } = await creator.account()
+    return [profile.followers, [...new Set(followerHistory.map(snapshot => snapshot.followers))]]
+  }
+
+  it.each([0, 900, 400_000])('of %i that passes is never stored', async wild => {
+    const creator = await connect(makeAccount(1, { followers: 41_200 }))
+    instagram.setFollowers(creator.id, wild)
+    await server.advance(6 * HOUR)
+    await creator.refresh()
+    expect(await countsOf(creator)).toEqual([41_200, [41_200]])
+    instagram.setFollowers(creator.id, 41_230)
+    await server.advance(6 * HOUR)
+    expect(await countsOf(creator)).toEqual([41_230, [41_200, 41_230]])
+  })
+
+  it('that holds is believed, even while it keeps climbing, and zero only after a day', async () => {
+    const creator = await connect(makeAccount(1, { followers: 500 }))
+    for (const [followers, hours, believed] of [
+      [4000, 6, 500],
+      [9000, 6, 9000],
+      [0, 6, 9000],
+      [0, 6, 9000],
+      [0, 18, 0],
+    ]) {
+      instagram.setFollowers(creator.id, followers)
+      await server.advance(hours * HOUR)
+      expect((await countsOf(creator))[0]).toBe(believed)
+    }
+  })
+})
+
+describe('a page that repeats', () => {
+  it.each([30, 110])('at the end of %i posts ends the sync', async size => {
+    const creator = await connect(busyAccount(size), { repeatsLastPage: true })
+    expect((await creator.requestsDuring(() => server.advance(7 * DAY))).filter(isListing).length).toBeLessThan(8)
+    expect((await creator.status()).account).toMatchObject({ postCount: size, hasWholeHistory: true, problem: null })
+  })
+
+  it('in the middle, under ever new cursors, ends it too and hides nothing older', async () => {
+    const creator = await connect(busyAccount(110))
+    const { id, postedAt } = creator.file.posts[0]
+    let cursor = 0
+    const samePage = () =>
+      Response.json({
+        data: [{ id, media_type: 'IMAGE', timestamp: postedAt }],
+        paging: { next: 'more', cursors: { after: `${cursor++}` } },
+      })
+    creator.setFaults(failing(isListing, samePage))
+    expect((await creator.requestsDuring(() => server.advance(7 * DAY))).filter(isListing)).toHaveLength(4)
+    expect((await creator.status()).account).toMatchObject({ postCount: 110, problem: null })
   })
 })
 

@@ -3,6 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { connectInstagram } from '@iaa/driver/instagram'
 import { generateAccount } from '@iaa/simulators/instagram'
 import { sql } from 'drizzle-orm'
+import { Temporal } from 'temporal-polyfill'
 import { afterEach } from 'vitest'
 
 import { findConnection, loadAccount } from '../../src/modules/instagram/index.ts'
@@ -12,6 +13,14 @@ export const isListing = url => url.pathname.endsWith('/media')
 export const isExpansion = url => isListing(url) && url.searchParams.get('fields').includes('insights.metric(')
 export const isPostInsights = url => url.pathname.endsWith('/insights') && !url.searchParams.has('period')
 export const isFollows = url => url.searchParams.get('metric') === 'follows_and_unfollows'
+
+export const failing = (applies, respond) => ({ intercept: url => (applies(url) ? respond() : undefined) })
+export const htmlError = () => new Response('<html>Sorry</html>', { status: 500 })
+
+export function pacificMidnight({ clock }, daysAgo) {
+  const today = Temporal.Instant.from(clock.now().toISOString()).toZonedDateTimeISO('America/Los_Angeles').startOfDay()
+  return new Date(today.subtract({ days: daysAgo }).epochMilliseconds).toISOString()
+}
 
 export const WITHOUT_INSIGHTS = { reach: null, saves: null, shares: null, views: null }
 

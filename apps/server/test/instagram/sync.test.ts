@@ -13,14 +13,13 @@ import {
   syncBeforeRun,
 } from '../../src/modules/instagram/index.ts'
 import { DAY, HOUR, refusalOf } from '../support/server.ts'
-import { isListing, serveInstagram, WITHOUT_INSIGHTS } from './support.ts'
+import { htmlError, isListing, serveInstagram, WITHOUT_INSIGHTS } from './support.ts'
 
 const { server, runtime, instagram, ago, daysAgo, makeAccount, prepare, connect, sentTo } = await serveInstagram()
 
 const FIELDS = ['id', 'mediaType', 'caption', 'permalink', 'likes', 'comments', 'reach', 'saves', 'shares', 'views']
 const asStored = post => ({ ...pick(post, FIELDS), postedAt: new Date(post.postedAt).getTime() })
 const postOf = async (creator, id) => (await creator.account()).posts.find(post => post.id === id)
-const down = () => new Response('<html>Sorry</html>', { status: 500 })
 
 describe('the first sync and the backfill', () => {
   it.each([0, 1, 50, 151])('store an account of %i posts whole', async size => {
@@ -47,7 +46,7 @@ describe('the first sync and the backfill', () => {
           atHome ??= {
             requests: instagram.requestsTo(creator.id).length - 1,
             account: await creator.account(),
-            isLater: url.pathname.endsWith('/stories'),
+            isLater: url.searchParams.has('after'),
           }
       },
     })
@@ -73,7 +72,7 @@ describe('the first sync and the backfill', () => {
   it('resume from the saved cursor after a worker dies', async () => {
     let pages = 0
     const creator = await connect(makeAccount(230), {
-      intercept: url => (isListing(url) && ++pages > 2 ? down() : undefined),
+      intercept: url => (isListing(url) && ++pages > 2 ? htmlError() : undefined),
     })
     expect((await creator.status()).account).toMatchObject({ postCount: 100, hasWholeHistory: false })
     creator.setFaults({})
@@ -139,7 +138,7 @@ describe('refreshes', () => {
     const creator = await connect(makeAccount(2))
     instagram.setFollowers(creator.id, 10_500)
     expect((await creator.refresh()).account.followers).toBe(10_500)
-    creator.setFaults({ intercept: down })
+    creator.setFaults({ intercept: htmlError })
     expect(await refusalOf(creator.refresh())).toMatchObject({
       status: 503,
       message: expect.stringContaining('no need to reconnect'),
@@ -222,7 +221,7 @@ describe('the sync before a run', () => {
       runtime.clock.offsetMs += 61_000
       return syncBeforeRun(runtime, creator.user.id)
     }
-    creator.setFaults({ intercept: down })
+    creator.setFaults({ intercept: htmlError })
     expect(await nextRun()).toBe('stale')
     expect(
       await creator.requestsDuring(async () => expect(await syncBeforeRun(runtime, creator.user.id)).toBe('stale')),

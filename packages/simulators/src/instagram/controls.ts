@@ -3,7 +3,7 @@ import { randomInt } from 'node:crypto'
 import { Hono } from 'hono'
 import { z } from 'zod'
 
-import type { FilePost } from './account-file.ts'
+import type { AccountFile, FilePost } from './account-file.ts'
 import { accountFileSchema } from './account-file.ts'
 import type { AccessEnd } from './grants.ts'
 import { issueToken } from './grants.ts'
@@ -15,6 +15,7 @@ export interface InstagramControls {
   addPost: (accountId: string, post?: Partial<FilePost>) => FilePost
   changePost: (accountId: string, postId: string, change: Partial<FilePost>) => void
   removePost: (accountId: string, postId: string) => void
+  changeAccount: (accountId: string, change: Partial<AccountFile>) => void
   setFollowers: (accountId: string, followers: number) => void
   /** Ends every token issued so far for this account, or one system user's. A new consent works. */
   endAccess: (id: string, how: AccessEnd) => void
@@ -47,6 +48,7 @@ export function createControls({ accounts, endedAccess, faults, requests, now }:
       })),
     removePost: (accountId, postId) =>
       accounts.change(accountId, ({ posts }) => ({ posts: posts.filter(post => post.id !== postId) })),
+    changeAccount: (accountId, change) => accounts.change(accountId, () => change),
     setFollowers: (accountId, followers) =>
       accounts.change(accountId, ({ profile }) => ({ profile: { ...profile, followers } })),
     endAccess: (id, how) => endedAccess.end(id, how),

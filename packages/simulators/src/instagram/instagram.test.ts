@@ -42,8 +42,15 @@ const {
   data: [newest],
 } = await graph(`${id}/media?limit=1&fields=like_count,timestamp,permalink`)
 
+const { data: latest } = await graph(`${id}/media?fields=media_product_type`)
+const [reel, feedPost] = ['REELS', 'FEED'].map(type => latest.find(post => post.media_product_type === type))
+
 describe('the Graph API', () => {
   it.each([
+    ['follows from a reel', `${reel.id}/insights?metric=reach,follows`, 400],
+    ['watch time of a feed post', `${feedPost.id}/insights?metric=ig_reels_avg_watch_time`, 400],
+    ['watch time in a mixed page', `${id}/media?fields=insights.metric(reels_skip_rate)`, 400],
+    ["another account's reach", `${id}?fields=business_discovery.username(wildclay.works){media{insights}}`, 400],
     ['account_type', `${id}?fields=username,account_type`, 400],
     ['a retired post metric', `${newest.id}/insights?metric=reach,impressions`, 400],
     ['a retired metric in an expansion', `${id}/media?fields=insights.metric(plays)`, 400],
@@ -64,6 +71,15 @@ describe('the Graph API', () => {
     ['an account that was not shared', `${SAMPLES.newcomer.id}?fields=username`, 400],
   ])('refuses %s with code 100', async (_, path, status) => {
     expect(await graph(path)).toMatchObject({ status, error: { code: 100, type: 'OAuthException' } })
+  })
+
+  it('fails a call whose breakdown does not suit every metric', async () => {
+    expect(await graph(`${feedPost.id}/insights?metric=follows,profile_activity&breakdown=action_type`)).toMatchObject({ error: { code: 1 } })
+  })
+
+  it('gives tiny figures for a post past two years', async () => {
+    const { data } = await graph(`${newest.id}/insights?metric=reach,views`, simulate(740))
+    expect(data.map(metric => metric.values[0].value)).toEqual([expect.toSatisfy(reach => reach < 25), 0])
   })
 
   it('exchanges a code once, and only with its redirect_uri', async () => {

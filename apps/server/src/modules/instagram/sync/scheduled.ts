@@ -6,6 +6,7 @@ import type { Runtime } from '../../../runtime.ts'
 import { GraphFailure, orFailure } from '../graph/failure.ts'
 import { accountChangedQueue } from '../queues.ts'
 import { syncDailyFollows, syncDemographics } from './audience.ts'
+import { POSTS_WITH_ATTENTION } from './extras/attention.ts'
 import { syncExtras } from './extras/index.ts'
 import { walkCompleted, walkHistory } from './history.ts'
 import { finishNewest, readNewest } from './newest.ts'
@@ -88,6 +89,8 @@ function mostUrgentStep({ connection, runtime }: Sync): (sync: Sync) => Promise<
   if (connection.isSnapshot) return connection.hasWholeHistory ? rest : walkHistory
   if (isDue(connection.refreshDueAt, now)) return refresh
   if (isDue(connection.readingDueAt, now)) return takeReadings
+  const lacksRecentPosts = !connection.hasWholeHistory && (connection.historyCursor?.listed ?? Infinity) < POSTS_WITH_ATTENTION
+  if (lacksRecentPosts) return walkHistory
   if (isDue(connection.extrasDueAt, now)) return syncExtras
   return isDue(connection.followsDueAt, now) ? syncDailyFollows : walkHistory
 }

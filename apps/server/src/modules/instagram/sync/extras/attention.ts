@@ -11,14 +11,14 @@ import type { Reading } from './reading.ts'
 import { readEach } from './reading.ts'
 
 /** Each costs a call or two, so only the newest are asked about. Older ones keep what was read. */
-const MOST_POSTS = 100
+export const POSTS_WITH_ATTENTION = 100
 const LONGEST_WAIT_MS = 30 * DAY_MS
 
 async function readAttention(sync: Sync, isForReels: boolean, read: AttentionReader): Promise<Reading> {
   const now = sync.runtime.clock.now()
   const recent = await newestPosts(
     sync,
-    MOST_POSTS,
+    POSTS_WITH_ATTENTION,
     gt(posts.postedAt, insightsKeptSince(now)),
     eq(posts.predatesInsights, false),
   )
@@ -28,9 +28,10 @@ async function readAttention(sync: Sync, isForReels: boolean, read: AttentionRea
       (mediaType === 'reel') === isForReels &&
       (!attentionReadAt || +now - +attentionReadAt >= Math.min((+now - +postedAt) / 4, LONGEST_WAIT_MS)),
   )
-  const { results, ...outcome } = await readEach(due, post => read(post.id))
+  const { results, failure } = await readEach(due, post => read(post.id))
+  // Every post stays due, so all of them fill in as soon as Instagram relents.
+  if (failure) return { failure }
   return {
-    ...outcome,
     async write() {
       for (const [{ id }, result] of results) {
         const hasFailed = result instanceof GraphFailure

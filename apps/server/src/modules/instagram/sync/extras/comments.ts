@@ -29,16 +29,17 @@ export async function readRecentComments(sync: Sync): Promise<Reading> {
     ({ comments, commentsWhenRead, commentsReadAt }) =>
       !commentsReadAt || comments !== commentsWhenRead || later(commentsReadAt, DAILY_MS) <= now,
   )
-  const { results, ...outcome } = await readEach(due, post => readComments(graph, post.id, connection.profile.username))
-  const checkedIds = outcome.failure?.kind === 'forbidden' ? [] : recent.map(post => post.id)
+  const { results, failure } = await readEach(due, post => readComments(graph, post.id, connection.profile.username))
+  const checkedIds = failure?.kind === 'forbidden' ? [] : recent.map(post => post.id)
   return {
-    ...outcome,
+    failure,
     async write() {
       for (const [{ id, comments }, result] of results) {
         const hasFailed = result instanceof GraphFailure
         if (hasFailed && !result.isAboutTheRequest) continue
         await removeComments(sync, eq(postComments.postId, id))
-        if (!hasFailed && result.length > 0)
+        if (hasFailed) continue
+        if (result.length > 0)
           await runtime.db
             .insert(postComments)
             .values(result.map(comment => ({ ...comment, connectionId: connection.id, postId: id })))

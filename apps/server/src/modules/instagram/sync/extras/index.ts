@@ -34,11 +34,9 @@ export async function syncExtras(sync: Sync): Promise<void> {
     const { hasInsightsPermission, extraOutcomes } = sync.connection
     const reading =
       needsInsights && !hasInsightsPermission ? new GraphFailure('forbidden') : await orFailure(read(sync))
-    const { failure, isIdle, changes, write }: Reading =
+    const { failure, changes, write }: Reading =
       reading instanceof GraphFailure ? { failure: reading } : reading
-    // Whatever is forbidden stays due, so an idle reading means that it is allowed now.
-    const outcome = isIdle && extraOutcomes[kind] === 'refused' ? 'refused' : outcomeOf(failure)
-    await sync.save({ ...changes, extraOutcomes: { ...extraOutcomes, [kind]: outcome } }, write)
+    await sync.save({ ...changes, extraOutcomes: { ...extraOutcomes, [kind]: outcomeOf(failure) } }, write)
     if (sync.graph.pauseMs > 0) throw new GraphFailure('throttled')
   }
   await sync.finish({ extrasDueAt: null }, async () =>

@@ -16,7 +16,7 @@ const WINDOWS = [
 /** Once in each of Instagram's days. */
 export async function readReachSplits({ runtime, graph, connection }: Sync): Promise<Reading> {
   const now = runtime.clock.now()
-  if (connection.reachSplits[0]?.endsAt === +instagramMidnight(now, 0)) return { isIdle: true }
+  if (connection.reachSplits[0]?.endsAt === +instagramMidnight(now, 0)) return {}
   const reachSplits: ReachSplit[] = []
   for (const { days, endedDaysAgo } of WINDOWS) {
     const endsAt = instagramMidnight(now, endedDaysAgo)

@@ -9,8 +9,6 @@ const CALLS_AT_ONCE = 5
 export interface Reading {
   /** Why none of it could be read. */
   failure?: GraphFailure
-  /** Nothing was due, so the last outcome stands. */
-  isIdle?: boolean
   changes?: Changes
   write?: () => Promise<void>
 }
@@ -19,7 +17,7 @@ export interface Reading {
 export async function readEach<Item, Value>(
   items: Item[],
   read: (item: Item) => Promise<Value>,
-): Promise<Pick<Reading, 'failure' | 'isIdle'> & { results: Map<Item, Value | GraphFailure> }> {
+): Promise<Pick<Reading, 'failure'> & { results: Map<Item, Value | GraphFailure> }> {
   const results = new Map<Item, Value | GraphFailure>()
   for (const batch of chunk(items, CALLS_AT_ONCE)) {
     const outcomes = await Promise.all(batch.map(item => orFailure(read(item))))
@@ -28,5 +26,5 @@ export async function readEach<Item, Value>(
     if (failures.length === batch.length || failures.some(failure => failure.stopsCalls)) break
   }
   const failures = [...results.values()].filter(outcome => outcome instanceof GraphFailure)
-  return { results, isIdle: items.length === 0, failure: failures.length === results.size ? failures[0] : undefined }
+  return { results, failure: failures.length === results.size ? failures[0] : undefined }
 }
