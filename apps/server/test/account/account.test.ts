@@ -171,7 +171,12 @@ describe('exports', () => {
     account.posts
       .sort((a, b) => b.postedAt.localeCompare(a.postedAt))
       .forEach((post, index) =>
-        Object.assign(post, { caption: [...formulas, ...plain][index], likes: index === 0 ? null : 0 }),
+        Object.assign(post, {
+          caption: [...formulas, ...plain][index],
+          likes: index === 0 ? null : 0,
+          mediaType: 'reel',
+          watchSeconds: 7.5,
+        }),
       )
     const creator = await server.signIn()
     expect(await refusalOf(creator.api('/account/export/posts'))).toMatchObject({ code: 'not_connected' })
@@ -182,6 +187,7 @@ describe('exports', () => {
     const rows = parse(bytes, { bom: true, columns: true })
     expect(rows.map(row => row.caption)).toEqual([...formulas.map(caption => `'${caption}`), ...plain])
     expect(rows.slice(0, 2).map(row => row.likes)).toEqual(['', '0'])
+    expect(rows[0]).toMatchObject({ watchSeconds: '7.5', follows: '', isTrial: 'false' })
   })
 })
 

@@ -41,7 +41,9 @@ it("the established creator comes with follower history, three posting slots in 
   expect(account.whyMissing).toEqual({})
   const reels = account.posts.filter(post => post.mediaType === 'reel')
   const typicalLikes = posts => medianBy(posts, post => post.likes)
-  expect(typicalLikes(reels.filter(post => post.hashtags.includes('willitsurvive')))).toBeGreaterThan(1.4 * typicalLikes(reels))
+  expect(typicalLikes(reels.filter(post => post.hashtags.includes('willitsurvive')))).toBeGreaterThan(
+    1.4 * typicalLikes(reels),
+  )
   expect([reels.filter(post => post.isTrial).length, reels.filter(post => post.skipRate > 65).length]).toEqual([1, 1])
   const aboutClasses = account.recentComments.filter(comment => /course|lessons|workshops/.test(comment.text))
   expect(new Set(aboutClasses.map(comment => comment.postId)).size).toBeGreaterThan(5)

@@ -5,7 +5,17 @@ import { describe, expect, it, vi } from 'vitest'
 
 import { syncBeforeRun } from '../../src/modules/instagram/index.ts'
 import { DAY, HOUR, refusalOf } from '../support/server.ts'
-import { failing, htmlError, isExpansion, isFollows, isListing, isPostInsights, pacificMidnight, serveInstagram, WITHOUT_INSIGHTS } from './support.ts'
+import {
+  failing,
+  htmlError,
+  isExpansion,
+  isFollows,
+  isListing,
+  isPostInsights,
+  pacificMidnight,
+  serveInstagram,
+  WITHOUT_INSIGHTS,
+} from './support.ts'
 
 const { server, runtime, instagram, daysAgo, makeAccount, prepare, connect } = await serveInstagram()
 
@@ -105,18 +115,27 @@ describe('insights', () => {
     expect((await creator.account()).posts.map(post => post.reach)).toEqual(creator.file.posts.map(post => post.reach))
   })
 
-  it.each([false, true])('that Instagram has forgotten are unknown, and never replace good ones (post by post: %s)', async isPostByPost => {
-    const file = makeAccount(2)
-    file.posts[0].postedAt = daysAgo(695)
-    file.posts[1].postedAt = daysAgo(1100)
-    const creator = await connect(file, failing(url => isPostByPost && isExpansion(url), () => graphError(100)))
-    instagram.changePost(creator.id, file.posts[0].id, { likes: 9 })
-    await server.advance(30 * DAY)
-    expect((await creator.account()).posts).toMatchObject([
-      { likes: 9, reach: file.posts[0].reach, views: file.posts[0].views },
-      { likes: file.posts[1].likes, ...WITHOUT_INSIGHTS },
-    ])
-  })
+  it.each([false, true])(
+    'that Instagram has forgotten are unknown, and never replace good ones (post by post: %s)',
+    async isPostByPost => {
+      const file = makeAccount(2)
+      file.posts[0].postedAt = daysAgo(695)
+      file.posts[1].postedAt = daysAgo(1100)
+      const creator = await connect(
+        file,
+        failing(
+          url => isPostByPost && isExpansion(url),
+          () => graphError(100),
+        ),
+      )
+      instagram.changePost(creator.id, file.posts[0].id, { likes: 9 })
+      await server.advance(30 * DAY)
+      expect((await creator.account()).posts).toMatchObject([
+        { likes: 9, reach: file.posts[0].reach, views: file.posts[0].views },
+        { likes: file.posts[1].likes, ...WITHOUT_INSIGHTS },
+      ])
+    },
+  )
 
   it('stay allowed when only one post is forbidden or gone', async () => {
     const file = makeAccount(8)
@@ -158,12 +177,15 @@ describe('daily follows', () => {
     }
   }
 
-  it.each([false, true])("are stored day by day, without the newest day's placeholder (window's start left out: %s)", async excludesWindowStart => {
-    const creator = await connect(accountWithFollows(), { excludesWindowStart })
-    expect((await creator.account()).dailyFollows).toEqual(
-      creator.file.dailyFollows.slice(0, -1).map(day => ({ ...day, endsAt: Date.parse(day.endsAt) })),
-    )
-  })
+  it.each([false, true])(
+    "are stored day by day, without the newest day's placeholder (window's start left out: %s)",
+    async excludesWindowStart => {
+      const creator = await connect(accountWithFollows(), { excludesWindowStart })
+      expect((await creator.account()).dailyFollows).toEqual(
+        creator.file.dailyFollows.slice(0, -1).map(day => ({ ...day, endsAt: Date.parse(day.endsAt) })),
+      )
+    },
+  )
 
   it('never spread one 30-day total over the days', async () => {
     const results = [

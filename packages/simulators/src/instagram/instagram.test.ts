@@ -74,7 +74,9 @@ describe('the Graph API', () => {
   })
 
   it('fails a call whose breakdown does not suit every metric', async () => {
-    expect(await graph(`${feedPost.id}/insights?metric=follows,profile_activity&breakdown=action_type`)).toMatchObject({ error: { code: 1 } })
+    expect(await graph(`${feedPost.id}/insights?metric=follows,profile_activity&breakdown=action_type`)).toMatchObject({
+      error: { code: 1 },
+    })
   })
 
   it('gives tiny figures for a post past two years', async () => {

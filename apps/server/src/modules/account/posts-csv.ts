@@ -12,6 +12,13 @@ const COLUMNS = [
   'shares',
   'views',
   'permalink',
+  'watchSeconds',
+  'skipRate',
+  'follows',
+  'profileVisits',
+  'bioLinkTaps',
+  'isTrial',
+  'isCollab',
 ] satisfies (keyof StoredPost)[]
 
 // The library's own `escape_formulas` looks only at the first character, and spreadsheets may trim a cell first.
@@ -27,6 +34,7 @@ export function postsToCsv(posts: StoredPost[]): string {
   // Without the byte order mark, Excel garbles accents and emoji.
   return stringify(rows, {
     columns: COLUMNS,
+    cast: { boolean: String },
     header: true,
     bom: true,
     quoted_string: true,

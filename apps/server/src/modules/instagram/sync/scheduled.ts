@@ -89,7 +89,8 @@ function mostUrgentStep({ connection, runtime }: Sync): (sync: Sync) => Promise<
   if (connection.isSnapshot) return connection.hasWholeHistory ? rest : walkHistory
   if (isDue(connection.refreshDueAt, now)) return refresh
   if (isDue(connection.readingDueAt, now)) return takeReadings
-  const lacksRecentPosts = !connection.hasWholeHistory && (connection.historyCursor?.listed ?? Infinity) < POSTS_WITH_ATTENTION
+  const lacksRecentPosts =
+    !connection.hasWholeHistory && (connection.historyCursor?.listed ?? Infinity) < POSTS_WITH_ATTENTION
   if (lacksRecentPosts) return walkHistory
   if (isDue(connection.extrasDueAt, now)) return syncExtras
   return isDue(connection.followsDueAt, now) ? syncDailyFollows : walkHistory

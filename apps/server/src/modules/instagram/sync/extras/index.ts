@@ -34,8 +34,7 @@ export async function syncExtras(sync: Sync): Promise<void> {
     const { hasInsightsPermission, extraOutcomes } = sync.connection
     const reading =
       needsInsights && !hasInsightsPermission ? new GraphFailure('forbidden') : await orFailure(read(sync))
-    const { failure, changes, write }: Reading =
-      reading instanceof GraphFailure ? { failure: reading } : reading
+    const { failure, changes, write }: Reading = reading instanceof GraphFailure ? { failure: reading } : reading
     await sync.save({ ...changes, extraOutcomes: { ...extraOutcomes, [kind]: outcomeOf(failure) } }, write)
     if (sync.graph.pauseMs > 0) throw new GraphFailure('throttled')
   }
