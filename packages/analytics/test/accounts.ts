@@ -178,3 +178,63 @@ export function answersOf(result: Result) {
 export function postIdsOf(result: Result) {
   return result.blocks.flatMap(block => (block.type === 'posts' ? block.posts.map(post => post.id) : []))
 }
+
+export const SUBJECTS = ['Glaze tests', 'Shop updates', 'Studio life', 'Tutorials']
+
+/** Gives each post a subject and a hook that owe nothing to anything else about it. */
+export function withLabels(posts: StoredPost[], seed: number) {
+  return posts.map(post => {
+    const [subject, hook, sponsored] = rollsFor(`labels:${seed}:${post.id}`)
+    const labels = {
+      subject: SUBJECTS[subject! % SUBJECTS.length]!,
+      hook: hook! % 2 ? 'Question' : 'Number',
+      isSponsored: sponsored! % 5 === 0,
+    }
+    return { ...post, labels }
+  })
+}
+
+/** The studio with everything that Instagram may add: attention, stories, reach by follower and comments. */
+export function fullAccount() {
+  const studio = studioAccount()
+  const posts = withLabels(studio.posts, 1).map((post, index) =>
+    post.mediaType === 'reel'
+      ? { ...post, watchSeconds: 5 + (index % 10), skipRate: 30 + (index % 20) }
+      : { ...post, follows: index % 17, profileVisits: 30 + (index % 23), bioLinkTaps: index % 7 },
+  )
+  const stories = Array.from({ length: 60 }, (_, index) => ({
+    id: `s${index}`,
+    postedAt: NOW - (index * 2 + 1.2) * DAY_MS,
+    caption: null,
+    reach: 400 + index,
+    views: 500,
+    replies: 2,
+    shares: null,
+    follows: 1,
+    profileVisits: 3,
+    linkTaps: 4,
+  }))
+  const texts = ['Which glaze is this?', 'what glaze is this??', 'Glaze please?', 'Lovely', 'Do you ship to Spain?']
+  const recentComments = posts.flatMap(({ id, postedAt }, post) =>
+    (post === 0 ? texts : []).map((text, index) => ({
+      id: `${id}:${index}`,
+      postId: id,
+      text,
+      postedAt,
+      likes: index,
+      isAnswered: index === 0,
+    })),
+  )
+  return makeAccount(posts, {
+    followerHistory: studio.followerHistory.map((count, day) => ({ ...count, followers: count.followers - Math.round((120 - day) ** 2 / 4) })),
+    dailyFollows: studio.followerHistory.map(({ takenAt }) => ({ endsAt: takenAt, follows: 14, unfollows: 4 })),
+    demographics: DEMOGRAPHICS,
+    stories,
+    recentComments,
+    reachSplits: [
+      { days: 28, endsAt: NOW, followers: 3000, nonFollowers: 9000 },
+      { days: 7, endsAt: NOW, followers: 2000, nonFollowers: 2000 },
+      { days: 28, endsAt: NOW - 28 * DAY_MS, followers: 3000, nonFollowers: 2000 },
+    ],
+  })
+}

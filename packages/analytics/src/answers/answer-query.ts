@@ -1,14 +1,18 @@
 import type { Result } from '@iaa/contracts'
-import { uniqBy } from 'es-toolkit'
+import { uniq, uniqBy } from 'es-toolkit'
 
 import type { Account } from '../account.ts'
 import { dataAgeStep } from '../present/evidence.ts'
-import { isPostGrouping } from '../query/groups.ts'
+import { refusalOf } from '../query/refusals.ts'
 import type { Query } from '../query/schema.ts'
 import { mergeFilters } from '../query/select.ts'
 import { answerAudience } from './audience.ts'
 import { answerBestTimes } from './best-times.ts'
 import { answerComparison } from './comparison.ts'
+import { answerComments } from './comments.ts'
+import { answerLift } from './lift.ts'
+import { answerReachSplit } from './reach-split.ts'
+import { answerStories } from './stories.ts'
 import { answerFollowers, answerGrowth } from './followers.ts'
 import { answerGroups } from './groups.ts'
 import { answerFindings, answerSummary } from './overview.ts'
@@ -35,15 +39,6 @@ function joinAnswers(answers: Answer[]): Answer {
   }
 }
 
-/** For a statistic, whose sides and groups go on one chart. */
-function charted(single: Answerer): Answerer {
-  return asked => {
-    const { compare, groupBy } = asked.query
-    if (compare?.length) return answerComparison(asked)
-    return isPostGrouping(groupBy) ? answerGroups(asked, groupBy) : single(asked)
-  }
-}
-
 /** For an answer that is given once for each side of a comparison. */
 function repeated(single: Answerer): Answerer {
   return asked => {
@@ -56,24 +51,43 @@ function repeated(single: Answerer): Answerer {
   }
 }
 
+/** For an answer that is given once for each metric. */
+function perMetric(single: Answerer): Answerer {
+  return asked => {
+    const metrics = uniq(asked.query.metrics ?? [])
+    return metrics.length > 1
+      ? joinAnswers(metrics.map(metric => single({ ...asked, query: { ...asked.query, metrics: [metric] } })))
+      : single(asked)
+  }
+}
+
+function grouped(single: Answerer, groups: Answerer = perMetric(answerGroups)): Answerer {
+  return repeated(asked => (asked.query.groupBy ? groups : single)(asked))
+}
+
+/** For a statistic, whose sides go on one chart. */
+function charted(single: Answerer): Answerer {
+  return asked => (asked.query.compare?.length && !asked.query.groupBy ? answerComparison : grouped(single))(asked)
+}
+
 const ANSWERERS: Record<Query['ask'], Answerer> = {
-  rank: asked =>
-    isPostGrouping(asked.query.groupBy) ? answerGroups(asked, asked.query.groupBy) : repeated(answerRank)(asked),
+  rank: grouped(answerRank),
   list: repeated(answerList),
   count: charted(answerCount),
-  share: repeated(answerShare),
+  share: grouped(perMetric(answerShare)),
   total: charted(answerStatistic),
   mean: charted(answerStatistic),
   median: charted(answerStatistic),
-  ratio: repeated(answerRatio),
+  ratio: grouped(answerRatio, answerGroups),
+  lift: repeated(perMetric(answerLift)),
   frequency: charted(answerFrequency),
   longestGap: repeated(answerGaps),
   averageGap: repeated(answerGaps),
-  trend: repeated(answerTrend),
+  trend: repeated(perMetric(answerTrend)),
   followers: repeated(answerFollowers),
   following: answerFollowing,
   growth: answerGrowth,
-  unfollows: answerUnfollows,
+  unfollows: repeated(answerUnfollows),
   audience: answerAudience,
   engagementRate: asked => {
     // Of chosen posts it is the mean over all of them; only the account's own rate stops at the last 12.
@@ -88,10 +102,15 @@ const ANSWERERS: Record<Query['ask'], Answerer> = {
   findings: answerFindings,
   summary: repeated(answerSummary),
   profile: answerProfile,
+  stories: repeated(answerStories),
+  reachSplit: answerReachSplit,
+  comments: repeated(answerComments),
 }
 
-/** Answers several queries as one result, in order. */
+/** Answers several queries as one result, in order. Throws for one that it could answer only in part. */
 export function answerQueries(account: Account, queries: [Query, ...Query[]], now: number): Result {
+  const refusal = queries.map(refusalOf).find(Boolean)
+  if (refusal) throw new Error(refusal)
   const { evidence, ...answer } = joinAnswers(queries.map(query => ANSWERERS[query.ask]({ account, query, now })))
   return {
     ...answer,

@@ -167,7 +167,7 @@ export function answerGrowth(asked: Asked): Answer {
   if (query.compare?.length)
     return answerGrowthComparison(
       asked,
-      query.compare.map(side => side.period ?? DEFAULT_PERIOD),
+      query.compare.map(side => side.period ?? query.filter?.period ?? DEFAULT_PERIOD),
     )
   if (isCalendarUnit(query.groupBy)) return answerGrowthGroups(asked, query.groupBy)
   const period = query.filter?.period ?? (trackingSince(account) <= now - 30 * DAY_MS ? DEFAULT_PERIOD : {})

@@ -9,14 +9,15 @@ import { say, sayAll, sayList } from '../present/say.ts'
 import { countOf, listOf, ordinalOf } from '../present/words.ts'
 import type { Group, PostGrouping } from '../query/groups.ts'
 import { GROUPINGS, groupPosts, isCalendarUnit } from '../query/groups.ts'
+import { measurePosts } from '../query/metrics.ts'
 import { resolvePeriod } from '../query/periods.ts'
 import type { Query } from '../query/schema.ts'
 import type { Answer, Asked, Selection } from './selection.ts'
 import { ANSWER, metricsOf, noPostsAnswer, selectFor, unknownMetricAnswer, withWorking } from './selection.ts'
 import { leftOutOf, statisticFor } from './statistic.ts'
 
-const FEWEST_FOR_AVERAGE = 3
-const MOST_BARS = 12
+export const FEWEST_FOR_AVERAGE = 3
+export const MOST_BARS = 12
 const MOST_NAMED_TIES = 8
 
 /** Names the leader or leaders of labelled figures, which must be sorted the way that the query asks. */
@@ -26,7 +27,8 @@ export function sayLeaders(
   { noun, nouns = `${noun}s`, by }: { noun: string; nouns?: string; by: string },
   sayValue: (value: Figure) => Sentence,
 ): Sentence {
-  const start = Math.min(query.place ?? 1, sorted.length) - 1
+  const start = (query.place ?? 1) - 1
+  if (start >= sorted.length) return say`There is no ${ordinalOf(start + 1)} ${noun} by ${by}: you have only ${String(sorted.length)}.`
   const chosen = sorted.slice(start, start + (query.limit ?? 1)).map(value => ({ ...value, ...ANSWER }))
   const extreme = `${start > 0 ? `${ordinalOf(start + 1)} ` : ''}${query.order === 'lowest' ? 'lowest' : start > 0 ? 'highest' : 'top'}`
   const tied = sorted
@@ -64,17 +66,23 @@ function withEmptyGroups({ account, now }: Asked, { filter }: Selection, groups:
   return fill(Array.from(starts, day => formatSpan(spanAround(day, by))))
 }
 
-export function answerGroups(asked: Asked, by: PostGrouping): Answer {
+/** For hashtags and labels, which posts may lack altogether. */
+export function ungroupedAnswer(asked: Asked, selection: Selection, by: PostGrouping): Answer {
+  const lead = say`None of your ${selection.phrase} ${by === 'hashtag' ? 'has a hashtag' : `has a ${by} label yet`}.`
+  const answer = withWorking(asked, selection, [lead], { formula: 'Posts that pass the filter' })
+  return by === 'hashtag' ? answer : { ...answer, isUnavailable: true }
+}
+
+export function answerGroups(asked: Asked): Answer {
   const { query } = asked
+  const by = query.groupBy as PostGrouping
   const selection = selectFor(asked)
   if (selection.posts.length === 0) return noPostsAnswer(asked, selection)
   const [metric] = metricsOf(query)
-  const statistic = statisticFor(
-    { ...asked, query: { ...query, per: undefined, ask: query.ask === 'frequency' ? 'count' : query.ask } },
-    metric,
-  )
+  const statistic = statisticFor(asked, metric)
   const everyGroup = groupPosts(selection.posts, by)
-  const isAverage = statistic.metric !== undefined && query.ask !== 'total'
+  if (everyGroup.length === 0) return ungroupedAnswer(asked, selection, by)
+  const isAverage = statistic.metric !== undefined && query.ask !== 'total' && query.ask !== 'share'
   const sizeable = everyGroup.filter(group => group.posts.length >= FEWEST_FOR_AVERAGE)
   const skipsSmall =
     isAverage && (by === 'hashtag' || by === 'hour') && sizeable.length > 0 && sizeable.length < everyGroup.length
@@ -85,18 +93,14 @@ export function answerGroups(asked: Asked, by: PostGrouping): Answer {
     : withEmptyGroups(asked, selection, everyGroup, by)
   const values = groups.flatMap(({ label, posts }) => {
     const value = statistic.take(posts, label, selection.filter)
-    return value ? [{ ...value, label, ...(statistic.metric && { note: countOf(posts.length, 'post') }) }] : []
+    return value ? [{ ...value, label, ...(statistic.metric && { note: countOf(measurePosts(posts, statistic.metric, asked.account).length, 'post') }) }] : []
   })
-  if (everyGroup.length === 0)
-    return withWorking(asked, selection, [say`None of your ${selection.phrase} has a hashtag.`], {
-      formula: 'Hashtags in captions',
-    })
   if (values.length === 0) return unknownMetricAnswer(asked, selection, metric)
   const sorted = sortFigures(values, query.order)
-  const { name } = GROUPINGS[by]
+  const { name, names } = GROUPINGS[by]
   const isThin = isAverage && groups.find(group => group.label === sorted[0]!.label)!.posts.length < FEWEST_FOR_AVERAGE
   const keepsOrder =
-    by !== 'hashtag' && by !== 'format' && (values.length <= MOST_BARS || (isCalendarUnit(by) && !query.order))
+    !['hashtag', 'format', 'subject', 'hook'].includes(by) && (values.length <= MOST_BARS || (isCalendarUnit(by) && !query.order))
   return withWorking(
     asked,
     selection,
@@ -106,8 +110,8 @@ export function answerGroups(asked: Asked, by: PostGrouping): Answer {
         query,
         {
           noun: name,
-          nouns: by === 'timeOfDay' ? 'times of day' : undefined,
-          by: statistic.metric ? statistic.name : 'number of posts',
+          nouns: names,
+          by: query.ask === 'count' ? 'number of posts' : statistic.name,
         },
         statistic.sayValue,
       ),

@@ -1,7 +1,7 @@
 import type { Block } from '@iaa/contracts'
 import { upperFirst } from 'es-toolkit'
 
-import type { Finding } from '../findings/findings.ts'
+import type { Finding } from '../findings/finding.ts'
 import { findFindings } from '../findings/findings.ts'
 import { engagementRate, RATE_POSTS } from '../formulas/engagement-rate.ts'
 import { followerChange } from '../formulas/followers.ts'
@@ -33,14 +33,14 @@ export function answerFindings({ account, query, now }: Asked): Answer {
       evidence,
     }
   const best = rankPosts(account.posts.slice(0, 30), 'engagement', account)
-    .slice(0, 3)
+    .slice(0, query.limit ?? 3)
     .map(({ post }) => post)
   if (best.length === 0)
     return {
       blocks: [say`There is nothing to learn from yet. Publish a few posts, and I will look for what works.`],
       evidence,
     }
-  const lead = say`No format, time or hashtag stands out from chance in your posts yet, and I won't invent a pattern. The best lead is what your audience has liked most lately: make a follow-up, change one thing, and compare.`
+  const lead = say`No format, subject, time or hashtag stands out from chance in your posts yet, and I won't invent a pattern. The best lead is what your audience has liked most lately: make a follow-up, change one thing, and compare.`
   return { blocks: [lead, postsBlock(account, best)], evidence }
 }
 
@@ -51,14 +51,14 @@ export function answerSummary(asked: Asked): Answer {
   const selection = selectFor(asked, { period })
   const { posts, words } = selection
   const growth = followerChange(account, period, now)
-  const typical = summarize(posts, 'engagement', 'median', account)
+  const middle = summarize(posts, 'engagement', 'median', account)
   const rate = engagementRate(account)
   const [best] = rankPosts(posts, 'engagement', account)
   const findings = query.filter ? [] : findFindings(account, now).slice(0, 1)
   const lead = sayAll(
     say`${upperFirst(describePeriod(period, account.timeZone, now) || 'so far')} you published ${sayCount(postCount(selection), words.noun, words.nouns)}${words.conditions}${growth?.isWhole && say` and ${sayChange(growth.change, `change${words.period}`)}`}.`,
-    typical.counted > 1 &&
-      say`A typical post got ${sayAmount(figure('typical likes + comments', 'engagement', typical.value!), 'engagement')}.`,
+    middle.counted > 1 &&
+      say`The median post got ${sayAmount(figure('median likes + comments', 'engagement', Math.floor(middle.value!)), 'engagement')}.`,
     say`You now have ${sayCount(figure('followers', 'followers', account.profile.followers), 'follower')}${rate && say` and an engagement rate of ${figure('engagement rate', 'engagementRate', rate.rate)}`}.`,
   )
   const answer = withWorking(
@@ -70,8 +70,8 @@ export function answerSummary(asked: Asked): Answer {
       ...(best ? [say`Your best ${words.noun} in that time:`, postsBlock(account, [best.post])] : []),
     ],
     {
-      formula: `“Typical” is the median, and “best” is by likes + comments. The engagement rate covers your last ${RATE_POSTS} posts`,
-      leftOut: [['engagement', typical.leftOut]],
+      formula: `“Best” is by likes + comments. The engagement rate covers your last ${RATE_POSTS} posts`,
+      leftOut: [['engagement', middle.leftOut]],
     },
   )
   return { ...answer, evidence: [...answer.evidence, ...findings.flatMap(finding => finding.evidence)] }

@@ -3,7 +3,6 @@ import type { Figure } from '@iaa/contracts'
 import type { Post } from '../account.ts'
 import { excerptOf, figure } from '../present/figures.ts'
 import { METRIC_WORDS } from '../present/metric-words.ts'
-import { formatNumber } from '../present/numbers.ts'
 import type { Sentence } from '../present/say.ts'
 import { say, sayAmount, sayList } from '../present/say.ts'
 import { ordinalOf, pluralOf } from '../present/words.ts'
@@ -13,14 +12,13 @@ import { MOST_POSTS_SHOWN } from '../query/schema.ts'
 import type { Answer, Asked, Selection } from './selection.ts'
 import {
   ANSWER,
-  metricsOf,
   noPostsAnswer,
   postsBlock,
   selectFor,
   unknownMetricAnswer,
   withWorking,
 } from './selection.ts'
-import { leftOutOf } from './statistic.ts'
+import { leftOutOf, ratioMetrics, statisticFor } from './statistic.ts'
 
 type Pair = [top: Metric, bottom: Metric]
 
@@ -28,19 +26,16 @@ function labelOf(pair: Pair): string {
   return `${METRIC_WORDS[pair[0]].name} per ${METRIC_WORDS[pair[1]].unit}`
 }
 
-/** The ratio over some posts, as a figure and as the two amounts behind it. */
-function divide({ account, query }: Asked, posts: Post[], pair: Pair): { ratio: Figure; amounts: Sentence[] } {
-  const totals = pair.map(metric => summarize(posts, metric, 'total', account).value ?? 0) as [number, number]
-  const value = totals[0] / totals[1]
-  const owner = posts.length === 1 && { postId: posts[0]!.id }
+/** The ratio over some posts, if they have one, and the two amounts behind it. */
+function divide(asked: Asked, posts: Post[], pair: Pair): { ratio: Figure | null; amounts: Sentence[] } {
+  const owner = posts.length === 1 ? { postId: posts[0]!.id } : {}
+  const ratio = statisticFor(asked, pair[0]).take(posts, labelOf(pair), {})
   return {
-    ratio:
-      query.contrast === 'percent'
-        ? figure(labelOf(pair), 'percent', value * 100, { ...ANSWER, ...owner })
-        : figure(labelOf(pair), 'ratio', value, { ...ANSWER, ...owner, display: formatNumber(value) }),
-    amounts: pair.map((metric, index) =>
-      sayAmount(figure(`total ${METRIC_WORDS[metric].name}`, metric, totals[index]!, { ...owner }), metric),
-    ),
+    ratio: ratio && { ...ratio, ...ANSWER, ...owner },
+    amounts: pair.map(metric => {
+      const total = summarize(posts, metric, 'total', asked.account).value!
+      return sayAmount(figure(`total ${METRIC_WORDS[metric].name}`, metric, total, owner), metric)
+    }),
   }
 }
 
@@ -50,13 +45,12 @@ function sayOverall(asked: Asked, { phrase }: Selection, posts: Post[], pair: Pa
     ratio,
     amounts: [above, below],
   } = divide(asked, posts, pair)
+  if (!ratio) return say`Your ${phrase} have ${above} and ${below}, so there is no ratio.`
   const stated =
     ratio.measure === 'percent'
       ? say`${top.name} equal to ${ratio} of their ${bottom.name}`
       : say`${ratio} ${pluralOf(ratio.value, top.unit, top.units)} per ${bottom.unit}`
-  return Number.isFinite(ratio.value)
-    ? say`Your ${phrase} get ${stated}: ${above} against ${below}.`
-    : say`Your ${phrase} have ${above} and ${below}, so there is no ratio.`
+  return say`Your ${phrase} get ${stated}: ${above} against ${below}.`
 }
 
 /** The posts that the query's order, place and limit pick, with any that tie for the last place. */
@@ -86,21 +80,22 @@ function sayPicked(asked: Asked, { phrase }: Selection, picked: Post[], pair: Pa
 export function answerRatio(asked: Asked): Answer {
   const { account, query } = asked
   const selection = selectFor(asked)
-  const [top, bottom = 'reach'] = metricsOf(query)
-  const pair: Pair = [top, bottom]
+  const pair = ratioMetrics(asked)
+  const [top, bottom] = pair
   const known = selection.posts.filter(post => pair.every(metric => metricOf(post, metric, account) !== null))
   const leftOut = leftOutOf(asked, selection.posts, pair)
   if (selection.posts.length === 0) return noPostsAnswer(asked, selection)
   if (known.length === 0) return unknownMetricAnswer(asked, selection, leftOut[0]![1] > 0 ? top : bottom)
   const [above, below] = pair.map(metric => METRIC_WORDS[metric].name)
   const picked = query.order ? pickPosts(asked, known, pair) : []
+  if (query.place && picked.length === 0) return noPostsAnswer(asked, selection)
   return picked.length > 0
     ? withWorking(asked, selection, [sayPicked(asked, selection, picked, pair), postsBlock(account, picked, pair)], {
         formula: `Each post's ${above} ÷ its ${below}, ${query.order} first. A post with no ${below} has no ratio`,
         leftOut,
       })
     : withWorking(asked, selection, [sayOverall(asked, selection, known, pair)], {
-        formula: `Total ${above} ÷ total ${below}, over posts where both are known`,
+        formula: statisticFor(asked, top).formula,
         leftOut,
       })
 }

@@ -1,16 +1,16 @@
 import type { Block, EvidenceStep, Figure, Result } from '@iaa/contracts'
-import { upperFirst } from 'es-toolkit'
+import { isEmptyObject, upperFirst } from 'es-toolkit'
 
 import type { Account, Post } from '../account.ts'
 import { coverageStep, describeLeftOut, note } from '../present/evidence.ts'
 import { figure, postCard } from '../present/figures.ts'
-import { METRIC_WORDS } from '../present/metric-words.ts'
+import { METRIC_WORDS, PARTIAL_METRICS } from '../present/metric-words.ts'
 import { formatNumber } from '../present/numbers.ts'
 import { say } from '../present/say.ts'
 import { countOf } from '../present/words.ts'
 import type { FilterWords } from '../query/describe.ts'
 import { describeFilter, filterPhrase } from '../query/describe.ts'
-import { rankPosts } from '../query/metrics.ts'
+import { measurePosts, rankPosts } from '../query/metrics.ts'
 import type { Filter, Metric, Query } from '../query/schema.ts'
 import { mergeFilters, selectPosts } from '../query/select.ts'
 
@@ -40,7 +40,7 @@ export interface Selection {
 export function selectFor({ account, query, now }: Asked, side?: Filter): Selection {
   const filter = mergeFilters(query.filter, side)
   const pool = selectPosts(account, query.among ?? {}, now)
-  const among = query.among ? ` among your ${filterPhrase(query.among, account.timeZone, now)}` : ''
+  const among = query.among && !isEmptyObject(query.among) ? ` among your ${filterPhrase(query.among, account.timeZone, now)}` : ''
   return {
     posts: selectPosts(account, filter, now, pool),
     pool,
@@ -112,8 +112,12 @@ export function withWorking(
 }
 
 export function noPostsAnswer(asked: Asked, selection: Selection): Answer {
+  const { account, query } = asked
+  const [metric] = metricsOf(query)
+  if (PARTIAL_METRICS[metric] && measurePosts(account.posts, metric, account).length === 0)
+    return unknownMetricAnswer(asked, selection, metric)
   const { nouns, conditions, period } = selection.words
-  const isPastEnd = selection.filter.skip || asked.query.place
+  const isPastEnd = selection.filter.skip || query.place
   const text = isPastEnd
     ? say`You don't have that many ${nouns}${conditions}${period}.`
     : say`You have no ${nouns}${conditions}${period}${selection.among}.`
@@ -122,14 +126,21 @@ export function noPostsAnswer(asked: Asked, selection: Selection): Answer {
   })
 }
 
+function whyUnknown(account: Account, metric: Metric): string {
+  const partial = PARTIAL_METRICS[metric]
+  if (partial) return account.whyMissing[partial.data] ?? `At best I have it for ${partial.posts}.`
+  return ['reach', 'saves', 'shares', 'views'].includes(metric) && !account.hasInsightsPermission
+    ? 'Reconnect Instagram and allow insights to see it.'
+    : 'Instagram gives none.'
+}
+
+export function missingDataAnswer(what: string, reason: string): Answer {
+  return { blocks: [say`Data on ${what} is not available. ${reason}`], evidence: [], isUnavailable: true }
+}
+
 /** For a metric that is unknown on every selected post. */
 export function unknownMetricAnswer(asked: Asked, selection: Selection, metric: Metric): Answer {
   const { account } = asked
-  const isInsight = ['reach', 'saves', 'shares', 'views'].includes(metric)
-  const reason =
-    isInsight && !account.hasInsightsPermission
-      ? 'Reconnect Instagram and allow insights to see it.'
-      : 'Instagram gives none.'
   const [best] = rankPosts(selection.posts, 'engagement', account)
   const nearest = best
     ? [
@@ -137,7 +148,7 @@ export function unknownMetricAnswer(asked: Asked, selection: Selection, metric: 
         postsBlock(account, [best.post]),
       ]
     : []
-  const lead = say`Data on ${METRIC_WORDS[metric].name} is not available for ${selection.filter.postIds?.length === 1 ? 'that post' : `your ${selection.phrase}`}. ${reason}`
+  const lead = say`Data on ${METRIC_WORDS[metric].name} is not available for ${selection.filter.postIds?.length === 1 ? 'that post' : `your ${selection.phrase}`}. ${whyUnknown(account, metric)}`
   return {
     ...withWorking(asked, selection, [lead, ...nearest], { formula: 'An unknown value is never counted as zero' }),
     isUnavailable: true,

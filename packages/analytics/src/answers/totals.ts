@@ -1,11 +1,13 @@
-import { omit } from 'es-toolkit'
+import { isEmptyObject, omit } from 'es-toolkit'
 
+import { typicalOf } from '../formulas/typical.ts'
 import { note } from '../present/evidence.ts'
 import { figure } from '../present/figures.ts'
 import { METRIC_WORDS } from '../present/metric-words.ts'
 import { formatNumber } from '../present/numbers.ts'
 import type { Sentence } from '../present/say.ts'
 import { say, sayAll, sayCount, sayList } from '../present/say.ts'
+import { countOf } from '../present/words.ts'
 import { describeFilter, filterPhrase } from '../query/describe.ts'
 import { metricOf, summarize } from '../query/metrics.ts'
 import type { Filter, Metric } from '../query/schema.ts'
@@ -21,7 +23,7 @@ import {
   unknownMetricAnswer,
   withWorking,
 } from './selection.ts'
-import { leftOutOf, statisticFor } from './statistic.ts'
+import { leftOutOf, statisticFor, weigh } from './statistic.ts'
 
 const MOST_CARDS_WITH_COUNT = 3
 
@@ -88,9 +90,7 @@ export function answerShare(asked: Asked): Answer {
   const metric = query.metrics?.[0]
   const bounded = selection.filter.bounds?.map(bound => bound.metric) ?? []
   const pool = selection.pool.filter(post => bounded.every(name => metricOf(post, name, account) !== null))
-  const [part, whole] = [selection.posts, pool].map(posts =>
-    metric ? (summarize(posts, metric, 'total', account).value ?? 0) : posts.length,
-  ) as [number, number]
+  const [part, whole] = [selection.posts, pool].map(posts => weigh(asked, posts) ?? 0  ) as [number, number]
   if (isBlind || (metric && pool.length > 0 && whole === 0))
     return unknownMetricAnswer(asked, { ...selection, posts: selection.pool, phrase: 'posts' }, metric ?? bounded[0]!)
   if (whole === 0) return noPostsAnswer(asked, selection)
@@ -118,6 +118,14 @@ function sayContext({ account, query }: Asked, { posts }: Selection, metric: Met
     : say`The ${other === 'mean' ? 'average' : 'median'} is ${stated}, across ${sample}.`
 }
 
+/** "Typical" asked of a whole format gets the median of all of it, and then the baseline that other screens show. */
+function sayTypical({ account, query }: Asked, metric: Metric): Sentence | null {
+  const { formats = [], ...narrower } = query.filter ?? {}
+  const isWhole = query.ask === 'median' && formats.length < 2 && isEmptyObject(narrower) && !query.among
+  const typical = isWhole ? typicalOf(account, metric, formats[0]) : null
+  return typical && say`Lately ${figure(`typical ${METRIC_WORDS[metric].name}`, metric, typical.value, { basis: typical.basis })} is typical, going by ${typical.basis}.`
+}
+
 /** A total, mean or median of each metric. */
 export function answerStatistic(asked: Asked): Answer {
   const { query } = asked
@@ -135,8 +143,9 @@ export function answerStatistic(asked: Asked): Answer {
       value ? statistic.sayValue({ ...value, ...ANSWER }) : `unknown ${METRIC_WORDS[metric].name}`,
     ),
   )
-  const isTotal = query.ask === 'total' && !query.per && metrics[0] !== 'engagementRate'
+  const isTotal = query.ask === 'total' && !query.per
   const verb = query.ask === 'median' ? 'have a median of' : isTotal ? 'have a total of' : 'average'
+  const trials = query.ask === 'total' || filter.isTrial ? 0 : posts.filter(post => post.isTrial).length
   const isOne = (filter.last ?? filter.first ?? filter.postIds?.length) === 1
   return withWorking(
     asked,
@@ -145,7 +154,9 @@ export function answerStatistic(asked: Asked): Answer {
       sayAll(
         say`Your ${phrase} ${isOne ? 'has' : verb} ${values}.`,
         metrics.length === 1 && sayContext(asked, selection, metrics[0]),
+ metrics.length === 1 && sayTypical(asked, metrics[0]),
       ),
+      trials > 0 && note(`This includes ${countOf(trials, 'trial reel')}, shown only to non-followers.`),
       posts.length === 1 && postsBlock(asked.account, posts, metrics),
       isTotal &&
         metrics.includes('reach') &&

@@ -1,4 +1,4 @@
-import { medianBy, upperFirst } from 'es-toolkit'
+import { medianBy } from 'es-toolkit'
 
 import type { Account } from '../account.ts'
 import { postingGaps } from '../formulas/cadence.ts'
@@ -12,7 +12,7 @@ import type { Sentence } from '../present/say.ts'
 import { say, sayAmount, sayCount } from '../present/say.ts'
 import type { Metric } from '../query/schema.ts'
 import { selectPosts } from '../query/select.ts'
-import type { Finding } from './findings.ts'
+import type { Finding } from './finding.ts'
 
 const SMALLEST_CHANGE_PERCENT = 20
 const RECENT_POSTS = 30
@@ -31,10 +31,10 @@ function trendDraft(account: Account, metric: Metric, now: number): Draft | null
   return {
     id: `${isUp ? 'works' : 'slipped'}:trend:${metric}`,
     kind: isUp ? 'works' : 'slipped',
-    title: `${upperFirst(metric)} is ${isUp ? 'rising' : 'down'}`,
+    title: `Your ${metric} is ${isUp ? 'rising' : 'down'}`,
     sentence: say`Your latest ${half} posts typically got ${sayAmount(figure(`recent typical ${metric}`, metric, trend.recent), metric)}, against ${figure(`earlier typical ${metric}`, metric, trend.earlier)} for the ${half} before.`,
     action: isUp
-      ? 'Keep to what you have been doing lately.'
+      ? 'Note what your latest posts have in common.'
       : 'Revisit the subject and format of your best earlier posts.',
     method: 'The medians of two runs of posts, which a rank test puts beyond chance',
     sampleSize: trend.postsEach * 2,
@@ -52,7 +52,7 @@ function silenceDraft(account: Account, now: number): Draft | null {
     id: 'slipped:silence',
     kind: 'slipped',
     title: 'You have gone quiet',
-    sentence: say`Your last post was ${figure('days since the last post', 'days', silent)} days ago; you usually leave ${sayCount(figure('usual gap', 'days', usual), 'day')}.`,
+    sentence: say`Your last post was ${figure('days since the last post', 'days', silent)} days ago; you usually leave ${sayCount(figure('usual gap', 'days', Math.max(1, Math.round(usual))), 'day')}.`,
     action: 'Post something simple this week.',
     method: 'At least a week, and four times the median gap between recent posts',
     sampleSize: gaps.length + 1,
@@ -73,7 +73,7 @@ function paceDraft(account: Account, now: number): Draft | null {
     id: 'slipped:pace',
     kind: 'slipped',
     title: 'You are posting less',
-    sentence: say`You published ${sayCount(figure('posts in the last four weeks', 'posts', recent), 'post')} in the last four weeks, against ${figure('usual posts in four weeks', 'posts', before)} every four weeks before.`,
+    sentence: say`You published ${sayCount(figure('posts in the last four weeks', 'posts', recent), 'post')} in the last four weeks, against about ${figure('usual posts in four weeks', 'posts', Math.round(before))} every four weeks before.`,
     action: 'Pick a pace that you can keep, and plan next week ahead.',
     method: 'Posts in the last four weeks against the twelve weeks before',
     sampleSize: both,
@@ -89,7 +89,7 @@ function lossDraft(account: Account, now: number): Draft | null {
     kind: 'slipped',
     title: 'You are losing followers',
     sentence: say`You are down ${figure('change in the last 30 days', 'followerChange', month.change, { display: formatNumber(-month.change) })} followers in the last 30 days.`,
-    action: 'Return to the subjects that people followed you for.',
+    action: 'Look at what you posted on the days with the most unfollows.',
     method: "Today's count against the snapshot from 30 days ago",
     sampleSize: selectPosts(account, { period: { lastDays: 30 } }, now).length,
     strength: 6,

@@ -4,7 +4,7 @@ import type { Account } from '../account.ts'
 import { formatDay } from '../calendar.ts'
 import { DAY_MS, formatDateTime, HOUR_MS } from '../local-time.ts'
 import type { Metric } from '../query/schema.ts'
-import { METRIC_WORDS } from './metric-words.ts'
+import { METRIC_WORDS, PARTIAL_METRICS } from './metric-words.ts'
 import { countOf, pluralOf } from './words.ts'
 
 export function describeAge(age: number): string {
@@ -36,7 +36,7 @@ export function note(text: string, tone: 'quiet' | 'caution' = 'quiet'): BlockOf
 export function describeLeftOut(leftOut: number, metric: Metric): string {
   const missing =
     metric === 'engagement' || metric === 'engagementRate' ? 'like or comment count' : METRIC_WORDS[metric].name
-  return leftOut === 0
-    ? ''
-    : `${countOf(leftOut, 'post is', 'posts are')} left out: Instagram gives no ${missing} for ${pluralOf(leftOut, 'it', 'them')}.`
+  const only = PARTIAL_METRICS[metric]?.posts
+  const reason = only ? `I have ${missing} only for ${only}` : `Instagram gives no ${missing} for ${pluralOf(leftOut, 'it', 'them')}`
+  return leftOut === 0 ? '' : `${countOf(leftOut, 'post is', 'posts are')} left out: ${reason}.`
 }

@@ -1,3 +1,4 @@
+import type { OptionalData } from '../account.ts'
 import type { Metric } from '../query/schema.ts'
 import { formatNumber, formatPercent, formatRate } from './numbers.ts'
 
@@ -67,6 +68,14 @@ export const METRIC_WORDS: Record<Metric, MetricWords> = {
     highest: 'longest-captioned',
     lowest: 'shortest-captioned',
   },
+}
+
+const WATCHED = { data: 'watchTime', posts: 'recent reels' } as const
+const ACTED_ON = { data: 'postActions', posts: 'recent feed posts, never for reels' } as const
+
+/** Metrics that only some posts can have, and that Instagram may refuse altogether. */
+export const PARTIAL_METRICS: Partial<Record<Metric, { data: OptionalData; posts: string }>> = {
+  watchSeconds: WATCHED, skipRate: WATCHED, follows: ACTED_ON, profileVisits: ACTED_ON, bioLinkTaps: ACTED_ON,
 }
 
 export function formatMetric(metric: Metric, value: number): string {

@@ -55,7 +55,7 @@ function quoteTerm(term: string): string {
 function describeBound({ metric, is, value }: Bound): string {
   if (is === 'exactly' && value === 0)
     return metric === 'characters' ? 'an empty caption' : `zero ${METRIC_WORDS[metric].units}`
-  return `${is} ${metric === 'engagementRate' ? formatMetric(metric, value) : formatNumber(value)} ${METRIC_WORDS[metric][value === 1 ? 'unit' : 'units']}`
+  return `${is} ${formatMetric(metric, value)} ${METRIC_WORDS[metric][value === 1 ? 'unit' : 'units']}`
 }
 
 function describePosition({ last, first, skip }: Filter): string {
@@ -67,6 +67,14 @@ function describePosition({ last, first, skip }: Filter): string {
       : `${ordinalOf(skip + 1)} to ${ordinalOf(skip + size)} ${first ? 'oldest' : 'newest'} `
   if (size === 1) return first ? 'first ' : 'latest '
   return `${first ? 'first' : 'last'} ${formatNumber(size)} `
+}
+
+function describeFlag(flag: boolean | undefined, word: string): string {
+  return flag === undefined ? '' : `${flag ? '' : 'non-'}${word}`
+}
+
+function describeLabels(labels: string[] = []): string {
+  return listOf(labels.map(label => `“${label}”`), 'or')
 }
 
 function spaced(parts: (string | undefined)[]): string {
@@ -81,15 +89,18 @@ export function describeFilter(filter: Filter, timeZone: string, now: number): F
     ...(filter.mentions?.map(quoteTerm) ?? []),
     listOf(filter.mentionsAny?.map(quoteTerm) ?? [], 'or'),
     ...(filter.bounds?.map(describeBound) ?? []),
+ filter.hooks?.length ? `a ${describeLabels(filter.hooks)} opening` : '',
   ].filter(Boolean)
   const lacking = listOf(filter.without?.map(quoteTerm) ?? [], 'or')
   const { noun, nouns } = describeFormats(filter.formats)
-  const chosen = filter.postIds?.length ? 'selected ' : ''
+  const chosen = [
+ filter.postIds?.length ? 'selected ' : '', describeFlag(filter.isSponsored, 'sponsored '), describeFlag(filter.isTrial, 'trial '),].join('')
   return {
     noun: chosen + noun,
     nouns: chosen + nouns,
     position: describePosition(filter),
     conditions: spaced([
+ filter.subjects?.length ? `labelled ${describeLabels(filter.subjects)}` : '',
       having.length > 0 ? `with ${listOf(having)}` : '',
       lacking && `without ${lacking}`,
       describeWeekdays(filter.weekdays),

@@ -13,6 +13,8 @@ export interface Group {
 
 interface Grouping {
   name: string
+  /** The plural, where adding an s will not do. */
+  names?: string
   /** Keys sort into the grouping's natural order. */
   keysOf: (post: Post) => (number | string)[]
   labelOf: (key: never) => string
@@ -28,7 +30,11 @@ function calendarGrouping(unit: CalendarUnit): Grouping {
   }
 }
 
-export const GROUPINGS = {
+function labelGrouping(kind: 'subject' | 'hook'): Grouping {
+  return { name: kind, keysOf: ({ labels }) => (labels[kind] ? [labels[kind]] : []), labelOf: (label: string) => label }
+}
+
+const BY_NAME = {
   format: {
     name: 'format',
     keysOf: post => [mediaTypeSchema.options.indexOf(post.mediaType)],
@@ -37,18 +43,22 @@ export const GROUPINGS = {
   weekday: { name: 'weekday', keysOf: post => [post.weekday], labelOf: weekdayName },
   hour: { name: 'hour', keysOf: post => [post.hour], labelOf: formatHour },
   timeOfDay: {
-    name: 'time of day',
+    name: 'time of day', names: 'times of day',
     keysOf: post => [post.hour - (post.hour % BAND_HOURS)],
     labelOf: (hour: number) => `${formatHour(hour)} to ${formatHour(hour + BAND_HOURS)}`,
   },
   hashtag: { name: 'hashtag', keysOf: post => post.hashtags, labelOf: (tag: string) => `#${tag}` },
+  subject: labelGrouping('subject'),
+  hook: labelGrouping('hook'),
+  sponsored: { name: 'kind of post', names: 'kinds of post', keysOf: ({ labels }) => (labels.isSponsored === null ? [] : [labels.isSponsored ? 'Sponsored' : 'Not sponsored']), labelOf: (label: string) => label },
   day: calendarGrouping('day'),
   week: calendarGrouping('week'),
   month: calendarGrouping('month'),
   quarter: calendarGrouping('quarter'),
   year: calendarGrouping('year'),
 } satisfies Record<string, Grouping>
-export type PostGrouping = keyof typeof GROUPINGS
+export type PostGrouping = keyof typeof BY_NAME
+export const GROUPINGS: Record<PostGrouping, Grouping> = BY_NAME
 
 export function isPostGrouping(groupBy: Query['groupBy']): groupBy is PostGrouping {
   return groupBy !== undefined && groupBy in GROUPINGS
@@ -58,9 +68,9 @@ export function isCalendarUnit(groupBy: Query['groupBy']): groupBy is CalendarUn
   return ['day', 'week', 'month', 'quarter', 'year'].includes(groupBy ?? '')
 }
 
-/** Groups that have posts, in their natural order. A post belongs to each of its hashtags. */
+/** Groups that have posts, in their natural order. A post belongs to each of its hashtags, and to no group for a label that it lacks. */
 export function groupPosts(posts: Post[], by: PostGrouping): Group[] {
-  const { keysOf, labelOf }: Grouping = GROUPINGS[by]
+  const { keysOf, labelOf } = GROUPINGS[by]
   const groups = new Map<number | string, Post[]>()
   for (const post of posts) {
     for (const key of keysOf(post)) {

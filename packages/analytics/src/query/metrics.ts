@@ -19,6 +19,11 @@ export function metricOf(post: Post, metric: Metric, account: Account): number |
   }
 }
 
+/** Whether a total of it means anything. The others are averages or rates already. */
+export function isAdditive(metric: Metric): boolean {
+  return metric !== 'engagementRate' && metric !== 'watchSeconds' && metric !== 'skipRate'
+}
+
 export interface Measured {
   post: Post
   value: number

@@ -50,6 +50,10 @@ const filterSchema = z.strictObject({
   mentions: termsSchema.optional().describe('Words or #hashtags that the caption must all have'),
   mentionsAny: termsSchema.optional(),
   without: termsSchema.optional().describe('Words or #hashtags that the caption must not have'),
+  subjects: termsSchema.optional().describe('Subject labels, any of them'),
+  hooks: termsSchema.optional().describe('Hook labels, any of them'),
+  isSponsored: z.boolean().optional(),
+  isTrial: z.boolean().optional(),
   bounds: z.array(boundSchema).max(6).optional(),
   last: z.int().positive().optional().describe('Only the newest N that match'),
   first: z.int().positive().optional().describe('Only the oldest N that match'),
@@ -78,6 +82,7 @@ export const querySchema = z.strictObject({
       'mean',
       'median',
       'ratio',
+'lift',
       'frequency',
       'longestGap',
       'averageGap',
@@ -93,9 +98,17 @@ export const querySchema = z.strictObject({
       'findings',
       'summary',
       'profile',
+'stories','reachSplit','comments',
     ])
     .describe(
-      'rank: best or worst posts. list: newest posts. share: percent of posts. ratio: first metric ÷ second; with order, ranks posts by it. frequency: posts per week. growth: followers gained. findings: what works',
+      [
+'rank: best or worst posts by the first metric. list: newest posts.',
+"share: filter's percent of all posts (or of among), or with groupBy each group's percent of the filtered posts.",
+'ratio: first metric ÷ second (default reach); with order, ranks posts by it.',
+'lift: each group against a typical post of the same format, tested against chance; use it for subjects, hooks and sponsored.',
+'frequency: posts per week. growth: followers gained. findings: what works.',
+'reachSplit: reach from non-followers. comments: what people ask under posts',
+].join(' '),
     ),
   metrics: z
     .array(metricSchema)
@@ -105,7 +118,7 @@ export const querySchema = z.strictObject({
   filter: filterSchema.optional(),
   among: filterSchema.optional().describe('The pool that filter picks from'),
   compare: z.array(filterSchema).max(7).optional().describe('Sides to compare, each added to filter'),
-  contrast: z.enum(['difference', 'ratio', 'percent']).optional(),
+  contrast: z.enum(['difference', 'ratio', 'percent']).optional().describe('Of exactly two sides'),
   groupBy: z
     .enum([
       'format',
@@ -118,6 +131,7 @@ export const querySchema = z.strictObject({
       'quarter',
       'year',
       'hashtag',
+'subject','hook','sponsored',
       'gender',
       'age',
       'ageAndGender',

@@ -22,7 +22,7 @@ function mentionTest(term: string): Test {
   return folded.startsWith('#') ? post => post.hashtags.includes(tag) : post => post.foldedCaption.includes(folded)
 }
 
-function periodTest(period: Period, account: Account, now: number): Test {
+export function periodTest(period: Period, account: Account, now: number): (post: Pick<Post, 'day' | 'postedAt'>) => boolean {
   const { first, last, since, until } = resolvePeriod(period, account.timeZone, now)
   return post => post.day >= first && post.day <= last && post.postedAt >= since && post.postedAt < until
 }
@@ -32,6 +32,11 @@ function boundTest({ metric, is, value: limit }: Bound, account: Account): Test 
     const value = metricOf(post, metric, account)
     return value !== null && COMPARISONS[is](value, limit)
   }
+}
+
+function labelTest(kind: 'subject' | 'hook', label: string): Test {
+  const folded = foldText(label)
+  return post => foldText(post.labels[kind] ?? '') === folded
 }
 
 function not(test: Test): Test {
@@ -45,11 +50,16 @@ function anyOf<Item>(items: Item[] | undefined, toTest: (item: Item) => Test): T
 
 /** The posts that pass a filter, newest first. `pool` defaults to every stored post. */
 export function selectPosts(account: Account, filter: Filter, now: number, pool: Post[] = account.posts): Post[] {
+  const { isSponsored, isTrial } = filter
   const tests = [
     ...anyOf(filter.postIds, id => post => post.id === id),
     ...anyOf(filter.formats, format => post => post.mediaType === format),
     ...anyOf(filter.weekdays, weekday => post => weekdayName(post.weekday) === weekday),
     ...anyOf(filter.hours, hour => post => post.hour === hour),
+    ...anyOf(filter.subjects, subject => labelTest('subject', subject)),
+    ...anyOf(filter.hooks, hook => labelTest('hook', hook)),
+    ...(isSponsored === undefined ? [] : [(post: Post) => post.labels.isSponsored === isSponsored]),
+    ...(isTrial === undefined ? [] : [(post: Post) => post.isTrial === isTrial]),
     ...(filter.period ? [periodTest(filter.period, account, now)] : []),
     ...(filter.exceptPeriod ? [not(periodTest(filter.exceptPeriod, account, now))] : []),
     ...(filter.bounds?.map(bound => boundTest(bound, account)) ?? []),
@@ -67,7 +77,7 @@ export function selectPosts(account: Account, filter: Filter, now: number, pool:
   return matches.slice(skip, skip + (filter.last ?? Infinity))
 }
 
-const ACCUMULATING = ['mentions', 'without', 'bounds'] as const
+export const ACCUMULATING = ['mentions', 'without', 'bounds'] as const
 
 /** `added` replaces what `base` says of the same thing, except that caption terms and bounds add up. */
 export function mergeFilters(base: Filter = {}, added: Filter = {}): Filter {

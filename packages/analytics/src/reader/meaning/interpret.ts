@@ -1,5 +1,6 @@
 import { isPlainObject, isUndefined, omitBy } from 'es-toolkit'
 
+import { refusalOf } from '../../query/refusals.ts'
 import type { Query } from '../../query/schema.ts'
 import { querySchema } from '../../query/schema.ts'
 import type { Situation } from '../context.ts'
@@ -19,7 +20,7 @@ function isBlank(value: unknown): boolean {
 /** Only queries that the engine's own schema takes, whatever numbers and lists the text held. */
 function checked(queries: Query[] | null | undefined): Query[] | null {
   const tidy = queries?.map(query => omitBy(query, isBlank) as Query)
-  return tidy?.length && tidy.every(query => querySchema.safeParse(query).success) ? tidy : null
+  return tidy?.length && tidy.every(query => querySchema.safeParse(query).success && !refusalOf(query)) ? tidy : null
 }
 
 function prepare(tokens: Token[], situation: Situation): Token[] {
