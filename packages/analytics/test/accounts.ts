@@ -226,7 +226,10 @@ export function fullAccount() {
     })),
   )
   return makeAccount(posts, {
-    followerHistory: studio.followerHistory.map((count, day) => ({ ...count, followers: count.followers - Math.round((120 - day) ** 2 / 4) })),
+    followerHistory: studio.followerHistory.map((count, day) => ({
+      ...count,
+      followers: count.followers - Math.round((120 - day) ** 2 / 4),
+    })),
     dailyFollows: studio.followerHistory.map(({ takenAt }) => ({ endsAt: takenAt, follows: 14, unfollows: 4 })),
     demographics: DEMOGRAPHICS,
     stories,

@@ -28,7 +28,8 @@ export function sayLeaders(
   sayValue: (value: Figure) => Sentence,
 ): Sentence {
   const start = (query.place ?? 1) - 1
-  if (start >= sorted.length) return say`There is no ${ordinalOf(start + 1)} ${noun} by ${by}: you have only ${String(sorted.length)}.`
+  if (start >= sorted.length)
+    return say`There is no ${ordinalOf(start + 1)} ${noun} by ${by}: you have only ${String(sorted.length)}.`
   const chosen = sorted.slice(start, start + (query.limit ?? 1)).map(value => ({ ...value, ...ANSWER }))
   const extreme = `${start > 0 ? `${ordinalOf(start + 1)} ` : ''}${query.order === 'lowest' ? 'lowest' : start > 0 ? 'highest' : 'top'}`
   const tied = sorted
@@ -93,14 +94,25 @@ export function answerGroups(asked: Asked): Answer {
     : withEmptyGroups(asked, selection, everyGroup, by)
   const values = groups.flatMap(({ label, posts }) => {
     const value = statistic.take(posts, label, selection.filter)
-    return value ? [{ ...value, label, ...(statistic.metric && { note: countOf(measurePosts(posts, statistic.metric, asked.account).length, 'post') }) }] : []
+    return value
+      ? [
+          {
+            ...value,
+            label,
+            ...(statistic.metric && {
+              note: countOf(measurePosts(posts, statistic.metric, asked.account).length, 'post'),
+            }),
+          },
+        ]
+      : []
   })
   if (values.length === 0) return unknownMetricAnswer(asked, selection, metric)
   const sorted = sortFigures(values, query.order)
   const { name, names } = GROUPINGS[by]
   const isThin = isAverage && groups.find(group => group.label === sorted[0]!.label)!.posts.length < FEWEST_FOR_AVERAGE
   const keepsOrder =
-    !['hashtag', 'format', 'subject', 'hook'].includes(by) && (values.length <= MOST_BARS || (isCalendarUnit(by) && !query.order))
+    !['hashtag', 'format', 'subject', 'hook'].includes(by) &&
+    (values.length <= MOST_BARS || (isCalendarUnit(by) && !query.order))
   return withWorking(
     asked,
     selection,

@@ -56,7 +56,12 @@ export function answerLift(asked: Asked): Answer {
     ),
     query.order,
   )
-  const lead = sayLeaders(sorted, query, { noun, nouns, by: name }, value => say`${value} a typical post of the same format`)
+  const lead = sayLeaders(
+    sorted,
+    query,
+    { noun, nouns, by: name },
+    value => say`${value} a typical post of the same format`,
+  )
   return withWorking(
     asked,
     selection,

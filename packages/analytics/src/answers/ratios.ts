@@ -10,14 +10,7 @@ import { metricOf, summarize } from '../query/metrics.ts'
 import type { Metric } from '../query/schema.ts'
 import { MOST_POSTS_SHOWN } from '../query/schema.ts'
 import type { Answer, Asked, Selection } from './selection.ts'
-import {
-  ANSWER,
-  noPostsAnswer,
-  postsBlock,
-  selectFor,
-  unknownMetricAnswer,
-  withWorking,
-} from './selection.ts'
+import { ANSWER, noPostsAnswer, postsBlock, selectFor, unknownMetricAnswer, withWorking } from './selection.ts'
 import { leftOutOf, ratioMetrics, statisticFor } from './statistic.ts'
 
 type Pair = [top: Metric, bottom: Metric]

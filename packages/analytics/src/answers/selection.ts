@@ -40,7 +40,8 @@ export interface Selection {
 export function selectFor({ account, query, now }: Asked, side?: Filter): Selection {
   const filter = mergeFilters(query.filter, side)
   const pool = selectPosts(account, query.among ?? {}, now)
-  const among = query.among && !isEmptyObject(query.among) ? ` among your ${filterPhrase(query.among, account.timeZone, now)}` : ''
+  const among =
+    query.among && !isEmptyObject(query.among) ? ` among your ${filterPhrase(query.among, account.timeZone, now)}` : ''
   return {
     posts: selectPosts(account, filter, now, pool),
     pool,

@@ -72,7 +72,12 @@ export function answerStories({ account, query, now }: Asked): Answer {
     .reverse()
   const blocks: (Block | false)[] = [
     sayAll(lead, sayTotals(stories), !isOne && sayFurthest(stories, timeZone)),
-    !isOne && { type: 'line', title: 'Reach per story', summary: `${points[0]!.label} to ${points.at(-1)!.label}`, points },
+    !isOne && {
+      type: 'line',
+      title: 'Reach per story',
+      summary: `${points[0]!.label} to ${points.at(-1)!.label}`,
+      points,
+    },
     now - stories[0].postedAt < DAY_MS && note('The latest story is still up, so its counts can grow.'),
     stories.length < chosen.length &&
       note(`Left out: ${countOf(chosen.length - stories.length, 'story', 'stories')} with no counts from Instagram.`),

@@ -90,7 +90,7 @@ export function answerShare(asked: Asked): Answer {
   const metric = query.metrics?.[0]
   const bounded = selection.filter.bounds?.map(bound => bound.metric) ?? []
   const pool = selection.pool.filter(post => bounded.every(name => metricOf(post, name, account) !== null))
-  const [part, whole] = [selection.posts, pool].map(posts => weigh(asked, posts) ?? 0  ) as [number, number]
+  const [part, whole] = [selection.posts, pool].map(posts => weigh(asked, posts) ?? 0) as [number, number]
   if (isBlind || (metric && pool.length > 0 && whole === 0))
     return unknownMetricAnswer(asked, { ...selection, posts: selection.pool, phrase: 'posts' }, metric ?? bounded[0]!)
   if (whole === 0) return noPostsAnswer(asked, selection)
@@ -123,7 +123,10 @@ function sayTypical({ account, query }: Asked, metric: Metric): Sentence | null 
   const { formats = [], ...narrower } = query.filter ?? {}
   const isWhole = query.ask === 'median' && formats.length < 2 && isEmptyObject(narrower) && !query.among
   const typical = isWhole ? typicalOf(account, metric, formats[0]) : null
-  return typical && say`Lately ${figure(`typical ${METRIC_WORDS[metric].name}`, metric, typical.value, { basis: typical.basis })} is typical, going by ${typical.basis}.`
+  return (
+    typical &&
+    say`Lately ${figure(`typical ${METRIC_WORDS[metric].name}`, metric, typical.value, { basis: typical.basis })} is typical, going by ${typical.basis}.`
+  )
 }
 
 /** A total, mean or median of each metric. */
@@ -154,7 +157,7 @@ export function answerStatistic(asked: Asked): Answer {
       sayAll(
         say`Your ${phrase} ${isOne ? 'has' : verb} ${values}.`,
         metrics.length === 1 && sayContext(asked, selection, metrics[0]),
- metrics.length === 1 && sayTypical(asked, metrics[0]),
+        metrics.length === 1 && sayTypical(asked, metrics[0]),
       ),
       trials > 0 && note(`This includes ${countOf(trials, 'trial reel')}, shown only to non-followers.`),
       posts.length === 1 && postsBlock(asked.account, posts, metrics),

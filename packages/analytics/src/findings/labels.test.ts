@@ -14,7 +14,9 @@ const liftText = posts => toPlainText(answerQuery(makeAccount(posts), { ask: 'li
 const seeds = range(20)
 
 it('finds a subject that does 1.6× the rest', () => {
-  const named = seeds.filter(seed => /top subject is Tutorials.*Tutorials is above the rest/.test(liftText(planted(seed))))
+  const named = seeds.filter(seed =>
+    /top subject is Tutorials.*Tutorials is above the rest/.test(liftText(planted(seed))),
+  )
   const found = seeds.filter(seed => subjectsFound(planted(seed)).join() === 'works:subject:Tutorials:engagement')
   expect(named.length).toBeGreaterThanOrEqual(19)
   expect(found.length).toBeGreaterThanOrEqual(17)
@@ -50,7 +52,10 @@ it('gives two strong formats a purpose each, and never advises against either', 
 })
 
 it('says it once when a subject and its hashtag pick the same posts', () => {
-  const posts = planted(1).map(post => ({ ...post, caption: post.labels.subject === 'Tutorials' ? '#howto' : 'A pot!' }))
+  const posts = planted(1).map(post => ({
+    ...post,
+    caption: post.labels.subject === 'Tutorials' ? '#howto' : 'A pot!',
+  }))
   expect(findingsOf(posts).map(({ title }) => title)).toEqual(['“Tutorials” is your strong subject'])
 })
 

@@ -37,6 +37,8 @@ export function describeLeftOut(leftOut: number, metric: Metric): string {
   const missing =
     metric === 'engagement' || metric === 'engagementRate' ? 'like or comment count' : METRIC_WORDS[metric].name
   const only = PARTIAL_METRICS[metric]?.posts
-  const reason = only ? `I have ${missing} only for ${only}` : `Instagram gives no ${missing} for ${pluralOf(leftOut, 'it', 'them')}`
+  const reason = only
+    ? `I have ${missing} only for ${only}`
+    : `Instagram gives no ${missing} for ${pluralOf(leftOut, 'it', 'them')}`
   return leftOut === 0 ? '' : `${countOf(leftOut, 'post is', 'posts are')} left out: ${reason}.`
 }

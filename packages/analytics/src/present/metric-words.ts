@@ -75,7 +75,11 @@ const ACTED_ON = { data: 'postActions', posts: 'recent feed posts, never for ree
 
 /** Metrics that only some posts can have, and that Instagram may refuse altogether. */
 export const PARTIAL_METRICS: Partial<Record<Metric, { data: OptionalData; posts: string }>> = {
-  watchSeconds: WATCHED, skipRate: WATCHED, follows: ACTED_ON, profileVisits: ACTED_ON, bioLinkTaps: ACTED_ON,
+  watchSeconds: WATCHED,
+  skipRate: WATCHED,
+  follows: ACTED_ON,
+  profileVisits: ACTED_ON,
+  bioLinkTaps: ACTED_ON,
 }
 
 export function formatMetric(metric: Metric, value: number): string {

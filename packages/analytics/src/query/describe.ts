@@ -74,7 +74,10 @@ function describeFlag(flag: boolean | undefined, word: string): string {
 }
 
 function describeLabels(labels: string[] = []): string {
-  return listOf(labels.map(label => `“${label}”`), 'or')
+  return listOf(
+    labels.map(label => `“${label}”`),
+    'or',
+  )
 }
 
 function spaced(parts: (string | undefined)[]): string {
@@ -89,18 +92,21 @@ export function describeFilter(filter: Filter, timeZone: string, now: number): F
     ...(filter.mentions?.map(quoteTerm) ?? []),
     listOf(filter.mentionsAny?.map(quoteTerm) ?? [], 'or'),
     ...(filter.bounds?.map(describeBound) ?? []),
- filter.hooks?.length ? `a ${describeLabels(filter.hooks)} opening` : '',
+    filter.hooks?.length ? `a ${describeLabels(filter.hooks)} opening` : '',
   ].filter(Boolean)
   const lacking = listOf(filter.without?.map(quoteTerm) ?? [], 'or')
   const { noun, nouns } = describeFormats(filter.formats)
   const chosen = [
- filter.postIds?.length ? 'selected ' : '', describeFlag(filter.isSponsored, 'sponsored '), describeFlag(filter.isTrial, 'trial '),].join('')
+    filter.postIds?.length ? 'selected ' : '',
+    describeFlag(filter.isSponsored, 'sponsored '),
+    describeFlag(filter.isTrial, 'trial '),
+  ].join('')
   return {
     noun: chosen + noun,
     nouns: chosen + nouns,
     position: describePosition(filter),
     conditions: spaced([
- filter.subjects?.length ? `labelled ${describeLabels(filter.subjects)}` : '',
+      filter.subjects?.length ? `labelled ${describeLabels(filter.subjects)}` : '',
       having.length > 0 ? `with ${listOf(having)}` : '',
       lacking && `without ${lacking}`,
       describeWeekdays(filter.weekdays),

@@ -148,7 +148,9 @@ it('gives a well-formed reply to any valid query, with no NaN or undefined in it
       { requiredKeys: ['ask'] },
     )
     .chain(query =>
-      fc.subarray(Object.keys(query), { maxLength: Math.min(3, Object.keys(query).length) }).map(keys => Object.fromEntries(['ask', ...keys].map(key => [key, query[key]]))),
+      fc
+        .subarray(Object.keys(query), { maxLength: Math.min(3, Object.keys(query).length) })
+        .map(keys => Object.fromEntries(['ask', ...keys].map(key => [key, query[key]]))),
     )
   await fc.assert(
     fc.property(anyAccount, anyQuery, (account, query) => {

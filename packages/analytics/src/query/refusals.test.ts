@@ -16,8 +16,14 @@ const [winter, spring] = [days('2026-12-01', '2027-01-31'), days('2027-02-01', '
 const ALTERNATIVES = {
   metrics: [
     [['likes'], ['saves']],
-    [['likes', 'saves'], ['likes', 'shares']],
-    [['likes', 'saves', 'reach'], ['likes', 'saves', 'views']],
+    [
+      ['likes', 'saves'],
+      ['likes', 'shares'],
+    ],
+    [
+      ['likes', 'saves', 'reach'],
+      ['likes', 'saves', 'views'],
+    ],
   ],
   filter: [
     [winter, spring],
@@ -28,16 +34,36 @@ const ALTERNATIVES = {
   ],
   among: [[{ last: 150 }, { last: 15 }]],
   compare: [
-    [[winter, spring], [winter, days('2027-01-01', '2027-02-28')]],
-    [[{ hooks: ['Question'] }, { hooks: ['Number'] }], [{ hooks: ['Question'] }, { subjects: ['Tutorials'] }]],
+    [
+      [winter, spring],
+      [winter, days('2027-01-01', '2027-02-28')],
+    ],
+    [
+      [{ hooks: ['Question'] }, { hooks: ['Number'] }],
+      [{ hooks: ['Question'] }, { subjects: ['Tutorials'] }],
+    ],
   ],
-  contrast: [['percent', undefined], ['difference', 'ratio']],
-  groupBy: [['weekday', 'subject'], ['month', 'week'], ['age', 'country'], ['format', undefined]],
+  contrast: [
+    ['percent', undefined],
+    ['difference', 'ratio'],
+  ],
+  groupBy: [
+    ['weekday', 'subject'],
+    ['month', 'week'],
+    ['age', 'country'],
+    ['format', undefined],
+  ],
   order: [['highest', 'lowest']],
   limit: [[1, 2]],
   place: [[1, 2]],
   per: [['day', 'month']],
-  segments: [[[{ gender: 'F' }], [{ gender: 'M' }]], [[{ gender: 'F' }, { minAge: 25 }], [{ gender: 'F' }, { minAge: 35 }]]],
+  segments: [
+    [[{ gender: 'F' }], [{ gender: 'M' }]],
+    [
+      [{ gender: 'F' }, { minAge: 25 }],
+      [{ gender: 'F' }, { minAge: 35 }],
+    ],
+  ],
   asCount: [[true, undefined]],
   deliverable: [['reel', 'story']],
   currency: [['EUR', 'GBP']],
@@ -57,9 +83,11 @@ it.each(querySchema.shape.ask.options)('refuses or honours each part of a %s que
       const rest = Object.fromEntries(others.map(other => [other.part, other.values[0]]))
       const queries = values.map(value => querySchema.parse({ ...rest, ask, [part]: value }))
       const refused = queries.find(refusalOf)
-      if (refused) return void expect(() => answerQuery(account, refused, NOW)).toThrow(`The ${ask} query was refused. `)
+      if (refused)
+        return void expect(() => answerQuery(account, refused, NOW)).toThrow(`The ${ask} query was refused. `)
       const [first, second] = queries.map(query => answerQuery(account, query, NOW))
-      const hasNothingToShow = first.isUnavailable || /^(?:You have no|Not enough|There is no \d)/.test(toPlainText(first))
+      const hasNothingToShow =
+        first.isUnavailable || /^(?:You have no|Not enough|There is no \d)/.test(toPlainText(first))
       const hasNothingToRank = first.blocks.some(block => block.type === 'bars' && block.bars.length === 1)
       if (!hasNothingToShow && !hasNothingToRank) expect(first.blocks).not.toEqual(second.blocks)
     }),

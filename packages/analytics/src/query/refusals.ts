@@ -87,7 +87,9 @@ function refuseSides({ ask, filter, compare = [], contrast, groupBy, per }: Quer
   if (!contrast) return false
   if (ask === 'ratio' || (ask === 'growth' && compare.length === 0 && !groupBy))
     return contrast !== 'percent' && 'The only contrast that it takes here is percent'
-  return (compare.length !== 2 || groupBy !== undefined) && 'contrast needs exactly two sides in compare, and no groupBy'
+  return (
+    (compare.length !== 2 || groupBy !== undefined) && 'contrast needs exactly two sides in compare, and no groupBy'
+  )
 }
 
 function refuseGrouping({ ask, groupBy, segments = [], per, asCount }: Query): string | false {
@@ -96,7 +98,9 @@ function refuseGrouping({ ask, groupBy, segments = [], per, asCount }: Query): s
   if (ask === 'growth') return !isCalendarUnit(groupBy) && 'It groups only by day, week, month, quarter or year'
   if (ask === 'audience') {
     if (isPostGrouping(groupBy)) return 'It groups only by gender, age, ageAndGender, city or country'
-    return (segments.length > 1 || Boolean(segments[0]?.isExcluded)) && 'With groupBy, give one segment that is not excluded'
+    return (
+      (segments.length > 1 || Boolean(segments[0]?.isExcluded)) && 'With groupBy, give one segment that is not excluded'
+    )
   }
   if (!isPostGrouping(groupBy)) return `Posts cannot be grouped by ${groupBy}. Ask for audience instead`
   if (ask === 'lift' && groupBy === 'format') return 'It compares posts within a format. Ask for median by format'
@@ -105,7 +109,8 @@ function refuseGrouping({ ask, groupBy, segments = [], per, asCount }: Query): s
 
 function refuseExtent({ ask, groupBy, order, limit, place, per, filter }: Query): string | false {
   if ((place ?? 1) > 1 && (limit ?? 1) > 1) return 'Give limit or place, not both'
-  if (ask === 'list') return Boolean(per) && (per !== 'day' || filter?.last !== 1) && 'It takes per only as day, with last: 1'
+  if (ask === 'list')
+    return Boolean(per) && (per !== 'day' || filter?.last !== 1) && 'It takes per only as day, with last: 1'
   if (groupBy || !PARTS[ask].includes('order') || ask === 'rank') return false
   if (ask === 'ratio') return !order && Boolean(limit ?? place) && 'limit and place need order or groupBy'
   return Boolean(order ?? limit ?? place) && 'order, limit and place need groupBy. To pick posts, ask for rank'

@@ -22,7 +22,11 @@ function mentionTest(term: string): Test {
   return folded.startsWith('#') ? post => post.hashtags.includes(tag) : post => post.foldedCaption.includes(folded)
 }
 
-export function periodTest(period: Period, account: Account, now: number): (post: Pick<Post, 'day' | 'postedAt'>) => boolean {
+export function periodTest(
+  period: Period,
+  account: Account,
+  now: number,
+): (post: Pick<Post, 'day' | 'postedAt'>) => boolean {
   const { first, last, since, until } = resolvePeriod(period, account.timeZone, now)
   return post => post.day >= first && post.day <= last && post.postedAt >= since && post.postedAt < until
 }
