@@ -114,6 +114,8 @@ export interface StoredAccount {
   /** Why a kind of data is missing, as a sentence for the creator. With no entry, empty means that there is none. */
   whyMissing: Partial<Record<OptionalData, string>>
   syncedAt: number
+  /** From an export of posts. It has one follower count, and no audience, link or following; an empty bio is unknown. */
+  isSnapshot?: boolean
   /** False while older posts are still being filled in. */
   hasWholeHistory: boolean
   /** False when the creator did not grant the insights permission. */

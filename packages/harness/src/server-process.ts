@@ -8,6 +8,8 @@ const MAIN = join(import.meta.dirname, '../../../apps/server/src/main.ts')
 export interface ServerProcess {
   url: string
   pid: number
+  /** What it has printed so far. */
+  printed: () => string
   /** Ends it as a crash would. */
   kill: () => Promise<void>
   /** Asks it to shut down, and resolves to its exit code. */
@@ -22,6 +24,8 @@ export async function spawnServer(settings: Record<string, string>, flags: strin
   })
   const exited = once(child, 'close').then(([code]) => code as number | null)
   let complaint = ''
+  let printed = ''
+  child.stdout.on('data', chunk => (printed += chunk))
   child.stderr.on('data', chunk => (complaint += chunk))
 
   const port = await new Promise<string>((resolve, reject) => {
@@ -40,6 +44,7 @@ export async function spawnServer(settings: Record<string, string>, flags: strin
   return {
     url: `http://127.0.0.1:${port}`,
     pid: child.pid!,
+    printed: () => printed,
     kill: async () => void (await end('SIGKILL')),
     stop: () => end('SIGTERM'),
   }

@@ -44,6 +44,7 @@ describe('a file that went through a spreadsheet', () => {
     ['tabs in UTF-16', Buffer.from(exportCsv(ROWS, { delimiter: '\t' }), 'utf16le')],
     ['Windows line ends', exportCsv(ROWS, { newline: '\n' }).replaceAll('\n', '\r\n')],
     ['a title and empty rows', `My posts\n\n${exportCsv(ROWS, { delimiter: ';' }).slice(1)}\n;;;\n\n`],
+    ['a total', exportCsv([...ROWS, { 'Post ID': 'Total', 'Likes': '4539' }])],
     ['moved columns', exportCsv(ROWS, { columns: Object.keys(ROWS[0]).toReversed() })],
     ['grouped digits', changing('Views', () => '20.944')],
     ['the day first', respelling('$2.$1.20$3 18:54')],

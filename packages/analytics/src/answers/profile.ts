@@ -5,7 +5,8 @@ import { ANSWER } from './selection.ts'
 
 const evidence = [{ label: 'Source', detail: 'Your Instagram profile' }]
 
-export function answerFollowing({ account: { profile } }: Asked): Answer {
+export function answerFollowing({ account: { profile, isSnapshot } }: Asked): Answer {
+  if (isSnapshot) return { blocks: [say`An export doesn't say how many accounts you follow.`], evidence: [], isUnavailable: true }
   const following = sayCount(figure('following', 'following', profile.follows, ANSWER), 'account')
   return {
     blocks: [
@@ -15,14 +16,23 @@ export function answerFollowing({ account: { profile } }: Asked): Answer {
   }
 }
 
-export function answerProfile({ account: { profile } }: Asked): Answer {
+export function answerProfile({ account: { profile, isSnapshot } }: Asked): Answer {
   const { username, name, biography, website, followers, follows } = profile
+  const bio = biography && ({ type: 'draft', label: 'Your bio', text: biography } as const)
+  if (isSnapshot)
+    return {
+      blocks: [
+        say`You are @${username}, with ${sayCount(figure('followers', 'followers', followers), 'follower')}.`,
+        bio || say`An export doesn't include your bio.`,
+      ],
+      evidence: [{ label: 'Source', detail: 'What you gave with your export' }],
+    }
   const lead = sayAll(
     say`You are @${username}${name && ` (${name})`}, with ${sayCount(figure('followers', 'followers', followers), 'follower')}, following ${figure('following', 'following', follows)}.`,
     website ? `Your link is ${website}` : 'Your profile has no link.',
   )
   return {
-    blocks: [lead, biography ? { type: 'draft', label: 'Your bio', text: biography } : say`Your bio is empty.`],
+    blocks: [lead, bio || say`Your bio is empty.`],
     evidence,
   }
 }

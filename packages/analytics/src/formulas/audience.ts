@@ -28,7 +28,8 @@ export function genderName(gender: string): string {
 }
 
 /** Why the audience cannot be shown, in the words to show; null when it can. */
-export function audienceGap({ demographics, profile, hasInsightsPermission }: Account): string | null {
+export function audienceGap({ demographics, profile, hasInsightsPermission, isSnapshot }: Account): string | null {
+  if (isSnapshot) return 'Demographics are not part of an export'
   if (demographics?.ageGender.some(row => row.followers > 0)) return null
   if (profile.followers < AUDIENCE_MINIMUM) return `Demographics available at ${AUDIENCE_MINIMUM} followers`
   return hasInsightsPermission

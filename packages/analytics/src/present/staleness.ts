@@ -17,9 +17,10 @@ function endsBeforeSync({ filter, compare }: Query, { syncedAt, timeZone }: Acco
   })
 }
 
-export function lastReadNote({ syncedAt, timeZone }: Account, now: number): BlockOf<'note'> {
+export function lastReadNote({ syncedAt, timeZone, isSnapshot }: Account, now: number): BlockOf<'note'> {
   const lastRead = `${describeAge(now - syncedAt)} (${formatDateTime(syncedAt, timeZone)})`
-  return note(`Your Instagram was last read ${lastRead}. Posts, likes and followers since then are missing.`, 'caution')
+  const source = isSnapshot ? 'This is a snapshot from the export that you added' : 'Your Instagram was last read'
+  return note(`${source} ${lastRead}. Posts, likes and followers since then are missing.`, 'caution')
 }
 
 /** What must be said first once syncs have stopped. Null if they have not, or if every one of `queries` ends before the last. */

@@ -17,12 +17,13 @@ const ROLE =
 export interface BioReading {
   niche: boolean | null
   promise: boolean | null
-  contact: boolean
-  link: boolean
+  contact: boolean | null
+  link: boolean | null
 }
 
 export function readBio(account: Account): BioReading {
   const { biography, name, website } = account.profile
+  if (account.isSnapshot && !biography) return { niche: null, promise: null, contact: null, link: null }
   const bio = foldText(biography)
   const voice = measureVoice(account)
   const language = voice?.language ?? detectLanguage(biography)
@@ -37,7 +38,7 @@ export function readBio(account: Account): BioReading {
     niche: hasWords && (namesNiche || ((voice?.sample.length ?? 0) >= 5 ? false : null)),
     promise: hasWords && (PROMISE.test(bio) || (isEnglish ? false : null)),
     contact: CONTACT.test(bio),
-    link: Boolean(website),
+    link: account.isSnapshot ? null : Boolean(website),
   }
 }
 

@@ -79,7 +79,7 @@ async function readStoredAccount(runtime: Runtime, connectionId: string): Promis
   >(sql`
     select c.profile, ${milliseconds('c.last_sync_at')}::float8 as "syncedAt",
       c.has_whole_history as "hasWholeHistory", c.has_insights_permission as "hasInsightsPermission",
-      c.reach_splits as "reachSplits", c.extra_outcomes as "extraOutcomes",
+      c.is_snapshot as "isSnapshot", c.reach_splits as "reachSplits", c.extra_outcomes as "extraOutcomes",
       ${POSTS} as posts, ${STORIES} as stories, ${COMMENTS} as "recentComments",
       ${FOLLOWER_HISTORY} as "followerHistory", ${DAILY_FOLLOWS} as "dailyFollows",
       (select json_build_object('ageGender', age_gender, 'cities', cities, 'countries', countries) from ${demographics}

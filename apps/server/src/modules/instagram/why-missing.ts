@@ -48,6 +48,7 @@ const KINDS: Record<OptionalData, Kind> = {
 export function explainMissing(account: Stored, outcomes: ConnectionRow['extraOutcomes']): StoredAccount['whyMissing'] {
   const reasons = mapValues(KINDS, ({ name, permission, isPresent, whenEmpty }, kind) => {
     if (isPresent(account)) return
+    if (account.isSnapshot) return `This snapshot from your export doesn't have your ${name}.`
     const outcome = outcomes[kind]
     if (outcome === undefined) return `I haven't read your ${name} from Instagram yet.`
     if (outcome === 'read') return whenEmpty?.(account)

@@ -49,7 +49,7 @@ const BIO_GAPS: Record<keyof BioReading, string> = {
 }
 
 const checkBio: Check = ({ account, bio }) => {
-  if (!account.profile.biography.trim())
+  if (!account.profile.biography.trim() && !account.isSnapshot)
     return {
       title: 'Write a bio',
       evidence: say`Yours is empty, so a visitor has no reason to follow and a brand has no way to reach you.`,
@@ -60,7 +60,7 @@ const checkBio: Check = ({ account, bio }) => {
   const action =
     gaps.join() === 'link'
       ? 'Add a link under Edit profile.'
-      : `Use the rewrite below${bio.link ? '' : ', and add a link under Edit profile'}.`
+      : `Use the rewrite below${bio.link === false ? ', and add a link under Edit profile' : ''}.`
   return (
     gaps.length > 0 && {
       title: 'Complete your bio',
