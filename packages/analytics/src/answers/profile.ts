@@ -6,7 +6,8 @@ import { ANSWER } from './selection.ts'
 const evidence = [{ label: 'Source', detail: 'Your Instagram profile' }]
 
 export function answerFollowing({ account: { profile, isSnapshot } }: Asked): Answer {
-  if (isSnapshot) return { blocks: [say`An export doesn't say how many accounts you follow.`], evidence: [], isUnavailable: true }
+  if (isSnapshot)
+    return { blocks: [say`An export doesn't say how many accounts you follow.`], evidence: [], isUnavailable: true }
   const following = sayCount(figure('following', 'following', profile.follows, ANSWER), 'account')
   return {
     blocks: [

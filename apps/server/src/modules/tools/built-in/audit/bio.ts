@@ -50,7 +50,10 @@ export async function bioSection(
   reading: BioReading,
 ): Promise<{ blocks: Block[]; isWritten: boolean }> {
   if (context.account.isSnapshot && !context.account.profile.biography)
-    return { blocks: section('Bio', note('An export has no bio. Add yours with a file to have it checked.')), isWritten: false }
+    return {
+      blocks: section('Bio', note('An export has no bio. Add yours with a file to have it checked.')),
+      isWritten: false,
+    }
   const written = await rewrite(context, reading)
   const text = written ?? assembleBio(context.account, reading)
   const checks = (Object.keys(JOBS) as (keyof BioReading)[]).map(job => {
