@@ -35,12 +35,16 @@ export const automationSchema = z
     instructions: z.string(),
     trigger: triggerSchema,
     threshold: z.int().nullable(),
+    /** A threshold that would fire less, once growth tracking's has been passed on most recent days. */
+    betterThreshold: z.int().nullable(),
     delivery: automationDeliverySchema,
     /** The user's own switch, which a lock or a lost connection leaves as it is. */
     isEnabled: z.boolean(),
     state: z.enum(['on', 'off', 'locked', 'disconnected']),
     /** Why it is locked. */
     lock: paywallReasonSchema.nullable(),
+    /** While the month's runs are used up: the date on which it can run again. */
+    resumesOn: z.string().nullable(),
     nextRunAt: z.iso.datetime().nullable(),
     /** In the user's zone, such as "Tomorrow, 8:00 AM". */
     nextRunOn: z.string().nullable(),
@@ -64,6 +68,8 @@ export const automationPreviewSchema = z
     sentence: z.string(),
     /** A schedule's next three runs, in the user's zone. */
     nextRuns: z.array(z.string()),
+    /** Why it will not run as its trigger says, for now. */
+    hindrance: z.string().nullable(),
     /** What a threshold would have done over stored history. */
     replay: z.object({ summary: z.string(), notes: z.array(z.string()) }).nullable(),
     forecast: z.object({ summary: z.string(), runsOut: z.boolean() }),

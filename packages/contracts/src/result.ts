@@ -103,11 +103,11 @@ export const blockSchema = z
     }),
     /** Text to take elsewhere, with its own Copy. With a subject it can also open in mail. */
     z.object({ type: z.literal('draft'), label: z.string(), text: z.string(), subject: z.string().optional() }),
-    /** An offer to open a tool's form or an editor, filled in. Nothing has been done yet. */
+    /** An offer to open a form, an editor or a chat, filled in, or to change a threshold. Nothing has been done yet. */
     z.object({
       type: z.literal('offer'),
       label: z.string(),
-      opens: z.enum(['tool', 'automationEditor', 'toolEditor']),
+      opens: z.enum(['tool', 'automationEditor', 'toolEditor', 'chat', 'plan', 'growthThreshold']),
       toolId: z.string().optional(),
       values: z.record(z.string(), z.string()),
     }),

@@ -10,12 +10,27 @@ export const weekdaySchema = z.literal([1, 2, 3, 4, 5, 6, 7], 'Choose a day of t
 const LARGEST_AMOUNT = 1_000_000_000
 
 export const watchedMetricSchema = z.enum(
-  ['followers', 'followerChange', 'engagementRate', 'likes', 'comments', 'reach', 'saves', 'daysSincePost'],
+  [
+    'followers',
+    'followerChange',
+    'engagementRate',
+    'likes',
+    'comments',
+    'reach',
+    'saves',
+    'daysSincePost',
+    'postPace',
+    'reachChange',
+    'engagementChange',
+  ],
   'Choose what to watch.',
 )
 export type WatchedMetric = z.infer<typeof watchedMetricSchema>
 
 export const WATCHED_METRIC_NAMES: Record<WatchedMetric, string> = {
+  postPace: 'A post taking off',
+  reachChange: 'Reach against earlier weeks',
+  engagementChange: 'Engagement against earlier weeks',
   followers: 'Followers',
   followerChange: 'Daily follower change',
   engagementRate: 'Engagement rate',
@@ -65,7 +80,20 @@ export const growthThresholdSchema = amountSchema.refine(
   'Enter a whole number of followers, 0 or more.',
 )
 
+/** Its value is the size of a rise or a fall, in percent. */
+export function isShiftMetric(metric: WatchedMetric): metric is 'reachChange' | 'engagementChange' {
+  return metric === 'reachChange' || metric === 'engagementChange'
+}
+
 function problemWith({ metric, op, value }: Threshold): string | undefined {
+  if (metric === 'postPace')
+    return op === 'above' && value > 1 && value <= 100
+      ? undefined
+      : 'Enter how many times its usual, above 1 and up to 100, such as 2.'
+  if (isShiftMetric(metric)) {
+    if (value <= 0) return 'Enter a percentage above 0 and without a minus sign, such as 20.'
+    return op === 'below' && value >= 100 ? 'Nothing falls by more than 100%. Enter a smaller percentage.' : undefined
+  }
   if (metric !== 'engagementRate' && !Number.isInteger(value)) return 'Enter a whole number.'
   if (metric === 'engagementRate' && value > 100) return 'Enter a percentage up to 100, such as 3.25.'
   if (metric !== 'followerChange' && value < 0) return 'This is never negative. Enter 0 or more.'
@@ -79,6 +107,8 @@ const METRIC_GUIDE = [
   'engagementRate: the rate itself, in percent',
   'likes, comments, reach, saves: a count on the latest post',
   'daysSincePost: days without posting',
+  'postPace: a new post taking off or going viral; op is above, and value a multiple of its usual at that age, such as 2',
+  'reachChange, engagementChange: a rise (above) or drop (below) BY a percentage against the weeks before; value is positive, such as 20',
 ].join('. ')
 
 /** A trigger as a person types it. Its descriptions are what the assistant reads when it proposes one. */
@@ -122,6 +152,11 @@ function describeThreshold({ metric, op, value }: Threshold): string {
       return `When your daily follower change ${isAbove ? 'rises above' : 'falls below'} ${amount}`
     case 'engagementRate':
       return `When your engagement rate ${isAbove ? 'rises above' : 'falls below'} ${amount}%`
+    case 'postPace':
+      return `When a new post passes ${amount}× your usual for its age`
+    case 'reachChange':
+    case 'engagementChange':
+      return `When your ${metric === 'reachChange' ? 'reach' : 'engagement'} ${isAbove ? 'rises' : 'falls'} more than ${amount}% against the weeks before`
     case 'daysSincePost':
       return `When your last post is ${isAbove ? 'more' : 'less'} than ${amount} ${value === 1 ? 'day' : 'days'} old`
     default: {

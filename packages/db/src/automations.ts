@@ -19,9 +19,50 @@ export interface Watch {
   username: string
   /** When the newest post that it has measured went out, for a threshold on the latest post. */
   postedAt: number | null
-  isArmed: boolean
+  /** Null once the threshold is edited, until it has taken a first look. */
+  isArmed: boolean | null
   firedAt: number | null
+  /** For a post taking off: the latest posts that have had their turn. */
+  spentPostIds?: string[]
 }
+
+export interface LastCheck {
+  at: number
+  finding: string
+  connectionId: string
+  /** Growth tracking: when the count that it saw was taken, and a threshold that would fire less. */
+  countedAt?: number
+  betterThreshold?: number | null
+}
+
+/** Something that a run said, and how big it was then. */
+export interface Topic {
+  key: string
+  level?: number
+}
+
+/** What a built-in's run leaves for the next. */
+export interface RunMemo {
+  at: number
+  topics: Topic[]
+  hook?: string
+  /** When the follower count that it reported was taken. */
+  countedAt?: number
+}
+
+export interface PostCounts {
+  takenAt: number
+  engagement: number | null
+  reach: number | null
+}
+
+/** By post id, oldest first. */
+export type PostLog = Record<string, PostCounts[]>
+
+export const postLogs = pgTable('post_logs', {
+  connectionId: instagramAccount().primaryKey(),
+  log: jsonb().$type<PostLog>().notNull(),
+})
 
 export const automations = pgTable(
   'automations',
@@ -44,7 +85,7 @@ export const automations = pgTable(
     timeZone: text().notNull(),
     lastOccurrence: jsonb().$type<Occurrence>(),
     watch: jsonb().$type<Watch>(),
-    lastCheck: jsonb().$type<{ at: number; finding: string; connectionId: string }>(),
+    lastCheck: jsonb().$type<LastCheck>(),
   },
   table => [
     index().on(table.userId, table.position),
@@ -72,13 +113,14 @@ export const automationRuns = pgTable(
     cause: text().$type<RunCause>().notNull(),
     /** The post that set it off. */
     postId: text(),
+    /** For growth tracking: when the count that it compares with was taken. */
+    countsFrom: instant(),
     status: text().$type<RunStatus>().notNull().default('queued'),
     problem: text().$type<RunProblem>(),
     /** The output's headline, or the problem in the creator's words. */
     summary: text(),
     output: storedResult(),
-    /** Which advice it gave, so that the next briefing gives another. */
-    advice: text(),
+    memo: jsonb().$type<RunMemo>(),
     countsToQuota: boolean().notNull().default(false),
     /** For a run skipped for lack of quota: the usage period, and the limit that it met. */
     quotaPeriod: text(),

@@ -161,6 +161,32 @@ it('computes what its instructions ask, and does not mistake directions for ques
     expect((await outputOf(instructions)).blocks).toContainEqual(answer)
 })
 
+it("shows the model the notes and what it sent before, and no other automation's outputs", async () => {
+  const creator = await newCreator({ plan: 'pro' })
+  await creator.api('/notes', { method: 'POST', body: { text: 'I only film on Sundays' } })
+  const [ideas, other] = [
+    await creator.create({ instructions: 'An idea a day, never repeated' }),
+    await creator.create({ name: 'Other' }),
+  ]
+  setModel('connected')
+  model.script(
+    { text: 'Glaze a mug blindfolded.' },
+    { text: 'Something else entirely.' },
+    { text: 'Throw with one hand.' },
+  )
+  for (const automation of [ideas, other, ideas]) await creator.runNow(automation)
+  const { prompt } = model.requests.at(-1)
+  expect(['only film on Sundays', 'mug blindfolded', 'else entirely'].map(text => prompt.includes(text))).toEqual([
+    true,
+    true,
+    false,
+  ])
+  expect((await creator.inbox())[0].preview).toBe('Throw with one hand.')
+
+  setModel('none')
+  expect((await creator.runNow(ideas)).summary).not.toContain(creator.file.profile.username)
+})
+
 describe('a threshold', () => {
   async function watching(trigger) {
     const creator = await newCreator({ plan: 'pro' })
@@ -192,6 +218,29 @@ describe('a threshold', () => {
     expect((await creator.inbox()).find(item => item.title === creator.saved.name).preview).toContain(
       'You have 10,070 followers. You asked to hear when your followers rise above 10,050.',
     )
+  })
+
+  it('does not fire again on the same day after an edit', async () => {
+    const creator = await watching(threshold('followers', 'above', 10_050))
+    await syncWith(creator, 10_060)
+    await creator.change(creator.saved, { trigger: threshold('followers', 'above', 10_070) })
+    await syncWith(creator, 10_080)
+    expect(await creator.fired()).toBe(1)
+  })
+
+  it('tells of a post taking off, once', async () => {
+    const creator = await watching(threshold('postPace', 'above', 2))
+    const { id } = instagram.addPost(creator.accountId, { likes: 140, comments: 10 })
+    await server.advance(6 * HOUR)
+    expect(await creator.fired()).toBe(0)
+    instagram.changePost(creator.accountId, id, { likes: 440 })
+    for (const _ of range(2)) await server.advance(12 * HOUR)
+    const [run, ...others] = await creator.runs('custom')
+    expect([run.summary, others]).toEqual([
+      expect.stringMatching(/450 likes \+ comments after 18 hours.* at most 100 by then/),
+      [],
+    ])
+    expect((await preview(creator, creator.saved.trigger)).replay.summary).toContain('fired once')
   })
 
   it('does not fire for what was true when it was saved, or crossed while it was paused', async () => {

@@ -69,9 +69,10 @@ describe('an occurrence', () => {
       countsToQuota: true,
       dueAt: '2027-03-02T02:15:00.000Z',
     })
-    expect(await creator.inbox()).toMatchObject([
-      { kind: 'briefing', runId: run.id, preview: expect.stringContaining('gained 37 followers') },
-    ])
+    expect(await creator.inbox()).toMatchObject([{ kind: 'briefing', runId: run.id, isRead: false }])
+    expect(await creator.textOf(run)).toContain('gained 37 followers')
+    await creator.api(`/automations/runs/${run.id}/read`, { method: 'POST' })
+    expect(await creator.inbox()).toMatchObject([{ isRead: true }])
     expect(await creator.used()).toBe(1)
   })
 
@@ -84,6 +85,17 @@ describe('an occurrence', () => {
     await abandonRun(runtime, job)
     expect(await creator.runs()).toMatchObject([{ status: 'done' }])
     expect([await creator.used(), (await creator.inbox()).length]).toEqual([1, 1])
+  })
+
+  it('is not repeated on the same day by choosing a later time', async () => {
+    const creator = await newCreator()
+    instagram.setFollowers(creator.accountId, 10_500)
+    await advanceTo('08:00')
+    const trigger = { type: 'daily', time: '18:00' }
+    for (const kind of ['briefing', 'growthTracking'])
+      expect((await creator.change(await creator.builtIn(kind), { trigger })).nextRunOn).toMatch(/^Tomorrow, 6:00/)
+    await advanceTo('18:00')
+    expect(await creator.used()).toBe(2)
   })
 
   it('runs only the latest of those missed in downtime', async () => {
@@ -193,6 +205,14 @@ describe('the quota', () => {
     )
     expect(await notices()).toEqual([expect.stringMatching(/all 50 runs that Free includes.*on \w+ 1, 2027/)])
     expect(await creator.used()).toBe(50)
+    const [{ id: noticeId }] = await creator.inbox()
+    expect((await creator.api(`/inbox/${noticeId}`)).body.blocks.at(-1)).toMatchObject({
+      opens: 'plan',
+      label: 'Upgrade',
+    })
+    const waiting = await creator.builtIn('briefing')
+    expect(waiting).toMatchObject({ nextRunOn: null, resumesOn: expect.stringMatching(/ 1, 2027$/) })
+    expect((await creator.preview(waiting)).nextRuns[0]).toMatch(/ 1, 8:00/)
     expect(await refusalOf(creator.runNow(await creator.builtIn('briefing')))).toMatchObject({
       status: 402,
       paywall: { limit: 'automationRuns' },
@@ -255,6 +275,10 @@ it('pauses on an expired token, and resumes on reconnect with its switches and n
   const states = async () => (await creator.api('/automations')).builtIn.map(({ state }) => state)
   expect(await states()).toEqual(['disconnected', 'disconnected', 'disconnected', 'locked'])
   expect(await refusalOf(creator.runNow(await creator.builtIn('briefing')))).toMatchObject({ status: 409 })
+  expect(await creator.preview(await creator.builtIn('briefing'))).toMatchObject({
+    nextRuns: [],
+    hindrance: expect.stringContaining('reconnect'),
+  })
 
   await server.advance(HOUR)
   await connectInstagram(creator, creator.file)

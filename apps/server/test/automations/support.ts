@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
+import { toPlainText } from '@iaa/contracts'
 import { users } from '@iaa/db'
 import { connectInstagram } from '@iaa/driver/instagram'
 import { generateAccount } from '@iaa/simulators/instagram'
@@ -48,6 +49,9 @@ export function automationKit(server) {
         api(`/automations/${(await builtIn(kind)).id}`, { method: 'PATCH', body: { isEnabled: false } }),
       runs: async kind => (await api('/automations/runs?limit=100')).items.filter(run => !kind || run.kind === kind),
       inbox: async () => (await api('/inbox?limit=100')).items,
+      textOf: async ({ id }) => toPlainText((await api(`/automations/runs/${id}`)).output),
+      preview: ({ id, trigger }) =>
+        api('/automations/preview', { method: 'POST', body: { trigger, automationId: id } }),
       used: async () => (await api('/usage')).automationRuns.used,
       spend: runs => Promise.all(range(runs).map(() => chargeRun(runtime, creator.user.id, randomUUID()))),
       async runNow({ id }) {

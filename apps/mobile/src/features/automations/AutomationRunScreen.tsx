@@ -1,11 +1,13 @@
 import type { AutomationRun } from '@iaa/contracts'
-import { useQuery } from '@tanstack/react-query'
+import { useMutation, useQuery } from '@tanstack/react-query'
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
+import { useEffect } from 'react'
 
-import { getAutomationRunOptions } from '@/api/@tanstack/react-query.gen'
+import { getAutomationRunOptions, markAutomationRunReadMutation } from '@/api/@tanstack/react-query.gen'
 import { Page, QueryState } from '@/components'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
+import { refreshTopics } from '@/lib/query-client'
 
 import { AutomationRunContent } from './AutomationRunContent'
 
@@ -27,6 +29,18 @@ export function AutomationRunScreen(): ReactNode {
     ...getAutomationRunOptions({ path: { id } }),
     refetchInterval: ({ state }) => (state.data?.status === 'queued' || state.data?.status === 'running') && POLL_MS,
   })
+  // Its inbox item holds the same text. Offline, the server is told when the connection returns.
+  const { mutate: markRead } = useMutation({
+    ...markAutomationRunReadMutation(),
+    networkMode: 'online',
+    meta: { showsOwnError: true },
+    onSuccess: () => void refreshTopics('inbox', 'home'),
+  })
+  const hasOutput = Boolean(query.data?.output)
+  useEffect(() => {
+    if (hasOutput) markRead({ path: { id } })
+  }, [hasOutput, id, markRead])
+
   return (
     <Page kind="detail" title={query.data?.name ?? 'Run'} subtitle={query.data?.happenedOn} backTo="/automations">
       {query.data?.problem === 'connection' && <ReconnectBanner />}

@@ -6,14 +6,15 @@ import type { ReactNode } from 'react'
 import { listAutomationsOptions } from '@/api/@tanstack/react-query.gen'
 import { Notice, Page, QueryState } from '@/components'
 
-import { AutomationEditor } from './AutomationEditor'
+import { AutomationEditorScreen } from './AutomationEditorScreen'
 import { draftOf } from './draft'
 
 export function AutomationScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
   const list = useQuery(listAutomationsOptions())
   const saved = list.data && [...list.data.builtIn, ...list.data.custom].find(automation => automation.id === id)
-  if (saved) return <AutomationEditor key={id} draftKey={`automation:${id}`} initial={draftOf(saved)} saved={saved} />
+  if (saved)
+    return <AutomationEditorScreen key={id} draftKey={`automation:${id}`} initial={draftOf(saved)} saved={saved} />
   return (
     <Page kind="detail" title="Automation" backTo="/automations">
       <QueryState query={list}>

@@ -12,7 +12,7 @@ function describeProgress({ nextRunOn, lastCheck, threshold }: Automation): stri
 
 /** One line on what an automation is doing: its next run, its last check, or why it is not running. */
 export function AutomationStatus({ automation }: { automation: Automation }): ReactNode {
-  const { state, lock, kind } = automation
+  const { state, lock, kind, resumesOn } = automation
   if (lock)
     return (
       <StatusDot
@@ -22,5 +22,6 @@ export function AutomationStatus({ automation }: { automation: Automation }): Re
     )
   if (state === 'disconnected') return <StatusDot tone="caution" label="Paused until you reconnect" />
   if (state === 'off') return <StatusDot tone="secondary" label={kind === 'custom' ? 'Paused' : 'Off'} />
+  if (resumesOn) return <StatusDot tone="caution" label={`Out of runs until ${resumesOn}`} />
   return <StatusDot tone="good" label={describeProgress(automation)} />
 }

@@ -28,7 +28,7 @@ function AutomationRows({
   onThreshold,
 }: RowActions & { automations: Automation[] }): ReactNode {
   return automations.map(automation => {
-    const { id, name, trigger, lock, isEnabled, threshold } = automation
+    const { id, name, trigger, lock, isEnabled, threshold, betterThreshold } = automation
     return (
       <Fragment key={id}>
         <Row
@@ -47,6 +47,7 @@ function AutomationRows({
           <GrowthThreshold
             key={threshold}
             threshold={threshold}
+            better={betterThreshold}
             isEditable={isOnline}
             onChange={next => onThreshold(id, next)}
           />

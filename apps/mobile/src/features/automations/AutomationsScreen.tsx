@@ -1,5 +1,5 @@
 import type { Automation } from '@iaa/contracts'
-import { useMutation, useQuery } from '@tanstack/react-query'
+import { useQuery } from '@tanstack/react-query'
 import { router } from 'expo-router'
 import History from 'lucide-react-native/icons/history'
 import type { ReactNode } from 'react'
@@ -8,13 +8,11 @@ import {
   getUsageOptions,
   listAutomationRunsInfiniteOptions,
   listAutomationsOptions,
-  updateAutomationMutation,
 } from '@/api/@tanstack/react-query.gen'
-import { Column, Page, PagedList, QueryState, Section, showToast } from '@/components'
+import { Column, Page, PagedList, QueryState, Section, useSetGrowthThreshold } from '@/components'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { useIsOnline } from '@/lib/connectivity'
 import { openPaywall } from '@/lib/paywall'
-import { refreshTopics } from '@/lib/query-client'
 import { usePagedQuery } from '@/lib/use-paged-query'
 import { SPACE } from '@/theme'
 
@@ -38,13 +36,7 @@ export function AutomationsScreen(): ReactNode {
   const runs = usePagedQuery(listAutomationRunsInfiniteOptions())
   const isOnline = useIsOnline()
   const flip = useSwitch()
-  const setThreshold = useMutation({
-    ...updateAutomationMutation(),
-    onSuccess: () => {
-      showToast('Threshold saved')
-      void refreshTopics('automations')
-    },
-  })
+  const threshold = useSetGrowthThreshold()
 
   return (
     <Page kind="root" title="Automations" scrolls={false}>
@@ -67,7 +59,7 @@ export function AutomationsScreen(): ReactNode {
                   isOnline={isOnline}
                   onOpen={open}
                   onFlip={flip}
-                  onThreshold={(id, threshold) => setThreshold.mutate({ path: { id }, body: { threshold } })}
+                  onThreshold={threshold.save}
                   onCreate={() => (hasRoom(automations) ? openNew() : explainNoRoom(automations.plan, openNew))}
                 />
                 <Section title="Run history" />

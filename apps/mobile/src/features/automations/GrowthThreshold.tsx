@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import { useState } from 'react'
 import { TextInput } from 'react-native'
 
-import { Column, Inline, Text, useInputStyles } from '@/components'
+import { Button, Column, Inline, Text, useInputStyles } from '@/components'
 import { themedStyles } from '@/theme'
 
 const useStyles = themedStyles(palette => ({
@@ -22,12 +22,14 @@ const useStyles = themedStyles(palette => ({
 
 interface Props {
   threshold: number
+  /** One that would fire less, when most days pass this one. */
+  better: number | null
   isEditable: boolean
   onChange: (threshold: number) => void
 }
 
 /** Growth tracking's threshold, edited in place and saved when the field is left. */
-export function GrowthThreshold({ threshold, isEditable, onChange }: Props): ReactNode {
+export function GrowthThreshold({ threshold, better, isEditable, onChange }: Props): ReactNode {
   const styles = useStyles()
   const input = useInputStyles()
   const [typed, setTyped] = useState(String(threshold))
@@ -65,6 +67,19 @@ export function GrowthThreshold({ threshold, isEditable, onChange }: Props): Rea
           {error}
         </Text>
       ) : null}
+      {better !== null && (
+        <Inline wraps>
+          <Text kind="detail" tone="caution">
+            Most days pass this.
+          </Text>
+          <Button
+            kind="link"
+            label={`Raise it to ${better.toLocaleString('en-US')}`}
+            disabled={!isEditable}
+            onPress={() => onChange(better)}
+          />
+        </Inline>
+      )}
     </Column>
   )
 }

@@ -9,7 +9,7 @@ import { useEffect, useState } from 'react'
 import { listAutomationsOptions } from '@/api/@tanstack/react-query.gen'
 import { Notice, Page, QueryState } from '@/components'
 
-import { AutomationEditor } from './AutomationEditor'
+import { AutomationEditorScreen } from './AutomationEditorScreen'
 import { draftFromLink } from './draft'
 import { explainNoRoom, hasRoom, NO_ROOM } from './room'
 
@@ -37,7 +37,9 @@ export function NewAutomationScreen(): ReactNode {
   if (!isOpen && list.data && hasRoom(list.data)) setIsOpen(true)
 
   if (isOpen)
-    return <AutomationEditor draftKey={`automation:new:${JSON.stringify(params)}`} initial={draftFromLink(params)} />
+    return (
+      <AutomationEditorScreen draftKey={`automation:new:${JSON.stringify(params)}`} initial={draftFromLink(params)} />
+    )
   return (
     <Page kind="detail" title="New automation" backTo="/automations">
       <QueryState query={list}>{({ plan }) => <NoRoom plan={plan} />}</QueryState>

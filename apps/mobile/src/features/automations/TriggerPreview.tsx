@@ -1,9 +1,7 @@
 import type { AutomationPreview } from '@iaa/contracts'
 import { describeTrigger, triggerInputSchema } from '@iaa/contracts'
-import { keepPreviousData, skipToken, useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 
-import { previewAutomation } from '@/api'
 import { Button, Column, Panel, Text } from '@/components'
 
 import type { TriggerDraft } from './draft'
@@ -20,7 +18,7 @@ function Fact({ label, children }: { label: string; children: ReactNode }): Reac
 }
 
 function Outlook({
-  preview: { nextRuns, replay, forecast },
+  preview: { hindrance, nextRuns, replay, forecast },
   isCheck,
 }: {
   preview: AutomationPreview
@@ -28,6 +26,11 @@ function Outlook({
 }): ReactNode {
   return (
     <>
+      {hindrance ? (
+        <Text kind="detail" tone="caution">
+          {hindrance}
+        </Text>
+      ) : null}
       {nextRuns.length > 0 && (
         <Fact label={isCheck ? 'Next checks' : 'Next runs'}>
           {nextRuns.map(run => (
@@ -47,34 +50,33 @@ function Outlook({
           ))}
         </Fact>
       )}
-      <Fact label="Quota">
-        <Text kind="detail" tone={forecast.runsOut ? 'caution' : 'text'}>
-          {forecast.summary}
-        </Text>
-      </Fact>
+      {!hindrance && (
+        <Fact label="Quota">
+          <Text kind="detail" tone={forecast.runsOut ? 'caution' : 'text'}>
+            {forecast.summary}
+          </Text>
+        </Fact>
+      )}
     </>
   )
 }
 
+export interface PreviewState {
+  data?: AutomationPreview
+  isError: boolean
+  onRetry: () => void
+}
+
 interface Props {
   draft: TriggerDraft
-  /** The automation being edited, which the forecast must not count twice. */
-  automationId?: string
+  preview: PreviewState
   /** Its times are checks, which are runs only when they find something. */
   isCheck?: boolean
 }
 
 /** The trigger as a sentence, with what it would do and cost. */
-export function TriggerPreview({ draft, automationId, isCheck }: Props): ReactNode {
+export function TriggerPreview({ draft, preview, isCheck }: Props): ReactNode {
   const trigger = triggerInputSchema.safeParse(draft).data
-  const preview = useQuery({
-    queryKey: [{ _id: 'previewAutomation', tags: ['automations'], trigger, automationId }],
-    queryFn: trigger
-      ? async () => (await previewAutomation({ body: { trigger, automationId }, throwOnError: true })).data
-      : skipToken,
-    placeholderData: keepPreviousData,
-  })
-
   if (!trigger)
     return (
       <Panel>
@@ -87,9 +89,7 @@ export function TriggerPreview({ draft, automationId, isCheck }: Props): ReactNo
         {describeTrigger(trigger)}
       </Text>
       {preview.data && <Outlook preview={preview.data} isCheck={isCheck} />}
-      {preview.isError && (
-        <Button kind="quiet" label="The forecast didn't load. Retry" onPress={() => void preview.refetch()} />
-      )}
+      {preview.isError && <Button kind="quiet" label="The forecast didn't load. Retry" onPress={preview.onRetry} />}
     </Panel>
   )
 }

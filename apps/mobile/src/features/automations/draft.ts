@@ -63,7 +63,19 @@ export const TEMPLATES: AutomationDraft[] = [
   draftOf({
     name: 'Idea of the day',
     trigger: { type: 'daily', time: '10:00' },
-    instructions: 'Suggest one post idea, based on my top 5 posts of the last 90 days.',
+    instructions: 'Suggest one post idea with its hook, based on my top 5 posts of the last 90 days. Never repeat one.',
+    delivery: 'both',
+  }),
+  draftOf({
+    name: 'Taking off',
+    trigger: { type: 'threshold', metric: 'postPace', op: 'above', value: 2 },
+    instructions: 'Tell me what to do in the next few hours to make the most of it.',
+    delivery: 'both',
+  }),
+  draftOf({
+    name: 'Reach drop',
+    trigger: { type: 'threshold', metric: 'reachChange', op: 'below', value: 25 },
+    instructions: 'Show my last 5 posts by reach, and say what changed from the weeks before.',
     delivery: 'both',
   }),
   draftOf({

@@ -1,8 +1,9 @@
-import type { AutomationDelivery } from '@iaa/contracts'
-import { WATCHED_METRIC_NAMES, watchedMetricSchema, WEEKDAY_NAMES, weekdaySchema } from '@iaa/contracts'
+import type { AutomationDelivery, WatchedMetric } from '@iaa/contracts'
+import { isShiftMetric, WATCHED_METRIC_NAMES, WEEKDAY_NAMES, weekdaySchema } from '@iaa/contracts'
 import type { ReactNode } from 'react'
 import type { Control } from 'react-hook-form'
 import { useController } from 'react-hook-form'
+import type { KeyboardTypeOptions } from 'react-native'
 import { Platform } from 'react-native'
 
 import { ChooseOne, Column, Select, TextField } from '@/components'
@@ -20,7 +21,34 @@ const DIRECTIONS = [
   { value: 'below', label: 'Below' },
 ] as const
 const WEEKDAYS = Array.from(weekdaySchema.values, value => ({ value, label: WEEKDAY_NAMES[value - 1]! }))
-const METRICS = watchedMetricSchema.options.map(value => ({ value, label: WATCHED_METRIC_NAMES[value] }))
+const SHIFTS = [
+  { value: 'above', label: 'Rises' },
+  { value: 'below', label: 'Falls' },
+] as const
+const METRICS = Object.entries(WATCHED_METRIC_NAMES).map(([value, label]) => ({ value: value as WatchedMetric, label }))
+const SHIFT_FIELD = {
+  label: 'By more than (%)',
+  hint: "Your last week's posts against the four weeks before, format by format.",
+}
+const VALUE_FIELDS: Partial<
+  Record<WatchedMetric, { label: string; hint?: string; keyboardType?: KeyboardTypeOptions }>
+> = {
+  postPace: {
+    label: 'Times your usual',
+    hint: 'Likes + comments in its first two days, against earlier posts at the same age.',
+    keyboardType: 'decimal-pad',
+  },
+  reachChange: SHIFT_FIELD,
+  engagementChange: SHIFT_FIELD,
+  engagementRate: { label: 'Percent', keyboardType: 'decimal-pad' },
+  daysSincePost: { label: 'Days' },
+  followerChange: {
+    label: 'Number',
+    hint: 'For a loss, choose Below and use a minus sign.',
+    // Only these keypads have a minus sign.
+    keyboardType: Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' }),
+  },
+}
 const DELIVERIES: { value: AutomationDelivery; label: string }[] = [
   { value: 'push', label: 'Push' },
   { value: 'inapp', label: 'In-app' },
@@ -40,22 +68,27 @@ interface ConditionProps {
 }
 
 function ConditionFields({ trigger: { metric, op, value }, error, onChange }: ConditionProps): ReactNode {
-  const mayBeNegative = metric === 'followerChange'
+  const isShift = isShiftMetric(metric)
   return (
     <>
-      <Select label="Watch" options={METRICS} value={metric} onChange={metric => onChange({ metric })} />
-      <ChooseOne label="When it goes" options={DIRECTIONS} value={op} onChange={op => onChange({ op })} />
+      <Select
+        label="Watch"
+        options={METRICS}
+        value={metric}
+        onChange={metric => onChange(metric === 'postPace' ? { metric, op: 'above' } : { metric })}
+      />
+      {metric !== 'postPace' && (
+        <ChooseOne
+          label={isShift ? 'When it' : 'When it goes'}
+          options={isShift ? SHIFTS : DIRECTIONS}
+          value={op}
+          onChange={op => onChange({ op })}
+        />
+      )}
       <TextField
-        label={metric === 'engagementRate' ? 'Percent' : metric === 'daysSincePost' ? 'Days' : 'Number'}
-        hint={mayBeNegative ? 'For a loss, choose Below and use a minus sign.' : undefined}
-        // Only these keypads have a minus sign.
-        keyboardType={
-          mayBeNegative
-            ? Platform.select({ ios: 'numbers-and-punctuation', android: 'numeric' })
-            : metric === 'engagementRate'
-              ? 'decimal-pad'
-              : 'number-pad'
-        }
+        label="Number"
+        keyboardType="number-pad"
+        {...VALUE_FIELDS[metric]}
         value={value}
         error={error}
         onChangeText={value => onChange({ value })}

@@ -7,6 +7,7 @@ import Radar from 'lucide-react-native/icons/radar'
 import Sunrise from 'lucide-react-native/icons/sunrise'
 import TrendingUp from 'lucide-react-native/icons/trending-up'
 
+import type { PageProps } from '@/components/common/page'
 import type { Tone } from '@/theme'
 
 const ICONS: Record<AutomationKind, LucideIcon> = {
@@ -27,4 +28,8 @@ export const RUN_STATUSES: Record<RunStatus, { label: string; tone: Tone }> = {
   done: { label: 'Done', tone: 'good' },
   skipped: { label: 'Skipped', tone: 'caution' },
   failed: { label: 'Failed', tone: 'bad' },
+}
+
+export function editorPage(saved: Automation | undefined): PageProps {
+  return { kind: 'detail', title: saved?.name ?? 'New automation', backTo: '/automations' }
 }

@@ -10,18 +10,29 @@ import { createThreadMutation, listStartersOptions } from '@/api/@tanstack/react
 import { Column, Notice, Page, Spinner, Text } from '@/components'
 
 import { Composer } from './Composer'
+import { writeDraft } from './drafts'
 import { Suggestions } from './Suggestions'
 import { Thread } from './ThreadScreen'
 import { useSender } from './use-sender'
 
 /** The thread takes over this screen instead of sliding in over it, and a reload finds it again. */
 function showThread(thread: string): void {
-  router.setParams({ thread, about: undefined, id: undefined })
+  router.setParams({ thread, about: undefined, id: undefined, message: undefined })
 }
 
-function ThreadAbout({ kind, id }: ThreadSubject): ReactNode {
+/** `message` waits in the composer, so nothing is charged until it is sent. */
+function ThreadAbout({ kind, id, message = '' }: ThreadSubject & { message?: string }): ReactNode {
   const { mutate, error } = useMutation({ ...createThreadMutation(), meta: { showsOwnError: true } })
-  const open = (): void => mutate({ body: { about: { kind, id } } }, { onSuccess: thread => showThread(thread.id) })
+  const open = (): void =>
+    mutate(
+      { body: { about: { kind, id } } },
+      {
+        onSuccess: thread => {
+          writeDraft(thread.id, message)
+          showThread(thread.id)
+        },
+      },
+    )
   const openOnArrival = useEffectEvent(open)
   useEffect(() => openOnArrival(), [])
 
@@ -67,8 +78,13 @@ function EmptyThread(): ReactNode {
 
 /** Opens empty or on a result to discuss (`about` and `id`). */
 export function NewThreadScreen(): ReactNode {
-  const { thread, about, id } = useLocalSearchParams<{ thread?: string; about?: string; id?: string }>()
+  const { thread, about, id, message } = useLocalSearchParams<{
+    thread?: string
+    about?: string
+    id?: string
+    message?: string
+  }>()
   const subject = threadSubjectSchema.safeParse({ kind: about, id }).data
   if (thread) return <Thread key={thread} id={thread} />
-  return subject ? <ThreadAbout {...subject} /> : <EmptyThread />
+  return subject ? <ThreadAbout {...subject} message={message} /> : <EmptyThread />
 }

@@ -51,7 +51,7 @@ export function figuresForInstructions(at: AccountAtTime, scopes: Scope[], instr
     return whole.length > 0 ? whole : sentence.split(JOINT, MOST_QUESTIONS).flatMap(queriesIn)
   })
   const answers = readAll(scoped, questions.slice(0, MOST_QUESTIONS))
-  return joinResults(answers.length > 0 ? answers : scoped.scopes.flatMap(scope => readAll(scoped, OVERVIEW[scope])))
+  return joinResults(answers.length > 0 ? answers : scopes.flatMap(scope => readAll(scoped, OVERVIEW[scope])))
 }
 
 /** A sample of what each scope opens, read the way that a run would read it. */

@@ -5,6 +5,7 @@ import type { Capability, Runtime } from '../../runtime.ts'
 import { accountChangedQueue, dayOneReadQueue } from '../instagram/index.ts'
 import { userChangedQueue } from '../users/index.ts'
 import { checkAfterPost, checkOnSchedule, checkThresholds, forgetOtherAccounts } from './checks.ts'
+import { logPosts } from './memory.ts'
 import { abandonedRunQueue, checkQueue, runQueue } from './queues.ts'
 import { automationRoutes } from './routes.ts'
 import { abandonRun, performRun } from './run.ts'
@@ -14,6 +15,7 @@ import { reschedule } from './timetable.ts'
 async function followAccount(runtime: Runtime, { userId }: JobData): Promise<void> {
   await forgetOtherAccounts(runtime, userId)
   await reschedule(runtime, userId)
+  await logPosts(runtime, userId)
   await checkThresholds(runtime, userId)
   runtime.realtime.changed(userId, 'automations')
 }

@@ -1,4 +1,5 @@
 import type { Threshold } from '@iaa/contracts'
+import type { PostLog } from '@iaa/db'
 import { automations, currentAccountOf } from '@iaa/db'
 import { and, eq, isNotNull, sql } from 'drizzle-orm'
 
@@ -9,33 +10,34 @@ import { lockUser } from '../users/index.ts'
 import { builtInOf } from './built-in/index.ts'
 import type { Entry } from './entries.ts'
 import { isActive, readEntries } from './entries.ts'
+import { readPostLog } from './memory.ts'
 import type { CheckJob, RunRequest } from './queues.ts'
 import { enqueueRuns } from './queues.ts'
-import { look, measure } from './thresholds.ts'
+import { look } from './thresholds.ts'
 import { pauseUntilConnected } from './timetable.ts'
 
 // A check looks at the account, and makes a run only when it finds something. It costs no quota.
 
-async function checkBuiltIn(runtime: Runtime, request: Omit<RunRequest, 'cause'>): Promise<void> {
-  const {
-    entry: { automation, user },
-    postId,
-  } = request
-  const account = await loadAccount(runtime, user)
-  if (!account) return
-  const now = runtime.clock.now().getTime()
-  const { isMet, finding } = builtInOf(automation.kind)!.check!({
-    account,
-    now,
-    threshold: automation.threshold,
-    postId,
+function checkBuiltIn(runtime: Runtime, request: Omit<RunRequest, 'cause'>): Promise<void> {
+  const { entry, postId, dueAt } = request
+  const { id, kind, threshold, lastCheck } = entry.automation
+  return runtime.transaction(async () => {
+    const account = await loadAccount(runtime, await lockUser(runtime, entry.user.id))
+    // A repeated job would compare the count with itself.
+    if (!account || (!postId && lastCheck && lastCheck.at >= dueAt)) return
+    const now = runtime.clock.now().getTime()
+    const countsFrom = lastCheck?.connectionId === account.connectionId ? lastCheck.countedAt : undefined
+    const { isMet, ...found } = builtInOf(kind)!.check!({ account, now, threshold, countsFrom, postId })
+    if (isMet)
+      await enqueueRuns(runtime, [
+        { ...request, cause: 'condition', countsFrom: countsFrom ? new Date(countsFrom) : null },
+      ])
+    await runtime.db
+      .update(automations)
+      .set({ lastCheck: { ...found, at: now, connectionId: account.connectionId } })
+      .where(eq(automations.id, id))
+    runtime.realtime.changed(entry.user.id, 'automations')
   })
-  if (isMet) await enqueueRuns(runtime, [{ ...request, cause: 'condition' }])
-  await runtime.db
-    .update(automations)
-    .set({ lastCheck: { at: now, finding, connectionId: account.connectionId } })
-    .where(eq(automations.id, automation.id))
-  runtime.realtime.changed(user.id, 'automations')
 }
 
 export async function checkOnSchedule(runtime: Runtime, { userId, automationId, dueAt }: CheckJob): Promise<void> {
@@ -55,23 +57,31 @@ export async function checkAfterPost(
     await checkBuiltIn(runtime, { entry, occasion: `post:${postId}`, dueAt: runtime.clock.now().getTime(), postId })
 }
 
-async function checkThreshold(runtime: Runtime, entry: Entry, account: CurrentAccount): Promise<void> {
+async function checkThreshold(
+  runtime: Runtime,
+  entry: Entry,
+  account: CurrentAccount,
+  postLog: PostLog,
+): Promise<void> {
   const { id, trigger, watch: before } = entry.automation
   const threshold = trigger as Threshold
   const now = runtime.clock.now().getTime()
-  const reading = measure(threshold, account, now)
   // A paused or locked one keeps watching, so that a crossing from that time does not fire later.
-  const { watch, fires } = look(threshold, before, reading, { account, now, mayFire: isActive(entry) })
+  const { watch, seen, fires } = look(threshold, before, { account, postLog }, { now, mayFire: isActive(entry) })
   await runtime.db
     .update(automations)
     .set({
       watch,
-      lastCheck: { at: now, finding: reading?.display ?? 'no figure yet', connectionId: account.connectionId },
+      lastCheck: {
+        at: now,
+        finding: seen?.display ?? (threshold.metric === 'postPace' ? 'no new post' : 'no figure yet'),
+        connectionId: account.connectionId,
+      },
     })
     .where(eq(automations.id, id))
   if (fires)
     await enqueueRuns(runtime, [
-      { entry, cause: 'condition', occasion: `crossing:${now}`, dueAt: now, postId: reading?.post?.id },
+      { entry, cause: 'condition', occasion: `crossing:${now}`, dueAt: now, postId: seen?.post?.id },
     ])
 }
 
@@ -91,7 +101,8 @@ export function checkThresholds(runtime: Runtime, userId: string): Promise<void>
     const entries = await readEntries(runtime, userId, sql`${automations.trigger}->>'type' = 'threshold'`)
     const account = entries.length > 0 && (await loadAccount(runtime, user))
     if (!account) return
-    for (const entry of entries) await checkThreshold(runtime, entry, account)
+    const postLog = await readPostLog(runtime, account)
+    for (const entry of entries) await checkThreshold(runtime, entry, account, postLog)
     runtime.realtime.changed(userId, 'automations')
   })
 }

@@ -2,7 +2,7 @@ import { localTime } from '@iaa/analytics'
 import type { AutomationPreview, CustomTrigger, Schedule } from '@iaa/contracts'
 import { describeTrigger } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
-import { isEqual, partition } from 'es-toolkit'
+import { partition } from 'es-toolkit'
 
 import type { Runtime } from '../../runtime.ts'
 import { loadAccount } from '../instagram/index.ts'
@@ -10,12 +10,20 @@ import { readUsage } from '../plans/index.ts'
 import { onlyChecks } from './entries.ts'
 import type { Demand } from './forecast.ts'
 import { forecastQuota, scheduledDemand } from './forecast.ts'
-import { formatMoment } from './moments.ts'
+import { formatDayAndTime } from './format-time.ts'
+import { readPostLog } from './memory.ts'
+import { isOutOfRuns, stateOf } from './present.ts'
 import { replay } from './replay.ts'
 import { upcoming } from './schedule.ts'
 import { readTimetable } from './timetable.ts'
 
 const RUNS_LISTED = 3
+const HINDRANCES = {
+  on: null,
+  off: "It is paused, so it won't run until you resume it.",
+  locked: "It is locked, so it won't run until your plan has room for it.",
+  disconnected: "It won't run until you reconnect Instagram.",
+}
 
 /** What a trigger would do if it were saved now, as a new automation or in place of `automationId`'s. */
 export async function previewTrigger(
@@ -25,7 +33,10 @@ export async function previewTrigger(
 ): Promise<AutomationPreview> {
   const { timeZone } = user
   const now = runtime.clock.now().getTime()
-  const [{ entries }, usage] = await Promise.all([readTimetable(runtime, user.id), readUsage(runtime, user)])
+  const [{ entries, isConnected }, usage] = await Promise.all([
+    readTimetable(runtime, user.id),
+    readUsage(runtime, user),
+  ])
   const [[edited], others] = partition(entries, ({ automation }) => automation.id === automationId)
   const demandFrom = (first: number, { type }: Schedule): Demand =>
     scheduledDemand(localTime(first, timeZone).day, type === 'daily' ? 1 : 7)
@@ -37,22 +48,27 @@ export async function previewTrigger(
   const forecastWith = (...own: Demand[]): AutomationPreview['forecast'] =>
     forecastQuota([...demands, ...own], usage, now, timeZone)
   const sentence = describeTrigger(trigger)
+  const hindrance = HINDRANCES[edited ? stateOf(edited, isConnected) : isConnected ? 'on' : 'disconnected']
 
   if (trigger.type === 'threshold') {
     const account = await loadAccount(runtime, user)
-    const past = account && replay(trigger, account, now)
+    const past = account && replay(trigger, { account, postLog: await readPostLog(runtime, account) }, now)
     return {
       sentence,
+      hindrance,
       nextRuns: [],
       replay: past && { summary: past.summary, notes: past.notes },
       forecast: forecastWith(() => past?.runsADay ?? 0),
     }
   }
-  const last = edited && isEqual(edited.automation.trigger, trigger) ? edited.automation.lastOccurrence : null
-  const next = upcoming(trigger, timeZone, now, last).take(RUNS_LISTED).toArray()
+  const from = isOutOfRuns(usage) ? Date.parse(usage.resetsAt) - 1 : now
+  const next = upcoming(trigger, timeZone, from, edited?.automation.lastOccurrence ?? null)
+    .take(RUNS_LISTED)
+    .toArray()
   return {
     sentence,
-    nextRuns: next.map(({ at }) => formatMoment(at, now, timeZone)),
+    hindrance,
+    nextRuns: hindrance ? [] : next.map(({ at }) => formatDayAndTime(at, now, timeZone)),
     replay: null,
     forecast: edited && onlyChecks(edited) ? forecastWith() : forecastWith(demandFrom(next[0]!.at, trigger)),
   }

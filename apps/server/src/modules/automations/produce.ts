@@ -1,53 +1,21 @@
-import type { Account } from '@iaa/analytics'
-import { dataAgeStep, lastReadNote, note, say, sayAll, withNotice } from '@iaa/analytics'
-import type { Block, InboxKind, Result, RunProblem, Threshold } from '@iaa/contracts'
-import { describeTrigger, scopeSchema } from '@iaa/contracts'
-import type { AutomationRow, AutomationRunRow, UserRow } from '@iaa/db'
-import { differenceBy, lowerFirst, uniqBy } from 'es-toolkit'
+import { dataAgeStep, lastReadNote, say, withNotice } from '@iaa/analytics'
+import type { Result } from '@iaa/contracts'
+import { uniqBy } from 'es-toolkit'
 
 import { modelKind } from '../../config/services.ts'
 import type { Runtime } from '../../runtime.ts'
 import type { AccountAtTime } from '../assistant/index.ts'
-import {
-  canWrite,
-  figuresForInstructions,
-  illustrate,
-  ModelFailure,
-  noModelNote,
-  writeWithModel,
-  writingToResult,
-} from '../assistant/index.ts'
-import type { CurrentAccount } from '../instagram/index.ts'
+import { listNotes } from '../notes/index.ts'
+import { wordIdea } from './briefing/word-idea.ts'
 import { dailyBriefing } from './built-in/daily-briefing.ts'
-import type { BuiltIn, Report } from './built-in/definition.ts'
+import type { BriefingContext, BuiltIn, Report } from './built-in/definition.ts'
 import { builtInOf } from './built-in/index.ts'
-import { postsBlock } from './readings/wording.ts'
-import { measure } from './thresholds.ts'
+import { produceCustom } from './custom-output.ts'
+import { growthDueWith } from './growth-delivery.ts'
+import { readMemos, readPostLog } from './memory.ts'
+import type { RunInput, RunOutput } from './run-output.ts'
 
-/** A built-in is complete without the model, so it waits only this long for better words. */
-const REWORDING_DEADLINE_MS = 60_000
-const REWORDING_TASK =
-  'You write the opening of a notification. Keep every figure exactly as it is written. Add no fact, advice, greeting or list.'
-const CUSTOM_TASK =
-  'The creator set up an automation with the instructions below, and it is running now. Carry them out for today: lead with the answer, in at most 150 words. They cannot reply, so ask nothing.'
-
-export interface Outcome {
-  kind: InboxKind
-  title: string
-  body: Result
-  advice?: string
-  failure?: { problem: RunProblem; summary: string }
-}
-
-interface Order {
-  run: AutomationRunRow
-  automation: AutomationRow
-  user: UserRow
-  account: CurrentAccount
-  recentAdvice: string[]
-  /** The sync before this run failed, so the data is from an earlier one. */
-  isStale: boolean
-}
+const NO_CONTEXT: BriefingContext = { earlier: [], notes: [], postLog: {} }
 
 function toResult({ lead, blocks, evidence, followUps }: Report): Result {
   return { blocks: [lead, ...blocks], evidence, followUps, answeredBy: 'analyst' }
@@ -55,113 +23,49 @@ function toResult({ lead, blocks, evidence, followUps }: Report): Result {
 
 /** What Home shows until the first briefing has run. */
 export function previewBriefing({ account, now }: AccountAtTime): { title: string; body: Result } {
-  const report = dailyBriefing.report({ account, now })
+  const report = dailyBriefing.report({ account, now, ...NO_CONTEXT })
   return { title: report.title, body: toResult(report) }
 }
 
-/** The model's opening is used only if it keeps every computed figure and gets none wrong. */
-async function reword(runtime: Runtime, user: UserRow, report: Report): Promise<Result> {
-  const computed = toResult(report)
-  const figures = report.lead.figures ?? []
-  if (modelKind(runtime) !== 'connected' || figures.length === 0) return computed
-  const signal = AbortSignal.timeout(REWORDING_DEADLINE_MS)
-  const request = 'Say this to me in two or three warm, plain sentences, with the news first.'
-  const writing = await writeWithModel(runtime, {
-    user,
-    account: null,
-    task: REWORDING_TASK,
-    request,
-    evidence: [report.lead],
-    maxTokens: 160,
-    isBackground: true,
-    signal,
-  }).catch((error: unknown) => {
-    if (!(error instanceof ModelFailure) && !signal.aborted) throw error
-  })
-  const isFaithful =
-    writing &&
-    !writing.isCut &&
-    writing.corrected + writing.leftOut === 0 &&
-    figures.every(({ display }) => writing.text.includes(display))
-  return isFaithful ? { ...computed, ...writingToResult(writing, report) } : computed
+async function readBriefingContext(
+  runtime: Runtime,
+  { run, automation, user, account }: RunInput,
+): Promise<BriefingContext> {
+  return {
+    runId: run.id,
+    earlier: await readMemos(runtime, run, user.timeZone),
+    notes: await listNotes(runtime, account.connectionId),
+    postLog: await readPostLog(runtime, account),
+    growthTracking: run.cause === 'schedule' ? await growthDueWith(runtime, automation, user.id) : undefined,
+  }
 }
 
-async function produceBuiltIn(
-  runtime: Runtime,
-  builtIn: BuiltIn,
-  { run, automation, user, account, recentAdvice }: Order,
-): Promise<Outcome> {
-  const report = builtIn.report({
+async function produceBuiltIn(runtime: Runtime, builtIn: BuiltIn, runInput: RunInput): Promise<RunOutput> {
+  const { run, automation, user, account } = runInput
+  const input = {
     account,
     now: runtime.clock.now().getTime(),
+    automationId: automation.id,
     threshold: automation.threshold,
+    countsFrom: run.countsFrom?.getTime(),
     postId: run.postId,
-    recentAdvice,
-  })
+    ...(builtIn === dailyBriefing ? await readBriefingContext(runtime, runInput) : NO_CONTEXT),
+  }
+  const computed = builtIn.report(input)
+  const ideaWording =
+    computed.idea && modelKind(runtime) === 'connected' && (await wordIdea(runtime, user, computed.idea, input))
+  const report = ideaWording ? builtIn.report({ ...input, ideaWording }) : computed
+  const { title, memo } = report
   return {
     kind: builtIn.inboxKind,
-    title: report.title,
-    advice: report.advice,
-    body: await reword(runtime, user, report),
+    title,
+    body: { ...toResult(report), answeredBy: ideaWording ? 'model' : 'analyst' },
+    // Only a scheduled run's count is where the next one starts.
+    memo: memo && { ...memo, at: input.now, countedAt: run.cause === 'request' ? undefined : memo.countedAt },
   }
 }
 
-function describeCrossing(threshold: Threshold, account: Account, now: number): Block[] {
-  const reading = measure(threshold, account, now)
-  return reading
-    ? [
-        sayAll(reading.sentence, say`You asked to hear ${lowerFirst(describeTrigger(threshold))}.`),
-        ...postsBlock(reading.post ? [reading.post] : [], account),
-      ]
-    : []
-}
-
-async function produceCustom(
-  runtime: Runtime,
-  { automation: { name, trigger, instructions }, user, account }: Order,
-): Promise<Outcome> {
-  const now = runtime.clock.now().getTime()
-  const crossing = trigger.type === 'threshold' ? describeCrossing(trigger, account, now) : []
-  const outcome = (result: Result, ...after: Block[]): Outcome => ({
-    kind: trigger.type === 'threshold' ? 'alert' : 'report',
-    title: name,
-    body: { ...result, blocks: [...crossing, ...result.blocks, ...after] },
-  })
-  const computed = (): Result => figuresForInstructions({ account, now }, scopeSchema.options, instructions)
-  if (!(await canWrite(runtime))) return outcome(computed(), noModelNote(runtime))
-
-  try {
-    const writing = await writeWithModel(runtime, {
-      user,
-      account,
-      task: CUSTOM_TASK,
-      request: instructions,
-      evidence: crossing,
-      mayLookUp: true,
-      isBackground: true,
-    })
-    const shown = crossing.flatMap(block => (block.type === 'posts' ? block.posts : []))
-    return outcome(
-      writingToResult(writing, {
-        blocks: illustrate({ ...writing, posts: differenceBy(writing.posts, shown, post => post.id) }),
-        evidence: [],
-      }),
-    )
-  } catch (error) {
-    if (!(error instanceof ModelFailure)) throw error
-    const summary =
-      error.kind === 'ceiling'
-        ? "The AI model had reached this server's limit for the day."
-        : "The AI model didn't answer."
-    const failed = outcome(
-      computed(),
-      note(`${summary} These are the figures behind your instructions, without a written answer.`, 'caution'),
-    )
-    return { ...failed, failure: { problem: 'model', summary } }
-  }
-}
-
-export function faultOf(name: string): Outcome {
+export function faultOf(name: string): RunOutput {
   const summary = 'Something went wrong on our side.'
   const body: Result = {
     blocks: [say`${summary} “${name}” will run again as usual, or you can run it now from Automations.`],
@@ -172,23 +76,25 @@ export function faultOf(name: string): Outcome {
 }
 
 /** Works out a run's output. It writes nothing, so it can be repeated. */
-export async function produce(runtime: Runtime, order: Order): Promise<Outcome> {
-  const builtIn = builtInOf(order.automation.kind)
+export async function produce(runtime: Runtime, input: RunInput): Promise<RunOutput> {
+  const builtIn = builtInOf(input.automation.kind)
   try {
-    const outcome = await (builtIn ? produceBuiltIn(runtime, builtIn, order) : produceCustom(runtime, order))
+    const output = await (builtIn ? produceBuiltIn(runtime, builtIn, input) : produceCustom(runtime, input))
     const now = runtime.clock.now().getTime()
-    const age = dataAgeStep(order.account, now)
-    const { blocks, evidence } = withNotice(outcome.body, order.isStale ? lastReadNote(order.account, now) : null)
+    const age = dataAgeStep(input.account, now)
+    const { blocks, evidence } = withNotice(output.body, input.isStale ? lastReadNote(input.account, now) : null)
     return {
-      ...outcome,
+      ...output,
       body: {
-        ...outcome.body,
+        ...output.body,
         blocks,
         evidence: uniqBy([...evidence, age], step => step.label === age.label || step),
       },
     }
   } catch (err) {
-    runtime.log.error({ err, runId: order.run.id }, 'an automation run failed')
-    return faultOf(order.run.name)
+    // The job runs again after the restart.
+    if (runtime.stopping.aborted) throw err
+    runtime.log.error({ err, runId: input.run.id }, 'an automation run failed')
+    return faultOf(input.run.name)
   }
 }

@@ -39,6 +39,7 @@ export interface RunRequest {
   occasion: string
   dueAt: number
   postId?: string | null
+  countsFrom?: Date | null
 }
 
 /** Makes each run and its job together. An occasion that already has its run is passed over. */

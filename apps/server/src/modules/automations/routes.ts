@@ -18,6 +18,7 @@ import type { AnyElysia } from 'elysia'
 import { z } from 'zod'
 
 import type { Runtime } from '../../runtime.ts'
+import { markRunRead } from '../inbox/index.ts'
 import { signedInRoutes } from '../users/index.ts'
 import { getRun, listRuns } from './history.ts'
 import { previewTrigger } from './preview.ts'
@@ -75,4 +76,12 @@ export function automationRoutes(runtime: Runtime): AnyElysia {
       response: automationRunSchema,
       detail: { operationId: 'getAutomationRun', summary: 'Read a run and its output' },
     })
+    .post(
+      '/automations/runs/:id/read',
+      async ({ user, params }) => markRunRead(runtime, user.id, (await getRun(runtime, user, params.id)).id),
+      {
+        params: byId,
+        detail: { operationId: 'markAutomationRunRead', summary: "Mark a run's inbox item as read" },
+      },
+    )
 }

@@ -11,21 +11,20 @@ import { lockUser } from '../users/index.ts'
 import { checkThresholds } from './checks.ts'
 import type { Entry } from './entries.ts'
 import { ENTRY_COLUMNS, lockOf } from './entries.ts'
-import type { Outcome } from './produce.ts'
+import { deliverGrowthAlert } from './growth-delivery.ts'
 import { faultOf, produce } from './produce.ts'
 import type { RunJob } from './queues.ts'
+import type { RunOutput } from './run-output.ts'
 import { pauseUntilConnected } from './timetable.ts'
 
 // A job may be repeated, even beside a worker that was given up for dead. So each step below changes
 // the run only while it is unfinished, in the same transaction as its charge or its delivery.
 
 const IS_UNFINISHED = inArray(automationRuns.status, ['queued', 'running'])
-const ADVICE_REMEMBERED = 14
 
 interface Work extends Omit<Entry, 'automation'> {
   run: AutomationRunRow
   automation: Entry['automation'] | null
-  recentAdvice: string[]
   hasThresholds: boolean
 }
 
@@ -34,10 +33,6 @@ async function loadWork(runtime: Runtime, runId: string): Promise<Work | undefin
     .select({
       ...ENTRY_COLUMNS,
       run: automationRuns,
-      recentAdvice: sql<string[]>`array_remove(array(
-        select advice from ${automationRuns} earlier where earlier.user_id = ${users.id} and earlier.connection_id = ${automationRuns.connectionId}
-        and earlier.kind = ${automationRuns.kind} and earlier.status = 'done'
-        order by earlier.position desc limit ${ADVICE_REMEMBERED}), null)`,
       hasThresholds: sql<boolean>`exists (select from ${automations} other where other.user_id = ${users.id} and other.trigger->>'type' = 'threshold')`,
     })
     .from(automationRuns)
@@ -62,16 +57,20 @@ async function updateUnfinished(
 }
 
 /** Ends a run that cannot go ahead. One that an earlier try has already charged is a failure instead, since it counts. */
-async function skip(
+function skip(
   runtime: Runtime,
   run: AutomationRunRow,
   reason: Pick<AutomationRunRow, 'problem' | 'summary'>,
 ): Promise<void> {
-  await runtime.db
-    .update(automationRuns)
-    .set({ ...reason, status: sql`case when ${automationRuns.countsToQuota} then 'failed' else 'skipped' end` })
-    .where(and(eq(automationRuns.id, run.id), IS_UNFINISHED))
-  runtime.realtime.changed(run.userId, 'automations')
+  return runtime.transaction(async () => {
+    await lockUser(runtime, run.userId)
+    await runtime.db
+      .update(automationRuns)
+      .set({ ...reason, status: sql`case when ${automationRuns.countsToQuota} then 'failed' else 'skipped' end` })
+      .where(and(eq(automationRuns.id, run.id), IS_UNFINISHED))
+    await deliverGrowthAlert(runtime, run)
+    runtime.realtime.changed(run.userId, 'automations')
+  })
 }
 
 async function skipForQuota(runtime: Runtime, run: AutomationRunRow, user: UserRow): Promise<void> {
@@ -100,6 +99,7 @@ async function skipForQuota(runtime: Runtime, run: AutomationRunRow, user: UserR
     quotaLimit: limit,
   })
   runtime.realtime.changed(user.id, 'automations')
+  await deliverGrowthAlert(runtime, run)
   if (isExplained) return
   const { name, isFairUse } = PLANS[user.plan]
   await addNotice(runtime, {
@@ -108,6 +108,7 @@ async function skipForQuota(runtime: Runtime, run: AutomationRunRow, user: UserR
     occasion: `runs-used-up:${period}:${limit}`,
     title: "You've used this month's automation runs",
     text: `“${run.name}” was skipped because you've used all ${limit} runs that ${name} includes each month. Automations start again by themselves on ${resetsOn}${isFairUse ? '' : ', or as soon as you upgrade'}. Skipped runs don't count.`,
+    blocks: isFairUse ? [] : [{ type: 'offer', opens: 'plan', label: 'Upgrade', values: {} }],
   })
 }
 
@@ -132,28 +133,31 @@ function start(runtime: Runtime, run: AutomationRunRow): Promise<boolean> {
 function finish(
   runtime: Runtime,
   { run, automation }: Work,
-  { kind, title, body, advice, failure }: Outcome,
+  { kind, title, body, memo, failure }: RunOutput,
 ): Promise<void> {
   return runtime.transaction(async () => {
     await lockUser(runtime, run.userId)
     // A custom run's title is only its name, which the history already shows.
     const ending = failure
       ? { status: 'failed' as const, ...failure }
-      : { status: 'done' as const, summary: run.kind === 'custom' ? previewOf(body) : title, advice }
+      : { status: 'done' as const, summary: run.kind === 'custom' ? previewOf(body) : title, memo }
     if (!(await updateUnfinished(runtime, run, { ...ending, output: body }))) return
-    await deliver(
-      runtime,
-      {
-        userId: run.userId,
-        connectionId: run.connectionId,
-        occasion: `run:${run.id}`,
-        runId: run.id,
-        kind,
-        title,
-        body,
-      },
-      automation?.delivery ?? 'inapp',
-    )
+    const isGrowthAlert = run.kind === 'growthTracking' && run.cause === 'condition' && !failure
+    if (!isGrowthAlert)
+      await deliver(
+        runtime,
+        {
+          userId: run.userId,
+          connectionId: run.connectionId,
+          occasion: `run:${run.id}`,
+          runId: run.id,
+          kind,
+          title,
+          body,
+        },
+        automation?.delivery ?? 'inapp',
+      )
+    await deliverGrowthAlert(runtime, run)
     runtime.realtime.changed(run.userId, 'automations', 'home')
   })
 }

@@ -11,43 +11,19 @@ import type { Runtime } from '../../runtime.ts'
 import { connectionStatus, notConnected } from '../instagram/index.ts'
 import { noRoomFor, readUsage } from '../plans/index.ts'
 import { lockUser } from '../users/index.ts'
-import { BUILT_INS, builtInOf } from './built-in/index.ts'
+import { BUILT_INS } from './built-in/index.ts'
 import { checkThresholds } from './checks.ts'
 import type { Entry } from './entries.ts'
 import { lockOf, readEntries, requireEntry } from './entries.ts'
 import { findRunFor, readAllRuns } from './history.ts'
-import { formatMoment } from './moments.ts'
+import { isOutOfRuns, toAutomation } from './present.ts'
 import { enqueueRuns } from './queues.ts'
 import { readTimetable, reschedule } from './timetable.ts'
 
-function toAutomation(entry: Entry, isConnected: boolean, now: number): Automation {
-  const {
-    automation: { id, kind, name, instructions, trigger, threshold, delivery, isEnabled, nextRunAt, lastCheck },
-    user: { timeZone },
-  } = entry
-  const lock = lockOf(entry)
-  const state = lock ? 'locked' : !isConnected ? 'disconnected' : isEnabled ? 'on' : 'off'
-  const next = state === 'on' ? nextRunAt : null
-  return {
-    id,
-    kind,
-    name,
-    instructions: builtInOf(kind)?.description ?? instructions,
-    trigger,
-    threshold,
-    delivery,
-    isEnabled,
-    state,
-    lock,
-    nextRunAt: next?.toISOString() ?? null,
-    nextRunOn: next && formatMoment(next.getTime(), now, timeZone),
-    lastCheck: lastCheck && { on: formatMoment(lastCheck.at, now, timeZone), finding: lastCheck.finding },
-  }
-}
-
 export async function listAutomations(runtime: Runtime, user: UserRow): Promise<AutomationList> {
   const { entries, isConnected } = await readTimetable(runtime, user.id)
-  const all = entries.map(entry => toAutomation(entry, isConnected, runtime.clock.now().getTime()))
+  const usage = await readUsage(runtime, user)
+  const all = entries.map(entry => toAutomation(entry, isConnected, usage, runtime.clock.now().getTime()))
   return {
     builtIn: BUILT_INS.flatMap(({ kind }) => all.filter(automation => automation.kind === kind)),
     custom: all.filter(({ kind }) => kind === 'custom'),
@@ -67,11 +43,8 @@ async function settle(runtime: Runtime, { id, userId, trigger }: AutomationRow):
   if (trigger.type === 'threshold') await checkThresholds(runtime, userId)
   const { entries, isConnected } = await reschedule(runtime, userId)
   runtime.realtime.changed(userId, 'automations')
-  return toAutomation(
-    entries.find(({ automation }) => automation.id === id)!,
-    isConnected,
-    runtime.clock.now().getTime(),
-  )
+  const entry = entries.find(({ automation }) => automation.id === id)!
+  return toAutomation(entry, isConnected, await readUsage(runtime, entry.user), runtime.clock.now().getTime())
 }
 
 export function createAutomation(
@@ -105,6 +78,21 @@ function requireFitting(change: AutomationChange, { kind, name, trigger, thresho
     throw invalidFields({ trigger: `“${name}” keeps its kind of trigger.` })
 }
 
+/** A new trigger is planned afresh, but a day that has had its run gets no second. */
+function consequencesOf(
+  change: AutomationChange,
+  { trigger, watch, lastCheck, isEnabled }: AutomationRow,
+): Partial<AutomationRow> {
+  const isRetriggered = change.trigger && !isEqual(change.trigger, trigger)
+  // Growth tracking goes on from the count that it last saw, unless it has been off since.
+  const forgets = lastCheck?.countedAt === undefined ? isRetriggered : change.isEnabled && !isEnabled
+  return {
+    ...(change.threshold !== undefined && lastCheck && { lastCheck: { ...lastCheck, betterThreshold: null } }),
+    ...(forgets && { lastCheck: null }),
+    ...(isRetriggered && { nextRunAt: null, watch: watch && { ...watch, isArmed: null } }),
+  }
+}
+
 export function updateAutomation(
   runtime: Runtime,
   userId: string,
@@ -122,17 +110,9 @@ export function updateAutomation(
         change.name,
         (await readEntries(runtime, userId)).filter(({ automation }) => automation.id !== id),
       )
-    // A new trigger starts afresh: a time later today runs today, even if the old time already has.
-    const restart = change.trigger &&
-      !isEqual(change.trigger, entry.automation.trigger) && {
-        nextRunAt: null,
-        lastOccurrence: null,
-        watch: null,
-        lastCheck: null,
-      }
     const [updated] = await runtime.db
       .update(automations)
-      .set({ isEnabled: entry.automation.isEnabled, ...change, ...restart })
+      .set({ isEnabled: entry.automation.isEnabled, ...change, ...consequencesOf(change, entry.automation) })
       .where(eq(automations.id, id))
       .returning()
     return settle(runtime, updated!)
@@ -164,8 +144,8 @@ export function runNow(runtime: Runtime, userId: string, id: string, requestId: 
     if (lock) throw needsUpgrade(lock, user.plan)
     if ((await connectionStatus(runtime, userId)) !== 'active')
       throw notConnected('Connect Instagram to run this automation.')
-    const { used, limit } = (await readUsage(runtime, user)).automationRuns
-    if (used >= limit) throw needsUpgrade({ kind: 'limit', limit: 'automationRuns' }, user.plan)
+    if (isOutOfRuns(await readUsage(runtime, user)))
+      throw needsUpgrade({ kind: 'limit', limit: 'automationRuns' }, user.plan)
     await enqueueRuns(runtime, [{ entry, cause: 'request', occasion, dueAt: runtime.clock.now().getTime() }])
     runtime.realtime.changed(userId, 'automations')
     return (await findRunFor(runtime, user, id, occasion))!

@@ -1,5 +1,5 @@
 import { automations } from '@iaa/db'
-import { eq } from 'drizzle-orm'
+import { eq, min } from 'drizzle-orm'
 
 import type { Runtime } from '../../runtime.ts'
 import { connectionStatus } from '../instagram/index.ts'
@@ -90,4 +90,13 @@ export function pauseUntilConnected(runtime: Runtime, userId: string, automation
     if ((await connectionStatus(runtime, userId)) !== 'active')
       await runtime.db.update(automations).set({ nextRunAt: null }).where(eq(automations.id, automationId))
   })
+}
+
+/** When the user's next automation is due, for the demo's clock. */
+export async function nextDueAt(runtime: Runtime, userId: string): Promise<Date | null> {
+  const [row] = await runtime.db
+    .select({ at: min(automations.nextRunAt) })
+    .from(automations)
+    .where(eq(automations.userId, userId))
+  return row!.at
 }

@@ -64,11 +64,15 @@ export function deliver(runtime: Runtime, item: NewInboxItem, method: 'push' | '
 /** A few words from the app itself, such as why automations have paused. They go to the inbox and to the user's phones. */
 export function addNotice(
   runtime: Runtime,
-  { text, ...item }: Omit<NewInboxItem, 'kind' | 'body'> & { text: string },
+  { text, blocks = [], ...item }: Omit<NewInboxItem, 'kind' | 'body'> & { text: string; blocks?: Result['blocks'] },
 ): Promise<void> {
   return deliver(
     runtime,
-    { ...item, kind: 'notice', body: { blocks: [{ type: 'text', text }], evidence: [], answeredBy: 'analyst' } },
+    {
+      ...item,
+      kind: 'notice',
+      body: { blocks: [{ type: 'text', text }, ...blocks], evidence: [], answeredBy: 'analyst' },
+    },
     'both',
   )
 }

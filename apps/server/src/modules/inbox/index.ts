@@ -1,3 +1,3 @@
 export { addNotice, deliver } from './delivery.ts'
-export { countUnread, exportInbox, getInboxItem } from './items.ts'
+export { countUnread, exportInbox, getInboxItem, markRunRead } from './items.ts'
 export { previewOf } from './preview.ts'

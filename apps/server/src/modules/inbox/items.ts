@@ -77,6 +77,15 @@ export async function setRead(runtime: Runtime, user: UserRow, id: string, isRea
   return item
 }
 
+/** For when a run's own page is read, which holds the same text. */
+export async function markRunRead(runtime: Runtime, userId: string, runId: string): Promise<void> {
+  await runtime.db
+    .update(inboxItems)
+    .set({ isRead: true })
+    .where(listedFor(userId, eq(inboxItems.runId, runId)))
+  runtime.realtime.changed(userId, 'inbox', 'home')
+}
+
 export async function markAllRead(runtime: Runtime, userId: string): Promise<void> {
   await runtime.db
     .update(inboxItems)

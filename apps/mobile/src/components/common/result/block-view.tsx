@@ -1,12 +1,9 @@
 import type { Block, BlockOf } from '@iaa/contracts'
-import { router } from 'expo-router'
-import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { SPACE } from '@/theme'
 
-import { Button } from '../../ui/button'
 import { Column, Inline } from '../../ui/stack'
 import { Text } from '../../ui/text'
 import { Draft } from './draft'
@@ -14,6 +11,7 @@ import { BarChart, FigureGrid } from './figures'
 import { Heatmap } from './heatmap'
 import { LineChart } from './line-chart'
 import { Markdown } from './markdown/markdown'
+import { Offer } from './offer'
 import { PostCard } from './post-card'
 
 const styles = StyleSheet.create({
@@ -21,7 +19,6 @@ const styles = StyleSheet.create({
   item: { alignItems: 'baseline' },
   marker: { minWidth: 14 },
   itemWords: { flex: 1, gap: 2 },
-  offer: { alignSelf: 'flex-start' },
 })
 
 function List({ items, isRanked }: BlockOf<'list'>): ReactNode {
@@ -46,15 +43,6 @@ function List({ items, isRanked }: BlockOf<'list'>): ReactNode {
       ))}
     </Column>
   )
-}
-
-function acceptOffer({ opens, toolId = '', values }: BlockOf<'offer'>): void {
-  const paths = {
-    tool: `/tools/${encodeURIComponent(toolId)}`,
-    toolEditor: '/tools/new',
-    automationEditor: '/automations/new',
-  }
-  router.push({ pathname: paths[opens], params: values })
 }
 
 function Chart({ title, children }: { title: string; children: ReactNode }): ReactNode {
@@ -119,14 +107,6 @@ export function BlockView({ block, knownLinks }: { block: Block; knownLinks: str
     case 'draft':
       return <Draft {...block} />
     case 'offer':
-      return (
-        <Button
-          kind="secondary"
-          icon={ArrowRight}
-          label={block.label}
-          onPress={() => acceptOffer(block)}
-          style={styles.offer}
-        />
-      )
+      return <Offer {...block} />
   }
 }

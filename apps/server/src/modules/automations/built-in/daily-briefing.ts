@@ -1,184 +1,135 @@
-import type { Account, Post, Sentence, Slot } from '@iaa/analytics'
-import {
-  BEST_TIMES,
-  bestTimes,
-  countOf,
-  DAY_MS,
-  figure,
-  findPeers,
-  FORMAT_NOUNS,
-  formatHour,
-  formatSigned,
-  HOUR_MS,
-  localTime,
-  pluralOf,
-  say,
-  sayAll,
-  sayAmount,
-  sayChange,
-  sayCount,
-  slotName,
-  standingOf,
-} from '@iaa/analytics'
-import type { EvidenceStep, ListItem } from '@iaa/contracts'
+import type { Sentence } from '@iaa/analytics'
+import { DAY_MS, figure, formatDateTime, say, sayAll, sayCount, setsBaseline } from '@iaa/analytics'
+import type { Block } from '@iaa/contracts'
 import { listItem } from '@iaa/contracts'
-import { minBy, upperFirst } from 'es-toolkit'
+import type { Topic } from '@iaa/db'
+import { lowerFirst, upperFirst } from 'es-toolkit'
 
-import { chooseAdvice } from '../readings/advice.ts'
-import { dailyChange, dailyChangeStep, describeSpan, isAboutADay, normalDay } from '../readings/daily-change.ts'
-import { namePost, postsBlock, sayGap } from '../readings/wording.ts'
-import type { BuiltIn, Report, Situation } from './definition.ts'
+import type { BriefingChoice } from '../briefing/choose.ts'
+import { chooseBriefing } from '../briefing/choose.ts'
+import type { BriefingFacts } from '../briefing/facts.ts'
+import { followerEvidence, sayFollowers, surpriseOf } from '../briefing/follower-news.ts'
+import type { Idea } from '../briefing/news.ts'
+import { isUnsaid } from '../briefing/news.ts'
+import { saySlot } from '../briefing/posting-plan.ts'
+import { receptionOf } from '../briefing/reception.ts'
+import { dailyChange, describeChange, isOutOfDate } from '../measures/daily-change.ts'
+import { normalDay } from '../measures/follower-pace.ts'
+import { namePost, postsBlock } from '../measures/wording.ts'
+import type { BuiltIn, Report, ReportInput } from './definition.ts'
+import { growthTopic, offerBetterThreshold, sayThreshold } from './growth-tracking.ts'
 
-const NEWS_FOR_DAYS = 3
-
-interface News {
-  sentence: Sentence
-  /** What it would add to the headline. */
-  title?: string
-  verdict?: string
-  standsOut?: boolean
-  evidence?: EvidenceStep[]
-  post?: Post
-}
-
-function followerNews(account: Account, now: number): News {
-  const total = figure('followers', 'followers', account.profile.followers)
-  const day = dailyChange(account, now)
-  if (!day) return { sentence: say`You have ${sayCount(total, 'follower')}.` }
-  const span = describeSpan(day, account.timeZone)
-  const normal = isAboutADay(day) ? normalDay(account, now) : null
-  const distance = normal ? day.change - normal.change : 0
-  const isNormal = normal !== null && Math.abs(distance) <= normal.margin
-  const standsOut = normal !== null && Math.abs(distance) > normal.spread
-  const side = distance > 0 ? 'above' : 'below'
-  const verdict =
-    normal &&
-    say`, ${isNormal ? 'close to' : standsOut ? `well ${side}` : side} your usual ${figure('normal day', 'followerChange', normal.change)} a day`
+function gatherFacts(input: ReportInput): BriefingFacts {
+  const { account, now, earlier } = input
+  const since = earlier.find(({ countedAt }) => countedAt)?.countedAt
   return {
-    sentence:
-      day.change === 0
-        ? say`Your followers held at ${total} ${span}${!isNormal && verdict}.`
-        : say`You ${sayChange(day.change, 'net change')} ${span}${verdict}.`,
-    title:
-      day.change === 0
-        ? 'Followers steady'
-        : `${formatSigned(day.change)} ${pluralOf(Math.abs(day.change), 'follower')}`,
-    verdict: normal ? (isNormal ? 'a normal day' : `${side} your usual`) : undefined,
-    standsOut,
-    evidence: [
-      dailyChangeStep(day, account.timeZone),
-      ...(normal ? [{ label: 'Usual day', detail: `The median change of the last ${normal.days} days` }] : []),
-    ],
+    ...input,
+    account: account.posts.every(setsBaseline) ? account : { ...account, posts: account.posts.filter(setsBaseline) },
+    lastPost: account.posts[0],
+    move: isOutOfDate(account, now) ? null : dailyChange(account, now, since),
+    normal: normalDay(account, now),
   }
 }
 
-function postNews(account: Account, post: Post, now: number): News {
-  const name = namePost(post, account, now)
-  if (post.engagement === null)
-    return { post, sentence: say`Instagram hides the counts of ${name}, so it can't be compared.` }
-  const group = findPeers(account, post)
-  const standing = standingOf(group, ({ engagement }) => engagement)
-  const amount = sayAmount(
-    figure('likes + comments', 'engagement', standing?.value ?? post.engagement, { postId: post.id }),
-    'engagement',
-  )
-  if (!standing) return { post, sentence: say`${upperFirst(name)} has ${amount}.` }
-
-  const noun = group.isSameFormat ? FORMAT_NOUNS[post.mediaType] : 'post'
-  const isDayOne = group.basis === 'dayOne'
-  const typical = figure(`typical ${noun}`, 'engagement', Math.round(standing.typical))
-  const evidence = [
-    {
-      label: `Typical ${noun}`,
-      detail: `The median likes + comments of the ${countOf(standing.peerCount, noun)} nearest in date${isDayOne ? ', each after 24 hours' : ''}`,
-    },
-  ]
-  // A young post that trails finished ones is not behind: it is still collecting.
-  if (group.basis === 'early' && standing.verdict !== 'ahead') {
-    const hours = Math.floor(group.ageMs / HOUR_MS)
+/** A day is called quiet only against a known normal. */
+function withoutNews(facts: BriefingFacts): { title: string; line: Sentence } {
+  const { account, now, move, normal } = facts
+  if (isOutOfDate(account, now)) {
+    const count = sayCount(figure('followers', 'followers', account.profile.followers), 'follower')
     return {
-      post,
-      evidence,
-      sentence: say`${upperFirst(name)} has ${amount} ${hours < 1 ? 'in its first hour' : `after ${countOf(hours, 'hour')}`}; your typical ${noun} ends at ${typical}.`,
+      title: 'No new figures from Instagram',
+      line: say`The last count was ${count}, on ${formatDateTime(account.syncedAt, account.timeZone)}. The next briefing covers the gap.`,
     }
   }
-  const gap = sayGap(standing.value, standing.typical)
+  const [post] = account.posts
+  const isAsUsual = post && post.postedAt > now - DAY_MS && receptionOf(facts, post)?.verdict === 'usual'
+  const line = sayAll(
+    sayFollowers(facts),
+    isAsUsual && say`${upperFirst(namePost(post, account, now))} is doing about as usual.`,
+  )
+  if (!move || !normal) return { title: move ? describeChange(move.change) : 'Your account today', line }
+  const surprise = surpriseOf(facts, move)
+  return { title: surprise === 0 ? 'A quiet day' : `Still ${surprise > 0 ? 'above' : 'below'} your usual`, line }
+}
+
+function ideaBlocks(facts: BriefingFacts, { title, hook, why }: Idea, isForToday: boolean): Block[] {
+  const message = `Write a shot list and a caption for this idea: ${title}. The hook: ${hook}`
+  const offer: Block[] = facts.runId
+    ? [
+        {
+          type: 'offer',
+          opens: 'chat',
+          label: 'Work on this',
+          values: { about: 'automationRun', id: facts.runId, message },
+        },
+      ]
+    : []
+  return [
+    { type: 'heading', text: isForToday ? "Today's post" : 'For your next post' },
+    { type: 'list', isRanked: false, items: [listItem(title, sayAll(why, saySlot(facts, isForToday)))] },
+    { type: 'draft', label: 'Hook', text: hook },
+    ...offer,
+  ]
+}
+
+function actionBlocks(facts: BriefingFacts, { idea, task, isPostingDay }: BriefingChoice): Block[] {
+  if (idea) return ideaBlocks(facts, idea, isPostingDay)
+  return task
+    ? [
+        { type: 'heading', text: 'One thing to do' },
+        { type: 'list', isRanked: false, items: [listItem(task.title, task.why)] },
+      ]
+    : []
+}
+
+/** Growth tracking's alert, when it is due with the briefing and so goes inside it. */
+function growthAlert({ account, now, move, growthTracking, earlier }: BriefingFacts): {
+  sentence?: Sentence
+  blocks: Block[]
+  topics: Topic[]
+} {
+  if (!move || !growthTracking || Math.abs(move.change) <= growthTracking.threshold) return { blocks: [], topics: [] }
+  const offered = { key: 'better-threshold', since: now - 7 * DAY_MS }
+  const blocks = isUnsaid(offered, earlier) ? offerBetterThreshold(account, now, growthTracking) : []
   return {
-    post,
-    evidence,
-    standsOut: standing.verdict !== 'usual',
-    title: `${name} is ${gap.text} your usual`,
-    sentence: isDayOne
-      ? say`${upperFirst(name)} got ${amount} on its first day, ${gap} your typical ${noun} (${typical}).`
-      : say`${upperFirst(name)} has ${amount}, ${group.basis === 'early' && 'already '}${gap} your typical ${noun} (${typical}).`,
+    sentence: say`The change is past ${sayThreshold(growthTracking.threshold)}.`,
+    blocks,
+    topics: [growthTopic(move), ...(blocks.length > 0 ? [offered] : [])],
   }
 }
 
-function latestPostNews({ account, now, recentAdvice = [] }: Situation): News {
-  const [latest] = account.posts
-  if (!latest) return { sentence: say`You have no posts yet.` }
-  const days = localTime(now, account.timeZone).day - latest.day
-  const isFirstBriefing = recentAdvice.length === 0
-  return now - latest.postedAt < NEWS_FOR_DAYS * DAY_MS || isFirstBriefing
-    ? postNews(account, latest, now)
-    : { sentence: say`Your last post was ${figure('days since the last post', 'days', days)} days ago.` }
+function topicsOf({ lead, idea, task }: BriefingChoice): Topic[] {
+  const keys = [...(lead?.covers ?? []), ...(idea ? [`angle:${idea.angle}`] : [])]
+  return [...[lead, idea, task].filter(said => said !== undefined), ...keys.map(key => ({ key }))]
 }
 
-function slotToday(account: Account, now: number): ListItem | null {
-  const { hasEnoughPosts, top, byBand } = bestTimes(account, now)
-  const { weekday, hour } = localTime(now, account.timeZone)
-  const basis = (slot: Slot): Sentence =>
-    say`${slot === top[0] ? 'Your best slot' : 'One of your best slots'}, going by ${figure(`posts on ${slotName(slot)}`, 'posts', slot.posts)} posts.`
-  const hoursUntil = (slot: Slot): number => ((slot.weekday - weekday) * 24 + slot.hour - hour + 168) % 168
-  const today = top.find(slot => hoursUntil(slot) < 24 - hour)
-  if (today) return listItem(`Best time today: ${formatHour(today.hour)}`, basis(today))
-  const next = minBy(top, hoursUntil)
-  if (hasEnoughPosts && byBand.leader)
-    return listItem(
-      `Best time of day: ${byBand.leader}`,
-      next
-        ? say`Your next top slot is ${slotName(next)}.`
-        : say`It clearly led in the last ${String(BEST_TIMES.days)} days.`,
-    )
-  return next ? listItem(`Next best time: ${slotName(next)}`, basis(next)) : null
-}
-
-function headline(followers: News, post: News): string {
-  if (post.standsOut) return upperFirst(followers.standsOut ? `${followers.title}, and ${post.title}` : post.title!)
-  if (!followers.title) return 'Your account today'
-  return followers.standsOut || post.post
-    ? [followers.title, followers.verdict].filter(Boolean).join(', ')
-    : `A quiet day: ${followers.title.toLowerCase()}`
-}
-
-function report(situation: Situation): Report {
-  const { account, now, recentAdvice = [] } = situation
-  const followers = followerNews(account, now)
-  const post = latestPostNews(situation)
-  const advice = chooseAdvice(account, now, recentAdvice)
-  const slot = slotToday(account, now)
+function report(input: ReportInput): Report {
+  const facts = gatherFacts(input)
+  const chosen = chooseBriefing(facts)
+  const choice = { ...chosen, idea: chosen.idea && { ...chosen.idea, ...input.ideaWording } }
+  const { lead, idea, task } = choice
+  const alert = growthAlert(facts)
+  const quiet = withoutNews(facts)
+  const isCurrent = !isOutOfDate(input.account, input.now)
+  // With news, the follower count is a footnote.
+  const footnote = lead && sayAll(!lead.isAboutFollowers && isCurrent && sayFollowers(facts), alert.sentence)
   return {
-    title: headline(followers, post),
-    lead: sayAll(
-      ...(post.standsOut && !followers.standsOut ? [post, followers] : [followers, post]).map(
-        ({ sentence }) => sentence,
-      ),
-    ),
+    title: lead?.title ?? (idea && isCurrent ? `Today: ${lowerFirst(idea.title)}` : quiet.title),
+    lead: lead?.sentence ?? sayAll(quiet.line, alert.sentence),
     blocks: [
-      ...postsBlock(post.post ? [post.post] : [], account),
-      { type: 'list', isRanked: false, items: [...(slot ? [slot] : []), advice.item] },
+      ...postsBlock(lead?.post ? [lead.post] : [], facts.account),
+      ...(footnote?.text ? [footnote] : []),
+      ...actionBlocks(facts, choice),
+      ...alert.blocks,
     ],
-    evidence: [
-      ...[followers, post, advice].flatMap(({ evidence }) => evidence ?? []),
-      {
-        label: 'Best time',
-        detail: slot
-          ? `Posts of the last ${BEST_TIMES.days} days, scored as in the Best posting times tool`
-          : `None is named, since the posts of the last ${BEST_TIMES.days} days don't show one`,
-      },
-    ],
+    evidence: [...[lead, idea, task].flatMap(part => part?.evidence ?? []), ...followerEvidence(facts)],
     followUps: ['How many followers did I gain this month?', 'When should I post?'],
-    advice: advice.key,
+    idea,
+    memo: {
+      topics: [...topicsOf(choice), ...alert.topics].map(({ key, level }) => ({ key, level })),
+      hook: idea?.hook,
+      countedAt: isCurrent ? facts.account.syncedAt : undefined,
+    },
   }
 }
 
@@ -186,7 +137,7 @@ export const dailyBriefing: BuiltIn = {
   kind: 'briefing',
   name: 'Daily briefing',
   description:
-    'A 20-second read: your followers against a normal day, your latest post against its peers, the best time to post, and one thing to do.',
+    'One piece of news and one thing to do. On the days that you post, that is an idea with its hook and its time. A quiet day is one line.',
   tier: 'core',
   inboxKind: 'briefing',
   defaults: { trigger: { type: 'daily', time: '08:00' } },

@@ -11,20 +11,23 @@ import {
   say,
   sayAmount,
   sayCount,
+  setsBaseline,
   trendOf,
 } from '@iaa/analytics'
 import type { Block, EvidenceStep, ListItem } from '@iaa/contracts'
 import { listItem } from '@iaa/contracts'
 import { median, upperFirst } from 'es-toolkit'
 
-import type { FirstDay } from '../readings/first-day.ts'
-import { compareFirstDay, FEWEST_EARLIER_POSTS, postsBefore } from '../readings/first-day.ts'
-import { namePost, percentGap, postsBlock, sayGap } from '../readings/wording.ts'
-import type { BuiltIn, Report, Situation } from './definition.ts'
+import type { FirstDay } from '../measures/first-day.ts'
+import { compareFirstDay, FEWEST_EARLIER_POSTS, postsBefore } from '../measures/first-day.ts'
+import { namePost, percentGap, postsBlock, sayGap } from '../measures/wording.ts'
+import type { BuiltIn, CheckInput, Report } from './definition.ts'
 
 /** The post that set it off; or, for Run now, the latest that is a day old. */
-function firstDayOf({ account, now, postId }: Situation): FirstDay | null {
-  const post = account.posts.find(({ id, postedAt }) => (postId ? id === postId : postedAt <= now - DAY_MS))
+function firstDayOf({ account, now, postId }: CheckInput): FirstDay | null {
+  const post = account.posts.find(
+    other => setsBaseline(other) && (postId ? other.id === postId : other.postedAt <= now - DAY_MS),
+  )
   return post ? compareFirstDay(account, post) : null
 }
 
@@ -83,9 +86,9 @@ function evidenceFor({ counted, withReading, leftOut }: FirstDay): EvidenceStep[
   ]
 }
 
-function report(situation: Situation): Report {
-  const { account, now } = situation
-  const firstDay = firstDayOf(situation)
+function report(input: CheckInput): Report {
+  const { account, now } = input
+  const firstDay = firstDayOf(input)
   if (!firstDay) {
     const lead = say`There is nothing to compare yet. It takes a post that is a day old, with visible likes, and three such posts before it.`
     return { title: 'No post to compare yet', lead, blocks: [], evidence: [], followUps: [] }
@@ -134,8 +137,8 @@ export const engagementAlert: BuiltIn = {
   tier: 'advanced',
   inboxKind: 'alert',
   defaults: { trigger: { type: 'afterPost' } },
-  check(situation) {
-    const firstDay = firstDayOf(situation)
+  check(input) {
+    const firstDay = firstDayOf(input)
     return {
       isMet: firstDay?.isUnusual ?? false,
       finding: firstDay ? `${sayGap(firstDay.value, firstDay.baseline).text} average` : 'too little to compare',

@@ -1,4 +1,4 @@
-import type { Account } from '@iaa/analytics'
+import type { Account, Sentence } from '@iaa/analytics'
 import {
   countOf,
   DAY_MS,
@@ -6,20 +6,21 @@ import {
   figure,
   followerChange,
   followerLineBlock,
-  formatSigned,
+  formatNumber,
   note,
-  pluralOf,
   say,
   sayAll,
   sayChange,
   trendOf,
 } from '@iaa/analytics'
 import type { Block, Figure } from '@iaa/contracts'
+import type { Topic } from '@iaa/db'
 
-import type { DailyChange } from '../readings/daily-change.ts'
-import { dailyChange, dailyChangeStep, describeSpan, normalDay } from '../readings/daily-change.ts'
-import { postsBlock } from '../readings/wording.ts'
-import type { BuiltIn, Report, Situation } from './definition.ts'
+import type { DailyChange } from '../measures/daily-change.ts'
+import { dailyChange, dailyChangeStep, describeChange, describeSpan, isOutOfDate } from '../measures/daily-change.ts'
+import { betterThreshold, normalDay } from '../measures/follower-pace.ts'
+import { postsBlock } from '../measures/wording.ts'
+import type { BuiltIn, CheckInput, GrowthSetting, Report } from './definition.ts'
 
 const MOST_POSTS_SHOWN = 3
 
@@ -51,8 +52,31 @@ function postsBehind(account: Account, { start, end }: DailyChange): Block[] {
   return [say`${text}`, ...postsBlock(shown.slice(0, MOST_POSTS_SHOWN), account)]
 }
 
-function report({ account, now, threshold }: Situation): Report {
-  const day = dailyChange(account, now)
+/** Names an alert, so that a briefing which has told the same change can be recognised. */
+export function growthTopic({ start, change }: DailyChange): Topic {
+  return { key: `growth:${start.followers}:${change}` }
+}
+
+export function sayThreshold(threshold: number): Sentence {
+  return say`your threshold of ${figure('your threshold', 'followerChange', threshold, { display: formatNumber(threshold) })}`
+}
+
+export function offerBetterThreshold(account: Account, now: number, { id, threshold }: GrowthSetting): Block[] {
+  const better = betterThreshold(account, now, threshold)
+  if (better === null) return []
+  return [
+    note(`Most days now pass growth tracking's threshold, and each of them uses a run.`),
+    {
+      type: 'offer',
+      opens: 'growthThreshold',
+      label: `Alert me past ${formatNumber(better)} instead`,
+      values: { id, threshold: String(better) },
+    },
+  ]
+}
+
+function report({ account, now, automationId, threshold, countsFrom }: CheckInput): Report {
+  const day = dailyChange(account, now, countsFrom)
   const followUps = ['How many followers did I gain in the last 30 days?']
   if (!day)
     return {
@@ -65,29 +89,23 @@ function report({ account, now, threshold }: Situation): Report {
   const { change } = day
   const span = describeSpan(day, account.timeZone)
   const normal = normalDay(account, now)
-  const limit = figure('your threshold', 'followerChange', threshold!, { display: threshold!.toLocaleString('en-US') })
   return {
-    title: `${formatSigned(change)} ${pluralOf(Math.abs(change), 'follower')} ${span}`,
+    title: `${describeChange(change)} ${span}`,
     lead: sayAll(
-      say`You ${sayChange(change, 'net change')} ${span}, ${Math.abs(change) > threshold! ? 'past' : 'within'} your threshold of ${limit}.`,
+      say`You ${sayChange(change, 'net change')} ${span}, ${Math.abs(change) > threshold! ? 'past' : 'within'} ${sayThreshold(threshold!)}.`,
       normal && say`A normal day is ${figure('normal day', 'followerChange', normal.change)}.`,
     ),
     blocks: [
       ...context(account, now, [figure('net change', 'followerChange', change, trendOf(change))]),
       ...postsBehind(account, day),
-      ...(normal && Math.abs(normal.change) > threshold!
-        ? [
-            note(
-              'Even a normal day now passes your threshold. Raise it under Automations to hear only of unusual days, and to save runs.',
-            ),
-          ]
-        : []),
+      ...offerBetterThreshold(account, now, { id: automationId!, threshold: threshold! }),
     ],
     evidence: [
       dailyChangeStep(day, account.timeZone),
       { label: 'Rule', detail: 'An alert is sent when the net change, up or down, is more than your threshold' },
     ],
     followUps,
+    memo: { topics: [growthTopic(day)] },
   }
 }
 
@@ -99,12 +117,16 @@ export const growthTracking: BuiltIn = {
   tier: 'core',
   inboxKind: 'alert',
   defaults: { trigger: { type: 'daily', time: '08:00' }, threshold: 100 },
-  check({ account, now, threshold }) {
-    const day = dailyChange(account, now)
-    if (!day) return { isMet: false, finding: 'no earlier count yet' }
+  check({ account, now, threshold, countsFrom }) {
+    const day = dailyChange(account, now, countsFrom)
+    const isMet = day !== null && Math.abs(day.change) > threshold!
+    // A check that saw only part of its day leaves that part to the next, so that no change is lost between two.
+    const isWhole = isMet || !isOutOfDate(account, now)
     return {
-      isMet: Math.abs(day.change) > threshold!,
-      finding: `${formatSigned(day.change)} ${pluralOf(Math.abs(day.change), 'follower')}`,
+      isMet,
+      finding: !isWhole ? "Instagram didn't answer" : day ? describeChange(day.change) : 'no earlier count yet',
+      countedAt: isWhole ? account.syncedAt : (countsFrom ?? day?.start.takenAt ?? account.syncedAt),
+      betterThreshold: betterThreshold(account, now, threshold!),
     }
   },
   report,

@@ -18,13 +18,13 @@ import {
   summarize,
 } from '@iaa/analytics'
 
-import { postsBlock } from '../readings/wording.ts'
-import type { BuiltIn, Report, Situation } from './definition.ts'
+import { postsBlock } from '../measures/wording.ts'
+import type { BuiltIn, CheckInput, Report } from './definition.ts'
 
 const WEEK_MS = 7 * DAY_MS
 const MOST_FINDINGS = 2
 
-function report({ account, now }: Situation): Report {
+function report({ account, now }: CheckInput): Report {
   const weekEnding = (end: number): typeof account.posts =>
     account.posts.filter(({ postedAt }) => postedAt > end - WEEK_MS && postedAt <= end)
   const [posts, before] = [weekEnding(now), weekEnding(now - WEEK_MS)]

@@ -1,10 +1,10 @@
 import type { Account, Post } from '@iaa/analytics'
-import { OUTLIER_LIFT, RATE_POSTS } from '@iaa/analytics'
+import { OUTLIER_LIFT, RATE_POSTS, setsBaseline } from '@iaa/analytics'
 import { maxBy, median, sum } from 'es-toolkit'
 
 export const FEWEST_EARLIER_POSTS = 3
 
-function dayOneEngagement({ dayOne }: Post): number | null {
+export function dayOneEngagement({ dayOne }: Post): number | null {
   return dayOne && dayOne.likes !== null && dayOne.comments !== null ? dayOne.likes + dayOne.comments : null
 }
 
@@ -14,8 +14,12 @@ function firstDayEngagement(post: Post): number | null {
 }
 
 export function postsBefore({ posts }: Account, post: Post): Post[] {
-  const next = posts.indexOf(post) + 1
-  return posts.slice(next, next + RATE_POSTS)
+  return posts
+    .values()
+    .drop(posts.indexOf(post) + 1)
+    .filter(setsBaseline)
+    .take(RATE_POSTS)
+    .toArray()
 }
 
 export interface FirstDay {

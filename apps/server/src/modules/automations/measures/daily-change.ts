@@ -1,10 +1,16 @@
 import type { Account, Snapshot } from '@iaa/analytics'
-import { DAY_MS, followerLine, formatDateTime, formatNumber, HOUR_MS, localTime, snapshotAt } from '@iaa/analytics'
+import {
+  DAY_MS,
+  formatDateTime,
+  formatNumber,
+  formatSigned,
+  HOUR_MS,
+  localTime,
+  pluralOf,
+  snapshotAt,
+} from '@iaa/analytics'
 import type { EvidenceStep } from '@iaa/contracts'
-import { median, minBy } from 'es-toolkit'
-
-const NORMAL_DAYS = 14
-const FEWEST_NORMAL_DAYS = 5
+import { minBy } from 'es-toolkit'
 
 export interface DailyChange {
   change: number
@@ -13,18 +19,33 @@ export interface DailyChange {
   hours: number
 }
 
-/** The followers gained since the snapshot of an earlier day that is nearest to 24 hours before `at`. Null without one. */
-export function dailyChange(account: Account, at: number): DailyChange | null {
+/** The snapshot of an earlier day that is nearest to 24 hours before `at`. */
+function dayBefore(account: Account, at: number): Snapshot | undefined {
   const dayOf = (instant: number): number => localTime(instant, account.timeZone).day
   const before = snapshotAt(account, at - DAY_MS)
   const after = account.followerHistory[before ? account.followerHistory.lastIndexOf(before) + 1 : 0]
   const candidates = [before, after]
     .filter(snapshot => snapshot !== undefined)
     .filter(({ takenAt }) => dayOf(takenAt) < dayOf(at))
-  const start = minBy(candidates, ({ takenAt }) => Math.abs(at - DAY_MS - takenAt))
+  return minBy(candidates, ({ takenAt }) => Math.abs(at - DAY_MS - takenAt))
+}
+
+/** The followers gained since the count that was last reported, or else since a day before. Null without two counts. */
+export function dailyChange(account: Account, at: number, countedAt?: number): DailyChange | null {
+  const start = (countedAt === undefined ? undefined : snapshotAt(account, countedAt)) ?? dayBefore(account, at)
   const end = snapshotAt(account, at)
   if (!start || !end || end.takenAt <= start.takenAt) return null
   return { change: end.followers - start.followers, start, end, hours: (end.takenAt - start.takenAt) / HOUR_MS }
+}
+
+/** "+160 followers" */
+export function describeChange(change: number): string {
+  return `${formatSigned(change)} ${pluralOf(Math.abs(change), 'follower')}`
+}
+
+/** Syncs are six hours apart, so an older count means that one was missed. */
+export function isOutOfDate({ syncedAt }: Account, now: number): boolean {
+  return now - syncedAt > 7 * HOUR_MS
 }
 
 export function isAboutADay({ hours }: DailyChange): boolean {
@@ -43,30 +64,4 @@ export function dailyChangeStep({ start, end }: DailyChange, timeZone: string): 
     ({ followers, takenAt }) => `${formatNumber(followers)} on ${formatDateTime(takenAt, timeZone)}`,
   )
   return { label: 'Follower change', detail: `${to}, minus ${from}` }
-}
-
-export interface NormalDay {
-  change: number
-  days: number
-  /** Within this much of `change`, a day is close to normal. */
-  margin: number
-  /** Beyond this much, it stands out. */
-  spread: number
-}
-
-/** The median day of the last two weeks, today left out. Null with too few days. */
-export function normalDay(account: Account, now: number): NormalDay | null {
-  const line = followerLine(account, now, NORMAL_DAYS + 1).slice(0, -1)
-  const changes = line.flatMap((point, index) =>
-    line[index - 1]?.day === point.day - 1 ? [point.followers - line[index - 1]!.followers] : [],
-  )
-  if (changes.length < FEWEST_NORMAL_DAYS) return null
-  const change = Math.round(median(changes))
-  const margin = Math.max(4, Math.abs(change) * 0.4)
-  return {
-    change,
-    days: changes.length,
-    margin,
-    spread: Math.max(2 * margin, 3 * median(changes.map(other => Math.abs(other - change)))),
-  }
 }

@@ -1,0 +1,53 @@
+import type { AutomationRow, AutomationRunRow } from '@iaa/db'
+import { automationRuns, automations } from '@iaa/db'
+import { and, eq, inArray } from 'drizzle-orm'
+import { isEqual } from 'es-toolkit'
+
+import type { Runtime } from '../../runtime.ts'
+import { deliver } from '../inbox/index.ts'
+import type { GrowthSetting } from './built-in/definition.ts'
+import { isActive, readEntries } from './entries.ts'
+
+// Growth tracking that is due with the briefing keeps its run, but its alert goes inside the briefing.
+
+/** Growth tracking's setting, if this briefing is due with it and reaches the creator wherever its alert would. */
+export async function growthDueWith(
+  runtime: Runtime,
+  briefing: AutomationRow,
+  userId: string,
+): Promise<GrowthSetting | undefined> {
+  const [entry] = await readEntries(runtime, userId, eq(automations.kind, 'growthTracking'))
+  if (!entry || !isActive(entry)) return
+  const { id, trigger, delivery, threshold } = entry.automation
+  if (isEqual(trigger, briefing.trigger) && [delivery, 'both'].includes(briefing.delivery))
+    return { id, threshold: threshold! }
+}
+
+/**
+ * Delivers a scheduled growth alert, unless the briefing of the same moment has told it or still may. Call it under
+ * the user's lock whenever either run ends, however it ends: whichever is last then decides.
+ */
+export async function deliverGrowthAlert(
+  runtime: Runtime,
+  { userId, kind, occasion }: AutomationRunRow,
+): Promise<void> {
+  if ((kind !== 'briefing' && kind !== 'growthTracking') || !occasion.startsWith('due:')) return
+  const pair = await runtime.db
+    .select({ run: automationRuns, delivery: automations.delivery })
+    .from(automations)
+    .innerJoin(
+      automationRuns,
+      and(eq(automationRuns.automationId, automations.id), eq(automationRuns.occasion, occasion)),
+    )
+    .where(and(eq(automations.userId, userId), inArray(automations.kind, ['briefing', 'growthTracking'])))
+  const growth = pair.find(({ run }) => run.kind === 'growthTracking' && run.status === 'done')
+  const briefing = pair.find(({ run }) => run.kind === 'briefing')?.run
+  if (!growth || briefing?.status === 'queued' || briefing?.status === 'running') return
+  const { id, connectionId, summary, output, memo } = growth.run
+  if (briefing?.memo?.topics.some(({ key }) => key === memo?.topics[0]?.key)) return
+  await deliver(
+    runtime,
+    { userId, connectionId, occasion: `run:${id}`, runId: id, kind: 'alert', title: summary!, body: output! },
+    growth.delivery,
+  )
+}

@@ -1,0 +1,43 @@
+import type { Automation, Usage } from '@iaa/contracts'
+
+import { builtInOf } from './built-in/index.ts'
+import type { Entry } from './entries.ts'
+import { lockOf } from './entries.ts'
+import { formatDayAndTime } from './format-time.ts'
+
+export function stateOf(entry: Entry, isConnected: boolean): Automation['state'] {
+  return lockOf(entry) ? 'locked' : !isConnected ? 'disconnected' : entry.automation.isEnabled ? 'on' : 'off'
+}
+
+export function isOutOfRuns({ automationRuns: { used, limit } }: Usage): boolean {
+  return used >= limit
+}
+
+/** It promises a next run only if that run will happen. */
+export function toAutomation(entry: Entry, isConnected: boolean, usage: Usage, now: number): Automation {
+  const {
+    automation: { id, kind, name, instructions, trigger, threshold, delivery, isEnabled, nextRunAt, lastCheck },
+    user: { timeZone },
+  } = entry
+  const state = stateOf(entry, isConnected)
+  const waits = state === 'on' && isOutOfRuns(usage) && (!nextRunAt || nextRunAt < new Date(usage.resetsAt))
+  const next = state === 'on' && !waits ? nextRunAt : null
+  const better = lastCheck?.betterThreshold
+  return {
+    id,
+    kind,
+    name,
+    instructions: builtInOf(kind)?.description ?? instructions,
+    trigger,
+    threshold,
+    betterThreshold: state === 'on' && better ? better : null,
+    delivery,
+    isEnabled,
+    state,
+    lock: lockOf(entry),
+    resumesOn: waits ? usage.resetsOn : null,
+    nextRunAt: next?.toISOString() ?? null,
+    nextRunOn: next && formatDayAndTime(next.getTime(), now, timeZone),
+    lastCheck: lastCheck && { on: formatDayAndTime(lastCheck.at, now, timeZone), finding: lastCheck.finding },
+  }
+}
