@@ -132,7 +132,7 @@ test.describe('as the days go by', () => {
     await expect(
       page.getByRole('alert').filter({ hasText: 'Automations are paused' }).getByRole('button', { name: 'Reconnect' }),
     ).toBeVisible()
-    await expect(shown(page, 'Paused until you reconnect')).toHaveCount(3)
+    await expect(shown(page, 'Paused until Instagram is connected')).toHaveCount(3)
     await expect(page.getByRole('button', { name: /^Daily briefing.*wasn't connected.*Skipped/ })).toBeVisible()
     await page.getByRole('button', { name: 'Reconnect', exact: true }).scrollIntoViewIfNeeded()
     await screenshot(page, 'automations-paused')

@@ -71,3 +71,12 @@ it('shares an export, then deletes the account and what the device holds of it',
   expect(files.size).toBe(0)
   expect(await AsyncStorage.getItem('offline-cache')).toBeNull()
 })
+
+it('names the cause of a refused export, and offers to connect', async () => {
+  await signInAs({ account: null })
+  const app = openApp('/settings')
+  await press(/Export my posts/)
+  await screen.findByText('Connect your Instagram account first.')
+  await press('Connect')
+  await waitFor(() => expect(app.getPathname()).toBe('/connect'))
+})

@@ -1,10 +1,11 @@
 import { giveConsent } from '@iaa/driver/instagram'
 import { render } from '@testing-library/react-native'
+import { router } from 'expo-router'
 import { openAuthSessionAsync } from 'expo-web-browser'
 
 import { SyncProgress } from '@/features/connect/SyncProgress'
 
-import { fireEvent, openApp, press, screen, signInAs, waitFor } from './support/app'
+import { act, fireEvent, openApp, press, screen, signInAs, waitFor } from './support/app'
 
 const redirectFrom = async (url, options) =>
   (await fetch(url, { ...options, redirect: 'manual' })).headers.get('location')
@@ -45,6 +46,23 @@ it('disconnects from Settings after asking, and says when the data will go', asy
   expect((await creator.api('/ig/status')).state).toBe('active')
   fireEvent.press(screen.getAllByRole('button', { name: 'Disconnect' }).at(-1))
   await screen.findByText(/its data will be deleted on/)
+})
+
+it('says what a switch sets aside, keeps the account after a denial, and lists it once switched', async () => {
+  await signInAs({ account: 'newcomer' })
+  openApp('/settings')
+  await press(/^Reconnect/)
+  await screen.findByText(/@first.light.trails's data.* deleted on \w+ \d+, \d+ unless you switch back/)
+  answerConsentWith({ deny: '1' })
+  await press('Connect Instagram')
+  await screen.findByText(/@first.light.trails is still connected/)
+  expect(screen.queryByText('Connection needed')).toBeNull()
+
+  answerConsentWith({ accounts: 'slowkiln.studio' })
+  await press('Try again')
+  await screen.findByText('@slowkiln.studio')
+  act(() => router.navigate('/settings'))
+  await screen.findByText('@first.light.trails is set aside')
 })
 
 it('shows only the progress that the server reports', () => {

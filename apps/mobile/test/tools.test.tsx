@@ -123,3 +123,21 @@ it('opens a result from History offline, and deletes it once back online', async
   await press('Delete')
   await waitFor(() => expect(screen.getByText('No results yet')).toBeOnTheScreen())
 })
+
+it('goes back from Change inputs to the result, and keeps what was typed there', async () => {
+  const { id } = await createTool(await signInAs({ account: 'newcomer' }), {
+    inputs: [{ label: 'Topic', type: 'text' }],
+  })
+  const app = openApp(`/tools/${id}`)
+  await typeInto('Topic', 'Glazes')
+  await press('Run')
+  await press(/^Change inputs/)
+  await typeInto('Topic', 'Half a thought')
+  await press('Back')
+  await screen.findByRole('button', { name: 'Regenerate' })
+
+  await press('Back')
+  await waitFor(() => expect(app.getPathname()).toBe('/tools'))
+  await press(/^Hooks/)
+  expect(await screen.findByDisplayValue('Half a thought')).toBeOnTheScreen()
+})

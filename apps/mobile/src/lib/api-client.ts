@@ -1,5 +1,6 @@
 import type { ErrorBody } from '@iaa/contracts'
 import { errorBodySchema } from '@iaa/contracts'
+import { attempt } from 'es-toolkit'
 
 import { client } from '@/api/client.gen'
 
@@ -37,7 +38,10 @@ client.setConfig({
 client.interceptors.error.use((error, response, request): ErrorBody => {
   // A late refusal of an earlier session must not end this one.
   if (response?.status === 401 && request?.headers.get('authorization') === `Bearer ${sessionToken()}`) endSession()
-  const body = errorBodySchema.safeParse(error).data
+  // The refusal of a download arrives as bytes too.
+  const decoded =
+    response?.ok === false && attempt((): unknown => JSON.parse(new TextDecoder().decode(error as ArrayBuffer)))[1]
+  const body = errorBodySchema.safeParse(decoded || error).data
   if (body?.paywall) openPaywall(body.paywall)
   return body ?? { code: NO_ANSWER, message: explainSilence(error) }
 })

@@ -1,6 +1,8 @@
 import { zodResolver } from '@hookform/resolvers/zod'
 import AsyncStorage from '@react-native-async-storage/async-storage'
-import { useEffect, useState } from 'react'
+import { omit } from 'es-toolkit'
+import { randomUUID } from 'expo-crypto'
+import { useEffect, useRef, useState } from 'react'
 import type { DefaultValues, FieldValues, UseFormReturn } from 'react-hook-form'
 import { useForm } from 'react-hook-form'
 import type { z } from 'zod'
@@ -11,18 +13,21 @@ import { onSessionEnd } from './session'
 
 /** What was typed into a form and not yet saved, by the form's key. It stays on this device until sign-out. */
 export const useDrafts = create(
-  persist<{ drafts: Record<string, FieldValues> }>(() => ({ drafts: {} }), {
-    name: 'drafts',
-    storage: createJSONStorage(() => AsyncStorage),
-    skipHydration: true,
-  }),
+  persist<{ drafts: Record<string, FieldValues>; saveIds: Record<string, string> }>(
+    () => ({ drafts: {}, saveIds: {} }),
+    {
+      name: 'drafts',
+      storage: createJSONStorage(() => AsyncStorage),
+      skipHydration: true,
+    },
+  ),
 )
 const loading = Promise.resolve(useDrafts.persist.rehydrate())
 
-onSessionEnd(() => useDrafts.setState({ drafts: {} }))
+onSessionEnd(() => useDrafts.setState({ drafts: {}, saveIds: {} }))
 
 export function dropDraft(key: string): void {
-  useDrafts.setState(({ drafts: { [key]: _, ...drafts } }) => ({ drafts }))
+  useDrafts.setState(({ drafts, saveIds }) => ({ drafts: omit(drafts, [key]), saveIds: omit(saveIds, [key]) }))
 }
 
 function keepDraft(key: string, values: FieldValues): void {
@@ -39,6 +44,8 @@ interface DraftForm<Values extends FieldValues, Output> {
   discard: () => void
   /** Drops the draft only, as after a save. */
   forget: () => void
+  /** The request id for Save. It lasts as long as the draft or the screen, so that a second Save never makes a second record. */
+  saveId: () => string
 }
 
 /** A form whose unsaved values survive leaving the screen, a failed save and a restart. `key` and `initial` are read once. */
@@ -50,6 +57,7 @@ export function useDraftForm<Values extends FieldValues, Output>(options: {
   const [{ key, initial }] = useState(options)
   const form = useForm({ resolver: zodResolver(options.schema), defaultValues: initial as DefaultValues<Values> })
   const [origin, setOrigin] = useState<'draft' | 'initial'>()
+  const saveIdRef = useRef<string>(undefined)
 
   useEffect(() => {
     const subscribing = loading.then(() => {
@@ -83,5 +91,10 @@ export function useDraftForm<Values extends FieldValues, Output>(options: {
       setOrigin('initial')
     },
     forget: () => dropDraft(key),
+    saveId() {
+      const id = (saveIdRef.current ??= useDrafts.getState().saveIds[key] ?? randomUUID())
+      useDrafts.setState(({ saveIds }) => ({ saveIds: { ...saveIds, [key]: id } }))
+      return id
+    },
   }
 }

@@ -3,9 +3,11 @@ import './api-client'
 import type { ErrorBody, Topic } from '@iaa/contracts'
 import type { Query } from '@tanstack/react-query'
 import { MutationCache, QueryClient } from '@tanstack/react-query'
+import { router } from 'expo-router'
 
 import { showToast } from '@/lib/toast'
 
+import { askToConfirm } from './confirm'
 import { openPaywall } from './paywall'
 import { onSessionEnd } from './session'
 
@@ -13,6 +15,18 @@ declare module '@tanstack/react-query' {
   interface Register {
     defaultError: ErrorBody
   }
+}
+
+async function offerToConnect({ message }: ErrorBody): Promise<void> {
+  if (
+    await askToConfirm({
+      title: 'Instagram is not connected',
+      message,
+      confirmLabel: 'Connect',
+      cancelLabel: 'Not now',
+    })
+  )
+    router.push('/connect')
 }
 
 export const queryClient = new QueryClient({
@@ -23,6 +37,7 @@ export const queryClient = new QueryClient({
   },
   mutationCache: new MutationCache({
     onError: (error, variables, _context, mutation) => {
+      if (error.code === 'not_connected') return void offerToConnect(error)
       // After an upgrade the refused action is sent again, unless its own handler names another way to carry on. A second failure comes back here.
       if (error.paywall) openPaywall(error.paywall, () => void mutation.execute(variables).catch(() => {}))
       const isHandled =
@@ -44,10 +59,18 @@ async function refresh(predicate: (query: Query) => boolean): Promise<void> {
   if (isLoading) await queryClient.invalidateQueries({ predicate })
 }
 
+function isAbout(topics: string[]): (query: Query) => boolean {
+  return ({ queryKey }) => (queryKey[0] as { tags?: string[] }).tags?.some(tag => topics.includes(tag)) ?? false
+}
+
+/** Empties whatever was read from the routes with these tags, and fetches again what is on screen. */
+export function forgetTopics(...topics: Topic[]): Promise<void> {
+  return queryClient.resetQueries({ predicate: isAbout(topics) })
+}
+
 /** Fetches again whatever was read from the routes with these tags. */
 export function refreshTopics(...topics: Topic[]): Promise<void> {
-  const stale: string[] = topics.some(topic => SHOWN_ON_HOME.includes(topic)) ? [...topics, 'home'] : topics
-  return refresh(({ queryKey }) => (queryKey[0] as { tags?: string[] }).tags?.some(tag => stale.includes(tag)) ?? false)
+  return refresh(isAbout(topics.some(topic => SHOWN_ON_HOME.includes(topic)) ? [...topics, 'home'] : topics))
 }
 
 export function refreshEverything(): Promise<void> {

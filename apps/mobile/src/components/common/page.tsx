@@ -15,6 +15,7 @@ import { IconButton } from '../ui/icon-button'
 import { Banner } from '../ui/notice'
 import { Column, Inline } from '../ui/stack'
 import { Text } from '../ui/text'
+import { useDismissKey } from '../ui/use-dismiss-key'
 import { usePullToRefresh } from '../ui/use-pull-to-refresh'
 import { MainMenu } from './main-menu'
 
@@ -44,8 +45,15 @@ export interface PageProps extends BodyProps {
   actions?: ReactNode
   /** Where Back leads when the page was opened from a link. */
   backTo?: Href
+  /** Takes the place of leaving, for Back and for Android's back button. */
+  onBack?: () => void
   /** False for content that scrolls itself, such as a list. It then gets no padding. */
   scrolls?: boolean
+}
+
+function BackKey({ onPress }: { onPress: () => void }): ReactNode {
+  useDismissKey(onPress)
+  return null
 }
 
 function Footer({ children, onHeight }: { children: ReactNode; onHeight?: (height: number) => void }): ReactNode {
@@ -97,7 +105,16 @@ function FixedBody({ footer, children }: BodyProps): ReactNode {
 }
 
 /** The frame of every screen: top bar, offline banner, safe areas, keyboard and one centred column. */
-export function Page({ kind, title, subtitle, actions, backTo, scrolls = true, ...body }: PageProps): ReactNode {
+export function Page({
+  kind,
+  title,
+  subtitle,
+  actions,
+  backTo,
+  onBack,
+  scrolls = true,
+  ...body
+}: PageProps): ReactNode {
   const styles = useStyles()
   const { top, left, right } = useSafeAreaInsets()
   const isOnline = useIsOnline()
@@ -105,7 +122,8 @@ export function Page({ kind, title, subtitle, actions, backTo, scrolls = true, .
     <View role="main" style={[styles.page, { paddingTop: top, paddingLeft: left, paddingRight: right }]}>
       <Inline style={[styles.bar, kind === 'bare' && styles.bareBar]}>
         {kind === 'root' && <MainMenu />}
-        {kind === 'detail' && <IconButton icon={ChevronLeft} label="Back" onPress={() => goBack(backTo)} />}
+        {kind === 'detail' && <IconButton icon={ChevronLeft} label="Back" onPress={onBack ?? (() => goBack(backTo))} />}
+        {onBack && <BackKey onPress={onBack} />}
         <View style={styles.fill}>
           {title ? (
             <Text

@@ -5,7 +5,7 @@ import { refreshTopics } from '@/lib/query-client'
 import { showToast } from '@/lib/toast'
 
 interface ThresholdSaver {
-  save: (automationId: string, threshold: number) => void
+  save: (automationId: string, threshold: number, onFailed?: () => void) => void
   isSaving: boolean
   isSaved: boolean
 }
@@ -19,7 +19,7 @@ export function useSetGrowthThreshold(): ThresholdSaver {
     },
   })
   return {
-    save: (id, threshold) => mutate({ path: { id }, body: { threshold } }),
+    save: (id, threshold, onError) => mutate({ path: { id }, body: { threshold } }, { onError }),
     isSaving: isPending,
     isSaved: isSuccess,
   }

@@ -35,8 +35,7 @@ function usePreview(draft: TriggerDraft, automationId: string | undefined): Prev
   return { data, isError, onRetry: () => void refetch() }
 }
 
-function send(input: AutomationInput, saved?: Automation): Promise<unknown> {
-  if (!saved) return createAutomation({ body: input, throwOnError: true })
+function update(input: AutomationInput, saved: Automation): Promise<unknown> {
   const { trigger, delivery } = input
   const body =
     saved.kind === 'custom' ? input : { delivery, trigger: saved.trigger.type === 'afterPost' ? undefined : trigger }
@@ -52,7 +51,11 @@ interface Props {
 }
 
 export function AutomationEditorScreen({ draftKey, initial, saved }: Props): ReactNode {
-  const { form, isReady, isRestored, discard, forget } = useDraftForm({ key: draftKey, schema: draftSchema, initial })
+  const { form, isReady, isRestored, discard, forget, saveId } = useDraftForm({
+    key: draftKey,
+    schema: draftSchema,
+    initial,
+  })
   const {
     control,
     formState: { isDirty },
@@ -64,7 +67,8 @@ export function AutomationEditorScreen({ draftKey, initial, saved }: Props): Rea
   const runNow = useRunNow()
   const removal = useDelete(forget)
   const save = useMutation({
-    mutationFn: (input: AutomationInput) => send(input, saved),
+    mutationFn: (body: AutomationInput) =>
+      saved ? update(body, saved) : createAutomation({ body, query: { requestId: saveId() }, throwOnError: true }),
     onSuccess: () => {
       forget()
       successHaptic()

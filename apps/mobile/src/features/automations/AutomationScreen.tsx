@@ -1,17 +1,16 @@
-import { useQuery } from '@tanstack/react-query'
 import { router, useLocalSearchParams } from 'expo-router'
 import SearchX from 'lucide-react-native/icons/search-x'
 import type { ReactNode } from 'react'
 
-import { listAutomationsOptions } from '@/api/@tanstack/react-query.gen'
 import { Notice, Page, QueryState } from '@/components'
 
 import { AutomationEditorScreen } from './AutomationEditorScreen'
 import { draftOf } from './draft'
+import { useAutomations } from './mutations'
 
 export function AutomationScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
-  const list = useQuery(listAutomationsOptions())
+  const list = useAutomations()
   const saved = list.data && [...list.data.builtIn, ...list.data.custom].find(automation => automation.id === id)
   if (saved)
     return <AutomationEditorScreen key={id} draftKey={`automation:${id}`} initial={draftOf(saved)} saved={saved} />

@@ -20,7 +20,7 @@ export function AutomationStatus({ automation }: { automation: Automation }): Re
         label={lock.kind === 'tier' ? `Comes with ${PLANS[lock.plan].name}` : 'Locked until your plan has room'}
       />
     )
-  if (state === 'disconnected') return <StatusDot tone="caution" label="Paused until you reconnect" />
+  if (state === 'disconnected') return <StatusDot tone="caution" label="Paused until Instagram is connected" />
   if (state === 'off') return <StatusDot tone="secondary" label={kind === 'custom' ? 'Paused' : 'Off'} />
   if (resumesOn) return <StatusDot tone="caution" label={`Out of runs until ${resumesOn}`} />
   return <StatusDot tone="good" label={describeProgress(automation)} />

@@ -17,7 +17,7 @@ interface RowActions {
   isOnline: boolean
   onOpen: (automation: Automation) => void
   onFlip: (id: string, isEnabled: boolean) => void
-  onThreshold: (id: string, threshold: number) => void
+  onThreshold: (id: string, threshold: number, onFailed?: () => void) => void
 }
 
 function AutomationRows({
@@ -49,7 +49,7 @@ function AutomationRows({
             threshold={threshold}
             better={betterThreshold}
             isEditable={isOnline}
-            onChange={next => onThreshold(id, next)}
+            onChange={(next, onFailed) => onThreshold(id, next, onFailed)}
           />
         )}
       </Fragment>

@@ -4,11 +4,7 @@ import { router } from 'expo-router'
 import History from 'lucide-react-native/icons/history'
 import type { ReactNode } from 'react'
 
-import {
-  getUsageOptions,
-  listAutomationRunsInfiniteOptions,
-  listAutomationsOptions,
-} from '@/api/@tanstack/react-query.gen'
+import { getUsageOptions, listAutomationRunsInfiniteOptions } from '@/api/@tanstack/react-query.gen'
 import { Column, Page, PagedList, QueryState, Section, useSetGrowthThreshold } from '@/components'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { useIsOnline } from '@/lib/connectivity'
@@ -17,7 +13,7 @@ import { usePagedQuery } from '@/lib/use-paged-query'
 import { SPACE } from '@/theme'
 
 import { AutomationsContent, RunRow } from './AutomationsContent'
-import { openRun, useSwitch } from './mutations'
+import { openRun, useAutomations, useSwitch } from './mutations'
 import { explainNoRoom, hasRoom } from './room'
 
 function openNew(): void {
@@ -31,7 +27,7 @@ function open({ id, lock }: Automation): void {
 }
 
 export function AutomationsScreen(): ReactNode {
-  const list = useQuery(listAutomationsOptions())
+  const list = useAutomations()
   const usage = useQuery(getUsageOptions()).data
   const runs = usePagedQuery(listAutomationRunsInfiniteOptions())
   const isOnline = useIsOnline()

@@ -25,7 +25,7 @@ interface Props {
   /** One that would fire less, when most days pass this one. */
   better: number | null
   isEditable: boolean
-  onChange: (threshold: number) => void
+  onChange: (threshold: number, onFailed?: () => void) => void
 }
 
 /** Growth tracking's threshold, edited in place and saved when the field is left. */
@@ -38,7 +38,7 @@ export function GrowthThreshold({ threshold, better, isEditable, onChange }: Pro
   function save(): void {
     const parsed = growthThresholdSchema.safeParse(typed)
     setError(parsed.error?.issues[0]?.message)
-    if (parsed.success && parsed.data !== threshold) onChange(parsed.data)
+    if (parsed.success && parsed.data !== threshold) onChange(parsed.data, () => setTyped(String(threshold)))
   }
 
   return (

@@ -1,36 +1,56 @@
 import type { Automation, AutomationList } from '@iaa/contracts'
-import { useMutation } from '@tanstack/react-query'
+import type { UseQueryResult } from '@tanstack/react-query'
+import { useMutation, useMutationState, useQuery } from '@tanstack/react-query'
 import { randomUUID } from 'expo-crypto'
 import { router, useFocusEffect } from 'expo-router'
 import { useCallback, useRef } from 'react'
 
+import { updateAutomation } from '@/api'
 import {
   deleteAutomationMutation,
+  listAutomationsOptions,
   listAutomationsQueryKey,
   runAutomationMutation,
-  updateAutomationMutation,
 } from '@/api/@tanstack/react-query.gen'
 import { askToConfirm } from '@/components'
 import { queryClient, refreshTopics } from '@/lib/query-client'
 
 type Flip = (id: string, isEnabled: boolean) => void
 
-/** A switch moves at once, and moves back if the server refuses. */
+const SWITCHES = ['automation-switches']
+
+function changed(list: AutomationList, id: string, change: Partial<Automation>): AutomationList {
+  const apply = (automation: Automation): Automation =>
+    automation.id === id ? { ...automation, ...change } : automation
+  return { ...list, builtIn: list.builtIn.map(apply), custom: list.custom.map(apply) }
+}
+
+/** A switch shows its new side while that is being saved. The cache holds only what the server said, so a failure moves it back. */
+export function useAutomations(): UseQueryResult<AutomationList> {
+  const flips = useMutationState({
+    filters: { mutationKey: SWITCHES, status: 'pending' },
+    select: ({ state }) => state.variables as Pick<Automation, 'id' | 'isEnabled'>,
+  })
+  return useQuery({
+    ...listAutomationsOptions(),
+    select: stored => flips.reduce((list, flip) => changed(list, flip.id, flip), stored),
+  })
+}
+
 export function useSwitch(): Flip {
-  const update = useMutation({
-    ...updateAutomationMutation(),
+  const { mutate } = useMutation({
+    mutationKey: SWITCHES,
+    mutationFn: ({ id, isEnabled }: Pick<Automation, 'id' | 'isEnabled'>) =>
+      updateAutomation({ path: { id }, body: { isEnabled }, throwOnError: true }),
     scope: { id: 'automation-switches' },
+    onSuccess: ({ data }) =>
+      void queryClient.setQueryData<AutomationList>(
+        listAutomationsQueryKey(),
+        list => list && changed(list, data.id, data),
+      ),
     onSettled: () => void refreshTopics('automations'),
   })
-  return (id, isEnabled) => {
-    const flipped = (automations: AutomationList['custom']): AutomationList['custom'] =>
-      automations.map(automation => (automation.id === id ? { ...automation, isEnabled } : automation))
-    queryClient.setQueryData<AutomationList>(
-      listAutomationsQueryKey(),
-      list => list && { ...list, builtIn: flipped(list.builtIn), custom: flipped(list.custom) },
-    )
-    update.mutate({ path: { id }, body: { isEnabled } })
-  }
+  return (id, isEnabled) => mutate({ id, isEnabled })
 }
 
 export function openRun(id: string): void {

@@ -1,4 +1,5 @@
-import type { ConsentOutcome, InstagramStatus } from '@iaa/contracts'
+import type { ConnectedAccount, ConsentOutcome, InstagramStatus } from '@iaa/contracts'
+import Archive from 'lucide-react-native/icons/archive'
 import AtSign from 'lucide-react-native/icons/at-sign'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import type { ReactNode } from 'react'
@@ -34,6 +35,10 @@ interface Props {
   onUseExport?: () => void
 }
 
+function describeSwitch({ username, purgesOnIfReplaced }: ConnectedAccount): string {
+  return `If you pick another account, @${username}'s data, chats, results, notes and inbox are set aside, and deleted on ${purgesOnIfReplaced} unless you switch back.`
+}
+
 function Body({ step, status: { account, choices }, isNewAccountKnown, onChoose }: Props): ReactNode {
   switch (step) {
     case 'intro':
@@ -55,7 +60,7 @@ function Body({ step, status: { account, choices }, isNewAccountKnown, onChoose 
         </>
       )
     default:
-      return <Setback kind={step} />
+      return <Setback kind={step} account={account} />
   }
 }
 
@@ -96,6 +101,7 @@ export function ConnectContent(props: Props): ReactNode {
   const { step, status, problem } = props
   const footer = (
     <>
+      {status.account && step !== 'syncing' && <Banner icon={Archive} text={describeSwitch(status.account)} />}
       {problem && step !== 'syncing' ? <Banner icon={CircleAlert} tone="bad" text={problem} /> : null}
       <Actions {...props} />
     </>

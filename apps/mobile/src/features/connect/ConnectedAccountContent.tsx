@@ -1,4 +1,5 @@
-import type { ConnectedAccount } from '@iaa/contracts'
+import type { ConnectedAccount, InstagramStatus } from '@iaa/contracts'
+import Archive from 'lucide-react-native/icons/archive'
 import AtSign from 'lucide-react-native/icons/at-sign'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import Unplug from 'lucide-react-native/icons/unplug'
@@ -16,6 +17,7 @@ const STATUS_DOTS = {
 
 interface Props {
   account: ConnectedAccount | null
+  setAside: InstagramStatus['setAside']
   isDisabled: boolean
   onConnect: () => void
   onDisconnect: (account: ConnectedAccount) => void
@@ -34,7 +36,7 @@ function reasonToReconnect({ purgesOn, status, hasInsightsPermission }: Connecte
     : 'Allow insights to see reach, saves and your audience.'
 }
 
-export function ConnectedAccountContent({ account, isDisabled, onConnect, onDisconnect }: Props): ReactNode {
+function CurrentAccount({ account, isDisabled, onConnect, onDisconnect }: Omit<Props, 'setAside'>): ReactNode {
   if (!account)
     return (
       <Row
@@ -74,6 +76,24 @@ export function ConnectedAccountContent({ account, isDisabled, onConnect, onDisc
       {account.status !== 'revoked' && (
         <Row icon={Unplug} title="Disconnect" disabled={isDisabled} onPress={() => onDisconnect(account)} />
       )}
+    </>
+  )
+}
+
+export function ConnectedAccountContent({ setAside, ...current }: Props): ReactNode {
+  return (
+    <>
+      <CurrentAccount {...current} />
+      {setAside.map(({ username, purgesOn }) => (
+        <Row
+          key={username}
+          icon={Archive}
+          title={`@${username} is set aside`}
+          detail={`Its data, chats and results will be deleted on ${purgesOn}. Connect it again to keep them.`}
+          disabled={current.isDisabled}
+          onPress={current.onConnect}
+        />
+      ))}
     </>
   )
 }

@@ -36,9 +36,10 @@ export function ConnectedAccountSection(): ReactNode {
   return (
     <Section title="Instagram">
       <QueryState query={query}>
-        {({ account }) => (
+        {({ account, setAside }) => (
           <ConnectedAccountContent
             account={account}
+            setAside={setAside}
             isDisabled={!isOnline || disconnecting.isPending}
             onConnect={() => router.push({ pathname: '/connect', params: { again: 'yes' } })}
             onDisconnect={connected => void disconnect(connected)}

@@ -18,7 +18,7 @@ function leadFor(account: ConnectedAccount | null): { title: string; text: strin
   if (account.status === 'active')
     return {
       title: 'Connect again',
-      text: `Pick @${account.username} to change what you allow. If you pick another account, this one's data is set aside and deleted after 30 days.`,
+      text: `Pick @${account.username} to change what you allow, or pick another account to switch.`,
     }
   return {
     title: 'Pick up where you left off',

@@ -1,3 +1,4 @@
+import type { ConnectedAccount } from '@iaa/contracts'
 import { router } from 'expo-router'
 import Unplug from 'lucide-react-native/icons/unplug'
 import type { ReactNode } from 'react'
@@ -6,19 +7,27 @@ import { Banner } from '@/components'
 
 import { useConnection } from './use-connection'
 
-/** Shows only once the token is gone. An outage or a rate limit is never a reason to reconnect. */
+const connect = (): void => router.push('/connect')
+
+function describeBreak({ problem, purgesOn }: ConnectedAccount): string {
+  return `${problem} Automations are paused${purgesOn ? `, and its data will be deleted on ${purgesOn}` : ''}.`
+}
+
+/** Shows while only the creator can get syncing going. An outage or a rate limit is never a reason to reconnect. */
 export function ReconnectBanner(): ReactNode {
   const account = useConnection().data?.account
-  if (!account || account.status === 'active') return null
-  const consequence = account.purgesOn
-    ? `Automations are paused, and its data will be deleted on ${account.purgesOn}.`
-    : 'Automations are paused.'
-  return (
-    <Banner
-      icon={Unplug}
-      tone="caution"
-      text={`${account.problem} ${consequence}`}
-      action={{ label: 'Reconnect', onPress: () => router.push('/connect') }}
-    />
-  )
+  if (account === null)
+    return (
+      <Banner icon={Unplug} text="No Instagram account is connected." action={{ label: 'Connect', onPress: connect }} />
+    )
+  if (account && account.status !== 'active')
+    return (
+      <Banner
+        icon={Unplug}
+        tone="caution"
+        text={describeBreak(account)}
+        action={{ label: 'Reconnect', onPress: connect }}
+      />
+    )
+  return account?.isPersonal && <Banner icon={Unplug} tone="caution" text={account.problem!} />
 }

@@ -1,3 +1,4 @@
+import type { ConnectedAccount } from '@iaa/contracts'
 import type { ReactNode } from 'react'
 
 import { Lead } from './Lead'
@@ -41,8 +42,19 @@ const SWITCH_STEPS = [
   'Come back here and tap "Try again".',
 ]
 
-export function Setback({ kind }: { kind: keyof typeof SETBACKS }): ReactNode {
-  const { stepsTitle, ...lead } = SETBACKS[kind]
+export function Setback({
+  kind,
+  account,
+}: {
+  kind: keyof typeof SETBACKS
+  account: ConnectedAccount | null
+}): ReactNode {
+  const { stepsTitle, title, text } = SETBACKS[kind]
+  const still = account?.status === 'active' && `@${account.username} is still connected.`
+  const lead =
+    still && (kind === 'denied' || kind === 'unfinished')
+      ? { title: 'Nothing was changed', text: `You didn't finish on Instagram's page. ${still}` }
+      : { title, text: still ? `${text} ${still}` : text }
   return (
     <>
       <Lead {...lead} />

@@ -1,13 +1,14 @@
 import type { Home } from '@iaa/contracts'
 import { PLANS } from '@iaa/contracts'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
+import History from 'lucide-react-native/icons/history'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import Wrench from 'lucide-react-native/icons/wrench'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Button, Column, Inline, Meter, ResultView, Section, Spinner, Text } from '@/components'
+import { Banner, Button, Column, Inline, Meter, ResultView, Section, Spinner, Text } from '@/components'
 import { SPACE } from '@/theme'
 
 import { BriefingCard } from './BriefingCard'
@@ -57,6 +58,7 @@ export function HomeContent({ home: { overview, usage }, isSyncing, onSync, onOp
   return (
     <>
       <Column gap="sm">
+        {overview?.staleNotice ? <Banner icon={History} tone="caution" text={overview.staleNotice} /> : null}
         {overview && (
           <BriefingCard briefing={overview.briefing} onOpenRun={runId => onOpen(`/automations/runs/${runId}`)} />
         )}

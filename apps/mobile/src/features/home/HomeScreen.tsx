@@ -4,7 +4,7 @@ import Inbox from 'lucide-react-native/icons/inbox'
 import type { ReactNode } from 'react'
 
 import { getHomeOptions, refreshInstagramMutation } from '@/api/@tanstack/react-query.gen'
-import { IconButton, Page, QueryPlaceholder } from '@/components'
+import { IconButton, Page, QueryPlaceholder, showToast } from '@/components'
 import { NewChatComposer } from '@/features/chat/NewChatComposer'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { NextDayControl } from '@/features/demo/NextDayControl'
@@ -24,7 +24,12 @@ export function HomeScreen(): ReactNode {
     refetchOnMount: 'always',
     refetchInterval: ({ state: { data } }) => (data?.username && !data.overview ? CHECK_FIRST_SYNC_EVERY_MS : false),
   })
-  const sync = useMutation({ ...refreshInstagramMutation(), onSettled: () => refreshTopics('instagram') })
+  const sync = useMutation({
+    ...refreshInstagramMutation(),
+    onSuccess: ({ account }) =>
+      account?.status !== 'active' && showToast('Nothing was synced. Reconnect Instagram first.'),
+    onSettled: () => refreshTopics('instagram'),
+  })
   const home = query.data
 
   if (!home?.username) {

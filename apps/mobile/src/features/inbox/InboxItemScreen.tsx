@@ -11,14 +11,13 @@ import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { useIsOnline } from '@/lib/connectivity'
 import { goBack } from '@/lib/navigation'
 
-import { findInList, useSetRead } from './inbox-cache'
+import { findInList, setRead } from './inbox-cache'
 import { InboxItemContent } from './InboxItemContent'
 import { KINDS } from './kinds'
 
 export function InboxItemScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
   const isOnline = useIsOnline()
-  const setRead = useSetRead()
   const query = useQuery({ ...getInboxItemOptions({ path: { id } }), initialData: () => findInList(id) })
   const item = query.data
 

@@ -1,13 +1,10 @@
 import type { InboxItem, Page } from '@iaa/contracts'
 import type { InfiniteData } from '@tanstack/react-query'
-import { useMutation } from '@tanstack/react-query'
 
-import {
-  getInboxItemQueryKey,
-  listInboxInfiniteQueryKey,
-  updateInboxItemMutation,
-} from '@/api/@tanstack/react-query.gen'
-import { queryClient, refreshTopics } from '@/lib/query-client'
+import { getInboxItemQueryKey, listInboxInfiniteQueryKey } from '@/api/@tanstack/react-query.gen'
+import { queryClient } from '@/lib/query-client'
+
+import { addReadMark } from './read-marks'
 
 type CachedList = InfiniteData<Page<InboxItem>>
 
@@ -20,20 +17,13 @@ export function findInList(id: string): InboxItem | undefined {
 }
 
 /** Shows the change at once. Offline, the server is told when the connection returns. */
-export function useSetRead(): (id: string, isRead: boolean) => void {
-  const { mutate } = useMutation({
-    ...updateInboxItemMutation(),
-    networkMode: 'online',
-    scope: { id: 'inbox-read' },
-    onSettled: () => void refreshTopics('inbox'),
-  })
-  return (id, isRead) => {
-    const marked = (item: InboxItem): InboxItem => (item.id === id ? { ...item, isRead } : item)
-    queryClient.setQueryData<InboxItem>(getInboxItemQueryKey({ path: { id } }), item => item && marked(item))
-    queryClient.setQueryData<CachedList>(
-      listInboxInfiniteQueryKey(),
-      list => list && { ...list, pages: list.pages.map(page => ({ ...page, items: page.items.map(marked) })) },
-    )
-    mutate({ path: { id }, body: { isRead } })
-  }
+export function setRead(id: string, isRead: boolean): void {
+  const marked = <Item extends Pick<InboxItem, 'id' | 'isRead'>>(item: Item): Item =>
+    item.id === id ? { ...item, isRead } : item
+  queryClient.setQueryData<InboxItem>(getInboxItemQueryKey({ path: { id } }), item => item && marked(item))
+  queryClient.setQueryData<CachedList>(
+    listInboxInfiniteQueryKey(),
+    list => list && { ...list, pages: list.pages.map(page => ({ ...page, items: page.items.map(marked) })) },
+  )
+  addReadMark({ id, isRead })
 }

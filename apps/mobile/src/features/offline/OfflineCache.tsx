@@ -20,6 +20,7 @@ import { usePagedQuery } from '@/lib/use-paged-query'
 import { keepAppFiles } from '@/services/app-files'
 
 import { isKept, KEPT_OPERATIONS, selectSnapshot } from './snapshot'
+import { useAccountSwitch } from './use-account-switch'
 
 const STORAGE_KEY = 'offline-cache'
 const MAX_AGE_MS = 30 * 86_400_000
@@ -61,7 +62,9 @@ function Preload(): ReactNode {
   useQuery({ ...getAutomationRunOptions({ path: { id: briefingId ?? '' } }), enabled: Boolean(briefingId) })
   usePagedQuery(listInboxInfiniteOptions())
   usePagedQuery(listToolRunsInfiniteOptions())
+  usePagedQuery(listToolRunsInfiniteOptions({ query: { filter: 'saved' } }))
   usePagedQuery(listThreadsInfiniteOptions())
+  useAccountSwitch()
   // If this fails, the app still works for as long as there is a network.
   useEffect(() => void keepAppFiles().catch(() => {}), [])
   return null

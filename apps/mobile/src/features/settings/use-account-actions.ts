@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query'
 
-import { deleteAccount, exportData, exportPosts, signOut } from '@/api'
+import { deleteAccount, exportData, exportPosts } from '@/api'
 import { askToConfirm, showToast } from '@/components'
 import { endSession } from '@/lib/session'
+import { leaveSession } from '@/lib/sign-out'
 import { saveFile } from '@/services/file-saver'
 
 export interface AccountAction {
@@ -33,18 +34,11 @@ export function useExport(kind: keyof typeof EXPORTS): AccountAction {
 }
 
 export function useSignOut(): AccountAction {
-  return useAction(
-    async () => {
-      // Its result is ignored: a creator must be able to leave a shared device with no network.
-      await signOut()
-      endSession()
-    },
-    {
-      title: 'Sign out?',
-      message: 'What is saved on this device for offline reading will be removed. Your automations keep running.',
-      confirmLabel: 'Sign out',
-    },
-  )
+  return useAction(leaveSession, {
+    title: 'Sign out?',
+    message: 'What is saved on this device for offline reading will be removed. Your automations keep running.',
+    confirmLabel: 'Sign out',
+  })
 }
 
 export function useAccountDeletion(): AccountAction {

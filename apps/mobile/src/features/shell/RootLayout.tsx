@@ -6,6 +6,7 @@ import { maybeCompleteAuthSession } from 'expo-web-browser'
 import type { ReactNode } from 'react'
 
 import { useSession } from '@/lib/session'
+import { useUnfinishedSignOuts } from '@/lib/sign-out'
 
 import { AppProviders } from './AppProviders'
 import { useStackOptions } from './use-stack-options'
@@ -16,6 +17,7 @@ maybeCompleteAuthSession()
 export function RootLayout(): ReactNode {
   const stackOptions = useStackOptions()
   const isSignedIn = useSession(state => state.session !== null)
+  useUnfinishedSignOuts()
   return (
     <AppProviders>
       <Stack screenOptions={stackOptions}>

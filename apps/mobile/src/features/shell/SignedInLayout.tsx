@@ -1,6 +1,7 @@
 import { Stack } from 'expo-router'
 import type { ReactNode } from 'react'
 
+import { useReadMarkSending } from '@/features/inbox/read-marks'
 import { usePushNotifications } from '@/features/inbox/use-push-notifications'
 import { OfflineCache } from '@/features/offline/OfflineCache'
 import { PaywallSheet } from '@/features/plan/PaywallSheet'
@@ -13,6 +14,7 @@ export function SignedInLayout(): ReactNode {
   useLiveUpdates()
   useUsageTracking()
   usePushNotifications()
+  useReadMarkSending()
   return (
     <OfflineCache>
       <Stack screenOptions={useStackOptions()} />

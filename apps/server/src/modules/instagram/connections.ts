@@ -47,7 +47,7 @@ export function graphFor(
 
 async function announceStatus(runtime: Runtime, userId: string): Promise<void> {
   await runtime.jobs.send(accountChangedQueue, { data: { userId, change: 'status' } })
-  runtime.realtime.changed(userId, 'instagram', 'home', 'chat', 'tools', 'automations', 'inbox')
+  runtime.realtime.changed(userId, 'instagram', 'home', 'notes', 'chat', 'tools', 'automations', 'inbox')
 }
 
 // A purge that is already counting down keeps its date.

@@ -34,7 +34,7 @@ interface Props {
 export function ToolEditor({ draftKey, initial, saved, children }: Props): ReactNode {
   const isOnline = useIsOnline()
   const [isPreviewOpen, setIsPreviewOpen] = useState(false)
-  const { form, isReady, isRestored, discard, forget } = useDraftForm({
+  const { form, isReady, isRestored, discard, forget, saveId } = useDraftForm({
     key: draftKey,
     schema: customToolSchema,
     initial,
@@ -44,7 +44,7 @@ export function ToolEditor({ draftKey, initial, saved, children }: Props): React
     mutationFn: (body: CustomTool) =>
       saved
         ? updateTool({ path: { id: saved.id }, body, throwOnError: true })
-        : createTool({ body, throwOnError: true }),
+        : createTool({ body, query: { requestId: saveId() }, throwOnError: true }),
     onSuccess({ data: tool }) {
       forget()
       successHaptic()

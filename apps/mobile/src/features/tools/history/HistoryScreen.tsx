@@ -29,17 +29,13 @@ const EMPTY = {
 
 export function HistoryScreen(): ReactNode {
   const [filter, setFilter] = useState<keyof typeof EMPTY>('all')
-  // Both are read, so that either can be shown offline.
-  const lists = {
-    all: usePagedQuery(listToolRunsInfiniteOptions()),
-    saved: usePagedQuery(listToolRunsInfiniteOptions({ query: { filter: 'saved' } })),
-  }
+  const runs = usePagedQuery(listToolRunsInfiniteOptions(filter === 'saved' ? { query: { filter } } : undefined))
   return (
     <Page kind="detail" backTo="/tools" title="History" scrolls={false}>
       <View style={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm }}>
         <ChooseOne label="Show" options={FILTERS} value={filter} onChange={setFilter} />
       </View>
-      <PagedList key={filter} query={lists[filter]} renderItem={run => <RunRow run={run} />} empty={EMPTY[filter]} />
+      <PagedList key={filter} query={runs} renderItem={run => <RunRow run={run} />} empty={EMPTY[filter]} />
     </Page>
   )
 }

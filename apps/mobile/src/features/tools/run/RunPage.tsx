@@ -1,5 +1,6 @@
 import type { Tool, ToolInputs, TypedInputs } from '@iaa/contracts'
 import { inputsSchemaFor } from '@iaa/contracts'
+import { useIsFocused } from 'expo-router'
 import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
@@ -20,6 +21,8 @@ import { useRun } from './use-run'
 interface Props {
   tool: Pick<Tool, 'id' | 'name' | 'description' | 'inputs' | 'lock'>
   values: ToolInputs
+  /** What the link that opened it asked for. Each link has a draft of its own. */
+  linked?: object
   send: SendRun
   /** A run that is already under way. */
   runId?: string | null
@@ -33,15 +36,17 @@ interface Props {
 export function RunPage({
   tool: { id, name, description, inputs: fields, lock },
   values,
+  linked,
   send,
   runId,
   children,
   ...page
 }: Props): ReactNode {
   const isOnline = useIsOnline()
+  const isFocused = useIsFocused()
   const [isFormOpen, setIsFormOpen] = useState(!runId)
   const { form, isReady, forget } = useDraftForm<TypedInputs, ToolInputs>({
-    key: `run:${id}:${JSON.stringify(values)}`,
+    key: `run:${id}:${JSON.stringify([fields, linked])}`,
     schema: inputsSchemaFor(fields),
     initial: values,
   })
@@ -98,7 +103,14 @@ export function RunPage({
     </>
   )
   return (
-    <Page kind="detail" backTo="/tools" title={name} {...page} footer={footer}>
+    <Page
+      kind="detail"
+      backTo="/tools"
+      title={name}
+      {...page}
+      footer={footer}
+      onBack={state && isFocused ? () => setIsFormOpen(false) : undefined}
+    >
       {description && fields.length > 0 ? <Text tone="secondary">{description}</Text> : null}
       {fields.length > 0 ? (
         <Column>

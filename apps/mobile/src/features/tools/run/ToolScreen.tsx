@@ -30,6 +30,7 @@ export function ToolScreen(): ReactNode {
       key={JSON.stringify([tool.id, tool.inputs, tool.custom])}
       tool={tool}
       values={firstValues(tool.inputs, linked, tool.lastInputs)}
+      linked={linked}
       send={sendTo(tool.id)}
       runId={Object.keys(linked).length === 0 ? tool.runningId : null}
       actions={
