@@ -11,9 +11,9 @@ export const DESCRIPTION_LENGTH = { min: 0, max: 200 }
 const CHOICE_COUNT = { min: 2, max: 12 }
 
 export const SCOPE_WORDS: Record<Scope, { name: string; detail: string }> = {
-  profile: { name: 'Profile', detail: 'Your bio, link and follower count' },
-  posts: { name: 'Posts', detail: 'Captions, formats, times, likes and comments' },
-  insights: { name: 'Insights', detail: 'Reach, saves, shares, views and follower history' },
+  profile: { name: 'Profile', detail: 'Your bio, link, follower count and About me' },
+  posts: { name: 'Posts', detail: 'Captions, formats, subjects, times, likes and comments' },
+  insights: { name: 'Insights', detail: 'Reach, saves, shares, views, watch time, stories and follower history' },
   demographics: { name: 'Demographics', detail: "Your audience's ages, genders, cities and countries" },
 }
 

@@ -133,16 +133,15 @@ describe('what may be run', () => {
 
   it('gives the last credit to one of several runs, without calling the model for the rest', async () => {
     const { creator, tool, calls } = await withWritingTool()
-    await runtime.db
-      .insert(ledger)
-      .values(
-        Array.from({ length: 199 }, (_, index) => ({
-          userId: creator.user.id,
-          meter: 'aiCredits',
-          key: `spent-${index}`,
-          period: '2027-01',
-        })),
-      )
+    model.configure({})
+    await runtime.db.insert(ledger).values(
+      Array.from({ length: 199 }, (_, index) => ({
+        userId: creator.user.id,
+        meter: 'aiCredits',
+        key: `spent-${index}`,
+        period: '2027-01',
+      })),
+    )
     const outcomes = await Promise.all(
       [1, 2, 3].map(() =>
         runTool(creator, tool.id).then(

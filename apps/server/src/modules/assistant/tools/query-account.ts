@@ -1,5 +1,5 @@
 import type { Filter, Query } from '@iaa/analytics'
-import { listOf, METRIC_WORDS, querySchema } from '@iaa/analytics'
+import { listOf, METRIC_WORDS, querySchema, refusalOf } from '@iaa/analytics'
 import { z } from 'zod'
 
 import type { FigureCatalog } from '../figures/catalog.ts'
@@ -32,6 +32,8 @@ export const queryAccount = defineAssistantTool<Query>({
   activity: ({ metrics = [] }) =>
     `Looking at your ${listOf(metrics.map(name => METRIC_WORDS[name].name)) || 'figures'}`,
   run(query, workspace) {
+    const refusal = refusalOf(query)
+    if (refusal) return refusal
     const result = workspace.scoped.read(withRealIds(query, workspace.catalog))
     return result ? showResult(result, workspace) : 'That data is outside what this request may read.'
   },

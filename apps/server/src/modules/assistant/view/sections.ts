@@ -101,10 +101,16 @@ export const SECTIONS: ViewSection[] = [
     ),
   },
   {
-    title: 'Insights of the last 90 days',
-    share: 0.02,
-    write: answers([{ ask: 'mean', metrics: ['reach', 'saves'], filter: { period: { lastDays: 90 } } }]),
+    title: 'Reach and stories',
+    share: 0.05,
+    write: answers(
+      [{ ask: 'mean', metrics: ['reach', 'saves'], filter: { period: { lastDays: 90 } } }],
+      [{ ask: 'reachSplit' }],
+      [{ ask: 'stories' }],
+    ),
   },
+  { title: 'Subjects', share: 0.05, write: answers([{ ask: 'lift', groupBy: 'subject' }, 'bars']) },
+  { title: 'Comments', share: 0.04, write: answers([{ ask: 'comments' }, 'list']) },
   { title: 'Best times', share: 0.06, write: answers([{ ask: 'bestTimes' }, 'list', 'bars']) },
   {
     title: 'Engagement rate, and prices by the formula of the app (rights, ads and exclusivity are extra)',
