@@ -1,0 +1,72 @@
+import type { Home } from '@iaa/contracts'
+import { noop } from 'es-toolkit'
+
+import { defineFixtures } from '@/gallery/fixtures'
+import { resultOf } from '@/gallery/sample-results'
+
+import { HomeContent } from './HomeContent'
+
+const points = Array.from({ length: 30 }, (_, day) => ({
+  label: day < 10 ? `Dec ${day + 22}` : `Jan ${day - 9}`,
+  value: 46_900 + day * 28 + Math.max(0, day - 24) * 100,
+}))
+
+const overview: Home['overview'] = {
+  briefing: {
+    runId: 'run',
+    title: 'Your kiln reel is still travelling',
+    isToday: true,
+    createdOn: 'Jan 20, 8:00 AM',
+    body: resultOf({ type: 'text', text: 'You gained 128 followers since yesterday. A normal day brings 28.' }),
+  },
+  standing: resultOf(
+    {
+      type: 'figures',
+      figures: [
+        {
+          label: 'Followers',
+          measure: 'followers',
+          value: 48_212,
+          display: '48,212',
+          note: '+1,312 in 30 days',
+          trend: 'up',
+        },
+        { label: 'Engagement rate', measure: 'engagementRate', value: 3.42, display: '3.42%', note: 'Last 12 posts' },
+      ],
+    },
+    { type: 'line', title: 'Followers, last 30 days', summary: 'From 46,900 to 48,212', points },
+  ),
+  syncedOn: 'Jan 20, 8:00 AM',
+  staleNotice: null,
+}
+
+const home: Home = {
+  username: 'slowkiln.studio',
+  overview,
+  usage: {
+    plan: 'free',
+    period: '2027-01',
+    resetsAt: '2027-02-01T00:00:00Z',
+    resetsOn: 'Feb 1, 2027',
+    aiCredits: { used: 34, limit: 200 },
+    automationRuns: { used: 21, limit: 50 },
+  },
+  unreadCount: 1,
+}
+const stale: Home['overview'] = {
+  ...overview,
+  briefing: { ...overview.briefing, isToday: false },
+  staleNotice:
+    'Your Instagram was last read 5 days ago (Jan 20, 8:00 AM). Posts, likes and followers since then are missing.',
+}
+const idle = { isSyncing: false, onSync: noop, onOpen: noop, children: null }
+
+export default defineFixtures(
+  HomeContent,
+  {
+    full: { ...idle, home },
+    stale: { ...idle, home: { ...home, overview: stale } },
+    syncing: { ...idle, home: { ...home, overview: null } },
+  },
+  { kind: 'root', title: 'Home', subtitle: '@slowkiln.studio' },
+)
