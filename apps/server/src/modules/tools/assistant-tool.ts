@@ -10,6 +10,7 @@ import { BUILT_IN_TOOLS } from './built-in/index.ts'
 import { checkInputs, summarizeInputs } from './inputs.ts'
 
 const MOST_CHOICES_LISTED = 6
+const INPUT_KEYS = BUILT_IN_TOOLS.flatMap(tool => tool.inputs.map(field => field.key))
 
 function describeField({ key, choices = [] }: ToolField): string {
   const values = choices.slice(0, MOST_CHOICES_LISTED).map(choice => choice.value)
@@ -30,7 +31,7 @@ export const runBuiltInTool = defineAssistantTool({
   ].join('\n'),
   input: z.object({
     id: z.enum(BUILT_IN_TOOLS.map(tool => tool.id)),
-    inputs: z.record(z.string(), z.union([z.string(), z.number()])).default({}),
+    inputs: z.object(Object.fromEntries(INPUT_KEYS.map(key => [key, z.coerce.string().optional()]))).default({}),
   }),
   activity: ({ id }) => `Running ${named(id).name}`,
   async run({ id, inputs: typed }, workspace) {
@@ -40,7 +41,7 @@ export const runBuiltInTool = defineAssistantTool({
     if (tierLock(user.plan, tool)) return `${tool.name} is not in the creator's plan. Answer from the data instead.`
     const inputs = checkInputs(
       tool.inputs,
-      mapValues(typed, value => catalog.post(String(value))?.id ?? value),
+      mapValues(typed, value => catalog.post(value ?? '')?.id ?? value ?? ''),
     )
     summarizeInputs(tool.inputs, inputs, account)
     const result = await tool.run({

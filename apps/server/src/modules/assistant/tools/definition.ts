@@ -2,7 +2,7 @@ import type { Block, EvidenceStep, Note, Result } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
 import type { FilePart, JSONSchema7, ToolSet } from 'ai'
 import { jsonSchema, tool } from 'ai'
-import { mapValues, once } from 'es-toolkit'
+import { mapValues, once, pick } from 'es-toolkit'
 import { z } from 'zod'
 
 import { Refusal } from '../../../http/refusal.ts'
@@ -37,18 +37,33 @@ export interface AssistantTool<Input = never> {
 }
 
 /** The schema goes with every call, so it leaves out the bounds that only validation needs. */
-const UNSENT = ['$schema', 'pattern', 'minimum', 'maximum', 'exclusiveMinimum', 'minLength', 'maxLength', 'maxItems']
+const UNSENT = [
+  'additionalProperties',
+  'pattern',
+  'minimum',
+  'maximum',
+  'exclusiveMinimum',
+  'minLength',
+  'maxLength',
+  'maxItems',
+]
+
+/** Descriptions without the API's type names, which would turn into references that model servers refuse. */
+class DescriptionsOnly extends z.core.$ZodRegistry<{ description?: string }> {
+  override get: z.core.$ZodRegistry<{ description?: string }>['get'] = schema =>
+    pick(z.globalRegistry.get(schema) ?? {}, ['description'])
+}
 
 export function defineAssistantTool<Input>({
   input,
-  sentAs = input,
   ...rest
-}: Omit<AssistantTool<Input>, 'input'> & { input: z.ZodType<Input>; sentAs?: z.ZodType }): AssistantTool<Input> {
+}: Omit<AssistantTool<Input>, 'input'> & { input: z.ZodType<Input> }): AssistantTool<Input> {
   const describe = (): JSONSchema7 =>
-    z.toJSONSchema(sentAs, {
+    z.toJSONSchema(input, {
       target: 'draft-7',
       io: 'input',
-      override: ({ jsonSchema: node }) => [...UNSENT, 'additionalProperties'].forEach(key => delete node[key]),
+      metadata: new DescriptionsOnly(),
+      override: ({ jsonSchema: node }) => UNSENT.forEach(key => delete node[key]),
     }) as JSONSchema7
   return { ...rest, input: once(() => ({ schema: input, described: describe() })) }
 }

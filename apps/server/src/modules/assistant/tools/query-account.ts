@@ -1,11 +1,8 @@
 import type { Filter, Query } from '@iaa/analytics'
 import { listOf, METRIC_WORDS, querySchema, refusalOf } from '@iaa/analytics'
-import { z } from 'zod'
 
 import type { FigureCatalog } from '../figures/catalog.ts'
 import { defineAssistantTool, showResult } from './definition.ts'
-
-const LIKE_FILTER = z.looseObject({}).describe('The same fields as filter')
 
 function withRealIds(query: Query, catalog: FigureCatalog): Query {
   const resolve = (filter: Filter): Filter =>
@@ -23,12 +20,6 @@ function withRealIds(query: Query, catalog: FigureCatalog): Query {
 export const queryAccount = defineAssistantTool<Query>({
   description: "The app's own figures, cards and charts, over all of the account's history.",
   input: querySchema,
-  // Spelling the filter out three times would double the prompt's cost.
-  sentAs: z.object({
-    ...querySchema.shape,
-    among: LIKE_FILTER.optional().describe('The pool that filter picks from, with the same fields'),
-    compare: z.array(LIKE_FILTER).optional().describe('Sides to compare, each added to filter'),
-  }),
   activity: ({ metrics = [] }) =>
     `Looking at your ${listOf(metrics.map(name => METRIC_WORDS[name].name)) || 'figures'}`,
   run(query, workspace) {
