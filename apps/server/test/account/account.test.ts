@@ -8,7 +8,8 @@ import { runTool } from '@iaa/driver/tools'
 import { generateAccount, signRequest, TOKEN_PREFIX } from '@iaa/simulators/instagram'
 import { parse } from 'csv-parse/sync'
 import { sql } from 'drizzle-orm'
-import { describe, expect, it } from 'vitest'
+import { range } from 'es-toolkit'
+import { describe, expect, it, vi } from 'vitest'
 
 import { listReports } from '../../src/commands/list-reports.ts'
 import { setPlan } from '../../src/commands/set-plan.ts'
@@ -84,9 +85,9 @@ describe('deleting an account', () => {
     } = await runtime.db.execute(sql`select id, ig_user_id from ig_connections where user_id = ${userId}`)
     const marks = [userId, email, connection.id, connection.ig_user_id]
 
-    // A new table fails here until this test fills it, or names it as holding nobody's data.
+    // A new table fails here until this test fills it, or names it as holding nobody's data. Deltas go with their reply.
     const { rows: tables } = await runtime.db.execute(
-      sql`select 'public.' || tablename as name from pg_tables where schemaname = 'public' and tablename not in ('installation', 'model_usage', 'socket_io_attachments')`,
+      sql`select 'public.' || tablename as name from pg_tables where schemaname = 'public' and tablename not in ('installation', 'model_usage', 'socket_io_attachments', 'chat_deltas')`,
     )
     expect(await tablesMentioning(...marks)).toEqual(
       expect.arrayContaining([...tables.map(({ name }) => name), 'pgboss.job']),
@@ -162,6 +163,27 @@ describe('exports', () => {
       'Another creator',
     ])
       expect(JSON.stringify(data)).not.toContain(secret)
+  })
+
+  it('hold every row of a long history once, and come one at a time', async () => {
+    const account = generateAccount({ seed: 'long', posts: 130 })
+    // Ties fall on the edges of batches.
+    for (const post of account.posts.slice(10)) post.postedAt = account.posts[10].postedAt
+    const creator = await busyCreator(account)
+    await runtime.db.execute(sql`
+      insert into chat_messages (user_id, thread_id, role, status, text, created_at)
+      select user_id, id, 'user', 'done', n || repeat(md5(n::text), 4000), now()
+      from chat_threads, generate_series(1, 100) n where user_id = ${creator.user.id} order by n`)
+
+    // Unread, it is too large for the network's buffers, and so stays under way.
+    const unread = await creator.api('/account/export', { responseType: 'stream', headers: { 'accept-encoding': '' } })
+    expect(await refusalOf(creator.api('/account/export/posts'))).toMatchObject({ code: 'export_under_way' })
+    const { instagram, chats } = await new Response(unread).json()
+    expect(instagram[0].posts.map(post => post.id).sort()).toEqual(account.posts.map(post => post.id).sort())
+    expect(chats[0].messages.slice(2).map(({ text }) => Number(text.slice(0, -32 * 4000)))).toEqual(range(1, 101))
+
+    await (await creator.api('/account/export', { responseType: 'stream' })).cancel()
+    await vi.waitFor(() => creator.api('/account/export/posts'), 10_000)
   })
 
   it('keep captions as text in a spreadsheet, and unknown counts empty', async () => {

@@ -10,37 +10,30 @@ import { exportInstagramData, requireAccount } from '../instagram/index.ts'
 import { exportNotes } from '../notes/index.ts'
 import { readUsage } from '../plans/index.ts'
 import { exportTools } from '../tools/index.ts'
-import { postsToCsv } from './posts-csv.ts'
+import { download } from './export-download.ts'
+import { toJsonPieces } from './export-json.ts'
+import { toCsvPieces } from './posts-csv.ts'
 import { exportReports } from './reports.ts'
 
-function attachment(name: string, mimeType: string, text: string): Response {
-  return new Response(text, {
-    headers: {
-      'content-type': `${mimeType}; charset=utf-8`,
-      'content-disposition': `attachment; filename="${name}"`,
-      'cache-control': 'no-store',
-    },
-  })
-}
-
+/** A section that can grow long is an async iterable (see `readInBatches`), which is read only as it is sent. */
 export async function exportData(runtime: Runtime, user: UserRow): Promise<Response> {
   const data = {
     exportedAt: runtime.clock.now(),
     user: pick(user, ['id', 'googleSub', 'email', 'displayName', 'timeZone', 'plan', 'planRenewsAt', 'createdAt']),
     usage: await readUsage(runtime, user),
     purchases: await exportPurchases(runtime, user.id),
-    instagram: await exportInstagramData(runtime, user.id),
+    instagram: exportInstagramData(runtime, user.id),
     notes: await exportNotes(runtime, user.id),
-    chats: await exportChats(runtime, user.id),
+    chats: exportChats(runtime, user.id),
     tools: await exportTools(runtime, user),
     automations: await exportAutomations(runtime, user),
-    inbox: await exportInbox(runtime, user),
-    reports: await exportReports(runtime, user.id),
+    inbox: exportInbox(runtime, user),
+    reports: exportReports(runtime, user.id),
   }
-  return attachment('my-data.json', 'application/json', JSON.stringify(data, null, 2))
+  return download(runtime, user.id, 'my-data.json', 'application/json', toJsonPieces(data))
 }
 
 export async function exportPosts(runtime: Runtime, user: UserRow): Promise<Response> {
   const { posts } = await requireAccount(runtime, user)
-  return attachment('my-posts.csv', 'text/csv', postsToCsv(posts))
+  return download(runtime, user.id, 'my-posts.csv', 'text/csv', toCsvPieces(posts))
 }

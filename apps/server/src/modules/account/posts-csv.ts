@@ -21,23 +21,17 @@ const COLUMNS = [
   'isCollab',
 ] satisfies (keyof StoredPost)[]
 
+const FORMAT = { columns: COLUMNS, cast: { boolean: String }, quoted_string: true, record_delimiter: 'windows' } as const
+
 // The library's own `escape_formulas` looks only at the first character, and spreadsheets may trim a cell first.
 const FORMULA_START = /^(?=\s*[=+\-@＝＋－＠])/
 
 /** An unknown count is an empty cell. Ids are left out, since spreadsheets round numbers that long; the link names the post. */
-export function postsToCsv(posts: StoredPost[]): string {
-  const rows = posts.map(post => ({
-    ...post,
-    postedAt: new Date(post.postedAt).toISOString(),
-    caption: post.caption?.replace(FORMULA_START, "'"),
-  }))
+export function* toCsvPieces(posts: StoredPost[]): Generator<string> {
   // Without the byte order mark, Excel garbles accents and emoji.
-  return stringify(rows, {
-    columns: COLUMNS,
-    cast: { boolean: String },
-    header: true,
-    bom: true,
-    quoted_string: true,
-    record_delimiter: 'windows',
-  })
+  yield stringify([], { ...FORMAT, header: true, bom: true })
+  for (const post of posts) {
+    const caption = post.caption?.replace(FORMULA_START, "'")
+    yield stringify([{ ...post, postedAt: new Date(post.postedAt).toISOString(), caption }], FORMAT)
+  }
 }

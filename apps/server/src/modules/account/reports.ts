@@ -3,7 +3,9 @@ import { hash } from 'node:crypto'
 import type { NewReport } from '@iaa/contracts'
 import { currentAccountOf, reports, users } from '@iaa/db'
 import { desc, eq } from 'drizzle-orm'
+import { pick } from 'es-toolkit'
 
+import { readInBatches } from '../../database/batches.ts'
 import type { Runtime } from '../../runtime.ts'
 
 const REPORT = { createdAt: reports.createdAt, source: reports.source, reason: reports.reason, text: reports.text }
@@ -31,6 +33,9 @@ export function readReports(runtime: Runtime, limit: number): Promise<object[]> 
     .limit(limit)
 }
 
-export function exportReports(runtime: Runtime, userId: string): Promise<object[]> {
-  return runtime.db.select(REPORT).from(reports).where(eq(reports.userId, userId)).orderBy(reports.position)
+export function exportReports(runtime: Runtime, userId: string): AsyncIterable<object> {
+  return readInBatches(runtime, reports, {
+    where: eq(reports.userId, userId),
+    toItem: report => pick(report, ['createdAt', 'source', 'reason', 'text']),
+  })
 }

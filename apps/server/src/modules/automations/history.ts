@@ -6,6 +6,7 @@ import type { SQL } from 'drizzle-orm'
 import { and, desc, eq, getTableColumns, isNotNull } from 'drizzle-orm'
 import { omit } from 'es-toolkit'
 
+import { readInBatches } from '../../database/batches.ts'
 import { readPage } from '../../database/paging.ts'
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
@@ -60,13 +61,11 @@ export function listRuns(runtime: Runtime, user: UserRow, page: PageQuery): Prom
   })
 }
 
-export async function readAllRuns(runtime: Runtime, user: UserRow): Promise<AutomationRun[]> {
-  const rows = await runtime.db
-    .select()
-    .from(automationRuns)
-    .where(eq(automationRuns.userId, user.id))
-    .orderBy(automationRuns.position)
-  return rows.map(row => toRun(row, user.timeZone))
+export function readAllRuns(runtime: Runtime, user: UserRow): AsyncIterable<AutomationRun> {
+  return readInBatches(runtime, automationRuns, {
+    where: eq(automationRuns.userId, user.id),
+    toItem: row => toRun(row, user.timeZone),
+  })
 }
 
 export async function findRunFor(

@@ -155,7 +155,7 @@ export function runNow(runtime: Runtime, userId: string, id: string, requestId: 
 export async function exportAutomations(
   runtime: Runtime,
   user: UserRow,
-): Promise<{ automations: Automation[]; runs: AutomationRun[] }> {
+): Promise<{ automations: Automation[]; runs: AsyncIterable<AutomationRun> }> {
   const { builtIn, custom } = await listAutomations(runtime, user)
-  return { automations: [...builtIn, ...custom], runs: await readAllRuns(runtime, user) }
+  return { automations: [...builtIn, ...custom], runs: readAllRuns(runtime, user) }
 }

@@ -1,25 +1,19 @@
 import { chatMessages, chatThreads } from '@iaa/db'
 import { eq } from 'drizzle-orm'
-import { groupBy, pick } from 'es-toolkit'
+import { pick } from 'es-toolkit'
 
+import { readInBatches } from '../../database/batches.ts'
 import type { Runtime } from '../../runtime.ts'
 
-export async function exportChats(runtime: Runtime, userId: string): Promise<object[]> {
-  const threads = await runtime.db
-    .select()
-    .from(chatThreads)
-    .where(eq(chatThreads.userId, userId))
-    .orderBy(chatThreads.position)
-  const messages = await runtime.db
-    .select()
-    .from(chatMessages)
-    .where(eq(chatMessages.userId, userId))
-    .orderBy(chatMessages.position)
-  const byThread = groupBy(messages, message => message.threadId)
-  return threads.map(thread => ({
-    ...pick(thread, ['id', 'title', 'updatedAt']),
-    messages: (byThread[thread.id] ?? []).map(message =>
-      pick(message, ['role', 'status', 'text', 'result', 'createdAt']),
-    ),
-  }))
+export function exportChats(runtime: Runtime, userId: string): AsyncIterable<object> {
+  return readInBatches(runtime, chatThreads, {
+    where: eq(chatThreads.userId, userId),
+    toItem: thread => ({
+      ...pick(thread, ['id', 'title', 'updatedAt']),
+      messages: readInBatches(runtime, chatMessages, {
+        where: eq(chatMessages.threadId, thread.id),
+        toItem: message => pick(message, ['role', 'status', 'text', 'result', 'createdAt']),
+      }),
+    }),
+  })
 }

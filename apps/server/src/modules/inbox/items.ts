@@ -3,8 +3,9 @@ import type { InboxItem, Page, PageQuery } from '@iaa/contracts'
 import type { InboxRow, UserRow } from '@iaa/db'
 import { inboxItems, shownTo } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
-import { and, desc, eq, not } from 'drizzle-orm'
+import { and, eq, not } from 'drizzle-orm'
 
+import { readInBatches } from '../../database/batches.ts'
 import { readPage } from '../../database/paging.ts'
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
@@ -53,13 +54,12 @@ export async function getInboxItem(runtime: Runtime, user: UserRow, id: string):
   return toInboxItem(found(row), user)
 }
 
-export async function exportInbox(runtime: Runtime, user: UserRow): Promise<InboxItem[]> {
-  const rows = await runtime.db
-    .select()
-    .from(inboxItems)
-    .where(and(eq(inboxItems.userId, user.id), inboxItems.isListed))
-    .orderBy(desc(inboxItems.position))
-  return rows.map(row => toInboxItem(row, user))
+export function exportInbox(runtime: Runtime, user: UserRow): AsyncIterable<InboxItem> {
+  return readInBatches(runtime, inboxItems, {
+    where: and(eq(inboxItems.userId, user.id), inboxItems.isListed),
+    newestFirst: true,
+    toItem: row => toInboxItem(row, user),
+  })
 }
 
 export function countUnread(runtime: Runtime, userId: string): Promise<number> {

@@ -1,54 +1,34 @@
 import { dailyFollows, demographics, igConnections, postComments, posts, profileSnapshots, stories } from '@iaa/db'
-import { eq, getTableColumns } from 'drizzle-orm'
-import { omit } from 'es-toolkit'
+import { eq } from 'drizzle-orm'
+import type { PgColumn, PgTable } from 'drizzle-orm/pg-core'
+import { omit, pick } from 'es-toolkit'
 
+import { readInBatches } from '../../database/batches.ts'
 import type { Runtime } from '../../runtime.ts'
 
-const POST_EXPORT = omit(getTableColumns(posts), [
-  'connectionId',
-  'thumbnailUrl',
-  'listedInPass',
-  'attentionReadAt',
-  'commentsReadAt',
-  'commentsWhenRead',
-])
+const BOOKKEEPING = ['connectionId', 'thumbnailUrl', 'listedInPass', 'attentionReadAt', 'commentsReadAt', 'commentsWhenRead']
 
 /** Everything held about each account that the user has connected, hidden posts included, and no token. */
-export async function exportInstagramData(runtime: Runtime, userId: string): Promise<object[]> {
-  const exported: object[] = []
-  for (const {
-    id,
-    igUserId,
-    profile,
-    status,
-    isCurrent,
-    createdAt,
-    lastSyncAt,
-    purgeAt,
-    reachSplits,
-  } of await runtime.db.select().from(igConnections).where(eq(igConnections.userId, userId))) {
-    exported.push({
-      account: { igUserId, ...profile, status, isCurrent, createdAt, lastSyncAt, purgeAt },
-      posts: await runtime.db.select(POST_EXPORT).from(posts).where(eq(posts.connectionId, id)).orderBy(posts.postedAt),
-      stories: await runtime.db.select().from(stories).where(eq(stories.connectionId, id)).orderBy(stories.postedAt),
-      comments: await runtime.db
-        .select()
-        .from(postComments)
-        .where(eq(postComments.connectionId, id))
-        .orderBy(postComments.postedAt),
+export async function* exportInstagramData(runtime: Runtime, userId: string): AsyncGenerator<object> {
+  for (const connection of await runtime.db.select().from(igConnections).where(eq(igConnections.userId, userId))) {
+    const { id, igUserId, profile, reachSplits } = connection
+    const rowsOf = (table: PgTable & { connectionId: PgColumn }, ...order: PgColumn[]): AsyncIterable<object> =>
+      readInBatches(runtime, table, { where: eq(table.connectionId, id), order, toItem: row => omit(row, BOOKKEEPING) })
+    yield {
+      // The key by which notes name their account.
+      connectionId: id,
+      account: {
+        igUserId,
+        ...profile,
+        ...pick(connection, ['status', 'isCurrent', 'createdAt', 'lastSyncAt', 'purgeAt']),
+      },
+      posts: rowsOf(posts, posts.postedAt, posts.id),
+      stories: rowsOf(stories, stories.id),
+      comments: rowsOf(postComments, postComments.postId, postComments.id),
       reachSplits,
-      profileSnapshots: await runtime.db
-        .select()
-        .from(profileSnapshots)
-        .where(eq(profileSnapshots.connectionId, id))
-        .orderBy(profileSnapshots.takenAt),
-      dailyFollows: await runtime.db
-        .select()
-        .from(dailyFollows)
-        .where(eq(dailyFollows.connectionId, id))
-        .orderBy(dailyFollows.endsAt),
+      profileSnapshots: rowsOf(profileSnapshots, profileSnapshots.takenAt),
+      dailyFollows: rowsOf(dailyFollows, dailyFollows.endsAt),
       demographics: (await runtime.db.select().from(demographics).where(eq(demographics.connectionId, id)))[0] ?? null,
-    })
+    }
   }
-  return exported
 }
