@@ -27,7 +27,7 @@ test('acceptance 10: after a cold start with no network, Chat is disabled and Ho
   const rate = await runTool(creator, 'rate-calculator', { deliverable: 'reel', currency: 'USD' })
   await askInNewThreads(creator, KEPT_QUESTION, DELETED_QUESTION)
   await expect.poll(async () => (await creator.api('/inbox')).items).toHaveLength(1)
-  const [item] = (await creator.api('/inbox')).items
+  const item = await creator.api(`/inbox/${(await creator.api('/inbox')).items[0].id}`)
 
   // Inbox and History are never opened while online.
   await page.goto('/chat')
@@ -40,6 +40,7 @@ test('acceptance 10: after a cold start with no network, Chat is disabled and Ho
   await page.getByRole('button', { name: `Delete ${DELETED_QUESTION}` }).click()
   await page.getByRole('button', { name: 'Delete', exact: true }).click()
   await expect.poll(() => stored(page)).not.toContain(DELETED_QUESTION)
+  await expect.poll(() => stored(page)).toMatch(/getInboxItem.*getToolRun/)
   await page.evaluate(() => navigator.serviceWorker.ready)
 
   await page.close()

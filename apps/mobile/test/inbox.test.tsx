@@ -1,6 +1,9 @@
 import * as Notifications from 'expo-notifications'
 import { Linking, Platform } from 'react-native'
 
+import { getInboxItemQueryKey } from '@/api/@tanstack/react-query.gen'
+import { queryClient } from '@/lib/query-client'
+
 import { act, openApp, press, screen, setOnline, signInAs, waitFor } from './support/app'
 
 const GRANTED = { granted: true, canAskAgain: true }
@@ -25,6 +28,7 @@ it('shows a new item at once, opens it offline, and marks it read once back onli
   await screen.findByText('Nothing here yet')
   const item = await receiveBriefing(creator)
   await screen.findByRole('button', { name: /^Unread/ })
+  await waitFor(() => expect(queryClient.getQueryData(getInboxItemQueryKey({ path: { id: item.id } }))).toBeDefined())
 
   setOnline(false)
   await press(/^Unread/)

@@ -6,6 +6,9 @@ import * as Haptics from 'expo-haptics'
 
 import { openApp, press, screen, setOnline, signInAs, typeInto, waitFor } from './support/app'
 
+const historyOf = async ({ api }) =>
+  Promise.all((await api('/tool-runs')).items.map(({ id }) => api(`/tool-runs/${id}`)))
+
 jest.mock('expo-haptics', () => ({
   ...jest.requireActual('expo-haptics'),
   selectionAsync: jest.fn(),
@@ -32,7 +35,7 @@ it('fills a form from a link, then copies, saves and regenerates its result', as
   await press('Regenerate')
   await screen.findByRole('button', { name: 'Save' })
   const inputs = { deliverable: 'story', currency: 'EUR' }
-  expect((await creator.api('/tool-runs')).items).toMatchObject([
+  expect(await historyOf(creator)).toMatchObject([
     { inputs, isSaved: false },
     { inputs, isSaved: true },
   ])
@@ -63,7 +66,7 @@ it('shows a bad input beside its field, and retries a failed run for one credit'
   await press('Retry')
   await screen.findByText('A plan.')
   expect(await creditsUsed(creator)).toBe(1)
-  expect((await creator.api('/tool-runs')).items).toMatchObject([{ status: 'done', inputs: { budget: '1200' } }])
+  expect(await historyOf(creator)).toMatchObject([{ status: 'done', inputs: { budget: '1200' } }])
 })
 
 it('duplicates a tool, whose inputs can be renamed and reordered, and refuses a name that is taken', async () => {

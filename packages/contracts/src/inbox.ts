@@ -23,6 +23,13 @@ export const inboxItemSchema = z
   .meta({ id: 'InboxItem' })
 export type InboxItem = z.infer<typeof inboxItemSchema>
 
+/** A row of the list. Its `position` serves as a page's `before`. */
+export const inboxSummarySchema = inboxItemSchema
+  .omit({ body: true })
+  .extend({ position: z.int() })
+  .meta({ id: 'InboxSummary' })
+export type InboxSummary = z.infer<typeof inboxSummarySchema>
+
 /** A local token comes from a browser or a test. Nothing can be pushed to it, so its user's items go to the inbox. */
 export const pushDeviceSchema = z.object({
   token: z

@@ -84,6 +84,13 @@ export const toolRunSchema = z
   .meta({ id: 'ToolRun' })
 export type ToolRun = z.infer<typeof toolRunSchema>
 
+/** A row of History. Its `position` serves as a page's `before`. */
+export const toolRunSummarySchema = toolRunSchema
+  .omit({ requestId: true, inputs: true, result: true, failure: true })
+  .extend({ position: z.int() })
+  .meta({ id: 'ToolRunSummary' })
+export type ToolRunSummary = z.infer<typeof toolRunSummarySchema>
+
 export const toolOutputSchema = toolRunSchema
   .extend({
     /** The result as plain text; empty while it is running. */

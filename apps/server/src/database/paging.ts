@@ -1,4 +1,5 @@
-import type { Page, PageQuery } from '@iaa/contracts'
+import type { Page, PageQuery, SummaryPage, SummaryQuery } from '@iaa/contracts'
+import { fingerprintOf } from '@iaa/contracts'
 import type { SQL } from 'drizzle-orm'
 import { and, desc, lt } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
@@ -23,4 +24,11 @@ export async function readPage<Row extends { position: number }, Item>(
     .limit(page.limit + 1)
   const shown = rows.slice(0, page.limit)
   return { items: shown.map(toItem), next: rows.length > shown.length ? shown.at(-1)!.position : null }
+}
+
+/** Leaves out the items if the app already holds exactly these. */
+export function unlessHeld<Item extends object>(page: Page<Item>, { holding }: SummaryQuery): SummaryPage<Item> {
+  return holding !== undefined && holding === fingerprintOf(page.items)
+    ? { ...page, items: [], isUnchanged: true }
+    : page
 }

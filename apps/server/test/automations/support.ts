@@ -9,7 +9,7 @@ import { range } from 'es-toolkit'
 import { onTestFinished } from 'vitest'
 
 import { chargeRun } from '../../src/modules/plans/index.ts'
-import { DAY } from '../support/server.ts'
+import { DAY, readWhole } from '../support/server.ts'
 
 const WEEKLY_BEST = {
   name: 'Best post',
@@ -48,7 +48,7 @@ export function automationKit(server) {
       switchOff: async kind =>
         api(`/automations/${(await builtIn(kind)).id}`, { method: 'PATCH', body: { isEnabled: false } }),
       runs: async kind => (await api('/automations/runs?limit=100')).items.filter(run => !kind || run.kind === kind),
-      inbox: async () => (await api('/inbox?limit=100')).items,
+      inbox: () => readWhole(creator, '/inbox?limit=100'),
       textOf: async ({ id }) => toPlainText((await api(`/automations/runs/${id}`)).output),
       preview: ({ id, trigger }) =>
         api('/automations/preview', { method: 'POST', body: { trigger, automationId: id } }),

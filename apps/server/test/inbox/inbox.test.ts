@@ -4,7 +4,7 @@ import { openSocket } from '@iaa/driver/creator'
 import { describe, expect, it, onTestFinished } from 'vitest'
 
 import { addNotice, deliver } from '../../src/modules/inbox/index.ts'
-import { refusalOf, serveForTests } from '../support/server.ts'
+import { readWhole, refusalOf, serveForTests } from '../support/server.ts'
 
 const server = await serveForTests({ settings: { APP_BUNDLE_ID: 'com.example.assistant' } })
 const {
@@ -39,7 +39,7 @@ async function withPhone(platform = 'ios', { token = randomUUID(), ...identity }
   return { ...creator, pushToken: token, pushes: () => push.receivedBy(token) }
 }
 
-const inboxOf = async creator => (await creator.api('/inbox')).items
+const inboxOf = creator => readWhole(creator, '/inbox')
 
 describe('the inbox', () => {
   it('lists newest first, and keeps count of what is unread', async () => {

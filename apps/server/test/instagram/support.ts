@@ -7,7 +7,7 @@ import { Temporal } from 'temporal-polyfill'
 import { afterEach } from 'vitest'
 
 import { findConnection, loadAccount } from '../../src/modules/instagram/index.ts'
-import { DAY, serveForTests } from '../support/server.ts'
+import { DAY, readWhole, serveForTests } from '../support/server.ts'
 
 export const isListing = url => url.pathname.endsWith('/media')
 export const isExpansion = url => isListing(url) && url.searchParams.get('fields').includes('insights.metric(')
@@ -57,7 +57,7 @@ export async function serveInstagram(options) {
       connection: () => findConnection(runtime, creator.user.id),
       status: () => creator.api('/ig/status'),
       refresh: () => creator.api('/ig/refresh', { method: 'POST' }),
-      notices: async () => (await creator.api('/inbox')).items.filter(item => item.kind === 'notice'),
+      notices: async () => (await readWhole(creator, '/inbox')).filter(item => item.kind === 'notice'),
       setFaults: faults => instagram.setFaults(id, faults),
       /** The Graph requests that `action` leads to. */
       async requestsDuring(action) {

@@ -60,3 +60,9 @@ export function refusalOf(request) {
     error => (error.status ? { status: error.status, ...error.data } : Promise.reject(error)),
   )
 }
+
+/** The first page of a list of summaries, with each item read whole. */
+export async function readWhole({ api }, path, query = {}) {
+  const { items } = await api(path, { query })
+  return Promise.all(items.map(({ id }) => api(`${path.split('?')[0]}/${id}`)))
+}

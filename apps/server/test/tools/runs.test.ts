@@ -1,15 +1,17 @@
 import { randomUUID } from 'node:crypto'
 
+import { fingerprintOf } from '@iaa/contracts'
 import { ledger } from '@iaa/db'
 import { buyPlan } from '@iaa/driver/billing'
 import { runTool } from '@iaa/driver/tools'
 import { generateAccount } from '@iaa/simulators/instagram'
 import { eq } from 'drizzle-orm'
+import { omit } from 'es-toolkit'
 import { describe, expect, it, onTestFinished, vi } from 'vitest'
 
 import { BUILT_IN_TOOLS } from '../../src/modules/tools/built-in/index.ts'
 import { toolsCapability } from '../../src/modules/tools/capability.ts'
-import { creditsUsed, refusalOf, serveForTests } from '../support/server.ts'
+import { creditsUsed, readWhole, refusalOf, serveForTests } from '../support/server.ts'
 
 const server = await serveForTests()
 const {
@@ -20,7 +22,7 @@ let seed = 600
 
 const connected = ({ posts = 14, ...options } = {}) =>
   server.signIn({ account: generateAccount({ seed: seed++, posts }), ...options })
-const history = async ({ api }, query) => (await api('/tool-runs', { query })).items
+const history = (creator, query) => readWhole(creator, '/tool-runs', query)
 
 /** A creator with a tool that calls the model, and a word that only this tool's prompts contain. */
 async function withWritingTool() {
@@ -222,7 +224,7 @@ describe('a run that calls the model', () => {
 })
 
 describe('history', () => {
-  it('pages newest first with whole results, filters and deletes', async () => {
+  it('pages newest first in summaries, filters and deletes', async () => {
     const creator = await connected()
     const { api } = creator
     const runs = []
@@ -231,12 +233,20 @@ describe('history', () => {
 
     const first = await api('/tool-runs', { query: { limit: 2 } })
     const second = await api('/tool-runs', { query: { limit: 2, before: first.next } })
-    expect([...first.items, ...second.items]).toEqual(runs.map(({ output: _, ...run }) => run))
+    expect([...first.items, ...second.items]).toEqual(
+      runs.map(run => ({
+        ...omit(run, ['output', 'result', 'inputs', 'requestId', 'failure']),
+        position: expect.any(Number),
+      })),
+    )
+    const recheck = () => api('/tool-runs', { query: { limit: 2, holding: fingerprintOf(first.items) } })
+    expect(await recheck()).toEqual({ items: [], next: first.next, isUnchanged: true })
     expect(second.next).toBeNull()
     expect(await history(creator, { toolId: 'profile-audit' })).toEqual([])
 
     await api(`/tool-runs/${runs[1].id}`, { method: 'PATCH', body: { isSaved: true } })
     expect(await history(creator, { filter: 'saved' })).toMatchObject([{ id: runs[1].id }])
+    expect((await recheck()).items).toMatchObject([{ isSaved: false }, { isSaved: true }])
     await api(`/tool-runs/${runs[1].id}`, { method: 'DELETE' })
     expect((await history(creator)).map(run => run.id)).toEqual([runs[0].id, runs[2].id])
     expect(await creditsUsed(creator)).toBe(3)

@@ -11,14 +11,14 @@ import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { useIsOnline } from '@/lib/connectivity'
 import { goBack } from '@/lib/navigation'
 
-import { findInList, setRead } from './inbox-cache'
+import { setRead } from './inbox-cache'
 import { InboxItemContent } from './InboxItemContent'
 import { KINDS } from './kinds'
 
 export function InboxItemScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
   const isOnline = useIsOnline()
-  const query = useQuery({ ...getInboxItemOptions({ path: { id } }), initialData: () => findInList(id) })
+  const query = useQuery(getInboxItemOptions({ path: { id } }))
   const item = query.data
 
   // Once for each opening, so that "Mark unread" is not undone.

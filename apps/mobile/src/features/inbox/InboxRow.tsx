@@ -1,11 +1,11 @@
-import type { InboxItem } from '@iaa/contracts'
+import type { InboxSummary } from '@iaa/contracts'
 import type { ReactNode } from 'react'
 
 import { Dot, Row, Text } from '@/components'
 
 import { KINDS } from './kinds'
 
-export function InboxRow({ item, onOpen }: { item: InboxItem; onOpen: () => void }): ReactNode {
+export function InboxRow({ item, onOpen }: { item: InboxSummary; onOpen: () => void }): ReactNode {
   const { kind, title, preview, isRead, createdOn } = item
   const stamp = `${KINDS[kind].name} · ${createdOn}`
   return (

@@ -4,17 +4,17 @@ import CheckCheck from 'lucide-react-native/icons/check-check'
 import Inbox from 'lucide-react-native/icons/inbox'
 import type { ReactNode } from 'react'
 
-import { countUnreadOptions, listInboxInfiniteOptions, markAllReadMutation } from '@/api/@tanstack/react-query.gen'
+import { countUnreadOptions, markAllReadMutation } from '@/api/@tanstack/react-query.gen'
 import { Button, Page, PagedList } from '@/components'
 import { useIsOnline } from '@/lib/connectivity'
 import { refreshTopics } from '@/lib/query-client'
-import { usePagedQuery } from '@/lib/use-paged-query'
 
+import { useInbox } from './inbox-cache'
 import { InboxRow } from './InboxRow'
 
 export function InboxScreen(): ReactNode {
   const isOnline = useIsOnline()
-  const items = usePagedQuery(listInboxInfiniteOptions())
+  const items = useInbox()
   const unread = useQuery(countUnreadOptions()).data?.count ?? 0
   const markAll = useMutation({ ...markAllReadMutation(), onSuccess: () => refreshTopics('inbox') })
   // Offline the count would go stale as items are read, so only the rows say what is unread.

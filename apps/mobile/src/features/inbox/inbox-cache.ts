@@ -1,19 +1,22 @@
-import type { InboxItem, Page } from '@iaa/contracts'
+import type { InboxItem, InboxSummary, Page } from '@iaa/contracts'
 import type { InfiniteData } from '@tanstack/react-query'
 
-import { getInboxItemQueryKey, listInboxInfiniteQueryKey } from '@/api/@tanstack/react-query.gen'
+import { listInbox } from '@/api'
+import { getInboxItemOptions, getInboxItemQueryKey, listInboxInfiniteQueryKey } from '@/api/@tanstack/react-query.gen'
 import { queryClient } from '@/lib/query-client'
+import type { PagedQuery } from '@/lib/use-paged-query'
+import { useSummaryList } from '@/lib/use-summary-list'
 
 import { addReadMark } from './read-marks'
 
-type CachedList = InfiniteData<Page<InboxItem>>
+type CachedList = InfiniteData<Page<InboxSummary>>
 
-/** The list holds each item's full text, so an item opens at once, and offline. */
-export function findInList(id: string): InboxItem | undefined {
-  return queryClient
-    .getQueryData<CachedList>(listInboxInfiniteQueryKey())
-    ?.pages.flatMap(page => page.items)
-    .find(item => item.id === id)
+export function useInbox(): PagedQuery<InboxSummary> {
+  return useSummaryList(
+    listInboxInfiniteQueryKey(),
+    query => listInbox({ query, throwOnError: true }),
+    id => getInboxItemOptions({ path: { id } }),
+  )
 }
 
 /** Shows the change at once. Offline, the server is told when the connection returns. */

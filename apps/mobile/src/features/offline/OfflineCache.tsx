@@ -7,13 +7,9 @@ import Constants from 'expo-constants'
 import type { ReactNode } from 'react'
 import { useEffect, useState } from 'react'
 
-import {
-  getAutomationRunOptions,
-  getHomeOptions,
-  listInboxInfiniteOptions,
-  listThreadsInfiniteOptions,
-  listToolRunsInfiniteOptions,
-} from '@/api/@tanstack/react-query.gen'
+import { getAutomationRunOptions, getHomeOptions, listThreadsInfiniteOptions } from '@/api/@tanstack/react-query.gen'
+import { useInbox } from '@/features/inbox/inbox-cache'
+import { useHistory } from '@/features/tools/history/use-history'
 import { queryClient } from '@/lib/query-client'
 import { onSessionEnd, useSession } from '@/lib/session'
 import { usePagedQuery } from '@/lib/use-paged-query'
@@ -60,9 +56,9 @@ function persistForThisSession(): PersistQueryClientProviderProps['persistOption
 function Preload(): ReactNode {
   const briefingId = useQuery(getHomeOptions()).data?.overview?.briefing.runId
   useQuery({ ...getAutomationRunOptions({ path: { id: briefingId ?? '' } }), enabled: Boolean(briefingId) })
-  usePagedQuery(listInboxInfiniteOptions())
-  usePagedQuery(listToolRunsInfiniteOptions())
-  usePagedQuery(listToolRunsInfiniteOptions({ query: { filter: 'saved' } }))
+  useInbox()
+  useHistory('all')
+  useHistory('saved')
   usePagedQuery(listThreadsInfiniteOptions())
   useAccountSwitch()
   // If this fails, the app still works for as long as there is a network.

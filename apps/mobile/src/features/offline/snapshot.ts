@@ -6,7 +6,7 @@ import type * as api from '@/api/sdk.gen'
 type StoredQuery = DehydratedState['queries'][number]
 type PagedData = InfiniteData<Page<{ id: string }>>
 
-/** The reads that are kept on the device, in the order that they get room. Inbox and History hold their items' full texts. */
+/** The reads that are kept on the device, in the order that they get room. */
 export const KEPT_OPERATIONS: (keyof typeof api)[] = [
   'getServerInfo',
   'getMe',
@@ -20,6 +20,8 @@ export const KEPT_OPERATIONS: (keyof typeof api)[] = [
   'listInbox',
   'listToolRuns',
   'getAutomationRun',
+  'getInboxItem',
+  'getToolRun',
   'getThread',
   'listMessages',
 ]
@@ -65,13 +67,15 @@ function trim(query: StoredQuery): StoredQuery {
   }
 }
 
-/** A single record is kept only while the thread list or Home leads to it. Those stay current, so they also tell of deletions on another device. */
+/** A single record is kept only while a list or Home leads to it. Those stay current, so they also tell of deletions on another device. */
 function withoutOrphans(queries: StoredQuery[]): StoredQuery[] {
   const dataOf = (operation: keyof typeof api): unknown =>
     queries.find(({ queryKey }) => requestOf(queryKey)._id === operation)?.state.data
-  const threads = (dataOf('listThreads') as PagedData | undefined)?.pages.flatMap(page => page.items) ?? []
+  const listed = queries
+    .filter(({ queryKey }) => requestOf(queryKey)._infinite && !requestOf(queryKey).path)
+    .flatMap(({ state }) => (state.data as PagedData).pages.flatMap(page => page.items))
   const reachable = new Set([
-    ...threads.map(thread => thread.id),
+    ...listed.map(item => item.id),
     (dataOf('getHome') as Home | undefined)?.overview?.briefing.runId,
   ])
   return queries.filter(({ queryKey }) => {

@@ -23,6 +23,6 @@ export function toolIcon(toolId: string | null): LucideIcon {
   return ICONS[toolId ?? ''] ?? Wrench
 }
 
-export function runTitle({ toolId, toolName }: ToolRun): string {
+export function runTitle({ toolId, toolName }: Pick<ToolRun, 'toolId' | 'toolName'>): string {
   return toolId === null ? `${toolName} (trial)` : toolName
 }

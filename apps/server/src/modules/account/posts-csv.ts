@@ -21,7 +21,12 @@ const COLUMNS = [
   'isCollab',
 ] satisfies (keyof StoredPost)[]
 
-const FORMAT = { columns: COLUMNS, cast: { boolean: String }, quoted_string: true, record_delimiter: 'windows' } as const
+const FORMAT = {
+  columns: COLUMNS,
+  cast: { boolean: String },
+  quoted_string: true,
+  record_delimiter: 'windows',
+} as const
 
 // The library's own `escape_formulas` looks only at the first character, and spreadsheets may trim a cell first.
 const FORMULA_START = /^(?=\s*[=+\-@＝＋－＠])/

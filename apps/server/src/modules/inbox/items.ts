@@ -1,34 +1,30 @@
 import { formatDateTime } from '@iaa/analytics'
-import type { InboxItem, Page, PageQuery } from '@iaa/contracts'
+import type { InboxItem, InboxSummary, SummaryPage, SummaryQuery } from '@iaa/contracts'
 import type { InboxRow, UserRow } from '@iaa/db'
 import { inboxItems, shownTo } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
-import { and, eq, not } from 'drizzle-orm'
+import { and, eq, getTableColumns, not } from 'drizzle-orm'
+import { omit } from 'es-toolkit'
 
 import { readInBatches } from '../../database/batches.ts'
-import { readPage } from '../../database/paging.ts'
+import { readPage, unlessHeld } from '../../database/paging.ts'
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
+
+const SUMMARY_COLUMNS = omit(getTableColumns(inboxItems), ['body'])
 
 function listedFor(userId: string, ...conditions: SQL[]): SQL | undefined {
   return and(shownTo(inboxItems, userId), eq(inboxItems.isListed, true), ...conditions)
 }
 
-function toInboxItem(
-  { id, kind, title, preview, body, runId, isRead, createdAt }: InboxRow,
-  { timeZone }: UserRow,
-): InboxItem {
-  return {
-    id,
-    kind,
-    title,
-    preview,
-    body,
-    runId,
-    isRead,
-    createdAt: createdAt.toISOString(),
-    createdOn: formatDateTime(createdAt, timeZone),
-  }
+function toHeading(row: Omit<InboxRow, 'body'>, { timeZone }: UserRow): Omit<InboxItem, 'body'> {
+  const { id, kind, title, preview, runId, isRead, createdAt } = row
+  const createdOn = formatDateTime(createdAt, timeZone)
+  return { id, kind, title, preview, runId, isRead, createdAt: createdAt.toISOString(), createdOn }
+}
+
+function toInboxItem(row: InboxRow, user: UserRow): InboxItem {
+  return { ...toHeading(row, user), body: row.body }
 }
 
 function found(row: InboxRow | undefined): InboxRow {
@@ -36,13 +32,18 @@ function found(row: InboxRow | undefined): InboxRow {
   return row
 }
 
-export function listInbox(runtime: Runtime, user: UserRow, page: PageQuery): Promise<Page<InboxItem>> {
-  return readPage(runtime.db.select().from(inboxItems), {
+export async function listInbox(
+  runtime: Runtime,
+  user: UserRow,
+  page: SummaryQuery,
+): Promise<SummaryPage<InboxSummary>> {
+  const items = await readPage(runtime.db.select(SUMMARY_COLUMNS).from(inboxItems), {
     position: inboxItems.position,
     where: listedFor(user.id),
     page,
-    toItem: row => toInboxItem(row, user),
+    toItem: row => ({ ...toHeading(row, user), position: row.position }),
   })
+  return unlessHeld(items, page)
 }
 
 /** Refuses with 404 unless the item is in this user's inbox. */

@@ -1,4 +1,10 @@
-import { inboxItemSchema, pageQuerySchema, pageSchema, pushDeviceSchema } from '@iaa/contracts'
+import {
+  inboxItemSchema,
+  inboxSummarySchema,
+  pushDeviceSchema,
+  summaryPageSchema,
+  summaryQuerySchema,
+} from '@iaa/contracts'
 import type { AnyElysia } from 'elysia'
 import { z } from 'zod'
 
@@ -12,9 +18,9 @@ const itemParams = z.object({ id: z.uuid() })
 export function inboxRoutes(runtime: Runtime): AnyElysia {
   return signedInRoutes(runtime, 'inbox')
     .get('/inbox', ({ user, query }) => listInbox(runtime, user, query), {
-      query: pageQuerySchema,
-      response: pageSchema(inboxItemSchema),
-      detail: { operationId: 'listInbox', summary: 'List inbox items, newest first' },
+      query: summaryQuerySchema,
+      response: summaryPageSchema(inboxSummarySchema),
+      detail: { operationId: 'listInbox', summary: 'List inbox items, newest first, without their bodies' },
     })
     .get('/inbox/unread', async ({ user }) => ({ count: await countUnread(runtime, user.id) }), {
       response: z.object({ count: z.int() }),

@@ -6,7 +6,14 @@ import { omit, pick } from 'es-toolkit'
 import { readInBatches } from '../../database/batches.ts'
 import type { Runtime } from '../../runtime.ts'
 
-const BOOKKEEPING = ['connectionId', 'thumbnailUrl', 'listedInPass', 'attentionReadAt', 'commentsReadAt', 'commentsWhenRead']
+const BOOKKEEPING = [
+  'connectionId',
+  'thumbnailUrl',
+  'listedInPass',
+  'attentionReadAt',
+  'commentsReadAt',
+  'commentsWhenRead',
+]
 
 /** Everything held about each account that the user has connected, hidden posts included, and no token. */
 export async function* exportInstagramData(runtime: Runtime, userId: string): AsyncGenerator<object> {

@@ -7,7 +7,10 @@ import { readInBatches } from '../../database/batches.ts'
 import type { Runtime } from '../../runtime.ts'
 import { toToolRun } from './history.ts'
 
-export async function exportTools(runtime: Runtime, user: UserRow): Promise<{ custom: object[]; runs: AsyncIterable<object> }> {
+export async function exportTools(
+  runtime: Runtime,
+  user: UserRow,
+): Promise<{ custom: object[]; runs: AsyncIterable<object> }> {
   const custom = await runtime.db
     .select()
     .from(customTools)
@@ -15,6 +18,9 @@ export async function exportTools(runtime: Runtime, user: UserRow): Promise<{ cu
     .orderBy(customTools.position)
   return {
     custom: custom.map(tool => omit(tool, ['userId', 'position', 'nameKey'])),
-    runs: readInBatches(runtime, toolRuns, { where: eq(toolRuns.userId, user.id), toItem: run => toToolRun(run, user.timeZone) }),
+    runs: readInBatches(runtime, toolRuns, {
+      where: eq(toolRuns.userId, user.id),
+      toItem: run => toToolRun(run, user.timeZone),
+    }),
   }
 }

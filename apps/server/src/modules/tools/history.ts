@@ -1,14 +1,26 @@
 import { formatDateTime } from '@iaa/analytics'
-import type { Page, PageQuery, Result, ToolRun } from '@iaa/contracts'
+import type { Result, SummaryPage, SummaryQuery, ToolRun, ToolRunSummary } from '@iaa/contracts'
 import type { ToolRunRow, UserRow } from '@iaa/db'
 import { shownTo, toolRuns } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
-import { and, desc, eq, sql } from 'drizzle-orm'
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm'
+import { pick } from 'es-toolkit'
 import { z } from 'zod'
 
-import { readPage } from '../../database/paging.ts'
+import { readPage, unlessHeld } from '../../database/paging.ts'
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
+
+const SUMMARY_COLUMNS = pick(getTableColumns(toolRuns), [
+  'id',
+  'position',
+  'toolId',
+  'toolName',
+  'summary',
+  'status',
+  'isSaved',
+  'createdAt',
+])
 
 export function toToolRun(
   { id, requestId, toolId, toolName, inputs, summary, status, result, failure, isSaved, createdAt }: ToolRunRow,
@@ -39,12 +51,12 @@ function existing<Row>([row]: Row[]): Row {
   return row
 }
 
-export function listRuns(
+export async function listRuns(
   runtime: Runtime,
   user: UserRow,
-  { filter, toolId, ...page }: PageQuery & { filter: 'all' | 'saved'; toolId?: string },
-): Promise<Page<ToolRun>> {
-  return readPage(runtime.db.select().from(toolRuns), {
+  { filter, toolId, ...page }: SummaryQuery & { filter: 'all' | 'saved'; toolId?: string },
+): Promise<SummaryPage<ToolRunSummary>> {
+  const runs = await readPage(runtime.db.select(SUMMARY_COLUMNS).from(toolRuns), {
     position: toolRuns.position,
     where: and(
       shownTo(toolRuns, user.id),
@@ -52,8 +64,13 @@ export function listRuns(
       toolId ? eq(toolRuns.toolId, toolId) : undefined,
     ),
     page,
-    toItem: row => toToolRun(row, user.timeZone),
+    toItem: row => ({
+      ...row,
+      createdAt: row.createdAt.toISOString(),
+      createdOn: formatDateTime(row.createdAt, user.timeZone),
+    }),
   })
+  return unlessHeld(runs, page)
 }
 
 export async function readRun(runtime: Runtime, user: UserRow, id: string): Promise<ToolRun> {

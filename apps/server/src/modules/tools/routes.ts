@@ -1,15 +1,16 @@
 import {
   customToolSchema,
-  pageQuerySchema,
-  pageSchema,
   repeatableSchema,
   resultSchema,
   runRequestSchema,
   scopeSchema,
+  summaryPageSchema,
+  summaryQuerySchema,
   toolDetailSchema,
   toolListSchema,
   toolOutputSchema,
   toolRunSchema,
+  toolRunSummarySchema,
   toolSchema,
   trialRequestSchema,
 } from '@iaa/contracts'
@@ -80,12 +81,12 @@ export function toolRoutes(runtime: Runtime): AnyElysia {
       detail: { operationId: 'runTool', summary: 'Run a tool and return its output' },
     })
     .get('/tool-runs', ({ user, query }) => listRuns(runtime, user, query), {
-      query: pageQuerySchema.extend({
+      query: summaryQuerySchema.extend({
         filter: z.enum(['all', 'saved']).default('all'),
         toolId: z.string().max(100).optional(),
       }),
-      response: pageSchema(toolRunSchema),
-      detail: { operationId: 'listToolRuns', summary: 'List History, newest first' },
+      response: summaryPageSchema(toolRunSummarySchema),
+      detail: { operationId: 'listToolRuns', summary: 'List History, newest first, without the results' },
     })
     .get('/tool-runs/:id', ({ user, params }) => readRun(runtime, user, params.id), {
       params,

@@ -5,12 +5,11 @@ import type { ReactNode } from 'react'
 import { useState } from 'react'
 import { View } from 'react-native'
 
-import { listToolRunsInfiniteOptions } from '@/api/@tanstack/react-query.gen'
 import { ChooseOne, Page, PagedList } from '@/components'
-import { usePagedQuery } from '@/lib/use-paged-query'
 import { SPACE } from '@/theme'
 
 import { RunRow } from './RunRow'
+import { useHistory } from './use-history'
 
 const FILTERS = [
   { value: 'all', label: 'All' },
@@ -29,7 +28,7 @@ const EMPTY = {
 
 export function HistoryScreen(): ReactNode {
   const [filter, setFilter] = useState<keyof typeof EMPTY>('all')
-  const runs = usePagedQuery(listToolRunsInfiniteOptions(filter === 'saved' ? { query: { filter } } : undefined))
+  const runs = useHistory(filter)
   return (
     <Page kind="detail" backTo="/tools" title="History" scrolls={false}>
       <View style={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm }}>

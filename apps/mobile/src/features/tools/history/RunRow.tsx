@@ -1,4 +1,4 @@
-import type { ToolRun } from '@iaa/contracts'
+import type { ToolRunSummary } from '@iaa/contracts'
 import { router } from 'expo-router'
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check'
 import type { ReactNode } from 'react'
@@ -8,7 +8,7 @@ import { Icon, Inline, Row, StatusDot, Text } from '@/components'
 import { runTitle, toolIcon } from '../appearance'
 
 /** Under its own tool, a run is named by its time instead. */
-export function RunRow({ run, isUnderItsTool }: { run: ToolRun; isUnderItsTool?: boolean }): ReactNode {
+export function RunRow({ run, isUnderItsTool }: { run: ToolRunSummary; isUnderItsTool?: boolean }): ReactNode {
   const { id, toolId, summary, status, isSaved, createdOn } = run
   const hasMarks = !isUnderItsTool || status !== 'done' || isSaved
   return (

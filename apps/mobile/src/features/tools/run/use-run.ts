@@ -1,5 +1,5 @@
-import type { ErrorBody, Page, RunRequest, ToolInputs, ToolRun } from '@iaa/contracts'
-import type { InfiniteData, UseQueryResult } from '@tanstack/react-query'
+import type { ErrorBody, RunRequest, ToolInputs, ToolRun } from '@iaa/contracts'
+import type { UseQueryResult } from '@tanstack/react-query'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { isEqual } from 'es-toolkit'
 import { randomUUID } from 'expo-crypto'
@@ -29,15 +29,6 @@ export type RunState =
 export function rememberRun(run: ToolRun): void {
   queryClient.setQueryData(getToolRunQueryKey({ path: { id: run.id } }), run)
   void refreshTopics('tools', 'plans')
-}
-
-/** History's pages hold whole results, so one opens at once, and offline too. */
-function findInHistory(id: string): ToolRun | undefined {
-  return queryClient
-    .getQueriesData<InfiniteData<Page<ToolRun>> | Page<ToolRun>>({ queryKey: [{ _id: 'listToolRuns' }] })
-    .flatMap(([, data]) => (data && 'pages' in data ? data.pages : (data ?? [])))
-    .flatMap(page => page.items)
-    .find(run => run.id === id)
 }
 
 function stateOf(run: ToolRun | undefined, isSending: boolean, error: ErrorBody | null): RunState | null {
@@ -78,8 +69,6 @@ export function useRun({ send, runId, onAccepted, onRefused }: Options): Runner 
   const query = useQuery({
     ...getToolRunOptions({ path: { id } }),
     enabled: id !== '',
-    initialData: () => findInHistory(id),
-    initialDataUpdatedAt: 0,
     refetchInterval: ({ state }) => state.data?.status === 'running' && POLL_MS,
   })
   const sending = useMutation({
