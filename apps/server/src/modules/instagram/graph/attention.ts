@@ -5,7 +5,7 @@ import { optional } from './failure.ts'
 import { breakdownRowsSchema, MetricReader } from './insights.ts'
 
 /** A figure that Instagram did not give is absent. */
-export type Attention = Partial<
+type Attention = Partial<
   Pick<StoredPost, 'watchSeconds' | 'skipRate' | 'follows' | 'profileVisits' | 'bioLinkTaps'>
 >
 
