@@ -5,9 +5,7 @@ import { optional } from './failure.ts'
 import { breakdownRowsSchema, MetricReader } from './insights.ts'
 
 /** A figure that Instagram did not give is absent. */
-type Attention = Partial<
-  Pick<StoredPost, 'watchSeconds' | 'skipRate' | 'follows' | 'profileVisits' | 'bioLinkTaps'>
->
+type Attention = Partial<Pick<StoredPost, 'watchSeconds' | 'skipRate' | 'follows' | 'profileVisits' | 'bioLinkTaps'>>
 
 export type AttentionReader = (postId: string) => Promise<Attention>
 
