@@ -3,7 +3,9 @@ export function foldText(text: string): string {
   return text.normalize('NFKC').toLowerCase().replaceAll(/[‘’]/g, "'")
 }
 
-export const HASHTAG_PATTERN = /#[\p{L}\p{M}\p{N}_]+/gu
+/** A tag can be made of emoji (#🍓), but one that only trails a word is decoration. */
+export const HASHTAG_PATTERN =
+/#(?:\p{Extended_Pictographic}[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{L}\p{M}\p{N}_]*|[\p{L}\p{M}\p{N}_]+)/gu
 
 /** The distinct hashtags of folded text, without their "#". */
 export function hashtagsOf(foldedText: string): string[] {

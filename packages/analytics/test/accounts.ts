@@ -5,7 +5,7 @@ import { figuresOf } from '@iaa/contracts'
 import * as fc from 'fast-check'
 
 import type { StoredAccount, StoredPost } from '../src/index.ts'
-import { DAY_MS, prepareAccount } from '../src/index.ts'
+import { DAY_MS, prepareAccount, readQuestion } from '../src/index.ts'
 
 /** A Thursday, four days after the clocks went forward in New York. */
 export const NOW = Date.parse('2027-03-18T16:00:00Z')
@@ -167,6 +167,15 @@ export const anyAccount = fc
       more,
     ),
   )
+
+const studio = studioAccount()
+
+/** The last reply of a thread, whose turns are joined by " >> ". Context passes through JSON, as it does in storage. */
+export function converse(thread: string, account = studio) {
+  let reply = readQuestion('', null, account, NOW)
+  for (const text of thread.split(' >> ')) reply = readQuestion(text, JSON.parse(JSON.stringify(reply.context)), account, NOW)
+  return reply
+}
 
 export function answersOf(result: Result) {
   return result.blocks

@@ -1,3 +1,5 @@
+import { isEqual } from 'es-toolkit'
+
 import type { CalendarUnit, DaySpan } from '../calendar.ts'
 import { formatDay, formatSpan, fromIsoDate, spanAround } from '../calendar.ts'
 import { DAY_MS, formatDate, localTime } from '../local-time.ts'
@@ -29,6 +31,13 @@ export function resolvePeriod(period: Period, timeZone: string, now: number): Re
     since: period.lastDays ? now - (period.lastDays + (period.endsDaysAgo ?? 0)) * DAY_MS : -Infinity,
     until: period.endsDaysAgo ? now - period.endsDaysAgo * DAY_MS : Infinity,
   }
+}
+
+/** The unit of which a period is exactly one, if there is any. */
+export function calendarUnitOf(period: Period, timeZone: string, now: number): CalendarUnit | undefined {
+  const { first, last } = resolvePeriod(period, timeZone, now)
+  return (['day', 'week', 'month', 'quarter', 'year'] as const).find(
+ unit => Number.isFinite(first) && isEqual(spanAround(first, unit), { first, last }))
 }
 
 function describeDays({ first, last }: DaySpan): string {

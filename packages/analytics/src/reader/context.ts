@@ -1,12 +1,18 @@
 import type { Result } from '@iaa/contracts'
 import { figuresOf } from '@iaa/contracts'
-import { uniq } from 'es-toolkit'
+import { pick, range, uniq } from 'es-toolkit'
 
 import type { Account } from '../account.ts'
+import { formatSpan, spanAround } from '../calendar.ts'
+import { localTime } from '../local-time.ts'
+import { isCalendarUnit } from '../query/groups.ts'
+import { spanPeriod } from './language/times.ts'
+import type { Token } from './language/tokens.ts'
+import { firstOf } from './language/tokens.ts'
 import type { Currency } from '../formulas/price.ts'
 import { CURRENCIES } from '../formulas/price.ts'
 import { formatMoney } from '../present/numbers.ts'
-import type { Query } from '../query/schema.ts'
+import type { Period, Query } from '../query/schema.ts'
 import { MOST_POSTS_SHOWN } from '../query/schema.ts'
 
 /** What a follow-up needs to know about the thread. It is stored as JSON. */
@@ -16,6 +22,10 @@ export interface QuestionContext {
   postIds: string[]
   /** The days in the unit that its period was counted in, so that "the last 4" can follow "the last 2 weeks". */
   unitDays?: number
+  /** While the thread dwells on posts that a question picked: that question, and all that it named. */
+  picked?: Pick<QuestionContext, 'query' | 'postIds'>
+  /** The month, week or day that the last reply named as the leader. */
+  winner?: Period
   /** The currency of the thread's last price. */
   currency?: Currency
 }
@@ -24,6 +34,31 @@ export interface Situation {
   account: Account
   now: number
   previous: QuestionContext | null
+}
+
+const MOST_UNITS_BACK = 1000
+
+function winnerOf({ groupBy }: Query, { blocks }: Result, { account, now }: Situation): Period | undefined {
+  const [leader, other] = blocks.flatMap(figuresOf).filter(({ isAnswer }) => isAnswer)
+  if (!isCalendarUnit(groupBy) || !leader || other) return undefined
+  const today = localTime(now, account.timeZone).day
+  const spans = range(MOST_UNITS_BACK).values().map(back => spanAround(today, groupBy, -back))
+  const span = spans.find(candidate => formatSpan(candidate) === leader.label)
+  return span && spanPeriod(span)
+}
+
+/** The context after the reader's own answer. */
+export function contextAfter(query: Query, result: Result, tokens: Token[], situation: Situation): QuestionContext {
+  const { previous } = situation
+  const cards = ['rank', 'list', 'ratio'].includes(query.ask) ? result.blocks.findLast(block => block.type === 'posts') : undefined
+  return {
+    query,
+    postIds: cards?.posts.map(({ id }) => id) ?? query.filter?.postIds ?? [],
+    picked: query.filter?.postIds && query.ask !== 'rank' && previous ? (previous.picked ?? pick(previous, ['query', 'postIds'])) : undefined,
+    winner: winnerOf(query, result, situation),
+    unitDays: firstOf(tokens, 'period')?.value,
+    currency: query.currency ?? previous?.currency,
+  }
 }
 
 function about(postIds: string[], currency: Currency | undefined): QuestionContext | null {

@@ -4,12 +4,14 @@ import type { Account } from '../account.ts'
 import { answerQuery } from '../answers/answer-query.ts'
 import type { Currency } from '../formulas/price.ts'
 import { staleNotice, withNotice } from '../present/staleness.ts'
+import { refusalOf } from '../query/refusals.ts'
 import type { Query } from '../query/schema.ts'
 import { selectPosts } from '../query/select.ts'
 import type { QuestionContext, Situation } from './context.ts'
 import { LONGEST_QUESTION, readClauses } from './language/clauses.ts'
 import type { Token } from './language/tokens.ts'
 import { allOf, firstOf, has, TRAITS } from './language/tokens.ts'
+import { readQueries } from './meaning/questions.ts'
 import { toFilter } from './meaning/conditions.ts'
 
 const WANTS_ADVICE = /\b(?:tips|advice|ideas|improve|do better|work(?:s|ing)|doing (?:wrong|right)|stands? out)\b/
@@ -36,7 +38,8 @@ function candidatesFor(tokens: Token[], wording: string, { account, now, previou
       selectPosts(account, picked, now).length > 0 && { ask: picked.mentions ? 'rank' : 'list', filter: picked },
     has(tokens, 'order') && has(tokens, 'post', 'format') && !wantsAdvice
       ? { ask: 'rank', metrics, filter: formats, order: firstOf(tokens, 'order')!.order }
-      : metrics.length > 0 && { ask: 'trend', metrics, filter: formats },
+      : metrics.length > 0 && !has(tokens, 'many') && { ask: 'trend', metrics, filter: formats },
+    has(tokens, 'sponsor') && has(tokens, 'comparative', 'doing') && { ask: 'lift', groupBy: 'sponsored' },
     has(tokens, 'often') && { ask: 'frequency', filter: { period: { lastDays: 90 } } },
     has(tokens, 'when') && has(tokens, 'post', 'posted') && { ask: 'bestTimes' },
     (wantsAdvice || (has(tokens, 'growth') && !has(tokens, 'followers'))) && { ask: 'findings' },
@@ -55,9 +58,11 @@ export function relatedFigures(
   const tokens = clauses.flatMap(clause => clause.tokens)
   const wording = clauses.map(clause => clause.text).join(' ')
   if (account.posts.length === 0) return null
+  const situation = { account, now, previous }
+  const inQuestion = readQueries(clauses.filter(({ kind }) => kind === 'request'), situation) ?? []
   return (
-    candidatesFor(tokens, wording, { account, now, previous })
-      .filter(query => query !== false)
+    [...inQuestion, ...candidatesFor(tokens, wording, situation)]
+      .filter((query): query is Query => query !== false && !refusalOf(query))
       .values()
       .map(query => withNotice(answerQuery(account, query, now), staleNotice(account, now, [query])))
       .find(result => !result.isUnavailable) ?? null

@@ -43,8 +43,7 @@ export function joinResults(results: Pick<Result, 'blocks' | 'evidence'>[]): Res
 export function figuresForInstructions(at: AccountAtTime, scopes: Scope[], instructions: string): Result {
   const scoped = new ScopedAccount(at, scopes)
   function queriesIn(text: string): Query[] {
-    const { result, context } = readQuestion(text, null, scoped.account, at.now)
-    return result && context ? [context.query] : []
+    return readQuestion(text, null, scoped.account, at.now).queries
   }
   const questions = instructions.split(/(?<=[.?!])\s+|\n+/, MOST_SENTENCES).flatMap(sentence => {
     const whole = queriesIn(sentence)

@@ -55,5 +55,5 @@ export async function planReply(
   if (result && !hasModel) return { result, context }
   if (result && context && (isPlain || isDataChip(text, account, now)))
     return { result: { ...result, followUps: followUpsFor(account, context.query, now, { hasModel }) }, context }
-  return (await canWrite(runtime)) ? { result: null, context: previous } : withoutModel(runtime, at, text, previous)
+  return (await canWrite(runtime)) ? { result: null, context: previous } : withoutModel(runtime, at, text, context)
 }

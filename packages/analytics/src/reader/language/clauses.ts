@@ -5,7 +5,6 @@ import { combine } from './grammar.ts'
 import { normalize } from './normalize.ts'
 import { respell, scan } from './scan.ts'
 import type { Token } from './tokens.ts'
-import { has } from './tokens.ts'
 
 export interface Clause {
   /** A request asks; a statement tells ("a brand emailed me"); a fragment does neither ("only reels"). */
@@ -30,27 +29,16 @@ const LEAD_IN =
 
 /** Speech and hurried typing have no punctuation, so a clause also ends before a question word or a reason. */
 const BREAK = new RegExp(
-  ` ?\\| ?| (?=(?:and |but |so )?(?:${OPENER})\\b)(?<!\\b(?:by|and|but|so|in|on|at|for|of|to|from|how|what|when|much|many) )(?!(?<=(?:everyone|people|those|anyone|followers|accounts) )who )(?!(?<=(?:posts|reels|photos|carousels|ones) )which (?:mention|use|contain|say|include))| (?=because |so (?:that |i |we )|(?<!(?:days|long|time|been|it) )since (?:i|we|my|a|they) (?!started|began|joined|last|1th)|as (?:i|we) |(?:lol|lmao|haha) (?:i|my) )| (?=i (?:need (?:it|this|that)|think|feel|keep|forgot|can not|bet|swear|have (?:a|an|no)|got (?:a|an))\\b)|(?<=\\b(?:(?:asking|askin|asked|asks)(?: me| us)? (?:for|about)|(?:wants|needs|wanted)(?: to know| to see)?|requested|requesting)) (?=my |our |the )| (?=(?:so|but|and) (?:do|does|did|is|are|when|where) )`,
+  ` ?\\| ?| (?=(?:and |but |so )?(?:${OPENER})\\b)(?<!\\b(?:by|and|but|so|in|on|at|for|of|to|from|how|what|when|much|many) )(?!(?<=(?:everyone|people|those|anyone|followers|accounts) )who )(?!(?<=(?:posts|reels|photos|carousels|ones) )which (?:mention|use|contain|say|include))| (?=because |so (?:that |i |we )|(?<!(?:days|long|time|been|it) )since (?:i|we|my|a|they) (?!started|began|joined|last|1th)|as (?:i|we) |(?:lol|lmao|haha) (?:i|my) )|(?<!\\b(?:did|do)) (?=i (?:need (?:it|this|that)|think|feel|keep|forgot|can not|bet|swear|have (?:a|an|no)|got (?:a|an))\\b)|(?<=\\b(?:(?:asking|askin|asked|asks)(?: me| us)? (?:for|about)|(?:wants|needs|wanted)(?: to know| to see)?|requested|requesting)) (?=my |our |the )| (?=(?:so|but|and) (?:do|does|did|is|are|when|where) )`,
 )
 const REQUEST = new RegExp(`^${LEAD_IN}(?:(?:by|in|on|at|for|of|to|from) )?(?:${OPENER}|${INVERTED})\\b`)
 const STATEMENT = new RegExp(
-  `^${LEAD_IN}(?:i|we|she|he|they|someone|somebody|everyone|people|it|there|this is|that is|because|since (?:i|we|my|a|they)(?! started| last| 1th)|as (?:i|we|a(?! (?:general )?rule| percent| share| proportion| fraction| ratio| total| median| mean| (?:daily|weekly|monthly) )|my|you)|need(?:s|ed)? (?:it|this|that|to)|trying|working|putting|doing|got|been|(?:my|our|a|an|the|this|some) (?:\\w+ ){1,3}?(?:is|are|was|were|has|have|had|keeps?|kept|wants?|needs?|requires|expects|says?|said|thinks?|reckons?|told|asks?|askin|asking|just|\\w{3,}ed (?:me|us|out|for|to|about|that)))\\b`,
+  `^${LEAD_IN}(?:i|we|she|he|they|someone|somebody|everyone|people|it|there|this is|that is|because|as (?:i|we|a(?! (?:general )?rule| percent| share| proportion| fraction| ratio| total| median| mean| (?:daily|weekly|monthly) )|my|you)|need(?:s|ed)? (?:it|this|that|to)|trying|working|putting|doing|got|been|(?:my|our|a|an|the|this|some) (?:\\w+ ){1,3}?(?:is|are|was|were|has|have|had|keeps?|kept|wants?|needs?|requires|expects|says?|said|thinks?|reckons?|told|asks?|askin|asking|just|\\w{3,}ed (?:me|us|out|for|to|about|that)))\\b`,
 )
 
-const NARROWING = new RegExp(
-  `^${LEAD_IN}(?:in|on|at|from|with|about|during|among|of|out of|by|for|over|across|between|only|not(?! that| sure| to)|no|restricting|limiting|without|except|excluding|ignoring|counting|looking|thinking|speaking|whenever|focusing|considering)\\b`,
-)
-const SHORTEST_TALK = 4
-
-function kindOf(text: string, tokens: Token[]): Clause['kind'] {
+function kindOf(text: string): Clause['kind'] {
   if (REQUEST.test(text)) return 'request'
-  const isTalk =
-    has(tokens, 'unknown') &&
-    (text.split(' ').length >= SHORTEST_TALK || /\b(?:i|we)\b/.test(text)) &&
-    (!NARROWING.test(text) ||
-      (/\b(?:i|we)\b/.test(text) && !has(tokens, 'post', 'format', 'one', 'those', 'posted'))) &&
-    !has(tokens, 'order', 'many', 'statistic', 'percent')
-  return STATEMENT.test(text) || isTalk ? 'statement' : 'fragment'
+  return STATEMENT.test(text) ? 'statement' : 'fragment'
 }
 
 export function readClauses(typedText: string, account: Account, now: number): Clause[] {
@@ -70,6 +58,6 @@ export function readClauses(typedText: string, account: Account, now: number): C
         (rest, token) => (token.type === 'term' ? rest.replace(token.text, '_') : rest),
         clause,
       )
-      return { kind: kindOf(clause, tokens), text: blanked, tokens, skipped: scanned.skipped }
+      return { kind: kindOf(clause), text: blanked, tokens, skipped: scanned.skipped }
     })
 }

@@ -1,14 +1,14 @@
 // Words that cannot change an answer. A word that is in no table makes the reader hand over, so when in doubt leave it out.
 
-const GRAMMAR = `a an the that when how unique me myself you your yourself she he in on at for from as so be been being there here this some any all out up back then
-  also too very really quite pretty much even still yet already ago else own such whose where while whether can could would may might must let both either
-  into across during throughout within around round along down off over way but though tho although however well about like itself everything every anything something`
+const GRAMMAR = `a an the that when how unique me myself you your yourself she he in on at for from as so be been being there here this some any all out up back
+  also too very really quite pretty much even still yet already else own such whose where while whether can could would may might must let both either
+  into across during throughout within around round along down off over way but though tho although however well about like itself everything anything something`
 const MANNERS = `please pls plz plss kindly thanks thank thx ty tysm cheers ta hi hii hello hey heyy heya hiya howdy yo yoo sup ok okay okk kk k alright right yeah yea yes yep yup sure
   um umm uh uhh erm hmm ah ahh oh ohh ooh oo soo ugh ughh argh oof yikes oops whoops wow woah whoa omg omfg lol lmao lmfao rofl haha hahaha hehe gg xd x xx tbh ngl imo idk fr frfr btw fyi
   bro bruh bruv dude mate babe babes bestie sis fam hun love dear sir madam friend pal buddy assistant lowkey highkey deadass innit eh huh damn dang hell heck bloody blimey gosh god
   sorry sry soz apologies pardon excuse wait cool nice great awesome amazing lovely brilliant perfect sweet interesting fine good fair gotcha noted understood anyway anyways anyhow
   yall pleasee thanku plis hiii okey okie aight ayo ay aye welp yay eek meh huh bestie queen chat gang nvm smh istg lolol ok alrighty righto ah ha hm mm mhm
-  asap quick quickly q question curious curiosity wondering wonder wondered honest honestly real regards greetings`
+  asap quick quickly q question curious curiosity wondering wonder wondered honest honestly regards greetings`
 const EMPHASIS = `actually basically literally exactly precisely roughly approximately approx specifically simply seriously truly absolute absolutely definitely possibly perhaps maybe
   currently current presently present now rn atm nowadays single individual whole entire full complete exact precise actual rough ballpark overall altogether grand net general
   kinda sorta bit little lil wee inclusive inclusively included including include possible available far respect
@@ -18,8 +18,8 @@ const EMPHASIS = `actually basically literally exactly precisely roughly approxi
   reasonably widely somehow surely therefore upon via whatsoever whilst brief gross anymore ish sheer raw outright clear straight simple basic standard official accurate correct true proper
   appreciable noticeable meaningful significant reasonable sensible realistic decent appropriate suitable particular specific various arithmetic statistical numerical exhaustive handy useful helpful glad happy ready big`
 // Verbs, each of which also stands for its regular forms.
-const ASKING = `tell show give list find pull fetch bring look check see know need want wish remind confirm provide identify state report indicate specify calculate compute determine
-  work figure display name advise inform send supply retrieve obtain ask help try go hit run spill drop appreciate require request recall remember understand learn view say mind think reckon
+const ASKING = `tell show give list find pull fetch bring look check see know need want wish confirm provide identify state report indicate specify calculate compute determine
+  work figure display name advise inform supply retrieve obtain ask help try go hit run spill drop appreciate require request recall remember understand learn view say mind think reckon
   guess suppose consider count take rank sort order measure judge break clarify verify outline present detail note highlight quantify establish locate grab dig crunch tally enlighten
   return select examine inspect search assist output print discover seek
   teach revert propose recount disclose furnish extract query reveal point flag pick hear hope prefer wonder bother trouble update interest
@@ -48,9 +48,9 @@ export const FILLER_PHRASES = [
   'good (?:morning|afternoon|evening|day)|^(?:morning|afternoon|evening)$|hey (?:guys|man|girl)|^(?:man|girl|boy|guys)|(?<!is |are )(?:man|girl)$',
   'thank you(?: (?:so|very) much)?|many thanks|thanks a (?:lot|million|bunch)|in advance|(?:kind|best|warm) regards|got it|no (?:cap|rush|worries|lie|judgement|judgment|pressure|idea|clue)|(?<!#\\w+ )or (?:not|no|nah|what)$|^(?:i )?do not (?:hold back|ask|judge|laugh|sugarcoat it|worry|know(?: much)?(?: about (?:this|it))?)$|^never done (?:this|it|one) before$|any idea|on god|do the needful(?: and)?(?: share)?',
   '(?<=comments )underneath|(?<=most )strongly|(?<=followers )strength|(?<=word \\w+ )inside$|as on (?:today|date)',
-  'if (?:you (?:can|could|would|please|know|do not mind|have (?:it|that|a \\w+))|possible|any|(?:that|it) (?:is )?(?:ok|okay|alright|possible|makes sense))|(?:wondering|wonder|know|see|check|tell me|grateful|great|appreciate(?: it)?|curious|ask) if',
+  'if (?:you (?:can|could|would|please|know|do not mind|have (?:it|that|a \\w+))|possible|any|(?:that|it) (?:is )?(?:ok|okay|alright|possible|makes sense))|(?:wondering|wonder|(?<!let (?:me|us) )know|see|check|tell me|grateful|great|appreciate(?: it)?|curious|ask) if',
   'if (?:i|we|you)(?= (?:only |just )?(?:count|look|take|add|consider|exclude|ignore|leave|include|compare|go|rank|sort))|(?<=(?:i|we|you|only|just) )count|count(?= only| just)',
-  '(?:can|could|would|will) you(?: please| kindly)?(?: share)?|(?:please|kindly) share|^share(?= (?:the|with me|me) )|(?:may|can|could) (?:i|we) (?:have|get|see)|do you (?:know|have|mind)|is it possible to|(?:i|we) (?:would )?(?:like|love|want|need|wish|have) to',
+  '^(?:(?:and|ok|okay|so|well) )*then|(?:can|could|would|will) you(?: please| kindly)?(?: share)?|(?:please|kindly) share|^share(?= (?:the|with me|me) )|(?:may|can|could) (?:i|we) (?:have|get|see)|do you (?:know|have|mind)|is it possible to|(?:i|we) (?:would )?(?:like|love|want|need|wish|have) to',
   'be (?:real|honest|brutal)|i can take it|settle (?:this|it|a bet|an argument|a debate)|(?:out of|just for) (?:interest|curiosity|fun)|long story(?: short)?|true story|days?(?= other than| except| apart)|by the way|you know|one (?:more|last|quick) (?:thing|question)|(?:last|next|1th|another|final) question|^(?:(?:and|ok|okay|so|right) )?(?:one )?(?:last|1th|final|next) (?:thing|one)(?:$|(?= i promise))|for a (?:2th|moment|minute)|before i (?:forget|go)|(?:1th )?of all(?=$| what| which| how)',
   'right now|just now|as (?:of|at) (?:today|now|right now|this moment)|at (?:this|the) (?:moment|minute|point(?: in time)?|time|present time)|these days|(?:so|thus|by) far|(?:to|until) date|how (?:high|low)(?= is| are| was| were)|(?:up )?(?:until|to) (?:now|today)|as things stand|up to date',
   '(?:kind|sort) of(?! post| content| format| media)|more or less(?=$| how| what)|give or take|a (?:lot|bunch|ton|load|few) of|loads of|lots of|as well|at all|off the top of your head|on earth|in the world|(?:real|really) quick',
@@ -75,5 +75,7 @@ export const LOADED_PHRASES = [
   // A judgement with no stated limit
   '(?:big|great|good|decent|amazing|significant|little|quick|simple)(?= (?:posts|reels|photos|carousels|videos)\\b)',
   // A time that is not named
-  '(?<=did (?:i|we) \\w+ )then$|back then|same dates?|by date|(?<=which )(?:date|period)(?= got| had| has)|in one go|but one$',
+  'same dates?|by date|(?<=which )(?:date|period)(?= got| had| has)|in one go|but one$',
+  // A command
+  '^(?:(?:please|can you|could you) )*(?:post|save|share) (?:my|our|this|that|it)',
 ]

@@ -198,6 +198,8 @@ const RULES: Rule[] = [
       { ...date!, type: 'period', filter: date!.filter ?? { period: spanPeriod(latestSpan(date!, today)) } },
     ],
   ],
+  // "Posts by May" could be in it, before it or up to its end.
+  [/by period /g, matched => (matched[0]!.text === 'by' ? made('unsure', matched, {}) : null)],
   [/between period (?!and )/g, matched => matched.slice(1)],
 
   // Limits on a metric, and ages

@@ -62,6 +62,12 @@ const MEASURES: Entry[] = [
     'engagementRate',
     'engagement (?:rates?|percent|ratio|score)|rate of engagement|percent (?:of )?engagement|interaction rate|how engaged (?:is|are) (?:my|our|the) (?:audience|followers)',
   ),
+  metric('watchSeconds', 'watch times?|view duration'),
+  metric('skipRate', 'skip rates?|skipped'),
+  metric('profileVisits', 'profile (?:visits|views)'),
+  metric('bioLinkTaps', '(?:link in (?:my )?bio|bio link|link) (?:clicks|taps)|(?:clicks|taps) on my (?:bio )?link'),
+  ['non followers?|nonfollowers?', { type: 'nonFollowers' }],
+  ['(?:ask|asking|say|saying)(?: me| about)? in (?:my|the) comments', { type: 'commentText' }],
   metric(
     'characters',
     'captions? length|characters|length of (?:my |the )?captions?|how long (?:are|is) my (?:average |typical )?captions?',
@@ -214,7 +220,7 @@ const ASKS: Entry[] = [
     { type: 'growth', code: 'unfollows' },
   ],
   [
-    'doing|perform|performs|performed|performing|performance|summary|overview|recap|summarize|summarise|fare|fared|how (?:did|was|were|is|are)|how well',
+    '(?<=(?:subjects?|topics?|themes?|hooks?|openings?) )works?|doing|perform|performs|performed|performing|performance|summary|overview|recap|summarize|summarise|fare|fared|how (?:did|was|were|is|are)|how well',
     { type: 'doing' },
   ],
   [
@@ -234,6 +240,8 @@ const UNITS: Entry[] = [
     'format',
     '(?:post |content |media )?(?:formats?|types?)(?: of (?:posts?|content|media))?|(?:kinds?|sorts?) of (?:posts?|content|media)',
   ),
+  unit('subject', 'subjects?|topics?|themes?'),
+  unit('hook', 'hooks?|openings?'),
   unit('weekday', 'days? of (?:the )?week|(?<=(?:which|what|best|worst|by|per|each|top|busiest) )weekday'),
   unit('day', 'days?'),
   unit('hour', 'hours?(?: of (?:the )?day)?'),
@@ -258,7 +266,7 @@ const UNITS: Entry[] = [
     ([, word]) => ({ type: 'per', unit: ({ daily: 'day', weekly: 'week' } as const)[word!] ?? 'month' }),
   ],
   [
-    '(?:per|a|every|(?:in|on) (?:a|an average|a typical|a normal)) (day|week|month)(?! ago)',
+    '(?:per|a|(?:in|on) (?:a|an average|a typical|a normal)) (day|week|month)(?! ago)',
     ([, word]) => ({ type: 'per', unit: word as Unit }),
   ],
   ['month (?:by|to|over|on) month', { type: 'unit', unit: 'month', isPlural: true }],
@@ -356,7 +364,7 @@ const GRAMMAR: Entry[] = [
   ['my|mine|our|ours|her|his|i|we', { type: 'mine' }],
   ['people|accounts|users|viewers|everyone', { type: 'people' }],
   [
-    '(?:what|how) about|what of|how (?:is it|does (?:it|that) look)(?= with| by| for)|same(?: thing| question| again| cut| filters?| query)?|do (?:the same|that|it)|instead|make (?:it|that)|switch to|ditto|change (?:it |that )?to|likewise|similarly|this time(?! last| a )|again|repeat(?: that)?',
+    '(?:what|how) about|what of|how (?:is it|does (?:it|that) look)(?= with| by| for)|same(?: thing| question| again| cut| filters?| query)?|(?<!(?:i|we) )(?:do (?:the same|that|it)|make (?:it|that))|instead|switch to|ditto|change (?:it |that )?to|likewise|similarly|this time(?! last| a )|again|repeat(?: that)?',
     { type: 'again' },
   ],
   [
@@ -370,9 +378,10 @@ const GRAMMAR: Entry[] = [
     { type: 'that' },
   ],
   [
-    'those|these|(?<=(?:following|followers|audience|live|from|based) )there$|them|they|their|(?:that|the same|same) (?:same )?(?:month|week|year|period|time|day|timeframe)',
+    'those|these|(?<=(?:following|followers|audience|live|from|based) )there$|them|they|their',
     { type: 'those' },
   ],
+  ['(?:that|the same|same) (?:same )?(?:(day|week|month|quarter|year)|period|time|timeframe|stretch|span)|(?<!^(?:(?:and|ok|okay|so|well) )*)then', ([, name]) => ({ type: 'then', unit: name as Unit })],
   [
     'ever|(?<=^(?:and |what about |how about )?)overall$|(?:of )?all times?|lifetime|in history|since (?:i (?:started|began|joined)|the (?:start|beginning)(?! of)|day one)',
     { type: 'ever' },
@@ -380,7 +389,7 @@ const GRAMMAR: Entry[] = [
   ['each|respectively|separately|individually', { type: 'each' }],
   ['combined|together|collectively', { type: 'combined' }],
   [
-    'how (?:(?:do|can|could|should|would) (?:i|we|you)|to)(?! compare| stack| know| see| check| price| charge)|what is in(?= my| the)|what (?:does|do) \\w+(?: \\w+)? mean|(?:did|have|do) i (?:like|liked|save|saved|comment|commented|reply|replied|view|viewed|watch|watched)|rate (?:my|this)',
+    'how (?:(?:do|can|could|should|would) (?:i|we|you)|to)(?! compare| stack| know| see| check| price| charge)|what is in(?= my| the)|what (?:does|do) \\w+(?: \\w+)? mean|(?:did|have|do) i (?:like|liked|save|saved|comment|commented|reply|replied|view|viewed|watch|watched)|rate (?:my|this)|(?:at|by) \\d+(?! ?[ap]m| oclock)|(?:have|has|with|use|using) (?:only|just)(?= #)',
     { type: 'unsure' },
   ],
   [

@@ -108,6 +108,8 @@ type Rewrite = [RegExp, string | ((...groups: string[]) => string)]
 
 /** In order. They leave lower-case words, digits, and "|" between clauses. */
 const REWRITES: Rewrite[] = [
+  // An emoji is usually a mood, but here it would be what to search for.
+  [/(?<=\b(?:(?:posts|reels) have|with|use|mention|contain) )\p{Extended_Pictographic}|\p{Extended_Pictographic}(?= ?(?:posts|reels)\b)/gu, 'emoji '],
   [/\bcan't\b/g, 'can not'],
   [/n't\b/g, ' not'],
   [/\b(how|what)'d\b/g, '$1 did'],
@@ -202,9 +204,9 @@ export interface NormalText {
 export function normalize(typed: string): NormalText {
   const quotes: string[] = []
   const unquoted = foldText(typed).replaceAll(
-    /["“”«「『]([^"“”»」』]{1,100})["“”»」』]|(?<![\p{L}\p{N}])'([^']{1,100})'(?![\p{L}\p{N}])|["“”]/gu,
-    (_, double?: string, single?: string) => {
-      const quote = (double ?? single)?.replace(/[,.?]$/, '').trim()
+    /["“”«「『]([^"“”»」』]{1,100})["“”»」』]|(?<![\p{L}\p{N}])'([^']{1,100})'(?![\p{L}\p{N}])|(#\p{Extended_Pictographic}[^\s,.?!]*)|["“”]/gu,
+    (_, double?: string, single?: string, emojiTag?: string) => {
+      const quote = (double ?? single ?? emojiTag)?.replace(/[,.?]$/, '').trim()
       return quote && quotes.push(quote) ? ` ${QUOTE} ` : ' '
     },
   )

@@ -1,8 +1,6 @@
 import { once } from 'es-toolkit'
 
 import type { Account } from '../../account.ts'
-import { ADVICE, WRITING } from '../intents.ts'
-import { MISSING } from '../unavailable.ts'
 import { FILLER_PHRASES, FILLER_WORDS, LOADED_PHRASES, POSSIBLE_TOPICS } from './fillers.ts'
 import type { Entry } from './lexicon.ts'
 import { LEXICON } from './lexicon.ts'
@@ -13,7 +11,7 @@ import type { Calendar } from './times.ts'
 import { TIMES } from './times.ts'
 import type { Meaning, Token } from './tokens.ts'
 import { isAnyOf } from './tokens.ts'
-import { hashtagAt, isInCaptions, isTopic, searchWord, termToken } from './topics.ts'
+import { hashtagAt, isInCaptions, isTopic, searchWord, termToken, topicOf } from './topics.ts'
 
 export interface Scanning extends Calendar {
   account: Account
@@ -64,7 +62,6 @@ const matchers = once(() =>
 const vocabulary = once(() => {
   const patterns = [
     ...[...LEXICON, ...TIMES].map(([pattern]) => pattern),
-    ...[WRITING, ADVICE, ...MISSING.map(({ pattern }) => pattern)].map(({ source }) => source),
     ...FILLER_PHRASES,
   ]
   const written = patterns.flatMap(pattern => pattern.replaceAll(/\\./g, ' ').match(/[a-z]{2,}\??/g) ?? [])
@@ -90,7 +87,9 @@ export function respell(words: string[], account: Account): string[] {
     if (vocabulary().has(word) || FILLERS.has(word)) return word
     const single = word.replace(/([a-z])\1$/, '$1')
     const corrected = vocabulary().has(single) ? single : nearMiss(word, vocabulary())
-    return corrected && !isTopic(word, account) && !placeAt([word], account) ? corrected : word
+    // A short name is often one letter from a filler, and would vanish: "nike" is not "nice".
+    const vanishes = corrected !== single && word.length < 6 && FILLERS.has(corrected ?? '')
+    return corrected && !vanishes && !isTopic(word, account) && !placeAt([word], account) ? corrected : word
   })
 }
 
@@ -129,7 +128,7 @@ function announcedTerm(typed: string[], earlier: Token[], { account, original }:
     !FILLERS.has(typed[1]!) &&
     !/^(?:without|last|but|than)$/.test(typed[1]!) &&
     isTopic(pair, account)
-  const term = isPair ? pair : searchWord(word, account)
+  const term = isPair ? pair : ((before?.code === 'topic' ? topicOf(word, account) : undefined) ?? searchWord(word, account))
   // "None" is an answer only for a word that was plainly meant as a search, and that reached here as it was typed.
   const isDoubtful =
     !original.includes(word) || (!isInCaptions(term, account) && (before?.code === 'topic' || FILLERS.has(word)))

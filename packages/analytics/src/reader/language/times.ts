@@ -189,10 +189,10 @@ export const TIMES: Entry<Calendar>[] = [
   ],
   [
     `(\\d{1,3}|a|one) ${UNIT}s? (?:ago|back)`,
-    ([, count, unit], { today }) => ({
-      ...fixed(spanAround(today, unit as CalendarUnit, -(Number(count) || 1))),
-      daysAgo: (Number(count) || 1) * DAYS_IN[unit as CalendarUnit],
-    }),
+    ([, count, unit], { today }) => {
+ const daysAgo = (Number(count) || 1) * DAYS_IN[unit as CalendarUnit]
+ return { ...fixed(spanAround(today - daysAgo, 'day')), daysAgo }
+ },
   ],
   [`${UNIT} before (?:last|yesterday)`, ([, unit], { today }) => fixed(spanAround(today, unit as CalendarUnit, -2))],
   [
@@ -297,7 +297,7 @@ export const TIMES: Entry<Calendar>[] = [
   ],
   ['onwards?|(?:or|and) later|(?:and|or) after$', { type: 'edge', code: 'onward' }],
   [
-    `(?:(?:a|any|every) )?(${WEEKDAY})(?: (?:to|through) (${WEEKDAY}))?`,
+    `(?:(?:a|any) )?(${WEEKDAY})(?: (?:to|through) (${WEEKDAY}))?`,
     ([text, from, to = from]) => ({
       ...weekdays(weekdayIndex(from!), weekdayIndex(to!)),
       isPlural: text!.endsWith('days'),

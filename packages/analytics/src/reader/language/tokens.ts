@@ -46,6 +46,8 @@ export type TokenType =
   | 'story'
   | 'sponsor'
   | 'currency'
+  | 'nonFollowers'
+  | 'commentText'
   // What is asked of it
   | 'many'
   | 'statistic'
@@ -77,6 +79,7 @@ export type TokenType =
   | 'edge'
   | 'date'
   | 'earlier'
+  | 'then'
   | 'newest'
   | 'oldest'
   | 'not'

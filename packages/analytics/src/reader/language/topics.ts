@@ -50,10 +50,11 @@ export function searchWord(word: string, account: Account): string {
   return isInCaptions(word, account) ? word : (nearMiss(word, indexOf(account).words) ?? word)
 }
 
-/** A topic as captions write it, or undefined if they do not. */
+/** A topic as captions write it, or undefined if they do not. The singular comes first, since it finds the plural too. */
 export function topicOf(phrase: string, account: Account): string | undefined {
+  const singular = phrase.replace(/(?<=ch|sh|ss|x|o)es$|(?<!s|^new)s$/, '')
   return (
-    [...new Set([phrase, phrase.replaceAll(' ', '-')])].find(form => isTopic(form, account)) ??
+    [...new Set([singular, phrase, phrase.replaceAll(' ', '-')])].find(form => isTopic(form, account)) ??
     nearMiss(phrase, indexOf(account).words)
   )
 }

@@ -10,9 +10,7 @@ import { audienceUnits, readAudience, readGrowth, readPrice } from './account-qu
 import { changed, leansBack, revisePostQuery } from './post-follow-ups.ts'
 import { extentOf } from './post-questions.ts'
 import type { Subject } from './subjects.ts'
-import { accountsFor, SUBJECTS } from './subjects.ts'
-
-const POSTS = SUBJECTS.at(-1)!
+import { accountsFor, POSTS, readFiltered, SUBJECTS } from './subjects.ts'
 
 /** Fills in what only the last question can: the unit of "the last 60", and "brioche" after "focaccia". */
 export function completeTokens(tokens: Token[], { previous, account }: Situation): Token[] {
@@ -62,23 +60,21 @@ function reviseAudience(tokens: Token[], before: Query): Query[] | null {
     return [
       {
         ...own,
+ segments: has(tokens, 'those') && !own.segments?.length ? before.segments : own.segments,
         asCount,
         order: own.order ?? before.order,
         limit: has(tokens, 'number', 'order') ? own.limit : (before.limit ?? own.limit),
       },
     ]
   if (!own.segments?.length) return [{ ...before, asCount }]
-  if (has(tokens, 'those') && !asCount) return null
-  // "And men?" after "women aged 18 to 24" keeps the ages; a place stands alone.
   const [earlier, second] = before.segments ?? []
-  const kept =
-    earlier &&
-    !second &&
-    !earlier.places &&
-    !earlier.isExcluded &&
-    !has(tokens, 'place') &&
-    (has(tokens, 'those', 'only') || (earlier.gender && (earlier.minAge ?? earlier.maxAge)))
-  const base = kept ? omit(earlier, has(tokens, 'age') ? ['minAge', 'maxAge'] : []) : {}
+  const narrows = has(tokens, 'those', 'only')
+  // "What percent of them" has another denominator, and "of them" after a ranking has no one group.
+  if (narrows && (second || earlier?.isExcluded || before.groupBy || (has(tokens, 'those') && earlier && !asCount))) return null
+  if (narrows && earlier && own.segments.some(segment => Object.keys(segment).some(key => key in earlier || key === 'isExcluded'))) return null
+  // "And men?" after "women aged 18 to 24" keeps the ages.
+  const keepsRest = earlier?.gender && !second && !has(tokens, 'place') && (earlier.minAge ?? earlier.maxAge)
+  const base = narrows ? earlier : keepsRest ? omit(earlier, has(tokens, 'age') ? ['minAge', 'maxAge'] : []) : {}
   return [{ ask: 'audience', asCount, segments: own.segments.map(segment => ({ ...base, ...segment })) }]
 }
 
@@ -111,7 +107,7 @@ export function readFollowUp(tokens: Token[], own: Subject, previous: QuestionCo
     own === POSTS &&
     !has(tokens, 'metric', 'posted') &&
     !(has(tokens, 'post', 'format') && has(tokens, 'order', 'many', 'position'))
-  if (!subject || (own !== subject && !isUnplaced)) return undefined
+  if (!subject || (own !== subject && !isUnplaced && !(before.ask === 'price' && has(tokens, 'story')))) return undefined
   if (subject === POSTS) {
     if (!leansBack(tokens)) return undefined
     const query = accountsFor(POSTS, without(tokens, 'ordinal')) && revisePostQuery(tokens, previous)
@@ -132,6 +128,7 @@ export function readFollowUp(tokens: Token[], own: Subject, previous: QuestionCo
     !has(tokens, 'those')
   switch (before.ask) {
     case 'price':
+      if (!has(tokens, 'price', 'currency', 'post', 'format', 'story')) return undefined
       return readPrice(tokens)?.map(query => changed(before, query)) ?? null
     case 'audience':
       return isComplete || !has(tokens, ...TRAITS, 'unit', 'order', 'number', 'many', 'percent', 'ordinal')
@@ -149,6 +146,8 @@ export function readFollowUp(tokens: Token[], own: Subject, previous: QuestionCo
       return own !== subject && has(tokens, 'period')
         ? subject.read([...tokens, { type: 'followers', text: '' }])
         : undefined
+    case 'stories':
+      return own !== subject && has(tokens, 'period') ? readFiltered('stories', tokens) : undefined
     case 'bestTimes':
       return own !== subject && has(tokens, 'format', 'weekdays') ? subject.read(tokens) : undefined
     default:

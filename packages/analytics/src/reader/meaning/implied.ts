@@ -1,9 +1,7 @@
-import { isEqual } from 'es-toolkit'
-
 import { spanAround, WEEKDAYS } from '../../calendar.ts'
 import { localTime } from '../../local-time.ts'
 import { summarize } from '../../query/metrics.ts'
-import { resolvePeriod } from '../../query/periods.ts'
+import { calendarUnitOf, resolvePeriod } from '../../query/periods.ts'
 import type { Period } from '../../query/schema.ts'
 import { selectPosts } from '../../query/select.ts'
 import type { Situation } from '../context.ts'
@@ -50,11 +48,8 @@ const otherPeriod: Step = (tokens, { account, now, previous }) => {
     (has(tokens, 'mine') || !previous)
   )
     return [periodToken({ calendar: period.calendar.replace('last', 'this') as Period['calendar'] }), ...tokens]
-  const { first, last } = resolvePeriod(period, account.timeZone, now)
-  const unit =
-    !period.lastDays &&
-    Number.isFinite(first) &&
-    (['week', 'month'] as const).find(name => isEqual(spanAround(first, name), { first, last }))
+  const { first } = resolvePeriod(period, account.timeZone, now)
+  const unit = calendarUnitOf(period, account.timeZone, now)
   const isUpOrDown = allOf(tokens, 'trend').some(({ text }) => !/^trend|over time/.test(text)) && !has(tokens, 'versus')
   return unit && isUpOrDown
     ? [...tokens, { type: 'versus', text: '' }, periodToken(spanPeriod(spanAround(first, unit, -1)))]

@@ -5,13 +5,14 @@ import type { Query } from '../../query/schema.ts'
 import { querySchema } from '../../query/schema.ts'
 import type { Situation } from '../context.ts'
 import type { Token } from '../language/tokens.ts'
-import { allOf, CONDITIONS, firstOf, GLUE, has, shapeOf, without } from '../language/tokens.ts'
+import { CONDITIONS, firstOf, has, shapeOf } from '../language/tokens.ts'
 import { applyCorrections, applyNegations } from './conditions.ts'
 import { completeTokens, readFollowUp } from './follow-ups.ts'
 import { fillImplied } from './implied.ts'
+import { resolveThen } from './pointers.ts'
 import { settle } from './post-questions.ts'
 import { resolveEarlier } from './scope.ts'
-import { accountsFor, SUBJECTS } from './subjects.ts'
+import { accountsFor, POSTS, SUBJECTS } from './subjects.ts'
 
 function isBlank(value: unknown): boolean {
   return isUndefined(value) || ((Array.isArray(value) || isPlainObject(value)) && Object.keys(value).length === 0)
@@ -23,97 +24,38 @@ function checked(queries: Query[] | null | undefined): Query[] | null {
   return tidy?.length && tidy.every(query => querySchema.safeParse(query).success && !refusalOf(query)) ? tidy : null
 }
 
-function prepare(tokens: Token[], situation: Situation): Token[] {
-  return settle(
-    applyNegations(
-      resolveEarlier(fillImplied(completeTokens(applyCorrections(tokens), situation), situation), situation),
-    ),
-  )
+const STEPS = [applyCorrections, resolveThen, completeTokens, fillImplied, resolveEarlier, applyNegations, settle]
+
+/** Whether a question about posts leans on something that was never said. */
+function hasLooseEnd(tokens: Token[]): boolean {
+  const pointer = firstOf(tokens, 'that', 'those')
+  const before = pointer ? tokens.slice(0, tokens.indexOf(pointer)) : []
+  // In "my reels, what is their reach?" it points within the question.
+  const pointsAtNothing = pointer && !has(before, 'post', 'metric', ...CONDITIONS) && !has(tokens, 'term', 'bound', 'versus')
+  const pointsAtUnknownPost = pointer && !has(tokens, 'mine', 'post', 'posted', ...CONDITIONS)
+  const namesUnknownPost = pointer?.type === 'that' && pointer.text.includes(' ') && !has(tokens, 'order', 'position', 'period', 'term')
+  const searchesForNothing =
+    !has(tokens, 'term', 'unit', 'bound') && /(?:post|format|one) (?:verb )?with (?:period |verb |$)/.test(shapeOf(tokens))
+  const continuesNothing =
+    has(tokens.slice(0, 2), 'and', 'again', 'only') &&
+    !has(tokens, 'wh', 'many', 'position') &&
+    !(has(tokens, 'metric', 'post', 'format') && has(tokens, 'order', 'statistic'))
+  // "What is reach?" and "what was the reach?"
+  const namesNoOwner = /^wh verb (?:statistic )?(?:metric (?:and )?)+$/.test(shapeOf(tokens))
+  return Boolean(pointsAtNothing || pointsAtUnknownPost || namesUnknownPost || searchesForNothing || continuesNothing || namesNoOwner)
 }
 
 /** The queries that a question asks for, or null unless every token of it is accounted for. */
 export function interpret(question: Token[], situation: Situation): Query[] | null {
-  const tokens = prepare(question, situation)
-  const subject = SUBJECTS.find(({ isAbout }) => isAbout(tokens))!
-  const followUp = situation.previous ? readFollowUp(tokens, subject, situation.previous) : undefined
-  if (followUp !== undefined) return checked(followUp)
-  const pointer = firstOf(tokens, 'that', 'those')
-  const pointsAtNothing =
-    pointer && subject === SUBJECTS.at(-1) && !has(tokens, 'post', 'posted', ...CONDITIONS) && !has(tokens, 'mine')
-  const namesUnknownPosts =
-    /^(?:those|these)$/.test(pointer?.text ?? '') &&
-    !has(tokens.slice(0, tokens.indexOf(pointer!)), 'post', ...CONDITIONS) &&
-    subject === SUBJECTS.at(-1) &&
-    !has(tokens, 'term', 'bound', 'versus')
-  const namesUnknownPost =
-    pointer?.type === 'that' &&
-    pointer.text.includes(' ') &&
-    !has(tokens, 'order', 'position', 'price', 'period', 'term')
-  const searchesForNothing =
-    !has(tokens, 'term') &&
-    (has(tokens, 'mention') ||
-      (subject === SUBJECTS.at(-1) &&
-        !has(tokens, 'unit', 'bound') &&
-        /(?:post|format|one) (?:verb )?with (?:period |verb |$)/.test(shapeOf(tokens))))
-  const continuesNothing =
-    subject === SUBJECTS.at(-1) &&
-    has(tokens.slice(0, 2), 'and', 'again', 'only') &&
-    !has(tokens, 'wh', 'many', 'position') &&
-    !(has(tokens, 'metric', 'post', 'format') && has(tokens, 'order', 'statistic'))
-  return accountsFor(subject, tokens) &&
-    !continuesNothing &&
-    !pointsAtNothing &&
-    !namesUnknownPost &&
-    !namesUnknownPosts &&
-    !searchesForNothing
-    ? checked(subject.read(tokens))
-    : null
-}
-
-const MOST_GUESSES = 4
-
-/** Queries for whatever a text seems to mention, ignoring the rest of it. They are evidence for a model, never an answer. */
-export function guessQueries(question: Token[], situation: Situation): Query[] {
-  const tokens = prepare(question, situation).filter(
-    (token, index, all) =>
-      token.type !== 'number' ||
-      has(
-        [all[index - 1], all[index + 1]].filter(other => other !== undefined),
-        'order',
-      ),
-  )
-  const parts = [tokens, ...splitAt(tokens, 'and')]
-  const guesses = parts.flatMap(part =>
-    SUBJECTS.filter(({ isAbout }) => isAbout(part))
-      .slice(0, has(part, 'post', 'format', 'metric') ? 2 : 1)
-      .flatMap(({ accepts, read }) => {
-        const understood = allOf(part, ...GLUE, ...accepts)
-        return (
-          checked(read(understood)) ??
-          checked(
-            read(
-              without(understood, 'comparative', 'versus', 'not', 'rest', 'when', 'unit', 'trend', 'growth', 'people'),
-            ),
-          ) ??
-          checked(read(allOf(understood, ...CONDITIONS, 'post'))) ??
-          []
-        )
-      }),
-  )
   const { previous } = situation
-  const advice: Query[] = has(tokens, 'should') ? [{ ask: 'findings' }] : []
-  const pointedAt: Query[] =
-    previous && has(tokens, 'that', 'those')
-      ? [previous.postIds.length > 0 ? { ask: 'list', filter: { postIds: previous.postIds } } : previous.query]
-      : []
-  return [
-    ...new Map([...pointedAt, ...guesses, ...advice].map(query => [JSON.stringify(query), query])).values(),
-  ].slice(0, MOST_GUESSES)
-}
-
-function splitAt(tokens: Token[], type: Token['type']): Token[][] {
-  return tokens.reduce<Token[][]>(
-    (parts, token) => (token.type === type ? [...parts, []] : parts.with(-1, [...parts.at(-1)!, token])),
-    [[]],
-  )
+  const tokens = STEPS.reduce((current, step) => step(current, situation), question)
+  const subject = SUBJECTS.find(({ isAbout }) => isAbout(tokens))!
+  if (has(tokens, 'mention') && !has(tokens, 'term')) return null
+  const followUp = previous ? readFollowUp(tokens, subject, previous) : undefined
+  const isLoose = subject === POSTS ? hasLooseEnd(tokens) : has(tokens, 'that') && Boolean(previous?.postIds.length) && !has(tokens, 'price')
+  const queries = followUp === undefined && accountsFor(subject, tokens) && !isLoose ? subject.read(tokens) : followUp
+  // "A month ago" is a day, on which there was a follower count but seldom a post.
+  const namesFarDay = tokens.some(({ daysAgo, filter, text }) => daysAgo && filter?.period?.to && !text.includes('day'))
+  if (namesFarDay && queries?.some(({ ask }) => ask !== 'followers')) return null
+  return checked(queries?.map(query => (query.ask === 'price' ? { ...query, currency: query.currency ?? previous?.currency } : query)))
 }

@@ -8,6 +8,8 @@ import { allOf, CONDITIONS, firstOf, GLUE, has, shapeOf, without } from '../lang
 import { toFilter } from './conditions.ts'
 import { extentOf, metricsIn, readPostQuestion, statisticsIn } from './post-questions.ts'
 
+type Picked = NonNullable<QuestionContext['picked']>
+
 const STATISTICS: Query['ask'][] = ['total', 'mean', 'median']
 
 /** A query with those of `changes` that say something. */
@@ -37,58 +39,54 @@ function reviseFilter(before: Filter, added: Filter, tokens: Token[]): Filter {
   return mergeFilters(omit(before, dropped), added)
 }
 
-function aboutNamedPosts(tokens: Token[], { postIds, query }: QuestionContext): Query | null {
-  const place = firstOf(tokens, 'ordinal')?.value ?? (firstOf(tokens, 'position')?.filter?.first === 1 ? 1 : undefined)
-  const chosen = place ? postIds.slice(place - 1, place) : postIds
-  const isAnswerable =
-    without(
-      tokens,
-      ...GLUE,
-      'metric',
-      'many',
-      'when',
-      'posted',
-      'doing',
-      'unit',
-      'post',
-      'sinceLast',
-      ...(place ? (['ordinal', 'position'] as const) : []),
-      'statistic',
-    ).length === 0
-  if (chosen.length === 0 || !isAnswerable || (chosen.length > 1 && has(tokens, 'that'))) return null
+/** "The second one" or "the last one" of the posts that were ranked or listed, or undefined if it picks none. */
+function pickByPlace(tokens: Token[], { query, postIds }: Picked): string[] | undefined {
+  const word = firstOf(tokens, 'ordinal', 'position')
+  if (!word || postIds.length < 2 || !has(tokens, 'one') || has(tokens, 'order')) return undefined
+  // In a list of the newest, "the last one" could be either end.
+  if (word.text === 'last') return query.ask === 'list' ? [] : postIds.slice(-1)
+  const place = word.type === 'ordinal' ? word.value! : Number(word.text === '1th')
+  return place > 0 ? postIds.slice(place - 1, place) : []
+}
+
+function aboutPosts(tokens: Token[], postIds: string[], before: Query): Query | null {
+  const rest = without(tokens, ...GLUE, 'metric', 'many', 'when', 'posted', 'doing', 'unit', 'post', 'sinceLast', 'statistic')
+  if (postIds.length === 0 || rest.length > 0 || (postIds.length > 1 && has(tokens, 'that'))) return null
   const metrics = metricsIn(tokens)
+  const keepsMetrics = metrics.length === 0 && (has(tokens, 'many') || has(tokens.slice(0, 1), 'and', 'again'))
   return {
-    ask: chosen.length > 1 ? (statisticsIn(tokens)[0] ?? 'list') : 'list',
-    filter: { postIds: chosen },
-    metrics: metrics.length === 0 && has(tokens, 'many') ? query.metrics : metrics,
+    ask: postIds.length > 1 ? (statisticsIn(tokens)[0] ?? 'list') : 'list',
+    filter: { postIds },
+    metrics: keepsMetrics ? before.metrics : metrics,
   }
+}
+
+function pointsAtPosts(tokens: Token[], { postIds }: QuestionContext): boolean {
+  if (postIds.length === 0 || has(tokens, 'order', 'only', 'not', 'versus', ...CONDITIONS)) return false
+  if (has(tokens, 'that')) return !has(tokens, 'again') || /^(?:its|th(?:at|is) )/.test(firstOf(tokens, 'that')!.text)
+  const asksForValue = has(tokens, 'many', 'when') || /^(?:and )?wh verb metric /.test(shapeOf(tokens))
+  return asksForValue && postIds.length === 1 && !has(tokens, 'statistic', 'those', 'post', 'mine')
 }
 
 /** A new ask about the same posts, or the same ask with something changed. */
 export function revisePostQuery(tokens: Token[], context: QuestionContext): Query | null {
-  const { query: before, postIds } = context
-  const namesPosts = (before.ask === 'rank' || before.ask === 'list') && postIds.length > 0
-  const pointsAtOne =
-    !has(tokens, 'order') &&
-    (!has(tokens, 'again') || firstOf(tokens, 'that')?.text === 'its') &&
-    (has(tokens, 'that') ||
-      (has(tokens, 'many', 'when') &&
-        !has(tokens, 'statistic', 'those', ...CONDITIONS, 'post') &&
-        postIds.length === 1))
-  const picksByPlace =
-    postIds.length > 1 &&
-    has(tokens, 'one') &&
-    (has(tokens, 'ordinal') || firstOf(tokens, 'position')?.filter?.first === 1)
-  if (
-    namesPosts &&
-    !has(tokens, 'only', 'not') &&
-    (picksByPlace || (pointsAtOne && !has(tokens, 'versus', ...CONDITIONS)))
-  )
-    return aboutNamedPosts(tokens, context)
+  const picked = context.picked ?? context
+  const placed = pickByPlace(tokens, picked)
+  if (placed) return aboutPosts(without(tokens, 'ordinal', 'position'), placed, context.query)
+  if (pointsAtPosts(tokens, context)) return aboutPosts(tokens, context.postIds, context.query)
+  // "And the worst one?" returns to the question that picked the post.
+  const returns = has(tokens, 'order', ...CONDITIONS) && (context.postIds.length === 1 || !has(tokens, 'those'))
+  const { query: before, postIds } = returns ? picked : context
+  if ((returns && before.filter?.postIds?.length === 1) || (has(tokens, 'that') && !has(tokens, 'again', 'versus', 'comparative', 'by', 'only', 'percent', 'per'))) return null
+  return reviseQuestion(tokens, before, postIds)
+}
+
+function reviseQuestion(tokens: Token[], before: Query, postIds: string[]): Query | null {
   const conditions = allOf(tokens, ...CONDITIONS)
-  if (before.filter?.postIds?.length === 1 && has(tokens, 'order', ...CONDITIONS)) return null
   const added = toFilter(conditions, has(tokens, 'or'))
   const extent = extentOf(tokens)
+  // After a search, "only #kiln" could add to it or replace it.
+  if (has(tokens, 'only') && !has(tokens, 'those') && added?.mentions && before.filter?.mentions) return null
   if (!added || !extent || has(tokens, 'rest') || (has(tokens, 'not') && !before.filter?.mentions)) return null
   const isAboutWinners =
     before.ask === 'rank' &&
@@ -109,7 +107,9 @@ export function revisePostQuery(tokens: Token[], context: QuestionContext): Quer
   }
   if (before.ask === 'share' && added.period && before.among?.period)
     Object.assign(base, { filter: omit(filter, ['period']), among: { ...before.among, period: added.period } })
-  return reviseAsk(tokens, base, extent, before)
+  const query = reviseAsk(tokens, base, extent, before)
+  // One post has no best or worst.
+  return query?.ask === 'rank' && (query.filter?.last ?? query.filter?.first) === 1 ? null : query
 }
 
 function reviseAsk(

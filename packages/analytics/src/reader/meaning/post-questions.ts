@@ -1,6 +1,7 @@
 import { uniq } from 'es-toolkit'
 
 import { isCalendarUnit, isPostGrouping } from '../../query/groups.ts'
+import { isAdditive } from '../../query/metrics.ts'
 import type { Metric, Query } from '../../query/schema.ts'
 import { MOST_POSTS_SHOWN } from '../../query/schema.ts'
 import type { Token } from '../language/tokens.ts'
@@ -13,7 +14,12 @@ const DEFAULT_RECENT = 10
 /** Settles words whose meaning depends on their neighbours. */
 export function settle(tokens: Token[]): Token[] {
   const bare = without(tokens, 'mine', 'verb', 'of', 'wh')
+  // "Which post got the most followers?" and "how many followers did it get me?"
+  const asksForFollows =
+    /(?:post|format|one) .*order (?:growth )?followers $|many (?:growth )?followers verb (?:that|mine position (?:post|format)) /.test(shapeOf(tokens))
   return tokens.flatMap((token): Token[] => {
+    if (asksForFollows && token.type === 'growth' && /^(?:gain|new)/.test(token.text)) return []
+    if (asksForFollows && token.type === 'followers') return [{ type: 'metric', text: token.text, metric: 'follows' }]
     const [before, after] = [bare[bare.indexOf(token) - 1], bare[bare.indexOf(token) + 1]]
     if (token.type === 'hashtag') {
       const isCounted =
@@ -30,17 +36,6 @@ export function settle(tokens: Token[]): Token[] {
     }
     // "Which post did my followers like most?"
     if (isAnyOf(token, ['followers', 'audience']) && after?.type === 'metric' && !after.text.endsWith('s')) return []
-    // "The smallest audience" of a post is its reach, unless a metric says otherwise.
-    if (token.type === 'audience' && before?.type === 'order' && has(tokens, 'post', 'format'))
-      return has(tokens, 'metric') ? [] : [{ ...token, type: 'metric', metric: 'reach' }]
-    // "What rate should I put down?" asks for the rate.
-    if (
-      isAnyOf(token, ['should', 'posted']) &&
-      shapeOf(tokens).startsWith('wh metric should ') &&
-      metricsIn(tokens).join() === 'engagementRate' &&
-      !tokens.some(({ text }) => /^(?:have|get)$/.test(text))
-    )
-      return []
     if (
       token.type === 'position' &&
       token.value === undefined &&
@@ -152,12 +147,14 @@ function rankQuery(tokens: Token[]): Query | null {
       !has(tokens.slice(Math.max(0, index - 3), index), 'of', 'position') &&
       tokens.slice(0, index).some(other => isAnyOf(other, ['wh', 'order'])),
   )
+  // "The best post at 9" counts no posts, and the best skip rate is the lowest.
+  const isMisread = ((extent.limit ?? 1) > 1 && !/order number |number (?:\w+ ){0,3}order /.test(shapeOf(without(tokens, 'verb')))) || (metrics[0] === 'skipRate' && firstOf(tokens, 'order')!.isQuality)
   const isAddingUp =
     has(tokens, 'statistic', 'combined') &&
     (extent.limit ?? 1) > 1 &&
     metrics.length > 0 &&
     tokens.indexOf(firstOf(tokens, 'statistic', 'combined')!) < tokens.indexOf(firstOf(tokens, 'order')!)
-  return isAddingUp
+  return isAddingUp || isMisread
     ? null
     : {
         ask: 'rank',
@@ -190,9 +187,12 @@ function groupQuery(tokens: Token[], units: Token[]): Query | null {
     /^(?:less|fewer|lower|worse|weaker)/.test(order?.text ?? '')
   )
     return null
+  const isLabel = groupBy === 'subject' || groupBy === 'hook'
+  if (isLabel && !has(tokens, 'statistic', 'many', 'posted', 'often') && (has(tokens, 'doing') || order?.isQuality || metrics.length > 0))
+    return { ask: 'lift', metrics, groupBy, ...extent, limit: extent.limit ?? (units[0]!.text.endsWith('s') && !extent.place ? 3 : undefined) }
   const isJudged = metrics.length > 0 || order?.isQuality || has(tokens, 'doing')
   const usual =
-    isCalendarUnit(groupBy) && metrics.length > 0 && !order?.isQuality && metrics[0] !== 'engagementRate'
+    isCalendarUnit(groupBy) && metrics.length > 0 && !order?.isQuality && isAdditive(metrics[0]!)
       ? 'total'
       : 'mean'
   const limit = extent.limit ?? (order && units[0]!.text.endsWith('s') && !extent.place ? 3 : undefined)
@@ -285,10 +285,12 @@ function measureQuery(tokens: Token[], metrics: Metric[]): Query | null {
   )
     return { ask: 'list', metrics }
   if (metrics.join() === 'engagement' && !has(tokens, 'many', ...CONDITIONS)) return { ask: 'engagementRate' }
+  // "How many likes did the reel get?" does not say which.
+  if (isPast && /verb (?:mine )?(?:post|format) (?:verb )?$/.test(shapeOf(tokens)) && !nouns[0]!.isPlural) return null
   const isHabit = !isPast && tokens.some(({ text }) => /^(?:get|gets|use)$/.test(text))
   return {
     ask:
-      isHabit || has(tokens, 'doing') || !(isPast || has(tokens, 'many', 'period', 'combined', 'ever'))
+      isHabit || !metrics.every(isAdditive) || has(tokens, 'doing') || !(isPast || has(tokens, 'many', 'period', 'combined', 'ever'))
         ? 'mean'
         : 'total',
     metrics,

@@ -1,8 +1,7 @@
 import { groupBy, isEqual, partition } from 'es-toolkit'
 
-import type { CalendarUnit } from '../../calendar.ts'
 import { spanAround } from '../../calendar.ts'
-import { resolvePeriod } from '../../query/periods.ts'
+import { calendarUnitOf, resolvePeriod } from '../../query/periods.ts'
 import type { Filter, Period, Query } from '../../query/schema.ts'
 import type { Situation } from '../context.ts'
 import { spanPeriod } from '../language/times.ts'
@@ -18,10 +17,8 @@ function earlierPeriod(period: Period, { value, code }: Token, { account, now }:
     const days = value && code ? value * ({ day: 1, week: 7 }[code] ?? period.lastDays / value) : period.lastDays
     return { lastDays: days, endsDaysAgo: period.lastDays + (period.endsDaysAgo ?? 0) }
   }
-  const { first, last } = resolvePeriod(period, account.timeZone, now)
-  const unit = (['day', 'week', 'month', 'quarter', 'year'] satisfies CalendarUnit[]).find(name =>
-    isEqual(spanAround(first, name), { first, last }),
-  )
+  const { first } = resolvePeriod(period, account.timeZone, now)
+  const unit = calendarUnitOf(period, account.timeZone, now)
   return unit && !value && (code ?? unit) === unit ? spanPeriod(spanAround(first, unit, -1)) : null
 }
 

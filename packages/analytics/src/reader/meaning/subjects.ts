@@ -11,7 +11,8 @@ import {
   readGrowth,
   readPrice,
 } from './account-questions.ts'
-import { readPostQuestion, statisticsIn } from './post-questions.ts'
+import { toFilter } from './conditions.ts'
+import { metricsIn, readPostQuestion, statisticsIn } from './post-questions.ts'
 
 export interface Subject {
   asks: Query['ask'][]
@@ -49,6 +50,11 @@ function readPostQuestions(tokens: Token[]): Query[] | null {
   return queries.includes(null) ? null : (queries as Query[])
 }
 
+export function readFiltered(ask: Query['ask'], tokens: Token[]): Query[] | null {
+  const filter = toFilter(allOf(tokens, ...CONDITIONS))
+  return filter && !has(tokens, 'that', 'those') ? [{ ask, filter }] : null
+}
+
 function isAboutBestTimes(tokens: Token[]): boolean {
   const units = allOf(tokens, 'unit').map(({ unit }) => unit)
   const isAboutTime =
@@ -76,6 +82,7 @@ function isAboutGrowth(tokens: Token[]): boolean {
     has(tokens, 'growth', 'trend', 'per', 'comparative', 'contrast', 'versus', 'unit') ||
     (has(tokens, 'period') &&
       !isHolding &&
+ !firstOf(tokens, 'period')!.daysAgo &&
       !/^(?:today|until|as of|at the end|by the end)/.test(firstOf(tokens, 'period')!.text))
   )
 }
@@ -104,6 +111,27 @@ export const SUBJECTS: Subject[] = [
       'audience',
     ],
     read: readPrice,
+  },
+  {
+    asks: ['reachSplit'],
+    isAbout: tokens => has(tokens, 'nonFollowers'),
+    accepts: ['nonFollowers', 'metric', 'many', 'percent', 'followers', 'versus'],
+    read: tokens => (metricsIn(tokens).join() === 'reach' ? [{ ask: 'reachSplit' }] : null),
+  },
+  {
+    asks: ['stories'],
+    isAbout: tokens => has(tokens, 'story'),
+    accepts: ['story', 'metric', 'many', 'doing', 'period', 'position'],
+    read: tokens =>
+      has(tokens, 'mine') && has(tokens, 'metric', 'doing') && !metricsIn(tokens).some(metric => /^(?:likes|saves|engagement)/.test(metric))
+        ? readFiltered('stories', tokens)
+        : null,
+  },
+  {
+    asks: ['comments'],
+    isAbout: tokens => has(tokens, 'commentText'),
+    accepts: ['commentText', 'post', 'format', 'position'],
+    read: tokens => readFiltered('comments', tokens),
   },
   {
     asks: ['bestTimes'],
@@ -204,6 +232,7 @@ export const SUBJECTS: Subject[] = [
       'mean',
       'median',
       'ratio',
+'lift',
       'frequency',
       'longestGap',
       'averageGap',
@@ -243,6 +272,8 @@ export const SUBJECTS: Subject[] = [
     read: readPostQuestions,
   },
 ]
+
+export const POSTS = SUBJECTS.at(-1)!
 
 export function accountsFor(subject: Subject, tokens: Token[]): boolean {
   return without(tokens, ...GLUE, ...subject.accepts).length === 0
