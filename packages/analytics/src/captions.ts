@@ -5,7 +5,7 @@ export function foldText(text: string): string {
 
 /** A tag can be made of emoji (#🍓), but one that only trails a word is decoration. */
 export const HASHTAG_PATTERN =
-/#(?:\p{Extended_Pictographic}[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{L}\p{M}\p{N}_]*|[\p{L}\p{M}\p{N}_]+)/gu
+  /#(?:\p{Extended_Pictographic}[\p{Extended_Pictographic}\p{Emoji_Modifier}\p{L}\p{M}\p{N}_]*|[\p{L}\p{M}\p{N}_]+)/gu
 
 /** The distinct hashtags of folded text, without their "#". */
 export function hashtagsOf(foldedText: string): string[] {

@@ -173,7 +173,8 @@ const studio = studioAccount()
 /** The last reply of a thread, whose turns are joined by " >> ". Context passes through JSON, as it does in storage. */
 export function converse(thread: string, account = studio) {
   let reply = readQuestion('', null, account, NOW)
-  for (const text of thread.split(' >> ')) reply = readQuestion(text, JSON.parse(JSON.stringify(reply.context)), account, NOW)
+  for (const text of thread.split(' >> '))
+    reply = readQuestion(text, JSON.parse(JSON.stringify(reply.context)), account, NOW)
   return reply
 }
 

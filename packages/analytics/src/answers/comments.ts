@@ -1,13 +1,12 @@
 import type { Block } from '@iaa/contracts'
-import { sumBy } from 'es-toolkit'
+import { sumBy, upperFirst } from 'es-toolkit'
 
 import type { PostComment } from '../account.ts'
 import { questionsSince, recurringQuestions } from '../findings/questions.ts'
 import { figure } from '../present/figures.ts'
 import { say, sayAll, sayCount } from '../present/say.ts'
-import { countOf } from '../present/words.ts'
 import type { Answer, Asked } from './selection.ts'
-import { missingDataAnswer, selectFor, withWorking } from './selection.ts'
+import { missingDataAnswer, selectFor } from './selection.ts'
 
 const DEFAULT_QUOTED = 5
 
@@ -45,13 +44,14 @@ export function answerComments(asked: Asked): Answer {
   ]
   const read = sayCount(figure('comments read', 'comments', comments.length), 'comment')
   const lead = sayAll(
-    say`I read the latest ${read} on ${countOf(new Set(comments.map(({ postId }) => postId)).size, 'post')}.`,
+    say`I read the latest ${read} on ${selection.posts.length > 1 && say`${figure('posts with comments', 'posts', new Set(comments.map(({ postId }) => postId)).size)} of `}your ${selection.phrase}.`,
     questions.length === 0 && 'None asks a question, so here are the most liked.',
     questions.length > 0 && (recurring.length > 0 ? 'This is what people ask most.' : 'These are their questions.'),
   )
   const list: Block = { type: 'list', isRanked: false, items: items.slice(0, query.limit ?? DEFAULT_QUOTED) }
-  const posts = selection.posts.filter(({ id }) => comments.some(({ postId }) => postId === id))
-  return withWorking(asked, { ...selection, posts }, [lead, list], {
-    formula: 'Comments with a question mark, grouped by the words that they share',
-  })
+  const evidence = [
+    { label: 'Filter', detail: upperFirst(selection.phrase) },
+    { label: 'Formula', detail: 'Comments with a question mark, grouped by the words that they share' },
+  ]
+  return { blocks: [lead, list], evidence }
 }

@@ -3,7 +3,7 @@ import { isEmptyObject, omit } from 'es-toolkit'
 import { typicalOf } from '../formulas/typical.ts'
 import { note } from '../present/evidence.ts'
 import { figure } from '../present/figures.ts'
-import { METRIC_WORDS } from '../present/metric-words.ts'
+import { METRIC_WORDS, PARTIAL_METRICS } from '../present/metric-words.ts'
 import { formatNumber } from '../present/numbers.ts'
 import type { Sentence } from '../present/say.ts'
 import { say, sayAll, sayCount, sayList } from '../present/say.ts'
@@ -165,6 +165,9 @@ export function answerStatistic(asked: Asked): Answer {
         metrics.includes('reach') &&
         posts.length > 1 &&
         note('Someone who saw several posts is counted once for each.'),
+      isTotal &&
+        metrics.some(metric => PARTIAL_METRICS[metric]) &&
+        note('This counts only what came from these posts, not from reels, stories or elsewhere.'),
     ],
     { formula: taken.map(({ statistic }) => statistic.formula).join('. '), leftOut: leftOutOf(asked, posts, metrics) },
   )

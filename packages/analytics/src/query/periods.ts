@@ -37,7 +37,8 @@ export function resolvePeriod(period: Period, timeZone: string, now: number): Re
 export function calendarUnitOf(period: Period, timeZone: string, now: number): CalendarUnit | undefined {
   const { first, last } = resolvePeriod(period, timeZone, now)
   return (['day', 'week', 'month', 'quarter', 'year'] as const).find(
- unit => Number.isFinite(first) && isEqual(spanAround(first, unit), { first, last }))
+    unit => Number.isFinite(first) && isEqual(spanAround(first, unit), { first, last }),
+  )
 }
 
 function describeDays({ first, last }: DaySpan): string {

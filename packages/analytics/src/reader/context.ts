@@ -4,16 +4,16 @@ import { pick, range, uniq } from 'es-toolkit'
 
 import type { Account } from '../account.ts'
 import { formatSpan, spanAround } from '../calendar.ts'
+import type { Currency } from '../formulas/price.ts'
+import { CURRENCIES } from '../formulas/price.ts'
 import { localTime } from '../local-time.ts'
+import { formatMoney } from '../present/numbers.ts'
 import { isCalendarUnit } from '../query/groups.ts'
+import type { Period, Query } from '../query/schema.ts'
+import { MOST_POSTS_SHOWN } from '../query/schema.ts'
 import { spanPeriod } from './language/times.ts'
 import type { Token } from './language/tokens.ts'
 import { firstOf } from './language/tokens.ts'
-import type { Currency } from '../formulas/price.ts'
-import { CURRENCIES } from '../formulas/price.ts'
-import { formatMoney } from '../present/numbers.ts'
-import type { Period, Query } from '../query/schema.ts'
-import { MOST_POSTS_SHOWN } from '../query/schema.ts'
 
 /** What a follow-up needs to know about the thread. It is stored as JSON. */
 export interface QuestionContext {
@@ -42,7 +42,9 @@ function winnerOf({ groupBy }: Query, { blocks }: Result, { account, now }: Situ
   const [leader, other] = blocks.flatMap(figuresOf).filter(({ isAnswer }) => isAnswer)
   if (!isCalendarUnit(groupBy) || !leader || other) return undefined
   const today = localTime(now, account.timeZone).day
-  const spans = range(MOST_UNITS_BACK).values().map(back => spanAround(today, groupBy, -back))
+  const spans = range(MOST_UNITS_BACK)
+    .values()
+    .map(back => spanAround(today, groupBy, -back))
   const span = spans.find(candidate => formatSpan(candidate) === leader.label)
   return span && spanPeriod(span)
 }
@@ -50,11 +52,16 @@ function winnerOf({ groupBy }: Query, { blocks }: Result, { account, now }: Situ
 /** The context after the reader's own answer. */
 export function contextAfter(query: Query, result: Result, tokens: Token[], situation: Situation): QuestionContext {
   const { previous } = situation
-  const cards = ['rank', 'list', 'ratio'].includes(query.ask) ? result.blocks.findLast(block => block.type === 'posts') : undefined
+  const cards = ['rank', 'list', 'ratio'].includes(query.ask)
+    ? result.blocks.findLast(block => block.type === 'posts')
+    : undefined
   return {
     query,
     postIds: cards?.posts.map(({ id }) => id) ?? query.filter?.postIds ?? [],
-    picked: query.filter?.postIds && query.ask !== 'rank' && previous ? (previous.picked ?? pick(previous, ['query', 'postIds'])) : undefined,
+    picked:
+      query.filter?.postIds && query.ask !== 'rank' && previous
+        ? (previous.picked ?? pick(previous, ['query', 'postIds']))
+        : undefined,
     winner: winnerOf(query, result, situation),
     unitDays: firstOf(tokens, 'period')?.value,
     currency: query.currency ?? previous?.currency,

@@ -2,7 +2,15 @@ import { toPlainText } from '@iaa/contracts'
 import { maxBy, meanBy, minBy, sumBy } from 'es-toolkit'
 import { describe, expect, it } from 'vitest'
 
-import { answersOf, converse, fullAccount, makeAccount, makePost, postIdsOf, studioAccount } from '../../test/accounts.ts'
+import {
+  answersOf,
+  converse,
+  fullAccount,
+  makeAccount,
+  makePost,
+  postIdsOf,
+  studioAccount,
+} from '../../test/accounts.ts'
 
 const studio = studioAccount()
 const reels = studio.posts.filter(post => post.mediaType === 'reel')
@@ -24,9 +32,9 @@ describe('posts that the thread has named', () => {
 
   it('counts places within the ranking', () => {
     expect(posts('top 3 reels by likes >> the last one')).toEqual([byLikes[2].id])
-    expect(figures('top 3 reels by likes >> the last one >> how many saves did it get >> and the second one?')).toEqual([
-      byLikes[1].saves,
-    ])
+    expect(figures('top 3 reels by likes >> the last one >> how many saves did it get >> and the second one?')).toEqual(
+      [byLikes[1].saves],
+    )
   })
 
   it('stays among "those"', () => {
@@ -62,7 +70,12 @@ it('narrows "them", and never crosses a place with a gender', () => {
 it('finds an emoji hashtag, and the singular of a topic', () => {
   const captions = ['Shortcake #🍓', 'Just a 🍓', 'One bowl', 'Two bowls #kiln🔥', 'Bad news', 'A new mug']
   const account = makeAccount(captions.map((caption, age) => makePost(age, { caption })))
-  const questions = ['how many posts have #🍓', 'posts about bowls', 'how many posts about news', 'how many posts use #kiln']
+  const questions = [
+    'how many posts have #🍓',
+    'posts about bowls',
+    'how many posts about news',
+    'how many posts use #kiln',
+  ]
   expect(questions.map(question => figures(question, account))).toEqual([[1], [2], [1], [1]])
 })
 
@@ -112,18 +125,29 @@ describe('attention, stories, comments and subjects', () => {
   }
 
   it('gives their figures', () => {
-    const watched = meanBy(full.posts.filter(post => post.mediaType === 'reel'), post => post.watchSeconds)
-    const taps = sumBy(feed.filter(post => monthOf(post) === '2027-01'), post => post.bioLinkTaps)
+    const watched = meanBy(
+      full.posts.filter(post => post.mediaType === 'reel'),
+      post => post.watchSeconds,
+    )
+    const taps = sumBy(
+      feed.filter(post => monthOf(post) === '2027-01'),
+      post => post.bioLinkTaps,
+    )
     expect(figures(QUESTIONS.watchTime, full)).toEqual([watched])
     expect(figures(QUESTIONS.postActions, full)).toEqual([taps])
     expect(text(QUESTIONS.reachSplit, full)).toMatch(/^75% .*\(9,000 of 12,000\), against 40% in the 28 days before/)
     expect(text(QUESTIONS.stories, full)).toMatch(/median of 429 accounts each.* 120 replies, 240 link taps/)
-    expect(text(QUESTIONS.comments, full)).toMatch(/glaze[^]*Asked 3 times.*2 unanswered[^]*ship to Spain/i)
-    expect(converse('which subjects work for me?', full).queries).toEqual([{ ask: 'lift', groupBy: 'subject', limit: 3 }])
+    expect(text(QUESTIONS.comments, full)).toMatch(/glaze[\s\S]*Asked 3 times.*2 unanswered[\s\S]*ship to Spain/i)
+    expect(converse('which subjects work for me?', full).queries).toEqual([
+      { ask: 'lift', groupBy: 'subject', limit: 3 },
+    ])
   })
 
   it('gives the follows from a post, which a reel does not have', () => {
-    const photo = maxBy(feed.filter(post => post.mediaType === 'image'), post => post.likes)
+    const photo = maxBy(
+      feed.filter(post => post.mediaType === 'image'),
+      post => post.likes,
+    )
     expect(figures('which post got me the most followers', full)).toEqual([16])
     expect(figures('most liked photo >> how many followers did it get me', full)).toEqual([photo.follows])
     expect(text('most liked reel >> how many followers did it get me', full)).toMatch(/not available.*never for reels/)
@@ -131,6 +155,9 @@ describe('attention, stories, comments and subjects', () => {
 
   it.each(Object.entries(QUESTIONS))('says why %s is missing', (data, question) => {
     const { result } = converse(question, { ...studio, whyMissing: { [data]: 'Instagram refused it.' } })
-    expect([result.isUnavailable, toPlainText(result)]).toEqual([true, expect.stringContaining('Instagram refused it.')])
+    expect([result.isUnavailable, toPlainText(result)]).toEqual([
+      true,
+      expect.stringContaining('Instagram refused it.'),
+    ])
   })
 })

@@ -52,7 +52,8 @@ export function readQuestion(
 
   const queries = readQueries(asked, situation)
   // A message about other posts ends what "it" meant, even though we cannot tell which they are.
-  if (!queries) return { result: null, queries: [], context: subjectOf(previous, !has(tokens, 'post', 'format')), isPlain: false }
+  if (!queries)
+    return { result: null, queries: [], context: subjectOf(previous, !has(tokens, 'post', 'format')), isPlain: false }
 
   const result = withNotice(answerQueries(account, queries, now), staleNotice(account, now, queries))
   const isPlain =

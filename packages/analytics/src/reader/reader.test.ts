@@ -2,7 +2,16 @@ import { toPlainText } from '@iaa/contracts'
 import * as fc from 'fast-check'
 import { describe, expect, it, vi } from 'vitest'
 
-import { answersOf, anyAccount, converse, makeAccount, makePost, NOW, postIdsOf, studioAccount } from '../../test/accounts.ts'
+import {
+  answersOf,
+  anyAccount,
+  converse,
+  makeAccount,
+  makePost,
+  NOW,
+  postIdsOf,
+  studioAccount,
+} from '../../test/accounts.ts'
 import { readQuestion, starterQuestions } from '../index.ts'
 
 vi.setConfig({ testTimeout: 30_000 })

@@ -11,8 +11,8 @@ import type { QuestionContext, Situation } from './context.ts'
 import { LONGEST_QUESTION, readClauses } from './language/clauses.ts'
 import type { Token } from './language/tokens.ts'
 import { allOf, firstOf, has, TRAITS } from './language/tokens.ts'
-import { readQueries } from './meaning/questions.ts'
 import { toFilter } from './meaning/conditions.ts'
+import { readQueries } from './meaning/questions.ts'
 
 const WANTS_ADVICE = /\b(?:tips|advice|ideas|improve|do better|work(?:s|ing)|doing (?:wrong|right)|stands? out)\b/
 
@@ -59,7 +59,11 @@ export function relatedFigures(
   const wording = clauses.map(clause => clause.text).join(' ')
   if (account.posts.length === 0) return null
   const situation = { account, now, previous }
-  const inQuestion = readQueries(clauses.filter(({ kind }) => kind === 'request'), situation) ?? []
+  const inQuestion =
+    readQueries(
+      clauses.filter(({ kind }) => kind === 'request'),
+      situation,
+    ) ?? []
   return (
     [...inQuestion, ...candidatesFor(tokens, wording, situation)]
       .filter((query): query is Query => query !== false && !refusalOf(query))

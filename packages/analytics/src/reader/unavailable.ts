@@ -22,7 +22,8 @@ const MISSING: [wording: RegExp, reason: string][] = [
 /** Why the data that a question asks for does not exist, if it is of a kind that never does. */
 export function whyUnavailable({ text, tokens }: Clause, username: string): string | undefined {
   if (has(tokens, 'should', 'unsure')) return undefined
-  if (firstOf(tokens, 'currency')?.code === 'other' && (has(tokens, 'price') || without(tokens, ...GLUE).length === 1)) return CURRENCY_REFUSAL
+  if (firstOf(tokens, 'currency')?.code === 'other' && (has(tokens, 'price') || without(tokens, ...GLUE).length === 1))
+    return CURRENCY_REFUSAL
   const wording = text.replaceAll(`@${username.toLowerCase()}`, 'me')
   return MISSING.find(([pattern]) => pattern.test(wording))?.[1]
 }

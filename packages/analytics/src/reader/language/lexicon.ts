@@ -62,10 +62,14 @@ const MEASURES: Entry[] = [
     'engagementRate',
     'engagement (?:rates?|percent|ratio|score)|rate of engagement|percent (?:of )?engagement|interaction rate|how engaged (?:is|are) (?:my|our|the) (?:audience|followers)',
   ),
-  metric('watchSeconds', 'watch times?|view duration'),
+  metric('watchSeconds', 'watch times?|view duration|how long do (?:people|viewers|they) watch'),
+  metric('follows', '(?<=(?:many|most|more|total|average|by) )follows'),
   metric('skipRate', 'skip rates?|skipped'),
   metric('profileVisits', 'profile (?:visits|views)'),
-  metric('bioLinkTaps', '(?:link in (?:my )?bio|bio link|link) (?:clicks|taps)|(?:clicks|taps) on my (?:bio )?link'),
+  metric(
+    'bioLinkTaps',
+    '(?:link in (?:my )?bio|bio link|link) (?:clicks|taps)|(?:clicks on|taps on|clicked|tapped) (?:my|the) (?:bio )?link(?: in (?:my )?bio)?',
+  ),
   ['non followers?|nonfollowers?', { type: 'nonFollowers' }],
   ['(?:ask|asking|say|saying)(?: me| about)? in (?:my|the) comments', { type: 'commentText' }],
   metric(
@@ -377,11 +381,11 @@ const GRAMMAR: Entry[] = [
     'it|its|(?:that|this)(?: same| particular)? (?:one|post|reel|photo|pic|carousel|video|vid)|that(?=$| get| got| have| do$| one)|(?:the )?same (?:post|reel|one)',
     { type: 'that' },
   ],
+  ['those|these|(?<=(?:following|followers|audience|live|from|based) )there$|them|they|their', { type: 'those' }],
   [
-    'those|these|(?<=(?:following|followers|audience|live|from|based) )there$|them|they|their',
-    { type: 'those' },
+    '(?:that|the same|same) (?:same )?(?:(day|week|month|quarter|year)|period|time|timeframe|stretch|span)|(?<!^(?:(?:and|ok|okay|so|well) )*)then',
+    ([, name]) => ({ type: 'then', unit: name as Unit }),
   ],
-  ['(?:that|the same|same) (?:same )?(?:(day|week|month|quarter|year)|period|time|timeframe|stretch|span)|(?<!^(?:(?:and|ok|okay|so|well) )*)then', ([, name]) => ({ type: 'then', unit: name as Unit })],
   [
     'ever|(?<=^(?:and |what about |how about )?)overall$|(?:of )?all times?|lifetime|in history|since (?:i (?:started|began|joined)|the (?:start|beginning)(?! of)|day one)',
     { type: 'ever' },

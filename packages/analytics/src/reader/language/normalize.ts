@@ -109,7 +109,10 @@ type Rewrite = [RegExp, string | ((...groups: string[]) => string)]
 /** In order. They leave lower-case words, digits, and "|" between clauses. */
 const REWRITES: Rewrite[] = [
   // An emoji is usually a mood, but here it would be what to search for.
-  [/(?<=\b(?:(?:posts|reels) have|with|use|mention|contain) )\p{Extended_Pictographic}|\p{Extended_Pictographic}(?= ?(?:posts|reels)\b)/gu, 'emoji '],
+  [
+    /(?<=\b(?:(?:posts|reels) have|with|use|mention|contain) )\p{Extended_Pictographic}|\p{Extended_Pictographic}(?= ?(?:posts|reels)\b)/gu,
+    'emoji ',
+  ],
   [/\bcan't\b/g, 'can not'],
   [/n't\b/g, ' not'],
   [/\b(how|what)'d\b/g, '$1 did'],

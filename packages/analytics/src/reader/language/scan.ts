@@ -60,10 +60,7 @@ const matchers = once(() =>
 
 /** Every word of the tables, those that carry meaning first. */
 const vocabulary = once(() => {
-  const patterns = [
-    ...[...LEXICON, ...TIMES].map(([pattern]) => pattern),
-    ...FILLER_PHRASES,
-  ]
+  const patterns = [...[...LEXICON, ...TIMES].map(([pattern]) => pattern), ...FILLER_PHRASES]
   const written = patterns.flatMap(pattern => pattern.replaceAll(/\\./g, ' ').match(/[a-z]{2,}\??/g) ?? [])
   return new Set([
     ...written.flatMap(word => (word.endsWith('?') ? [word.slice(0, -1), word.slice(0, -2)] : [word])),
@@ -88,7 +85,7 @@ export function respell(words: string[], account: Account): string[] {
     const single = word.replace(/([a-z])\1$/, '$1')
     const corrected = vocabulary().has(single) ? single : nearMiss(word, vocabulary())
     // A short name is often one letter from a filler, and would vanish: "nike" is not "nice".
-    const vanishes = corrected !== single && word.length < 6 && FILLERS.has(corrected ?? '')
+    const vanishes = corrected !== single && word.length < 5 && FILLERS.has(corrected ?? '')
     return corrected && !vanishes && !isTopic(word, account) && !placeAt([word], account) ? corrected : word
   })
 }
@@ -128,7 +125,9 @@ function announcedTerm(typed: string[], earlier: Token[], { account, original }:
     !FILLERS.has(typed[1]!) &&
     !/^(?:without|last|but|than)$/.test(typed[1]!) &&
     isTopic(pair, account)
-  const term = isPair ? pair : ((before?.code === 'topic' ? topicOf(word, account) : undefined) ?? searchWord(word, account))
+  const term = isPair
+    ? pair
+    : ((before?.code === 'topic' ? topicOf(word, account) : undefined) ?? searchWord(word, account))
   // "None" is an answer only for a word that was plainly meant as a search, and that reached here as it was typed.
   const isDoubtful =
     !original.includes(word) || (!isInCaptions(term, account) && (before?.code === 'topic' || FILLERS.has(word)))

@@ -190,9 +190,9 @@ export const TIMES: Entry<Calendar>[] = [
   [
     `(\\d{1,3}|a|one) ${UNIT}s? (?:ago|back)`,
     ([, count, unit], { today }) => {
- const daysAgo = (Number(count) || 1) * DAYS_IN[unit as CalendarUnit]
- return { ...fixed(spanAround(today - daysAgo, 'day')), daysAgo }
- },
+      const daysAgo = (Number(count) || 1) * DAYS_IN[unit as CalendarUnit]
+      return { ...fixed(spanAround(today - daysAgo, 'day')), daysAgo }
+    },
   ],
   [`${UNIT} before (?:last|yesterday)`, ([, unit], { today }) => fixed(spanAround(today, unit as CalendarUnit, -2))],
   [

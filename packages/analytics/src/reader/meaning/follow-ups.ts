@@ -60,7 +60,7 @@ function reviseAudience(tokens: Token[], before: Query): Query[] | null {
     return [
       {
         ...own,
- segments: has(tokens, 'those') && !own.segments?.length ? before.segments : own.segments,
+        segments: has(tokens, 'those') && !own.segments?.length ? before.segments : own.segments,
         asCount,
         order: own.order ?? before.order,
         limit: has(tokens, 'number', 'order') ? own.limit : (before.limit ?? own.limit),
@@ -70,8 +70,14 @@ function reviseAudience(tokens: Token[], before: Query): Query[] | null {
   const [earlier, second] = before.segments ?? []
   const narrows = has(tokens, 'those', 'only')
   // "What percent of them" has another denominator, and "of them" after a ranking has no one group.
-  if (narrows && (second || earlier?.isExcluded || before.groupBy || (has(tokens, 'those') && earlier && !asCount))) return null
-  if (narrows && earlier && own.segments.some(segment => Object.keys(segment).some(key => key in earlier || key === 'isExcluded'))) return null
+  if (narrows && (second || earlier?.isExcluded || before.groupBy || (has(tokens, 'those') && earlier && !asCount)))
+    return null
+  if (
+    narrows &&
+    earlier &&
+    own.segments.some(segment => Object.keys(segment).some(key => key in earlier || key === 'isExcluded'))
+  )
+    return null
   // "And men?" after "women aged 18 to 24" keeps the ages.
   const keepsRest = earlier?.gender && !second && !has(tokens, 'place') && (earlier.minAge ?? earlier.maxAge)
   const base = narrows ? earlier : keepsRest ? omit(earlier, has(tokens, 'age') ? ['minAge', 'maxAge'] : []) : {}
@@ -107,7 +113,8 @@ export function readFollowUp(tokens: Token[], own: Subject, previous: QuestionCo
     own === POSTS &&
     !has(tokens, 'metric', 'posted') &&
     !(has(tokens, 'post', 'format') && has(tokens, 'order', 'many', 'position'))
-  if (!subject || (own !== subject && !isUnplaced && !(before.ask === 'price' && has(tokens, 'story')))) return undefined
+  if (!subject || (own !== subject && !isUnplaced && !(before.ask === 'price' && has(tokens, 'story'))))
+    return undefined
   if (subject === POSTS) {
     if (!leansBack(tokens)) return undefined
     const query = accountsFor(POSTS, without(tokens, 'ordinal')) && revisePostQuery(tokens, previous)

@@ -31,18 +31,28 @@ function hasLooseEnd(tokens: Token[]): boolean {
   const pointer = firstOf(tokens, 'that', 'those')
   const before = pointer ? tokens.slice(0, tokens.indexOf(pointer)) : []
   // In "my reels, what is their reach?" it points within the question.
-  const pointsAtNothing = pointer && !has(before, 'post', 'metric', ...CONDITIONS) && !has(tokens, 'term', 'bound', 'versus')
+  const pointsAtNothing =
+    pointer && !has(before, 'post', 'metric', ...CONDITIONS) && !has(tokens, 'term', 'bound', 'versus')
   const pointsAtUnknownPost = pointer && !has(tokens, 'mine', 'post', 'posted', ...CONDITIONS)
-  const namesUnknownPost = pointer?.type === 'that' && pointer.text.includes(' ') && !has(tokens, 'order', 'position', 'period', 'term')
+  const namesUnknownPost =
+    pointer?.type === 'that' && pointer.text.includes(' ') && !has(tokens, 'order', 'position', 'period', 'term')
   const searchesForNothing =
-    !has(tokens, 'term', 'unit', 'bound') && /(?:post|format|one) (?:verb )?with (?:period |verb |$)/.test(shapeOf(tokens))
+    !has(tokens, 'term', 'unit', 'bound') &&
+    /(?:post|format|one) (?:verb )?with (?:period |verb |$)/.test(shapeOf(tokens))
   const continuesNothing =
     has(tokens.slice(0, 2), 'and', 'again', 'only') &&
     !has(tokens, 'wh', 'many', 'position') &&
     !(has(tokens, 'metric', 'post', 'format') && has(tokens, 'order', 'statistic'))
   // "What is reach?" and "what was the reach?"
   const namesNoOwner = /^wh verb (?:statistic )?(?:metric (?:and )?)+$/.test(shapeOf(tokens))
-  return Boolean(pointsAtNothing || pointsAtUnknownPost || namesUnknownPost || searchesForNothing || continuesNothing || namesNoOwner)
+  return Boolean(
+    pointsAtNothing ||
+    pointsAtUnknownPost ||
+    namesUnknownPost ||
+    searchesForNothing ||
+    continuesNothing ||
+    namesNoOwner,
+  )
 }
 
 /** The queries that a question asks for, or null unless every token of it is accounted for. */
@@ -52,10 +62,17 @@ export function interpret(question: Token[], situation: Situation): Query[] | nu
   const subject = SUBJECTS.find(({ isAbout }) => isAbout(tokens))!
   if (has(tokens, 'mention') && !has(tokens, 'term')) return null
   const followUp = previous ? readFollowUp(tokens, subject, previous) : undefined
-  const isLoose = subject === POSTS ? hasLooseEnd(tokens) : has(tokens, 'that') && Boolean(previous?.postIds.length) && !has(tokens, 'price')
+  const isLoose =
+    subject === POSTS
+      ? hasLooseEnd(tokens)
+      : has(tokens, 'that') && Boolean(previous?.postIds.length) && !has(tokens, 'price')
   const queries = followUp === undefined && accountsFor(subject, tokens) && !isLoose ? subject.read(tokens) : followUp
   // "A month ago" is a day, on which there was a follower count but seldom a post.
   const namesFarDay = tokens.some(({ daysAgo, filter, text }) => daysAgo && filter?.period?.to && !text.includes('day'))
   if (namesFarDay && queries?.some(({ ask }) => ask !== 'followers')) return null
-  return checked(queries?.map(query => (query.ask === 'price' ? { ...query, currency: query.currency ?? previous?.currency } : query)))
+  return checked(
+    queries?.map(query =>
+      query.ask === 'price' ? { ...query, currency: query.currency ?? previous?.currency } : query,
+    ),
+  )
 }

@@ -50,7 +50,19 @@ function pickByPlace(tokens: Token[], { query, postIds }: Picked): string[] | un
 }
 
 function aboutPosts(tokens: Token[], postIds: string[], before: Query): Query | null {
-  const rest = without(tokens, ...GLUE, 'metric', 'many', 'when', 'posted', 'doing', 'unit', 'post', 'sinceLast', 'statistic')
+  const rest = without(
+    tokens,
+    ...GLUE,
+    'metric',
+    'many',
+    'when',
+    'posted',
+    'doing',
+    'unit',
+    'post',
+    'sinceLast',
+    'statistic',
+  )
   if (postIds.length === 0 || rest.length > 0 || (postIds.length > 1 && has(tokens, 'that'))) return null
   const metrics = metricsIn(tokens)
   const keepsMetrics = metrics.length === 0 && (has(tokens, 'many') || has(tokens.slice(0, 1), 'and', 'again'))
@@ -77,7 +89,11 @@ export function revisePostQuery(tokens: Token[], context: QuestionContext): Quer
   // "And the worst one?" returns to the question that picked the post.
   const returns = has(tokens, 'order', ...CONDITIONS) && (context.postIds.length === 1 || !has(tokens, 'those'))
   const { query: before, postIds } = returns ? picked : context
-  if ((returns && before.filter?.postIds?.length === 1) || (has(tokens, 'that') && !has(tokens, 'again', 'versus', 'comparative', 'by', 'only', 'percent', 'per'))) return null
+  if (
+    (returns && before.filter?.postIds?.length === 1) ||
+    (has(tokens, 'that') && !has(tokens, 'again', 'versus', 'comparative', 'by', 'only', 'percent', 'per'))
+  )
+    return null
   return reviseQuestion(tokens, before, postIds)
 }
 

@@ -16,7 +16,9 @@ export function settle(tokens: Token[]): Token[] {
   const bare = without(tokens, 'mine', 'verb', 'of', 'wh')
   // "Which post got the most followers?" and "how many followers did it get me?"
   const asksForFollows =
-    /(?:post|format|one) .*order (?:growth )?followers $|many (?:growth )?followers verb (?:that|mine position (?:post|format)) /.test(shapeOf(tokens))
+    /(?:post|format|one) .*order (?:growth )?followers $|many (?:growth )?followers verb (?:that|mine position (?:post|format)) /.test(
+      shapeOf(tokens),
+    )
   return tokens.flatMap((token): Token[] => {
     if (asksForFollows && token.type === 'growth' && /^(?:gain|new)/.test(token.text)) return []
     if (asksForFollows && token.type === 'followers') return [{ type: 'metric', text: token.text, metric: 'follows' }]
@@ -148,7 +150,9 @@ function rankQuery(tokens: Token[]): Query | null {
       tokens.slice(0, index).some(other => isAnyOf(other, ['wh', 'order'])),
   )
   // "The best post at 9" counts no posts, and the best skip rate is the lowest.
-  const isMisread = ((extent.limit ?? 1) > 1 && !/order number |number (?:\w+ ){0,3}order /.test(shapeOf(without(tokens, 'verb')))) || (metrics[0] === 'skipRate' && firstOf(tokens, 'order')!.isQuality)
+  const isMisread =
+    ((extent.limit ?? 1) > 1 && !/order number |number (?:\w+ ){0,3}order /.test(shapeOf(without(tokens, 'verb')))) ||
+    (metrics[0] === 'skipRate' && firstOf(tokens, 'order')!.isQuality)
   const isAddingUp =
     has(tokens, 'statistic', 'combined') &&
     (extent.limit ?? 1) > 1 &&
@@ -188,13 +192,21 @@ function groupQuery(tokens: Token[], units: Token[]): Query | null {
   )
     return null
   const isLabel = groupBy === 'subject' || groupBy === 'hook'
-  if (isLabel && !has(tokens, 'statistic', 'many', 'posted', 'often') && (has(tokens, 'doing') || order?.isQuality || metrics.length > 0))
-    return { ask: 'lift', metrics, groupBy, ...extent, limit: extent.limit ?? (units[0]!.text.endsWith('s') && !extent.place ? 3 : undefined) }
+  if (
+    isLabel &&
+    !has(tokens, 'statistic', 'many', 'posted', 'often') &&
+    (has(tokens, 'doing') || order?.isQuality || metrics.length > 0)
+  )
+    return {
+      ask: 'lift',
+      metrics,
+      groupBy,
+      ...extent,
+      limit: extent.limit ?? (units[0]!.text.endsWith('s') && !extent.place ? 3 : undefined),
+    }
   const isJudged = metrics.length > 0 || order?.isQuality || has(tokens, 'doing')
   const usual =
-    isCalendarUnit(groupBy) && metrics.length > 0 && !order?.isQuality && isAdditive(metrics[0]!)
-      ? 'total'
-      : 'mean'
+    isCalendarUnit(groupBy) && metrics.length > 0 && !order?.isQuality && isAdditive(metrics[0]!) ? 'total' : 'mean'
   const limit = extent.limit ?? (order && units[0]!.text.endsWith('s') && !extent.place ? 3 : undefined)
   return { ask: isJudged ? (statisticsIn(tokens)[0] ?? usual) : 'count', metrics, groupBy, ...extent, limit }
 }
@@ -290,7 +302,10 @@ function measureQuery(tokens: Token[], metrics: Metric[]): Query | null {
   const isHabit = !isPast && tokens.some(({ text }) => /^(?:get|gets|use)$/.test(text))
   return {
     ask:
-      isHabit || !metrics.every(isAdditive) || has(tokens, 'doing') || !(isPast || has(tokens, 'many', 'period', 'combined', 'ever'))
+      isHabit ||
+      !metrics.every(isAdditive) ||
+      has(tokens, 'doing') ||
+      !(isPast || has(tokens, 'many', 'period', 'combined', 'ever'))
         ? 'mean'
         : 'total',
     metrics,

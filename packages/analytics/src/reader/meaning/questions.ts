@@ -33,7 +33,8 @@ function splitQuestions(clauses: Clause[]): Token[][] {
   for (const { kind, tokens } of clauses) {
     const current = questions.at(-1)!
     const asksAnew =
-      kind === 'request' && without(tokens, ...GLUE, 'many', 'when', 'posted', 'doing', 'percent', 'comparative').length > 0
+      kind === 'request' &&
+      without(tokens, ...GLUE, 'many', 'when', 'posted', 'doing', 'percent', 'comparative').length > 0
     const continues =
       (has(current, 'order', 'position') && has(tokens, 'that')) ||
       // "How is my reel doing? How many views?" and "how many likes and how many saves did it get?"

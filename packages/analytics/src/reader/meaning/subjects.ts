@@ -82,7 +82,7 @@ function isAboutGrowth(tokens: Token[]): boolean {
     has(tokens, 'growth', 'trend', 'per', 'comparative', 'contrast', 'versus', 'unit') ||
     (has(tokens, 'period') &&
       !isHolding &&
- !firstOf(tokens, 'period')!.daysAgo &&
+      !firstOf(tokens, 'period')!.daysAgo &&
       !/^(?:today|until|as of|at the end|by the end)/.test(firstOf(tokens, 'period')!.text))
   )
 }
@@ -123,7 +123,9 @@ export const SUBJECTS: Subject[] = [
     isAbout: tokens => has(tokens, 'story'),
     accepts: ['story', 'metric', 'many', 'doing', 'period', 'position'],
     read: tokens =>
-      has(tokens, 'mine') && has(tokens, 'metric', 'doing') && !metricsIn(tokens).some(metric => /^(?:likes|saves|engagement)/.test(metric))
+      has(tokens, 'mine') &&
+      has(tokens, 'metric', 'doing') &&
+      !metricsIn(tokens).some(metric => /^(?:likes|saves|engagement)/.test(metric))
         ? readFiltered('stories', tokens)
         : null,
   },
@@ -232,7 +234,7 @@ export const SUBJECTS: Subject[] = [
       'mean',
       'median',
       'ratio',
-'lift',
+      'lift',
       'frequency',
       'longestGap',
       'averageGap',
