@@ -127,7 +127,7 @@ test('an over-long message is refused and stays in the composer, through a reloa
   await expect(composer(page)).toHaveValue(essay)
 })
 
-test('a message whose answer was lost is answered and charged once when it is sent again', async ({
+test('a message whose answer was lost is answered and charged once when it is sent again after a restart', async ({
   page,
   signInAs,
 }) => {
@@ -136,6 +136,7 @@ test('a message whose answer was lost is answered and charged once when it is se
   await page.route('**/messages', route => route.fetch().then(() => route.abort()), { times: 1 })
   await ask(page, MOST_COMMENTS)
   await expect(page.getByRole('alert')).toContainText("can't be reached")
+  await page.reload()
   await button(page, 'Send').click()
   await expect(button(page, 'How I got this')).toHaveCount(1)
   expect((await creator.api('/usage')).aiCredits.used).toBe(1)
@@ -221,4 +222,48 @@ test('a long thread pages back with few rows drawn, and the credit after the las
   await button(page, 'Upgrade to Pro').click()
   await expect(page.getByText(MOST_COMMENTS, { exact: true }).first()).toBeInViewport()
   await expect(composer(page)).toHaveValue('')
+})
+
+test('a double tap on Send leaves the reply running, and a long question leaves it in sight', async ({
+  page,
+  signInAs,
+}) => {
+  const creator = await signInAs()
+  await controlModel(creator, 'script', {
+    when: 'poem about spelt',
+    text: 'Spelt at dawn.\n\nSpelt at dusk.',
+    pausesAfter: 'Spelt at dawn.\n\nSpelt',
+  })
+  await page.goto(`/chat/${await threadWith(creator, MOST_COMMENTS)}`)
+  await composer(page).fill(`Write a poem about spelt.${'\nAnd mind this line too.'.repeat(70)}`)
+  await button(page, 'Send').click()
+  // The second tap, at the worst moment: as soon as Stop has taken Send's place.
+  await page.evaluate(async () => {
+    const findStop = () => document.querySelector('[aria-label=Stop]')
+    while (!findStop()) await new Promise(requestAnimationFrame)
+    findStop().click()
+  })
+  await expect(page.getByText('Spelt at dawn.')).toBeInViewport()
+  await controlModel(creator, 'resume')
+  await expect(page.getByText('Spelt at dusk.')).toBeInViewport()
+
+  await page.reload()
+  await expect(page.getByText('Spelt at dusk.')).toBeInViewport()
+})
+
+test('a new chat tops a list of more than one page, and can be deleted from inside', async ({ page, signInAs }) => {
+  const creator = await signInAs()
+  for (let likes = 1; likes <= 35; likes++) await threadWith(creator, `how many posts got over ${likes} likes?`)
+  await page.goto('/chat')
+  await expect(page.getByText(/over 35 likes/)).toBeVisible()
+  await ask(page, MOST_COMMENTS)
+  await expect(button(page, 'Copy')).toBeVisible()
+  await button(page, 'Back').click()
+  await expect(shown(page, /most comments/)).toBeInViewport()
+
+  await shown(page, /most comments/).click()
+  await button(page, 'Delete chat').click()
+  await button(page, 'Delete').click()
+  await expect(shown(page, /over 35 likes/)).toBeInViewport()
+  await expect(page.getByText(/most comments/)).toHaveCount(0)
 })

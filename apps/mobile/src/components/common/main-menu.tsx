@@ -5,6 +5,7 @@ import House from 'lucide-react-native/icons/house'
 import Inbox from 'lucide-react-native/icons/inbox'
 import Menu from 'lucide-react-native/icons/menu'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
+import NotebookPen from 'lucide-react-native/icons/notebook-pen'
 import Settings from 'lucide-react-native/icons/settings'
 import Wrench from 'lucide-react-native/icons/wrench'
 import type { ReactNode } from 'react'
@@ -17,6 +18,7 @@ const DESTINATIONS = [
   { path: '/tools', label: 'Tools', icon: Wrench, symbol: 'wrench' },
   { path: '/automations', label: 'Automations', icon: CalendarClock, symbol: 'calendar.badge.clock' },
   { path: '/inbox', label: 'Inbox', icon: Inbox, symbol: 'tray' },
+  { path: '/about-me', label: 'About me', icon: NotebookPen, symbol: 'person.text.rectangle' },
   { path: '/plan', label: 'Plan', icon: Gem, symbol: 'creditcard' },
   { path: '/settings', label: 'Settings', icon: Settings, symbol: 'gearshape' },
 ] as const

@@ -16,6 +16,7 @@ export const KEPT_OPERATIONS: (keyof typeof api)[] = [
   'getSubscription',
   'countUnread',
   'listTools',
+  'listNotes',
   'listThreads',
   'listInbox',
   'listToolRuns',

@@ -12,6 +12,7 @@ import { Heatmap } from './heatmap'
 import { LineChart } from './line-chart'
 import { Markdown } from './markdown/markdown'
 import { Offer } from './offer'
+import { NoteChange } from './note-change'
 import { PostCard } from './post-card'
 
 const styles = StyleSheet.create({
@@ -106,6 +107,8 @@ export function BlockView({ block, knownLinks }: { block: Block; knownLinks: str
       )
     case 'draft':
       return <Draft {...block} />
+    case 'noteChange':
+      return <NoteChange key={block.noteId} {...block} />
     case 'offer':
       return <Offer {...block} />
   }

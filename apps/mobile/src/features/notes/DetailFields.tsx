@@ -1,0 +1,71 @@
+import type { NoteDraft } from '@iaa/contracts'
+import type { ReactNode } from 'react'
+import type { Control } from 'react-hook-form'
+import { useController } from 'react-hook-form'
+
+import { ChooseOne, FormTextField } from '@/components'
+
+import { DateField } from './DateField'
+import type { TypedNote } from './note-form'
+
+const KINDS = [
+  { value: 'none', label: 'Just a note' },
+  { value: 'followerGoal', label: 'Follower goal' },
+  { value: 'rate', label: 'My rate' },
+  { value: 'commitment', label: 'A date' },
+] as const
+
+const DELIVERABLES = [
+  { value: 'post', label: 'Post' },
+  { value: 'reel', label: 'Reel' },
+  { value: 'story', label: 'Story' },
+]
+
+/** The part of a note that tools and automations compute with. */
+export function DetailFields({ control }: { control: Control<TypedNote, unknown, NoteDraft> }): ReactNode {
+  const { field: kind } = useController({ control, name: 'detail.kind' })
+  const { field: deliverable } = useController({ control, name: 'detail.deliverable' })
+  const { field: date, fieldState: dateState } = useController({ control, name: 'detail.date' })
+  const dateField = (label: string): ReactNode => (
+    <DateField label={label} value={date.value} error={dateState.error?.message} onChange={date.onChange} />
+  )
+
+  return (
+    <>
+      <ChooseOne
+        label="What kind is it?"
+        hint="Goals, rates and dates are used in your briefings and tools."
+        options={KINDS}
+        value={kind.value}
+        onChange={kind.onChange}
+      />
+      {kind.value === 'followerGoal' && (
+        <>
+          <FormTextField
+            control={control}
+            name="detail.followers"
+            label="Followers"
+            placeholder="20,000"
+            inputMode="numeric"
+          />
+          {dateField('By (optional)')}
+        </>
+      )}
+      {kind.value === 'rate' && (
+        <>
+          <ChooseOne label="For one" options={DELIVERABLES} value={deliverable.value} onChange={deliverable.onChange} />
+          <FormTextField control={control} name="detail.amount" label="Amount" placeholder="450" inputMode="decimal" />
+          <FormTextField
+            control={control}
+            name="detail.currency"
+            label="Currency"
+            placeholder="USD"
+            autoCapitalize="characters"
+            autoCorrect={false}
+          />
+        </>
+      )}
+      {kind.value === 'commitment' && dateField('Date')}
+    </>
+  )
+}

@@ -1,0 +1,32 @@
+import type { Note } from '@iaa/contracts'
+import { noop } from 'es-toolkit'
+
+import { defineFixtures } from '@/gallery/fixtures'
+
+import { NoteContent } from './NoteContent'
+import { NotesContent } from './NotesContent'
+
+function note(text: string, detail: Note['detail'] = null): Note {
+  return { id: text, text, detail, writtenOn: '2027-01-04' }
+}
+
+const goal = note('Reach 20k before the summer market', { kind: 'followerGoal', followers: 20_000, date: '2027-06-01' })
+const rate = note('I charge €450 for a reel', { kind: 'rate', deliverable: 'reel', amount: 450, currency: 'EUR' })
+const notes = [
+  goal,
+  rate,
+  note('My sourdough course opens on March 14', { kind: 'commitment', date: '2027-03-14' }),
+  note('I work in the bakery all week and can only film at weekends. I never show my face, and I turn down alcohol brands.'),
+]
+
+const list = { onOpen: noop, onAdd: noop }
+const editor = { isOnline: true, isSaving: false, onSave: noop }
+
+export default {
+  ...defineFixtures(NotesContent, { empty: { ...list, notes: [] }, list: { ...list, notes } }, { kind: 'root', title: 'About me' }),
+  ...defineFixtures(NoteContent, {
+    'new, refused': { ...editor, problem: 'About me is full. Shorten or delete a note to make room.' },
+    'editing a goal': { ...editor, note: goal, onDelete: noop },
+    'editing a rate': { ...editor, note: rate, onDelete: noop },
+  }),
+}

@@ -1,0 +1,47 @@
+import type { Note, NoteDetail } from '@iaa/contracts'
+import { describeNoteDetail } from '@iaa/contracts'
+import type { LucideIcon } from 'lucide-react-native'
+import Banknote from 'lucide-react-native/icons/banknote'
+import Calendar from 'lucide-react-native/icons/calendar'
+import NotebookPen from 'lucide-react-native/icons/notebook-pen'
+import Target from 'lucide-react-native/icons/target'
+import type { ReactNode } from 'react'
+import { View } from 'react-native'
+
+import { Notice, Row, Text } from '@/components'
+
+const ICONS: Record<NoteDetail['kind'], LucideIcon> = { followerGoal: Target, rate: Banknote, commitment: Calendar }
+
+interface Props {
+  notes: Note[]
+  onOpen: (id: string) => void
+  onAdd: () => void
+}
+
+export function NotesContent({ notes, onOpen, onAdd }: Props): ReactNode {
+  if (notes.length === 0)
+    return (
+      <Notice
+        icon={NotebookPen}
+        title="Nothing here yet"
+        detail="Add your goals, limits, real rates and dates, or mention them in chat. The assistant, your tools and your automations all use them."
+        action={{ label: 'Add a note', onPress: onAdd }}
+      />
+    )
+  return (
+    <View>
+      <Text kind="detail" tone="secondary">
+        What the assistant, your tools and your automations know about you, for this Instagram account.
+      </Text>
+      {notes.map(({ id, text, detail }) => (
+        <Row
+          key={id}
+          icon={detail ? ICONS[detail.kind] : NotebookPen}
+          title={text}
+          detail={detail ? describeNoteDetail(detail) : undefined}
+          onPress={() => onOpen(id)}
+        />
+      ))}
+    </View>
+  )
+}
