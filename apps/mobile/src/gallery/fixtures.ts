@@ -3,6 +3,7 @@ import { createElement } from 'react'
 
 import type { PageProps } from '@/components/common/page'
 import { Page } from '@/components/common/page'
+import type { PagedQuery } from '@/lib/use-paged-query'
 
 /** A component's states, by name. */
 export type Fixtures = Record<string, ReactElement>
@@ -19,4 +20,9 @@ export function defineFixtures<Props extends object>(
       return [name, page ? createElement(Page, page, content) : content]
     }),
   )
+}
+
+/** What a paged list is given once its only page has been read. */
+export function loadedPage<Item>(items: Item[]): PagedQuery<Item> {
+  return { data: { pages: [{ items, next: null }], pageParams: [{}] } } as PagedQuery<Item>
 }

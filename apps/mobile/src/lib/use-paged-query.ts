@@ -27,6 +27,9 @@ export function usePagedItems<Item>({ data }: PagedQuery<Item>): Item[] {
   return useMemo(() => data?.pages.flatMap(page => page.items) ?? [], [data])
 }
 
-export function loadNextPage<Item>(query: PagedQuery<Item>): void {
-  if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError) void query.fetchNextPage()
+export async function loadNextPage<Item>(query: PagedQuery<Item>): Promise<void> {
+  if (!query.hasNextPage || query.isFetchingNextPage || query.isFetchNextPageError) return
+  // By default this would cancel a refresh that is under way, and lose the new items. It joins it instead, then asks again.
+  const { data, isError } = await query.fetchNextPage({ cancelRefetch: false })
+  if (!isError && data?.pages.length === query.data?.pages.length) await query.fetchNextPage({ cancelRefetch: false })
 }

@@ -40,7 +40,7 @@ export function PagedList<Item extends { id: string }>({ query, renderItem, empt
       ListHeaderComponent={header}
       ListEmptyComponent={query.data ? <Notice {...empty} /> : <QueryPlaceholder query={query} />}
       ListFooterComponent={<NextPageState query={query} />}
-      onEndReached={() => loadNextPage(query)}
+      onEndReached={() => void loadNextPage(query)}
       refreshControl={usePullToRefresh(query.refetch)}
       // New items arrive at the top, and must not be pushed out of sight.
       maintainVisibleContentPosition={{ disabled: true }}

@@ -1,16 +1,13 @@
 import type { ChatMessage } from '@iaa/contracts'
-import { router } from 'expo-router'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Wrench from 'lucide-react-native/icons/wrench'
 import type { ReactNode } from 'react'
 import { memo } from 'react'
-import { ActivityIndicator, View } from 'react-native'
+import { View } from 'react-native'
 
-import { Banner, Column, CopyButton, IconButton, Inline, Markdown, ResultView, Text } from '@/components'
+import { Banner, CopyButton, IconButton, ResultView, Text } from '@/components'
 import { ReportAction } from '@/features/report/ReportAction'
-import { CORNER, SPACE, themedStyles, usePalette } from '@/theme'
-
-import { useStreamedText } from './reply-stream'
+import { CORNER, SPACE, themedStyles } from '@/theme'
 
 const useStyles = themedStyles(palette => ({
   message: { paddingVertical: SPACE.sm },
@@ -25,31 +22,22 @@ const useStyles = themedStyles(palette => ({
   },
 }))
 
-function ReplyUnderWay({ message }: { message: ChatMessage }): ReactNode {
-  const text = useStreamedText(message)
-  return (
-    <Column aria-busy>
-      {text ? <Markdown text={text} /> : null}
-      <Inline role="status">
-        <ActivityIndicator aria-hidden size="small" color={usePalette().secondary} />
-        <Text kind="detail" tone="secondary">
-          {text ? 'Writing…' : 'Looking at your account…'}
-        </Text>
-      </Inline>
-    </Column>
-  )
+/** These must keep their identity between draws, or every message is drawn again. */
+export interface MessageHandlers {
+  renderUnderWay: (reply: ChatMessage) => ReactNode
+  onRetry: (messageId: string) => void
+  onMakeTool: (question: string) => void
 }
 
-interface Props {
+interface Props extends MessageHandlers {
   message: ChatMessage
   /** What a reply answers. */
   question?: string
-  onRetry: (messageId: string) => void
 }
 
-function Reply({ message, question, onRetry }: Props): ReactNode {
+function Reply({ message, question, renderUnderWay, onRetry, onMakeTool }: Props): ReactNode {
   const { id, status, text, result, failure } = message
-  if (status === 'sending') return <ReplyUnderWay key={id} message={message} />
+  if (status === 'sending') return renderUnderWay(message)
   if (!result)
     return (
       <Banner
@@ -64,12 +52,7 @@ function Reply({ message, question, onRetry }: Props): ReactNode {
     <>
       <CopyButton kind="icon" text={text} />
       {question ? (
-        <IconButton
-          kind="quiet"
-          icon={Wrench}
-          label="Make this a tool"
-          onPress={() => router.push({ pathname: '/tools/new', params: { instructions: question } })}
-        />
+        <IconButton kind="quiet" icon={Wrench} label="Make this a tool" onPress={() => onMakeTool(question)} />
       ) : null}
       <ReportAction source="chat" result={result} />
     </>

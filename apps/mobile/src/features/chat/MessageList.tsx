@@ -8,18 +8,21 @@ import { Platform } from 'react-native'
 
 import { SPACE } from '@/theme'
 
+import type { MessageHandlers } from './Message'
 import { Message } from './Message'
 
-interface Props {
+/** How much of a long question stays above its reply, in points. */
+const QUESTION_ROOM = 160
+
+export interface MessageListProps extends MessageHandlers {
   /** Oldest first. */
   messages: ChatMessage[]
-  header: ReactElement
+  header: ReactElement | null
   footer: ReactElement | null
   onReachOldest: () => void
-  onRetry: (messageId: string) => void
 }
 
-export function MessageList({ messages, header, footer, onReachOldest, onRetry }: Props): ReactNode {
+export function MessageList({ messages, header, footer, onReachOldest, ...handlers }: MessageListProps): ReactNode {
   const listRef = useRef<FlashListRef<ChatMessage>>(null)
   const scrollRef = useRef({ offset: 0, isFollowing: true })
   const newestId = messages.at(-1)?.id
@@ -28,7 +31,8 @@ export function MessageList({ messages, header, footer, onReachOldest, onRetry }
   function followReply(): void {
     const list = listRef.current
     const question = list?.getLayout(Math.max(messages.length - 2, 0))
-    const offset = list && question ? question.y + list.getFirstItemOffset() : 0
+    const hidden = messages.length > 1 && question ? Math.max(question.height - QUESTION_ROOM, 0) : 0
+    const offset = list && question ? list.getFirstItemOffset() + question.y + hidden : 0
     if (scrollRef.current.isFollowing && offset > scrollRef.current.offset)
       list?.scrollToOffset({ offset, animated: false })
   }
@@ -54,9 +58,7 @@ export function MessageList({ messages, header, footer, onReachOldest, onRetry }
       data={messages}
       keyExtractor={message => message.id}
       getItemType={message => message.role}
-      renderItem={({ item, index }) => (
-        <Message message={item} question={messages[index - 1]?.text} onRetry={onRetry} />
-      )}
+      renderItem={({ item, index }) => <Message message={item} question={messages[index - 1]?.text} {...handlers} />}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       initialScrollIndex={Math.max(messages.length - 2, 0)}

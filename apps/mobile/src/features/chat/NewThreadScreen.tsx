@@ -7,11 +7,11 @@ import type { ReactNode } from 'react'
 import { useEffect, useEffectEvent } from 'react'
 
 import { createThreadMutation, listStartersOptions } from '@/api/@tanstack/react-query.gen'
-import { Column, Notice, Page, Spinner, Text } from '@/components'
+import { Notice, Page, Spinner } from '@/components'
 
 import { Composer } from './Composer'
 import { writeDraft } from './drafts'
-import { Suggestions } from './Suggestions'
+import { NewThreadContent } from './NewThreadContent'
 import { Thread } from './ThreadScreen'
 import { useSender } from './use-sender'
 
@@ -57,22 +57,11 @@ function EmptyThread(): ReactNode {
   const sender = useSender(undefined, ({ question }) => showThread(question.threadId))
 
   return (
-    <Page
-      kind="detail"
-      title="New chat"
-      backTo="/chat"
-      footer={<Composer sender={sender} placeholder="Ask about your account" />}
-    >
-      <Column gap="sm" style={{ flexGrow: 1, justifyContent: 'flex-end' }}>
-        <Text role="heading" kind="title">
-          What would you like to know?
-        </Text>
-        <Text tone="secondary">
-          Answers are worked out from your own posts and audience. Each reply uses one credit.
-        </Text>
-      </Column>
-      <Suggestions questions={starters.data?.questions ?? []} onAsk={sender.send} />
-    </Page>
+    <NewThreadContent
+      starters={starters.data?.questions ?? []}
+      composer={<Composer sender={sender} placeholder="Ask about your account" />}
+      onAsk={sender.send}
+    />
   )
 }
 

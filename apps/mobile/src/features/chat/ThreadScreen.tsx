@@ -1,7 +1,7 @@
+import type { ChatMessage } from '@iaa/contracts'
 import { useMutation, useQuery } from '@tanstack/react-query'
-import { useLocalSearchParams } from 'expo-router'
+import { router, useLocalSearchParams } from 'expo-router'
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off'
-import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactNode } from 'react'
 import { useCallback, useEffect, useMemo } from 'react'
 
@@ -11,19 +11,26 @@ import {
   retryMessageMutation,
   stopMessageMutation,
 } from '@/api/@tanstack/react-query.gen'
-import { IconButton, NextPageState, Notice, Page, QueryPlaceholder } from '@/components'
+import { NextPageState, Notice, Page, QueryPlaceholder } from '@/components'
 import { useIsOnline } from '@/lib/connectivity'
 import { goBack } from '@/lib/navigation'
 import { loadNextPage, usePagedItems, usePagedQuery } from '@/lib/use-paged-query'
 
 import { Composer } from './Composer'
 import { keepNewestPage, updateMessage } from './message-cache'
-import { MessageList } from './MessageList'
-import { Suggestions } from './Suggestions'
+import { useReplyProgress } from './reply-stream'
+import { ReplyUnderWay } from './ReplyUnderWay'
+import { ThreadContent } from './ThreadContent'
 import { useDeleteThread } from './use-delete-thread'
 import { useSender } from './use-sender'
 
 const leave = (): void => goBack('/chat')
+const makeTool = (instructions: string): void => router.push({ pathname: '/tools/new', params: { instructions } })
+const renderUnderWay = (reply: ChatMessage): ReactNode => <StreamedReply key={reply.id} reply={reply} />
+
+function StreamedReply({ reply }: { reply: ChatMessage }): ReactNode {
+  return <ReplyUnderWay {...useReplyProgress(reply)} />
+}
 
 export function Thread({ id }: { id: string }): ReactNode {
   const isOnline = useIsOnline()
@@ -53,43 +60,28 @@ export function Thread({ id }: { id: string }): ReactNode {
 
   const title = thread.data?.title ?? 'Chat'
   const underWay = newestFirst.find(message => message.status === 'sending')
-  const followUps = newestFirst[0]?.result?.followUps
 
   return (
-    <Page
-      kind="detail"
+    <ThreadContent
       title={title}
-      backTo="/chat"
-      scrolls={false}
-      actions={
-        <IconButton
-          kind="quiet"
-          icon={Trash}
-          label="Delete chat"
-          disabled={!isOnline}
-          onPress={() => void deleteThread(id, title)}
-        />
-      }
-      footer={
+      messages={messages}
+      placeholder={history.data ? undefined : <QueryPlaceholder query={history} />}
+      header={<NextPageState query={history} />}
+      composer={
         <Composer
           sender={sender}
           placeholder="Ask a follow-up"
           onStop={underWay && (() => stop({ path: { id: underWay.id } }))}
         />
       }
-    >
-      {history.data ? (
-        <MessageList
-          messages={messages}
-          header={<NextPageState query={history} />}
-          footer={followUps && !underWay ? <Suggestions questions={followUps} onAsk={sender.send} /> : null}
-          onReachOldest={() => loadNextPage(history)}
-          onRetry={retryReply}
-        />
-      ) : (
-        <QueryPlaceholder query={history} />
-      )}
-    </Page>
+      isOnline={isOnline}
+      renderUnderWay={renderUnderWay}
+      onAsk={sender.send}
+      onDelete={() => void deleteThread(id, title)}
+      onMakeTool={makeTool}
+      onReachOldest={() => void loadNextPage(history)}
+      onRetry={retryReply}
+    />
   )
 }
 

@@ -7,12 +7,14 @@ import { askToConfirm } from '@/components'
 import { queryClient } from '@/lib/query-client'
 
 import { writeDraft } from './drafts'
+import { dropUnconfirmed } from './unconfirmed-sends'
 
 export function useDeleteThread(onDeleted?: () => void): (id: string, title: string) => Promise<void> {
   const { mutate } = useMutation({
     ...deleteThreadMutation(),
     onSuccess: (_, { path }) => {
       writeDraft(path.id, '')
+      dropUnconfirmed(path.id)
       // Without waiting for the list, so that the offline copy drops it even if the network goes now.
       queryClient.setQueryData<InfiniteData<Page<ChatThread>>>(
         listThreadsInfiniteQueryKey(),

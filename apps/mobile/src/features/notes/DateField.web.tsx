@@ -21,7 +21,13 @@ export function DateField({ label, value, error, onChange }: DateFieldProps): Re
   return (
     <Field label={label} error={error}>
       <View style={[styles.box, Boolean(error) && styles.invalid]}>
-        <input type="date" aria-label={label} value={value} onChange={event => onChange(event.target.value)} style={look} />
+        <input
+          type="date"
+          aria-label={label}
+          value={value}
+          onChange={event => onChange(event.target.value)}
+          style={look}
+        />
       </View>
     </Field>
   )

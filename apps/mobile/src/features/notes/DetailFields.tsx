@@ -9,10 +9,10 @@ import { DateField } from './DateField'
 import type { TypedNote } from './note-form'
 
 const KINDS = [
-  { value: 'none', label: 'Just a note' },
-  { value: 'followerGoal', label: 'Follower goal' },
-  { value: 'rate', label: 'My rate' },
-  { value: 'commitment', label: 'A date' },
+  { value: 'none', label: 'Note' },
+  { value: 'followerGoal', label: 'Goal' },
+  { value: 'rate', label: 'Rate' },
+  { value: 'commitment', label: 'Date' },
 ] as const
 
 const DELIVERABLES = [
@@ -33,8 +33,8 @@ export function DetailFields({ control }: { control: Control<TypedNote, unknown,
   return (
     <>
       <ChooseOne
-        label="What kind is it?"
-        hint="Goals, rates and dates are used in your briefings and tools."
+        label="Kind"
+        hint="Briefings and tools work from a follower goal, a rate that you really charge, or a date."
         options={KINDS}
         value={kind.value}
         onChange={kind.onChange}

@@ -51,7 +51,13 @@ export function NoteContent({ note, isOnline, isSaving, problem, onSave, onDelet
       backTo="/about-me"
       actions={
         onDelete && (
-          <IconButton kind="quiet" icon={Trash} label="Delete note" disabled={!isOnline} onPress={() => onDelete(forget)} />
+          <IconButton
+            kind="quiet"
+            icon={Trash}
+            label="Delete note"
+            disabled={!isOnline}
+            onPress={() => onDelete(forget)}
+          />
         )
       }
       footer={

@@ -16,14 +16,20 @@ const notes = [
   goal,
   rate,
   note('My sourdough course opens on March 14', { kind: 'commitment', date: '2027-03-14' }),
-  note('I work in the bakery all week and can only film at weekends. I never show my face, and I turn down alcohol brands.'),
+  note(
+    'I work in the bakery all week and can only film at weekends. I never show my face, and I turn down alcohol brands.',
+  ),
 ]
 
 const list = { onOpen: noop, onAdd: noop }
 const editor = { isOnline: true, isSaving: false, onSave: noop }
 
 export default {
-  ...defineFixtures(NotesContent, { empty: { ...list, notes: [] }, list: { ...list, notes } }, { kind: 'root', title: 'About me' }),
+  ...defineFixtures(
+    NotesContent,
+    { empty: { ...list, notes: [] }, list: { ...list, notes } },
+    { kind: 'root', title: 'About me' },
+  ),
   ...defineFixtures(NoteContent, {
     'new, refused': { ...editor, problem: 'About me is full. Shorten or delete a note to make room.' },
     'editing a goal': { ...editor, note: goal, onDelete: noop },

@@ -4,6 +4,7 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
 import Download from 'lucide-react-native/icons/download'
 import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import LogOut from 'lucide-react-native/icons/log-out'
+import NotebookPen from 'lucide-react-native/icons/notebook-pen'
 import Table from 'lucide-react-native/icons/table'
 import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
@@ -49,10 +50,11 @@ interface Props {
   user: User | undefined
   support: SupportChannel | undefined
   isOnline: boolean
+  onOpenNotes: () => void
   actions: Record<'exportData' | 'exportPosts' | 'signOut' | 'deleteAccount', AccountAction>
 }
 
-export function SettingsContent({ user, support, isOnline, actions }: Props): ReactNode {
+export function SettingsContent({ user, support, isOnline, actions, onOpenNotes }: Props): ReactNode {
   return (
     <>
       {support && (
@@ -61,6 +63,7 @@ export function SettingsContent({ user, support, isOnline, actions }: Props): Re
         </Section>
       )}
       <Section title="Your data">
+        <Row icon={NotebookPen} title="About me" detail="What the assistant knows about you" onPress={onOpenNotes} />
         <ActionRow
           icon={Download}
           title="Export my data"

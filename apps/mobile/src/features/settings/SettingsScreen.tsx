@@ -1,4 +1,5 @@
 import { useQuery } from '@tanstack/react-query'
+import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { getMeOptions, getSupportChannelOptions } from '@/api/@tanstack/react-query.gen'
@@ -27,7 +28,13 @@ export function SettingsScreen(): ReactNode {
       <ConnectedAccountSection />
       <QueryState query={me}>{user => <TimeZoneSetting current={user.timeZone} />}</QueryState>
       <NotificationSettings />
-      <SettingsContent user={me.data} support={support.data} isOnline={isOnline} actions={actions} />
+      <SettingsContent
+        user={me.data}
+        support={support.data}
+        isOnline={isOnline}
+        actions={actions}
+        onOpenNotes={() => router.push('/about-me')}
+      />
     </Page>
   )
 }

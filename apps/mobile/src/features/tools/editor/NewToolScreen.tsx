@@ -10,7 +10,7 @@ import { dropDraft, useDrafts } from '@/lib/drafts'
 
 import { useTool, useTools } from '../queries'
 import { explainLimit, hasRoom, offerMoreRoom } from '../tool-limit'
-import { asNewTool, BLANK_TOOL, draftOf, NEW_TOOL_DRAFTS, toolFromMessage } from './drafts'
+import { asNewTool, BLANK_TOOL, draftOf, NEW_TOOL_DRAFTS, toolFromMessage, toolFromOffer } from './drafts'
 import { StartContent } from './StartContent'
 import { ToolEditor } from './ToolEditor'
 
@@ -63,9 +63,10 @@ function Duplicate({ toolId, tools }: { toolId: string; tools: ToolList }): Reac
   )
 }
 
-/** Opens on the templates, or in the editor when the link gives a template or draft (`from`), a tool to `copy`, or `instructions` from chat. */
+/** Opens on the templates, or in the editor when the link gives a template or draft (`from`), a tool to `copy`, `instructions` from chat, or a whole tool that the assistant offers. */
 export function NewToolScreen(): ReactNode {
-  const { from, copy, instructions } = useLocalSearchParams<{ from?: string; copy?: string; instructions?: string }>()
+  const params = useLocalSearchParams<{ from?: string; copy?: string; instructions?: string }>()
+  const { from, copy, instructions } = params
   const query = useTools()
   const tools = query.data
   // Once in, the creator stays in: saving the last tool that fits must not bring up the paywall.
@@ -84,7 +85,7 @@ export function NewToolScreen(): ReactNode {
     return (
       <NewEditor
         from={`chat:${[...instructions].slice(0, 200).join('')}`}
-        draft={toolFromMessage(instructions)}
+        draft={toolFromOffer(params) ?? toolFromMessage(instructions)}
         tools={tools}
       />
     )

@@ -1,5 +1,6 @@
 import type { CustomTool, CustomToolDraft, Tool, ToolDetail } from '@iaa/contracts'
-import { NAME_LENGTH, nameKey, scopeSchema, toInputDrafts, visibleLength } from '@iaa/contracts'
+import { customToolSchema, NAME_LENGTH, nameKey, scopeSchema, toInputDrafts, visibleLength } from '@iaa/contracts'
+import { attempt } from 'es-toolkit'
 import type { UseFormReturn } from 'react-hook-form'
 
 export type ToolForm = UseFormReturn<CustomToolDraft, unknown, CustomTool>
@@ -28,6 +29,16 @@ export function asNewTool(draft: CustomToolDraft, tools: Tool[]): CustomToolDraf
     name = `${visibleLength(draft.name) > room ? [...draft.name].slice(0, room).join('').trim() : draft.name} ${copy}`
   }
   return { ...draft, name, inputs: draft.inputs?.map(input => ({ choices: [], isOptional: false, ...input })) }
+}
+
+/** The tool that the assistant proposes, from its offer's values. Nothing, if they are not a whole tool. */
+export function toolFromOffer({
+  scopes = '',
+  inputs = '[]',
+  ...words
+}: Partial<Record<string, string>>): CustomToolDraft | undefined {
+  const [, parsedInputs] = attempt(() => JSON.parse(inputs))
+  return customToolSchema.safeParse({ ...words, scopes: scopes.match(/\w+/g) ?? [], inputs: parsedInputs }).data
 }
 
 /** A chat message as a tool. It sees what chat saw, and is named by the message's first words. */

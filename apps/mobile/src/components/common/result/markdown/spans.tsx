@@ -3,7 +3,7 @@ import { FIGURE_LINK, textOf } from '@iaa/contracts'
 import type { ComponentProps, ReactNode } from 'react'
 import { use } from 'react'
 import type { TextProps } from 'react-native'
-import { Text as NativeText } from 'react-native'
+import { Platform, Text as NativeText } from 'react-native'
 
 import { openOutside } from '@/lib/links'
 import { FONT, themedStyles } from '@/theme'
@@ -20,7 +20,12 @@ const useStyles = themedStyles(palette => ({
   struck: { textDecorationLine: 'line-through' },
   code: { fontFamily: FONT.mono, fontSize: 13, backgroundColor: palette.recessed },
   link: { textDecorationLine: 'underline' },
-  figure: { textDecorationLine: 'underline', textDecorationStyle: 'dotted', textDecorationColor: palette.secondary },
+  figure: {
+    textDecorationLine: 'underline',
+    textDecorationStyle: 'dotted',
+    textDecorationColor: palette.secondary,
+    ...Platform.select({ web: { textUnderlineOffset: 3 } as object }),
+  },
 }))
 
 function SpanView({ text, isBold, isItalic, isStruck, isCode, href = '' }: Span): ReactNode {

@@ -1,0 +1,27 @@
+import type { ReactNode } from 'react'
+
+import { Column, Page, Text } from '@/components'
+
+import { Suggestions } from './Suggestions'
+
+interface Props {
+  starters: string[]
+  composer: ReactNode
+  onAsk: (question: string) => void
+}
+
+export function NewThreadContent({ starters, composer, onAsk }: Props): ReactNode {
+  return (
+    <Page kind="detail" title="New chat" backTo="/chat" footer={composer}>
+      <Column gap="sm" style={{ flexGrow: 1, justifyContent: 'flex-end' }}>
+        <Text role="heading" kind="title">
+          What can I help with?
+        </Text>
+        <Text tone="secondary">
+          Ask for numbers, advice or a draft. Answers come from your own posts and audience, and each uses one credit.
+        </Text>
+      </Column>
+      <Suggestions questions={starters} onAsk={onAsk} />
+    </Page>
+  )
+}

@@ -1,0 +1,40 @@
+import Trash from 'lucide-react-native/icons/trash-2'
+import type { ReactNode } from 'react'
+
+import { IconButton, Page } from '@/components'
+
+import type { MessageListProps } from './MessageList'
+import { MessageList } from './MessageList'
+import { Suggestions } from './Suggestions'
+
+interface Props extends Omit<MessageListProps, 'footer'> {
+  title: string
+  /** Shown in place of the messages until they are read. */
+  placeholder?: ReactNode
+  composer: ReactNode
+  isOnline: boolean
+  onAsk: (question: string) => void
+  onDelete: () => void
+}
+
+export function ThreadContent({ title, placeholder, composer, isOnline, onAsk, onDelete, ...list }: Props): ReactNode {
+  const isWriting = list.messages.some(message => message.status === 'sending')
+  const followUps = list.messages.at(-1)?.result?.followUps
+  return (
+    <Page
+      kind="detail"
+      title={title}
+      backTo="/chat"
+      scrolls={false}
+      actions={<IconButton kind="quiet" icon={Trash} label="Delete chat" disabled={!isOnline} onPress={onDelete} />}
+      footer={composer}
+    >
+      {placeholder ?? (
+        <MessageList
+          {...list}
+          footer={followUps && !isWriting ? <Suggestions questions={followUps} onAsk={onAsk} /> : null}
+        />
+      )}
+    </Page>
+  )
+}
