@@ -8,5 +8,6 @@ onlyBuiltDependencies:
   - esbuild
   - node
   - pnpm
+# In a browser, FlashList throws when a row is removed just after it was measured.
 patchedDependencies:
   '@shopify/flash-list@2.0.2': patches/@shopify__flash-list@2.0.2.patch

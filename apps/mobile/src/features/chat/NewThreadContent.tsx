@@ -6,13 +6,15 @@ import { Suggestions } from './Suggestions'
 
 interface Props {
   starters: string[]
+  banner?: ReactNode
   composer: ReactNode
   onAsk: (question: string) => void
 }
 
-export function NewThreadContent({ starters, composer, onAsk }: Props): ReactNode {
+export function NewThreadContent({ starters, banner, composer, onAsk }: Props): ReactNode {
   return (
     <Page kind="detail" title="New chat" backTo="/chat" footer={composer}>
+      {banner}
       <Column gap="sm" style={{ flexGrow: 1, justifyContent: 'flex-end' }}>
         <Text role="heading" kind="title">
           What can I help with?

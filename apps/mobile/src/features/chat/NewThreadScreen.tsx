@@ -8,6 +8,7 @@ import { useEffect, useEffectEvent } from 'react'
 
 import { createThreadMutation, listStartersOptions } from '@/api/@tanstack/react-query.gen'
 import { Notice, Page, Spinner } from '@/components'
+import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 
 import { Composer } from './Composer'
 import { writeDraft } from './drafts'
@@ -59,6 +60,7 @@ function EmptyThread(): ReactNode {
   return (
     <NewThreadContent
       starters={starters.data?.questions ?? []}
+      banner={<ReconnectBanner />}
       composer={<Composer sender={sender} placeholder="Ask about your account" />}
       onAsk={sender.send}
     />

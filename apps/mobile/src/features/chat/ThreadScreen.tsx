@@ -12,6 +12,7 @@ import {
   stopMessageMutation,
 } from '@/api/@tanstack/react-query.gen'
 import { NextPageState, Notice, Page, QueryPlaceholder } from '@/components'
+import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { useIsOnline } from '@/lib/connectivity'
 import { goBack } from '@/lib/navigation'
 import { loadNextPage, usePagedItems, usePagedQuery } from '@/lib/use-paged-query'
@@ -67,6 +68,7 @@ export function Thread({ id }: { id: string }): ReactNode {
       messages={messages}
       placeholder={history.data ? undefined : <QueryPlaceholder query={history} />}
       header={<NextPageState query={history} />}
+      banner={<ReconnectBanner />}
       composer={
         <Composer
           sender={sender}
