@@ -152,6 +152,7 @@ test('a linked figure shows its working, a draft copies as it reads, and an offe
   )
   await screenshot(page, 'figure')
   await page.keyboard.press('Escape')
+  await expect(button('50.5k')).toBeFocused()
   await button('96').press('Enter')
   await page.getByRole('dialog', { name: 'Saves of a reel' }).getByRole('button', { name: 'Close' }).click()
 
@@ -159,7 +160,9 @@ test('a linked figure shows its working, a draft copies as it reads, and an offe
   expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Hi @_name_,\nI reach 50k people.\n\n#my_tag_')
 
   await button('Review it').click()
-  const saving = page.waitForResponse(response => response.request().method() === 'POST' && response.url().endsWith('/tools'))
+  const saving = page.waitForResponse(
+    response => response.request().method() === 'POST' && response.url().endsWith('/tools'),
+  )
   await button('Save').click()
   expect((await saving).request().postDataJSON()).toMatchObject({
     name: 'Hooks & more',

@@ -55,7 +55,9 @@ it('shows deltas in order, each once, and redraws no other message', async () =>
   const earlierReply = () => screen.UNSAFE_getByType(ResultView).props
   const before = earlierReply()
   act(() =>
-    socket.listeners('activity').forEach(listener => listener({ threadId, messageId: reply.id, label: 'Reading a post' })),
+    socket
+      .listeners('activity')
+      .forEach(listener => listener({ threadId, messageId: reply.id, label: 'Reading a post' })),
   )
   expect(screen.getByText('Reading a post…')).toBeOnTheScreen()
   receive(0, ' one')

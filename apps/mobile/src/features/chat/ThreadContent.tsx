@@ -20,7 +20,16 @@ interface Props extends Omit<MessageListProps, 'footer'> {
   onDelete: () => void
 }
 
-export function ThreadContent({ title, placeholder, banner, composer, isOnline, onAsk, onDelete, ...list }: Props): ReactNode {
+export function ThreadContent({
+  title,
+  placeholder,
+  banner,
+  composer,
+  isOnline,
+  onAsk,
+  onDelete,
+  ...list
+}: Props): ReactNode {
   const isWriting = list.messages.some(message => message.status === 'sending')
   const followUps = list.messages.at(-1)?.result?.followUps
   return (

@@ -11,8 +11,8 @@ import { BarChart, FigureGrid } from './figures'
 import { Heatmap } from './heatmap'
 import { LineChart } from './line-chart'
 import { Markdown } from './markdown/markdown'
-import { Offer } from './offer'
 import { NoteChange } from './note-change'
+import { Offer } from './offer'
 import { PostCard } from './post-card'
 
 const styles = StyleSheet.create({
