@@ -54,6 +54,7 @@ describe('a file that went through a spreadsheet', () => {
 
   it.each([
     ['1.79E+16', () => '1.79E+16'],
+    ['one and the same', () => '1790000000000010'],
     ['15 digits', id => `${id.slice(0, 15)}00`],
   ])('knows posts by their links when ids are rounded to %s', (_, round) => {
     const { posts } = read(changing('Post ID', round))

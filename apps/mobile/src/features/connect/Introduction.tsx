@@ -15,6 +15,11 @@ function leadFor(account: ConnectedAccount | null): { title: string; text: strin
       title: 'Bring in your account',
       text: "You need a professional account, either Creator or Business. Switching is free, and you don't need a Facebook Page.",
     }
+  if (account.isSnapshot)
+    return {
+      title: 'Add a file, or switch',
+      text: `@${account.username} comes from your export. If you connect another account, its data is set aside and deleted after 30 days.`,
+    }
   if (account.status === 'active')
     return {
       title: 'Connect again',
