@@ -37,6 +37,12 @@ describe('posts that the thread has named', () => {
     )
   })
 
+  it('adds up "they", also after a look at one of them', () => {
+    const total = sumBy(postsIn('2027-01'), post => post.likes)
+    expect(figures('my posts from January >> how many likes did they get')).toEqual([total])
+    expect(figures('my posts from January >> the first one >> how many likes did they get in total')).toEqual([total])
+  })
+
   it('stays among "those"', () => {
     expect(posts('top 5 reels by likes >> which of those has the most saves >> and the least')).toEqual([
       minBy(byLikes.slice(0, 5), post => post.saves).id,
@@ -79,6 +85,12 @@ it('finds an emoji hashtag, and the singular of a topic', () => {
   expect(questions.map(question => figures(question, account))).toEqual([[1], [2], [1], [1]])
 })
 
+it('keeps the period when asked about losses', () => {
+  expect(converse('how many followers did I gain this month >> how many did I lose').queries).toEqual([
+    { ask: 'unfollows', filter: { period: { calendar: 'this month' } } },
+  ])
+})
+
 it('narrows to a hashtag', () => {
   expect(figures('how many posts >> only #kiln')).toEqual([
     studio.posts.filter(post => post.hashtags.includes('kiln')).length,
@@ -101,6 +113,7 @@ it.each([
   'how many posts have only #kiln',
   'how many posts use #kiln >> only #ad',
   'posts by May',
+  'how many followers did I have in January >> how many did I gain between them',
   'how many likes did the reel get',
   'What was the reach?',
   'price for a reel >> 🙂',

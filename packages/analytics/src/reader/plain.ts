@@ -37,7 +37,9 @@ export function isPlainQuestion(text: string, [clause, ...more]: Clause[], [quer
     kind !== 'statement' &&
     !/[!\p{Extended_Pictographic}]/u.test(text) &&
     skipped.every(word => EMPTY_WORDS.has(word)) &&
-    has(tokens, 'mine', 'post', 'format', 'followers') &&
+    // In a thread, "how many reels?" may lean on what came before.
+    (has(tokens, 'mine', 'followers') || (has(tokens, 'order') && has(tokens, 'post', 'format'))) &&
+    has(tokens, 'post', 'posted', 'format', 'metric', 'followers', 'following', 'audience', 'unit') &&
     !has(tokens.slice(0, 1), 'and') &&
     // Whether a caption is about something is a judgement, and so is how a post is doing.
     !has(tokens, 'unknown', 'should', 'doing', 'trend', 'term', 'that', 'those', 'one', 'again', 'only') &&

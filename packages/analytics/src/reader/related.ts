@@ -43,7 +43,9 @@ function candidatesFor(tokens: Token[], wording: string, { account, now, previou
     has(tokens, 'often') && { ask: 'frequency', filter: { period: { lastDays: 90 } } },
     has(tokens, 'when') && has(tokens, 'post', 'posted') && { ask: 'bestTimes' },
     (wantsAdvice || (has(tokens, 'growth') && !has(tokens, 'followers'))) && { ask: 'findings' },
-    has(tokens, 'followers', 'audience') && { ask: has(tokens, 'audience', ...TRAITS) ? 'audience' : 'growth' },
+    has(tokens, 'followers', 'audience') && {
+      ask: has(tokens, 'audience', 'percent', ...TRAITS) ? 'audience' : 'growth',
+    },
   ]
 }
 

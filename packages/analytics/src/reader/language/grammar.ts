@@ -2,7 +2,6 @@ import type { Account } from '../../account.ts'
 import type { DaySpan } from '../../calendar.ts'
 import { dateOf, spanAround } from '../../calendar.ts'
 import type { Bound, Filter } from '../../query/schema.ts'
-import { isCommon } from './spelling.ts'
 import { spanPeriod } from './times.ts'
 import type { Token, TokenType } from './tokens.ts'
 import { allOf, firstOf, has, shapeOf } from './tokens.ts'
@@ -147,10 +146,6 @@ const RULES: Rule[] = [
   ],
   [/(?<=term (?:post |format )?(?:and|or|versus) (?:with )?)(?:(?:unknown|place) ){1,3}/g, topics],
   [/(?:unknown ){1,3}(?=(?:and|or|versus) (?:mine )?term )/g, topics],
-  [
-    /(?!^unknown $)(?<=caption verb |^(?:(?:statistic|order|many|metric|format|number|date|by) )*)unknown (?=$|(?:statistic|order|many|metric|date|versus) )/g,
-    (matched, setting) => (isCommon(matched[0]!.text) ? null : topics(matched, setting)),
-  ],
   [/(?<=term versus )unknown /g, topics],
   [
     /hashtag term |term hashtag /g,

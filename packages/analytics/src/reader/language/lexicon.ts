@@ -216,11 +216,11 @@ const ASKS: Entry[] = [
     { type: 'trend' },
   ],
   [
-    'gain|gains|gained|gaining|grow|grows|grew|grown|growing|growth|increased?|changed?|(?<!many followers (?:did|have) (?:i|we) )(?:lose|lost)|lose or gain|losing|loss|pick(?:ed)? up(?! the most)|acquired?|won(?! the)|put on(?<=followers (?:\\w+ ){1,2}put on)|(?:net )?new(?= followers?| people)|(?:am|are) (?:i|we) (?:up|down)|(?:go|went|gone) up(?: by)?(?<=(?:followers?|count) \\w+ up(?: by)?)|joined|(?<=followers )came in addition|started following(?: me)?|followed me|delta|diff|movement',
+    'gain|gains|gained|gaining|grow|grows|grew|grown|growing|growth|increased?|changed?|(?<!many (?:followers )?(?:did|have) (?:i|we) )(?:lose|lost)|lose or gain|losing|loss|pick(?:ed)? up(?! the most)|acquired?|won(?! the)|put on(?<=followers (?:\\w+ ){1,2}put on)|(?:net )?new(?= followers?| people)|(?:am|are) (?:i|we) (?:up|down)|(?:go|went|gone) up(?: by)?(?<=(?:followers?|count) \\w+ up(?: by)?)|joined|(?<=followers )came in addition|started following(?: me)?|followed me|delta|diff|movement',
     { type: 'growth' },
   ],
   [
-    'unfollows?(?: me| us)?|unfollowed(?: me| us)?|unfollowers|stopped following(?: me| us)?|(?<=many followers (?:did|have) (?:i|we) )(?:lose|lost)(?! or)|lost followers|followers lost',
+    'unfollows?(?: me| us)?|unfollowed(?: me| us)?|unfollowers|stopped following(?: me| us)?|(?<=many (?:followers )?(?:did|have) (?:i|we) )(?:lose|lost)(?! or)|lost followers|followers lost',
     { type: 'growth', code: 'unfollows' },
   ],
   [

@@ -1,8 +1,7 @@
-import { once, range, startCase } from 'es-toolkit'
+import { once, range } from 'es-toolkit'
 
 import type { Account } from '../../account.ts'
 import { countryName, foldPlace } from '../../formulas/audience.ts'
-import { nearMiss } from './spelling.ts'
 
 const NICKNAMES: Record<string, string> = {
   'US': 'us|usa|america|american|americans|the states|united states of america|stateside',
@@ -57,12 +56,6 @@ export function placeAt(words: string[], account: Account): { place: string; len
     if (place) return { place, length }
   }
   return null
-}
-
-/** A misspelt place, or else the word itself: a city that Instagram does not list for this account. */
-export function likelyPlace(word: string, account: Account): string {
-  const places = new Map([...cityNames(account.demographics?.cities ?? []), ...knownPlaces()])
-  return places.get(nearMiss(word, places.keys()) ?? '') ?? startCase(word)
 }
 
 const namesOfCities = new WeakMap<object, Map<string, string>>()

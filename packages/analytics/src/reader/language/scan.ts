@@ -148,11 +148,7 @@ function looseWord(typed: string[], spelled: string[], index: number, account: A
     standsBeforeNoun &&
     (before === 'my' || (!/^(?:you|please|pls|to|i|we|and|just)?$/.test(before) && isTopic(word, account)))
   if (FILLERS.has(word) && !isDescribing) return null
-  return {
-    type: 'unknown',
-    text: typed[index]!,
-    isName: !isEnglish(word) && /^(?:in|from|about|and|or|versus)?$/.test(before),
-  }
+  return { type: 'unknown', text: typed[index]! }
 }
 
 /** Turns one clause into tokens. `typed` and `spelled` are its words before and after `respell`. */

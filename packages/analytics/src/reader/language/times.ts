@@ -139,7 +139,7 @@ function weekdays(from: number, to: number): Meaning {
   }
 }
 
-export function latestWeekday(weekday: number, onOrBefore: number): number {
+function latestWeekday(weekday: number, onOrBefore: number): number {
   return onOrBefore - ((weekdayOf(onOrBefore) - weekday + 7) % 7)
 }
 

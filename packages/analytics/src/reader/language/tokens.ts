@@ -68,7 +68,6 @@ export type TokenType =
   | 'when'
   | 'unit'
   | 'per'
-  | 'limit'
   | 'rank'
   // Parts that grammar rules combine
   | 'number'
@@ -112,8 +111,6 @@ export interface Meaning {
   isQuality?: boolean
   isPast?: boolean
   isNegated?: boolean
-  /** An unknown word that stands where the name of a place could. */
-  isName?: boolean
 }
 
 export interface Token extends Meaning {

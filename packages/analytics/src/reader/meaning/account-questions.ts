@@ -6,7 +6,7 @@ import type { Query, Segment } from '../../query/schema.ts'
 import type { Token } from '../language/tokens.ts'
 import { allOf, firstOf, has, shapeOf, TRAITS, without } from '../language/tokens.ts'
 import { distinct, toFilter } from './conditions.ts'
-import { extentOf } from './post-questions.ts'
+import { extentOf } from './measures.ts'
 import { isComparing } from './scope.ts'
 
 const AUDIENCE_UNITS = ['gender', 'age', 'city', 'country']

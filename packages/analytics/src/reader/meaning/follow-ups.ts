@@ -1,38 +1,22 @@
 import { omit } from 'es-toolkit'
 
 import type { Query } from '../../query/schema.ts'
+import { mergeFilters } from '../../query/select.ts'
 import type { QuestionContext, Situation } from '../context.ts'
-import { likelyPlace } from '../language/places.ts'
 import type { Token } from '../language/tokens.ts'
-import { allOf, firstOf, GLUE, has, shapeOf, TRAITS, without } from '../language/tokens.ts'
+import { allOf, GLUE, has, TRAITS, without } from '../language/tokens.ts'
 import { termToken, topicOf } from '../language/topics.ts'
 import { audienceUnits, readAudience, readGrowth, readPrice } from './account-questions.ts'
+import { extentOf } from './measures.ts'
 import { changed, leansBack, revisePostQuery } from './post-follow-ups.ts'
-import { extentOf } from './post-questions.ts'
 import type { Subject } from './subjects.ts'
 import { accountsFor, POSTS, readFiltered, SUBJECTS } from './subjects.ts'
 
 /** Fills in what only the last question can: the unit of "the last 60", and "brioche" after "focaccia". */
 export function completeTokens(tokens: Token[], { previous, account }: Situation): Token[] {
   const { filter } = previous?.query ?? {}
-  const isShort = without(tokens, ...GLUE, 'is').length === 1
-  const isAboutPlaces = has(tokens, 'followers', 'audience')
-    ? has(tokens, 'percent') || /many of /.test(shapeOf(tokens))
-    : isShort && previous?.query.segments?.[0]?.places
-  const isNewLimit = isShort && filter?.bounds?.length === 1 && has(tokens, 'number')
-  return (isNewLimit ? without(tokens, 'is') : tokens).map(token => {
-    if (token.isName && isAboutPlaces)
-      return { type: 'place', text: token.text, segment: { places: [likelyPlace(token.text, account)] } }
-    if (isNewLimit && token.type === 'number')
-      return {
-        type: 'bound',
-        text: token.text,
-        filter: {
-          bounds: [
-            { ...filter.bounds![0]!, value: token.value!, is: firstOf(tokens, 'is')?.is ?? filter.bounds![0]!.is },
-          ],
-        },
-      }
+  const isShort = without(tokens, ...GLUE).length === 1
+  return tokens.map(token => {
     const count =
       token.type === 'position' || (token.type === 'number' && previous?.query.ask !== 'rank') ? token.value : undefined
     if (isShort && count && count <= 1000 && filter?.period?.lastDays && !has(tokens, 'one'))
@@ -42,8 +26,6 @@ export function completeTokens(tokens: Token[], { previous, account }: Situation
         value: previous!.unitDays,
         filter: { period: { lastDays: count * (previous!.unitDays ?? 1) } },
       }
-    if (isShort && count && Number.isInteger(count) && count <= 1e6 && token.type === 'number' && filter?.last)
-      return { ...token, type: 'position', filter: { last: count } }
     const topic = isShort && token.type === 'unknown' && filter?.mentions && topicOf(token.text, account)
     return topic ? termToken(topic) : token
   })
@@ -93,6 +75,7 @@ function reviseGrowth(tokens: Token[], before: Query): Query[] | null {
   const unit: Token[] =
     before.groupBy && !has(tokens, 'unit', 'per') ? [{ type: 'unit', text: '', unit: before.groupBy }] : []
   const [own] = readGrowth([...earlier, ...unit, ...tokens]) ?? []
+  if (own?.ask === 'unfollows') return [own]
   return own
     ? [
         {
@@ -142,7 +125,7 @@ export function readFollowUp(tokens: Token[], own: Subject, previous: QuestionCo
         ? undefined
         : reviseAudience(tokens, before)
     case 'growth':
-      return isComplete || !has(tokens, 'period', 'ever', 'percent', 'per', 'order')
+      return isComplete || !has(tokens, 'period', 'ever', 'percent', 'per', 'order', 'many')
         ? undefined
         : reviseGrowth(tokens, before)
     case 'unfollows':
@@ -156,7 +139,10 @@ export function readFollowUp(tokens: Token[], own: Subject, previous: QuestionCo
     case 'stories':
       return own !== subject && has(tokens, 'period') ? readFiltered('stories', tokens) : undefined
     case 'bestTimes':
-      return own !== subject && has(tokens, 'format', 'weekdays') ? subject.read(tokens) : undefined
+      return own !== subject && has(tokens, 'format', 'weekdays')
+        ? (subject.read(tokens)?.map(query => ({ ...query, filter: mergeFilters(before.filter, query.filter) })) ??
+            null)
+        : undefined
     default:
       return undefined
   }

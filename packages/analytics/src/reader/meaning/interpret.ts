@@ -5,13 +5,12 @@ import type { Query } from '../../query/schema.ts'
 import { querySchema } from '../../query/schema.ts'
 import type { Situation } from '../context.ts'
 import type { Token } from '../language/tokens.ts'
-import { CONDITIONS, firstOf, has, shapeOf } from '../language/tokens.ts'
+import { allOf, CONDITIONS, firstOf, has, shapeOf } from '../language/tokens.ts'
 import { applyCorrections, applyNegations } from './conditions.ts'
 import { completeTokens, readFollowUp } from './follow-ups.ts'
-import { fillImplied } from './implied.ts'
 import { resolveThen } from './pointers.ts'
-import { settle } from './post-questions.ts'
 import { resolveEarlier } from './scope.ts'
+import { settle } from './settle.ts'
 import { accountsFor, POSTS, SUBJECTS } from './subjects.ts'
 
 function isBlank(value: unknown): boolean {
@@ -24,7 +23,7 @@ function checked(queries: Query[] | null | undefined): Query[] | null {
   return tidy?.length && tidy.every(query => querySchema.safeParse(query).success && !refusalOf(query)) ? tidy : null
 }
 
-const STEPS = [applyCorrections, resolveThen, completeTokens, fillImplied, resolveEarlier, applyNegations, settle]
+const STEPS = [applyCorrections, resolveThen, completeTokens, resolveEarlier, applyNegations, settle]
 
 /** Whether a question about posts leans on something that was never said. */
 function hasLooseEnd(tokens: Token[]): boolean {
@@ -55,12 +54,34 @@ function hasLooseEnd(tokens: Token[]): boolean {
   )
 }
 
+/** Whether a question about posts has two fair meanings. */
+function isAmbiguous(tokens: Token[]): boolean {
+  const day = firstOf(tokens, 'weekdays')
+  const isPast = tokens.some(token => token.isPast || /^how (?:did|was)$/.test(token.text))
+  return (
+    // "How did Tuesday's post do?": the latest, or all of them
+    (day !== undefined && !day.isPlural && isPast && !has(tokens, 'order', 'statistic', 'versus', 'comparative')) ||
+    // "Is Tuesday my best day?" and "did my last reel get over 500 likes?": a condition, or the thing to check
+    /^verb .*(?:(?:period|weekdays|format|hours|term) .*order .*unit|position .*bound) /.test(shapeOf(tokens)) ||
+    // "Which reel got more views?": than what
+    (has(tokens, 'comparative') &&
+      !has(tokens, 'versus', 'or') &&
+      allOf(tokens, 'post', 'format').some(noun => !noun.isPlural)) ||
+    // "Were likes up in May?": within it, or on April
+    (has(tokens, 'trend', 'growth') &&
+      allOf(tokens, 'period').filter(({ filter }) => !filter!.period?.lastDays).length === 1)
+  )
+}
+
 /** The queries that a question asks for, or null unless every token of it is accounted for. */
 export function interpret(question: Token[], situation: Situation): Query[] | null {
   const { previous } = situation
   const tokens = STEPS.reduce((current, step) => step(current, situation), question)
   const subject = SUBJECTS.find(({ isAbout }) => isAbout(tokens))!
   if (has(tokens, 'mention') && !has(tokens, 'term')) return null
+  if (subject === POSTS && isAmbiguous(tokens)) return null
+  // Followers have no "them" to be gained between.
+  if (has(tokens, 'those') && subject.asks.includes('growth')) return null
   const followUp = previous ? readFollowUp(tokens, subject, previous) : undefined
   const isLoose =
     subject === POSTS

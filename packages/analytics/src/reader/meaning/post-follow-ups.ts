@@ -6,7 +6,8 @@ import type { QuestionContext } from '../context.ts'
 import type { Token } from '../language/tokens.ts'
 import { allOf, CONDITIONS, firstOf, GLUE, has, shapeOf, without } from '../language/tokens.ts'
 import { toFilter } from './conditions.ts'
-import { extentOf, metricsIn, readPostQuestion, statisticsIn } from './post-questions.ts'
+import { extentOf, metricsIn, statisticsIn } from './measures.ts'
+import { readPostQuestion } from './post-questions.ts'
 
 type Picked = NonNullable<QuestionContext['picked']>
 
@@ -87,7 +88,7 @@ export function revisePostQuery(tokens: Token[], context: QuestionContext): Quer
   if (placed) return aboutPosts(without(tokens, 'ordinal', 'position'), placed, context.query)
   if (pointsAtPosts(tokens, context)) return aboutPosts(tokens, context.postIds, context.query)
   // "And the worst one?" returns to the question that picked the post.
-  const returns = has(tokens, 'order', ...CONDITIONS) && (context.postIds.length === 1 || !has(tokens, 'those'))
+  const returns = has(tokens, 'those') ? context.postIds.length === 1 : has(tokens, 'order', ...CONDITIONS)
   const { query: before, postIds } = returns ? picked : context
   if (
     (returns && before.filter?.postIds?.length === 1) ||
@@ -220,20 +221,20 @@ function reviseAsk(
     return { ask: 'count', ...scope, compare: base.compare }
   if (statistic || has(tokens, 'per')) {
     const isUnmeasured = !inherited?.length && ['count', 'frequency', 'share'].includes(before.ask)
+    if (isUnmeasured) return statistic === 'total' ? { ask: 'count', ...scope } : null
     const isOne = base.filter?.last === 1 || base.filter?.postIds?.length === 1
-    return isUnmeasured
-      ? statistic === 'total'
-        ? { ask: 'count', ...scope }
-        : null
-      : {
-          ask: statistic ?? 'mean',
-          metrics: inherited,
-          ...scope,
-          ...(isOne && { filter: omit(base.filter!, ['last', 'postIds']) }),
-          compare: base.compare,
-          groupBy: base.groupBy,
-        }
+    return isOne
+      ? null
+      : { ask: statistic ?? 'mean', metrics: inherited, ...scope, compare: base.compare, groupBy: base.groupBy }
   }
+  if (
+    metrics.length > 0 &&
+    ['list', 'rank'].includes(before.ask) &&
+    has(tokens, 'many') &&
+    has(tokens, 'those') &&
+    !has(tokens, 'each')
+  )
+    return { ask: 'total', metrics, ...scope }
   if (metrics.length > 0 && !['rank', 'list', 'trend', ...STATISTICS].includes(before.ask))
     return has(tokens, 'many', 'those') && before.ask === 'count' ? { ask: 'total', metrics, ...scope } : null
   if (before.ask === 'count' && !has(tokens, ...CONDITIONS, 'ever', 'not', 'post') && has(tokens, 'those', 'one'))

@@ -6,7 +6,7 @@ import type { Situation } from '../context.ts'
 import { contextAfter } from '../context.ts'
 import type { Clause } from '../language/clauses.ts'
 import type { Token } from '../language/tokens.ts'
-import { CONDITIONS, GLUE, has, shapeOf, without } from '../language/tokens.ts'
+import { CONDITIONS, GLUE, has, without } from '../language/tokens.ts'
 import { interpret } from './interpret.ts'
 
 const MOST_QUESTIONS = 4
@@ -57,27 +57,11 @@ function readInTurn([tokens, ...later]: Token[][], situation: Situation): Query[
   return rest && uniqWith([...queries, ...rest], isEqual)
 }
 
-/** "My follower count and engagement rate" and "best reel and best photo" are two questions with no second question word. */
-function readListed(tokens: Token[], situation: Situation): Query[] | null {
-  const at = tokens.findIndex(token => token.type === 'and')
-  const parts = [tokens.slice(0, at), tokens.slice(at + 1)]
-  if (at < 1 || has(tokens, 'period', 'not')) return null
-  const [first, second] = parts.map(part => interpret(part, { ...situation, previous: null }))
-  if (!first || !second) return null
-  const asks = [first[0]!.ask, second[0]!.ask]
-  const isApart =
-    asks[0] !== asks[1] &&
-    !asks.includes('list') &&
-    asks.some(ask => ['followers', 'following', 'engagementRate', 'audience'].includes(ask))
-  const [firstShape, secondShape] = parts.map(part => shapeOf(without(part, ...GLUE)))
-  return isApart || (asks[0] === 'rank' && firstShape === secondShape) ? [...first, ...second] : null
-}
-
 /** The queries that some clauses ask for, or null unless all of them are understood. */
 export function readQueries(clauses: Clause[], situation: Situation): [Query, ...Query[]] | null {
   const questions = splitQuestions(clauses)
   if (questions.length > MOST_QUESTIONS) return null
-  const queries = readInTurn(questions, situation) ?? readListed(questions.flat(), situation)
+  const queries = readInTurn(questions, situation)
   // A statement can say what to price, or narrow a question with "only". Whether any other bears on it is a guess.
   const hasStatement = clauses.some(({ kind, tokens }) => kind === 'statement' && !has(tokens, 'only', 'again'))
   return hasStatement && queries?.[0]!.ask !== 'price' ? null : (queries as [Query, ...Query[]] | null)

@@ -97,7 +97,10 @@ function againstTheRest(tokens: Token[], conditions: Token[]): Scope | null {
     turn > 0 &&
     has(tokens.slice(0, turn), ...CONDITIONS) &&
     has(tokens.slice(turn), 'format', 'term', 'weekdays', 'hours')
-  const lacksRival = isAnyOf(subject, ['period', 'position']) && !has(tokens, 'versus', 'or', 'rest', 'not')
+  // "Reach versus last month" does not say what the other side is.
+  const lacksRival =
+    (isAnyOf(subject, ['period', 'position']) && !has(tokens, 'rest', 'not', 'ever', 'statistic')) ||
+    (subject?.type === 'period' && has(tokens.slice(0, tokens.indexOf(subject)), 'versus'))
   if (!subject || isSplit || lacksRival) return null
   const isAgainstAll =
     !has(tokens, 'rest', 'not') &&

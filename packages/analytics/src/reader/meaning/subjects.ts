@@ -12,7 +12,8 @@ import {
   readPrice,
 } from './account-questions.ts'
 import { toFilter } from './conditions.ts'
-import { metricsIn, readPostQuestion, statisticsIn } from './post-questions.ts'
+import { metricsIn, statisticsIn } from './measures.ts'
+import { readPostQuestion } from './post-questions.ts'
 
 export interface Subject {
   asks: Query['ask'][]
