@@ -23,7 +23,8 @@ function tidyChoices(lines: string[]): string[] {
   const choices = (filled.length === 1 ? filled[0]!.split(/[,;、，]/) : filled)
     .map(choice => choice.trim())
     .filter(Boolean)
-  return choices.filter((choice, index) => choices.findIndex(other => nameKey(other) === nameKey(choice)) === index)
+  const seen = new Set<string>()
+  return choices.filter(choice => !seen.has(nameKey(choice)) && seen.add(nameKey(choice)))
 }
 
 const choicesSchema = z

@@ -1,7 +1,7 @@
 import { z } from 'zod'
 
 import { readNumber } from './typed-input.ts'
-import { nameKey, visibleLength } from './validation.ts'
+import { lengthProblem, nameKey } from './validation.ts'
 
 const TEXT_INPUT_LENGTH = 1000
 
@@ -61,12 +61,8 @@ function readChoice({ label, choices = [], refusal }: ToolField, typed: string):
 }
 
 function readText({ label, maxLength = TEXT_INPUT_LENGTH }: ToolField, typed: string): Reading {
-  const length = visibleLength(typed)
-  return length > maxLength
-    ? {
-        problem: `${label} can have up to ${maxLength.toLocaleString('en-US')} characters; this has ${length.toLocaleString('en-US')}.`,
-      }
-    : { value: typed }
+  const problem = lengthProblem(label, typed, maxLength)
+  return problem ? { problem } : { value: typed }
 }
 
 const READERS: Record<ToolFieldType, (field: ToolField, typed: string) => Reading> = {
