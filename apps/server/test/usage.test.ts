@@ -29,12 +29,13 @@ it('charges a held credit once, and neither a released nor a lapsed one', async 
     .update(ledger)
     .set({ leaseUntil: new Date(Date.now() - 1000) })
     .where(eq(ledger.key, 'lapsed'))
-  await released.release()
-  expect([await kept.charge(), await lapsed.charge(), await chargeCredit(runtime, user.id, 'kept')]).toEqual([
-    true,
-    false,
-    false,
-  ])
+  const recorded = []
+  await released.settle('free', async () => recorded.push('released'))
+  await kept.settle('charge', async () => recorded.push('kept'))
+  await kept.settle('free', async () => recorded.push('kept again'))
+  await lapsed.settle('charge', async () => recorded.push('lapsed'))
+  expect(recorded).toEqual(['released', 'kept'])
+  expect(await chargeCredit(runtime, user.id, 'kept')).toBe(false)
   expect((await api('/usage')).aiCredits.used).toBe(1)
 })
 

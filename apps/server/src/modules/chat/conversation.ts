@@ -4,14 +4,14 @@ import { and, desc, eq, lt } from 'drizzle-orm'
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import type { Turn } from '../assistant/index.ts'
-import type { Attempt } from './relay.ts'
+import type { ReplyAttempt } from './reply-stream.ts'
 
 const MOST_MESSAGES = 17
 
 /** The question that a reply answers, and the turns before it, oldest first. */
 export async function readConversation(
   { db }: Runtime,
-  { id, threadId }: Attempt,
+  { id, threadId }: ReplyAttempt,
 ): Promise<{ question: string; history: Turn[] }> {
   const own = db.select({ position: chatMessages.position }).from(chatMessages).where(eq(chatMessages.id, id))
   const [question, ...earlier] = await db

@@ -6,16 +6,15 @@ import { and, eq } from 'drizzle-orm'
 
 import type { Runtime } from '../../runtime.ts'
 import type { CreditHold } from '../plans/index.ts'
-import { creditHasLapsed } from '../plans/index.ts'
-import { lockUser } from '../users/index.ts'
-import type { Attempt } from './relay.ts'
-import { isUnderWay } from './relay.ts'
+import { isAbandoned } from '../plans/index.ts'
+import type { ReplyAttempt } from './reply-stream.ts'
+import { isUnderWay } from './reply-stream.ts'
 
-export type Outcome = { result: Result; tokens: number } | { failure: string }
+export type ReplyEnding = { result: Result; tokens: number } | { failure: string }
 
 export const INTERRUPTED = 'This reply was interrupted on our side. Please try again.'
 
-async function endReplies(runtime: Runtime, where: SQL | undefined, outcome: Outcome): Promise<void> {
+async function endReplies(runtime: Runtime, where: SQL | undefined, outcome: ReplyEnding): Promise<void> {
   const ended = await runtime.db
     .update(chatMessages)
     .set(
@@ -33,33 +32,11 @@ async function endReplies(runtime: Runtime, where: SQL | undefined, outcome: Out
 }
 
 /** Ends an attempt, and its credit with it. The charge stands even if the thread is gone, since its text was shown. */
-export async function settleReply(
-  runtime: Runtime,
-  reply: Attempt,
-  credit: CreditHold,
-  outcome: Outcome,
-): Promise<void> {
-  await runtime
-    .transaction(async () => {
-      await lockUser(runtime, reply.userId)
-      if ('failure' in outcome || !(await credit.charge())) {
-        await credit.release()
-        return endReplies(runtime, isUnderWay(reply), 'failure' in outcome ? outcome : { failure: INTERRUPTED })
-      }
-      await endReplies(runtime, isUnderWay(reply), outcome)
-    })
-    .catch(async (error: unknown) => {
-      // Otherwise this process would keep the reservation alive for good.
-      await credit.release()
-      throw error
-    })
+export function settleReply(runtime: Runtime, reply: ReplyAttempt, credit: CreditHold, outcome: ReplyEnding): Promise<void> {
+  return credit.settle('failure' in outcome ? 'free' : 'charge', () => endReplies(runtime, isUnderWay(reply), outcome))
 }
 
-/** A reply whose process died stops renewing its credit. */
 export function failAbandonedReplies(runtime: Runtime): Promise<void> {
-  const isAbandoned = and(
-    eq(chatMessages.status, 'sending'),
-    creditHasLapsed(chatMessages.userId, chatMessages.requestId),
-  )
-  return runtime.transaction(() => endReplies(runtime, isAbandoned, { failure: INTERRUPTED }))
+  const where = and(eq(chatMessages.status, 'sending'), isAbandoned(chatMessages))
+  return runtime.transaction(() => endReplies(runtime, where, { failure: INTERRUPTED }))
 }

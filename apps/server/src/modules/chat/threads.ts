@@ -11,7 +11,7 @@ import { readPage } from '../../database/paging.ts'
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { lockUser } from '../users/index.ts'
-import { interruptReplies } from './relay.ts'
+import { interruptReplies } from './reply-stream.ts'
 import { readSubject } from './subjects.ts'
 import { titleFrom } from './title.ts'
 

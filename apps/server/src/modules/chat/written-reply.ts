@@ -12,15 +12,15 @@ import type { CreditHold } from '../plans/index.ts'
 import { runBuiltInTool } from '../tools/index.ts'
 import { readConversation } from './conversation.ts'
 import { PROPOSAL_TOOLS } from './proposals.ts'
-import type { Attempt } from './relay.ts'
-import { Relay } from './relay.ts'
-import type { Outcome } from './settle.ts'
+import type { ReplyAttempt } from './reply-stream.ts'
+import { ReplyStream } from './reply-stream.ts'
+import type { ReplyEnding } from './settle.ts'
 import { INTERRUPTED, settleReply } from './settle.ts'
 import { setThreadContext } from './threads.ts'
 
 export interface Assignment {
   user: UserRow
-  reply: Attempt
+  reply: ReplyAttempt
   credit: CreditHold
   previous: QuestionContext | null
 }
@@ -31,9 +31,9 @@ const TASK = `# This chat
 Reply to the creator's latest message. When they tell you something lasting about themselves, remember it. When they want something to happen on a schedule or a condition, propose an automation.
 After the reply you may add up to two things that they might say next, in their words and language, as [Write the caption](next).`
 
-async function write(runtime: Runtime, { user, reply, previous }: Assignment): Promise<Outcome> {
-  using relay = new Relay(runtime, reply)
-  const { signal } = relay.interruption
+async function write(runtime: Runtime, { user, reply, previous }: Assignment): Promise<ReplyEnding> {
+  using stream = new ReplyStream(runtime, reply)
+  const { signal } = stream.interruption
   let noteChanges: NoteChanges | undefined
   let figures: Figure[] = []
   try {
@@ -54,12 +54,12 @@ async function write(runtime: Runtime, { user, reply, previous }: Assignment): P
       signal,
       onText(markdown, linked) {
         figures = linked
-        relay.add(markdown)
+        stream.add(markdown)
       },
       onActivity: label =>
         runtime.realtime.send(user.id, 'activity', { threadId: reply.threadId, messageId: reply.id, label }),
     })
-    await relay.flush()
+    await stream.flush()
     signal.throwIfAborted()
     const suggested = writing.followUps.filter(text => text.length <= FOLLOW_UPS.longest).slice(0, FOLLOW_UPS.most)
     const now = runtime.clock.now().getTime()
@@ -70,13 +70,13 @@ async function write(runtime: Runtime, { user, reply, previous }: Assignment): P
     await setThreadContext(runtime, reply.threadId, contextOf(result, previous))
     return { result: withNotice(result, staleNotice(account, now)), tokens: writing.tokens }
   } catch (err) {
-    await relay.flush()
-    if (signal.aborted && relay.shown) {
-      const prose: Block = { type: 'prose', markdown: relay.shown, figures }
+    await stream.flush()
+    if (signal.aborted && stream.shown) {
+      const prose: Block = { type: 'prose', markdown: stream.shown, figures }
       const blocks = [prose, note('You stopped this reply.'), ...(noteChanges?.blocks ?? [])]
       return {
         result: { blocks, evidence: [], answeredBy: writerOf(runtime) },
-        tokens: estimateTokenCount(relay.shown),
+        tokens: estimateTokenCount(stream.shown),
       }
     }
     await noteChanges?.undo().catch((error: unknown) => runtime.log.warn({ err: error }, 'could not undo a note'))

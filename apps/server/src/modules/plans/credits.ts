@@ -6,17 +6,20 @@ import { and, eq, sql } from 'drizzle-orm'
 
 import { needsUpgrade } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
+import { lockUser } from '../users/index.ts'
 import type { Entry } from './ledger.ts'
 import { COUNTS, enter, isEntry } from './ledger.ts'
 
 const LEASE_END = sql`clock_timestamp() + interval '20 seconds'`
 const RENEW_EVERY_MS = 5000
 
-/** A reserved credit. This process keeps it alive until one of these is called; if the process dies, it lapses uncharged. */
+/** A reserved credit. This process keeps it alive until it is settled; if the process dies, it lapses uncharged. */
 export interface CreditHold {
-  /** False if the lease had lapsed, in which case the work counts as failed. */
-  charge: () => Promise<boolean>
-  release: () => Promise<void>
+  /**
+   * Charges or frees the credit and records how the work ended, in one transaction. If the hold has lapsed, it does
+   * neither: the work `isAbandoned`, and may have been retried.
+   */
+  settle: (how: 'charge' | 'free', record: () => Promise<void>) => Promise<void>
 }
 
 function isNew({ outcome, plan }: Entry): boolean {
@@ -44,24 +47,22 @@ export async function holdCredit(runtime: Runtime, userId: string, requestId: st
   })
 
   return {
-    async charge() {
+    async settle(how, record) {
       clearInterval(renewal)
-      const charged = await runtime.db
-        .update(ledger)
-        .set({ leaseId: null, leaseUntil: null })
-        .where(isOurs)
-        .returning({ key: ledger.key })
-      return charged.length > 0
-    },
-    async release() {
-      clearInterval(renewal)
-      await runtime.db.delete(ledger).where(isOurs)
-      runtime.realtime.changed(userId, 'plans')
+      await runtime.transaction(async () => {
+        await lockUser(runtime, userId)
+        const { db } = runtime
+        const change = how === 'charge' ? db.update(ledger).set({ leaseId: null, leaseUntil: null }) : db.delete(ledger)
+        if ((await change.where(isOurs).returning()).length === 0) return
+        await record()
+        if (how === 'free') runtime.realtime.changed(userId, 'plans')
+      })
     },
   }
 }
 
-/** A condition for sweeps: no live process holds or has charged this request's credit, so its work was abandoned. */
-export function creditHasLapsed(userId: SQLWrapper, requestId: SQLWrapper): SQL {
-  return sql`not exists (select from ${ledger} where ${isEntry(userId, 'aiCredits', sql`${requestId}::text`)} and ${COUNTS})`
+/** A condition for the sweeps that fail unfinished work: no live process holds its credit, and none has charged it. */
+export function isAbandoned({ userId, requestId }: Record<'userId' | 'requestId', SQLWrapper>): SQL {
+  const isItsEntry = isEntry(userId, 'aiCredits', sql`${requestId}::text`)
+  return sql`not exists (select from ${ledger} where ${isItsEntry} and ${COUNTS})`
 }

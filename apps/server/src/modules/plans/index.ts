@@ -1,4 +1,4 @@
 export type { CreditHold } from './credits.ts'
-export { chargeCredit, creditHasLapsed, holdCredit } from './credits.ts'
+export { chargeCredit, holdCredit, isAbandoned } from './credits.ts'
 export { chargeRun, readUsage } from './ledger.ts'
 export { noRoomFor } from './limits.ts'

@@ -11,7 +11,7 @@ import type { CreditHold } from '../plans/index.ts'
 import type { ToolContext, ToolDefinition } from './definition.ts'
 import { findPreviousResult } from './history.ts'
 import type { NewRun } from './run-record.ts'
-import { beginRun, failRun, finishRun, recordFailure, recordResult, RepeatedRequest } from './run-record.ts'
+import { beginRun, recordFailure, recordResult, RepeatedRequest, settleRun } from './run-record.ts'
 
 interface Work {
   user: UserRow
@@ -20,7 +20,7 @@ interface Work {
   perform: ToolDefinition['run']
 }
 
-interface Attempt {
+interface RunInProgress {
   /** Resolves once the run is on record as under way. A run that needs no model never is. */
   begun: Promise<void>
   /** This process has done its part. It has the row at hand only when it wrote the whole run in one step. */
@@ -37,7 +37,7 @@ function explain(runtime: Runtime, run: NewRun, error: unknown): string {
  * Works on a run in the background, so that it outlives its request. The credit is reserved at the first model call;
  * a tool that makes none is stored and charged in one transaction.
  */
-export function attemptRun(runtime: Runtime, { user, account, run, perform }: Work): Attempt {
+export function attemptRun(runtime: Runtime, { user, account, run, perform }: Work): RunInProgress {
   const begun = Promise.withResolvers<void>()
   let reservation: Promise<CreditHold> | undefined
 
@@ -59,10 +59,10 @@ export function attemptRun(runtime: Runtime, { user, account, run, perform }: Wo
     try {
       const { isFree = false, ...result } = withNotice(await perform(context), staleNotice(account, context.now))
       return await (reservation
-        ? finishRun(runtime, run, await reservation, result, isFree)
+        ? settleRun(runtime, run, await reservation, { result }, isFree)
         : recordResult(runtime, run, result, isFree))
     } catch (error) {
-      if (reservation) return failRun(runtime, run, await reservation, explain(runtime, run, error))
+      if (reservation) return settleRun(runtime, run, await reservation, { failure: explain(runtime, run, error) })
       if (error instanceof Refusal || error instanceof RepeatedRequest) throw error
       return recordFailure(runtime, run, explain(runtime, run, error))
     }

@@ -7,8 +7,7 @@ import { uniq } from 'es-toolkit'
 
 import type { Runtime } from '../../runtime.ts'
 import type { CreditHold } from '../plans/index.ts'
-import { chargeCredit, creditHasLapsed, holdCredit } from '../plans/index.ts'
-import { lockUser } from '../users/index.ts'
+import { chargeCredit, holdCredit, isAbandoned } from '../plans/index.ts'
 
 // Each step here changes a run's row and its credit in one transaction, so neither is ever without the other.
 
@@ -17,6 +16,7 @@ export type NewRun = Pick<
   'userId' | 'requestId' | 'toolId' | 'toolName' | 'inputs' | 'summary' | 'createdAt'
 > & { connectionId: string }
 type RunKey = Pick<NewRun, 'userId' | 'requestId'>
+type RunEnding = { result: Result } | { failure: string }
 
 /** This request id is already under way or finished, perhaps in another process. */
 export class RepeatedRequest extends Error {}
@@ -72,42 +72,20 @@ export function beginRun(runtime: Runtime, run: NewRun): Promise<CreditHold> {
   })
 }
 
-/** A result whose reservation has lapsed is dropped: the run already counts as failed, and may have been retried. */
-export function finishRun(
-  runtime: Runtime,
-  run: RunKey,
-  hold: CreditHold,
-  result: Result,
-  isFree: boolean,
-): Promise<void> {
-  return runtime.transaction(async () => {
-    await lockUser(runtime, run.userId)
-    if (isFree) await hold.release()
-    else if (!(await hold.charge())) return
-    await runtime.db.update(toolRuns).set({ status: 'done', result, failure: null }).where(isRun(run))
-    runtime.realtime.changed(run.userId, 'tools')
-  })
+async function endRuns(runtime: Runtime, where: SQL | undefined, ending: RunEnding): Promise<void> {
+  const ended = await runtime.db
+    .update(toolRuns)
+    .set({ ...ending, status: 'failure' in ending ? 'failed' : 'done' })
+    .where(and(eq(toolRuns.status, 'running'), where))
+    .returning({ userId: toolRuns.userId })
+  for (const userId of uniq(ended.map(row => row.userId))) runtime.realtime.changed(userId, 'tools', 'plans')
 }
 
-export async function failRun(runtime: Runtime, run: RunKey, hold: CreditHold, failure: string): Promise<void> {
-  await runtime.transaction(async () => {
-    await hold.release()
-    await failAbandonedRuns(runtime, run, failure)
-  })
+export function settleRun(runtime: Runtime, run: RunKey, hold: CreditHold, ending: RunEnding, isFree = false): Promise<void> {
+  return hold.settle(isFree || 'failure' in ending ? 'free' : 'charge', () => endRuns(runtime, isRun(run), ending))
 }
 
 /** Fails the runs, or the one run, that no living process is working on. */
-export async function failAbandonedRuns(
-  runtime: Runtime,
-  only?: RunKey,
-  failure = 'This run was interrupted.',
-): Promise<void> {
-  const failed = await runtime.db
-    .update(toolRuns)
-    .set({ status: 'failed', failure })
-    .where(
-      and(eq(toolRuns.status, 'running'), only && isRun(only), creditHasLapsed(toolRuns.userId, toolRuns.requestId)),
-    )
-    .returning({ userId: toolRuns.userId })
-  for (const userId of uniq(failed.map(row => row.userId))) runtime.realtime.changed(userId, 'tools', 'plans')
+export function failAbandonedRuns(runtime: Runtime, only?: RunKey): Promise<void> {
+  return endRuns(runtime, and(only && isRun(only), isAbandoned(toolRuns)), { failure: 'This run was interrupted.' })
 }

@@ -8,14 +8,14 @@ import type { Runtime } from '../../runtime.ts'
 import { perRuntime } from '../../runtime.ts'
 
 /** One attempt at one reply. */
-export type Attempt = Pick<MessageRow, 'id' | 'threadId' | 'userId' | 'attempt'>
+export type ReplyAttempt = Pick<MessageRow, 'id' | 'threadId' | 'userId' | 'attempt'>
 
 const DELTA_EVERY_MS = 80
 const LOOK_FOR_STOP_EVERY_MS = 1000
 
-const openRelays = perRuntime(() => new Set<Relay>())
+const openStreams = perRuntime(() => new Set<ReplyStream>())
 
-export function isUnderWay({ id, attempt }: Attempt): SQL {
+export function isUnderWay({ id, attempt }: ReplyAttempt): SQL {
   return and(eq(chatMessages.id, id), eq(chatMessages.attempt, attempt), eq(chatMessages.status, 'sending'))!
 }
 
@@ -23,10 +23,10 @@ export function isUnderWay({ id, attempt }: Attempt): SQL {
  * Carries a reply's text to the user's apps. Each delta is stored before it is sent, so an app that reconnects
  * misses nothing, and a write that finds no row is how any process learns of Stop or of a deleted thread.
  */
-export class Relay implements Disposable {
+export class ReplyStream implements Disposable {
   /** What the user has been sent. */
   shown = ''
-  readonly reply: Attempt
+  readonly reply: ReplyAttempt
   readonly interruption = new AbortController()
   readonly #runtime: Runtime
   readonly #sendSoon = throttle(() => void this.flush(), DELTA_EVERY_MS)
@@ -34,10 +34,10 @@ export class Relay implements Disposable {
   #unsent = ''
   #sending = Promise.resolve()
 
-  constructor(runtime: Runtime, reply: Attempt) {
+  constructor(runtime: Runtime, reply: ReplyAttempt) {
     this.#runtime = runtime
     this.reply = reply
-    openRelays(runtime).add(this)
+    openStreams(runtime).add(this)
   }
 
   add(text: string): void {
@@ -56,7 +56,7 @@ export class Relay implements Disposable {
   [Symbol.dispose](): void {
     clearInterval(this.#watch)
     this.#sendSoon.cancel()
-    openRelays(this.#runtime).delete(this)
+    openStreams(this.#runtime).delete(this)
   }
 
   async #send(): Promise<void> {
@@ -84,8 +84,8 @@ export class Relay implements Disposable {
 }
 
 /** Spares this process's own replies the wait for their next write. */
-export function interruptReplies(runtime: Runtime, isMeant: (reply: Attempt) => boolean): void {
-  for (const relay of openRelays(runtime)) {
-    if (isMeant(relay.reply)) relay.interruption.abort()
+export function interruptReplies(runtime: Runtime, isMeant: (reply: ReplyAttempt) => boolean): void {
+  for (const stream of openStreams(runtime)) {
+    if (isMeant(stream.reply)) stream.interruption.abort()
   }
 }
