@@ -35,11 +35,13 @@ describe('the size of a text', () => {
     expect(problemWith(schema, text)).toContain('takes too much room')
   })
 
-  it("keeps every accepted name's key within what an index can hold", () => {
+  it("keeps every accepted name's key within what an index can hold", async () => {
     const heavy = fc.constantFrom('ﷺ', 'İ', '㌀', '\u0344', '\u0F77', '\u{1D160}', '\u0301', '\u200D', 'a')
     const piled = fc.tuple(heavy, heavy, fc.nat(30)).map(([base, mark, count]) => base + mark.repeat(count))
     const names = fc.array(piled, { maxLength: 40, size: 'max' }).map(parts => parts.join(''))
-    const accepted = fc.sample(names, { ...SEEDED, numRuns: 2000 }).filter(name => !problemWith(nameSchema, name))
+    const accepted = (await fc.sample(names, { ...SEEDED, numRuns: 2000 })).filter(
+      name => !problemWith(nameSchema, name),
+    )
     expect(accepted.length).toBeGreaterThan(100)
     expect(Math.max(...accepted.map(name => bytesOf(nameKey(name))))).toBeLessThan(2600)
   })
@@ -49,16 +51,16 @@ describe('typed input', () => {
   const nearMiss = fc.string({ unit: fc.constantFrom(...'0123456789０９.,:-−+ %kmaph'), maxLength: 8 })
   const anything = fc.oneof({ arbitrary: nearMiss, weight: 9 }, fc.string({ unit: 'binary' }))
 
-  it('reads every time of day as it is shown', () => {
+  it('reads every time of day as it is shown', async () => {
     const time = fc.tuple(fc.nat(23), fc.nat(59)).map(parts => parts.map(part => `${part}`.padStart(2, '0')).join(':'))
-    fc.assert(
+    await fc.assert(
       fc.property(time, given => readTimeOfDay(formatTimeOfDay(given)) === given),
       SEEDED,
     )
   })
 
-  it('gives a real time, a finite number or nothing, whatever is typed', () => {
-    fc.assert(
+  it('gives a real time, a finite number or nothing, whatever is typed', async () => {
+    await fc.assert(
       fc.property(anything, typed => {
         expect(readTimeOfDay(typed) ?? '00:00').toMatch(/^(?:[01]\d|2[0-3]):[0-5]\d$/)
         expect([readNumber(typed) ?? 0, readAmount(typed) ?? 0].every(Number.isFinite)).toBe(true)
@@ -67,9 +69,9 @@ describe('typed input', () => {
     )
   })
 
-  it('never reads a filled-in value as another reference', () => {
+  it('never reads a filled-in value as another reference', async () => {
     const braces = fc.string({ unit: fc.constantFrom('{', '}', '{A}', '$&', 'A', '\n') })
-    fc.assert(
+    await fc.assert(
       fc.property(braces, value => replaceReferences('x {A} y', () => value) === `x ${value} y`),
       SEEDED,
     )

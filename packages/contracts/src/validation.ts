@@ -25,7 +25,8 @@ export function lengthProblem(label: string, text: string, max: number): string 
   const length = visibleLength(text)
   if (length > max)
     return `${label} can have up to ${max.toLocaleString('en-US')} characters; this has ${length.toLocaleString('en-US')}.`
-  if (isOversized(text, max)) return `${label} takes too much room. Use fewer stacked accents, emoji or special symbols.`
+  if (isOversized(text, max))
+    return `${label} takes too much room. Use fewer stacked accents, emoji or special symbols.`
 }
 
 /** Trimmed text of a visible length, whose errors name the field. */

@@ -12,11 +12,14 @@ export function checkInput(value: unknown, path: string[] = []): void {
       [path.join('.')]: 'This has a broken or invisible character in it, perhaps from pasting. Please type it again.',
     })
   if (typeof value === 'string' && PILED_MARKS.test(value))
-    throw invalidFields({ [path.join('.')]: 'A letter here has more than 30 accents stacked on it. Please remove some.' })
+    throw invalidFields({
+      [path.join('.')]: 'A letter here has more than 30 accents stacked on it. Please remove some.',
+    })
   if (typeof value !== 'object' || value === null) return
   if (path.length >= MAX_NESTING) throw new Refusal(400, 'too_deep', `A request can nest up to ${MAX_NESTING} levels.`)
   const entries = Object.entries(value)
-  if (entries.length > MAX_ENTRIES) throw invalidFields({ [path.join('.')]: `A list can have up to ${MAX_ENTRIES} entries.` })
+  if (entries.length > MAX_ENTRIES)
+    throw invalidFields({ [path.join('.')]: `A list can have up to ${MAX_ENTRIES} entries.` })
   for (const [key, child] of entries) {
     checkInput(key, path)
     checkInput(child, [...path, key])

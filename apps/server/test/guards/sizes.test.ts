@@ -18,7 +18,12 @@ it.each([
   ['text', /30 accents/, ...message(piled(60_000))],
   ['name', /30 accents/, '/tools', { ...TOOL, name: piled(40).repeat(40) }],
   ['name', /too much room/, '/tools', { ...TOOL, name: piled(30).repeat(40) }],
-  ['inputs', /200 entries/, '/tools', { ...TOOL, inputs: Array.from({ length: 4000 }).fill({ label: 'a', type: 'text' }) }],
+  [
+    'inputs',
+    /200 entries/,
+    '/tools',
+    { ...TOOL, inputs: Array.from({ length: 4000 }).fill({ label: 'a', type: 'text' }) },
+  ],
 ])('refuses an oversized %s with %s, free of charge', async (field, reason, path, body) => {
   expect(await refusalOf(creator.api(path, { method: 'POST', body }))).toMatchObject({
     status: 400,

@@ -32,7 +32,12 @@ async function endReplies(runtime: Runtime, where: SQL | undefined, outcome: Rep
 }
 
 /** Ends an attempt, and its credit with it. The charge stands even if the thread is gone, since its text was shown. */
-export function settleReply(runtime: Runtime, reply: ReplyAttempt, credit: CreditHold, outcome: ReplyEnding): Promise<void> {
+export function settleReply(
+  runtime: Runtime,
+  reply: ReplyAttempt,
+  credit: CreditHold,
+  outcome: ReplyEnding,
+): Promise<void> {
   return credit.settle('failure' in outcome ? 'free' : 'charge', () => endReplies(runtime, isUnderWay(reply), outcome))
 }
 

@@ -81,7 +81,13 @@ async function endRuns(runtime: Runtime, where: SQL | undefined, ending: RunEndi
   for (const userId of uniq(ended.map(row => row.userId))) runtime.realtime.changed(userId, 'tools', 'plans')
 }
 
-export function settleRun(runtime: Runtime, run: RunKey, hold: CreditHold, ending: RunEnding, isFree = false): Promise<void> {
+export function settleRun(
+  runtime: Runtime,
+  run: RunKey,
+  hold: CreditHold,
+  ending: RunEnding,
+  isFree = false,
+): Promise<void> {
   return hold.settle(isFree || 'failure' in ending ? 'free' : 'charge', () => endRuns(runtime, isRun(run), ending))
 }
 
