@@ -132,7 +132,11 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
     if (!stoppedAt) sweeper.start()
   }
 
-  opening.defer(() => stopping.abort())
+  opening.defer(() => {
+    stopping.abort()
+    // A job taken from here on could not call the model, and would only use up its tries.
+    void jobs.stopConsuming()
+  })
   const opened = opening.move()
   return { url, runtime, simulators, stop: () => opened.disposeAsync() }
 }

@@ -72,8 +72,13 @@ export class Jobs {
     while (pumps.some(pump => pump.isBusy)) await Promise.all(pumps.map(pump => pump.finishCurrent()))
   }
 
-  async close(): Promise<void> {
+  /** Takes no more jobs. Resolves when those under way have ended. */
+  async stopConsuming(): Promise<void> {
     await Promise.all(Array.from(this.#pumps.values(), pump => pump.stop()))
+  }
+
+  async close(): Promise<void> {
+    await this.stopConsuming()
     await this.#boss.stop()
   }
 }

@@ -45,6 +45,11 @@ describe('the model', () => {
     ])
   })
 
+  it('fails a context too small for the tools, even when AI_CONTEXT_TOKENS owns up to it', async () => {
+    const findings = await examine('ollama-4k', ABLE_MODEL, { AI_CONTEXT_TOKENS: 4096 })
+    expect(findings['Model ollama-4k, long prompt']).toMatch(/^failed: .*at least 12,000/)
+  })
+
   it('passes nothing but streaming for a model that only talks', async () => {
     expect(Object.values(await examine('talker', []))).toEqual([
       expect.stringMatching(/^ok/),

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { stepCountIs, streamText, tool } from 'ai'
+import { isStepCount, streamText, tool } from 'ai'
 import { onTestFinished } from 'vitest'
 import { z } from 'zod'
 
@@ -36,7 +36,7 @@ export async function converse({ runtime }, options = {}) {
     instructions: 'Be brief.',
     messages: [{ role: 'user', content: 'My secret glaze recipe' }],
     tools: { look_up: lookUp },
-    stopWhen: stepCountIs(3),
+    stopWhen: isStepCount(3),
     maxRetries: 0,
     onError: () => {},
     ...options,

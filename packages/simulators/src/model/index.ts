@@ -9,6 +9,7 @@ import { DIALECTS } from './dialects.ts'
 import type { Behaviour, ChatRequest, Cue } from './script.ts'
 import { behaviourSchema, chatRequestSchema, cueSchema, USUAL_BEHAVIOUR } from './script.ts'
 
+export { DIALECTS } from './dialects.ts'
 export type { Behaviour, ChatRequest, Cue } from './script.ts'
 
 const REQUESTS_KEPT = 1000

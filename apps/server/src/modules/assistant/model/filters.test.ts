@@ -91,6 +91,10 @@ describe('tool calls written as text', () => {
     for (const size of PIECE_SIZES) expect(read(text, size)).toEqual({ text, calls: [] })
   })
 
+  it('does not hold up a fenced caption', () => {
+    expect(new WrittenCallFilter(['look_up']).push('```\nNew mugs')).toBe('```\nNew mugs')
+  })
+
   it('fails a reply that is a call to nothing', () => {
     expect(() => read('<tool_call>search the web', 3, [])).toThrow('no answer')
   })

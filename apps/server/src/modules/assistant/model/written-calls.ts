@@ -25,7 +25,7 @@ const CALL_TAGS = [
   '```tool_',
 ]
 /** These begin a call or ordinary text, and only the rest can tell. */
-const DOUBTFUL = ['```', '{"', '{ "', "{'", '{\n', '[{', '[\n']
+const DOUBTFUL = ['```json', '```python', '```xml', '```\n{', '```\n[', '{"', '{ "', "{'", '{\n', '[{', '[\n']
 const NAMED_VALUE = /<parameter(?:=| name=")(\w+)"?>(.*?)<\/parameter>/gs
 
 function callsInObject(object: Record<string, unknown>, toolNames: string[]): WrittenCall[] {

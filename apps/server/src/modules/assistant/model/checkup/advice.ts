@@ -6,8 +6,8 @@ import type { ServerError } from '../server-error.ts'
 import { readServerError } from '../server-error.ts'
 
 export const MORE_CONTEXT =
-  "Give the model's server a larger context (OLLAMA_CONTEXT_LENGTH for Ollama, -c for llama.cpp), " +
-  'or set AI_CONTEXT_TOKENS to the size that it has.'
+  "Give the model's server a context of 32,000 tokens, or at least 12,000 (OLLAMA_CONTEXT_LENGTH for Ollama, " +
+  '-c for llama.cpp), and set AI_CONTEXT_TOKENS to match.'
 
 function remedyFor({ status, code }: ServerError): string {
   if (status === undefined) return 'Check AI_BASE_URL, and that this machine can reach it.'

@@ -1,6 +1,6 @@
 import type { PlanId } from '@iaa/contracts'
 import { planIdSchema } from '@iaa/contracts'
-import { stepCountIs } from 'ai'
+import { isStepCount } from 'ai'
 import { uniqBy } from 'es-toolkit'
 
 import type { Finding } from '../../../../config/finding.ts'
@@ -20,7 +20,7 @@ async function* checkModel(runtime: Runtime, plan: PlanId): AsyncGenerator<Findi
 
   async function ask(question: Question): Promise<Answer> {
     using session = openModel(runtime, { id: 'doctor', plan })
-    const reply = await askWhole(session, { ...question, stopWhen: stepCountIs(3) })
+    const reply = await askWhole(session, { ...question, stopWhen: isStepCount(3) })
     if (!reply.text) throw new ModelFailure('empty')
     return reply
   }

@@ -1,5 +1,6 @@
 import type { ModelMessage, ToolSet } from 'ai'
 import { tool } from 'ai'
+import { clamp } from 'es-toolkit'
 import { estimateTokenCount } from 'tokenx'
 import { z } from 'zod'
 
@@ -11,8 +12,8 @@ import { MORE_CONTEXT } from './advice.ts'
 
 const GREEN_SQUARE =
   'iVBORw0KGgoAAAANSUhEUgAAAEAAAABAAQMAAACQp+OdAAAAA1BMVEUAqgDzkmm5AAAAD0lEQVR42mNgGAWjgHwAAAJAAAHgTR1EAAAAAElFTkSuQmCC'
-// About the most that a reply sends: the view, the tools, a thread's history and a few look-ups.
-const LONG_PROMPT_TOKENS = 20_000
+// About the least and the most that a chat reply sends. The rules and tools do not shrink with the context.
+const PROMPT_TOKENS = [8000, 20_000] as const
 
 export interface Question {
   instructions?: string
@@ -71,7 +72,7 @@ const picture: Trial = async (ask, { dialect }) => {
 /** Servers that cut a prompt drop its start or its middle, so a password stands in each. */
 const longPrompt: Trial = async (ask, { settings }) => {
   const line = 'The kiln was fired on Monday and the shelves were swept on Friday.\n'
-  const size = Math.min(LONG_PROMPT_TOKENS, Math.round(settings.AI_CONTEXT_TOKENS * 0.75))
+  const size = clamp(Math.round(settings.AI_CONTEXT_TOKENS * 0.75), ...PROMPT_TOKENS)
   const filler = line.repeat(size / 2 / estimateTokenCount(line))
   const { text, promptTokens = size } = await ask({
     instructions: `The first password is "walnut".\n${filler}The second password is "harbour".\n${filler}`,
