@@ -189,7 +189,7 @@ export function postIdsOf(result: Result) {
   return result.blocks.flatMap(block => (block.type === 'posts' ? block.posts.map(post => post.id) : []))
 }
 
-export const SUBJECTS = ['Glaze tests', 'Shop updates', 'Studio life', 'Tutorials']
+const SUBJECTS = ['Glaze tests', 'Shop updates', 'Studio life', 'Tutorials']
 
 /** Gives each post a subject and a hook that owe nothing to anything else about it. */
 export function withLabels(posts: StoredPost[], seed: number) {

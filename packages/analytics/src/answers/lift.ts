@@ -13,9 +13,12 @@ import type { Answer, Asked } from './selection.ts'
 import { metricsOf, noPostsAnswer, selectFor, unknownMetricAnswer, withWorking } from './selection.ts'
 import { leftOutOf } from './statistic.ts'
 
-function describeVerdict(clear: { label: string; z: number }[], tested: number, noun: string): string {
+const MOST_GROUPS = 30
+
+function describeVerdict(clear: { label: string; z: number }[], tested: number, groups: number, noun: string): string {
   if (tested === 0) return `It takes ${FEWEST_EACH_SIDE} posts on each side to tell that from luck.`
   if (clear.length === 0) return `No ${noun} differs from the rest by more than chance, though.`
+  if (groups === 2) return 'That gap is more than chance.'
   const sides = (['above', 'below'] as const).flatMap(side => {
     const labels = clear.filter(({ z }) => z > 0 === (side === 'above')).map(({ label }) => label)
     return labels.length > 0 ? `${listOf(labels)} ${pluralOf(labels.length, 'is', 'are')} ${side} the rest` : []
@@ -36,10 +39,14 @@ export function answerLift(asked: Asked): Answer {
 
   const { name } = METRIC_WORDS[metric]
   const { name: noun, names: nouns } = GROUPINGS[by]
-  const formula = `Each post's ${name} ÷ what was typical of its format, then the median for each ${noun}, with a rank test for chance. Trial reels, collabs and posts that are still collecting do not count`
+  const formula = `Each post's ${name} ÷ what was typical of its format, then the median for each ${noun} (the ${MOST_GROUPS} largest at most), with a rank test for chance. Trial reels, collabs and posts that are still collecting do not count`
   const measured = measureLifts(account, selection.posts, metric)
   const lifts = new Map(measured.map(({ post, value }) => [post, value]))
-  const groups = groupPosts([...lifts.keys()], by).filter(({ posts }) => posts.length >= FEWEST_FOR_AVERAGE)
+  const groups = groupPosts([...lifts.keys()], by)
+    .filter(({ posts }) => posts.length >= FEWEST_FOR_AVERAGE)
+    .sort((a, b) => b.posts.length - a.posts.length)
+    .slice(0, MOST_GROUPS)
+    .map(group => (by === 'subject' || by === 'hook' ? { ...group, label: `“${group.label}”` } : group))
   if (groups.length === 0)
     return withWorking(asked, selection, [say`Not enough posts yet to compare by ${noun}.`], { formula, leftOut })
 
@@ -59,14 +66,14 @@ export function answerLift(asked: Asked): Answer {
   const lead = sayLeaders(
     sorted,
     query,
-    { noun, nouns, by: name },
-    value => say`${value} a typical post of the same format`,
+    { noun, nouns, by: `${name} against a typical post of the same format` },
+    value => say`${value}`,
   )
   return withWorking(
     asked,
     selection,
     [
-      sayAll(lead, describeVerdict(clear, tested.length, noun)),
+      sayAll(lead, describeVerdict(clear, tested.length, groups.length, noun)),
       {
         type: 'bars',
         title: `${upperFirst(name)} against typical, by ${noun}`,

@@ -15,7 +15,7 @@ const seeds = range(20)
 
 it('finds a subject that does 1.6× the rest', () => {
   const named = seeds.filter(seed =>
-    /top subject is Tutorials.*Tutorials is above the rest/.test(liftText(planted(seed))),
+    /top subject is “Tutorials”.*“Tutorials” is above the rest/.test(liftText(planted(seed))),
   )
   const found = seeds.filter(seed => subjectsFound(planted(seed)).join() === 'works:subject:Tutorials:engagement')
   expect(named.length).toBeGreaterThanOrEqual(19)

@@ -103,7 +103,8 @@ function refuseGrouping({ ask, groupBy, segments = [], per, asCount }: Query): s
     )
   }
   if (!isPostGrouping(groupBy)) return `Posts cannot be grouped by ${groupBy}. Ask for audience instead`
-  if (ask === 'lift' && groupBy === 'format') return 'It compares posts within a format. Ask for median by format'
+  if (ask === 'lift' && (groupBy === 'format' || isCalendarUnit(groupBy)))
+    return `It sets each post against others of its format and time. Ask for median by ${groupBy}`
   return per !== undefined && 'Give per or groupBy, not both'
 }
 

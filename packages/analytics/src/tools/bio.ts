@@ -14,14 +14,14 @@ const ROLE =
   /\b(?:baker|chef|cook|coach|trainer|artist|photographer|designer|stylist|illustrator|writer|author|musician|teacher|nutritionist|dietitian|runner|gardener|potter|travel\w*|food\w*|fitness|fashion|beauty|skincare|makeup|yoga|diy|finance|parenting|gaming)\b/
 
 /** Whether a bio does each of its four jobs. Null means that it could not be judged. */
-export interface BioReading {
+export interface BioChecks {
   niche: boolean | null
   promise: boolean | null
   contact: boolean | null
   link: boolean | null
 }
 
-export function readBio(account: Account): BioReading {
+export function readBio(account: Account): BioChecks {
   const { biography, name, website } = account.profile
   if (account.isSnapshot && !biography) return { niche: null, promise: null, contact: null, link: null }
   const bio = foldText(biography)
@@ -43,12 +43,12 @@ export function readBio(account: Account): BioReading {
 }
 
 /** The creator's own lines, with a line added for each job that they leave undone. What cannot be known is a blank in brackets. */
-export function assembleBio(account: Account, reading: BioReading): string {
+export function assembleBio(account: Account, checks: BioChecks): string {
   const niche = measureVoice(account)?.nicheWords.slice(0, 3).map(upperFirst).join(' · ') || '[What you post about]'
-  const before = reading.niche === false ? [fitWithin(niche, 45)] : []
+  const before = checks.niche === false ? [fitWithin(niche, 45)] : []
   const after = [
-    ...(reading.promise === false ? ['[What followers get, and how often]'] : []),
-    ...(reading.contact ? [] : ['📩 [your email]']),
+    ...(checks.promise === false ? ['[What followers get, and how often]'] : []),
+    ...(checks.contact ? [] : ['📩 [your email]']),
   ]
   const room = BIO_LIMIT - [...before, '', ...after].join('\n').length
   return [...before, fitWithin(account.profile.biography.trim(), room), ...after].filter(Boolean).join('\n')

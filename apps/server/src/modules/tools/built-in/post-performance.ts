@@ -139,7 +139,7 @@ function run(context: ToolContext): ToolOutcome {
     evidence: [
       {
         label: 'Compared with',
-        detail: `The ${countOf(group.peers.length, noun)} published nearest to it, by ${METRIC_WORDS[verdict.metric].name}${group.basis === 'dayOne' ? ' after 24 hours' : ''}. “Typical” is their median`,
+        detail: `The ${countOf(group.baseline.length, noun)} of its time, by ${METRIC_WORDS[verdict.metric].name}${group.basis === 'dayOne' ? ' after 24 hours' : ''}. “Typical” is their median`,
       },
       {
         label: 'Verdict',

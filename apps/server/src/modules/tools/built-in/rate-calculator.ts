@@ -102,7 +102,7 @@ function sayCostOfReach(
     figure(`cost per 1,000 reached, ${label}`, 'price', (price / reach) * 1000, {
       display: formatMoney((price / reach) * 1000, currency, 2),
     })
-  return say`Brands compare offers on this. Yours comes to ${cost('low', low)}–${cost('high', high)}, since you typically reach ${figure('typical reach', 'reach', Math.round(reach))} accounts (the median of your last ${sayCount(figure('posts with reach', 'posts', counted), deliverable === 'reel' ? 'reel' : 'feed post')}).`
+  return say`Brands compare offers on this. Yours comes to ${cost('low', low)}–${cost('high', high)}, since you reach about ${figure('median reach', 'reach', Math.floor(reach))} accounts (the median of your last ${sayCount(figure('posts with reach', 'posts', counted), deliverable === 'reel' ? 'reel' : 'feed post')}).`
 }
 
 function replyDraft(account: Account, fee: string, deliverable: Deliverable): Part {

@@ -1,4 +1,4 @@
-import type { BioReading } from '@iaa/analytics'
+import type { BioChecks } from '@iaa/analytics'
 import { assembleBio, BIO_LIMIT, measureVoice, note } from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
 
@@ -6,7 +6,7 @@ import type { ToolContext } from '../../definition.ts'
 import { splitOptions, unwrap } from '../shared/model-text.ts'
 import { list, section } from '../shared/report.ts'
 
-const JOBS: Record<keyof BioReading, { name: string; advice: string }> = {
+const JOBS: Record<keyof BioChecks, { name: string; advice: string }> = {
   niche: { name: 'Niche', advice: 'Name your subject in words that people would search for.' },
   promise: { name: 'Promise', advice: 'Say what a follower gets, and how often.' },
   contact: { name: 'Contact', advice: 'Add an email address, unless your profile has a contact button.' },
@@ -19,7 +19,7 @@ const ADDRESSES = /\S*@\S+|https?:\S+|www\.\S+/g
 const TASK = 'You write Instagram bios. Use only facts from the data. Add no email address, link, hashtag or number.'
 
 /** The model's lines that fit, with the creator's own contact line or a blank for one. Null if it made up an address or nothing fits. */
-function adoptBio(reply: string, current: string, reading: BioReading): string | null {
+function adoptBio(reply: string, current: string, reading: BioChecks): string | null {
   const written = unwrap((splitOptions(reply)[0] ?? '').replace(/^(?:new )?bio:/i, ''))
   if (written.match(ADDRESSES)?.some(address => !current.includes(address))) return null
   const ownContact = current
@@ -33,7 +33,7 @@ function adoptBio(reply: string, current: string, reading: BioReading): string |
   return written && fitting ? fitting : null
 }
 
-async function rewrite({ account, model, write }: ToolContext, reading: BioReading): Promise<string | null> {
+async function rewrite({ account, model, write }: ToolContext, reading: BioChecks): Promise<string | null> {
   const voice = measureVoice(account)
   const current = account.profile.biography
   if (model !== 'connected' || (!voice && !current.trim())) return null
@@ -47,7 +47,7 @@ async function rewrite({ account, model, write }: ToolContext, reading: BioReadi
 
 export async function bioSection(
   context: ToolContext,
-  reading: BioReading,
+  reading: BioChecks,
 ): Promise<{ blocks: Block[]; isWritten: boolean }> {
   if (context.account.isSnapshot && !context.account.profile.biography)
     return {
@@ -56,7 +56,7 @@ export async function bioSection(
     }
   const written = await rewrite(context, reading)
   const text = written ?? assembleBio(context.account, reading)
-  const checks = (Object.keys(JOBS) as (keyof BioReading)[]).map(job => {
+  const checks = (Object.keys(JOBS) as (keyof BioChecks)[]).map(job => {
     const { name, advice } = JOBS[job]
     return reading[job]
       ? { title: `${name}: found` }

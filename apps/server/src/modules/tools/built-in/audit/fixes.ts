@@ -1,4 +1,4 @@
-import type { Account, BioReading, Finding, Sentence } from '@iaa/analytics'
+import type { Account, BioChecks, Finding, Sentence } from '@iaa/analytics'
 import {
   BEST_TIMES,
   bestTimes,
@@ -13,6 +13,7 @@ import {
   sayCount,
   slotName,
   summarize,
+  typicalOf,
 } from '@iaa/analytics'
 
 import type { Cadence } from '../shared/cadence.ts'
@@ -26,7 +27,7 @@ export interface Audit {
   account: Account
   now: number
   findings: Finding[]
-  bio: BioReading
+  bio: BioChecks
   cadence: Cadence
 }
 
@@ -41,7 +42,7 @@ export interface Fix {
 
 type Check = (audit: Audit) => Fix | false | undefined
 
-const BIO_GAPS: Record<keyof BioReading, string> = {
+const BIO_GAPS: Record<keyof BioChecks, string> = {
   niche: 'what you post about',
   promise: 'a reason to follow',
   link: 'a link',
@@ -56,7 +57,7 @@ const checkBio: Check = ({ account, bio }) => {
       action: 'Fill in the bio below and paste it into your profile.',
       weight: 7,
     }
-  const gaps = (Object.keys(BIO_GAPS) as (keyof BioReading)[]).filter(job => bio[job] === false)
+  const gaps = (Object.keys(BIO_GAPS) as (keyof BioChecks)[]).filter(job => bio[job] === false)
   const action =
     gaps.join() === 'link'
       ? 'Add a link under Edit profile.'
@@ -144,14 +145,14 @@ const checkReels: Check = ({ account }) => {
 const checkQuestions: Check = ({ account, findings }) => {
   const sample = measureVoice(account)?.sample ?? []
   const asking = sample.filter(post => post.foldedCaption.includes('?')).length
-  const { value: comments } = summarize(sample, 'comments', 'median', account)
+  const comments = typicalOf(account, 'comments')?.value ?? null
   return (
     sample.length >= FEWEST_TO_JUDGE &&
     asking < sample.length / 4 &&
     comments !== null &&
     !findings.some(({ id }) => id.startsWith('try:question')) && {
       title: 'Invite comments',
-      evidence: say`${figure('captions with a question', 'posts', asking)} of your last ${figure('captions', 'posts', sample.length)} captions ${asking === 1 ? 'asks' : 'ask'} a question, and a typical post gets ${sayAmount(figure('typical comments', 'comments', Math.floor(comments)), 'comments')}.`,
+      evidence: say`${figure('captions with a question', 'posts', asking)} of your last ${figure('captions', 'posts', sample.length)} captions ${asking === 1 ? 'asks' : 'ask'} a question, and a typical post gets ${sayAmount(figure('typical comments', 'comments', comments), 'comments')}.`,
       action: 'End your next five captions with a question that takes one word to answer.',
       weight: comments < 3 ? 2.9 : 2,
     }

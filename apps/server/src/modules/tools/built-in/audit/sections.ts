@@ -74,15 +74,18 @@ export function formatSection(account: Account): Block[] {
   const mix = (posts: number): string =>
     `${countOf(posts, 'post')}, ${formatPercent(Math.round((posts / total) * 100))} of the mix`
   const bars = formats.flatMap(({ label, posts, typical }) =>
-    typical === null ? [] : [figure(label, 'engagement', Math.round(typical), { note: mix(posts) })],
+    typical === null ? [] : [figure(label, 'engagement', typical, { note: mix(posts) })],
   )
   return section(
     'Format mix',
-    bars.length > 0 && { type: 'bars', title: `Typical likes + comments, last ${countOf(total, 'post')}`, bars },
+    bars.length > 0 && { type: 'bars', title: 'Typical likes + comments', bars },
     list(
       formats
         .filter(({ typical }) => typical === null)
-        .map(({ label, posts }) => ({ title: label, detail: `${mix(posts)}; no settled like counts to judge by` })),
+        .map(({ label, posts }) => ({
+          title: label,
+          detail: `${mix(posts)}; too few settled like counts to judge by`,
+        })),
     ),
   )
 }

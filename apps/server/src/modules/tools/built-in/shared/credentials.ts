@@ -1,25 +1,15 @@
-import type { Account, Sentence } from '@iaa/analytics'
-import { engagementRate, figure, RATE_POSTS, say, sayCount, sayList, settledPosts, summarize } from '@iaa/analytics'
-
-const FEWEST_FOR_TYPICAL = 3
+import type { Account, Metric, Sentence } from '@iaa/analytics'
+import { engagementRate, figure, say, sayCount, sayList, TYPICAL, typicalOf } from '@iaa/analytics'
 
 /** Up to three figures for a brand to read. They are typical ones, since the brand will expect them again. */
 export function sayCredentials(account: Account): Sentence {
   if (account.profile.followers === 0) return say`[What you bring, such as your skills or past work.]`
   const rate = engagementRate(account)
-  const typical = (metric: 'reach' | 'engagement' | 'comments'): number | null => {
-    const { value, counted } = summarize(
-      settledPosts(account.posts, account.syncedAt).slice(0, RATE_POSTS),
-      metric,
-      'median',
-      account,
-    )
-    return counted >= FEWEST_FOR_TYPICAL && value ? Math.floor(value) : null
-  }
+  const typical = (metric: Metric): number | undefined => typicalOf(account, metric)?.value
   const [reach, engagement, comments] = [typical('reach'), typical('engagement'), typical('comments')]
   const standing = [
     sayCount(figure('followers', 'followers', account.profile.followers), 'follower'),
-    ...(rate && rate.posts.length >= FEWEST_FOR_TYPICAL
+    ...(rate && rate.posts.length >= TYPICAL.fewest
       ? [
           say`${rate.outlier ? 'a typical' : 'an'} engagement rate of ${figure('engagement rate', 'engagementRate', rate.outlier ? rate.medianRate : rate.rate)}`,
         ]

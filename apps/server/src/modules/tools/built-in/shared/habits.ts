@@ -1,14 +1,5 @@
 import type { Account, Post, Slot } from '@iaa/analytics'
-import {
-  formatHour,
-  formatShortDay,
-  groupPosts,
-  localTime,
-  rankPosts,
-  settledPosts,
-  summarize,
-  weekdayName,
-} from '@iaa/analytics'
+import { formatHour, formatShortDay, groupPosts, localTime, rankPosts, typicalOf, weekdayName } from '@iaa/analytics'
 import type { MediaType } from '@iaa/contracts'
 
 const RECENT_POSTS = 50
@@ -18,7 +9,7 @@ export interface FormatResult {
   format: MediaType
   label: string
   posts: number
-  /** Median likes + comments. */
+  /** Likes + comments. */
   typical: number | null
 }
 
@@ -38,7 +29,7 @@ export function formatResults(account: Account): FormatResult[] {
       format: posts[0]!.mediaType,
       label,
       posts: posts.length,
-      typical: summarize(settledPosts(posts, account.syncedAt), 'engagement', 'median', account).value,
+      typical: typicalOf(account, 'engagement', posts[0]!.mediaType)?.value ?? null,
     }))
     .sort((a, b) => merit(b) - merit(a) || b.posts - a.posts)
 }
