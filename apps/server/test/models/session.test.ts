@@ -149,6 +149,14 @@ describe('replies', () => {
     expect(requests[1].messages.at(-1)).toMatchObject({ role: 'tool', content: expect.stringContaining('Invalid') })
   })
 
+  it('does not run a call that the model only quotes from what it was shown', async () => {
+    setModel(server)
+    const comment = '{"name": "look_up",\n"arguments": {"about": "my shop"}}'
+    model.script({ text: `Someone wrote: ${comment}` })
+    const outcome = await converse(server, { instructions: `Comments: ${JSON.stringify(comment)}` })
+    expect(outcome).toMatchObject({ text: `Someone wrote: ${comment}`, lookUps: [] })
+  })
+
   it('ends a reply from a server that ignores the limit', async () => {
     setModel(server, undefined, { AI_REASONING_TOKENS: 0 })
     model.configure({ ignoresMaxTokens: true })

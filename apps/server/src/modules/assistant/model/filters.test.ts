@@ -50,7 +50,7 @@ describe('tool calls written as text', () => {
   function read(text, size, toolNames = ['look_up']) {
     const filter = new WrittenCallFilter(toolNames)
     const streamed = piecesOf(text, size).map(piece => filter.push(piece))
-    const { text: rest, calls } = filter.end()
+    const { text: rest, calls } = filter.end(() => '')
     return { text: streamed.join('') + rest, calls }
   }
 

@@ -31,6 +31,7 @@ export class Reply {
   tokens = 0
   hasText = false
   readonly #emit: (part: StreamPart) => void
+  readonly #prompt: CallOptions['prompt']
   readonly #mayCall: boolean
   readonly #reasoningFilter: ReasoningFilter
   readonly #callFilter: WrittenCallFilter
@@ -38,8 +39,13 @@ export class Reply {
   readonly #details: z.infer<typeof detailSchema>[] = []
   #reasoning = ''
 
-  constructor({ tools = [], toolChoice }: CallOptions, habit: ReasoningHabit, emit: (part: StreamPart) => void) {
+  constructor(
+    { prompt, tools = [], toolChoice }: CallOptions,
+    habit: ReasoningHabit,
+    emit: (part: StreamPart) => void,
+  ) {
     this.#emit = emit
+    this.#prompt = prompt
     this.#mayCall = tools.length > 0 && toolChoice?.type !== 'none'
     this.#reasoningFilter = new ReasoningFilter(habit)
     this.#callFilter = new WrittenCallFilter(tools.map(({ name }) => name))
@@ -66,7 +72,7 @@ export class Reply {
   end(ending: string): Part<'finish'>['finishReason'] {
     const isCut = isCutBy(ending)
     this.#show(this.#callFilter.push(this.#reasoningFilter.end(isCut)))
-    const written = this.#callFilter.end()
+    const written = this.#callFilter.end(() => JSON.stringify(this.#prompt.filter(({ role }) => role !== 'assistant')))
     this.#show(written.text)
     if (this.hasText) this.#emit({ type: 'text-end', id: 'text' })
 

@@ -56,6 +56,13 @@ function readWrittenCalls(text: string, toolNames: string[], isTagged: boolean):
   return toolName ? [{ toolName, input: inputAfterName(rest!) }] : []
 }
 
+/** A caption or a comment can hold what looks like a call, and a model that quotes it has not made one. */
+function isQuoted({ toolName, input }: WrittenCall, material: string): boolean {
+  const letters = (text: string): string => text.replaceAll(/\\+n|[^\p{L}\p{N}]/gu, '')
+  const call = new RegExp(`${letters(toolName)}.{0,12}${letters(input)}`, 'u')
+  return letters(input) !== '' && call.test(letters(material))
+}
+
 /** Holds back one reply's text from where a tool call may begin, since some models write their calls as text. */
 export class WrittenCallFilter {
   readonly #toolNames: string[]
@@ -78,10 +85,12 @@ export class WrittenCallFilter {
     return before
   }
 
-  end(): { text: string; calls: WrittenCall[] } {
+  /** `material` gives the text that the model was shown. */
+  end(material: () => string): { text: string; calls: WrittenCall[] } {
     const isTagged = CALL_TAGS.some(tag => this.#pending.toLowerCase().includes(tag))
     const calls = readWrittenCalls(this.#pending, this.#toolNames, isTagged)
     if (isTagged && calls.length === 0) throw new ModelFailure('empty')
-    return { text: calls.length > 0 ? '' : this.#pending, calls }
+    const made = calls.filter(call => !isQuoted(call, material()))
+    return { text: made.length > 0 ? '' : this.#pending, calls: made }
   }
 }
