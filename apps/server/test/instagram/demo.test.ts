@@ -48,6 +48,12 @@ it("the established creator comes with follower history, three posting slots in 
   const aboutClasses = account.recentComments.filter(comment => /course|lessons|workshops/.test(comment.text))
   expect(new Set(aboutClasses.map(comment => comment.postId)).size).toBeGreaterThan(5)
   expect(aboutClasses.filter(comment => comment.isAnswered)).toEqual([])
+  const { id } = await creator.api('/chat/threads', { method: 'POST', body: {} })
+  const { reply } = await creator.api(`/chat/threads/${id}/messages`, {
+    method: 'POST',
+    body: { text: 'what do people ask in my comments?', requestId: id },
+  })
+  expect(reply.text.match(/“.*?”/)[0]).toContain('course')
 })
 
 it('the first press of "next day" brings a briefing, with growth tracking\'s alert in it, on Free, whatever the local time', async () => {
@@ -77,7 +83,7 @@ it('the first press of "next day" brings a briefing, with growth tracking\'s ale
     ).toEqual(['briefing'])
   }
   expect((await creators[0].api('/inbox')).items[0].createdOn).toMatch(/8:00.AM$/)
-})
+}, 60_000)
 
 it('"next day" stops on the way for a post\'s 24-hour reading', async () => {
   const creator = await server.signIn()

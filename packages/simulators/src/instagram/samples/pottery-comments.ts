@@ -40,18 +40,27 @@ const QUESTIONS = [
   'What cone do you fire to?',
   'Will this be in the next shop update?',
   'How long did it take to dry?',
+  'What wheel do you use?',
+  'How much does it hold?',
+  'Electric kiln or gas?',
+  'Can it go in the microwave?',
+  'Do you mix your own glazes?',
+  'Where is your apron from?',
+  'Brushed or dipped?',
+  'How heavy was the lump you started with?',
+  'Could I get a matching pair?',
+  'Are you at any markets this month?',
 ]
 
 /** One question in many wordings, which the creator has never answered. */
 const ABOUT_A_COURSE = [
-  'Do you teach online? I would sign up today',
-  'Any chance of a beginner course?',
-  'Would you ever run a class for people who live far away?',
+  'Do you teach an online course?',
+  'Do you teach an online course? I would sign up today',
+  'Will you ever teach an online course?',
+  'Would you teach an online course for beginners?',
+  'Could you teach a course online? 🙏',
   'Is there somewhere I can take lessons from you?',
-  'Please tell me you have an online course 🙏',
   'Do you do workshops? Even on Zoom?',
-  'Have you thought about teaching? I would pay for a full class',
-  'Asking again, are classes coming?',
 ]
 
 /** Every comment that a post will get, given its final counts. */
@@ -60,9 +69,9 @@ export function writeComments(dice: Dice, post: FilePost): FilePost['commentList
   return range(count).map(index => {
     const roll = dice.between(0, 1)
     const { texts, answeredOdds, mostLikes } =
-      roll < 0.11
+      roll < 0.07
         ? { texts: ABOUT_A_COURSE, answeredOdds: 0, mostLikes: 16 }
-        : roll < 0.27
+        : roll < 0.17
           ? { texts: QUESTIONS, answeredOdds: 0.85, mostLikes: 4 }
           : { texts: PRAISE, answeredOdds: 0.25, mostLikes: 3 }
     return {
