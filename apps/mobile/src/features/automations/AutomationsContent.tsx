@@ -57,7 +57,9 @@ function AutomationRows({
   })
 }
 
-function Quota({ usage: { automationRuns, resetsOn } }: { usage: Usage }): ReactNode {
+type RunUsage = Pick<Usage, 'automationRuns' | 'resetsOn'>
+
+function Quota({ usage: { automationRuns, resetsOn } }: { usage: RunUsage }): ReactNode {
   const isUsedUp = automationRuns.used >= automationRuns.limit
   return (
     <Column gap="sm">
@@ -73,7 +75,7 @@ function Quota({ usage: { automationRuns, resetsOn } }: { usage: Usage }): React
 
 interface Props extends RowActions {
   list: AutomationList
-  usage: Usage | undefined
+  usage: RunUsage | undefined
   onCreate: () => void
 }
 

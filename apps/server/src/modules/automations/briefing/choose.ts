@@ -1,17 +1,17 @@
-import { maxBy } from 'es-toolkit'
-
 import type { BriefingFacts } from './facts.ts'
 import { followerNews } from './follower-news.ts'
-import { postIdeas, replyTasks } from './ideas.ts'
+import { postIdeas } from './ideas.ts'
 import type { Action, Idea, News, Sayable } from './news.ts'
 import { isUnsaid } from './news.ts'
 import { noteNews } from './note-news.ts'
-import { patternNews, questionNews } from './other-news.ts'
+import { patternNews } from './pattern-news.ts'
 import { postNews } from './post-news.ts'
 import { isPostingDay } from './posting-plan.ts'
+import { questionNews, replyTasks } from './question-news.ts'
 
 export interface BriefingChoice {
   lead: News | undefined
+  alsoUrgent: News[]
   /** At most one of these two. */
   idea?: Idea
   task?: Action
@@ -24,23 +24,22 @@ export function chooseBriefing(facts: BriefingFacts): BriefingChoice {
     for (const list of lists) for (const item of list) if (item && isUnsaid(item, facts.earlier)) return item
   }
 
-  const news = [followerNews, postNews, noteNews, questionNews, patternNews]
+  const found = [followerNews, postNews, noteNews, questionNews, patternNews]
     .flatMap(find => find(facts))
-    .filter(piece => isUnsaid(piece, facts.earlier))
-  const lead = maxBy(news, ({ weight }) => weight)
-  const day = { lead, isPostingDay: isPostingDay(facts) }
-
-  const urgent = firstUnsaid([lead, ...news].map(piece => (piece?.isUrgent ? piece.task : null)))
-  if (urgent) return { ...day, task: urgent }
-  // A question that led on an earlier day is still the best thing to answer in a post.
+    .sort((a, b) => b.weight - a.weight)
+  const [lead, ...others] = found.filter(piece => isUnsaid(piece, facts.earlier))
+  const day = { lead, alsoUrgent: others.filter(({ isUrgent }) => isUrgent), isPostingDay: isPostingDay(facts) }
+  // A hit or a question that led on an earlier day is still the best thing to build a post on.
   const nextIdea = (): Idea | undefined =>
     firstUnsaid(
-      [lead?.idea],
-      questionNews(facts).map(({ idea }) => idea),
+      [lead, ...found].map(piece => piece?.idea),
       postIdeas(facts),
     )
+
+  const ownTask = firstUnsaid([lead?.task])
+  if (ownTask && (lead!.isUrgent || !day.isPostingDay)) return { ...day, task: ownTask }
   if (day.isPostingDay) return { ...day, idea: nextIdea() }
   if (!lead) return day
-  const task = firstUnsaid([lead.task], lead.idea && isUnsaid(lead.idea, facts.earlier) ? [] : replyTasks(facts))
-  return task ? { ...day, task } : { ...day, idea: nextIdea() }
+  const reply = firstUnsaid(replyTasks(facts))
+  return reply ? { ...day, task: reply } : { ...day, idea: nextIdea() }
 }

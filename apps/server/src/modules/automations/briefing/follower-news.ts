@@ -17,8 +17,7 @@ import {
 import { maxBy, takeRightWhile } from 'es-toolkit'
 
 import type { DailyChange } from '../measures/daily-change.ts'
-import { dailyChangeStep, describeChange, describeSpan, isAboutADay } from '../measures/daily-change.ts'
-import type { NormalDay } from '../measures/follower-pace.ts'
+import { dailyChangeStep, describeChange, describeLength, describeSpan, isAboutADay } from '../measures/daily-change.ts'
 import { dailyGains, PACE, paceChange } from '../measures/follower-pace.ts'
 import { namePost } from '../measures/wording.ts'
 import type { BriefingFacts } from './facts.ts'
@@ -26,17 +25,20 @@ import { followUp } from './ideas.ts'
 import type { Action, News } from './news.ts'
 import { receptionOf } from './reception.ts'
 
-const sayUsual = ({ change }: NormalDay): Sentence =>
-  say`your usual ${figure('normal day', 'followerChange', change)} a day`
-
 /** The follower change in one sentence, with no claim that the data cannot carry. */
-export function sayFollowers({ account, move, normal }: BriefingFacts): Sentence {
+export function sayFollowers(facts: BriefingFacts): Sentence {
+  const { account, move, normal } = facts
   const total = figure('followers', 'followers', account.profile.followers)
   if (!move) return say`You have ${sayCount(total, 'follower')}.`
   const span = describeSpan(move, account.timeZone)
+  const verdict =
+    normal &&
+    (surpriseOf(facts, move) === 0
+      ? ', which is normal for you'
+      : say`, against your usual ${figure('normal day', 'followerChange', normal.change)} a day`)
   return move.change === 0
-    ? say`Your followers held at ${total} ${span}.`
-    : say`You ${sayChange(move.change, 'net change')} ${span}${normal && say`, against ${sayUsual(normal)}`}.`
+    ? say`Your followers held at ${total} ${span}${verdict}.`
+    : say`You ${sayChange(move.change, 'net change')} ${span}${verdict}.`
 }
 
 /** The post that went out shortly before a rise, if one did clearly better than its usual. */
@@ -86,14 +88,20 @@ function unusualChange(facts: BriefingFacts): News[] {
         ({ change }) => (change - normal.change) * Math.sign(surprise) > normal.spread / 2,
       )
     : []
+  const qualifier = !isAboutADay(move)
+    ? ` in ${describeLength(move)}`
+    : normal && !isLoss
+      ? `, well ${isUp ? 'above' : 'below'} your usual`
+      : ' in a day'
   const post = isUp ? postBefore(facts, move.start.takenAt, move.end.takenAt) : undefined
   return [
     {
       key: `followers:${isUp ? 'up' : 'down'}`,
       level: Math.abs(surprise),
+      covers: isLoss ? ['finding:slipped:followers'] : [],
       since: firstDay ? startOfDay(firstDay.day, account.timeZone) : now,
       weight: isLoss && share >= 2 ? 100 : isUp || isLoss ? 72 : 30,
-      title: `${describeChange(move.change)}${isAboutADay(move) ? '' : ` ${describeSpan(move, account.timeZone)}`}${normal && isAboutADay(move) && !isLoss ? `, well ${isUp ? 'above' : 'below'} your usual` : isAboutADay(move) ? ' in a day' : ''}`,
+      title: `${describeChange(move.change)}${qualifier}`,
       sentence: sayAll(
         sayFollowers(facts),
         share >= 2 &&
@@ -137,7 +145,6 @@ function changedPace(facts: BriefingFacts): News[] {
           detail: `The median day since then, against that of up to ${PACE.daysBefore} days before. A post that came first may not be the cause`,
         },
       ],
-      isAboutFollowers: true,
       idea: post && followUp(facts, post),
       task: isUp ? welcome(facts) : null,
     },

@@ -1,33 +1,33 @@
-import type { Post, PostComment, Sentence } from '@iaa/analytics'
+import type { Post, Sentence } from '@iaa/analytics'
 import {
-  countOf,
   DAY_MS,
   excerptOf,
   figure,
-  findPeers,
   FORMAT_NOUNS,
+  formatDay,
   formatShortDay,
   METRIC_WORDS,
   proseLines,
-  questionsSince,
-  rankPosts,
   say,
   sayAmount,
-  sayCount,
-  standingOf,
+  timesTypical,
+  typicalOf,
   wordingOf,
 } from '@iaa/analytics'
-import type { MediaType } from '@iaa/contracts'
+import type { Figure, MediaType } from '@iaa/contracts'
 import { oneLine } from '@iaa/contracts'
-import { sortBy } from 'es-toolkit'
+import { sortBy, upperFirst } from 'es-toolkit'
 
+import { namePost } from '../measures/wording.ts'
 import type { BriefingFacts } from './facts.ts'
-import type { Action, Idea } from './news.ts'
+import type { Idea } from './news.ts'
 import { isUnsaid } from './news.ts'
 
 const REST_MS = 90 * DAY_MS
 const LONGEST_HOOK = 110
-const MOST_TRIED = 25
+/** A smaller lead over the usual, or a lead among smaller counts, is mostly chance. */
+const SMALLEST_LIFT = 1.3
+const SMALLEST_COUNT = 10
 
 type IdeaMetric = 'engagement' | 'saves' | 'shares' | 'reach' | 'comments'
 
@@ -61,7 +61,7 @@ const ANGLES: Angle[] = [
     ages: [14, 365],
     title: excerpt => `Turn “${excerpt}” into a reel`,
     hook: opening => opening,
-    reason: 'People keep it, and a reel takes it to people who don’t follow you',
+    reason: "People keep it, and a reel takes it to people who don't follow you",
   },
   {
     name: 'remake',
@@ -98,92 +98,74 @@ function openingOf({ caption }: Post): string | null {
   return line && line.length <= LONGEST_HOOK ? line : null
 }
 
-/** A post gives one idea. Posts that open with the same words count as one. */
-const keyOf = (post: Post): string => `idea:${wordingOf(excerptOf(post))}`
+/** A post gives one idea, and older posts that open with the same words count as one. */
+const keysOf = (post: Post): [string, string] => [`idea:${post.id}`, `idea:${wordingOf(excerptOf(post))}`]
 
 function build({ now }: BriefingFacts, angle: Angle, post: Post, why: Sentence): Idea | null {
   const opening = openingOf(post)
   if (!opening || post.labels.isSponsored) return null
-  const { name, title, hook } = angle
+  const [key, byWording] = keysOf(post)
+  const covers = [byWording, `angle:${angle.name}`]
   return {
-    key: keyOf(post),
+    key,
+    covers,
     since: now - REST_MS,
-    angle: name,
     post,
-    title: title(excerptOf(post)),
-    hook: hook(opening),
+    title: angle.title(excerptOf(post)),
+    hook: angle.hook(opening),
     why,
   }
 }
 
 /** For a post that is in the news. */
 export function followUp(facts: BriefingFacts, post: Post): Idea | null {
-  return build(facts, SEQUEL, post, say`People are finding you through it now, so give them a reason to stay.`)
+  const name = upperFirst(namePost(post, facts.account, facts.now))
+  const lift = timesTypical(facts.account, post, 'engagement') ?? 0
+  const why =
+    lift >= SMALLEST_LIFT
+      ? say`${name} is at ${liftFigure(post, lift)} your usual, so people are ready for more.`
+      : say`${name} struck a chord, so people are ready for more.`
+  return build(facts, SEQUEL, post, why)
 }
 
-function fromPost(facts: BriefingFacts, angle: Angle, post: Post): Idea | null {
-  const { metric, reason } = angle
-  const group = findPeers(facts.account, post)
-  const standing = standingOf(group, peer => peer[metric])
-  if (standing?.verdict !== 'ahead' || !standing.ratio || standing.value < 5) return null
-  const noun = group.isSameFormat ? FORMAT_NOUNS[post.mediaType] : 'post'
-  const { name } = METRIC_WORDS[metric]
-  const amount = sayAmount(figure(name, metric, standing.value, { postId: post.id }), metric)
-  const lift = figure(`against a typical ${noun} of that time`, 'ratio', Math.round(standing.ratio * 10) / 10)
-  const idea = build(
-    facts,
-    angle,
-    post,
-    say`That ${FORMAT_NOUNS[post.mediaType]} from ${formatShortDay(post.day)} had ${amount}${group.basis === 'dayOne' && ' on its first day'}, ${lift} your usual then. ${reason}.`,
-  )
-  const detail = `Its ${name} against the median of the ${countOf(group.baseline.length, noun)} of its time`
-  return idea && { ...idea, evidence: [{ label: 'Idea', detail }] }
+function liftFigure({ id, mediaType }: Post, lift: number): Figure {
+  return figure(`against your typical ${FORMAT_NOUNS[mediaType]}`, 'ratio', Math.round(lift * 10) / 10, { postId: id })
 }
 
+/** The posts that beat their format by the most, and that have not given an idea lately. */
 function* fromAngle(facts: BriefingFacts, angle: Angle): Generator<Idea | null> {
   const { account, now, earlier } = facts
+  const { metric, formats, reason } = angle
   const [youngest, oldest] = angle.ages.map(days => now - days * DAY_MS) as [number, number]
-  const pool = account.posts.filter(
-    post => post.postedAt < youngest && post.postedAt > oldest && angle.formats.includes(post.mediaType),
-  )
-  const unused = rankPosts(pool, angle.metric, account)
-    .values()
-    .filter(({ post }) => isUnsaid({ key: keyOf(post), since: now - REST_MS }, earlier))
-  for (const { post } of unused.take(MOST_TRIED)) yield fromPost(facts, angle, post)
-}
-
-/** Unanswered questions of the last week, the most liked first. */
-function openQuestions({ account, now }: BriefingFacts): PostComment[] {
-  const open = questionsSince(account, now - 7 * DAY_MS).filter(({ isAnswered }) => !isAnswered)
-  return sortBy(open, [({ likes }) => -(likes ?? 0)])
-}
-
-/** For a day without a post to make. */
-export function replyTasks(facts: BriefingFacts): Action[] {
-  return openQuestions(facts).flatMap(({ text, postId, likes }) => {
-    const post = facts.account.posts.find(({ id }) => id === postId)
-    const liked = likes
-      ? say`It has ${sayCount(figure('likes on the comment', 'likes', likes), 'like')} and`
-      : say`It has`
-    return post
-      ? {
-          key: `reply:${wordingOf(text)}`,
-          since: facts.now - 30 * DAY_MS,
-          title: `Reply to “${oneLine(text)}”`,
-          why: say`${liked} no answer yet, under “${excerptOf(post)}”.`,
-        }
-      : []
-  })
+  const hits = account.posts
+    .filter(({ postedAt, mediaType }) => postedAt < youngest && postedAt > oldest && formats.includes(mediaType))
+    .map(post => ({ post, lift: timesTypical(account, post, metric) ?? 0 }))
+    .filter(({ post, lift }) => lift >= SMALLEST_LIFT && post[metric]! >= SMALLEST_COUNT)
+    .sort((a, b) => b.lift - a.lift)
+  for (const { post, lift } of hits) {
+    if (!keysOf(post).every(key => isUnsaid({ key, since: now - REST_MS }, earlier))) continue
+    const { name } = METRIC_WORDS[metric]
+    const amount = sayAmount(figure(name, metric, post[metric]!, { postId: post.id }), metric)
+    const when = (now - post.postedAt > 300 * DAY_MS ? formatDay : formatShortDay)(post.day)
+    const idea = build(
+      facts,
+      angle,
+      post,
+      say`Your ${FORMAT_NOUNS[post.mediaType]} from ${when} had ${amount}, ${liftFigure(post, lift)} your usual. ${reason}.`,
+    )
+    const detail = `Its ${name} against the median of ${typicalOf(account, metric, post)!.basis}`
+    yield idea && { ...idea, evidence: [{ label: 'Idea', detail }] }
+  }
 }
 
 const STARTERS = [
-  ['Introduce yourself', 'If you’re new here, this is who I am and what I make'],
-  ['Show one piece of work from start to finish', 'Here’s how this started, and how it turned out'],
-  ['Share a mistake and what it taught you', 'I got this wrong for ages, so you don’t have to'],
-  ['Show what you use every day', 'The three things I couldn’t work without'],
+  ['Introduce yourself', "If you're new here, this is who I am and what I make"],
+  ['Show one piece of work from start to finish', "Here's how this started, and how it turned out"],
+  ['Share a mistake and what it taught you', "I got this wrong for ages, so you don't have to"],
+  ['Show what you use every day', "The three things I couldn't work without"],
   ['Put your first attempt beside your latest', 'My first try, and the same thing today'],
-  ['Teach one thing in under a minute', 'The one tip I wish I’d had at the start'],
-  ['Let your followers choose', 'I can’t decide, so you pick: this one or that one?'],
+  ['Teach one thing in under a minute', "The one tip I wish I'd had at the start"],
+  ['Let your followers choose', "I can't decide, so you pick: this one or that one?"],
   ['Show a normal day', 'What a day of this really looks like'],
 ] as const
 
@@ -197,7 +179,6 @@ export function* postIdeas(facts: BriefingFacts): Generator<Idea | null> {
     yield {
       key: `starter:${title}`,
       since: now - REST_MS,
-      angle: 'starter',
       title,
       hook,
       why: say`This is a general idea: no post of yours points to a better one yet.`,

@@ -9,6 +9,8 @@ const GROWN = 1.75
 export interface Sayable extends Topic {
   /** A mention before this instant was of something else, or is long enough ago. */
   since: number
+  /** The keys of other things that it makes redundant. */
+  covers?: string[]
 }
 
 /** One thing to do. */
@@ -20,8 +22,6 @@ export interface Action extends Sayable {
 
 /** An action that is a post to make. */
 export interface Idea extends Action {
-  /** The way it was arrived at, which takes turns with the others. */
-  angle: string
   hook: string
   /** The post that it builds on. */
   post?: Post
@@ -34,14 +34,12 @@ export interface News extends Sayable {
   sentence: Sentence
   post?: Post
   evidence: EvidenceStep[]
-  /** The keys of lesser news that it makes redundant. */
-  covers?: string[]
   /** It states the follower change, so the briefing need not. */
   isAboutFollowers?: boolean
   /** What follows from it: on a posting day the idea, and on another day the task. */
   idea?: Idea | null
   task?: Action | null
-  /** Its task cannot wait, whatever the day. */
+  /** Its task comes before any idea, and it gets a line even when something heavier leads. */
   isUrgent?: boolean
 }
 

@@ -81,7 +81,7 @@ function dateNews({ account, now }: BriefingFacts, { id, text }: Note, date: str
   if (daysLeft < 0 || daysLeft > NOTICE_DAYS) return []
   const stage = [
     { weight: 95, when: 'Today', task: 'See it through before anything else' },
-    { weight: 90, when: 'Tomorrow', task: 'Get it ready today' },
+    { weight: 94, when: 'Tomorrow', task: 'Get it ready today' },
   ][daysLeft] ?? { weight: 62, when: `In ${daysLeft} days`, task: 'Set aside the time for it now' }
   const key = `date:${id}:${date}:${Math.min(daysLeft, 2)}`
   return [
@@ -92,7 +92,7 @@ function dateNews({ account, now }: BriefingFacts, { id, text }: Note, date: str
       title: `${stage.when}: ${text.replace(/\.$/, '')}`,
       sentence: say`You noted this for ${formatShortDay(day)}.`,
       evidence: [FROM_NOTES],
-      task: { key: `do:${key}`, since: 0, title: stage.task, why: say`“${text}”` },
+      task: { key: `do:${key}`, since: 0, title: stage.task, why: say`` },
       isUrgent: daysLeft <= 1,
     },
   ]

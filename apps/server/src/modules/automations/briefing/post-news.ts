@@ -148,7 +148,7 @@ function skipped({ account, now }: BriefingFacts, post: Post): News[] {
 
 function pickingUp(facts: BriefingFacts, post: Post): News[] {
   const { account, now, postLog } = facts
-  const before = postLog[post.id]?.findLast(({ takenAt }) => takenAt <= account.syncedAt - 18 * HOUR_MS)
+  const before = postLog[post.id]?.findLast(({ takenAt }) => takenAt <= account.syncedAt - 23 * HOUR_MS)
   if (!before || before.takenAt - post.postedAt < 7 * DAY_MS) return []
   const metric = post.reach !== null && before.reach !== null ? 'reach' : 'engagement'
   const [had, has] = [before[metric], post[metric]]

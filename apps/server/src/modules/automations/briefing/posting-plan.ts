@@ -38,7 +38,7 @@ export function isPostingDay({ account, now, lastPost, earlier }: BriefingFacts)
   const gap = gaps.length < 3 ? USUAL_GAP_DAYS : Math.min(7, Math.round(medianBy(gaps, ({ days }) => days)))
   const lastIdea = earlier.find(({ hook }) => hook)
   const rested = day - Math.max(lastPost?.day ?? 0, lastIdea ? localTime(lastIdea.at, account.timeZone).day : 0)
-  return rested >= (weekdays.length > 0 ? 2 * gap : gap)
+  return rested >= (weekdays.length > 0 ? Math.max(4, 2 * gap) : gap)
 }
 
 /** When to post next, from today or from tomorrow: a best slot if that day has one, and otherwise the creator's usual hour. */

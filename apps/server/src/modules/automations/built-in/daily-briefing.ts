@@ -1,6 +1,6 @@
-import type { Sentence } from '@iaa/analytics'
+import type { Post, Sentence } from '@iaa/analytics'
 import { DAY_MS, figure, formatDateTime, say, sayAll, sayCount, setsBaseline } from '@iaa/analytics'
-import type { Block } from '@iaa/contracts'
+import type { Block, ListItem } from '@iaa/contracts'
 import { listItem } from '@iaa/contracts'
 import type { Topic } from '@iaa/db'
 import { lowerFirst, upperFirst } from 'es-toolkit'
@@ -36,6 +36,7 @@ function withoutNews(facts: BriefingFacts): { title: string; line: Sentence } {
   const { account, now, move, normal } = facts
   if (isOutOfDate(account, now)) {
     const count = sayCount(figure('followers', 'followers', account.profile.followers), 'follower')
+    if (account.isSnapshot) return { title: 'Your account, as exported', line: say`You had ${count}.` }
     return {
       title: 'No new figures from Instagram',
       line: say`The last count was ${count}, on ${formatDateTime(account.syncedAt, account.timeZone)}. The next briefing covers the gap.`,
@@ -52,34 +53,50 @@ function withoutNews(facts: BriefingFacts): { title: string; line: Sentence } {
   return { title: surprise === 0 ? 'A quiet day' : `Still ${surprise > 0 ? 'above' : 'below'} your usual`, line }
 }
 
-function ideaBlocks(facts: BriefingFacts, { title, hook, why }: Idea, isForToday: boolean): Block[] {
+function hookBlocks({ runId }: BriefingFacts, { title, hook }: Idea): Block[] {
+  const draft: Block = { type: 'draft', label: 'Hook', text: hook }
+  if (!runId) return [draft]
   const message = `Write a shot list and a caption for this idea: ${title}. The hook: ${hook}`
-  const offer: Block[] = facts.runId
-    ? [
-        {
-          type: 'offer',
-          opens: 'chat',
-          label: 'Work on this',
-          values: { about: 'automationRun', id: facts.runId, message },
-        },
-      ]
-    : []
   return [
-    { type: 'heading', text: isForToday ? "Today's post" : 'For your next post' },
-    { type: 'list', isRanked: false, items: [listItem(title, sayAll(why, saySlot(facts, isForToday)))] },
-    { type: 'draft', label: 'Hook', text: hook },
-    ...offer,
+    draft,
+    { type: 'offer', opens: 'chat', label: 'Work on this', values: { about: 'automationRun', id: runId, message } },
   ]
 }
 
 function actionBlocks(facts: BriefingFacts, { idea, task, isPostingDay }: BriefingChoice): Block[] {
-  if (idea) return ideaBlocks(facts, idea, isPostingDay)
-  return task
-    ? [
-        { type: 'heading', text: 'One thing to do' },
-        { type: 'list', isRanked: false, items: [listItem(task.title, task.why)] },
-      ]
-    : []
+  const section = (text: string, item: ListItem): Block[] => [
+    { type: 'heading', text },
+    { type: 'list', isRanked: false, items: [item] },
+  ]
+  if (!idea) return task ? section('One thing to do', listItem(task.title, task.why)) : []
+  const item = listItem(idea.title, sayAll(idea.why, saySlot(facts, isPostingDay)))
+  return [...section(isPostingDay ? "Today's post" : 'For your next post', item), ...hookBlocks(facts, idea)]
+}
+
+/** The news opens it; with none, the day's idea; and with neither, one line is all. The follower count is a footnote. */
+function layOut(
+  facts: BriefingFacts,
+  choice: BriefingChoice,
+  alert: Sentence | undefined,
+): Pick<Report, 'title' | 'lead' | 'blocks'> {
+  const { account, now } = facts
+  const { lead, alsoUrgent, idea } = choice
+  const quiet = withoutNews(facts)
+  const card = (post: Post | undefined): Block[] => postsBlock(post ? [post] : [], account)
+  const isCurrent = !isOutOfDate(account, now)
+  if (lead) {
+    const followers = !lead.isAboutFollowers && isCurrent && sayFollowers(facts)
+    const footnote = sayAll(...alsoUrgent.map(({ title }) => `${title}.`), followers, alert)
+    const blocks = [...card(lead.post), ...(footnote.text ? [footnote] : []), ...actionBlocks(facts, choice)]
+    return { title: lead.title, lead: lead.sentence, blocks }
+  }
+  const line = sayAll(quiet.line, alert)
+  if (!idea || !isCurrent) return { title: quiet.title, lead: line, blocks: actionBlocks(facts, choice) }
+  return {
+    title: `Today: ${lowerFirst(idea.title)}`,
+    lead: sayAll(idea.why, saySlot(facts, true)),
+    blocks: [...card(idea.post), ...hookBlocks(facts, idea), line],
+  }
 }
 
 /** Growth tracking's alert, when it is due with the briefing and so goes inside it. */
@@ -92,15 +109,10 @@ function growthAlert({ account, now, move, growthTracking, earlier }: BriefingFa
   const offered = { key: 'better-threshold', since: now - 7 * DAY_MS }
   const blocks = isUnsaid(offered, earlier) ? offerBetterThreshold(account, now, growthTracking) : []
   return {
-    sentence: say`The change is past ${sayThreshold(growthTracking.threshold)}.`,
+    sentence: say`That change is past ${sayThreshold(growthTracking.threshold)}.`,
     blocks,
     topics: [growthTopic(move), ...(blocks.length > 0 ? [offered] : [])],
   }
-}
-
-function topicsOf({ lead, idea, task }: BriefingChoice): Topic[] {
-  const keys = [...(lead?.covers ?? []), ...(idea ? [`angle:${idea.angle}`] : [])]
-  return [...[lead, idea, task].filter(said => said !== undefined), ...keys.map(key => ({ key }))]
 }
 
 function report(input: ReportInput): Report {
@@ -109,26 +121,19 @@ function report(input: ReportInput): Report {
   const choice = { ...chosen, idea: chosen.idea && { ...chosen.idea, ...input.ideaWording } }
   const { lead, idea, task } = choice
   const alert = growthAlert(facts)
-  const quiet = withoutNews(facts)
-  const isCurrent = !isOutOfDate(input.account, input.now)
-  // With news, the follower count is a footnote.
-  const footnote = lead && sayAll(!lead.isAboutFollowers && isCurrent && sayFollowers(facts), alert.sentence)
+  const { blocks, ...opening } = layOut(facts, choice, alert.sentence)
+  const said = [lead, idea, task].filter(part => part !== undefined)
+  const covered = said.flatMap(({ covers = [] }): Topic[] => covers.map(key => ({ key })))
   return {
-    title: lead?.title ?? (idea && isCurrent ? `Today: ${lowerFirst(idea.title)}` : quiet.title),
-    lead: lead?.sentence ?? sayAll(quiet.line, alert.sentence),
-    blocks: [
-      ...postsBlock(lead?.post ? [lead.post] : [], facts.account),
-      ...(footnote?.text ? [footnote] : []),
-      ...actionBlocks(facts, choice),
-      ...alert.blocks,
-    ],
-    evidence: [...[lead, idea, task].flatMap(part => part?.evidence ?? []), ...followerEvidence(facts)],
+    ...opening,
+    blocks: [...blocks, ...alert.blocks],
+    evidence: [...said.flatMap(({ evidence = [] }) => evidence), ...followerEvidence(facts)],
     followUps: ['How many followers did I gain this month?', 'When should I post?'],
     idea,
     memo: {
-      topics: [...topicsOf(choice), ...alert.topics].map(({ key, level }) => ({ key, level })),
+      topics: [...said, ...covered, ...alert.topics].map(({ key, level }) => ({ key, level })),
       hook: idea?.hook,
-      countedAt: isCurrent ? facts.account.syncedAt : undefined,
+      countedAt: isOutOfDate(input.account, input.now) ? undefined : input.account.syncedAt,
     },
   }
 }

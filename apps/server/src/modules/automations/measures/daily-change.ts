@@ -52,11 +52,14 @@ export function isAboutADay({ hours }: DailyChange): boolean {
   return Math.abs(hours - 24) <= 6
 }
 
+export function describeLength({ hours }: DailyChange): string {
+  return hours < 48 ? `${Math.max(2, Math.round(hours))} hours` : `${Math.round(hours / 24)} days`
+}
+
 /** "since yesterday"; after a gap, "in the 3 days since Jan 17, 8:00 AM". */
 export function describeSpan(day: DailyChange, timeZone: string): string {
   if (isAboutADay(day)) return 'since yesterday'
-  const length = day.hours < 48 ? `${Math.max(2, Math.round(day.hours))} hours` : `${Math.round(day.hours / 24)} days`
-  return `${day.hours < 2 ? '' : `in the ${length} `}since ${formatDateTime(day.start.takenAt, timeZone)}`
+  return `${day.hours < 2 ? '' : `in the ${describeLength(day)} `}since ${formatDateTime(day.start.takenAt, timeZone)}`
 }
 
 export function dailyChangeStep({ start, end }: DailyChange, timeZone: string): EvidenceStep {

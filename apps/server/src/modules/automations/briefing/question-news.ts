@@ -1,18 +1,21 @@
+import type { PostComment } from '@iaa/analytics'
 import {
   DAY_MS,
+  excerptOf,
   figure,
-  findFindings,
   formatShortDay,
   localTime,
+  questionsSince,
   recurringQuestions,
   say,
   sayCount,
+  wordingOf,
 } from '@iaa/analytics'
 import { oneLine } from '@iaa/contracts'
-import { uniqBy } from 'es-toolkit'
+import { sortBy, uniqBy } from 'es-toolkit'
 
 import type { BriefingFacts } from './facts.ts'
-import type { News } from './news.ts'
+import type { Action, News } from './news.ts'
 
 const QUESTION_DAYS = 14
 
@@ -43,7 +46,6 @@ export function questionNews({ account, now }: BriefingFacts): News[] {
       idea: {
         key: `answer:${keyword}`,
         since,
-        angle: 'answer',
         title: `Answer “${question}” in a reel`,
         hook: `You keep asking me: “${question}”`,
         why: say`It came up in ${asks}. Reply to one of them with the reel, so that the question shows on screen.`,
@@ -61,18 +63,26 @@ export function questionNews({ account, now }: BriefingFacts): News[] {
   })
 }
 
-/** What the account's posts show in general: no event, but worth hearing once on a day that has none. */
-export function patternNews({ account, now }: BriefingFacts): News[] {
-  return findFindings(account, now).map(({ id, kind, title, detail, figures, action, evidence, strength }) => {
-    const since = now - (kind === 'slipped' ? 21 : 90) * DAY_MS
-    return {
-      key: `finding:${id}`,
-      since,
-      weight: { slipped: 40, works: 20, try: 10 }[kind] + Math.min(strength, 9),
-      title,
-      sentence: { type: 'text', text: detail, figures },
-      evidence,
-      task: { key: `apply:${action}`, since, title: action.replace(/\.$/, ''), why: say`` },
-    }
+/** Unanswered questions of the last week, the most liked first. */
+function openQuestions({ account, now }: BriefingFacts): PostComment[] {
+  const open = questionsSince(account, now - 7 * DAY_MS).filter(({ isAnswered }) => !isAnswered)
+  return sortBy(open, [({ likes }) => -(likes ?? 0)])
+}
+
+/** For a day without a post to make. */
+export function replyTasks(facts: BriefingFacts): Action[] {
+  return openQuestions(facts).flatMap(({ text, postId, likes }) => {
+    const post = facts.account.posts.find(({ id }) => id === postId)
+    const liked = likes
+      ? say`It has ${sayCount(figure('likes on the comment', 'likes', likes), 'like')} and`
+      : say`It has`
+    return post
+      ? {
+          key: `reply:${wordingOf(text)}`,
+          since: facts.now - 30 * DAY_MS,
+          title: `Reply to “${oneLine(text)}”`,
+          why: say`${liked} no answer yet, under “${excerptOf(post)}”.`,
+        }
+      : []
   })
 }
