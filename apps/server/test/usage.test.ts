@@ -54,3 +54,13 @@ it('resets on the local 1st, and neither early nor twice when the zone changes',
   await server.advance(12 * HOUR)
   expect(await api('/usage')).toMatchObject({ period: '2027-02', aiCredits: { used: 1 } })
 })
+
+it('keeps the ledger of this period and the last, and no older one', async () => {
+  const { user } = await server.signIn()
+  for (const key of ['first', 'second', 'third']) {
+    await server.advance(32 * 24 * HOUR)
+    await chargeCredit(runtime, user.id, key)
+  }
+  const entries = await runtime.db.select().from(ledger).where(eq(ledger.userId, user.id)).orderBy(ledger.period)
+  expect(entries.map(entry => entry.key)).toEqual(['second', 'third'])
+})

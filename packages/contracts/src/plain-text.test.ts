@@ -45,9 +45,9 @@ it('gives a linked figure as one span, whatever marks it holds', () => {
   ])
 })
 
-it('never loses a word among marks', () => {
+it('never loses a word among marks', async () => {
   const mark = fc.constantFrom(...'* ** _ ~ ~~ # @ > - ` [ ] < \\ 1. --- <br>'.split(' '), ' ', '\n', '\n\n')
-  fc.assert(
+  await fc.assert(
     fc.property(fc.array(mark), fc.array(mark), (before, after) => {
       expect(plain(`${before.join('')} loaf ${after.join('')}`.replace(/`{3,}|~{3,}/g, ''))).toContain('loaf')
     }),

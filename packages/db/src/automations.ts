@@ -140,3 +140,19 @@ export const automationRuns = pgTable(
   ],
 )
 export type AutomationRunRow = typeof automationRuns.$inferSelect
+
+/** The model's words for a briefing's idea, and the prompt that they answer. */
+export interface KeptWording {
+  promptHash: string
+  title: string
+  hook: string
+}
+
+/** The slow parts of an account's next briefing, done early because many are due together. */
+export const preparedBriefings = pgTable('prepared_briefings', {
+  connectionId: instagramAccount().primaryKey(),
+  dueAt: instant().notNull(),
+  /** When the sync for it began. Null until that has succeeded. */
+  readAt: instant(),
+  wording: jsonb().$type<KeptWording>(),
+})

@@ -82,6 +82,7 @@ const settingsSchema = z.object({
   AI_REASONING_TOKENS: whole(6000, 0),
   AI_EXTRA_BODY: jsonObject.optional(),
   AI_CONCURRENCY: whole(8, 1),
+  BRIEFINGS_PER_MINUTE: whole(100, 1),
   AI_TIMEOUT_SECONDS: whole(120, 1),
   AI_DAILY_CALLS: whole(100_000, 1),
 

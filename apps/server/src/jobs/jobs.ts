@@ -28,6 +28,8 @@ export class Jobs {
       schedule: false,
       superviseIntervalSeconds: 5,
       monitorIntervalSeconds: 5,
+      // Finished jobs are otherwise deleted only once a day.
+      maintenanceIntervalSeconds: 600,
     })
     this.#boss.on('error', err => log.warn({ err }, 'job upkeep failed'))
   }

@@ -6,7 +6,8 @@ import { accountChangedQueue, dayOneReadQueue } from '../instagram/index.ts'
 import { userChangedQueue } from '../users/index.ts'
 import { checkAfterPost, checkOnSchedule, checkThresholds, forgetOtherAccounts } from './checks.ts'
 import { logPosts } from './memory.ts'
-import { abandonedRunQueue, checkQueue, runQueue } from './queues.ts'
+import { prepareBriefing, queuePreparations } from './prepare-ahead.ts'
+import { abandonedRunQueue, checkQueue, prepareQueue, runQueue } from './queues.ts'
 import { automationRoutes } from './routes.ts'
 import { abandonRun, performRun } from './run.ts'
 import { claimDue } from './sweep.ts'
@@ -39,6 +40,7 @@ function consumers(runtime: Runtime): Consumer[] {
     )
   return [
     handle(runQueue, slots + runtime.settings.AI_CONCURRENCY, performRun),
+    handle(prepareQueue, runtime.settings.AI_CONCURRENCY + 4, prepareBriefing),
     handle(abandonedRunQueue, 2, abandonRun),
     handle(checkQueue, slots / 2, checkOnSchedule),
     handle(dayOneReadQueue, 4, checkAfterPost),
@@ -50,5 +52,8 @@ function consumers(runtime: Runtime): Consumer[] {
 export const automationsCapability: Capability = {
   routes: automationRoutes,
   consumers,
-  sweeps: runtime => [{ name: 'due-automations', everySeconds: 2, run: () => claimDue(runtime) }],
+  sweeps: runtime => [
+    { name: 'due-automations', everySeconds: 2, run: () => claimDue(runtime) },
+    { name: 'crowded-briefings', everySeconds: 10, run: () => queuePreparations(runtime) },
+  ],
 }

@@ -11,6 +11,7 @@ import { builtInOf } from './built-in/index.ts'
 import type { Entry } from './entries.ts'
 import { isActive, readEntries } from './entries.ts'
 import { readPostLog } from './memory.ts'
+import { findPrepared } from './prepared.ts'
 import type { CheckJob, RunRequest } from './queues.ts'
 import { enqueueRuns } from './queues.ts'
 import { look } from './thresholds.ts'
@@ -43,7 +44,8 @@ function checkBuiltIn(runtime: Runtime, request: Omit<RunRequest, 'cause'>): Pro
 export async function checkOnSchedule(runtime: Runtime, { userId, automationId, dueAt }: CheckJob): Promise<void> {
   const [entry] = await readEntries(runtime, userId, eq(automations.id, automationId))
   if (!entry || !isActive(entry)) return
-  if ((await syncBeforeRun(runtime, userId)) === 'disconnected')
+  const prepared = await findPrepared(runtime, userId, new Date(dueAt))
+  if ((await syncBeforeRun(runtime, userId, prepared?.readAt)) === 'disconnected')
     await pauseUntilConnected(runtime, userId, automationId)
   else await checkBuiltIn(runtime, { entry, occasion: `due:${dueAt}`, dueAt })
 }

@@ -34,7 +34,9 @@ export function logPosts(runtime: Runtime, userId: string): Promise<void> {
   })
 }
 
-function doneBefore({ userId, kind, automationId, connectionId }: AutomationRunRow): SQL | undefined {
+type RunOwner = Pick<AutomationRunRow, 'userId' | 'kind' | 'automationId' | 'connectionId'>
+
+function doneBefore({ userId, kind, automationId, connectionId }: RunOwner): SQL | undefined {
   return and(
     eq(automationRuns.userId, userId),
     eq(automationRuns.kind, kind),
@@ -45,7 +47,7 @@ function doneBefore({ userId, kind, automationId, connectionId }: AutomationRunR
 }
 
 /** What briefings said on earlier days, newest first. Today's are left out, so that running one again tells the same news. */
-export async function readMemos(runtime: Runtime, run: AutomationRunRow, timeZone: string): Promise<RunMemo[]> {
+export async function readMemos(runtime: Runtime, run: RunOwner, timeZone: string): Promise<RunMemo[]> {
   const now = runtime.clock.now().getTime()
   const today = new Date(startOfDay(localTime(now, timeZone).day, timeZone))
   const rows = await runtime.db

@@ -1,5 +1,6 @@
 import { dataAgeStep, lastReadNote, say, withNotice } from '@iaa/analytics'
 import type { Result } from '@iaa/contracts'
+import type { KeptWording } from '@iaa/db'
 import { uniqBy } from 'es-toolkit'
 
 import { modelKind } from '../../config/services.ts'
@@ -27,17 +28,33 @@ export function previewBriefing({ account, now }: AccountAtTime): { title: strin
   return { title: report.title, body: toResult(report) }
 }
 
+type Subject = Pick<RunInput, 'automation' | 'user' | 'account'>
+
 async function readBriefingContext(
   runtime: Runtime,
-  { run, automation, user, account }: RunInput,
+  { automation, user, account }: Subject,
+  isScheduled: boolean,
 ): Promise<BriefingContext> {
+  const owner = {
+    userId: user.id,
+    kind: automation.kind,
+    automationId: automation.id,
+    connectionId: account.connectionId,
+  }
   return {
-    runId: run.id,
-    earlier: await readMemos(runtime, run, user.timeZone),
+    earlier: await readMemos(runtime, owner, user.timeZone),
     notes: await listNotes(runtime, account.connectionId),
     postLog: await readPostLog(runtime, account),
-    growthTracking: run.cause === 'schedule' ? await growthDueWith(runtime, automation, user.id) : undefined,
+    growthTracking: isScheduled ? await growthDueWith(runtime, automation, user.id) : undefined,
   }
+}
+
+/** Asks the model now about the idea that the briefing due at `dueAt` will have, if nothing changes meanwhile. */
+export async function wordAhead(runtime: Runtime, subject: Subject, dueAt: number): Promise<KeptWording | undefined> {
+  if (modelKind(runtime) !== 'connected') return
+  const input = { account: subject.account, now: dueAt, ...(await readBriefingContext(runtime, subject, true)) }
+  const { idea } = dailyBriefing.report(input)
+  return idea && wordIdea(runtime, subject.user, idea, input)
 }
 
 async function produceBuiltIn(runtime: Runtime, builtIn: BuiltIn, runInput: RunInput): Promise<RunOutput> {
@@ -49,11 +66,16 @@ async function produceBuiltIn(runtime: Runtime, builtIn: BuiltIn, runInput: RunI
     threshold: automation.threshold,
     countsFrom: run.countsFrom?.getTime(),
     postId: run.postId,
-    ...(builtIn === dailyBriefing ? await readBriefingContext(runtime, runInput) : NO_CONTEXT),
+    runId: run.id,
+    ...(builtIn === dailyBriefing
+      ? await readBriefingContext(runtime, runInput, run.cause === 'schedule')
+      : NO_CONTEXT),
   }
   const computed = builtIn.report(input)
   const ideaWording =
-    computed.idea && modelKind(runtime) === 'connected' && (await wordIdea(runtime, user, computed.idea, input))
+    computed.idea &&
+    modelKind(runtime) === 'connected' &&
+    (await wordIdea(runtime, user, computed.idea, input, runInput.wording))
   const report = ideaWording ? builtIn.report({ ...input, ideaWording }) : computed
   const { title, memo } = report
   return {

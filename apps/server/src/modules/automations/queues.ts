@@ -27,6 +27,8 @@ export const runQueue = declareQueue<RunJob>('automation-run', {
   deadLetter: abandonedRunQueue.config.name,
 })
 export const checkQueue = declareQueue<CheckJob>('automation-check', PATIENT)
+/** Never retried: the run does whatever is left. */
+export const prepareQueue = declareQueue<CheckJob>('briefing-preparation', { retryLimit: 0 })
 
 export function priorityOf({ plan }: UserRow): number {
   return PLANS[plan].hasPriority ? 1 : 0

@@ -1,5 +1,5 @@
 import type { InboxKind, Result, RunProblem } from '@iaa/contracts'
-import type { AutomationRow, AutomationRunRow, RunMemo, UserRow } from '@iaa/db'
+import type { AutomationRow, AutomationRunRow, KeptWording, RunMemo, UserRow } from '@iaa/db'
 
 import type { CurrentAccount } from '../instagram/index.ts'
 
@@ -10,6 +10,8 @@ export interface RunInput {
   account: CurrentAccount
   /** The sync before this run failed, so the data is from an earlier one. */
   isStale: boolean
+  /** From a briefing's preparation. */
+  wording?: KeptWording | null
 }
 
 export interface RunOutput {

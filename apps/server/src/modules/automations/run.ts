@@ -12,6 +12,7 @@ import { checkThresholds } from './checks.ts'
 import type { Entry } from './entries.ts'
 import { ENTRY_COLUMNS, lockOf } from './entries.ts'
 import { deliverGrowthAlert } from './growth-delivery.ts'
+import { findPrepared } from './prepared.ts'
 import { faultOf, produce } from './produce.ts'
 import type { RunJob } from './queues.ts'
 import type { RunOutput } from './run-output.ts'
@@ -173,7 +174,8 @@ export async function performRun(runtime: Runtime, { runId }: RunJob): Promise<v
 
   if (run.status === 'queued')
     runtime.metrics.runLateness.observe((runtime.clock.now().getTime() - run.dueAt.getTime()) / 1000)
-  const sync = await syncBeforeRun(runtime, user.id)
+  const prepared = await findPrepared(runtime, user.id, run.dueAt)
+  const sync = await syncBeforeRun(runtime, user.id, prepared?.readAt)
   const account = sync !== 'disconnected' && (await loadAccount(runtime, user))
   if (!account) {
     await pauseUntilConnected(runtime, user.id, automation.id)
@@ -187,7 +189,11 @@ export async function performRun(runtime: Runtime, { runId }: RunJob): Promise<v
   if (!(await start(runtime, run))) return
   if (run.cause === 'request') runtime.realtime.changed(user.id, 'automations')
   if (work.hasThresholds && run.cause !== 'condition') await checkThresholds(runtime, user.id)
-  await finish(runtime, work, await produce(runtime, { ...work, automation, account, isStale: sync === 'stale' }))
+  await finish(
+    runtime,
+    work,
+    await produce(runtime, { ...work, automation, account, isStale: sync === 'stale', wording: prepared?.wording }),
+  )
 }
 
 /** Ends a run whose every try was cut short. Like any failed run, it counts. */

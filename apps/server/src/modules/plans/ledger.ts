@@ -4,7 +4,7 @@ import { PLANS } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
 import { ledger, users } from '@iaa/db'
 import type { SQL, SQLWrapper } from 'drizzle-orm'
-import { and, count, eq, sql } from 'drizzle-orm'
+import { and, count, eq, lt, sql } from 'drizzle-orm'
 
 import type { Runtime } from '../../runtime.ts'
 import { lockUser } from '../users/index.ts'
@@ -28,8 +28,10 @@ export function isEntry(userId: string | SQLWrapper, meter: Meter, key: string |
 
 async function beginPeriod(runtime: Runtime, user: UserRow): Promise<string> {
   const { label, endsAt } = currentPeriod(user, runtime.clock.now())
-  if (label !== user.usagePeriod)
-    await runtime.db.update(users).set({ usagePeriod: label, usagePeriodEndsAt: endsAt }).where(eq(users.id, user.id))
+  if (label === user.usagePeriod) return label
+  await runtime.db.update(users).set({ usagePeriod: label, usagePeriodEndsAt: endsAt }).where(eq(users.id, user.id))
+  // The period that just ended stays, for work that is still under way and for requests that are sent again.
+  await runtime.db.delete(ledger).where(and(eq(ledger.userId, user.id), lt(ledger.period, user.usagePeriod ?? '')))
   return label
 }
 

@@ -1,11 +1,13 @@
+import { hash } from 'node:crypto'
+
 import { exampleCaptions } from '@iaa/analytics'
 import { oneLine } from '@iaa/contracts'
-import type { UserRow } from '@iaa/db'
+import type { KeptWording, UserRow } from '@iaa/db'
 import { z } from 'zod'
 
 import type { Runtime } from '../../../runtime.ts'
 import { askForObject, ModelFailure } from '../../assistant/index.ts'
-import type { IdeaWording, ReportInput } from '../built-in/definition.ts'
+import type { ReportInput } from '../built-in/definition.ts'
 import type { Idea } from './news.ts'
 
 /** A briefing is complete without the model, so it waits only this long for better words. */
@@ -28,7 +30,8 @@ export async function wordIdea(
   user: UserRow,
   { title, hook, why, post }: Idea,
   { account, notes, earlier }: ReportInput,
-): Promise<IdeaWording | undefined> {
+  kept?: KeptWording | null,
+): Promise<KeptWording | undefined> {
   const signal = AbortSignal.timeout(DEADLINE_MS)
   const prompt = JSON.stringify({
     draft: { title, hook, why: why.text },
@@ -38,6 +41,8 @@ export async function wordIdea(
     voice: exampleCaptions(account, title, 4).map(({ caption }) => caption!.slice(0, CAPTION_LENGTH).toWellFormed()),
     recentHooks: earlier.flatMap(memo => memo.hook ?? []).slice(0, 20),
   })
+  const promptHash = hash('sha256', prompt)
+  if (kept?.promptHash === promptHash) return kept
   try {
     const answer = await askForObject(runtime, user, {
       instructions: INSTRUCTIONS,
@@ -47,7 +52,7 @@ export async function wordIdea(
       isBackground: true,
     })
     const wording = { title: oneLine(answer.title), hook: oneLine(answer.hook) }
-    return Object.values(wording).every(text => text && text.length <= LONGEST) ? wording : undefined
+    return Object.values(wording).every(text => text && text.length <= LONGEST) ? { ...wording, promptHash } : undefined
   } catch (error) {
     if (!(error instanceof ModelFailure) && !signal.aborted) throw error
   }

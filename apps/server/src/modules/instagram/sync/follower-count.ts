@@ -5,11 +5,14 @@ import { desc, eq } from 'drizzle-orm'
 
 import type { ProfileReading } from '../graph/profile.ts'
 import type { Changes, Sync } from './session.ts'
+import { thinSnapshots } from './thin-snapshots.ts'
 
 type Doubt = ConnectionRow['doubtedFollowers']
 
 const PLAUSIBLE_SHARE = 0.25
 const PLAUSIBLE_COUNT = 100
+
+const weekOf = (date: Date): number => Math.floor(date.getTime() / (7 * DAY_MS))
 
 function isJump(from: number, to: number): boolean {
   return to === 0 ? from > 0 : Math.abs(to - from) > Math.max(PLAUSIBLE_COUNT, from * PLAUSIBLE_SHARE)
@@ -29,10 +32,11 @@ function doubtAbout(followers: number, last: number, earlier: Doubt, now: number
 
 /** What to save of a profile reading. While its follower count is in doubt, the last one stands and no snapshot is taken. */
 export async function weighProfile(
-  { runtime, connection }: Sync,
+  sync: Sync,
   { profile, mediaCount, avatarUrl }: ProfileReading,
   takenAt: Date,
 ): Promise<{ changes: Changes; write: () => Promise<void> }> {
+  const { runtime, connection } = sync
   const { followers, follows, biography } = profile
   const [last = { followers }] = await runtime.db
     .select({ followers: profileSnapshots.followers })
@@ -50,6 +54,7 @@ export async function weighProfile(
         .insert(profileSnapshots)
         .values({ connectionId: connection.id, takenAt, ...counts })
         .onConflictDoUpdate({ target: [profileSnapshots.connectionId, profileSnapshots.takenAt], set: counts })
+      if (weekOf(takenAt) !== weekOf(connection.lastSyncAt ?? takenAt)) await thinSnapshots(sync, takenAt)
     },
   }
 }
