@@ -267,3 +267,42 @@ test('a new chat tops a list of more than one page, and can be deleted from insi
   await expect(shown(page, /over 35 likes/)).toBeInViewport()
   await expect(page.getByText(/most comments/)).toHaveCount(0)
 })
+
+test('a note that a reply saves or removes can be undone, after a restart too', async ({ page, signInAs }) => {
+  const creator = await signInAs()
+  const notes = async () => (await creator.api('/notes')).items
+  const rate = await creator.api('/notes', {
+    method: 'POST',
+    body: { text: 'A reel is $300', detail: { kind: 'rate', deliverable: 'reel', amount: 300, currency: 'USD' } },
+  })
+  const said = 'I now charge $450 for a reel'
+  const toolCalls = [
+    { name: 'forget', input: { id: 'n1', quote: said } },
+    { name: 'remember', input: { quotes: [said] } },
+  ]
+  await controlModel(creator, 'script', [
+    { when: said, toolCalls },
+    { when: said, text: 'Noted.' },
+  ])
+  await page.goto('/chat/new')
+  await ask(page, said)
+  await expect(page.getByText('Saved to About me')).toBeVisible()
+  await button(page, `Undo: ${said}`).click()
+  await expect(page.getByText('No longer in About me')).toBeVisible()
+  expect(await notes()).toEqual([])
+
+  await page.reload()
+  await expect(page.getByText('No longer in About me')).toBeVisible()
+  await screenshot(page, 'note-undone')
+  await button(page, `Undo: ${rate.text}`).click()
+  await expect(page.getByText('Back in About me')).toBeVisible()
+  expect(await notes()).toEqual([rate])
+
+  await page.goto('/')
+  await openFromMenu(page, 'About me')
+  await page.getByRole('button', { name: /Rate: 300 USD for a reel/ }).click()
+  await page.getByRole('radio', { name: 'Date' }).click()
+  await page.getByLabel('Date', { exact: true }).fill('2027-03-14')
+  await button(page, 'Save').click()
+  await expect(page.getByText('Date: Mar 14, 2027')).toBeVisible()
+})

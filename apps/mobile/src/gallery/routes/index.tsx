@@ -21,6 +21,7 @@ const STATES: Fixtures = Object.fromEntries(
 Object.assign(globalThis, { gallery: { states: Object.keys(STATES), show } })
 
 function show(state: string): void {
+  if (!STATES[state]) throw new Error(`No fixture is called ${state}`)
   router.setParams({ state })
 }
 

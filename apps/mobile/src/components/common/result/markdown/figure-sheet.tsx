@@ -19,7 +19,7 @@ export function FigureSheet({ figure, onClose }: { figure: Figure; onClose: () =
         </Text>
         {note ? <Text tone="secondary">{note}</Text> : null}
       </Column>
-      {!display.includes(exact) && <Step label="Before rounding" detail={`${value < 0 ? '−' : ''}${exact}`} />}
+      {!display.includes(exact) && <Step label="Exact value" detail={`${value < 0 ? '−' : ''}${exact}`} />}
       {basis ? <Step label="Based on" detail={basis} /> : null}
       {working ? (
         <Panel>
@@ -33,7 +33,7 @@ export function FigureSheet({ figure, onClose }: { figure: Figure; onClose: () =
       ) : null}
       <Text kind="detail" tone="secondary">
         {working
-          ? "The assistant wrote this calculation, and it was run on your account's data."
+          ? "The assistant wrote and named this calculation, and it was run on your account's data."
           : "Computed from your account's data."}
       </Text>
     </Sheet>
