@@ -113,9 +113,17 @@ function toNodes(tokens: Token[]): MarkdownNode[] {
   })
 }
 
+const MOST_MARKS_ON_A_LINE = 200
+
+/** A model that is stuck repeating a mark would stall the parser or overflow its stack, so such a line stays as typed. */
+function escapeRunaway(line: string): string {
+  const marks = line.match(/[*_>]|[-+.)] /g)?.length ?? 0
+  return marks > MOST_MARKS_ON_A_LINE ? line.replace(/[*_>+.)-]/g, '\\$&') : line
+}
+
 /** The one reading of a model's markdown, which the app draws and plain text is made from. */
 export function parseMarkdown(markdown: string): MarkdownNode[] {
-  return toNodes(parser.lexer(markdown))
+  return toNodes(parser.lexer(markdown.replace(/.+/g, escapeRunaway)))
 }
 
 export function textOf(spans: Span[]): string {

@@ -39,6 +39,11 @@ it.each([
   expect(plain(markdown)).toBe(text)
 })
 
+it.each(['>', '- ', '1. ', '*a '])('keeps a runaway line of %j as typed', mark => {
+  const line = `${mark.repeat(2000)}end`
+  expect(plain(`**Hi**\n\n${line}`)).toBe(`Hi\n\n${line}`)
+})
+
 it('gives a linked figure as one span, whatever marks it holds', () => {
   expect(parseMarkdown('[**4.2**%](figure:0)')).toEqual([
     { type: 'paragraph', spans: [{ text: '4.2%', href: 'figure:0' }] },
