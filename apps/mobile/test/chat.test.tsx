@@ -38,12 +38,12 @@ it('shows deltas in order, each once, and redraws no other message', async () =>
   await sendMessage(creator, threadId, MOST_COMMENTS)
   await creator.api('/simulators/model/control/script', {
     method: 'POST',
-    body: { when, text: 'Roses are red.', pausesAfter: 'Roses are' },
+    body: { when, text: 'Roses, all red.', pausesAfter: 'Roses,' },
   })
   const { reply } = await sendMessage(creator, threadId, `Write a poem about ${when}`)
   openApp(`/chat/${threadId}`)
   await screen.findByRole('button', { name: 'Stop' })
-  await screen.findByText('Roses are')
+  await screen.findByText('Roses,')
   const { nextDelta } = await creator.api(`/chat/messages/${reply.id}`)
 
   const receive = (step, text) =>
@@ -63,10 +63,10 @@ it('shows deltas in order, each once, and redraws no other message', async () =>
   receive(0, ' one')
   expect(screen.queryByText('Reading a post…')).toBeNull()
   receive(2, ' three')
-  expect(screen.getByText('Roses are one')).toBeOnTheScreen()
+  expect(screen.getByText('Roses, one')).toBeOnTheScreen()
   receive(1, ' two')
   receive(0, ' one')
-  expect(screen.getByText('Roses are one two three')).toBeOnTheScreen()
+  expect(screen.getByText('Roses, one two three')).toBeOnTheScreen()
   expect(earlierReply()).toBe(before)
 
   await press('Stop')
