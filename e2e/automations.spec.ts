@@ -10,7 +10,7 @@ const runsMeter = page => page.getByRole('progressbar', { name: 'Automation runs
 const nextDay = creator => creator.api('/demo/next-day', { method: 'POST' })
 
 test('acceptance 5: on Free, creating a custom automation opens the paywall', async ({ page, signInAs }) => {
-  await signInAs()
+  const creator = await signInAs()
   await page.goto('/automations')
   await expect(page.getByRole('switch', { name: 'Daily briefing' })).toBeChecked()
   await screenshot(page, 'automations-free')
@@ -19,8 +19,21 @@ test('acceptance 5: on Free, creating a custom automation opens the paywall', as
   await expect(page).toHaveURL(/\/automations$/)
 
   // An offer from chat meets the same paywall, and carries on after the upgrade.
+  const when = 'every Monday at 9 send me my best post'
+  const input = {
+    name: 'Best post',
+    trigger: { type: 'weekly', weekday: 1, time: '09:00' },
+    instructions: 'Send me my best post',
+  }
+  await creator.api('/simulators/model/control/script', {
+    method: 'POST',
+    body: [
+      { when, toolCalls: [{ name: 'propose_automation', input }] },
+      { when, text: 'Here it is.' },
+    ],
+  })
   await page.goto('/')
-  await page.getByRole('textbox', { name: 'Message' }).fill('every Monday at 9 send me my best post')
+  await page.getByRole('textbox', { name: 'Message' }).fill(when)
   await page.keyboard.press('Enter')
   await page.getByRole('button', { name: /^Set it up/ }).click()
   await paywall(page).getByRole('button', { name: 'Upgrade to Pro' }).click()

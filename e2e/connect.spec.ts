@@ -82,11 +82,16 @@ test('with pop-ups blocked, an expired connection is renewed in the same tab', a
 test.describe("the demo's clock", () => {
   test.use({ hasOwnServer: true })
 
-  test('the first press of Next day brings a briefing and an alert', async ({ page, signInAs }) => {
+  test('the first press of Next day brings a briefing, which is read from Home', async ({ page, signInAs }) => {
     await signInAs()
     await page.goto('/')
     await page.getByRole('button', { name: 'Next day' }).click()
-    await expect(page.getByRole('button', { name: 'Inbox, 2 unread' })).toBeVisible()
+    await expect(page.getByRole('button', { name: 'Inbox, 1 unread' })).toBeVisible()
     await screenshot(page, 'home-next-day')
+    await page.getByRole('button', { name: /^(?:Today's|Latest) briefing/ }).click()
+    await page.getByRole('button', { name: /^Alert me past/ }).click()
+    await expect(page.getByText('Threshold saved')).toBeVisible()
+    await page.getByRole('button', { name: 'Back' }).click()
+    await expect(page.getByRole('button', { name: /^Inbox, \d unread/ })).toBeHidden()
   })
 })

@@ -25,11 +25,19 @@ it("saves a weekly automation with the system's time picker, and switches it off
   expect(await screen.findByText('Paused')).toBeTruthy()
 })
 
-it('runs the briefing now and shows what it found', async () => {
-  await signInAs({ account: 'newcomer' })
+it('runs the briefing once for a double tap, marks it as read, and takes its idea into chat', async () => {
+  // With nothing posted yet, today is a day to post.
+  const profile = { id: '17841509990000001', username: 'blank.page', followers: 20, follows: 5 }
+  const { api } = await signInAs({ account: { asOf: '2027-01-01T00:00:00Z', timeZone: 'UTC', profile, posts: [] } })
   openApp('/automations')
   await press(/^Daily briefing/)
-  await press('Run now')
-  expect(await screen.findByText('Done · Started by you · Counted as a run')).toBeTruthy()
+  const runNow = await screen.findByRole('button', { name: 'Run now' })
+  fireEvent.press(runNow)
+  fireEvent.press(runNow)
+  expect(await screen.findAllByText('Done · Started by you · Counted as a run')).toHaveLength(1)
   expect(screen.getByRole('button', { name: 'Ask about this' })).toBeTruthy()
+  await waitFor(async () => expect((await api('/inbox')).items).toMatchObject([{ isRead: true }]))
+
+  await press('Work on this')
+  expect(await screen.findByDisplayValue(/^Write a shot list and a caption for this idea/)).toBeTruthy()
 })

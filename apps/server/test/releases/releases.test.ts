@@ -44,6 +44,8 @@ it.each(releases)(
       const read = await api(path)
       // 0.1.0 listed these whole.
       if (['/inbox', '/tool-runs'].includes(path)) read.items = await readWhole({ api }, path)
+      // A built-in's description is wording, not stored data.
+      for (const builtIn of reply.builtIn ?? []) delete builtIn.instructions
       expect(read, path).toMatchObject(reply)
     }
 

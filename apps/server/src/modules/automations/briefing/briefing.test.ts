@@ -108,3 +108,23 @@ it('claims nothing about followers when Instagram has not answered', () => {
   const { title, memo } = brief(accountWith(steady(20, 10)), { now: NOW + 20 * HOUR_MS })
   expect([title, memo.countedAt]).toEqual(['No new figures from Instagram', undefined])
 })
+
+it('leads with one recurring question a week, the most asked first, unless another flares up', () => {
+  const asked = (text, times, daysAgo) =>
+    range(times).map(index => ({
+      id: text + index,
+      postId: 'p6',
+      text,
+      postedAt: NOW - daysAgo * DAY_MS,
+      likes: 0,
+      isAnswered: false,
+    }))
+  const standing = [...asked('Which glaze?', 3, 4), ...asked('Do you ship?', 5, 5)]
+  const briefWith = (recentComments, input) =>
+    brief(accountWith(steady(20, 10), weeklyPosts(), { recentComments }), input)
+  const first = briefWith(standing)
+  expect(first.title).toContain('Do you ship?')
+  expect(briefWith(standing, after(first)).title).toBe('A quiet day')
+  expect(briefWith(standing, after(first, 7)).title).toContain('Which glaze?')
+  expect(briefWith([...asked('Which kiln?', 3, 0.5), ...standing], after(first)).title).toContain('Which kiln?')
+})

@@ -34,7 +34,9 @@ export function sayFollowers(facts: BriefingFacts): Sentence {
   const verdict =
     normal &&
     (surpriseOf(facts, move) === 0
-      ? ', which is normal for you'
+      ? normal.isNew
+        ? ', in line with your new pace'
+        : ', which is normal for you'
       : say`, against your usual ${figure('normal day', 'followerChange', normal.change)} a day`)
   return move.change === 0
     ? say`Your followers held at ${total} ${span}${verdict}.`
@@ -134,7 +136,7 @@ function changedPace(facts: BriefingFacts): News[] {
       weight: 85,
       title: `Growth has ${isUp ? 'stepped up' : after < 0 ? 'turned' : 'slowed'}: ${formatSigned(after)} a day, from ${formatSigned(before)}`,
       sentence: sayAll(
-        say`Since ${formatShortDay(firstDay)} a typical day has been ${figure('typical day since', 'followerChange', after)} followers, against ${figure('typical day before', 'followerChange', before)} before, and that has held for ${sayCount(figure('days at this pace', 'days', days), 'day')}.`,
+        say`A typical day is now ${figure('typical day now', 'followerChange', after)} followers, against ${figure('typical day before', 'followerChange', before)} before ${formatShortDay(firstDay)}, and it has stayed ${isUp ? 'higher' : 'lower'} for ${sayCount(figure('days at this pace', 'days', days), 'day')}.`,
         post && say`It began just after ${namePost(post, account, now)}, “${excerptOf(post)}”.`,
         wentQuiet && say`You haven't posted since ${formatShortDay(lastPost.day)}.`,
       ),
@@ -142,7 +144,7 @@ function changedPace(facts: BriefingFacts): News[] {
       evidence: [
         {
           label: 'Change of pace',
-          detail: `The median day since then, against that of up to ${PACE.daysBefore} days before. A post that came first may not be the cause`,
+          detail: `The median of the later half of the days since then, against that of up to ${PACE.daysBefore} days before. A post that came first may not be the cause`,
         },
       ],
       idea: post && followUp(facts, post),

@@ -82,6 +82,15 @@ const ANGLES: Angle[] = [
     reason: 'People pass it on, so give them a version to save',
   },
   {
+    name: 'another',
+    metric: 'engagement',
+    formats: ['image'],
+    ages: [14, 365],
+    title: excerpt => `Shoot another in the style of “${excerpt}”`,
+    hook: opening => opening,
+    reason: 'Keep its framing and its kind of opening line, and change the subject',
+  },
+  {
     name: 'behind',
     metric: 'comments',
     formats: ['image', 'carousel'],
@@ -92,10 +101,11 @@ const ANGLES: Angle[] = [
   },
 ]
 
-/** The caption's first line, if it is short enough to say aloud. */
-function openingOf({ caption }: Post): string | null {
-  const line = oneLine(proseLines(caption ?? '')[0] ?? '')
-  return line && line.length <= LONGEST_HOOK ? line : null
+/** The caption's first line, if it is short enough to say aloud. Null with no caption. */
+function openingOf(post: Post): string | null {
+  const line = oneLine(proseLines(post.caption ?? '')[0] ?? '')
+  if (line && line.length <= LONGEST_HOOK) return line
+  return post.foldedCaption.trim() ? excerptOf(post) : null
 }
 
 /** A post gives one idea, and older posts that open with the same words count as one. */
@@ -124,7 +134,7 @@ export function followUp(facts: BriefingFacts, post: Post): Idea | null {
   const why =
     lift >= SMALLEST_LIFT
       ? say`${name} is at ${liftFigure(post, lift)} your usual, so people are ready for more.`
-      : say`${name} struck a chord, so people are ready for more.`
+      : say`${name} is getting attention, so people are ready for more.`
   return build(facts, SEQUEL, post, why)
 }
 

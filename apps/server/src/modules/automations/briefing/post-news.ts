@@ -54,6 +54,7 @@ function standout(facts: BriefingFacts, post: Post): News[] {
   const { verdict, ratio, sentence, evidence } = reception
   const name = namePost(post, account, now)
   const shared = { key: `post:${post.id}`, since: 0, sentence, post, evidence }
+  if (verdict === 'behind' && now - post.postedAt > 3 * DAY_MS) return []
   if (verdict === 'behind')
     return [
       {

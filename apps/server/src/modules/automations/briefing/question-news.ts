@@ -1,4 +1,4 @@
-import type { PostComment } from '@iaa/analytics'
+import type { PostComment, RecurringQuestion } from '@iaa/analytics'
 import {
   DAY_MS,
   excerptOf,
@@ -16,11 +16,28 @@ import { sortBy, uniqBy } from 'es-toolkit'
 
 import type { BriefingFacts } from './facts.ts'
 import type { Action, News } from './news.ts'
+import { isUnsaid } from './news.ts'
 
 const QUESTION_DAYS = 14
+const REST_DAYS = 30
+const ANY_QUESTION = 'question'
 
-export function questionNews({ account, now }: BriefingFacts): News[] {
-  return recurringQuestions(account, now - QUESTION_DAYS * DAY_MS).map(({ keyword, example, comments }) => {
+/** The most asked one that has not been told, if a week has passed; any that has just flared up; and last week's, for its idea. */
+function questionsOfTheDay({ account, now, earlier }: BriefingFacts): RecurringQuestion[] {
+  const isUntold = (key: string, days: number): boolean => isUnsaid({ key, since: now - days * DAY_MS }, earlier)
+  const questions = recurringQuestions(account, now - QUESTION_DAYS * DAY_MS)
+  const next =
+    isUntold(ANY_QUESTION, 6.5) && questions.find(({ keyword }) => isUntold(`question:${keyword}`, REST_DAYS))
+  return questions.filter(question => {
+    const fresh = question.comments.filter(({ postedAt }) => postedAt > now - 2 * DAY_MS).length
+    const hasFlared = fresh >= 3 && fresh > question.comments.length / 2
+    return question === next || hasFlared || !isUntold(`question:${question.keyword}`, 7)
+  })
+}
+
+export function questionNews(facts: BriefingFacts): News[] {
+  const { account, now } = facts
+  return questionsOfTheDay(facts).map(({ keyword, example, comments }) => {
     const question = oneLine(example.text)
     const asks = sayCount(figure('comments that ask it', 'comments', comments.length), 'comment')
     const posts = sayCount(
@@ -29,10 +46,11 @@ export function questionNews({ account, now }: BriefingFacts): News[] {
     )
     const waiting = comments.filter(({ isAnswered }) => !isAnswered).length
     const firstDay = localTime(comments.at(-1)!.postedAt, account.timeZone).day
-    const since = now - 30 * DAY_MS
+    const since = now - REST_DAYS * DAY_MS
     return {
       key: `question:${keyword}`,
       since,
+      covers: [ANY_QUESTION],
       // Of several, the one that is being asked now comes first.
       weight: 60 + Math.min(9, comments.filter(({ postedAt }) => postedAt > now - 2 * DAY_MS).length),
       title: `People keep asking: “${question}”`,
@@ -79,7 +97,7 @@ export function replyTasks(facts: BriefingFacts): Action[] {
     return post
       ? {
           key: `reply:${wordingOf(text)}`,
-          since: facts.now - 30 * DAY_MS,
+          since: facts.now - REST_DAYS * DAY_MS,
           title: `Reply to “${oneLine(text)}”`,
           why: say`${liked} no answer yet, under “${excerptOf(post)}”.`,
         }

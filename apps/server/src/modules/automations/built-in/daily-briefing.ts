@@ -48,7 +48,7 @@ function withoutNews(facts: BriefingFacts): { title: string; line: Sentence } {
     sayFollowers(facts),
     isAsUsual && say`${upperFirst(namePost(post, account, now))} is doing about as usual.`,
   )
-  if (!move || !normal) return { title: move ? describeChange(move.change) : 'Your account today', line }
+  if (!move || !normal) return { title: move?.change ? describeChange(move.change) : 'Your account today', line }
   const surprise = surpriseOf(facts, move)
   return { title: surprise === 0 ? 'A quiet day' : `Still ${surprise > 0 ? 'above' : 'below'} your usual`, line }
 }

@@ -21,7 +21,7 @@ export function dailyGains(account: Account, now: number, days: number): DayGain
   )
 }
 
-function typicalOf(gains: DayGain[]): { change: number; wobble: number } {
+function medianDay(gains: DayGain[]): { change: number; wobble: number } {
   const change = median(gains.map(gain => gain.change))
   return { change: Math.round(change), wobble: median(gains.map(gain => Math.abs(gain.change - change))) }
 }
@@ -29,13 +29,15 @@ function typicalOf(gains: DayGain[]): { change: number; wobble: number } {
 export interface PaceChange {
   firstDay: number
   days: number
-  /** Median days. */
+  /** The median day before it, and of the later half of the days since, which leaves out a spike at its start. */
   before: number
   after: number
 }
 
+const laterHalf = (gains: DayGain[]): DayGain[] => gains.slice(Math.floor(gains.length / 2))
+
 function stepBetween(earlier: DayGain[], later: DayGain[]): PaceChange | null {
-  const [{ change: before, wobble }, { change: after }] = [typicalOf(earlier), typicalOf(later)]
+  const [{ change: before, wobble }, { change: after }] = [medianDay(earlier), medianDay(later)]
   const step = Math.abs(after - before)
   const slower = Math.min(Math.abs(before), Math.abs(after))
   if (step < Math.max(SMALLEST_STEP.followers, slower * (SMALLEST_STEP.ratio - 1), wobble * 5)) return null
@@ -46,7 +48,9 @@ function stepBetween(earlier: DayGain[], later: DayGain[]): PaceChange | null {
     isNew(later.at(-1)!) &&
     earlier.filter(isNew).length <= earlier.length / 5 &&
     later.filter(isNew).length >= later.length * 0.8
-  return isClean ? { firstDay: later[0]!.day, days: later.length, before, after } : null
+  return isClean
+    ? { firstDay: later[0]!.day, days: later.length, before, after: medianDay(laterHalf(later)).change }
+    : null
 }
 
 /** The latest step in daily growth that has held for three days or more, and still holds. */
@@ -63,19 +67,24 @@ export function paceChange(account: Account, now: number): PaceChange | null {
 export interface NormalDay {
   change: number
   days: number
+  /** The pace changed within the two weeks. */
+  isNew: boolean
   /** Further than this from `change`, a day stands out. */
   spread: number
 }
 
-/** The median day of the last two weeks, or of the days since the pace changed. Null with too few days. */
+/** The median day of the last two weeks, or the new pace if there is one. Null with too few days. */
 export function normalDay(account: Account, now: number): NormalDay | null {
   const recent = dailyGains(account, now, NORMAL_DAYS)
   if (recent.length < FEWEST_NORMAL_DAYS) return null
-  const gains = recent.slice(-(paceChange(account, now)?.days ?? NORMAL_DAYS))
-  const { change, wobble } = typicalOf(gains)
+  const paceDays = paceChange(account, now)?.days ?? Infinity
+  const isNew = paceDays < NORMAL_DAYS
+  const gains = isNew ? laterHalf(recent.slice(-paceDays)) : recent
+  const { change, wobble } = medianDay(gains)
   return {
     change,
     days: gains.length,
+    isNew,
     spread: Math.max(8, account.profile.followers / 1000, Math.abs(change) * 0.8, wobble * 5),
   }
 }
