@@ -161,7 +161,7 @@ test('a linked figure shows its working, a draft copies as it reads, and an offe
 
   await button('Review it').click()
   const saving = page.waitForResponse(
-    response => response.request().method() === 'POST' && response.url().endsWith('/tools'),
+    response => response.request().method() === 'POST' && new URL(response.url()).pathname === '/tools',
   )
   await button('Save').click()
   expect((await saving).request().postDataJSON()).toMatchObject({

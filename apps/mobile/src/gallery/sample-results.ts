@@ -16,7 +16,7 @@ export const DEAL_ADVICE: Block = {
   markdown: [
     'Yes, $300 is low. A typical reel of yours reaches [18.4k](figure:0) people, and **[$620](figure:1)** is a fair start.',
     '- Ask extra for the 6 months of usage rights\n- Lead with your [4.2%](figure:2) engagement rate',
-    '> Hi @_mill_and_co_,\n> thanks for thinking of me! My reels reach about [18k](figure:0) people.\n>\n> For a reel and 3 stories my rate is $850.\n> #rye_and_oats_',
+    '> Hi there,\n> Thanks for thinking of me! My reels reach about [18k](figure:0) people.\n>\n> For a reel and 3 stories my rate is $620, plus $230 for the usage rights.',
   ].join('\n\n'),
   figures: [
     figure('Median reach of a reel', 18_412, { measure: 'reach', basis: PAST_90_DAYS }),
