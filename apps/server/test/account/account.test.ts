@@ -84,6 +84,7 @@ describe('deleting an account', () => {
       rows: [connection],
     } = await runtime.db.execute(sql`select id, ig_user_id from ig_connections where user_id = ${userId}`)
     await runtime.db.execute(sql`insert into prepared_briefings values (${connection.id}, now())`)
+    await runtime.db.execute(sql`insert into imported_accounts values (${connection.id}, '{}')`)
     const marks = [userId, email, connection.id, connection.ig_user_id]
 
     // A new table fails here until this test fills it, or names it as holding nobody's data. Deltas go with their reply.
