@@ -1,2 +1,2 @@
 export type { NoteOwner } from './service.ts'
-export { exportNotes, listNotes, removeNote, restoreNote, saveNote } from './service.ts'
+export { editNote, exportNotes, listNotes, removeNote, restoreNote, saveNote } from './service.ts'

@@ -4,7 +4,7 @@ import { mapValues } from 'es-toolkit'
 import { z } from 'zod'
 
 import { modelKind } from '../../config/services.ts'
-import { defineAssistantTool, showResult, writeWithModel } from '../assistant/index.ts'
+import { askForObject, defineAssistantTool, showResult, writeWithModel } from '../assistant/index.ts'
 import { requireAccount } from '../instagram/index.ts'
 import { BUILT_IN_TOOLS } from './built-in/index.ts'
 import { checkInputs, summarizeInputs } from './inputs.ts'
@@ -49,9 +49,13 @@ export const runBuiltInTool = defineAssistantTool({
       now: scoped.now,
       inputs,
       previous: () => Promise.resolve(null),
+      notes: () => Promise.resolve(workspace.notes),
+      // These inputs are the model's words, and a note holds only the creator's.
+      remember: () => Promise.resolve(null),
       model: modelKind(runtime),
       withoutModel: () => Promise.resolve(null),
       write: request => writeWithModel(runtime, { account, ...request, user, signal }),
+      ask: request => askForObject(runtime, user, { ...request, signal }),
     })
     offers.push({ type: 'offer', label: `Open ${tool.name}`, opens: 'tool', toolId: id, values: inputs })
     return showResult(result, workspace)

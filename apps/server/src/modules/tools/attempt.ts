@@ -1,12 +1,13 @@
-import { staleNotice, withNotice } from '@iaa/analytics'
+import { note, staleNotice, withNotice } from '@iaa/analytics'
 import type { ToolRunRow, UserRow } from '@iaa/db'
 import { noop } from 'es-toolkit'
 
 import { modelKind } from '../../config/services.ts'
 import { Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
-import { canWrite, ModelFailure, noModelNote, writeWithModel } from '../assistant/index.ts'
+import { askForObject, canWrite, ModelFailure, noModelNote, writeWithModel } from '../assistant/index.ts'
 import type { CurrentAccount } from '../instagram/index.ts'
+import { editNote, listNotes, saveNote } from '../notes/index.ts'
 import type { CreditHold } from '../plans/index.ts'
 import type { ToolContext, ToolDefinition } from './definition.ts'
 import { findPreviousResult } from './history.ts'
@@ -41,17 +42,35 @@ export function attemptRun(runtime: Runtime, { user, account, run, perform }: Wo
   const begun = Promise.withResolvers<void>()
   let reservation: Promise<CreditHold> | undefined
 
+  async function reserve(): Promise<void> {
+    await (reservation ??= beginRun(runtime, run))
+    begun.resolve()
+  }
+
   const context: ToolContext = {
     account,
     now: run.createdAt.getTime(),
     inputs: run.inputs,
     previous: () => findPreviousResult(runtime, run),
+    notes: () => listNotes(runtime, run.connectionId),
+    async remember(draft, replaces) {
+      try {
+        await (replaces ? editNote(runtime, run, replaces.id, draft) : saveNote(runtime, run, draft))
+        return note(`Saved to About me: ${draft.text}`)
+      } catch (error) {
+        if (error instanceof Refusal) return note(`Not saved to About me. ${error.message}`)
+        throw error
+      }
+    },
     model: modelKind(runtime),
     withoutModel: async () => ((await canWrite(runtime)) ? null : noModelNote(runtime)),
     async write(request) {
-      await (reservation ??= beginRun(runtime, run))
-      begun.resolve()
+      await reserve()
       return writeWithModel(runtime, { account, ...request, user })
+    },
+    async ask(request) {
+      await reserve()
+      return askForObject(runtime, user, request)
     },
   }
 

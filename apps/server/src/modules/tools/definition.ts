@@ -1,7 +1,17 @@
 import type { Account } from '@iaa/analytics'
-import type { Block, Result, ServerInfo, ToolField, ToolGroup, ToolInputs, ToolTier } from '@iaa/contracts'
+import type {
+  Block,
+  Note,
+  NoteDraft,
+  Result,
+  ServerInfo,
+  ToolField,
+  ToolGroup,
+  ToolInputs,
+  ToolTier,
+} from '@iaa/contracts'
 
-import type { Writing, WritingRequest } from '../assistant/index.ts'
+import type { ObjectRequest, Writing, WritingRequest } from '../assistant/index.ts'
 
 export interface ToolContext {
   account: Account
@@ -11,11 +21,17 @@ export interface ToolContext {
   inputs: ToolInputs
   /** This tool's latest result in History for the same Instagram account. Read only when called. */
   previous: () => Promise<{ result: Result; ranAt: number } | null>
+  /** The creator's notes, oldest first. Read only when called. */
+  notes: () => Promise<Note[]>
+  /** Keeps something that the creator typed into the form as a note. Returns the line that says so, if it was kept. */
+  remember: (draft: NoteDraft, replaces?: Note) => Promise<Block | null>
   model: ServerInfo['model']
   /** The line to show when there is no model to write with; null when there is one. */
   withoutModel: () => Promise<Block | null>
   /** Calls the model, about this account unless `account` is null. The first call reserves the run's credit. */
   write: (request: Omit<WritingRequest, 'user' | 'account'> & { account?: null }) => Promise<Writing>
+  /** Asks the model for a value, showing it nothing of the account. It reserves the credit as `write` does. */
+  ask: <Value>(request: ObjectRequest<Value>) => Promise<Value>
 }
 
 /** With `isFree`, as for "Not enough posts yet", the run costs no credit. */

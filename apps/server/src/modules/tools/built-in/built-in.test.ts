@@ -69,6 +69,7 @@ async function run(id, account, { inputs, previous = null, replies, now = NOW } 
     now,
     inputs: { ...INPUTS, ...inputs },
     previous: async () => previous,
+    notes: async () => [],
     model: replies ? 'connected' : 'stand-in',
     write,
   }
