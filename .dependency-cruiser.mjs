@@ -10,6 +10,7 @@ const MODULES = [
   'instagram',
   'notes',
   'assistant',
+  'labels',
   'tools',
   'automations',
   'chat',

@@ -17,6 +17,7 @@ import { demoCapability } from './modules/demo/capability.ts'
 import { homeCapability } from './modules/home/capability.ts'
 import { inboxCapability } from './modules/inbox/capability.ts'
 import { instagramCapability } from './modules/instagram/capability.ts'
+import { labelsCapability } from './modules/labels/capability.ts'
 import { notesCapability } from './modules/notes/capability.ts'
 import { plansCapability } from './modules/plans/capability.ts'
 import { toolsCapability } from './modules/tools/capability.ts'
@@ -32,6 +33,7 @@ export const CAPABILITIES: Capability[] = [
   instagramCapability,
   notesCapability,
   assistantCapability,
+  labelsCapability,
   toolsCapability,
   automationsCapability,
   chatCapability,

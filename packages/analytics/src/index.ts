@@ -5,6 +5,7 @@ export { describeTracking, followerLineBlock, sayChange } from './answers/follow
 export { findingsBlock } from './answers/overview.ts'
 export { followUpsFor, isDataChip, starterQuestions } from './answers/suggestions.ts'
 export * from './calendar.ts'
+export * from './caption-labels.ts'
 export * from './captions.ts'
 export * from './findings/finding.ts'
 export * from './findings/findings.ts'

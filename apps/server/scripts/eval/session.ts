@@ -43,6 +43,8 @@ export async function openSession(account: AccountFile | ExportedAccount, enviro
   const creator = await signIn(server.url, { timeZone: account.timeZone })
   await changeUser(server.runtime, creator.user.id, { plan: 'elite', planRenewsAt: null })
   await ('connect' in account ? account.connect(creator) : connectInstagram(creator, account))
+  // The model labels the posts in the background, which is part of no case.
+  await server.runtime.jobs.drain()
   const socket = opening.adopt(await openSocket(creator), opened => void opened.close())
   const opened = opening.move()
   return { server, creator, socket, [Symbol.asyncDispose]: () => opened.disposeAsync() }

@@ -1,4 +1,4 @@
-import type { Account, StoredAccount } from '@iaa/analytics'
+import type { Account, StoredAccount, StoredPost } from '@iaa/analytics'
 import { AUDIENCE_MINIMUM, prepareAccount } from '@iaa/analytics'
 import type { ConnectionRow, UserRow } from '@iaa/db'
 import { dailyFollows, demographics, igConnections, postComments, posts, profileSnapshots, stories } from '@iaa/db'
@@ -11,12 +11,17 @@ import { Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { perRuntime } from '../../runtime.ts'
 import { connectionStatus, isCurrentOf } from './connections.ts'
+import type { LabelSources } from './post-labels.ts'
+import { applyLabels } from './post-labels.ts'
 import { explainMissing } from './why-missing.ts'
 
 type Reader = Pick<UserRow, 'id' | 'timeZone'>
 
 /** `connectionId` is the key of every row that is made from it. */
 export type CurrentAccount = Account & { connectionId: string }
+
+/** Its posts have no `labels` yet. */
+type AccountRow = Omit<StoredAccount, 'posts'> & { posts: (StoredPost & LabelSources)[] }
 
 const CACHE_BYTES = 96 * 1024 * 1024
 
@@ -49,8 +54,7 @@ const POSTS = listOf(sql`
     likes, comments, reach, saves, shares, views, day_one as "dayOne", watch_seconds as "watchSeconds",
     skip_rate as "skipRate", follows, profile_visits as "profileVisits", bio_link_taps as "bioLinkTaps",
     coalesce(trial_correction, is_off_grid, false) as "isTrial", is_collab as "isCollab",
-    '{"subject": null, "hook": null, "isSponsored": null}'::jsonb
-      || coalesce(labels, '{}') || coalesce(label_corrections, '{}') as labels
+    labels as "byModel", label_corrections as "byCreator"
   from ${posts} where connection_id = c.id and not is_hidden order by posted_at desc, id desc`)
 
 const STORIES = listOf(sql`
@@ -73,9 +77,9 @@ const DAILY_FOLLOWS = listOf(sql`
   from ${dailyFollows} where connection_id = c.id order by ends_at`)
 
 /** One statement, so that it sees one moment of the account even while a sync is writing. */
-async function readStoredAccount(runtime: Runtime, connectionId: string): Promise<StoredAccount | undefined> {
+async function readStoredAccount(runtime: Runtime, connectionId: string): Promise<AccountRow | undefined> {
   const { rows } = await runtime.db.execute<
-    Omit<StoredAccount, 'whyMissing'> & Pick<ConnectionRow, 'extraOutcomes'>
+    Omit<AccountRow, 'whyMissing'> & Pick<ConnectionRow, 'extraOutcomes'>
   >(sql`
     select c.profile, ${milliseconds('c.last_sync_at')}::float8 as "syncedAt",
       c.has_whole_history as "hasWholeHistory", c.has_insights_permission as "hasInsightsPermission",
@@ -105,6 +109,7 @@ export async function loadAccount(runtime: Runtime, user: Reader): Promise<Curre
   const stored = current && (await readStoredAccount(runtime, current.id))
   if (!stored) return null
   const account = { ...prepareAccount(stored, user.timeZone), connectionId: current.id }
+  applyLabels(account, new Map(stored.posts.map(post => [post.id, post])))
   cache(runtime).set(user.id, { stamp, account })
   return account
 }

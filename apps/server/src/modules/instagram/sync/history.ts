@@ -4,7 +4,7 @@ import { gt, lt } from 'drizzle-orm'
 
 import { GraphFailure, orFailure } from '../graph/failure.ts'
 import { createPostReader, hidePosts, MOST_POSTS, PAGE_SIZE, storePosts } from './post-store.ts'
-import { later, REFRESH_EVERY_MS } from './schedule.ts'
+import { announcePosts, later, REFRESH_EVERY_MS } from './schedule.ts'
 import type { Changes, Sync } from './session.ts'
 
 const WALK_EVERY_MS = 7 * DAY_MS
@@ -56,6 +56,7 @@ export async function walkHistory(sync: Sync): Promise<void> {
           lt(posts.listedInPass, historyPass),
           isWholeListing ? undefined : gt(posts.postedAt, oldest!),
         )
+      if (isComplete) await announcePosts(runtime, userId)
       if (!hasWholeHistory) runtime.realtime.changed(userId, 'instagram', ...(isComplete ? ['home' as const] : []))
     },
   )

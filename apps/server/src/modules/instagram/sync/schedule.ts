@@ -8,7 +8,7 @@ import { and, lte, sql } from 'drizzle-orm'
 import { chunk } from 'es-toolkit'
 
 import type { Runtime } from '../../../runtime.ts'
-import { syncQueue } from '../queues.ts'
+import { postsReadQueue, syncQueue } from '../queues.ts'
 
 export const REFRESH_EVERY_MS = 6 * HOUR_MS
 
@@ -40,6 +40,10 @@ export function insightsGained(now: Date): Partial<ConnectionRow> {
 
 export function requestSync(runtime: Runtime, userIds: string[], priority: number): Promise<void> {
   return runtime.jobs.send(syncQueue, ...userIds.map(userId => ({ data: { userId }, singletonKey: userId, priority })))
+}
+
+export function announcePosts(runtime: Runtime, userId: string): Promise<void> {
+  return runtime.jobs.send(postsReadQueue, { data: { userId }, singletonKey: userId })
 }
 
 export async function requestDueSyncs(runtime: Runtime): Promise<void> {

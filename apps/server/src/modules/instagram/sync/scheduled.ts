@@ -11,12 +11,13 @@ import { syncExtras } from './extras/index.ts'
 import { walkCompleted, walkHistory } from './history.ts'
 import { finishNewest, readNewest } from './newest.ts'
 import { LATEST_READING_MS, PAGE_SIZE } from './post-store.ts'
-import { insightsGained, isDue, nextRefreshAfter, requestSync, SYNC_PRIORITY } from './schedule.ts'
+import { announcePosts, insightsGained, isDue, nextRefreshAfter, requestSync, SYNC_PRIORITY } from './schedule.ts'
 import type { Sync } from './session.ts'
 import { withSync } from './session.ts'
 
-export async function announceSync({ runtime, connection: { userId } }: Sync): Promise<void> {
+export async function announceSync({ runtime, connection: { userId, hasWholeHistory } }: Sync): Promise<void> {
   await runtime.jobs.send(accountChangedQueue, { data: { userId, change: 'synced' } })
+  if (hasWholeHistory) await announcePosts(runtime, userId)
   runtime.realtime.changed(userId, 'instagram', 'home')
 }
 
