@@ -11,7 +11,11 @@ let seed = 4000
 
 /** A connected creator with a socket and a thread. `request` is one that only a model can answer, and no other test sends it. */
 export async function openChat(server, { plan = 'free', account = generateAccount({ seed: seed++, posts: 20 }) } = {}) {
+  const { requests } = server.simulators.model
+  const before = requests.length
   const creator = await server.signIn({ plan, account })
+  // Those that labelled the posts are not the chat's.
+  requests.length = before
   const socket = await openSocket(creator)
   onTestFinished(() => void socket.close())
   const thread = await startThread(creator)

@@ -4,6 +4,7 @@ import { signIn } from '@iaa/driver/creator'
 import { connectInstagram } from '@iaa/driver/instagram'
 import { afterAll } from 'vitest'
 
+import { modelKind } from '../../src/config/services.ts'
 import { readSettings } from '../../src/config/settings.ts'
 import { changeUser } from '../../src/modules/users/index.ts'
 import { startServer } from '../../src/server.ts'
@@ -39,6 +40,8 @@ export async function serveForTests({ at = '2027-01-20T15:00:00Z', settings = {}
       const creator = await signIn(server.url, identity)
       if (plan !== 'free') await changeUser(server.runtime, creator.user.id, { plan, planRenewsAt: null })
       if (account) await connectInstagram(creator, account)
+      // A connected model labels the posts, and would take the cues that a test scripts next.
+      if (account && modelKind(server.runtime) === 'connected') await server.runtime.jobs.drain()
       return creator
     },
     /** Moves business time on, and waits for everything that comes due. */

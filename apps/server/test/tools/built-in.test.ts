@@ -15,12 +15,7 @@ const INPUTS = {
   'brand-outreach': { brand: 'Clayworks', offer: 'One reel about their glaze' },
 }
 
-async function connect(server, account, plan = 'elite') {
-  const creator = await server.signIn({ plan, account })
-  // Labelling asks the model too, and must be over before a test scripts it.
-  await server.runtime.jobs.drain()
-  return creator
-}
+const connect = (server, account, plan = 'elite') => server.signIn({ plan, account })
 
 it('runs every built-in tool without a model', async () => {
   const creator = await connect(demo, generateAccount({ seed: 'every built-in', posts: 40 }))

@@ -5,7 +5,13 @@ export { GraphFailure } from './graph/failure.ts'
 export { checkAppCredentials } from './graph/login.ts'
 export { readLabelSources, storeModelLabels } from './label-store.ts'
 export { readPublicAccount } from './public-account.ts'
-export { accountChangedQueue, dayOneReadQueue, instagramErasedQueue, postsReadQueue, simulatedAccountQueue } from './queues.ts'
+export {
+  accountChangedQueue,
+  dayOneReadQueue,
+  instagramErasedQueue,
+  postsReadQueue,
+  simulatedAccountQueue,
+} from './queues.ts'
 export { connectSnapshot } from './snapshot.ts'
 export { readInstagramStatus } from './status.ts'
 export type { CurrentAccount } from './stored-account.ts'

@@ -8,7 +8,10 @@ export const accountChangedQueue = declareQueue<JobData & { change: 'synced' | '
 export const dayOneReadQueue = declareQueue<JobData & { postId: string }>('instagram-day-one-read')
 
 /** Posts were read, and the history is whole. At most one job exists for each user. */
-export const postsReadQueue = declareQueue<JobData>('instagram-posts-read', { policy: 'exclusive', expireInSeconds: 3600 })
+export const postsReadQueue = declareQueue<JobData>('instagram-posts-read', {
+  policy: 'exclusive',
+  expireInSeconds: 3600,
+})
 
 /** An account's data was erased. */
 export const instagramErasedQueue = declareQueue<JobData>('instagram-erased')

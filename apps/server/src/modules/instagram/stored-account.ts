@@ -78,9 +78,7 @@ const DAILY_FOLLOWS = listOf(sql`
 
 /** One statement, so that it sees one moment of the account even while a sync is writing. */
 async function readStoredAccount(runtime: Runtime, connectionId: string): Promise<AccountRow | undefined> {
-  const { rows } = await runtime.db.execute<
-    Omit<AccountRow, 'whyMissing'> & Pick<ConnectionRow, 'extraOutcomes'>
-  >(sql`
+  const { rows } = await runtime.db.execute<Omit<AccountRow, 'whyMissing'> & Pick<ConnectionRow, 'extraOutcomes'>>(sql`
     select c.profile, ${milliseconds('c.last_sync_at')}::float8 as "syncedAt",
       c.has_whole_history as "hasWholeHistory", c.has_insights_permission as "hasInsightsPermission",
       c.is_snapshot as "isSnapshot", c.reach_splits as "reachSplits", c.extra_outcomes as "extraOutcomes",

@@ -23,7 +23,11 @@ async function labelNextBatch(runtime: Runtime, userId: string): Promise<boolean
 
   const { connectionId, profile } = account
   const posts = account.posts.slice(0, MOST_LABELLED).filter(post => post.caption?.trim())
-  const sources = await readLabelSources(runtime, connectionId, posts.map(post => post.id))
+  const sources = await readLabelSources(
+    runtime,
+    connectionId,
+    posts.map(post => post.id),
+  )
   const unread = posts.filter(post => !sources.get(post.id)?.byModel)
   if (unread.length === 0) return false
 
