@@ -21,7 +21,6 @@ await runCommand(
         throw new SetupProblem(`Could not write ${options.out} (${error.code}).`)
       })
     await using session = await openSession(account, process.env)
-    session.server.simulators!.model.configure({ firstTokenMs: 0, tokensPerSecond: 100_000 })
     for (const item of cases) await out.write(`${JSON.stringify(await runCase(session, item))}\n`)
   },
   ['followers', 'zone'],
