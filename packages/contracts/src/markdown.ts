@@ -1,5 +1,6 @@
 import type { MarkedToken, Token, TokenizerExtension } from 'marked'
 import { Marked } from 'marked'
+import markedCjkFriendly from 'marked-cjk-friendly'
 
 /** A run of text in one style. */
 export interface Span {
@@ -36,7 +37,8 @@ function claim(name: string, pattern: RegExp, toToken: (raw: string) => Token): 
 
 const never = (): undefined => undefined
 
-const parser = new Marked({
+// Markdown's own rules find no bold in **「this」**で, since they expect spaces.
+const parser = new Marked(markedCjkFriendly(), {
   breaks: true,
   extensions: [
     // Handles and hashtags keep their underscores, and a product its times sign.

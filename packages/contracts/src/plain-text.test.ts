@@ -59,3 +59,7 @@ it('never loses a word among marks', async () => {
     { seed: 13, numRuns: 500 },
   )
 })
+
+it('reads bold around Japanese brackets', () => {
+  expect(toPlainText({ blocks: [{ type: 'prose', markdown: '**「12,000円」**で3~5枚' }] })).toBe('「12,000円」で3~5枚')
+})

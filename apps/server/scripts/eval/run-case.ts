@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import type { ChatMessage, ErrorBody, Result, TypedInputs } from '@iaa/contracts'
+import type { ChatMessage, ErrorBody, Note, Result, TypedInputs } from '@iaa/contracts'
 import { figuresOf, toPlainText } from '@iaa/contracts'
 import { ask, startThread } from '@iaa/driver/chat'
 import { runTool } from '@iaa/driver/tools'
@@ -63,6 +63,9 @@ async function describe(request: Promise<Pick<ChatMessage, 'result' | 'failure'>
 
 /** Sets the case up, and returns the request whose reply counts. */
 async function prepare({ creator, socket }: Session, item: Case): Promise<() => Promise<Reply>> {
+  // Cases stand alone, so none may inherit what another told the assistant.
+  for (const { id } of (await creator.api<{ items: Note[] }>('/notes')).items)
+    await creator.api(`/notes/${id}`, { method: 'DELETE' })
   if ('tool' in item)
     return () => describe(runTool(creator, encodeURIComponent(item.tool), item.inputs as TypedInputs, randomUUID()))
   const thread = await startThread(creator)

@@ -42,10 +42,18 @@ export function describeBlocks(blocks: Block[], evidence: EvidenceStep[], catalo
     return done + rest
   }
 
+  /** A note such as "12 posts" holds a count of its own. */
+  function describeNote({ label, note }: Figure): string {
+    const [, count, noun] = /^([\d,]+) (\w+)$/.exec(note ?? '') ?? []
+    if (!count) return note ? ` (${note})` : ''
+    const value = Number(count.replaceAll(',', ''))
+    return ` (${cite({ label: `${label}: ${noun}`, measure: 'other', value, display: count })} ${noun})`
+  }
+
   function listed(figures: Figure[], title?: string): string {
     const describe = (figure: Figure): string =>
       `${figure.label} ${cite(title ? { ...figure, label: `${title}: ${figure.label}` } : figure)}`
-    return figures.map(figure => describe(figure) + (figure.note ? ` (${figure.note})` : '')).join('; ')
+    return figures.map(figure => describe(figure) + describeNote(figure)).join('; ')
   }
 
   function describePost({ id, excerpt, mediaType, postedOn, figures }: PostCard): string {

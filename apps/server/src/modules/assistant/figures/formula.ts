@@ -1,6 +1,6 @@
 import { figure, formatNumber } from '@iaa/analytics'
 import type { Figure } from '@iaa/contracts'
-import { attempt, uniq } from 'es-toolkit'
+import { attempt, isEqual, uniq } from 'es-toolkit'
 import jsep from 'jsep'
 
 type FigureFinder = (id: string) => Figure | undefined
@@ -43,10 +43,15 @@ function evaluate(node: jsep.Expression, find: FigureFinder, isNested = false): 
   return { value: found.value, shown: formatNumber(found.value), operands: [found] }
 }
 
-/** Works out arithmetic over figures' ids, such as `p3.reach/reel.reach`. Undefined unless it rests on a figure. */
+/** Works out arithmetic over figures' ids, such as `p3.reach/reel.reach`. Undefined unless it depends on a figure. */
 export function computeFormula(formula: string, find: FigureFinder): Figure | undefined {
   const [, term] = attempt(() => evaluate(jsep(formula), find))
-  if (!term || term.operands.length === 0 || !Number.isFinite(term.value)) return undefined
+  if (!term || !Number.isFinite(term.value)) return undefined
+  // `f1*0+48000` would dress up any number as computed.
+  const nudged = (operand: Figure): number =>
+    evaluate(jsep(formula), id => (isEqual(find(id), operand) ? { ...operand, value: operand.value + 1 } : find(id)))
+      .value
+  if (term.operands.every(operand => nudged(operand) === term.value)) return undefined
   const lines = term.operands.map(({ display, label, basis }) => `${display}: ${label}${basis ? `. ${basis}` : ''}`)
   return figure(term.shown, 'other', term.value, { basis: uniq(lines).join('\n') })
 }

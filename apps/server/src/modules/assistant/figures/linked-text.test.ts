@@ -53,12 +53,17 @@ describe('a tied figure', () => {
     expect(reply.figures[1].value).toBeCloseTo(152.4)
   })
 
-  it.each(['[48,000](48000)', '[9](p9.likes)', '[9](p1.constructor)', '[9](f1/0)', '[9](figure:0)', '[5 to 9](f1)'])(
-    'is not what %s makes',
-    written => {
-      expect(link(`It is ${written}.`)).toMatchObject({ markdown: '', figures: [], untiedClaims: [expect.any(String)] })
-    },
-  )
+  it.each([
+    '[48,000](48000)',
+    '[48,000](f1*0+48000)',
+    '[9](p9.likes)',
+    '[9](p1.constructor)',
+    '[9](f1/0)',
+    '[9](figure:0)',
+    '[5 to 9](f1)',
+  ])('is not what %s makes', written => {
+    expect(link(`It is ${written}.`)).toMatchObject({ markdown: '', figures: [], untiedClaims: [expect.any(String)] })
+  })
 
   it('cannot reach past the scopes', () => {
     expect(link('[1](p1.reach)', { scopes: ['posts'] }).markdown).toBe('')

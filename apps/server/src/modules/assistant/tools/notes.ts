@@ -41,13 +41,13 @@ export class NoteChanges {
   get tools(): Record<string, AssistantTool> {
     const remember = defineAssistantTool({
       description:
-        'Saves something lasting that the creator has just told you (a goal, a limit, a real rate, a date) for every later chat, tool and automation. One fact a call.',
+        'Saves something lasting, and likely to matter again, that the creator has just told you (a goal, a limit, a real rate, a date) for every later chat, tool and automation. One fact a call.',
       input: z.object({
         quotes: z
           .array(z.string())
           .min(1)
           .max(3)
-          .describe('Their exact words, which become the note: 200 characters in all'),
+          .describe('Their exact words, which become the note: enough to make sense alone, and 200 characters at most'),
         detail: noteDetailSchema.optional().describe('The same fact as data, where it is one of these kinds'),
       }),
       activity: () => 'Saving a note',

@@ -27,7 +27,8 @@ interface PostGroup {
 }
 
 const MONTHS_SHOWN = 13
-const MONTHLY_METRICS: Metric[] = ['likes', 'comments', 'engagement', 'reach', 'saves', 'shares']
+const YEARS_SHOWN = 5
+const PERIOD_METRICS: Metric[] = ['likes', 'comments', 'engagement', 'reach', 'saves', 'shares']
 
 function medianRow(
   scoped: ScopedAccount,
@@ -72,16 +73,20 @@ export function formatMedians(scoped: ScopedAccount, catalog: FigureCatalog): st
   return medianTable(scoped, catalog, groups)
 }
 
-export function monthMedians(scoped: ScopedAccount, catalog: FigureCatalog): string {
-  const byMonth = Map.groupBy(scoped.visiblePosts.filter(setsBaseline), post => toIsoDate(post.day).slice(0, 7))
-  const groups = [...byMonth.values()].slice(0, MONTHS_SHOWN).map(posts => {
-    const { year, month } = dateOf(posts[0]!.day)
-    const name = MONTHS[month - 1]!
-    return {
-      id: `${name.slice(0, 3).toLowerCase()}${year}`,
-      name: `posts in ${name} ${year}, without trial reels and collabs`,
+export function periodMedians(scoped: ScopedAccount, catalog: FigureCatalog): string {
+  const ordinary = scoped.visiblePosts.filter(setsBaseline)
+  function latest(count: number, nameOf: (date: ReturnType<typeof dateOf>) => [id: string, name: string]): PostGroup[] {
+    const groups = [...Map.groupBy(ordinary, post => nameOf(dateOf(post.day))[0])].slice(0, count)
+    return groups.map(([id, posts]) => ({
+      id,
+      name: `posts in ${nameOf(dateOf(posts[0]!.day))[1]}, without trial reels and collabs`,
       posts,
-    }
+    }))
+  }
+  const months = latest(MONTHS_SHOWN, ({ year, month }) => {
+    const name = MONTHS[month - 1]!
+    return [`${name.slice(0, 3).toLowerCase()}${year}`, `${name} ${year}`]
   })
-  return medianTable(scoped, catalog, groups, MONTHLY_METRICS)
+  const years = latest(YEARS_SHOWN, ({ year }) => [`y${year}`, `${year}`])
+  return medianTable(scoped, catalog, [...months, ...(years.length > 2 ? years : [])], PERIOD_METRICS)
 }

@@ -1,13 +1,14 @@
 import type { Query } from '@iaa/analytics'
 import { countOf, figure, followerLine, formatDay, formatShortDay, measureVoice } from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
-import { uniq } from 'es-toolkit'
+import { oneLine } from '@iaa/contracts'
+import { orderBy, uniq, uniqBy } from 'es-toolkit'
 import { estimateTokenCount } from 'tokenx'
 
-import { describeBlocks } from '../describe.ts'
+import { clip, describeBlocks } from '../describe.ts'
 import type { FigureCatalog } from '../figures/catalog.ts'
 import type { ScopedAccount } from '../scoped-account.ts'
-import { formatMedians, monthMedians } from './medians.ts'
+import { formatMedians, periodMedians } from './medians.ts'
 import { knownMetrics } from './tables.ts'
 
 export interface ViewSection {
@@ -18,16 +19,15 @@ export interface ViewSection {
 }
 
 const DAILY_CHANGES_SHOWN = 14
+const COMMENTS_SHOWN = 6
 
-/** The engine's own answers, keeping only some kinds of block. */
+/** The engine's own answers: each one's lead, and the kinds of block that are named. */
 function answers(...parts: [Query, ...Block['type'][]][]): ViewSection['write'] {
   return (scoped, catalog) =>
     parts
       .flatMap(([query, ...kept]) => {
         const { blocks = [], evidence = [], isUnavailable } = scoped.read(query) ?? {}
-        const shown = isUnavailable
-          ? blocks.slice(0, 1)
-          : blocks.filter(block => block.type === 'text' || kept.includes(block.type))
+        const shown = blocks.filter((block, index) => index === 0 || (!isUnavailable && kept.includes(block.type)))
         return describeBlocks(shown, evidence, catalog) || []
       })
       .join('\n')
@@ -65,6 +65,15 @@ function followers(scoped: ScopedAccount, catalog: FigureCatalog, tokens: number
   return [...lines, changes.length > 0 ? `Net change by day: ${changes.join(', ')}` : ''].join('\n')
 }
 
+function comments(scoped: ScopedAccount, catalog: FigureCatalog, tokens: number): string {
+  const waiting = scoped.account.recentComments.filter(comment => !comment.isAnswered)
+  const liked = uniqBy(orderBy(waiting, [comment => comment.likes ?? 0], ['desc']), comment => comment.text)
+    .slice(0, COMMENTS_SHOWN)
+    .map(({ postId, text }) => `- ${catalog.shortIdOf(postId)}: ${clip(oneLine(text), 25)}`)
+  const asked = answers([{ ask: 'comments' }, 'list'])(scoped, catalog, tokens)
+  return [asked, ...(liked.length > 0 ? ['The most liked ones with no answer:', ...liked] : [])].join('\n')
+}
+
 function coverage(scoped: ScopedAccount, catalog: FigureCatalog): string {
   const { account, visiblePosts } = scoped
   const oldest = visiblePosts.at(-1)
@@ -86,10 +95,14 @@ function coverage(scoped: ScopedAccount, catalog: FigureCatalog): string {
 /** Steadiest first. Each has a fixed share, so the view does not grow with the account. */
 export const SECTIONS: ViewSection[] = [
   { title: 'Profile', share: 0.04, write: answers([{ ask: 'profile' }, 'draft']) },
-  { title: 'Voice', share: 0.15, write: voice },
-  { title: 'Audience', share: 0.06, write: answers([{ ask: 'audience' }, 'bars']) },
+  { title: 'Voice', share: 0.19, write: voice },
+  { title: 'Audience', share: 0.08, write: answers([{ ask: 'audience' }, 'bars']) },
   { title: 'Typical by format: medians of the latest settled posts', share: 0.05, write: formatMedians },
-  { title: 'Medians by month, of all formats but without trial reels and collabs', share: 0.07, write: monthMedians },
+  {
+    title: 'Medians by month and year, of all formats but without trial reels and collabs',
+    share: 0.09,
+    write: periodMedians,
+  },
   {
     title: 'Patterns, tested against chance',
     share: 0.11,
@@ -110,12 +123,12 @@ export const SECTIONS: ViewSection[] = [
     ),
   },
   { title: 'Subjects', share: 0.05, write: answers([{ ask: 'lift', groupBy: 'subject' }, 'bars']) },
-  { title: 'Comments', share: 0.04, write: answers([{ ask: 'comments' }, 'list']) },
+  { title: 'Comments (grouped by wording only; search them for a theme)', share: 0.07, write: comments },
   { title: 'Best times', share: 0.06, write: answers([{ ask: 'bestTimes' }, 'list', 'bars']) },
   {
     title: 'Engagement rate, and prices by the formula of the app (rights, ads and exclusivity are extra)',
     share: 0.04,
-    write: answers([{ ask: 'engagementRate' }], [{ ask: 'price' }]),
+    write: answers([{ ask: 'engagementRate' }, 'text'], [{ ask: 'price' }, 'text']),
   },
   { title: 'Followers', share: 0.07, write: followers },
   { title: 'What data exists', share: 0.04, write: coverage },
