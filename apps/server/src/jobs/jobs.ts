@@ -5,7 +5,7 @@ import type { Logger } from 'pino'
 
 import type { Connection } from '../database/connection.ts'
 import type { Transactions } from '../database/transactions.ts'
-import { Pump } from './pump.ts'
+import { QueueWorker } from './queue-worker.ts'
 import type { Consumer, JobData, Queue } from './queue.ts'
 import { DECLARED_QUEUES } from './queue.ts'
 
@@ -17,7 +17,7 @@ export class Jobs {
   readonly #boss: PgBoss
   readonly #transactions: Transactions
   readonly #log: Logger
-  readonly #pumps = new Map<Queue, Pump>()
+  readonly #workers = new Map<Queue, QueueWorker>()
 
   constructor(connection: Connection, transactions: Transactions, log: Logger) {
     this.#transactions = transactions
@@ -45,14 +45,14 @@ export class Jobs {
   }
 
   startConsuming(consumers: Consumer[]): void {
-    for (const consumer of consumers) this.#pumps.set(consumer.queue, new Pump(this.#boss, consumer, this.#log))
+    for (const consumer of consumers) this.#workers.set(consumer.queue, new QueueWorker(this.#boss, consumer, this.#log))
   }
 
   /** Enqueues in the current transaction, so the jobs exist only if it commits. */
   async send<Data extends JobData>(queue: Queue<Data>, ...requests: JobRequest<Data>[]): Promise<void> {
     if (requests.length === 0) return
     await this.#boss.insert(queue.config.name, requests, { db: fromDrizzle(this.#transactions.db, sql) })
-    this.#transactions.afterCommit(() => this.#pumps.get(queue)?.wake())
+    this.#transactions.afterCommit(() => this.#workers.get(queue)?.wake())
   }
 
   async removeAllOf(userId: string): Promise<void> {
@@ -69,14 +69,14 @@ export class Jobs {
 
   /** Resolves once this process has worked off every job that is due, and the jobs that those made. */
   async drain(): Promise<void> {
-    const pumps = [...this.#pumps.values()]
-    pumps.forEach(pump => pump.wake())
-    while (pumps.some(pump => pump.isBusy)) await Promise.all(pumps.map(pump => pump.finishCurrent()))
+    const workers = [...this.#workers.values()]
+    workers.forEach(worker => worker.wake())
+    while (workers.some(worker => worker.isBusy)) await Promise.all(workers.map(worker => worker.finishCurrent()))
   }
 
   /** Takes no more jobs. Resolves when those under way have ended. */
   async stopConsuming(): Promise<void> {
-    await Promise.all(Array.from(this.#pumps.values(), pump => pump.stop()))
+    await Promise.all(Array.from(this.#workers.values(), worker => worker.stop()))
   }
 
   async close(): Promise<void> {

@@ -22,7 +22,7 @@ export function declareQueue<Data extends JobData>(name: string, options: Omit<Q
   return queue
 }
 
-export interface Attempt {
+export interface JobAttempt {
   /** Throwing now gives up on the job. */
   isLast: boolean
 }
@@ -31,14 +31,14 @@ export interface Consumer {
   queue: Queue
   /** How many of its jobs one process works on at a time. */
   concurrency: number
-  work: (data: JobData, attempt: Attempt) => Promise<void>
+  work: (data: JobData, attempt: JobAttempt) => Promise<void>
 }
 
 /** A job runs at least once, so `work` must be safe to repeat. Throwing retries it later. */
 export function consume<Data extends JobData>(
   queue: Queue<Data>,
   concurrency: number,
-  work: (data: Data, attempt: Attempt) => Promise<void>,
+  work: (data: Data, attempt: JobAttempt) => Promise<void>,
 ): Consumer {
   return { queue, concurrency, work: work as Consumer['work'] }
 }

@@ -10,7 +10,7 @@ const HEARTBEAT_MS = 3000
  * Keeps one queue's slots full. pg-boss's own workers wait for a whole batch before they fetch again,
  * which lets one slow account or model call hold up the jobs behind it.
  */
-export class Pump {
+export class QueueWorker {
   readonly #boss: PgBoss
   readonly #consumer: Consumer
   readonly #log: Logger
