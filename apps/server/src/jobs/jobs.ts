@@ -5,9 +5,9 @@ import type { Logger } from 'pino'
 
 import type { Connection } from '../database/connection.ts'
 import type { Transactions } from '../database/transactions.ts'
-import { QueueWorker } from './queue-worker.ts'
 import type { Consumer, JobData, Queue } from './queue.ts'
 import { DECLARED_QUEUES } from './queue.ts'
+import { QueueWorker } from './queue-worker.ts'
 
 /** `startAfter` is in real seconds. `singletonKey` removes duplicates only on an `exclusive` or `stately` queue. */
 export type JobRequest<Data> = { data: Data } & Pick<JobOptions, 'priority' | 'singletonKey' | 'startAfter'>
@@ -45,7 +45,8 @@ export class Jobs {
   }
 
   startConsuming(consumers: Consumer[]): void {
-    for (const consumer of consumers) this.#workers.set(consumer.queue, new QueueWorker(this.#boss, consumer, this.#log))
+    for (const consumer of consumers)
+      this.#workers.set(consumer.queue, new QueueWorker(this.#boss, consumer, this.#log))
   }
 
   /** Enqueues in the current transaction, so the jobs exist only if it commits. */
