@@ -32,7 +32,7 @@ test('a reading and a sign-out made offline reach the server after a restart', a
   await page.goto('/')
   await openFromMenu(page, 'Settings')
   await context.setOffline(true)
-  await press(page, 'Sign out')
+  await press(page, /^Sign out/)
   await page.getByRole('dialog').getByRole('button', { name: 'Sign out' }).click()
   await expect(page).toHaveURL(/welcome/)
   await page.reload()

@@ -1,4 +1,5 @@
 import { giveConsent } from '@iaa/driver/instagram'
+import { generateAccount } from '@iaa/simulators/instagram'
 import { render } from '@testing-library/react-native'
 import { router } from 'expo-router'
 import { openAuthSessionAsync } from 'expo-web-browser'
@@ -63,6 +64,20 @@ it('says what a switch sets aside, keeps the account after a denial, and lists i
   await screen.findByText('@slowkiln.studio')
   act(() => router.navigate('/settings'))
   await screen.findByText('@first.light.trails is set aside')
+})
+
+it('says on Home that the account has turned personal, and that a disconnected one cannot sync', async () => {
+  const account = generateAccount({ seed: crypto.randomUUID(), posts: 3 })
+  const { api } = await signInAs({ account })
+  const body = { ...account, profile: { ...account.profile, isPersonal: true } }
+  await api('/simulators/instagram/control/accounts', { method: 'POST', body })
+  await expect(api('/ig/refresh', { method: 'POST' })).rejects.toMatchObject({ status: 503 })
+  openApp('/')
+  await screen.findByText(/this is now a personal account/)
+
+  await api('/ig/connection', { method: 'DELETE' })
+  await press(/^Sync now/)
+  await screen.findByText('Nothing was synced. Reconnect Instagram first.')
 })
 
 it('shows only the progress that the server reports', () => {

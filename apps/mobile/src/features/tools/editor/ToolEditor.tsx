@@ -11,6 +11,7 @@ import type { FieldPath } from 'react-hook-form'
 
 import { createTool, updateTool } from '@/api'
 import { Banner, Button, Inline, Page, Sheet, showToast, Text } from '@/components'
+import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { useIsOnline } from '@/lib/connectivity'
 import { useDraftForm } from '@/lib/drafts'
 import { successHaptic } from '@/lib/haptics'
@@ -94,6 +95,7 @@ export function ToolEditor({ draftKey, initial, saved, children }: Props): React
 
   return (
     <Page kind="detail" backTo="/tools" title={saved ? 'Edit tool' : 'New tool'} footer={isReady && footer}>
+      <ReconnectBanner />
       {lock && (
         <Banner
           icon={Lock}

@@ -7,6 +7,7 @@ import { useState } from 'react'
 import { Keyboard } from 'react-native'
 
 import { Button, Column, Notice, Page, Row, Text } from '@/components'
+import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { useIsOnline } from '@/lib/connectivity'
 import { useDraftForm } from '@/lib/drafts'
 import { openPaywall } from '@/lib/paywall'
@@ -111,6 +112,7 @@ export function RunPage({
       footer={footer}
       onBack={state && isFocused ? () => setIsFormOpen(false) : undefined}
     >
+      <ReconnectBanner />
       {description && fields.length > 0 ? <Text tone="secondary">{description}</Text> : null}
       {fields.length > 0 ? (
         <Column>
