@@ -15,7 +15,7 @@ interface Mark {
 }
 
 /** What the server has not heard yet, oldest first. It is stored, since the app may be closed before the network returns. */
-export const useReadMarks = create(
+const useReadMarks = create(
   persist<{ marks: Mark[] }>(() => ({ marks: [] }), {
     name: 'read-marks',
     storage: createJSONStorage(() => AsyncStorage),
