@@ -23,7 +23,8 @@ it('adds a goal, asks before new words keep its old detail, and deletes it', asy
   expect(await notesOf(creator)).toMatchObject([{ text: 'Reach 20k by June' }])
   await typeInto('Followers', '30.000')
   await press('Save')
-  await press(/Reach 30k by June.*Goal: 30,000 followers/)
+  await press(/Goal: 30,000 followers/)
+  expect(await notesOf(creator)).toMatchObject([{ text: 'Reach 30k by June', detail: { followers: 30_000 } }])
 
   await press('Delete note')
   await press('Delete')

@@ -10,15 +10,13 @@ function note(text: string, detail: Note['detail'] = null): Note {
   return { id: text, text, detail, writtenOn: '2027-01-04' }
 }
 
-const goal = note('Reach 20k before the summer market', { kind: 'followerGoal', followers: 20_000, date: '2027-06-01' })
-const rate = note('I charge €450 for a reel', { kind: 'rate', deliverable: 'reel', amount: 450, currency: 'EUR' })
+const goal = note('Reach 60k before the summer market', { kind: 'followerGoal', followers: 60_000, date: '2027-06-01' })
+const rate = note('I charge $450 for a reel', { kind: 'rate', deliverable: 'reel', amount: 450, currency: 'USD' })
 const notes = [
   goal,
   rate,
-  note('My sourdough course opens on March 14', { kind: 'commitment', date: '2027-03-14' }),
-  note(
-    'I work in the bakery all week and can only film at weekends. I never show my face, and I turn down alcohol brands.',
-  ),
+  note('My glazing course opens in March', { kind: 'commitment', date: '2027-03-14' }),
+  note('I teach all week and can only film at weekends. I never show my face, and I turn down alcohol brands.'),
 ]
 
 const list = { onOpen: noop, onAdd: noop }
