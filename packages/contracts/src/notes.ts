@@ -9,6 +9,14 @@ const AMOUNT_RULE = 'Give the rate as an amount above zero, such as 450.'
 
 const dateSchema = z.iso.date('Give a date, such as 2027-06-30.').describe("YYYY-MM-DD, in the creator's calendar")
 
+const amountSchema = z.number(AMOUNT_RULE).min(0.01, AMOUNT_RULE).max(1e12, AMOUNT_RULE)
+const currencySchema = z
+  .string()
+  .trim()
+  .regex(/^[A-Z]{3}$/i, 'Give the currency as three letters, such as USD.')
+  .toUpperCase()
+  .describe('ISO 4217')
+
 /** What a note says, in a form that code can use with no model. */
 export const noteDetailSchema = z
   .discriminatedUnion('kind', [
@@ -21,15 +29,13 @@ export const noteDetailSchema = z
       .object({
         kind: z.literal('rate'),
         deliverable: z.enum(['post', 'reel', 'story']),
-        amount: z.number(AMOUNT_RULE).min(0.01, AMOUNT_RULE).max(1e12, AMOUNT_RULE),
-        currency: z
-          .string()
-          .trim()
-          .regex(/^[A-Z]{3}$/i, 'Give the currency as three letters, such as USD.')
-          .toUpperCase()
-          .describe('ISO 4217'),
+        amount: amountSchema,
+        currency: currencySchema,
       })
       .describe('What the creator really charges for one deliverable; not an offer, an estimate or a bundle'),
+    z
+      .object({ kind: z.literal('dollarValue'), amount: amountSchema, currency: currencySchema })
+      .describe('What one US dollar is worth'),
     z.object({ kind: z.literal('commitment'), date: dateSchema }).describe('A deadline, launch or event'),
   ])
   .meta({ id: 'NoteDetail' })
@@ -72,6 +78,8 @@ export function describeNoteDetail(detail: NoteDetail): string {
     }
     case 'rate':
       return `Rate: ${detail.amount.toLocaleString('en-US')} ${detail.currency} for a ${detail.deliverable}`
+    case 'dollarValue':
+      return `One US dollar is ${detail.amount.toLocaleString('en-US')} ${detail.currency}`
     case 'commitment':
       return `Date: ${formatCalendarDate(detail.date)}`
   }

@@ -28,6 +28,16 @@ export const toolFieldSchema = z
       .optional(),
     /** Choice: what to say to a value that is not offered. */
     refusal: z.string().optional(),
+    /** Choice: several can be chosen, and are joined by commas. */
+    allowsMany: z.boolean().optional(),
+    /** Number: what it may be. */
+    range: z.object({ min: z.number(), max: z.number(), isWhole: z.boolean().optional() }).optional(),
+    /** The form does not open with the last run's value. */
+    isOneOff: z.boolean().optional(),
+    /** Fields that share one are folded under it until they are needed. */
+    section: z.string().optional(),
+    /** The form leaves it out while another field has one of these values. */
+    hiddenWhile: z.object({ key: z.string(), values: z.array(z.string()) }).optional(),
   })
   .meta({ id: 'ToolField' })
 export type ToolField = z.infer<typeof toolFieldSchema>
@@ -60,6 +70,21 @@ function readChoice({ label, choices = [], refusal }: ToolField, typed: string):
     : { problem: refusal ?? `${label} must be one of: ${choices.map(choice => choice.label).join(', ')}.` }
 }
 
+function readChoices(field: ToolField, typed: string): Reading {
+  const readings = (field.allowsMany ? typed.split(',') : [typed]).map(part => readChoice(field, part.trim()))
+  const values = new Set(readings.flatMap(reading => ('value' in reading ? reading.value : [])))
+  return readings.find(reading => 'problem' in reading) ?? { value: [...values].join(',') }
+}
+
+function readNumberInRange(field: ToolField, typed: string): Reading {
+  const reading = readNumberField(field, typed)
+  if (!field.range || 'problem' in reading) return reading
+  const [{ min, max, isWhole }, number] = [field.range, Number(reading.value)]
+  if (number >= min && number <= max && (!isWhole || Number.isInteger(number))) return reading
+  const kind = isWhole ? 'a whole number' : 'a number'
+  return { problem: `${field.label} must be ${kind} from ${min} to ${max.toLocaleString('en-US')}.` }
+}
+
 function readText({ label, maxLength = TEXT_INPUT_LENGTH }: ToolField, typed: string): Reading {
   const problem = lengthProblem(label, typed, maxLength)
   return problem ? { problem } : { value: typed }
@@ -67,8 +92,8 @@ function readText({ label, maxLength = TEXT_INPUT_LENGTH }: ToolField, typed: st
 
 const READERS: Record<ToolFieldType, (field: ToolField, typed: string) => Reading> = {
   text: readText,
-  number: readNumberField,
-  choice: readChoice,
+  number: readNumberInRange,
+  choice: readChoices,
   post: readText,
 }
 

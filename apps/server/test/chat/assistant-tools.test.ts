@@ -93,6 +93,18 @@ it("runs a built-in tool within the plan's tier, for the reply's one credit", as
   expect([await chat.creditsUsed(), (await chat.api('/tool-runs')).items]).toEqual([1, []])
 })
 
+it("prices a package on the free plan, from the creator's own rate", async () => {
+  const chat = await openChat(server)
+  const detail = { kind: 'rate', deliverable: 'reel', amount: 400, currency: 'EUR' }
+  await chat.api('/notes', { method: 'POST', body: { text: 'A reel is €400', detail } })
+  const { reply, outputs } = await call(chat, [
+    ['price_package', { reels: 2, adsMonths: 2, fee: 500, currency: 'EUR' }],
+    ['price_package', { reels: 1, currency: 'INR' }],
+  ])
+  expect(outputs).toEqual([expect.stringMatching(/low\..*comes to \[€1,200\]\(f/), 'INR needs perDollar.'])
+  expect(reply.result.blocks.map(block => block.type)).toEqual(['prose'])
+})
+
 it('proposes an automation and a tool, and saves neither', async () => {
   const chat = await openChat(server, { plan: 'pro' })
   const instructions = 'Tell me my best post.'

@@ -11,6 +11,7 @@ const withModel = await serveForTests({
 })
 
 const INPUTS = {
+  'deal-check': { reels: 1, fee: 200 },
   'caption-generator': { topic: 'A new blue glaze' },
   'brand-outreach': { brand: 'Clayworks', offer: 'One reel about their glaze' },
 }
@@ -20,10 +21,10 @@ const connect = (server, account, plan = 'elite') => server.signIn({ plan, accou
 it('runs every built-in tool without a model', async () => {
   const creator = await connect(demo, generateAccount({ seed: 'every built-in', posts: 40 }))
   const { items } = await creator.api('/tools')
-  expect(items).toHaveLength(7)
+  expect(items).toHaveLength(8)
   for (const { id } of items)
     expect((await runTool(creator, id, INPUTS[id])).output, id).toMatch(/Based on \d+ posts[\s\S]+Next step/)
-  expect(await creditsUsed(creator)).toBe(7)
+  expect(await creditsUsed(creator)).toBe(8)
   expect(demo.simulators.model.requests).toEqual([])
 })
 
@@ -39,10 +40,20 @@ it('prices a reel at 180 to 270 for 10,000 followers at 3%, however the form is 
       .map(figure => figure.value),
   ).toEqual([180, 270])
   expect(output).toContain('= €225')
-  expect(await refusalOf(runTool(creator, 'rate-calculator', { deliverable: 'reel', currency: 'JPY' }))).toMatchObject({
-    status: 400,
-    message: expect.stringContaining('converts nothing'),
-  })
+})
+
+it('asks once what a dollar is worth in another currency, and remembers it', async () => {
+  const account = generateAccount({ seed: 'in yen', posts: 12, followers: 10_000 })
+  account.posts.forEach(post => Object.assign(post, { likes: 280, comments: 20 }))
+  const creator = await connect(demo, account, 'free')
+  const price = inputs => runTool(creator, 'rate-calculator', { deliverable: 'reel', currency: 'yen', ...inputs })
+  expect(await refusalOf(price())).toMatchObject({ fields: { 'inputs.perDollar': expect.stringContaining('JPY') } })
+  expect(await refusalOf(price({ perDollar: 0 }))).toMatchObject({ status: 400 })
+  expect((await price({ perDollar: 100 })).output).toContain('Saved to About me')
+  await price({ perDollar: 150 })
+  expect((await price()).output).toMatch(/^Charge ¥27,000–¥40,500 for a reel[\s\S]*× 150 JPY to the US dollar/)
+  expect((await creator.api('/notes')).items).toMatchObject([{ detail: { currency: 'JPY', amount: 150 } }])
+  expect(await creditsUsed(creator)).toBe(3)
 })
 
 it('charges nothing for "Not enough posts yet"', async () => {

@@ -82,9 +82,9 @@ describe('a computed tool', () => {
 
   it('charges nothing for a refused input or for "Not enough posts yet"', async () => {
     const creator = await connected({ posts: 8 })
-    expect(await refusalOf(runTool(creator, 'rate-calculator', { currency: 'JPY' }))).toMatchObject({
+    expect(await refusalOf(runTool(creator, 'rate-calculator', { currency: 'doubloons' }))).toMatchObject({
       status: 400,
-      fields: { 'inputs.currency': expect.stringContaining('dollar') },
+      fields: { 'inputs.currency': expect.stringContaining('three-letter code') },
     })
     expect((await runTool(creator, 'best-posting-times')).output).toContain('Not enough posts yet')
     expect(await creditsUsed(creator)).toBe(0)
@@ -119,7 +119,7 @@ describe('what may be run', () => {
         .filter(tool => tool.lock)
         .map(tool => tool.id)
         .toSorted()
-    expect(await locked()).toEqual(['brand-outreach', 'post-performance', 'weekly-content-plan'])
+    expect(await locked()).toEqual(['brand-outreach', 'deal-check', 'post-performance', 'weekly-content-plan'])
     expect(await refusalOf(runTool(creator, 'post-performance'))).toMatchObject({
       status: 402,
       paywall: { kind: 'tier', plan: 'pro' },

@@ -4,7 +4,7 @@ import type { Account } from '../account.ts'
 import type { EngagementRate } from '../formulas/engagement-rate.ts'
 import { engagementRate, RATE_POSTS, ratePosts } from '../formulas/engagement-rate.ts'
 import type { Deliverable } from '../formulas/price.ts'
-import { DELIVERABLES, priceRange } from '../formulas/price.ts'
+import { DELIVERABLES, isTokenPrice, needsDollarValue, priceRange } from '../formulas/price.ts'
 import { note } from '../present/evidence.ts'
 import { excerptOf, figure } from '../present/figures.ts'
 import { formatMoney, formatNumber, formatRate } from '../present/numbers.ts'
@@ -59,29 +59,43 @@ export function answerEngagementRate(asked: Asked): Answer {
 export function answerPrice(asked: Asked): Answer {
   const {
     account,
-    query: { deliverable, currency = 'USD' },
+    query: { deliverable, currency = 'USD', perDollar = 1 },
   } = asked
+  const isConverted = needsDollarValue(currency)
   const engagement = engagementRate(account)
   if (!engagement) return noRateAnswer(account, 'price')
   const { followers } = account.profile
   const money = (label: string, value: number, more?: Partial<Figure>): Figure =>
     figure(label, 'price', value, { display: formatMoney(value, currency), ...more })
   const sayRange = (item: Deliverable, rate: number, more?: Partial<Figure>): ReturnType<typeof say> => {
-    const { low, high } = priceRange(followers, rate, item)
+    const { low, high } = priceRange(followers, rate, item, perDollar)
+    if (high === 0) return say`under ${formatMoney(1, currency)} for a ${item}`
+    if (low === high) return say`about ${money(item, high, more)} for a ${item}`
     return say`${money(`${item}, low end`, low, more)}–${money(`${item}, high end`, high, more)} for a ${item}`
   }
   const items = deliverable ? [deliverable] : DELIVERABLES
-  const lead = say`Charge ${sayList(items.map(item => sayRange(item, engagement.rate, ANSWER)))}, in ${currency}. That rests on a ${figure('engagement rate', 'engagementRate', engagement.rate)} engagement rate, from ${sayBasis(account, engagement)}.`
+  const isToken = items.every(item => isTokenPrice(priceRange(followers, engagement.rate, item).high, 1))
+  const conversion = isConverted && ` at ${formatNumber(perDollar)} to the US dollar`
+  const lead = say`${isToken ? 'At your size the formula gives only' : 'Charge'} ${sayList(items.map(item => sayRange(item, engagement.rate, ANSWER)))}, in ${currency}${conversion}. That rests on a ${figure('engagement rate', 'engagementRate', engagement.rate)} engagement rate, from ${sayBasis(account, engagement)}.`
   const caveat: Block | false =
     engagement.outlier !== null &&
     say`One post, “${excerptOf(engagement.outlier)}”, lifts that rate. At your median of ${figure('median engagement rate', 'engagementRate', engagement.medianRate)} it would be ${sayList(items.map(item => sayRange(item, engagement.medianRate)))}.`
   const formula = items
     .map(item => {
-      const { base, multiplier, factor, middle } = priceRange(followers, engagement.rate, item)
-      return `${formatNumber(base)} (followers ÷ 1,000 × 10) × ${multiplier} (for a ${formatRate(engagement.rate)} rate) × ${factor} (${item}) = ${formatNumber(middle)}, ± 20%`
+      const { base, multiplier, factor, middle } = priceRange(followers, engagement.rate, item, perDollar)
+      return `${formatNumber(base)} (followers ÷ 1,000 × 10) × ${multiplier} (for a ${formatRate(engagement.rate)} rate) × ${factor} (${item})${isConverted ? ` × ${formatNumber(perDollar)} (${currency} to the US dollar)` : ''} = ${formatNumber(middle)}, ± 20%`
     })
     .join('. ')
-  const blocks = [lead, caveat, note('A starting point: usage rights, exclusivity and production are extra.')]
+  const blocks = [
+    lead,
+    caveat,
+    isToken
+      ? note(
+          'The formula prices your audience, not your work. At this size, charge for your time or agree on a product in return.',
+          'caution',
+        )
+      : note('A starting point: usage rights, exclusivity and production are extra.'),
+  ]
   return withWorking(asked, rateSelection(asked), blocks, {
     formula,
     leftOut: [['engagement', engagement.leftOut]],

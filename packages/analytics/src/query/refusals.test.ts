@@ -66,7 +66,11 @@ const ALTERNATIVES = {
   ],
   asCount: [[true, undefined]],
   deliverable: [['reel', 'story']],
-  currency: [['EUR', 'GBP']],
+  currency: [
+    ['EUR', 'GBP'],
+    ['INR', 'JPY'],
+  ],
+  perDollar: [[83, 150]],
 }
 
 const anyPart = fc.constantFrom(

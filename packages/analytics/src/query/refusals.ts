@@ -1,3 +1,4 @@
+import { needsDollarValue } from '../formulas/price.ts'
 import { listOf } from '../present/words.ts'
 import { isCalendarUnit, isPostGrouping } from './groups.ts'
 import { isAdditive } from './metrics.ts'
@@ -33,7 +34,7 @@ const PARTS: Record<Query['ask'], Part[]> = {
   audience: [...GROUPED, 'segments', 'asCount'],
   engagementRate: [...POSTS, ...GROUPED, 'contrast'],
   bestTimes: POSTS,
-  price: ['deliverable', 'currency'],
+  price: ['deliverable', 'currency', 'perDollar'],
   findings: ['limit'],
   summary: POSTS,
   profile: [],
@@ -123,6 +124,12 @@ function refuseMetrics({ ask, metrics = [] }: Query): string | false {
   return ask === 'ratio' && metrics.length > 2 && 'It divides one metric by another, so give at most two'
 }
 
+function refuseCurrency({ currency = 'USD', perDollar }: Query): string | false {
+  if (needsDollarValue(currency))
+    return !perDollar && `${currency} needs perDollar: the creator's, or else say that it is your estimate`
+  return (perDollar ?? 1) !== 1 && `The formula applies to ${currency} as written, so leave out perDollar`
+}
+
 /** Why the engine cannot answer all of a query, or null if it can. */
 export function refusalOf(query: Query): string | null {
   const filters = [query.filter, query.among, ...(query.compare ?? [])].filter(filter => filter !== undefined)
@@ -133,6 +140,7 @@ export function refusalOf(query: Query): string | null {
     refuseGrouping(query),
     refuseExtent(query),
     refuseMetrics(query),
+    refuseCurrency(query),
   ].find(Boolean)
   return reason ? `The ${query.ask} query was refused. ${reason}.` : null
 }

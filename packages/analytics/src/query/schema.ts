@@ -2,7 +2,7 @@ import { mediaTypeSchema, postMetricSchema } from '@iaa/contracts'
 import { z } from 'zod'
 
 import { WEEKDAYS } from '../calendar.ts'
-import { CURRENCIES, DELIVERABLES } from '../formulas/price.ts'
+import { DELIVERABLES } from '../formulas/price.ts'
 
 // One flat object with few required fields, so that a small model can fill it in as a tool call.
 
@@ -150,6 +150,11 @@ export const querySchema = z.strictObject({
   segments: z.array(segmentSchema).max(7).optional().describe('Parts of the audience'),
   asCount: z.boolean().optional().describe('Followers instead of percent'),
   deliverable: z.enum(DELIVERABLES).optional(),
-  currency: z.enum(CURRENCIES).optional(),
+  currency: z
+    .string()
+    .regex(/^[A-Z]{3}$/)
+    .optional()
+    .describe('ISO 4217'),
+  perDollar: z.number().positive().optional().describe('Units to a US dollar, if far from 1'),
 })
 export type Query = z.infer<typeof querySchema>

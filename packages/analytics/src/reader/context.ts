@@ -4,8 +4,7 @@ import { pick, range, uniq } from 'es-toolkit'
 
 import type { Account } from '../account.ts'
 import { formatSpan, spanAround } from '../calendar.ts'
-import type { Currency } from '../formulas/price.ts'
-import { CURRENCIES } from '../formulas/price.ts'
+import { DOLLAR_LIKE } from '../formulas/price.ts'
 import { localTime } from '../local-time.ts'
 import { formatMoney } from '../present/numbers.ts'
 import { isCalendarUnit } from '../query/groups.ts'
@@ -27,7 +26,7 @@ export interface QuestionContext {
   /** The month, week or day that the last reply named as the leader. */
   winner?: Period
   /** The currency of the thread's last price. */
-  currency?: Currency
+  currency?: string
 }
 
 export interface Situation {
@@ -68,7 +67,7 @@ export function contextAfter(query: Query, result: Result, tokens: Token[], situ
   }
 }
 
-function about(postIds: string[], currency: Currency | undefined): QuestionContext | null {
+function about(postIds: string[], currency: string | undefined): QuestionContext | null {
   if (postIds.length > 0) return { query: { ask: 'list', filter: { postIds } }, postIds, currency }
   return currency ? { query: { ask: 'price', currency }, postIds, currency } : null
 }
@@ -78,8 +77,8 @@ export function subjectOf(context: QuestionContext | null, keepsPosts = true): Q
   return context && about(keepsPosts ? context.postIds : [], context.currency ?? context.query.currency)
 }
 
-function currencyOf(display: string): Currency | undefined {
-  return CURRENCIES.find(currency => display.startsWith(formatMoney(0, currency).slice(0, -1)))
+function currencyOf(display: string): string | undefined {
+  return DOLLAR_LIKE.find(currency => display.startsWith(formatMoney(0, currency).slice(0, -1)))
 }
 
 /** The first cards are a result's subject, and any later ones are there for comparison. */

@@ -2,7 +2,6 @@ import type { Result } from '@iaa/contracts'
 
 import type { Account } from '../account.ts'
 import { answerQuery } from '../answers/answer-query.ts'
-import type { Currency } from '../formulas/price.ts'
 import { staleNotice, withNotice } from '../present/staleness.ts'
 import { refusalOf } from '../query/refusals.ts'
 import type { Query } from '../query/schema.ts'
@@ -29,7 +28,7 @@ function candidatesFor(tokens: Token[], wording: string, { account, now, previou
     has(tokens, 'sponsor', 'price') &&
       has(tokens, 'price', 'currency') &&
       has(tokens, 'sponsor', 'post', 'format', 'story') &&
-      currency !== 'other' && { ask: 'price', currency: currency as Currency | undefined },
+      currency !== 'other' && { ask: 'price', currency },
     has(tokens, 'that', 'those') &&
       !has(tokens, 'post', 'format', 'mine') &&
       Boolean(previous?.postIds.length) && { ask: 'list', filter: { postIds: previous!.postIds } },

@@ -1,4 +1,4 @@
-import { CURRENCY_REFUSAL } from '../formulas/price.ts'
+import { ASK_DOLLAR_VALUE } from '../formulas/price.ts'
 import type { Clause } from './language/clauses.ts'
 import { firstOf, GLUE, has, without } from './language/tokens.ts'
 
@@ -23,7 +23,7 @@ const MISSING: [wording: RegExp, reason: string][] = [
 export function whyUnavailable({ text, tokens }: Clause, username: string): string | undefined {
   if (has(tokens, 'should', 'unsure')) return undefined
   if (firstOf(tokens, 'currency')?.code === 'other' && (has(tokens, 'price') || without(tokens, ...GLUE).length === 1))
-    return CURRENCY_REFUSAL
+    return ASK_DOLLAR_VALUE
   const wording = text.replaceAll(`@${username.toLowerCase()}`, 'me')
   return MISSING.find(([pattern]) => pattern.test(wording))?.[1]
 }

@@ -1,3 +1,4 @@
+import { xor } from 'es-toolkit'
 import type { ReactNode } from 'react'
 
 import { CORNER, themedStyles } from '@/theme'
@@ -21,30 +22,34 @@ const useStyles = themedStyles(palette => ({
   chosen: { backgroundColor: palette.text, borderColor: palette.text },
 }))
 
-interface Props<Value> extends FieldProps {
+interface Props<Value, Chosen> extends FieldProps {
   options: readonly Option<Value>[]
-  value: Value
-  onChange: (value: Value) => void
+  value: Chosen
+  onChange: (value: Chosen) => void
 }
 
-export function ChooseOne<Value extends string | number>({
+function Chips<Value extends string | number>({
   options,
-  value,
-  onChange,
+  value: chosen,
+  onPress,
+  role,
   ...field
-}: Props<Value>): ReactNode {
+}: Omit<Props<Value, Value[]>, 'onChange'> & {
+  role: 'radio' | 'checkbox'
+  onPress: (value: Value) => void
+}): ReactNode {
   const styles = useStyles()
   return (
     <Field {...field}>
-      <Inline wraps role="radiogroup" aria-label={field.label}>
+      <Inline wraps role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={field.label}>
         {options.map(option => {
-          const isChosen = option.value === value
+          const isChosen = chosen.includes(option.value)
           return (
             <Tappable
               key={option.value}
-              role="radio"
+              role={role}
               aria-checked={isChosen}
-              onPress={() => onChange(option.value)}
+              onPress={() => onPress(option.value)}
               style={[styles.chip, isChosen && styles.chosen]}
             >
               <Text kind="label" tone={isChosen ? 'inverse' : 'text'}>
@@ -56,4 +61,12 @@ export function ChooseOne<Value extends string | number>({
       </Inline>
     </Field>
   )
+}
+
+export function ChooseOne<Value extends string | number>({ value, onChange, ...rest }: Props<Value, Value>): ReactNode {
+  return <Chips {...rest} role="radio" value={[value]} onPress={onChange} />
+}
+
+export function ChooseMany<Value extends string>({ onChange, ...rest }: Props<Value, Value[]>): ReactNode {
+  return <Chips {...rest} role="checkbox" onPress={pressed => onChange(xor(rest.value, [pressed]))} />
 }

@@ -13,6 +13,7 @@ const KINDS = [
   { value: 'followerGoal', label: 'Goal' },
   { value: 'rate', label: 'Rate' },
   { value: 'commitment', label: 'Date' },
+  { value: 'dollarValue', label: 'Dollar' },
 ] as const
 
 const DELIVERABLES = [
@@ -52,9 +53,17 @@ export function DetailFields({ control }: { control: Control<TypedNote, unknown,
         </>
       )}
       {kind.value === 'rate' && (
+        <ChooseOne label="For one" options={DELIVERABLES} value={deliverable.value} onChange={deliverable.onChange} />
+      )}
+      {(kind.value === 'rate' || kind.value === 'dollarValue') && (
         <>
-          <ChooseOne label="For one" options={DELIVERABLES} value={deliverable.value} onChange={deliverable.onChange} />
-          <FormTextField control={control} name="detail.amount" label="Amount" placeholder="450" inputMode="decimal" />
+          <FormTextField
+            control={control}
+            name="detail.amount"
+            label={kind.value === 'rate' ? 'Amount' : 'One US dollar is'}
+            placeholder="450"
+            inputMode="decimal"
+          />
           <FormTextField
             control={control}
             name="detail.currency"

@@ -10,7 +10,12 @@ import { View } from 'react-native'
 
 import { Notice, Row, Text } from '@/components'
 
-const ICONS: Record<NoteDetail['kind'], LucideIcon> = { followerGoal: Target, rate: Banknote, commitment: Calendar }
+const ICONS: Record<NoteDetail['kind'], LucideIcon> = {
+  followerGoal: Target,
+  rate: Banknote,
+  dollarValue: Banknote,
+  commitment: Calendar,
+}
 
 interface Props {
   notes: Note[]

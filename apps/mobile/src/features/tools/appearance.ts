@@ -5,6 +5,7 @@ import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import Clock from 'lucide-react-native/icons/clock'
+import Handshake from 'lucide-react-native/icons/handshake'
 import Mail from 'lucide-react-native/icons/mail'
 import PenLine from 'lucide-react-native/icons/pen-line'
 import Wrench from 'lucide-react-native/icons/wrench'
@@ -16,6 +17,7 @@ const ICONS: Record<string, LucideIcon> = {
   'caption-generator': PenLine,
   'weekly-content-plan': CalendarDays,
   'rate-calculator': Calculator,
+  'deal-check': Handshake,
   'brand-outreach': Mail,
 }
 

@@ -1,4 +1,5 @@
 export { figuresForInstructions, previewScopes } from './computed.ts'
+export { markAsData } from './describe.ts'
 export type { Turn } from './history.ts'
 export { checkModels } from './model/checkup/check.ts'
 export { writerOf } from './model/connection.ts'

@@ -9,7 +9,7 @@ import type { Runtime } from '../../runtime.ts'
 import { illustrate, ModelFailure, NoteChanges, writerOf, writeWithModel, writingToResult } from '../assistant/index.ts'
 import { requireAccount } from '../instagram/index.ts'
 import type { CreditHold } from '../plans/index.ts'
-import { runBuiltInTool } from '../tools/index.ts'
+import { pricePackage, runBuiltInTool } from '../tools/index.ts'
 import { readConversation } from './conversation.ts'
 import { PROPOSAL_TOOLS } from './proposals.ts'
 import type { ReplyAttempt } from './reply-stream.ts'
@@ -50,7 +50,7 @@ async function write(runtime: Runtime, { user, reply, previous }: Assignment): P
       request: question,
       history,
       mayLookUp: true,
-      tools: { run_tool: runBuiltInTool, ...PROPOSAL_TOOLS, ...noteChanges.tools },
+      tools: { run_tool: runBuiltInTool, price_package: pricePackage, ...PROPOSAL_TOOLS, ...noteChanges.tools },
       signal,
       onText(markdown, linked) {
         figures = linked

@@ -6,31 +6,32 @@ import { z } from 'zod'
 import { modelKind } from '../../config/services.ts'
 import { askForObject, defineAssistantTool, showResult, writeWithModel } from '../assistant/index.ts'
 import { requireAccount } from '../instagram/index.ts'
+import { dealCheck } from './built-in/deal-check.ts'
 import { BUILT_IN_TOOLS } from './built-in/index.ts'
 import { checkInputs, summarizeInputs } from './inputs.ts'
 
 const MOST_CHOICES_LISTED = 6
-const INPUT_KEYS = BUILT_IN_TOOLS.flatMap(tool => tool.inputs.map(field => field.key))
+// Its long form would go with every call, and `pricePackage` does its sums.
+const OFFERED = BUILT_IN_TOOLS.filter(tool => tool !== dealCheck)
+const INPUT_KEYS = OFFERED.flatMap(tool => tool.inputs.map(field => field.key))
 
 function describeField({ key, choices = [] }: ToolField): string {
   const values = choices.slice(0, MOST_CHOICES_LISTED).map(choice => choice.value)
-  return values.length > 0 ? `${key}: ${values.join('|')}` : key
+  return values.length > 0 ? `${key}: ${values.join('|')}${choices.length > values.length ? '|…' : ''}` : key
 }
 
-function named(id: string): (typeof BUILT_IN_TOOLS)[number] {
-  return BUILT_IN_TOOLS.find(tool => tool.id === id)!
+function named(id: string): (typeof OFFERED)[number] {
+  return OFFERED.find(tool => tool.id === id)!
 }
 
 /** The built-in tools, for a chat reply. The run is part of the reply's credit, and leaves nothing in History. */
 export const runBuiltInTool = defineAssistantTool({
   description: [
     "Runs one of the app's tools, and adds a button that opens it. Captions, pitches and plans are quicker to write yourself.",
-    ...BUILT_IN_TOOLS.map(
-      ({ id, description, inputs }) => `${id}(${inputs.map(describeField).join(', ')}): ${description}`,
-    ),
+    ...OFFERED.map(({ id, description, inputs }) => `${id}(${inputs.map(describeField).join(', ')}): ${description}`),
   ].join('\n'),
   input: z.object({
-    id: z.enum(BUILT_IN_TOOLS.map(tool => tool.id)),
+    id: z.enum(OFFERED.map(tool => tool.id)),
     inputs: z.object(Object.fromEntries(INPUT_KEYS.map(key => [key, z.coerce.string().optional()]))).default({}),
   }),
   activity: ({ id }) => `Running ${named(id).name}`,

@@ -18,14 +18,21 @@ export function checkInputs(fields: ToolField[], typed: TypedInputs): ToolInputs
   return data
 }
 
-function showInput({ key, label, type, choices }: ToolField, value: string, account: StoredAccount): string {
+function showInput(
+  { key, label, type, choices, allowsMany }: ToolField,
+  value: string,
+  account: StoredAccount,
+): string {
   switch (type) {
     case 'text':
       return excerptOf({ caption: value })
     case 'number':
       return `${label} ${Number(value).toLocaleString('en-US', { maximumFractionDigits: 20 })}`
     case 'choice':
-      return choices!.find(choice => choice.value === value)!.label
+      return choices!
+        .filter(choice => (allowsMany ? value.split(',') : [value]).includes(choice.value))
+        .map(choice => choice.label)
+        .join(', ')
     case 'post': {
       const post = account.posts.find(post => post.id === value)
       if (!post) throw invalidFields({ [`inputs.${key}`]: 'That post is not on your account. Choose another.' })
@@ -37,7 +44,7 @@ function showInput({ key, label, type, choices }: ToolField, value: string, acco
 /** The inputs on one line, for History. Refuses a post that is not on this account. */
 export function summarizeInputs(fields: ToolField[], inputs: ToolInputs, account: StoredAccount): string {
   return fields
-    .filter(({ key }) => Object.hasOwn(inputs, key))
+    .filter(field => Object.hasOwn(inputs, field.key) && !(field.section && inputs[field.key] === field.default))
     .map(field => showInput(field, inputs[field.key]!, account))
     .join(' · ')
 }

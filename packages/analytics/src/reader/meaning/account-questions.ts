@@ -1,6 +1,6 @@
 import { groupBy, uniq } from 'es-toolkit'
 
-import type { Currency, Deliverable } from '../../formulas/price.ts'
+import type { Deliverable } from '../../formulas/price.ts'
 import { isCalendarUnit } from '../../query/groups.ts'
 import type { Query, Segment } from '../../query/schema.ts'
 import type { Token } from '../language/tokens.ts'
@@ -21,7 +21,7 @@ function deliverableOf({ type, filter }: Token): Deliverable {
 }
 
 export function readPrice(tokens: Token[]): Query[] | null {
-  const currencies = uniq(allOf(tokens, 'currency').map(({ code }) => code as Currency))
+  const currencies = uniq(allOf(tokens, 'currency').map(({ code }) => code))
   const named = allOf(tokens, 'format', 'story')
   const items = uniq(
     (named.length > 0 && !/post (?:and|or|versus) |(?:and|or|versus) post /.test(shapeOf(tokens))

@@ -3,7 +3,7 @@ import type { ReactNode } from 'react'
 import type { Control } from 'react-hook-form'
 import { useController } from 'react-hook-form'
 
-import { ChooseOne, FormTextField, Select } from '@/components'
+import { ChooseMany, ChooseOne, FormTextField, Select } from '@/components'
 
 import { PostField } from './PostField'
 
@@ -16,13 +16,17 @@ interface Props {
 }
 
 function PickedField({
-  field: { key, type, choices = [], placeholder, isOptional },
+  field: { key, type, choices = [], placeholder, isOptional, allowsMany },
   label,
   control,
 }: Props): ReactNode {
   const { field, fieldState } = useController({ control, name: key })
   const shared = { label, value: String(field.value ?? ''), onChange: field.onChange, error: fieldState.error?.message }
   if (type === 'post') return <PostField {...shared} placeholder={placeholder} isOptional={isOptional} />
+  if (allowsMany) {
+    const chosen = shared.value.split(',').filter(Boolean)
+    return <ChooseMany {...shared} options={choices} value={chosen} onChange={all => field.onChange(all.join(','))} />
+  }
   if (choices.length <= MOST_CHIPS && !isOptional) return <ChooseOne {...shared} options={choices} />
   // A link can bring a value that is not offered. It is shown, so that its refusal makes sense.
   const stranger =
@@ -38,7 +42,8 @@ function PickedField({
 
 export function InputField({ field, control }: Omit<Props, 'label'>): ReactNode {
   const { key, type, isOptional, isLong, placeholder, maxLength } = field
-  const label = isOptional && type !== 'post' ? `${field.label} (optional)` : field.label
+  const label =
+    isOptional && type !== 'post' && !field.section && !field.hiddenWhile ? `${field.label} (optional)` : field.label
   return type === 'text' || type === 'number' ? (
     <FormTextField
       control={control}

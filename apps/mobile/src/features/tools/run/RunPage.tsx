@@ -6,14 +6,14 @@ import type { ReactNode } from 'react'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
 
-import { Button, Column, Notice, Page, Row, Text } from '@/components'
+import { Button, Notice, Page, Row, Text } from '@/components'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { useIsOnline } from '@/lib/connectivity'
 import { useDraftForm } from '@/lib/drafts'
 import { openPaywall } from '@/lib/paywall'
 
 import { toolIcon } from '../appearance'
-import { InputField } from './InputField'
+import { InputFields } from './InputFields'
 import { RunActions } from './RunActions'
 import { RunOutcome } from './RunOutcome'
 import type { SendRun } from './use-run'
@@ -115,11 +115,7 @@ export function RunPage({
       <ReconnectBanner />
       {description && fields.length > 0 ? <Text tone="secondary">{description}</Text> : null}
       {fields.length > 0 ? (
-        <Column>
-          {fields.map(field => (
-            <InputField key={field.key} field={field} control={form.control} />
-          ))}
-        </Column>
+        <InputFields fields={fields} control={form.control} />
       ) : (
         <Notice icon={toolIcon(id)} title={description || name} detail="There's nothing to fill in." />
       )}

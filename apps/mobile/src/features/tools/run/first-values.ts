@@ -17,7 +17,7 @@ export function firstValues(fields: ToolField[], linked: Record<string, unknown>
   return Object.fromEntries(
     fields.map(field => {
       const given = linked[field.key]
-      const isRemembered = field.type !== 'post' && !(isLinked && field.type === 'text')
+      const isRemembered = field.type !== 'post' && !field.isOneOff && !(isLinked && field.type === 'text')
       const value =
         typeof given === 'string'
           ? (tidy(field, given) ?? given)

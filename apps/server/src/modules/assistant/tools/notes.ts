@@ -53,7 +53,8 @@ export class NoteChanges {
       activity: () => 'Saving a note',
       run: async ({ quotes, detail }) => {
         quotes.forEach(quote => this.#requireSaid(quote, this.#said))
-        const amount = detail?.kind === 'rate' ? detail.amount : detail?.kind === 'followerGoal' && detail.followers
+        const amount =
+          detail && 'amount' in detail ? detail.amount : detail?.kind === 'followerGoal' && detail.followers
         const isTheirs = !amount || numbersIn(quotes).has(amount)
         const draft = noteDraftSchema.safeParse({ text: quotes.join(JOINER), detail: isTheirs ? detail : null })
         if (draft.error) return z.prettifyError(draft.error)

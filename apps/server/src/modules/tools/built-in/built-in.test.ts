@@ -11,6 +11,12 @@ const INPUTS = {
   currency: 'USD',
   topic: 'A new blue glaze',
   tone: 'usual',
+  reels: '1',
+  fee: '100',
+  usageMonths: '6',
+  usageShare: '15',
+  adsShare: '25',
+  exclusivityShare: '10',
   brand: 'Clayworks',
   offer: 'One reel about their glaze',
 }
@@ -207,12 +213,26 @@ describe('best posting times', () => {
 })
 
 describe('the rate calculator', () => {
-  it("keeps the formula's price first, and gives a brand the rate without the outlier", async () => {
+  it("keeps the formula's price first, and gives a brand the fee and the rate without the outlier", async () => {
     const { text, drafts } = await run('rate-calculator', accountOf([{ likes: 3890 }, ...alike(11)]))
     expect(text).toMatch(/^Charge \$270–\$405 for a reel/)
     expect(text).toContain('it would be $180–$270')
-    expect(text).toContain('$54.00–$81.00')
-    expect(drafts[0]).toContain('a typical engagement rate of 3.00%')
+    expect(text).toContain('A fee of $270 comes to $54.00')
+    expect(drafts[0]).toMatch(/one reel is \$270\..* a typical engagement rate of 3\.00%/)
+  })
+
+  it('quotes the reach of the format that is priced', async () => {
+    const account = accountOf([...alike(8, { mediaType: 'image', reach: 2000 }), ...alike(4, { reach: 9000 })])
+    const reply = async deliverable => (await run('rate-calculator', account, { inputs: { deliverable } })).drafts[0]
+    expect(await reply('reel')).toContain('my typical reel reaches 9,000')
+    expect(await reply('post')).toContain('my typical photo reaches 2,000')
+  })
+
+  it('does not tell a tiny account to charge a token price', async () => {
+    const account = accountOf(alike(12, { likes: 1, comments: 0 }), { profile: { followers: 130 } })
+    const { text } = await run('rate-calculator', account)
+    expect(text).toMatch(/^At your size the formula gives only about \$2 for a reel/)
+    expect(text).not.toContain('$2–')
   })
 
   it('gives only a floor, free, when likes are hidden', async () => {

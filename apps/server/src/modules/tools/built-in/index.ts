@@ -2,6 +2,7 @@ import type { ToolDefinition } from '../definition.ts'
 import { bestPostingTimes } from './best-posting-times.ts'
 import { brandOutreach } from './brand-outreach.ts'
 import { captionGenerator } from './caption-generator.ts'
+import { dealCheck } from './deal-check.ts'
 import { postPerformance } from './post-performance.ts'
 import { profileAudit } from './profile-audit.ts'
 import { rateCalculator } from './rate-calculator.ts'
@@ -15,5 +16,6 @@ export const BUILT_IN_TOOLS: ToolDefinition[] = [
   captionGenerator,
   weeklyContentPlan,
   rateCalculator,
+  dealCheck,
   brandOutreach,
 ]

@@ -1,0 +1,148 @@
+import type { PriceList } from '@iaa/analytics'
+import { formatNumber, judgeDeal, note, ratePosts, say, USUAL_SHARES } from '@iaa/analytics'
+import type { Block } from '@iaa/contracts'
+import { mapValues, pickBy } from 'es-toolkit'
+
+import { invalidFields } from '../../../http/refusal.ts'
+import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
+import type { CheckedDeal } from './deals/breakdown.ts'
+import { DEAL_FORMULA, describeBasis, priceLines, sayCounter, sayVerdict } from './deals/breakdown.ts'
+import { askForDollarValue, readDollarValue } from './deals/currency.ts'
+import type { Deal } from './deals/form.ts'
+import {
+  DEAL_FIELDS,
+  dealOf,
+  hasDeliverables,
+  inputsOf,
+  needsFormula,
+  ownRatesIn,
+  packageOf,
+  usualCurrency,
+} from './deals/form.ts'
+import { readMessage } from './deals/read-message.ts'
+import { replyToBrand } from './deals/reply.ts'
+import { TERM_IDS, TERMS } from './deals/terms.ts'
+import type { Part } from './shared/report.ts'
+import { list, report, section } from './shared/report.ts'
+
+const ID = 'deal-check'
+
+export function offerDealCheck(label: string, values: Record<string, string>): Block {
+  return { type: 'offer', label, opens: 'tool', toolId: ID, values }
+}
+
+function termsToPushBackOn({ terms = [] }: Deal): Part {
+  return list(
+    TERM_IDS.filter(id => terms.includes(id)).map(id => ({ title: TERMS[id].label, detail: TERMS[id].advice })),
+  )
+}
+
+/** Once a deliverable is filled in, the form is the deal. Until then the message is read, and what is typed wins. */
+async function readOffer(context: ToolContext, currency?: string): ReturnType<typeof readMessage> {
+  const typed = dealOf(context.inputs)
+  const { message } = context.inputs
+  if (hasDeliverables(typed)) return { ...typed, isOffer: true }
+  if (!message) throw invalidFields({ 'inputs.message': "Paste the brand's message, or fill in what they ask for." })
+  if (await context.withoutModel())
+    throw invalidFields({
+      'inputs.reels':
+        'Reading a message needs an AI model, and none is attached. Fill in the reels, posts or stories, and the fee.',
+    })
+  const read = await readMessage(context, message, typed.currency ?? currency)
+  const isSameCurrency = !typed.currency || typed.currency === read.currency
+  return { ...read, ...typed, perDollar: isSameCurrency ? read.perDollar : undefined }
+}
+
+function warnOfScam(context: ToolContext, deal: Deal, correction: Block): ToolOutcome {
+  return report(context, {
+    answer: [
+      say`Don't take this one. They want your money or your login, and a real partner needs neither: in a real deal the brand pays you. It is either a scam or a way to sell to you.`,
+      {
+        type: 'draft',
+        label: 'If you want to answer',
+        text: "Thanks for getting in touch. I don't pay to take part or share account access. If you have a budget for a paid partnership, send the brief from your company email and I'll quote for it.",
+      },
+      ...section('Also in their terms', termsToPushBackOn({ terms: deal.terms!.filter(id => id !== 'payFirst') })),
+      correction,
+    ],
+    sample: ratePosts(context.account.posts),
+    nextStep:
+      'Pay nothing and open none of their links. If they name a brand that you know, ask it through its own website. If you already gave a password or card, change or block it now.',
+    evidence: [{ label: 'Terms', detail: TERMS.payFirst.advice }],
+  })
+}
+
+function nextStepFor({ counter, deal }: CheckedDeal): string {
+  return counter && counter.fee === deal.fee
+    ? 'Send the reply, and get the fee, the dates and the rights in writing before you start.'
+    : 'Send the reply. If they push back, take away work or rights before you lower the price.'
+}
+
+async function run(context: ToolContext): Promise<ToolOutcome> {
+  const { account, inputs } = context
+  const notes = await context.notes()
+  const { isOffer, perDollar: estimate, ...read } = await readOffer(context, usualCurrency(notes))
+  if (!isOffer) {
+    const text =
+      "That doesn't read as an offer from a brand. Paste their whole message, or fill in the form. This run cost no credit."
+    return { blocks: [{ type: 'text', text }], evidence: [], answeredBy: 'model', isFree: true }
+  }
+
+  const currency = read.currency ?? usualCurrency(notes) ?? 'USD'
+  const deal: Deal = { ...read, currency, ...(!hasDeliverables(read) && { reels: 1 }) }
+  const correction = offerDealCheck('Correct the details', {
+    ...pickBy(inputs, (_, key) => key === 'message' || key.endsWith('Share')),
+    ...inputsOf(deal),
+  } as Record<string, string>)
+  if (deal.terms?.includes('payFirst')) return warnOfScam(context, deal, correction)
+
+  const [wanted, ownRates] = [packageOf(deal), ownRatesIn(notes, currency)]
+  const { perDollar: given, saved } = await readDollarValue(context, currency)
+  const isEstimated = given === undefined && needsFormula(wanted, ownRates)
+  if (isEstimated && !estimate) throw askForDollarValue(currency)
+  const prices: PriceList = {
+    currency,
+    ownRates,
+    perDollar: given ?? estimate ?? 1,
+    shares: mapValues(USUAL_SHARES, (_, right) => Number(inputs[`${right}Share`])),
+  }
+  const checked: CheckedDeal = { account, deal, list: prices, ...judgeDeal(account, prices, wanted, deal.fee) }
+  const reply = await replyToBrand(context, checked)
+  const basis = describeBasis(checked)
+  return report(context, {
+    answer: [
+      sayVerdict(checked),
+      sayCounter(checked),
+      !hasDeliverables(read) && note("They don't say what they want on Instagram, so this prices one reel."),
+      ...reply.blocks,
+      ...section('Push back on', termsToPushBackOn(deal)),
+      ...section(
+        'How it adds up',
+        priceLines(checked),
+        deal.other ? note(`Not priced: ${deal.other}`) : null,
+        basis ? note(basis) : null,
+      ),
+      isEstimated &&
+        note(
+          `${formatNumber(estimate!)} ${currency} to the dollar is the model's estimate. Give your own under “Correct the details”, and it will be remembered.`,
+          'caution',
+        ),
+      saved,
+      correction,
+    ],
+    sample: ratePosts(account.posts),
+    nextStep: nextStepFor(checked),
+    evidence: [DEAL_FORMULA, ...reply.evidence],
+    answeredBy: reply.answeredBy,
+  })
+}
+
+export const dealCheck: ToolDefinition = {
+  id: ID,
+  name: 'Deal check',
+  description: "Whether a brand's offer is fair, and what to write back",
+  group: 'earn',
+  tier: 'advanced',
+  inputs: DEAL_FIELDS,
+  run,
+}

@@ -1,0 +1,137 @@
+import { mapValues, rangeRight, sumBy } from 'es-toolkit'
+
+import type { Account } from '../account.ts'
+import { engagementRate } from './engagement-rate.ts'
+import type { Deliverable } from './price.ts'
+import { isTokenPrice, priceRange } from './price.ts'
+
+export const RIGHTS = ['usage', 'ads', 'exclusivity'] as const
+export type Right = (typeof RIGHTS)[number]
+
+/** Rules of thumb: the percentage of the content's fee that each month adds. */
+export const USUAL_SHARES: Record<Right, number> = { usage: 15, ads: 25, exclusivity: 10 }
+/** A brand that is short of money is offered rights this long, which it can renew. */
+export const SHORT_TERM_MONTHS = 3
+
+const LARGEST_FIRST: Deliverable[] = ['reel', 'post', 'story']
+const FLOOR_OF_OWN_RATE = 0.8
+
+export interface Package {
+  counts: Record<Deliverable, number>
+  months: Record<Right, number>
+}
+
+export interface PriceList {
+  currency: string
+  perDollar: number
+  /** What the creator really charges, which comes before the formula. */
+  ownRates: Partial<Record<Deliverable, number>>
+  shares: Record<Right, number>
+}
+
+/** In whole units, so that the lines add up to the total as they are shown. */
+export interface PackagePrice extends Package {
+  items: { deliverable: Deliverable; count: number; each: number; isOwnRate: boolean }[]
+  rights: { right: Right; months: number; monthly: number }[]
+  content: number
+  total: number
+  floor: number
+  /** An offer of this much is a good one. */
+  top: number
+}
+
+export interface Quote {
+  price: PackagePrice
+  fee: number
+}
+
+export interface DealAdvice {
+  asked: PackagePrice
+  /** Null when no fee was named. */
+  verdict: 'low' | 'fair' | 'good' | null
+  /** What to propose. Null when the formula's price is too small to quote and there is no fee to accept. */
+  counter: Quote | null
+  /** Less work, for a brand that cannot meet the counter. */
+  fallback: Quote | null
+  /** The formula's price would not pay for the work. */
+  isToken: boolean
+}
+
+/** Prices packages for one account. With hidden likes the formula's multiplier is at its lowest. */
+function pricerFor(account: Account, { perDollar, ownRates, shares }: PriceList): (offered: Package) => PackagePrice {
+  const { rate = 0, medianRate = 0, outlier } = engagementRate(account) ?? {}
+  const unitOf = (deliverable: Deliverable): { each: number; floor: number; top: number } => {
+    const own = ownRates[deliverable]
+    if (own) return { each: Math.round(own), floor: own * FLOOR_OF_OWN_RATE, top: own }
+    const rangeAt = (at: number): ReturnType<typeof priceRange> =>
+      priceRange(account.profile.followers, at, deliverable, perDollar)
+    const { middle, high } = rangeAt(rate)
+    return { each: Math.round(middle), floor: rangeAt(outlier ? medianRate : rate).low, top: high }
+  }
+  return ({ counts, months }) => {
+    const items = LARGEST_FIRST.filter(deliverable => counts[deliverable] > 0).map(deliverable => ({
+      deliverable,
+      count: counts[deliverable],
+      isOwnRate: deliverable in ownRates,
+      ...unitOf(deliverable),
+    }))
+    const content = sumBy(items, ({ count, each }) => count * each)
+    const rights = RIGHTS.filter(right => months[right] > 0).map(right => ({
+      right,
+      months: months[right],
+      monthly: Math.round((content * shares[right]) / 100),
+    }))
+    const total = content + Math.round(sumBy(rights, line => line.months * line.monthly))
+    const withRights = (end: 'floor' | 'top'): number =>
+      Math.round(sumBy(items, item => item.count * item[end]) * (content ? total / content : 1))
+    return { counts, months, items, rights, content, total, floor: withRights('floor'), top: withRights('top') }
+  }
+}
+
+/** As a person would name a fee: 2,150 for 2,137. */
+function roundFee(amount: number): number {
+  const step = Math.max(5, 10 ** Math.floor(Math.log10(amount)) / 20)
+  return Math.round(amount / step) * step
+}
+
+function withMonthsUpTo({ counts, months }: Package, most: number): Package {
+  return { counts, months: mapValues(months, asked => Math.min(asked, most)) }
+}
+
+/** Ever smaller packages, down to one of the main deliverable. */
+function smallerThan(price: PackagePrice): Package[] {
+  const { deliverable, count } = price.items[0]!
+  const bare = withMonthsUpTo(price, 0)
+  const alone = (kept: number): Package => ({ ...bare, counts: { post: 0, reel: 0, story: 0, [deliverable]: kept } })
+  return [withMonthsUpTo(price, 1), bare, ...rangeRight(1, count + 1).map(alone)]
+}
+
+/** `asked` has at least one deliverable. `fee` is the money offered for all of it. */
+export function judgeDeal(account: Account, list: PriceList, wanted: Package, fee?: number): DealAdvice {
+  const priceOf = pricerFor(account, list)
+  const asked = priceOf(wanted)
+  const verdict = fee === undefined ? null : fee < Math.max(asked.floor, 1) ? 'low' : fee < asked.top ? 'fair' : 'good'
+  const [main] = asked.items
+  const isToken = !main!.isOwnRate && isTokenPrice(asked.top, list.perDollar)
+  if (isToken)
+    return { asked, verdict, isToken, counter: verdict === 'good' ? { price: asked, fee: fee! } : null, fallback: null }
+
+  const worthOf = (price: PackagePrice): number =>
+    price.items.every(item => item.isOwnRate) && price.rights.length === 0 ? price.total : roundFee(price.total)
+  const quoteOf = (price: PackagePrice): Quote => ({ price, fee: Math.max(fee ?? 0, worthOf(price)) })
+  const counter = quoteOf(verdict === 'low' ? priceOf(withMonthsUpTo(wanted, SHORT_TERM_MONTHS)) : asked)
+  if (verdict !== 'low' || counter.fee === fee) return { asked, verdict, isToken, counter, fallback: null }
+
+  const smaller = smallerThan(counter.price)
+    .map(priceOf)
+    .filter(({ total }) => total < counter.price.total)
+  const affordable = smaller.find(({ floor }) => floor <= fee!)
+  const least = smaller.at(-1)
+  return {
+    asked,
+    verdict,
+    isToken,
+    counter,
+    fallback: affordable ? { price: affordable, fee: fee! } : least ? quoteOf(least) : null,
+  }
+}
