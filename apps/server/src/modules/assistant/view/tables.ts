@@ -1,5 +1,5 @@
 import type { Metric, Post } from '@iaa/analytics'
-import { excerptOf, measureVoice, metricOf, timesTypical, toIsoDate, weekdayName } from '@iaa/analytics'
+import { excerptOf, metricOf, timesTypical, toIsoDate, weekdayName } from '@iaa/analytics'
 import { compact, round } from 'es-toolkit'
 
 import type { ScopedAccount } from '../scoped-account.ts'
@@ -31,8 +31,7 @@ export function postRow({ account, visiblePosts }: ScopedAccount, post: Post, me
     `p${visiblePosts.indexOf(post) + 1}`,
     `${weekdayName(post.weekday).slice(0, 3)} ${toIsoDate(post.day)} ${post.hour}h`,
     post.mediaType,
-    // A habitual first clause tells posts apart less than the words that it would crowd out.
-    excerptOf({ caption: post.caption?.replace(measureVoice(account)?.opener ?? '', '') ?? null }),
+    excerptOf(post),
     labelsOf(post),
     ...metrics.map(metric => metricOf(post, metric, account)),
     timesTypical(account, post, 'engagement'),
