@@ -26,13 +26,17 @@ it.each([
   ['You reached **[50.5k](figure:2)** people', 'You reached 50.5k people'],
   ['[A link](https://example.com/?secret=1) ![a chart](https://example.com/a.png)', 'A link a chart'],
   ['**@_name_** has 5\\* reviews', '@_name_ has 5* reviews'],
-  ['> Rye day\n> is here\n>\n> #rye #my_tag_\n\n---\n\nDone', 'Rye day\nis here\n\n#rye #my_tag_\n\nDone'],
+  [
+    '> Rye day\n> is here\n>\n> #rye #my_tag_\n\n---\n\nDone',
+    '────────\nRye day\nis here\n\n#rye #my_tag_\n────────\n\nDone',
+  ],
+  ['> Only a draft', 'Only a draft'],
   ['3. Film\n   - close up\n4. Post', '3. Film\n   • close up\n4. Post'],
   ['- [ ] Film\n- [x] Post', '☐ Film\n☑ Post'],
   ['- [ ] Film\n\n- [x] Post', '☐ Film\n☑ Post'],
   [
     '| Format | Likes | Saves |\n|---|--:|--:|\n| **Reel** | [1,840](figure:0) | 96 |\n| Photo | 610 | |',
-    'Reel — Likes: 1,840 · Saves: 96\nPhoto — Likes: 610',
+    'Format | Likes | Saves\nReel | 1,840 | 96\nPhoto | 610 | –',
   ],
   ['one<br>two', 'one\ntwo'],
 ])('takes the marks out of %j', (markdown, text) => {

@@ -23,13 +23,11 @@ function postLines(post: PostCard): string {
   return `“${post.excerpt}” · ${facts}\n${post.permalink}`
 }
 
-/** A table's row on one line, such as "Reel — Likes: 1,840 · Saves: 96". */
-function rowLine(header: Span[][], [name = [], ...cells]: Span[][]): string {
-  const facts = cells
-    .map((cell, index) => [textOf(header[index + 1]!), textOf(cell)])
-    .filter(([, value]) => value)
-    .map(fact => fact.filter(Boolean).join(': '))
-  return [textOf(name), facts.join(' · ')].filter(Boolean).join(' — ')
+/** Shows where a draft begins and ends, which the app shows with a panel. */
+const DRAFT_EDGE = '────────'
+
+function rowLine(cells: Span[][]): string {
+  return cells.map(cell => textOf(cell) || '–').join(' | ')
 }
 
 function nodeText(node: MarkdownNode): string {
@@ -48,9 +46,9 @@ function nodeText(node: MarkdownNode): string {
         )
         .join('\n')
     case 'quote':
-      return markdownText(node.nodes)
+      return [DRAFT_EDGE, markdownText(node.nodes), DRAFT_EDGE].join('\n')
     case 'table':
-      return node.rows.map(row => rowLine(node.header, row)).join('\n')
+      return [node.header, ...node.rows].map(rowLine).join('\n')
     case 'code':
       return node.text
     case 'rule':
@@ -60,6 +58,8 @@ function nodeText(node: MarkdownNode): string {
 
 /** Parsed markdown as the words that it shows, with no marks and no addresses behind them. */
 export function markdownText(nodes: MarkdownNode[]): string {
+  const [first] = nodes
+  if (nodes.length === 1 && first?.type === 'quote') return markdownText(first.nodes)
   return nodes.map(nodeText).filter(Boolean).join('\n\n')
 }
 

@@ -68,6 +68,19 @@ it('reads a post whole, and queries by its short id', async () => {
   ])
 })
 
+it('brings up an old post that a message touches on, and searches every caption', async () => {
+  const account = generateAccount({ seed: 54, posts: 200 })
+  account.posts[190].caption = 'An experiment\n\nI melted Sea Glass in it'
+  const chat = await openChat(server, { account })
+  const { outputs } = await call(
+    chat,
+    [['find_posts', { searches: ['sea glass|driftwood', 'neon'] }]],
+    'hooks for sea glass?',
+  )
+  expect(model.requests.at(-2).prompt).toMatch(/p191\|.*\n> +An experiment I melted Sea Glass/)
+  expect(outputs[0]).toMatch(/\[1\]\(f\d+\) posts[\s\S]*p191\|[\s\S]*No caption has “neon”/)
+})
+
 it("shows a post's picture, and reads another public account or says why it cannot", async () => {
   const chat = await openChat(server, { account: 'established' })
   const { outputs } = await call(chat, [

@@ -1,5 +1,5 @@
 import type { Account } from '@iaa/analytics'
-import { dataAgeStep, formatDate, localTime, postCard, staleNotice, weekdayName } from '@iaa/analytics'
+import { dataAgeStep, formatDateTime, localTime, postCard, staleNotice, toIsoDate, weekdayName } from '@iaa/analytics'
 import type { Block, EvidenceStep, Figure, PostCard, Scope } from '@iaa/contracts'
 import { FIGURE_LINK } from '@iaa/contracts'
 import type { ModelMessage } from 'ai'
@@ -24,15 +24,17 @@ import { ScopedAccount } from './scoped-account.ts'
 import { calculate } from './tools/calculate.ts'
 import type { AssistantTool, ToolWorkspace } from './tools/definition.ts'
 import { bindTools } from './tools/definition.ts'
+import { findPosts } from './tools/find-posts.ts'
 import { describeNotes } from './tools/notes.ts'
 import { queryAccount } from './tools/query-account.ts'
 import { readOtherAccount } from './tools/read-other-account.ts'
 import { readPosts } from './tools/read-posts.ts'
+import { relatedPosts } from './view/related.ts'
 import { viewOf } from './view/view.ts'
 
 const MOST_REPLY_TOKENS = 1500
 /** In tokens. They shrink together for a model whose context is smaller than `context`. */
-const BUDGETS = { context: 32_000, view: 8000, history: 4000, evidence: 4000, toolResult: 4000 }
+const BUDGETS = { context: 48_000, view: 8000, related: 1200, history: 4000, evidence: 4000, toolResult: 10_000 }
 
 export interface WritingRequest {
   user: ToolWorkspace['user']
@@ -89,9 +91,10 @@ function describeMaterial(material: Record<string, unknown> = {}): string {
 }
 
 function describeNow(now: number, timeZone: string, account: Account | null): string {
-  const today = `${weekdayName(localTime(now, timeZone).weekday)}, ${formatDate(now, timeZone)}`
+  const { weekday, day } = localTime(now, timeZone)
   const stale = account && staleNotice(account, now)
-  return `Today is ${today}, at about ${localTime(now, timeZone).hour}h in ${timeZone}.${stale ? ` The creator has been told: ${stale.text}` : ''}`
+  const time = `${weekdayName(weekday)} ${toIsoDate(day)} (${formatDateTime(now, timeZone)}) in ${timeZone}`
+  return `It is now ${time}.${stale ? ` The creator has been told: ${stale.text}` : ''}`
 }
 
 function readingTools(scoped: ScopedAccount): Record<string, AssistantTool> {
@@ -99,7 +102,11 @@ function readingTools(scoped: ScopedAccount): Record<string, AssistantTool> {
   return {
     query_account: queryAccount,
     calculate,
-    ...(scoped.allows('posts') && { read_posts: readPosts, read_other_account: readOtherAccount }),
+    ...(scoped.allows('posts') && {
+      find_posts: findPosts,
+      read_posts: readPosts,
+      read_other_account: readOtherAccount,
+    }),
   }
 }
 
@@ -132,6 +139,12 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
       request.task,
       quote("The creator's notes, in their words", describeNotes(notes), BUDGETS.evidence),
       view?.text && `# The account\n${view.text}`,
+      scoped &&
+        quote(
+          'Posts that share words with the request',
+          relatedPosts(scoped, request.request),
+          BUDGETS.related * scale,
+        ),
       describeNow(now, user.timeZone, account),
     ]
       .filter(Boolean)

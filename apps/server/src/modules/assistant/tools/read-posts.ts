@@ -1,5 +1,14 @@
 import type { Post } from '@iaa/analytics'
-import { countOf, excerptOf, figure, findPeers, METRIC_WORDS, metricOf, standingOf } from '@iaa/analytics'
+import {
+  countOf,
+  excerptOf,
+  figure,
+  findPeers,
+  METRIC_WORDS,
+  metricOf,
+  perThousandReached,
+  standingOf,
+} from '@iaa/analytics'
 import { z } from 'zod'
 
 import { readPostPicture } from '../../instagram/index.ts'
@@ -10,20 +19,30 @@ import { defineAssistantTool } from './definition.ts'
 
 const MOST_POSTS = 6
 const MOST_COMMENTS = 25
+const RATES = ['engagement', 'saves', 'shares'] as const
 
 function describePeers(post: Post, { scoped, catalog }: ToolWorkspace): string {
   const group = findPeers(scoped.account, post)
   const kind = `${group.isSameFormat ? 'of its format ' : ''}nearest in time`
   const age = { dayOne: ', all at 24 hours', early: ', which have had longer to collect', totals: '' }[group.basis]
-  const parts = knownMetrics(scoped, [post]).flatMap(metric => {
-    const standing = standingOf(group, peer => metricOf(peer, metric, scoped.account))
-    if (!standing) return []
-    const basis = `Against the ${countOf(standing.peerCount, 'post')} ${kind}${age}`
-    const { name } = METRIC_WORDS[metric]
-    const typical = catalog.cite(figure(`Typical ${name}`, metric, standing.typical, { basis }))
-    const ratio = figure(`${name} of “${excerptOf(post)}” ÷ typical`, 'ratio', standing.ratio ?? 0, { basis })
-    return `${metric} ${standing.ratio === null ? '' : catalog.cite(ratio)} of ${typical}`
-  })
+  function compare(name: string, valueOf: (post: Post) => number | null, isRate = false): string[] {
+    const standing = standingOf(group, valueOf)
+    if (!standing?.ratio) return []
+    const basis = `“${excerptOf(post)}” against the ${countOf(standing.peerCount, 'post')} ${kind}${age}`
+    const cite = (label: string, value: number): string => catalog.cite(figure(label, 'other', value, { basis }))
+    const ratio = catalog.cite(figure(`${name} ÷ typical`, 'ratio', standing.ratio, { basis }))
+    return [
+      `${name} ${isRate ? `${cite(name, standing.value)}, ` : ''}${ratio} of ${cite(`Typical ${name}`, standing.typical)}`,
+    ]
+  }
+  const parts = [
+    ...knownMetrics(scoped, [post]).flatMap(metric =>
+      compare(METRIC_WORDS[metric].name, peer => metricOf(peer, metric, scoped.account)),
+    ),
+    ...RATES.flatMap(metric =>
+      compare(`${METRIC_WORDS[metric].name} per 1,000 reached`, peer => perThousandReached(peer, metric), true),
+    ),
+  ]
   return parts.length > 0 ? `Against the median of posts ${kind}${age}: ${parts.join('; ')}` : ''
 }
 

@@ -2,13 +2,14 @@ import type { Query } from '@iaa/analytics'
 import { countOf, figure, followerLine, formatDay, formatShortDay, measureVoice } from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
 import { oneLine } from '@iaa/contracts'
-import { orderBy, uniq, uniqBy } from 'es-toolkit'
+import { median, orderBy, uniq, uniqBy } from 'es-toolkit'
 import { estimateTokenCount } from 'tokenx'
 
 import { clip, describeBlocks } from '../describe.ts'
 import type { FigureCatalog } from '../figures/catalog.ts'
 import type { ScopedAccount } from '../scoped-account.ts'
 import { formatMedians, periodMedians } from './medians.ts'
+import { regularSlots } from './slots.ts'
 import { knownMetrics } from './tables.ts'
 
 export interface ViewSection {
@@ -19,6 +20,7 @@ export interface ViewSection {
 }
 
 const DAILY_CHANGES_SHOWN = 14
+const PACE_DAYS = 90
 const COMMENTS_SHOWN = 6
 
 /** The engine's own answers: each one's lead, and the kinds of block that are named. */
@@ -61,6 +63,16 @@ function followers(scoped: ScopedAccount, catalog: FigureCatalog, tokens: number
     const change = figure(`Net followers, ${day}`, 'followerChange', point.followers - before.followers, { basis })
     return `${day} ${catalog.cite(change)}`
   })
+  const long = followerLine(scoped.account, scoped.now, PACE_DAYS)
+  const gains = long
+    .slice(1)
+    .map((point, index) => (point.followers - long[index]!.followers) / (point.day - long[index]!.day))
+  const pace =
+    gains.length >= DAILY_CHANGES_SHOWN &&
+    figure('Median net followers a day', 'followerChange', median(gains), {
+      basis: `${countOf(gains.length, 'day')} since ${formatDay(long[0]!.day)}`,
+    })
+  if (pace) changes.push(`and on an ordinary day, without spikes, ${catalog.cite(pace)}`)
   const lines = uniq(growth(scoped, catalog, tokens).split('\n'))
   return [...lines, changes.length > 0 ? `Net change by day: ${changes.join(', ')}` : ''].join('\n')
 }
@@ -96,7 +108,7 @@ function coverage(scoped: ScopedAccount, catalog: FigureCatalog): string {
 export const SECTIONS: ViewSection[] = [
   { title: 'Profile', share: 0.04, write: answers([{ ask: 'profile' }, 'draft']) },
   { title: 'Voice', share: 0.19, write: voice },
-  { title: 'Audience', share: 0.08, write: answers([{ ask: 'audience' }, 'bars']) },
+  { title: 'Audience', share: 0.1, write: answers([{ ask: 'audience' }, 'bars', 'note']) },
   { title: 'Typical by format: medians of the latest settled posts', share: 0.05, write: formatMedians },
   {
     title: 'Medians by month and year, of all formats but without trial reels and collabs',
@@ -124,9 +136,19 @@ export const SECTIONS: ViewSection[] = [
   },
   { title: 'Subjects', share: 0.05, write: answers([{ ask: 'lift', groupBy: 'subject' }, 'bars']) },
   { title: 'Comments (grouped by wording only; search them for a theme)', share: 0.07, write: comments },
-  { title: 'Best times', share: 0.06, write: answers([{ ask: 'bestTimes' }, 'list', 'bars']) },
   {
-    title: 'Engagement rate, and prices by the formula of the app (rights, ads and exclusivity are extra)',
+    title: 'The Best times tool, which ranks only slots in regular use and mixes formats',
+    share: 0.03,
+    write: answers([{ ask: 'bestTimes' }, 'list']),
+  },
+  {
+    title: 'Regular slots of the last year, like for like: median ÷ typical of the format',
+    share: 0.03,
+    write: regularSlots,
+  },
+  {
+    title:
+      'Engagement rate, and starting prices: $10 a 1,000 followers, raised for engagement, ×1.5 a reel, ×0.5 a story',
     share: 0.04,
     write: answers([{ ask: 'engagementRate' }, 'text'], [{ ask: 'price' }, 'text']),
   },

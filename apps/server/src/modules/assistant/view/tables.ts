@@ -1,8 +1,10 @@
 import type { Metric, Post } from '@iaa/analytics'
-import { excerptOf, metricOf, timesTypical, toIsoDate, weekdayName } from '@iaa/analytics'
+import { excerptOf, HOUR_MS, metricOf, timesTypical, toIsoDate, weekdayName } from '@iaa/analytics'
 import { compact, round } from 'es-toolkit'
 
 import type { ScopedAccount } from '../scoped-account.ts'
+
+const YOUNG_HOURS = 72
 
 export function tableRow(cells: (string | number | null | undefined)[]): string {
   const show = (cell: string | number): string | number =>
@@ -26,10 +28,11 @@ export function postHeading(metrics: Metric[]): string {
   return tableRow(['id', 'posted', 'format', 'opening', 'labels', ...metrics, 'vsTypical'])
 }
 
-export function postRow({ account, visiblePosts }: ScopedAccount, post: Post, metrics: Metric[]): string {
+export function postRow({ account, visiblePosts, now }: ScopedAccount, post: Post, metrics: Metric[]): string {
+  const hours = Math.round((now - post.postedAt) / HOUR_MS)
   return tableRow([
     `p${visiblePosts.indexOf(post) + 1}`,
-    `${weekdayName(post.weekday).slice(0, 3)} ${toIsoDate(post.day)} ${post.hour}h`,
+    `${weekdayName(post.weekday).slice(0, 3)} ${toIsoDate(post.day)} ${post.hour}h${hours < YOUNG_HOURS ? ` (${hours} hours old)` : ''}`,
     post.mediaType,
     excerptOf(post),
     labelsOf(post),
