@@ -37,8 +37,11 @@ function likeness(a: Asked, b: Asked): number {
 
 /** Questions that at least three comments ask in much the same words, the most asked first. */
 export function recurringQuestions(account: Account, since: number): RecurringQuestion[] {
+  const questions = questionsSince(account, since)
+  // Measuring the voice costs more than the rest of a briefing.
+  if (questions.length < FEWEST_ASKS) return []
   const language = measureVoice(account)?.language ?? null
-  const asked = questionsSince(account, since)
+  const asked = questions
     .map(comment => ({ comment, words: uniq(wordsOf(comment.text).filter(word => isContentWord(word, language))) }))
     .filter(({ words }) => words.length > 0)
   const groups = asked
