@@ -5,6 +5,7 @@ import { isEqual } from 'es-toolkit'
 
 import type { Runtime } from '../../runtime.ts'
 import { deliver } from '../inbox/index.ts'
+import { isUnsaid } from './briefing/news.ts'
 import type { GrowthSetting } from './built-in/definition.ts'
 import { isActive, readEntries } from './entries.ts'
 
@@ -44,7 +45,8 @@ export async function deliverGrowthAlert(
   const briefing = pair.find(({ run }) => run.kind === 'briefing')?.run
   if (!growth || briefing?.status === 'queued' || briefing?.status === 'running') return
   const { id, connectionId, summary, output, memo } = growth.run
-  if (briefing?.memo?.topics.some(({ key }) => key === memo?.topics[0]?.key)) return
+  const [topic] = memo?.topics ?? []
+  if (topic && briefing?.memo && !isUnsaid({ ...topic, since: 0 }, [briefing.memo])) return
   await deliver(
     runtime,
     { userId, connectionId, occasion: `run:${id}`, runId: id, kind: 'alert', title: summary!, body: output! },

@@ -52,9 +52,9 @@ function postsBehind(account: Account, { start, end }: DailyChange): Block[] {
   return [say`${text}`, ...postsBlock(shown.slice(0, MOST_POSTS_SHOWN), account)]
 }
 
-/** Names an alert, so that a briefing which has told the same change can be recognised. */
-export function growthTopic({ start, change }: DailyChange): Topic {
-  return { key: `growth:${start.followers}:${change}` }
+/** Names an alert, so that a briefing which has told much the same change can be recognised. */
+export function growthTopic({ change }: DailyChange): Topic {
+  return { key: `growth:${change > 0 ? 'up' : 'down'}`, level: Math.abs(change) }
 }
 
 export function sayThreshold(threshold: number): Sentence {
