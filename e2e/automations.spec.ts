@@ -56,6 +56,7 @@ test('a custom automation is made, previewed, run, paused and deleted', async ({
     /name can't be empty/,
     /Enter a time of day/,
     /at least 10 characters/,
+    /Notifications are off/,
   ])
   await screenshot(page, 'automation-errors')
 
