@@ -24,12 +24,12 @@ import type { Idea } from './news.ts'
 import { isUnsaid } from './news.ts'
 
 const REST_MS = 90 * DAY_MS
-const LONGEST_HOOK = 110
+const HOOK_LENGTH = { min: 16, max: 110 }
 /** A smaller lead over the usual, or a lead among smaller counts, is mostly chance. */
 const SMALLEST_LIFT = 1.3
 const SMALLEST_COUNT = 10
 
-type IdeaMetric = 'engagement' | 'saves' | 'shares' | 'reach' | 'comments'
+type IdeaMetric = 'engagement' | 'saves' | 'shares' | 'comments'
 
 interface Angle {
   name: string
@@ -65,7 +65,7 @@ const ANGLES: Angle[] = [
   },
   {
     name: 'remake',
-    metric: 'reach',
+    metric: 'engagement',
     formats: ['reel', 'carousel', 'video', 'image'],
     ages: [120, 700],
     title: excerpt => `Remake “${excerpt}”`,
@@ -101,10 +101,10 @@ const ANGLES: Angle[] = [
   },
 ]
 
-/** The caption's first line, if it is short enough to say aloud. Null with no caption. */
+/** The caption's first line, if it is more than a greeting and short enough to say aloud. Null with no caption. */
 function openingOf(post: Post): string | null {
   const line = oneLine(proseLines(post.caption ?? '')[0] ?? '')
-  if (line && line.length <= LONGEST_HOOK) return line
+  if (line.length >= HOOK_LENGTH.min && line.length <= HOOK_LENGTH.max) return line
   return post.foldedCaption.trim() ? excerptOf(post) : null
 }
 

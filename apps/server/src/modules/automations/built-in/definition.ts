@@ -31,7 +31,7 @@ export interface GrowthSetting {
   threshold: number
 }
 
-export type IdeaWording = Pick<Idea, 'title' | 'hook'>
+type IdeaWording = Pick<Idea, 'title' | 'hook'>
 
 /** What only the briefing looks at. */
 export interface BriefingContext {
