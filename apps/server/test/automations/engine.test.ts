@@ -246,7 +246,7 @@ describe('the quota', () => {
   it('counts a failed run once, however often it was tried', async () => {
     const creator = await newCreator({ plan: 'pro' })
     setModel('connected')
-    model.script({ failure: 'serverError', times: 2 })
+    model.script({ failure: 'serverError' })
     const run = await creator.runNow(await creator.create())
     expect(run).toMatchObject({
       status: 'failed',
@@ -257,7 +257,10 @@ describe('the quota', () => {
     expect(run.output.blocks.map(block => block.type)).toContain('posts')
     expect(await creator.api('/usage')).toMatchObject({ automationRuns: { used: 1 }, aiCredits: { used: 0 } })
 
-    model.script({ failure: 'serverError' }, { text: 'Second time lucky.' })
+    model.script(
+      { refusal: { status: 503, body: { error: { message: 'Overloaded' } } } },
+      { text: 'Second time lucky.' },
+    )
     expect(await creator.runNow({ id: run.automationId })).toMatchObject({ status: 'done' })
     expect(await creator.used()).toBe(2)
   })
