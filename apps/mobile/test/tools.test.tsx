@@ -1,8 +1,11 @@
 import { randomUUID } from 'node:crypto'
 
 import { runTool } from '@iaa/driver/tools'
+import { fireEvent } from '@testing-library/react-native'
 import * as Clipboard from 'expo-clipboard'
+import { files } from 'expo-file-system'
 import * as Haptics from 'expo-haptics'
+import { shareAsync } from 'expo-sharing'
 
 import { openApp, press, screen, setOnline, signInAs, typeInto, waitFor } from './support/app'
 
@@ -39,6 +42,29 @@ it('fills a form from a link, then copies, saves and regenerates its result', as
     { inputs, isSaved: false },
     { inputs, isSaved: true },
   ])
+})
+
+it('unfolds a deal’s form, and checks it with its terms', async () => {
+  await signInAs({ plan: 'pro' })
+  openApp('/tools/deal-check')
+  await press('The offer, field by field')
+  await typeInto('Reels', '1')
+  await typeInto('Fee', '1')
+  fireEvent.press(screen.getByRole('checkbox', { name: 'Unlimited revisions' }))
+  await press('Run')
+  await screen.findByText(/The fee includes one round of changes/)
+})
+
+it('prints a media kit and shares it under its own name', async () => {
+  await signInAs({ plan: 'pro' })
+  openApp('/tools/media-kit')
+  await press('Run')
+  await press('Share PDF')
+  await waitFor(() => expect(shareAsync).toHaveBeenCalled())
+  const [uri, options] = shareAsync.mock.lastCall
+  expect([uri, options]).toEqual([expect.stringMatching(/-media-kit\.pdf$/), { mimeType: 'application/pdf' }])
+  expect(new TextDecoder().decode(files.get(uri))).toContain('Best posts')
+  expect(files.has('printed')).toBe(false)
 })
 
 it('shows a bad input beside its field, and retries a failed run for one credit', async () => {

@@ -92,6 +92,7 @@ function blockText(block: Block): string {
     case 'noteChange':
       return `${block.change === 'saved' ? 'Saved to' : 'Removed from'} About me: ${block.text}`
     case 'offer':
+    case 'mediaKit':
       return ''
   }
 }

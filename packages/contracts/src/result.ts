@@ -69,6 +69,26 @@ export const postCardSchema = z
   .meta({ id: 'PostCard' })
 export type PostCard = z.infer<typeof postCardSchema>
 
+export const MOST_KIT_POSTS = 4
+
+/** What a media kit's page shows, as it stood on the day that it was made. */
+export const mediaKitSchema = z
+  .object({
+    name: z.string(),
+    username: z.string(),
+    biography: z.string(),
+    contacts: z.array(z.string()),
+    datedOn: z.string(),
+    headline: z.array(figureSchema),
+    /** Typical, by format. */
+    reach: z.array(figureSchema),
+    audience: z.array(z.object({ title: z.string(), bars: z.array(figureSchema) })),
+    posts: z.array(postCardSchema).max(MOST_KIT_POSTS),
+    rates: z.array(figureSchema),
+  })
+  .meta({ id: 'MediaKit' })
+export type MediaKit = z.infer<typeof mediaKitSchema>
+
 export const blockSchema = z
   .discriminatedUnion('type', [
     /** Computed words, shown as plain text. `figures` are the numbers that they state. */
@@ -111,6 +131,8 @@ export const blockSchema = z
       toolId: z.string().optional(),
       values: z.record(z.string(), z.string()),
     }),
+    /** A button that shares the kit as a PDF. */
+    z.object({ type: z.literal('mediaKit'), kit: mediaKitSchema }),
     /** The assistant saved or removed one of the creator's notes, which the reply offers to undo. */
     z.object({
       type: z.literal('noteChange'),

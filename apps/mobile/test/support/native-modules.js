@@ -74,15 +74,22 @@ jest.mock('expo-notifications', () => {
   }
 })
 
+jest.mock('expo-print', () => ({
+  printToFileAsync: jest.fn(async ({ html }) => {
+    require('expo-file-system').files.set('printed', new TextEncoder().encode(html))
+    return { uri: 'printed' }
+  }),
+}))
 jest.mock('expo-sharing', () => ({ shareAsync: jest.fn(async () => {}) }))
 jest.mock('expo-file-system', () => {
   const files = new Map()
   class Entry {
     exists = true
     constructor(parent, name) {
-      this.uri = `${parent.uri}/${name}`
+      this.uri = name ? `${parent.uri}/${name}` : parent
     }
 
+    arrayBuffer = async () => files.get(this.uri).buffer
     create = () => files.set(this.uri, new Uint8Array())
     write = contents => files.set(this.uri, contents)
     delete = () => [...files.keys()].filter(uri => uri.startsWith(this.uri)).forEach(uri => files.delete(uri))

@@ -114,7 +114,7 @@ it("prices a package on the free plan, from the creator's own rate", async () =>
     ['price_package', { reels: 2, adsMonths: 2, fee: 500, currency: 'EUR' }],
     ['price_package', { reels: 1, currency: 'INR' }],
   ])
-  expect(outputs).toEqual([expect.stringMatching(/low\..*comes to \[€1,200\]\(f/), 'INR needs perDollar.'])
+  expect(outputs).toEqual([expect.stringMatching(/low\..*take it to \[€1,200\]\(f/), 'INR needs perDollar.'])
   expect(reply.result.blocks.map(block => block.type)).toEqual(['prose'])
 })
 

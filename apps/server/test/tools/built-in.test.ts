@@ -21,10 +21,10 @@ const connect = (server, account, plan = 'elite') => server.signIn({ plan, accou
 it('runs every built-in tool without a model', async () => {
   const creator = await connect(demo, generateAccount({ seed: 'every built-in', posts: 40 }))
   const { items } = await creator.api('/tools')
-  expect(items).toHaveLength(8)
+  expect(items).toHaveLength(9)
   for (const { id } of items)
     expect((await runTool(creator, id, INPUTS[id])).output, id).toMatch(/Based on \d+ posts[\s\S]+Next step/)
-  expect(await creditsUsed(creator)).toBe(8)
+  expect(await creditsUsed(creator)).toBe(9)
   expect(demo.simulators.model.requests).toEqual([])
 })
 

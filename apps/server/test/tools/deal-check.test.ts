@@ -24,8 +24,8 @@ describe('the form', () => {
   it('adds each right by the month, and calls no model', async () => {
     const output = await check({ reels: 1, stories: 2, fee: 600, usageMonths: 2, adsMonths: 1, exclusivityMonths: 3 })
     // 375 + 2 × 56 + 94 + 3 × 38
-    expect(output).toMatch(/^This offer is fair\..*\$695 \(\$375 for the content alone\), and your floor is \$556/)
-    expect(await check({ reels: 1, adsMonths: 2, adsShare: 40 })).toMatch(/^They name no fee.*comes to \$405/)
+    expect(output).toMatch(/^This offer is fair\..*worth \$375.* to \$695\.\s+Ask for \$700\. Your floor is \$556/)
+    expect(await check({ reels: 1, adsMonths: 2, adsShare: 40 })).toMatch(/^They name no fee.*take it to \$405/)
     expect(model.requests).toEqual([])
   })
 
@@ -39,13 +39,17 @@ describe('the form', () => {
   })
 
   it('answers rights forever with a short term, and a small budget with less work', async () => {
-    const output = await check({ reels: 2, fee: 200, terms: 'Rights forever, unlimitedRevisions' })
+    const output = await check({ reels: 2, fee: 400, terms: 'Rights forever, unlimitedRevisions' })
     const [, reply] = /Reply to send:([\s\S]*)Push back on/.exec(output)
-    expect(reply).toContain('For 2 reels, with 3 months of usage, my fee is $655. Each further month of usage is $68.')
-    expect(reply).toMatch(
-      /I could do 1 reel, with no usage rights or exclusivity, for \$200[\s\S]*one round of changes/,
-    )
+    expect(reply).toContain('For 2 reels, with 3 months of usage, my fee is $650. Each further month is $68 for usage.')
+    expect(reply).toMatch(/I could do 2 reels, with no usage, for \$400[\s\S]*one round of changes/)
     expect(reply).not.toContain('floor')
+  })
+
+  it('sells rights apart when the offer is far too low to carry them', async () => {
+    const output = await check({ reels: 2, fee: 50, adsMonths: 6 })
+    expect(output).toMatch(/Ask for \$450 for 2 reels, with no paid ads.*offer 1 reel alone for \$225\..*walk away/)
+    expect(output).toContain('Rights can be added by the month, at $113 for paid ads.')
   })
 
   it("takes the creator's own rate before the formula, in its own currency only", async () => {
@@ -53,7 +57,7 @@ describe('the form', () => {
     const detail = { kind: 'rate', deliverable: 'reel', amount: 42_000, currency: 'INR' }
     await seasoned.api('/notes', { method: 'POST', body: { text: 'My reel rate', detail } })
     expect(await check({ reels: 1, fee: 20_000 }, seasoned)).toMatch(/low[\s\S]*Ask for ₹42,000[\s\S]*your own rate/)
-    expect(await check({ reels: 1, currency: 'USD' }, seasoned)).toContain('comes to $225')
+    expect(await check({ reels: 1, currency: 'USD' }, seasoned)).toContain('is worth $225')
     expect(await refusalOf(check({ reels: 1, stories: 1 }, seasoned))).toHaveProperty(['fields', 'inputs.perDollar'])
   })
 

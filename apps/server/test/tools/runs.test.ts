@@ -119,7 +119,13 @@ describe('what may be run', () => {
         .filter(tool => tool.lock)
         .map(tool => tool.id)
         .toSorted()
-    expect(await locked()).toEqual(['brand-outreach', 'deal-check', 'post-performance', 'weekly-content-plan'])
+    expect(await locked()).toEqual([
+      'brand-outreach',
+      'deal-check',
+      'media-kit',
+      'post-performance',
+      'weekly-content-plan',
+    ])
     expect(await refusalOf(runTool(creator, 'post-performance'))).toMatchObject({
       status: 402,
       paywall: { kind: 'tier', plan: 'pro' },

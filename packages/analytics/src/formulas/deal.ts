@@ -14,11 +14,15 @@ export const USUAL_SHARES: Record<Right, number> = { usage: 15, ads: 25, exclusi
 export const SHORT_TERM_MONTHS = 3
 
 const LARGEST_FIRST: Deliverable[] = ['reel', 'post', 'story']
+/** A counter of more than this many times the offer ends the talk, so it gives up rights first. */
+const LONGEST_STRETCH = 2
 const FLOOR_OF_OWN_RATE = 0.8
 
 export interface Package {
   counts: Record<Deliverable, number>
   months: Record<Right, number>
+  /** The brand wants the content for good, which `months` only stands in for. */
+  isForever?: boolean
 }
 
 export interface PriceList {
@@ -68,7 +72,7 @@ function pricerFor(account: Account, { perDollar, ownRates, shares }: PriceList)
     const { middle, high } = rangeAt(rate)
     return { each: Math.round(middle), floor: rangeAt(outlier ? medianRate : rate).low, top: high }
   }
-  return ({ counts, months }) => {
+  return ({ counts, months, isForever }) => {
     const items = LARGEST_FIRST.filter(deliverable => counts[deliverable] > 0).map(deliverable => ({
       deliverable,
       count: counts[deliverable],
@@ -84,13 +88,24 @@ function pricerFor(account: Account, { perDollar, ownRates, shares }: PriceList)
     const total = content + Math.round(sumBy(rights, line => line.months * line.monthly))
     const withRights = (end: 'floor' | 'top'): number =>
       Math.round(sumBy(items, item => item.count * item[end]) * (content ? total / content : 1))
-    return { counts, months, items, rights, content, total, floor: withRights('floor'), top: withRights('top') }
+    return {
+      counts,
+      months,
+      isForever,
+      items,
+      rights,
+      content,
+      total,
+      floor: withRights('floor'),
+      top: withRights('top'),
+    }
   }
 }
 
 /** As a person would name a fee: 2,150 for 2,137. */
 function roundFee(amount: number): number {
-  const step = Math.max(5, 10 ** Math.floor(Math.log10(amount)) / 20)
+  const magnitude = 10 ** Math.floor(Math.log10(amount))
+  const step = Math.max(5, magnitude / (amount < 3 * magnitude ? 20 : 10))
   return Math.round(amount / step) * step
 }
 
@@ -106,7 +121,7 @@ function smallerThan(price: PackagePrice): Package[] {
   return [withMonthsUpTo(price, 1), bare, ...rangeRight(1, count + 1).map(alone)]
 }
 
-/** `asked` has at least one deliverable. `fee` is the money offered for all of it. */
+/** `wanted` has at least one deliverable. `fee` is the money offered for all of it. */
 export function judgeDeal(account: Account, list: PriceList, wanted: Package, fee?: number): DealAdvice {
   const priceOf = pricerFor(account, list)
   const asked = priceOf(wanted)
@@ -119,7 +134,10 @@ export function judgeDeal(account: Account, list: PriceList, wanted: Package, fe
   const worthOf = (price: PackagePrice): number =>
     price.items.every(item => item.isOwnRate) && price.rights.length === 0 ? price.total : roundFee(price.total)
   const quoteOf = (price: PackagePrice): Quote => ({ price, fee: Math.max(fee ?? 0, worthOf(price)) })
-  const counter = quoteOf(verdict === 'low' ? priceOf(withMonthsUpTo(wanted, SHORT_TERM_MONTHS)) : asked)
+  const shorter = [SHORT_TERM_MONTHS, 1, 0].map(months => priceOf(withMonthsUpTo(wanted, months)))
+  const isInReach = ({ total }: PackagePrice): boolean => total <= (fee ?? Infinity) * LONGEST_STRETCH
+  const isShortened = verdict === 'low' || (verdict === null && wanted.isForever)
+  const counter = quoteOf(isShortened ? (shorter.find(isInReach) ?? shorter.at(-1)!) : asked)
   if (verdict !== 'low' || counter.fee === fee) return { asked, verdict, isToken, counter, fallback: null }
 
   const smaller = smallerThan(counter.price)

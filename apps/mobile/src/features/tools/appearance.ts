@@ -6,6 +6,7 @@ import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column'
 import ClipboardCheck from 'lucide-react-native/icons/clipboard-check'
 import Clock from 'lucide-react-native/icons/clock'
 import Handshake from 'lucide-react-native/icons/handshake'
+import IdCard from 'lucide-react-native/icons/id-card'
 import Mail from 'lucide-react-native/icons/mail'
 import PenLine from 'lucide-react-native/icons/pen-line'
 import Wrench from 'lucide-react-native/icons/wrench'
@@ -18,6 +19,7 @@ const ICONS: Record<string, LucideIcon> = {
   'weekly-content-plan': CalendarDays,
   'rate-calculator': Calculator,
   'deal-check': Handshake,
+  'media-kit': IdCard,
   'brand-outreach': Mail,
 }
 

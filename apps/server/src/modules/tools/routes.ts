@@ -1,5 +1,6 @@
 import {
   customToolSchema,
+  mediaKitSchema,
   repeatableSchema,
   resultSchema,
   runRequestSchema,
@@ -19,6 +20,7 @@ import { z } from 'zod'
 
 import type { Runtime } from '../../runtime.ts'
 import { signedInRoutes } from '../users/index.ts'
+import { renderKitPage } from './built-in/media-kit/page.ts'
 import { customEntry, listTools, readTool, toTool } from './catalog.ts'
 import { previewTool } from './custom/definition.ts'
 import { deleteCustomTool, saveCustomTool } from './custom/store.ts'
@@ -79,6 +81,11 @@ export function toolRoutes(runtime: Runtime): AnyElysia {
       body: runRequestSchema,
       response: toolOutputSchema,
       detail: { operationId: 'runTool', summary: 'Run a tool and return its output' },
+    })
+    .post('/media-kit/page', async ({ user, body }) => ({ html: await renderKitPage(runtime, user.id, body) }), {
+      body: mediaKitSchema,
+      response: z.object({ html: z.string() }),
+      detail: { operationId: 'renderMediaKit', summary: "Lay out a result's media kit, with its pictures, to print" },
     })
     .get('/tool-runs', ({ user, query }) => listRuns(runtime, user, query), {
       query: summaryQuerySchema.extend({

@@ -14,6 +14,7 @@ import { Markdown } from './markdown/markdown'
 import { NoteChange } from './note-change'
 import { Offer } from './offer'
 import { PostCard } from './post-card'
+import { ShareKit } from './share-kit'
 
 const styles = StyleSheet.create({
   heading: { marginTop: SPACE.sm },
@@ -109,6 +110,8 @@ export function BlockView({ block, knownLinks }: { block: Block; knownLinks: str
       return <Draft {...block} />
     case 'noteChange':
       return <NoteChange key={block.noteId} {...block} />
+    case 'mediaKit':
+      return <ShareKit kit={block.kit} />
     case 'offer':
       return <Offer {...block} />
   }

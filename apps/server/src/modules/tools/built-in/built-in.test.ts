@@ -55,6 +55,8 @@ function accountOf(posts, { profile = {}, timeZone = 'UTC', now = NOW, ...rest }
         followerHistory: [],
         dailyFollows: [],
         demographics: null,
+        stories: [],
+        reachSplits: [],
         whyMissing: {},
         syncedAt: now,
         hasWholeHistory: true,

@@ -3,6 +3,7 @@ import { bestPostingTimes } from './best-posting-times.ts'
 import { brandOutreach } from './brand-outreach.ts'
 import { captionGenerator } from './caption-generator.ts'
 import { dealCheck } from './deal-check.ts'
+import { mediaKit } from './media-kit.ts'
 import { postPerformance } from './post-performance.ts'
 import { profileAudit } from './profile-audit.ts'
 import { rateCalculator } from './rate-calculator.ts'
@@ -18,4 +19,5 @@ export const BUILT_IN_TOOLS: ToolDefinition[] = [
   rateCalculator,
   dealCheck,
   brandOutreach,
+  mediaKit,
 ]

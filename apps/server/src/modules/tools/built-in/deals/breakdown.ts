@@ -19,7 +19,7 @@ import { upperFirst } from 'es-toolkit'
 
 import { ANSWER } from '../shared/report.ts'
 import type { Deal } from './form.ts'
-import { RIGHT_NAMES } from './form.ts'
+import { PERPETUAL_MONTHS, RIGHT_NAMES } from './form.ts'
 
 /** A deal with everything that was worked out about it. */
 export interface CheckedDeal extends DealAdvice {
@@ -41,29 +41,41 @@ function countMonths(months: number): string {
   return `${formatNumber(months)} ${pluralOf(months, 'month')}`
 }
 
-/** "1 reel and 3 stories, with 3 months of paid ads" */
-export function describePackage({ items, rights }: PackagePrice): string {
-  const terms = rights.map(({ right, months }) => `${countMonths(months)} of ${RIGHT_NAMES[right].toLowerCase()}`)
-  return `${sayList(items.map(countItems)).text}${terms.length > 0 ? `, with ${sayList(terms).text}` : ''}`
+function isEndless({ isForever }: PackagePrice, { right, months }: PackagePrice['rights'][number]): boolean {
+  return Boolean(isForever) && right !== 'exclusivity' && months >= PERPETUAL_MONTHS
 }
 
-/** A quote's package, saying so when it leaves out rights that were asked for. */
-export function describeQuote({ asked }: CheckedDeal, { price }: Quote): string {
+function nameRights(rights: PackagePrice['rights'], joiner?: string): string {
+  return sayList(
+    rights.map(({ right }) => RIGHT_NAMES[right].toLowerCase()),
+    joiner,
+  ).text
+}
+
+/** "1 reel and 3 stories, with 3 months of usage and paid ads". Only the brand's own ask is ever worded as forever. */
+function describePackage(price: PackagePrice, isAsAsked = false): string {
+  const byLength = Map.groupBy(price.rights, line => (isAsAsked && isEndless(price, line) ? Infinity : line.months))
+  const terms = Array.from(byLength, ([months, rights]) =>
+    months === Infinity ? `${nameRights(rights)} forever` : `${countMonths(months)} of ${nameRights(rights)}`,
+  )
+  return `${sayList(price.items.map(countItems)).text}${terms.length > 0 ? `, with ${terms.join(', plus ')}` : ''}`
+}
+
+/** A package to propose, naming any rights that were asked for and that it leaves out. */
+export function describeProposal({ asked }: CheckedDeal, price: PackagePrice): string {
   const isBare = price.rights.length === 0 && asked.rights.length > 0
-  return `${describePackage(price)}${isBare ? ', with no usage rights or exclusivity' : ''}`
+  return `${describePackage(price)}${isBare ? `, with no ${nameRights(asked.rights, ' or ')}` : ''}`
 }
 
-export function quoteFigure(checked: CheckedDeal, { price, fee }: Quote, more?: Partial<Figure>): Figure {
+export function quoteFigure(checked: CheckedDeal, { price, fee }: Quote): Figure {
   const basis = `Its lines add up to ${money(checked, '', price.total).display}`
-  return money(checked, `Fee to ask for ${describePackage(price)}`, fee, { basis, ...more })
+  return money(checked, `Fee to ask for ${describePackage(price)}`, fee, { basis })
 }
 
 function sayOffer(checked: CheckedDeal): Sentence {
   const { deal, asked } = checked
   const product = deal.productValue ? say`product worth ${money(checked, 'their product', deal.productValue)}` : null
-  const wanted = deal.terms?.includes('perpetual')
-    ? `${describePackage(asked)} (they want the rights forever)`
-    : describePackage(asked)
+  const wanted = describePackage(asked, true)
   if (deal.fee === undefined) return say`They name no fee for ${wanted}.`
   const paid = deal.fee
     ? say`${money(checked, 'their fee', deal.fee)}${product && say` and ${product}`}`
@@ -84,33 +96,35 @@ export function sayVerdict(checked: CheckedDeal): Sentence {
       sayOffer(checked),
       say`At your size the formula gives only ${total}, which prices your audience and not your work.`,
     )
-  const floor = money(checked, `Floor for ${describePackage(asked)}`, asked.floor, ANSWER)
-  const content =
-    asked.rights.length > 0 && say` (${money(checked, 'the content alone', asked.content)} for the content alone)`
+  const content = money(checked, 'the content alone', asked.content)
   const isWorthKeeping = verdict === 'low' && (deal.productValue ?? 0) + deal.fee! >= asked.floor
   return sayAll(
     verdict && VERDICTS[verdict],
     sayOffer(checked),
-    say`That comes to ${total}${content}, and your floor is ${floor}.`,
-    isWorthKeeping && 'It reaches the floor only if you would have bought the product yourself.',
+    asked.rights.length > 0
+      ? say`The content alone is worth ${content}, and those rights take it to ${total}.`
+      : say`That is worth ${total}.`,
+    isWorthKeeping && 'It is fair only if you would have bought the product yourself.',
   )
 }
 
-/** What to propose, and what to fall back on. */
+/** What to propose, the least to take for it, and what to fall back on. */
 export function sayCounter(checked: CheckedDeal): Sentence {
   const { asked, counter, fallback, deal } = checked
   if (!counter) return say`Take it if you want the product or the experience. If not, ask what your hours are worth.`
   const fee = quoteFigure(checked, counter)
-  const isShortened = counter.price.total < asked.total
-  const shorter = isShortened && ` for ${describePackage(counter.price)}`
+  const floor = money(checked, `Floor for ${describePackage(counter.price)}`, counter.price.floor, ANSWER)
+  const shorter = counter.price.total < asked.total && ` for ${describeProposal(checked, counter.price)}`
   if (counter.fee === deal.fee)
-    return say`Accept ${fee}${shorter && `, but only${shorter}`}${deal.terms?.length ? ', once the terms below are settled' : ''}.`
-  const floor = money(checked, `Floor for ${describePackage(counter.price)}`, counter.price.floor)
+    return say`Accept ${fee}${shorter && `, but only${shorter}`}${deal.terms?.length ? ', once the terms below are settled' : ''}. Your floor is ${floor}.`
   return sayAll(
-    say`Ask for ${fee}${shorter}${isShortened && say`, and go no lower than ${floor}`}.`,
+    say`Ask for ${fee}${shorter}${shorter && ', and sell more rights by the month'}. Your floor is ${floor}.`,
     checked.verdict === 'fair' && 'If they hold firm, their fee is still worth taking.',
     fallback &&
-      say`If they can't stretch, offer less: ${describeQuote(checked, fallback)}, for ${quoteFigure(checked, fallback)}.`,
+      say`If they can't stretch, offer ${describePackage(fallback.price)}${fallback.price.rights.length > 0 ? ',' : ' alone'} for ${quoteFigure(checked, fallback)}.`,
+    checked.verdict === 'low' &&
+      fallback?.fee !== deal.fee &&
+      'They may not have the budget, so be ready to walk away.',
   )
 }
 
@@ -122,8 +136,9 @@ export function priceLines(checked: CheckedDeal): Block {
     const sum = item.count > 1 && say`${money(checked, countItems(item), item.count * item.each)}, at `
     return listItem(upperFirst(countItems(item)), say`${sum}${each}${sum && ' each'}, by ${source}`)
   })
-  const rights = asked.rights.map(({ right, months, monthly }) => {
-    const title = `${RIGHT_NAMES[right]}, ${countMonths(months)}`
+  const rights = asked.rights.map(line => {
+    const { right, months, monthly } = line
+    const title = `${RIGHT_NAMES[right]}, ${isEndless(asked, line) ? 'forever, counted as ' : ''}${countMonths(months)}`
     const rate = money(checked, `${RIGHT_NAMES[right]}, each month`, monthly)
     return listItem(
       title,

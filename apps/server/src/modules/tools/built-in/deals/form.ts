@@ -104,11 +104,12 @@ export function hasDeliverables({ reels, posts, stories }: Deal): boolean {
 }
 
 export function packageOf(deal: Deal): Package {
-  const isForever = deal.terms?.includes('perpetual') && !deal.usageMonths && !deal.adsMonths
+  const isForever = deal.terms?.includes('perpetual')
   return {
+    isForever,
     counts: { reel: deal.reels ?? 0, post: deal.posts ?? 0, story: deal.stories ?? 0 },
     months: {
-      usage: isForever ? PERPETUAL_MONTHS : (deal.usageMonths ?? 0),
+      usage: deal.usageMonths || (isForever && !deal.adsMonths ? PERPETUAL_MONTHS : 0),
       ads: deal.adsMonths ?? 0,
       exclusivity: deal.exclusivityMonths ?? 0,
     },

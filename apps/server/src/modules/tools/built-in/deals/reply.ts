@@ -1,5 +1,5 @@
 import type { Sentence } from '@iaa/analytics'
-import { figure, note, say, sayAll } from '@iaa/analytics'
+import { figure, note, say, sayAll, sayList } from '@iaa/analytics'
 import type { Block, Result } from '@iaa/contracts'
 import { compact } from 'es-toolkit'
 
@@ -7,7 +7,7 @@ import { ModelFailure, writingToResult } from '../../../assistant/index.ts'
 import type { ToolContext } from '../../definition.ts'
 import { list } from '../shared/report.ts'
 import type { CheckedDeal } from './breakdown.ts'
-import { describePackage, describeQuote, money, quoteFigure, sayVerdict } from './breakdown.ts'
+import { describeProposal, money, quoteFigure, sayVerdict } from './breakdown.ts'
 import { RIGHT_NAMES } from './form.ts'
 import { deliverableReach } from './reach.ts'
 import { termOf } from './terms.ts'
@@ -20,7 +20,7 @@ Write the creator's reply to a brand's offer. Code has priced the deal, and the 
 - Sound like this creator on a good day: warm, sure of their worth, never offended or apologetic. Plain paragraphs; a short list only for two options.
 - Propose exactly what "The reply proposes" says, with its fees linked, and no other price. Name the deliverables as the brand did. Never reveal the floor, the formula or this app.
 - Show in one sentence why it is worth it: one or two linked figures for the format that they want, or a concrete idea that grows from a real post or series of the creator's that suits this brand. When accepting, skip the selling.
-- Settle each listed term in a clause, as how the creator works. Answer whatever the brand asked, and end on one easy next step.
+- Settle each listed term in a clause, as how the creator works, and keep it from reading like a list of demands. Answer whatever the brand asked, and end on one easy next step.
 - Claim no use of the product, past client or free date. It should be ready to send, with no blank unless only the creator can know it.
 - If the creator's notes rule this deal out, decline kindly instead.
 After the blockquote, add one or two sentences to the creator, in English, only if you see something that changes the decision and that code could not: a clash with their notes or audience, an odd clause, a sign of a scam.`
@@ -31,21 +31,20 @@ function sayProposal(checked: CheckedDeal): Sentence[] {
   const sold = deliverableReach(account, asked.items[0]!.deliverable)
   const isAccepting = counter !== null && counter.fee === deal.fee
   const fee = counter ? quoteFigure(checked, counter) : '[your fee]'
-  const work = describePackage(counter?.price ?? asked)
-  const renewals = (counter?.price.rights ?? [])
-    .filter(
-      ({ right, months }) =>
-        months < asked.months[right] || (right !== 'exclusivity' && deal.terms?.includes('perpetual')),
-    )
+  const price = counter?.price ?? asked
+  const work = describeProposal(checked, price)
+  const addOns = (counter ? asked.rights : [])
+    .filter(({ right, months }) => price.months[right] < months || (asked.isForever && right !== 'exclusivity'))
     .map(({ right, monthly }) => {
       const name = RIGHT_NAMES[right].toLowerCase()
-      return say`Each further month of ${name} is ${money(checked, `${name}, each month`, monthly)}.`
+      return say`${money(checked, `${name}, each month`, monthly)} for ${name}`
     })
   const followers = figure('followers', 'followers', account.profile.followers)
   return [
     sayAll(
       isAccepting ? say`${fee} works for me, for ${work}.` : say`For ${work}, my fee is ${fee}.`,
-      ...renewals,
+      addOns.length > 0 &&
+        say`${price.rights.length > 0 ? 'Each further month is' : 'Rights can be added by the month, at'} ${sayList(addOns)}.`,
       asked.rights.length === 0 &&
         'That covers posting on my account; usage rights and exclusivity are quoted separately.',
       !isAccepting &&
@@ -54,7 +53,7 @@ function sayProposal(checked: CheckedDeal): Sentence[] {
     ),
     sayAll(
       fallback &&
-        say`If the budget is tight, I could do ${describeQuote(checked, fallback)}, for ${quoteFigure(checked, fallback)}.`,
+        say`If the budget is tight, I could do ${describeProposal(checked, fallback.price)}, for ${quoteFigure(checked, fallback)}.`,
     ),
     sayAll(
       ...(deal.terms ?? []).map(id => termOf(id).reply),
