@@ -11,6 +11,7 @@ const MODULES = [
   'notes',
   'assistant',
   'labels',
+  'posts',
   'tools',
   'automations',
   'chat',

@@ -20,6 +20,7 @@ import { instagramCapability } from './modules/instagram/capability.ts'
 import { labelsCapability } from './modules/labels/capability.ts'
 import { notesCapability } from './modules/notes/capability.ts'
 import { plansCapability } from './modules/plans/capability.ts'
+import { postsCapability } from './modules/posts/capability.ts'
 import { toolsCapability } from './modules/tools/capability.ts'
 import { usersCapability } from './modules/users/capability.ts'
 import type { Capability, Runtime } from './runtime.ts'
@@ -34,6 +35,7 @@ export const CAPABILITIES: Capability[] = [
   notesCapability,
   assistantCapability,
   labelsCapability,
+  postsCapability,
   toolsCapability,
   automationsCapability,
   chatCapability,

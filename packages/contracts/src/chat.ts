@@ -1,14 +1,16 @@
 import { z } from 'zod'
 
 import { BROKEN_LINK } from './errors.ts'
+import { postIdSchema } from './posts.ts'
 import { resultSchema } from './result.ts'
 import { requestIdSchema, visibleText } from './validation.ts'
 
 export const MESSAGE_LENGTH = { min: 1, max: 2000 }
 
-/** A result that a thread discusses. */
+/** A result or a post that a thread discusses. */
 export const threadSubjectSchema = z
-  .object({ kind: z.enum(['toolRun', 'automationRun', 'inboxItem']), id: z.uuid(BROKEN_LINK) })
+  .object({ kind: z.enum(['toolRun', 'automationRun', 'inboxItem', 'post']), id: postIdSchema })
+  .refine(({ kind, id }) => kind === 'post' || z.uuid().safeParse(id).success, { path: ['id'], error: BROKEN_LINK })
   .meta({ id: 'ThreadSubject' })
 export type ThreadSubject = z.infer<typeof threadSubjectSchema>
 

@@ -1,6 +1,7 @@
 import { z } from 'zod'
 
 import { usageSchema } from './plans.ts'
+import { postTileSchema } from './posts.ts'
 import { resultSchema } from './result.ts'
 
 const briefingSchema = z.object({
@@ -24,6 +25,7 @@ export const homeSchema = z
         briefing: briefingSchema,
         /** Followers, the engagement rate and the 30-day line. */
         standing: resultSchema,
+        latestPosts: z.array(postTileSchema),
         /** In the user's zone, ready to show. */
         syncedOn: z.string(),
         /** Says what is missing, once syncs have stopped. */

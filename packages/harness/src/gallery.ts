@@ -1,7 +1,9 @@
 /// <reference lib="dom" />
+import { Buffer } from 'node:buffer'
 import { existsSync } from 'node:fs'
 import { join } from 'node:path'
 
+import { paintPicture } from '@iaa/simulators/instagram'
 import type { Locator, Page } from '@playwright/test'
 
 const BUILD = join(import.meta.dirname, '../../../apps/mobile/dist/gallery')
@@ -13,6 +15,8 @@ declare const gallery: { states: string[]; show: (state: string) => void }
 export async function openGallery(page: Page): Promise<string[]> {
   await page.route('**', route => {
     const { pathname } = new URL(route.request().url())
+    const [, postId] = /^\/ig\/posts\/(.+)\/thumbnail$/.exec(pathname) ?? []
+    if (postId) return route.fulfill({ contentType: 'image/png', body: Buffer.from(paintPicture(postId)) })
     const path = join(BUILD, pathname === '/' ? 'index.html' : decodeURIComponent(pathname))
     return existsSync(path) ? route.fulfill({ path }) : route.abort()
   })

@@ -70,7 +70,8 @@ export function forgetTopics(...topics: Topic[]): Promise<void> {
 
 /** Fetches again whatever was read from the routes with these tags. */
 export function refreshTopics(...topics: Topic[]): Promise<void> {
-  return refresh(isAbout(topics.some(topic => SHOWN_ON_HOME.includes(topic)) ? [...topics, 'home'] : topics))
+  const home = topics.some(topic => SHOWN_ON_HOME.includes(topic)) ? ['home'] : []
+  return refresh(isAbout([...topics, ...home, ...(topics.includes('instagram') ? ['posts'] : [])]))
 }
 
 export function refreshEverything(): Promise<void> {

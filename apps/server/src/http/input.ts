@@ -1,3 +1,5 @@
+import { z } from 'zod'
+
 import { invalidFields, Refusal } from './refusal.ts'
 
 const MAX_NESTING = 8
@@ -24,4 +26,9 @@ export function checkInput(value: unknown, path: string[] = []): void {
     checkInput(key, path)
     checkInput(child, [...path, key])
   }
+}
+
+/** Free text in a query string, which Elysia splits at its commas. */
+export function queryText(longest: number): z.ZodType<string> {
+  return z.preprocess(parts => (Array.isArray(parts) ? parts.join(',') : parts), z.string().max(longest))
 }

@@ -4,7 +4,7 @@ import { graphError, SAMPLES } from '@iaa/simulators/instagram'
 import { omit, pick, range } from 'es-toolkit'
 import { describe, expect, it } from 'vitest'
 
-import { correctTrial, readPostPicture, readPublicAccount } from '../../src/modules/instagram/index.ts'
+import { readPostPicture, readPublicAccount } from '../../src/modules/instagram/index.ts'
 import { DAY, HOUR } from '../support/server.ts'
 import { failing, htmlError, isListing, pacificMidnight, serveInstagram } from './support.ts'
 
@@ -212,18 +212,19 @@ describe('a trial reel', () => {
     const [creator, stranger] = [await connect(file), await connect(makeAccount(1))]
     const isTrial = async () => (await creator.account()).posts[0].isTrial
     expect(await isTrial()).toBe(true)
-    await correctTrial(runtime, creator.user.id, reel.id, false)
+    const correct = ({ api }, { id }, isTrial) => api(`/posts/${id}`, { method: 'PATCH', body: { isTrial } })
+    await correct(creator, reel, false)
     expect(await isTrial()).toBe(false)
     await server.advance(6 * HOUR)
     expect(await isTrial()).toBe(false)
-    await expect(correctTrial(runtime, stranger.user.id, reel.id, true)).rejects.toMatchObject({ status: 404 })
-    await expect(correctTrial(runtime, creator.user.id, photo.id, true)).rejects.toMatchObject({ status: 404 })
-    await correctTrial(runtime, creator.user.id, reel.id, null)
-    expect(await isTrial()).toBe(true)
+    await expect(correct(stranger, reel, true)).rejects.toMatchObject({ status: 404 })
+    await expect(correct(creator, photo, true)).rejects.toMatchObject({ status: 400 })
 
+    const other = await connect(file)
     instagram.changePost(creator.id, reel.id, { isTrial: false })
-    await creator.refresh()
-    expect(await isTrial()).toBe(false)
+    expect((await other.account()).posts[0].isTrial).toBe(true)
+    await other.refresh()
+    expect((await other.account()).posts[0].isTrial).toBe(false)
   })
 
   it('costs no post or insight where Instagram refuses the hint', async () => {

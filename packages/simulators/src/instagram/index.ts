@@ -18,6 +18,7 @@ export { generateAccount } from './generate.ts'
 export type { AccessEnd } from './grants.ts'
 export { signRequest, TOKEN_PREFIX } from './grants.ts'
 export { graphError } from './graph/errors.ts'
+export { paintPicture } from './pictures/routes.ts'
 export { findSample, SAMPLES } from './samples/index.ts'
 
 export interface InstagramSimulator extends InstagramControls {

@@ -3,6 +3,7 @@ import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import Gem from 'lucide-react-native/icons/gem'
 import House from 'lucide-react-native/icons/house'
 import Inbox from 'lucide-react-native/icons/inbox'
+import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import Menu from 'lucide-react-native/icons/menu'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import NotebookPen from 'lucide-react-native/icons/notebook-pen'
@@ -15,6 +16,7 @@ import { AnchoredMenu } from '../ui/anchored-menu'
 const DESTINATIONS = [
   { path: '/', label: 'Home', icon: House, symbol: 'house' },
   { path: '/chat', label: 'Chat', icon: MessageCircle, symbol: 'bubble.left' },
+  { path: '/posts', label: 'Posts', icon: LayoutGrid, symbol: 'square.grid.2x2' },
   { path: '/tools', label: 'Tools', icon: Wrench, symbol: 'wrench' },
   { path: '/automations', label: 'Automations', icon: CalendarClock, symbol: 'calendar.badge.clock' },
   { path: '/inbox', label: 'Inbox', icon: Inbox, symbol: 'tray' },

@@ -27,14 +27,17 @@ interface Props<Item> {
   empty: NoticeProps
   /** Scrolls with the list. */
   header?: ReactElement
+  /** Makes it a grid. Each item then keeps `gap / 2` clear on both of its sides. */
+  grid?: { columns: number; gap: number }
 }
 
 /** Fills a page that does not scroll itself, and fetches more as its end comes near. */
-export function PagedList<Item extends { id: string }>({ query, renderItem, empty, header }: Props<Item>): ReactNode {
+export function PagedList<Item extends { id: string }>({ query, renderItem, empty, header, grid }: Props<Item>): ReactNode {
   const { bottom } = useSafeAreaInsets()
   return (
     <FlashList
       data={usePagedItems(query)}
+      numColumns={grid?.columns}
       keyExtractor={item => item.id}
       renderItem={({ item }) => renderItem(item)}
       ListHeaderComponent={header}
@@ -45,7 +48,7 @@ export function PagedList<Item extends { id: string }>({ query, renderItem, empt
       // New items arrive at the top, and must not be pushed out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: SPACE.lg, paddingBottom: bottom + SPACE.lg }}
+      contentContainerStyle={{ paddingHorizontal: SPACE.lg - (grid?.gap ?? 0) / 2, paddingBottom: bottom + SPACE.lg }}
     />
   )
 }

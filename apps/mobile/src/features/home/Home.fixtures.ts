@@ -2,6 +2,7 @@ import type { Home } from '@iaa/contracts'
 import { noop } from 'es-toolkit'
 
 import { defineFixtures } from '@/gallery/fixtures'
+import { SAMPLE_TILES } from '@/gallery/sample-posts'
 import { resultOf } from '@/gallery/sample-results'
 
 import { HomeContent } from './HomeContent'
@@ -36,6 +37,7 @@ const overview: Home['overview'] = {
     },
     { type: 'line', title: 'Followers, last 30 days', summary: 'From 46,900 to 48,212', points },
   ),
+  latestPosts: SAMPLE_TILES.slice(0, 3),
   syncedOn: 'Jan 20, 8:00 AM',
   staleNotice: null,
 }

@@ -9,6 +9,7 @@ import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { Banner, Button, Column, Inline, Meter, ResultView, Section, Spinner, Text } from '@/components'
+import { TileRow } from '@/features/posts/Tile'
 import { SPACE } from '@/theme'
 
 import { BriefingCard } from './BriefingCard'
@@ -75,6 +76,14 @@ export function HomeContent({ home: { overview, usage }, isSyncing, onSync, onOp
         />
       ) : (
         <Spinner label="Syncing, check back in a minute." />
+      )}
+      {overview && overview.latestPosts.length > 0 && (
+        <Section
+          title="Latest posts, against typical"
+          action={<Button kind="quiet" label="See all" aria-label="See all posts" onPress={() => onOpen('/posts')} style={styles.flushRight} />}
+        >
+          <TileRow tiles={overview.latestPosts} onOpen={id => onOpen(`/posts/${id}`)} />
+        </Section>
       )}
       <Section
         title={`Usage, resets ${usage.resetsOn}`}

@@ -4,7 +4,7 @@ import Inbox from 'lucide-react-native/icons/inbox'
 import type { ReactNode } from 'react'
 
 import { getHomeOptions, refreshInstagramMutation } from '@/api/@tanstack/react-query.gen'
-import { IconButton, Page, QueryPlaceholder, showToast } from '@/components'
+import { Avatar, IconButton, Page, QueryPlaceholder, showToast, Tappable } from '@/components'
 import { NewChatComposer } from '@/features/chat/NewChatComposer'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { NextDayControl } from '@/features/demo/NextDayControl'
@@ -51,7 +51,12 @@ export function HomeScreen(): ReactNode {
       title="Home"
       subtitle={`@${home.username}`}
       actions={
+        <>
         <IconButton icon={Inbox} label={inboxLabel} count={home.unreadCount} onPress={() => router.push('/inbox')} />
+        <Tappable aria-label="Your posts" onPress={() => router.push('/posts')}>
+          <Avatar username={home.username} />
+        </Tappable>
+        </>
       }
       footer={home.overview && <NewChatComposer />}
       onRefresh={() => sync.mutateAsync({})}

@@ -9,7 +9,7 @@ export function useAccountSwitch(): void {
   const shownRef = useRef(username)
   useEffect(() => {
     if (shownRef.current && username !== shownRef.current)
-      void forgetTopics('home', 'notes', 'chat', 'tools', 'automations', 'inbox')
+      void forgetTopics('home', 'posts', 'notes', 'chat', 'tools', 'automations', 'inbox')
     shownRef.current = username
   }, [username])
 }

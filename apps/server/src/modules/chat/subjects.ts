@@ -5,6 +5,7 @@ import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { findAutomationRunResult } from '../automations/index.ts'
 import { getInboxItem } from '../inbox/index.ts'
+import { introducePost } from '../posts/index.ts'
 import { findToolRunResult } from '../tools/index.ts'
 
 /** The result that a thread is to be about, if it is this user's. */
@@ -13,6 +14,7 @@ export async function readSubject(
   user: UserRow,
   { kind, id }: ThreadSubject,
 ): Promise<{ title: string; result: Result; createdAt: Date }> {
+  if (kind === 'post') return introducePost(runtime, user, id)
   if (kind === 'inboxItem') {
     const { title, body, createdAt } = await getInboxItem(runtime, user, id)
     return { title, result: body, createdAt: new Date(createdAt) }

@@ -8,15 +8,19 @@ import { latestBriefing, previewBriefing } from '../automations/index.ts'
 import { countUnread } from '../inbox/index.ts'
 import { loadAccount, readInstagramStatus } from '../instagram/index.ts'
 import { readUsage } from '../plans/index.ts'
+import { tileOf } from '../posts/index.ts'
 import { describeStanding } from './standing.ts'
 
 type Overview = NonNullable<Home['overview']>
+
+const LATEST_POSTS = 3
 
 function describeOverview(account: Account, briefing: Overview['briefing'] | null, now: number): Overview {
   const syncedOn = formatDateTime(account.syncedAt, account.timeZone)
   return {
     briefing: briefing ?? { ...previewBriefing({ account, now }), runId: null, isToday: true, createdOn: syncedOn },
     standing: describeStanding(account, now),
+    latestPosts: account.posts.slice(0, LATEST_POSTS).map(post => tileOf(account, post)),
     syncedOn,
     staleNotice: staleNotice(account, now)?.text ?? null,
   }

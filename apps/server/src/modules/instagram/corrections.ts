@@ -1,18 +1,24 @@
+import type { PostLabels } from '@iaa/analytics'
 import { posts } from '@iaa/db'
-import { and, eq } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 
-import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { changeStoredAccount } from './stored-account.ts'
 
-/** Records the creator's word on whether a reel is a trial. Null goes back to Instagram's hint. */
-export function correctTrial(runtime: Runtime, userId: string, reelId: string, isTrial: boolean | null): Promise<void> {
+/** Records the creator's word on a post, which no sync and no model changes. What is left out stays as it is. */
+export function correctPost(
+  runtime: Runtime,
+  userId: string,
+  postId: string,
+  { isTrial, labels }: { isTrial?: boolean; labels: Partial<PostLabels> },
+): Promise<void> {
   return changeStoredAccount(runtime, userId, async connection => {
-    const corrected = await runtime.db
+    await runtime.db
       .update(posts)
-      .set({ trialCorrection: isTrial })
-      .where(and(eq(posts.connectionId, connection.id), eq(posts.id, reelId), eq(posts.mediaType, 'reel')))
-      .returning({ id: posts.id })
-    if (corrected.length === 0) throw notFound('reel')
+      .set({
+        trialCorrection: isTrial,
+        labelCorrections: sql`coalesce(${posts.labelCorrections}, '{}') || ${JSON.stringify(labels)}::text::jsonb`,
+      })
+      .where(and(eq(posts.connectionId, connection.id), eq(posts.id, postId)))
   })
 }

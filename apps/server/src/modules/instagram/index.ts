@@ -1,5 +1,5 @@
 export { connectionStatus, findConnection } from './connections.ts'
-export { correctTrial } from './corrections.ts'
+export { correctPost } from './corrections.ts'
 export { exportInstagramData } from './export.ts'
 export { GraphFailure } from './graph/failure.ts'
 export { checkAppCredentials } from './graph/login.ts'

@@ -5,6 +5,7 @@ import type { AnyElysia } from 'elysia'
 import { Elysia } from 'elysia'
 import { z } from 'zod'
 
+import { queryText } from '../../http/input.ts'
 import { createRateLimit } from '../../http/rate-limit.ts'
 import { Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
@@ -21,6 +22,8 @@ import { pictureResponse, readAvatar, readPostPicture } from './thumbnails.ts'
 
 export function instagramRoutes(runtime: Runtime): AnyElysia {
   const limitRefreshes = createRateLimit(runtime.settings, 3, 60)
+  // Scrolling a grid asks for hundreds, and must not use up the requests that the rest of the app needs.
+  const limitPictures = createRateLimit(runtime.settings, 5 * runtime.settings.REQUESTS_PER_MINUTE, 60)
 
   async function statusAfter(user: UserRow, change: Promise<void>): Promise<InstagramStatus> {
     await change
@@ -82,15 +85,12 @@ export function instagramRoutes(runtime: Runtime): AnyElysia {
       },
     )
     .get('/ig/posts', ({ user, query }) => searchPosts(runtime, user, query), {
-      // Elysia splits a query value at its commas.
-      query: pageQuerySchema.extend({
-        search: z
-          .preprocess(parts => (Array.isArray(parts) ? parts.join(',') : parts), z.string().max(200))
-          .default(''),
-      }),
+      query: pageQuerySchema.extend({ search: queryText(200).default('') }),
       response: pageSchema(postCardSchema),
       detail: { operationId: 'listPosts', summary: 'List posts, newest first, or search their captions' },
     })
+
+  const pictures = signedInRoutes(runtime, 'instagram', limitPictures)
     .get(
       '/ig/posts/:id/thumbnail',
       async ({ user, params }) => pictureResponse(await readPostPicture(runtime, user.id, params.id)),
@@ -103,5 +103,5 @@ export function instagramRoutes(runtime: Runtime): AnyElysia {
       detail: { operationId: 'getAvatar', summary: "Fetch the account's profile picture" },
     })
 
-  return new Elysia().use(metaRoutes(runtime)).use(forUsers)
+  return new Elysia().use(metaRoutes(runtime)).use(forUsers).use(pictures)
 }

@@ -2,6 +2,7 @@ import type { Topic } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
 import { Elysia } from 'elysia'
 
+import type { RateLimit } from '../../http/rate-limit.ts'
 import { createRateLimit } from '../../http/rate-limit.ts'
 import { Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
@@ -16,7 +17,7 @@ type SignedInRoutes = Elysia<
 
 const requestLimit = perRuntime(({ settings }) => createRateLimit(settings, settings.REQUESTS_PER_MINUTE, 60))
 
-async function identify(runtime: Runtime, request: Request): Promise<Caller> {
+async function identify(runtime: Runtime, request: Request, limit: RateLimit): Promise<Caller> {
   const token = request.headers.get('authorization')?.match(/^Bearer (\S+)$/i)?.[1]
   // Elysia would report any other error from here as a body that cannot be read.
   const session =
@@ -26,16 +27,16 @@ async function identify(runtime: Runtime, request: Request): Promise<Caller> {
       throw new Refusal(503, 'not_ready', "The server's database isn't answering. Please try again in a moment.")
     }))
   if (!session) throw new Refusal(401, 'signed_out', 'Please sign in again.')
-  await requestLimit(runtime)(session.user.id)
+  await limit(session.user.id)
   return { user: session.user, sessionId: session.id }
 }
 
 /** Routes whose handlers get `user` and `sessionId`. The session is checked before the body is read, so a guest always gets 401. */
-export function signedInRoutes(runtime: Runtime, topic: Topic): SignedInRoutes {
+export function signedInRoutes(runtime: Runtime, topic: Topic, limit = requestLimit(runtime)): SignedInRoutes {
   const callers = new WeakMap<Request, Caller>()
   return new Elysia({ detail: { tags: [topic], security: [{ session: [] }] } })
-    .onParse(async ({ request }) => void callers.set(request, await identify(runtime, request)))
+    .onParse(async ({ request }) => void callers.set(request, await identify(runtime, request, limit)))
     .derive(
-      async ({ request }) => callers.get(request) ?? (await identify(runtime, request)),
+      async ({ request }) => callers.get(request) ?? (await identify(runtime, request, limit)),
     ) as unknown as SignedInRoutes
 }

@@ -12,15 +12,15 @@ import { landscapeScene } from './landscape.ts'
 import { linkHasExpired, picturePath } from './links.ts'
 import { potteryScene } from './pottery.ts'
 
+/** A PNG that depends only on its key, which may start with a pot and its glaze: "mug-celadon/17". */
+export function paintPicture(key: string): Uint8Array<ArrayBuffer> {
+  const dice = createDice(key)
+  return new Uint8Array(paint(potteryScene(key.split('/')[0]!, dice) ?? landscapeScene(dice)))
+}
+
 /** Posts' pictures, and the pages that their permalinks open. */
 export function pictureRoutes(world: World): Hono {
-  const painted = new LRUCache<string, Uint8Array<ArrayBuffer>>({
-    max: 300,
-    memoMethod: key => {
-      const dice = createDice(key)
-      return new Uint8Array(paint(potteryScene(key.split('/')[0]!, dice) ?? landscapeScene(dice)))
-    },
-  })
+  const painted = new LRUCache<string, Uint8Array<ArrayBuffer>>({ max: 300, memoMethod: key => paintPicture(key) })
 
   return new Hono()
     .get('/pictures/:subject/:postId', context =>

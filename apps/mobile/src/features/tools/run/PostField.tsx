@@ -1,4 +1,5 @@
 import type { PostCard as Post } from '@iaa/contracts'
+import { useQuery } from '@tanstack/react-query'
 import ChevronsUpDown from 'lucide-react-native/icons/chevrons-up-down'
 import SearchX from 'lucide-react-native/icons/search-x'
 import X from 'lucide-react-native/icons/x'
@@ -8,7 +9,7 @@ import { Modal, View } from 'react-native'
 import { useReducedMotion } from 'react-native-reanimated'
 import { useDebounce } from 'use-debounce'
 
-import { listPostsInfiniteOptions } from '@/api/@tanstack/react-query.gen'
+import { getPostOptions, listPostsInfiniteOptions } from '@/api/@tanstack/react-query.gen'
 import {
   Button,
   Field,
@@ -104,7 +105,12 @@ export function PostField({
 }: Props): ReactNode {
   const styles = useInputStyles()
   const [isPicking, setIsPicking] = useState(false)
-  const post = pickedPosts.get(value)
+  // A link from a post's page brings only its id.
+  const { data: linked } = useQuery({
+    ...getPostOptions({ path: { id: value } }),
+    enabled: value !== '' && !pickedPosts.has(value),
+  })
+  const post = pickedPosts.get(value) ?? (linked && { ...linked.tile, permalink: linked.permalink, figures: [] })
   const words = value ? 'The post that you chose earlier' : placeholder
 
   function pick(picked: Post): void {

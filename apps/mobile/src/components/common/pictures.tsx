@@ -1,0 +1,79 @@
+import type { MediaType, PostCard } from '@iaa/contracts'
+import { Image } from 'expo-image'
+import type { LucideIcon } from 'lucide-react-native'
+import Clapperboard from 'lucide-react-native/icons/clapperboard'
+import Photo from 'lucide-react-native/icons/image'
+import Images from 'lucide-react-native/icons/images'
+import UserRound from 'lucide-react-native/icons/user-round'
+import Video from 'lucide-react-native/icons/video'
+import type { ReactNode } from 'react'
+import { useMemo } from 'react'
+import type { StyleProp, ViewStyle } from 'react-native'
+import { StyleSheet, View } from 'react-native'
+
+import { SERVER_URL } from '@/lib/server-url'
+import { useSession } from '@/lib/session'
+import { CORNER, themedStyles, TOUCH_TARGET } from '@/theme'
+
+import { Icon } from '../ui/icon'
+
+export const FORMAT_ICONS: Record<MediaType, LucideIcon> = {
+  image: Photo,
+  video: Video,
+  carousel: Images,
+  reel: Clapperboard,
+}
+
+const useStyles = themedStyles(palette => ({
+  frame: {
+    aspectRatio: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    overflow: 'hidden',
+    backgroundColor: palette.fill,
+  },
+  avatar: { width: TOUCH_TARGET, borderRadius: CORNER.round },
+}))
+
+interface Props {
+  path: string
+  /** Lies under the picture, and is what shows if the picture never comes. */
+  icon: LucideIcon
+  style: StyleProp<ViewStyle>
+}
+
+function ServerPicture({ path, icon, style }: Props): ReactNode {
+  const token = useSession(state => state.session?.token)
+  const source = useMemo(
+    () => ({ uri: `${SERVER_URL}${path}`, headers: { authorization: `Bearer ${token}` } }),
+    [path, token],
+  )
+  return (
+    <View aria-hidden style={[useStyles().frame, style]}>
+      <Icon icon={icon} tone="secondary" />
+      <Image
+        source={source}
+        recyclingKey={path}
+        cachePolicy="memory"
+        accessibilityLabel=""
+        style={StyleSheet.absoluteFill}
+      />
+    </View>
+  )
+}
+
+export function PostPicture({
+  post: { id, mediaType },
+  style,
+}: Pick<Props, 'style'> & { post: Pick<PostCard, 'id' | 'mediaType'> }): ReactNode {
+  return (
+    <ServerPicture path={`/ig/posts/${encodeURIComponent(id)}/thumbnail`} icon={FORMAT_ICONS[mediaType]} style={style} />
+  )
+}
+
+export function Avatar({ username }: { username: string }): ReactNode {
+  // The name keeps one account's cached picture from showing for the next.
+  return (
+    <ServerPicture path={`/ig/avatar?of=${encodeURIComponent(username)}`} icon={UserRound} style={useStyles().avatar} />
+  )
+}

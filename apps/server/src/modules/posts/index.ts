@@ -1,0 +1,2 @@
+export { introducePost } from './introduction.ts'
+export { tileOf } from './tiles.ts'
