@@ -89,8 +89,13 @@ it('opens a free chat in which "it" is the post', async () => {
   const socket = await openSocket(creator)
   onTestFinished(() => void socket.close())
   const say = async text => toPlainText((await ask(creator, socket, text, thread.id)).result)
-  console.log(opening.text, opening.result.followUps)
-  for (const q of ['How does it compare with my typical post?', 'What did people ask in its comments?', 'How many saves did it get?', 'Why did it do well?', 'How did it do?', 'what do people ask in the comments on it?', 'what was its reach?']) console.log(q, '=>', await say(q))
-  for (const chip of opening.result.followUps) expect(await say(chip), chip).toContain('Pot 2')
-  expect(await say('how many saves did it get?')).toMatch(/Pot 2[\s\S]*22 saves/)
+  expect(opening.text).toContain('4.1× your typical reel')
+  expect(opening.result.followUps).toHaveLength(3)
+  for (const chip of opening.result.followUps) expect(await say(chip), chip).toMatch(/^That reel has/)
+  for (const aside of ['how many followers do I have?', 'Tell me a joke about my best reels']) {
+    await say(aside)
+    expect(await say('how many saves did it get?'), aside).toMatch(/^That reel has 22 saves/)
+  }
+  await say('which post got the most saves?')
+  expect(await say('how many likes did it get?')).toMatch(/^That photo has 990 likes/)
 })

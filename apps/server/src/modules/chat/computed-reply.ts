@@ -9,11 +9,13 @@ import {
   starterQuestions,
 } from '@iaa/analytics'
 import type { Result } from '@iaa/contracts'
+import type { ThreadRow } from '@iaa/db'
 
 import { modelKind } from '../../config/services.ts'
 import type { Runtime } from '../../runtime.ts'
 import type { AccountAtTime } from '../assistant/index.ts'
 import { canWrite, noModelNote } from '../assistant/index.ts'
+import { readPostContext } from './subjects.ts'
 
 export interface ReplyPlan {
   /** Null when the model must write the reply. */
@@ -47,10 +49,14 @@ export async function planReply(
   runtime: Runtime,
   at: AccountAtTime,
   text: string,
-  previous: QuestionContext | null,
+  thread: Pick<ThreadRow, 'id' | 'context'>,
 ): Promise<ReplyPlan> {
   const { account, now } = at
-  const { result, context, isPlain } = readQuestion(text, previous, account, now)
+  const previous = thread.context as QuestionContext | null
+  const reading = readQuestion(text, previous, account, now)
+  // When no other post is being talked about, a thread that opened on one comes back to it.
+  const opening = !reading.result && !previous?.postIds.length && (await readPostContext(runtime, thread.id))
+  const { result, context, isPlain } = opening ? readQuestion(text, opening, account, now) : reading
   const hasModel = modelKind(runtime) === 'connected'
   if (result && !hasModel) return { result, context }
   if (result && context && (isPlain || isDataChip(text, account, now)))

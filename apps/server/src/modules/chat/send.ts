@@ -92,7 +92,7 @@ export async function sendMessage(
   ])
   const now = runtime.clock.now()
   const previous = thread.context as QuestionContext | null
-  const plan = await planReply(runtime, { account, now: now.getTime() }, text, previous)
+  const plan = await planReply(runtime, { account, now: now.getTime() }, text, thread)
   const { result, context } = plan
   const blank = {
     threadId,

@@ -1,5 +1,9 @@
+import type { QuestionContext } from '@iaa/analytics'
+import { contextOf } from '@iaa/analytics'
 import type { Result, ThreadSubject } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
+import { chatMessages } from '@iaa/db'
+import { eq } from 'drizzle-orm'
 
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
@@ -22,4 +26,16 @@ export async function readSubject(
   const subject = await (kind === 'toolRun' ? findToolRunResult : findAutomationRunResult)(runtime, user.id, id)
   if (!subject) throw notFound('result')
   return subject
+}
+
+/** For a thread that opened on one post: the context in which "it" is that post. */
+export async function readPostContext({ db }: Runtime, threadId: string): Promise<QuestionContext | null> {
+  const [first] = await db
+    .select({ result: chatMessages.result })
+    .from(chatMessages)
+    .where(eq(chatMessages.threadId, threadId))
+    .orderBy(chatMessages.position)
+    .limit(1)
+  const context = first?.result && contextOf(first.result)
+  return context?.postIds.length === 1 ? context : null
 }
