@@ -1,6 +1,7 @@
 export { CopyButton } from './common/copy-button'
+export { FORMAT_ICONS } from './common/format-icons'
 export { Page } from './common/page'
-export { Avatar, FORMAT_ICONS, PostPicture } from './common/pictures'
+export { Avatar, PostPicture } from './common/pictures'
 export { Markdown } from './common/result/markdown/markdown'
 export { PostCard } from './common/result/post-card'
 export { ResultView } from './common/result/result-view'

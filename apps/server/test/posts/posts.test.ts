@@ -12,10 +12,14 @@ const server = await serveForTests()
 async function newCreator(seed) {
   const file = generateAccount({ seed, posts: 30 })
   file.posts.forEach((post, index) =>
-    Object.assign(post, { caption: `Pot ${index}`, comments: 10, saves: 20 + index }, [
-      { mediaType: 'reel', likes: 90 },
-      { mediaType: 'image', likes: 990 },
-    ][index % 2]),
+    Object.assign(
+      post,
+      { caption: `Pot ${index}`, comments: 10, saves: 20 + index },
+      [
+        { mediaType: 'reel', likes: 90 },
+        { mediaType: 'image', likes: 990 },
+      ][index % 2],
+    ),
   )
   file.posts[0].likes = 5
   file.posts[0].postedAt = new Date(Date.parse(file.asOf) - HOUR).toISOString()
@@ -53,7 +57,7 @@ it('sets each post against its own format, and sorts, filters and pages', async 
   expect(await places({ order: 'highest' })).not.toContain(5)
 
   const seen = []
-  for (let before; before !== null; ) {
+  for (let before; before !== null;) {
     const { items, next } = await api('/posts', { query: { limit: 10, before } })
     seen.push(...items.map(({ id }) => id))
     before = next

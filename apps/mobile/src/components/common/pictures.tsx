@@ -1,11 +1,7 @@
-import type { MediaType, PostCard } from '@iaa/contracts'
+import type { PostCard } from '@iaa/contracts'
 import { Image } from 'expo-image'
 import type { LucideIcon } from 'lucide-react-native'
-import Clapperboard from 'lucide-react-native/icons/clapperboard'
-import Photo from 'lucide-react-native/icons/image'
-import Images from 'lucide-react-native/icons/images'
 import UserRound from 'lucide-react-native/icons/user-round'
-import Video from 'lucide-react-native/icons/video'
 import type { ReactNode } from 'react'
 import { useMemo } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
@@ -16,13 +12,7 @@ import { useSession } from '@/lib/session'
 import { CORNER, themedStyles, TOUCH_TARGET } from '@/theme'
 
 import { Icon } from '../ui/icon'
-
-export const FORMAT_ICONS: Record<MediaType, LucideIcon> = {
-  image: Photo,
-  video: Video,
-  carousel: Images,
-  reel: Clapperboard,
-}
+import { FORMAT_ICONS } from './format-icons'
 
 const useStyles = themedStyles(palette => ({
   frame: {
@@ -67,7 +57,11 @@ export function PostPicture({
   style,
 }: Pick<Props, 'style'> & { post: Pick<PostCard, 'id' | 'mediaType'> }): ReactNode {
   return (
-    <ServerPicture path={`/ig/posts/${encodeURIComponent(id)}/thumbnail`} icon={FORMAT_ICONS[mediaType]} style={style} />
+    <ServerPicture
+      path={`/ig/posts/${encodeURIComponent(id)}/thumbnail`}
+      icon={FORMAT_ICONS[mediaType]}
+      style={style}
+    />
   )
 }
 

@@ -32,7 +32,13 @@ interface Props<Item> {
 }
 
 /** Fills a page that does not scroll itself, and fetches more as its end comes near. */
-export function PagedList<Item extends { id: string }>({ query, renderItem, empty, header, grid }: Props<Item>): ReactNode {
+export function PagedList<Item extends { id: string }>({
+  query,
+  renderItem,
+  empty,
+  header,
+  grid,
+}: Props<Item>): ReactNode {
   const { bottom } = useSafeAreaInsets()
   return (
     <FlashList

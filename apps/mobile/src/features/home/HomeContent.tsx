@@ -80,7 +80,15 @@ export function HomeContent({ home: { overview, usage }, isSyncing, onSync, onOp
       {overview && overview.latestPosts.length > 0 && (
         <Section
           title="Latest posts, against typical"
-          action={<Button kind="quiet" label="See all" aria-label="See all posts" onPress={() => onOpen('/posts')} style={styles.flushRight} />}
+          action={
+            <Button
+              kind="quiet"
+              label="See all"
+              aria-label="See all posts"
+              onPress={() => onOpen('/posts')}
+              style={styles.flushRight}
+            />
+          }
         >
           <TileRow tiles={overview.latestPosts} onOpen={id => onOpen(`/posts/${id}`)} />
         </Section>

@@ -52,10 +52,10 @@ export function HomeScreen(): ReactNode {
       subtitle={`@${home.username}`}
       actions={
         <>
-        <IconButton icon={Inbox} label={inboxLabel} count={home.unreadCount} onPress={() => router.push('/inbox')} />
-        <Tappable aria-label="Your posts" onPress={() => router.push('/posts')}>
-          <Avatar username={home.username} />
-        </Tappable>
+          <IconButton icon={Inbox} label={inboxLabel} count={home.unreadCount} onPress={() => router.push('/inbox')} />
+          <Tappable aria-label="Your posts" onPress={() => router.push('/posts')}>
+            <Avatar username={home.username} />
+          </Tappable>
         </>
       }
       footer={home.overview && <NewChatComposer />}

@@ -5,8 +5,8 @@ import { useState } from 'react'
 
 import { Button, Column, IconButton, OptionList, Page, TextField } from '@/components'
 
-export const LABEL_NAMES = { subject: 'Subject', hook: 'Hook' }
-export type LabelKind = keyof typeof LABEL_NAMES
+import type { LabelKind } from './presentation'
+import { LABEL_NAMES } from './presentation'
 
 interface Props {
   kind: LabelKind

@@ -23,7 +23,11 @@ export function PostComments({ comments, whyNoComments }: Pick<PostDetails, 'com
         <Column key={id} accessible style={styles.comment}>
           <Text>{text}</Text>
           <Text kind="detail" tone="secondary">
-            {compact([postedOn, likes && `${likes} ${likes === 1 ? 'like' : 'likes'}`, isAnswered && 'You replied']).join(' · ')}
+            {compact([
+              postedOn,
+              likes && `${likes} ${likes === 1 ? 'like' : 'likes'}`,
+              isAnswered && 'You replied',
+            ]).join(' · ')}
           </Text>
         </Column>
       ))}

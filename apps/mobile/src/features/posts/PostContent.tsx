@@ -10,11 +10,10 @@ import { StyleSheet, View } from 'react-native'
 import { Button, IconButton, Inline, Page, PostPicture, Row, Section, Tappable, Text, Toggle } from '@/components'
 import { CORNER, SPACE } from '@/theme'
 
-import type { LabelKind } from './LabelContent'
-import { LABEL_NAMES } from './LabelContent'
 import { PostComments } from './PostComments'
 import { PostFigures } from './PostFigures'
-import { standingOf, toneOf } from './Tile'
+import type { LabelKind } from './presentation'
+import { LABEL_NAMES, standingOf, toneOf } from './presentation'
 
 const LABEL_SOURCES = {
   model: 'The AI model chose these from the caption.',
@@ -51,7 +50,7 @@ function Caption({ text }: { text: string }): ReactNode {
   const [isWhole, setIsWhole] = useState(false)
   return (
     <Tappable aria-expanded={isWhole} onPress={() => setIsWhole(!isWhole)}>
-      <Text numberOfLines={isWhole ? undefined : 2}>{isWhole ? text : text.replace(/\s+/g, ' ')}</Text>
+      <Text numberOfLines={isWhole ? undefined : 2}>{isWhole ? text : text.replace(/\n\s*/g, '\n')}</Text>
     </Tappable>
   )
 }
@@ -77,7 +76,14 @@ export function PostContent({ post, isOnline, onCorrect, onEditLabel, ...actions
       actions={<IconButton icon={ArrowUpRight} label="Open on Instagram" onPress={actions.onOpenOutside} />}
       footer={
         <Inline wraps>
-          <Button sharesRow kind="secondary" icon={ChartColumn} label="Analyze" disabled={!isOnline} onPress={actions.onAnalyze} />
+          <Button
+            sharesRow
+            kind="secondary"
+            icon={ChartColumn}
+            label="Analyze"
+            disabled={!isOnline}
+            onPress={actions.onAnalyze}
+          />
           <Button sharesRow icon={MessageCircle} label="Ask about this" disabled={!isOnline} onPress={actions.onAsk} />
         </Inline>
       }
@@ -100,14 +106,26 @@ export function PostContent({ post, isOnline, onCorrect, onEditLabel, ...actions
         <Row
           title="Sponsored"
           control={
-            <Toggle label="Sponsored" isOn={labels.isSponsored} disabled={!isOnline} onChange={isSponsored => onCorrect({ isSponsored })} />
+            <Toggle
+              label="Sponsored"
+              isOn={labels.isSponsored}
+              disabled={!isOnline}
+              onChange={isSponsored => onCorrect({ isSponsored })}
+            />
           }
         />
         {tile.mediaType === 'reel' && (
           <Row
             title="Trial reel"
             detail="Trials set no baseline and fire no alert"
-            control={<Toggle label="Trial reel" isOn={tile.isTrial} disabled={!isOnline} onChange={isTrial => onCorrect({ isTrial })} />}
+            control={
+              <Toggle
+                label="Trial reel"
+                isOn={tile.isTrial}
+                disabled={!isOnline}
+                onChange={isTrial => onCorrect({ isTrial })}
+              />
+            }
           />
         )}
         <Text kind="detail" tone="secondary" style={styles.source}>

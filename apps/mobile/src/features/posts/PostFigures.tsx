@@ -5,7 +5,7 @@ import { View } from 'react-native'
 import { Inline, Text } from '@/components'
 import { SPACE, themedStyles } from '@/theme'
 
-import { toneOf } from './Tile'
+import { toneOf } from './presentation'
 
 const useStyles = themedStyles(palette => ({
   row: { alignItems: 'baseline', paddingVertical: 10, borderBottomWidth: 1, borderColor: palette.hairline },

@@ -12,9 +12,10 @@ import { useIsOnline } from '@/lib/connectivity'
 import { openOutside } from '@/lib/links'
 import { refreshTopics } from '@/lib/query-client'
 
-import type { LabelKind } from './LabelContent'
-import { LABEL_NAMES, LabelContent } from './LabelContent'
+import { LabelContent } from './LabelContent'
 import { PostContent } from './PostContent'
+import type { LabelKind } from './presentation'
+import { LABEL_NAMES } from './presentation'
 
 /** A switch moves at once, and back again if the server refuses. */
 function withPending(post: PostDetails, correction: PostCorrection = {}): PostDetails {

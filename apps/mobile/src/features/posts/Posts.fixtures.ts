@@ -6,7 +6,8 @@ import { SAMPLE_TILES } from '@/gallery/sample-posts'
 
 import { LabelContent } from './LabelContent'
 import { PostContent } from './PostContent'
-import { EVERY_POST, PostsContent } from './PostsContent'
+import { PostsContent } from './PostsContent'
+import { EVERY_POST } from './presentation'
 
 const choices: PostChoices = {
   count: 204,
@@ -60,6 +61,13 @@ export default {
   }),
   ...defineFixtures(PostContent, { reel: { ...page, post: reel }, trial: { ...page, post: trial } }),
   ...defineFixtures(LabelContent, {
-    subject: { kind: 'subject', names: choices.subjects, value: 'Glazing', isSaving: false, onChoose: noop, onClose: noop },
+    subject: {
+      kind: 'subject',
+      names: choices.subjects,
+      value: 'Glazing',
+      isSaving: false,
+      onChoose: noop,
+      onClose: noop,
+    },
   }),
 }

@@ -1,4 +1,4 @@
-import type { PostSelection, PostTile } from '@iaa/contracts'
+import type { PostTile } from '@iaa/contracts'
 import LayoutGrid from 'lucide-react-native/icons/layout-grid'
 import SearchX from 'lucide-react-native/icons/search-x'
 import type { ReactNode } from 'react'
@@ -10,9 +10,8 @@ import { SPACE } from '@/theme'
 
 import type { FiltersProps } from './Filters'
 import { Filters } from './Filters'
-import { GRID, Tile } from './Tile'
-
-export const EVERY_POST: PostSelection = { measure: 'engagement', order: 'newest' }
+import { EVERY_POST, GRID } from './presentation'
+import { Tile } from './Tile'
 
 const styles = StyleSheet.create({
   header: { paddingHorizontal: GRID.gap / 2, paddingBottom: SPACE.md },
@@ -57,7 +56,11 @@ export function PostsContent({ query, onOpen, ...filters }: Props): ReactNode {
                 detail: 'Try another measure, format or subject.',
                 action: { label: 'Show all posts', onPress: () => onSelect(EVERY_POST) },
               }
-            : { icon: LayoutGrid, title: 'No posts yet', detail: 'Posts appear here a few hours after you publish them.' }
+            : {
+                icon: LayoutGrid,
+                title: 'No posts yet',
+                detail: 'Posts appear here a few hours after you publish them.',
+              }
         }
       />
     </Page>

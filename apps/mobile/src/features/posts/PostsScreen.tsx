@@ -8,7 +8,8 @@ import { Page, QueryPlaceholder } from '@/components'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { usePagedQuery } from '@/lib/use-paged-query'
 
-import { EVERY_POST, PostsContent } from './PostsContent'
+import { PostsContent } from './PostsContent'
+import { EVERY_POST } from './presentation'
 
 const TILES_PER_PAGE = 90
 

@@ -1,14 +1,13 @@
-import type { PostReading, PostTile } from '@iaa/contracts'
+import type { PostTile } from '@iaa/contracts'
 import { FORMAT_NAMES } from '@iaa/contracts'
 import { compact } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import { FORMAT_ICONS, Icon, Inline, PostPicture, Tappable, Text } from '@/components'
-import type { Tone } from '@/theme'
-import { CORNER, SPACE, themedStyles } from '@/theme'
+import { CORNER, themedStyles } from '@/theme'
 
-export const GRID = { columns: 3, gap: SPACE.sm }
+import { GRID, standingOf, toneOf } from './presentation'
 
 const useStyles = themedStyles(palette => ({
   tile: { gap: 6, marginHorizontal: GRID.gap / 2 },
@@ -21,20 +20,10 @@ const useStyles = themedStyles(palette => ({
     borderRadius: CORNER.sm,
     backgroundColor: palette.content,
   },
-  numbers: { alignItems: 'baseline', rowGap: 0, columnGap: SPACE.xs, paddingHorizontal: 2 },
+  numbers: { alignItems: 'baseline', rowGap: 0, columnGap: 6, paddingHorizontal: 2 },
   row: { flexDirection: 'row', marginHorizontal: -GRID.gap / 2 },
   cell: { width: `${100 / GRID.columns}%` },
 }))
-
-export function toneOf({ verdict, times }: PostReading): Tone {
-  if (times === null) return 'secondary'
-  return verdict === null ? 'text' : verdict === 'better' ? 'good' : 'bad'
-}
-
-/** The multiple, or why there is none. */
-export function standingOf({ times, isTrial, isCollecting }: PostTile): string | null {
-  return times ?? (isTrial ? 'Trial' : isCollecting ? 'New' : null)
-}
 
 interface Props {
   tile: PostTile
@@ -61,7 +50,7 @@ export function Tile({ tile, measureName = 'Likes + comments', onOpen }: Props):
           <Icon icon={FORMAT_ICONS[mediaType]} size={12} />
         </View>
       )}
-      <Inline isSpread wraps style={styles.numbers}>
+      <Inline wraps style={styles.numbers}>
         <Text kind="label" tone={toneOf(tile)}>
           {standingOf(tile) ?? '–'}
         </Text>

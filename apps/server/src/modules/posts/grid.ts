@@ -20,7 +20,10 @@ function arrange(account: Account, { measure, order, format, subject }: PostSele
 }
 
 /** The cursor counts the posts that remain, so a new post at the top does not shift the pages. */
-export function listTiles(account: Account, { before, limit, ...selection }: PageQuery & PostSelection): Page<PostTile> {
+export function listTiles(
+  account: Account,
+  { before, limit, ...selection }: PageQuery & PostSelection,
+): Page<PostTile> {
   const remaining = arrange(account, selection).slice(before ? -before : 0)
   return {
     items: remaining.slice(0, limit).map(post => tileOf(account, post, selection.measure)),

@@ -12,7 +12,6 @@ import { Tappable } from '../../ui/tappable'
 import { Text } from '../../ui/text'
 import { PostPicture } from '../pictures'
 
-
 const useStyles = themedStyles(palette => ({
   card: {
     flexDirection: 'row',
