@@ -4,7 +4,7 @@ import { customToolSchema } from './custom-tools.ts'
 import { paywallReasonSchema, planIdSchema, toolTierSchema } from './plans.ts'
 import { resultSchema, scopeSchema } from './result.ts'
 import { toolFieldSchema, toolInputsSchema, typedInputsSchema } from './tool-fields.ts'
-import { requestIdSchema } from './validation.ts'
+import { instructionsSchema, requestIdSchema } from './validation.ts'
 
 export const toolGroupSchema = z.enum(['analyze', 'create', 'earn', 'custom'])
 export type ToolGroup = z.infer<typeof toolGroupSchema>
@@ -50,6 +50,8 @@ export const runRequestSchema = z.object({
   inputs: typedInputsSchema.default({}),
   /** Sending the same id again rejoins that run, or retries it if it failed. */
   requestId: requestIdSchema.optional(),
+  /** The run that this one regenerates. It is free if it could only repeat that one. */
+  regenerates: z.uuid().optional(),
   /** Answer with the run still `running` after this long. Without it, the answer waits for the end. */
   waitSeconds: z.number().min(0).max(60).optional(),
 })
@@ -61,6 +63,9 @@ export const trialRequestSchema = runRequestSchema.extend({
   toolId: z.string().optional(),
 })
 export type TrialRequest = z.infer<typeof trialRequestSchema>
+
+export const toolDescriptionSchema = z.object({ description: instructionsSchema })
+export type ToolDescription = z.infer<typeof toolDescriptionSchema>
 
 export const toolRunSchema = z
   .object({

@@ -94,9 +94,13 @@ function toFinding(trial: Trial, since: number): Finding {
   }
 }
 
+export function patternPosts(account: Account): Post[] {
+  return settledPosts(account.posts, account.syncedAt).slice(0, MOST_POSTS)
+}
+
 /** Traits of recent posts that go with clearly better or worse results. */
 export function patternFindings(account: Account): Finding[] {
-  const posts = settledPosts(account.posts, account.syncedAt).slice(0, MOST_POSTS)
+  const posts = patternPosts(account)
   const trials = everyTrial(account, posts)
   const clear = trials.filter(trial => isClearSplit(trial, trials.length)).sort((a, b) => Math.abs(b.z) - Math.abs(a.z))
   const winners = clear.filter(({ z }) => z > 0)

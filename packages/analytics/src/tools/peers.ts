@@ -45,6 +45,7 @@ function atDayOne(post: Post): Post[] {
       ...post.dayOne,
       shares: null,
       views: null,
+      follows: null,
       engagement: likes === null || comments === null ? null : likes + comments,
     },
   ]

@@ -1,7 +1,7 @@
-import { uniq } from 'es-toolkit'
+import { sortBy, uniq } from 'es-toolkit'
 import { distance } from 'fastest-levenshtein'
 
-import { foldText, hashtagsOf } from '../captions.ts'
+import { foldText, HASHTAG_PATTERN, hashtagsOf } from '../captions.ts'
 import { bodyOf, DISCLOSURE_TAGS, wordingOf } from './caption-text.ts'
 import type { Voice } from './profile.ts'
 
@@ -31,16 +31,6 @@ export function repeatsOneOf(captions: string[]): (caption: string) => boolean {
   }
 }
 
-/** A line lifted from an example states that post's facts. Sign-offs are meant to be reused. */
-export function withoutBorrowedLines(draft: string, examples: string[], voice: Voice | null): string {
-  const borrowed = new Set(examples.flatMap(caption => bodyOf(caption).split('\n').map(wordingOf)))
-  for (const wording of ['', ...(voice?.signOffs ?? []).map(wordingOf)]) borrowed.delete(wording)
-  return draft
-    .split('\n')
-    .filter(line => !borrowed.has(wordingOf(line)))
-    .join('\n')
-}
-
 function inLetterCase(text: string, voice: Voice | null): string {
   // Links are case-sensitive.
   return text.replaceAll(/\S+/g, word =>
@@ -54,37 +44,24 @@ function inLetterCase(text: string, voice: Voice | null): string {
   )
 }
 
-function chooseHashtags(draft: string, topic: string, voice: Voice | null): string[] {
-  const asked = hashtagsOf(foldText(topic))
-  const suggested = hashtagsOf(foldText(draft)).filter(tag => !DISCLOSURE_TAGS.has(tag) && /\p{L}/u.test(tag))
-  const [favourite, ...usual] = voice?.usualHashtags ?? []
-  const count = Math.min(CAPTION_LIMITS.hashtags, Math.max(asked.length, voice?.hashtagCount ?? 3))
-  return uniq([...asked, ...(favourite ? [favourite] : []), ...suggested, ...usual]).slice(0, count)
+/** Drops the hashtags past Instagram's limit, a paid post's disclosure last of all, and cuts what is too long. */
+export function withinCaptionLimits(caption: string): string {
+  const text = caption.replaceAll('＃', '#')
+  const tags = Array.from(text.matchAll(HASHTAG_PATTERN), ([tag], index) => ({ tag, index }))
+  const kept = sortBy(tags, [({ tag }) => Number(!DISCLOSURE_TAGS.has(foldText(tag.slice(1))))])
+    .slice(0, CAPTION_LIMITS.hashtags)
+    .map(({ index }) => index)
+  let at = 0
+  const trimmed = text.replaceAll(HASHTAG_PATTERN, tag => (kept.includes(at++) ? tag : ''))
+  return fitWithin(trimmed.replaceAll(/ {2,}/g, ' ').trim(), CAPTION_LIMITS.characters)
 }
 
-/** Holds a draft to the creator's letter case and hashtag habit, and to Instagram's limits. It tags nobody whom the topic does not name. */
+/** Gives a template the creator's letter case and hashtag habit. */
 export function finishCaption(draft: string, topic: string, voice: Voice | null): string {
-  const tags = fitWithin(
-    chooseHashtags(draft, topic, voice)
-      .map(tag => `#${tag}`)
-      .join(' '),
-    CAPTION_LIMITS.characters / 2,
-  )
-  const body = bodyOf(draft.replaceAll('＃', '#'))
-    .split('\n')
-    .map(line =>
-      line
-        .replace(/(?: ?#[\p{L}\p{M}\p{N}_]+)+ *$/u, '')
-        .replaceAll(/#+(?=[\p{L}\p{M}\p{N}_])/gu, '')
-        .replaceAll(/(?<![\w.])@\w(?:[\w.]*\w)?/g, handle =>
-          foldText(topic).includes(foldText(handle)) ? handle : '[@handle]',
-        )
-        .trimEnd(),
-    )
-    .join('\n')
-    .replaceAll(/\n{3,}/g, '\n\n')
-    .trim()
-  return [fitWithin(inLetterCase(body, voice), CAPTION_LIMITS.characters - tags.length - 2), tags]
-    .filter(Boolean)
-    .join('\n\n')
+  const asked = hashtagsOf(foldText(topic))
+  const tags = uniq([...asked, ...(voice?.usualHashtags ?? [])])
+    .slice(0, Math.max(asked.length, voice?.hashtagCount ?? 0))
+    .map(tag => `#${tag}`)
+  const body = inLetterCase(draft.replaceAll(HASHTAG_PATTERN, '').replaceAll(/ +$/gm, ''), voice)
+  return withinCaptionLimits(`${body}\n\n${tags.join(' ')}`)
 }

@@ -18,6 +18,8 @@ interface Work {
   user: UserRow
   account: CurrentAccount
   run: NewRun
+  /** It regenerates a run on the same data. Unless a model writes, that can give nothing new, and is free. */
+  isRepeat: boolean
   perform: ToolDefinition['run']
 }
 
@@ -38,7 +40,7 @@ function explain(runtime: Runtime, run: NewRun, error: unknown): string {
  * Works on a run in the background, so that it outlives its request. The credit is reserved at the first model call;
  * a tool that makes none is stored and charged in one transaction.
  */
-export function attemptRun(runtime: Runtime, { user, account, run, perform }: Work): RunInProgress {
+export function attemptRun(runtime: Runtime, { user, account, run, isRepeat, perform }: Work): RunInProgress {
   const begun = Promise.withResolvers<void>()
   let reservation: Promise<CreditHold> | undefined
 
@@ -79,7 +81,7 @@ export function attemptRun(runtime: Runtime, { user, account, run, perform }: Wo
       const { isFree = false, ...result } = withNotice(await perform(context), staleNotice(account, context.now))
       return await (reservation
         ? settleRun(runtime, run, await reservation, { result }, isFree)
-        : recordResult(runtime, run, result, isFree))
+        : recordResult(runtime, run, result, isFree || isRepeat))
     } catch (error) {
       if (reservation) return settleRun(runtime, run, await reservation, { failure: explain(runtime, run, error) })
       if (error instanceof Refusal || error instanceof RepeatedRequest) throw error

@@ -1,6 +1,7 @@
 import type { Account } from '@iaa/analytics'
 import type {
   Block,
+  BlockOf,
   Note,
   NoteDraft,
   Result,
@@ -13,6 +14,12 @@ import type {
 
 import type { ObjectRequest, Writing, WritingRequest } from '../assistant/index.ts'
 
+export interface EarlierRun {
+  inputs: ToolInputs
+  result: Result
+  ranAt: number
+}
+
 export interface ToolContext {
   account: Account
   /** Business time, in epoch milliseconds. */
@@ -20,14 +27,14 @@ export interface ToolContext {
   /** Already checked against the fields. A post's id is one of `account.posts`. */
   inputs: ToolInputs
   /** This tool's latest result in History for the same Instagram account. Read only when called. */
-  previous: () => Promise<{ result: Result; ranAt: number } | null>
+  previous: () => Promise<EarlierRun | null>
   /** The creator's notes, oldest first. Read only when called. */
   notes: () => Promise<Note[]>
   /** Keeps something that the creator typed into the form as a note. Returns the line that says so, if it was kept. */
   remember: (draft: NoteDraft, replaces?: Note) => Promise<Block | null>
   model: ServerInfo['model']
   /** The line to show when there is no model to write with; null when there is one. */
-  withoutModel: () => Promise<Block | null>
+  withoutModel: () => Promise<BlockOf<'note'> | null>
   /** Calls the model, about this account unless `account` is null. The first call reserves the run's credit. */
   write: (request: Omit<WritingRequest, 'user' | 'account'> & { account?: null }) => Promise<Writing>
   /** Asks the model for a value, showing it nothing of the account. It reserves the credit as `write` does. */
@@ -45,6 +52,8 @@ export interface ToolDefinition {
   group: ToolGroup
   tier: ToolTier
   inputs: ToolField[]
+  /** Fills in what an empty input means today, so that History names it and Regenerate keeps to it. */
+  pinInputs?: (inputs: ToolInputs, account: Account) => ToolInputs
   /** Throwing fails the run, uncharged. A `Refusal`'s message is shown to the creator. */
   run: (context: ToolContext) => ToolOutcome | Promise<ToolOutcome>
 }

@@ -4,12 +4,14 @@ import type { ToolRunRow, UserRow } from '@iaa/db'
 import { shownTo, toolRuns } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
 import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm'
-import { pick } from 'es-toolkit'
+import { isEqual, pick } from 'es-toolkit'
 import { z } from 'zod'
 
 import { readPage, unlessHeld } from '../../database/paging.ts'
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
+import type { EarlierRun } from './definition.ts'
+import type { NewRun } from './run-record.ts'
 
 const SUMMARY_COLUMNS = pick(getTableColumns(toolRuns), [
   'id',
@@ -106,7 +108,7 @@ export async function findLatestRun(
 export async function findPreviousResult(
   runtime: Runtime,
   { userId, toolId, connectionId }: Pick<ToolRunRow, 'userId' | 'toolId'> & { connectionId: string },
-): Promise<{ result: Result; ranAt: number } | null> {
+): Promise<EarlierRun | null> {
   const row =
     toolId === null
       ? undefined
@@ -116,7 +118,18 @@ export async function findPreviousResult(
           toolId,
           and(eq(toolRuns.status, 'done'), eq(toolRuns.connectionId, connectionId)),
         )
-  return row?.result ? { result: row.result, ranAt: row.createdAt.getTime() } : null
+  return row?.result ? { inputs: row.inputs, result: row.result, ranAt: row.createdAt.getTime() } : null
+}
+
+/** Whether that run had this one's tool and inputs, and came after the latest sync. */
+export async function hadSameData(runtime: Runtime, id: string, run: NewRun, syncedAt: number): Promise<boolean> {
+  const [row] = await runtime.db.select().from(toolRuns).where(isOwnRun(run.userId, id))
+  return (
+    row?.status === 'done' &&
+    row.toolId === run.toolId &&
+    isEqual(row.inputs, run.inputs) &&
+    row.createdAt.getTime() >= syncedAt
+  )
 }
 
 /** A finished result, for a chat that starts from it. */

@@ -14,7 +14,7 @@ import { findTool } from './catalog.ts'
 import { defineCustomTool } from './custom/definition.ts'
 import { checkRoom, listCustomTools } from './custom/store.ts'
 import type { ToolDefinition } from './definition.ts'
-import { toToolRun } from './history.ts'
+import { hadSameData, toToolRun } from './history.ts'
 import { checkInputs, summarizeInputs } from './inputs.ts'
 import type { NewRun } from './run-record.ts'
 import { failAbandonedRuns, findRun } from './run-record.ts'
@@ -40,11 +40,12 @@ async function follow(runtime: Runtime, run: NewRun, deadline: number): Promise<
 async function runDefinition(
   runtime: Runtime,
   user: UserRow,
-  tool: Pick<ToolDefinition, 'name' | 'inputs' | 'run'> & { id: string | null },
+  tool: Pick<ToolDefinition, 'name' | 'inputs' | 'pinInputs' | 'run'> & { id: string | null },
   request: RunRequest,
 ): Promise<ToolOutput> {
-  const inputs = checkInputs(tool.inputs, request.inputs)
+  const given = checkInputs(tool.inputs, request.inputs)
   const account = await requireAccount(runtime, user)
+  const inputs = tool.pinInputs?.(given, account) ?? given
   const run: NewRun = {
     userId: user.id,
     requestId: request.requestId ?? randomUUID(),
@@ -56,8 +57,10 @@ async function runDefinition(
     createdAt: runtime.clock.now(),
   }
 
+  const { regenerates } = request
+  const isRepeat = regenerates !== undefined && (await hadSameData(runtime, regenerates, run, account.syncedAt))
   const deadline = Date.now() + (request.waitSeconds ?? Infinity) * 1000
-  const { begun, ended } = attemptRun(runtime, { user, account, run, perform: tool.run })
+  const { begun, ended } = attemptRun(runtime, { user, account, run, isRepeat, perform: tool.run })
   const waitedEnough =
     request.waitSeconds === undefined
       ? ended

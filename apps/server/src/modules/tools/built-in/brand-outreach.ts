@@ -1,79 +1,58 @@
-import { measureVoice, note, postsAbout, RATE_POSTS, say } from '@iaa/analytics'
+import { excerptOf, note, RATE_POSTS } from '@iaa/analytics'
 import { oneLine } from '@iaa/contracts'
+import { compact } from 'es-toolkit'
 
-import { invalidFields } from '../../../http/refusal.ts'
+import { writingToResult } from '../../assistant/index.ts'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
-import { plainIdea, writeIdea } from './outreach/idea.ts'
-import type { Pitch } from './outreach/letters.ts'
-import {
-  composeDirectMessage,
-  composeEmail,
-  composeFollowUp,
-  EMAIL_WORD_LIMIT,
-  sayAudience,
-} from './outreach/letters.ts'
-import { sayCredentials } from './shared/credentials.ts'
-import { bestRecentPosts, recentPosts } from './shared/habits.ts'
-import { cards, report, section } from './shared/report.ts'
+import { postsToShow } from './outreach/proof.ts'
+import { templateLetters } from './outreach/template.ts'
+import { tryModel } from './shared/model-part.ts'
+import { cards, report } from './shared/report.ts'
 
-// Words that every offer has, and that would match captions on any subject.
-const DEAL_WORDS =
-  /\b(?:reels?|stor(?:y|ies)|posts?|carousels?|photos?|videos?|sponsored|paid|collab\w*|partnership|featur\w+|campaign|content|bundle|package|series|brand|weeks?|months?)\b/gi
+const TASK = `# This reply: a pitch
+The creator names a brand and what they offer it. Write the pitch, ready to send, in the first person. Use the language of their captions throughout, unless they ask for another or the brand plainly works in another. It sounds like them on a professional day, and keeps that language's business manners.
+
+Give three blockquotes, each under a short bold label, and start with the first label:
+1. The email, of 110 to 160 words or the like. Its first line is "Subject: " and a specific subject. Open on why this brand and this audience fit. Then one concrete idea that only this creator would pitch, growing out of a series or subject that works for them: what the viewer sees, and where the brand comes in. Then the offer as they gave it, the proof, one easy question, and their name and handle.
+2. A DM of two or three sentences, with one figure.
+3. A follow-up of two sentences, for a week later.
+End with one or two sentences for the creator: what to fill in or attach, and what to quote if asked for a price, from their own rates if they have noted any. Give the formula's price only in a currency that it is shown in, and say what it covers.
+
+The proof is the three or four strongest true facts for what is offered: what is typical of that format, its biggest relevant hit (called a best, never passed off as typical) with the post's address written out, and the part of the audience that this brand sells to. Leave out a figure that is weak or unknown. Earlier sponsored posts may be cited as such. Never say that they use, love or have visited the brand, or worked with anyone, unless their words or captions say so, and claim nothing about the brand that you were not told. No price in the letters unless they gave one. Use at most two {blanks}.`
 
 async function run(context: ToolContext): Promise<ToolOutcome> {
-  const { account, inputs, model } = context
+  const { account, inputs, write } = context
   const [brand, offer] = [oneLine(inputs.brand!), oneLine(inputs.offer!)]
-  const [related] = postsAbout(account, `${brand} ${offer}`.replaceAll(DEAL_WORDS, ''), recentPosts(account))
-  const example = related ?? bestRecentPosts(account)[0] ?? account.posts[0]
-  const plain: Pitch = { account, brand, offer, example, idea: plainIdea(account, brand, offer, example) }
-  if (!composeEmail(plain))
-    throw invalidFields({
-      'inputs.offer': `Shorten the offer, so that the email stays under ${EMAIL_WORD_LIMIT} words.`,
+  const { value: writing, shortfall } = await tryModel(context, 'These are templates, in English.', () => {
+    const posts = postsToShow(account, `${brand} ${offer}`)
+    return write({
+      task: TASK,
+      request: `Brand: ${brand}\nOffer: ${offer}`,
+      evidence: compact([cards(account, posts, ['views', 'reach', 'saves'])]),
+      material: {
+        'Addresses of those posts': posts
+          .map(post => `\n“${excerptOf(post)}”${post.labels.isSponsored ? ' (sponsored)' : ''} ${post.permalink}`)
+          .join(''),
+      },
     })
+  })
+  if (writing) return writingToResult(writing)
 
-  const idea = model === 'connected' ? await writeIdea(context, brand, offer, example) : null
-  const pitch = idea && composeEmail({ ...plain, idea }) ? { ...plain, idea } : plain
-  const language = measureVoice(account)?.language
-  const isForeign = language && language.code !== 'en'
   return report(context, {
     answer: [
-      composeEmail(pitch),
+      ...templateLetters(account, brand, offer),
       note('Fill in the brackets before you send it. They mark what only you can know.', 'caution'),
     ],
+    shortfall,
     sample: account.posts.slice(0, RATE_POSTS),
-    detail: [
-      composeDirectMessage(pitch),
-      composeFollowUp(pitch),
-      isForeign && note(`The drafts are in English. Use “Ask about this” to have them put into ${language.name}.`),
-      ...section(
-        'The post that it points to',
-        example &&
-          say`${related ? 'Your closest recent post to this brand and offer:' : 'No recent caption matches this brand or offer, so this is your best recent post. Swap it if you have a closer one.'}`,
-        cards(account, [example], ['reach']),
-      ),
-    ],
     nextStep: `Find the person who handles partnerships at ${brand}, and send the email to them by name.`,
     evidence: [
       {
         label: 'Figures',
-        detail: `${sayCredentials(account).text} “Typical” is the median of your last ${RATE_POSTS} posts, so one hit cannot inflate it`,
-      },
-      {
-        label: 'Audience',
-        detail: sayAudience(account)
-          ? "The largest groups in Instagram's figures for your followers"
-          : 'Instagram gives no demographics for you, so that line is left blank',
-      },
-      {
-        label: 'Wording',
-        detail:
-          pitch === plain
-            ? 'Put together from your own figures and posts'
-            : 'The model wrote the idea. Every figure and link was placed by code',
+        detail: `“Typical” is the median of your last ${RATE_POSTS} settled posts of the format, so one hit cannot inflate it`,
       },
     ],
-    answeredBy: pitch === plain ? 'analyst' : 'model',
-    followUps: [...(isForeign ? [`Translate the email into ${language.name}`] : []), 'What should I charge?'],
+    followUps: ['What should I charge?'],
   })
 }
 
@@ -90,8 +69,8 @@ export const brandOutreach: ToolDefinition = {
       label: 'Offer',
       type: 'text',
       isLong: true,
-      maxLength: 240,
-      placeholder: 'One reel and three stories about the new range',
+      maxLength: 500,
+      placeholder: 'One reel and three stories about the new range, and anything true that ties you to them',
     },
   ],
   run,

@@ -1,150 +1,118 @@
-import type { Post, Voice } from '@iaa/analytics'
 import {
-  bodyOf,
   CAPTION_LIMITS,
   exampleCaptions,
   finishCaption,
-  fitWithin,
   measureVoice,
   note,
   repeatsOneOf,
   say,
-  withoutBorrowedLines,
 } from '@iaa/analytics'
 import { uniq, uniqWith } from 'es-toolkit'
 
-import { ModelFailure } from '../../assistant/index.ts'
+import { ModelFailure, writingToResult } from '../../assistant/index.ts'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
+import { captionsIn, closingWords } from './captions/options.ts'
 import { simpleDrafts } from './captions/simple-drafts.ts'
 import type { Tone } from './captions/tones.ts'
 import { TONES } from './captions/tones.ts'
 import { describeVoice } from './captions/voice-notes.ts'
-import { splitOptions } from './shared/model-text.ts'
-import { cards, list, report, section } from './shared/report.ts'
+import type { Shortfall } from './shared/model-part.ts'
+import { tryModel } from './shared/model-part.ts'
+import { replyRoom } from './shared/reply-room.ts'
+import { list, report, section } from './shared/report.ts'
 
 const OPTIONS = 3
-const EXAMPLES = 3
-const EXAMPLE_LENGTH = 400
-const MOST_CALLS = 2
+const EXAMPLES = 2
 
-const TASK = `You write Instagram captions as the creator, in the first person. Follow the style of their old captions, never their words or facts.
-Invent no facts, prices, names or places.`
+const TASK = `# This reply: captions
+The creator's message is what their next post is about. Write three captions for it that their followers would take for theirs. Write everything, labels too, in the language of their captions, unless they ask for another.
 
-// A small model follows what it read last, so the form of the reply goes after the data.
-const FORM = `Make them different: a hook, a little story, and a question. Write only the captions, starting each with "Option 1:", "Option 2:" or "Option 3:".`
+Put each caption in one blockquote, under a bold label of two or three words that names its angle. Start with the first label.
+- The first is the one that you would post, in the full shape of their own captions: their kind of opening, line breaks, letter case, emoji, sign-off, and any block of details that they always give. The other two take clearly different angles, and one is much shorter.
+- The first line has to earn the tap on "more". Use every detail that they gave, and give readers one natural thing to do.
+- Borrow their manner, never another post's facts. Add no tastes, results, prices, dates or @names that they did not give: write around a gap, and leave a {blank} only for what the post cannot do without.
+- End with as many hashtags as they usually use, but at most ${CAPTION_LIMITS.hashtags}, which is Instagram's limit: their own where they fit, and this subject's. If they say that it is paid or gifted, disclose it as they do; otherwise never.
+Close with one sentence: which to post and why, from what has worked for them, and when.`
+
+const CHECKS = {
+  label: 'Checks',
+  detail: `Each caption has at most ${CAPTION_LIMITS.characters.toLocaleString('en-US')} characters and ${CAPTION_LIMITS.hashtags} hashtags, and differs from every one that you have published`,
+}
 
 interface Commission {
   topic: string
   tone: Tone
-  voice: Voice | null
-  examples: Post[]
-  /** Whether a caption has been published, or was offered by the last run. */
-  isUsed: (caption: string) => boolean
+  /** What the last run gave for this topic. */
+  offered: string[]
+  isPublished: (caption: string) => boolean
 }
 
-/** Up to three new and distinct captions. A reply that gives fewer is followed by one more call. */
 async function writeCaptions(
-  { write }: ToolContext,
-  { topic, tone, voice, examples, isUsed }: Commission,
-): Promise<string[]> {
-  const old = examples.map(post => post.caption!)
-  const isOnlySignOff = repeatsOneOf(voice?.signOffs ?? [])
-  let captions: string[] = []
-  for (let calls = 0; calls < MOST_CALLS && captions.length < OPTIONS; calls++) {
-    const { text, isCut } = await write({
-      task: TASK,
-      request: `My new post is about: ${topic}\n\nWrite 3 new Instagram captions for it${voice?.language ? ` in ${voice.language.name}` : ''}, ${tone.manner}. ${FORM}`,
-      material: {
-        ...(voice && {
-          'my style': describeVoice(voice)
-            .filter(({ title }) => title !== 'Subjects')
-            .map(({ title, detail }) => `${title}: ${detail}`)
-            .join('. '),
-        }),
-        'my old captions': old.map(caption => fitWithin(bodyOf(caption), EXAMPLE_LENGTH)),
-      },
-    })
-    // The last option of a reply that hit the cap stops in mid-sentence.
-    const fresh = splitOptions(text)
-      .slice(0, isCut ? -1 : undefined)
-      .filter(option => !isUsed(option))
-      .map(option => finishCaption(withoutBorrowedLines(option, old, voice), topic, voice))
-      .filter(caption => /\p{L}/u.test(bodyOf(caption)) && !isUsed(caption) && !isOnlySignOff(caption))
-    captions = uniqWith([...captions, ...fresh], (a, b) => repeatsOneOf([a])(b)).slice(0, OPTIONS)
-  }
+  { account, write }: ToolContext,
+  { topic, tone, offered, isPublished }: Commission,
+): Promise<ToolOutcome> {
+  const examples = exampleCaptions(account, topic, EXAMPLES)
+  const writing = await write({
+    task: `${TASK}\nThe tone: ${tone.manner}. The whole reply must fit in ${replyRoom(account)} characters.`,
+    request: topic,
+    material: {
+      ...Object.fromEntries(examples.map((post, index) => [`A caption of theirs (${index + 1})`, post.caption])),
+      ...(offered.length > 0 && { 'They have seen these, and want other angles': offered }),
+    },
+  })
+  const fresh = captionsIn(writing).filter(({ text }) => text && !isPublished(text))
+  const captions = uniqWith(fresh, (a, b) => repeatsOneOf([a.text])(b.text))
   if (captions.length === 0) throw new ModelFailure('empty')
-  return captions
+  const { blocks, ...result } = writingToResult(writing, { blocks: [], evidence: [CHECKS] })
+  return { ...result, blocks: [...captions, ...closingWords(writing), ...blocks.filter(({ type }) => type === 'note')] }
 }
 
-async function run(context: ToolContext): Promise<ToolOutcome> {
-  const { account, inputs, model } = context
-  const topic = inputs.topic!
-  const tone = TONES[inputs.tone as keyof typeof TONES]
-  const voice = measureVoice(account)
-  const examples = exampleCaptions(account, topic, EXAMPLES)
-  const offered =
-    (await context.previous())?.result.blocks.flatMap(block => (block.type === 'draft' ? [block.text] : [])) ?? []
-  const isPublished = repeatsOneOf(account.posts.map(post => post.caption ?? ''))
-
-  const written =
-    model === 'stand-in'
-      ? []
-      : await writeCaptions(context, {
-          topic,
-          tone,
-          voice,
-          examples,
-          isUsed: caption => offered.includes(caption) || isPublished(caption),
-        })
-  const simple =
-    written.length < OPTIONS ? simpleDrafts(topic, tone, voice).map(draft => finishCaption(draft, topic, voice)) : []
+function assembleCaptions(
+  context: ToolContext,
+  { topic, tone, offered, isPublished }: Commission,
+  shortfall: Shortfall,
+): ToolOutcome {
+  const voice = measureVoice(context.account)
+  const drafts = simpleDrafts(topic, tone, voice).map(draft => finishCaption(draft, topic, voice))
   // Regenerate moves on to the drafts that the last run did not show.
-  const spare = uniq([...simple.filter(draft => !offered.includes(draft)), ...simple])
+  const captions = uniq([...drafts.filter(draft => !offered.includes(draft)), ...drafts])
     .values()
     .filter(draft => !isPublished(draft))
-    .take(OPTIONS - written.length)
-  const captions = [...written, ...spare]
-
+    .take(OPTIONS)
+    .toArray()
   return report(context, {
     answer: [
-      model === 'stand-in' &&
-        note(
-          'Simple drafts, put together from your topic and your measured voice, because this demo has no AI model. Connect one with AI_BASE_URL and AI_MODEL for written captions.',
-          'caution',
-        ),
-      ...captions.map((text, index) => ({
-        type: 'draft' as const,
-        label: `Option ${index + 1}${index < written.length ? '' : ' (simple draft)'}`,
-        text,
-      })),
+      ...captions.map((text, index) => ({ type: 'draft' as const, label: `Option ${index + 1}`, text })),
       captions.length === 0 &&
         say`Every draft that I can put together repeats one of your captions. Try a different topic.`,
     ],
+    shortfall,
     sample: voice?.sample ?? [],
     detail: voice
-      ? section(
-          'What I learned from',
-          list(describeVoice(voice)),
-          say`Your closest recent captions, topped up with those that did best:`,
-          cards(account, examples),
-        )
-      : [
-          note(
-            'You have no captions yet, so these are in a plain voice. They will sound more like you with every post.',
-          ),
-        ],
+      ? section('Your voice', list(describeVoice(voice)))
+      : [note('You have no captions yet, so these are in a plain voice.')],
     nextStep: captions.some(caption => caption.includes('['))
       ? 'Pick one, fill in the brackets, and copy it.'
       : 'Pick one, add a detail that only you know, and copy it.',
-    evidence: [
-      {
-        label: 'Checks',
-        detail: `Each option has at most ${CAPTION_LIMITS.characters.toLocaleString('en-US')} characters and ${CAPTION_LIMITS.hashtags} hashtags, and differs from every caption that you have published`,
-      },
-    ],
-    answeredBy: model === 'stand-in' ? 'stand-in' : 'model',
+    evidence: [CHECKS],
+    answeredBy: 'stand-in',
     followUps: ['When should I post?'],
   })
+}
+
+async function run(context: ToolContext): Promise<ToolOutcome> {
+  const { account, inputs } = context
+  const last = await context.previous()
+  const lastBlocks = last && last.inputs.topic === inputs.topic ? last.result.blocks : []
+  const commission: Commission = {
+    topic: inputs.topic!,
+    tone: TONES[inputs.tone as keyof typeof TONES],
+    offered: lastBlocks.flatMap(block => (block.type === 'draft' ? block.text : [])),
+    isPublished: repeatsOneOf(account.posts.map(post => post.caption ?? '')),
+  }
+  const instead = 'These are simple drafts, from your topic and your measured voice.'
+  const { value, shortfall } = await tryModel(context, instead, () => writeCaptions(context, commission))
+  return value ?? assembleCaptions(context, commission, shortfall)
 }
 
 export const captionGenerator: ToolDefinition = {

@@ -24,6 +24,7 @@ import {
 
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { advise } from './performance/advice.ts'
+import { postsOnSubject, questionsSection, saySubject } from './performance/surroundings.ts'
 import type { Verdict } from './performance/verdict.ts'
 import { isTooEarly, judgePost, peerNoun, responseFigures, sayVerdict, sayWhatMoved } from './performance/verdict.ts'
 import { recentPosts } from './shared/habits.ts'
@@ -95,9 +96,10 @@ function run(context: ToolContext): ToolOutcome {
 
   const noun = peerNoun(group)
   const bestPeer = account.posts.find(({ id }) => id === rankPosts(group.peers, verdict.metric, account)[0]!.post.id)
-  const sameSubject = postsAbout(account, excerptOf(post), recentPosts(account)).find(
-    other => post.caption && other !== post && other !== bestPeer,
-  )
+  const sameSubject = [
+    ...postsOnSubject(account, post),
+    ...(post.caption ? postsAbout(account, excerptOf(post), recentPosts(account)) : []),
+  ].find(other => other !== post && other !== bestPeer)
   const { repeat, change } = advise(account, group, bestPeer, now)
   const figures = responseFigures(group)
   const [settled] = settledPosts(account.posts, account.syncedAt)
@@ -122,19 +124,21 @@ function run(context: ToolContext): ToolOutcome {
       ...section(
         'What to take from it',
         list([repeat, change]),
+        saySubject(account, post),
         note('I see the numbers and the caption, not the pictures, so causes are guesses.'),
       ),
+      ...questionsSection(account, post),
       ...section(
         'Posts to compare it with',
         sayAll(
           !isTooEarly(group, verdict) && sayOverallRank(account, post, verdict),
-          `Here is the best ${noun} from around that time${sameSubject ? ', then the recent post whose caption is most like it' : ''}.`,
+          `Here is the best ${noun} from around that time${sameSubject ? ', then a recent post on a like subject' : ''}.`,
         ),
         cards(account, [bestPeer, sameSubject], CARD_METRICS),
       ),
     ],
     nextStep: isTooEarly(group, verdict)
-      ? `Answer its comments while it is fresh, and run this again after ${formatDateTime(post.postedAt + SETTLING_DAYS * DAY_MS, account.timeZone)}.`
+      ? `Answer its comments while it is fresh, and run this again after ${formatDateTime(post.postedAt + SETTLING_DAYS * DAY_MS, account.timeZone)}. This run cost no credit.`
       : `For your next ${FORMAT_NOUNS[post.mediaType]}, ${change.action}.`,
     evidence: [
       {
@@ -146,6 +150,7 @@ function run(context: ToolContext): ToolOutcome {
         detail: 'Better or worse means outside the middle half of those posts, with a gap of at least a fifth',
       },
     ],
+    isFree: isTooEarly(group, verdict),
     followUps: [`What is my best ${noun}?`, 'What is working for me?'],
   })
 }
@@ -157,5 +162,6 @@ export const postPerformance: ToolDefinition = {
   group: 'analyze',
   tier: 'advanced',
   inputs: [{ key: 'post', label: 'Post', type: 'post', isOptional: true, placeholder: 'Latest post' }],
+  pinInputs: (inputs, { posts: [latest] }) => ({ ...(latest && { post: latest.id }), ...inputs }),
   run,
 }

@@ -1,9 +1,11 @@
 import type { Sentence } from '@iaa/analytics'
-import { coverageStep, findFindings, readBio, say, sayAll } from '@iaa/analytics'
+import { coverageStep, findFindings, patternPosts, say, sayAll } from '@iaa/analytics'
 import { listItem } from '@iaa/contracts'
+import { union } from 'es-toolkit'
 
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
-import { bioSection } from './audit/bio.ts'
+import { attentionSection, subjectsSection } from './audit/attention.ts'
+import { bioSection, reviewBio } from './audit/bio.ts'
 import type { Audit } from './audit/fixes.ts'
 import { findFixes } from './audit/fixes.ts'
 import {
@@ -32,17 +34,17 @@ function asAnswer(sentence: Sentence): Sentence {
 
 async function run(context: ToolContext): Promise<ToolOutcome> {
   const { account, now } = context
+  const bio = await reviewBio(context)
   const audit: Audit = {
     account,
     now,
     findings: findFindings(account, now),
-    bio: readBio(account),
+    bio: bio.checks,
     cadence: measureCadence(account, now),
   }
   const allFixes = findFixes(audit)
   const fixes = allFixes.slice(0, 3)
   const previous = await context.previous()
-  const bio = await bioSection(context, audit.bio)
   return report(context, {
     answer: [
       say`${LEADS[fixes.length]}`,
@@ -54,13 +56,16 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
       ),
       { type: 'figures', figures: scoreboard(audit) },
     ],
-    sample: recentPosts(account),
+    shortfall: bio.shortfall,
+    sample: union(recentPosts(account), patternPosts(account)),
     detail: [
       ...(previous ? changesSection(audit, allFixes, previous) : []),
       ...strengthsSection(audit, fixes),
-      ...bio.blocks,
+      ...bioSection(account, bio),
       ...section('Cadence', sayCadence(audit.cadence)),
       ...formatSection(account),
+      ...subjectsSection(account, now),
+      ...attentionSection(account),
       ...trendSection(audit),
       ...audienceSection(audit),
       ...section('What I could not see', blindSpots(account)),
@@ -75,11 +80,11 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
       ...audit.findings.flatMap(finding => finding.evidence),
       {
         label: 'Bio',
-        detail: 'Checked for words that also appear in your captions and hashtags, and for common English phrases',
+        detail: bio.rewrite ? 'A model judged and rewrote it' : 'Checked for words that also appear in your captions and hashtags, and for common English phrases',
       },
       coverageStep(account),
     ],
-    answeredBy: bio.isWritten ? 'model' : 'analyst',
+    answeredBy: bio.rewrite ? 'model' : 'analyst',
     followUps: ['What is working for me?', 'When should I post?'],
   })
 }

@@ -1,88 +1,54 @@
-import type { Slot } from '@iaa/analytics'
-import { bestTimes, countOf, excerptOf, figure, FORMAT_NOUNS, say, sayCount } from '@iaa/analytics'
-import { clamp, uniqBy, upperFirst } from 'es-toolkit'
+import { formatDate } from '@iaa/analytics'
+import { toPlainText } from '@iaa/contracts'
 
+import { writingToResult } from '../../assistant/index.ts'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
-import { measureCadence } from './shared/cadence.ts'
-import { bestRecentPosts, describeOccasion, formatResults, nextDayOf, recentPosts } from './shared/habits.ts'
-import { ANSWER, cards, list, report, section } from './shared/report.ts'
+import { outlineWeek } from './plan/outline.ts'
+import { PLANNED_POSTS, scheduleWeek } from './plan/schedule.ts'
+import { recentPosts } from './shared/habits.ts'
+import { tryModel } from './shared/model-part.ts'
+import { replyRoom } from './shared/reply-room.ts'
+import { report } from './shared/report.ts'
 
-const POSTS = { fewest: 2, most: 5 }
-/** A second format joins the plan only if it does about as well as the first. */
-const CLOSE_ENOUGH = 0.7
-const SPARE_SLOTS = [2, 4, 6, 7, 1].map(weekday => ({ weekday, hour: 18 }))
-const ANGLES = [
-  'Make a second part to',
-  'Show the work behind',
-  'Answer the most common question about',
-  'Share the mistake to avoid in',
-  "Make a beginner's version of",
-]
-const STARTERS = [
-  'Introduce yourself, and what people will get here',
-  'Teach one small thing that you know well',
-  'Show how you work',
-  'Share a mistake that you learned from',
-  'Ask what people want to see next',
-]
+const TASK = `# This reply: the week's plan
+Plan the creator's next seven days, so that they could start shooting now. Write all of it, labels and dates too, in the language of their captions, unless they write to you in another.
 
-function run(context: ToolContext): ToolOutcome {
-  const { account, now } = context
-  const count = clamp(Math.round(measureCadence(account, now).perWeek ?? 0), POSTS.fewest, POSTS.most)
-  const times = bestTimes(account, now)
-  const candidates: Pick<Slot, 'weekday' | 'hour'>[] = [
-    ...times.top,
-    ...times.slots.filter(slot => slot.posts > 1),
-    ...bestRecentPosts(account),
-    ...SPARE_SLOTS,
-  ]
-  const ranked = formatResults(account)
-  const formats = ranked.slice(0, 2).filter(({ typical }) => (typical ?? 0) >= (ranked[0]!.typical ?? 0) * CLOSE_ENOUGH)
-  const sources = uniqBy(
-    bestRecentPosts(account).filter(post => post.caption),
-    excerptOf,
-  ).slice(0, count)
-  // The best slot gets the best post's sequel, in the best format; only then are they put in date order.
-  const entries = uniqBy(candidates, slot => slot.weekday)
-    .slice(0, count)
-    .map((slot, rank) => {
-      const source = sources[rank]
-      const format = FORMAT_NOUNS[formats[rank % formats.length]?.format ?? (rank % 2 ? 'carousel' : 'reel')]
-      const timing = times.top.includes(slot as Slot)
-        ? 'One of your best times.'
-        : SPARE_SLOTS.includes(slot)
-          ? 'A time to test.'
-          : 'A time that you already use.'
-      return {
-        slot,
-        format,
-        timing,
-        day: nextDayOf(slot, account, now),
-        idea: source && `${ANGLES[rank]} “${excerptOf(source)}”`,
-      }
-    })
-    .sort((a, b) => a.day - b.day)
-  const [first] = entries
-  return report(context, {
-    answer: [
-      say`Here are ${sayCount(figure('posts planned', 'posts', count, ANSWER), 'post')} for the week ahead.`,
-      list(
-        entries.map(({ slot, day, format, idea, timing }, index) => ({
-          title: `${upperFirst(format)} on ${describeOccasion(slot, day)}`,
-          detail: `${idea ?? STARTERS[index]}. ${timing}`,
-        })),
-        true,
-      ),
-    ],
-    sample: recentPosts(account),
-    detail: section('The posts that it builds on', cards(account, sources)),
-    nextStep: `Make the ${first!.format} for ${describeOccasion(first!.slot, first!.day)}.`,
-    evidence: [
-      {
-        label: 'Plan',
-        detail: `Your weekly pace over 90 days, kept between ${POSTS.fewest} and ${countOf(POSTS.most, 'post')}; your best times, one a day; your best formats; and your best recent posts by likes + comments`,
+Open with one sentence: the week's bet, and the figure behind it. Then, for each post in date order:
+- A bold line with the date, time, format and a working title.
+- A short list: the hook (the exact words on the first frame or slide), three or four shots on one line, and why, in one sentence that names the post, pattern or comment of theirs that it builds on, with its figure.
+- The caption in a blockquote, ready to paste: short, in their voice, with up to five of their kind of hashtags.
+Close with a line or two: what to shoot together, a story to go between, and the one number to check next week.
+
+Each idea is a specific new piece, not a theme, and they differ in purpose: the next episode of what works best, an answer to what followers keep asking, one to be saved or shared, at most one experiment. Fit the season. Repeat nothing that they posted lately or that the last plan proposed. Prefer ideas that need no facts which you lack, such as a round-up of their own posts; where a result, place or price is theirs to supply, leave a {blank}.
+Use the computed times, and choose each format yourself. Their notes and what they say about this week come first: fit the number of posts, the days and the subjects to them, and work toward their goal.`
+
+async function run(context: ToolContext): Promise<ToolOutcome> {
+  const { account, now, inputs, write } = context
+  const week = scheduleWeek(account, now)
+  const last = await context.previous()
+  const schedule = {
+    label: 'Times',
+    detail: `Your weekly pace over 90 days, kept between ${PLANNED_POSTS.fewest} and ${PLANNED_POSTS.most} posts, at your best times, one a day`,
+  }
+  const instead = 'This is an outline, without hooks, shots or captions.'
+  const { value: writing, shortfall } = await tryModel(context, instead, () =>
+    write({
+      task: `${TASK}\nThe whole reply must fit in ${replyRoom(account)} characters, not counting the ids in links.`,
+      request: inputs.focus ?? '(Nothing special this week.)',
+      material: {
+        'Computed times': week.map(({ when, why }) => `\n${when}. ${why}`).join(''),
+        ...(last && { [`The last plan, of ${formatDate(last.ranAt, account.timeZone)}`]: toPlainText(last.result) }),
       },
-    ],
+    }),
+  )
+  if (writing) return writingToResult(writing, { blocks: [], evidence: [schedule] })
+
+  return report(context, {
+    ...outlineWeek(account, week, last?.result),
+    shortfall,
+    sample: recentPosts(account),
+    nextStep: `Make the ${week[0]!.format} for ${week[0]!.when}.`,
+    evidence: [schedule, { label: 'Ideas', detail: 'Your best formats and best recent posts, by likes + comments' }],
     followUps: ['What is working for me?'],
   })
 }
@@ -93,6 +59,16 @@ export const weeklyContentPlan: ToolDefinition = {
   description: 'Early access: what to post this week, and when',
   group: 'create',
   tier: 'all',
-  inputs: [],
+  inputs: [
+    {
+      key: 'focus',
+      label: 'Anything special this week?',
+      type: 'text',
+      isLong: true,
+      isOptional: true,
+      maxLength: 500,
+      placeholder: 'A launch, a trip, or only time for two posts',
+    },
+  ],
   run,
 }

@@ -3,11 +3,13 @@ import {
   BEST_TIMES,
   bestTimes,
   CAPTION_LIMITS,
+  DAY_MS,
   excerptOf,
   figure,
   listOf,
   measureVoice,
   RATE_POSTS,
+  recurringQuestions,
   say,
   sayAmount,
   sayCount,
@@ -15,6 +17,7 @@ import {
   summarize,
   typicalOf,
 } from '@iaa/analytics'
+import { oneLine } from '@iaa/contracts'
 
 import type { Cadence } from '../shared/cadence.ts'
 import { sayGap, sayPace } from '../shared/cadence.ts'
@@ -72,6 +75,10 @@ const checkBio: Check = ({ account, bio }) => {
   )
 }
 
+export function hasSlowed(findings: Finding[]): boolean {
+  return findings.some(({ id }) => id === 'slipped:silence' || id === 'slipped:pace')
+}
+
 const checkRhythm: Check = ({ account, cadence, findings }) => {
   const count = account.posts.length
   if (count < BEST_TIMES.fewestPosts)
@@ -81,7 +88,7 @@ const checkRhythm: Check = ({ account, cadence, findings }) => {
       action: 'Publish twice a week on one subject, on the same days.',
       weight: 8,
     }
-  if (findings.some(({ id }) => id === 'slipped:silence' || id === 'slipped:pace')) return false
+  if (hasSlowed(findings)) return false
   if (cadence.perWeek !== null && cadence.perWeek < 1)
     return {
       title: 'Post every week',
@@ -159,6 +166,20 @@ const checkQuestions: Check = ({ account, findings }) => {
   )
 }
 
+const checkUnanswered: Check = ({ account, now }) => {
+  const [question] = recurringQuestions(account, now - 30 * DAY_MS)
+  const waiting = question?.comments.filter(comment => !comment.isAnswered).length ?? 0
+  return (
+    question &&
+    waiting > question.comments.length / 2 && {
+      title: 'Answer what followers keep asking',
+      evidence: say`${figure('comments that ask it', 'comments', question.comments.length)} comments in the last 30 days ask much the same as “${oneLine(question.example.text)}”, and ${figure('of them unanswered', 'comments', waiting)} have no reply.`,
+      action: 'Reply to them, and make the answer your next post.',
+      weight: 2.95,
+    }
+  )
+}
+
 const checkTiming: Check = ({ account, now }) => {
   const [slot] = bestTimes(account, now).top
   const latest = account.posts.slice(0, RATE_POSTS)
@@ -194,6 +215,7 @@ const CHECKS = [
   checkHashtags,
   checkReels,
   checkQuestions,
+  checkUnanswered,
   checkTiming,
   checkSequel,
 ]

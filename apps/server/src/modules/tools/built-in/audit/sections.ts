@@ -20,14 +20,14 @@ import {
 } from '@iaa/analytics'
 import type { Block, Figure, Result } from '@iaa/contracts'
 import { listItem } from '@iaa/contracts'
-import { compact, omit } from 'es-toolkit'
+import { compact, omit, uniq } from 'es-toolkit'
 
 import { sayPace } from '../shared/cadence.ts'
 import { bestRecentPosts, formatResults, recentPosts } from '../shared/habits.ts'
 import type { Part } from '../shared/report.ts'
 import { cards, list, section } from '../shared/report.ts'
 import type { Audit, Fix } from './fixes.ts'
-import { LONG_GAP_DAYS } from './fixes.ts'
+import { hasSlowed, LONG_GAP_DAYS } from './fixes.ts'
 
 const MOST_STRENGTHS = 3
 
@@ -44,7 +44,7 @@ export function scoreboard({ account, cadence }: Audit): Figure[] {
 export function strengthsSection({ account, now, findings, cadence, bio }: Audit, fixes: Fix[]): Block[] {
   const month = followerChange(account, { lastDays: 30 }, now)
   const isSteady =
-    (cadence.perWeek ?? 0) >= 2 && Math.max(cadence.longestGap?.days ?? 0, cadence.daysSilent ?? 0) < LONG_GAP_DAYS
+    !hasSlowed(findings) && (cadence.perWeek ?? 0) >= 2 && Math.max(cadence.longestGap?.days ?? 0, cadence.daysSilent ?? 0) < LONG_GAP_DAYS
   const strengths = compact([
     ...findings
       .filter(({ kind, detail }) => kind === 'works' && !fixes.some(fix => fix.evidence.text.includes(detail)))
@@ -148,11 +148,13 @@ export function changesSection(audit: Audit, fixes: Fix[], previous: { result: R
 
 export function blindSpots(account: Account): Part {
   const posts = recentPosts(account)
+  const { watchTime, postActions, comments } = account.whyMissing
   const without = (metric: 'likes' | 'reach'): number => posts.filter(post => post[metric] === null).length
   const share = (count: number): string =>
     count === posts.length ? 'your recent posts' : `${count} of your last ${posts.length} posts`
   return list([
-    { title: 'Your pictures and videos, stories, highlights, contact buttons, and what people write to you' },
+    { title: 'Your pictures and videos, highlights, contact buttons and direct messages' },
+    ...uniq(compact([watchTime, postActions, comments])).map(title => ({ title })),
     without('likes') > 0 && { title: `Likes on ${share(without('likes'))}, which are left out of the averages` },
     without('reach') > 0 && {
       title: `Reach and saves on ${share(without('reach'))}${account.hasInsightsPermission ? '' : ': reconnect and allow insights to add them'}`,

@@ -12,7 +12,7 @@ export const TONES = {
   usual: {
     label: 'My usual',
     aliases: ['default', 'natural', 'neutral', 'my voice'],
-    manner: 'in my usual tone',
+    manner: 'their usual one',
     openings: ['%', 'Today: %', "Let's talk about %"],
     lines: [
       "I've been looking forward to sharing this one.",

@@ -4,7 +4,7 @@ import { compact } from 'es-toolkit'
 
 const LETTER_CASES = { lower: 'all lowercase', sentence: 'sentence case', upper: 'all capitals' }
 
-/** The measured voice in words, for the creator to check and the model to follow. */
+/** The measured voice in words, for the creator to check. */
 export function describeVoice(voice: Voice): { title: string; detail: string }[] {
   const {
     language,

@@ -42,6 +42,20 @@ function signalsFor(post: Post): Signal[] {
       : { name: metric, valueOf: other => other[metric], isTotal: true }
   return [
     {
+      name: 'watch time',
+      valueOf: other => other.watchSeconds,
+      isTotal: false,
+      repeat: ['its pace and length', 'people stayed to see how it ends'],
+      change: () => ['cut the lead-in, and promise the ending at once', 'people left before the good part'],
+    },
+    {
+      name: 'follows',
+      valueOf: other => other.follows,
+      isTotal: true,
+      repeat: ['the reason that it gives to follow', 'it showed newcomers what they would get'],
+      change: () => ['say what following you brings', 'newcomers saw no reason to stay'],
+    },
+    {
       ...(post.reach
         ? { name: 'reach', valueOf: other => other.reach }
         : { name: 'likes', valueOf: other => other.likes }),

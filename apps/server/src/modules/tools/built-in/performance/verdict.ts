@@ -88,6 +88,9 @@ export function sayWhatMoved(group: PeerGroup): Sentence {
 }
 
 export function responseFigures(group: PeerGroup): Figure[] {
+  // Up is drawn as good, which a skip rate is not, and a young post's totals are not yet low.
+  const hasGoodDirection = (measure: Figure['measure'], standing: Standing): boolean =>
+    measure !== 'skipRate' && !((measure === 'reach' || measure === 'follows') && isTooEarly(group, standing))
   const shown = (
     label: string,
     measure: Figure['measure'],
@@ -96,7 +99,7 @@ export function responseFigures(group: PeerGroup): Figure[] {
   ): Figure[] => {
     const round = (amount: number): number => Math.round(amount * 10) / 10
     const trend =
-      standing && standing.verdict !== 'usual' && !(measure === 'reach' && isTooEarly(group, standing))
+      standing && standing.verdict !== 'usual' && hasGoodDirection(measure, standing)
         ? trendOf(standing.value - standing.typical)
         : {}
     return value === null
@@ -109,11 +112,13 @@ export function responseFigures(group: PeerGroup): Figure[] {
         ]
   }
   return [
-    ...shown(
-      'accounts reached',
-      'reach',
-      standingOf(group, post => post.reach),
-      group.post.reach,
+    ...(['reach', 'watchSeconds', 'skipRate', 'follows'] as const).flatMap(metric =>
+      shown(
+        METRIC_WORDS[metric][metric === 'skipRate' ? 'name' : 'units'],
+        metric,
+        standingOf(group, post => post[metric]),
+        group.post[metric],
+      ),
     ),
     ...(['saves', 'comments', 'shares'] as const).flatMap(metric =>
       shown(

@@ -4,6 +4,7 @@ import type { Block, EvidenceStep, ListItem, Result } from '@iaa/contracts'
 import { compact, uniq, uniqBy } from 'es-toolkit'
 
 import type { ToolContext, ToolOutcome } from '../../definition.ts'
+import type { Shortfall } from './model-part.ts'
 
 export type Part = Block | false | null | undefined
 
@@ -11,6 +12,8 @@ export const ANSWER = { isAnswer: true }
 
 interface Report extends Pick<ToolOutcome, 'isFree' | 'isUnavailable' | 'followUps'> {
   answer: Part[]
+  /** What a model would have added. */
+  shortfall?: Shortfall
   /** The posts that the result rests on. */
   sample: Post[]
   detail?: Part[]
@@ -29,13 +32,14 @@ function describeSample(posts: Post[]): string {
 /** The shape that every built-in tool's result has: the answer, what it rests on, the detail, and one next step. */
 export function report(
   { account, now }: ToolContext,
-  { answer, sample, detail = [], nextStep, evidence, answeredBy = 'analyst', ...rest }: Report,
+  { answer, shortfall, sample, detail = [], nextStep, evidence, answeredBy = 'analyst', ...rest }: Report,
 ): ToolOutcome {
   // A result is kept in History, where "synced just now" would soon be untrue.
   const basis = note(`${describeSample(sample)} · synced ${formatDateTime(account.syncedAt, account.timeZone)}`)
   return {
     ...rest,
-    blocks: compact([...answer, basis, ...detail, ...section('Next step', { type: 'text', text: nextStep })]),
+    ...(shortfall?.isFree && { isFree: true }),
+    blocks: compact([...answer, shortfall?.notice, basis, ...detail, ...section('Next step', { type: 'text', text: nextStep })]),
     evidence: uniqBy([...evidence, dataAgeStep(account, now)], step => step.label + step.detail),
     answeredBy,
   }
