@@ -7,7 +7,7 @@ import { files } from 'expo-file-system'
 import * as Haptics from 'expo-haptics'
 import { shareAsync } from 'expo-sharing'
 
-import { openApp, press, screen, setOnline, signInAs, typeInto, waitFor } from './support/app'
+import { fireEvent, openApp, press, screen, setOnline, signInAs, typeInto, waitFor } from './support/app'
 
 const historyOf = async ({ api }) =>
   Promise.all((await api('/tool-runs')).items.map(({ id }) => api(`/tool-runs/${id}`)))
@@ -42,6 +42,7 @@ it('fills a form from a link, then copies, saves and regenerates its result', as
     { inputs, isSaved: false },
     { inputs, isSaved: true },
   ])
+  expect(await creditsUsed(creator)).toBe(1)
 })
 
 it('unfolds a deal’s form, and checks it with its terms', async () => {
@@ -123,6 +124,29 @@ it('duplicates a tool, whose inputs can be renamed and reordered, and refuses a 
     inputs: [{ label: 'Count' }, { label: 'Subject' }],
     custom: { instructions: 'Hooks about {Subject}, please. {Count}' },
   })
+})
+
+it('leaves a {Product} alone while "Product price" is typed as a label', async () => {
+  const instructions = 'Price {Product} at {Cost}.'
+  const { id } = await createTool(await signInAs(), { instructions, inputs: [{ label: 'Cost', type: 'number' }] })
+  openApp(`/tools/${id}/edit`)
+  for (const label of ['', 'Produc', 'Product', 'Product ', 'Product price']) await typeInto('Label of input 1', label)
+  expect(screen.getByDisplayValue('Price {Product} at {Product price}.')).toBeOnTheScreen()
+})
+
+it('makes a tool of a follow-up with the question that it follows', async () => {
+  await signInAs()
+  openApp('/chat/new')
+  await typeInto('Message', 'best reel this year')
+  await press('Send')
+  await screen.findByRole('button', { name: 'Make this a tool' })
+  await typeInto('Message', 'and the worst?')
+  await press('Send')
+  await waitFor(() => expect(screen.getAllByRole('button', { name: 'Make this a tool' })).toHaveLength(2))
+  fireEvent.press(screen.getAllByRole('button', { name: 'Make this a tool' })[1])
+  await press('Run')
+  await press('Open the editor')
+  expect(await screen.findByLabelText('Instructions')).toHaveDisplayValue('best reel this year\nand the worst?')
 })
 
 it('brings back what was typed after the editor is left, until it is discarded', async () => {

@@ -6,6 +6,8 @@ import type { ToolField } from './tool-fields.ts'
 import { toolFieldTypeSchema } from './tool-fields.ts'
 import { instructionsSchema, NAME_LENGTH, nameKey, nameSchema, visibleText } from './validation.ts'
 
+/** The unlisted tool that drafts a custom one from a description. */
+export const TOOL_MAKER_ID = 'describe-tool'
 export const MAX_TOOL_INPUTS = 3
 export const DESCRIPTION_LENGTH = { min: 0, max: 200 }
 const CHOICE_COUNT = { min: 2, max: 12 }

@@ -33,6 +33,11 @@ it.each([
   ['1.1K', '1100'],
   ['１２', '12'],
   ['-4', '-4'],
+  ['$45', '45'],
+  ['R$ 1.200,50', '1200.5'],
+  ['10 %', '10'],
+  [3.675, '3.6750'],
+  ['3.6750', '3.6750'],
   [0, '0'],
 ])('reads %j as the number %s', (budget, value) => {
   expect(schema.parse({ budget }).budget).toBe(value)
@@ -40,6 +45,12 @@ it.each([
 
 it.each(['ten', '1,2,3', '1e400', 'Infinity', '-', '.', '9'.repeat(40)])('refuses %j as a number', budget => {
   expect(problems({ budget })).toEqual(['budget: Budget must be a number, such as 12 or 1,200.'])
+})
+
+it('asks what 1.200 means', () => {
+  expect(problems({ budget: '1.200' })).toEqual([
+    'budget: Budget can be read two ways. Type 1200, or 1.2 for the decimal.',
+  ])
 })
 
 it('reads back any amount as several locales write it', async () => {

@@ -1,6 +1,6 @@
 import { z } from 'zod'
 
-import { readNumber } from './typed-input.ts'
+import { readingsOf, spellNumber } from './typed-input.ts'
 import { lengthProblem, nameKey } from './validation.ts'
 
 const TEXT_INPUT_LENGTH = 1000
@@ -56,8 +56,10 @@ export type TypedInputs = z.infer<typeof typedInputsSchema>
 type Reading = { value: string } | { problem: string }
 
 function readNumberField({ label }: ToolField, typed: string): Reading {
-  const number = readNumber(typed)
-  return number === null ? { problem: `${label} must be a number, such as 12 or 1,200.` } : { value: String(number) }
+  const [number, other] = readingsOf(typed)
+  if (number === undefined) return { problem: `${label} must be a number, such as 12 or 1,200.` }
+  if (other === undefined) return { value: spellNumber(number) }
+  return { problem: `${label} can be read two ways. Type ${number}, or ${spellNumber(other)} for the decimal.` }
 }
 
 function readChoice({ label, choices = [], refusal }: ToolField, typed: string): Reading {
@@ -100,7 +102,7 @@ const READERS: Record<ToolFieldType, (field: ToolField, typed: string) => Readin
 /** The rules of one tool's form, for the app and the server alike. Its issues are keyed by field. */
 export function inputsSchemaFor(fields: ToolField[]): z.ZodType<ToolInputs, TypedInputs> {
   return typedInputsSchema.transform((given, context) => {
-    const typedByKey = new Map(Object.entries(given).map(([key, value]) => [nameKey(key), String(value ?? '').trim()]))
+    const typedByKey = new Map(Object.entries(given).map(([key, value]) => [nameKey(key), typeof value === 'number' ? spellNumber(value) : (value ?? '').trim()]))
     const inputs: ToolInputs = {}
     for (const field of fields) {
       const typed = typedByKey.get(nameKey(field.key)) || field.default

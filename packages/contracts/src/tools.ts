@@ -4,7 +4,7 @@ import { customToolSchema } from './custom-tools.ts'
 import { paywallReasonSchema, planIdSchema, toolTierSchema } from './plans.ts'
 import { resultSchema, scopeSchema } from './result.ts'
 import { toolFieldSchema, toolInputsSchema, typedInputsSchema } from './tool-fields.ts'
-import { instructionsSchema, requestIdSchema } from './validation.ts'
+import { requestIdSchema } from './validation.ts'
 
 export const toolGroupSchema = z.enum(['analyze', 'create', 'earn', 'custom'])
 export type ToolGroup = z.infer<typeof toolGroupSchema>
@@ -63,9 +63,6 @@ export const trialRequestSchema = runRequestSchema.extend({
   toolId: z.string().optional(),
 })
 export type TrialRequest = z.infer<typeof trialRequestSchema>
-
-export const toolDescriptionSchema = z.object({ description: instructionsSchema })
-export type ToolDescription = z.infer<typeof toolDescriptionSchema>
 
 export const toolRunSchema = z
   .object({

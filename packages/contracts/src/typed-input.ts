@@ -24,25 +24,32 @@ const NUMBER_SHAPES: [shape: RegExp, toPlain: (text: string) => string][] = [
 ]
 const SUFFIX_EXPONENTS: Record<string, number> = { '': 0, 'k': 3, 'm': 6 }
 
-/** "1,200", "1 200", "1.200,50", "1.2k" or "−50" as a number; null if it is not one. */
-export function readNumber(typed: string): number | null {
+const POINT_OR_THOUSANDS = /^[1-9]\d{0,2}\.\d{3}$/
+
+/**
+ * What a typed number can mean: "1,200", "1 200", "1.200,50", "1.2k", "−50", "$45" or "10%". Empty if it is not one.
+ * "1.200" has two meanings, the whole one first.
+ */
+export function readingsOf(typed: string): number[] {
   const [, sign = '', digits = '', suffix = ''] =
     typed
       .normalize('NFKC')
       .toLowerCase()
       .replace(/[\s'’]/g, '')
       .replace(/^[−–]/, '-')
-      .match(/^([-+]?)([\d.,]{1,24})([km]?)$/) ?? []
+      .match(/^([-+]?)(?:[a-z]{0,2}\p{Sc})?([\d.,]{1,24})([km]?)[\p{Sc}%円]?$/u) ?? []
   const toPlain = NUMBER_SHAPES.find(([shape]) => shape.test(digits))?.[1]
-  return toPlain ? Number(`${sign}${toPlain(digits)}e${SUFFIX_EXPONENTS[suffix]}`) : null
+  if (!toPlain) return []
+  const whole = !suffix && POINT_OR_THOUSANDS.test(digits) ? [digits.replace('.', '')] : []
+  return [...whole, toPlain(digits)].map(plain => Number(`${sign}${plain}e${SUFFIX_EXPONENTS[suffix]}`))
 }
 
 /** A count or a percentage. Neither has three decimals, so "10.000" is ten thousand. */
 export function readAmount(typed: string): number | null {
-  return readNumber(
-    typed
-      .trim()
-      .replace(/%$/, '')
-      .replace(/^(\D?[1-9]\d{0,2})\.(\d{3})$/, '$1$2'),
-  )
+  return readingsOf(typed)[0] ?? null
+}
+
+/** A spelling that reads back as this number alone. */
+export function spellNumber(number: number): string {
+  return readingsOf(String(number)).length > 1 ? `${number}0` : String(number)
 }

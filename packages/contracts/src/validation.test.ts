@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest'
 
 import { messageTextSchema } from './chat.ts'
 import { replaceReferences } from './custom-tools.ts'
-import { formatTimeOfDay, readAmount, readNumber, readTimeOfDay } from './typed-input.ts'
+import { formatTimeOfDay, readAmount, readingsOf, readTimeOfDay } from './typed-input.ts'
 import { nameKey, nameSchema, visibleLength } from './validation.ts'
 
 const SEEDED = { seed: 20, numRuns: 300 }
@@ -63,7 +63,7 @@ describe('typed input', () => {
     await fc.assert(
       fc.property(anything, typed => {
         expect(readTimeOfDay(typed) ?? '00:00').toMatch(/^(?:[01]\d|2[0-3]):[0-5]\d$/)
-        expect([readNumber(typed) ?? 0, readAmount(typed) ?? 0].every(Number.isFinite)).toBe(true)
+        expect([...readingsOf(typed), readAmount(typed) ?? 0].every(Number.isFinite)).toBe(true)
       }),
       { ...SEEDED, numRuns: 3000 },
     )

@@ -52,7 +52,7 @@ export function withinCaptionLimits(caption: string): string {
     .slice(0, CAPTION_LIMITS.hashtags)
     .map(({ index }) => index)
   let at = 0
-  const trimmed = text.replaceAll(HASHTAG_PATTERN, tag => (kept.includes(at++) ? tag : ''))
+  const trimmed = text.replaceAll(HASHTAG_PATTERN, tag => (kept.includes(at++) ? tag : ' '))
   return fitWithin(trimmed.replaceAll(/ {2,}/g, ' ').trim(), CAPTION_LIMITS.characters)
 }
 

@@ -26,16 +26,16 @@ const useStyles = themedStyles(palette => ({
 export interface MessageHandlers {
   renderUnderWay: (reply: ChatMessage) => ReactNode
   onRetry: (messageId: string) => void
-  onMakeTool: (question: string) => void
+  onMakeTool: (replyId: string) => void
 }
 
 interface Props extends MessageHandlers {
   message: ChatMessage
-  /** What a reply answers. */
-  question?: string
+  /** False for a result that the thread started from. */
+  isAsked?: boolean
 }
 
-function Reply({ message, question, renderUnderWay, onRetry, onMakeTool }: Props): ReactNode {
+function Reply({ message, isAsked, renderUnderWay, onRetry, onMakeTool }: Props): ReactNode {
   const { id, status, text, result, failure } = message
   if (status === 'sending') return renderUnderWay(message)
   if (!result)
@@ -51,8 +51,8 @@ function Reply({ message, question, renderUnderWay, onRetry, onMakeTool }: Props
   const actions = (
     <>
       <CopyButton kind="icon" text={text} />
-      {question ? (
-        <IconButton kind="quiet" icon={Wrench} label="Make this a tool" onPress={() => onMakeTool(question)} />
+      {isAsked ? (
+        <IconButton kind="quiet" icon={Wrench} label="Make this a tool" onPress={() => onMakeTool(id)} />
       ) : null}
       <ReportAction source="chat" result={result} />
     </>

@@ -58,7 +58,7 @@ export function MessageList({ messages, header, footer, onReachOldest, ...handle
       data={messages}
       keyExtractor={message => message.id}
       getItemType={message => message.role}
-      renderItem={({ item, index }) => <Message message={item} question={messages[index - 1]?.text} {...handlers} />}
+      renderItem={({ item, index }) => <Message message={item} isAsked={index > 0} {...handlers} />}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
       initialScrollIndex={Math.max(messages.length - 2, 0)}

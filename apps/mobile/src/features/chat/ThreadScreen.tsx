@@ -1,6 +1,6 @@
 import type { ChatMessage } from '@iaa/contracts'
 import { useMutation, useQuery } from '@tanstack/react-query'
-import { router, useLocalSearchParams } from 'expo-router'
+import { useLocalSearchParams } from 'expo-router'
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off'
 import type { ReactNode } from 'react'
 import { useCallback, useEffect, useMemo } from 'react'
@@ -18,6 +18,7 @@ import { goBack } from '@/lib/navigation'
 import { loadNextPage, usePagedItems, usePagedQuery } from '@/lib/use-paged-query'
 
 import { Composer } from './Composer'
+import { makeTool } from './make-tool'
 import { keepNewestPage, updateMessage } from './message-cache'
 import { useReplyProgress } from './reply-stream'
 import { ReplyUnderWay } from './ReplyUnderWay'
@@ -26,7 +27,6 @@ import { useDeleteThread } from './use-delete-thread'
 import { useSender } from './use-sender'
 
 const leave = (): void => goBack('/chat')
-const makeTool = (instructions: string): void => router.push({ pathname: '/tools/new', params: { instructions } })
 const renderUnderWay = (reply: ChatMessage): ReactNode => <StreamedReply key={reply.id} reply={reply} />
 
 function StreamedReply({ reply }: { reply: ChatMessage }): ReactNode {
@@ -44,6 +44,7 @@ export function Thread({ id }: { id: string }): ReactNode {
   const { mutate: stop } = useMutation(stopMessageMutation())
   const { mutate: retry } = useMutation({ ...retryMessageMutation(), onSuccess: updateMessage })
   const retryReply = useCallback((messageId: string) => retry({ path: { id: messageId } }), [retry])
+  const makeToolOf = useCallback((replyId: string) => makeTool(messages, replyId), [messages])
   useEffect(() => () => keepNewestPage(id), [id])
 
   if (thread.error?.code === 'not_found' || thread.error?.fields) {
@@ -80,7 +81,7 @@ export function Thread({ id }: { id: string }): ReactNode {
       renderUnderWay={renderUnderWay}
       onAsk={sender.send}
       onDelete={() => void deleteThread(id, title)}
-      onMakeTool={makeTool}
+      onMakeTool={makeToolOf}
       onReachOldest={() => void loadNextPage(history)}
       onRetry={retryReply}
     />

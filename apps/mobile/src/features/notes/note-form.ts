@@ -28,7 +28,7 @@ export const noteFormSchema: z.ZodType<NoteDraft, TypedNote> = z
         : {
             ...detail,
             followers: readAmount(detail.followers),
-            amount: readAmount(detail.amount.replace(/\p{Sc}/gu, '')),
+            amount: readAmount(detail.amount),
             date: detail.date || undefined,
           },
   }))

@@ -5,6 +5,7 @@ import { z } from 'zod'
 import type { AssistantTool, ToolWorkspace } from '../assistant/index.ts'
 import { defineAssistantTool } from '../assistant/index.ts'
 import { automationOffer } from '../automations/index.ts'
+import { toolOffer } from '../tools/index.ts'
 
 function offer(block: Block, { offers }: ToolWorkspace): string {
   offers.push(block)
@@ -23,15 +24,6 @@ export const PROPOSAL_TOOLS: Record<string, AssistantTool> = {
     description: 'Proposes a reusable tool, when the creator asks for one. Its instructions name an input as {Label}.',
     input: customToolSchema,
     activity: () => 'Preparing a tool',
-    run: ({ scopes, inputs, ...words }, workspace) =>
-      offer(
-        {
-          type: 'offer',
-          label: `Review “${words.name}”`,
-          opens: 'toolEditor',
-          values: { ...words, scopes: scopes.join(','), inputs: JSON.stringify(inputs) },
-        },
-        workspace,
-      ),
+    run: (tool, workspace) => offer(toolOffer(tool), workspace),
   }),
 }

@@ -5,6 +5,7 @@ import type { UserRow } from '@iaa/db'
 import type { Runtime } from '../../runtime.ts'
 import { BUILT_IN_TOOLS } from './built-in/index.ts'
 import { defineCustomTool } from './custom/definition.ts'
+import { toolMaker } from './custom/describe.ts'
 import type { OwnedTool } from './custom/store.ts'
 import { listCustomTools, pickTool } from './custom/store.ts'
 import type { ToolDefinition } from './definition.ts'
@@ -31,7 +32,7 @@ export function toTool({ id, name, description, group, tier, inputs, lock, custo
 }
 
 export async function findTool(runtime: Runtime, user: UserRow, id: string): Promise<CatalogEntry> {
-  const builtIn = BUILT_IN_TOOLS.find(tool => tool.id === id)
+  const builtIn = [...BUILT_IN_TOOLS, toolMaker].find(tool => tool.id === id)
   return builtIn ? builtInEntry(builtIn, user.plan) : customEntry(pickTool(await listCustomTools(runtime, user), id))
 }
 

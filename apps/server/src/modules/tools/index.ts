@@ -1,4 +1,5 @@
 export { runBuiltInTool } from './assistant-tool.ts'
+export { toolOffer } from './custom/describe.ts'
 export { exportTools } from './export.ts'
 export { findToolRunResult } from './history.ts'
 export { pricePackage } from './price-package.ts'

@@ -7,7 +7,6 @@ import {
   scopeSchema,
   summaryPageSchema,
   summaryQuerySchema,
-  toolDescriptionSchema,
   toolDetailSchema,
   toolListSchema,
   toolOutputSchema,
@@ -24,7 +23,6 @@ import { signedInRoutes } from '../users/index.ts'
 import { renderKitPage } from './built-in/media-kit/page.ts'
 import { customEntry, listTools, readTool, toTool } from './catalog.ts'
 import { previewTool } from './custom/definition.ts'
-import { draftTool } from './custom/describe.ts'
 import { deleteCustomTool, saveCustomTool } from './custom/store.ts'
 import { deleteRun, listRuns, readRun, setRunSaved } from './history.ts'
 import { runTool, tryDraft } from './runner.ts'
@@ -53,11 +51,6 @@ export function toolRoutes(runtime: Runtime): AnyElysia {
       query: z.object({ scopes: scopeList }),
       response: resultSchema,
       detail: { operationId: 'previewTool', summary: 'Show, free, the data that these scopes give the model' },
-    })
-    .post('/tools/draft', ({ user, body }) => draftTool(runtime, user, body), {
-      body: toolDescriptionSchema,
-      response: draftedToolSchema,
-      detail: { operationId: 'draftTool', summary: "Draft a custom tool's fields from a description" },
     })
     .post('/tools/try', ({ user, body }) => tryDraft(runtime, user, body), {
       body: trialRequestSchema,

@@ -37,10 +37,12 @@ function mailLink(subject: string, body: string): string {
   return `mailto:?subject=${encodeURIComponent(subject)}&body=${encodeURIComponent(body.replace(/\r?\n/g, '\r\n'))}`
 }
 
+export function OpenInMail({ subject, body }: { subject: string; body: string }): ReactNode {
+  return <Button kind="quiet" icon={Mail} label="Open in mail" onPress={() => openOutside(mailLink(subject, body))} />
+}
+
 export function Draft({ label, subject, text }: BlockOf<'draft'>): ReactNode {
-  const openInMail = subject ? (
-    <Button kind="quiet" icon={Mail} label="Open in mail" onPress={() => openOutside(mailLink(subject, text))} />
-  ) : null
+  const openInMail = subject ? <OpenInMail subject={subject} body={text} /> : null
   return (
     <DraftPanel name={label} text={subject ? `Subject: ${subject}\n\n${text}` : text} action={openInMail}>
       <Text kind="label" tone="secondary">

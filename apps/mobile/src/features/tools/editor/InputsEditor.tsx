@@ -1,5 +1,5 @@
 import type { ToolFieldType } from '@iaa/contracts'
-import { MAX_TOOL_INPUTS, nameKey, replaceReferences } from '@iaa/contracts'
+import { MAX_TOOL_INPUTS, nameKey, replaceReferences, strayReferences } from '@iaa/contracts'
 import { union } from 'es-toolkit'
 import ArrowDown from 'lucide-react-native/icons/arrow-down'
 import ArrowUp from 'lucide-react-native/icons/arrow-up'
@@ -33,21 +33,31 @@ function LabelField({ form, index }: InputProps): ReactNode {
   } = useController({ control: form.control, name: `inputs.${index}.label` })
   const referredToAsRef = useRef(value)
 
-  function rename(label: string): void {
+  function moveReferences(label: string): void {
     const isTaken = form
       .getValues('inputs')!
       .some((other, position) => position !== index && nameKey(other.label) === nameKey(label))
-    if (label.trim() && !isTaken && !/[{}]/.test(label)) {
-      const old = nameKey(referredToAsRef.current)
-      form.setValue(
-        'instructions',
-        replaceReferences(form.getValues('instructions'), name =>
-          old && nameKey(name) === old ? `{${label.trim()}}` : undefined,
-        ),
-      )
-      referredToAsRef.current = label
-    }
+    if (!label.trim() || isTaken || /[{}]/.test(label)) return
+    const old = nameKey(referredToAsRef.current)
+    form.setValue(
+      'instructions',
+      replaceReferences(form.getValues('instructions'), name =>
+        old && nameKey(name) === old ? `{${label.trim()}}` : undefined,
+      ),
+    )
+    referredToAsRef.current = label
+  }
+
+  function rename(label: string): void {
+    // On the way to "Product price" it passes "Product", and must not carry off a {Product} that is already there.
+    const others = strayReferences(form.getValues('instructions'), [{ label: referredToAsRef.current }])
+    if (!others.some(other => nameKey(other.replace(/[{}]/g, '')) === nameKey(label))) moveReferences(label)
     onChange(label)
+  }
+
+  function finish(): void {
+    moveReferences(value)
+    onBlur()
   }
 
   return (
@@ -58,7 +68,7 @@ function LabelField({ form, index }: InputProps): ReactNode {
       placeholder="Topic"
       value={value}
       onChangeText={rename}
-      onBlur={onBlur}
+      onBlur={finish}
       error={fieldState.error?.message}
     />
   )

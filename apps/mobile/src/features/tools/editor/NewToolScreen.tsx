@@ -1,5 +1,5 @@
 import type { CustomToolDraft, ToolList } from '@iaa/contracts'
-import { PLANS, TOOL_TEMPLATES } from '@iaa/contracts'
+import { PLANS, TOOL_MAKER_ID, TOOL_TEMPLATES } from '@iaa/contracts'
 import { router, useLocalSearchParams } from 'expo-router'
 import Lock from 'lucide-react-native/icons/lock'
 import type { ReactNode } from 'react'
@@ -41,6 +41,7 @@ function Start(): ReactNode {
     <Frame>
       <StartContent
         unfinished={unfinished}
+        onDescribe={() => router.push(`/tools/${TOOL_MAKER_ID}`)}
         onStart={from => router.push({ pathname: '/tools/new', params: { from } })}
         onDiscard={from => dropDraft(NEW_TOOL_DRAFTS + from)}
       />

@@ -7,11 +7,13 @@ import GalleryHorizontal from 'lucide-react-native/icons/gallery-horizontal'
 import IdCard from 'lucide-react-native/icons/id-card'
 import Images from 'lucide-react-native/icons/images'
 import Lightbulb from 'lucide-react-native/icons/lightbulb'
+import MessageSquareText from 'lucide-react-native/icons/message-square-text'
 import Plus from 'lucide-react-native/icons/plus'
 import Repeat from 'lucide-react-native/icons/repeat'
 import Reply from 'lucide-react-native/icons/reply'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
+import { View } from 'react-native'
 
 import { askToConfirm, IconButton, Row, Section } from '@/components'
 
@@ -27,11 +29,12 @@ const ICONS: Record<ToolTemplateId, LucideIcon> = {
 
 interface Props {
   unfinished: { from: string; draft: CustomToolDraft }[]
+  onDescribe: () => void
   onStart: (from: string) => void
   onDiscard: (from: string) => void
 }
 
-export function StartContent({ unfinished, onStart, onDiscard }: Props): ReactNode {
+export function StartContent({ unfinished, onDescribe, onStart, onDiscard }: Props): ReactNode {
   async function confirmDiscard(from: string): Promise<void> {
     if (
       await askToConfirm({
@@ -46,12 +49,15 @@ export function StartContent({ unfinished, onStart, onDiscard }: Props): ReactNo
 
   return (
     <>
+      <View>
+      <Row icon={MessageSquareText} title="Describe the tool you want" detail="The assistant drafts it for you." onPress={onDescribe} />
       <Row
         icon={Plus}
         title="Start from scratch"
         detail="Write your own instructions."
         onPress={() => onStart('blank')}
       />
+      </View>
       {unfinished.length > 0 && (
         <Section title="Unfinished">
           {unfinished.map(({ from, draft }) => {

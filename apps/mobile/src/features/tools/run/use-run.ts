@@ -3,7 +3,7 @@ import type { UseQueryResult } from '@tanstack/react-query'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { isEqual } from 'es-toolkit'
 import { randomUUID } from 'expo-crypto'
-import { useState } from 'react'
+import { useRef, useState } from 'react'
 
 import { runTool } from '@/api'
 import { getToolRunOptions, getToolRunQueryKey } from '@/api/@tanstack/react-query.gen'
@@ -71,17 +71,24 @@ export function useRun({ send, runId, onAccepted, onRefused }: Options): Runner 
     enabled: id !== '',
     refetchInterval: ({ state }) => state.data?.status === 'running' && POLL_MS,
   })
+  // A second tap can land before the first has been drawn.
+  const isSendingRef = useRef(false)
   const sending = useMutation({
-    mutationFn: (request: Pick<ToolRun, 'inputs' | 'requestId'>) => send({ ...request, waitSeconds: WAIT_SECONDS }),
+    mutationFn: (request: Pick<ToolRun, 'inputs' | 'requestId'> & Pick<RunRequest, 'regenerates'>) => send({ ...request, waitSeconds: WAIT_SECONDS }),
     onSuccess({ data: run }) {
       rememberRun(run)
       setId(run.id)
       onAccepted?.()
     },
     onError: error => onRefused?.(error),
+    onSettled() {
+      isSendingRef.current = false
+    },
   })
 
   function start(inputs: ToolInputs): void {
+    if (isSendingRef.current) return
+    isSendingRef.current = true
     // Sending an unsettled request again rejoins or retries its run, where a new id would charge a second time.
     const unsettled = sending.error
       ? sending.error.code !== 'request_used' && sending.variables
@@ -89,6 +96,7 @@ export function useRun({ send, runId, onAccepted, onRefused }: Options): Runner 
     sending.mutate({
       inputs,
       requestId: unsettled && isEqual(unsettled.inputs, inputs) ? unsettled.requestId : randomUUID(),
+      regenerates: query.data?.status === 'done' ? id : undefined,
     })
   }
 

@@ -1,8 +1,9 @@
-import { BIO_LIMIT, DAY_MS, HOUR_MS, prepareAccount } from '@iaa/analytics'
+import { DAY_MS, HOUR_MS, prepareAccount } from '@iaa/analytics'
 import { figuresOf, resultSchema, toPlainText } from '@iaa/contracts'
 import * as fc from 'fast-check'
 import { describe, expect, it, vi } from 'vitest'
 
+import { ModelFailure } from '../../assistant/index.ts'
 import { BUILT_IN_TOOLS } from './index.ts'
 
 const NOW = Date.parse('2027-01-20T15:00:00Z')
@@ -47,6 +48,9 @@ function accountOf(posts, { profile = {}, timeZone = 'UTC', now = NOW, ...rest }
           shares: 10,
           views: null,
           dayOne: null,
+          watchSeconds: null,
+          skipRate: null,
+          follows: null,
           labels: { subject: null, hook: null, isSponsored: null },
         },
         ...post,
@@ -58,6 +62,7 @@ function accountOf(posts, { profile = {}, timeZone = 'UTC', now = NOW, ...rest }
         stories: [],
         reachSplits: [],
         whyMissing: {},
+        recentComments: [],
         syncedAt: now,
         hasWholeHistory: true,
         hasInsightsPermission: true,
@@ -71,7 +76,14 @@ function accountOf(posts, { profile = {}, timeZone = 'UTC', now = NOW, ...rest }
 const alike = (count, post = {}) => Array.from({ length: count }).fill(post)
 
 async function run(id, account, { inputs, previous = null, replies, now = NOW } = {}) {
-  const write = vi.fn(async () => ({ text: replies.shift() ?? '', isCut: false }))
+  const answer = async () => {
+    const reply = replies.shift()
+    if (!reply) throw new ModelFailure('timedOut')
+    return reply
+  }
+  const write = vi.fn(async () => {
+    return { markdown: await answer(), figures: [], steps: [], leftOut: 0, isCut: false, answeredBy: 'model' }
+  })
   const context = {
     account,
     now,
@@ -79,7 +91,9 @@ async function run(id, account, { inputs, previous = null, replies, now = NOW } 
     previous: async () => previous,
     notes: async () => [],
     model: replies ? 'connected' : 'stand-in',
+    withoutModel: async () => (replies ? null : { text: 'No model.' }),
     write,
+    ask: async ({ schema }) => schema.safeParse(await answer()).data ?? answer(),
   }
   const result = await BUILT_IN_TOOLS.find(tool => tool.id === id).run(context)
   return {
@@ -184,16 +198,24 @@ describe('the profile audit', () => {
     expect(after.text).toContain('No longer an issue: Write a bio')
   })
 
-  it("holds a model's bio to the limit, and refuses an address that it made up", async () => {
-    const long = await run('profile-audit', accountOf(alike(20)), {
-      replies: [`Here is your new bio:\nMugs, thrown by hand.\n${'More and more words. '.repeat(20)}`],
-    })
-    expect(long.drafts[0]).toMatch(/^Mugs, thrown by hand\.\n/)
-    expect(long.drafts[0].length).toBeLessThanOrEqual(BIO_LIMIT)
-    const invented = await run('profile-audit', accountOf(alike(20)), {
-      replies: ['Mugs by hand. Write to hello@studio.example'],
-    })
-    expect(invented.drafts[0]).toMatch(/^Handmade mugs\n/)
+  it("takes a model's bio, unless it is too long or has an address that it made up", async () => {
+    const audit = rewrite =>
+      run('profile-audit', accountOf(alike(20)), { replies: [{ niche: true, promise: true, contact: false, rewrite }] })
+    const written = await audit('Mugs, thrown by hand')
+    expect(written.drafts).toEqual(['Mugs, thrown by hand'])
+    expect(written.text).toContain('Promise: found')
+    for (const misfit of ['More words. '.repeat(20), 'Write to hello@studio.example'])
+      expect((await audit(misfit)).drafts[0]).toMatch(/^Handmade mugs\n/)
+  })
+
+  it('counts the posts that its findings use, and never calls a quiet account steady', async () => {
+    const { text } = await run(
+      'profile-audit',
+      accountOf(alike(130).map((_, index) => ({ hoursAgo: 200 + index * 24 }))),
+    )
+    expect(text).toContain('Based on 120 posts')
+    expect(text).toContain('You have gone quiet')
+    expect(text).not.toContain('You post steadily')
   })
 })
 
@@ -254,6 +276,22 @@ describe('post performance', () => {
     expect(await analyze({ likes: 140 })).toMatch(/^This reel did worse than usual[\s\S]*Response moved\./)
   })
 
+  it('uses watch time, the subject and waiting questions', async () => {
+    const labels = { subject: 'Glaze tests' }
+    const recentComments = [{ postId: 'p0', text: 'Which clay is that?', postedAt: NOW, isAnswered: false }]
+    const posts = [{ watchSeconds: 4, labels }, ...alike(3, { likes: 590, labels }), ...alike(8, { watchSeconds: 10 })]
+    const { text } = await run('post-performance', accountOf(posts, { recentComments }))
+    expect(text).toContain('Seconds watched: 4 (typically 10)')
+    expect(text).toContain('Change: cut the lead-in')
+    expect(text).toContain('Its subject is “Glaze tests”. Your 3 latest other posts on it got a median of 2×')
+    expect(text).toContain('1 question waiting in its comments\n\n• “Which clay is that?”')
+  })
+
+  it('is free when it is too early for a verdict', async () => {
+    const { result } = await run('post-performance', accountOf([{ hoursAgo: 5, likes: 40 }, ...alike(12)]))
+    expect(result.isFree).toBe(true)
+  })
+
   it('compares only with the same format', async () => {
     expect(await analyze({}, [...alike(8, { mediaType: 'image', likes: 5000 }), ...alike(4)])).toMatch(
       /^This reel is within your usual range.*of 5 reels/,
@@ -277,29 +315,25 @@ describe('the caption generator', () => {
       .concat({ caption: published }),
   )
 
-  it('drops repeats of old captions and of each other, and asks once more', async () => {
-    const replies = [
-      `Option 1: ${published.toUpperCase()}\nOption 2: Blue Has Arrived #ad #a #b\nOption 3: Blue has arrived!`,
-      '1. Meet the colour of deep water\n2. Would you drink from the sky?',
-    ]
-    const { drafts, write } = await run('caption-generator', account, { replies })
-    expect(drafts).toEqual([
-      'blue has arrived\n\n#pottery',
-      'meet the colour of deep water\n\n#pottery',
-      'would you drink from the sky?\n\n#pottery',
-    ])
-    expect(write).toHaveBeenCalledTimes(2)
+  const quote = caption => caption.replaceAll(/^/gm, '> ')
+
+  it("drops repeats of old captions and of each other, and keeps to Instagram's five hashtags", async () => {
+    const captions = [published.toUpperCase(), 'blue has arrived\n\n#a #b #c #d #e #f', 'Blue has arrived!']
+    const reply = `${captions.map((caption, index) => `**Angle ${index}**\n${quote(caption)}`).join('\n\n')}\n\nPost it Sunday.`
+    const { text } = await run('caption-generator', account, { replies: [reply] })
+    expect(text).toBe('Angle 1:\nblue has arrived\n\n#a #b #c #d #e\n\nPost it Sunday.')
   })
 
-  it('labels what it had to assemble, and fails when the model gives nothing usable', async () => {
-    const { text } = await run('caption-generator', account, { replies: ['Blue has arrived'] })
-    expect(text).toMatch(/Option 1:[\s\S]*Option 2 \(simple draft\)[\s\S]*Option 3 \(simple draft\)/)
-    await expect(run('caption-generator', account, { replies: [published, published] })).rejects.toThrow()
+  it('gives simple drafts, free, when the model gives nothing usable', async () => {
+    const { drafts, result, text } = await run('caption-generator', account, { replies: [quote(published)] })
+    expect(drafts).toHaveLength(3)
+    expect(text).toContain('These are simple drafts')
+    expect(result.isFree).toBe(true)
   })
 
   it('gives new drafts on Regenerate without a model', async () => {
     const first = await run('caption-generator', account)
-    const second = await run('caption-generator', account, { previous: { result: first.result, ranAt: NOW } })
+    const second = await run('caption-generator', account, { previous: { inputs: INPUTS, result: first.result, ranAt: NOW } })
     expect(new Set([...first.drafts, ...second.drafts]).size).toBe(6)
   })
 
@@ -316,40 +350,29 @@ describe('the caption generator', () => {
 })
 
 describe('brand outreach', () => {
-  const account = accountOf([{ likes: 9000, reach: 90_000 }, { caption: 'Testing a new glaze' }, ...alike(10)])
+  const photos = alike(10, { mediaType: 'image', reach: 900 })
+  const account = accountOf([...photos, { caption: 'The big one', views: 80_410, reach: 60_000 }, ...alike(4)])
 
-  it('quotes typical figures and the closest post, and leaves blanks for the rest', async () => {
-    const {
-      drafts: [email],
-    } = await run('brand-outreach', account)
-    expect(email).toContain(
-      'I have 10,000 followers and a typical engagement rate of 3.00%, and a typical post reaches 5,000 accounts. [Who follows you',
-    )
-    expect(email).toContain('https://instagram.example/p/1\n')
+  it("has a template with the offered format's typical reach and its hit, and blanks for the rest", async () => {
+    const { drafts } = await run('brand-outreach', account)
+    expect(drafts[0]).toContain('and a typical reel reaches 5,000 accounts. [Who follows you')
+    expect(drafts[0]).toContain('My reel “The big one” had 80,410 views: https://instagram.example/p/10\n')
   })
+})
 
-  it.each([
-    ['A reel of one mug dipped in three Clayworks glazes, then fired.', true],
-    ['A reel showing why I love Clayworks glazes so much.', false],
-    ['A reel with the glaze I’ve been using for years.', false],
-    ['A reel like the one from when I worked with Kilnco.', false],
-  ])("takes the model's idea only if it claims nothing: %s", async (idea, isTaken) => {
-    const {
-      drafts: [email],
-    } = await run('brand-outreach', account, { replies: [idea] })
-    expect(email.includes(idea.slice(2, 30))).toBe(isTaken)
-  })
+describe('the weekly plan', () => {
+  const account = accountOf(alike(20).map((_, index) => ({ likes: 100 + index })))
+  const sourcesOf = ({ result }) => result.blocks.find(block => block.type === 'posts').posts.map(post => post.id)
 
-  it('stays under 150 words, or asks for a shorter offer before any model call', async () => {
-    const {
-      drafts: [email],
-    } = await run('brand-outreach', account, {
-      inputs: { offer: 'go '.repeat(50).trim() },
-      replies: [`A reel ${'of it '.repeat(21)}now.`],
-    })
-    expect(email.split(/\s+/).length).toBeLessThan(150)
-    await expect(run('brand-outreach', account, { inputs: { offer: 'a '.repeat(119).trim() } })).rejects.toThrow(
-      'Shorten the offer',
-    )
+  it('does not repeat the last one, with a model or without', async () => {
+    const first = await run('weekly-content-plan', account)
+    const previous = { result: first.result, ranAt: NOW - 7 * DAY_MS }
+    const second = await run('weekly-content-plan', account, { previous })
+    expect([sourcesOf(first), sourcesOf(second)]).toEqual([
+      ['p19', 'p18'],
+      ['p17', 'p16'],
+    ])
+    const { write } = await run('weekly-content-plan', account, { previous, replies: ['A new week.'] })
+    expect(write.mock.calls[0][0].material['The last plan, of Jan 13, 2027']).toBe(first.text)
   })
 })

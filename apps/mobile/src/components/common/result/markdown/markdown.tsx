@@ -10,7 +10,7 @@ import { Panel } from '../../../ui/section'
 import { Inline } from '../../../ui/stack'
 import { Text } from '../../../ui/text'
 import { byPosition } from '../by-position'
-import { DraftPanel } from '../draft'
+import { DraftPanel, OpenInMail } from '../draft'
 import { FigureSheet } from './figure-sheet'
 import type { LinkTargets } from './link-targets'
 import { LinkTargetsContext } from './link-targets'
@@ -50,12 +50,15 @@ function Nodes({ nodes }: { nodes: MarkdownNode[] }): ReactNode {
             ))}
           </View>
         )
-      case 'quote':
+      case 'quote': {
+        const text = markdownText(node.nodes)
+        const [, subject, body] = /^Subject: (.+)\n+([\s\S]+)/.exec(text) ?? []
         return (
-          <DraftPanel name="draft" text={markdownText(node.nodes)}>
+          <DraftPanel name="draft" text={text} action={subject ? <OpenInMail subject={subject} body={body!} /> : null}>
             <Nodes nodes={node.nodes} />
           </DraftPanel>
         )
+      }
       case 'table':
         return <Table header={node.header} rows={node.rows} />
       case 'code':
