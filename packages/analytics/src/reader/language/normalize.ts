@@ -1,3 +1,4 @@
+import { readAmount } from '@iaa/contracts'
 import numbered from 'numbered'
 
 import { foldText } from '../../captions.ts'
@@ -132,7 +133,7 @@ const REWRITES: Rewrite[] = [
   [/(?<=[a-z]) ?\/ ?(?=(?:post|reel|photo|carousel|video|day|week|wk|month|mo)\b)/g, ' per '],
   [/(?<=\d)[, ](?=000\b)|(?<=\d),(?=\d{3}\b)/g, ''],
   // Much of the world writes 1.500 and 1,5k.
-  [/(?<![\d.])[1-9]\d{0,2}(?:\.\d{3})+(?![\d.]*\d| ?(?:%|percent|[km]\b))/g, number => number.replaceAll('.', '')],
+  [/(?<![\d.])[1-9]\d{0,2}(?:\.\d{3})+(?![\d.]*\d| ?(?:%|percent|[km]\b))/g, number => String(readAmount(number))],
   [/(?<=\d),(?=\d\d? ?(?:%|[km]\b))/g, '.'],
   [/\b(\d{1,2}(?:st|nd|rd|th)?),(?= ?20\d\d\b)/g, '$1 '],
   // Where dates are written with dots, the day comes first.

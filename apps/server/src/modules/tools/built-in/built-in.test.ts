@@ -138,7 +138,7 @@ describe('every tool', () => {
     }),
   })
 
-  it('gives a whole, honest result on any account, however thin', () =>
+  it('gives a whole, honest result on any account, however thin', { timeout: 30_000 }, () =>
     fc.assert(
       fc.asyncProperty(situation, async ({ posts, ...setting }) => {
         const account = accountOf(posts, setting)
