@@ -7,7 +7,7 @@ import { files } from 'expo-file-system'
 import * as Haptics from 'expo-haptics'
 import { shareAsync } from 'expo-sharing'
 
-import { fireEvent, openApp, press, screen, setOnline, signInAs, typeInto, waitFor } from './support/app'
+import { openApp, press, screen, setOnline, signInAs, typeInto, waitFor } from './support/app'
 
 const historyOf = async ({ api }) =>
   Promise.all((await api('/tool-runs')).items.map(({ id }) => api(`/tool-runs/${id}`)))

@@ -102,7 +102,12 @@ const READERS: Record<ToolFieldType, (field: ToolField, typed: string) => Readin
 /** The rules of one tool's form, for the app and the server alike. Its issues are keyed by field. */
 export function inputsSchemaFor(fields: ToolField[]): z.ZodType<ToolInputs, TypedInputs> {
   return typedInputsSchema.transform((given, context) => {
-    const typedByKey = new Map(Object.entries(given).map(([key, value]) => [nameKey(key), typeof value === 'number' ? spellNumber(value) : (value ?? '').trim()]))
+    const typedByKey = new Map(
+      Object.entries(given).map(([key, value]) => [
+        nameKey(key),
+        typeof value === 'number' ? spellNumber(value) : (value ?? '').trim(),
+      ]),
+    )
     const inputs: ToolInputs = {}
     for (const field of fields) {
       const typed = typedByKey.get(nameKey(field.key)) || field.default

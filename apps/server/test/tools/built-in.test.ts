@@ -127,7 +127,10 @@ it('drafts a custom tool from a description, and with no model offers the words 
   const tool = { name: 'Story poll', instructions: 'Make {Post} a story.', inputs: [{ label: 'Post', type: 'post' }] }
   demo.simulators.model.script({ when: description, text: JSON.stringify({ ...tool, scopes: ['posts'] }) })
   const drafted = await runTool(creator, 'describe-tool', { description })
-  expect(drafted.result.blocks.at(-1)).toMatchObject({ opens: 'toolEditor', values: { name: tool.name, scopes: 'posts' } })
+  expect(drafted.result.blocks.at(-1)).toMatchObject({
+    opens: 'toolEditor',
+    values: { name: tool.name, scopes: 'posts' },
+  })
   expect(await creditsUsed(creator)).toBe(1)
 
   demo.simulators.model.reset()

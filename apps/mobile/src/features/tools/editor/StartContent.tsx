@@ -50,13 +50,18 @@ export function StartContent({ unfinished, onDescribe, onStart, onDiscard }: Pro
   return (
     <>
       <View>
-      <Row icon={MessageSquareText} title="Describe the tool you want" detail="The assistant drafts it for you." onPress={onDescribe} />
-      <Row
-        icon={Plus}
-        title="Start from scratch"
-        detail="Write your own instructions."
-        onPress={() => onStart('blank')}
-      />
+        <Row
+          icon={MessageSquareText}
+          title="Describe the tool you want"
+          detail="The assistant drafts it for you."
+          onPress={onDescribe}
+        />
+        <Row
+          icon={Plus}
+          title="Start from scratch"
+          detail="Write your own instructions."
+          onPress={() => onStart('blank')}
+        />
       </View>
       {unfinished.length > 0 && (
         <Section title="Unfinished">

@@ -74,7 +74,8 @@ export function useRun({ send, runId, onAccepted, onRefused }: Options): Runner 
   // A second tap can land before the first has been drawn.
   const isSendingRef = useRef(false)
   const sending = useMutation({
-    mutationFn: (request: Pick<ToolRun, 'inputs' | 'requestId'> & Pick<RunRequest, 'regenerates'>) => send({ ...request, waitSeconds: WAIT_SECONDS }),
+    mutationFn: (request: Pick<ToolRun, 'inputs' | 'requestId'> & Pick<RunRequest, 'regenerates'>) =>
+      send({ ...request, waitSeconds: WAIT_SECONDS }),
     onSuccess({ data: run }) {
       rememberRun(run)
       setId(run.id)

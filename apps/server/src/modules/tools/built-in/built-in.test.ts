@@ -158,7 +158,8 @@ describe('every tool', () => {
         }
       }),
       { seed: 5, numRuns: 120 },
-    ))
+    ),
+  )
 })
 
 describe('the profile audit', () => {
@@ -333,7 +334,9 @@ describe('the caption generator', () => {
 
   it('gives new drafts on Regenerate without a model', async () => {
     const first = await run('caption-generator', account)
-    const second = await run('caption-generator', account, { previous: { inputs: INPUTS, result: first.result, ranAt: NOW } })
+    const second = await run('caption-generator', account, {
+      previous: { inputs: INPUTS, result: first.result, ranAt: NOW },
+    })
     expect(new Set([...first.drafts, ...second.drafts]).size).toBe(6)
   })
 

@@ -1,12 +1,4 @@
-import {
-  CAPTION_LIMITS,
-  exampleCaptions,
-  finishCaption,
-  measureVoice,
-  note,
-  repeatsOneOf,
-  say,
-} from '@iaa/analytics'
+import { CAPTION_LIMITS, exampleCaptions, finishCaption, measureVoice, note, repeatsOneOf, say } from '@iaa/analytics'
 import { uniq, uniqWith } from 'es-toolkit'
 
 import { ModelFailure, writingToResult } from '../../assistant/index.ts'

@@ -80,7 +80,9 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
       ...audit.findings.flatMap(finding => finding.evidence),
       {
         label: 'Bio',
-        detail: bio.rewrite ? 'A model judged and rewrote it' : 'Checked for words that also appear in your captions and hashtags, and for common English phrases',
+        detail: bio.rewrite
+          ? 'A model judged and rewrote it'
+          : 'Checked for words that also appear in your captions and hashtags, and for common English phrases',
       },
       coverageStep(account),
     ],

@@ -24,7 +24,10 @@ function sayTypicalAndBest(account: Account, metric: Metric, format?: MediaType)
   const typical = typicalOf(account, metric, format)
   const [best] = rankPosts(baselinePosts(account, format), metric, account)
   if (!typical || !best?.value) return null
-  const usual = sayAmount(figure(`typical ${metric === 'follows' ? metric : 'watch time'}`, metric, typical.value), metric)
+  const usual = sayAmount(
+    figure(`typical ${metric === 'follows' ? metric : 'watch time'}`, metric, typical.value),
+    metric,
+  )
   return say`Over ${typical.basis}, the typical one had ${usual}, and “${excerptOf(best.post)}” led with ${postFigure(best.post, metric, account)}.`
 }
 
@@ -33,7 +36,8 @@ export function attentionSection(account: Account): Block[] {
   const skipRate = typicalOf(account, 'skipRate', 'reel')
   const watching = sayAll(
     sayTypicalAndBest(account, 'watchSeconds', 'reel'),
-    skipRate && say`Typically ${figure('typical skip rate', 'skipRate', skipRate.value)} of plays end within three seconds.`,
+    skipRate &&
+      say`Typically ${figure('typical skip rate', 'skipRate', skipRate.value)} of plays end within three seconds.`,
   )
   return section(
     'Watch time and follows',

@@ -44,7 +44,9 @@ export function scoreboard({ account, cadence }: Audit): Figure[] {
 export function strengthsSection({ account, now, findings, cadence, bio }: Audit, fixes: Fix[]): Block[] {
   const month = followerChange(account, { lastDays: 30 }, now)
   const isSteady =
-    !hasSlowed(findings) && (cadence.perWeek ?? 0) >= 2 && Math.max(cadence.longestGap?.days ?? 0, cadence.daysSilent ?? 0) < LONG_GAP_DAYS
+    !hasSlowed(findings) &&
+    (cadence.perWeek ?? 0) >= 2 &&
+    Math.max(cadence.longestGap?.days ?? 0, cadence.daysSilent ?? 0) < LONG_GAP_DAYS
   const strengths = compact([
     ...findings
       .filter(({ kind, detail }) => kind === 'works' && !fixes.some(fix => fix.evidence.text.includes(detail)))

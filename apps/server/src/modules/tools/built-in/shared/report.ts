@@ -39,7 +39,13 @@ export function report(
   return {
     ...rest,
     ...(shortfall?.isFree && { isFree: true }),
-    blocks: compact([...answer, shortfall?.notice, basis, ...detail, ...section('Next step', { type: 'text', text: nextStep })]),
+    blocks: compact([
+      ...answer,
+      shortfall?.notice,
+      basis,
+      ...detail,
+      ...section('Next step', { type: 'text', text: nextStep }),
+    ]),
     evidence: uniqBy([...evidence, dataAgeStep(account, now)], step => step.label + step.detail),
     answeredBy,
   }
