@@ -142,6 +142,7 @@ describe('exports', () => {
     expect(data).toMatchObject({
       user: { email: creator.user.email },
       purchases: [{ plan: 'pro' }],
+      notes: [{ text: expect.stringContaining('weekends') }],
       instagram: [{ posts: { length: 14 } }],
       chats: [{ messages: [{ text: 'Which post got the most comments?' }, { role: 'assistant' }] }],
       tools: { custom: [{ instructions: INSTRUCTIONS }], runs: [{ toolId: 'profile-audit' }] },
@@ -165,6 +166,17 @@ describe('exports', () => {
       'Another creator',
     ])
       expect(JSON.stringify(data)).not.toContain(secret)
+  })
+
+  it('hold watch time, labels, stories, comments and reach splits', async () => {
+    const creator = await server.signIn({ account: 'established' })
+    const [{ posts, comments, stories, reachSplits }] = (await creator.api('/account/export')).instagram
+    expect(posts).toContainEqual(expect.objectContaining({ watchSeconds: expect.any(Number), labelCorrections: null }))
+    expect([comments[0], stories[0], reachSplits[0]]).toMatchObject([
+      { text: expect.any(String) },
+      { reach: expect.any(Number) },
+      { nonFollowers: expect.any(Number) },
+    ])
   })
 
   it('hold every row of a long history once, and come one at a time', async () => {
