@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto'
 
-import { endInstagramAccess, giveConsent, returnFromConsent } from '@iaa/driver/instagram'
+import { endInstagramAccess } from '@iaa/driver/instagram'
 import { runTool } from '@iaa/driver/tools'
 
 import { audit } from './support/audit.ts'
@@ -17,30 +17,17 @@ async function auditSheet(page, opener, title, sign = heading(page, title)) {
   await expect(page.getByRole('dialog')).toHaveCount(0)
 }
 
+// The gallery's test audits each screen's states. These audit what only a running app shows.
 test.describe.configure({ mode: 'parallel' })
 test.use({ contextOptions: { reducedMotion: 'reduce' } })
 
-test('Welcome, Connect, Plan and Settings are accessible', async ({ page, signInAs }) => {
-  await page.goto('/')
-  await audit(page, 'Welcome', button(page, 'Continue with Google'))
-  const creator = await signInAs({ account: null })
-  await page.goto('/')
-  await audit(page, 'Connect', button(page, 'Connect Instagram'))
-  await returnFromConsent(creator, await giveConsent(creator, ['personal']))
-  await page.reload()
-  await audit(page, 'Connect, refused', heading(page, 'Switch to a professional account'))
-  await openFromMenu(page, 'Plan')
-  await audit(page, 'Plan', button(page, 'Upgrade to Pro'))
-  await openFromMenu(page, 'Settings')
-  await audit(page, 'Settings', page.getByText('Community support'))
-  await auditSheet(page, 'Delete account', 'Confirmation', button(page, 'Delete everything'))
-})
-
-test('Home and Chat are accessible', async ({ page, context, signInAs }) => {
+test("Home's, Settings' and Chat's sheets are accessible", async ({ page, context, signInAs }) => {
   await signInAs()
   await page.goto('/')
   await auditSheet(page, /at a glance/, 'Your account at a glance')
   await auditSheet(page, 'Menu', 'Menu', page.getByRole('menu'))
+  await openFromMenu(page, 'Settings')
+  await auditSheet(page, 'Delete account', 'Confirmation', button(page, 'Delete everything'))
   await openFromMenu(page, 'Chat')
   await press(page, 'See what you can ask')
   await expect(button(page, /\?$/)).toBeVisible()
@@ -81,28 +68,18 @@ test('Tools, its editor, History and the paywall are accessible', async ({ page,
   await audit(page, 'Post picker', page.getByRole('dialog').getByRole('button', { name: /likes/ }).first())
 })
 
-test('Automations, its editor and the Inbox are accessible', async ({ page, signInAs }) => {
-  const creator = await signInAs({ plan: 'pro' })
+test("paused automations, their runs and the editor's errors are accessible", async ({ page, signInAs }) => {
+  const creator = await signInAs({ account: 'newcomer', plan: 'pro' })
   const [briefing] = (await creator.api('/automations')).builtIn
   await creator.api(`/automations/${briefing.id}/run`, { method: 'POST', body: { requestId: randomUUID() } })
-  await page.goto('/automations')
-  await audit(page, 'Automations', button(page, /^Daily briefing.*Done/))
-  await press(page, /^Daily briefing.*Done/)
-  await audit(page, 'Run', button(page, 'Ask about this'))
-  await press(page, 'Back')
-  await press(page, 'New automation')
-  await press(page, 'Save')
-  await audit(page, 'Automation editor, with errors', page.getByRole('alert').first())
-
-  await page.goto('/inbox')
-  await audit(page, 'Inbox', button(page, /Briefing/))
-  await press(page, /Briefing/)
-  await audit(page, 'Inbox item', button(page, 'Ask about this'))
-
   await endInstagramAccess(creator, 'expired')
   await creator.api('/ig/refresh', { method: 'POST' })
   await page.goto('/automations')
+  await expect(button(page, /^Daily briefing.*Done/)).toBeVisible()
   await audit(page, 'Automations, paused', button(page, 'Reconnect'))
+  await press(page, 'New automation')
+  await press(page, 'Save')
+  await audit(page, 'Automation editor, with errors', page.getByText("name can't be empty"))
 })
 
 test("a sheet holds the keyboard's focus and gives it back, and Space flips a switch", async ({ page, signInAs }) => {

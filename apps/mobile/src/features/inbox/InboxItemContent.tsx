@@ -1,11 +1,24 @@
 import type { InboxItem } from '@iaa/contracts'
 import { toPlainText } from '@iaa/contracts'
+import Mail from 'lucide-react-native/icons/mail'
+import MessageCircle from 'lucide-react-native/icons/message-circle'
 import type { ReactNode } from 'react'
 
-import { Column, CopyButton, ResultView, Text } from '@/components'
+import { Button, Column, CopyButton, IconButton, Page, ResultView, Text } from '@/components'
 import { ReportAction } from '@/features/report/ReportAction'
 
-export function InboxItemContent({ item }: { item: InboxItem }): ReactNode {
+import { KINDS } from './kinds'
+
+interface Props {
+  item: InboxItem | undefined
+  /** Drawn above the item, or in its place until it has loaded. */
+  status?: ReactNode
+  isOnline: boolean
+  onAsk: () => void
+  onMarkUnread: () => void
+}
+
+function Body({ item }: { item: InboxItem }): ReactNode {
   return (
     <Column>
       <Column gap="xs">
@@ -28,5 +41,25 @@ export function InboxItemContent({ item }: { item: InboxItem }): ReactNode {
         }
       />
     </Column>
+  )
+}
+
+export function InboxItemContent({ item, status, isOnline, onAsk, onMarkUnread }: Props): ReactNode {
+  return (
+    <Page
+      kind="detail"
+      backTo="/inbox"
+      title={item && KINDS[item.kind].name}
+      actions={item && <IconButton icon={Mail} label="Mark unread" onPress={onMarkUnread} />}
+      footer={
+        item &&
+        item.kind !== 'notice' && (
+          <Button kind="secondary" icon={MessageCircle} label="Ask about this" disabled={!isOnline} onPress={onAsk} />
+        )
+      }
+    >
+      {status}
+      {item && <Body item={item} />}
+    </Page>
   )
 }

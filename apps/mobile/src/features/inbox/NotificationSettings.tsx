@@ -7,8 +7,6 @@ import { Button, Row, Section } from '@/components'
 import { pushService } from '@/services/push'
 import type { PushPermission } from '@/services/push/push-service'
 
-import { usePushPermission } from './use-push-permission'
-
 const HINTS: Record<PushPermission, string> = {
   granted: pushService.isReal
     ? 'Briefings and alerts reach you while the app is closed.'
@@ -17,8 +15,12 @@ const HINTS: Record<PushPermission, string> = {
   denied: "Briefings and alerts go to your Inbox instead. Allow notifications in your device's settings to get them.",
 }
 
-export function NotificationSettings(): ReactNode {
-  const { permission, request } = usePushPermission()
+export interface NotificationState {
+  permission: PushPermission | undefined
+  request: () => void
+}
+
+export function NotificationSettings({ permission, request }: NotificationState): ReactNode {
   return (
     permission && (
       <Section title="Notifications">

@@ -8,6 +8,8 @@ import { Button, Column, Meter, Section, Text } from '@/components'
 import { openOutside } from '@/lib/links'
 import { SPACE } from '@/theme'
 
+import type { DemoStore } from './DemoStoreControls'
+import { DemoStoreControls } from './DemoStoreControls'
 import { upgradesFrom } from './plan-features'
 import { PlanComparison } from './PlanComparison'
 import { UpgradeOffers } from './UpgradeOffers'
@@ -27,11 +29,12 @@ interface Props {
   usage: Usage
   subscription: Subscription | undefined
   upgrading: Upgrading
+  demoStore: DemoStore
   isRestoring: boolean
   onRestore: () => void
 }
 
-export function PlanContent({ usage, subscription, upgrading, isRestoring, onRestore }: Props): ReactNode {
+export function PlanContent({ usage, subscription, upgrading, demoStore, isRestoring, onRestore }: Props): ReactNode {
   const term = subscription && describeTerm(subscription)
   const subscriptionPage = subscription?.source && SUBSCRIPTION_PAGES[subscription.source]
   return (
@@ -78,6 +81,8 @@ export function PlanContent({ usage, subscription, upgrading, isRestoring, onRes
           />
         ) : null}
       </Column>
+
+      {upgrading.store === 'demo' && <DemoStoreControls {...demoStore} />}
     </>
   )
 }

@@ -4,8 +4,9 @@ import type { ReactNode } from 'react'
 import { getSubscriptionOptions, getUsageOptions } from '@/api/@tanstack/react-query.gen'
 import { Page, QueryState } from '@/components'
 import { refreshTopics } from '@/lib/query-client'
+import { setLocalPlan, useLocalStore } from '@/services/billing/local-billing'
 
-import { DemoStoreControls } from './DemoStoreControls'
+import type { DemoStore } from './DemoStoreControls'
 import { PlanContent } from './PlanContent'
 import { useRestoring, useUpgrading } from './use-billing'
 
@@ -14,14 +15,16 @@ export function PlanScreen(): ReactNode {
   const { data: subscription } = useQuery(getSubscriptionOptions())
   const upgrading = useUpgrading()
   const restoring = useRestoring()
+  const demoStore: DemoStore = {
+    outcome: useLocalStore(store => store.outcome),
+    onOutcome: outcome => useLocalStore.setState({ outcome }),
+    onUnsubscribe: subscription?.source === 'local' ? () => setLocalPlan('free') : undefined,
+  }
   return (
     <Page kind="root" title="Plan" onRefresh={() => refreshTopics('plans', 'users')}>
       <QueryState query={usage}>
-        {data => <PlanContent usage={data} subscription={subscription} upgrading={upgrading} {...restoring} />}
+        {data => <PlanContent usage={data} subscription={subscription} upgrading={upgrading} demoStore={demoStore} {...restoring} />}
       </QueryState>
-      {usage.data && upgrading.store === 'demo' && (
-        <DemoStoreControls isSubscribed={subscription?.source === 'local'} />
-      )}
     </Page>
   )
 }

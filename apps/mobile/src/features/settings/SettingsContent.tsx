@@ -11,10 +11,14 @@ import type { ReactNode } from 'react'
 import { ActivityIndicator } from 'react-native'
 
 import { Icon, Row, Section } from '@/components'
+import type { NotificationState } from '@/features/inbox/NotificationSettings'
+import { NotificationSettings } from '@/features/inbox/NotificationSettings'
 import { openOutside } from '@/lib/links'
 import type { Tone } from '@/theme'
 import { usePalette } from '@/theme'
 
+import type { TimeZoneState } from './TimeZoneSetting'
+import { TimeZoneSetting } from './TimeZoneSetting'
 import type { AccountAction } from './use-account-actions'
 
 function ActionRow({
@@ -47,16 +51,21 @@ function SupportRow({ name, url }: SupportChannel): ReactNode {
 }
 
 interface Props {
-  user: User | undefined
+  user: Pick<User, 'email' | 'timeZone'> | undefined
+  timeZone: TimeZoneState
+  notifications: NotificationState
   support: SupportChannel | undefined
   isOnline: boolean
   onOpenNotes: () => void
   actions: Record<'exportData' | 'exportPosts' | 'signOut' | 'deleteAccount', AccountAction>
 }
 
-export function SettingsContent({ user, support, isOnline, actions, onOpenNotes }: Props): ReactNode {
+export function SettingsContent(props: Props): ReactNode {
+  const { user, timeZone, notifications, support, isOnline, actions, onOpenNotes } = props
   return (
     <>
+      {user && <TimeZoneSetting current={user.timeZone} isOnline={isOnline} {...timeZone} />}
+      <NotificationSettings {...notifications} />
       {support && (
         <Section title="Help">
           <SupportRow {...support} />

@@ -3,20 +3,22 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { getMeOptions, getSupportChannelOptions } from '@/api/@tanstack/react-query.gen'
-import { Page, QueryState } from '@/components'
+import { Page, QueryPlaceholder } from '@/components'
 import { ConnectedAccountSection } from '@/features/connect/ConnectedAccountSection'
-import { NotificationSettings } from '@/features/inbox/NotificationSettings'
+import { usePushPermission } from '@/features/inbox/use-push-permission'
 import { useIsOnline } from '@/lib/connectivity'
 import { refreshTopics } from '@/lib/query-client'
 
 import { SettingsContent } from './SettingsContent'
-import { TimeZoneSetting } from './TimeZoneSetting'
 import { useAccountDeletion, useExport, useSignOut } from './use-account-actions'
+import { useTimeZone } from './use-time-zone'
 
 export function SettingsScreen(): ReactNode {
   const isOnline = useIsOnline()
   const me = useQuery(getMeOptions())
   const support = useQuery(getSupportChannelOptions())
+  const timeZone = useTimeZone()
+  const notifications = usePushPermission()
   const actions = {
     exportData: useExport('data'),
     exportPosts: useExport('posts'),
@@ -26,10 +28,11 @@ export function SettingsScreen(): ReactNode {
   return (
     <Page kind="root" title="Settings" onRefresh={() => refreshTopics('users', 'instagram')}>
       <ConnectedAccountSection />
-      <QueryState query={me}>{user => <TimeZoneSetting current={user.timeZone} />}</QueryState>
-      <NotificationSettings />
+      {!me.data && <QueryPlaceholder query={me} />}
       <SettingsContent
         user={me.data}
+        timeZone={timeZone}
+        notifications={notifications}
         support={support.data}
         isOnline={isOnline}
         actions={actions}

@@ -1,48 +1,34 @@
-import { useMutation, useQuery } from '@tanstack/react-query'
+import type { TimeZoneChoice } from '@iaa/contracts'
 import type { ReactNode } from 'react'
-import { useState } from 'react'
 
-import { listTimeZonesOptions, updateMeMutation } from '@/api/@tanstack/react-query.gen'
-import { Button, Column, Select, showToast } from '@/components'
-import { useIsOnline } from '@/lib/connectivity'
-import { successHaptic } from '@/lib/haptics'
-import { refreshEverything } from '@/lib/query-client'
+import { Button, Column, Select } from '@/components'
+
+export interface TimeZoneState {
+  zones: TimeZoneChoice[] | undefined
+  problem?: string
+  /** Picked, and not yet saved. */
+  chosen?: string
+  isSaving: boolean
+  onChoose: (timeZone: string) => void
+  onSave: (timeZone: string) => void
+}
 
 /** Saved by a button, because a wheel or a keyboard passes through many zones on its way to one, and each would move every automation. */
-export function TimeZoneSetting({ current }: { current: string }): ReactNode {
-  const isOnline = useIsOnline()
-  const zones = useQuery(listTimeZonesOptions())
-  const [chosen, setChosen] = useState<string>()
-  const saving = useMutation({
-    ...updateMeMutation(),
-    async onSuccess() {
-      await refreshEverything()
-      setChosen(undefined)
-      successHaptic()
-      showToast('Time zone saved')
-    },
-  })
-
-  const timeZone = chosen ?? current
-  const options = zones.data?.map(({ id, label }) => ({ value: id, label })) ?? [{ value: current, label: current }]
+export function TimeZoneSetting(props: TimeZoneState & { current: string; isOnline: boolean }): ReactNode {
+  const { current, isOnline, zones, problem, chosen = current, isSaving, onChoose, onSave } = props
+  const options = zones?.map(({ id, label }) => ({ value: id, label })) ?? [{ value: current, label: current }]
   return (
     <Column gap="sm">
       <Select
         label="Time zone"
         hint="Used for posting times, automations and your monthly reset."
-        error={zones.error?.message}
+        error={problem}
         options={options}
-        value={timeZone}
-        onChange={setChosen}
-        disabled={!isOnline || !zones.data}
+        value={chosen}
+        onChange={onChoose}
+        disabled={!isOnline || !zones}
       />
-      {timeZone !== current && (
-        <Button
-          label="Save time zone"
-          isBusy={saving.isPending}
-          onPress={() => saving.mutate({ body: { timeZone } })}
-        />
-      )}
+      {chosen !== current && <Button label="Save time zone" isBusy={isSaving} onPress={() => onSave(chosen)} />}
     </Column>
   )
 }
