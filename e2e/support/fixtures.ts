@@ -16,6 +16,12 @@ async function provideServer(provide) {
   await server.remove()
 }
 
+/** Once scripted, the stand-in counts as a model, which would change the answers of whichever test came next. */
+async function lendServer(url, provide) {
+  await provide(url)
+  await fetch(`${url}/simulators/model/control/reset`, { method: 'POST' })
+}
+
 export const test = base.extend({
   // Playwright reads a fixture's needs from its first parameter, which has to be destructured.
   sharedServerUrl: [({ browserName: _ }, provide) => provideServer(provide), { scope: 'worker', timeout: 120_000 }],
@@ -24,7 +30,7 @@ export const test = base.extend({
   hasOwnServer: [false, { option: true }],
 
   baseURL: [
-    ({ hasOwnServer, sharedServerUrl }, provide) => (hasOwnServer ? provideServer(provide) : provide(sharedServerUrl)),
+    ({ hasOwnServer, sharedServerUrl }, provide) => hasOwnServer ? provideServer(provide) : lendServer(sharedServerUrl, provide),
     { scope: 'test', timeout: 120_000 },
   ],
 
