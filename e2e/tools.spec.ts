@@ -69,6 +69,7 @@ test('a tool is made from a template, tried, saved, run, edited and deleted, and
   signInAs,
 }) => {
   const creator = await signInAs()
+  await creator.api('/simulators/model/control/configure', { method: 'POST', body: {} })
   await page.goto('/tools')
   await button(page, 'New tool').click()
   await screenshot(page, 'templates')
@@ -136,10 +137,10 @@ test('the editor loses nothing to a failed save, going offline or a reload', asy
   await field(page, 'Label of input 1').fill('Mood')
   await field(page, 'Choices of input 1').fill('Calm, loud')
 
-  await page.route('**/tools', route => (route.request().method() === 'POST' ? route.abort() : route.fallback()))
+  await page.route('**/tools?requestId=*', route => route.abort())
   await button(page, 'Save').click()
   await expect(shown(page, 'What you typed is kept')).toBeVisible()
-  await page.unroute('**/tools')
+  await page.unrouteAll()
   await context.setOffline(true)
   await expect(button(page, 'Save')).toBeDisabled()
   await screenshot(page, 'editor-offline')

@@ -30,7 +30,8 @@ export const test = base.extend({
   hasOwnServer: [false, { option: true }],
 
   baseURL: [
-    ({ hasOwnServer, sharedServerUrl }, provide) => hasOwnServer ? provideServer(provide) : lendServer(sharedServerUrl, provide),
+    ({ hasOwnServer, sharedServerUrl }, provide) =>
+      hasOwnServer ? provideServer(provide) : lendServer(sharedServerUrl, provide),
     { scope: 'test', timeout: 120_000 },
   ],
 

@@ -23,7 +23,15 @@ export function PlanScreen(): ReactNode {
   return (
     <Page kind="root" title="Plan" onRefresh={() => refreshTopics('plans', 'users')}>
       <QueryState query={usage}>
-        {data => <PlanContent usage={data} subscription={subscription} upgrading={upgrading} demoStore={demoStore} {...restoring} />}
+        {data => (
+          <PlanContent
+            usage={data}
+            subscription={subscription}
+            upgrading={upgrading}
+            demoStore={demoStore}
+            {...restoring}
+          />
+        )}
       </QueryState>
     </Page>
   )
