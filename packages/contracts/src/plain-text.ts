@@ -90,7 +90,6 @@ function blockText(block: Block): string {
     case 'draft':
       return [`${block.label}:`, block.subject && `Subject: ${block.subject}`, block.text].filter(Boolean).join('\n')
     case 'noteChange':
-      return `${block.change === 'saved' ? 'Saved to' : 'Removed from'} About me: ${block.text}`
     case 'offer':
     case 'mediaKit':
       return ''

@@ -83,6 +83,8 @@ export function describeBlocks(blocks: Block[], evidence: EvidenceStep[], catalo
       case 'line':
       case 'heatmap':
         return `${block.title} (chart ${catalog.addChart(block)}): ${block.summary}`
+      case 'noteChange':
+        return `Note ${block.change}: ${block.text}`
       case 'offer':
         return `Button: ${block.label}`
       default:

@@ -2,9 +2,12 @@ import type { Metric, Post } from '@iaa/analytics'
 import { excerptOf, figure, formatDay, postFigure, timesTypical, typicalOf } from '@iaa/analytics'
 import type { Block, Figure } from '@iaa/contracts'
 import { FORMAT_NAMES } from '@iaa/contracts'
+import { range } from 'es-toolkit'
 
 import type { ScopedAccount } from '../scoped-account.ts'
 import { computeFormula } from './formula.ts'
+
+const NEIGHBOURS = 10
 
 /** Gives an id to everything that a model is shown, and finds it again when the model cites the id. */
 export class FigureCatalog {
@@ -28,6 +31,12 @@ export class FigureCatalog {
     const id = `f${this.#figures.size + 1}`
     this.name(id, cited)
     return `[${shown}](${id})`
+  }
+
+  /** The figures that were shown around one, whose ids are easy to mistake for its own. */
+  neighboursOf(id: string): Figure[] {
+    const number = Number(id.slice(1))
+    return range(number - NEIGHBOURS, number + NEIGHBOURS + 1).flatMap(other => this.#figures.get(`f${other}`) ?? [])
   }
 
   addChart(chart: Block): string {

@@ -55,6 +55,8 @@ describe('a tied figure', () => {
 
   it.each([
     '[48,000](48000)',
+    '[73%](f2)',
+    '[381](p1.saves/p2.saves)',
     '[48,000](f1*0+48000)',
     '[9](p9.likes)',
     '[9](p1.constructor)',

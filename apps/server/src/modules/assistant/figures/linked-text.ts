@@ -131,7 +131,8 @@ export class LinkedText {
       const isQuoted = link.kind === 'post' && link.post.caption?.includes(link.text)
       this.#sentence.isClaim ||= link.kind === 'broken'
       this.#addWords(link.text, link.kind === 'suggestion' || isQuoted ? TIED : undefined)
-      if (link.kind === 'broken') this.#sentence.untied += ' (its id is unknown, or its link holds two numbers)'
+      if (link.kind === 'broken')
+        this.#sentence.untied += ' (its id or formula is unknown or gives another value, or its link holds two numbers)'
     }
     this.#sentence.links.push(link)
   }

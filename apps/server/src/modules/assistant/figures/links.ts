@@ -28,7 +28,13 @@ function inUnitOf({ unit, values }: Numeral, figure: Figure): Figure {
     : figure
 }
 
-function tie(text: string, found: Figure): Link {
+/** Whether the target is what is wrong, and not the number. Its value would then make the sentence false. */
+function citesWrongly(numeral: Numeral, cited: Figure, target: string, catalog: FigureCatalog): boolean {
+  if (/^f\d+$/.test(target)) return catalog.neighboursOf(target).some(({ value }) => statesValue(numeral, value))
+  return /[-+*/]/.test(target) && numeral.values.every(value => distance(value, cited.value) > Math.LN2)
+}
+
+function tie(text: string, found: Figure, isSlip: (numeral: Numeral, figure: Figure) => boolean): Link {
   const numerals = findNumerals(text)
   if (!text.trim()) return { kind: 'figure', text: found.display, figure: found, isCorrected: false }
   // Words cannot be checked, so they must not look checked.
@@ -37,6 +43,7 @@ function tie(text: string, found: Figure): Link {
   const numeral = numerals[0]!
   const figure = inUnitOf(numeral, found)
   if (statesValue(numeral, figure.value)) return { kind: 'figure', text, figure, isCorrected: false }
+  if (isSlip(numeral, figure)) return { kind: 'broken', text }
   const corrected = text.slice(0, numeral.start) + rewriteAs(numeral, figure.value) + text.slice(numeral.end)
   return { kind: 'figure', text: corrected, figure, isCorrected: true }
 }
@@ -47,7 +54,7 @@ export function resolveLink(text: string, target: string, catalog: FigureCatalog
   const [post, chart, figure] = [catalog.post(target), catalog.chart(target), catalog.find(target)]
   if (post) return { kind: 'post', text, post }
   if (chart) return { kind: 'chart', chart }
-  if (figure) return tie(text, figure)
+  if (figure) return tie(text, figure, (numeral, cited) => citesWrongly(numeral, cited, target, catalog))
   if (/^https?:/.test(target)) return { kind: 'words', text: `[${text}](${target})` }
   return { kind: findNumerals(text).length > 0 ? 'broken' : 'words', text }
 }

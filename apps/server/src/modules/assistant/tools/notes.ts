@@ -41,7 +41,7 @@ export class NoteChanges {
   get tools(): Record<string, AssistantTool> {
     const remember = defineAssistantTool({
       description:
-        'Saves something lasting, and likely to matter again, that the creator has just told you (a goal, a limit, a real rate, a date) for every later chat, tool and automation. One fact a call.',
+        'Saves a standing fact, likely to matter in later chats, that the creator has just told you (a goal, a limit, a real rate, a date) for every later chat, tool and automation. One fact a call.',
       input: z.object({
         quotes: z
           .array(z.string())

@@ -12,6 +12,7 @@ import {
   MONTHS,
   setsBaseline,
   toIsoDate,
+  TYPICAL,
 } from '@iaa/analytics'
 import { mediaTypeSchema } from '@iaa/contracts'
 
@@ -70,7 +71,14 @@ export function formatMedians(scoped: ScopedAccount, catalog: FigureCatalog): st
     name: `your latest settled ${FORMAT_NOUNS[format]}s`,
     posts: baselinePosts(scoped.account, format),
   }))
-  return medianTable(scoped, catalog, groups)
+  const sponsored = mediaTypeSchema.options.map(format => ({
+    id: `sponsored_${format}`,
+    name: `your latest sponsored ${FORMAT_NOUNS[format]}s`,
+    posts: scoped.visiblePosts
+      .filter(post => post.labels.isSponsored && post.mediaType === format)
+      .slice(0, TYPICAL.posts),
+  }))
+  return medianTable(scoped, catalog, [...groups, ...sponsored])
 }
 
 export function periodMedians(scoped: ScopedAccount, catalog: FigureCatalog): string {

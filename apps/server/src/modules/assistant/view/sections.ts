@@ -108,8 +108,16 @@ function coverage(scoped: ScopedAccount, catalog: FigureCatalog): string {
 export const SECTIONS: ViewSection[] = [
   { title: 'Profile', share: 0.04, write: answers([{ ask: 'profile' }, 'draft']) },
   { title: 'Voice', share: 0.19, write: voice },
-  { title: 'Audience', share: 0.1, write: answers([{ ask: 'audience' }, 'bars', 'note']) },
-  { title: 'Typical by format: medians of the latest settled posts', share: 0.05, write: formatMedians },
+  {
+    title: 'Audience (give counts beside shares, and say what the shares are of)',
+    share: 0.1,
+    write: answers([{ ask: 'audience' }, 'bars', 'note']),
+  },
+  {
+    title: 'Typical by format: medians of the latest settled posts, then of sponsored ones',
+    share: 0.07,
+    write: formatMedians,
+  },
   {
     title: 'Medians by month and year, of all formats but without trial reels and collabs',
     share: 0.09,
@@ -126,7 +134,7 @@ export const SECTIONS: ViewSection[] = [
     ),
   },
   {
-    title: 'Reach and stories',
+    title: 'Reach and stories (a window counts each account once, and say so: it is not a sum of days)',
     share: 0.05,
     write: answers(
       [{ ask: 'mean', metrics: ['reach', 'saves'], filter: { period: { lastDays: 90 } } }],

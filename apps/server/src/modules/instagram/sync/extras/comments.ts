@@ -11,7 +11,7 @@ import type { Sync } from '../session.ts'
 import type { Reading } from './reading.ts'
 import { readEach } from './reading.ts'
 
-const MOST_POSTS = 20
+const MOST_POSTS = 40
 const OLDEST_POST_MS = 90 * DAY_MS
 
 async function removeComments({ runtime, connection }: Sync, condition: SQL): Promise<void> {
