@@ -119,6 +119,13 @@ function pickEvent({ reckoning }) {
   ])
 }
 
+/** Every charge so far. The ledger itself keeps only two periods. */
+async function chargesOf(person) {
+  const entries = await db.select({ key: ledger.key }).from(ledger).where(eq(ledger.userId, person.creator.user.id))
+  person.charges = new Set([...(person.charges ?? []), ...entries.map(({ key }) => key)])
+  return person.charges.size
+}
+
 async function compare(person, from) {
   const { creator, reckoning } = person
   const expected = reckoning.runsBetween(from, now())
@@ -141,6 +148,7 @@ async function compare(person, from) {
     expect({ period, used }, where).toEqual({ period: reckoning.period.month, used: reckoning.period.used })
     expect(used, where).toBeLessThanOrEqual(limit)
   }
+  await chargesOf(person)
   return expected.map(run => run.outcome)
 }
 
@@ -169,14 +177,15 @@ it(
       }
     }
 
-    for (const {
-      creator: { user },
-      reckoning,
-      spent,
-    } of people) {
+    for (const person of people) {
+      const {
+        creator: { user },
+        reckoning,
+        spent,
+      } = person
       const count = (table, where) => db.$count(table, and(eq(table.userId, user.id), where))
       const done = await count(automationRuns, eq(automationRuns.status, 'done'))
-      expect(await count(ledger)).toBe(done + spent)
+      expect(await chargesOf(person)).toBe(done + spent)
       expect(await count(inboxItems, isNotNull(inboxItems.runId))).toBe(done)
       expect(await count(inboxItems, like(inboxItems.title, '%automation runs'))).toBe(reckoning.limitNotices)
     }
