@@ -55,6 +55,15 @@ describe.skipIf(POSTGRES_URL)('the embedded database', { timeout: 120_000 }, () 
     expect(await run('select id from sample order by id')).toEqual([{ id: 1 }, { id: 4 }])
   })
 
+  it('leaves alone a folder that 0.1.0 is still serving, and takes one that it was killed in', async () => {
+    const folder = await freshFolder()
+    const oldLock = join(folder, 'database.lock')
+    fs.mkdirSync(oldLock)
+    await expect(open(folder)).rejects.toThrow('Another server is using')
+    fs.utimesSync(oldLock, 0, 0)
+    await open(folder)
+  })
+
   it('starts afresh after a first start that was cut short', async () => {
     const folder = await freshFolder()
     fs.renameSync(join(folder, 'database'), join(folder, 'database.new'))

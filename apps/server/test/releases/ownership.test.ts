@@ -58,3 +58,18 @@ it('gives the rows of 0.1.0 their account, and keeps those in doubt', { timeout:
   )
   expect(checked.rows).toEqual([{ name: '15' }, { name: '25' }])
 })
+
+it('forgets only the insights that 0.1.0 read past 700 days', { timeout: 60_000 }, async () => {
+  const database = await PGlite.create()
+  onTestFinished(() => database.close())
+  await database.exec(`${migration('0000_initial')}; ${stored('once', 10)}
+    update ig_connections set last_sync_at = ${day(10)} where ig_user_id = 'B';
+    insert into posts (connection_id, id, media_type, posted_at, permalink, likes, reach, predates_insights, listed_in_pass)
+    select ${id('onceB')}, age, 'image', timestamptz ${day(10)} - age * interval '1 day', '', 5, 90, false, 1
+    from unnest(array[699, 701]) age`)
+  await database.exec(migration('0001_instagram_extras'))
+  expect((await database.query('select id, likes::int, reach::int from posts order by id')).rows).toEqual([
+    { id: '699', likes: 5, reach: 90 },
+    { id: '701', likes: 5, reach: null },
+  ])
+})
