@@ -3,6 +3,7 @@ import type { Block } from '@iaa/contracts'
 import { weekdayName } from '../calendar.ts'
 import type { BestTimes, Pattern, Slot } from '../formulas/best-times.ts'
 import { BEST_TIMES, bestTimes } from '../formulas/best-times.ts'
+import { setsBaseline } from '../formulas/typical.ts'
 import { figure } from '../present/figures.ts'
 import type { Sentence } from '../present/say.ts'
 import { say, sayAll, sayCount } from '../present/say.ts'
@@ -44,7 +45,8 @@ function patternBlocks(name: string, { groups, leader }: Pattern): Block[] {
 
 export function answerBestTimes(asked: Asked): Answer {
   const { account, now } = asked
-  const selection = selectFor(asked, { period: { lastDays: BEST_TIMES.days } })
+  const inWindow = selectFor(asked, { period: { lastDays: BEST_TIMES.days } })
+  const selection = { ...inWindow, posts: inWindow.posts.filter(setsBaseline) }
   const times = bestTimes(account, now, selection.posts)
   if (!times.hasEnoughPosts) {
     const needed = figure('posts needed', 'posts', BEST_TIMES.fewestPosts)

@@ -27,7 +27,7 @@ import {
 const DEFAULT_LISTED = 10
 
 /** "That is 3.1× your typical reel (916 likes)." Null when there are too few of its format to say. */
-function sayAgainstTypical({ account, now }: Asked, post: Post, metric: Metric): Sentence | null {
+function sayAgainstTypical({ account }: Asked, post: Post, metric: Metric): Sentence | null {
   if (post.isTrial) return say`It is a trial reel, shown only to non-followers.`
   const times = timesTypical(account, post, metric)
   if (times === null) return null
@@ -36,7 +36,7 @@ function sayAgainstTypical({ account, now }: Asked, post: Post, metric: Metric):
   const multiple = figure(`${METRIC_WORDS[metric].name} against a typical ${noun}`, 'ratio', times, {
     postId: post.id,
   })
-  const isYoung = now - post.postedAt < SETTLING_DAYS * DAY_MS
+  const isYoung = account.syncedAt - post.postedAt < SETTLING_DAYS * DAY_MS
   return say`That is ${multiple} your typical ${noun}${!isCurrent && ' at the time'} (${sayAmount(figure(`typical ${noun}`, metric, value, { basis }), metric)})${isYoung && ', and it is still new'}.`
 }
 

@@ -76,7 +76,7 @@ export function answerGaps(asked: Asked): Answer {
 }
 
 export function answerTrend(asked: Asked): Answer {
-  const { account, query, now } = asked
+  const { account, query } = asked
   const selection = selectFor(asked)
   const { posts, filter, words } = selection
   const [metric] = metricsOf(query)
@@ -84,7 +84,7 @@ export function answerTrend(asked: Asked): Answer {
   const formula = `The median ${name} of the newer half against the older half, with a rank test for chance. Posts under ${SETTLING_DAYS} days old are still collecting and do not count`
   if (posts.length > 0 && measurePosts(posts, metric, account).length === 0)
     return unknownMetricAnswer(asked, selection, metric)
-  const trend = metricTrend(account, posts, metric, now, filter.period || filter.last ? Infinity : undefined)
+  const trend = metricTrend(account, posts, metric, filter.period || filter.last ? Infinity : undefined)
   if (!trend)
     return withWorking(
       asked,
@@ -107,7 +107,7 @@ export function answerTrend(asked: Asked): Answer {
     say`Your latest ${half} ${words.nouns}${words.conditions}${words.period} typically got ${sayAmount(figure(`recent typical ${name}`, metric, recent, ANSWER), metric)}, against ${figure(`earlier typical ${name}`, metric, earlier, ANSWER)} for the ${half} before${change && say` (${change})`}.`,
     !isClear && recent !== earlier && 'Your posts vary by that much anyway.',
   )
-  const used = measurePosts(settledPosts(posts, now), metric, account).slice(0, postsEach * 2)
+  const used = measurePosts(settledPosts(posts, account.syncedAt), metric, account).slice(0, postsEach * 2)
   const points = used
     .slice(0, MOST_TREND_POINTS)
     .map(({ post, value }) => ({ label: formatShortDay(post.day), value }))

@@ -23,8 +23,8 @@ type Draft = Pick<Finding, 'id' | 'kind' | 'title' | 'action' | 'sampleSize' | '
   method: string
 }
 
-function trendDraft(account: Account, metric: Metric, now: number): Draft | null {
-  const trend = metricTrend(account, account.posts, metric, now)
+function trendDraft(account: Account, metric: Metric): Draft | null {
+  const trend = metricTrend(account, account.posts, metric)
   if (!trend?.isClear || Math.abs(trend.percent ?? 0) < SMALLEST_CHANGE_PERCENT) return null
   const isUp = trend.recent > trend.earlier
   const half = figure('posts in each half', 'posts', trend.postsEach)
@@ -46,7 +46,7 @@ function silenceDraft(account: Account, now: number): Draft | null {
   const gaps = postingGaps(account.posts.slice(0, RECENT_POSTS))
   if (gaps.length < FEWEST_GAPS) return null
   const usual = medianBy(gaps, gap => gap.days)
-  const silent = Math.floor((Math.min(now, account.syncedAt) - account.posts[0]!.postedAt) / DAY_MS)
+  const silent = Math.floor((now - account.posts[0]!.postedAt) / DAY_MS)
   if (silent < 7 || silent < usual * 4) return null
   return {
     id: 'slipped:silence',
@@ -98,9 +98,11 @@ function lossDraft(account: Account, now: number): Draft | null {
 
 /** Changes over time: results, pace and followers. */
 export function habitFindings(account: Account, now: number): Finding[] {
+  // Nothing is known of the time since the last sync, so it must not count as silence.
+  const knownUntil = Math.min(now, account.syncedAt)
   const drafts = [
-    trendDraft(account, 'engagement', now) ?? trendDraft(account, 'reach', now),
-    silenceDraft(account, now) ?? paceDraft(account, now),
+    trendDraft(account, 'engagement') ?? trendDraft(account, 'reach'),
+    silenceDraft(account, knownUntil) ?? paceDraft(account, knownUntil),
     lossDraft(account, now),
   ]
   return drafts

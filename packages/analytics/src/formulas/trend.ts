@@ -18,8 +18,8 @@ export interface Trend {
 }
 
 /** Compares the newer half of `posts` with the older, using at most `most` posts. Null with too few. */
-export function metricTrend(account: Account, posts: Post[], metric: Metric, now: number, most = 24): Trend | null {
-  const values = measurePosts(settledPosts(posts, now), metric, account)
+export function metricTrend(account: Account, posts: Post[], metric: Metric, most = 24): Trend | null {
+  const values = measurePosts(settledPosts(posts, account.syncedAt), metric, account)
     .slice(0, most)
     .map(({ value }) => value)
   if (values.length < FEWEST_FOR_TREND) return null

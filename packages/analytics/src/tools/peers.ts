@@ -46,6 +46,8 @@ function atDayOne(post: Post): Post[] {
       shares: null,
       views: null,
       follows: null,
+      profileVisits: null,
+      bioLinkTaps: null,
       engagement: likes === null || comments === null ? null : likes + comments,
     },
   ]

@@ -92,8 +92,8 @@ export function formatSection(account: Account): Block[] {
   )
 }
 
-function sayTrend(account: Account, now: number): Sentence {
-  const trend = metricTrend(account, account.posts, 'engagement', now)
+function sayTrend(account: Account): Sentence {
+  const trend = metricTrend(account, account.posts, 'engagement')
   if (!trend) return say`There are too few posts with like counts to show a trend.`
   const half = figure('posts in each half', 'posts', trend.postsEach)
   const verdict = trend.isClear
@@ -106,7 +106,7 @@ export function trendSection({ account, now }: Audit): Block[] {
   const line = followerLineBlock(account, now)
   return section(
     'Trend',
-    sayAll(sayTrend(account, now), !line && `Followers: ${describeTracking(account).replace('T', 't')}.`),
+    sayAll(sayTrend(account), !line && `Followers: ${describeTracking(account).replace('T', 't')}.`),
     line,
   )
 }
