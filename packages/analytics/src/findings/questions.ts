@@ -1,4 +1,4 @@
-import { intersection, maxBy, sumBy, uniq } from 'es-toolkit'
+import { maxBy, sumBy, uniq, uniqBy } from 'es-toolkit'
 
 import type { Account, PostComment } from '../account.ts'
 import { mostCommon } from '../voice/caption-text.ts'
@@ -32,7 +32,18 @@ export function questionsSince({ recentComments }: Account, since: number): Post
 
 /** The share of their subject words that two questions have in common, from 0 to 1. */
 function likeness(a: Asked, b: Asked): number {
-  return (2 * intersection(a.words, b.words).length) / (a.words.length + b.words.length)
+  return (2 * sumBy(a.words, word => Number(b.words.includes(word)))) / (a.words.length + b.words.length)
+}
+
+// Splitting text into words is the slow part, and a comment lasts until the next sync.
+const subjectWords = new WeakMap<PostComment, string[]>()
+
+function toAsked(account: Account, comment: PostComment): Asked {
+  if (!subjectWords.has(comment)) {
+    const language = measureVoice(account)?.language ?? null
+    subjectWords.set(comment, uniq(wordsOf(comment.text).filter(word => isContentWord(word, language))))
+  }
+  return { comment, words: subjectWords.get(comment)! }
 }
 
 /** Questions that at least three comments ask in much the same words, the most asked first. */
@@ -40,11 +51,10 @@ export function recurringQuestions(account: Account, since: number): RecurringQu
   const questions = questionsSince(account, since)
   // Measuring the voice costs more than the rest of a briefing.
   if (questions.length < FEWEST_ASKS) return []
-  const language = measureVoice(account)?.language ?? null
   const asked = questions
-    .map(comment => ({ comment, words: uniq(wordsOf(comment.text).filter(word => isContentWord(word, language))) }))
+    .map(comment => toAsked(account, comment))
     .filter(({ words }) => words.length > 0)
-  const groups = asked
+  const groups = uniqBy(asked, ({ words }) => words.join())
     .map(seed => asked.filter(other => likeness(seed, other) >= 0.5))
     .sort((a, b) => b.length - a.length)
 

@@ -1,4 +1,4 @@
-import { excerptOf, note, RATE_POSTS } from '@iaa/analytics'
+import { note, RATE_POSTS } from '@iaa/analytics'
 import { oneLine } from '@iaa/contracts'
 import { compact } from 'es-toolkit'
 
@@ -7,6 +7,7 @@ import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { postsToShow } from './outreach/proof.ts'
 import { templateLetters } from './outreach/template.ts'
 import { tryModel } from './shared/model-part.ts'
+import { quotePosts } from './shared/quote-posts.ts'
 import { cards, report } from './shared/report.ts'
 
 const TASK = `# This reply: a pitch
@@ -29,11 +30,7 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
       task: TASK,
       request: `Brand: ${brand}\nOffer: ${offer}`,
       evidence: compact([cards(account, posts, ['views', 'reach', 'saves'])]),
-      material: {
-        'Addresses of those posts': posts
-          .map(post => `\n“${excerptOf(post)}”${post.labels.isSponsored ? ' (sponsored)' : ''} ${post.permalink}`)
-          .join(''),
-      },
+      material: { 'Those posts, with their addresses': quotePosts(posts) },
     })
   })
   if (writing) return writingToResult(writing)

@@ -5,13 +5,16 @@ import { writingToResult } from '../../assistant/index.ts'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { outlineWeek } from './plan/outline.ts'
 import { PLANNED_POSTS, scheduleWeek } from './plan/schedule.ts'
-import { recentPosts } from './shared/habits.ts'
+import { bestRecentPosts, recentPosts } from './shared/habits.ts'
 import { tryModel } from './shared/model-part.ts'
+import { quotePosts } from './shared/quote-posts.ts'
 import { replyRoom } from './shared/reply-room.ts'
 import { report } from './shared/report.ts'
 
+const HITS_QUOTED = 6
+
 const TASK = `# This reply: the week's plan
-Plan the creator's next seven days, so that they could start shooting now. Write all of it, labels and dates too, in the language of their captions, unless they write to you in another.
+Plan the creator's next seven days, so that they could start shooting now. Write all of it, labels and dates too, in the language of their captions, unless they ask for another.
 
 Open with one sentence: the week's bet, and the figure behind it. Then, for each post in date order:
 - A bold line with the date, time, format and a working title.
@@ -28,15 +31,16 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   const last = await context.previous()
   const schedule = {
     label: 'Times',
-    detail: `Your weekly pace over 90 days, kept between ${PLANNED_POSTS.fewest} and ${PLANNED_POSTS.most} posts, at your best times, one a day`,
+    detail: `Your weekly pace over 90 days or 14, whichever is higher, kept between ${PLANNED_POSTS.fewest} and ${PLANNED_POSTS.most} posts, at your best times, one a day`,
   }
   const instead = 'This is an outline, without hooks, shots or captions.'
   const { value: writing, shortfall } = await tryModel(context, instead, () =>
     write({
       task: `${TASK}\nThe whole reply must fit in ${replyRoom(account)} characters, not counting the ids in links.`,
-      request: inputs.focus ?? '(Nothing special this week.)',
+      request: inputs.focus ?? '(From the app: the creator added nothing about this week.)',
       material: {
         'Computed times': week.map(({ when, why }) => `\n${when}. ${why}`).join(''),
+        'Their best recent posts': quotePosts(bestRecentPosts(account).slice(0, HITS_QUOTED)),
         ...(last && { [`The last plan, of ${formatDate(last.ranAt, account.timeZone)}`]: toPlainText(last.result) }),
       },
     }),

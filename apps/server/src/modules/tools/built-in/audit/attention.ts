@@ -4,6 +4,7 @@ import {
   baselinePosts,
   excerptOf,
   figure,
+  patternPosts,
   postFigure,
   rankPosts,
   say,
@@ -16,7 +17,8 @@ import type { Block, MediaType } from '@iaa/contracts'
 import { section } from '../shared/report.ts'
 
 export function subjectsSection(account: Account, now: number): Block[] {
-  const { blocks } = answerQuery(account, { ask: 'lift', groupBy: 'subject' }, now)
+  const filter = { last: Math.max(1, patternPosts(account).length) }
+  const { blocks } = answerQuery(account, { ask: 'lift', groupBy: 'subject', filter }, now)
   return section('Subjects', ...blocks.filter(block => block.type === 'bars'))
 }
 

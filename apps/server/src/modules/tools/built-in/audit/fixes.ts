@@ -175,7 +175,7 @@ const checkUnanswered: Check = ({ account, now }) => {
       title: 'Answer what followers keep asking',
       evidence: say`${figure('comments that ask it', 'comments', question.comments.length)} comments in the last 30 days ask much the same as “${oneLine(question.example.text)}”, and ${figure('of them unanswered', 'comments', waiting)} have no reply.`,
       action: 'Reply to them, and make the answer your next post.',
-      weight: 2.95,
+      weight: 4,
     }
   )
 }

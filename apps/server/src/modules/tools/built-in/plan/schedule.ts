@@ -1,5 +1,5 @@
 import type { Account, Slot } from '@iaa/analytics'
-import { bestTimes, FORMAT_NOUNS } from '@iaa/analytics'
+import { bestTimes, FORMAT_NOUNS, HOUR_MS, selectPosts } from '@iaa/analytics'
 import { clamp, uniqBy } from 'es-toolkit'
 
 import { measureCadence } from '../shared/cadence.ts'
@@ -9,6 +9,7 @@ import { bestRecentPosts, describeOccasion, formatResults, nextDayOf } from '../
 export const PLANNED_POSTS = { fewest: 2, most: 4 }
 /** A second format joins the plan only if it does about as well as the first. */
 const CLOSE_ENOUGH = 0.7
+const TIME_TO_SHOOT_MS = 18 * HOUR_MS
 const SPARE_SLOTS = [2, 4, 6, 7].map(weekday => ({ weekday, hour: 18 }))
 
 export interface Opening {
@@ -21,7 +22,8 @@ export interface Opening {
 
 /** When to post in the next seven days, in date order: at the creator's own pace, and once a day at most. */
 export function scheduleWeek(account: Account, now: number): Opening[] {
-  const pace = Math.round(measureCadence(account, now).perWeek ?? 0)
+  const lately = selectPosts(account, { period: { lastDays: 14 } }, now).length / 2
+  const pace = Math.round(Math.max(measureCadence(account, now).perWeek ?? 0, lately))
   const times = bestTimes(account, now)
   const candidates: [why: string, slots: Pick<Slot, 'weekday' | 'hour'>[]][] = [
     ['One of your best times.', times.top],
@@ -35,7 +37,7 @@ export function scheduleWeek(account: Account, now: number): Opening[] {
     ({ slot }) => slot.weekday,
   )
     .slice(0, clamp(pace, PLANNED_POSTS.fewest, PLANNED_POSTS.most))
-    .map(({ slot, why }, rank) => ({ slot, why, rank, day: nextDayOf(slot, account, now) }))
+    .map(({ slot, why }, rank) => ({ slot, why, rank, day: nextDayOf(slot, account, now + TIME_TO_SHOOT_MS) }))
     .sort((a, b) => a.day - b.day)
     .map(({ slot, why, rank, day }) => ({
       rank,
