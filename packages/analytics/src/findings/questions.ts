@@ -51,9 +51,7 @@ export function recurringQuestions(account: Account, since: number): RecurringQu
   const questions = questionsSince(account, since)
   // Measuring the voice costs more than the rest of a briefing.
   if (questions.length < FEWEST_ASKS) return []
-  const asked = questions
-    .map(comment => toAsked(account, comment))
-    .filter(({ words }) => words.length > 0)
+  const asked = questions.map(comment => toAsked(account, comment)).filter(({ words }) => words.length > 0)
   const groups = uniqBy(asked, ({ words }) => words.join())
     .map(seed => asked.filter(other => likeness(seed, other) >= 0.5))
     .sort((a, b) => b.length - a.length)
