@@ -190,3 +190,38 @@ test('"Ask about this" opens a chat on the result', async ({ page, signInAs }) =
   await expect(page).toHaveURL(/\/chat\//)
   await expect(shown(page, result.blocks.find(block => block.type === 'text').text)).toBeVisible()
 })
+
+test('a pasted offer is corrected in its form, and the media kit reaches the print dialog', async ({ page, signInAs }) => {
+  const creator = await signInAs({ plan: 'pro' })
+  const when = randomUUID()
+  const input = { isOffer: true, reels: 1, fee: 9000, currency: 'INR', perDollar: 80, terms: ['perpetual'] }
+  await creator.api('/simulators/model/control/script', {
+    method: 'POST',
+    body: [
+      { when, toolCalls: [{ name: 'answer', input }] },
+      { when, times: 2, text: '> Thanks for writing! Here is what I can do.' },
+    ],
+  })
+  await page.goto('/tools/deal-check')
+  await field(page, "The brand's message (optional)").fill(`One reel for ₹9,000 & 100% of the rights? ${when}`)
+  await screenshot(page, 'deal-form')
+  await button(page, 'Run').click()
+  await expect(shown(page, /^This offer is low/)).toBeVisible()
+  await screenshot(page, 'deal-result')
+
+  await button(page, 'Correct the details').click()
+  await expect(field(page, "The brand's message (optional)")).toHaveValue(/₹9,000 & 100% of/)
+  await expect(page.getByRole('checkbox', { name: 'Rights forever' })).toBeChecked()
+  await field(page, 'Fee').fill('9,00,000')
+  await field(page, 'One US dollar in this currency').fill('85')
+  await screenshot(page, 'deal-correction')
+  await button(page, 'Run').click()
+  await expect(shown(page, /^This is a good fee/)).toBeVisible()
+
+  await page.addInitScript(() => (window.print = () => (window.top.printed = document.images.length)))
+  await page.goto('/tools/media-kit?currency=INR')
+  await button(page, 'Run').click()
+  await button(page, 'Share PDF').click()
+  await expect.poll(() => page.evaluate(() => window.printed)).toBe(5)
+  await screenshot(page, 'media-kit')
+})
