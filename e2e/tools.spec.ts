@@ -191,7 +191,10 @@ test('"Ask about this" opens a chat on the result', async ({ page, signInAs }) =
   await expect(shown(page, result.blocks.find(block => block.type === 'text').text)).toBeVisible()
 })
 
-test('a pasted offer is corrected in its form, and the media kit reaches the print dialog', async ({ page, signInAs }) => {
+test('a pasted offer is corrected in its form, and the media kit reaches the print dialog', async ({
+  page,
+  signInAs,
+}) => {
   const creator = await signInAs({ plan: 'pro' })
   const when = randomUUID()
   const input = { isOffer: true, reels: 1, fee: 9000, currency: 'INR', perDollar: 80, terms: ['perpetual'] }

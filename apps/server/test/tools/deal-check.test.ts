@@ -101,9 +101,11 @@ describe('a pasted message', () => {
     expect(corrected).not.toMatch(/check any fee|estimate/)
   })
 
-  it('keeps its verdict when the model fails to word the reply', async () => {
+  it('keeps its verdict, free, when the model fails to word the reply', async () => {
     model.script(reading({ reels: 1, fee: 100 }), { failure: 'unauthorized' })
-    expect(await check({ message })).toMatch(/^This offer is low[\s\S]*my fee is \$225[\s\S]*the model wrote none/)
+    const before = await creditsUsed(creator)
+    expect(await check({ message })).toMatch(/^This offer is low[\s\S]*my fee is \$225[\s\S]*a plain reply in English/)
+    expect(await creditsUsed(creator)).toBe(before)
   })
 
   it('names no price for a scam, and charges nothing for what is no offer', async () => {

@@ -134,6 +134,7 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
     nextStep: nextStepFor(checked),
     evidence: [DEAL_FORMULA, ...reply.evidence],
     answeredBy: reply.answeredBy,
+    isFree: reply.isFree,
   })
 }
 

@@ -118,7 +118,7 @@ export function sayCounter(checked: CheckedDeal): Sentence {
   if (counter.fee === deal.fee)
     return say`Accept ${fee}${shorter && `, but only${shorter}`}${deal.terms?.length ? ', once the terms below are settled' : ''}. Your floor is ${floor}.`
   return sayAll(
-    say`Ask for ${fee}${shorter}${shorter && ', and sell more rights by the month'}. Your floor is ${floor}.`,
+    say`Ask for ${fee}${shorter}${shorter && ', and sell rights by the month'}. Your floor is ${floor}.`,
     checked.verdict === 'fair' && 'If they hold firm, their fee is still worth taking.',
     fallback &&
       say`If they can't stretch, offer ${describePackage(fallback.price)}${fallback.price.rights.length > 0 ? ',' : ' alone'} for ${quoteFigure(checked, fallback)}.`,
@@ -155,6 +155,8 @@ export function describeBasis({ account, asked, list }: CheckedDeal): string | f
   const rate = reading ? `${formatRate(reading.rate)} engagement` : 'no credit for engagement, which is unknown'
   return sayAll(
     `The formula uses your ${countOf(account.profile.followers, 'follower')} and ${rate}${needsDollarValue(list.currency) ? `, at ${formatNumber(list.perDollar)} ${list.currency} to the US dollar` : ''}.`,
+    needsDollarValue(list.currency) &&
+      'Brands in your market may pay less than dollar rates, so put your real rates in About me.',
     reading?.outlier &&
       `“${excerptOf(reading.outlier)}” lifts that rate, so the floor uses your median, ${formatRate(reading.medianRate)}.`,
   ).text

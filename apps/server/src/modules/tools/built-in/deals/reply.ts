@@ -3,8 +3,9 @@ import { figure, note, say, sayAll, sayList } from '@iaa/analytics'
 import type { Block, Result } from '@iaa/contracts'
 import { compact } from 'es-toolkit'
 
-import { ModelFailure, writingToResult } from '../../../assistant/index.ts'
-import type { ToolContext } from '../../definition.ts'
+import { writingToResult } from '../../../assistant/index.ts'
+import type { ToolContext, ToolOutcome } from '../../definition.ts'
+import { tryModel } from '../shared/model-part.ts'
 import { list } from '../shared/report.ts'
 import type { CheckedDeal } from './breakdown.ts'
 import { describeProposal, money, quoteFigure, sayVerdict } from './breakdown.ts'
@@ -16,7 +17,7 @@ const LABEL = 'Reply to send'
 
 const TASK = `# This task
 Write the creator's reply to a brand's offer. Code has priced the deal, and the creator already sees its verdict, sums and warnings, so repeat none of that.
-- Put the whole reply in one blockquote, in the language and register of the brand's message (with none, the account's). A DM gets 60 to 100 words, an email up to 150. Greet the sender by name if they gave one, and sign as the creator.
+- Put the whole reply in one blockquote, in the language and register of the brand's message. A DM gets 60 to 100 words, an email up to 150. Greet the sender by name if they gave one, and sign as the creator.
 - Sound like this creator on a good day: warm, sure of their worth, never offended or apologetic. Plain paragraphs; a short list only for two options.
 - Propose exactly what "The reply proposes" says, with its fees linked, and no other price. Name the deliverables as the brand did. Never reveal the floor, the formula or this app.
 - Show in one sentence why it is worth it: one or two linked figures for the format that they want, or a concrete idea that grows from a real post or series of the creator's that suits this brand. When accepting, skip the selling.
@@ -74,37 +75,34 @@ function plainReply(checked: CheckedDeal): Block {
   return { type: 'draft', label: LABEL, text }
 }
 
-/** The model words it where there is one. Code's plain English reply stands in when there is none, or it fails. */
-export async function replyToBrand(context: ToolContext, checked: CheckedDeal): Promise<Result> {
-  const plain = (...notes: Block[]): Result => ({
-    blocks: [plainReply(checked), ...notes],
-    evidence: [],
-    answeredBy: 'analyst',
+async function writtenReply({ write }: ToolContext, checked: CheckedDeal, message: string): Promise<Result> {
+  const proposal = list(sayProposal(checked).map(({ text, figures }) => ({ title: 'To say', detail: text, figures })))
+  const writing = await write({
+    task: TASK,
+    request: 'Write my reply to this brand.',
+    evidence: compact([
+      { type: 'heading', text: 'For the creator only' },
+      sayVerdict(checked),
+      { type: 'heading', text: 'The reply proposes' },
+      proposal,
+    ]),
+    material: { "The brand's message": message },
   })
+  const markdown = /^>/m.test(writing.markdown) ? writing.markdown : writing.markdown.replaceAll(/^/gm, '> ')
+  const written = writingToResult({ ...writing, markdown })
+  const isFeeLinked = !checked.counter || writing.figures.some(({ value }) => value === checked.counter!.fee)
+  const check =
+    !isFeeLinked && note('Before you send it, check any fee in this reply against the one above.', 'caution')
+  return { ...written, blocks: compact([{ type: 'heading', text: LABEL }, ...written.blocks, check]) }
+}
+
+/** A form that was filled in by hand has no sender or language to answer in, and so needs no model. */
+export async function replyToBrand(context: ToolContext, checked: CheckedDeal): Promise<ToolOutcome> {
   const { message } = context.inputs
-  // A form that was filled in by hand has no sender or language to answer in, and so comes back at once.
-  if (!message || (await context.withoutModel())) return plain()
-  try {
-    const proposal = list(sayProposal(checked).map(({ text, figures }) => ({ title: 'To say', detail: text, figures })))
-    const writing = await context.write({
-      task: TASK,
-      request: 'Write my reply to this brand.',
-      evidence: compact([
-        { type: 'heading', text: 'For the creator only' },
-        sayVerdict(checked),
-        { type: 'heading', text: 'The reply proposes' },
-        proposal,
-      ]),
-      material: { "The brand's message": message },
-    })
-    const markdown = /^>/m.test(writing.markdown) ? writing.markdown : writing.markdown.replaceAll(/^/gm, '> ')
-    const written = writingToResult({ ...writing, markdown })
-    const isFeeLinked = !checked.counter || writing.figures.some(({ value }) => value === checked.counter!.fee)
-    const check =
-      !isFeeLinked && note('Before you send it, check any fee in this reply against the one above.', 'caution')
-    return { ...written, blocks: compact([{ type: 'heading', text: LABEL }, ...written.blocks, check]) }
-  } catch (error) {
-    if (!(error instanceof ModelFailure)) throw error
-    return plain(note(`This is a plain reply in English, since the model wrote none. ${error.message}`, 'caution'))
-  }
+  const part = message
+    ? await tryModel(context, 'This is a plain reply in English.', () => writtenReply(context, checked, message))
+    : null
+  if (part?.value) return part.value
+  const blocks = compact([plainReply(checked), part?.shortfall?.notice])
+  return { blocks, evidence: [], answeredBy: 'analyst', isFree: part?.shortfall?.isFree }
 }
