@@ -9,7 +9,7 @@ import type { Sentence } from '../present/say.ts'
 import { say, sayAll, sayAmount, sayCount, sayList } from '../present/say.ts'
 import { FORMAT_NOUNS, listOf, ordinalOf, pluralOf } from '../present/words.ts'
 import type { Measured } from '../query/metrics.ts'
-import { metricOf, rankPosts } from '../query/metrics.ts'
+import { metricOf, rankPosts, pickPlaces } from '../query/metrics.ts'
 import type { Metric } from '../query/schema.ts'
 import { MOST_POSTS_SHOWN } from '../query/schema.ts'
 import type { Answer, Asked, Selection } from './selection.ts'
@@ -82,15 +82,13 @@ export function answerRank(asked: Asked): Answer {
   const [metric] = metrics
   const ranked = rankPosts(selection.posts, metric, account, query.order)
   if (ranked.length === 0 && selection.posts.length > 0) return unknownMetricAnswer(asked, selection, metric)
-  const start = (query.place ?? 1) - 1
-  const chosen = ranked.slice(start, start + (query.limit ?? 1))
-  if (chosen.length === 0) return noPostsAnswer(asked, selection)
-  const winners = ranked.filter(entry => chosen.includes(entry) || entry.value === chosen.at(-1)!.value)
+  const { size, winners } = pickPlaces(ranked, query)
+  if (size === 0) return noPostsAnswer(asked, selection)
   return withWorking(
     asked,
     selection,
     [
-      sayWinners(asked, selection, winners, chosen.length),
+      sayWinners(asked, selection, winners, size),
       postsBlock(
         account,
         winners.slice(0, MOST_POSTS_SHOWN).map(({ post }) => post),

@@ -1,3 +1,4 @@
+import { sayHalves } from '../present/trend.ts'
 import { maxBy, meanBy, medianBy, upperFirst } from 'es-toolkit'
 
 import { formatDay, formatShortDay } from '../calendar.ts'
@@ -101,10 +102,10 @@ export function answerTrend(asked: Asked): Answer {
       display: formatSigned(percent, formatPercent),
       ...trendOf(percent),
     })
-  const half = figure('posts in each half', 'posts', postsEach)
+  const halves = sayHalves(trend, metric, `${words.nouns}${words.conditions}${words.period}`, ANSWER)
   const lead = sayAll(
     isClear ? `The trend in ${name} is ${recent > earlier ? 'up' : 'down'}.` : `There is no clear trend in ${name}.`,
-    say`Your latest ${half} ${words.nouns}${words.conditions}${words.period} typically got ${sayAmount(figure(`recent typical ${name}`, metric, recent, ANSWER), metric)}, against ${figure(`earlier typical ${name}`, metric, earlier, ANSWER)} for the ${half} before${change && say` (${change})`}.`,
+    say`${halves}${change && say` (${change})`}.`,
     !isClear && recent !== earlier && 'Your posts vary by that much anyway.',
   )
   const used = measurePosts(settledPosts(posts, account.syncedAt), metric, account).slice(0, postsEach * 2)

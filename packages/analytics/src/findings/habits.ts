@@ -1,3 +1,4 @@
+import { sayHalves } from '../present/trend.ts'
 import { medianBy } from 'es-toolkit'
 
 import type { Account } from '../account.ts'
@@ -27,12 +28,11 @@ function trendDraft(account: Account, metric: Metric): Draft | null {
   const trend = metricTrend(account, account.posts, metric)
   if (!trend?.isClear || Math.abs(trend.percent ?? 0) < SMALLEST_CHANGE_PERCENT) return null
   const isUp = trend.recent > trend.earlier
-  const half = figure('posts in each half', 'posts', trend.postsEach)
   return {
     id: `${isUp ? 'works' : 'slipped'}:trend:${metric}`,
     kind: isUp ? 'works' : 'slipped',
     title: `Your ${metric} is ${isUp ? 'rising' : 'down'}`,
-    sentence: say`Your latest ${half} posts typically got ${sayAmount(figure(`recent typical ${metric}`, metric, trend.recent), metric)}, against ${figure(`earlier typical ${metric}`, metric, trend.earlier)} for the ${half} before.`,
+    sentence: say`${sayHalves(trend, metric)}.`,
     action: isUp
       ? 'Note what your latest posts have in common.'
       : 'Revisit the subject and format of your best earlier posts.',

@@ -1,7 +1,7 @@
 import { mean, median, sum } from 'es-toolkit'
 
 import type { Account, Post } from '../account.ts'
-import type { Metric } from './schema.ts'
+import type { Metric, Query } from './schema.ts'
 
 /** Null when Instagram did not say. */
 export function metricOf(post: Post, metric: Metric, account: Account): number | null {
@@ -48,6 +48,16 @@ export function rankPosts(
 ): Measured[] {
   const direction = order === 'highest' ? -1 : 1
   return measurePosts(posts, metric, account).sort((a, b) => direction * (a.value - b.value))
+}
+
+/** The entries of a ranking that a query's place and limit pick, and with them any that tie for the last place. */
+export function pickPlaces(
+  ranked: Measured[],
+  { place = 1, limit = 1 }: Pick<Query, 'place' | 'limit'>,
+): { size: number; winners: Measured[] } {
+  const chosen = ranked.slice(place - 1, place - 1 + limit)
+  const winners = ranked.filter(entry => chosen.includes(entry) || entry.value === chosen.at(-1)?.value)
+  return { size: chosen.length, winners }
 }
 
 const STATISTICS = { total: sum, mean, median }

@@ -1,7 +1,7 @@
 import { isEqual } from 'es-toolkit'
 
 import type { CalendarUnit, DaySpan } from '../calendar.ts'
-import { formatDay, formatSpan, fromIsoDate, spanAround } from '../calendar.ts'
+import { formatDay, formatSpan, fromIsoDate, spanAround, toIsoDate } from '../calendar.ts'
 import { DAY_MS, formatDate, localTime } from '../local-time.ts'
 import { countOf } from '../present/words.ts'
 import type { Period } from './schema.ts'
@@ -30,6 +30,13 @@ export function resolvePeriod(period: Period, timeZone: string, now: number): Re
     last: Math.min(named?.last ?? Infinity, period.to ? fromIsoDate(period.to) : Infinity),
     since: period.lastDays ? now - (period.lastDays + (period.endsDaysAgo ?? 0)) * DAY_MS : -Infinity,
     until: period.endsDaysAgo ? now - period.endsDaysAgo * DAY_MS : Infinity,
+  }
+}
+
+export function spanPeriod({ first, last }: DaySpan): Period {
+  return {
+    ...(Number.isFinite(first) && { from: toIsoDate(first) }),
+    ...(Number.isFinite(last) && { to: toIsoDate(last) }),
   }
 }
 

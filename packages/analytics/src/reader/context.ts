@@ -10,7 +10,7 @@ import { formatMoney } from '../present/numbers.ts'
 import { isCalendarUnit } from '../query/groups.ts'
 import type { Period, Query } from '../query/schema.ts'
 import { MOST_POSTS_SHOWN } from '../query/schema.ts'
-import { spanPeriod } from './language/times.ts'
+import { spanPeriod } from '../query/periods.ts'
 import type { Token } from './language/tokens.ts'
 import { firstOf } from './language/tokens.ts'
 

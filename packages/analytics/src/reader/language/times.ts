@@ -1,40 +1,19 @@
+import type { Calendar } from './dates.ts'
+import type { CalendarUnit } from '../../calendar.ts'
+import { DAYS_IN, calendarUnit, countedBack, fixed, latestWeekday, monthNumber, months, numericDate, period, writtenDays, yearly } from './dates.ts'
+import type { Entry } from './lexicon/entry.ts'
+import { WEEKDAY, WEEKDAYS_AND_HOURS, weekdayIndex } from './weekdays-and-hours.ts'
+import { dateOf, dayOf, spanAround } from '../../calendar.ts'
 import { en } from 'chrono-node'
 import { range } from 'es-toolkit'
 
-import type { CalendarUnit, DaySpan } from '../../calendar.ts'
-import { dateOf, dayOf, MONTHS, spanAround, toIsoDate, WEEKDAYS } from '../../calendar.ts'
-import { weekdayOf } from '../../local-time.ts'
-import type { Period } from '../../query/schema.ts'
-import type { Entry } from './lexicon.ts'
-import type { Meaning } from './tokens.ts'
-
-export interface Calendar {
-  today: number
-  timeZone: string
-  /** The whole question, whose other dates may show whether 3/4 is in March or April. */
-  text: string
-}
-
 const MONTH =
   '(?:january|february|march|april|may(?! i | we )|june|july|august|september|october|november|december|jan|feb|mar|apr|jun|jul|aug|sept|sep|oct|nov|dec)'
-const WEEKDAY =
-  '(?:mondays?|tuesdays?|wednesdays?|thursdays?|fridays?|saturdays?|sundays?|mon|tues|tue|weds|wed|thurs|thur|thu|fri|sat|sun)'
 const DATE = '(?:[12]\\d|3[01]|0?[1-9])(?:th)?'
 const NOT_A_COUNT =
   '(?! (?:or more |or less |or fewer )?(?:likes|comments|views|saves|shares|reach|people|accounts|followers))'
 const YEAR = `(?: (?:of |in )?(20[0-4]\\d|(?:last|this) year)${NOT_A_COUNT})?`
 const UNIT = '(day|week|month|quarter|year)'
-const CLOCK = '(\\d{1,2})(?::00)?(?: ?([ap]m)| oclock)?|(noon|midday|midnight)'
-const EXACT_CLOCK = '(?=\\d{1,2}(?::00| ?[ap]m)|noon|midday|midnight)'
-
-const DAYS_IN = { hour: 1 / 24, day: 1, week: 7, fortnight: 14, month: 30, quarter: 90, year: 365 }
-const PARTS_OF_DAY: Record<string, [number, number]> = {
-  morning: [5, 12],
-  lunchtime: [11, 14],
-  afternoon: [12, 17],
-  evening: [17, 22],
-  night: [21, 5],
-}
 const NORTHERN_SEASON_STARTS: Record<string, number> = { spring: 3, summer: 6, autumn: 9, fall: 9, winter: 12 }
 const HOLIDAYS: Record<string, [month: number, date: number]> = {
   'christmas eve': [12, 24],
@@ -44,111 +23,6 @@ const HOLIDAYS: Record<string, [month: number, date: number]> = {
 }
 const SOUTHERN_ZONES =
   /^(?:Australia|Pacific\/Auckland|Africa\/Johannesburg|America\/(?:Argentina|Buenos_Aires|Sao_Paulo|Santiago|Montevideo|Lima|Asuncion))/
-
-export function spanPeriod({ first, last }: DaySpan): Period {
-  return {
-    ...(Number.isFinite(first) && { from: toIsoDate(first) }),
-    ...(Number.isFinite(last) && { to: toIsoDate(last) }),
-  }
-}
-
-function period(value: Period, more?: Partial<Meaning>): Meaning {
-  return { type: 'period', filter: { period: value }, ...more }
-}
-
-/** Days that need no year. `calendar` keeps the name that the creator used, if no rule makes a range of it. */
-function fixed(span: DaySpan, calendar?: Period['calendar']): Meaning {
-  return {
-    type: 'date',
-    date: { inYear: () => span, year: dateOf(span.first).year },
-    ...(calendar && { filter: { period: { calendar } } }),
-  }
-}
-
-function yearly(inYear: (year: number) => DaySpan, year: string | undefined, { today }: Calendar): Meaning {
-  const thisYear = dateOf(today).year
-  return {
-    type: 'date',
-    date: {
-      inYear,
-      year: year ? ({ 'this year': thisYear, 'last year': thisYear - 1 }[year] ?? Number(year)) : undefined,
-    },
-  }
-}
-
-function months(first: number, count: number): (year: number) => DaySpan {
-  return year => ({ first: dayOf(year, first, 1), last: dayOf(year, first + count, 0) })
-}
-
-function monthNumber(name: string): number {
-  return MONTHS.findIndex(month => month.toLowerCase().startsWith(name.slice(0, 3))) + 1
-}
-
-function weekdayIndex(name: string): number {
-  return WEEKDAYS.findIndex(weekday => weekday.toLowerCase().startsWith(name.slice(0, 3)))
-}
-
-/** From one written date to another in the same month. Null for a date that does not exist. */
-function writtenDays(
-  from: string,
-  to: string,
-  year: string | undefined,
-  calendar: Calendar,
-  parser = en.strict,
-): Meaning | null {
-  // A leap year, so that February 29 can be read before its year is known.
-  const [start, end] = [from, to].map(text => parser.parse(text, new Date(2024, 6, 1))[0]?.start)
-  if (!start?.isCertain('day') || !end?.isCertain('day') || start.get('day')! > end.get('day')!) return null
-  const inYear = (value: number): DaySpan => ({
-    first: dayOf(value, start.get('month')!, start.get('day')!),
-    last: dayOf(value, end.get('month')!, end.get('day')!),
-  })
-  return yearly(inYear, year ?? (start.isCertain('year') ? `${start.get('year')}` : undefined), calendar)
-}
-
-function numericDate([text, a, b]: string[], calendar: Calendar): Meaning | null {
-  const isDayFirst = /(?<![\d/])(?:1[3-9]|[23]\d)\/\d/.test(calendar.text)
-  const isMonthFirst = /(?<![\d/])\d\d?\/(?:1[3-9]|[23]\d)\b/.test(calendar.text)
-  if (isDayFirst === isMonthFirst && Number(a) !== Number(b)) return null
-  return writtenDays(text!, text!, undefined, calendar, isDayFirst ? en.GB : en.casual)
-}
-
-function countedBack([, count = '1', unit]: string[]): Meaning | null {
-  const size = { 'one': 1, 'couple': 2, 'couple of': 2 }[count] ?? Number(count)
-  const each = DAYS_IN[unit as keyof typeof DAYS_IN]
-  const lastDays = unit === 'month' && size % 12 === 0 ? (size / 12) * DAYS_IN.year : size * each
-  return lastDays > 0 && lastDays <= 36_500 ? period({ lastDays }, { value: each }) : null
-}
-
-function hourOf([hour, half, name]: (string | undefined)[], impliedHalf?: string): number {
-  if (name) return name === 'midnight' ? 0 : 12
-  const side = half ?? impliedHalf
-  return side && Number(hour) <= 12 ? (Number(hour) % 12) + (side === 'pm' ? 12 : 0) : Number(hour)
-}
-
-function hours(from: number, until: number): Meaning | null {
-  return from > 23 || until > 24 || from === until
-    ? null
-    : { type: 'hours', filter: { hours: range(from, until > from ? until : until + 24).map(hour => hour % 24) } }
-}
-
-function weekdays(from: number, to: number): Meaning {
-  return {
-    type: 'weekdays',
-    filter: { weekdays: range(from, (to < from ? to + 7 : to) + 1).map(index => WEEKDAYS[index % 7]!) },
-  }
-}
-
-function latestWeekday(weekday: number, onOrBefore: number): number {
-  return onOrBefore - ((weekdayOf(onOrBefore) - weekday + 7) % 7)
-}
-
-function calendarUnit([, which, unit]: string[], { today }: Calendar): Meaning {
-  const isCurrent = which === 'this' || which === 'current'
-  const name =
-    unit === 'quarter' || unit === 'day' ? undefined : (`${isCurrent ? 'this' : 'last'} ${unit}` as Period['calendar'])
-  return fixed(spanAround(today, unit as CalendarUnit, isCurrent ? 0 : -1), name)
-}
 
 export const TIMES: Entry<Calendar>[] = [
   [
@@ -296,33 +170,5 @@ export const TIMES: Entry<Calendar>[] = [
     { type: 'edge', code: 'until' },
   ],
   ['onwards?|(?:or|and) later|(?:and|or) after$', { type: 'edge', code: 'onward' }],
-  [
-    `(?:(?:a|any) )?(${WEEKDAY})(?: (?:to|through) (${WEEKDAY}))?`,
-    ([text, from, to = from]) => ({
-      ...weekdays(weekdayIndex(from!), weekdayIndex(to!)),
-      isPlural: text!.endsWith('days'),
-    }),
-  ],
-  ['weekends?(?: days?)?|week ends?', { ...weekdays(5, 6), isPlural: true }],
-  [
-    '(?<!(?:which|what|best|worst|by|per|each|top|busiest) )weekday|weekdays|week days?|workdays?|(?:working|work|business) days?|during the week(?! of)|midweek',
-    { ...weekdays(0, 4), isPlural: true },
-  ],
-  ['(morning|lunchtime|afternoon|evening|night)s?', ([, part]) => hours(...PARTS_OF_DAY[part!]!)],
-  [
-    `(?:between |from )?(?:${CLOCK}) (?:and|to|until) ${EXACT_CLOCK}(?:${CLOCK})`,
-    ([, ...parts]) => {
-      const until = hourOf(parts.slice(3))
-      const from = hourOf(parts, parts[4])
-      return hours(!parts[1] && from > until && from >= 12 && until > 0 ? from - 12 : from, until)
-    },
-  ],
-  [
-    `(after|from|before|until) ${EXACT_CLOCK}(?:${CLOCK})`,
-    ([, side, ...parts]) => (side === 'after' || side === 'from' ? hours(hourOf(parts), 24) : hours(0, hourOf(parts))),
-  ],
-  [
-    `${EXACT_CLOCK}(?:${CLOCK})(?: (or later|onwards?|or after))?`,
-    ([, ...parts]) => hours(hourOf(parts), parts[3] ? 24 : hourOf(parts) + 1),
-  ],
+  ...WEEKDAYS_AND_HOURS,
 ]

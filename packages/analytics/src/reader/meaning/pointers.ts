@@ -1,9 +1,8 @@
 import type { CalendarUnit } from '../../calendar.ts'
 import { spanAround } from '../../calendar.ts'
-import { calendarUnitOf } from '../../query/periods.ts'
+import { calendarUnitOf, spanPeriod } from '../../query/periods.ts'
 import type { Period } from '../../query/schema.ts'
 import type { Situation } from '../context.ts'
-import { spanPeriod } from '../language/times.ts'
 import type { Token } from '../language/tokens.ts'
 
 /** The period that "then" or "that month" means: the last answer's, or else the month of its one post. */

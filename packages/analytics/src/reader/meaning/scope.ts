@@ -1,10 +1,9 @@
 import { groupBy, isEqual, partition } from 'es-toolkit'
 
 import { spanAround } from '../../calendar.ts'
-import { calendarUnitOf, resolvePeriod } from '../../query/periods.ts'
+import { calendarUnitOf, resolvePeriod, spanPeriod } from '../../query/periods.ts'
 import type { Filter, Period, Query } from '../../query/schema.ts'
 import type { Situation } from '../context.ts'
-import { spanPeriod } from '../language/times.ts'
 import type { Token } from '../language/tokens.ts'
 import { allOf, CONDITIONS, firstOf, GLUE, has, isAnyOf, shapeOf, without } from '../language/tokens.ts'
 import { complement, distinct, toFilter } from './conditions.ts'
