@@ -1,10 +1,10 @@
 import { formatTimeOfDay, readTimeOfDay } from '@iaa/contracts'
-import DateTimePicker from '@react-native-community/datetimepicker'
 import type { ReactNode } from 'react'
-import { useCallback, useEffect, useRef, useState } from 'react'
+import { useState } from 'react'
 import { Platform } from 'react-native'
 
 import { Field, Tappable, Text, useInputStyles } from '@/components'
+import { UtcPicker } from '@/components/ui/utc-picker'
 
 const IS_DIALOG = Platform.OS === 'android'
 
@@ -15,20 +15,11 @@ export interface TimeFieldProps {
   onChange: (time: string) => void
 }
 
-/** The system's time picker. It is held in UTC, where every time of day exists, so the phone's own zone plays no part. */
 export function TimeField({ value, error, onChange }: TimeFieldProps): ReactNode {
   const styles = useInputStyles()
   const [isPicking, setIsPicking] = useState(false)
   const time = readTimeOfDay(value) ?? '09:00'
 
-  // Android's dialog reopens with the old time whenever a handler changes identity.
-  const onChangeRef = useRef(onChange)
-  useEffect(() => void (onChangeRef.current = onChange))
-  const close = useCallback(() => setIsPicking(false), [])
-  const pick = useCallback((_: unknown, picked: Date) => {
-    setIsPicking(!IS_DIALOG)
-    onChangeRef.current(picked.toISOString().slice(11, 16))
-  }, [])
 
   return (
     <Field label="Time" error={error}>
@@ -41,15 +32,10 @@ export function TimeField({ value, error, onChange }: TimeFieldProps): ReactNode
         <Text kind="input">{formatTimeOfDay(time)}</Text>
       </Tappable>
       {isPicking && (
-        <DateTimePicker
-          testID="time-picker"
-          mode="time"
-          display={IS_DIALOG ? 'default' : 'spinner'}
-          timeZoneName="UTC"
-          value={new Date(`2027-01-15T${time}:00Z`)}
-          onDismiss={close}
-          onValueChange={pick}
-        />
+        <UtcPicker mode="time" value={`2027-01-15T${time}:00Z`} onDismiss={() => setIsPicking(false)} onPick={instant => {
+ setIsPicking(!IS_DIALOG)
+ onChange(instant.slice(11, 16))
+}} />
       )}
     </Field>
   )

@@ -7,6 +7,7 @@ import { useEffect, useState } from 'react'
 import { ActivityIndicator, View } from 'react-native'
 
 import { Column, IconButton, LengthCounter, Text } from '@/components'
+import { sayCount } from '@/lib/say-count'
 import { SPACE, themedStyles, TOUCH_TARGET, TYPE, usePalette } from '@/theme'
 
 import { GrowingInput } from './GrowingInput'
@@ -93,7 +94,7 @@ export function ComposerContent({
           kind="detail"
           tone="caution"
           style={styles.note}
-        >{`${creditsLeft} AI ${creditsLeft === 1 ? 'credit' : 'credits'} left this month`}</Text>
+        >{`${sayCount(creditsLeft, 'AI credit')} left this month`}</Text>
       )}
       {draft.length > SHOW_COUNTER_FROM && (
         <View style={styles.note}>

@@ -7,7 +7,7 @@ import type { ReactNode } from 'react'
 
 import { Row, StatusDot, Text } from '@/components'
 
-import { sayCount } from './say-count'
+import { sayCount } from '@/lib/say-count'
 
 const STATUS_DOTS = {
   active: { label: 'Connected', tone: 'good' },

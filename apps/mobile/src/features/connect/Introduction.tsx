@@ -39,7 +39,7 @@ export function Introduction({ account }: { account: ConnectedAccount | null }):
         <Row
           icon={Images}
           title="Your profile and posts"
-          detail="Bio, captions, likes, comment counts, reach, saves, shares and views."
+          detail="Bio, captions, pictures, stories, their figures, and recent comments without their authors."
         />
         <Row icon={Users} title="Your audience, as totals" detail="Follower counts, ages, genders and places." />
       </Section>
@@ -47,7 +47,7 @@ export function Introduction({ account }: { account: ConnectedAccount | null }):
         <Row
           icon={Sparkles}
           title="An AI model helps write"
-          detail="Captions and figures are sent to the AI model that this service's operator has chosen."
+          detail="Captions, pictures, comments, figures and your notes are sent to the AI model that this service's operator has chosen."
         />
         <Row
           icon={Lock}

@@ -11,7 +11,7 @@ import { Banner, Icon, Row } from '@/components'
 import { usePalette } from '@/theme'
 
 import { Lead } from './Lead'
-import { sayCount } from './say-count'
+import { sayCount } from '@/lib/say-count'
 
 const STAGES = [
   {

@@ -1,11 +1,10 @@
 import { formatCalendarDate } from '@iaa/contracts'
-import DateTimePicker from '@react-native-community/datetimepicker'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
-import { Platform } from 'react-native'
 
 import { Field, IconButton, Inline, Tappable, Text, useInputStyles } from '@/components'
+import { UtcPicker } from '@/components/ui/utc-picker'
 
 export interface DateFieldProps {
   label: string
@@ -15,11 +14,15 @@ export interface DateFieldProps {
   onChange: (date: string) => void
 }
 
-/** The system's calendar. It is held in UTC, so the phone's own zone cannot shift the day. */
+function localToday(): string {
+  const now = new Date()
+  return new Date(now.getTime() - now.getTimezoneOffset() * 60_000).toISOString().slice(0, 10)
+}
+
 export function DateField({ label, value, error, onChange }: DateFieldProps): ReactNode {
   const styles = useInputStyles()
   const [isPicking, setIsPicking] = useState(false)
-  const [today] = useState(() => new Date())
+  const [today] = useState(localToday)
   const shown = value ? formatCalendarDate(value) : 'Choose a date'
   return (
     <Field label={label} error={error}>
@@ -37,18 +40,10 @@ export function DateField({ label, value, error, onChange }: DateFieldProps): Re
         {value ? <IconButton kind="quiet" icon={X} label="Clear the date" onPress={() => onChange('')} /> : null}
       </Inline>
       {isPicking && (
-        <DateTimePicker
-          testID="date-picker"
-          mode="date"
-          display={Platform.OS === 'ios' ? 'inline' : 'default'}
-          timeZoneName="UTC"
-          value={value ? new Date(`${value}T12:00:00Z`) : today}
-          onDismiss={() => setIsPicking(false)}
-          onValueChange={(_, picked) => {
-            setIsPicking(false)
-            onChange(picked.toISOString().slice(0, 10))
-          }}
-        />
+        <UtcPicker mode="date" value={`${value || today}T12:00:00Z`} onDismiss={() => setIsPicking(false)} onPick={instant => {
+ setIsPicking(false)
+ onChange(instant.slice(0, 10))
+}} />
       )}
     </Field>
   )

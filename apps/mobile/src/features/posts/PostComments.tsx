@@ -4,6 +4,7 @@ import type { ReactNode } from 'react'
 import { useState } from 'react'
 
 import { Button, Column, Section, Text } from '@/components'
+import { sayCount } from '@/lib/say-count'
 import { themedStyles } from '@/theme'
 
 const SHOWN_AT_FIRST = 5
@@ -25,7 +26,7 @@ export function PostComments({ comments, whyNoComments }: Pick<PostDetails, 'com
           <Text kind="detail" tone="secondary">
             {compact([
               postedOn,
-              likes && `${likes} ${likes === 1 ? 'like' : 'likes'}`,
+              likes && sayCount(likes, 'like'),
               isAnswered && 'You replied',
             ]).join(' · ')}
           </Text>

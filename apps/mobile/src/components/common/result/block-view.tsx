@@ -6,6 +6,7 @@ import { SPACE } from '@/theme'
 
 import { Column, Inline } from '../../ui/stack'
 import { Text } from '../../ui/text'
+import { byPosition } from './by-position'
 import { Draft } from './draft'
 import { BarChart, FigureGrid } from './figures'
 import { Heatmap } from './heatmap'
@@ -26,8 +27,8 @@ const styles = StyleSheet.create({
 function List({ items, isRanked }: BlockOf<'list'>): ReactNode {
   return (
     <Column role="list" style={{ gap: 12 }}>
-      {items.map(({ title, detail }, index) => (
-        <Inline key={`${title}${detail}`} role="listitem" style={styles.item}>
+      {byPosition(items, ({ title, detail }, index) => (
+        <Inline role="listitem" style={styles.item}>
           <Text aria-hidden={!isRanked} kind={isRanked ? 'meta' : 'row'} tone="secondary" style={styles.marker}>
             {isRanked ? index + 1 : '•'}
           </Text>

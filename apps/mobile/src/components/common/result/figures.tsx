@@ -10,6 +10,7 @@ import { Icon } from '../../ui/icon'
 import { Bar } from '../../ui/meter'
 import { Column, Inline } from '../../ui/stack'
 import { Text } from '../../ui/text'
+import { byPosition } from './by-position'
 
 // Geist's tabular digits, as a share of the font size.
 const DIGIT_WIDTH = 0.6
@@ -33,8 +34,8 @@ export function FigureGrid({ figures }: { figures: Figure[] }): ReactNode {
   )
   return (
     <Inline wraps gap="md" style={styles.grid}>
-      {figures.map(({ label, display, note, trend }) => (
-        <View key={label} accessible style={[styles.tile, { flexBasis }]}>
+      {byPosition(figures, ({ label, display, note, trend }) => (
+        <View accessible style={[styles.tile, { flexBasis }]}>
           <Text kind="detail" tone="secondary">
             {label}
           </Text>
@@ -68,8 +69,8 @@ export function BarChart({ bars }: { bars: Figure[] }): ReactNode {
   const fullTrack = bars[0]?.measure === 'audienceShare' ? 100 : Math.max(...bars.map(bar => Math.abs(bar.value))) || 1
   return (
     <Column style={styles.bars}>
-      {bars.map(({ label, display, note, value }) => (
-        <View key={label} accessible style={styles.bar}>
+      {byPosition(bars, ({ label, display, note, value }) => (
+        <View accessible style={styles.bar}>
           <Inline isSpread>
             <Text kind="detail" style={styles.shrinks}>
               {label}

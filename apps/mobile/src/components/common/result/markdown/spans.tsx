@@ -41,7 +41,7 @@ function SpanView({ text, isBold, isItalic, isStruck, isCode, href = '' }: Span)
       onPress: () => onOpenFigure?.(figure),
       style: styles.figure,
     }
-  else if (knownLinks?.includes(href) || INSTAGRAM_HELP.test(href))
+  else if ((href && knownLinks?.includes(href)) || INSTAGRAM_HELP.test(href))
     link = { role: 'link', onPress: () => openOutside(href), style: styles.link }
 
   const marks = [isBold && styles.bold, isItalic && styles.italic, isStruck && styles.struck, isCode && styles.code]
