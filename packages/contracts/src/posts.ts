@@ -40,7 +40,7 @@ const readingSchema = z.object({
   /** Null for an ordinary result. A low skip rate is a better one. */
   verdict: z.enum(['better', 'worse']).nullable(),
 })
-export type PostReading = z.infer<typeof readingSchema>
+export type PostComparison = z.infer<typeof readingSchema>
 
 export const postTileSchema = postCardSchema
   .omit({ figures: true, permalink: true })

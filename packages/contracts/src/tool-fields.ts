@@ -53,16 +53,16 @@ export const typedInputsSchema = z.record(
 )
 export type TypedInputs = z.infer<typeof typedInputsSchema>
 
-type Reading = { value: string } | { problem: string }
+type CheckedValue = { value: string } | { problem: string }
 
-function readNumberField({ label }: ToolField, typed: string): Reading {
+function readNumberField({ label }: ToolField, typed: string): CheckedValue {
   const [number, other] = readingsOf(typed)
   if (number === undefined) return { problem: `${label} must be a number, such as 12 or 1,200.` }
   if (other === undefined) return { value: spellNumber(number) }
   return { problem: `${label} can be read two ways. Type ${number}, or ${spellNumber(other)} for the decimal.` }
 }
 
-function readChoice({ label, choices = [], refusal }: ToolField, typed: string): Reading {
+function readChoice({ label, choices = [], refusal }: ToolField, typed: string): CheckedValue {
   const key = nameKey(typed)
   const choice = choices.find(({ value, label, aliases = [] }) =>
     [value, label, ...aliases].some(name => nameKey(name) === key),
@@ -72,13 +72,13 @@ function readChoice({ label, choices = [], refusal }: ToolField, typed: string):
     : { problem: refusal ?? `${label} must be one of: ${choices.map(choice => choice.label).join(', ')}.` }
 }
 
-function readChoices(field: ToolField, typed: string): Reading {
+function readChoices(field: ToolField, typed: string): CheckedValue {
   const readings = (field.allowsMany ? typed.split(',') : [typed]).map(part => readChoice(field, part.trim()))
   const values = new Set(readings.flatMap(reading => ('value' in reading ? reading.value : [])))
   return readings.find(reading => 'problem' in reading) ?? { value: [...values].join(',') }
 }
 
-function readNumberInRange(field: ToolField, typed: string): Reading {
+function readNumberInRange(field: ToolField, typed: string): CheckedValue {
   const reading = readNumberField(field, typed)
   if (!field.range || 'problem' in reading) return reading
   const [{ min, max, isWhole }, number] = [field.range, Number(reading.value)]
@@ -87,12 +87,12 @@ function readNumberInRange(field: ToolField, typed: string): Reading {
   return { problem: `${field.label} must be ${kind} from ${min} to ${max.toLocaleString('en-US')}.` }
 }
 
-function readText({ label, maxLength = TEXT_INPUT_LENGTH }: ToolField, typed: string): Reading {
+function readText({ label, maxLength = TEXT_INPUT_LENGTH }: ToolField, typed: string): CheckedValue {
   const problem = lengthProblem(label, typed, maxLength)
   return problem ? { problem } : { value: typed }
 }
 
-const READERS: Record<ToolFieldType, (field: ToolField, typed: string) => Reading> = {
+const READERS: Record<ToolFieldType, (field: ToolField, typed: string) => CheckedValue> = {
   text: readText,
   number: readNumberInRange,
   choice: readChoices,

@@ -36,7 +36,7 @@ export interface LastCheck {
 }
 
 /** Something that a run said, and how big it was then. */
-export interface Topic {
+export interface ToldTopic {
   key: string
   level?: number
 }
@@ -44,7 +44,7 @@ export interface Topic {
 /** What a built-in's run leaves for the next. */
 export interface RunMemo {
   at: number
-  topics: Topic[]
+  topics: ToldTopic[]
   hook?: string
   /** When the follower count that it reported was taken. */
   countedAt?: number

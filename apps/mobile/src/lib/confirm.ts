@@ -1,6 +1,6 @@
 import { create } from 'zustand'
 
-interface Question {
+interface Confirmation {
   title: string
   message: string
   confirmLabel: string
@@ -8,11 +8,11 @@ interface Question {
   isDestructive?: boolean
 }
 
-export const useQuestion = create<{ open: (Question & { settle: (isConfirmed: boolean) => void }) | null }>(() => ({
+export const useQuestion = create<{ open: (Confirmation & { settle: (isConfirmed: boolean) => void }) | null }>(() => ({
   open: null,
 }))
 
 /** Resolves to whether the creator agreed. `Alert.alert` would do nothing in a browser. */
-export function askToConfirm(question: Question): Promise<boolean> {
+export function askToConfirm(question: Confirmation): Promise<boolean> {
   return new Promise(settle => useQuestion.setState({ open: { ...question, settle } }))
 }

@@ -4,13 +4,13 @@ import type { SQL } from 'drizzle-orm'
 import { and, desc, lt } from 'drizzle-orm'
 import type { PgColumn } from 'drizzle-orm/pg-core'
 
-interface Selection<Row> {
+interface PageableQuery<Row> {
   where: (condition: SQL | undefined) => { orderBy: (order: SQL) => { limit: (count: number) => PromiseLike<Row[]> } }
 }
 
 /** One page of a selection's matching rows, newest first by the table's `position` column. */
 export async function readPage<Row extends { position: number }, Item>(
-  selection: Selection<Row>,
+  selection: PageableQuery<Row>,
   {
     position,
     where,

@@ -6,7 +6,7 @@ import { METRIC_WORDS } from '../present/metric-words.ts'
 import type { Sentence } from '../present/say.ts'
 import { say, sayAmount, sayList } from '../present/say.ts'
 import { ordinalOf, pluralOf } from '../present/words.ts'
-import { metricOf, summarize, pickPlaces } from '../query/metrics.ts'
+import { metricOf, pickPlaces, summarize } from '../query/metrics.ts'
 import type { Metric } from '../query/schema.ts'
 import { MOST_POSTS_SHOWN } from '../query/schema.ts'
 import type { Answer, Asked, Selection } from './selection.ts'
@@ -53,8 +53,8 @@ function pickPosts({ account, query }: Asked, posts: Post[], pair: Pair): Post[]
     .map(post => ({ post, value: metricOf(post, top, account)! / metricOf(post, bottom, account)! }))
     .filter(({ value }) => Number.isFinite(value))
     .sort((a, b) => (query.order === 'lowest' ? a.value - b.value : b.value - a.value))
-  return pickPlaces(ranked, query).winners
-    .slice(0, MOST_POSTS_SHOWN)
+  return pickPlaces(ranked, query)
+    .winners.slice(0, MOST_POSTS_SHOWN)
     .map(({ post }) => post)
 }
 

@@ -1,4 +1,3 @@
-import { sayHalves } from '../present/trend.ts'
 import { maxBy, meanBy, medianBy, upperFirst } from 'es-toolkit'
 
 import { formatDay, formatShortDay } from '../calendar.ts'
@@ -8,7 +7,8 @@ import { settledPosts, SETTLING_DAYS } from '../formulas/typical.ts'
 import { figure, trendOf } from '../present/figures.ts'
 import { METRIC_WORDS } from '../present/metric-words.ts'
 import { formatPercent, formatSigned } from '../present/numbers.ts'
-import { say, sayAll, sayAmount, sayCount } from '../present/say.ts'
+import { say, sayAll, sayCount } from '../present/say.ts'
+import { sayHalves } from '../present/trend.ts'
 import { measurePosts } from '../query/metrics.ts'
 import type { Answer, Asked } from './selection.ts'
 import {

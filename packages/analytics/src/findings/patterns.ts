@@ -22,12 +22,12 @@ const MOST_POSTS = 120
 /** Above this share of posts, a trait is a habit already and not something to start. */
 const USUAL_SHARE = 2 / 3
 
-interface Trial extends Split {
+interface TraitTest extends Split {
   trait: Trait
   metric: Metric
 }
 
-function runTrials(measured: Measured[], metric: Metric, traits: Trait[]): Trial[] {
+function testTraits(measured: Measured[], metric: Metric, traits: Trait[]): TraitTest[] {
   const split = splitter(measured)
   return traits.flatMap(trait => {
     const sides = split(trait.has)
@@ -36,19 +36,19 @@ function runTrials(measured: Measured[], metric: Metric, traits: Trait[]): Trial
 }
 
 /** Formats are tried on several metrics, and other traits within each format. */
-function everyTrial(account: Account, posts: Post[]): Trial[] {
+function everyTest(account: Account, posts: Post[]): TraitTest[] {
   const formats = FORMAT_METRICS.flatMap(metric =>
-    runTrials(
+    testTraits(
       measurePosts(posts, metric, account),
       metric,
       mediaTypeSchema.options.map(format => formatTrait(format, metric)),
     ),
   )
-  return [...formats, ...runTrials(measureLifts(account, posts, 'engagement'), 'engagement', traitsOf(posts))]
+  return [...formats, ...testTraits(measureLifts(account, posts, 'engagement'), 'engagement', traitsOf(posts))]
 }
 
 /** Whether a second finding would repeat or contradict the first. */
-function clashes(first: Trial, second: Trial): boolean {
+function clashes(first: TraitTest, second: TraitTest): boolean {
   const isSameWay = first.z > 0 === second.z > 0
   if (first.trait.family !== second.trait.family) {
     const isAboutFormat = first.trait.family === 'format' || second.trait.family === 'format'
@@ -59,7 +59,7 @@ function clashes(first: Trial, second: Trial): boolean {
   return first.trait.id === second.trait.id || (isSameWay && !isEachBestAtSomething)
 }
 
-function sayEvidence({ trait, metric, inside, outside, within, without }: Trial): Sentence {
+function sayEvidence({ trait, metric, inside, outside, within, without }: TraitTest): Sentence {
   const { name } = METRIC_WORDS[metric]
   const these = say`${figure(trait.posts, 'posts', inside.length)} recent ${trait.posts}`
   if (trait.family !== 'format')
@@ -69,11 +69,11 @@ function sayEvidence({ trait, metric, inside, outside, within, without }: Trial)
   return say`Your ${these} got a median of ${sayAmount(figure(`median ${name}, ${trait.posts}`, metric, within), metric)}, against ${figure(`median ${name}, other posts`, metric, without)} for the other ${figure('other posts', 'posts', outside)}${multiple}.`
 }
 
-function toFinding(trial: Trial, since: number): Finding {
-  const { trait, metric, z, inside, outside } = trial
+function toFinding(test: TraitTest, since: number): Finding {
+  const { trait, metric, z, inside, outside } = test
   const kind = z > 0 ? 'works' : 'try'
   const [title, action] = z > 0 ? trait.ifBetter : trait.ifWorse
-  const { text, figures } = sayEvidence(trial)
+  const { text, figures } = sayEvidence(test)
   const sampleSize = inside.length + outside
   const isHabit = z > 0 && inside.length > sampleSize * USUAL_SHARE
   return {
@@ -101,12 +101,12 @@ export function patternPosts(account: Account): Post[] {
 /** Traits of recent posts that go with clearly better or worse results. */
 export function patternFindings(account: Account): Finding[] {
   const posts = patternPosts(account)
-  const trials = everyTrial(account, posts)
-  const clear = trials.filter(trial => isClearSplit(trial, trials.length)).sort((a, b) => Math.abs(b.z) - Math.abs(a.z))
+  const tests = everyTest(account, posts)
+  const clear = tests.filter(test => isClearSplit(test, tests.length)).sort((a, b) => Math.abs(b.z) - Math.abs(a.z))
   const winners = clear.filter(({ z }) => z > 0)
   // A format that is best at anything is never advised against.
   const losers = clear.filter(({ z, trait }) => z < 0 && !winners.some(winner => winner.trait.posts === trait.posts))
   return [...winners, ...losers]
-    .reduce<Trial[]>((kept, trial) => (kept.some(other => clashes(other, trial)) ? kept : [...kept, trial]), [])
-    .map(trial => toFinding(trial, posts.at(-1)!.day))
+    .reduce<TraitTest[]>((kept, test) => (kept.some(other => clashes(other, test)) ? kept : [...kept, test]), [])
+    .map(test => toFinding(test, posts.at(-1)!.day))
 }

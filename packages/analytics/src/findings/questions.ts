@@ -18,7 +18,7 @@ export interface RecurringQuestion {
   comments: PostComment[]
 }
 
-interface Asked {
+interface WordedComment {
   comment: PostComment
   words: string[]
 }
@@ -31,14 +31,14 @@ export function questionsSince({ recentComments }: Account, since: number): Post
 }
 
 /** The share of their subject words that two questions have in common, from 0 to 1. */
-function likeness(a: Asked, b: Asked): number {
+function likeness(a: WordedComment, b: WordedComment): number {
   return (2 * sumBy(a.words, word => Number(b.words.includes(word)))) / (a.words.length + b.words.length)
 }
 
 // Splitting text into words is the slow part, and a comment lasts until the next sync.
 const subjectWords = new WeakMap<PostComment, string[]>()
 
-function toAsked(account: Account, comment: PostComment): Asked {
+function toAsked(account: Account, comment: PostComment): WordedComment {
   if (!subjectWords.has(comment)) {
     const language = measureVoice(account)?.language ?? null
     subjectWords.set(comment, uniq(wordsOf(comment.text).filter(word => isContentWord(word, language))))
@@ -56,7 +56,7 @@ export function recurringQuestions(account: Account, since: number): RecurringQu
     .map(seed => asked.filter(other => likeness(seed, other) >= 0.5))
     .sort((a, b) => b.length - a.length)
 
-  const taken = new Set<Asked>()
+  const taken = new Set<WordedComment>()
   return groups.flatMap(group => {
     const members = group.filter(member => !taken.has(member))
     if (members.length < FEWEST_ASKS) return []

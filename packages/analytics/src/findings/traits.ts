@@ -6,7 +6,7 @@ import { weekdayName } from '../calendar.ts'
 import { FORMAT_NOUNS, formatHour } from '../present/words.ts'
 import { BAND_HOURS, groupPosts } from '../query/groups.ts'
 
-type Verdict = [title: string, action: string]
+type Advice = [title: string, action: string]
 
 /** Something that a post can have, and that the creator can choose. */
 export interface Trait {
@@ -16,8 +16,8 @@ export interface Trait {
   /** "reels", "posts on Sundays" */
   posts: string
   has: (post: Post) => boolean
-  ifBetter: Verdict
-  ifWorse: Verdict
+  ifBetter: Advice
+  ifWorse: Advice
 }
 
 const MOST_HASHTAGS_TRIED = 8

@@ -5,10 +5,10 @@ import { METRIC_WORDS } from './metric-words.ts'
 import { pluralOf } from './words.ts'
 
 export type Sentence = Required<BlockOf<'text'>>
-type Part = string | Figure | Sentence | null | undefined | false
+type SentencePart = string | Figure | Sentence | null | undefined | false
 
 /** A template that builds a text block and keeps each figure that it states: say`You have ${followers} followers.` */
-export function say(words: readonly string[], ...parts: Part[]): Sentence {
+export function say(words: readonly string[], ...parts: SentencePart[]): Sentence {
   const sentence: Sentence = { type: 'text', text: words[0] ?? '', figures: [] }
   parts.forEach((part, index) => {
     if (part && typeof part === 'object') {
@@ -23,7 +23,7 @@ export function say(words: readonly string[], ...parts: Part[]): Sentence {
 }
 
 /** "a, b and c" */
-export function sayList(parts: Part[], lastJoiner = ' and '): Sentence {
+export function sayList(parts: SentencePart[], lastJoiner = ' and '): Sentence {
   return say(
     parts.map((_, index) => (index === 0 ? '' : index === parts.length - 1 ? lastJoiner : ', ')),
     ...parts,
@@ -31,7 +31,7 @@ export function sayList(parts: Part[], lastJoiner = ' and '): Sentence {
 }
 
 /** The sentences that exist, with spaces between. */
-export function sayAll(...sentences: Part[]): Sentence {
+export function sayAll(...sentences: SentencePart[]): Sentence {
   const present = sentences.filter(Boolean)
   return say(
     present.map((_, index) => (index === 0 ? '' : ' ')),

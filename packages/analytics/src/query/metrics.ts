@@ -63,7 +63,7 @@ export function pickPlaces(
 const STATISTICS = { total: sum, mean, median }
 export type Statistic = keyof typeof STATISTICS
 
-export interface Summary {
+export interface MetricSummary {
   /** Null when the metric is known for no post. */
   value: number | null
   counted: number
@@ -71,7 +71,7 @@ export interface Summary {
   leftOut: number
 }
 
-export function summarize(posts: Post[], metric: Metric, statistic: Statistic, account: Account): Summary {
+export function summarize(posts: Post[], metric: Metric, statistic: Statistic, account: Account): MetricSummary {
   const values = measurePosts(posts, metric, account).map(({ value }) => value)
   return {
     value: values.length > 0 ? STATISTICS[statistic](values) : null,

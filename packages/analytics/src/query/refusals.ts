@@ -7,13 +7,13 @@ import { ACCUMULATING } from './select.ts'
 
 // The engine honours every part of a query or refuses the whole. Each message says what to change.
 
-type Part = Exclude<keyof Query, 'ask'>
+type QueryPart = Exclude<keyof Query, 'ask'>
 
-const POSTS: Part[] = ['filter', 'among', 'compare']
-const RANKED: Part[] = ['order', 'limit', 'place']
-const GROUPED: Part[] = ['groupBy', ...RANKED]
+const POSTS: QueryPart[] = ['filter', 'among', 'compare']
+const RANKED: QueryPart[] = ['order', 'limit', 'place']
+const GROUPED: QueryPart[] = ['groupBy', ...RANKED]
 
-const PARTS: Record<Query['ask'], Part[]> = {
+const PARTS: Record<Query['ask'], QueryPart[]> = {
   rank: [...POSTS, ...GROUPED, 'metrics'],
   list: [...POSTS, 'metrics', 'limit', 'per'],
   count: [...POSTS, ...GROUPED, 'contrast'],

@@ -20,7 +20,6 @@ export function TimeField({ value, error, onChange }: TimeFieldProps): ReactNode
   const [isPicking, setIsPicking] = useState(false)
   const time = readTimeOfDay(value) ?? '09:00'
 
-
   return (
     <Field label="Time" error={error}>
       <Tappable
@@ -32,10 +31,15 @@ export function TimeField({ value, error, onChange }: TimeFieldProps): ReactNode
         <Text kind="input">{formatTimeOfDay(time)}</Text>
       </Tappable>
       {isPicking && (
-        <UtcPicker mode="time" value={`2027-01-15T${time}:00Z`} onDismiss={() => setIsPicking(false)} onPick={instant => {
- setIsPicking(!IS_DIALOG)
- onChange(instant.slice(11, 16))
-}} />
+        <UtcPicker
+          mode="time"
+          value={`2027-01-15T${time}:00Z`}
+          onDismiss={() => setIsPicking(false)}
+          onPick={instant => {
+            setIsPicking(!IS_DIALOG)
+            onChange(instant.slice(11, 16))
+          }}
+        />
       )}
     </Field>
   )

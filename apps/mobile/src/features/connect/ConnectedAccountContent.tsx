@@ -6,7 +6,6 @@ import Unplug from 'lucide-react-native/icons/unplug'
 import type { ReactNode } from 'react'
 
 import { Row, StatusDot, Text } from '@/components'
-
 import { sayCount } from '@/lib/say-count'
 
 const STATUS_DOTS = {

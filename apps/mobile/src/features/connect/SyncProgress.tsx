@@ -8,10 +8,10 @@ import type { ReactNode } from 'react'
 import { ActivityIndicator, View } from 'react-native'
 
 import { Banner, Icon, Row } from '@/components'
+import { sayCount } from '@/lib/say-count'
 import { usePalette } from '@/theme'
 
 import { Lead } from './Lead'
-import { sayCount } from '@/lib/say-count'
 
 const STAGES = [
   {

@@ -40,10 +40,15 @@ export function DateField({ label, value, error, onChange }: DateFieldProps): Re
         {value ? <IconButton kind="quiet" icon={X} label="Clear the date" onPress={() => onChange('')} /> : null}
       </Inline>
       {isPicking && (
-        <UtcPicker mode="date" value={`${value || today}T12:00:00Z`} onDismiss={() => setIsPicking(false)} onPick={instant => {
- setIsPicking(false)
- onChange(instant.slice(0, 10))
-}} />
+        <UtcPicker
+          mode="date"
+          value={`${value || today}T12:00:00Z`}
+          onDismiss={() => setIsPicking(false)}
+          onPick={instant => {
+            setIsPicking(false)
+            onChange(instant.slice(0, 10))
+          }}
+        />
       )}
     </Field>
   )

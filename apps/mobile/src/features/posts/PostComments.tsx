@@ -24,11 +24,7 @@ export function PostComments({ comments, whyNoComments }: Pick<PostDetails, 'com
         <Column key={id} accessible style={styles.comment}>
           <Text>{text}</Text>
           <Text kind="detail" tone="secondary">
-            {compact([
-              postedOn,
-              likes && sayCount(likes, 'like'),
-              isAnswered && 'You replied',
-            ]).join(' · ')}
+            {compact([postedOn, likes && sayCount(likes, 'like'), isAnswered && 'You replied']).join(' · ')}
           </Text>
         </Column>
       ))}

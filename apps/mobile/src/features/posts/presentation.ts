@@ -1,4 +1,4 @@
-import type { PostReading, PostSelection, PostTile } from '@iaa/contracts'
+import type { PostComparison, PostSelection, PostTile } from '@iaa/contracts'
 
 import type { Tone } from '@/theme'
 import { SPACE } from '@/theme'
@@ -10,7 +10,7 @@ export type LabelKind = keyof typeof LABEL_NAMES
 
 export const EVERY_POST: PostSelection = { measure: 'engagement', order: 'newest' }
 
-export function toneOf({ verdict, times }: PostReading): Tone {
+export function toneOf({ verdict, times }: PostComparison): Tone {
   if (times === null) return 'secondary'
   return verdict === null ? 'text' : verdict === 'better' ? 'good' : 'bad'
 }

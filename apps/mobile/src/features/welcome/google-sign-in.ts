@@ -11,7 +11,7 @@ import { secretStorage } from '@/services/secret-storage'
 
 type Google = ServerInfo['google']
 
-interface Attempt {
+interface SignInAttempt {
   clientId: string
   redirectUri: string
   state: string
@@ -22,7 +22,7 @@ interface Attempt {
 
 // Stored, because Android may end the app while the browser is in front.
 const underWay = createStore(
-  persist<{ attempt: Attempt | null }>(() => ({ attempt: null }), {
+  persist<{ attempt: SignInAttempt | null }>(() => ({ attempt: null }), {
     name: 'sign-in',
     storage: createJSONStorage(() => secretStorage),
   }),

@@ -2,12 +2,12 @@ import { resolve } from 'node:path'
 
 import { Client } from 'pg'
 
-import type { Finding } from '../../config/finding.ts'
+import type { Diagnosis } from '../../config/diagnosis.ts'
 import type { Settings } from '../../config/settings.ts'
 
 const subject = 'Database'
 
-async function inspect(client: Client, mode: Settings['APP_MODE']): Promise<Finding> {
+async function inspect(client: Client, mode: Settings['APP_MODE']): Promise<Diagnosis> {
   const { rows } = await client.query<{ version: string; mayCreate: boolean; isStamped: boolean }>(
     `select current_setting('server_version') as version,
        has_database_privilege(current_database(), 'create') and has_schema_privilege('public', 'create') as "mayCreate",
@@ -29,7 +29,7 @@ async function inspect(client: Client, mode: Settings['APP_MODE']): Promise<Find
 }
 
 /** Only reads, so it is safe beside a running server and before an upgrade. */
-export async function checkDatabase({ DATABASE_URL, DATA_DIR, APP_MODE }: Settings): Promise<Finding> {
+export async function checkDatabase({ DATABASE_URL, DATA_DIR, APP_MODE }: Settings): Promise<Diagnosis> {
   if (!DATABASE_URL) {
     const detail = `The demo uses the embedded one in ${resolve(DATA_DIR)}. Set DATABASE_URL to use PostgreSQL.`
     return { subject, verdict: 'skipped', detail }

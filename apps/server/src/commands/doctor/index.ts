@@ -2,7 +2,7 @@ import { mkdtempDisposable } from 'node:fs/promises'
 import { tmpdir } from 'node:os'
 import { join } from 'node:path'
 
-import type { Finding } from '../../config/finding.ts'
+import type { Diagnosis } from '../../config/diagnosis.ts'
 import type { Settings } from '../../config/settings.ts'
 import { checkModels } from '../../modules/assistant/index.ts'
 import { startServer } from '../../server.ts'
@@ -10,7 +10,7 @@ import { checkDatabase } from './database.ts'
 import { checkMeta } from './meta.ts'
 import { checkPush } from './push.ts'
 
-async function* examine(settings: Settings): AsyncGenerator<Finding> {
+async function* examine(settings: Settings): AsyncGenerator<Diagnosis> {
   yield await checkDatabase(settings)
   yield await checkPush(settings)
   // The server's own clients do the rest, on a database of their own, so that the operator's is never migrated.

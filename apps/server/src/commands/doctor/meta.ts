@@ -1,10 +1,10 @@
-import type { Finding } from '../../config/finding.ts'
+import type { Diagnosis } from '../../config/diagnosis.ts'
 import { checkAppCredentials, GraphFailure } from '../../modules/instagram/index.ts'
 import type { Runtime } from '../../runtime.ts'
 
 const subject = 'Meta'
 
-export async function checkMeta({ services }: Runtime): Promise<Finding> {
+export async function checkMeta({ services }: Runtime): Promise<Diagnosis> {
   try {
     await checkAppCredentials(services)
   } catch (error) {

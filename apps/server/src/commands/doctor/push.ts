@@ -1,12 +1,12 @@
 import { ofetch } from 'ofetch'
 
-import type { Finding } from '../../config/finding.ts'
+import type { Diagnosis } from '../../config/diagnosis.ts'
 import type { Settings } from '../../config/settings.ts'
 
 const subject = 'Push gateway'
 
 /** Sends an empty list, which reaches no phone and which gorush refuses in words of its own. */
-export async function checkPush({ PUSH_GATEWAY_URL, APP_BUNDLE_ID, APP_MODE }: Settings): Promise<Finding> {
+export async function checkPush({ PUSH_GATEWAY_URL, APP_BUNDLE_ID, APP_MODE }: Settings): Promise<Diagnosis> {
   if (!PUSH_GATEWAY_URL)
     return APP_MODE === 'demo'
       ? { subject, verdict: 'skipped', detail: 'The demo uses a simulator. Set PUSH_GATEWAY_URL to check yours.' }

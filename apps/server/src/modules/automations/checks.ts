@@ -8,18 +8,18 @@ import type { CurrentAccount } from '../instagram/index.ts'
 import { loadAccount, syncBeforeRun } from '../instagram/index.ts'
 import { lockUser } from '../users/index.ts'
 import { builtInOf } from './built-in/index.ts'
-import type { Entry } from './entries.ts'
+import type { AutomationEntry } from './entries.ts'
 import { isActive, readEntries } from './entries.ts'
 import { readPostLog } from './memory.ts'
 import { findPrepared } from './prepared.ts'
-import type { CheckJob, RunRequest } from './queues.ts'
+import type { CheckJob, RunToQueue } from './queues.ts'
 import { enqueueRuns } from './queues.ts'
 import { look } from './thresholds.ts'
 import { pauseUntilConnected } from './timetable.ts'
 
 // A check looks at the account, and makes a run only when it finds something. It costs no quota.
 
-function checkBuiltIn(runtime: Runtime, request: Omit<RunRequest, 'cause'>): Promise<void> {
+function checkBuiltIn(runtime: Runtime, request: Omit<RunToQueue, 'cause'>): Promise<void> {
   const { entry, postId, dueAt } = request
   const { id, kind, threshold, lastCheck } = entry.automation
   return runtime.transaction(async () => {
@@ -61,7 +61,7 @@ export async function checkAfterPost(
 
 async function checkThreshold(
   runtime: Runtime,
-  entry: Entry,
+  entry: AutomationEntry,
   account: CurrentAccount,
   postLog: PostLog,
 ): Promise<void> {

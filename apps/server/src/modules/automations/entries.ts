@@ -10,7 +10,7 @@ import type { Runtime } from '../../runtime.ts'
 import { builtInOf } from './built-in/index.ts'
 
 /** An automation with all that decides whether it may run. */
-export interface Entry {
+export interface AutomationEntry {
   automation: AutomationRow
   user: UserRow
   /** How many of the user's custom automations are older. After a downgrade, the newest are the ones locked. */
@@ -23,7 +23,7 @@ export const ENTRY_COLUMNS = {
   olderCustoms: sql<number>`(select count(*)::int from ${automations} older where older.user_id = ${automations.userId} and older.kind = 'custom' and older.position < ${automations.position})`,
 }
 
-export function readEntries(runtime: Runtime, userId: string, where?: SQL): Promise<Entry[]> {
+export function readEntries(runtime: Runtime, userId: string, where?: SQL): Promise<AutomationEntry[]> {
   return runtime.db
     .select(ENTRY_COLUMNS)
     .from(automations)
@@ -32,25 +32,25 @@ export function readEntries(runtime: Runtime, userId: string, where?: SQL): Prom
     .orderBy(automations.position)
 }
 
-export async function requireEntry(runtime: Runtime, userId: string, id: string): Promise<Entry> {
+export async function requireEntry(runtime: Runtime, userId: string, id: string): Promise<AutomationEntry> {
   const [entry] = await readEntries(runtime, userId, eq(automations.id, id))
   if (!entry) throw notFound('automation')
   return entry
 }
 
 /** Why the user's plan does not allow it, or null if it does. */
-export function lockOf({ automation, user, olderCustoms }: Entry): PaywallReason | null {
+export function lockOf({ automation, user, olderCustoms }: AutomationEntry): PaywallReason | null {
   const builtIn = builtInOf(automation.kind)
   if (builtIn) return tierLock(user.plan, builtIn)
   return olderCustoms < PLANS[user.plan].customAutomations ? null : { kind: 'limit', limit: 'customAutomations' }
 }
 
-export function isActive(entry: Entry): boolean {
+export function isActive(entry: AutomationEntry): boolean {
   return entry.automation.isEnabled && !lockOf(entry)
 }
 
 /** Its trigger takes a look, and makes a run only if that finds something. */
-export function onlyChecks({ automation }: Entry): boolean {
+export function onlyChecks({ automation }: AutomationEntry): boolean {
   return builtInOf(automation.kind)?.check !== undefined
 }
 

@@ -4,14 +4,14 @@ import type { AutomationPreview, Usage } from '@iaa/contracts'
 import { range, sumBy } from 'es-toolkit'
 
 /** How many runs an automation is expected to make on a local day. */
-export type Demand = (day: number) => number
+export type ExpectedRuns = (day: number) => number
 
-export function scheduledDemand(firstDay: number, everyDays: number): Demand {
+export function scheduledDemand(firstDay: number, everyDays: number): ExpectedRuns {
   return day => (day >= firstDay && (day - firstDay) % everyDays === 0 ? 1 : 0)
 }
 
 function spend(
-  demands: Demand[],
+  demands: ExpectedRuns[],
   { first, last }: DaySpan,
   used: number,
   limit: number,
@@ -27,7 +27,7 @@ function spend(
 
 /** Says whether the quota lasts this month and the next, and if not, the day of the first skipped run. */
 export function forecastQuota(
-  demands: Demand[],
+  demands: ExpectedRuns[],
   { resetsAt, automationRuns: { used, limit } }: Usage,
   now: number,
   timeZone: string,

@@ -1,11 +1,11 @@
 import type { Automation, Usage } from '@iaa/contracts'
 
 import { builtInOf } from './built-in/index.ts'
-import type { Entry } from './entries.ts'
+import type { AutomationEntry } from './entries.ts'
 import { lockOf } from './entries.ts'
 import { formatDayAndTime } from './format-time.ts'
 
-export function stateOf(entry: Entry, isConnected: boolean): Automation['state'] {
+export function stateOf(entry: AutomationEntry, isConnected: boolean): Automation['state'] {
   return lockOf(entry) ? 'locked' : !isConnected ? 'disconnected' : entry.automation.isEnabled ? 'on' : 'off'
 }
 
@@ -14,7 +14,7 @@ export function isOutOfRuns({ automationRuns: { used, limit } }: Usage): boolean
 }
 
 /** It promises a next run only if that run will happen. */
-export function toAutomation(entry: Entry, isConnected: boolean, usage: Usage, now: number): Automation {
+export function toAutomation(entry: AutomationEntry, isConnected: boolean, usage: Usage, now: number): Automation {
   const {
     automation: { id, kind, name, instructions, trigger, threshold, delivery, isEnabled, nextRunAt, lastCheck },
     user: { timeZone },

@@ -8,7 +8,7 @@ import type { Runtime } from '../../runtime.ts'
 import { loadAccount } from '../instagram/index.ts'
 import { readUsage } from '../plans/index.ts'
 import { onlyChecks } from './entries.ts'
-import type { Demand } from './forecast.ts'
+import type { ExpectedRuns } from './forecast.ts'
 import { forecastQuota, scheduledDemand } from './forecast.ts'
 import { formatDayAndTime } from './format-time.ts'
 import { readPostLog } from './memory.ts'
@@ -38,14 +38,14 @@ export async function previewTrigger(
     readUsage(runtime, user),
   ])
   const [[edited], others] = partition(entries, ({ automation }) => automation.id === automationId)
-  const demandFrom = (first: number, { type }: Schedule): Demand =>
+  const demandFrom = (first: number, { type }: Schedule): ExpectedRuns =>
     scheduledDemand(localTime(first, timeZone).day, type === 'daily' ? 1 : 7)
   const demands = others
     .filter(entry => !onlyChecks(entry))
     .flatMap(({ automation }) =>
       automation.nextRunAt ? [demandFrom(automation.nextRunAt.getTime(), automation.trigger as Schedule)] : [],
     )
-  const forecastWith = (...own: Demand[]): AutomationPreview['forecast'] =>
+  const forecastWith = (...own: ExpectedRuns[]): AutomationPreview['forecast'] =>
     forecastQuota([...demands, ...own], usage, now, timeZone)
   const sentence = describeTrigger(trigger)
   const hindrance = HINDRANCES[edited ? stateOf(edited, isConnected) : isConnected ? 'on' : 'disconnected']

@@ -9,7 +9,7 @@ import type { AccountAtTime } from '../assistant/index.ts'
 import { listNotes } from '../notes/index.ts'
 import { wordIdea } from './briefing/word-idea.ts'
 import { dailyBriefing } from './built-in/daily-briefing.ts'
-import type { BriefingContext, BuiltIn, Report } from './built-in/definition.ts'
+import type { AutomationReport, BriefingContext, BuiltIn } from './built-in/definition.ts'
 import { builtInOf } from './built-in/index.ts'
 import { produceCustom } from './custom-output.ts'
 import { growthDueWith } from './growth-delivery.ts'
@@ -18,7 +18,7 @@ import type { RunInput, RunOutput } from './run-output.ts'
 
 const NO_CONTEXT: BriefingContext = { earlier: [], notes: [], postLog: {} }
 
-function toResult({ lead, blocks, evidence, followUps }: Report): Result {
+function toResult({ lead, blocks, evidence, followUps }: AutomationReport): Result {
   return { blocks: [lead, ...blocks], evidence, followUps, answeredBy: 'analyst' }
 }
 
@@ -28,11 +28,11 @@ export function previewBriefing({ account, now }: AccountAtTime): { title: strin
   return { title: report.title, body: toResult(report) }
 }
 
-type Subject = Pick<RunInput, 'automation' | 'user' | 'account'>
+type RunSubject = Pick<RunInput, 'automation' | 'user' | 'account'>
 
 async function readBriefingContext(
   runtime: Runtime,
-  { automation, user, account }: Subject,
+  { automation, user, account }: RunSubject,
   isScheduled: boolean,
 ): Promise<BriefingContext> {
   const owner = {
@@ -50,7 +50,11 @@ async function readBriefingContext(
 }
 
 /** Asks the model now about the idea that the briefing due at `dueAt` will have, if nothing changes meanwhile. */
-export async function wordAhead(runtime: Runtime, subject: Subject, dueAt: number): Promise<KeptWording | undefined> {
+export async function wordAhead(
+  runtime: Runtime,
+  subject: RunSubject,
+  dueAt: number,
+): Promise<KeptWording | undefined> {
   if (modelKind(runtime) !== 'connected') return
   const input = { account: subject.account, now: dueAt, ...(await readBriefingContext(runtime, subject, true)) }
   const { idea } = dailyBriefing.report(input)

@@ -6,7 +6,7 @@ import { automationRuns, currentAccountOf } from '@iaa/db'
 import type { JobData } from '../../jobs/queue.ts'
 import { declareQueue } from '../../jobs/queue.ts'
 import type { Runtime } from '../../runtime.ts'
-import type { Entry } from './entries.ts'
+import type { AutomationEntry } from './entries.ts'
 
 export interface RunJob extends JobData {
   runId: string
@@ -34,8 +34,8 @@ export function priorityOf({ plan }: UserRow): number {
   return PLANS[plan].hasPriority ? 1 : 0
 }
 
-export interface RunRequest {
-  entry: Entry
+export interface RunToQueue {
+  entry: AutomationEntry
   cause: RunCause
   /** Unique within the automation. */
   occasion: string
@@ -45,7 +45,7 @@ export interface RunRequest {
 }
 
 /** Makes each run and its job together. An occasion that already has its run is passed over. */
-export async function enqueueRuns(runtime: Runtime, requests: RunRequest[]): Promise<void> {
+export async function enqueueRuns(runtime: Runtime, requests: RunToQueue[]): Promise<void> {
   if (requests.length === 0) return
   const createdAt = runtime.clock.now()
   const priorities = new Map(requests.map(({ entry: { user } }) => [user.id, priorityOf(user)]))

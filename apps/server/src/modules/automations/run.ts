@@ -9,7 +9,7 @@ import { loadAccount, syncBeforeRun } from '../instagram/index.ts'
 import { chargeRun, readUsage } from '../plans/index.ts'
 import { lockUser } from '../users/index.ts'
 import { checkThresholds } from './checks.ts'
-import type { Entry } from './entries.ts'
+import type { AutomationEntry } from './entries.ts'
 import { ENTRY_COLUMNS, lockOf } from './entries.ts'
 import { deliverGrowthAlert } from './growth-delivery.ts'
 import { findPrepared } from './prepared.ts'
@@ -23,13 +23,13 @@ import { pauseUntilConnected } from './timetable.ts'
 
 const IS_UNFINISHED = inArray(automationRuns.status, ['queued', 'running'])
 
-interface Work extends Omit<Entry, 'automation'> {
+interface RunWithOwner extends Omit<AutomationEntry, 'automation'> {
   run: AutomationRunRow
-  automation: Entry['automation'] | null
+  automation: AutomationEntry['automation'] | null
   hasThresholds: boolean
 }
 
-async function loadWork(runtime: Runtime, runId: string): Promise<Work | undefined> {
+async function loadWork(runtime: Runtime, runId: string): Promise<RunWithOwner | undefined> {
   const [work] = await runtime.db
     .select({
       ...ENTRY_COLUMNS,
@@ -133,7 +133,7 @@ function start(runtime: Runtime, run: AutomationRunRow): Promise<boolean> {
 
 function finish(
   runtime: Runtime,
-  { run, automation }: Work,
+  { run, automation }: RunWithOwner,
   { kind, title, body, memo, failure }: RunOutput,
 ): Promise<void> {
   return runtime.transaction(async () => {

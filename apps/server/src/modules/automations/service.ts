@@ -13,7 +13,7 @@ import { noRoomFor, readUsage } from '../plans/index.ts'
 import { lockUser } from '../users/index.ts'
 import { BUILT_INS } from './built-in/index.ts'
 import { checkThresholds } from './checks.ts'
-import type { Entry } from './entries.ts'
+import type { AutomationEntry } from './entries.ts'
 import { lockOf, readEntries, requireEntry } from './entries.ts'
 import { findRunFor, readAllRuns } from './history.ts'
 import { isOutOfRuns, toAutomation } from './present.ts'
@@ -31,7 +31,7 @@ export async function listAutomations(runtime: Runtime, user: UserRow): Promise<
   }
 }
 
-function requireFreeName(name: string, others: Entry[]): void {
+function requireFreeName(name: string, others: AutomationEntry[]): void {
   const taken = [...BUILT_INS, ...others.map(({ automation }) => automation)].find(
     other => nameKey(other.name) === nameKey(name),
   )

@@ -6,7 +6,7 @@ import { and, desc, eq, inArray, lte, sql } from 'drizzle-orm'
 import { memoize, partition } from 'es-toolkit'
 
 import type { Runtime } from '../../runtime.ts'
-import type { Entry } from './entries.ts'
+import type { AutomationEntry } from './entries.ts'
 import { ENTRY_COLUMNS, isActive, onlyChecks } from './entries.ts'
 import { checkQueue, enqueueRuns, priorityOf } from './queues.ts'
 import { latestOccurrence, nextOccurrence } from './schedule.ts'
@@ -16,7 +16,7 @@ const PRIORITY_PLANS = planIdSchema.options.filter(plan => PLANS[plan].hasPriori
 // Passing over a user who is being deleted keeps the sweep and the deletion from waiting for each other.
 const OWNER_STAYS = sql`exists (select from ${users} staying where staying.id = ${automations.userId} for key share skip locked)`
 
-function lockDue(runtime: Runtime, now: Date, batchSize: number): Promise<Entry[]> {
+function lockDue(runtime: Runtime, now: Date, batchSize: number): Promise<AutomationEntry[]> {
   return runtime.db
     .select(ENTRY_COLUMNS)
     .from(automations)
@@ -28,12 +28,12 @@ function lockDue(runtime: Runtime, now: Date, batchSize: number): Promise<Entry[
 }
 
 interface Step {
-  entry: Entry
+  entry: AutomationEntry
   due: Occurrence
   next: Occurrence
 }
 
-function planSteps(entries: Entry[], now: number): Step[] {
+function planSteps(entries: AutomationEntry[], now: number): Step[] {
   // Rows that come due together mostly share a schedule and a zone.
   const stepOf = memoize(
     ([schedule, plannedZone, timeZone]: [Schedule, string, string]) => {

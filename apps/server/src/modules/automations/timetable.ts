@@ -5,16 +5,16 @@ import type { Runtime } from '../../runtime.ts'
 import { connectionStatus } from '../instagram/index.ts'
 import { lockUser } from '../users/index.ts'
 import { BUILT_INS } from './built-in/index.ts'
-import type { Entry } from './entries.ts'
+import type { AutomationEntry } from './entries.ts'
 import { isActive, isSchedule, readEntries } from './entries.ts'
 import { nextOccurrence } from './schedule.ts'
 
 export interface Timetable {
-  entries: Entry[]
+  entries: AutomationEntry[]
   isConnected: boolean
 }
 
-function rightDueTime(entry: Entry, isConnected: boolean, now: Date): Date | null {
+function rightDueTime(entry: AutomationEntry, isConnected: boolean, now: Date): Date | null {
   const {
     automation: { trigger, nextRunAt, timeZone, lastOccurrence },
     user,
@@ -25,7 +25,10 @@ function rightDueTime(entry: Entry, isConnected: boolean, now: Date): Date | nul
   return new Date(nextOccurrence(trigger, user.timeZone, now.getTime(), lastOccurrence).at)
 }
 
-function correctionsTo({ entries, isConnected }: Timetable, now: Date): { entry: Entry; nextRunAt: Date | null }[] {
+function correctionsTo(
+  { entries, isConnected }: Timetable,
+  now: Date,
+): { entry: AutomationEntry; nextRunAt: Date | null }[] {
   return entries
     .map(entry => ({ entry, nextRunAt: rightDueTime(entry, isConnected, now) }))
     .filter(({ entry, nextRunAt }) => nextRunAt !== entry.automation.nextRunAt)

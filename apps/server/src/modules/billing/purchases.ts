@@ -9,13 +9,13 @@ import { orderBy, pick } from 'es-toolkit'
 import type { Runtime } from '../../runtime.ts'
 import { changeUser, lockUser } from '../users/index.ts'
 import { purchaseTaken } from './refusals.ts'
-import type { Standing } from './stores/standing.ts'
+import type { PurchaseStanding } from './stores/standing.ts'
 
 // Both stores keep retrying a failed payment for up to 60 days, and may revive the purchase in that time.
 const REVIVAL_MS = 60 * DAY_MS
 const PURCHASE_ID = [purchases.source, purchases.key]
 
-function nextCheck({ source, expiresAt }: Standing, now: Date): Date | null {
+function nextCheck({ source, expiresAt }: PurchaseStanding, now: Date): Date | null {
   if (!expiresAt || now.getTime() - expiresAt.getTime() > REVIVAL_MS) return null
   const tomorrow = new Date(now.getTime() + DAY_MS)
   return source === 'local' || (expiresAt > now && expiresAt < tomorrow) ? expiresAt : tomorrow
@@ -53,14 +53,14 @@ async function applyBestPurchase(runtime: Runtime, user: UserRow): Promise<UserR
 }
 
 /** A store's test purchases cost nothing, so they count only for the users whom the operator names. */
-export function isUnpaid({ settings }: Runtime, { email }: UserRow, { source, isSandbox }: Standing): boolean {
+export function isUnpaid({ settings }: Runtime, { email }: UserRow, { source, isSandbox }: PurchaseStanding): boolean {
   return (
     isSandbox && source !== 'local' && !settings.SANDBOX_BUYERS.some(name => name.toLowerCase() === email.toLowerCase())
   )
 }
 
 /** Stores what a store said, and moves the user to the plan that follows. The first user to present a purchase keeps it. */
-export function recordStanding(runtime: Runtime, userId: string, standing: Standing): Promise<UserRow> {
+export function recordStanding(runtime: Runtime, userId: string, standing: PurchaseStanding): Promise<UserRow> {
   const now = runtime.clock.now()
   return runtime.transaction(async () => {
     const user = await lockUser(runtime, userId)

@@ -9,10 +9,10 @@ import { isUnpaid } from './purchases.ts'
 import { recheckPurchases, settle } from './rechecks.ts'
 import { purchaseTaken, receiptRefused } from './refusals.ts'
 import { askAboutReceipt } from './stores/ask.ts'
-import type { Standing } from './stores/standing.ts'
+import type { PurchaseStanding } from './stores/standing.ts'
 
 /** A buyer who has deleted their account no longer holds the purchase, so they can restore it to a new one. */
-async function isAnotherUsers(runtime: Runtime, userId: string, { boughtBy }: Standing): Promise<boolean> {
+async function isAnotherUsers(runtime: Runtime, userId: string, { boughtBy }: PurchaseStanding): Promise<boolean> {
   const buyer = z.uuid().safeParse(boughtBy).data
   return buyer !== undefined && buyer !== userId && (await findUser(runtime, buyer)) !== undefined
 }
@@ -21,7 +21,7 @@ async function claim(
   runtime: Runtime,
   userId: string,
   receipt: Receipt,
-): Promise<{ user: UserRow; standing: Standing }> {
+): Promise<{ user: UserRow; standing: PurchaseStanding }> {
   const standing = await askAboutReceipt(runtime, userId, receipt)
   if (await isAnotherUsers(runtime, userId, standing)) throw purchaseTaken()
   return { user: await settle(runtime, userId, standing), standing }

@@ -13,7 +13,7 @@ import { findUser } from '../users/index.ts'
 import { listPurchases, recordStanding } from './purchases.ts'
 import { isRefusedReceipt } from './refusals.ts'
 import { askAboutPurchase, logStoreFailure } from './stores/ask.ts'
-import type { Standing } from './stores/standing.ts'
+import type { PurchaseStanding } from './stores/standing.ts'
 
 const ASK_AGAIN_MS = HOUR_MS
 /** How long past its expiry a plan is kept while its store cannot be reached. */
@@ -23,13 +23,13 @@ const OUTAGE_GRACE_MS = 3 * DAY_MS
 export const recheckQueue = declareQueue<JobData>('purchase-recheck', { retryLimit: 0 })
 
 /** Records a standing, then tells the store. Play allows three days for that, so the daily check makes up for a failure. */
-export async function settle(runtime: Runtime, userId: string, standing: Standing): Promise<UserRow> {
+export async function settle(runtime: Runtime, userId: string, standing: PurchaseStanding): Promise<UserRow> {
   const user = await recordStanding(runtime, userId, standing)
   await standing.acknowledge?.().catch((error: unknown) => logStoreFailure(runtime, error))
   return user
 }
 
-function currentStanding(runtime: Runtime, purchase: PurchaseRow): Promise<Standing> {
+function currentStanding(runtime: Runtime, purchase: PurchaseRow): Promise<PurchaseStanding> {
   return askAboutPurchase(runtime, purchase).catch((error: unknown) => {
     const isLongExpired = runtime.clock.now().getTime() - purchase.expiresAt!.getTime() > OUTAGE_GRACE_MS
     if (isRefusedReceipt(error) || isLongExpired) return { ...purchase, isActive: false }

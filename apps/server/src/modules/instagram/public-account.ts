@@ -10,14 +10,14 @@ import type { PublicAccount } from './graph/discovery.ts'
 import { discoverAccount } from './graph/discovery.ts'
 import { GraphFailure, orFailure } from './graph/failure.ts'
 
-export type PublicReading = { account: PublicAccount; readAt: number } | { whyMissing: string }
+export type PublicLookup = { account: PublicAccount; readAt: number } | { whyMissing: string }
 
 const KEPT_FOR_MS = 6 * HOUR_MS
 // These calls count toward a limit that the whole app shares.
 const LOOKUPS_AN_HOUR = 20
 const BUSY = 'Instagram limits how often other accounts can be looked up. Try again in an hour.'
 
-const cache = perRuntime(() => new LRUCache<string, { readAt: number; reading: Promise<PublicReading> }>({ max: 500 }))
+const cache = perRuntime(() => new LRUCache<string, { readAt: number; reading: Promise<PublicLookup> }>({ max: 500 }))
 const limiter = perRuntime(() => new RateLimiterMemory({ points: LOOKUPS_AN_HOUR, duration: 3600 }))
 
 /** From a name as people give it: with or without its "@", or as a link to the profile. */
@@ -40,7 +40,7 @@ export async function readPublicAccount(
   runtime: Runtime,
   user: Pick<UserRow, 'id'>,
   name: string,
-): Promise<PublicReading> {
+): Promise<PublicLookup> {
   const username = usernameIn(name)
   if (!username) return { whyMissing: 'An Instagram username has up to 30 letters, digits, dots and underscores.' }
   const connection = await findConnection(runtime, user.id)
@@ -58,7 +58,7 @@ export async function readPublicAccount(
       .catch(() => Promise.reject(new GraphFailure('throttled')))
     return discoverAccount(graphFor(runtime, access), igUserId, username!)
   }
-  const reading = orFailure(lookUp(connection)).then((account): PublicReading => {
+  const reading = orFailure(lookUp(connection)).then((account): PublicLookup => {
     if (!(account instanceof GraphFailure)) return { account, readAt }
     cache(runtime).delete(key)
     return { whyMissing: explain(account, username) }

@@ -7,7 +7,7 @@ import { and, eq, sql } from 'drizzle-orm'
 import { needsUpgrade } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { lockUser } from '../users/index.ts'
-import type { Entry } from './ledger.ts'
+import type { LedgerEntry } from './ledger.ts'
 import { COUNTS, enter, isEntry } from './ledger.ts'
 
 const LEASE_END = sql`clock_timestamp() + interval '20 seconds'`
@@ -22,7 +22,7 @@ export interface CreditHold {
   settle: (how: 'charge' | 'free', record: () => Promise<void>) => Promise<void>
 }
 
-function isNew({ outcome, plan }: Entry): boolean {
+function isNew({ outcome, plan }: LedgerEntry): boolean {
   if (outcome === 'exhausted') throw needsUpgrade({ kind: 'limit', limit: 'aiCredits' }, plan)
   return outcome === 'entered'
 }

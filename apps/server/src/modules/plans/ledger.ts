@@ -12,7 +12,7 @@ import { currentPeriod } from './period.ts'
 
 export type Meter = typeof ledger.$inferSelect.meter
 
-export interface Entry {
+export interface LedgerEntry {
   /** `repeat`: this key is already charged or reserved. `exhausted`: the plan's limit is reached. */
   outcome: 'entered' | 'repeat' | 'exhausted'
   plan: PlanId
@@ -42,14 +42,14 @@ export function enter(
   meter: Meter,
   key: string,
   lease?: { id: string; until: SQL },
-): Promise<Entry> {
+): Promise<LedgerEntry> {
   return runtime.transaction(async () => {
     const user = await lockUser(runtime, userId)
     const period = await beginPeriod(runtime, user)
     // Counts and writes in one round trip, since every answer waits for this.
     const {
       rows: [verdict],
-    } = await runtime.db.execute<Pick<Entry, 'outcome'>>(sql`
+    } = await runtime.db.execute<Pick<LedgerEntry, 'outcome'>>(sql`
       with verdict as (
         select case
           when exists (select from ${ledger} where ${isEntry(userId, meter, key)} and ${COUNTS}) then 'repeat'
@@ -69,7 +69,7 @@ export function enter(
 }
 
 /** Counts an automation run. A run counts from its start, since failed runs count too. */
-export function chargeRun(runtime: Runtime, userId: string, occurrence: string): Promise<Entry> {
+export function chargeRun(runtime: Runtime, userId: string, occurrence: string): Promise<LedgerEntry> {
   return enter(runtime, userId, 'automationRuns', occurrence)
 }
 

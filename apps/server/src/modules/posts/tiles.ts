@@ -10,7 +10,7 @@ import {
   SETTLING_DAYS,
   timesTypical,
 } from '@iaa/analytics'
-import type { PostMeasure, PostReading, PostTile } from '@iaa/contracts'
+import type { PostComparison, PostMeasure, PostTile } from '@iaa/contracts'
 
 /** Posts differ by less than this all the time. */
 const NOTABLE = 1.5
@@ -29,7 +29,7 @@ export function shownTimes(account: Account, post: Post, measure: PostMeasure): 
   return times !== null && times < 1 && isAdditive(measure) && isCollecting(account, post) ? null : times
 }
 
-export function readingOf(account: Account, post: Post, measure: PostMeasure): PostReading {
+export function readingOf(account: Account, post: Post, measure: PostMeasure): PostComparison {
   const value = metricOf(post, measure, account)
   const display = value === null ? null : displayOf(measure, value)
   const times = shownTimes(account, post, measure)

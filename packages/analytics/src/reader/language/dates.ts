@@ -1,9 +1,10 @@
-import type { CalendarUnit, DaySpan } from '../../calendar.ts'
-import { MONTHS, dateOf, dayOf, spanAround } from '../../calendar.ts'
-import type { Meaning } from './tokens.ts'
-import type { Period } from '../../query/schema.ts'
 import { en } from 'chrono-node'
+
+import type { CalendarUnit, DaySpan } from '../../calendar.ts'
+import { dateOf, dayOf, MONTHS, spanAround } from '../../calendar.ts'
 import { weekdayOf } from '../../local-time.ts'
+import type { Period } from '../../query/schema.ts'
+import type { Meaning } from './tokens.ts'
 
 export interface Calendar {
   today: number

@@ -1,13 +1,13 @@
 import { once } from 'es-toolkit'
 
 import type { Account } from '../../account.ts'
+import type { Calendar } from './dates.ts'
 import { FILLER_PHRASES, FILLER_WORDS, LOADED_PHRASES, POSSIBLE_TOPICS } from './fillers.ts'
-import type { Entry } from './lexicon/entry.ts'
+import type { LexiconEntry } from './lexicon/entry.ts'
 import { LEXICON } from './lexicon/index.ts'
 import { QUOTE } from './normalize.ts'
 import { placeAt } from './places.ts'
 import { isEnglish, nearMiss } from './spelling.ts'
-import type { Calendar } from './dates.ts'
 import { TIMES } from './times.ts'
 import type { Meaning, Token } from './tokens.ts'
 import { isAnyOf } from './tokens.ts'
@@ -23,9 +23,9 @@ export interface Scanning extends Calendar {
 
 const FILLERS = new Set(FILLER_WORDS)
 const FILLER: Meaning = { type: 'unknown' }
-const ENTRIES: Entry<Calendar>[] = [
-  ...LOADED_PHRASES.map((phrase): Entry => [phrase, { type: 'unsure' }]),
-  ...FILLER_PHRASES.map((phrase): Entry => [phrase, FILLER]),
+const ENTRIES: LexiconEntry<Calendar>[] = [
+  ...LOADED_PHRASES.map((phrase): LexiconEntry => [phrase, { type: 'unsure' }]),
+  ...FILLER_PHRASES.map((phrase): LexiconEntry => [phrase, FILLER]),
   ...TIMES,
   ...LEXICON,
 ]
@@ -91,7 +91,7 @@ export function respell(words: string[], account: Account): string[] {
 }
 
 function tableMatch(text: string, offset: number, calendar: Calendar): Match | null {
-  let best: { groups: RegExpExecArray; meaning: Entry<Calendar>[1] } | undefined
+  let best: { groups: RegExpExecArray; meaning: LexiconEntry<Calendar>[1] } | undefined
   for (const { pattern, meaning } of matchers()) {
     pattern.lastIndex = offset
     const groups = pattern.exec(text)

@@ -1,11 +1,24 @@
-import type { Calendar } from './dates.ts'
-import type { CalendarUnit } from '../../calendar.ts'
-import { DAYS_IN, calendarUnit, countedBack, fixed, latestWeekday, monthNumber, months, numericDate, period, writtenDays, yearly } from './dates.ts'
-import type { Entry } from './lexicon/entry.ts'
-import { WEEKDAY, WEEKDAYS_AND_HOURS, weekdayIndex } from './weekdays-and-hours.ts'
-import { dateOf, dayOf, spanAround } from '../../calendar.ts'
 import { en } from 'chrono-node'
 import { range } from 'es-toolkit'
+
+import type { CalendarUnit } from '../../calendar.ts'
+import { dateOf, dayOf, spanAround } from '../../calendar.ts'
+import type { Calendar } from './dates.ts'
+import {
+  calendarUnit,
+  countedBack,
+  DAYS_IN,
+  fixed,
+  latestWeekday,
+  monthNumber,
+  months,
+  numericDate,
+  period,
+  writtenDays,
+  yearly,
+} from './dates.ts'
+import type { LexiconEntry } from './lexicon/entry.ts'
+import { WEEKDAY, weekdayIndex, WEEKDAYS_AND_HOURS } from './weekdays-and-hours.ts'
 
 const MONTH =
   '(?:january|february|march|april|may(?! i | we )|june|july|august|september|october|november|december|jan|feb|mar|apr|jun|jul|aug|sept|sep|oct|nov|dec)'
@@ -24,7 +37,7 @@ const HOLIDAYS: Record<string, [month: number, date: number]> = {
 const SOUTHERN_ZONES =
   /^(?:Australia|Pacific\/Auckland|Africa\/Johannesburg|America\/(?:Argentina|Buenos_Aires|Sao_Paulo|Santiago|Montevideo|Lima|Asuncion))/
 
-export const TIMES: Entry<Calendar>[] = [
+export const TIMES: LexiconEntry<Calendar>[] = [
   [
     'today|todays|tonight|this (?:morning|afternoon|evening)',
     (_, { today }) => fixed({ first: today, last: today }, 'today'),

@@ -1,7 +1,8 @@
-import type { Entry } from './lexicon/entry.ts'
-import type { Meaning } from './tokens.ts'
-import { WEEKDAYS } from '../../calendar.ts'
 import { range } from 'es-toolkit'
+
+import { WEEKDAYS } from '../../calendar.ts'
+import type { LexiconEntry } from './lexicon/entry.ts'
+import type { Meaning } from './tokens.ts'
 
 export const WEEKDAY =
   '(?:mondays?|tuesdays?|wednesdays?|thursdays?|fridays?|saturdays?|sundays?|mon|tues|tue|weds|wed|thurs|thur|thu|fri|sat|sun)'
@@ -38,7 +39,7 @@ function weekdays(from: number, to: number): Meaning {
   }
 }
 
-export const WEEKDAYS_AND_HOURS: Entry[] = [
+export const WEEKDAYS_AND_HOURS: LexiconEntry[] = [
   [
     `(?:(?:a|any) )?(${WEEKDAY})(?: (?:to|through) (${WEEKDAY}))?`,
     ([text, from, to = from]) => ({

@@ -1,5 +1,5 @@
-import { CONDITIONS, allOf, firstOf, has, shapeOf } from '../language/tokens.ts'
 import type { Token } from '../language/tokens.ts'
+import { allOf, CONDITIONS, firstOf, has, shapeOf } from '../language/tokens.ts'
 import { metricsIn } from './measures.ts'
 
 /** Whether a question about posts leans on the one before it. */

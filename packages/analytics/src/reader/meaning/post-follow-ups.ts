@@ -1,12 +1,13 @@
-import { CONDITIONS, GLUE, allOf, firstOf, has, shapeOf, without } from '../language/tokens.ts'
+import { omit } from 'es-toolkit'
+
 import type { Filter, Query } from '../../query/schema.ts'
+import { mergeFilters } from '../../query/select.ts'
 import type { QuestionContext } from '../context.ts'
 import type { Token } from '../language/tokens.ts'
-import { extentOf, metricsIn, statisticsIn } from './measures.ts'
-import { mergeFilters } from '../../query/select.ts'
-import { omit } from 'es-toolkit'
-import { reviseAsk } from './revise-ask.ts'
+import { allOf, CONDITIONS, firstOf, GLUE, has, shapeOf, without } from '../language/tokens.ts'
 import { toFilter } from './conditions.ts'
+import { extentOf, metricsIn, statisticsIn } from './measures.ts'
+import { reviseAsk } from './revise-ask.ts'
 
 type Picked = NonNullable<QuestionContext['picked']>
 

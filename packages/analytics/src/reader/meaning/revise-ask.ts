@@ -1,10 +1,11 @@
-import { CONDITIONS, allOf, firstOf, has, without } from '../language/tokens.ts'
+import { isUndefined, omit, omitBy } from 'es-toolkit'
+
 import type { Filter, Query } from '../../query/schema.ts'
 import type { Token } from '../language/tokens.ts'
-import { isUndefined, omit, omitBy } from 'es-toolkit'
+import { allOf, CONDITIONS, firstOf, has, without } from '../language/tokens.ts'
+import { toFilter } from './conditions.ts'
 import { metricsIn, statisticsIn } from './measures.ts'
 import { readPostQuestion } from './post-questions.ts'
-import { toFilter } from './conditions.ts'
 
 const STATISTICS: Query['ask'][] = ['total', 'mean', 'median']
 

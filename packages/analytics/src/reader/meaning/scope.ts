@@ -9,7 +9,7 @@ import { allOf, CONDITIONS, firstOf, GLUE, has, isAnyOf, shapeOf, without } from
 import { complement, distinct, toFilter } from './conditions.ts'
 
 /** Which posts a question is about. */
-export type Scope = Pick<Query, 'filter' | 'among' | 'compare'>
+export type PostScope = Pick<Query, 'filter' | 'among' | 'compare'>
 
 function earlierPeriod(period: Period, { value, code }: Token, { account, now }: Situation): Period | null {
   if (period.lastDays) {
@@ -84,7 +84,7 @@ function separateVideos(sides: Filter[]): Filter[] {
 }
 
 /** One condition against what is left without it, or against everything. */
-function againstTheRest(tokens: Token[], conditions: Token[]): Scope | null {
+function againstTheRest(tokens: Token[], conditions: Token[]): PostScope | null {
   const subject =
     conditions.length === 1
       ? conditions[0]
@@ -112,7 +112,7 @@ function againstTheRest(tokens: Token[], conditions: Token[]): Scope | null {
   return other && filter && { filter, compare: [subject.filter!, other] }
 }
 
-export function comparisonScope(tokens: Token[]): Scope | null {
+export function comparisonScope(tokens: Token[]): PostScope | null {
   const conditions = distinct(allOf(tokens, ...CONDITIONS))
   if (conditions.some(({ daysAgo, filter }) => daysAgo && filter?.period?.lastDays)) return null
   const [varying, shared] = partition(Object.values(groupBy(conditions, ({ type }) => type)), same => same.length > 1)
@@ -170,7 +170,7 @@ function poolOf(tokens: Token[], ask: Query['ask']): Token[] {
   return conditions.some(token => !own.includes(token)) ? own : []
 }
 
-export function singleScope(tokens: Token[], ask: Query['ask']): Scope | null {
+export function singleScope(tokens: Token[], ask: Query['ask']): PostScope | null {
   if (has(tokens, 'not', 'rest')) return null
   const pool = poolOf(tokens, ask)
   const isEither = /(?:format|period|weekdays|hours|term|bound) or /.test(shapeOf(without(tokens, 'post', 'caption')))

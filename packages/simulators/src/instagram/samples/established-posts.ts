@@ -8,7 +8,7 @@ import type { PostKind } from './pottery-captions.ts'
 import { writePotteryPost } from './pottery-captions.ts'
 import { writeComments } from './pottery-comments.ts'
 import { finalAttention, finalCounts } from './reception.ts'
-import type { SampleMoment } from './sample.ts'
+import type { SampleContext } from './sample.ts'
 import { localDate, localInstant, postPageUrl } from './sample.ts'
 
 export const ESTABLISHED_ID = '17841400000000101'
@@ -33,7 +33,7 @@ const PULL: Partial<Record<PostKind, { lift: number; hold: number }>> = {
   sponsored: { lift: 0.6, hold: 0.8 },
 }
 
-interface Plan extends Pick<FilePost, 'mediaType' | 'caption' | 'picture' | 'isTrial' | 'isCollab'> {
+interface PostPlan extends Pick<FilePost, 'mediaType' | 'caption' | 'picture' | 'isTrial' | 'isCollab'> {
   day: number
   hour: number
   minute?: number
@@ -43,7 +43,7 @@ interface Plan extends Pick<FilePost, 'mediaType' | 'caption' | 'picture' | 'isT
 }
 
 /** Outside the usual week: a collab, a paid post, a reel that people skip and a trial reel. */
-const ONE_OFFS: Plan[] = [
+const ONE_OFFS: PostPlan[] = [
   {
     day: -33,
     hour: 13,
@@ -81,7 +81,7 @@ const ONE_OFFS: Plan[] = [
   },
 ]
 
-function usualPlans(firstWeekday: number, today: number): (Plan & { dice: Dice })[] {
+function usualPlans(firstWeekday: number, today: number): (PostPlan & { dice: Dice })[] {
   const formatTurns = { reel: 0, image: 0, carousel: 0 }
   const turns = { reel: 0, image: 0, carousel: 0, series: 0, sponsored: 0 }
   return range(FIRST_DAY, today + 1).flatMap(day => {
@@ -109,11 +109,11 @@ function usualPlans(firstWeekday: number, today: number): (Plan & { dice: Dice }
 }
 
 /** Every post up to the end of today, with the counts that it ends up with. */
-export function planPosts({ startedAt, now, timeZone, publicUrl }: SampleMoment): FilePost[] {
+export function planPosts({ startedAt, now, timeZone, publicUrl }: SampleContext): FilePost[] {
   const dayZero = localDate(startedAt, timeZone)
   const today = dayZero.until(localDate(now, timeZone)).days
 
-  function postOf(idPrefix: string, dice: Dice, plan: Plan): FilePost {
+  function postOf(idPrefix: string, dice: Dice, plan: PostPlan): FilePost {
     const { day, hour, minute, mediaType, caption, picture, isTrial, isCollab } = plan
     const id = `${idPrefix}${String(day - FIRST_DAY).padStart(6, '0')}`
     const post: FilePost = {

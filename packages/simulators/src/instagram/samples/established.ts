@@ -7,7 +7,7 @@ import { followersAt } from './established-followers.ts'
 import { ESTABLISHED_ID, planPosts } from './established-posts.ts'
 import { storiesAt } from './pottery-stories.ts'
 import { audienceOf, postsAt } from './reception.ts'
-import type { Sample, SampleMoment } from './sample.ts'
+import type { Sample, SampleContext } from './sample.ts'
 import { localDate, localInstant } from './sample.ts'
 
 const HISTORY_DAYS = 120
@@ -19,7 +19,7 @@ function instagramDays(now: Date, count: number): { startsAt: number; endsAt: st
   return range(count).map(daysAgo => ({ startsAt: Date.parse(midnights[daysAgo + 1]!), endsAt: midnights[daysAgo]! }))
 }
 
-function dailyFollows({ startedAt, now }: SampleMoment): AccountFile['dailyFollows'] {
+function dailyFollows({ startedAt, now }: SampleContext): AccountFile['dailyFollows'] {
   return instagramDays(now, 32).map(({ startsAt, endsAt }) => {
     const net = followersAt(Date.parse(endsAt), startedAt) - followersAt(startsAt, startedAt)
     const unfollows = Math.round(createDice(endsAt).between(15, 30))
@@ -28,7 +28,7 @@ function dailyFollows({ startedAt, now }: SampleMoment): AccountFile['dailyFollo
 }
 
 /** Each post counts on its own day, over a trickle from stories and older posts. Reels bring most of the strangers. */
-function dailyReach({ now }: SampleMoment, posts: FilePost[]): AccountFile['dailyReach'] {
+function dailyReach({ now }: SampleContext, posts: FilePost[]): AccountFile['dailyReach'] {
   const strangersOf = ({ reach, mediaType, isTrial }: FilePost): number =>
     (reach ?? 0) * (isTrial ? 1 : mediaType === 'reel' ? 0.68 : 0.16)
   return instagramDays(now, 60).map(({ startsAt, endsAt }) => {

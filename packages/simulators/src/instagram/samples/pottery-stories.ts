@@ -1,7 +1,7 @@
 import type { FileStory } from '../account-file.ts'
 import { createDice } from '../dice.ts'
 import { shareGathered } from './reception.ts'
-import type { SampleMoment } from './sample.ts'
+import type { SampleContext } from './sample.ts'
 import { localDate, localInstant } from './sample.ts'
 
 /** Two a day. Questions draw replies, and only the evening's have a link. */
@@ -21,7 +21,7 @@ const SLOTS = [
 ]
 
 /** Yesterday's and today's stories, with what they have gathered so far. */
-export function storiesAt({ now, timeZone }: SampleMoment, followers: number): FileStory[] {
+export function storiesAt({ now, timeZone }: SampleContext, followers: number): FileStory[] {
   return [0, 1].flatMap(daysAgo => {
     const date = localDate(now, timeZone).subtract({ days: daysAgo })
     return SLOTS.map(({ hour, replies, linkTaps, captions }) => {

@@ -5,7 +5,7 @@ import type { SimulatorContext } from '../../context.ts'
 import type { AccountFile } from '../account-file.ts'
 
 /** A sample creator lives in the zone of whoever connects it, so that its evening posts are evening posts for them. */
-export interface SampleMoment extends Omit<SimulatorContext, 'now'> {
+export interface SampleContext extends Omit<SimulatorContext, 'now'> {
   now: Date
   timeZone: string
 }
@@ -16,7 +16,7 @@ export interface Sample {
   /** How the consent page introduces it. */
   description: string
   at: (
-    moment: SampleMoment,
+    moment: SampleContext,
   ) => Omit<AccountFile, 'asOf' | 'timeZone' | 'profile'> & { profile: Omit<AccountFile['profile'], 'id' | 'username'> }
 }
 

@@ -5,7 +5,7 @@ import jsep from 'jsep'
 
 type FigureFinder = (id: string) => Figure | undefined
 
-interface Term {
+interface FormulaTerm {
   value: number
   /** In numbers, such as "13,279 ÷ 9,120". */
   shown: string
@@ -24,7 +24,7 @@ function idOf(node: jsep.Expression): string {
   return (type as string) === 'MemberExpression' ? `${idOf(object)}.${idOf(property)}` : name
 }
 
-function evaluate(node: jsep.Expression, find: FigureFinder, isNested = false): Term {
+function evaluate(node: jsep.Expression, find: FigureFinder, isNested = false): FormulaTerm {
   if (node.type === 'Literal' && typeof node.value === 'number')
     return { value: node.value, shown: formatNumber(node.value), operands: [] }
   const operator = node.type === 'BinaryExpression' && OPERATORS[node.operator as string]

@@ -18,7 +18,7 @@ const LONGEST_SENTENCE = 1000
 /** Stands in for a tied number, so that the numbers around it are not read as its neighbours. */
 const TIED = ' … '
 
-interface Sentence {
+interface LinkedSentence {
   markdown: string
   /** Its words without the numbers that are tied or marked. */
   untied: string
@@ -39,7 +39,7 @@ export interface LinkedReply {
   untiedClaims: string[]
 }
 
-function blankSentence(): Sentence {
+function blankSentence(): LinkedSentence {
   return { markdown: '', untied: '', links: [], isClaim: false }
 }
 
@@ -54,7 +54,7 @@ export class LinkedText {
   readonly #catalog: FigureCatalog
   readonly #given: Set<number>
   readonly #mostTokens: number
-  readonly #sentences: Sentence[] = []
+  readonly #sentences: LinkedSentence[] = []
   readonly figures: Figure[] = []
   #sentence = blankSentence()
   #unread = ''

@@ -12,14 +12,14 @@ import { ReasoningHabit } from './reasoning.ts'
 import { mapSchemas, withReasoningDetailsLifted } from './rewrites.ts'
 
 /** One of the operator's models, and what this process has learned about it. */
-export interface Connection {
+export interface ModelConnection {
   name: string
   dialect: Dialect
   habit: ReasoningHabit
   client: (adapt: (request: WireRequest) => WireRequest) => ProviderModel
 }
 
-function connect({ services, settings, log }: Runtime, name: string): Connection {
+function connect({ services, settings, log }: Runtime, name: string): ModelConnection {
   /** The least that does the job: every field that is sent is one that some server refuses. */
   function usual(request: WireRequest): WireRequest {
     return {
@@ -48,7 +48,7 @@ function connect({ services, settings, log }: Runtime, name: string): Connection
 
 const connectionsOf = perRuntime(runtime => memoize((name: string) => connect(runtime, name)))
 
-export function connectionFor(runtime: Runtime, plan: PlanId): Connection {
+export function connectionFor(runtime: Runtime, plan: PlanId): ModelConnection {
   const { services, settings } = runtime
   if (!services.model) throw new ModelFailure('notConnected')
   const names = { free: undefined, pro: settings.AI_MODEL_PRO, elite: settings.AI_MODEL_ELITE ?? settings.AI_MODEL_PRO }

@@ -3,9 +3,9 @@ import { setTimeout as sleep } from 'node:timers/promises'
 import { estimateTokenCount } from 'tokenx'
 
 import type { Runtime } from '../../../runtime.ts'
-import type { Connection } from './connection.ts'
+import type { ModelConnection } from './connection.ts'
 import { ModelFailure } from './failure.ts'
-import type { CallOptions, Part, ProviderModel, StreamPart } from './protocol.ts'
+import type { CallOptions, ProviderModel, StreamPart, StreamPartOf } from './protocol.ts'
 import { Reply } from './reply.ts'
 import { readServerError } from './server-error.ts'
 import { countCall, countTokens } from './usage.ts'
@@ -14,8 +14,8 @@ const READABLE_TOKENS = 1500
 const MOST_RETRIES = 3
 const FIRST_PAUSE_MS = 400
 
-export interface Call {
-  connection: Connection
+export interface ModelCall {
+  connection: ModelConnection
   options: CallOptions
   signal: AbortSignal
   /** When the whole reply must be done, in epoch milliseconds. */
@@ -23,7 +23,7 @@ export interface Call {
   emit: (part: StreamPart) => void
 }
 
-const NO_USAGE: Part<'finish'>['usage'] = {
+const NO_USAGE: StreamPartOf<'finish'>['usage'] = {
   inputTokens: { total: undefined, noCache: undefined, cacheRead: undefined, cacheWrite: undefined },
   outputTokens: { total: undefined, text: undefined, reasoning: undefined },
 }
@@ -33,7 +33,13 @@ function estimatePrompt({ prompt, tools }: CallOptions): number {
   return estimateTokenCount(JSON.stringify([prompt, tools], (key, value: unknown) => (key === 'data' ? '' : value)))
 }
 
-async function request(runtime: Runtime, client: ProviderModel, call: Call, reply: Reply, day: string): Promise<void> {
+async function request(
+  runtime: Runtime,
+  client: ProviderModel,
+  call: ModelCall,
+  reply: Reply,
+  day: string,
+): Promise<void> {
   const maxOutputTokens = READABLE_TOKENS + runtime.settings.AI_REASONING_TOKENS
   const options = { ...call.options, maxOutputTokens, abortSignal: call.signal, includeRawChunks: true }
   const { stream } = await client.doStream(options)
@@ -58,7 +64,7 @@ async function request(runtime: Runtime, client: ProviderModel, call: Call, repl
 }
 
 /** Asks until the server answers: in other words after a refusal, and after a pause when the fault may pass. */
-async function persist(runtime: Runtime, call: Call, day: string): Promise<void> {
+async function persist(runtime: Runtime, call: ModelCall, day: string): Promise<void> {
   const { connection, options, signal, deadline, emit } = call
   const negotiation = connection.dialect.negotiate()
   const client = connection.client(negotiation.adapt)
@@ -83,7 +89,7 @@ async function persist(runtime: Runtime, call: Call, day: string): Promise<void>
 }
 
 /** One call to the model, once it has its slot. However many requests that takes, the ceiling counts one. */
-export async function exchange(runtime: Runtime, call: Call): Promise<void> {
+export async function exchange(runtime: Runtime, call: ModelCall): Promise<void> {
   const day = await countCall(runtime)
   const stopTimer = runtime.metrics.modelLatency.startTimer()
   try {

@@ -4,8 +4,10 @@ import type { wrapLanguageModel } from 'ai'
 export type ProviderModel = ReturnType<typeof wrapLanguageModel>
 export type CallOptions = Parameters<ProviderModel['doStream']>[0]
 export type StreamPart =
-  Awaited<ReturnType<ProviderModel['doStream']>>['stream'] extends ReadableStream<infer Part> ? Part : never
-export type Part<Type extends StreamPart['type']> = Extract<StreamPart, { type: Type }>
+  Awaited<ReturnType<ProviderModel['doStream']>>['stream'] extends ReadableStream<infer StreamPartOf>
+    ? StreamPartOf
+    : never
+export type StreamPartOf<Type extends StreamPart['type']> = Extract<StreamPart, { type: Type }>
 
 // What goes over the wire, as far as we change it.
 export interface WireMessage {

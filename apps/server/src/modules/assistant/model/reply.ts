@@ -3,7 +3,7 @@ import { estimateTokenCount } from 'tokenx'
 import { z } from 'zod'
 
 import { ModelFailure } from './failure.ts'
-import type { CallOptions, Part, StreamPart } from './protocol.ts'
+import type { CallOptions, StreamPart, StreamPartOf } from './protocol.ts'
 import type { ReasoningHabit } from './reasoning.ts'
 import { ReasoningFilter } from './reasoning.ts'
 import { WrittenCallFilter } from './written-calls.ts'
@@ -35,7 +35,7 @@ export class Reply {
   readonly #mayCall: boolean
   readonly #reasoningFilter: ReasoningFilter
   readonly #callFilter: WrittenCallFilter
-  readonly #calls: Part<'tool-call'>[] = []
+  readonly #calls: StreamPartOf<'tool-call'>[] = []
   readonly #details: z.infer<typeof detailSchema>[] = []
   #reasoning = ''
 
@@ -69,14 +69,14 @@ export class Reply {
   }
 
   /** Sends what was held back, and says how the reply ended. */
-  end(ending: string): Part<'finish'>['finishReason'] {
+  end(ending: string): StreamPartOf<'finish'>['finishReason'] {
     const isCut = isCutBy(ending)
     this.#show(this.#callFilter.push(this.#reasoningFilter.end(isCut)))
     const written = this.#callFilter.end(() => JSON.stringify(this.#prompt.filter(({ role }) => role !== 'assistant')))
     this.#show(written.text)
     if (this.hasText) this.#emit({ type: 'text-end', id: 'text' })
 
-    const calls: Part<'tool-call'>[] =
+    const calls: StreamPartOf<'tool-call'>[] =
       this.#calls.length > 0
         ? this.#calls
         : written.calls.map(call => ({ type: 'tool-call', toolCallId: newCallId(), ...call }))

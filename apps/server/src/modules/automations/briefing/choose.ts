@@ -1,7 +1,7 @@
 import type { BriefingFacts } from './facts.ts'
 import { followerNews } from './follower-news.ts'
 import { postIdeas } from './ideas.ts'
-import type { Action, Idea, News, Sayable } from './news.ts'
+import type { Idea, News, Sayable, SuggestedAction } from './news.ts'
 import { isUnsaid } from './news.ts'
 import { noteNews } from './note-news.ts'
 import { patternNews } from './pattern-news.ts'
@@ -14,7 +14,7 @@ export interface BriefingChoice {
   alsoUrgent: News[]
   /** At most one of these two. */
   idea?: Idea
-  task?: Action
+  task?: SuggestedAction
   isPostingDay: boolean
 }
 

@@ -22,7 +22,7 @@ import { dailyGains, PACE, paceChange } from '../measures/follower-pace.ts'
 import { namePost } from '../measures/wording.ts'
 import type { BriefingFacts } from './facts.ts'
 import { followUp } from './ideas.ts'
-import type { Action, News } from './news.ts'
+import type { News, SuggestedAction } from './news.ts'
 import { receptionOf } from './reception.ts'
 
 /** The follower change in one sentence, with no claim that the data cannot carry. */
@@ -50,7 +50,7 @@ function postBefore(facts: BriefingFacts, from: number, until: number): Post | u
   return maxBy(hits, ({ ratio }) => ratio)?.post
 }
 
-function welcome({ now }: BriefingFacts): Action {
+function welcome({ now }: BriefingFacts): SuggestedAction {
   return {
     key: 'welcome',
     since: now - 21 * DAY_MS,
@@ -59,7 +59,7 @@ function welcome({ now }: BriefingFacts): Action {
   }
 }
 
-function checkStatus({ now }: BriefingFacts): Action {
+function checkStatus({ now }: BriefingFacts): SuggestedAction {
   return {
     key: 'account-status',
     since: now - 14 * DAY_MS,

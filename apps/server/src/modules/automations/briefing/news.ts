@@ -1,12 +1,12 @@
 import type { Post, Sentence } from '@iaa/analytics'
 import type { EvidenceStep } from '@iaa/contracts'
-import type { RunMemo, Topic } from '@iaa/db'
+import type { RunMemo, ToldTopic } from '@iaa/db'
 
 /** Something that was said may be said again once it has grown this much. */
 const GROWN = 1.75
 
 /** Anything that a briefing remembers having said. */
-export interface Sayable extends Topic {
+export interface Sayable extends ToldTopic {
   /** A mention before this instant was of something else, or is long enough ago. */
   since: number
   /** The keys of other things that it makes redundant. */
@@ -14,14 +14,14 @@ export interface Sayable extends Topic {
 }
 
 /** One thing to do. */
-export interface Action extends Sayable {
+export interface SuggestedAction extends Sayable {
   title: string
   why: Sentence
   evidence?: EvidenceStep[]
 }
 
 /** An action that is a post to make. */
-export interface Idea extends Action {
+export interface Idea extends SuggestedAction {
   hook: string
   /** The post that it builds on. */
   post?: Post
@@ -38,7 +38,7 @@ export interface News extends Sayable {
   isAboutFollowers?: boolean
   /** What follows from it: on a posting day the idea, and on another day the task. */
   idea?: Idea | null
-  task?: Action | null
+  task?: SuggestedAction | null
   /** Its task comes before any idea, and it gets a line even when something heavier leads. */
   isUrgent?: boolean
 }

@@ -21,7 +21,7 @@ import { minBy, upperFirst } from 'es-toolkit'
 import { namePost } from '../measures/wording.ts'
 import type { BriefingFacts } from './facts.ts'
 import { followUp } from './ideas.ts'
-import type { Action, News } from './news.ts'
+import type { News, SuggestedAction } from './news.ts'
 import { receptionOf } from './reception.ts'
 
 const NEWS_FOR_DAYS = 5
@@ -31,11 +31,11 @@ const MONTH_MS = 30.44 * DAY_MS
 const SKIP_POINTS = 12
 
 /** One task for each post, however often it is in the news. */
-function tend(post: Post, title: string, why: Sentence): Action {
+function tend(post: Post, title: string, why: Sentence): SuggestedAction {
   return { key: `tend:${post.id}`, since: 0, title, why }
 }
 
-function keepMoving({ account, now }: BriefingFacts, post: Post): Action {
+function keepMoving({ account, now }: BriefingFacts, post: Post): SuggestedAction {
   const name = namePost(post, account, now)
   const waiting = account.recentComments.filter(({ postId, isAnswered }) => postId === post.id && !isAnswered).length
   return waiting > 1

@@ -15,7 +15,7 @@ import { oneLine } from '@iaa/contracts'
 import { sortBy, uniqBy } from 'es-toolkit'
 
 import type { BriefingFacts } from './facts.ts'
-import type { Action, News } from './news.ts'
+import type { News, SuggestedAction } from './news.ts'
 import { isUnsaid } from './news.ts'
 
 const QUESTION_DAYS = 14
@@ -88,7 +88,7 @@ function openQuestions({ account, now }: BriefingFacts): PostComment[] {
 }
 
 /** For a day without a post to make. */
-export function replyTasks(facts: BriefingFacts): Action[] {
+export function replyTasks(facts: BriefingFacts): SuggestedAction[] {
   return openQuestions(facts).flatMap(({ text, postId, likes }) => {
     const post = facts.account.posts.find(({ id }) => id === postId)
     const liked = likes

@@ -2,7 +2,7 @@ import type { Post, Sentence } from '@iaa/analytics'
 import { DAY_MS, figure, formatDateTime, say, sayAll, sayCount, setsBaseline } from '@iaa/analytics'
 import type { Block, ListItem } from '@iaa/contracts'
 import { listItem } from '@iaa/contracts'
-import type { Topic } from '@iaa/db'
+import type { ToldTopic } from '@iaa/db'
 import { lowerFirst, upperFirst } from 'es-toolkit'
 
 import type { BriefingChoice } from '../briefing/choose.ts'
@@ -16,7 +16,7 @@ import { receptionOf } from '../briefing/reception.ts'
 import { dailyChange, describeChange, isOutOfDate } from '../measures/daily-change.ts'
 import { normalDay } from '../measures/follower-pace.ts'
 import { namePost, postsBlock } from '../measures/wording.ts'
-import type { BuiltIn, Report, ReportInput } from './definition.ts'
+import type { AutomationReport, BuiltIn, ReportInput } from './definition.ts'
 import { growthTopic, offerBetterThreshold, sayThreshold } from './growth-tracking.ts'
 
 function gatherFacts(input: ReportInput): BriefingFacts {
@@ -79,7 +79,7 @@ function layOut(
   facts: BriefingFacts,
   choice: BriefingChoice,
   alert: Sentence | undefined,
-): Pick<Report, 'title' | 'lead' | 'blocks'> {
+): Pick<AutomationReport, 'title' | 'lead' | 'blocks'> {
   const { account, now } = facts
   const { lead, alsoUrgent, idea } = choice
   const quiet = withoutNews(facts)
@@ -104,7 +104,7 @@ function layOut(
 function growthAlert({ account, now, move, growthTracking, earlier }: BriefingFacts): {
   sentence?: Sentence
   blocks: Block[]
-  topics: Topic[]
+  topics: ToldTopic[]
 } {
   if (!move || !growthTracking || Math.abs(move.change) <= growthTracking.threshold) return { blocks: [], topics: [] }
   const offered = { key: 'better-threshold', since: now - 7 * DAY_MS }
@@ -116,7 +116,7 @@ function growthAlert({ account, now, move, growthTracking, earlier }: BriefingFa
   }
 }
 
-function report(input: ReportInput): Report {
+function report(input: ReportInput): AutomationReport {
   const facts = gatherFacts(input)
   const chosen = chooseBriefing(facts)
   const choice = { ...chosen, idea: chosen.idea && { ...chosen.idea, ...input.ideaWording } }
@@ -124,7 +124,7 @@ function report(input: ReportInput): Report {
   const alert = growthAlert(facts)
   const { blocks, ...opening } = layOut(facts, choice, alert.sentence)
   const said = [lead, idea, task].filter(part => part !== undefined)
-  const covered = said.flatMap(({ covers = [] }): Topic[] => covers.map(key => ({ key })))
+  const covered = said.flatMap(({ covers = [] }): ToldTopic[] => covers.map(key => ({ key })))
   return {
     ...opening,
     blocks: [...blocks, ...alert.blocks],

@@ -49,7 +49,7 @@ export interface BriefingContext {
 export type ReportInput = CheckInput & BriefingContext
 
 /** A complete piece of writing, made by code alone. */
-export interface Report {
+export interface AutomationReport {
   title: string
   /** The news in a sentence or two. It is the push's text. */
   lead: BlockOf<'text'>
@@ -76,5 +76,5 @@ export interface BuiltIn {
   defaults: { trigger: Trigger; threshold?: number }
   /** With a check, the trigger only takes a look, and there is a run only when the check is met. */
   check?: (input: CheckInput) => CheckResult
-  report: (input: ReportInput) => Report
+  report: (input: ReportInput) => AutomationReport
 }

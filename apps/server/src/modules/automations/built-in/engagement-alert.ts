@@ -21,7 +21,7 @@ import { median, upperFirst } from 'es-toolkit'
 import type { FirstDay } from '../measures/first-day.ts'
 import { compareFirstDay, FEWEST_EARLIER_POSTS, postsBefore } from '../measures/first-day.ts'
 import { namePost, percentGap, postsBlock, sayGap } from '../measures/wording.ts'
-import type { BuiltIn, CheckInput, Report } from './definition.ts'
+import type { AutomationReport, BuiltIn, CheckInput } from './definition.ts'
 
 /** The post that set it off; or, for Run now, the latest that is a day old. */
 function firstDayOf({ account, now, postId }: CheckInput): FirstDay | null {
@@ -86,7 +86,7 @@ function evidenceFor({ counted, withReading, leftOut }: FirstDay): EvidenceStep[
   ]
 }
 
-function report(input: CheckInput): Report {
+function report(input: CheckInput): AutomationReport {
   const { account, now } = input
   const firstDay = firstDayOf(input)
   if (!firstDay) {

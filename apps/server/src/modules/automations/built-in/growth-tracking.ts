@@ -14,13 +14,13 @@ import {
   trendOf,
 } from '@iaa/analytics'
 import type { Block, Figure } from '@iaa/contracts'
-import type { Topic } from '@iaa/db'
+import type { ToldTopic } from '@iaa/db'
 
 import type { DailyChange } from '../measures/daily-change.ts'
 import { dailyChange, dailyChangeStep, describeChange, describeSpan, isOutOfDate } from '../measures/daily-change.ts'
 import { betterThreshold, normalDay } from '../measures/follower-pace.ts'
 import { postsBlock } from '../measures/wording.ts'
-import type { BuiltIn, CheckInput, GrowthSetting, Report } from './definition.ts'
+import type { AutomationReport, BuiltIn, CheckInput, GrowthSetting } from './definition.ts'
 
 const MOST_POSTS_SHOWN = 3
 
@@ -53,7 +53,7 @@ function postsBehind(account: Account, { start, end }: DailyChange): Block[] {
 }
 
 /** Names an alert, so that a briefing which has told much the same change can be recognised. */
-export function growthTopic({ change }: DailyChange): Topic {
+export function growthTopic({ change }: DailyChange): ToldTopic {
   return { key: `growth:${change > 0 ? 'up' : 'down'}`, level: Math.abs(change) }
 }
 
@@ -75,7 +75,7 @@ export function offerBetterThreshold(account: Account, now: number, { id, thresh
   ]
 }
 
-function report({ account, now, automationId, threshold, countsFrom }: CheckInput): Report {
+function report({ account, now, automationId, threshold, countsFrom }: CheckInput): AutomationReport {
   const day = dailyChange(account, now, countsFrom)
   const followUps = ['How many followers did I gain in the last 30 days?']
   if (!day)

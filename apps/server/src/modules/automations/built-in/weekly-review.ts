@@ -19,12 +19,12 @@ import {
 } from '@iaa/analytics'
 
 import { postsBlock } from '../measures/wording.ts'
-import type { BuiltIn, CheckInput, Report } from './definition.ts'
+import type { AutomationReport, BuiltIn, CheckInput } from './definition.ts'
 
 const WEEK_MS = 7 * DAY_MS
 const MOST_FINDINGS = 2
 
-function report({ account, now }: CheckInput): Report {
+function report({ account, now }: CheckInput): AutomationReport {
   const weekEnding = (end: number): typeof account.posts =>
     account.posts.filter(({ postedAt }) => postedAt > end - WEEK_MS && postedAt <= end)
   const [posts, before] = [weekEnding(now), weekEnding(now - WEEK_MS)]

@@ -9,7 +9,7 @@ import { z } from 'zod'
 import type { Runtime } from '../../../runtime.ts'
 import { receiptRefused, storeUnavailable } from '../refusals.ts'
 import { readAppleSigned } from './apple-signature.ts'
-import type { Standing } from './standing.ts'
+import type { PurchaseStanding } from './standing.ts'
 import { planOfProduct, STORE_CALL } from './standing.ts'
 
 const ACTIVE = 1
@@ -69,7 +69,7 @@ export async function identifyAppStoreReceipt(runtime: Runtime, signedTransactio
   return { key: transaction.originalTransactionId, isSandbox: transaction.environment === 'Sandbox' }
 }
 
-export async function askAppStore(runtime: Runtime, { key, isSandbox }: AppStorePurchase): Promise<Standing> {
+export async function askAppStore(runtime: Runtime, { key, isSandbox }: AppStorePurchase): Promise<PurchaseStanding> {
   const { root, key: signingKey, keyId, issuer, bundleId } = credentials(runtime)
   const { appleUrl, appleSandboxUrl } = runtime.services.stores
   const token = await new SignJWT({ bid: bundleId })

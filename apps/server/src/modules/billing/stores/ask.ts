@@ -8,7 +8,7 @@ import { storeUnavailable } from '../refusals.ts'
 import { askAppStore, identifyAppStoreReceipt } from './app-store.ts'
 import { localStanding } from './local.ts'
 import { askPlay } from './play.ts'
-import type { Standing } from './standing.ts'
+import type { PurchaseStanding } from './standing.ts'
 
 /** A failed call's own message holds its address, and so the purchase token. Only its status is logged. */
 export function logStoreFailure(runtime: Runtime, error: unknown): void {
@@ -18,7 +18,7 @@ export function logStoreFailure(runtime: Runtime, error: unknown): void {
   )
 }
 
-function orUnavailable(runtime: Runtime, asking: Promise<Standing>): Promise<Standing> {
+function orUnavailable(runtime: Runtime, asking: Promise<PurchaseStanding>): Promise<PurchaseStanding> {
   return asking.catch((error: unknown) => {
     if (error instanceof Refusal) throw error
     logStoreFailure(runtime, error)
@@ -26,7 +26,7 @@ function orUnavailable(runtime: Runtime, asking: Promise<Standing>): Promise<Sta
   })
 }
 
-export async function askAboutReceipt(runtime: Runtime, userId: string, receipt: Receipt): Promise<Standing> {
+export async function askAboutReceipt(runtime: Runtime, userId: string, receipt: Receipt): Promise<PurchaseStanding> {
   switch (receipt.store) {
     case 'apple':
       return orUnavailable(
@@ -40,7 +40,7 @@ export async function askAboutReceipt(runtime: Runtime, userId: string, receipt:
   }
 }
 
-export async function askAboutPurchase(runtime: Runtime, purchase: PurchaseRow): Promise<Standing> {
+export async function askAboutPurchase(runtime: Runtime, purchase: PurchaseRow): Promise<PurchaseStanding> {
   switch (purchase.source) {
     case 'apple':
       return orUnavailable(runtime, askAppStore(runtime, purchase))

@@ -3,10 +3,10 @@ import { Temporal } from 'temporal-polyfill'
 
 import type { Runtime } from '../../../runtime.ts'
 import { receiptRefused } from '../refusals.ts'
-import type { Standing } from './standing.ts'
+import type { PurchaseStanding } from './standing.ts'
 
 /** The demo's store: every plan is free of charge, and renews a month from now. */
-export function localStanding(runtime: Runtime, userId: string, plan: PlanId): Standing {
+export function localStanding(runtime: Runtime, userId: string, plan: PlanId): PurchaseStanding {
   if (runtime.settings.APP_MODE !== 'demo') throw receiptRefused('Test purchases work only in the demo.')
   const renewal = Temporal.Instant.fromEpochMilliseconds(runtime.clock.now().getTime())
     .toZonedDateTimeISO('UTC')

@@ -7,7 +7,7 @@ import { z } from 'zod'
 import type { Runtime } from '../../../runtime.ts'
 import { perRuntime } from '../../../runtime.ts'
 import { receiptRefused, storeUnavailable } from '../refusals.ts'
-import type { Standing } from './standing.ts'
+import type { PurchaseStanding } from './standing.ts'
 import { planOfProduct, STORE_CALL } from './standing.ts'
 
 // Google's access tokens last an hour.
@@ -47,7 +47,7 @@ const accessTokens = perRuntime(
     new LRUCache<'play', string>({ max: 1, ttl: TOKEN_REUSE_MS, fetchMethod: () => requestAccessToken(runtime) }),
 )
 
-export async function askPlay(runtime: Runtime, token: string): Promise<Standing> {
+export async function askPlay(runtime: Runtime, token: string): Promise<PurchaseStanding> {
   const callPlay = ofetch.create({
     ...STORE_CALL,
     baseURL: `${runtime.services.stores.playUrl}/androidpublisher/v3/applications/${runtime.settings.APP_BUNDLE_ID}/purchases`,

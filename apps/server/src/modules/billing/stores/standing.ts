@@ -6,7 +6,7 @@ import { findKey } from 'es-toolkit'
 import { receiptRefused } from '../refusals.ts'
 
 /** What a store says about one purchase right now. */
-export interface Standing extends Omit<PurchaseRow, 'userId' | 'checkAt' | 'isReplaced'> {
+export interface PurchaseStanding extends Omit<PurchaseRow, 'userId' | 'checkAt' | 'isReplaced'> {
   /** The user whom the app named to the store when buying, if it did. */
   boughtBy?: string
   /** The key of an earlier purchase that this one takes the place of. */

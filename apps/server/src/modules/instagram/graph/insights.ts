@@ -5,7 +5,7 @@ import { GraphFailure, orFailure } from './failure.ts'
 import { followerCount, optionalCount, storableText } from './shapes.ts'
 
 /** By Meta's names. One that it left out is absent. */
-export type Metrics = Partial<Record<string, number | null>>
+export type InsightValues = Partial<Record<string, number | null>>
 
 const FRACTIONAL = ['ig_reels_avg_watch_time', 'reels_skip_rate']
 const optionalAmount = z.number().nonnegative().nullable().catch(null)
@@ -14,7 +14,7 @@ export const metricsSchema = z
   .object({
     data: z.array(z.object({ name: z.string(), values: z.array(z.object({ value: z.unknown() })).catch([]) })),
   })
-  .transform(({ data }): Metrics =>
+  .transform(({ data }): InsightValues =>
     Object.fromEntries(
       data.map(({ name, values }) => [
         name,
@@ -48,7 +48,7 @@ export const breakdownRowsSchema = z
     }))
   })
 
-function isRefused(outcome: Metrics | GraphFailure): boolean {
+function isRefused(outcome: InsightValues | GraphFailure): boolean {
   return outcome instanceof GraphFailure && outcome.kind === 'refused'
 }
 
@@ -64,7 +64,7 @@ export class MetricReader {
     this.#metrics = metrics
   }
 
-  async read(mediaId: string): Promise<Metrics> {
+  async read(mediaId: string): Promise<InsightValues> {
     let outcome = await this.#ask(mediaId, this.#metrics)
     if (isRefused(outcome) && this.#fewerMetrics.length > 0) outcome = await this.#ask(mediaId, this.#fewerMetrics)
     if (isRefused(outcome)) return this.#askOneByOne(mediaId)
@@ -72,8 +72,8 @@ export class MetricReader {
   }
 
   /** One unsupported metric fails a whole call, and only the localised message says which. */
-  async #askOneByOne(mediaId: string): Promise<Metrics> {
-    const accepted: Metrics = {}
+  async #askOneByOne(mediaId: string): Promise<InsightValues> {
+    const accepted: InsightValues = {}
     for (const metric of this.#metrics) {
       const outcome = await this.#ask(mediaId, [metric])
       if (!(outcome instanceof GraphFailure)) accepted[metric] = outcome[metric]
@@ -83,7 +83,7 @@ export class MetricReader {
     return this.#fewerMetrics.length > 0 ? accepted : Promise.reject(new GraphFailure('refused'))
   }
 
-  #ask(mediaId: string, metrics: string[]): Promise<Metrics | GraphFailure> {
+  #ask(mediaId: string, metrics: string[]): Promise<InsightValues | GraphFailure> {
     return orFailure(this.#graph.get(`${mediaId}/insights`, { metric: metrics.join(',') }, metricsSchema))
   }
 }

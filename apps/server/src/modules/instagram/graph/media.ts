@@ -3,7 +3,7 @@ import { z } from 'zod'
 
 import type { GraphClient } from './client.ts'
 import { GraphFailure, orFailure } from './failure.ts'
-import type { Metrics } from './insights.ts'
+import type { InsightValues } from './insights.ts'
 import { metricsSchema } from './insights.ts'
 import { graphId, graphTime, nextCursor, optionalCount, optionalText, storableText } from './shapes.ts'
 
@@ -39,7 +39,7 @@ export interface Listing {
   next: string | null
 }
 
-export function insightsOf({ reach = null, saved = null, shares = null, views = null }: Metrics): Insights {
+export function insightsOf({ reach = null, saved = null, shares = null, views = null }: InsightValues): Insights {
   return { reach, saves: saved, shares, views }
 }
 

@@ -4,7 +4,7 @@ import { z } from 'zod'
 import type { GraphClient } from './client.ts'
 import { followerCount, optionalText, storableText } from './shapes.ts'
 
-export interface ProfileReading {
+export interface FetchedProfile {
   profile: Profile
   /** No guide to the length of the listing. */
   mediaCount: number | null
@@ -22,7 +22,7 @@ const profileSchema = z.object({
   media_count: followerCount.nullable().catch(null),
 })
 
-export async function readProfile(graph: GraphClient, igUserId: string): Promise<ProfileReading> {
+export async function readProfile(graph: GraphClient, igUserId: string): Promise<FetchedProfile> {
   const read = await graph.get(igUserId, { fields: Object.keys(profileSchema.shape).join(',') }, profileSchema)
   return {
     profile: {

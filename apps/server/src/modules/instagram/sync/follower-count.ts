@@ -3,7 +3,7 @@ import type { ConnectionRow } from '@iaa/db'
 import { profileSnapshots } from '@iaa/db'
 import { desc, eq } from 'drizzle-orm'
 
-import type { ProfileReading } from '../graph/profile.ts'
+import type { FetchedProfile } from '../graph/profile.ts'
 import type { Changes, Sync } from './session.ts'
 import { thinSnapshots } from './thin-snapshots.ts'
 
@@ -33,7 +33,7 @@ function doubtAbout(followers: number, last: number, earlier: Doubt, now: number
 /** What to save of a profile reading. While its follower count is in doubt, the last one stands and no snapshot is taken. */
 export async function weighProfile(
   sync: Sync,
-  { profile, mediaCount, avatarUrl }: ProfileReading,
+  { profile, mediaCount, avatarUrl }: FetchedProfile,
   takenAt: Date,
 ): Promise<{ changes: Changes; write: () => Promise<void> }> {
   const { runtime, connection } = sync

@@ -16,7 +16,7 @@ import { withSync } from './session.ts'
 /** Stale: Instagram did not answer for a reason that may pass, so only stored data is at hand. */
 export type Freshness = 'fresh' | 'stale' | 'disconnected'
 
-interface Demand {
+interface SyncDemand {
   /** A sync, or a failed one, this recent counts as this one. */
   sharesWithinMs: number
   /** How long to wait for another sync to make way. */
@@ -40,7 +40,7 @@ function outcomeWithoutSync(
 async function syncOnDemand(
   runtime: Runtime,
   userId: string,
-  { sharesWithinMs, patienceMs, work }: Demand,
+  { sharesWithinMs, patienceMs, work }: SyncDemand,
 ): Promise<Freshness> {
   const sharedAfter = later(runtime.clock.now(), -sharesWithinMs)
   const givesUpAt = Date.now() + patienceMs

@@ -1,7 +1,7 @@
-import type { Entry } from './entry.ts'
+import type { LexiconEntry } from './entry.ts'
 import { MEASURED, PUBLISHER } from './entry.ts'
 
-export const ASKS: Entry[] = [
+export const ASKS: LexiconEntry[] = [
   [
     'how many(?: times)?|how much|number of(?: times)?|amount of|quantity of|counts?|tally|no of|number|headcount',
     { type: 'many' },

@@ -1,6 +1,6 @@
-import type { Entry } from './entry.ts'
+import type { LexiconEntry } from './entry.ts'
 
-export const AUDIENCE: Entry[] = [
+export const AUDIENCE: LexiconEntry[] = [
   ['women|womens|woman|females?|girls|ladies|gals|girlies', { type: 'gender', segment: { gender: 'F' } }],
   [
     'men|mens|(?<=(?:is|are) )man|males?|guys|boys|dudes|blokes|lads|gents|gentlemen',

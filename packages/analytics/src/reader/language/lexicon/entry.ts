@@ -1,7 +1,7 @@
 import type { Meaning } from '../tokens.ts'
 
 /** A pattern over normalized words, and what it means. The longest match wins, then the earliest entry. */
-export type Entry<Context = unknown> = [
+export type LexiconEntry<Context = unknown> = [
   pattern: string,
   meaning: Meaning | ((groups: string[], context: Context) => Meaning | null),
 ]

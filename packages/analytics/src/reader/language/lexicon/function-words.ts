@@ -1,8 +1,8 @@
-import type { Entry } from './entry.ts'
-import { MEASURED } from './entry.ts'
 import type { Unit } from '../tokens.ts'
+import type { LexiconEntry } from './entry.ts'
+import { MEASURED } from './entry.ts'
 
-export const GRAMMAR: Entry[] = [
+export const GRAMMAR: LexiconEntry[] = [
   [
     '(?:no )?(?:i )?meant|(?:no )?i mean|no wait|wait no|no sorry|or rather|scratch that|correction|^no$|^no(?= just| only| sorry| not| the | in | for | by )|nope|nah',
     { type: 'again' },

@@ -1,13 +1,13 @@
-import type { Entry } from './entry.ts'
 import type { Metric } from '../../../query/schema.ts'
+import type { LexiconEntry } from './entry.ts'
 import { PUBLISHER, WHO } from './entry.ts'
 
-const metric = (name: Metric, pattern: string): Entry => [pattern, { type: 'metric', metric: name }]
+const metric = (name: Metric, pattern: string): LexiconEntry => [pattern, { type: 'metric', metric: name }]
 
 const AS_NOUN =
   '(?= (?:counts?|totals?|numbers?|figures?|stats|ratio|rate)\\b| (?:and|or|to) (?:like|comment|save|share|view)s?\\b)'
 
-export const MEASURES: Entry[] = [
+export const MEASURES: LexiconEntry[] = [
   metric(
     'likes',
     `likes|liked|hearts|hearted|loved|(?<=most |more |least |much )love|like${AS_NOUN}|(?<=(?:every|each|single) )like|(?<=\\d )like(?= mark| threshold| milestone| barrier|$)|(?<=(?:comment|save|share|view) (?:and|to) )like|(?<=${WHO} |per |most |more |least |many |much )like(?! (?:i|my|to|how|what|in|on average))`,

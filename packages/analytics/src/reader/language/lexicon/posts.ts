@@ -1,15 +1,16 @@
-import type { Entry } from './entry.ts'
-import { MEASURED, PUBLISHER } from './entry.ts'
 import type { MediaType } from '@iaa/contracts'
 
-function format(formats: MediaType[], pattern: string): Entry {
+import type { LexiconEntry } from './entry.ts'
+import { MEASURED, PUBLISHER } from './entry.ts'
+
+function format(formats: MediaType[], pattern: string): LexiconEntry {
   return [
     `(?:${pattern})(?: format)?`,
     ([text]) => ({ type: 'format', filter: { formats }, isPlural: text!.endsWith('s') }),
   ]
 }
 
-export const POSTS: Entry[] = [
+export const POSTS: LexiconEntry[] = [
   format(
     ['reel'],
     '(?:video )?reels?|reels? videos?|(?<=(?:best|worst|last|latest|newest|recent|which|viewed|liked|per|typical) )real(?! quick)',

@@ -1,12 +1,12 @@
 import type { Bound } from '../../../query/schema.ts'
-import type { Entry } from './entry.ts'
 import type { Unit } from '../tokens.ts'
+import type { LexiconEntry } from './entry.ts'
 
-const unit = (name: Unit, pattern: string): Entry => [pattern, { type: 'unit', unit: name }]
-const limit = (is: Bound['is'], pattern: string): Entry => [pattern, { type: 'is', is }]
-const currency = (code: string, pattern: string): Entry => [pattern, { type: 'currency', code }]
+const unit = (name: Unit, pattern: string): LexiconEntry => [pattern, { type: 'unit', unit: name }]
+const limit = (is: Bound['is'], pattern: string): LexiconEntry => [pattern, { type: 'is', is }]
+const currency = (code: string, pattern: string): LexiconEntry => [pattern, { type: 'currency', code }]
 
-export const UNITS: Entry[] = [
+export const UNITS: LexiconEntry[] = [
   unit(
     'format',
     '(?:post |content |media )?(?:formats?|types?)(?: of (?:posts?|content|media))?|(?:kinds?|sorts?) of (?:posts?|content|media)',
@@ -44,7 +44,7 @@ export const UNITS: Entry[] = [
   ['per|for every|apiece', { type: 'per' }],
 ]
 
-export const LIMITS: Entry[] = [
+export const LIMITS: LexiconEntry[] = [
   limit(
     'over',
     '(?:gone|went|got|get|go|made it) past(?= (?:the )?\\d)|(?:over|above|beyond|(?:more|higher|greater|bigger|older|better) th[ae]n|more of|in excess of|upwards of|north of|exceed(?:s|ed|ing)?|surpass(?:es|ed)?|pass(?:ed)?|cross(?:ed)?|topped|broke|broken|break|cracked|crack|cleared|beat)(?= (?:the )?(?:age (?:of )?)?(?:\\d|one ))',
@@ -75,7 +75,7 @@ export const LIMITS: Entry[] = [
   ['between', { type: 'between' }],
 ]
 
-export const CURRENCIES: Entry[] = [
+export const CURRENCIES: LexiconEntry[] = [
   currency('USD', 'usd|(?:us |usa |american |united states )?dollars?|bucks'),
   currency('EUR', 'eur|euros?'),
   currency('GBP', 'gbp|(?:british |uk )?pounds?(?: sterling)?|sterling|quid'),

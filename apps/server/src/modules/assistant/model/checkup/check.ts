@@ -3,7 +3,7 @@ import { planIdSchema } from '@iaa/contracts'
 import { isStepCount } from 'ai'
 import { uniqBy } from 'es-toolkit'
 
-import type { Finding } from '../../../../config/finding.ts'
+import type { Diagnosis } from '../../../../config/diagnosis.ts'
 import { modelKind } from '../../../../config/services.ts'
 import type { Runtime } from '../../../../runtime.ts'
 import { connectionFor } from '../connection.ts'
@@ -11,14 +11,14 @@ import { ModelFailure } from '../failure.ts'
 import { openModel } from '../session.ts'
 import { askWhole } from '../whole-reply.ts'
 import { adviceFor } from './advice.ts'
-import type { Answer, Question } from './trials.ts'
+import type { ModelAnswer, ModelQuestion } from './trials.ts'
 import { TRIALS } from './trials.ts'
 
-async function* checkModel(runtime: Runtime, plan: PlanId): AsyncGenerator<Finding> {
+async function* checkModel(runtime: Runtime, plan: PlanId): AsyncGenerator<Diagnosis> {
   const { settings } = runtime
   const { name, dialect, habit } = connectionFor(runtime, plan)
 
-  async function ask(question: Question): Promise<Answer> {
+  async function ask(question: ModelQuestion): Promise<ModelAnswer> {
     using session = openModel(runtime, { id: 'doctor', plan })
     const reply = await askWhole(session, { ...question, stopWhen: isStepCount(3) })
     if (!reply.text) throw new ModelFailure('empty')
@@ -47,7 +47,7 @@ async function* checkModel(runtime: Runtime, plan: PlanId): AsyncGenerator<Findi
 }
 
 /** Tries each of the operator's models by the same path that a creator's reply takes. */
-export async function* checkModels(runtime: Runtime): AsyncGenerator<Finding> {
+export async function* checkModels(runtime: Runtime): AsyncGenerator<Diagnosis> {
   if (modelKind(runtime) !== 'connected') {
     const detail = 'None is connected, so nothing can be written. Set AI_BASE_URL, AI_MODEL and AI_API_KEY.'
     return yield { subject: 'Model', verdict: 'warning', detail }

@@ -4,7 +4,7 @@ import { clamp } from 'es-toolkit'
 import { estimateTokenCount } from 'tokenx'
 import { z } from 'zod'
 
-import type { Finding } from '../../../../config/finding.ts'
+import type { Diagnosis } from '../../../../config/diagnosis.ts'
 import type { Settings } from '../../../../config/settings.ts'
 import { TOOLS_IN_PROMPT, WITHOUT_PICTURES } from '../adaptations.ts'
 import type { Dialect } from '../dialect.ts'
@@ -15,32 +15,32 @@ const GREEN_SQUARE =
 // About the least and the most that a chat reply sends. The rules and tools do not shrink with the context.
 const PROMPT_TOKENS = [8000, 20_000] as const
 
-export interface Question {
+export interface ModelQuestion {
   instructions?: string
   messages: ModelMessage[]
   tools?: ToolSet
 }
 
-export interface Answer {
+export interface ModelAnswer {
   text: string
   /** As the server counted them, if it did. */
   promptTokens: number | undefined
 }
 
-type Trial = (
-  ask: (question: Question) => Promise<Answer>,
+type ModelTrial = (
+  ask: (question: ModelQuestion) => Promise<ModelAnswer>,
   model: { dialect: Dialect; settings: Settings },
-) => Promise<[Finding['verdict'], string]>
+) => Promise<[Diagnosis['verdict'], string]>
 
-const saying = (content: string): Question => ({ messages: [{ role: 'user', content }] })
+const saying = (content: string): ModelQuestion => ({ messages: [{ role: 'user', content }] })
 
-const streaming: Trial = async ask => {
+const streaming: ModelTrial = async ask => {
   const startedAt = performance.now()
   await ask(saying('Say hello in one short sentence.'))
   return ['ok', `A streamed reply came whole in ${((performance.now() - startedAt) / 1000).toFixed(1)} s.`]
 }
 
-const toolCall: Trial = async (ask, { dialect }) => {
+const toolCall: ModelTrial = async (ask, { dialect }) => {
   const opened: number[] = []
   const openLocker = tool({
     description: 'Says what is in a locker.',
@@ -56,7 +56,7 @@ const toolCall: Trial = async (ask, { dialect }) => {
     : ['ok', 'The model called a tool and used its result.']
 }
 
-const picture: Trial = async (ask, { dialect }) => {
+const picture: ModelTrial = async (ask, { dialect }) => {
   const content = [
     { type: 'text', text: 'What colour is this picture? Answer in one English word.' },
     { type: 'file', mediaType: 'image/png', data: GREEN_SQUARE },
@@ -70,7 +70,7 @@ const picture: Trial = async (ask, { dialect }) => {
 }
 
 /** Servers that cut a prompt drop its start or its middle, so a password stands in each. */
-const longPrompt: Trial = async (ask, { settings }) => {
+const longPrompt: ModelTrial = async (ask, { settings }) => {
   const line = 'The kiln was fired on Monday and the shelves were swept on Friday.\n'
   const size = clamp(Math.round(settings.AI_CONTEXT_TOKENS * 0.75), ...PROMPT_TOKENS)
   const filler = line.repeat(size / 2 / estimateTokenCount(line))
@@ -85,7 +85,7 @@ const longPrompt: Trial = async (ask, { settings }) => {
     : ['failed', `${prompt} was cut, or the model cannot recall its start and middle. ${MORE_CONTEXT}`]
 }
 
-export const TRIALS: [name: string, trial: Trial][] = [
+export const TRIALS: [name: string, trial: ModelTrial][] = [
   ['streaming', streaming],
   ['tool call', toolCall],
   ['picture', picture],

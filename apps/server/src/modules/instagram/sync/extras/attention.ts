@@ -7,14 +7,14 @@ import { createPostActionsReader, createWatchTimeReader } from '../../graph/atte
 import { GraphFailure } from '../../graph/failure.ts'
 import { insightsKeptSince, isPost, newestPosts } from '../post-store.ts'
 import type { Sync } from '../session.ts'
-import type { Reading } from './reading.ts'
+import type { FetchedExtra } from './reading.ts'
 import { readEach } from './reading.ts'
 
 /** Each costs a call or two, so only the newest are asked about. Older ones keep what was read. */
 export const POSTS_WITH_ATTENTION = 100
 const LONGEST_WAIT_MS = 30 * DAY_MS
 
-async function readAttention(sync: Sync, isForReels: boolean, read: AttentionReader): Promise<Reading> {
+async function readAttention(sync: Sync, isForReels: boolean, read: AttentionReader): Promise<FetchedExtra> {
   const now = sync.runtime.clock.now()
   const recent = await newestPosts(
     sync,
@@ -45,8 +45,8 @@ async function readAttention(sync: Sync, isForReels: boolean, read: AttentionRea
   }
 }
 
-export const readWatchTime = (sync: Sync): Promise<Reading> =>
+export const readWatchTime = (sync: Sync): Promise<FetchedExtra> =>
   readAttention(sync, true, createWatchTimeReader(sync.graph))
 
-export const readPostActions = (sync: Sync): Promise<Reading> =>
+export const readPostActions = (sync: Sync): Promise<FetchedExtra> =>
   readAttention(sync, false, createPostActionsReader(sync.graph))

@@ -4,10 +4,10 @@ import { gt, notInArray } from 'drizzle-orm'
 import { listCollabs } from '../../graph/media.ts'
 import { hidePosts, storePosts } from '../post-store.ts'
 import type { Sync } from '../session.ts'
-import type { Reading } from './reading.ts'
+import type { FetchedExtra } from './reading.ts'
 
 /** The newest page of the collabs that other accounts own. */
-export async function readCollabs(sync: Sync): Promise<Reading> {
+export async function readCollabs(sync: Sync): Promise<FetchedExtra> {
   const listing = await listCollabs(sync.graph, sync.connection.igUserId)
   const listedIds = [...listing.posts.map(post => post.id), ...listing.unreadableIds]
   const oldest = listing.posts.at(-1)?.postedAt

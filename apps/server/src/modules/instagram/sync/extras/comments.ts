@@ -8,7 +8,7 @@ import { GraphFailure } from '../../graph/failure.ts'
 import { isPost, newestPosts } from '../post-store.ts'
 import { DAILY_MS, later } from '../schedule.ts'
 import type { Sync } from '../session.ts'
-import type { Reading } from './reading.ts'
+import type { FetchedExtra } from './reading.ts'
 import { readEach } from './reading.ts'
 
 const MOST_POSTS = 40
@@ -19,7 +19,7 @@ async function removeComments({ runtime, connection }: Sync, condition: SQL): Pr
 }
 
 /** A post's comments are replaced whole, and dropped once they are no longer checked, so none outlives its deletion. */
-export async function readRecentComments(sync: Sync): Promise<Reading> {
+export async function readRecentComments(sync: Sync): Promise<FetchedExtra> {
   const { runtime, graph, connection } = sync
   const now = runtime.clock.now()
   const recent = (await newestPosts(sync, MOST_POSTS, gt(posts.postedAt, later(now, -OLDEST_POST_MS)))).filter(

@@ -6,11 +6,11 @@ import { readPostActions, readWatchTime } from './attention.ts'
 import { readCollabs } from './collabs.ts'
 import { readRecentComments } from './comments.ts'
 import { readReachSplits } from './reach.ts'
-import type { Reading } from './reading.ts'
+import type { FetchedExtra } from './reading.ts'
 import { readStories } from './stories.ts'
 
 // Stories come first, since they alone cannot be read later.
-const EXTRAS: { kind: OptionalData; needsInsights?: true; read: (sync: Sync) => Promise<Reading> }[] = [
+const EXTRAS: { kind: OptionalData; needsInsights?: true; read: (sync: Sync) => Promise<FetchedExtra> }[] = [
   { kind: 'stories', read: readStories },
   { kind: 'reachSplit', needsInsights: true, read: readReachSplits },
   { kind: 'collabs', read: readCollabs },
@@ -34,7 +34,7 @@ export async function syncExtras(sync: Sync): Promise<void> {
     const { hasInsightsPermission, extraOutcomes } = sync.connection
     const reading =
       needsInsights && !hasInsightsPermission ? new GraphFailure('forbidden') : await orFailure(read(sync))
-    const { failure, changes, write }: Reading = reading instanceof GraphFailure ? { failure: reading } : reading
+    const { failure, changes, write }: FetchedExtra = reading instanceof GraphFailure ? { failure: reading } : reading
     await sync.save({ ...changes, extraOutcomes: { ...extraOutcomes, [kind]: outcomeOf(failure) } }, write)
     if (sync.graph.pauseMs > 0) throw new GraphFailure('throttled')
   }

@@ -3,7 +3,7 @@ import type { ReachSplit } from '@iaa/analytics'
 import { readByFollowType } from '../../graph/audience.ts'
 import { instagramMidnight } from '../instagram-days.ts'
 import type { Sync } from '../session.ts'
-import type { Reading } from './reading.ts'
+import type { FetchedExtra } from './reading.ts'
 
 /** The last four weeks and the last week, each with the window before it. In the order of `reachSplits`. */
 const WINDOWS = [
@@ -14,7 +14,7 @@ const WINDOWS = [
 ]
 
 /** Once in each of Instagram's days. */
-export async function readReachSplits({ runtime, graph, connection }: Sync): Promise<Reading> {
+export async function readReachSplits({ runtime, graph, connection }: Sync): Promise<FetchedExtra> {
   const now = runtime.clock.now()
   if (connection.reachSplits[0]?.endsAt === +instagramMidnight(now, 0)) return {}
   const reachSplits: ReachSplit[] = []

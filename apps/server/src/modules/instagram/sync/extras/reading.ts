@@ -6,7 +6,7 @@ import type { Changes } from '../session.ts'
 const CALLS_AT_ONCE = 5
 
 /** What is left to save once one optional kind of data has been read. */
-export interface Reading {
+export interface FetchedExtra {
   /** Why none of it could be read. */
   failure?: GraphFailure
   changes?: Changes
@@ -17,7 +17,7 @@ export interface Reading {
 export async function readEach<Item, Value>(
   items: Item[],
   read: (item: Item) => Promise<Value>,
-): Promise<Pick<Reading, 'failure'> & { results: Map<Item, Value | GraphFailure> }> {
+): Promise<Pick<FetchedExtra, 'failure'> & { results: Map<Item, Value | GraphFailure> }> {
   const results = new Map<Item, Value | GraphFailure>()
   for (const batch of chunk(items, CALLS_AT_ONCE)) {
     const outcomes = await Promise.all(batch.map(item => orFailure(read(item))))

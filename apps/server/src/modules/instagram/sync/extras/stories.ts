@@ -7,14 +7,14 @@ import { GraphFailure } from '../../graph/failure.ts'
 import { createStoryReader, listStories } from '../../graph/stories.ts'
 import { later } from '../schedule.ts'
 import type { Sync } from '../session.ts'
-import type { Reading } from './reading.ts'
+import type { FetchedExtra } from './reading.ts'
 import { readEach } from './reading.ts'
 
 /** A story that leaves the listing younger than this was deleted, and did not just expire. */
 const SURELY_LIVE_MS = 23 * HOUR_MS
 
 /** A story is kept without figures where Instagram gives none, as it does under five viewers. */
-export async function readStories({ runtime, graph, connection }: Sync): Promise<Reading> {
+export async function readStories({ runtime, graph, connection }: Sync): Promise<FetchedExtra> {
   // Those about to expire come first.
   const live = sortBy(await listStories(graph, connection.igUserId), ['postedAt'])
   const read = createStoryReader(graph)
