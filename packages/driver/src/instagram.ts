@@ -29,7 +29,10 @@ async function offer(dialogUrl: string, account: SimulatedAccount): Promise<stri
   return account.profile.id
 }
 
-/** Shares these accounts on the simulated consent page, with any other of its `form` fields. Returns the callback address that Instagram sends the browser to. */
+/**
+ * Shares these accounts on the simulated consent page, with any other of its `form` fields.
+ * Returns the callback address that Instagram sends the browser to.
+ */
 export async function giveConsent(
   creator: Creator,
   accounts: SimulatedAccount[],

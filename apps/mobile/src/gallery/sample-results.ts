@@ -16,7 +16,8 @@ export const DEAL_ADVICE: Block = {
   markdown: [
     'Yes, $300 is low. A typical reel of yours reaches [18.4k](figure:0) people, and **[$620](figure:1)** is a fair start.',
     '- Ask extra for the 6 months of usage rights\n- Lead with your [4.2%](figure:2) engagement rate',
-    '> Hi there,\n> Thanks for thinking of me! My reels reach about [18k](figure:0) people.\n>\n> For a reel and 3 stories my rate is $620, plus $230 for the usage rights.',
+    '> Hi there,\n> Thanks for thinking of me! My reels reach about [18k](figure:0) people.\n>\n> For a reel and ' +
+      '3 stories my rate is $620, plus $230 for the usage rights.',
   ].join('\n\n'),
   figures: [
     figure('Median reach of a reel', 18_412, { measure: 'reach', basis: PAST_90_DAYS }),
@@ -37,7 +38,9 @@ export const TABLES: Block = {
     '| Format | Posts | Median reach | Saves |\n|---|---|---|---|\n| Reels | 14 | [18,412](figure:0) | 96 |\n| Carousels | 9 | 7,950 | 141 |',
     '## This week',
     'Use 3~5 hashtags and 15~30 seconds.',
-    '| Day | Format | Idea | Why |\n|---|---|---|---|\n| Tuesday | Reel | Scoring a rye loaf in one take | Process reels reach [18.4k](figure:0) people |\n| Friday | Carousel | Five signs of an underproofed dough | Guides get saved |',
+    '| Day | Format | Idea | Why |\n|---|---|---|---|\n| Tuesday | Reel | Scoring a rye loaf in one take |' +
+      ' Process reels reach [18.4k](figure:0) people |\n| Friday | Carousel |' +
+      ' Five signs of an underproofed dough | Guides get saved |',
   ].join('\n\n'),
   figures: [figure('Median reach of a reel', 18_412, { measure: 'reach', basis: PAST_90_DAYS })],
 }

@@ -21,7 +21,10 @@ export interface Session extends AsyncDisposable {
   socket: CreatorSocket
 }
 
-/** The real server on a temporary database, at the account's moment, with an Elite user who has connected it. Only the model's settings are taken from `environment`. */
+/**
+ * The real server on a temporary database, at the account's moment, with an Elite user who has connected it.
+ * Only the model's settings are taken from `environment`.
+ */
 export async function openSession(account: AccountFile | ExportedAccount, environment: Environment): Promise<Session> {
   await using opening = new AsyncDisposableStack()
   const directory = opening.adopt(await mkdtemp(join(tmpdir(), 'iaa-eval-')), path => rm(path, { recursive: true }))

@@ -89,7 +89,8 @@ describe('deleting an account', () => {
 
     // A new table fails here until this test fills it, or names it as holding nobody's data. Deltas go with their reply.
     const { rows: tables } = await runtime.db.execute(
-      sql`select 'public.' || tablename as name from pg_tables where schemaname = 'public' and tablename not in ('installation', 'model_usage', 'socket_io_attachments', 'chat_deltas')`,
+      sql`select 'public.' || tablename as name from pg_tables where schemaname = 'public'
+        and tablename not in ('installation', 'model_usage', 'socket_io_attachments', 'chat_deltas')`,
     )
     expect(await tablesMentioning(...marks)).toEqual(
       expect.arrayContaining([...tables.map(({ name }) => name), 'pgboss.job']),

@@ -11,7 +11,9 @@ import { countOf, formatHour, listOf, pluralOf } from '../present/words.ts'
 import type { Answer, Asked } from './selection.ts'
 import { selectFor, withWorking } from './selection.ts'
 
-const FORMULA = `Each post scores (likes + comments + saves) ÷ followers at the time. A slot is a weekday and hour in your time zone, scores the mean of its posts, and needs at least ${BEST_TIMES.fewestInSlot}`
+const FORMULA =
+  'Each post scores (likes + comments + saves) ÷ followers at the time. A slot is a weekday and hour in your time ' +
+  `zone, scores the mean of its posts, and needs at least ${BEST_TIMES.fewestInSlot}`
 
 /** "Sunday at 7 pm" */
 export function slotName({ weekday, hour }: Pick<Slot, 'weekday' | 'hour'>): string {
@@ -50,7 +52,9 @@ export function answerBestTimes(asked: Asked): Answer {
   const times = bestTimes(account, now, selection.posts)
   if (!times.hasEnoughPosts) {
     const needed = figure('posts needed', 'posts', BEST_TIMES.fewestPosts)
-    const lead = say`Not enough posts yet. Best times need ${needed} posts with like counts in the last 90 days, and you have ${sayCount(figure('posts in the last 90 days', 'posts', times.postCount - times.leftOut), selection.words.noun, selection.words.nouns)}.`
+    const found = figure('posts in the last 90 days', 'posts', times.postCount - times.leftOut)
+    const lead = say`Not enough posts yet. Best times need ${needed} posts with like counts in the last 90 days, and
+      you have ${sayCount(found, selection.words.noun, selection.words.nouns)}.`
     return withWorking(asked, selection, [lead], { formula: FORMULA })
   }
   const ranking: Block = {

@@ -37,14 +37,16 @@ export function answerComments(asked: Asked): Answer {
     ...recurring.map(({ example, comments: alike }) => {
       const open = sumBy(alike, ({ isAnswered }) => Number(!isAnswered))
       const { text, figures } =
-        say`Asked ${figure(`comments like ${quote(example)}`, 'comments', alike.length)} times in much the same words${open > 0 && say`, ${figure('unanswered', 'comments', open)} unanswered`}`
+        say`Asked ${figure(`comments like ${quote(example)}`, 'comments', alike.length)} times in much the same
+          words${open > 0 && say`, ${figure('unanswered', 'comments', open)} unanswered`}`
       return { title: quote(example), detail: text, figures }
     }),
     ...others.map(comment => ({ title: quote(comment), detail: comment.isAnswered ? 'Answered' : 'Not answered' })),
   ]
   const read = sayCount(figure('comments read', 'comments', comments.length), 'comment')
+  const commented = figure('posts with comments', 'posts', new Set(comments.map(({ postId }) => postId)).size)
   const lead = sayAll(
-    say`I read the latest ${read} on ${selection.posts.length > 1 && say`${figure('posts with comments', 'posts', new Set(comments.map(({ postId }) => postId)).size)} of `}your ${selection.phrase}.`,
+    say`I read the latest ${read} on ${selection.posts.length > 1 && say`${commented} of `}your ${selection.phrase}.`,
     questions.length === 0 && 'None asks a question, so here are the most liked.',
     questions.length > 0 && (recurring.length > 0 ? 'This is what people ask most.' : 'These are their questions.'),
   )

@@ -28,7 +28,8 @@ export function sayContrast(a: Figure, b: Figure, contrast: NonNullable<Query['c
   const label = `${a.label} against ${b.label}`
   const gap = a.value - b.value
   if (contrast === 'difference' || b.value <= 0)
-    return say`The difference is ${figure(label, a.measure, gap, { ...ANSWER, display: formatNumber(Math.abs(gap)) })}${a.measure === 'engagementRate' && ' points'}.`
+    return say`The difference is
+      ${figure(label, a.measure, gap, { ...ANSWER, display: formatNumber(Math.abs(gap)) })}${a.measure === 'engagementRate' && ' points'}.`
   if (contrast === 'ratio') return say`The first is ${figure(label, 'ratio', a.value / b.value, ANSWER)} the second.`
   const percent = figure(label, 'percent', (gap / b.value) * 100, ANSWER)
   return say`That is ${{ ...percent, display: percent.display.replace('-', '') }} ${gap < 0 ? 'lower' : 'higher'}.`
@@ -47,7 +48,9 @@ function sayVerdict(asked: Asked, statistic: PostStatistic, sides: Side[], value
   if (first.value === second.value) return say`${sides.length > 2 ? 'The leaders' : 'They'} are level.`
   const { metric } = statistic
   const label = `lead of ${first.side.label}`
-  const lead = say` by ${figure(label, metric ?? 'posts', first.value - second.value)}${second.value > 0 && metric !== 'engagementRate' && say` (${figure(label, 'percent', (first.value / second.value - 1) * 100)})`}`
+  const percent =
+    second.value > 0 && metric !== 'engagementRate' && figure(label, 'percent', (first.value / second.value - 1) * 100)
+  const lead = say` by ${figure(label, metric ?? 'posts', first.value - second.value)}${percent && say` (${percent})`}`
   const samples =
     metric &&
     asked.query.ask !== 'total' &&

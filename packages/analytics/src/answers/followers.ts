@@ -42,7 +42,9 @@ export function followerLineBlock(account: Account, now: number, days = 30): Blo
   return {
     type: 'line',
     title: 'Followers',
-    summary: `From ${first.isEstimate ? 'an estimated ' : ''}${formatNumber(first.followers)} on ${formatShortDay(first.day)} to ${formatNumber(last.followers)} on ${formatShortDay(last.day)}`,
+    summary:
+      `From ${first.isEstimate ? 'an estimated ' : ''}${formatNumber(first.followers)} on ` +
+      `${formatShortDay(first.day)} to ${formatNumber(last.followers)} on ${formatShortDay(last.day)}`,
     points: line.map(({ day, followers, isEstimate }) => ({
       label: formatShortDay(day),
       value: followers,
@@ -53,7 +55,9 @@ export function followerLineBlock(account: Account, now: number, days = 30): Blo
 
 /** "gained 1,175 followers" */
 export function sayChange(change: number, label: string, more?: Partial<Figure>): Sentence {
-  return say`${change < 0 ? 'lost' : 'gained'} ${figure(label, 'followerChange', change, { display: formatNumber(Math.abs(change)), ...more })} ${pluralOf(Math.abs(change), 'follower')}`
+  return say`${change < 0 ? 'lost' : 'gained'}
+    ${figure(label, 'followerChange', change, { display: formatNumber(Math.abs(change)), ...more })}
+    ${pluralOf(Math.abs(change), 'follower')}`
 }
 
 function snapshotStep(label: string, { takenAt, followers }: Snapshot, account: Account): EvidenceStep {
@@ -65,7 +69,8 @@ function untrackedAnswer({ account, now }: Asked, when: string, part: FollowerCh
   const nearest = part
     ? say`From then to ${formatDate(part.end.takenAt, account.timeZone)} you ${sayChange(part.change, 'change since tracking began')}.`
     : say`You have ${sayCount(today, 'follower')} now.`
-  const lead = say`Your follower history ${when} is not available: Instagram gives no past totals, and I only have what I have recorded. ${describeTracking(account)}.`
+  const lead = say`Your follower history ${when} is not available: Instagram gives no past totals, and I only have what
+    I have recorded. ${describeTracking(account)}.`
   const line = followerLineBlock(account, now)
   return {
     blocks: [sayAll(lead, nearest), ...(line ? [line] : [])],

@@ -39,7 +39,10 @@ export function answerLift(asked: Asked): Answer {
 
   const { name } = METRIC_WORDS[metric]
   const { name: noun, names: nouns } = GROUPINGS[by]
-  const formula = `Each post's ${name} ÷ what was typical of its format, then the median for each ${noun} (the ${MOST_GROUPS} largest at most), with a rank test for chance. Trial reels, collabs and posts that are still collecting do not count`
+  const formula =
+    `Each post's ${name} ÷ what was typical of its format, then the median for each ${noun} (the ${MOST_GROUPS} ` +
+    'largest at most), with a rank test for chance. Trial reels, collabs and posts that are still collecting do ' +
+    'not count'
   const measured = measureLifts(account, selection.posts, metric)
   const lifts = new Map(measured.map(({ post, value }) => [post, value]))
   const groups = groupPosts([...lifts.keys()], by)

@@ -40,7 +40,8 @@ export function answerFindings({ account, query, now }: Asked): Answer {
       blocks: [say`There is nothing to learn from yet. Publish a few posts, and I will look for what works.`],
       evidence,
     }
-  const lead = say`No format, subject, time or hashtag stands out from chance in your posts yet, and I won't invent a pattern. The best lead is what your audience has liked most lately: make a follow-up, change one thing, and compare.`
+  const lead = say`No format, subject, time or hashtag stands out from chance in your posts yet, and I won't invent a
+    pattern. The best lead is what your audience has liked most lately: make a follow-up, change one thing, and compare.`
   return { blocks: [lead, postsBlock(account, best)], evidence }
 }
 
@@ -55,11 +56,15 @@ export function answerSummary(asked: Asked): Answer {
   const rate = engagementRate(account)
   const [best] = rankPosts(posts, 'engagement', account)
   const findings = query.filter ? [] : findFindings(account, now).slice(0, 1)
+  const andGrowth = growth?.isWhole && say` and ${sayChange(growth.change, `change${words.period}`)}`
+  const andRate = rate && say` and an engagement rate of ${figure('engagement rate', 'engagementRate', rate.rate)}`
   const lead = sayAll(
-    say`${upperFirst(describePeriod(period, account.timeZone, now) || 'so far')} you published ${sayCount(postCount(selection), words.noun, words.nouns)}${words.conditions}${growth?.isWhole && say` and ${sayChange(growth.change, `change${words.period}`)}`}.`,
+    say`${upperFirst(describePeriod(period, account.timeZone, now) || 'so far')} you published
+      ${sayCount(postCount(selection), words.noun, words.nouns)}${words.conditions}${andGrowth}.`,
     middle.counted > 1 &&
       say`The median post got ${sayAmount(figure('median likes + comments', 'engagement', Math.floor(middle.value!)), 'engagement')}.`,
-    say`You now have ${sayCount(figure('followers', 'followers', account.profile.followers), 'follower')}${rate && say` and an engagement rate of ${figure('engagement rate', 'engagementRate', rate.rate)}`}.`,
+    say`You now have
+      ${sayCount(figure('followers', 'followers', account.profile.followers), 'follower')}${andRate}.`,
   )
   const answer = withWorking(
     asked,

@@ -37,7 +37,8 @@ function sayAgainstTypical({ account }: Asked, post: Post, metric: Metric): Sent
     postId: post.id,
   })
   const isYoung = account.syncedAt - post.postedAt < SETTLING_DAYS * DAY_MS
-  return say`That is ${multiple} your typical ${noun}${!isCurrent && ' at the time'} (${sayAmount(figure(`typical ${noun}`, metric, value, { basis }), metric)})${isYoung && ', and it is still new'}.`
+  return say`That is ${multiple} your typical ${noun}${!isCurrent && ' at the time'}
+    (${sayAmount(figure(`typical ${noun}`, metric, value, { basis }), metric)})${isYoung && ', and it is still new'}.`
 }
 
 function sayAmounts({ account }: Asked, post: Post, metrics: Metric[]): Sentence {
@@ -61,7 +62,8 @@ function sayWinners(asked: Asked, { words, among }: Selection, winners: Measured
       winners.length > size &&
       say`${figure('tied posts', 'posts', winners.length - size)} more ${pluralOf(winners.length - size, 'ties', 'tie')} for the last place.`
     return sayAll(
-      say`Your ${order === 'highest' ? 'top' : 'bottom'} ${figure('posts ranked', 'posts', size)} ${words.nouns}${within} have ${sayList(values)} ${METRIC_WORDS[metric].units}.`,
+      say`Your ${order === 'highest' ? 'top' : 'bottom'} ${figure('posts ranked', 'posts', size)}
+        ${words.nouns}${within} have ${sayList(values)} ${METRIC_WORDS[metric].units}.`,
       tie,
     )
   }
@@ -97,7 +99,10 @@ export function answerRank(asked: Asked): Answer {
       winners.length > MOST_POSTS_SHOWN && note('Too many tie to show them all, so these are the newest.'),
     ],
     {
-      formula: `Sorted by ${METRIC_WORDS[metric].name}, ${query.order ?? 'highest'} first. “Typical” is the median of the last ${TYPICAL.posts} posts in that format, or for an older post of those around it`,
+      formula:
+        `Sorted by ${METRIC_WORDS[metric].name}, ${query.order ?? 'highest'} first. ` +
+        `“Typical” is the median of the last ${TYPICAL.posts} posts in that format, or for an older post of those ` +
+        'around it',
       leftOut: [[metric, selection.posts.length - ranked.length]],
     },
   )
@@ -116,7 +121,10 @@ function answerOnePost(asked: Asked, selection: Selection, post: Post): Answer {
     postId: post.id,
     isAnswer: query.per === 'day',
   })
-  const when = say`${weekdayName(post.weekday)}, ${age.value > 300 ? `${formatDay(post.day)},${formatDateTime(post.postedAt, account.timeZone).split(',')[1]}` : formatDateTime(post.postedAt, account.timeZone)} (${age.value === 0 ? 'today' : say`${sayCount(age, 'day')} ago`})`
+  const thisYear = formatDateTime(post.postedAt, account.timeZone)
+  const stamp = age.value > 300 ? `${formatDay(post.day)},${thisYear.split(',')[1]}` : thisYear
+  const ago = age.value === 0 ? 'today' : say`${sayCount(age, 'day')} ago`
+  const when = say`${weekdayName(post.weekday)}, ${stamp} (${ago})`
   const lead = metrics[0]
     ? sayAll(
         say`${subject} has ${sayAmounts(asked, post, metrics)}.`,
@@ -150,13 +158,14 @@ export function answerList(asked: Asked): Answer {
     : posts
   const shown = (filter.first ? ordered.toReversed() : ordered).slice(0, size)
   const metrics = query.metrics ?? []
+  const names = listOf(metrics.map(metric => METRIC_WORDS[metric].name))
   const values =
     metrics.length === 1 &&
     shown.length === posts.length &&
     sayList(shown.map(post => postFigure(post, metrics[0]!, account, ANSWER) ?? 'unknown'))
   const lead =
     words.position || filter.postIds
-      ? say`Here are your ${selection.phrase}${metrics.length > 0 && `, with their ${listOf(metrics.map(metric => METRIC_WORDS[metric].name))}`}${values && say`: ${values}`}.`
+      ? say`Here are your ${selection.phrase}${names && `, with their ${names}`}${values && say`: ${values}`}.`
       : sayAll(
           say`You ${words.period ? 'published' : 'have'} ${postCount(selection, ANSWER)} ${selection.phrase}.`,
           shown.length < posts.length && 'These are the newest.',

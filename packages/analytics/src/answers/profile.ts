@@ -29,7 +29,9 @@ export function answerProfile({ account: { profile, isSnapshot } }: Asked): Answ
       evidence: [{ label: 'Source', detail: 'What you gave with your export' }],
     }
   const lead = sayAll(
-    say`You are @${username}${name && ` (${name})`}, with ${sayCount(figure('followers', 'followers', followers), 'follower')}, following ${figure('following', 'following', follows)}.`,
+    say`You are @${username}${name && ` (${name})`}, with
+      ${sayCount(figure('followers', 'followers', followers), 'follower')}, following
+      ${figure('following', 'following', follows)}.`,
     website ? `Your link is ${website}` : 'Your profile has no link.',
   )
   return {

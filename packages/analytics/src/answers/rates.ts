@@ -27,7 +27,9 @@ function rateSelection(asked: Asked): Selection {
 function sayBasis(account: Account, { posts, leftOut }: EngagementRate): ReturnType<typeof say> {
   const size = posts.length + leftOut
   const followers = sayCount(figure('followers', 'followers', account.profile.followers), 'follower')
-  return say`${size < RATE_POSTS ? 'the' : 'your last'} ${sayCount(figure('posts counted', 'posts', size), 'post')}${size < RATE_POSTS && ' you have so far'} and ${followers}`
+  return say`${size < RATE_POSTS ? 'the' : 'your last'}
+    ${sayCount(figure('posts counted', 'posts', size), 'post')}${size < RATE_POSTS && ' you have so far'} and
+    ${followers}`
 }
 
 export function answerEngagementRate(asked: Asked): Answer {
@@ -76,14 +78,24 @@ export function answerPrice(asked: Asked): Answer {
   const items = deliverable ? [deliverable] : DELIVERABLES
   const isToken = items.every(item => isTokenPrice(priceRange(followers, engagement.rate, item).high, 1))
   const conversion = isConverted && ` at ${formatNumber(perDollar)} to the US dollar`
-  const lead = say`${isToken ? 'At your size the formula gives only' : 'Charge'} ${sayList(items.map(item => sayRange(item, engagement.rate, ANSWER)))}, in ${currency}${conversion}. That rests on a ${figure('engagement rate', 'engagementRate', engagement.rate)} engagement rate, from ${sayBasis(account, engagement)}.`
+  const lead = say`${isToken ? 'At your size the formula gives only' : 'Charge'}
+    ${sayList(items.map(item => sayRange(item, engagement.rate, ANSWER)))}, in ${currency}${conversion}.
+    That rests on a ${figure('engagement rate', 'engagementRate', engagement.rate)} engagement rate, from
+    ${sayBasis(account, engagement)}.`
   const caveat: Block | false =
     engagement.outlier !== null &&
-    say`One post, “${excerptOf(engagement.outlier)}”, lifts that rate. At your median of ${figure('median engagement rate', 'engagementRate', engagement.medianRate)} it would be ${sayList(items.map(item => sayRange(item, engagement.medianRate)))}.`
+    say`One post, “${excerptOf(engagement.outlier)}”, lifts that rate. At your median of
+      ${figure('median engagement rate', 'engagementRate', engagement.medianRate)} it would be
+      ${sayList(items.map(item => sayRange(item, engagement.medianRate)))}.`
   const formula = items
     .map(item => {
       const { base, multiplier, factor, middle } = priceRange(followers, engagement.rate, item, perDollar)
-      return `${formatNumber(base)} (followers ÷ 1,000 × 10) × ${multiplier} (for a ${formatRate(engagement.rate)} rate) × ${factor} (${item})${isConverted ? ` × ${formatNumber(perDollar)} (${currency} to the US dollar)` : ''} = ${formatNumber(middle)}, ± 20%`
+      return (
+        `${formatNumber(base)} (followers ÷ 1,000 × 10) × ${multiplier} (for a ${formatRate(engagement.rate)} rate) ` +
+        `× ${factor} ` +
+        `(${item})${isConverted ? ` × ${formatNumber(perDollar)} (${currency} to the US dollar)` : ''} = ` +
+        `${formatNumber(middle)}, ± 20%`
+      )
     })
     .join('. ')
   const blocks = [

@@ -37,7 +37,8 @@ export function answerFrequency(asked: Asked): Answer {
     'days',
     Math.max(1, Math.round(activeDays(account, filter.period ?? query.among?.period ?? {}, now))),
   )
-  const lead = say`You average ${sayCount(rate, words.noun, words.nouns)}${words.conditions} a ${query.per ?? 'week'}${words.period}: ${postCount(selection)} in ${sayCount(days, 'day')}.`
+  const lead = say`You average ${sayCount(rate, words.noun, words.nouns)}${words.conditions} a
+    ${query.per ?? 'week'}${words.period}: ${postCount(selection)} in ${sayCount(days, 'day')}.`
   return withWorking(asked, selection, [lead], { formula: statistic.formula })
 }
 
@@ -63,7 +64,8 @@ export function answerGaps(asked: Asked): Answer {
   )
   const longestDays = inDays('longest gap', longest.days, isLongest)
   const lead = isLongest
-    ? say`Your longest gap between ${selection.phrase} was ${longestDays}, from ${formatDay(longest.before.day)} to ${formatDay(longest.after.day)}. The average is ${average}.`
+    ? say`Your longest gap between ${selection.phrase} was ${longestDays}, from ${formatDay(longest.before.day)} to
+      ${formatDay(longest.after.day)}. The average is ${average}.`
     : say`You average ${average} between ${selection.phrase}. The median gap is ${inDays(
         'median gap',
         medianBy(gaps, gap => gap.days),
@@ -82,7 +84,9 @@ export function answerTrend(asked: Asked): Answer {
   const { posts, filter, words } = selection
   const [metric] = metricsOf(query)
   const { name } = METRIC_WORDS[metric]
-  const formula = `The median ${name} of the newer half against the older half, with a rank test for chance. Posts under ${SETTLING_DAYS} days old are still collecting and do not count`
+  const formula =
+    `The median ${name} of the newer half against the older half, with a rank test for chance. ` +
+    `Posts under ${SETTLING_DAYS} days old are still collecting and do not count`
   if (posts.length > 0 && measurePosts(posts, metric, account).length === 0)
     return unknownMetricAnswer(asked, selection, metric)
   const trend = metricTrend(account, posts, metric, filter.period || filter.last ? Infinity : undefined)
@@ -91,7 +95,8 @@ export function answerTrend(asked: Asked): Answer {
       asked,
       selection,
       [
-        say`Not enough posts yet to see a trend: it takes ${figure('posts needed', 'posts', FEWEST_FOR_TREND)} ${words.nouns}${words.conditions}${words.period} that have had time to settle.`,
+        say`Not enough posts yet to see a trend: it takes ${figure('posts needed', 'posts', FEWEST_FOR_TREND)}
+          ${words.nouns}${words.conditions}${words.period} that have had time to settle.`,
       ],
       { formula },
     )

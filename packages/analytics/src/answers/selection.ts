@@ -149,7 +149,8 @@ export function unknownMetricAnswer(asked: Asked, selection: Selection, metric: 
         postsBlock(account, [best.post]),
       ]
     : []
-  const lead = say`Data on ${METRIC_WORDS[metric].name} is not available for ${selection.filter.postIds?.length === 1 ? 'that post' : `your ${selection.phrase}`}. ${whyUnknown(account, metric)}`
+  const lead = say`Data on ${METRIC_WORDS[metric].name} is not available for
+    ${selection.filter.postIds?.length === 1 ? 'that post' : `your ${selection.phrase}`}. ${whyUnknown(account, metric)}`
   return {
     ...withWorking(asked, selection, [lead, ...nearest], { formula: 'An unknown value is never counted as zero' }),
     isUnavailable: true,

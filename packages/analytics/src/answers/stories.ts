@@ -41,7 +41,8 @@ function sayTotals(stories: Story[]): Sentence | false {
 
 function sayFurthest(stories: Story[], timeZone: string): Sentence {
   const best = maxBy(stories, story => story.reach ?? 0)!
-  return say`The one from ${formatDate(best.postedAt, timeZone)}${best.caption && `, “${excerptOf(best)}”,`} went furthest, reaching ${figure('highest story reach', 'reach', best.reach!)}.`
+  return say`The one from ${formatDate(best.postedAt, timeZone)}${best.caption && `, “${excerptOf(best)}”,`} went
+    furthest, reaching ${figure('highest story reach', 'reach', best.reach!)}.`
 }
 
 export function answerStories({ account, query, now }: Asked): Answer {
@@ -65,7 +66,9 @@ export function answerStories({ account, query, now }: Asked): Answer {
   const reach = figure(isOne ? 'story reach' : 'median story reach', 'reach', middleOf(known(stories, 'reach')), ANSWER)
   const lead = isOne
     ? say`Your story from ${formatDate(stories[0].postedAt, timeZone)} reached ${sayCount(reach, 'account')}.`
-    : say`Your ${last ? 'last ' : ''}${figure('stories', 'other', stories.length)} stories ${when || `since ${formatDate(stories.at(-1)!.postedAt, timeZone)}`} reached a median of ${sayCount(reach, 'account')} each.`
+    : say`Your ${last ? 'last ' : ''}${figure('stories', 'other', stories.length)} stories
+      ${when || `since ${formatDate(stories.at(-1)!.postedAt, timeZone)}`} reached a median of
+      ${sayCount(reach, 'account')} each.`
   const points = stories
     .slice(0, MOST_POINTS)
     .map(story => ({ label: formatDate(story.postedAt, timeZone), value: story.reach! }))

@@ -57,14 +57,13 @@ export function answerCount(asked: Asked): Answer {
           figures: counted.figures,
         }
       : say`You ${words.period ? 'published' : 'have'} ${counted}${among}.`
+  const pool = query.among
+    ? say`the ${whole} there`
+    : say`your ${whole} ${describeFilter(wider, account.timeZone, now).nouns}${wider.period && ' in that period'}`
   const lead = isBlind
-    ? say`I can confirm ${counted}, but only because Instagram gives no ${METRIC_WORDS[leftOut.find(([, count]) => count > 0)![0]].name} for any of them. The true number is unknown.`
-    : sayAll(
-        stated,
-        posts.length > 0 &&
-          posts.length < whole.value &&
-          say`That is ${share} of ${query.among ? say`the ${whole} there` : say`your ${whole} ${describeFilter(wider, account.timeZone, now).nouns}${wider.period && ' in that period'}`}.`,
-      )
+    ? say`I can confirm ${counted}, but only because Instagram gives no
+      ${METRIC_WORDS[leftOut.find(([, count]) => count > 0)![0]].name} for any of them. The true number is unknown.`
+    : sayAll(stated, posts.length > 0 && posts.length < whole.value && say`That is ${share} of ${pool}.`)
   const isShort = posts.length > 0 && posts.length <= MOST_CARDS_WITH_COUNT
   return withWorking(
     asked,

@@ -43,7 +43,9 @@ export function answerUnfollows(asked: Asked): Answer {
   const reported = sayCount(figure('days reported', 'days', days.length), 'day')
   return {
     blocks: [
-      say`Instagram counted ${sayCount(lost!, 'unfollow')} and ${sayCount(gained!, 'follow')} on the ${reported} that it has reported ${describePeriod(period, account.timeZone, now)} (${formatSpan({ first: days[0].day, last: days.at(-1)!.day })}).`,
+      say`Instagram counted ${sayCount(lost!, 'unfollow')} and ${sayCount(gained!, 'follow')} on the ${reported} that
+        it has reported ${describePeriod(period, account.timeZone, now)}
+        (${formatSpan({ first: days[0].day, last: days.at(-1)!.day })}).`,
     ],
     evidence: [{ label: 'Formula', detail: "The sum of Instagram's daily follows and unfollows" }],
   }

@@ -52,7 +52,8 @@ function silenceDraft(account: Account, now: number): Draft | null {
     id: 'slipped:silence',
     kind: 'slipped',
     title: 'You have gone quiet',
-    sentence: say`Your last post was ${figure('days since the last post', 'days', silent)} days ago; you usually leave ${sayCount(figure('usual gap', 'days', Math.max(1, Math.round(usual))), 'day')}.`,
+    sentence: say`Your last post was ${figure('days since the last post', 'days', silent)} days ago;
+      you usually leave ${sayCount(figure('usual gap', 'days', Math.max(1, Math.round(usual))), 'day')}.`,
     action: 'Post something simple this week.',
     method: 'At least a week, and four times the median gap between recent posts',
     sampleSize: gaps.length + 1,
@@ -73,7 +74,9 @@ function paceDraft(account: Account, now: number): Draft | null {
     id: 'slipped:pace',
     kind: 'slipped',
     title: 'You are posting less',
-    sentence: say`You published ${sayCount(figure('posts in the last four weeks', 'posts', recent), 'post')} in the last four weeks, against about ${figure('usual posts in four weeks', 'posts', Math.round(before))} every four weeks before.`,
+    sentence: say`You published ${sayCount(figure('posts in the last four weeks', 'posts', recent), 'post')} in the
+      last four weeks, against about ${figure('usual posts in four weeks', 'posts', Math.round(before))} every four
+      weeks before.`,
     action: 'Pick a pace that you can keep, and plan next week ahead.',
     method: 'Posts in the last four weeks against the twelve weeks before',
     sampleSize: both,
@@ -88,7 +91,9 @@ function lossDraft(account: Account, now: number): Draft | null {
     id: 'slipped:followers',
     kind: 'slipped',
     title: 'You are losing followers',
-    sentence: say`You are down ${figure('change in the last 30 days', 'followerChange', month.change, { display: formatNumber(-month.change) })} followers in the last 30 days.`,
+    sentence: say`You are down
+      ${figure('change in the last 30 days', 'followerChange', month.change, { display: formatNumber(-month.change) })}
+      followers in the last 30 days.`,
     action: 'Look at what you posted on the days with the most unfollows.',
     method: "Today's count against the snapshot from 30 days ago",
     sampleSize: selectPosts(account, { period: { lastDays: 30 } }, now).length,

@@ -63,10 +63,14 @@ function sayEvidence({ trait, metric, inside, outside, within, without }: TraitT
   const { name } = METRIC_WORDS[metric]
   const these = say`${figure(trait.posts, 'posts', inside.length)} recent ${trait.posts}`
   if (trait.family !== 'format')
-    return say`Your ${these} got ${figure(`${trait.posts} against typical`, 'ratio', within)} the usual ${name} for their format, and the rest ${figure('other posts against typical', 'ratio', without)}.`
+    return say`Your ${these} got ${figure(`${trait.posts} against typical`, 'ratio', within)} the usual ${name} for
+      their format, and the rest ${figure('other posts against typical', 'ratio', without)}.`
   const multiple =
     within > 0 && without > 0 && say` (${figure(`${trait.posts} against the rest`, 'ratio', within / without)})`
-  return say`Your ${these} got a median of ${sayAmount(figure(`median ${name}, ${trait.posts}`, metric, within), metric)}, against ${figure(`median ${name}, other posts`, metric, without)} for the other ${figure('other posts', 'posts', outside)}${multiple}.`
+  return say`Your ${these} got a median of
+    ${sayAmount(figure(`median ${name}, ${trait.posts}`, metric, within), metric)}, against
+    ${figure(`median ${name}, other posts`, metric, without)} for the other
+    ${figure('other posts', 'posts', outside)}${multiple}.`
 }
 
 function toFinding(test: TraitTest, since: number): Finding {
@@ -87,7 +91,9 @@ function toFinding(test: TraitTest, since: number): Finding {
     evidence: [
       {
         label: upperFirst(trait.posts),
-        detail: `Median ${METRIC_WORDS[metric].name} of ${countOf(sampleSize, 'post')} since ${formatDay(since)}. A rank test puts the difference beyond chance, allowing for every pattern tried`,
+        detail:
+          `Median ${METRIC_WORDS[metric].name} of ${countOf(sampleSize, 'post')} since ${formatDay(since)}. ` +
+          'A rank test puts the difference beyond chance, allowing for every pattern tried',
       },
     ],
     strength: Math.abs(z),

@@ -7,9 +7,14 @@ import { pluralOf } from './words.ts'
 export type Sentence = Required<BlockOf<'text'>>
 type SentencePart = string | Figure | Sentence | null | undefined | false
 
-/** A template that builds a text block and keeps each figure that it states: say`You have ${followers} followers.` */
+const unwrap = (words = ''): string => words.replaceAll(/\n +/g, ' ')
+
+/**
+ * A template that builds a text block and keeps each figure that it states: say`You have ${followers} followers.`
+ * Where it wraps onto an indented line, that reads as one space.
+ */
 export function say(words: readonly string[], ...parts: SentencePart[]): Sentence {
-  const sentence: Sentence = { type: 'text', text: words[0] ?? '', figures: [] }
+  const sentence: Sentence = { type: 'text', text: unwrap(words[0]), figures: [] }
   parts.forEach((part, index) => {
     if (part && typeof part === 'object') {
       sentence.text += 'type' in part ? part.text : part.display
@@ -17,7 +22,7 @@ export function say(words: readonly string[], ...parts: SentencePart[]): Sentenc
     } else {
       sentence.text += part || ''
     }
-    sentence.text += words[index + 1] ?? ''
+    sentence.text += unwrap(words[index + 1])
   })
   return sentence
 }

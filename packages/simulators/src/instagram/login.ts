@@ -29,7 +29,10 @@ function consentForm({ accounts }: World): Markup {
     </p>
     <form method="post">
       <input type="hidden" name="timeZone" id="zone" />
-      ${[...Object.values(SAMPLES), ...uploads].map(({ id, username, description }) => html`<button name="accounts" value="${id}">@${username}<small>${description}</small></button>`)}
+      ${[...Object.values(SAMPLES), ...uploads].map(
+        ({ id, username, description }) =>
+          html`<button name="accounts" value="${id}">@${username}<small>${description}</small></button>`,
+      )}
       <button name="deny" value="1">Deny</button>
       <details>
         <summary style="padding: 11px 0">Other ways this can go</summary>

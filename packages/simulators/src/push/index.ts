@@ -22,7 +22,10 @@ export interface PushSimulator {
   routes: Hono
   /** What the phone with this token was sent, oldest first. */
   receivedBy: (token: string) => Notification[]
-  /** Makes pushes to a token fail from now on with Apple's or Firebase's reason, such as `Unregistered`. An empty one is the silence that bad Firebase keys give. Null ends it. */
+  /**
+   * Makes pushes to a token fail from now on with Apple's or Firebase's reason, such as `Unregistered`.
+   * An empty one is the silence that bad Firebase keys give. Null ends it.
+   */
   failFor: (token: string, reason: string | null) => void
 }
 

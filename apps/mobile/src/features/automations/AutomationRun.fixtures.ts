@@ -29,7 +29,9 @@ const news = runOf(
   'Growth has stepped up: +160 a day, from +39',
   {
     type: 'text',
-    text: 'Since Jan 2 a typical day has been +160 followers, against +39 before, and that has held for 4 days. It began just after Friday’s reel, “Three days for one rye loaf”.',
+    text:
+      'Since Jan 2 a typical day has been +160 followers, against +39 before, and that has held for 4 days. ' +
+      'It began just after Friday’s reel, “Three days for one rye loaf”.',
   },
   { type: 'heading', text: "Today's post" },
   {

@@ -20,7 +20,9 @@ export interface AutomationEntry {
 export const ENTRY_COLUMNS = {
   automation: automations,
   user: users,
-  olderCustoms: sql<number>`(select count(*)::int from ${automations} older where older.user_id = ${automations.userId} and older.kind = 'custom' and older.position < ${automations.position})`,
+  olderCustoms: sql<number>`(select count(*)::int from ${automations} older
+    where older.user_id = ${automations.userId} and older.kind = 'custom'
+      and older.position < ${automations.position})`,
 }
 
 export function readEntries(runtime: Runtime, userId: string, where?: SQL): Promise<AutomationEntry[]> {

@@ -48,7 +48,9 @@ export function forecastQuota(
   if (nextMonth.shortOn !== undefined)
     return {
       runsOut: true,
-      summary: `It fits this month. Next month would take about ${nextMonth.total} of your ${limit} runs, so you would run out on ${formatShortDay(nextMonth.shortOn)}.`,
+      summary:
+        `It fits this month. Next month would take about ${nextMonth.total} of your ${limit} runs, so you would run ` +
+        `out on ${formatShortDay(nextMonth.shortOn)}.`,
     }
   return {
     runsOut: false,

@@ -53,7 +53,10 @@ export function replay(threshold: Threshold, observed: Observed, now: number): R
       ? `: ${listOf(fired.map(at => formatShortDay(localTime(at, account.timeZone).day)))}`
       : ''
   return {
-    summary: `It would ${fired.length === 0 ? 'not have fired' : `have fired ${fired.length === 1 ? 'once' : `${fired.length} times`}`} in the last ${countOf(days, 'day')}${dates}.`,
+    summary:
+      'It would ' +
+      `${fired.length === 0 ? 'not have fired' : `have fired ${fired.length === 1 ? 'once' : `${fired.length} times`}`} ` +
+      `in the last ${countOf(days, 'day')}${dates}.`,
     notes: [
       present,
       ...(isOnFollowers || threshold.metric === 'daysSincePost'

@@ -108,7 +108,10 @@ async function skipForQuota(runtime: Runtime, run: AutomationRunRow, user: UserR
     connectionId: null,
     occasion: `runs-used-up:${period}:${limit}`,
     title: "You've used this month's automation runs",
-    text: `“${run.name}” was skipped because you've used all ${limit} runs that ${name} includes each month. Automations start again by themselves on ${resetsOn}${isFairUse ? '' : ', or as soon as you upgrade'}. Skipped runs don't count.`,
+    text:
+      `“${run.name}” was skipped because you've used all ${limit} runs that ${name} includes each month. ` +
+      `Automations start again by themselves on ${resetsOn}${isFairUse ? '' : ', or as soon as you upgrade'}. ` +
+      "Skipped runs don't count.",
     blocks: isFairUse ? [] : [{ type: 'offer', opens: 'plan', label: 'Upgrade', values: {} }],
   })
 }

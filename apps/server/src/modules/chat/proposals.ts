@@ -15,7 +15,8 @@ function offer(block: Block, { offers }: ToolWorkspace): string {
 export const PROPOSAL_TOOLS: Record<string, AssistantTool> = {
   propose_automation: defineAssistantTool({
     description:
-      'Proposes a recurring message or an alert, written by you from the account each time. Making one needs Pro or Elite. A daily briefing and growth tracking are built in.',
+      'Proposes a recurring message or an alert, written by you from the account each time. ' +
+      'Making one needs Pro or Elite. A daily briefing and growth tracking are built in.',
     input: z.object({ name: nameSchema, trigger: triggerInputSchema, instructions: instructionsSchema }),
     activity: () => 'Preparing an automation',
     run: (draft, workspace) => offer(automationOffer(draft), workspace),

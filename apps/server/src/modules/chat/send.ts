@@ -32,7 +32,8 @@ async function storeExchange(
   const { rows } = (await runtime.db.execute(sql`
     with thread as (
       update ${chatThreads}
-      set position = default, title = coalesce(title, ${titleFrom(question.text)}), updated_at = ${question.createdAt}, context = ${JSON.stringify(context)}::jsonb,
+      set position = default, title = coalesce(title, ${titleFrom(question.text)}), updated_at = ${question.createdAt},
+        context = ${JSON.stringify(context)}::jsonb,
         connection_id = coalesce(connection_id, ${currentAccountOf(userId)})
       where id = ${question.threadId}
       returning id, updated_at

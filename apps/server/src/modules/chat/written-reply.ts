@@ -28,8 +28,10 @@ export interface Assignment {
 const FOLLOW_UPS = { most: 3, longest: 80 }
 
 const TASK = `# This chat
-Reply to the creator's latest message. When they tell you something lasting about themselves, remember it. When they want something to happen on a schedule or a condition, propose an automation.
-After the reply you may add up to two things that they might say next, in their words and language, as [Write the caption](next).`
+Reply to the creator's latest message. When they tell you something lasting about themselves, remember it. \
+When they want something to happen on a schedule or a condition, propose an automation.
+After the reply you may add up to two things that they might say next, in their words and language, as [Write the \
+caption](next).`
 
 async function write(runtime: Runtime, { user, reply, previous }: Assignment): Promise<ReplyEnding> {
   using stream = new ReplyStream(runtime, reply)

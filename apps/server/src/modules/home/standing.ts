@@ -58,7 +58,9 @@ export function describeStanding(account: Account, now: number): Result {
     evidence: [
       {
         label: 'Followers',
-        detail: `The count on your profile at the last sync. ${describeTracking(account)}; earlier days are estimated from Instagram's daily follows and unfollows, where it gives them`,
+        detail:
+          `The count on your profile at the last sync. ${describeTracking(account)}; ` +
+          "earlier days are estimated from Instagram's daily follows and unfollows, where it gives them",
       },
       ...answerQuery(account, { ask: 'engagementRate' }, now).evidence,
     ],

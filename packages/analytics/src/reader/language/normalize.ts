@@ -83,16 +83,17 @@ const LONGHAND = new Map(
 )
 
 const SMALL =
-  'zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|seventeen|eighteen|nineteen|twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety'
+  'zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|' +
+  'seventeen|eighteen|nineteen|twenty|thirty|forty|fifty|sixty|seventy|eighty|ninety'
 const LARGE = 'hundred|thousand|million'
 const NUMBER_WORDS = new RegExp(
   `\\b(?:${SMALL}|(?:a )?(?:${LARGE}))\\b(?: (?:${SMALL}|${LARGE}|point)\\b|(?<=hundred|thousand) and(?= (?:${SMALL})\\b(?! hundred| thousand)))*`,
   'g',
 )
-const ORDINALS =
-  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth fifteenth sixteenth seventeenth eighteenth nineteenth twentieth'.split(
-    ' ',
-  )
+const ORDINALS = (
+  'first second third fourth fifth sixth seventh eighth ninth tenth eleventh twelfth thirteenth fourteenth ' +
+  'fifteenth sixteenth seventeenth eighteenth nineteenth twentieth'
+).split(' ')
 const ORDINAL_WORDS = new RegExp(`\\b(?:(twenty|thirty) )?(${ORDINALS.join('|')}|thirtieth)\\b`, 'g')
 const MULTIPLES: Record<string, number> = {
   k: 1e3,

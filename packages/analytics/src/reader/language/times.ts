@@ -83,7 +83,10 @@ export const TIMES: LexiconEntry<Calendar>[] = [
   ],
   [`${UNIT} before (?:last|yesterday)`, ([, unit], { today }) => fixed(spanAround(today, unit as CalendarUnit, -2))],
   [
-    `(?:(\\d+) )?(?:day|week|month|quarter|year|period|one|post)s? (?:before|prior|earlier)(?: that| it| them| those| to that)?(?=$| and| or| versus)|(\\d+) before(?: that| them| those)?$|before that|(?<=this (?:week|month|year) (?:versus|or|than|compared to|compared with) )last$|(?:previous|prior) (?:period|one)`,
+    '(?:(\\d+) )?(?:day|week|month|quarter|year|period|one|post)s? (?:before|prior|earlier)(?: that| it| them|' +
+      ' those| to that)?(?=$| and| or| versus)|(\\d+) before(?: that| them| those)?$|before that|' +
+      '(?<=this (?:week|month|year) (?:versus|or|than|compared to|compared with) )last$|' +
+      '(?:previous|prior) (?:period|one)',
     ([text, count, bare]) => ({
       type: 'earlier',
       value: Number(count ?? bare) || undefined,
@@ -134,7 +137,8 @@ export const TIMES: LexiconEntry<Calendar>[] = [
         : writtenDays(`${month} ${from}`, `${month} ${to}`, year, calendar, en.casual),
   ],
   [
-    `(?<!top |bottom |last )(?:(${DATE}) (?:to|through|until|(?<=between (?:the )?\\w+ )and) (?:the )?)?(${DATE}) (?:of )?(${MONTH})(?! (?:posts|reels))${YEAR}`,
+    `(?<!top |bottom |last )(?:(${DATE}) (?:to|through|until|` +
+      `(?<=between (?:the )?\\w+ )and) (?:the )?)?(${DATE}) (?:of )?(${MONTH})(?! (?:posts|reels))${YEAR}`,
     ([, from, to, month, year], calendar) =>
       writtenDays(`${month} ${from ?? to}`, `${month} ${to}`, year, calendar, en.casual),
   ],
@@ -146,7 +150,9 @@ export const TIMES: LexiconEntry<Calendar>[] = [
       yearly(months(Number(month ?? monthFirst), 1), year ?? yearLast, calendar),
   ],
   [
-    `(?<!(?:than|above|under|below|least|most|exactly|hit|(?:likes|views|reach|comments|saves|shares) over) )(?:year )?(20[0-4]\\d)(?<!2000)(?: (?:calendar )?year)?${NOT_A_COUNT}`,
+    '(?<!(?:than|above|under|below|least|most|exactly|hit|' +
+      '(?:likes|views|reach|comments|saves|' +
+      `shares) over) )(?:year )?(20[0-4]\\d)(?<!2000)(?: (?:calendar )?year)?${NOT_A_COUNT}`,
     ([, year], calendar) => yearly(months(1, 12), year, calendar),
   ],
   [

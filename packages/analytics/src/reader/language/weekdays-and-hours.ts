@@ -49,7 +49,8 @@ export const WEEKDAYS_AND_HOURS: LexiconEntry[] = [
   ],
   ['weekends?(?: days?)?|week ends?', { ...weekdays(5, 6), isPlural: true }],
   [
-    '(?<!(?:which|what|best|worst|by|per|each|top|busiest) )weekday|weekdays|week days?|workdays?|(?:working|work|business) days?|during the week(?! of)|midweek',
+    '(?<!(?:which|what|best|worst|by|per|each|top|busiest) )weekday|weekdays|week days?|workdays?|' +
+      '(?:working|work|business) days?|during the week(?! of)|midweek',
     { ...weekdays(0, 4), isPlural: true },
   ],
   ['(morning|lunchtime|afternoon|evening|night)s?', ([, part]) => hours(...PARTS_OF_DAY[part!]!)],

@@ -14,7 +14,8 @@ import { byPosition } from './by-position'
 const AUTHORSHIP: Record<Result['answeredBy'], string> = {
   'analyst': "Computed from your account's data. No AI model wrote any of it.",
   'model':
-    "An AI model wrote the words. Cards, charts and underlined figures were computed from your data; tap a figure to see how. Other numbers are the model's own.",
+    'An AI model wrote the words. Cards, charts and underlined figures were computed from your data; ' +
+    "tap a figure to see how. Other numbers are the model's own.",
   'stand-in': "The figures were computed from your account's data. No AI model is attached to this server.",
 }
 

@@ -136,7 +136,9 @@ function changedPace(facts: BriefingFacts): News[] {
       weight: 85,
       title: `Growth has ${isUp ? 'stepped up' : after < 0 ? 'turned' : 'slowed'}: ${formatSigned(after)} a day, from ${formatSigned(before)}`,
       sentence: sayAll(
-        say`A typical day is now ${figure('typical day now', 'followerChange', after)} followers, against ${figure('typical day before', 'followerChange', before)} before ${formatShortDay(firstDay)}, and it has stayed ${isUp ? 'higher' : 'lower'} for ${sayCount(figure('days at this pace', 'days', days), 'day')}.`,
+        say`A typical day is now ${figure('typical day now', 'followerChange', after)} followers, against
+          ${figure('typical day before', 'followerChange', before)} before ${formatShortDay(firstDay)}, and it has
+          stayed ${isUp ? 'higher' : 'lower'} for ${sayCount(figure('days at this pace', 'days', days), 'day')}.`,
         post && say`It began just after ${namePost(post, account, now)}, “${excerptOf(post)}”.`,
         wentQuiet && say`You haven't posted since ${formatShortDay(lastPost.day)}.`,
       ),
@@ -144,7 +146,9 @@ function changedPace(facts: BriefingFacts): News[] {
       evidence: [
         {
           label: 'Change of pace',
-          detail: `The median of the later half of the days since then, against that of up to ${PACE.daysBefore} days before. A post that came first may not be the cause`,
+          detail:
+            `The median of the later half of the days since then, against that of up to ${PACE.daysBefore} days ` +
+            'before. A post that came first may not be the cause',
         },
       ],
       idea: post && followUp(facts, post),

@@ -101,7 +101,8 @@ function record(facts: BriefingFacts, post: Post): News[] {
       covers: [`post:${post.id}`],
       weight: 82,
       title: `${name} is your ${METRIC_WORDS[metric].highest} post ${span}`,
-      sentence: say`It has ${sayAmount(figure(METRIC_WORDS[metric].name, metric, value, { postId: post.id }), metric)}. The next best ${isEver ? '' : 'in that time '}has ${figure('next best', metric, next)}.`,
+      sentence: say`It has ${sayAmount(figure(METRIC_WORDS[metric].name, metric, value, { postId: post.id }), metric)}.
+        The next best ${isEver ? '' : 'in that time '}has ${figure('next best', metric, next)}.`,
       post,
       evidence: [
         { label: 'Record', detail: `Against ${countOf(beaten.length, 'post')}, without trial reels and collabs` },
@@ -130,7 +131,8 @@ function skipped({ account, now }: BriefingFacts, post: Post): News[] {
       since: 0,
       weight: 68,
       title: `People are skipping ${name}`,
-      sentence: say`${rate('skip rate', post)} of its plays end within three seconds, against ${figure('typical skip rate', 'percent', Math.round(standing.typical))} for your typical reel.`,
+      sentence: say`${rate('skip rate', post)} of its plays end within three seconds, against
+        ${figure('typical skip rate', 'percent', Math.round(standing.typical))} for your typical reel.`,
       post,
       evidence: [
         {
@@ -167,7 +169,8 @@ function pickingUp(facts: BriefingFacts, post: Post): News[] {
       since: now - 30 * DAY_MS,
       weight: 75,
       title: `Your ${noun} from ${formatShortDay(post.day)} is picking up again`,
-      sentence: say`“${excerptOf(post)}” went from ${figure(`${units} before`, metric, had)} to ${sayAmount(figure(units, metric, has, { postId: post.id }), metric)} ${when}.`,
+      sentence: say`“${excerptOf(post)}” went from ${figure(`${units} before`, metric, had)} to
+        ${sayAmount(figure(units, metric, has, { postId: post.id }), metric)} ${when}.`,
       post,
       evidence: [
         {

@@ -53,7 +53,9 @@ export function saySlot({ account, now }: BriefingFacts, isForToday: boolean): S
   const { top, slots } = bestTimes(account, now)
   const best = top.find(slot => slot.weekday === weekday && isAhead(slot))
   if (best)
-    return say`Post it ${dayName} at ${formatHour(best.hour)}, ${best === top[0] ? 'your best slot' : 'one of your best slots'} over ${figure(`posts in that slot in ${BEST_TIMES.days} days`, 'posts', best.posts)} posts.`
+    return say`Post it ${dayName} at ${formatHour(best.hour)},
+      ${best === top[0] ? 'your best slot' : 'one of your best slots'} over
+      ${figure(`posts in that slot in ${BEST_TIMES.days} days`, 'posts', best.posts)} posts.`
   const usual = maxBy(
     slots.filter(slot => slot.posts > 1 && slot.weekday === weekday && isAhead(slot)),
     ({ posts }) => posts,

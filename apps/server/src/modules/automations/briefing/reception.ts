@@ -42,7 +42,8 @@ export function receptionOf({ account, now, postLog }: BriefingFacts, post: Post
     post,
     ratio,
     verdict: ratio >= AHEAD || ratio <= BEHIND ? verdict : 'usual',
-    sentence: say`${name} ${isDayOne ? say`got ${amount} on its first day` : say`has ${amount}`}, ${sayGap(value, typical)} your typical ${noun}${isDayOne && "'s first day"} (${usual}).`,
+    sentence: say`${name} ${isDayOne ? say`got ${amount} on its first day` : say`has ${amount}`},
+      ${sayGap(value, typical)} your typical ${noun}${isDayOne && "'s first day"} (${usual}).`,
     evidence: [
       {
         label: `Typical ${noun}`,

@@ -67,7 +67,8 @@ function explainOutlier({ outlier, typical, value }: FirstDay): Block[] {
   if (!outlier) return []
   const its = figure("outlier's likes + comments", 'engagement', outlier.value, { postId: outlier.post.id })
   return [
-    say`One post lifts that average: “${excerptOf(outlier.post)}”, with ${its}. This one is ${sayGap(value, typical)} the median of ${figure('median', 'engagement', typical)}.`,
+    say`One post lifts that average: “${excerptOf(outlier.post)}”, with ${its}. This one is ${sayGap(value, typical)}
+      the median of ${figure('median', 'engagement', typical)}.`,
   ]
 }
 
@@ -80,8 +81,10 @@ function evidenceFor({ counted, withReading, leftOut }: FirstDay): EvidenceStep[
     },
     {
       label: 'Baseline',
-      detail:
-        `${countOf(counted, 'post')}: ${withReading} by their own 24-hour reading, and ${counted - withReading} by today's total. ${describeLeftOut(leftOut, 'engagement')}`.trim(),
+      detail: (
+        `${countOf(counted, 'post')}: ${withReading} by their own 24-hour reading, and ${counted - withReading} ` +
+        `by today's total. ${describeLeftOut(leftOut, 'engagement')}`
+      ).trim(),
     },
   ]
 }
@@ -101,7 +104,9 @@ function report(input: CheckInput): AutomationReport {
   const isLowAgainstTotals = value < baseline && post.dayOne && withReading < counted / 2
   return {
     title: `${name} ${!isUnusual ? 'is in your normal range' : value > baseline ? 'is taking off' : 'is off to a slow start'}`,
-    lead: say`${name} got ${sayAmount(own, 'engagement')} ${post.dayOne ? 'in its first 24 hours' : 'so far'}, ${sayGap(value, baseline)} the average of ${average} for the ${figure('earlier posts', 'posts', counted)} posts before it.`,
+    lead: say`${name} got ${sayAmount(own, 'engagement')} ${post.dayOne ? 'in its first 24 hours' : 'so far'},
+      ${sayGap(value, baseline)} the average of ${average} for the ${figure('earlier posts', 'posts', counted)} posts
+      before it.`,
     blocks: [
       ...postsBlock([post], account),
       {
@@ -118,7 +123,8 @@ function report(input: CheckInput): AutomationReport {
       ...(isLowAgainstTotals
         ? [
             note(
-              'Most of those posts were not being watched on their first day, so they count with their final totals. That makes a new post look slower than it is.',
+              'Most of those posts were not being watched on their first day, so they count with their final ' +
+                'totals. That makes a new post look slower than it is.',
             ),
           ]
         : []),

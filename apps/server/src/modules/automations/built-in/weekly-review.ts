@@ -1,3 +1,4 @@
+import type { Sentence } from '@iaa/analytics'
 import {
   DAY_MS,
   describeLeftOut,
@@ -24,6 +25,12 @@ import type { AutomationReport, BuiltIn, CheckInput } from './definition.ts'
 const WEEK_MS = 7 * DAY_MS
 const MOST_FINDINGS = 2
 
+function sayAverage(thisWeek: number, before: number | null): Sentence {
+  const against = before !== null && say`, against ${figure('average the week before', 'engagement', before)}`
+  const amount = sayAmount(figure('average this week', 'engagement', thisWeek), 'engagement')
+  return say`On average a post got ${amount}${against}.`
+}
+
 function report({ account, now }: CheckInput): AutomationReport {
   const weekEnding = (end: number): typeof account.posts =>
     account.posts.filter(({ postedAt }) => postedAt > end - WEEK_MS && postedAt <= end)
@@ -38,9 +45,10 @@ function report({ account, now }: CheckInput): AutomationReport {
   return {
     title: `Your week, ${formatShortDay(today - 7)} to ${formatShortDay(today)}`,
     lead: sayAll(
-      say`You published ${sayCount(figure('posts this week', 'posts', posts.length), 'post')}, against ${figure('posts the week before', 'posts', before.length)} the week before${growth?.isWhole && say`, and ${sayChange(growth.change, 'change this week')}`}.`,
-      average.value !== null &&
-        say`On average a post got ${sayAmount(figure('average this week', 'engagement', average.value), 'engagement')}${averageBefore !== null && say`, against ${figure('average the week before', 'engagement', averageBefore)}`}.`,
+      say`You published ${sayCount(figure('posts this week', 'posts', posts.length), 'post')}, against
+        ${figure('posts the week before', 'posts', before.length)} the week
+        before${growth?.isWhole && say`, and ${sayChange(growth.change, 'change this week')}`}.`,
+      average.value !== null && sayAverage(average.value, averageBefore),
     ),
     blocks: [
       ...(average.leftOut > 0 ? [note(describeLeftOut(average.leftOut, 'engagement'))] : []),

@@ -100,7 +100,8 @@ function measureShift(metric: 'reach' | 'engagement', posts: Post[], at: number)
   return {
     value: percent,
     display: formatSigned(percent, formatPercent),
-    sentence: say`Your ${metric} is ${change} over your latest ${figure('latest finished posts', 'posts', recentCount)} finished posts, against the same formats in the weeks before.`,
+    sentence: say`Your ${metric} is ${change} over your latest ${figure('latest finished posts', 'posts', recentCount)}
+      finished posts, against the same formats in the weeks before.`,
   }
 }
 

@@ -11,7 +11,8 @@ export const ASKS: LexiconEntry[] = [
     { type: 'often' },
   ],
   [
-    'totals?|sum(?: of| up)?|summed|in all|all in all|all together|tot(?:ted)? up|altogether|cumulative|aggregate|add(?:ed|s)? (?:up|together)|all told|lifetime(?= likes| views| comments)',
+    'totals?|sum(?: of| up)?|summed|in all|all in all|all together|tot(?:ted)? up|altogether|cumulative|aggregate|' +
+      'add(?:ed|s)? (?:up|together)|all told|lifetime(?= likes| views| comments)',
     { type: 'statistic', statistic: 'total' },
   ],
   ['(?:on |in )?average|averaged|averaging|(?<!(?:i|you) )mean', { type: 'statistic', statistic: 'mean' }],
@@ -26,7 +27,9 @@ export const ASKS: LexiconEntry[] = [
   ],
   ['ratio', { type: 'ratio' }],
   [
-    'most|highest|greatest|largest|maximum|max|peak|busiest|most (?:often|frequently|frequent|common|active)|mostly|mainly|majority|main|descending|all time high|personal (?:best|record)|pb|high score|primary|dominant|predominant|biggest|furthest|farthest|widest|broadest|heaviest|record(?= number| for)',
+    'most|highest|greatest|largest|maximum|max|peak|busiest|most (?:often|frequently|frequent|common|active)|' +
+      'mostly|mainly|majority|main|descending|all time high|personal (?:best|record)|pb|high score|primary|' +
+      'dominant|predominant|biggest|furthest|farthest|widest|broadest|heaviest|record(?= number| for)',
     { type: 'order', order: 'highest' },
   ],
   [
@@ -34,11 +37,22 @@ export const ASKS: LexiconEntry[] = [
     { type: 'order', order: 'lowest' },
   ],
   [
-    '(?:best|bestest|prime|finest|standout|star|hottest|top|strongest|highest(?= perform))(?: perform(?:ing|ed|ance))?|most (?:popular|successful|engaging|viral)|leading|leader|winner|winning|champion|champ|tops the (?:list|charts?)|(?:biggest|greatest) (?:hit|success|win|winner)|heavy hitter|mvp|goat|(?:resonated?|landed|connected|took off|take off)(?: the)? (?:most|best)|(?:popped|pop|pops) off(?: the)?(?: most| hardest)?|(?:blew up|blow up|went off)(?: the)?(?: most)?|went (?:down|over)(?: the)? best|fastest|(?:ate|slapped|slayed|hit|went|killed it|crushed it|smashed it)(?: the)? (?:most|hardest)|went (?:the )?most viral|biggest banger',
+    '(?:best|bestest|prime|finest|standout|star|hottest|top|strongest|' +
+      'highest(?= perform))(?: perform(?:ing|ed|ance))?|most (?:popular|successful|engaging|viral)|leading|leader|' +
+      'winner|winning|champion|champ|tops the (?:list|charts?)|(?:biggest|greatest) (?:hit|success|win|winner)|' +
+      'heavy hitter|mvp|goat|(?:resonated?|landed|connected|took off|take off)(?: the)? (?:most|best)|' +
+      '(?:popped|pop|pops) off(?: the)?(?: most| hardest)?|(?:blew up|blow up|went off)(?: the)?(?: most)?|' +
+      'went (?:down|over)(?: the)? best|fastest|' +
+      '(?:ate|slapped|slayed|hit|went|killed it|crushed it|smashed it)(?: the)? (?:most|hardest)|' +
+      'went (?:the )?most viral|biggest banger',
     { type: 'order', order: 'highest', isQuality: true },
   ],
   [
-    '(?:worst|bottom|weakest|poorest|lowest(?= perform))(?: perform(?:ing|ed|ance))?|least (?:popular|successful|engaging|well)|(?:poorly|badly)(?: the)? most|most (?:poorly|badly)|(?:biggest )?flops?|saddest|dodgiest|crappiest|lousiest|dead last|(?:other|opposite) end|(?:flopped|tanked|bombed|underperformed)(?: the)?(?: most| hardest| worst)?|slowest|biggest (?:dud|fail|failure|miss|l|letdown|disappointment)',
+    '(?:worst|bottom|weakest|poorest|lowest(?= perform))(?: perform(?:ing|ed|ance))?|' +
+      'least (?:popular|successful|engaging|well)|(?:poorly|badly)(?: the)? most|most (?:poorly|badly)|' +
+      '(?:biggest )?flops?|saddest|dodgiest|crappiest|lousiest|dead last|(?:other|opposite) end|' +
+      '(?:flopped|tanked|bombed|underperformed)(?: the)?(?: most| hardest| worst)?|slowest|' +
+      'biggest (?:dud|fail|failure|miss|l|letdown|disappointment)',
     { type: 'order', order: 'lowest', isQuality: true },
   ],
   ['more|less|fewer|higher|lower|bigger|greater|larger', { type: 'comparative' }],
@@ -47,7 +61,10 @@ export const ASKS: LexiconEntry[] = [
     { type: 'comparative', isQuality: true },
   ],
   [
-    'versus|than|benchmark(?= (?:my|our|reels|photos|carousels|videos)\\b)|next to|alongside|contrast|weigh(?:ed)? up|measures? up(?: to| against)?|against|compared?(?: to| with)?|compares(?: to| with)?|comparing|comparison|stacks? up(?: against| to)?|as opposed to|relative to|side by side|head to head|differ|difference|variance(?=.* between)',
+    'versus|than|benchmark(?= (?:my|our|reels|photos|carousels|videos)\\b)|next to|alongside|contrast|' +
+      'weigh(?:ed)? up|measures? up(?: to| against)?|against|compared?(?: to| with)?|compares(?: to| with)?|' +
+      'comparing|comparison|stacks? up(?: against| to)?|as opposed to|relative to|side by side|head to head|' +
+      'differ|difference|variance(?=.* between)',
     { type: 'versus' },
   ],
   [
@@ -59,7 +76,9 @@ export const ASKS: LexiconEntry[] = [
   ['how many times (?:more|as many|higher|better|bigger)', { type: 'contrast', contrast: 'ratio' }],
   ['(?:the )?rest|others?|everything else|remaining|otherwise', { type: 'rest' }],
   [
-    '(?:longest|biggest|largest) (?:gap|break|pause|silence|hiatus|stretch|time)(?: (?:i (?:have )?(?:went|gone|took) )?(?:between|without) (?:my |2 )?(?:posts|posting|a post))?|longest i (?:have )?(?:ever )?(?:went|gone) without posting',
+    '(?:longest|biggest|largest) (?:gap|break|pause|silence|hiatus|stretch|' +
+      'time)(?: (?:i (?:have )?(?:went|gone|took) )?(?:between|without) (?:my |2 )?(?:posts|posting|a post))?|' +
+      'longest i (?:have )?(?:ever )?(?:went|gone) without posting',
     { type: 'gap', order: 'highest' },
   ],
   [
@@ -68,23 +87,36 @@ export const ASKS: LexiconEntry[] = [
   ],
   ['(?:how long|how many days)(?: has it been| is it)? (?:since|ago)|(?:days|time) since', { type: 'sinceLast' }],
   [
-    `trends?|trending(?: up| down)?|(?:going|gone|went|trending) (?:up|down)(?: or (?:up|down))?|(?:go )?up or down|go down|(?<=${MEASURED} )(?:go up|drop|fall|rise|dip|improve)|improving|improved|declining|declined|dropping|rising|falling|increasing|decreasing|slipping|dropped|getting (?:better|worse)(?: or (?:better|worse))?|over time|(?<=${MEASURED} (?:is |are )?)(?:up|down)(?! to)`,
+    'trends?|trending(?: up| down)?|(?:going|gone|went|trending) (?:up|down)(?: or (?:up|down))?|' +
+      `(?:go )?up or down|go down|(?<=${MEASURED} )(?:go up|drop|fall|rise|dip|improve)|improving|improved|` +
+      'declining|declined|dropping|rising|falling|increasing|decreasing|slipping|dropped|' +
+      'getting (?:better|worse)(?: or (?:better|worse))?|over time|' +
+      `(?<=${MEASURED} (?:is |are )?)(?:up|down)(?! to)`,
     { type: 'trend' },
   ],
   [
-    'gain|gains|gained|gaining|grow|grows|grew|grown|growing|growth|increased?|changed?|(?<!many (?:followers )?(?:did|have) (?:i|we) )(?:lose|lost)|lose or gain|losing|loss|pick(?:ed)? up(?! the most)|acquired?|won(?! the)|put on(?<=followers (?:\\w+ ){1,2}put on)|(?:net )?new(?= followers?| people)|(?:am|are) (?:i|we) (?:up|down)|(?:go|went|gone) up(?: by)?(?<=(?:followers?|count) \\w+ up(?: by)?)|joined|(?<=followers )came in addition|started following(?: me)?|followed me|delta|diff|movement',
+    'gain|gains|gained|gaining|grow|grows|grew|grown|growing|growth|increased?|changed?|' +
+      '(?<!many (?:followers )?(?:did|have) (?:i|we) )(?:lose|lost)|lose or gain|losing|loss|' +
+      'pick(?:ed)? up(?! the most)|acquired?|won(?! the)|put on(?<=followers (?:\\w+ ){1,2}put on)|' +
+      '(?:net )?new(?= followers?| people)|(?:am|are) (?:i|we) (?:up|down)|' +
+      '(?:go|went|gone) up(?: by)?(?<=(?:followers?|count) \\w+ up(?: by)?)|joined|' +
+      '(?<=followers )came in addition|started following(?: me)?|followed me|delta|diff|movement',
     { type: 'growth' },
   ],
   [
-    'unfollows?(?: me| us)?|unfollowed(?: me| us)?|unfollowers|stopped following(?: me| us)?|(?<=many (?:followers )?(?:did|have) (?:i|we) )(?:lose|lost)(?! or)|lost followers|followers lost',
+    'unfollows?(?: me| us)?|unfollowed(?: me| us)?|unfollowers|stopped following(?: me| us)?|' +
+      '(?<=many (?:followers )?(?:did|have) (?:i|we) )(?:lose|lost)(?! or)|lost followers|followers lost',
     { type: 'growth', code: 'unfollows' },
   ],
   [
-    '(?<=(?:subjects?|topics?|themes?|hooks?|openings?) )works?|doing|perform|performs|performed|performing|performance|summary|overview|recap|summarize|summarise|fare|fared|how (?:did|was|were|is|are)|how well',
+    '(?<=(?:subjects?|topics?|themes?|hooks?|openings?) )works?|doing|perform|performs|performed|performing|' +
+      'performance|summary|overview|recap|summarize|summarise|fare|fared|how (?:did|was|were|is|are)|how well',
     { type: 'doing' },
   ],
   [
-    `charge|charging|tariff?s?|commercials|price|prices|pricing|priced|quote|fee|fees|cost|costs|worth|rates?|rate card|ask for|ask(?= in | per |$)|asking price|be paid|get paid|(?<=how much )money (?:should|could|can|would) ${PUBLISHER} (?:get|make|earn)(?= for)|pay me|invoice|bill`,
+    'charge|charging|tariff?s?|commercials|price|prices|pricing|priced|quote|fee|fees|cost|costs|worth|rates?|' +
+      'rate card|ask for|ask(?= in | per |$)|asking price|be paid|get paid|' +
+      `(?<=how much )money (?:should|could|can|would) ${PUBLISHER} (?:get|make|earn)(?= for)|pay me|invoice|bill`,
     { type: 'price' },
   ],
   [

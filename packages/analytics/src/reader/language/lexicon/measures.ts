@@ -10,7 +10,10 @@ const AS_NOUN =
 export const MEASURES: LexiconEntry[] = [
   metric(
     'likes',
-    `likes|liked|hearts|hearted|loved|(?<=most |more |least |much )love|like${AS_NOUN}|(?<=(?:every|each|single) )like|(?<=\\d )like(?= mark| threshold| milestone| barrier|$)|(?<=(?:comment|save|share|view) (?:and|to) )like|(?<=${WHO} |per |most |more |least |many |much )like(?! (?:i|my|to|how|what|in|on average))`,
+    `likes|liked|hearts|hearted|loved|(?<=most |more |least |much )love|like${AS_NOUN}|` +
+      '(?<=(?:every|each|single) )like|(?<=\\d )like(?= mark| threshold| milestone| barrier|$)|' +
+      '(?<=(?:comment|save|share|view) (?:and|to) )like|' +
+      `(?<=${WHO} |per |most |more |least |many |much )like(?! (?:i|my|to|how|what|in|on average))`,
   ),
   metric(
     'comments',
@@ -19,11 +22,15 @@ export const MEASURES: LexiconEntry[] = [
   metric('saves', 'saves?|saved|savings?|bookmarks?|bookmarked'),
   metric(
     'shares',
-    `shares|(?<!(?:i|we) (?:have )?)shared|(?<=single )share|sends|(?<=(?:been|was|were|got|most|people) )sent|reshares|reshared|forwarded|share${AS_NOUN}|share(?= the most| most| the least)|(?<=(?:comment|save|like|view) (?:and|to) )share|(?<=${WHO} |per |most |more |many |much |average |total )share(?! of)`,
+    'shares|(?<!(?:i|we) (?:have )?)shared|(?<=single )share|sends|(?<=(?:been|was|were|got|most|people) )sent|' +
+      `reshares|reshared|forwarded|share${AS_NOUN}|share(?= the most| most| the least)|` +
+      '(?<=(?:comment|save|like|view) (?:and|to) )share|' +
+      `(?<=${WHO} |per |most |more |many |much |average |total )share(?! of)`,
   ),
   metric(
     'views',
-    `views|viewed|visuali[sz]ations|watched|plays|played|(?:view|play)${AS_NOUN}|view(?= wise)|(?<=\\d )view|(?<=most |least )seen|(?<=people |per |most |more |many |much |average |total )(?:view|watch)`,
+    `views|viewed|visuali[sz]ations|watched|plays|played|(?:view|play)${AS_NOUN}|view(?= wise)|(?<=\\d )view|` +
+      '(?<=most |least )seen|(?<=people |per |most |more |many |much |average |total )(?:view|watch)',
   ),
   metric(
     'reach',
@@ -39,7 +46,8 @@ export const MEASURES: LexiconEntry[] = [
   ),
   metric(
     'engagementRate',
-    'engagement (?:rates?|percent|ratio|score)|rate of engagement|percent (?:of )?engagement|interaction rate|how engaged (?:is|are) (?:my|our|the) (?:audience|followers)',
+    'engagement (?:rates?|percent|ratio|score)|rate of engagement|percent (?:of )?engagement|interaction rate|' +
+      'how engaged (?:is|are) (?:my|our|the) (?:audience|followers)',
   ),
   metric('watchSeconds', 'watch times?|view duration|how long do (?:people|viewers|they) watch'),
   metric('follows', '(?<=(?:many|most|more|total|average|by) )follows'),
@@ -65,11 +73,18 @@ export const MEASURES: LexiconEntry[] = [
   ],
   ['hashtags?|tags?|tagged(?: with| as)?|hashtagged', { type: 'hashtag' }],
   [
-    'followers?(?: base)?|(?:my|our|her|his|(?<=of )the) following(?! count)|(?<=(?:biggest|largest|most|a) )(?:following|followed)|follows? (?:me|us|my account|the account|her|him)|following (?:me|us|my account|her|him)|fanbase|fan base|audience size|how (?:big|large) is my (?:audience|account|following)|size of my (?:audience|following)',
+    'followers?(?: base)?|(?:my|our|her|his|(?<=of )the) following(?! count)|' +
+      '(?<=(?:biggest|largest|most|a) )(?:following|followed)|follows? (?:me|us|my account|the account|her|him)|' +
+      'following (?:me|us|my account|her|him)|fanbase|fan base|audience size|' +
+      'how (?:big|large) is my (?:audience|account|following)|size of my (?:audience|following)',
     { type: 'followers' },
   ],
   [
-    `(?:am|are|is) ${PUBLISHER} (?:currently |even |actually )?following|${PUBLISHER} (?:am |are |currently |even |actually |myself )?(?:follows?|following)|following (?:count|number|total)|followings|accounts followed|(?<=(?:currently|profile|account|client) )follows?(?! me| us)|^following$|(?<=and |about |many )following(?! me| us)`,
+    `(?:am|are|is) ${PUBLISHER} (?:currently |even |actually )?following|` +
+      `${PUBLISHER} (?:am |are |currently |even |actually |myself )?(?:follows?|following)|` +
+      'following (?:count|number|total)|followings|accounts followed|' +
+      '(?<=(?:currently|profile|account|client) )follows?(?! me| us)|^following$|' +
+      '(?<=and |about |many )following(?! me| us)',
     { type: 'following' },
   ],
   [

@@ -24,7 +24,8 @@ export const UNITS: LexiconEntry[] = [
   unit('city', 'city|cities|towns?'),
   unit(
     'country',
-    'country|countries|countrys|nations?|markets?|locations?|geo|geography|whereabouts|where(?= (?:are|is|do|does) | my| most| in the world)(?!.*(?:count|number|rate|stand|sit))',
+    'country|countries|countrys|nations?|markets?|locations?|geo|geography|whereabouts|' +
+      'where(?= (?:are|is|do|does) | my| most| in the world)(?!.*(?:count|number|rate|stand|sit))',
   ),
   unit('gender', 'genders?|sex'),
   unit(
@@ -47,7 +48,10 @@ export const UNITS: LexiconEntry[] = [
 export const LIMITS: LexiconEntry[] = [
   limit(
     'over',
-    '(?:gone|went|got|get|go|made it) past(?= (?:the )?\\d)|(?:over|above|beyond|(?:more|higher|greater|bigger|older|better) th[ae]n|more of|in excess of|upwards of|north of|exceed(?:s|ed|ing)?|surpass(?:es|ed)?|pass(?:ed)?|cross(?:ed)?|topped|broke|broken|break|cracked|crack|cleared|beat)(?= (?:the )?(?:age (?:of )?)?(?:\\d|one ))',
+    '(?:gone|went|got|get|go|made it) past(?= (?:the )?\\d)|' +
+      '(?:over|above|beyond|(?:more|higher|greater|bigger|older|better) th[ae]n|more of|in excess of|upwards of|' +
+      'north of|exceed(?:s|ed|ing)?|surpass(?:es|ed)?|pass(?:ed)?|cross(?:ed)?|topped|broke|broken|break|cracked|' +
+      'crack|cleared|beat)(?= (?:the )?(?:age (?:of )?)?(?:\\d|one ))',
   ),
   limit(
     'under',
@@ -57,11 +61,15 @@ export const LIMITS: LexiconEntry[] = [
   limit('at most', 'at most(?= \\d)|no more than|up to(?= \\d)|(?:a )?maximum(?: of)?(?= \\d)'),
   limit('exactly', 'exactly(?= \\d| one )'),
   [
-    '(?:or|and) (?:more|over|above|up|upwards|older|higher|greater)(?! th[ae]n| \\d)(?<=(?:\\d|likes|comments|views|saves|shares|people|accounts|years|old|one) \\w+ \\w+)|(?<=\\d )and(?=$| likes| views| comments| saves| shares| followers| years)(?! \\w+ (?:over|under|above|below|at) )',
+    '(?:or|and) (?:more|over|above|up|upwards|older|higher|greater)(?! th[ae]n|' +
+      ' \\d)(?<=(?:\\d|likes|comments|views|saves|shares|people|accounts|years|old|one) \\w+ \\w+)|' +
+      '(?<=\\d )and(?=$| likes| views| comments| saves| shares| followers|' +
+      ' years)(?! \\w+ (?:over|under|above|below|at) )',
     { type: 'orBeyond', is: 'at least' },
   ],
   [
-    '(?:or|and) (?:less|fewer|under|below|younger|lower)(?! th[ae]n| \\d)(?<=(?:\\d|likes|comments|views|saves|shares|people|accounts|years|old|one) \\w+ \\w+)',
+    '(?:or|and) (?:less|fewer|under|below|younger|lower)(?! th[ae]n|' +
+      ' \\d)(?<=(?:\\d|likes|comments|views|saves|shares|people|accounts|years|old|one) \\w+ \\w+)',
     { type: 'orBeyond', is: 'at most' },
   ],
   ['(\\d+(?:\\.\\d+)?)s?', ([, digits]) => ({ type: 'number', value: Number(digits) })],
@@ -86,6 +94,7 @@ export const CURRENCIES: LexiconEntry[] = [
   currency('SGD', 'sgd|singapore(?:an)? dollars?'),
   currency(
     'other',
-    'jpy|yen|inr|rupees?|pesos?|mxn|brl|reais|krw|yuan|cny|rmb|rand|zar|naira|kron(?:a|e|or|er)|sek|nok|dkk|pln|zloty|lira|rubles?|dirhams?|aed|baht|rupiah|ringgit|hkd|hong kong dollars?',
+    'jpy|yen|inr|rupees?|pesos?|mxn|brl|reais|krw|yuan|cny|rmb|rand|zar|naira|kron(?:a|e|or|er)|sek|nok|dkk|pln|' +
+      'zloty|lira|rubles?|dirhams?|aed|baht|rupiah|ringgit|hkd|hong kong dollars?',
   ),
 ]
