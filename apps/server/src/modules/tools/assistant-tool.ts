@@ -27,7 +27,7 @@ function named(id: string): (typeof OFFERED)[number] {
 /** The built-in tools, for a chat reply. The run is part of the reply's credit, and leaves nothing in History. */
 export const runBuiltInTool = defineAssistantTool({
   description: [
-    "Runs one of the app's tools, and adds a button that opens it. Captions, pitches and plans are quicker to write yourself.",
+    "Runs one of the app's tools, and adds a button that opens it; nothing else of it is shown. Captions, pitches and plans are quicker to write yourself.",
     ...OFFERED.map(({ id, description, inputs }) => `${id}(${inputs.map(describeField).join(', ')}): ${description}`),
   ].join('\n'),
   input: z.object({

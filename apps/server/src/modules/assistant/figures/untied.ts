@@ -26,6 +26,8 @@ const COUNT_FOLLOWS = new RegExp(String.raw`^[\s*+]*\p{Lo}{0,2}${COUNT_NAME}`, '
 const COUNT_PRECEDES = new RegExp(String.raw`${COUNT_NAME}(?:\**[:：][\s*]*|(?<=\p{Lo})\p{Lo}{0,2})$`, 'iu')
 /** A date, a time or a length, which in Japanese and Chinese can touch a count's name. */
 const TIME_UNIT = /^(?:[:/年月日時週枚秒分°]|-\d\d-)/
+/** "Per 1,000 reached" is a unit. */
+const PER = /(?:\bp(?:er|or|ro|our)|\/)\s*$/i
 const NEARBY = 30
 
 /** Too large to be a quantity in a recipe or a plan, whatever the language. */
@@ -37,6 +39,7 @@ function looksLikeCount(text: string, numeral: Numeral, namesACount: boolean): b
   const after = text.slice(end, end + NEARBY)
   if (unit === 'money' || TIME_UNIT.test(after)) return false
   if (unit) return namesACount
+  if (values[0]!.value === 1000 && PER.test(text.slice(Math.max(0, start - NEARBY), start))) return false
   if (COUNT_FOLLOWS.test(after) || COUNT_PRECEDES.test(text.slice(Math.max(0, start - NEARBY), start))) return true
   const { value } = values[0]!
   const isYear = /^20[1-4]\d$/.test(text.slice(start, end))

@@ -6,7 +6,7 @@ import { clip } from '../describe.ts'
 import type { ScopedAccount } from '../scoped-account.ts'
 import { knownMetrics, postHeading, postRow } from './tables.ts'
 
-const MOST_POSTS = 6
+const MOST_POSTS = 5
 const CAPTION_TOKENS = 110
 
 /** Rows of the posts table, each followed by part of its caption. */
