@@ -94,6 +94,7 @@ describe('an untied number', () => {
     'Post 3 times a week, with 3~5 hashtags and 15~30 seconds.',
     'Aim for [2–4%](~) engagement.',
     'You want 60,000 followers.',
+    'Episode 14 reached more.',
     'That is $10 per 1,000 followers.',
     '1月のいいねは3月より多い。',
     '| Date | Posts | Saves |\n|---|---|---|\n| Jan 17 | 12 | [190](p1.saves) |',

@@ -22,7 +22,8 @@ const COUNT_NAMES = `
 
 const COUNT_NAME = `(?<!${SPACED})(?:${COUNT_NAMES})(?!${SPACED})`
 const NAMES_A_COUNT = new RegExp(COUNT_NAME, 'iu')
-const COUNT_FOLLOWS = new RegExp(String.raw`^[\s*+]*\p{Lo}{0,2}${COUNT_NAME}`, 'iu')
+// In "Episode 14 reached more", the word is a verb and the number a name.
+const COUNT_FOLLOWS = new RegExp(String.raw`^[\s*+]*\p{Lo}{0,2}(?!reach(?:e[ds]|ing))${COUNT_NAME}`, 'iu')
 const COUNT_PRECEDES = new RegExp(String.raw`${COUNT_NAME}(?:\**[:：][\s*]*|(?<=\p{Lo})\p{Lo}{0,2})$`, 'iu')
 /** A date, a time or a length, which in Japanese and Chinese can touch a count's name. */
 const TIME_UNIT = /^(?:[:/年月日時週枚秒分°]|-\d\d-)/
