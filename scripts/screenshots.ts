@@ -16,7 +16,7 @@ await openGallery(phone)
 const pictures = [
   await photograph(phone, 'Home/full', 'light'),
   await photograph(phone, 'Chat/answered', 'dark'),
-  await photograph(phone, 'Notes/list', 'light'),
+  await photograph(phone, 'Posts/grid', 'light'),
   await photograph(phone, 'Automations/full', 'dark'),
 ]
 const canvas = await browser.newPage({ viewport: { width: 2000, height: 1000 }, deviceScaleFactor: SCALE })
