@@ -15,7 +15,7 @@ export const DEAL_ADVICE: Block = {
   type: 'prose',
   markdown: [
     'Yes, $300 is low. A typical reel of yours reaches [18.4k](figure:0) people, and **[$620](figure:1)** is a fair start.',
-    '- Ask extra for the 6 months of usage rights\n- Lead with your [4.2%](figure:2) engagement rate',
+    '- Ask extra for the 6 months of usage rights\n- Lead with your [3.4%](figure:2) engagement rate',
     '> Hi there,\n> Thanks for thinking of me! My reels reach about [18k](figure:0) people.\n>\n> For a reel and ' +
       '3 stories my rate is $620, plus $230 for the usage rights.',
   ].join('\n\n'),
@@ -27,7 +27,7 @@ export const DEAL_ADVICE: Block = {
       basis: 'Your 12,480 followers and your last 12 posts',
       working: 'const total = prices.reel + 3 * prices.story\nreturn { total }',
     }),
-    figure('Engagement rate', 4.2, { measure: 'engagementRate', display: '4.20%', basis: 'Your last 12 posts' }),
+    figure('Engagement rate', 3.42, { measure: 'engagementRate', display: '3.42%', basis: 'Your last 12 posts' }),
   ],
 }
 

@@ -108,7 +108,6 @@ const settingsSchema = z.object({
 export type Settings = z.infer<typeof settingsSchema>
 export type Environment = Record<string, string | undefined>
 
-// The embedded database does not flush commits to disk, so real users' data needs PostgreSQL.
 const NEEDED_IN_LIVE = [
   'PUBLIC_URL',
   'DATABASE_URL',

@@ -11,7 +11,7 @@ const growth = sampleAutomation({
   name: 'Growth tracking',
   kind: 'growthTracking',
   threshold: 100,
-  lastCheck: { on: 'Today, 8:00 AM', finding: '+42 followers' },
+  lastCheck: { on: 'Today, 8:00 AM', finding: '+128 followers' },
 })
 const engagement = sampleAutomation({
   name: 'Engagement alert',

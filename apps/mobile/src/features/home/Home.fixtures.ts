@@ -46,12 +46,12 @@ const home: Home = {
   username: 'slowkiln.studio',
   overview,
   usage: {
-    plan: 'free',
+    plan: 'pro',
     period: '2027-01',
     resetsAt: '2027-02-01T00:00:00Z',
     resetsOn: 'Feb 1, 2027',
-    aiCredits: { used: 34, limit: 200 },
-    automationRuns: { used: 21, limit: 50 },
+    aiCredits: { used: 34, limit: 1000 },
+    automationRuns: { used: 23, limit: 100 },
   },
   unreadCount: 1,
 }
