@@ -16,3 +16,7 @@ export const useQuestion = create<{ open: (Confirmation & { settle: (isConfirmed
 export function askToConfirm(question: Confirmation): Promise<boolean> {
   return new Promise(settle => useQuestion.setState({ open: { ...question, settle } }))
 }
+
+export function askToDelete(title: string, message: string): Promise<boolean> {
+  return askToConfirm({ title, message, confirmLabel: 'Delete', isDestructive: true })
+}

@@ -3,7 +3,6 @@ import { INSTRUCTIONS_LENGTH, NAME_LENGTH } from '@iaa/contracts'
 import BellOff from 'lucide-react-native/icons/bell-off'
 import Lock from 'lucide-react-native/icons/lock'
 import Pause from 'lucide-react-native/icons/pause'
-import PencilLine from 'lucide-react-native/icons/pencil-line'
 import Play from 'lucide-react-native/icons/play'
 import Trash from 'lucide-react-native/icons/trash-2'
 import Zap from 'lucide-react-native/icons/zap'
@@ -11,7 +10,7 @@ import type { ReactNode } from 'react'
 import type { Control } from 'react-hook-form'
 import { useWatch } from 'react-hook-form'
 
-import { Banner, Button, ChooseOne, Column, FormTextField, Inline, Page, Text } from '@/components'
+import { RestoredDraftBanner, Banner, Button, ChooseOne, Column, FormTextField, Inline, Page, Text } from '@/components'
 
 import { AutomationStatus } from './AutomationStatus'
 import type { AutomationDraft } from './draft'
@@ -83,13 +82,7 @@ export function AutomationEditorContent(props: Props): ReactNode {
           action={{ label: 'Upgrade', onPress: () => props.onUpgrade(lock) }}
         />
       )}
-      {isRestored && (
-        <Banner
-          icon={PencilLine}
-          text="Your unsaved changes are back."
-          action={{ label: 'Discard', onPress: props.onDiscard }}
-        />
-      )}
+      {isRestored && <RestoredDraftBanner onDiscard={props.onDiscard} />}
       {!isCustom && <Text>{saved.instructions}</Text>}
       {saved && <SavedActions {...props} saved={saved} />}
       {offersTemplates && (

@@ -8,13 +8,13 @@ import { getUsageOptions, listAutomationRunsInfiniteOptions } from '@/api/@tanst
 import { Column, Page, PagedList, QueryState, Section, useSetGrowthThreshold } from '@/components'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { useIsOnline } from '@/lib/connectivity'
-import { openPaywall } from '@/lib/paywall'
+import { offerMoreRoom, openPaywall } from '@/lib/paywall'
 import { usePagedQuery } from '@/lib/use-paged-query'
 import { SPACE } from '@/theme'
 
 import { AutomationsContent, RunRow } from './AutomationsContent'
 import { openRun, useAutomations, useSwitch } from './mutations'
-import { explainNoRoom, hasRoom } from './room'
+import { hasRoom } from './room'
 
 function openNew(): void {
   router.push('/automations/new')
@@ -56,7 +56,9 @@ export function AutomationsScreen(): ReactNode {
                   onOpen={open}
                   onFlip={flip}
                   onThreshold={threshold.save}
-                  onCreate={() => (hasRoom(automations) ? openNew() : explainNoRoom(automations.plan, openNew))}
+                  onCreate={() =>
+                    hasRoom(automations) ? openNew() : offerMoreRoom('customAutomations', automations.plan, openNew)
+                  }
                 />
                 <Section title="Run history" />
               </Column>

@@ -8,14 +8,15 @@ import { useEffect, useState } from 'react'
 
 import { listAutomationsOptions } from '@/api/@tanstack/react-query.gen'
 import { Notice, Page, QueryState } from '@/components'
+import { offerMoreRoom } from '@/lib/paywall'
 
 import { AutomationEditorScreen } from './AutomationEditorScreen'
 import { draftFromLink } from './draft'
-import { explainNoRoom, hasRoom, NO_ROOM } from './room'
+import { hasRoom } from './room'
 
 function NoRoom({ plan }: { plan: PlanId }): ReactNode {
-  useEffect(() => explainNoRoom(plan), [plan])
-  const title = explainPaywall(NO_ROOM, plan)
+  useEffect(() => offerMoreRoom('customAutomations', plan), [plan])
+  const title = explainPaywall({ kind: 'limit', limit: 'customAutomations' }, plan)
   return PLANS[plan].isFairUse ? (
     <Notice icon={Lock} title={title} detail="Delete one that you no longer need to make room." />
   ) : (
@@ -23,7 +24,7 @@ function NoRoom({ plan }: { plan: PlanId }): ReactNode {
       icon={Lock}
       title={title}
       detail="Upgrade, and the editor opens right here."
-      action={{ label: 'See plans', onPress: () => explainNoRoom(plan) }}
+      action={{ label: 'See plans', onPress: () => offerMoreRoom('customAutomations', plan) }}
     />
   )
 }

@@ -12,7 +12,7 @@ import {
   listAutomationsQueryKey,
   runAutomationMutation,
 } from '@/api/@tanstack/react-query.gen'
-import { askToConfirm } from '@/components'
+import { askToDelete } from '@/components'
 import { queryClient, refreshTopics } from '@/lib/query-client'
 
 type Flip = (id: string, isEnabled: boolean) => void
@@ -101,12 +101,7 @@ export function useDelete(onDeleted: () => void): {
   })
 
   async function confirm({ id, name }: Automation): Promise<void> {
-    const isConfirmed = await askToConfirm({
-      title: `Delete “${name}”?`,
-      message: 'Its past runs stay in the history.',
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    })
+    const isConfirmed = await askToDelete(`Delete “${name}”?`, 'Its past runs stay in the history.')
     if (isConfirmed) remove.mutate({ path: { id } })
   }
   return { confirm, isDeleting: remove.isPending }

@@ -3,7 +3,7 @@ import type { InfiniteData } from '@tanstack/react-query'
 import { useMutation } from '@tanstack/react-query'
 
 import { deleteThreadMutation, listThreadsInfiniteQueryKey } from '@/api/@tanstack/react-query.gen'
-import { askToConfirm } from '@/components'
+import { askToDelete } from '@/components'
 import { queryClient } from '@/lib/query-client'
 
 import { writeDraft } from './drafts'
@@ -30,14 +30,7 @@ export function useDeleteThread(onDeleted?: () => void): (id: string, title: str
   })
 
   return async (id, title) => {
-    if (
-      await askToConfirm({
-        title: 'Delete this chat?',
-        message: `“${title}” and its messages will be gone for good.`,
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      })
-    )
+    if (await askToDelete('Delete this chat?', `“${title}” and its messages will be gone for good.`))
       mutate({ path: { id } })
   }
 }

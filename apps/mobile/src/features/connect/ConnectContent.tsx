@@ -36,7 +36,10 @@ interface Props {
 }
 
 function describeSwitch({ username, purgesOnIfReplaced }: ConnectedAccount): string {
-  return `If you pick another account, @${username}'s data, chats, results, notes and inbox are set aside, and deleted on ${purgesOnIfReplaced} unless you switch back.`
+  return (
+    `If you pick another account, @${username}'s data, chats, results, notes and inbox are set aside, and deleted ` +
+    `on ${purgesOnIfReplaced} unless you switch back.`
+  )
 }
 
 function Body({ step, status: { account, choices }, isNewAccountKnown, onChoose }: Props): ReactNode {

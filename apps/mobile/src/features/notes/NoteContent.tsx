@@ -1,10 +1,9 @@
 import type { Note, NoteDraft } from '@iaa/contracts'
 import { describeNoteDetail, NOTE_LENGTH } from '@iaa/contracts'
-import FilePen from 'lucide-react-native/icons/file-pen'
 import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactNode } from 'react'
 
-import { askToConfirm, Banner, Button, FormTextField, IconButton, Page, Text } from '@/components'
+import { RestoredDraftBanner, askToConfirm, Button, FormTextField, IconButton, Page, Text } from '@/components'
 import { useDraftForm } from '@/lib/drafts'
 
 import { DetailFields } from './DetailFields'
@@ -71,9 +70,7 @@ export function NoteContent({ note, isOnline, isSaving, problem, onSave, onDelet
         </>
       }
     >
-      {isRestored && (
-        <Banner icon={FilePen} text="Your unsaved changes are back." action={{ label: 'Discard', onPress: discard }} />
-      )}
+      {isRestored && <RestoredDraftBanner onDiscard={discard} />}
       {isReady && (
         <>
           <FormTextField

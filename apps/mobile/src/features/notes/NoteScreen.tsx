@@ -7,7 +7,7 @@ import { useState } from 'react'
 
 import { createNote, updateNote } from '@/api'
 import { deleteNoteMutation, listNotesOptions } from '@/api/@tanstack/react-query.gen'
-import { askToConfirm, Notice, Page, QueryPlaceholder } from '@/components'
+import { askToDelete, Notice, Page, QueryPlaceholder } from '@/components'
 import { useIsOnline } from '@/lib/connectivity'
 import { successHaptic } from '@/lib/haptics'
 import { goBack } from '@/lib/navigation'
@@ -35,12 +35,7 @@ function NoteEditor({ note }: { note?: Note }): ReactNode {
   })
 
   async function remove({ id, text }: Note, forgetDraft: () => void): Promise<void> {
-    const isConfirmed = await askToConfirm({
-      title: 'Delete this note?',
-      message: `“${text}” will be gone for good.`,
-      confirmLabel: 'Delete',
-      isDestructive: true,
-    })
+    const isConfirmed = await askToDelete('Delete this note?', `“${text}” will be gone for good.`)
     if (isConfirmed) deleting.mutate({ path: { id } }, thenLeave(forgetDraft))
   }
 

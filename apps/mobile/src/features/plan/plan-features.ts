@@ -30,7 +30,11 @@ export const PLAN_FEATURES: { label: string; of: (plan: PlanId) => string }[] = 
 ]
 
 export function summarisePlan(plan: PlanId): string {
-  return `${highestTier(plan, 'basic')} tools and automations. ${count(plan, 'aiCredits')} AI credits and ${count(plan, 'automationRuns')} runs a month. Up to ${count(plan, 'customTools')} custom tools and ${count(plan, 'customAutomations')} custom automations.`
+  return (
+    `${highestTier(plan, 'basic')} tools and automations. ${count(plan, 'aiCredits')} AI credits and ` +
+    `${count(plan, 'automationRuns')} runs a month. Up to ${count(plan, 'customTools')} custom tools and ` +
+    `${count(plan, 'customAutomations')} custom automations.`
+  )
 }
 
 /** The plans above this one, lowest first, without any that would not lift the paywall. */

@@ -3,11 +3,9 @@ import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query'
 import { router, useLocalSearchParams } from 'expo-router'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
-import { Modal } from 'react-native'
-import { useReducedMotion } from 'react-native-reanimated'
 
 import { correctPostMutation, getPostChoicesOptions, getPostOptions } from '@/api/@tanstack/react-query.gen'
-import { Page, QueryPlaceholder, showToast } from '@/components'
+import { FullScreenModal, Page, QueryPlaceholder, showToast } from '@/components'
 import { useIsOnline } from '@/lib/connectivity'
 import { openOutside } from '@/lib/links'
 import { refreshTopics } from '@/lib/query-client'
@@ -26,7 +24,6 @@ function withPending(post: PostDetails, correction: PostCorrection = {}): PostDe
 export function PostScreen(): ReactNode {
   const { id } = useLocalSearchParams<{ id: string }>()
   const isOnline = useIsOnline()
-  const isStill = useReducedMotion()
   const queryClient = useQueryClient()
   const [editing, setEditing] = useState<LabelKind>()
   const options = getPostOptions({ path: { id } })
@@ -66,13 +63,7 @@ export function PostScreen(): ReactNode {
         onOpenOutside={() => openOutside(post.permalink)}
       />
       {editing && (
-        <Modal
-          statusBarTranslucent
-          navigationBarTranslucent
-          animationType={isStill ? 'none' : 'slide'}
-          aria-label={LABEL_NAMES[editing]}
-          onRequestClose={() => setEditing(undefined)}
-        >
+        <FullScreenModal label={LABEL_NAMES[editing]} onClose={() => setEditing(undefined)}>
           <LabelContent
             kind={editing}
             names={choices?.[`${editing}s`] ?? []}
@@ -82,7 +73,7 @@ export function PostScreen(): ReactNode {
             onChoose={name => correct({ [editing]: name })}
             onClose={() => setEditing(undefined)}
           />
-        </Modal>
+        </FullScreenModal>
       )}
     </>
   )

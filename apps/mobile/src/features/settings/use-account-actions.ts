@@ -51,7 +51,8 @@ export function useAccountDeletion(): AccountAction {
     {
       title: 'Delete your account?',
       message:
-        "Your Instagram data, chats, tools, automations and inbox are removed at once, and can't be brought back. This doesn't cancel a subscription: do that in the App Store or Google Play.",
+        "Your Instagram data, chats, tools, automations and inbox are removed at once, and can't be brought back. " +
+        "This doesn't cancel a subscription: do that in the App Store or Google Play.",
       confirmLabel: 'Delete everything',
       isDestructive: true,
     },

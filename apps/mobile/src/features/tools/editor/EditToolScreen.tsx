@@ -5,7 +5,7 @@ import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactNode } from 'react'
 
 import { deleteToolMutation } from '@/api/@tanstack/react-query.gen'
-import { askToConfirm, Button, Inline, Page, QueryPlaceholder } from '@/components'
+import { askToDelete, Button, Inline, Page, QueryPlaceholder } from '@/components'
 import { useIsOnline } from '@/lib/connectivity'
 import { dropDraft } from '@/lib/drafts'
 import { refreshTopics } from '@/lib/query-client'
@@ -40,14 +40,7 @@ export function EditToolScreen(): ReactNode {
   if (!tool.isCustom) return <Redirect href={`/tools/${tool.id}`} />
 
   const confirmDelete = async (): Promise<void> => {
-    if (
-      await askToConfirm({
-        title: `Delete “${tool.name}”?`,
-        message: 'Its results stay in History.',
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      })
-    )
+    if (await askToDelete(`Delete “${tool.name}”?`, 'Its results stay in History.'))
       deleting.mutate({ path: { id: tool.id } })
   }
 

@@ -6,10 +6,11 @@ import type { ReactNode } from 'react'
 import { useEffect, useEffectEvent, useState } from 'react'
 
 import { Notice, Page, QueryPlaceholder } from '@/components'
+import { explainLimit, offerMoreRoom } from '@/lib/paywall'
 import { dropDraft, useDrafts } from '@/lib/drafts'
 
 import { useTool, useTools } from '../queries'
-import { explainLimit, hasRoom, offerMoreRoom } from '../tool-limit'
+import { hasRoom } from '../tool-limit'
 import { asNewTool, BLANK_TOOL, draftOf, NEW_TOOL_DRAFTS, toolFromMessage, toolFromOffer } from './drafts'
 import { StartContent } from './StartContent'
 import { ToolEditor } from './ToolEditor'
@@ -23,12 +24,19 @@ function Frame({ children }: { children: ReactNode }): ReactNode {
 }
 
 function AtLimit({ tools }: { tools: ToolList }): ReactNode {
-  const offer = useEffectEvent(() => offerMoreRoom(tools))
+  const offer = useEffectEvent(() => offerMoreRoom('customTools', tools.plan))
   useEffect(() => offer(), [])
-  const action = PLANS[tools.plan].isFairUse ? undefined : { label: 'See plans', onPress: () => offerMoreRoom(tools) }
+  const action = PLANS[tools.plan].isFairUse
+    ? undefined
+    : { label: 'See plans', onPress: () => offerMoreRoom('customTools', tools.plan) }
   return (
     <Frame>
-      <Notice icon={Lock} title="No room for another tool" detail={explainLimit(tools)} action={action} />
+      <Notice
+        icon={Lock}
+        title="No room for another tool"
+        detail={explainLimit('customTools', tools.plan)}
+        action={action}
+      />
     </Frame>
   )
 }
@@ -64,7 +72,10 @@ function Duplicate({ toolId, tools }: { toolId: string; tools: ToolList }): Reac
   )
 }
 
-/** Opens on the templates, or in the editor when the link gives a template or draft (`from`), a tool to `copy`, `instructions` from chat, or a whole tool that the assistant offers. */
+/**
+ * Opens on the templates, or in the editor when the link gives a template or draft (`from`), a tool to `copy`,
+ * `instructions` from chat, or a whole tool that the assistant offers.
+ */
 export function NewToolScreen(): ReactNode {
   const params = useLocalSearchParams<{ from?: string; copy?: string; instructions?: string }>()
   const { from, copy, instructions } = params

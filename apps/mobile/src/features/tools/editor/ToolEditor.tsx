@@ -2,7 +2,6 @@ import type { CustomTool, CustomToolDraft, Tool } from '@iaa/contracts'
 import { customToolSchema } from '@iaa/contracts'
 import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
-import FilePen from 'lucide-react-native/icons/file-pen'
 import Lock from 'lucide-react-native/icons/lock'
 import Play from 'lucide-react-native/icons/play'
 import type { ReactNode } from 'react'
@@ -10,7 +9,7 @@ import { useState } from 'react'
 import type { FieldPath } from 'react-hook-form'
 
 import { createTool, updateTool } from '@/api'
-import { Banner, Button, Inline, Page, Sheet, showToast, Text } from '@/components'
+import { RestoredDraftBanner, Banner, Button, Inline, Page, Sheet, showToast, Text } from '@/components'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { useIsOnline } from '@/lib/connectivity'
 import { useDraftForm } from '@/lib/drafts'
@@ -103,9 +102,7 @@ export function ToolEditor({ draftKey, initial, saved, children }: Props): React
           action={{ label: 'Upgrade', onPress: () => openPaywall(lock) }}
         />
       )}
-      {isRestored && (
-        <Banner icon={FilePen} text="Your unsaved changes are back." action={{ label: 'Discard', onPress: discard }} />
-      )}
+      {isRestored && <RestoredDraftBanner onDiscard={discard} />}
       {isReady && <EditorContent form={form} onPreview={() => setIsPreviewOpen(true)} />}
       {children}
       <Sheet isOpen={isPreviewOpen} title="What this tool can see" onClose={() => setIsPreviewOpen(false)}>

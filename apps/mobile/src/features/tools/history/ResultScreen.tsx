@@ -4,7 +4,7 @@ import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactNode } from 'react'
 
 import { deleteToolRunMutation } from '@/api/@tanstack/react-query.gen'
-import { askToConfirm, IconButton, Page, QueryPlaceholder, showToast, Text } from '@/components'
+import { askToDelete, IconButton, Page, QueryPlaceholder, showToast, Text } from '@/components'
 import { useIsOnline } from '@/lib/connectivity'
 import { goBack } from '@/lib/navigation'
 import { refreshTopics } from '@/lib/query-client'
@@ -42,14 +42,7 @@ export function ResultScreen(): ReactNode {
 
   const runAgain = tools?.some(tool => tool.id === run.toolId) ? repeat : undefined
   const confirmDelete = async (): Promise<void> => {
-    if (
-      await askToConfirm({
-        title: 'Delete this result?',
-        message: 'It will be removed from History for good.',
-        confirmLabel: 'Delete',
-        isDestructive: true,
-      })
-    )
+    if (await askToDelete('Delete this result?', 'It will be removed from History for good.'))
       deleting.mutate({ path: { id: run.id } })
   }
 

@@ -5,12 +5,12 @@ import SearchX from 'lucide-react-native/icons/search-x'
 import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
-import { Modal, View } from 'react-native'
-import { useReducedMotion } from 'react-native-reanimated'
+import { View } from 'react-native'
 import { useDebounce } from 'use-debounce'
 
 import { getPostOptions, listPostsInfiniteOptions } from '@/api/@tanstack/react-query.gen'
 import {
+  FullScreenModal,
   Button,
   Field,
   Icon,
@@ -30,18 +30,11 @@ import { SPACE } from '@/theme'
 const TYPING_PAUSE_MS = 250
 
 function PostPicker({ onPick, onClose }: { onPick: (post: Post) => void; onClose: () => void }): ReactNode {
-  const isStill = useReducedMotion()
   const [typed, setTyped] = useState('')
   const [search] = useDebounce(typed.trim(), TYPING_PAUSE_MS)
   const posts = usePagedQuery(listPostsInfiniteOptions({ query: { search } }))
   return (
-    <Modal
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType={isStill ? 'none' : 'slide'}
-      aria-label="Choose a post"
-      onRequestClose={onClose}
-    >
+    <FullScreenModal label="Choose a post" onClose={onClose}>
       <Page
         kind="bare"
         title="Choose a post"
@@ -76,7 +69,7 @@ function PostPicker({ onPick, onClose }: { onPick: (post: Post) => void; onClose
           }
         />
       </Page>
-    </Modal>
+    </FullScreenModal>
   )
 }
 
