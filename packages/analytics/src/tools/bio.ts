@@ -6,12 +6,23 @@ import { detectLanguage, fitWithin, isContentWord, measureVoice, postsAbout, wor
 
 export const BIO_LIMIT = 150
 
-const CONTACT =
-  /\S@[\w-]+\.\w|[📩📧✉💌📬📨]|\b(?:dms?|e-?mail|contact\w*|conta[tk]\w*|kontakt\w*|[ce]ollabs?|colab\w*|[ie]nquir\w+|bookings?|management|mgmt|whatsapp)\b|問い?合わ?せ|依頼|連絡/u
-const PROMISE =
-  /\b(?:help\w*|teach\w*|shar(?:e|ing)|show(?:ing)?|learn|follow (?:for|along)|how to|tips?|recipes?|guides?|ideas|tutorials?|reviews?|workouts?|videos|notes|lessons|advice|finds|outfits|routines|behind the scenes|inspo|inspiration|daily|weekly|every|new)\b/
-const ROLE =
-  /\b(?:baker|chef|cook|coach|trainer|artist|photographer|designer|stylist|illustrator|writer|author|musician|teacher|nutritionist|dietitian|runner|gardener|potter|travel\w*|food\w*|fitness|fashion|beauty|skincare|makeup|yoga|diy|finance|parenting|gaming)\b/
+const CONTACT = new RegExp(
+  `${
+    String.raw`\S@[\w-]+\.\w|\b(?:dms?|e-?mail|contact\w*|conta[tk]\w*|kontakt\w*|[ce]ollabs?|` +
+    String.raw`colab\w*|[ie]nquir\w+|bookings?|management|mgmt|whatsapp)\b|`
+  }[📩📧✉💌📬📨]|問い?合わ?せ|依頼|連絡`,
+  'u',
+)
+const PROMISE = new RegExp(
+  String.raw`\b(?:help\w*|teach\w*|shar(?:e|ing)|show(?:ing)?|learn|follow (?:for|along)|how to|tips?|recipes?|` +
+    String.raw`guides?|ideas|tutorials?|reviews?|workouts?|videos|notes|lessons|advice|finds|outfits|routines|` +
+    String.raw`behind the scenes|inspo|inspiration|daily|weekly|every|new)\b`,
+)
+const ROLE = new RegExp(
+  String.raw`\b(?:baker|chef|cook|coach|trainer|artist|photographer|designer|stylist|illustrator|writer|author|` +
+    String.raw`musician|teacher|nutritionist|dietitian|runner|gardener|potter|travel\w*|food\w*|fitness|fashion|` +
+    String.raw`beauty|skincare|makeup|yoga|diy|finance|parenting|gaming)\b`,
+)
 
 /** Whether a bio does each of its four jobs. Null means that it could not be judged. */
 export interface BioChecks {

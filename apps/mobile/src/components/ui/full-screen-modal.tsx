@@ -11,7 +11,13 @@ interface Props {
 /** Slides a whole page over the screen, for a choice that needs the keyboard. */
 export function FullScreenModal({ label, onClose, children }: Props): ReactNode {
   return (
-    <Modal statusBarTranslucent navigationBarTranslucent animationType={useReducedMotion() ? 'none' : 'slide'} aria-label={label} onRequestClose={onClose}>
+    <Modal
+      statusBarTranslucent
+      navigationBarTranslucent
+      animationType={useReducedMotion() ? 'none' : 'slide'}
+      aria-label={label}
+      onRequestClose={onClose}
+    >
       {children}
     </Modal>
   )

@@ -10,7 +10,7 @@ import type { ReactNode } from 'react'
 import type { Control } from 'react-hook-form'
 import { useWatch } from 'react-hook-form'
 
-import { RestoredDraftBanner, Banner, Button, ChooseOne, Column, FormTextField, Inline, Page, Text } from '@/components'
+import { Banner, Button, ChooseOne, Column, FormTextField, Inline, Page, RestoredDraftBanner, Text } from '@/components'
 
 import { AutomationStatus } from './AutomationStatus'
 import type { AutomationDraft } from './draft'

@@ -3,7 +3,7 @@ import { describeNoteDetail, NOTE_LENGTH } from '@iaa/contracts'
 import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactNode } from 'react'
 
-import { RestoredDraftBanner, askToConfirm, Button, FormTextField, IconButton, Page, Text } from '@/components'
+import { askToConfirm, Button, FormTextField, IconButton, Page, RestoredDraftBanner, Text } from '@/components'
 import { useDraftForm } from '@/lib/drafts'
 
 import { DetailFields } from './DetailFields'

@@ -14,7 +14,7 @@ import { findPreviousResult } from './history.ts'
 import type { NewRun } from './run-record.ts'
 import { beginRun, recordFailure, recordResult, RepeatedRequest, settleRun } from './run-record.ts'
 
-interface Work {
+interface RunToAttempt {
   user: UserRow
   account: CurrentAccount
   run: NewRun
@@ -40,7 +40,7 @@ function explain(runtime: Runtime, run: NewRun, error: unknown): string {
  * Works on a run in the background, so that it outlives its request. The credit is reserved at the first model call;
  * a tool that makes none is stored and charged in one transaction.
  */
-export function attemptRun(runtime: Runtime, { user, account, run, isRepeat, perform }: Work): RunInProgress {
+export function attemptRun(runtime: Runtime, { user, account, run, isRepeat, perform }: RunToAttempt): RunInProgress {
   const begun = Promise.withResolvers<void>()
   let reservation: Promise<CreditHold> | undefined
 

@@ -69,8 +69,11 @@ const vocabulary = once(() => {
 })
 
 /** Words that follow "mention" or "hashtag" without being what is searched for. */
-const NOT_A_TERM =
-  /^(?:the|a|an|of|my|any|either|neither|both|in|on|at|it|that|them|this|i|is|are|was|do|does|did|and|or|not|with|to|for|per|words?|phrase|term|keyword|hashtags?|tag|about|anything|something|someone|anyone|emojis?|questions?|links?|specifically|versus|gets?|got|has|have|should|works?|by|["#].*)$/
+const NOT_A_TERM = new RegExp(
+  '^(?:the|a|an|of|my|any|either|neither|both|in|on|at|it|that|them|this|i|is|are|was|do|does|did|and|or|not|with|' +
+    'to|for|per|words?|phrase|term|keyword|hashtags?|tag|about|anything|something|someone|anyone|emojis?|' +
+    'questions?|links?|specifically|versus|gets?|got|has|have|should|works?|by|["#].*)$',
+)
 
 interface Match {
   /** Null for filler. */

@@ -6,8 +6,8 @@ import type { ReactNode } from 'react'
 import { useEffect, useEffectEvent, useState } from 'react'
 
 import { Notice, Page, QueryPlaceholder } from '@/components'
-import { explainLimit, offerMoreRoom } from '@/lib/paywall'
 import { dropDraft, useDrafts } from '@/lib/drafts'
+import { explainLimit, offerMoreRoom } from '@/lib/paywall'
 
 import { useTool, useTools } from '../queries'
 import { hasRoom } from '../tool-limit'

@@ -9,7 +9,7 @@ import { useState } from 'react'
 import type { FieldPath } from 'react-hook-form'
 
 import { createTool, updateTool } from '@/api'
-import { RestoredDraftBanner, Banner, Button, Inline, Page, Sheet, showToast, Text } from '@/components'
+import { Banner, Button, Inline, Page, RestoredDraftBanner, Sheet, showToast, Text } from '@/components'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { useIsOnline } from '@/lib/connectivity'
 import { useDraftForm } from '@/lib/drafts'

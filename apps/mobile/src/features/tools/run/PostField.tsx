@@ -10,9 +10,9 @@ import { useDebounce } from 'use-debounce'
 
 import { getPostOptions, listPostsInfiniteOptions } from '@/api/@tanstack/react-query.gen'
 import {
-  FullScreenModal,
   Button,
   Field,
+  FullScreenModal,
   Icon,
   IconButton,
   Page,

@@ -47,7 +47,8 @@ function sayConfidence(times: BestTimes): Sentence {
       : say`Treat it as a lead, not a rule. ${slotName(best)} rests on ${count} posts, and there is no clear difference between them and your others yet.`,
     isOneFormat && `All of them are ${FORMAT_NOUNS[format!]}s, so the format may deserve the credit.`,
     highest !== best &&
-      say`${slotName(highest)} scores higher still, but on only ${sayCount(figure(`posts on ${slotName(highest)}`, 'posts', highest.posts), 'post')}, which is too few to rank.`,
+      say`${slotName(highest)} scores higher still, but on only
+        ${sayCount(figure(`posts on ${slotName(highest)}`, 'posts', highest.posts), 'post')}, which is too few to rank.`,
   )
 }
 
@@ -84,7 +85,8 @@ function run(context: ToolContext): ToolOutcome {
     const missing = BEST_TIMES.fewestPosts - times.postCount
     const nextStep =
       missing > 0
-        ? `Publish ${countOf(missing, 'more post')}, and keep to the same two or three weekly slots: a slot is ranked once it has ${BEST_TIMES.fewestInSlot}. This run cost no credit.`
+        ? `Publish ${countOf(missing, 'more post')}, and keep to the same two or three weekly slots: ` +
+          `a slot is ranked once it has ${BEST_TIMES.fewestInSlot}. This run cost no credit.`
         : 'Scores need like counts and at least one follower. Show like counts on your posts in Instagram, then run this again. This run cost no credit.'
     return report(context, { answer: blocks, sample, nextStep, evidence, isFree: true })
   }

@@ -5,7 +5,7 @@ import { ModelFailure, writingToResult } from '../../assistant/index.ts'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { captionsIn, closingWords } from './captions/options.ts'
 import { simpleDrafts } from './captions/simple-drafts.ts'
-import type { Tone } from './captions/tones.ts'
+import type { CaptionTone } from './captions/tones.ts'
 import { TONES } from './captions/tones.ts'
 import { describeVoice } from './captions/voice-notes.ts'
 import type { Shortfall } from './shared/model-part.ts'
@@ -17,23 +17,33 @@ const OPTIONS = 3
 const EXAMPLES = 2
 
 const TASK = `# This reply: captions
-The creator's message is what their next post is about. Write three captions for it that their followers would take for theirs. Write everything, labels too, in the language of their captions, unless they ask for another.
+The creator's message is what their next post is about. Write three captions for it that their followers would take \
+for theirs. Write everything, labels too, in the language of their captions, unless they ask for another.
 
-Put each caption in one blockquote, under a bold label of two or three words that names its angle. Start with the first label.
-- The first is the one that you would post, in the full shape of their own captions: their kind of opening, line breaks, letter case, emoji, sign-off, and any block of details that they always give. The other two take clearly different angles, and one is much shorter.
-- The first line has to earn the tap on "more". Use every detail that they gave, and give readers one natural thing to do.
-- Borrow their manner, never another post's facts. Add no tastes, results, prices, dates or @names that they did not give: write around a gap, and leave a {blank} only for what the post cannot do without.
-- End with as many hashtags as they usually use, but at most ${CAPTION_LIMITS.hashtags}, which is Instagram's limit: their own where they fit, and this subject's. If they say that it is paid or gifted, disclose it as they do; otherwise never.
+Put each caption in one blockquote, under a bold label of two or three words that names its angle. \
+Start with the first label.
+- The first is the one that you would post, in the full shape of their own captions: \
+their kind of opening, line breaks, letter case, emoji, sign-off, and any block of details that they always give. \
+The other two take clearly different angles, and one is much shorter.
+- The first line has to earn the tap on "more". Use every detail that they gave, and give readers one natural thing to \
+do.
+- Borrow their manner, never another post's facts. Add no tastes, results, prices, dates or @names that they did not \
+give: write around a gap, and leave a {blank} only for what the post cannot do without.
+- End with as many hashtags as they usually use, but at most ${CAPTION_LIMITS.hashtags}, which is Instagram's limit: \
+their own where they fit, and this subject's. If they say that it is paid or gifted, disclose it as they do; \
+otherwise never.
 Close with one sentence: which to post and why, from what has worked for them, and when.`
 
 const CHECKS = {
   label: 'Checks',
-  detail: `Each caption has at most ${CAPTION_LIMITS.characters.toLocaleString('en-US')} characters and ${CAPTION_LIMITS.hashtags} hashtags, and differs from every one that you have published`,
+  detail:
+    `Each caption has at most ${CAPTION_LIMITS.characters.toLocaleString('en-US')} characters and ` +
+    `${CAPTION_LIMITS.hashtags} hashtags, and differs from every one that you have published`,
 }
 
 interface Commission {
   topic: string
-  tone: Tone
+  tone: CaptionTone
   /** What the last run gave for this topic. */
   offered: string[]
   isPublished: (caption: string) => boolean

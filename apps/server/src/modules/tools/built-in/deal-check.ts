@@ -22,7 +22,7 @@ import {
 import { readMessage } from './deals/read-message.ts'
 import { replyToBrand } from './deals/reply.ts'
 import { TERM_IDS, TERMS } from './deals/terms.ts'
-import type { Part } from './shared/report.ts'
+import type { ReportPart } from './shared/report.ts'
 import { list, report, section } from './shared/report.ts'
 
 const ID = 'deal-check'
@@ -31,7 +31,7 @@ export function offerDealCheck(label: string, values: Record<string, string>): B
   return { type: 'offer', label, opens: 'tool', toolId: ID, values }
 }
 
-function termsToPushBackOn({ terms = [] }: Deal): Part {
+function termsToPushBackOn({ terms = [] }: Deal): ReportPart {
   return list(
     TERM_IDS.filter(id => terms.includes(id)).map(id => ({ title: TERMS[id].label, detail: TERMS[id].advice })),
   )
@@ -56,18 +56,23 @@ async function readOffer(context: ToolContext, currency?: string): ReturnType<ty
 function warnOfScam(context: ToolContext, deal: Deal, correction: Block): ToolOutcome {
   return report(context, {
     answer: [
-      say`Don't take this one. They want your money or your login, and a real partner needs neither: in a real deal the brand pays you. It is either a scam or a way to sell to you.`,
+      say`Don't take this one. They want your money or your login, and a real partner needs neither:
+        in a real deal the brand pays you. It is either a scam or a way to sell to you.`,
       {
         type: 'draft',
         label: 'If you want to answer',
-        text: "Thanks for getting in touch. I don't pay to take part or share account access. If you have a budget for a paid partnership, send the brief from your company email and I'll quote for it.",
+        text:
+          "Thanks for getting in touch. I don't pay to take part or share account access. " +
+          "If you have a budget for a paid partnership, send the brief from your company email and I'll quote for " +
+          'it.',
       },
       ...section('Also in their terms', termsToPushBackOn({ terms: deal.terms!.filter(id => id !== 'payFirst') })),
       correction,
     ],
     sample: ratePosts(context.account.posts),
     nextStep:
-      'Pay nothing and open none of their links. If they name a brand that you know, ask it through its own website. If you already gave a password or card, change or block it now.',
+      'Pay nothing and open none of their links. If they name a brand that you know, ask it through its own ' +
+      'website. If you already gave a password or card, change or block it now.',
     evidence: [{ label: 'Terms', detail: TERMS.payFirst.advice }],
   })
 }

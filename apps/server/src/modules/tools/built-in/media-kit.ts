@@ -5,10 +5,10 @@ import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { askForDollarValue, CURRENCY_FIELD, PER_DOLLAR_FIELD, readDollarValue } from './deals/currency.ts'
 import { ownRatesIn } from './deals/form.ts'
 import { gatherKit } from './media-kit/gather.ts'
-import type { Part } from './shared/report.ts'
+import type { ReportPart } from './shared/report.ts'
 import { report, section } from './shared/report.ts'
 
-async function readPrices(context: ToolContext): Promise<{ prices: PriceList | null; saved?: Part }> {
+async function readPrices(context: ToolContext): Promise<{ prices: PriceList | null; saved?: ReportPart }> {
   const { currency } = context.inputs
   if (!currency) return { prices: null }
   const ownRates = ownRatesIn(await context.notes(), currency)
@@ -32,7 +32,7 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
     sample: ratePosts(account.posts),
     detail: [
       kit.reach.length > 0 && { type: 'bars', title: 'Typical reach by format', bars: kit.reach },
-      ...kit.audience.map((chart): Part => ({ type: 'bars', ...chart })),
+      ...kit.audience.map((chart): ReportPart => ({ type: 'bars', ...chart })),
       gap ? note(`${gap}, so the page has no audience.`) : null,
       ...section('Best posts', kit.posts.length > 0 && { type: 'posts', posts: kit.posts }),
       ...section(

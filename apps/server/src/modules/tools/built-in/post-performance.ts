@@ -55,7 +55,10 @@ function sayOverallRank(account: Account, post: Post, { metric }: Verdict): Sent
   const own = post[metric]
   return own === null
     ? null
-    : say`By ${METRIC_WORDS[metric].name} so far, it is ${ordinalOf(ranked.filter(({ value }) => value > own).length + 1)} of your ${figure('posts ranked', 'posts', ranked.length)} posts${ranked.length < account.posts.length && ' with a known count'}.`
+    : say`By ${METRIC_WORDS[metric].name} so far, it is
+      ${ordinalOf(ranked.filter(({ value }) => value > own).length + 1)} of your
+      ${figure('posts ranked', 'posts', ranked.length)}
+      posts${ranked.length < account.posts.length && ' with a known count'}.`
 }
 
 function withoutPeers(context: ToolContext, post: Post, group: PeerGroup): ToolOutcome {
@@ -138,12 +141,16 @@ function run(context: ToolContext): ToolOutcome {
       ),
     ],
     nextStep: isTooEarly(group, verdict)
-      ? `Answer its comments while it is fresh, and run this again after ${formatDateTime(post.postedAt + SETTLING_DAYS * DAY_MS, account.timeZone)}. This run cost no credit.`
+      ? 'Answer its comments while it is fresh, and run this again after ' +
+        `${formatDateTime(post.postedAt + SETTLING_DAYS * DAY_MS, account.timeZone)}. This run cost no credit.`
       : `For your next ${FORMAT_NOUNS[post.mediaType]}, ${change.action}.`,
     evidence: [
       {
         label: 'Compared with',
-        detail: `The ${countOf(group.baseline.length, noun)} of its time, by ${METRIC_WORDS[verdict.metric].name}${group.basis === 'dayOne' ? ' after 24 hours' : ''}. “Typical” is their median`,
+        detail:
+          `The ${countOf(group.baseline.length, noun)} of its time, by ` +
+          `${METRIC_WORDS[verdict.metric].name}${group.basis === 'dayOne' ? ' after 24 hours' : ''}. ` +
+          '“Typical” is their median',
       },
       {
         label: 'Verdict',

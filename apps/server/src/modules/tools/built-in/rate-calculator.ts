@@ -22,7 +22,7 @@ import { upperFirst } from 'es-toolkit'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { askForDollarValue, CURRENCY_FIELD, PER_DOLLAR_FIELD, rangeFigure, readDollarValue } from './deals/currency.ts'
 import { deliverableReach } from './deals/reach.ts'
-import type { Part } from './shared/report.ts'
+import type { ReportPart } from './shared/report.ts'
 import { cards, list, report, section } from './shared/report.ts'
 
 const DELIVERABLE_ALIASES: Record<Deliverable, string[]> = {
@@ -55,7 +55,7 @@ function priceAt({ account, deliverable, perDollar }: Pricing, rate: number, ite
   return priceRange(account.profile.followers, rate, item, perDollar)
 }
 
-function arithmetic(pricing: Pricing, rate: number): Part {
+function arithmetic(pricing: Pricing, rate: number): ReportPart {
   const { account, deliverable, currency, perDollar } = pricing
   const price = priceAt(pricing, rate)
   const isConverted = needsDollarValue(currency)
@@ -92,25 +92,29 @@ function sayCostOfReach({ account, deliverable, currency }: Pricing, fee: number
   const shown = figure('cost per 1,000 reached', 'price', cost, {
     display: formatMoney(cost, currency, cost < 1000 ? 2 : 0),
   })
-  return say`Brands compare offers on this. A fee of ${formatMoney(fee, currency)} comes to ${shown}, since your typical ${sold.noun} reaches ${sold.reach} accounts (${sold.reach.basis}).`
+  return say`Brands compare offers on this. A fee of ${formatMoney(fee, currency)} comes to ${shown}, since your
+    typical ${sold.noun} reaches ${sold.reach} accounts (${sold.reach.basis}).`
 }
 
 /** The fee, the rate that it was priced from and the reach all describe the same thing. */
-function replyDraft({ account, deliverable }: Pricing, fee: string, rate: string | false): Part {
+function replyDraft({ account, deliverable }: Pricing, fee: string, rate: string | false): ReportPart {
   const { followers, name, username } = account.profile
   const sold = deliverableReach(account, deliverable)
-  const standing = say`I have ${sayCount(figure('followers', 'followers', followers), 'follower')}${rate && ` and ${rate}`}${sold && say`, and my typical ${sold.noun} reaches ${sayCount(sold.reach, 'account')}`}.`
+  const reach = sold && say`, and my typical ${sold.noun} reaches ${sayCount(sold.reach, 'account')}`
+  const audience = sayCount(figure('followers', 'followers', followers), 'follower')
+  const standing = say`I have ${audience}${rate && ` and ${rate}`}${reach}.`
   const text = [
     'Hi [name],',
     `Thanks for getting in touch. My fee for one ${deliverable} is ${fee}. ${standing.text}`,
-    'That covers making it and publishing it on my account. If you would like usage rights or exclusivity, tell me what you need and I will quote for those too. What dates do you have in mind?',
+    'That covers making it and publishing it on my account. If you would like usage rights or exclusivity, tell ' +
+      'me what you need and I will quote for those too. What dates do you have in mind?',
     name || `@${username}`,
   ].join('\n\n')
   return { type: 'draft', label: 'Reply to a brand', text }
 }
 
 /** With no engagement rate there is no price, but the multiplier is never below 1, so there is a floor. */
-function floorOnly(context: ToolContext, answer: Part[], pricing: Pricing): ToolOutcome {
+function floorOnly(context: ToolContext, answer: ReportPart[], pricing: Pricing): ToolOutcome {
   const { followers } = context.account.profile
   const floors = DELIVERABLES.map(item => rangeFigure(item, priceAt(pricing, 0, item), pricing.currency))
   return report(context, {
@@ -177,7 +181,9 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
     ],
     nextStep: isToken
       ? 'Work out what the hours would cost you, and put that fee in the reply.'
-      : `${reading.outlier ? 'Quote from your median, which you can repeat. ' : ''}Open at ${fee}, and go no lower than ${formatMoney(quoted.low, currency)}. If their budget is smaller, offer less work instead of a discount.`,
+      : `${reading.outlier ? 'Quote from your median, which you can repeat. ' : ''}Open at ${fee}, and go no lower ` +
+        `than ${formatMoney(quoted.low, currency)}. If their budget is smaller, offer less work instead of a ` +
+        'discount.',
     evidence,
     followUps: ['What is my engagement rate?', 'Who is my audience?'],
   })

@@ -14,16 +14,22 @@ import { report } from './shared/report.ts'
 const HITS_QUOTED = 6
 
 const TASK = `# This reply: the week's plan
-Plan the creator's next seven days, so that they could start shooting now. Write all of it, labels and dates too, in the language of their captions, unless they ask for another.
+Plan the creator's next seven days, so that they could start shooting now. Write all of it, labels and dates too, in \
+the language of their captions, unless they ask for another.
 
 Open with one sentence: the week's bet, and the figure behind it. Then, for each post in date order:
 - A bold line with the date, time, format and a working title.
-- A short list: the hook (the exact words on the first frame or slide), three or four shots on one line, and why, in one sentence that names the post, pattern or comment of theirs that it builds on, with its figure.
+- A short list: the hook (the exact words on the first frame or slide), three or four shots on one line, and why, in \
+one sentence that names the post, pattern or comment of theirs that it builds on, with its figure.
 - The caption in a blockquote, ready to paste: short, in their voice, with up to five of their kind of hashtags.
 Close with a line or two: what to shoot together, a story to go between, and the one number to check next week.
 
-Each idea is a specific new piece, not a theme, and they differ in purpose: the next episode of what works best, an answer to what followers keep asking, one to be saved or shared, at most one experiment. Fit the season. Repeat nothing that they posted lately or that the last plan proposed. Prefer ideas that need no facts which you lack, such as a round-up of their own posts; where a result, place or price is theirs to supply, leave a {blank}.
-Use the computed times, and choose each format yourself. Their notes and what they say about this week come first: fit the number of posts, the days and the subjects to them, and work toward their goal.`
+Each idea is a specific new piece, not a theme, and they differ in purpose: the next episode of what works best, an \
+answer to what followers keep asking, one to be saved or shared, at most one experiment. Fit the season. \
+Repeat nothing that they posted lately or that the last plan proposed. Prefer ideas that need no facts which you lack, \
+such as a round-up of their own posts; where a result, place or price is theirs to supply, leave a {blank}.
+Use the computed times, and choose each format yourself. Their notes and what they say about this week come first: \
+fit the number of posts, the days and the subjects to them, and work toward their goal.`
 
 async function run(context: ToolContext): Promise<ToolOutcome> {
   const { account, now, inputs, write } = context
@@ -31,7 +37,9 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   const last = await context.previous()
   const schedule = {
     label: 'Times',
-    detail: `Your weekly pace over 90 days or 14, whichever is higher, kept between ${PLANNED_POSTS.fewest} and ${PLANNED_POSTS.most} posts, at your best times, one a day`,
+    detail:
+      `Your weekly pace over 90 days or 14, whichever is higher, kept between ${PLANNED_POSTS.fewest} and ` +
+      `${PLANNED_POSTS.most} posts, at your best times, one a day`,
   }
   const instead = 'This is an outline, without hooks, shots or captions.'
   const { value: writing, shortfall } = await tryModel(context, instead, () =>

@@ -13,7 +13,8 @@ import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 type CustomToolSpec = Pick<CustomToolRow, 'name' | 'description' | 'instructions' | 'scopes' | 'inputs'>
 
 const TASK =
-  'The creator made a tool, and their message is its instructions. Carry them out and give only the finished result, with no preamble. If they need data that you were not given, say which data is missing.'
+  'The creator made a tool, and their message is its instructions. Carry them out and give only the finished ' +
+  'result, with no preamble. If they need data that you were not given, say which data is missing.'
 
 /** The instructions with each input in its place. Inputs that they never mention are listed after them. */
 function fillIn({ instructions, inputs: fields }: CustomToolSpec, inputs: ToolInputs): string {

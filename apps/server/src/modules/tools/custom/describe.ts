@@ -7,10 +7,14 @@ import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 
 const SCOPES = Object.entries(SCOPE_WORDS).map(([scope, { detail }]) => `${scope}: ${detail}.`)
 
-const INSTRUCTIONS = `An Instagram creator describes a tool that they want to reuse. Fill in its editor, in the language that they write in. If you get several of their chat messages, the last is what the tool should do, and the earlier ones only say what it refers to.
+const INSTRUCTIONS = `An Instagram creator describes a tool that they want to reuse. Fill in its editor, in the \
+language that they write in. If you get several of their chat messages, the last is what the tool should do, and the \
+earlier ones only say what it refers to.
 - name: two to four words. description: one short line.
-- instructions: what they would tell an assistant that already knows their account and voice, in the first person and standing alone: the job, the data to use, and the form and length of the result. Name each input as {Label}.
-- inputs: only what changes from run to run, often none. Leave out "key". A "post" input picks one of their posts, and a "choice" needs choices.
+- instructions: what they would tell an assistant that already knows their account and voice, in the first person and \
+standing alone: the job, the data to use, and the form and length of the result. Name each input as {Label}.
+- inputs: only what changes from run to run, often none. Leave out "key". A "post" input picks one of their posts, and \
+a "choice" needs choices.
 - scopes: those that the job needs. ${SCOPES.join(' ')}`
 
 /** A button that opens the editor with this tool filled in. */

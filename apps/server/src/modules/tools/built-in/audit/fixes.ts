@@ -116,7 +116,9 @@ const checkWinningFormat: Check = ({ account, findings }) => {
     finding &&
     winner.posts < total * 0.4 && {
       title: `Make more ${winner.label.toLowerCase()}`,
-      evidence: say`${{ type: 'text', text: finding.detail, figures: finding.figures }} Yet they make up only ${figure(`${winner.label}, share of recent posts`, 'percent', Math.round((winner.posts / total) * 100))} of your recent posts.`,
+      evidence: say`${{ type: 'text', text: finding.detail, figures: finding.figures }} Yet they make up only
+        ${figure(`${winner.label}, share of recent posts`, 'percent', Math.round((winner.posts / total) * 100))} of
+        your recent posts.`,
       action: finding.action,
       weight: finding.strength,
     }
@@ -159,7 +161,9 @@ const checkQuestions: Check = ({ account, findings }) => {
     comments !== null &&
     !findings.some(({ id }) => id.startsWith('try:question')) && {
       title: 'Invite comments',
-      evidence: say`${figure('captions with a question', 'posts', asking)} of your last ${figure('captions', 'posts', sample.length)} captions ${asking === 1 ? 'asks' : 'ask'} a question, and a typical post gets ${sayAmount(figure('typical comments', 'comments', comments), 'comments')}.`,
+      evidence: say`${figure('captions with a question', 'posts', asking)} of your last
+        ${figure('captions', 'posts', sample.length)} captions ${asking === 1 ? 'asks' : 'ask'} a question, and a
+        typical post gets ${sayAmount(figure('typical comments', 'comments', comments), 'comments')}.`,
       action: 'End your next five captions with a question that takes one word to answer.',
       weight: comments < 3 ? 2.9 : 2,
     }
@@ -173,7 +177,9 @@ const checkUnanswered: Check = ({ account, now }) => {
     question &&
     waiting > question.comments.length / 2 && {
       title: 'Answer what followers keep asking',
-      evidence: say`${figure('comments that ask it', 'comments', question.comments.length)} comments in the last 30 days ask much the same as “${oneLine(question.example.text)}”, and ${figure('of them unanswered', 'comments', waiting)} have no reply.`,
+      evidence: say`${figure('comments that ask it', 'comments', question.comments.length)} comments in the last 30
+        days ask much the same as “${oneLine(question.example.text)}”, and
+        ${figure('of them unanswered', 'comments', waiting)} have no reply.`,
       action: 'Reply to them, and make the answer your next post.',
       weight: 4,
     }
@@ -188,7 +194,9 @@ const checkTiming: Check = ({ account, now }) => {
     slot &&
     used < latest.length / 4 && {
       title: 'Use your best time slot',
-      evidence: say`${slotName(slot)} scores highest over ${figure('posts in the slot', 'posts', slot.posts)} posts, and you used it for ${figure('recent posts in the slot', 'posts', used)} of your last ${figure('latest posts', 'posts', latest.length)}.`,
+      evidence: say`${slotName(slot)} scores highest over ${figure('posts in the slot', 'posts', slot.posts)} posts,
+        and you used it for ${figure('recent posts in the slot', 'posts', used)} of your last
+        ${figure('latest posts', 'posts', latest.length)}.`,
       action: `Save your strongest post of the week for ${slotName(slot)}.`,
       weight: 1.8,
     }
@@ -201,7 +209,8 @@ const checkSequel: Check = ({ account }) => {
     post &&
     others.length >= 2 && {
       title: 'Follow up your best post',
-      evidence: say`“${excerptOf(post)}” leads your recent posts with ${sayAmount(figure('likes + comments', 'engagement', post.engagement!, { postId: post.id }), 'engagement')}.`,
+      evidence: say`“${excerptOf(post)}” leads your recent posts with
+        ${sayAmount(figure('likes + comments', 'engagement', post.engagement!, { postId: post.id }), 'engagement')}.`,
       action: 'Make a second part in the same format.',
       weight: 1,
     }

@@ -14,8 +14,8 @@ import {
   metricTrend,
   say,
   sayAll,
-  sayAmount,
   sayChange,
+  sayHalves,
   trendOf,
 } from '@iaa/analytics'
 import type { Block, Figure, Result } from '@iaa/contracts'
@@ -24,7 +24,7 @@ import { compact, omit, uniq } from 'es-toolkit'
 
 import { sayPace } from '../shared/cadence.ts'
 import { bestRecentPosts, formatResults, recentPosts } from '../shared/habits.ts'
-import type { Part } from '../shared/report.ts'
+import type { ReportPart } from '../shared/report.ts'
 import { cards, list, section } from '../shared/report.ts'
 import type { Audit, Fix } from './fixes.ts'
 import { hasSlowed, LONG_GAP_DAYS } from './fixes.ts'
@@ -95,11 +95,10 @@ export function formatSection(account: Account): Block[] {
 function sayTrend(account: Account): Sentence {
   const trend = metricTrend(account, account.posts, 'engagement')
   if (!trend) return say`There are too few posts with like counts to show a trend.`
-  const half = figure('posts in each half', 'posts', trend.postsEach)
   const verdict = trend.isClear
     ? `Engagement is ${trend.recent > trend.earlier ? 'rising' : 'falling'}.`
     : 'Engagement shows no clear change.'
-  return say`${verdict} Your latest ${half} posts typically got ${sayAmount(figure('recent typical', 'engagement', Math.round(trend.recent)), 'engagement')}, against ${figure('earlier typical', 'engagement', Math.round(trend.earlier))} for the ${half} before.`
+  return say`${verdict} ${sayHalves(trend, 'engagement')}.`
 }
 
 export function trendSection({ account, now }: Audit): Block[] {
@@ -148,7 +147,7 @@ export function changesSection(audit: Audit, fixes: Fix[], previous: { result: R
   )
 }
 
-export function blindSpots(account: Account): Part {
+export function blindSpots(account: Account): ReportPart {
   const posts = recentPosts(account)
   const { watchTime, postActions, comments } = account.whyMissing
   const without = (metric: 'likes' | 'reach'): number => posts.filter(post => post[metric] === null).length

@@ -2,7 +2,7 @@ import type { Voice } from '@iaa/analytics'
 import { detectLanguage } from '@iaa/analytics'
 import { range, upperFirst } from 'es-toolkit'
 
-import type { Tone } from './tones.ts'
+import type { CaptionTone } from './tones.ts'
 
 const ENGLISH_ENDINGS = ['What do you think?', 'Save this for later.', "Send this to someone who'd like it."]
 // The app's own language, since these are instructions to the creator.
@@ -13,7 +13,7 @@ const BLANKS = [
 ]
 
 /** Drafts put together without a model, each run of three as different as can be. Outside English only the creator's own words are used. */
-export function simpleDrafts(topic: string, tone: Tone, voice: Voice | null): string[] {
+export function simpleDrafts(topic: string, tone: CaptionTone, voice: Voice | null): string[] {
   // It may land in mid-sentence, where only a name keeps its capital.
   const subject = topic
     .replace(/[.。\s]+$/, '')

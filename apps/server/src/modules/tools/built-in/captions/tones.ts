@@ -1,4 +1,4 @@
-export interface Tone {
+export interface CaptionTone {
   label: string
   aliases: string[]
   /** For the model. */
@@ -70,4 +70,4 @@ export const TONES = {
       'Questions are welcome in the comments.',
     ],
   },
-} satisfies Record<string, Tone>
+} satisfies Record<string, CaptionTone>

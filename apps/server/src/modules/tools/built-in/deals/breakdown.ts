@@ -121,7 +121,9 @@ export function sayCounter(checked: CheckedDeal): Sentence {
     say`Ask for ${fee}${shorter}${shorter && ', and sell rights by the month'}. Your floor is ${floor}.`,
     checked.verdict === 'fair' && 'If they hold firm, their fee is still worth taking.',
     fallback &&
-      say`If they can't stretch, offer ${describePackage(fallback.price)}${fallback.price.rights.length > 0 ? ',' : ' alone'} for ${quoteFigure(checked, fallback)}.`,
+      say`If they can't stretch, offer
+        ${describePackage(fallback.price)}${fallback.price.rights.length > 0 ? ',' : ' alone'} for
+        ${quoteFigure(checked, fallback)}.`,
     checked.verdict === 'low' &&
       fallback?.fee !== deal.fee &&
       'They may not have the budget, so be ready to walk away.',
@@ -154,7 +156,8 @@ export function describeBasis({ account, asked, list }: CheckedDeal): string | f
   const reading = engagementRate(account)
   const rate = reading ? `${formatRate(reading.rate)} engagement` : 'no credit for engagement, which is unknown'
   return sayAll(
-    `The formula uses your ${countOf(account.profile.followers, 'follower')} and ${rate}${needsDollarValue(list.currency) ? `, at ${formatNumber(list.perDollar)} ${list.currency} to the US dollar` : ''}.`,
+    `The formula uses your ${countOf(account.profile.followers, 'follower')} and ` +
+      `${rate}${needsDollarValue(list.currency) ? `, at ${formatNumber(list.perDollar)} ${list.currency} to the US dollar` : ''}.`,
     needsDollarValue(list.currency) &&
       'Brands in your market may pay less than dollar rates, so put your real rates in About me.',
     reading?.outlier &&
@@ -165,5 +168,6 @@ export function describeBasis({ account, asked, list }: CheckedDeal): string | f
 export const DEAL_FORMULA: EvidenceStep = {
   label: 'Formula',
   detail:
-    "Each deliverable is your own rate from About me, or else the middle of the rate calculator's range. Each month of a right adds a share of their sum. The floor is 20% less",
+    "Each deliverable is your own rate from About me, or else the middle of the rate calculator's range. " +
+    'Each month of a right adds a share of their sum. The floor is 20% less',
 }

@@ -8,7 +8,7 @@ import { difference, sortBy, uniq } from 'es-toolkit'
 import type { Refusal } from '../../../../http/refusal.ts'
 import { invalidFields } from '../../../../http/refusal.ts'
 import type { ToolContext } from '../../definition.ts'
-import type { Part } from '../shared/report.ts'
+import type { ReportPart } from '../shared/report.ts'
 
 const ALIASES: Record<string, string[]> = {
   USD: ['$', 'US$', 'dollar', 'dollars'],
@@ -74,7 +74,7 @@ export function askForDollarValue(currency: string): Refusal {
 export async function readDollarValue(
   { inputs, notes, remember }: ToolContext,
   currency: string,
-): Promise<{ perDollar?: number; saved?: Part }> {
+): Promise<{ perDollar?: number; saved?: ReportPart }> {
   if (!needsDollarValue(currency)) return { perDollar: 1 }
   const known = findDollarValue(await notes(), currency)
   const perDollar = inputs.perDollar ? Number(inputs.perDollar) : known?.amount

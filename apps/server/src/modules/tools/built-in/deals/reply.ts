@@ -16,15 +16,23 @@ import { termOf } from './terms.ts'
 const LABEL = 'Reply to send'
 
 const TASK = `# This task
-Write the creator's reply to a brand's offer. Code has priced the deal, and the creator already sees its verdict, sums and warnings, so repeat none of that.
-- Put the whole reply in one blockquote, in the language and register of the brand's message. A DM gets 60 to 100 words, an email up to 150. Greet the sender by name if they gave one, and sign as the creator.
-- Sound like this creator on a good day: warm, sure of their worth, never offended or apologetic. Plain paragraphs; a short list only for two options.
-- Propose exactly what "The reply proposes" says, with its fees linked, and no other price. Name the deliverables as the brand did. Never reveal the floor, the formula or this app.
-- Show in one sentence why it is worth it: one or two linked figures for the format that they want, or a concrete idea that grows from a real post or series of the creator's that suits this brand. When accepting, skip the selling.
-- Settle each listed term in a clause, as how the creator works, and keep it from reading like a list of demands. Answer whatever the brand asked, and end on one easy next step.
-- Claim no use of the product, past client or free date. It should be ready to send, with no blank unless only the creator can know it.
+Write the creator's reply to a brand's offer. Code has priced the deal, and the creator already sees its verdict, sums \
+and warnings, so repeat none of that.
+- Put the whole reply in one blockquote, in the language and register of the brand's message. \
+A DM gets 60 to 100 words, an email up to 150. Greet the sender by name if they gave one, and sign as the creator.
+- Sound like this creator on a good day: warm, sure of their worth, never offended or apologetic. Plain paragraphs; \
+a short list only for two options.
+- Propose exactly what "The reply proposes" says, with its fees linked, and no other price. \
+Name the deliverables as the brand did. Never reveal the floor, the formula or this app.
+- Show in one sentence why it is worth it: one or two linked figures for the format that they want, or a concrete idea \
+that grows from a real post or series of the creator's that suits this brand. When accepting, skip the selling.
+- Settle each listed term in a clause, as how the creator works, and keep it from reading like a list of demands. \
+Answer whatever the brand asked, and end on one easy next step.
+- Claim no use of the product, past client or free date. It should be ready to send, with no blank unless only the \
+creator can know it.
 - If the creator's notes rule this deal out, decline kindly instead.
-After the blockquote, add one or two sentences to the creator, in English, only if you see something that changes the decision and that code could not: a clash with their notes or audience, an odd clause, a sign of a scam.`
+After the blockquote, add one or two sentences to the creator, in English, only if you see something that changes the \
+decision and that code could not: a clash with their notes or audience, an odd clause, a sign of a scam.`
 
 /** Everything that the brand is to be told, as the creator would say it. */
 function sayProposal(checked: CheckedDeal): Sentence[] {

@@ -19,7 +19,10 @@ export function postsOnSubject(account: Account, post: Post): Post[] {
 export function saySubject(account: Account, post: Post): Sentence | null {
   const multiples = postsOnSubject(account, post).flatMap(other => timesTypical(account, other, 'engagement') ?? [])
   if (multiples.length < TYPICAL.fewest) return null
-  return say`Its subject is “${post.labels.subject}”. Your ${figure('other posts on its subject', 'posts', multiples.length)} latest other posts on it got a median of ${figure('its subject against typical', 'ratio', middleOf(multiples))} the typical likes + comments for their format.`
+  return say`Its subject is “${post.labels.subject}”. Your
+    ${figure('other posts on its subject', 'posts', multiples.length)} latest other posts on it got a median of
+    ${figure('its subject against typical', 'ratio', middleOf(multiples))} the typical likes + comments for their
+    format.`
 }
 
 export function questionsSection(account: Account, post: Post): Block[] {

@@ -54,7 +54,8 @@ export function sayVerdict(group: PeerGroup, standing: Verdict): Sentence {
   }[verdict]
   const when = { dayOne: ' in its first 24 hours', early: ' already', totals: '' }[group.basis]
   return sayAll(
-    say`This ${format} ${headline}: ${amount}${when}, against ${usual} for a typical ${noun}${group.basis === 'dayOne' && ' at that age'}${ratio !== null && say` (${figure('against typical', 'ratio', ratio)})`}.`,
+    say`This ${format} ${headline}: ${amount}${when}, against ${usual} for a typical
+      ${noun}${group.basis === 'dayOne' && ' at that age'}${ratio !== null && say` (${figure('against typical', 'ratio', ratio)})`}.`,
     say`It ranks ${ordinalOf(place)} of ${figure('posts compared', 'posts', peerCount + 1)} ${noun}s from around the same time.`,
   )
 }
@@ -84,7 +85,8 @@ export function sayWhatMoved(group: PeerGroup): Sentence {
     : hasMoved[1]
       ? 'Response moved.'
       : 'Neither moved much.'
-  return say`${summary} ${seen} (${figure('reach against typical', 'ratio', reach.ratio)}), and they liked or commented ${responded} (${figure('response against typical', 'ratio', response.ratio)}).`
+  return say`${summary} ${seen} (${figure('reach against typical', 'ratio', reach.ratio)}), and they liked or commented
+    ${responded} (${figure('response against typical', 'ratio', response.ratio)}).`
 }
 
 export function responseFigures(group: PeerGroup): Figure[] {

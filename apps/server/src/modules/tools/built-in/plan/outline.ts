@@ -4,7 +4,7 @@ import type { Result } from '@iaa/contracts'
 import { sortBy, uniqBy, upperFirst } from 'es-toolkit'
 
 import { bestRecentPosts } from '../shared/habits.ts'
-import type { Part } from '../shared/report.ts'
+import type { ReportPart } from '../shared/report.ts'
 import { ANSWER, cards, list, section } from '../shared/report.ts'
 import type { Opening } from './schedule.ts'
 
@@ -22,7 +22,11 @@ const STARTERS = [
 ]
 
 /** The week without a model: each opening follows up a recent hit that the last plan did not use. */
-export function outlineWeek(account: Account, week: Opening[], lastPlan?: Result): { answer: Part[]; detail: Part[] } {
+export function outlineWeek(
+  account: Account,
+  week: Opening[],
+  lastPlan?: Result,
+): { answer: ReportPart[]; detail: ReportPart[] } {
   const used = lastPlan?.blocks.flatMap(block => (block.type === 'posts' ? block.posts.map(post => post.id) : []))
   const hits = uniqBy(
     bestRecentPosts(account).filter(post => post.caption),

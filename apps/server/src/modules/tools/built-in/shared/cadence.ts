@@ -43,7 +43,8 @@ export function sayPace({ posts, perWeek }: Cadence): Sentence {
 }
 
 export function sayGap({ days, before, after }: Gap): Sentence {
-  return say`Your longest recent gap was ${sayCount(figure('longest gap', 'days', Math.round(days)), 'day')}, from ${formatShortDay(before.day)} to ${formatShortDay(after.day)}.`
+  return say`Your longest recent gap was ${sayCount(figure('longest gap', 'days', Math.round(days)), 'day')}, from
+    ${formatShortDay(before.day)} to ${formatShortDay(after.day)}.`
 }
 
 export function sayCadence(cadence: Cadence): Sentence {

@@ -6,17 +6,17 @@ import { compact, uniq, uniqBy } from 'es-toolkit'
 import type { ToolContext, ToolOutcome } from '../../definition.ts'
 import type { Shortfall } from './model-part.ts'
 
-export type Part = Block | false | null | undefined
+export type ReportPart = Block | false | null | undefined
 
 export const ANSWER = { isAnswer: true }
 
-interface Report extends Pick<ToolOutcome, 'isFree' | 'isUnavailable' | 'followUps'> {
-  answer: Part[]
+interface ToolReport extends Pick<ToolOutcome, 'isFree' | 'isUnavailable' | 'followUps'> {
+  answer: ReportPart[]
   /** What a model would have added. */
   shortfall?: Shortfall
   /** The posts that the result rests on. */
   sample: Post[]
-  detail?: Part[]
+  detail?: ReportPart[]
   nextStep: string
   evidence: EvidenceStep[]
   answeredBy?: Result['answeredBy']
@@ -32,7 +32,7 @@ function describeSample(posts: Post[]): string {
 /** The shape that every built-in tool's result has: the answer, what it rests on, the detail, and one next step. */
 export function report(
   { account, now }: ToolContext,
-  { answer, shortfall, sample, detail = [], nextStep, evidence, answeredBy = 'analyst', ...rest }: Report,
+  { answer, shortfall, sample, detail = [], nextStep, evidence, answeredBy = 'analyst', ...rest }: ToolReport,
 ): ToolOutcome {
   // A result is kept in History, where "synced just now" would soon be untrue.
   const basis = note(`${describeSample(sample)} · synced ${formatDateTime(account.syncedAt, account.timeZone)}`)
@@ -52,17 +52,17 @@ export function report(
 }
 
 /** Nothing at all when it would be empty. */
-export function section(heading: string, ...parts: Part[]): Block[] {
+export function section(heading: string, ...parts: ReportPart[]): Block[] {
   const blocks = compact(parts)
   return blocks.length > 0 ? [{ type: 'heading', text: heading }, ...blocks] : []
 }
 
-export function list(items: (ListItem | false | null | undefined)[], isRanked = false): Part {
+export function list(items: (ListItem | false | null | undefined)[], isRanked = false): ReportPart {
   const present = compact(items)
   return present.length > 0 && { type: 'list', isRanked, items: present }
 }
 
-export function cards(account: Account, posts: (Post | null | undefined)[], metrics?: Metric[]): Part {
+export function cards(account: Account, posts: (Post | null | undefined)[], metrics?: Metric[]): ReportPart {
   const present = uniq(compact(posts))
   return present.length > 0 && { type: 'posts', posts: present.map(post => postCard(post, account, metrics)) }
 }
