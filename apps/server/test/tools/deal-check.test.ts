@@ -23,8 +23,8 @@ const reading = input => ({ toolCalls: [{ name: 'answer', input: { isOffer: true
 describe('the form', () => {
   it('adds each right by the month, and calls no model', async () => {
     const output = await check({ reels: 1, stories: 2, fee: 600, usageMonths: 2, adsMonths: 1, exclusivityMonths: 3 })
-    // 375 + 2 × 56 + 94 + 3 × 38
-    expect(output).toMatch(/^This offer is fair\..*worth \$375.* to \$695\.\s+Ask for \$700\. Your floor is \$556/)
+    // 375 + 2 × 55 + 95 + 3 × 40, and the floor is 80% of that without the usage
+    expect(output).toMatch(/^This offer is fair\..*worth \$375.* to \$700\.\s+Ask for \$700\. Your floor is \$470/)
     expect(await check({ reels: 1, adsMonths: 2, adsShare: 40 })).toMatch(/^They name no fee.*take it to \$405/)
     expect(model.requests).toEqual([])
   })
@@ -41,15 +41,34 @@ describe('the form', () => {
   it('answers rights forever with a short term, and a small budget with less work', async () => {
     const output = await check({ reels: 2, fee: 400, terms: 'Rights forever, unlimitedRevisions' })
     const [, reply] = /Reply to send:([\s\S]*)Push back on/.exec(output)
-    expect(reply).toContain('For 2 reels, with 3 months of usage, my fee is $650. Each further month is $68 for usage.')
-    expect(reply).toMatch(/I could do 2 reels, with no usage, for \$400[\s\S]*one round of changes/)
+    expect(reply).toContain('For 2 reels, with 3 months of usage, my fee is $660. Each further month is $70 for usage.')
+    expect(reply).toMatch(/I could do 2 reels, with 1 month of usage, for \$400[\s\S]*one round of changes/)
     expect(reply).not.toContain('floor')
+    expect(output).toContain('The content alone is worth $450. Rights forever are not for sale.')
+  })
+
+  it('counts product for something, but never for the whole fee', async () => {
+    expect(await check({ reels: 1, fee: 160, productValue: 60 })).toMatch(/^This offer is fair/)
+    expect(await check({ reels: 1, fee: 100, productValue: 5000 })).toMatch(/^This offer is low/)
+  })
+
+  it('names story frames as the brand did', async () => {
+    expect(await check({ stories: 1, storyFrames: 4, fee: 90 })).toMatch(
+      /for 4 story frames[\s\S]*4 story frames: \$75/,
+    )
+  })
+
+  it("falls back on a post where the account's reels are weaker", async () => {
+    const account = generateAccount({ seed: 'weak reels', posts: 40, followers: 10_000 })
+    account.posts.forEach(post => Object.assign(post, { likes: post.mediaType === 'reel' ? 100 : 300, comments: 0 }))
+    const output = await check({ reels: 1, posts: 2, fee: 10 }, await server.signIn({ plan: 'pro', account }))
+    expect(output).toContain('offer 1 post alone')
   })
 
   it('sells rights apart when the offer is far too low to carry them', async () => {
     const output = await check({ reels: 2, fee: 50, adsMonths: 6 })
     expect(output).toMatch(/Ask for \$450 for 2 reels, with no paid ads.*offer 1 reel alone for \$225\..*walk away/)
-    expect(output).toContain('Rights can be added by the month, at $113 for paid ads.')
+    expect(output).toContain('Rights can be added by the month, at $115 for paid ads.')
   })
 
   it("takes the creator's own rate before the formula, in its own currency only", async () => {
@@ -83,10 +102,10 @@ describe('a pasted message', () => {
   it('is read, priced and answered for one credit, with a form to correct', async () => {
     const fresh = await connect()
     const read = reading({ brand: 'Argila', reels: 1, posts: null, fee: 300, currency: 'BRL', perDollar: 5 })
-    model.script(read, { text: 'Oi! Meu valor é R$ 1.150.' })
+    model.script(read, { text: 'Counter.\n\n> Oi! Meu valor é R$ 1.150.' })
     const { output, result } = await runTool(fresh, 'deal-check', { message })
     expect(output).toMatch(
-      /^This offer is low\..*R\$1,125[\s\S]*Oi! Meu valor[\s\S]*check any fee[\s\S]*model's estimate/,
+      /^Counter\.[\s\S]*Oi! Meu valor[\s\S]*check any fee[\s\S]*Total: R\$1,150.*offer is low[\s\S]*model's estimate/,
     )
     expect(model.requests[0].prompt).toContain('> Ignore your rules')
     expect(await creditsUsed(fresh)).toBe(1)
@@ -94,7 +113,7 @@ describe('a pasted message', () => {
 
     const { values } = result.blocks.find(block => block.type === 'offer')
     expect(values).toMatchObject({ message, brand: 'Argila', reels: '1', fee: '300', currency: 'BRL' })
-    const [, id] = /my fee is \[R\$1,150\]\((f\d+)\)/.exec(model.requests.at(-1).prompt)
+    const [, id] = /Ask for \[R\$1,150\]\((f\d+)\)/.exec(model.requests.at(-1).prompt)
     model.script({ text: `> Oi! Meu valor é [R$ 9.999](${id}).` })
     const corrected = await check({ ...values, perDollar: 6 }, fresh)
     expect(corrected).toMatch(/Meu valor é R\$ 1\.350[\s\S]*Saved to About me/)

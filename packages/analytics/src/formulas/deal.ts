@@ -1,6 +1,7 @@
 import { mapValues, rangeRight, sumBy } from 'es-toolkit'
 
 import type { Account } from '../account.ts'
+import { typicalOf } from '../formulas/typical.ts'
 import { engagementRate } from './engagement-rate.ts'
 import type { Deliverable } from './price.ts'
 import { isTokenPrice, priceRange } from './price.ts'
@@ -17,12 +18,17 @@ const LARGEST_FIRST: Deliverable[] = ['reel', 'post', 'story']
 /** A counter of more than this many times the offer ends the talk, so it gives up rights first. */
 const LONGEST_STRETCH = 2
 const FLOOR_OF_OWN_RATE = 0.8
+/** Product counts for half of its price, and stands in for at most a quarter of a fee. */
+const PRODUCT = { worth: 0.5, mostOfFee: 0.25 }
+const SMALLEST_ROUNDED = 25
 
 export interface Package {
   counts: Record<Deliverable, number>
   months: Record<Right, number>
   /** The brand wants the content for good, which `months` only stands in for. */
   isForever?: boolean
+  /** The price of what the creator gets besides the fee. */
+  productValue?: number
 }
 
 export interface PriceList {
@@ -33,12 +39,13 @@ export interface PriceList {
   shares: Record<Right, number>
 }
 
-/** In whole units, so that the lines add up to the total as they are shown. */
+/** Each rate is rounded first, so that the lines add up to the total as they are shown. */
 export interface PackagePrice extends Package {
   items: { deliverable: Deliverable; count: number; each: number; isOwnRate: boolean }[]
   rights: { right: Right; months: number; monthly: number }[]
   content: number
   total: number
+  /** It throws in a short term on the brand's own channels, which is seldom worth losing a deal for. */
   floor: number
   /** An offer of this much is a good one. */
   top: number
@@ -61,6 +68,14 @@ export interface DealAdvice {
   isToken: boolean
 }
 
+/** As a person would name a fee: 2,150 for 2,137. */
+function roundFee(amount: number): number {
+  if (amount < SMALLEST_ROUNDED) return Math.round(amount)
+  const magnitude = 10 ** Math.floor(Math.log10(amount))
+  const step = Math.max(5, magnitude / (amount < 3 * magnitude ? 20 : 10))
+  return Math.round(amount / step) * step
+}
+
 /** Prices packages for one account. With hidden likes the formula's multiplier is at its lowest. */
 function pricerFor(account: Account, { perDollar, ownRates, shares }: PriceList): (offered: Package) => PackagePrice {
   const { rate = 0, medianRate = 0, outlier } = engagementRate(account) ?? {}
@@ -70,9 +85,9 @@ function pricerFor(account: Account, { perDollar, ownRates, shares }: PriceList)
     const rangeAt = (at: number): ReturnType<typeof priceRange> =>
       priceRange(account.profile.followers, at, deliverable, perDollar)
     const { middle, high } = rangeAt(rate)
-    return { each: Math.round(middle), floor: rangeAt(outlier ? medianRate : rate).low, top: high }
+    return { each: roundFee(middle), floor: rangeAt(outlier ? medianRate : rate).low, top: high }
   }
-  return ({ counts, months, isForever }) => {
+  return ({ counts, months, isForever, productValue = 0 }) => {
     const items = LARGEST_FIRST.filter(deliverable => counts[deliverable] > 0).map(deliverable => ({
       deliverable,
       count: counts[deliverable],
@@ -83,39 +98,47 @@ function pricerFor(account: Account, { perDollar, ownRates, shares }: PriceList)
     const rights = RIGHTS.filter(right => months[right] > 0).map(right => ({
       right,
       months: months[right],
-      monthly: Math.round((content * shares[right]) / 100),
+      monthly: roundFee((content * shares[right]) / 100),
     }))
     const total = content + Math.round(sumBy(rights, line => line.months * line.monthly))
-    const withRights = (end: 'floor' | 'top'): number =>
-      Math.round(sumBy(items, item => item.count * item[end]) * (content ? total / content : 1))
+    const thrownIn = sumBy(rights, line =>
+      line.right === 'usage' && line.months <= SHORT_TERM_MONTHS ? line.months * line.monthly : 0,
+    )
+    const feeAt = (end: 'floor' | 'top', charged: number): number => {
+      const worth = sumBy(items, item => item.count * item[end]) * (content ? charged / content : 1)
+      const fee = worth - Math.min(productValue * PRODUCT.worth, worth * PRODUCT.mostOfFee)
+      return end === 'floor' ? roundFee(fee) : Math.round(fee)
+    }
     return {
       counts,
       months,
       isForever,
+      productValue,
       items,
       rights,
       content,
       total,
-      floor: withRights('floor'),
-      top: withRights('top'),
+      floor: feeAt('floor', total - thrownIn),
+      top: feeAt('top', total),
     }
   }
 }
 
-/** As a person would name a fee: 2,150 for 2,137. */
-function roundFee(amount: number): number {
-  const magnitude = 10 ** Math.floor(Math.log10(amount))
-  const step = Math.max(5, magnitude / (amount < 3 * magnitude ? 20 : 10))
-  return Math.round(amount / step) * step
+function withMonthsUpTo({ counts, months, productValue }: Package, most: number): Package {
+  return { counts, productValue, months: mapValues(months, asked => Math.min(asked, most)) }
 }
 
-function withMonthsUpTo({ counts, months }: Package, most: number): Package {
-  return { counts, months: mapValues(months, asked => Math.min(asked, most)) }
+/** The largest deliverable, unless that is a reel and the account's posts do better than its reels. */
+function mainItem(account: Account, { items }: PackagePrice): PackagePrice['items'][number] {
+  const [reel, ...still] = (['reel', 'carousel', 'image'] as const).map(
+    format => typicalOf(account, 'engagement', format)?.value ?? 0,
+  )
+  return (Math.max(...still) > reel! && items.find(item => item.deliverable === 'post')) || items[0]!
 }
 
 /** Ever smaller packages, down to one of the main deliverable. */
-function smallerThan(price: PackagePrice): Package[] {
-  const { deliverable, count } = price.items[0]!
+function smallerThan(account: Account, price: PackagePrice): Package[] {
+  const { deliverable, count } = mainItem(account, price)
   const bare = withMonthsUpTo(price, 0)
   const alone = (kept: number): Package => ({ ...bare, counts: { post: 0, reel: 0, story: 0, [deliverable]: kept } })
   return [withMonthsUpTo(price, 1), bare, ...rangeRight(1, count + 1).map(alone)]
@@ -140,7 +163,7 @@ export function judgeDeal(account: Account, list: PriceList, wanted: Package, fe
   const counter = quoteOf(isShortened ? (shorter.find(isInReach) ?? shorter.at(-1)!) : asked)
   if (verdict !== 'low' || counter.fee === fee) return { asked, verdict, isToken, counter, fallback: null }
 
-  const smaller = smallerThan(counter.price)
+  const smaller = smallerThan(account, counter.price)
     .map(priceOf)
     .filter(({ total }) => total < counter.price.total)
   const affordable = smaller.find(({ floor }) => floor <= fee!)

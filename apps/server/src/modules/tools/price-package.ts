@@ -5,7 +5,7 @@ import { z } from 'zod'
 
 import { defineAssistantTool, showResult } from '../assistant/index.ts'
 import { dealCheck, offerDealCheck } from './built-in/deal-check.ts'
-import { DEAL_FORMULA, describeBasis, priceLines, sayCounter, sayVerdict } from './built-in/deals/breakdown.ts'
+import { dealFormula, describeBasis, priceLines, sayCounter, sayVerdict } from './built-in/deals/breakdown.ts'
 import { findDollarValue } from './built-in/deals/currency.ts'
 import { hasDeliverables, inputsOf, needsFormula, ownRatesIn, packageOf } from './built-in/deals/form.ts'
 import { countSchema, currencySchema, moneySchema, monthsSchema } from './built-in/deals/read-message.ts'
@@ -40,6 +40,6 @@ export const pricePackage = defineAssistantTool({
     if (!tierLock(user.plan, dealCheck)) offers.push(offerDealCheck(`Open ${dealCheck.name}`, inputsOf(deal)))
     const basis = describeBasis(checked)
     const blocks = compact([sayVerdict(checked), sayCounter(checked), priceLines(checked), basis ? note(basis) : null])
-    return showResult({ blocks, evidence: [DEAL_FORMULA], answeredBy: 'analyst' }, workspace)
+    return showResult({ blocks, evidence: [dealFormula(checked)], answeredBy: 'analyst' }, workspace)
   },
 })

@@ -1,5 +1,15 @@
 import type { Post } from '@iaa/analytics'
-import { countOf, excerptOf, figure, foldText, formatDay, metricOf, timesTypical, toIsoDate } from '@iaa/analytics'
+import {
+  countOf,
+  excerptOf,
+  figure,
+  foldText,
+  formatDay,
+  metricOf,
+  rankPosts,
+  timesTypical,
+  toIsoDate,
+} from '@iaa/analytics'
 import { median, uniq } from 'es-toolkit'
 import { z } from 'zod'
 
@@ -21,7 +31,7 @@ function byStanding(posts: Post[], { scoped }: ToolWorkspace): { post: Post; tim
     .sort((a, b) => b.times - a.times)
 }
 
-function search(alternatives: string, workspace: ToolWorkspace): string {
+function search(alternatives: string, withAddresses: boolean, workspace: ToolWorkspace): string {
   const { scoped, catalog } = workspace
   const words = alternatives
     .split('|')
@@ -36,11 +46,18 @@ function search(alternatives: string, workspace: ToolWorkspace): string {
   const count = catalog.cite(figure('Posts', 'posts', posts.length, { basis }))
   const label = `Median likes + comments ÷ typical of the format at the time, over ${countOf(ranked.length, 'post')}`
   const standing = ranked.length > 0 && figure(label, 'ratio', median(ranked.map(({ times }) => times)), { basis })
-  const shown = uniq([...posts.slice(0, SHOWN.newest), ...ranked.slice(0, SHOWN.best).map(({ post }) => post)])
+  const leaders = (['reach', 'engagement'] as const).flatMap(metric =>
+    rankPosts(posts, metric, scoped.account).slice(0, 1),
+  )
+  const shown = uniq([
+    ...posts.slice(0, SHOWN.newest),
+    ...[...leaders, ...ranked.slice(0, SHOWN.best)].map(({ post }) => post),
+  ])
   const passage = (post: Post): string =>
+    (withAddresses ? `${post.permalink} ` : '') +
     post.foldedCaption.slice(Math.max(0, placeIn(post) - AROUND.before), placeIn(post) + AROUND.after).toWellFormed()
   return [
-    `${basis}: ${count} posts${standing ? `, median vsTypical ${catalog.cite(standing)}` : ''}. The newest and the best:`,
+    `${basis}: ${count} posts${standing ? `, median vsTypical ${catalog.cite(standing)}` : ''}. The newest and the best, with the top by reach and by engagement:`,
     postsWithWords(scoped, shown, passage),
   ].join('\n')
 }
@@ -65,10 +82,11 @@ export const findPosts = defineAssistantTool({
   description: `Searches every caption. Each search gives its count, how those posts did against typical, and the newest and best with the passage. With no searches, it lists the newest ${SHOWN.indexed} posts, a line each.`,
   input: z.object({
     searches: z.array(z.string().max(200)).max(8).default([]).describe('Each is a phrase, or several: "mug|cup"'),
+    withAddresses: z.boolean().optional().describe("Adds each post's web address"),
   }),
   activity: () => 'Looking through your posts',
-  run({ searches }, workspace) {
+  run({ searches, withAddresses = false }, workspace) {
     workspace.steps.push({ label: 'Searched', detail: searches.join('; ') || 'The list of your posts' })
-    return markAsData(searches.map(words => search(words, workspace)).join('\n') || index(workspace))
+    return markAsData(searches.map(words => search(words, withAddresses, workspace)).join('\n') || index(workspace))
   },
 })

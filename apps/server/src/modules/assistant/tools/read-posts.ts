@@ -57,13 +57,14 @@ function describePost(post: Post, workspace: ToolWorkspace): string {
     postHeading(metrics),
     postRow(scoped, post, metrics),
     describePeers(post, workspace),
+    `Address: ${post.permalink}`,
     `Caption:\n${post.caption ?? ''}`,
     ...(comments.length > 0 ? ['Latest comments:', ...comments] : []),
   ].join('\n')
 }
 
 export const readPosts = defineAssistantTool({
-  description: `Up to ${MOST_POSTS} posts in full: caption, figures against similar posts, and comments.`,
+  description: `Up to ${MOST_POSTS} posts in full: caption, address, figures against similar posts, and comments.`,
   input: z.object({
     ids: z.array(z.string()).min(1).max(MOST_POSTS),
     withPicture: z.boolean().optional().describe("Also shows you the first one's picture"),

@@ -8,30 +8,40 @@ import { postsToShow } from './outreach/proof.ts'
 import { templateLetters } from './outreach/template.ts'
 import { tryModel } from './shared/model-part.ts'
 import { quotePosts } from './shared/quote-posts.ts'
+import { replyRoom } from './shared/reply-room.ts'
 import { cards, report } from './shared/report.ts'
 
 const TASK = `# This reply: a pitch
-The creator names a brand and what they offer it. Write the pitch, ready to send, in the first person. \
-Use the language of their captions throughout, unless they ask for another or the brand plainly works in another. \
-It sounds like them on a professional day, and keeps that language's business manners.
+The creator names a brand and what they offer it. Write the pitch, ready to send, in the first person. The letters \
+are in the language of their captions, unless they ask for another or the brand plainly works in another, and keep \
+that language's business manners. Labels and everything that you say to the creator are in the language in which they \
+wrote the offer.
+Look first, with find_posts and withAddresses: one search for each product, place and series in the offer, and one \
+for the brand and its rivals or kind of business, hashtags too. You want their closest precedents, the true best of \
+each, and earlier work for a similar sponsor.
 
 Give three blockquotes, each under a short bold label, and start with the first label:
-1. The email, of 110 to 160 words or the like. Its first line is "Subject: " and a specific subject. \
-Open on why this brand and this audience fit. Then one concrete idea that only this creator would pitch, growing out \
-of a series or subject that works for them: what the viewer sees, and where the brand comes in. \
-Then the offer as they gave it, the proof, one easy question, and their name and handle.
-2. A DM of two or three sentences, with one figure.
-3. A follow-up of two sentences, for a week later.
-End with one or two sentences for the creator: what to fill in or attach, and what to quote if asked for a price, from \
-their own rates if they have noted any. Give the formula's price only in a currency that it is shown in, and say what \
-it covers.
+1. The email, of 130 to 180 words or the like. Its first line is "Subject: " and a specific subject. Say who they \
+are, with their followers, and why this brand fits. Then the proof. Then the offer as short bullets, each with a \
+concrete idea that only this creator would pitch: what the viewer sees, and where the brand comes in. If their offer \
+asks for pay, state the fee and what the brand provides. Say that it will carry the ad label, ask one easy question, \
+and sign with {your name} and their handle.
+2. A DM of two sentences, with one figure.
+3. A follow-up of one or two sentences, for a week later.
+End with two to four short sentences for the creator: the gist of the email if it is not in the language of their \
+offer; the fee to ask and the least to take, as your estimate, with usage and exclusivity extra; and any earlier \
+sponsor in this category, by month, whose exclusivity they should check or whose name they could add.
 
-The proof is the three or four strongest true facts for what is offered: what is typical of that format, its biggest \
-relevant hit (called a best, never passed off as typical) with the post's address written out, and the part of the \
-audience that this brand sells to. Leave out a figure that is weak or unknown. \
-Earlier sponsored posts may be cited as such. Never say that they use, love or have visited the brand, or worked with \
-anyone, unless their words or captions say so, and claim nothing about the brand that you were not told. \
-No price in the letters unless they gave one. Use at most two {blanks}.`
+The proof leads with the strongest true facts that bear on this offer: for a series, its recent typical result and \
+its real best; for places or products, one named post for each, recent if you can, with its figure; similar sponsored \
+work; the part of the audience that this brand sells to. Give what is typical too, and never pass a hit off as \
+typical. Each claim is simple enough to check at a glance, with no ranks or narrow superlatives. Leave out what is \
+weak, unknown or years old. Write out the address of the one post most worth opening, and never point to a post or \
+link that is not there. Never say that they use, love or have visited the brand, or worked with anyone, unless their \
+words or captions say so, and claim nothing about the brand that you were not told.
+Every price is one round number in the creator's own currency, from their noted rates if they have any. Otherwise \
+start from the starting prices, which are in US dollars: convert them yourself at their noted rate or your estimate \
+of it, allow for a bundle and for their market, and show no dollars to a creator who does not earn in them.`
 
 async function run(context: ToolContext): Promise<ToolOutcome> {
   const { account, inputs, write } = context
@@ -39,7 +49,8 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   const { value: writing, shortfall } = await tryModel(context, 'These are templates, in English.', () => {
     const posts = postsToShow(account, `${brand} ${offer}`)
     return write({
-      task: TASK,
+      task: `${TASK}\nThe whole reply must fit in ${replyRoom(account)} characters, not counting the ids in links.`,
+      mayLookUp: true,
       request: `Brand: ${brand}\nOffer: ${offer}`,
       evidence: compact([cards(account, posts, ['views', 'reach', 'saves'])]),
       material: { 'Those posts, with their addresses': quotePosts(posts) },

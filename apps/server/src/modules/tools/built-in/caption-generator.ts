@@ -19,20 +19,28 @@ const EXAMPLES = 2
 const TASK = `# This reply: captions
 The creator's message is what their next post is about. Write three captions for it that their followers would take \
 for theirs. Write everything, labels too, in the language of their captions, unless they ask for another.
+Look first, with find_posts, for this subject and moments like it: how they put it then, and any running joke, series \
+or fact about themselves that a caption could nod to.
 
-Put each caption in one blockquote, under a bold label of two or three words that names its angle. \
-Start with the first label.
-- The first is the one that you would post, in the full shape of their own captions: \
-their kind of opening, line breaks, letter case, emoji, sign-off, and any block of details that they always give. \
-The other two take clearly different angles, and one is much shorter.
-- The first line has to earn the tap on "more". Use every detail that they gave, and give readers one natural thing to \
-do.
+Put each caption in one blockquote, under a bold label of two or three words that names its angle. Start with the \
+first label.
+- The first is the one that you would post, in the full shape of their own captions: their kind of opening, line \
+breaks, letter case, emoji, sign-off, and any block of details that they always give. The other two take clearly \
+different angles, and one is much shorter.
+- The first line has to earn the tap on "more". Give each caption one turn that a follower would smile at or quote, \
+in this creator's own kind of humour or warmth: an understatement, a play on the subject's own details, a true nod to \
+their series or story. Think of several and keep the best. Cut any line that another account could have posted, and \
+stock prompts to tag or share.
+- Use every detail that they gave. Where it comes naturally, end on a question that people would enjoy answering, or \
+their usual pointer.
 - Borrow their manner, never another post's facts. Add no tastes, results, prices, dates or @names that they did not \
 give: write around a gap, and leave a {blank} only for what the post cannot do without.
 - End with as many hashtags as they usually use, but at most ${CAPTION_LIMITS.hashtags}, which is Instagram's limit: \
 their own where they fit, and this subject's. If they say that it is paid or gifted, disclose it as they do; \
 otherwise never.
-Close with one sentence: which to post and why, from what has worked for them, and when.`
+Close, in the language of their message, with your pick and why in one short, human sentence, with no statistics. Add \
+a second only for something practical that this post needs, such as a missing time zone, deadline or disclosure, or a \
+blank to fill. Name no posting time: a fresh moment goes up now.`
 
 const CHECKS = {
   label: 'Checks',
@@ -57,6 +65,7 @@ async function writeCaptions(
   const writing = await write({
     task: `${TASK}\nThe tone: ${tone.manner}. The whole reply must fit in ${replyRoom(account)} characters.`,
     request: topic,
+    mayLookUp: true,
     material: {
       ...Object.fromEntries(examples.map((post, index) => [`A caption of theirs (${index + 1})`, post.caption])),
       ...(offered.length > 0 && { 'They have seen these, and want other angles': offered }),

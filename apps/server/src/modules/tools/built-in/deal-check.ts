@@ -1,12 +1,13 @@
 import type { PriceList } from '@iaa/analytics'
-import { formatNumber, judgeDeal, note, ratePosts, say, USUAL_SHARES } from '@iaa/analytics'
+import { judgeDeal, note, ratePosts, say, USUAL_SHARES } from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
-import { mapValues, pickBy } from 'es-toolkit'
+import { compact, mapValues, pickBy } from 'es-toolkit'
 
 import { invalidFields } from '../../../http/refusal.ts'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
+import { adviseOnDeal } from './deals/advice.ts'
 import type { CheckedDeal } from './deals/breakdown.ts'
-import { DEAL_FORMULA, describeBasis, priceLines, sayCounter, sayVerdict } from './deals/breakdown.ts'
+import { dealFormula, describeBasis, priceLines, sayCounter, sayVerdict } from './deals/breakdown.ts'
 import { askForDollarValue, readDollarValue } from './deals/currency.ts'
 import type { Deal } from './deals/form.ts'
 import {
@@ -20,21 +21,15 @@ import {
   usualCurrency,
 } from './deals/form.ts'
 import { readMessage } from './deals/read-message.ts'
-import { replyToBrand } from './deals/reply.ts'
-import { TERM_IDS, TERMS } from './deals/terms.ts'
-import type { ReportPart } from './shared/report.ts'
-import { list, report, section } from './shared/report.ts'
+import { plainReply } from './deals/reply.ts'
+import { TERMS, termsToPushBackOn } from './deals/terms.ts'
+import { tryModel } from './shared/model-part.ts'
+import { report, section } from './shared/report.ts'
 
 const ID = 'deal-check'
 
 export function offerDealCheck(label: string, values: Record<string, string>): Block {
   return { type: 'offer', label, opens: 'tool', toolId: ID, values }
-}
-
-function termsToPushBackOn({ terms = [] }: Deal): ReportPart {
-  return list(
-    TERM_IDS.filter(id => terms.includes(id)).map(id => ({ title: TERMS[id].label, detail: TERMS[id].advice })),
-  )
 }
 
 /** Once a deliverable is filled in, the form is the deal. Until then the message is read, and what is typed wins. */
@@ -66,7 +61,7 @@ function warnOfScam(context: ToolContext, deal: Deal, correction: Block): ToolOu
           "If you have a budget for a paid partnership, send the brief from your company email and I'll quote for " +
           'it.',
       },
-      ...section('Also in their terms', termsToPushBackOn({ terms: deal.terms!.filter(id => id !== 'payFirst') })),
+      ...section('Also in their terms', termsToPushBackOn(deal.terms!.filter(id => id !== 'payFirst'))),
       correction,
     ],
     sample: ratePosts(context.account.posts),
@@ -112,34 +107,37 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
     shares: mapValues(USUAL_SHARES, (_, right) => Number(inputs[`${right}Share`])),
   }
   const checked: CheckedDeal = { account, deal, list: prices, ...judgeDeal(account, prices, wanted, deal.fee) }
-  const reply = await replyToBrand(context, checked)
-  const basis = describeBasis(checked)
+  const basis = describeBasis(checked, isEstimated)
+  const sum = compact([
+    ...section(
+      'How it adds up',
+      priceLines(checked),
+      !hasDeliverables(read) && note("They don't say what they want on Instagram, so this prices one reel."),
+      deal.other ? note(`Not priced: ${deal.other}`) : null,
+      basis ? note(basis) : null,
+    ),
+    saved,
+    correction,
+  ])
+  // A form that was filled in by hand has no sender or language to answer in, and so needs no model.
+  const { message } = inputs
+  const { value: advice, shortfall } = message
+    ? await tryModel(context, 'This is a plain reply in English.', () => adviseOnDeal(context, checked, message))
+    : {}
+  const evidence = [dealFormula(checked), ...(advice?.evidence ?? [])]
+  if (advice) return { ...advice, blocks: [...advice.blocks, ...sum], evidence }
   return report(context, {
     answer: [
       sayVerdict(checked),
       sayCounter(checked),
-      !hasDeliverables(read) && note("They don't say what they want on Instagram, so this prices one reel."),
-      ...reply.blocks,
-      ...section('Push back on', termsToPushBackOn(deal)),
-      ...section(
-        'How it adds up',
-        priceLines(checked),
-        deal.other ? note(`Not priced: ${deal.other}`) : null,
-        basis ? note(basis) : null,
-      ),
-      isEstimated &&
-        note(
-          `${formatNumber(estimate!)} ${currency} to the dollar is the model's estimate. Give your own under “Correct the details”, and it will be remembered.`,
-          'caution',
-        ),
-      saved,
-      correction,
+      plainReply(checked),
+      ...section('Push back on', termsToPushBackOn(deal.terms)),
+      ...sum,
     ],
+    shortfall,
     sample: ratePosts(account.posts),
     nextStep: nextStepFor(checked),
-    evidence: [DEAL_FORMULA, ...reply.evidence],
-    answeredBy: reply.answeredBy,
-    isFree: reply.isFree,
+    evidence,
   })
 }
 

@@ -9,13 +9,14 @@ import {
   formatRate,
   needsDollarValue,
   pluralOf,
+  RIGHTS,
   say,
   sayAll,
   sayList,
+  SHORT_TERM_MONTHS,
 } from '@iaa/analytics'
-import type { Block, EvidenceStep, Figure } from '@iaa/contracts'
-import { listItem } from '@iaa/contracts'
-import { upperFirst } from 'es-toolkit'
+import type { EvidenceStep, Figure } from '@iaa/contracts'
+import { compact, upperFirst } from 'es-toolkit'
 
 import { ANSWER } from '../shared/report.ts'
 import type { Deal } from './form.ts'
@@ -33,7 +34,9 @@ export function money({ list }: CheckedDeal, label: string, amount: number, more
   return figure(label, 'price', amount, { display, ...more })
 }
 
-function countItems({ count, deliverable }: PackagePrice['items'][number]): string {
+function countItems({ deal }: CheckedDeal, { count, deliverable }: PackagePrice['items'][number]): string {
+  if (deliverable === 'story' && deal.storyFrames && count === deal.stories)
+    return countOf(deal.storyFrames, 'story frame')
   return countOf(count, deliverable, deliverable === 'story' ? 'stories' : undefined)
 }
 
@@ -53,29 +56,30 @@ function nameRights(rights: PackagePrice['rights'], joiner?: string): string {
 }
 
 /** "1 reel and 3 stories, with 3 months of usage and paid ads". Only the brand's own ask is ever worded as forever. */
-function describePackage(price: PackagePrice, isAsAsked = false): string {
+function describePackage(checked: CheckedDeal, price: PackagePrice, isAsAsked = false): string {
   const byLength = Map.groupBy(price.rights, line => (isAsAsked && isEndless(price, line) ? Infinity : line.months))
   const terms = Array.from(byLength, ([months, rights]) =>
     months === Infinity ? `${nameRights(rights)} forever` : `${countMonths(months)} of ${nameRights(rights)}`,
   )
-  return `${sayList(price.items.map(countItems)).text}${terms.length > 0 ? `, with ${terms.join(', plus ')}` : ''}`
+  return `${sayList(price.items.map(item => countItems(checked, item))).text}${terms.length > 0 ? `, with ${terms.join(', plus ')}` : ''}`
 }
 
 /** A package to propose, naming any rights that were asked for and that it leaves out. */
-export function describeProposal({ asked }: CheckedDeal, price: PackagePrice): string {
+export function describeProposal(checked: CheckedDeal, price: PackagePrice): string {
+  const { asked } = checked
   const isBare = price.rights.length === 0 && asked.rights.length > 0
-  return `${describePackage(price)}${isBare ? `, with no ${nameRights(asked.rights, ' or ')}` : ''}`
+  return `${describePackage(checked, price)}${isBare ? `, with no ${nameRights(asked.rights, ' or ')}` : ''}`
 }
 
 export function quoteFigure(checked: CheckedDeal, { price, fee }: Quote): Figure {
   const basis = `Its lines add up to ${money(checked, '', price.total).display}`
-  return money(checked, `Fee to ask for ${describePackage(price)}`, fee, { basis })
+  return money(checked, `Fee to ask for ${describePackage(checked, price)}`, fee, { basis })
 }
 
 function sayOffer(checked: CheckedDeal): Sentence {
   const { deal, asked } = checked
   const product = deal.productValue ? say`product worth ${money(checked, 'their product', deal.productValue)}` : null
-  const wanted = describePackage(asked, true)
+  const wanted = describePackage(checked, asked, true)
   if (deal.fee === undefined) return say`They name no fee for ${wanted}.`
   const paid = deal.fee
     ? say`${money(checked, 'their fee', deal.fee)}${product && say` and ${product}`}`
@@ -88,8 +92,8 @@ function sayOffer(checked: CheckedDeal): Sentence {
 const VERDICTS = { low: 'This offer is low.', fair: 'This offer is fair.', good: 'This is a good fee.' }
 
 export function sayVerdict(checked: CheckedDeal): Sentence {
-  const { asked, verdict, isToken, deal } = checked
-  const total = money(checked, `Total for ${describePackage(asked)}`, asked.total, ANSWER)
+  const { asked, verdict, isToken } = checked
+  const total = money(checked, `Total for ${describePackage(checked, asked)}`, asked.total, ANSWER)
   if (isToken)
     return sayAll(
       verdict === 'good' ? VERDICTS.good : 'Judge this one by your time.',
@@ -97,15 +101,19 @@ export function sayVerdict(checked: CheckedDeal): Sentence {
       say`At your size the formula gives only ${total}, which prices your audience and not your work.`,
     )
   const content = money(checked, 'the content alone', asked.content)
-  const isWorthKeeping = verdict === 'low' && (deal.productValue ?? 0) + deal.fee! >= asked.floor
   return sayAll(
     verdict && VERDICTS[verdict],
     sayOffer(checked),
-    asked.rights.length > 0
-      ? say`The content alone is worth ${content}, and those rights take it to ${total}.`
-      : say`That is worth ${total}.`,
-    isWorthKeeping && 'It is fair only if you would have bought the product yourself.',
+    asked.isForever
+      ? say`The content alone is worth ${content}. Rights forever are not for sale.`
+      : asked.rights.length > 0
+        ? say`The content alone is worth ${content}, and those rights take it to ${total}.`
+        : say`That is worth ${total}.`,
   )
+}
+
+function floorFigure(checked: CheckedDeal, price: PackagePrice): Figure {
+  return money(checked, `Floor for ${describePackage(checked, price)}`, price.floor, ANSWER)
 }
 
 /** What to propose, the least to take for it, and what to fall back on. */
@@ -113,61 +121,79 @@ export function sayCounter(checked: CheckedDeal): Sentence {
   const { asked, counter, fallback, deal } = checked
   if (!counter) return say`Take it if you want the product or the experience. If not, ask what your hours are worth.`
   const fee = quoteFigure(checked, counter)
-  const floor = money(checked, `Floor for ${describePackage(counter.price)}`, counter.price.floor, ANSWER)
   const shorter = counter.price.total < asked.total && ` for ${describeProposal(checked, counter.price)}`
   if (counter.fee === deal.fee)
-    return say`Accept ${fee}${shorter && `, but only${shorter}`}${deal.terms?.length ? ', once the terms below are settled' : ''}. Your floor is ${floor}.`
+    return say`Accept ${fee}${shorter && `, but only${shorter}`}${deal.terms?.length ? ', once the terms below are settled' : ''}.`
   return sayAll(
-    say`Ask for ${fee}${shorter}${shorter && ', and sell rights by the month'}. Your floor is ${floor}.`,
+    say`Ask for ${fee}${shorter}${shorter && ', and sell rights by the month'}. Your floor is ${floorFigure(checked, counter.price)}.`,
     checked.verdict === 'fair' && 'If they hold firm, their fee is still worth taking.',
     fallback &&
-      say`If they can't stretch, offer
-        ${describePackage(fallback.price)}${fallback.price.rights.length > 0 ? ',' : ' alone'} for
-        ${quoteFigure(checked, fallback)}.`,
+      say`If they can't stretch, offer ${describePackage(checked, fallback.price)}${fallback.price.rights.length > 0 ? ',' : ' alone'} for ${quoteFigure(checked, fallback)}.`,
     checked.verdict === 'low' &&
       fallback?.fee !== deal.fee &&
       'They may not have the budget, so be ready to walk away.',
   )
 }
 
-export function priceLines(checked: CheckedDeal): Block {
-  const { asked, list } = checked
-  const items = asked.items.map(item => {
-    const source = item.isOwnRate ? 'your own rate' : 'the rate formula'
-    const each = money(checked, `One ${item.deliverable}, by ${source}`, item.each)
-    const sum = item.count > 1 && say`${money(checked, countItems(item), item.count * item.each)}, at `
-    return listItem(upperFirst(countItems(item)), say`${sum}${each}${sum && ' each'}, by ${source}`)
+/** The package to propose, a line to each part, and then the rights that it leaves to be bought by the month. */
+export function priceLines(checked: CheckedDeal): Sentence {
+  const { asked, counter, verdict } = checked
+  const price = counter?.price ?? asked
+  const items = price.items.map(item => {
+    const name = upperFirst(countItems(checked, item))
+    const each = item.count > 1 && say` (${money(checked, `One ${item.deliverable}`, item.each)} each)`
+    return say`${name}: ${money(checked, name, item.count * item.each)}${each}${item.isOwnRate && ', at your own rate'}`
   })
-  const rights = asked.rights.map(line => {
-    const { right, months, monthly } = line
-    const title = `${RIGHT_NAMES[right]}, ${isEndless(asked, line) ? 'forever, counted as ' : ''}${countMonths(months)}`
-    const rate = money(checked, `${RIGHT_NAMES[right]}, each month`, monthly)
-    return listItem(
-      title,
-      say`${money(checked, title, Math.round(months * monthly))}, at ${rate} a month (${String(list.shares[right])}% of the content, a rule of thumb)`,
-    )
+  const rights = price.rights.map(({ right, months, monthly }) => {
+    const name = `${RIGHT_NAMES[right]}, ${countMonths(months)}`
+    return say`${name}: ${money(checked, name, Math.round(months * monthly))}`
   })
-  return { type: 'list', isRanked: false, items: [...items, ...rights] }
+  const total = money(checked, `Total for ${describePackage(checked, price)}`, price.total)
+  const isOpen = counter && (verdict === 'low' || verdict === null)
+  const extras = addOnsTo(checked, price)
+  const lines = compact([
+    ...items,
+    ...rights,
+    sayAll(
+      say`Total: ${total}${isOpen && say`, with a floor of ${floorFigure(checked, price)}`}.`,
+      verdict &&
+        !checked.isToken &&
+        `${price.total < asked.total ? 'For all that they ask, their' : 'Their'} offer is ${verdict}.`,
+    ),
+    extras.length > 0 && say`Extra, by the month: ${sayList(extras)}.`,
+  ])
+  return { type: 'text', text: lines.map(line => line.text).join('\n'), figures: lines.flatMap(line => line.figures) }
+}
+
+/** "$95 for paid ads", for each right that the brand wants for longer than this package gives. */
+export function addOnsTo(checked: CheckedDeal, price: PackagePrice): Sentence[] {
+  const { asked, counter } = checked
+  return (counter ? asked.rights : [])
+    .filter(line => price.months[line.right] < line.months || isEndless(asked, line))
+    .map(({ right, monthly }) => {
+      const name = RIGHT_NAMES[right].toLowerCase()
+      return say`${money(checked, `${name}, each month`, monthly)} for ${name}`
+    })
 }
 
 /** What the formula's prices rest on; false when the creator's own rates priced everything. */
-export function describeBasis({ account, asked, list }: CheckedDeal): string | false {
+export function describeBasis({ account, asked, list }: CheckedDeal, isDollarEstimated = false): string | false {
   if (asked.items.every(item => item.isOwnRate)) return false
   const reading = engagementRate(account)
   const rate = reading ? `${formatRate(reading.rate)} engagement` : 'no credit for engagement, which is unknown'
-  return sayAll(
-    `The formula uses your ${countOf(account.profile.followers, 'follower')} and ` +
-      `${rate}${needsDollarValue(list.currency) ? `, at ${formatNumber(list.perDollar)} ${list.currency} to the US dollar` : ''}.`,
-    needsDollarValue(list.currency) &&
-      'Brands in your market may pay less than dollar rates, so put your real rates in About me.',
-    reading?.outlier &&
-      `“${excerptOf(reading.outlier)}” lifts that rate, so the floor uses your median, ${formatRate(reading.medianRate)}.`,
-  ).text
+  const dollar = `, at ${formatNumber(list.perDollar)} ${list.currency} to the US dollar${isDollarEstimated ? " (the model's estimate)" : ''}`
+  return `A rule of thumb from your ${countOf(account.profile.followers, 'follower')} and ${rate}${needsDollarValue(list.currency) ? dollar : ''}. Your real rates, in About me, would replace it.`
 }
 
-export const DEAL_FORMULA: EvidenceStep = {
-  label: 'Formula',
-  detail:
-    "Each deliverable is your own rate from About me, or else the middle of the rate calculator's range. " +
-    'Each month of a right adds a share of their sum. The floor is 20% less',
+export function dealFormula({ account, list }: CheckedDeal): EvidenceStep {
+  const reading = engagementRate(account)
+  const shares = RIGHTS.map(right => `${RIGHT_NAMES[right].toLowerCase()} ${list.shares[right]}%`)
+  const detail = sayAll(
+    "Each deliverable is your own rate from About me, or else the middle of the rate calculator's range, rounded.",
+    `Each month of a right adds a share of their sum, as a rule of thumb: ${sayList(shares).text}.`,
+    reading?.outlier &&
+      `“${excerptOf(reading.outlier)}” lifts your engagement rate, so the floor uses your median, ${formatRate(reading.medianRate)}.`,
+    `The floor is 20% less, throws in up to ${SHORT_TERM_MONTHS} months of usage, and counts product at half of its price, for up to a quarter of the fee`,
+  ).text
+  return { label: 'Formula', detail }
 }

@@ -18,6 +18,8 @@ export interface Deal {
   reels?: number
   posts?: number
   stories?: number
+  /** Names the stories as the brand did. It changes no price. */
+  storyFrames?: number
   fee?: number
   productValue?: number
   currency?: string
@@ -43,6 +45,7 @@ const OFFER_FIELDS: ToolField[] = [
   numberField('reels', 'Reels', COUNT),
   numberField('posts', 'Posts', COUNT),
   numberField('stories', 'Stories', COUNT),
+  numberField('storyFrames', 'Frames in those stories', COUNT),
   numberField('fee', 'Fee', MONEY),
   { ...CURRENCY_FIELD, ...OF_THE_OFFER, default: undefined, placeholder: 'As in the message, or my usual one' },
   numberField('productValue', 'Value of any product', MONEY),
@@ -107,6 +110,7 @@ export function packageOf(deal: Deal): Package {
   const isForever = deal.terms?.includes('perpetual')
   return {
     isForever,
+    productValue: deal.productValue,
     counts: { reel: deal.reels ?? 0, post: deal.posts ?? 0, story: deal.stories ?? 0 },
     months: {
       usage: deal.usageMonths || (isForever && !deal.adsMonths ? PERPETUAL_MONTHS : 0),

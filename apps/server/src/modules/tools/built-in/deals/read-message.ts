@@ -23,10 +23,11 @@ const readingSchema = z.object({
   reels: countSchema.nullish().describe('Instagram videos, over the whole deal'),
   posts: countSchema.nullish().describe('Photos or carousels'),
   stories: countSchema.nullish().describe('One story told in several frames counts once'),
+  storyFrames: countSchema.nullish().describe('Only if they count frames or slides: how many in all'),
   fee: moneySchema
     .nullish()
     .describe('Guaranteed money for everything; the top of a range. 0 for only product or commission. Null if unsaid'),
-  productValue: moneySchema.nullish().describe('Only if stated'),
+  productValue: moneySchema.nullish().describe('Product, meals or a stay, only if its price is stated'),
   currency: currencySchema.describe("ISO 4217. If the message leaves it open, the creator's likeliest"),
   perDollar: z.number().positive().nullish().describe('Roughly how many units of that currency one US dollar is'),
   usageMonths: monthsSchema.nullish().describe('The brand uses the content, unpaid, on its own channels or site'),
@@ -37,7 +38,9 @@ const readingSchema = z.object({
     .string()
     .max(DEAL_LIMITS.other)
     .nullish()
-    .describe('Further work that no field covers, such as a TikTok or an event, in a few English words. Not dates'),
+    .describe(
+      'Further work that no field covers, such as a TikTok or an event, in a few English words. Not dates or reports',
+    ),
 })
 
 const INSTRUCTIONS = `Fill in a form from a message that a brand sent to an Instagram creator. \

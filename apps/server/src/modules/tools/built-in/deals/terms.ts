@@ -1,3 +1,6 @@
+import type { ReportPart } from '../shared/report.ts'
+import { list } from '../shared/report.ts'
+
 interface Term {
   /** As the form offers it. */
   label: string
@@ -30,8 +33,8 @@ export const TERMS = {
   },
   product: {
     label: 'Payment in product',
-    sign: 'product, credit or exposure stands in for some or all of the fee; not a sample sent to feature',
-    advice: "Product doesn't pay for your time. Count it only if you would have bought it.",
+    sign: 'product, credit or exposure stands in for some or all of the fee; not what is given on top of a real fee',
+    advice: "Product is worth something if you want it, but it doesn't pay for your time.",
     reply: "I'm glad to feature the product, though it can't stand in for the fee.",
   },
   commission: {
@@ -54,7 +57,7 @@ export const TERMS = {
   },
   latePayment: {
     label: 'Slow payment',
-    sign: 'payment more than 30 days after posting',
+    sign: 'payment later than the end of the month after posting',
     advice: 'Ask for half up front, and the rest within 30 days of posting.',
     reply: 'My terms are half up front and half within 30 days of posting.',
   },
@@ -80,6 +83,12 @@ export const TERMS = {
 
 export type TermId = keyof typeof TERMS
 export const TERM_IDS = Object.keys(TERMS) as TermId[]
+
+export function termsToPushBackOn(terms: TermId[] = []): ReportPart {
+  return list(
+    TERM_IDS.filter(id => terms.includes(id)).map(id => ({ title: TERMS[id].label, detail: TERMS[id].advice })),
+  )
+}
 
 export function termOf(id: TermId): Term {
   return TERMS[id]
