@@ -27,6 +27,10 @@ function idOf(node: jsep.Expression): string {
 function evaluate(node: jsep.Expression, find: FigureFinder, isNested = false): FormulaTerm {
   if (node.type === 'Literal' && typeof node.value === 'number')
     return { value: node.value, shown: formatNumber(node.value), operands: [] }
+  if (node.type === 'UnaryExpression' && node.operator === '-') {
+    const { value, shown, operands } = evaluate((node as jsep.UnaryExpression).argument, find, true)
+    return { value: -value, shown: `−${shown}`, operands }
+  }
   const operator = node.type === 'BinaryExpression' && OPERATORS[node.operator as string]
   if (operator) {
     const { left, right } = node as jsep.BinaryExpression
@@ -54,4 +58,10 @@ export function computeFormula(formula: string, find: FigureFinder): Figure | un
   if (term.operands.every(operand => nudged(operand) === term.value)) return undefined
   const lines = term.operands.map(({ display, label, basis }) => `${display}: ${label}${basis ? `. ${basis}` : ''}`)
   return figure(term.shown, 'other', term.value, { basis: uniq(lines).join('\n') })
+}
+
+/** Arithmetic on plain numbers, such as the creator's own. It can be checked, but it says nothing of the account. */
+export function computePlainSum(formula: string): number | undefined {
+  const [, node] = attempt(() => jsep(formula))
+  return node?.type === 'BinaryExpression' ? attempt(() => evaluate(node, () => undefined))[1]?.value : undefined
 }

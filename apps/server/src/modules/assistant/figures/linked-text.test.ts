@@ -42,6 +42,7 @@ describe('a tied figure', () => {
     ['[+1,164](f2)', '−1,164'],
     ['[3×](p1.reach/p2.reach)', '2.5×'],
     ['[](f1)', '73.1%'],
+    ['[1,100](-f2)', '1,164'],
   ])('%s gets the true value', (written, words) => {
     expect(link(written).words).toBe(words)
   })
@@ -94,6 +95,7 @@ describe('an untied number', () => {
     'Post 3 times a week, with 3~5 hashtags and 15~30 seconds.',
     'Aim for [2–4%](~) engagement.',
     'You want 60,000 followers.',
+    'Reach in the last 180 days means [120](30*4) likes.',
     'Episode 14 reached more.',
     'That is $10 per 1,000 followers.',
     '1月のいいねは3月より多い。',

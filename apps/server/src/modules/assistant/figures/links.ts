@@ -3,6 +3,7 @@ import { formatNumber } from '@iaa/analytics'
 import type { Block, Figure } from '@iaa/contracts'
 
 import type { FigureCatalog } from './catalog.ts'
+import { computePlainSum } from './formula.ts'
 import type { Numeral } from './numerals.ts'
 import { findNumerals } from './numerals.ts'
 import { distance, rewriteAs, statesValue } from './rounding.ts'
@@ -55,6 +56,8 @@ export function resolveLink(text: string, target: string, catalog: FigureCatalog
   if (post) return { kind: 'post', text, post }
   if (chart) return { kind: 'chart', chart }
   if (figure) return tie(text, figure, (numeral, cited) => citesWrongly(numeral, cited, target, catalog))
+  const [sum, [numeral]] = [computePlainSum(target), findNumerals(text)]
+  if (numeral && sum !== undefined && statesValue(numeral, sum)) return { kind: 'suggestion', text }
   if (/^https?:/.test(target)) return { kind: 'words', text: `[${text}](${target})` }
   return { kind: findNumerals(text).length > 0 ? 'broken' : 'words', text }
 }

@@ -3,7 +3,7 @@ import { minBy } from 'es-toolkit'
 import type { Numeral, NumeralValue } from './numerals.ts'
 
 /** "13,000" may stand for 13,279, but not "1,000" for 1,449, or "3×" for 2.5. */
-const LOOSEST_ROUNDING = 0.08
+const LOOSEST_ROUNDING = 0.1
 
 function isRounding({ value, step }: NumeralValue, size: number): boolean {
   const zeros = /[1-9](0*)$/.exec(String(Math.round(value / step)))?.[1]?.length ?? 0

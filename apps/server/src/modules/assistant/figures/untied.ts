@@ -43,9 +43,9 @@ function looksLikeCount(text: string, numeral: Numeral, namesACount: boolean): b
   if (values[0]!.value === 1000 && PER.test(text.slice(Math.max(0, start - NEARBY), start))) return false
   if (COUNT_FOLLOWS.test(after) || COUNT_PRECEDES.test(text.slice(Math.max(0, start - NEARBY), start))) return true
   const { value } = values[0]!
-  const isYear = /^20[1-4]\d$/.test(text.slice(start, end))
+  const isYearOrWindow = /^(?:20[1-4]\d|180|365)$/.test(text.slice(start, end))
   const standsAlone = /^[\s*]*$/.test(text.slice(0, start) + after)
-  return !isYear && (value >= ALWAYS_A_COUNT || (namesACount && (standsAlone || value >= SELDOM_ANYTHING_ELSE)))
+  return !isYearOrWindow && (value >= ALWAYS_A_COUNT || (namesACount && (standsAlone || value >= SELDOM_ANYTHING_ELSE)))
 }
 
 /**

@@ -41,7 +41,6 @@ const UNSENT = [
   'additionalProperties',
   'pattern',
   'minimum',
-  'maximum',
   'exclusiveMinimum',
   'minLength',
   'maxLength',
@@ -63,7 +62,10 @@ export function defineAssistantTool<Input>({
       target: 'draft-7',
       io: 'input',
       metadata: new DescriptionsOnly(),
-      override: ({ jsonSchema: node }) => UNSENT.forEach(key => delete node[key]),
+      override({ jsonSchema: node }) {
+        UNSENT.forEach(key => delete node[key])
+        if (node.maximum === Number.MAX_SAFE_INTEGER) delete node.maximum
+      },
     }) as JSONSchema7
   return { ...rest, input: once(() => ({ schema: input, described: describe() })) }
 }
