@@ -81,7 +81,7 @@ function blockText(block: Block): string {
     case 'figures':
       return block.figures.map(figureLine).join('\n')
     case 'posts':
-      return block.posts.map(postLines).join('\n')
+      return block.isNamedInText ? '' : block.posts.map(postLines).join('\n')
     case 'bars':
       return [block.title, ...block.bars.map(figureLine)].join('\n')
     case 'line':

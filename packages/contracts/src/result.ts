@@ -105,7 +105,8 @@ export const blockSchema = z
       ),
     }),
     z.object({ type: z.literal('figures'), figures: z.array(figureSchema) }),
-    z.object({ type: z.literal('posts'), posts: z.array(postCardSchema) }),
+    /** `isNamedInText` marks cards for posts that a model's words already name, which plain text leaves out. */
+    z.object({ type: z.literal('posts'), posts: z.array(postCardSchema), isNamedInText: z.boolean().optional() }),
     z.object({ type: z.literal('bars'), title: z.string(), bars: z.array(figureSchema) }),
     z.object({
       type: z.literal('line'),

@@ -30,7 +30,8 @@ function authorStep({ figures, corrected }: Writing): EvidenceStep {
 
 /** The cards, the chart and the buttons that the model chose to go with its words. */
 export function illustrate({ posts, charts, offers }: Writing): Block[] {
-  const cards: Block[] = posts.length > 0 ? [{ type: 'posts', posts: posts.slice(0, MOST_CARDS) }] : []
+  const cards: Block[] =
+    posts.length > 0 ? [{ type: 'posts', posts: posts.slice(0, MOST_CARDS), isNamedInText: true }] : []
   return [...offers, ...cards, ...charts.slice(0, 1)]
 }
 

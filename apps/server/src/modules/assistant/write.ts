@@ -29,12 +29,11 @@ import { describeNotes } from './tools/notes.ts'
 import { queryAccount } from './tools/query-account.ts'
 import { readOtherAccount } from './tools/read-other-account.ts'
 import { readPosts } from './tools/read-posts.ts'
-import { relatedPosts } from './view/related.ts'
 import { viewOf } from './view/view.ts'
 
 const MOST_REPLY_TOKENS = 1500
 /** In tokens. They shrink together for a model whose context is smaller than `context`. */
-const BUDGETS = { context: 48_000, view: 8000, related: 1200, history: 4000, evidence: 4000, toolResult: 10_000 }
+const BUDGETS = { context: 48_000, view: 8000, history: 4000, evidence: 4000, toolResult: 10_000 }
 
 export interface WritingRequest {
   user: ToolWorkspace['user']
@@ -139,12 +138,6 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
       request.task,
       quote("The creator's notes, in their words", describeNotes(notes), BUDGETS.evidence),
       view?.text && `# The account\n${view.text}`,
-      scoped &&
-        quote(
-          'Posts that share words with the request',
-          relatedPosts(scoped, request.request),
-          BUDGETS.related * scale,
-        ),
       describeNow(now, user.timeZone, account),
     ]
       .filter(Boolean)

@@ -37,15 +37,7 @@ export interface AssistantTool<Input = never> {
 }
 
 /** The schema goes with every call, so it leaves out the bounds that only validation needs. */
-const UNSENT = [
-  'additionalProperties',
-  'pattern',
-  'minimum',
-  'exclusiveMinimum',
-  'minLength',
-  'maxLength',
-  'maxItems',
-]
+const UNSENT = ['additionalProperties', 'pattern', 'minimum', 'exclusiveMinimum', 'minLength', 'maxLength', 'maxItems']
 
 /** Descriptions without the API's type names, which would turn into references that model servers refuse. */
 class DescriptionsOnly extends z.core.$ZodRegistry<{ description?: string }> {

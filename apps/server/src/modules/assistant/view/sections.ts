@@ -106,7 +106,7 @@ function coverage(scoped: ScopedAccount, catalog: FigureCatalog): string {
 
 /** Steadiest first. Each has a fixed share, so the view does not grow with the account. */
 export const SECTIONS: ViewSection[] = [
-  { title: 'Profile', share: 0.04, write: answers([{ ask: 'profile' }, 'draft']) },
+  { title: 'Profile', share: 0.04, write: answers([{ ask: 'profile' }, 'text', 'draft']) },
   { title: 'Voice', share: 0.19, write: voice },
   {
     title: 'Audience (give counts beside shares, and say what the shares are of)',
