@@ -40,7 +40,8 @@ export const automationSchema = z
     delivery: automationDeliverySchema,
     /** The user's own switch, which a lock or a lost connection leaves as it is. */
     isEnabled: z.boolean(),
-    state: z.enum(['on', 'off', 'locked', 'disconnected']),
+    /** `snapshot`: a built-in one on an account that came from an export, where there is never news. */
+    state: z.enum(['on', 'off', 'locked', 'disconnected', 'snapshot']),
     /** Why it is locked. */
     lock: paywallReasonSchema.nullable(),
     /** While the month's runs are used up: the date on which it can run again. */

@@ -1,8 +1,10 @@
 import { Buffer } from 'node:buffer'
 
-import { omit, range } from 'es-toolkit'
+import { attempt, omit, range } from 'es-toolkit'
+import * as fc from 'fast-check'
 import { describe, expect, it } from 'vitest'
 
+import { Refusal } from '../../src/http/refusal.ts'
 import { mergePosts, readPostExport } from '../../src/modules/demo/export/posts.ts'
 import { exportCsv, exportRow } from '../support/export-csv.ts'
 
@@ -86,4 +88,56 @@ it.each([
   ['up to 20 MB', Buffer.alloc(20 * 1024 * 1024 + 1, 'a')],
 ])('refuses a file with a message that says %s', (cause, file) => {
   expect(() => read(file)).toThrow(cause)
+})
+
+describe('any file', () => {
+  const count = fc.option(fc.nat(2_000_000_000))
+  const caption = fc
+    .string({ unit: fc.oneof(fc.constantFrom(...',;"\t\n\'#=', 'Post ID'), fc.string({ unit: 'grapheme', maxLength: 2 })) })
+    .map(text => text.trim())
+  const post = fc.record({ caption, likes: count, reach: count, minute: fc.nat(59) })
+  const columns = Object.keys(ROWS[0])
+  const layout = fc.record({
+    delimiter: fc.constantFrom(',', ';', '\t'),
+    newline: fc.constantFrom('\n', '\r\n'),
+    quotes: fc.boolean(),
+    columns: fc.shuffledSubarray(columns, { minLength: columns.length }),
+  })
+  const locale = fc.constantFrom(undefined, 'en-US', 'de-DE', 'fr-FR')
+  const check = property => fc.assert(property, { seed: 19, numRuns: 300 })
+
+  it('gives back the posts that were written, however it is laid out', () =>
+    check(
+      fc.property(fc.array(post, { minLength: 1, maxLength: 6 }), layout, locale, (posts, layout, locale) => {
+        const spell = count => (count === null ? '' : locale ? count.toLocaleString(locale) : String(count))
+        const rows = posts.map(({ caption, likes, reach, minute }, number) =>
+          exportRow(number, {
+            'Description': caption,
+            'Likes': spell(likes),
+            'Reach': spell(reach),
+            'Publish time': `12/20/2026 10:${String(minute).padStart(2, '0')}`,
+          }),
+        )
+        expect(read(exportCsv(rows, layout)).posts).toMatchObject(
+          posts.map(({ caption, likes, reach, minute }) => ({
+            caption: caption || null,
+            likes,
+            reach,
+            postedAt: new Date(Date.UTC(2026, 11, 20, 18, minute)).toISOString(),
+          })),
+        )
+      }),
+    ))
+
+  it('is read or refused with a cause, wherever it is damaged', () => {
+    const file = Buffer.from(exportCsv(ROWS))
+    const noise = fc.oneof(fc.uint8Array({ maxLength: 4 }), fc.constantFrom(...',;"\n/:-9').map(text => Buffer.from(text)))
+    return check(
+      fc.property(fc.nat(file.length), fc.nat(40), noise, (at, cut, bytes) => {
+        const [error, result] = attempt(() => read(Buffer.concat([file.subarray(0, at), bytes, file.subarray(at + cut)])))
+        if (error) expect(error).toBeInstanceOf(Refusal)
+        else expect(result.posts.filter(({ id, postedAt }) => !id || Number.isNaN(Date.parse(postedAt)))).toEqual([])
+      }),
+    )
+  })
 })

@@ -3,9 +3,10 @@ import { Buffer } from 'node:buffer'
 import { importedAccounts } from '@iaa/db'
 import { ask } from '@iaa/driver/chat'
 import { openSocket, signIn } from '@iaa/driver/creator'
-import { waitForSync } from '@iaa/driver/instagram'
+import { connectInstagram, waitForSync } from '@iaa/driver/instagram'
 import { importPostExport } from '@iaa/driver/post-export'
 import { runTool } from '@iaa/driver/tools'
+import { generateAccount } from '@iaa/simulators/instagram'
 import { range } from 'es-toolkit'
 import { ofetch } from 'ofetch'
 import { expect, it, onTestFinished } from 'vitest'
@@ -64,6 +65,26 @@ it('changes nothing as days pass', async () => {
   await creator.api('/ig/refresh', { method: 'POST' })
   expect(await stored(creator)).toEqual(before)
   expect(before).toMatchObject({ demographics: null, dailyFollows: [], followerHistory: [{ followers: 10_000 }] })
+})
+
+it('spends no run on built-in automations, says why, and starts them once Instagram is connected', async () => {
+  const creator = await server.signIn({ plan: 'elite', account: generateAccount({ seed: 'before', posts: 5 }) })
+  const builtIn = async () => (await creator.api('/automations')).builtIn
+  await importPostExport(creator, postsNumbered(0, 20), { followers: '500' })
+  await server.advance(8 * DAY)
+  const paused = await builtIn()
+  expect(paused.map(({ state, nextRunAt }) => [state, nextRunAt])).toEqual(range(4).map(() => ['snapshot', null]))
+  const body = { requestId: crypto.randomUUID() }
+  expect(await refusalOf(creator.api(`/automations/${paused[0].id}/run`, { method: 'POST', body }))).toMatchObject({
+    message: expect.stringContaining('An export never changes'),
+  })
+  expect((await creator.api('/inbox')).items).toEqual([])
+  expect((await creator.api('/usage')).automationRuns.used).toBe(0)
+
+  await connectInstagram(creator, generateAccount({ seed: 'after', posts: 5 }))
+  await server.advance(DAY)
+  expect((await builtIn()).map(({ state }) => state)).toEqual(range(4).map(() => 'on'))
+  expect((await creator.api('/inbox')).items.map(({ kind }) => kind)).toContain('briefing')
 })
 
 it('loses nothing to a file that is refused', async () => {

@@ -21,6 +21,7 @@ export function AutomationStatus({ automation }: { automation: Automation }): Re
       />
     )
   if (state === 'disconnected') return <StatusDot tone="caution" label="Paused until Instagram is connected" />
+  if (state === 'snapshot') return <StatusDot tone="secondary" label="Paused: an export has no news" />
   if (state === 'off') return <StatusDot tone="secondary" label={kind === 'custom' ? 'Paused' : 'Off'} />
   if (resumesOn) return <StatusDot tone="caution" label={`Out of runs until ${resumesOn}`} />
   return <StatusDot tone="good" label={describeProgress(automation)} />

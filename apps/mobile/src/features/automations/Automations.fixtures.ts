@@ -52,6 +52,15 @@ export default defineFixtures(
         custom: [],
       },
     },
+    snapshot: {
+      ...actions,
+      usage: usageOf(0, 50),
+      list: {
+        plan: 'free',
+        builtIn: [briefing, growth].map(automation => ({ ...automation, state: 'snapshot' })),
+        custom: [],
+      },
+    },
     outOfRuns: {
       ...actions,
       usage: usageOf(50, 50),

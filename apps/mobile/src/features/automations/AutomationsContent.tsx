@@ -87,6 +87,11 @@ export function AutomationsContent({ list, usage, onCreate, ...actions }: Props)
     <Column gap="lg">
       {usage && <Quota usage={usage} />}
       <Section title="Built in">
+        {builtIn.some(({ state }) => state === 'snapshot') && (
+          <Text kind="detail" tone="secondary">
+            These report what changes, and your export never does. They use no runs until you connect Instagram.
+          </Text>
+        )}
         <AutomationRows automations={builtIn} {...actions} />
       </Section>
       <Section

@@ -51,6 +51,13 @@ export function isActive(entry: AutomationEntry): boolean {
   return entry.automation.isEnabled && !lockOf(entry)
 }
 
+/** The built-ins report news, and an export never has any. A custom one may ask for something else. */
+export function hasNothingToReport({ kind }: AutomationRow, { isSnapshot }: { isSnapshot: boolean }): boolean {
+  return isSnapshot && kind !== 'custom'
+}
+
+export const NOTHING_TO_REPORT = 'An export never changes, so there is no news to report. Connect Instagram to run it.'
+
 /** Its trigger takes a look, and makes a run only if that finds something. */
 export function onlyChecks({ automation }: AutomationEntry): boolean {
   return builtInOf(automation.kind)?.check !== undefined

@@ -2,11 +2,15 @@ import type { Automation, Usage } from '@iaa/contracts'
 
 import { builtInOf } from './built-in/index.ts'
 import type { AutomationEntry } from './entries.ts'
-import { lockOf } from './entries.ts'
+import { hasNothingToReport, lockOf } from './entries.ts'
 import { formatDayAndTime } from './format-time.ts'
+import type { AccountSource } from './timetable.ts'
 
-export function stateOf(entry: AutomationEntry, isConnected: boolean): Automation['state'] {
-  return lockOf(entry) ? 'locked' : !isConnected ? 'disconnected' : entry.automation.isEnabled ? 'on' : 'off'
+export function stateOf(entry: AutomationEntry, source: AccountSource): Automation['state'] {
+  if (lockOf(entry)) return 'locked'
+  if (!source.isConnected) return 'disconnected'
+  if (hasNothingToReport(entry.automation, source)) return 'snapshot'
+  return entry.automation.isEnabled ? 'on' : 'off'
 }
 
 export function isOutOfRuns({ automationRuns: { used, limit } }: Usage): boolean {
@@ -14,12 +18,12 @@ export function isOutOfRuns({ automationRuns: { used, limit } }: Usage): boolean
 }
 
 /** It promises a next run only if that run will happen. */
-export function toAutomation(entry: AutomationEntry, isConnected: boolean, usage: Usage, now: number): Automation {
+export function toAutomation(entry: AutomationEntry, source: AccountSource, usage: Usage, now: number): Automation {
   const {
     automation: { id, kind, name, instructions, trigger, threshold, delivery, isEnabled, nextRunAt, lastCheck },
     user: { timeZone },
   } = entry
-  const state = stateOf(entry, isConnected)
+  const state = stateOf(entry, source)
   const waits = state === 'on' && isOutOfRuns(usage) && (!nextRunAt || nextRunAt < new Date(usage.resetsAt))
   const next = state === 'on' && !waits ? nextRunAt : null
   const better = lastCheck?.betterThreshold

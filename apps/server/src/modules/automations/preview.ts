@@ -7,7 +7,7 @@ import { partition } from 'es-toolkit'
 import type { Runtime } from '../../runtime.ts'
 import { loadAccount } from '../instagram/index.ts'
 import { readUsage } from '../plans/index.ts'
-import { onlyChecks } from './entries.ts'
+import { NOTHING_TO_REPORT, onlyChecks } from './entries.ts'
 import type { ExpectedRuns } from './forecast.ts'
 import { forecastQuota, scheduledDemand } from './forecast.ts'
 import { formatDayAndTime } from './format-time.ts'
@@ -23,6 +23,7 @@ const HINDRANCES = {
   off: "It is paused, so it won't run until you resume it.",
   locked: "It is locked, so it won't run until your plan has room for it.",
   disconnected: "It won't run until you reconnect Instagram.",
+  snapshot: NOTHING_TO_REPORT,
 }
 
 /** What a trigger would do if it were saved now, as a new automation or in place of `automationId`'s. */
@@ -33,7 +34,7 @@ export async function previewTrigger(
 ): Promise<AutomationPreview> {
   const { timeZone } = user
   const now = runtime.clock.now().getTime()
-  const [{ entries, isConnected }, usage] = await Promise.all([
+  const [{ entries, source }, usage] = await Promise.all([
     readTimetable(runtime, user.id),
     readUsage(runtime, user),
   ])
@@ -48,7 +49,7 @@ export async function previewTrigger(
   const forecastWith = (...own: ExpectedRuns[]): AutomationPreview['forecast'] =>
     forecastQuota([...demands, ...own], usage, now, timeZone)
   const sentence = describeTrigger(trigger)
-  const hindrance = HINDRANCES[edited ? stateOf(edited, isConnected) : isConnected ? 'on' : 'disconnected']
+  const hindrance = HINDRANCES[edited ? stateOf(edited, source) : source.isConnected ? 'on' : 'disconnected']
 
   if (trigger.type === 'threshold') {
     const account = await loadAccount(runtime, user)

@@ -8,22 +8,22 @@ import { isEqual } from 'es-toolkit'
 import { rowIdFor } from '../../database/request-row-id.ts'
 import { invalidFields, needsUpgrade, Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
-import { connectionStatus, notConnected } from '../instagram/index.ts'
+import { findConnection, notConnected } from '../instagram/index.ts'
 import { noRoomFor, readUsage } from '../plans/index.ts'
 import { lockUser } from '../users/index.ts'
 import { BUILT_INS } from './built-in/index.ts'
 import { checkThresholds } from './checks.ts'
 import type { AutomationEntry } from './entries.ts'
-import { lockOf, readEntries, requireEntry } from './entries.ts'
+import { hasNothingToReport, lockOf, NOTHING_TO_REPORT, readEntries, requireEntry } from './entries.ts'
 import { findRunFor, readAllRuns } from './history.ts'
 import { isOutOfRuns, toAutomation } from './present.ts'
 import { enqueueRuns } from './queues.ts'
 import { readTimetable, reschedule } from './timetable.ts'
 
 export async function listAutomations(runtime: Runtime, user: UserRow): Promise<AutomationList> {
-  const { entries, isConnected } = await readTimetable(runtime, user.id)
+  const { entries, source } = await readTimetable(runtime, user.id)
   const usage = await readUsage(runtime, user)
-  const all = entries.map(entry => toAutomation(entry, isConnected, usage, runtime.clock.now().getTime()))
+  const all = entries.map(entry => toAutomation(entry, source, usage, runtime.clock.now().getTime()))
   return {
     builtIn: BUILT_INS.flatMap(({ kind }) => all.filter(automation => automation.kind === kind)),
     custom: all.filter(({ kind }) => kind === 'custom'),
@@ -41,10 +41,10 @@ function requireFreeName(name: string, others: AutomationEntry[]): void {
 /** Schedules what was just saved. A threshold takes its first look now, so that only a later crossing fires it. */
 async function settle(runtime: Runtime, { id, userId, trigger }: AutomationRow): Promise<Automation> {
   if (trigger.type === 'threshold') await checkThresholds(runtime, userId)
-  const { entries, isConnected } = await reschedule(runtime, userId)
+  const { entries, source } = await reschedule(runtime, userId)
   runtime.realtime.changed(userId, 'automations')
   const entry = entries.find(({ automation }) => automation.id === id)!
-  return toAutomation(entry, isConnected, await readUsage(runtime, entry.user), runtime.clock.now().getTime())
+  return toAutomation(entry, source, await readUsage(runtime, entry.user), runtime.clock.now().getTime())
 }
 
 export function createAutomation(
@@ -142,8 +142,9 @@ export function runNow(runtime: Runtime, userId: string, id: string, requestId: 
     if (earlier) return earlier
     const lock = lockOf(entry)
     if (lock) throw needsUpgrade(lock, user.plan)
-    if ((await connectionStatus(runtime, userId)) !== 'active')
-      throw notConnected('Connect Instagram to run this automation.')
+    const connection = await findConnection(runtime, userId)
+    if (connection?.status !== 'active') throw notConnected('Connect Instagram to run this automation.')
+    if (hasNothingToReport(entry.automation, connection)) throw notConnected(NOTHING_TO_REPORT)
     if (isOutOfRuns(await readUsage(runtime, user)))
       throw needsUpgrade({ kind: 'limit', limit: 'automationRuns' }, user.plan)
     await enqueueRuns(runtime, [{ entry, cause: 'request', occasion, dueAt: runtime.clock.now().getTime() }])

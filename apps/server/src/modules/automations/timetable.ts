@@ -2,35 +2,42 @@ import { automations } from '@iaa/db'
 import { eq, min } from 'drizzle-orm'
 
 import type { Runtime } from '../../runtime.ts'
-import { connectionStatus } from '../instagram/index.ts'
+import { connectionStatus, findConnection } from '../instagram/index.ts'
 import { lockUser } from '../users/index.ts'
 import { BUILT_INS } from './built-in/index.ts'
 import type { AutomationEntry } from './entries.ts'
-import { isActive, isSchedule, readEntries } from './entries.ts'
+import { hasNothingToReport, isActive, isSchedule, readEntries } from './entries.ts'
 import { nextOccurrence } from './schedule.ts'
+
+/** What the automations have to read. */
+export interface AccountSource {
+  isConnected: boolean
+  isSnapshot: boolean
+}
 
 export interface Timetable {
   entries: AutomationEntry[]
-  isConnected: boolean
+  source: AccountSource
 }
 
-function rightDueTime(entry: AutomationEntry, isConnected: boolean, now: Date): Date | null {
+function rightDueTime(entry: AutomationEntry, source: AccountSource, now: Date): Date | null {
   const {
     automation: { trigger, nextRunAt, timeZone, lastOccurrence },
     user,
   } = entry
-  if (!isSchedule(trigger) || !isActive(entry) || (!nextRunAt && !isConnected)) return null
+  if (!isSchedule(trigger) || !isActive(entry) || (!nextRunAt && !source.isConnected)) return null
+  if (hasNothingToReport(entry.automation, source)) return null
   // One that is already due is left for the sweep, which then plans the next in the new zone.
   if (nextRunAt && (timeZone === user.timeZone || nextRunAt <= now)) return nextRunAt
   return new Date(nextOccurrence(trigger, user.timeZone, now.getTime(), lastOccurrence).at)
 }
 
 function correctionsTo(
-  { entries, isConnected }: Timetable,
+  { entries, source }: Timetable,
   now: Date,
 ): { entry: AutomationEntry; nextRunAt: Date | null }[] {
   return entries
-    .map(entry => ({ entry, nextRunAt: rightDueTime(entry, isConnected, now) }))
+    .map(entry => ({ entry, nextRunAt: rightDueTime(entry, source, now) }))
     .filter(({ entry, nextRunAt }) => nextRunAt !== entry.automation.nextRunAt)
 }
 
@@ -39,9 +46,11 @@ function missingBuiltIns({ entries }: Timetable): typeof BUILT_INS {
 }
 
 async function readStored(runtime: Runtime, userId: string): Promise<Timetable> {
+  const connection = await findConnection(runtime, userId)
+  const isConnected = connection?.status === 'active'
   return {
     entries: await readEntries(runtime, userId),
-    isConnected: (await connectionStatus(runtime, userId)) === 'active',
+    source: { isConnected, isSnapshot: isConnected && connection.isSnapshot },
   }
 }
 

@@ -37,10 +37,9 @@ function withoutNews(facts: BriefingFacts): { title: string; line: Sentence } {
   if (isOutOfDate(account, now)) {
     const count = sayCount(figure('followers', 'followers', account.profile.followers), 'follower')
     if (account.isSnapshot) return { title: 'Your account, as exported', line: say`You had ${count}.` }
-    const next = account.isSnapshot ? 'Add a newer export for more.' : 'The next briefing covers the gap.'
     return {
       title: 'No new figures from Instagram',
-      line: say`The last count was ${count}, on ${formatDateTime(account.syncedAt, account.timeZone)}. ${next}`,
+      line: say`The last count was ${count}, on ${formatDateTime(account.syncedAt, account.timeZone)}. The next briefing covers the gap.`,
     }
   }
   const [post] = account.posts
