@@ -48,7 +48,7 @@ const ONE_OFFS: PostPlan[] = [
     day: -33,
     hour: 13,
     mediaType: 'carousel',
-    caption: 'Two potters, one kiln: we swapped glazes with @slowkiln.studio for a week\n\n#pottery #ceramics',
+    caption: 'Two potters, one kiln: a week of swapped glazes with @wildclay.works\n\n#pottery #ceramics',
     picture: 'vase-celadon',
     lift: 2.1,
     isCollab: true,
