@@ -1,4 +1,5 @@
 import type { Block } from '@iaa/contracts'
+import { FORMAT_NAMES } from '@iaa/contracts'
 import { sumBy, upperFirst } from 'es-toolkit'
 
 import type { PostComment } from '../account.ts'
@@ -19,10 +20,12 @@ export function answerComments(asked: Asked): Answer {
   const { account, query } = asked
   const selection = selectFor(asked)
   const ids = new Set(selection.posts.map(({ id }) => id))
+  const only = query.filter?.postIds?.length === 1 && selection.posts[0]
+  const place = only ? `that ${FORMAT_NAMES[only.mediaType].toLowerCase()}` : `your ${selection.phrase}`
   const comments = account.recentComments.filter(({ postId }) => ids.has(postId))
   if (comments.length === 0)
     return missingDataAnswer(
-      `what people wrote under your ${selection.phrase}`,
+      `what people wrote under ${place}`,
       account.whyMissing.comments ?? 'I keep the comments on recent posts only, and have none there.',
     )
 
@@ -46,7 +49,7 @@ export function answerComments(asked: Asked): Answer {
   const read = sayCount(figure('comments read', 'comments', comments.length), 'comment')
   const commented = figure('posts with comments', 'posts', new Set(comments.map(({ postId }) => postId)).size)
   const lead = sayAll(
-    say`I read the latest ${read} on ${selection.posts.length > 1 && say`${commented} of `}your ${selection.phrase}.`,
+    say`I read the latest ${read} on ${selection.posts.length > 1 && say`${commented} of `}${place}.`,
     questions.length === 0 && 'None asks a question, so here are the most liked.',
     questions.length > 0 && (recurring.length > 0 ? 'This is what people ask most.' : 'These are their questions.'),
   )

@@ -156,6 +156,28 @@ describe('attention, stories, comments and subjects', () => {
     ])
   })
 
+  it('ranks by skip rate when asked what people skip', () => {
+    expect(converse('which reel do people skip most?', full).queries).toMatchObject([{ metrics: ['skipRate'] }])
+    expect(figures('which reel do people skip most?', full)).toEqual([maxBy(full.posts, post => post.skipRate).skipRate])
+    expect(figures('which reel do viewers skip the least', full)).toEqual([
+      minBy(full.posts, post => post.skipRate ?? 100).skipRate,
+    ])
+  })
+
+  it.each(['which reel do they ignore most?', 'which post did not do best', 'which reel should I skip most'])(
+    'does not drop a negation that it cannot place: %j',
+    question => expect(converse(question, full).result).toBeNull(),
+  )
+
+  it('reads the comments of the post that is being talked about', () => {
+    const filterOf = thread => converse(`most liked reel >> ${thread}`, full).queries[0].filter
+    const postIds = posts('most liked reel', full)
+    expect(filterOf('what did people ask in the comments?')).toEqual({ postIds })
+    expect(filterOf('what are people saying in the comments on it')).toEqual({ postIds })
+    expect(filterOf('what do people ask in my comments?')).toBeUndefined()
+    expect(filterOf('what do people ask in the comments on my photos?')).toEqual({ formats: ['image'] })
+  })
+
   it('gives the follows from a post, which a reel does not have', () => {
     const photo = maxBy(
       feed.filter(post => post.mediaType === 'image'),

@@ -55,7 +55,8 @@ export async function planReply(
   const previous = thread.context as QuestionContext | null
   const reading = readQuestion(text, previous, account, now)
   // When no other post is being talked about, a thread that opened on one comes back to it.
-  const opening = !reading.result && !previous?.postIds.length && (await readPostContext(runtime, thread.id))
+  const mayMeanPost = !reading.result || reading.queries[0]?.ask === 'comments'
+  const opening = mayMeanPost && !previous?.postIds.length && (await readPostContext(runtime, thread.id))
   const { result, context, isPlain } = opening ? readQuestion(text, opening, account, now) : reading
   const hasModel = modelKind(runtime) === 'connected'
   if (result && !hasModel) return { result, context }

@@ -90,8 +90,16 @@ function reviseGrowth(tokens: Token[], before: Query): Query[] | null {
     : null
 }
 
+/** While one post is being talked about, "the comments" are its comments, and "my comments" are everyone's. */
+function commentsOnPost(tokens: Token[], { postIds }: QuestionContext): Query[] | undefined {
+  const [asked, ...rest] = without(tokens, ...GLUE)
+  const isAboutIt = postIds.length === 1 && rest.length === 0 && asked!.text.endsWith('the comments')
+  return isAboutIt && !has(tokens, 'those') ? [{ ask: 'comments', filter: { postIds } }] : undefined
+}
+
 /** The reading of a question that leans on the last one: undefined if it does not, and null if it does but is unclear. */
 export function readFollowUp(tokens: Token[], own: Subject, previous: QuestionContext): Query[] | null | undefined {
+  if (own.asks.includes('comments')) return commentsOnPost(tokens, previous)
   const { query: before } = previous
   const subject = SUBJECTS.find(({ asks }) => asks.includes(before.ask))
   const isUnplaced =

@@ -44,7 +44,9 @@ function hasLooseEnd(tokens: Token[]): boolean {
     !(has(tokens, 'metric', 'post', 'format') && has(tokens, 'order', 'statistic'))
   // "What is reach?" and "what was the reach?"
   const namesNoOwner = /^wh verb (?:statistic )?(?:metric (?:and )?)+$/.test(shapeOf(tokens))
+  const negatesNothing = has(tokens, 'not') && !has(tokens, 'term')
   return Boolean(
+    negatesNothing ||
     pointsAtNothing ||
     pointsAtUnknownPost ||
     namesUnknownPost ||

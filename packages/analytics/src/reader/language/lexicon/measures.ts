@@ -51,7 +51,7 @@ export const MEASURES: LexiconEntry[] = [
   ),
   metric('watchSeconds', 'watch times?|view duration|how long do (?:people|viewers|they) watch'),
   metric('follows', '(?<=(?:many|most|more|total|average|by) )follows'),
-  metric('skipRate', 'skip rates?|skipped'),
+  metric('skipRate', `skip rates?|skipped|(?<=${WHO} )skip`),
   metric('profileVisits', 'profile (?:visits|views)'),
   metric(
     'bioLinkTaps',
