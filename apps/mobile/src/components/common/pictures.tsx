@@ -3,7 +3,6 @@ import { Image } from 'expo-image'
 import type { LucideIcon } from 'lucide-react-native'
 import UserRound from 'lucide-react-native/icons/user-round'
 import type { ReactNode } from 'react'
-import { useMemo } from 'react'
 import type { StyleProp, ViewStyle } from 'react-native'
 import { StyleSheet, View } from 'react-native'
 
@@ -13,6 +12,7 @@ import { CORNER, themedStyles, TOUCH_TARGET } from '@/theme'
 
 import { Icon } from '../ui/icon'
 import { FORMAT_ICONS } from './format-icons'
+import { usePictureSource } from './use-picture-source'
 
 const useStyles = themedStyles(palette => ({
   frame: {
@@ -34,10 +34,7 @@ interface Props {
 
 function ServerPicture({ path, icon, style }: Props): ReactNode {
   const token = useSession(state => state.session?.token)
-  const source = useMemo(
-    () => ({ uri: `${SERVER_URL}${path}`, headers: { authorization: `Bearer ${token}` } }),
-    [path, token],
-  )
+  const source = usePictureSource(`${SERVER_URL}${path}`, `Bearer ${token}`)
   return (
     <View aria-hidden style={[useStyles().frame, style]}>
       <Icon icon={icon} tone="secondary" />

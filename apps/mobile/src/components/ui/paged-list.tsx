@@ -50,6 +50,8 @@ export function PagedList<Item extends { id: string }>({
       ListEmptyComponent={query.data ? <Notice {...empty} /> : <QueryPlaceholder query={query} />}
       ListFooterComponent={<NextPageState query={query} />}
       onEndReached={() => void loadNextPage(query)}
+      // In screens. A grid is flicked through, so its next page must be there well before its end.
+      onEndReachedThreshold={grid ? 3 : 0.5}
       refreshControl={usePullToRefresh(query.refetch)}
       // New items arrive at the top, and must not be pushed out of sight.
       maintainVisibleContentPosition={{ disabled: true }}

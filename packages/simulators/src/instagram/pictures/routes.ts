@@ -18,6 +18,13 @@ export function paintPicture(key: string): Uint8Array<ArrayBuffer> {
   return new Uint8Array(paint(potteryScene(key.split('/')[0]!, dice) ?? landscapeScene(dice)))
 }
 
+// Painting holds the demo's only process for tens of milliseconds, so a large account's posts share pictures.
+const VARIANTS = 40
+
+function keyOf({ subject, postId }: Record<'subject' | 'postId', string>): string {
+  return `${subject}/${Math.floor(createDice(postId).between(0, VARIANTS))}`
+}
+
 /** Posts' pictures, and the pages that their permalinks open. */
 export function pictureRoutes(world: World): Hono {
   const painted = new LRUCache<string, Uint8Array<ArrayBuffer>>({ max: 300, memoMethod: key => paintPicture(key) })
@@ -26,7 +33,7 @@ export function pictureRoutes(world: World): Hono {
     .get('/pictures/:subject/:postId', context =>
       linkHasExpired(world, context.req.query())
         ? context.text('URL signature expired', 403)
-        : context.body(painted.memo(`${context.req.param('subject')}/${context.req.param('postId')}`), 200, {
+        : context.body(painted.memo(keyOf(context.req.param())), 200, {
             'content-type': 'image/png',
           }),
     )
