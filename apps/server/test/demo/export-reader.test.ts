@@ -93,7 +93,9 @@ it.each([
 describe('any file', () => {
   const count = fc.option(fc.nat(2_000_000_000))
   const caption = fc
-    .string({ unit: fc.oneof(fc.constantFrom(...',;"\t\n\'#=', 'Post ID'), fc.string({ unit: 'grapheme', maxLength: 2 })) })
+    .string({
+      unit: fc.oneof(fc.constantFrom(...',;"\t\n\'#=', 'Post ID'), fc.string({ unit: 'grapheme', maxLength: 2 })),
+    })
     .map(text => text.trim())
   const post = fc.record({ caption, likes: count, reach: count, minute: fc.nat(59) })
   const columns = Object.keys(ROWS[0])
@@ -131,10 +133,15 @@ describe('any file', () => {
 
   it('is read or refused with a cause, wherever it is damaged', () => {
     const file = Buffer.from(exportCsv(ROWS))
-    const noise = fc.oneof(fc.uint8Array({ maxLength: 4 }), fc.constantFrom(...',;"\n/:-9').map(text => Buffer.from(text)))
+    const noise = fc.oneof(
+      fc.uint8Array({ maxLength: 4 }),
+      fc.constantFrom(...',;"\n/:-9').map(text => Buffer.from(text)),
+    )
     return check(
       fc.property(fc.nat(file.length), fc.nat(40), noise, (at, cut, bytes) => {
-        const [error, result] = attempt(() => read(Buffer.concat([file.subarray(0, at), bytes, file.subarray(at + cut)])))
+        const [error, result] = attempt(() =>
+          read(Buffer.concat([file.subarray(0, at), bytes, file.subarray(at + cut)])),
+        )
         if (error) expect(error).toBeInstanceOf(Refusal)
         else expect(result.posts.filter(({ id, postedAt }) => !id || Number.isNaN(Date.parse(postedAt)))).toEqual([])
       }),

@@ -100,7 +100,9 @@ it('opens a free chat in which "it" is the post', async () => {
     await say(aside)
     expect(await say('how many saves did it get?'), aside).toMatch(/^That reel has 22 saves/)
     await say(aside)
-    expect(await say('what did people ask in the comments?'), aside).toMatch(/^I read the latest 1 comment on that reel/)
+    expect(await say('what did people ask in the comments?'), aside).toMatch(
+      /^I read the latest 1 comment on that reel/,
+    )
   }
   await say('which post got the most saves?')
   expect(await say('how many likes did it get?')).toMatch(/^That photo has 990 likes/)

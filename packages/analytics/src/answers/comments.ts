@@ -1,6 +1,6 @@
 import type { Block } from '@iaa/contracts'
 import { FORMAT_NAMES } from '@iaa/contracts'
-import { sumBy, upperFirst } from 'es-toolkit'
+import { sumBy, uniqBy, upperFirst } from 'es-toolkit'
 
 import type { PostComment } from '../account.ts'
 import { questionsSince, recurringQuestions } from '../findings/questions.ts'
@@ -44,7 +44,10 @@ export function answerComments(asked: Asked): Answer {
           words${open > 0 && say`, ${figure('unanswered', 'comments', open)} unanswered`}`
       return { title: quote(example), detail: text, figures }
     }),
-    ...others.map(comment => ({ title: quote(comment), detail: comment.isAnswered ? 'Answered' : 'Not answered' })),
+    ...uniqBy(others, quote).map(comment => ({
+      title: quote(comment),
+      detail: comment.isAnswered ? 'Answered' : 'Not answered',
+    })),
   ]
   const read = sayCount(figure('comments read', 'comments', comments.length), 'comment')
   const commented = figure('posts with comments', 'posts', new Set(comments.map(({ postId }) => postId)).size)

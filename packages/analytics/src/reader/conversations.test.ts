@@ -158,7 +158,9 @@ describe('attention, stories, comments and subjects', () => {
 
   it('ranks by skip rate when asked what people skip', () => {
     expect(converse('which reel do people skip most?', full).queries).toMatchObject([{ metrics: ['skipRate'] }])
-    expect(figures('which reel do people skip most?', full)).toEqual([maxBy(full.posts, post => post.skipRate).skipRate])
+    expect(figures('which reel do people skip most?', full)).toEqual([
+      maxBy(full.posts, post => post.skipRate).skipRate,
+    ])
     expect(figures('which reel do viewers skip the least', full)).toEqual([
       minBy(full.posts, post => post.skipRate ?? 100).skipRate,
     ])

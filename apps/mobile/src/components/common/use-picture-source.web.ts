@@ -10,19 +10,20 @@ export function usePictureSource(uri: string, authorization: string): ImageSourc
   const [loaded, setLoaded] = useState<{ of: string; source: ImageSource }>()
   useEffect(() => {
     const leaving = new AbortController()
+    let objectUrl = ''
     async function load(): Promise<void> {
       const response = await fetch(uri, { headers: { authorization }, signal: leaving.signal, priority: 'low' })
       const picture = await response.blob()
       if (!response.ok || leaving.signal.aborted) return
-      const objectUrl = URL.createObjectURL(picture)
-      leaving.signal.addEventListener('abort', () => {
-        URL.revokeObjectURL(objectUrl)
-        setLoaded(undefined)
-      })
+      objectUrl = URL.createObjectURL(picture)
       setLoaded({ of: uri, source: { uri: objectUrl } })
     }
     load().catch(noop)
-    return () => leaving.abort()
+    return () => {
+      leaving.abort()
+      URL.revokeObjectURL(objectUrl)
+      setLoaded(undefined)
+    }
   }, [uri, authorization])
   return loaded?.of === uri ? loaded.source : null
 }

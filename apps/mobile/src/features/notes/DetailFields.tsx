@@ -13,7 +13,7 @@ const KINDS = [
   { value: 'followerGoal', label: 'Goal' },
   { value: 'rate', label: 'Rate' },
   { value: 'commitment', label: 'Date' },
-  { value: 'dollarValue', label: 'Dollar' },
+  { value: 'dollarValue', label: 'Currency' },
 ] as const
 
 const DELIVERABLES = [

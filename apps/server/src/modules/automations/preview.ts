@@ -34,10 +34,7 @@ export async function previewTrigger(
 ): Promise<AutomationPreview> {
   const { timeZone } = user
   const now = runtime.clock.now().getTime()
-  const [{ entries, source }, usage] = await Promise.all([
-    readTimetable(runtime, user.id),
-    readUsage(runtime, user),
-  ])
+  const [{ entries, source }, usage] = await Promise.all([readTimetable(runtime, user.id), readUsage(runtime, user)])
   const [[edited], others] = partition(entries, ({ automation }) => automation.id === automationId)
   const demandFrom = (first: number, { type }: Schedule): ExpectedRuns =>
     scheduledDemand(localTime(first, timeZone).day, type === 'daily' ? 1 : 7)
