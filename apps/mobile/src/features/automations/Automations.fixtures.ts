@@ -57,7 +57,7 @@ export default defineFixtures(
       usage: usageOf(0, 50),
       list: {
         plan: 'free',
-        builtIn: [briefing, growth].map(automation => ({ ...automation, state: 'snapshot' })),
+        builtIn: [briefing, growth].map(automation => ({ ...automation, state: 'snapshot' as const })),
         custom: [],
       },
     },

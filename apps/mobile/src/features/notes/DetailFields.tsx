@@ -35,7 +35,7 @@ export function DetailFields({ control }: { control: Control<TypedNote, unknown,
     <>
       <ChooseOne
         label="Kind"
-        hint="Briefings and tools work from a follower goal, a rate that you really charge, or a date."
+        hint="Briefings and tools work from a follower goal, a rate that you really charge, a date, or what a dollar is in your currency."
         options={KINDS}
         value={kind.value}
         onChange={kind.onChange}
