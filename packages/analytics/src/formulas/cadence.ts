@@ -13,13 +13,11 @@ export interface Gap {
 
 /** The pauses between consecutive posts, newest first. */
 export function postingGaps(posts: Post[]): Gap[] {
-  return posts
-    .slice(1)
-    .map((before, index) => ({
-      before,
-      after: posts[index]!,
-      days: (posts[index]!.postedAt - before.postedAt) / DAY_MS,
-    }))
+  return posts.slice(1).map((before, index) => ({
+    before,
+    after: posts[index]!,
+    days: (posts[index]!.postedAt - before.postedAt) / DAY_MS,
+  }))
 }
 
 /** The length of a period in days, without the part that is still to come or that precedes the first stored post. */
