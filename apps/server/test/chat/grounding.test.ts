@@ -68,7 +68,7 @@ describe("a model's reply", () => {
     chat.script({ text: boast, times: 2 })
     const { reply, deltas } = await chat.follow(async () => (await chat.send()).reply)
     expect(reply.text).toMatch(/^Dear Nike\. My fee is \$300\.\n\nI left out 1 sentence/)
-    expect(JSON.stringify(deltas)).not.toContain('48')
+    expect(deltas.map(({ text }) => text).join('')).not.toContain('48')
     expect([chat.modelRequests().length, await chat.creditsUsed()]).toEqual([4, 2])
   })
 
