@@ -46,7 +46,7 @@ export async function readJson<Value>(path: string, schema: z.ZodType<Value>): P
   return parse(await readText(path), schema, path)
 }
 
-export async function readLines<Value>(path: string, schema: z.ZodType<Value>): Promise<Value[]> {
+async function readLines<Value>(path: string, schema: z.ZodType<Value>): Promise<Value[]> {
   return (await readText(path))
     .split('\n')
     .flatMap((line, index) => (line.trim() ? [parse(line, schema, `${path}, line ${index + 1}`)] : []))
