@@ -35,12 +35,13 @@ interface Props {
 export function Tile({ tile, measureName = 'Likes + comments', onOpen }: Props): ReactNode {
   const styles = useStyles()
   const { id, excerpt, mediaType, postedOn, display, times } = tile
+  // The two numbers stay together and in the order shown, so that voice control can name the tile by them.
   const spoken = [
     excerpt,
     FORMAT_NAMES[mediaType],
     postedOn,
-    `${measureName}: ${display ?? 'unknown'}`,
-    times ? `${times} typical` : standingOf(tile),
+    times ? `against typical: ${times}` : standingOf(tile),
+    `${display ?? 'unknown'} ${measureName.toLowerCase()}`,
   ]
   return (
     <Tappable aria-label={compact(spoken).join(', ')} onPress={() => onOpen(id)} style={styles.tile}>
