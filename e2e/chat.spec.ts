@@ -37,7 +37,7 @@ test('acceptance 3: the reply names the post with the most comments', async ({ p
   await screenshot(page, 'reply')
 
   await button(page, 'Copy').click()
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toContain('The lighthouse at dawn')
+  await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain('The lighthouse at dawn')
   await button(page, 'How I got this').click()
   await expect(page.getByRole('dialog', { name: 'How I got this' })).toContainText('Data age')
   await screenshot(page, 'evidence')

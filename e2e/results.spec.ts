@@ -104,9 +104,9 @@ test("every kind of block is drawn, charts have words, and only a result's own p
   await screenshot(page, 'blocks')
 
   await page.getByRole('button', { name: 'Copy Email' }).click()
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe(
-    'Subject: A collaboration\n\nHello,\nI bake bread.',
-  )
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe('Subject: A collaboration\n\nHello,\nI bake bread.')
   await page.getByRole('button', { name: 'Open the caption generator' }).click()
   await expect(page.getByRole('textbox', { name: 'Topic' })).toHaveValue('rye & oats')
 })
@@ -157,7 +157,9 @@ test('a linked figure shows its working, a draft copies as it reads, and an offe
   await page.getByRole('dialog', { name: 'Saves of a reel' }).getByRole('button', { name: 'Close' }).click()
 
   await button('Copy draft').click()
-  expect(await page.evaluate(() => navigator.clipboard.readText())).toBe('Hi @_name_,\nI reach 50k people.\n\n#my_tag_')
+  await expect
+    .poll(() => page.evaluate(() => navigator.clipboard.readText()))
+    .toBe('Hi @_name_,\nI reach 50k people.\n\n#my_tag_')
 
   await button('Review it').click()
   const saving = page.waitForResponse(
