@@ -46,14 +46,15 @@ it("answers from the export's posts, with no made-up pictures", async () => {
 it('merges a further file by post id, and keeps one follower count', async () => {
   const creator = await importer(postsNumbered(0, 60))
   await server.advance(1000)
-  const further = exportCsv([exportRow(0, { Likes: '7', Comments: '', Saves: '' }), exportRow(84)])
+  const further = exportCsv([exportRow(0, { Likes: '7', Comments: '', Saves: '' }), exportRow(1, { Likes: '3', Reach: '5' }), exportRow(84)])
   expect(await importPostExport(creator, further, { followers: '12k' })).toEqual({
     postCount: 61,
-    summary: 'Read 2 posts, for 61 in all.',
+    summary: 'Read 3 posts, for 61 in all.',
   })
   const { posts, followerHistory, profile } = await stored(creator)
   expect(posts).toHaveLength(61)
   expect(posts.find(post => post.id === exportRow(0)['Post ID'])).toMatchObject({ likes: 7, comments: 0, saves: 174 })
+  expect(posts.find(post => post.id === exportRow(1)['Post ID']).likes).toBe(Number(exportRow(1).Likes))
   expect(followerHistory.map(snapshot => snapshot.followers)).toEqual([12_000])
   expect(profile.biography).toBe('Stoneware')
 })

@@ -1,5 +1,6 @@
 import { countOf, note, pluralOf } from '@iaa/analytics'
 import type { Block, EvidenceStep, Result } from '@iaa/contracts'
+import { uniqBy } from 'es-toolkit'
 
 import { joinResults } from './computed.ts'
 import type { Writing } from './write.ts'
@@ -32,7 +33,7 @@ function authorStep({ figures, corrected }: Writing): EvidenceStep {
 export function illustrate({ posts, charts, offers }: Writing): Block[] {
   const cards: Block[] =
     posts.length > 0 ? [{ type: 'posts', posts: posts.slice(0, MOST_CARDS), isNamedInText: true }] : []
-  return [...offers, ...cards, ...charts.slice(0, 1)]
+  return [...uniqBy(offers.toReversed(), offer => offer.type === 'offer' && offer.label).reverse(), ...cards, ...charts.slice(0, 1)]
 }
 
 /** The model's words, the notes on them, and then whatever was computed to go with them. */

@@ -34,7 +34,8 @@ async function storeExchange(
       update ${chatThreads}
       set position = default, title = coalesce(title, ${titleFrom(question.text)}), updated_at = ${question.createdAt},
         context = ${JSON.stringify(context)}::jsonb,
-        connection_id = coalesce(connection_id, ${currentAccountOf(userId)})
+        -- An old thread whose account is in doubt stays so, or it would be purged with this one.
+        connection_id = coalesce(connection_id, case when title is null then ${currentAccountOf(userId)} end)
       where id = ${question.threadId}
       returning id, updated_at
     )

@@ -8,6 +8,7 @@ import type { Runtime } from '../../../runtime.ts'
 import type { NoteOwner } from '../../notes/index.ts'
 import { removeNote, restoreNote, saveNote } from '../../notes/index.ts'
 import { numbersIn } from '../figures/untied.ts'
+import { askForObject } from '../model/object.ts'
 import type { AssistantTool } from './definition.ts'
 import { defineAssistantTool } from './definition.ts'
 
@@ -41,7 +42,8 @@ export class NoteChanges {
   get tools(): Record<string, AssistantTool> {
     const remember = defineAssistantTool({
       description:
-        'Saves a standing fact, likely to matter in later chats, that the creator has just told you (a goal, a limit, a real rate, a date) for every later chat, tool and automation. One fact a call.',
+        'Saves a standing fact that the creator has just told you (a goal, a limit, a real rate, a date), ' +
+        'if it will matter in later chats, tools and automations. One fact a call.',
       input: z.object({
         quotes: z
           .array(z.string())
@@ -52,7 +54,7 @@ export class NoteChanges {
       }),
       activity: () => 'Saving a note',
       run: async ({ quotes, detail }) => {
-        quotes.forEach(quote => this.#requireSaid(quote, this.#said))
+        quotes.forEach(quote => this.#requireSaid(quote))
         const amount =
           detail && 'amount' in detail ? detail.amount : detail?.kind === 'followerGoal' && detail.followers
         const isTheirs = !amount || numbersIn(quotes).has(amount)
@@ -63,12 +65,20 @@ export class NoteChanges {
     })
     const forget = defineAssistantTool({
       description: 'Removes a note that the creator has just withdrawn or replaced.',
-      input: z.object({ id: z.string(), quote: z.string().describe('Their exact words that ask for it') }),
+      input: z.object({ id: z.string() }),
       activity: () => 'Removing a note',
-      run: async ({ id, quote }, { notes }) => {
-        this.#requireSaid(quote, this.#said.slice(-1))
+      run: async ({ id }, { notes, user, signal }) => {
         const note = notes[Number(id.slice(1)) - 1]
-        return note ? this.#record('removed', await removeNote(this.#runtime, this.#owner, note.id)) : 'No such note.'
+        if (!note) return 'No such note.'
+        // The model that asks has read captions and comments. This one sees only the creator's words.
+        const { isWithdrawn } = await askForObject(this.#runtime, user, {
+          instructions: "Does the creator's last message withdraw, replace or ask to forget their note?",
+          prompt: JSON.stringify({ note: note.text, messages: this.#said.slice(-2) }),
+          schema: z.object({ isWithdrawn: z.boolean() }),
+          signal,
+        })
+        if (!isWithdrawn) return 'The creator has not asked for that, so the note stays.'
+        return this.#record('removed', await removeNote(this.#runtime, this.#owner, note.id))
       },
     })
     return { remember, forget }
@@ -80,9 +90,9 @@ export class NoteChanges {
       await (change === 'saved' ? removeNote : restoreNote)(this.#runtime, this.#owner, noteId)
   }
 
-  #requireSaid(quote: string, messages: string[]): void {
+  #requireSaid(quote: string): void {
     const words = foldText(oneLine(quote))
-    if (words.length < SHORTEST_QUOTE || !messages.some(message => foldText(oneLine(message)).includes(words)))
+    if (words.length < SHORTEST_QUOTE || !this.#said.some(message => foldText(oneLine(message)).includes(words)))
       throw invalidFields({ quote: 'The creator did not write those words, so no note was changed.' })
   }
 

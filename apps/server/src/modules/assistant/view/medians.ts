@@ -3,6 +3,7 @@ import {
   baselinePosts,
   countOf,
   dateOf,
+  DAY_MS,
   figure,
   FORMAT_NOUNS,
   formatDay,
@@ -27,6 +28,7 @@ interface PostGroup {
   posts: Post[]
 }
 
+const WINDOW_DAYS = [90, 365]
 const MONTHS_SHOWN = 13
 const YEARS_SHOWN = 5
 const PERIOD_METRICS: Metric[] = ['likes', 'comments', 'engagement', 'reach', 'saves', 'shares']
@@ -78,7 +80,16 @@ export function formatMedians(scoped: ScopedAccount, catalog: FigureCatalog): st
       .filter(post => post.labels.isSponsored && post.mediaType === format)
       .slice(0, TYPICAL.posts),
   }))
-  return medianTable(scoped, catalog, [...groups, ...sponsored])
+  const windows = WINDOW_DAYS.flatMap(days =>
+    mediaTypeSchema.options.map(format => ({
+      id: `${format}_${days}d`,
+      name: `${FORMAT_NOUNS[format]}s in the last ${days} days, without trial reels and collabs`,
+      posts: scoped.visiblePosts.filter(
+        post => post.mediaType === format && setsBaseline(post) && post.postedAt > scoped.now - days * DAY_MS,
+      ),
+    })),
+  )
+  return medianTable(scoped, catalog, [...groups, ...windows, ...sponsored])
 }
 
 export function periodMedians(scoped: ScopedAccount, catalog: FigureCatalog): string {

@@ -114,8 +114,8 @@ export const SECTIONS: ViewSection[] = [
     write: answers([{ ask: 'audience' }, 'bars', 'note']),
   },
   {
-    title: 'Typical by format: medians of the latest settled posts, then of sponsored ones',
-    share: 0.07,
+    title: 'Medians by format: typical (the latest settled posts), the last 90 and 365 days, and sponsored',
+ share: 0.11,
     write: formatMedians,
   },
   {
