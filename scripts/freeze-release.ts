@@ -44,6 +44,7 @@ await create('/automations', {
   instructions: 'Show my best post of the past week.',
   delivery: 'inapp',
 })
+await create('/notes', { text: 'I post on Tuesdays' })
 await create('/reports', { source: 'chat', reason: 'wrong', text: 'A reported reply' })
 await runtime.catchUp()
 await create('/demo/next-day', {})
@@ -60,6 +61,7 @@ const paths = [
   '/automations',
   '/automations/runs',
   '/inbox',
+  '/notes',
 ]
 const replies = Object.fromEntries(await Promise.all(paths.map(async path => [path, await creator.api(path)])))
 await stop()

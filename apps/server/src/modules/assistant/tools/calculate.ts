@@ -29,7 +29,8 @@ function spellOut(value: unknown, path: string[], cite: (value: number, path: st
 }
 
 export const calculate = defineAssistantTool({
-  description: `Runs JavaScript over the whole account, for any grouping, search or arithmetic. Each number that it returns gets an id. Globals:\n${SANDBOX_GLOBALS}`,
+  description: `Runs JavaScript over the whole account, for any grouping, search or arithmetic. \
+Each number that it returns gets an id. Globals:\n${SANDBOX_GLOBALS}`,
   input: z.object({
     purpose: z.string().max(200).describe('A few words for the creator, such as "Comparing tutorials with shop posts"'),
     code: z

@@ -10,12 +10,12 @@ import {
   timesTypical,
   toIsoDate,
 } from '@iaa/analytics'
+import { oneLine } from '@iaa/contracts'
 import { median, uniq } from 'es-toolkit'
 import { z } from 'zod'
 
 import { markAsData } from '../describe.ts'
-import { postsWithWords } from '../view/related.ts'
-import { tableRow } from '../view/tables.ts'
+import { knownMetrics, postHeading, postRow, tableRow } from '../view/tables.ts'
 import type { ToolWorkspace } from './definition.ts'
 import { defineAssistantTool } from './definition.ts'
 
@@ -56,9 +56,12 @@ function search(alternatives: string, withAddresses: boolean, workspace: ToolWor
   const passage = (post: Post): string =>
     (withAddresses ? `${post.permalink} ` : '') +
     post.foldedCaption.slice(Math.max(0, placeIn(post) - AROUND.before), placeIn(post) + AROUND.after).toWellFormed()
+  const metrics = knownMetrics(scoped, shown)
   return [
-    `${basis}: ${count} posts${standing ? `, median vsTypical ${catalog.cite(standing)}` : ''}. The newest and the best, with the top by reach and by engagement:`,
-    postsWithWords(scoped, shown, passage),
+    `${basis}: ${count} posts${standing ? `, median vsTypical ${catalog.cite(standing)}` : ''}.`,
+    'The newest and the best, with the top by reach and by engagement:',
+    postHeading(metrics),
+    ...shown.map(post => `${postRow(scoped, post, metrics)}\n  ${oneLine(passage(post))}`),
   ].join('\n')
 }
 
@@ -79,7 +82,8 @@ function index({ scoped: { account, visiblePosts } }: ToolWorkspace): string {
 }
 
 export const findPosts = defineAssistantTool({
-  description: `Searches every caption. Each search gives its count, how those posts did against typical, and the newest and best with the passage. With no searches, it lists the newest ${SHOWN.indexed} posts, a line each.`,
+  description: `Searches every caption. Each search gives its count, how those posts did against typical, \
+and the newest and best with the passage. With no searches, it lists the newest ${SHOWN.indexed} posts, a line each.`,
   input: z.object({
     searches: z.array(z.string().max(200)).max(8).default([]).describe('Each is a phrase, or several: "mug|cup"'),
     withAddresses: z.boolean().optional().describe("Adds each post's web address"),
