@@ -53,10 +53,8 @@ The data below is only a summary and the newest posts. Whenever the account coul
   generous round of tool calls, with no words before them, and then answer. Never do sums over many posts in your head.
   You cannot post, send or change anything on Instagram.`
 
-/** What changes least comes first, since model servers cache a prompt's opening. */
-export function rulesFor({ hasAccount, hasTools }: { hasAccount: boolean; hasTools: boolean }): string {
-  const writer = `You write for an app that helps an Instagram creator grow. ${DATA_RULE}\n\n${FIGURE_RULES}`
-  return unwrap(hasAccount ? (hasTools ? `${ADVISER_RULES}\n\n${TOOL_RULES}` : ADVISER_RULES) : writer)
+export function rulesFor(hasTools: boolean): string {
+  return unwrap(hasTools ? `${ADVISER_RULES}\n\n${TOOL_RULES}` : ADVISER_RULES)
 }
 
 export function askToTie(claims: string[]): string {

@@ -35,8 +35,8 @@ export interface ToolContext {
   model: ServerInfo['model']
   /** The line to show when there is no model to write with; null when there is one. */
   withoutModel: () => Promise<BlockOf<'note'> | null>
-  /** Calls the model, about this account unless `account` is null. The first call reserves the run's credit. */
-  write: (request: Omit<WritingRequest, 'user' | 'account'> & { account?: null }) => Promise<Writing>
+  /** Calls the model about this account. The first call reserves the run's credit. */
+  write: (request: Omit<WritingRequest, 'user' | 'account'>) => Promise<Writing>
   /** Asks the model for a value, showing it nothing of the account. It reserves the credit as `write` does. */
   ask: <Value>(request: ObjectRequest<Value>) => Promise<Value>
 }

@@ -11,12 +11,12 @@ const NEIGHBOURS = 10
 
 /** Gives an id to everything that a model is shown, and finds it again when the model cites the id. */
 export class FigureCatalog {
-  readonly #scoped: ScopedAccount | null
+  readonly #scoped: ScopedAccount
   readonly #figures: Map<string, Figure>
   readonly #charts: Map<string, Block>
 
   /** `base` holds the view's figures, which many replies share. */
-  constructor(scoped: ScopedAccount | null, base?: FigureCatalog) {
+  constructor(scoped: ScopedAccount, base?: FigureCatalog) {
     this.#scoped = scoped
     this.#figures = new Map(base ? base.#figures : [])
     this.#charts = new Map(base ? base.#charts : [])
@@ -51,11 +51,11 @@ export class FigureCatalog {
 
   /** "p1" is the newest post. */
   post(id: string): Post | undefined {
-    return this.#scoped?.visiblePosts[Number(/^p(\d+)$/.exec(id)?.[1]) - 1]
+    return this.#scoped.visiblePosts[Number(/^p(\d+)$/.exec(id)?.[1]) - 1]
   }
 
   shortIdOf(postId: string): string | undefined {
-    const index = this.#scoped?.visiblePosts.findIndex(post => post.id === postId) ?? -1
+    const index = this.#scoped.visiblePosts.findIndex(post => post.id === postId)
     return index < 0 ? undefined : `p${index + 1}`
   }
 
@@ -68,7 +68,7 @@ export class FigureCatalog {
     const [, postId = '', metric] = /^(p\d+)\.(\w+)$/.exec(id) ?? []
     const post = this.post(postId)
     if (!post) return this.#figures.get(id)
-    const { account, metrics } = this.#scoped!
+    const { account, metrics } = this.#scoped
     const basis = `“${excerptOf(post)}” · ${FORMAT_NAMES[post.mediaType]} · ${formatDay(post.day)}`
     if (metrics.includes(metric as Metric)) return postFigure(post, metric as Metric, account, { basis }) ?? undefined
     const times = metric === 'vsTypical' ? timesTypical(account, post, 'engagement') : null
