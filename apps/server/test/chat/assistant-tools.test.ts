@@ -22,7 +22,10 @@ async function call(chat, calls, text = chat.request) {
 }
 
 const code = source => ['calculate', { purpose: 'Working it out', code: source }]
-const withdrawal = isWithdrawn => ({ when: 'withdraw, replace', toolCalls: [{ name: 'answer', input: { isWithdrawn } }] })
+const withdrawal = isWithdrawn => ({
+  when: 'withdraw, replace',
+  toolCalls: [{ name: 'answer', input: { isWithdrawn } }],
+})
 const notesOf = async chat => (await chat.api('/notes')).items
 
 describe('the sandbox', () => {

@@ -209,7 +209,13 @@ describe("a model's reply", () => {
     ]
     const account = await requireAccount(runtime, chats[0].user)
     const write = plan =>
-      writeWithModel(runtime, { user: { id: plan, plan, timeZone: 'UTC' }, account, scopes: [], task: '', request: 'Hello' })
+      writeWithModel(runtime, {
+        user: { id: plan, plan, timeZone: 'UTC' },
+        account,
+        scopes: [],
+        task: '',
+        request: 'Hello',
+      })
     chats[0].script({ pausesAfter: '' })
     await chats[0].send()
     await vi.waitFor(() => expect(model.requests).toHaveLength(1), 20_000)

@@ -46,7 +46,11 @@ it("answers from the export's posts, with no made-up pictures", async () => {
 it('merges a further file by post id, and keeps one follower count', async () => {
   const creator = await importer(postsNumbered(0, 60))
   await server.advance(1000)
-  const further = exportCsv([exportRow(0, { Likes: '7', Comments: '', Saves: '' }), exportRow(1, { Likes: '3', Reach: '5' }), exportRow(84)])
+  const further = exportCsv([
+    exportRow(0, { Likes: '7', Comments: '', Saves: '' }),
+    exportRow(1, { Likes: '3', Reach: '5' }),
+    exportRow(84),
+  ])
   expect(await importPostExport(creator, further, { followers: '12k' })).toEqual({
     postCount: 61,
     summary: 'Read 3 posts, for 61 in all.',

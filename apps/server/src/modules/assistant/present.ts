@@ -33,7 +33,11 @@ function authorStep({ figures, corrected }: Writing): EvidenceStep {
 export function illustrate({ posts, charts, offers }: Writing): Block[] {
   const cards: Block[] =
     posts.length > 0 ? [{ type: 'posts', posts: posts.slice(0, MOST_CARDS), isNamedInText: true }] : []
-  return [...uniqBy(offers.toReversed(), offer => offer.type === 'offer' && offer.label).reverse(), ...cards, ...charts.slice(0, 1)]
+  return [
+    ...uniqBy(offers.toReversed(), offer => offer.type === 'offer' && offer.label).reverse(),
+    ...cards,
+    ...charts.slice(0, 1),
+  ]
 }
 
 /** The model's words, the notes on them, and then whatever was computed to go with them. */

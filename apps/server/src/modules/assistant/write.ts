@@ -85,7 +85,17 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
   const catalog = new FigureCatalog(scoped, view.catalog)
   const notes = scoped.allows('profile') ? await listNotes(runtime, account.connectionId) : []
   const { signal } = session
-  const workspace: ToolWorkspace = { runtime, user, scoped, catalog, notes, signal, steps: [], offers: [], pictures: [] }
+  const workspace: ToolWorkspace = {
+    runtime,
+    user,
+    scoped,
+    catalog,
+    notes,
+    signal,
+    steps: [],
+    offers: [],
+    pictures: [],
+  }
 
   const offered = request.mayLookUp ? { ...readingTools(scoped), ...request.tools } : {}
   const hasTools = Object.keys(offered).length > 0

@@ -31,7 +31,9 @@ function inUnitOf({ unit, values }: Numeral, figure: Figure): Figure {
 
 /** Whether the target is what is wrong, and not the number. Its value would then make the sentence false. */
 function citesWrongly(numeral: Numeral, cited: Figure, target: string, catalog: FigureCatalog): boolean {
-  if (/^f\d+$/.test(target)) return catalog.neighboursOf(target).some(({ value }) => statesValue(numeral, value))
+  const states = ({ value, display }: Figure): boolean =>
+    (numeral.unit === 'percent') === display.endsWith('%') && statesValue(numeral, value)
+  if (/^f\d+$/.test(target)) return catalog.neighboursOf(target).some(states)
   return /[-+*/]/.test(target) && numeral.values.every(value => distance(value, cited.value) > Math.LN2)
 }
 

@@ -115,7 +115,7 @@ export const SECTIONS: ViewSection[] = [
   },
   {
     title: 'Medians by format: typical (the latest settled posts), the last 90 and 365 days, and sponsored',
- share: 0.11,
+    share: 0.11,
     write: formatMedians,
   },
   {
