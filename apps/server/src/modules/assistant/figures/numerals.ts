@@ -61,7 +61,9 @@ function readDigits(digits: string): NumeralValue[] {
     hasDecimalComma: lastMark === ',',
   }
   if (!/[.,٫．，]/.test(lastMark) || (marks.length > 1 && lastMark === marks[0])) return [whole]
-  return last.length === 3 && marks.length === 1 ? [whole, decimal] : [decimal]
+  if (last.length !== 3 || marks.length > 1) return [decimal]
+  // Nobody writes 48 as "48,000".
+  return Number(last) === 0 ? [whole] : [whole, decimal]
 }
 
 function unitAround(text: string, start: number, end: number): Numeral['unit'] {
