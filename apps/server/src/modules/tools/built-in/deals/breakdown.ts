@@ -128,7 +128,9 @@ export function sayCounter(checked: CheckedDeal): Sentence {
     say`Ask for ${fee}${shorter}${shorter && ', and sell rights by the month'}. Your floor is ${floorFigure(checked, counter.price)}.`,
     checked.verdict === 'fair' && 'If they hold firm, their fee is still worth taking.',
     fallback &&
-      say`If they can't stretch, offer ${describePackage(checked, fallback.price)}${fallback.price.rights.length > 0 ? ',' : ' alone'} for ${quoteFigure(checked, fallback)}.`,
+      say`If they can't stretch, offer
+        ${describePackage(checked, fallback.price)}${fallback.price.rights.length > 0 ? ',' : ' alone'} for
+        ${quoteFigure(checked, fallback)}.`,
     checked.verdict === 'low' &&
       fallback?.fee !== deal.fee &&
       'They may not have the budget, so be ready to walk away.',
@@ -150,12 +152,14 @@ export function priceLines(checked: CheckedDeal): Sentence {
   })
   const total = money(checked, `Total for ${describePackage(checked, price)}`, price.total)
   const isOpen = counter && (verdict === 'low' || verdict === null)
+  const isRounded = isOpen && counter.fee !== price.total && counter.fee !== checked.deal.fee
+  const rounded = isRounded && say`, rounded to ${quoteFigure(checked, counter)}`
   const extras = addOnsTo(checked, price)
   const lines = compact([
     ...items,
     ...rights,
     sayAll(
-      say`Total: ${total}${isOpen && say`, with a floor of ${floorFigure(checked, price)}`}.`,
+      say`Total: ${total}${rounded}${isOpen && say`, with a floor of ${floorFigure(checked, price)}`}.`,
       verdict &&
         !checked.isToken &&
         `${price.total < asked.total ? 'For all that they ask, their' : 'Their'} offer is ${verdict}.`,
