@@ -1,5 +1,4 @@
 import type { ToolRunSummary } from '@iaa/contracts'
-import { router } from 'expo-router'
 import BookmarkCheck from 'lucide-react-native/icons/bookmark-check'
 import type { ReactNode } from 'react'
 
@@ -7,8 +6,14 @@ import { Icon, Inline, Row, StatusDot, Text } from '@/components'
 
 import { runTitle, toolIcon } from '../appearance'
 
+interface Props {
+  run: ToolRunSummary
+  isUnderItsTool?: boolean
+  onOpen: (id: string) => void
+}
+
 /** Under its own tool, a run is named by its time instead. */
-export function RunRow({ run, isUnderItsTool }: { run: ToolRunSummary; isUnderItsTool?: boolean }): ReactNode {
+export function RunRow({ run, isUnderItsTool, onOpen }: Props): ReactNode {
   const { id, toolId, summary, status, isSaved, createdOn } = run
   const hasMarks = !isUnderItsTool || status !== 'done' || isSaved
   return (
@@ -16,7 +21,7 @@ export function RunRow({ run, isUnderItsTool }: { run: ToolRunSummary; isUnderIt
       icon={isUnderItsTool ? undefined : toolIcon(toolId)}
       title={isUnderItsTool ? createdOn : runTitle(run)}
       detail={summary}
-      onPress={() => router.push(`/tools/history/${id}`)}
+      onPress={() => onOpen(id)}
     >
       {hasMarks && (
         <Inline wraps>

@@ -7,6 +7,7 @@ import { listToolRunsOptions } from '@/api/@tanstack/react-query.gen'
 import { IconButton, Page, QueryPlaceholder, Section } from '@/components'
 
 import { RunRow } from '../history/RunRow'
+import { openResult } from '../history/use-history'
 import { useTool } from '../queries'
 import { firstValues } from './first-values'
 import { RunPage } from './RunPage'
@@ -42,7 +43,7 @@ export function ToolScreen(): ReactNode {
       {recent.length > 0 && (
         <Section title="Recent results">
           {recent.map(run => (
-            <RunRow key={run.id} run={run} isUnderItsTool />
+            <RunRow key={run.id} run={run} isUnderItsTool onOpen={openResult} />
           ))}
         </Section>
       )}
