@@ -27,25 +27,34 @@ export function MessageList({ messages, header, footer, onReachOldest, ...handle
   const scrollRef = useRef({ offset: 0, isFollowing: true })
   const newestId = messages.at(-1)?.id
 
-  // A reply is followed as it grows, but only until its question reaches the top: the answer comes first, and must stay in sight.
-  function followReply(): void {
+  function findQuestion(): { top: number; height: number } {
     const list = listRef.current
     const question = list?.getLayout(Math.max(messages.length - 2, 0))
-    const hidden = messages.length > 1 && question ? Math.max(question.height - QUESTION_ROOM, 0) : 0
-    const offset = list && question ? list.getFirstItemOffset() + question.y + hidden : 0
+    return list && question
+      ? { top: list.getFirstItemOffset() + question.y, height: question.height }
+      : { top: 0, height: 0 }
+  }
+
+  // A reply is followed as it grows, but only until its question reaches the top: the answer comes first, and must stay in sight.
+  function followReply(): void {
+    const { top, height } = findQuestion()
+    const offset = top + (messages.length > 1 ? Math.max(height - QUESTION_ROOM, 0) : 0)
     if (scrollRef.current.isFollowing && offset > scrollRef.current.offset)
-      list?.scrollToOffset({ offset, animated: false })
+      listRef.current?.scrollToOffset({ offset, animated: false })
   }
 
   function noteScroll({
     nativeEvent: { contentOffset, contentSize, layoutMeasurement },
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const isAtEnd = contentOffset.y + layoutMeasurement.height > contentSize.height - SPACE.sm
-    const wentBack = contentOffset.y < scrollRef.current.offset
+    // FlashList repeats its opening scroll for a moment, and can undo `followReply`. That is not the reader going back.
+    const isAtQuestion = Math.abs(contentOffset.y - findQuestion().top) < 1
+    const wentBack = contentOffset.y < scrollRef.current.offset && !isAtQuestion
     scrollRef.current = {
       offset: contentOffset.y,
       isFollowing: isAtEnd || (scrollRef.current.isFollowing && !wentBack),
     }
+    if (isAtQuestion) followReply()
   }
 
   useEffect(() => {
