@@ -236,13 +236,14 @@ test('a double tap on Send leaves the reply running, and a long question leaves 
   })
   await page.goto(`/chat/${await threadWith(creator, MOST_COMMENTS)}`)
   await composer(page).fill(`Write a poem about spelt.${'\nAnd mind this line too.'.repeat(70)}`)
-  await button(page, 'Send').click()
   // The second tap, at the worst moment: as soon as Stop has taken Send's place.
-  await page.evaluate(async () => {
+  const secondTap = page.evaluate(async () => {
     const findStop = () => document.querySelector('[aria-label=Stop]')
     while (!findStop()) await new Promise(requestAnimationFrame)
     findStop().click()
   })
+  await button(page, 'Send').click()
+  await secondTap
   await expect(page.getByText('Spelt at dawn.')).toBeInViewport()
   await controlModel(creator, 'resume')
   await expect(page.getByText('Spelt at dusk.')).toBeInViewport()
@@ -277,11 +278,12 @@ test('a note that a reply saves or removes can be undone, after a restart too', 
   })
   const said = 'I now charge $450 for a reel'
   const toolCalls = [
-    { name: 'forget', input: { id: 'n1', quote: said } },
+    { name: 'forget', input: { id: 'n1' } },
     { name: 'remember', input: { quotes: [said] } },
   ]
   await controlModel(creator, 'script', [
     { when: said, toolCalls },
+    { when: said, toolCalls: [{ name: 'answer', input: { isWithdrawn: true } }] },
     { when: said, text: 'Noted.' },
   ])
   await page.goto('/chat/new')

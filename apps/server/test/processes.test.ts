@@ -26,6 +26,8 @@ const creditsUsed = async ({ api }) => (await api('/usage')).aiCredits.used
 async function launch({ onTestFinished }, roles, postgresUrl = POSTGRES_URL) {
   const cluster = await createCluster(postgresUrl, { DATABASE_POOL_SIZE: '6' })
   onTestFinished(cluster.close, 60_000)
+  // Left alone, the stand-in counts as no model.
+  cluster.simulators.model.configure({})
   const servers = await Promise.all(roles.map(role => cluster.start(role)))
   return { ...cluster, servers, creator: await signIn(servers[0].url) }
 }

@@ -1,3 +1,4 @@
+import { igConnections } from '@iaa/db'
 import { expect, it } from 'vitest'
 
 import { DAY, serveForTests } from '../support/server.ts'
@@ -19,6 +20,8 @@ it('prepares only the briefings that would be late, shows and charges nothing ea
   await server.advance(9 * DAY)
   await Promise.all(creators.map((creator, index) => creator.change(briefings[index], { isEnabled: true })))
   await advanceTo('07:50')
+  // An account's own refresh falls at a random moment, and would call Instagram and the model too.
+  await server.runtime.db.update(igConnections).set({ nextSyncAt: new Date(server.runtime.clock.now().getTime() + DAY) })
   setModel('connected')
   model.script(WORDING)
   const [asked, items, used] = [model.requests.length, await itemCounts(), await usage()]
