@@ -1,4 +1,3 @@
-import { igConnections } from '@iaa/db'
 import { expect, it } from 'vitest'
 
 import { DAY, serveForTests } from '../support/server.ts'
@@ -11,7 +10,9 @@ const { advanceTo, newCreator, setModel } = automationKit(server)
 const WORDING = { toolCalls: [{ name: 'answer', input: { title: 'Film one rim', hook: 'Watch the rim' } }], times: 9 }
 
 it('prepares only the briefings that would be late, shows and charges nothing early, and delivers all on time', async () => {
-  const creators = [await newCreator(), await newCreator(), await newCreator(), await newCreator()]
+  // The seed sets the moment of an account's own refresh, which calls Instagram and the model too. None is near 08:00.
+  const creators = []
+  for (const seed of [1, 2, 3, 4]) creators.push(await newCreator({ seed }))
   const callsOf = ({ accountId }) => instagram.requestsTo(accountId).length
   const itemCounts = () => Promise.all(creators.map(async creator => (await creator.inbox()).length))
   const usage = () => Promise.all(creators.map(creator => creator.used()))
@@ -20,8 +21,6 @@ it('prepares only the briefings that would be late, shows and charges nothing ea
   await server.advance(9 * DAY)
   await Promise.all(creators.map((creator, index) => creator.change(briefings[index], { isEnabled: true })))
   await advanceTo('07:50')
-  // An account's own refresh falls at a random moment, and would call Instagram and the model too.
-  await server.runtime.db.update(igConnections).set({ nextSyncAt: new Date(server.runtime.clock.now().getTime() + DAY) })
   setModel('connected')
   model.script(WORDING)
   const [asked, items, used] = [model.requests.length, await itemCounts(), await usage()]

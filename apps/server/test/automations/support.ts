@@ -28,11 +28,11 @@ export function automationKit(server) {
   }
 
   /** A connected creator at noon UTC, whose 15 posts each have 100 likes + comments. They go when the test ends. */
-  async function newCreator({ historyDays = 0, ...identity } = {}) {
+  async function newCreator({ seed = randomUUID(), historyDays = 0, ...identity } = {}) {
     await advanceTo('12:00')
     const creator = await server.signIn(identity)
     onTestFinished(() => runtime.db.delete(users).where(eq(users.id, creator.user.id)))
-    const file = generateAccount({ seed: randomUUID(), posts: 15, asOf: runtime.clock.now(), historyDays })
+    const file = generateAccount({ seed, posts: 15, asOf: runtime.clock.now(), historyDays })
     file.posts.forEach(post => Object.assign(post, { likes: 90, comments: 10 }))
     await connectInstagram(creator, file)
     await server.advance(0)

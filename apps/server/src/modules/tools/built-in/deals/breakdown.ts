@@ -29,7 +29,7 @@ export interface CheckedDeal extends DealAdvice {
   list: PriceList
 }
 
-export function money({ list }: CheckedDeal, label: string, amount: number, more?: Partial<Figure>): Figure {
+function money({ list }: CheckedDeal, label: string, amount: number, more?: Partial<Figure>): Figure {
   const display = formatMoney(amount, list.currency, Number.isInteger(amount) ? 0 : 2)
   return figure(label, 'price', amount, { display, ...more })
 }
