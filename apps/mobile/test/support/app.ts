@@ -1,6 +1,9 @@
+import { randomUUID } from 'node:crypto'
+
 import { buyPlan } from '@iaa/driver/billing'
 import { signIn } from '@iaa/driver/creator'
 import { connectInstagram } from '@iaa/driver/instagram'
+import { generateAccount } from '@iaa/simulators/instagram'
 import { onlineManager } from '@tanstack/react-query'
 import { act, configure, fireEvent, renderRouter, screen } from 'expo-router/testing-library'
 
@@ -20,8 +23,11 @@ afterEach(() => {
   onlineManager.setOnline(true)
 })
 
+/** Connecting the sample creator costs several times as much. */
+const smallAccount = () => generateAccount({ seed: randomUUID(), posts: 15, asOf: new Date(), historyDays: 2 })
+
 /** Makes a new creator on the test's server, connects `account` (null for none) and gives the app that session. */
-export async function signInAs({ account = 'established', plan = 'free' } = {}) {
+export async function signInAs({ account = smallAccount(), plan = 'free' } = {}) {
   const creator = await signIn(SERVER_URL)
   if (plan !== 'free') await buyPlan(creator, plan)
   if (account) await connectInstagram(creator, account)
