@@ -43,7 +43,8 @@ it.each(releases)(
     for (const [path, reply] of Object.entries(replies)) {
       const read = await api(path)
       // 0.1.0 listed these whole.
-      if (['/inbox', '/tool-runs'].includes(path)) read.items = await readWhole({ api }, path)
+      if (file.startsWith('0.1.0') && ['/inbox', '/tool-runs'].includes(path))
+        read.items = await readWhole({ api }, path)
       // A built-in's description is wording, not stored data.
       for (const builtIn of reply.builtIn ?? []) delete builtIn.instructions
       expect(read, path).toMatchObject(reply)
