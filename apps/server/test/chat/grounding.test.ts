@@ -111,6 +111,18 @@ describe("a model's reply", () => {
     expect(sizes[1]).toBeLessThan(10_000)
   })
 
+  it('fits a context of 4,096 tokens by going without tools', async () => {
+    const chat = await openChat(server)
+    const { settings } = runtime
+    const usual = settings.AI_CONTEXT_TOKENS
+    settings.AI_CONTEXT_TOKENS = 4096
+    const reply = await chat.ask().finally(() => (settings.AI_CONTEXT_TOKENS = usual))
+    const [{ tools, prompt }] = chat.modelRequests()
+    expect([reply.status, tools]).toEqual(['done', undefined])
+    expect(prompt).toContain('> p1|')
+    expect(estimateTokenCount(prompt)).toBeLessThan(4096 - 1500)
+  })
+
   it('can look a figure up, after being told what was wrong with its query', async () => {
     const chat = await openChat(server)
     const total = chat.account.posts.reduce((sum, post) => sum + post.comments, 0).toLocaleString('en-US')

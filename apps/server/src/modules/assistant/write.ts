@@ -28,6 +28,8 @@ import { readPosts } from './tools/read-posts.ts'
 import { viewOf } from './view/view.ts'
 
 const MOST_REPLY_TOKENS = 1500
+/** The tools' schemas alone would fill a small context, so such a model answers from the view. */
+const LEAST_CONTEXT_FOR_TOOLS = 12_000
 
 export interface WritingRequest extends PromptParts {
   user: ToolWorkspace['user']
@@ -97,7 +99,8 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
     pictures: [],
   }
 
-  const offered = request.mayLookUp ? { ...readingTools(scoped), ...request.tools } : {}
+  const hasRoomForTools = runtime.settings.AI_CONTEXT_TOKENS >= LEAST_CONTEXT_FOR_TOOLS
+  const offered = request.mayLookUp && hasRoomForTools ? { ...readingTools(scoped), ...request.tools } : {}
   const hasTools = Object.keys(offered).length > 0
   const conversation: Conversation = {
     ...composePrompt(request, { scoped, view: view.text, notes, catalog, hasTools, budgets }),
