@@ -88,7 +88,9 @@ function blockText(block: Block): string {
     case 'heatmap':
       return `${block.title}: ${block.summary}`
     case 'draft':
-      return [`${block.label}:`, block.subject && `Subject: ${block.subject}`, block.text].filter(Boolean).join('\n')
+      return [`${block.label}:`, DRAFT_EDGE, block.subject && `Subject: ${block.subject}`, block.text, DRAFT_EDGE]
+        .filter(Boolean)
+        .join('\n')
     case 'noteChange':
     case 'offer':
     case 'mediaKit':

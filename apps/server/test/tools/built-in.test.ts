@@ -71,7 +71,9 @@ it("shows a model the creator's voice, and passes on none of its invented figure
     text: '**Short**\n> Blue has arrived. Thanks to my 900,000 followers.\n\n**Question**\n> Would you drink from the sky?',
   })
   const { output, result } = await runTool(creator, 'caption-generator', { topic: 'A deep blue glaze', tone: 'Funny' })
-  expect(output).toMatch(/^Short:\nBlue has arrived.\n\nQuestion:\nWould you drink from the sky\?\n\nI left out 1/)
+  expect(output).toMatch(
+    /^Short:\n─+\nBlue has arrived.\n─+\n\nQuestion:\n─+\nWould you drink from the sky\?\n─+\n\nI left out 1/,
+  )
   expect(result.answeredBy).toBe('model')
   expect(demo.simulators.model.requests.at(-1).prompt).toMatch(/playful[\s\S]*A caption of theirs/)
   expect(await creditsUsed(creator)).toBe(1)

@@ -1,4 +1,4 @@
-import { mapValues, rangeRight, sumBy } from 'es-toolkit'
+import { clamp, mapValues, rangeRight, sumBy, uniqBy } from 'es-toolkit'
 
 import type { Account } from '../account.ts'
 import { typicalOf } from '../formulas/typical.ts'
@@ -15,8 +15,10 @@ export const USUAL_SHARES: Record<Right, number> = { usage: 15, ads: 25, exclusi
 export const SHORT_TERM_MONTHS = 3
 
 const LARGEST_FIRST: Deliverable[] = ['reel', 'post', 'story']
-/** A counter of more than this many times the offer ends the talk, so it gives up rights first. */
+/** A counter of more than this many times the offer ends the talk, so it gives up rights, and then work. */
 const LONGEST_STRETCH = 2
+/** A counter stands at least this far above its floor, to leave something to give. */
+const ROOM_TO_GIVE = 1.1
 const FLOOR_OF_OWN_RATE = 0.8
 /** Product counts for half of its price, and stands in for at most a quarter of a fee. */
 const PRODUCT = { worth: 0.5, mostOfFee: 0.25 }
@@ -42,7 +44,9 @@ export interface PriceList {
 /** Each rate is rounded first, so that the lines add up to the total as they are shown. */
 export interface PackagePrice extends Package {
   items: { deliverable: Deliverable; count: number; each: number; isOwnRate: boolean }[]
-  rights: { right: Right; months: number; monthly: number }[]
+  /** What a month of each right adds to this content. */
+  monthly: Record<Right, number>
+  rights: { right: Right; months: number; fee: number }[]
   content: number
   total: number
   /** It throws in a short term on the brand's own channels, which is seldom worth losing a deal for. */
@@ -62,8 +66,10 @@ export interface DealAdvice {
   verdict: 'low' | 'fair' | 'good' | null
   /** What to propose. Null when the formula's price is too small to quote and there is no fee to accept. */
   counter: Quote | null
-  /** Less work, for a brand that cannot meet the counter. */
+  /** What their own fee buys, or else the least work, for a brand that cannot meet the counter. */
   fallback: Quote | null
+  /** What could be sold: all that they ask, unless that is forever, and then ever less. */
+  packages: PackagePrice[]
   /** The formula's price would not pay for the work. */
   isToken: boolean
 }
@@ -79,13 +85,13 @@ function roundFee(amount: number): number {
 /** Prices packages for one account. With hidden likes the formula's multiplier is at its lowest. */
 function pricerFor(account: Account, { perDollar, ownRates, shares }: PriceList): (offered: Package) => PackagePrice {
   const { rate = 0, medianRate = 0, outlier } = engagementRate(account) ?? {}
+  // A brand will not pay for one hit.
+  const repeatable = outlier ? medianRate : rate
   const unitOf = (deliverable: Deliverable): { each: number; floor: number; top: number } => {
     const own = ownRates[deliverable]
     if (own) return { each: Math.round(own), floor: own * FLOOR_OF_OWN_RATE, top: own }
-    const rangeAt = (at: number): ReturnType<typeof priceRange> =>
-      priceRange(account.profile.followers, at, deliverable, perDollar)
-    const { middle, high } = rangeAt(rate)
-    return { each: roundFee(middle), floor: rangeAt(outlier ? medianRate : rate).low, top: high }
+    const { low, middle, high } = priceRange(account.profile.followers, repeatable, deliverable, perDollar)
+    return { each: roundFee(middle), floor: low, top: high }
   }
   return ({ counts, months, isForever, productValue = 0 }) => {
     const items = LARGEST_FIRST.filter(deliverable => counts[deliverable] > 0).map(deliverable => ({
@@ -95,15 +101,14 @@ function pricerFor(account: Account, { perDollar, ownRates, shares }: PriceList)
       ...unitOf(deliverable),
     }))
     const content = sumBy(items, ({ count, each }) => count * each)
+    const monthly = mapValues(shares, share => roundFee((content * share) / 100))
     const rights = RIGHTS.filter(right => months[right] > 0).map(right => ({
       right,
       months: months[right],
-      monthly: roundFee((content * shares[right]) / 100),
+      fee: Math.round(months[right] * monthly[right]),
     }))
-    const total = content + Math.round(sumBy(rights, line => line.months * line.monthly))
-    const thrownIn = sumBy(rights, line =>
-      line.right === 'usage' && line.months <= SHORT_TERM_MONTHS ? line.months * line.monthly : 0,
-    )
+    const total = content + sumBy(rights, line => line.fee)
+    const thrownIn = sumBy(rights, line => (line.right === 'usage' && line.months <= SHORT_TERM_MONTHS ? line.fee : 0))
     const feeAt = (end: 'floor' | 'top', charged: number): number => {
       const worth = sumBy(items, item => item.count * item[end]) * (content ? charged / content : 1)
       const fee = worth - Math.min(productValue * PRODUCT.worth, worth * PRODUCT.mostOfFee)
@@ -115,6 +120,7 @@ function pricerFor(account: Account, { perDollar, ownRates, shares }: PriceList)
       isForever,
       productValue,
       items,
+      monthly,
       rights,
       content,
       total,
@@ -136,12 +142,13 @@ function mainItem(account: Account, { items }: PackagePrice): PackagePrice['item
   return (Math.max(...still) > reel! && items.find(item => item.deliverable === 'post')) || items[0]!
 }
 
-/** Ever smaller packages, down to one of the main deliverable. */
+/** Shorter rights, then none, then less work, down to one of the main deliverable. */
 function smallerThan(account: Account, price: PackagePrice): Package[] {
   const { deliverable, count } = mainItem(account, price)
   const bare = withMonthsUpTo(price, 0)
   const alone = (kept: number): Package => ({ ...bare, counts: { post: 0, reel: 0, story: 0, [deliverable]: kept } })
-  return [withMonthsUpTo(price, 1), bare, ...rangeRight(1, count + 1).map(alone)]
+  const shorter = [SHORT_TERM_MONTHS, 1].map(months => withMonthsUpTo(price, months))
+  return [...shorter, bare, ...rangeRight(1, count + 1).map(alone)]
 }
 
 /** `wanted` has at least one deliverable. `fee` is the money offered for all of it. */
@@ -151,28 +158,23 @@ export function judgeDeal(account: Account, list: PriceList, wanted: Package, fe
   const verdict = fee === undefined ? null : fee < Math.max(asked.floor, 1) ? 'low' : fee < asked.top ? 'fair' : 'good'
   const [main] = asked.items
   const isToken = !main!.isOwnRate && isTokenPrice(asked.top, list.perDollar)
-  if (isToken)
-    return { asked, verdict, isToken, counter: verdict === 'good' ? { price: asked, fee: fee! } : null, fallback: null }
+  const judged = { asked, verdict, isToken, packages: [], counter: null, fallback: null } satisfies DealAdvice
+  if (isToken) return { ...judged, counter: verdict === 'good' ? { price: asked, fee: fee! } : null }
 
+  const smaller = smallerThan(account, asked).map(priceOf)
+  const packages = uniqBy(wanted.isForever ? smaller : [asked, ...smaller], ({ total }) => total)
   const worthOf = (price: PackagePrice): number =>
     price.items.every(item => item.isOwnRate) && price.rights.length === 0 ? price.total : roundFee(price.total)
   const quoteOf = (price: PackagePrice): Quote => ({ price, fee: Math.max(fee ?? 0, worthOf(price)) })
-  const shorter = [SHORT_TERM_MONTHS, 1, 0].map(months => priceOf(withMonthsUpTo(wanted, months)))
-  const isInReach = ({ total }: PackagePrice): boolean => total <= (fee ?? Infinity) * LONGEST_STRETCH
-  const isShortened = verdict === 'low' || (verdict === null && wanted.isForever)
-  const counter = quoteOf(isShortened ? (shorter.find(isInReach) ?? shorter.at(-1)!) : asked)
-  if (verdict !== 'low' || counter.fee === fee) return { asked, verdict, isToken, counter, fallback: null }
+  if (verdict !== 'low') return { ...judged, packages, counter: quoteOf(verdict ? asked : packages[0]!) }
 
-  const smaller = smallerThan(account, counter.price)
-    .map(priceOf)
-    .filter(({ total }) => total < counter.price.total)
-  const affordable = smaller.find(({ floor }) => floor <= fee!)
-  const least = smaller.at(-1)
-  return {
-    asked,
-    verdict,
-    isToken,
-    counter,
-    fallback: affordable ? { price: affordable, fee: fee! } : least ? quoteOf(least) : null,
-  }
+  const most = roundFee(fee! * LONGEST_STRETCH)
+  // To come within reach, a counter may discount rights, but never the work itself.
+  const inReach = packages.find(({ content, floor }) => Math.max(content, floor * ROOM_TO_GIVE) <= most)
+  const least = quoteOf(packages.at(-1)!)
+  if (!inReach) return { ...judged, packages, counter: least }
+  const counter = { price: inReach, fee: clamp(worthOf(inReach), fee!, most) }
+  const affordable = packages.find(({ total, floor }) => total < inReach.total && floor <= fee!)
+  const fallback = affordable ? { price: affordable, fee: fee! } : least
+  return { ...judged, packages, counter, fallback: fallback.fee < counter.fee ? fallback : null }
 }

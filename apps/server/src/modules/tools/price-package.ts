@@ -5,9 +5,10 @@ import { z } from 'zod'
 
 import { defineAssistantTool, showResult } from '../assistant/index.ts'
 import { dealCheck, offerDealCheck } from './built-in/deal-check.ts'
-import { dealFormula, describeBasis, priceLines, sayCounter, sayVerdict } from './built-in/deals/breakdown.ts'
+import { dealFormula, describeBasis } from './built-in/deals/basis.ts'
 import { findDollarValue } from './built-in/deals/currency.ts'
 import { hasDeliverables, inputsOf, needsFormula, ownRatesIn, packageOf } from './built-in/deals/form.ts'
+import { priceMenu } from './built-in/deals/menu.ts'
 import { countSchema, currencySchema, moneySchema, monthsSchema } from './built-in/deals/read-message.ts'
 
 /** Deal check's arithmetic, for a chat reply on any plan. */
@@ -39,7 +40,7 @@ export const pricePackage = defineAssistantTool({
     const checked = { account: scoped.account, deal, list, ...judgeDeal(scoped.account, list, wanted, deal.fee) }
     if (!tierLock(user.plan, dealCheck)) offers.push(offerDealCheck(`Open ${dealCheck.name}`, inputsOf(deal)))
     const basis = describeBasis(checked)
-    const blocks = compact([sayVerdict(checked), sayCounter(checked), priceLines(checked), basis ? note(basis) : null])
+    const blocks = compact([...priceMenu(checked), basis ? note(basis) : null])
     return showResult({ blocks, evidence: [dealFormula(checked)], answeredBy: 'analyst' }, workspace)
   },
 })

@@ -322,7 +322,7 @@ describe('the caption generator', () => {
     const captions = [published.toUpperCase(), 'blue has arrived\n\n#a #b #c #d #e #f', 'Blue has arrived!']
     const reply = `${captions.map((caption, index) => `**Angle ${index}**\n${quote(caption)}`).join('\n\n')}\n\nPost it Sunday.`
     const { text } = await run('caption-generator', account, { replies: [reply] })
-    expect(text).toBe('Angle 1:\nblue has arrived\n\n#a #b #c #d #e\n\nPost it Sunday.')
+    expect(text).toMatch(/^Angle 1:\n─+\nblue has arrived\n\n#a #b #c #d #e\n─+\n\nPost it Sunday\.$/)
   })
 
   it('gives simple drafts, free, when the model gives nothing usable', async () => {

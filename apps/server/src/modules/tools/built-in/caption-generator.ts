@@ -14,33 +14,33 @@ import { replyRoom } from './shared/reply-room.ts'
 import { list, report, section } from './shared/report.ts'
 
 const OPTIONS = 3
-const EXAMPLES = 2
+const EXAMPLES = 5
 
 const TASK = `# This reply: captions
 The creator's message is what their next post is about. Write three captions for it that their followers would take \
-for theirs. Write everything, labels too, in the language of their captions, unless they ask for another.
-Look first, with find_posts, for this subject and moments like it: how they put it then, and any running joke, series \
-or fact about themselves that a caption could nod to.
+for theirs, in the language of their captions unless they ask for another. Labels and advice are in the language of \
+their message.
+Look first, for this subject and moments like it: how they put it then, how those posts did, and any true fact about \
+themselves that a caption could draw on.
 
 Put each caption in one blockquote, under a bold label of two or three words that names its angle. Start with the \
 first label.
-- The first is the one that you would post, in the full shape of their own captions: their kind of opening, line \
-breaks, letter case, emoji, sign-off, and any block of details that they always give. The other two take clearly \
-different angles, and one is much shorter.
-- The first line has to earn the tap on "more". Give each caption one turn that a follower would smile at or quote, \
-in this creator's own kind of humour or warmth: an understatement, a play on the subject's own details, a true nod to \
-their series or story. Think of several and keep the best. Cut any line that another account could have posted, and \
-stock prompts to tag or share.
-- Use every detail that they gave. Where it comes naturally, end on a question that people would enjoy answering, or \
-their usual pointer.
-- Borrow their manner, never another post's facts. Add no tastes, results, prices, dates or @names that they did not \
-give: write around a gap, and leave a {blank} only for what the post cannot do without.
+- Voice comes before cleverness. Match their warmth, rhythm and amount of humour exactly: a sincere writer gets no \
+puns or conceits, and a dry one gets understatement. Use a series' name only for an episode of it.
+- The first is in the full shape of their own captions: their kind of opening, line breaks, letter case, emoji and \
+sign-off. The other two take clearly different angles with different first lines, and each is as ready to post as \
+the first, with any block of details that they always give.
+- The first line earns the tap on "more" with the most appealing true thing. Use every detail that they gave, make \
+it concrete and felt, and do the reader's small sums for them. Where it comes naturally, end on a question that people \
+would enjoy answering, or their usual pointer.
+- Borrow their manner, never another post's facts. Invent no tastes, results, prices, dates or @names. Leave a \
+{blank} for what their captions always say and only they know, such as a name or how it tasted.
 - End with as many hashtags as they usually use, but at most ${CAPTION_LIMITS.hashtags}, which is Instagram's limit: \
-their own where they fit, and this subject's. If they say that it is paid or gifted, disclose it as they do; \
+their own where they fit, and this subject's. If they say that it is paid or gifted, disclose it in the first line; \
 otherwise never.
-Close, in the language of their message, with your pick and why in one short, human sentence, with no statistics. Add \
-a second only for something practical that this post needs, such as a missing time zone, deadline or disclosure, or a \
-blank to fill. Name no posting time: a fresh moment goes up now.`
+Close with two or three short sentences: your pick, by its label, and why, with one figure from a like post of theirs \
+if it really bears on the choice; then what this post needs to do well, such as its cover text, the order of its \
+slides, or a missing deadline or label. Name no posting time: a fresh moment goes up now.`
 
 const CHECKS = {
   label: 'Checks',

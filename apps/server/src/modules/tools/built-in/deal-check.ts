@@ -1,13 +1,15 @@
 import type { PriceList } from '@iaa/analytics'
-import { judgeDeal, note, ratePosts, say, USUAL_SHARES } from '@iaa/analytics'
+import { judgeDeal, note, ratePosts, USUAL_SHARES } from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
 import { compact, mapValues, pickBy } from 'es-toolkit'
 
 import { invalidFields } from '../../../http/refusal.ts'
+import { writingToResult } from '../../assistant/index.ts'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { adviseOnDeal } from './deals/advice.ts'
+import { dealFormula, describeBasis, sayFeeCheck } from './deals/basis.ts'
 import type { CheckedDeal } from './deals/breakdown.ts'
-import { dealFormula, describeBasis, priceLines, sayCounter, sayVerdict } from './deals/breakdown.ts'
+import { priceLines, sayCounter, sayVerdict } from './deals/breakdown.ts'
 import { askForDollarValue, readDollarValue } from './deals/currency.ts'
 import type { Deal } from './deals/form.ts'
 import {
@@ -20,10 +22,11 @@ import {
   packageOf,
   usualCurrency,
 } from './deals/form.ts'
+import { priceMenu } from './deals/menu.ts'
 import { readMessage } from './deals/read-message.ts'
 import { plainReply } from './deals/reply.ts'
-import { TERMS, termsToPushBackOn } from './deals/terms.ts'
-import { tryModel } from './shared/model-part.ts'
+import { warnOfScam } from './deals/scam.ts'
+import { termsToPushBackOn } from './deals/terms.ts'
 import { report, section } from './shared/report.ts'
 
 const ID = 'deal-check'
@@ -46,30 +49,6 @@ async function readOffer(context: ToolContext, currency?: string): ReturnType<ty
   const read = await readMessage(context, message, typed.currency ?? currency)
   const isSameCurrency = !typed.currency || typed.currency === read.currency
   return { ...read, ...typed, perDollar: isSameCurrency ? read.perDollar : undefined }
-}
-
-function warnOfScam(context: ToolContext, deal: Deal, correction: Block): ToolOutcome {
-  return report(context, {
-    answer: [
-      say`Don't take this one. They want your money or your login, and a real partner needs neither:
-        in a real deal the brand pays you. It is either a scam or a way to sell to you.`,
-      {
-        type: 'draft',
-        label: 'If you want to answer',
-        text:
-          "Thanks for getting in touch. I don't pay to take part or share account access. " +
-          "If you have a budget for a paid partnership, send the brief from your company email and I'll quote for " +
-          'it.',
-      },
-      ...section('Also in their terms', termsToPushBackOn(deal.terms!.filter(id => id !== 'payFirst'))),
-      correction,
-    ],
-    sample: ratePosts(context.account.posts),
-    nextStep:
-      'Pay nothing and open none of their links. If they name a brand that you know, ask it through its own ' +
-      'website. If you already gave a password or card, change or block it now.',
-    evidence: [{ label: 'Terms', detail: TERMS.payFirst.advice }],
-  })
 }
 
 function nextStepFor({ counter, deal }: CheckedDeal): string {
@@ -108,36 +87,43 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   }
   const checked: CheckedDeal = { account, deal, list: prices, ...judgeDeal(account, prices, wanted, deal.fee) }
   const basis = describeBasis(checked, isEstimated)
-  const sum = compact([
-    ...section(
-      'How it adds up',
-      priceLines(checked),
-      !hasDeliverables(read) && note("They don't say what they want on Instagram, so this prices one reel."),
-      deal.other ? note(`Not priced: ${deal.other}`) : null,
-      basis ? note(basis) : null,
-    ),
-    saved,
-    correction,
+  const caveats = compact([
+    !hasDeliverables(read) && note("They don't say what they want on Instagram, so this prices one reel."),
+    deal.other ? note(`Not priced: ${deal.other}`) : null,
+    basis ? note(basis) : null,
   ])
-  // A form that was filled in by hand has no sender or language to answer in, and so needs no model.
-  const { message } = inputs
-  const { value: advice, shortfall } = message
-    ? await tryModel(context, 'This is a plain reply in English.', () => adviseOnDeal(context, checked, message))
-    : {}
-  const evidence = [dealFormula(checked), ...(advice?.evidence ?? [])]
-  if (advice) return { ...advice, blocks: [...advice.blocks, ...sum], evidence }
+  const sum = section('How it adds up', priceLines(checked), ...caveats)
+  const terms = termsToPushBackOn(deal.terms)
+  const actions = compact([saved, correction])
+  const { value: advice, shortfall } = await adviseOnDeal(context, [
+    ...priceMenu(checked),
+    ...caveats,
+    ...section('Terms that may be worth raising', terms),
+  ])
+  if (advice) {
+    // The sum is of code's own counter, so beside a package that the model chose and linked it would only confuse.
+    const isLinked = !checked.counter || advice.figures.some(({ measure }) => measure === 'price')
+    const closing = isLinked
+      ? [note(sayFeeCheck(checked, isEstimated))]
+      : [note('Before you send it, check any fee in this reply against the sum below.', 'caution'), ...sum]
+    return writingToResult(advice, {
+      blocks: [...closing, ...actions],
+      evidence: [{ label: 'Their offer', detail: sayVerdict(checked).text }, dealFormula(checked, isEstimated)],
+    })
+  }
   return report(context, {
     answer: [
       sayVerdict(checked),
       sayCounter(checked),
       plainReply(checked),
-      ...section('Push back on', termsToPushBackOn(deal.terms)),
+      ...section('Push back on', terms),
       ...sum,
+      ...actions,
     ],
     shortfall,
     sample: ratePosts(account.posts),
     nextStep: nextStepFor(checked),
-    evidence,
+    evidence: [dealFormula(checked, isEstimated)],
   })
 }
 

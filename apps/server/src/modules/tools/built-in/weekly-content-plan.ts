@@ -14,28 +14,31 @@ import { report } from './shared/report.ts'
 const HITS_QUOTED = 6
 
 const TASK = `# This reply: the week's plan
-Plan the creator's next seven days, so that they could start shooting now. Write all of it, labels and dates too, in \
-the language of their captions, unless they ask for another.
+Plan the creator's next seven days, so that they could start now. If they name a launch or an event a few days \
+beyond, plan through that day. Write all of it, labels and dates too, in the language in which they wrote to you, or \
+else that of their captions.
 Look first: read_posts on the newest few, for anything that falls due this week (a launch, a closing, a promise), and \
 find_posts for each idea that you have in mind, to see when they last did it and how it went. Never say that they \
 have not posted something, or not since some date, unless a search for it in several words showed so: a label or an \
 opening line does not tell all that a post holds.
 
-Open with one sentence: the week's bet, and the figure behind it. Then, for each post in date order:
-- A bold line with the date, time, format and a working title.
-- A short list: the hook (the exact words on the first frame or slide), three or four shots on one line, and why, in \
-one sentence that names the post, pattern or comment of theirs that it builds on, with its figure.
-- The caption in a blockquote, ready to paste: short, in their voice, with up to five of their kind of hashtags.
-Close with a short dated list for the days between (a story, what to shoot together, a rest), and then a line: which \
-posts to keep if time is short, and the one number to check next week. Evidence is plain counts, never a multiple of \
-typical, and a small gap is no reason.
+1. Open with the week's idea in bold, and how little it asks of them: the shoots, hours and any money.
+2. The week at a glance, as a table with a row for each day that has something to do: when, what (post, story, \
+shoot or schedule) and about how long. Put the shooting together, before it is needed.
+3. Each post, under a bold line with its day, format and title: the hook (the exact words on the first frame or \
+slide), three or four shots on one line, why (the post, pattern or comment of theirs that it builds on, with its \
+figure), and a short caption in a blockquote, ready to paste, in their voice, with up to five hashtags.
+4. Close like a friend, in two or three sentences: anything to check first, what to drop if the week goes wrong, and \
+the one number to look at afterwards.
+Write whole, easy sentences: fewer posts told well beat more told in shorthand. Evidence is plain counts with their \
+period, never a multiple of typical, and a small gap is no reason.
 
-Each idea is a specific new piece, not a theme, and they differ in purpose: the next episode of what works best, an \
-answer to what followers keep asking, one to be saved or shared, at most one experiment. Fit the season. Repeat \
-nothing that they posted lately or that the last plan proposed. Prefer ideas that need no facts which you lack, such \
-as a round-up of their own posts; where a result, place or price is theirs to supply, leave a {blank}.
-Use the computed times, and choose each format yourself. Their notes and what they say about this week come first: \
-fit the number of posts, the days and the subjects to them, and work toward their goal.`
+Each idea is a specific new piece that they can make with what they have, and they differ in purpose: the next \
+episode of what works best, an answer to what followers keep asking, one to be saved or shared. Fit the season, in \
+reused pictures too, and keep the ad label on a reused ad. Repeat nothing that they posted lately or that the last \
+plan proposed. Where a result, place or price is theirs to supply, leave a {blank}.
+Use the computed times where they fit, and choose each format yourself. Their notes and what they say about this week \
+come first: fit the number of posts, the days and the subjects to them, and work toward their goal.`
 
 async function run(context: ToolContext): Promise<ToolOutcome> {
   const { account, now, inputs, write } = context

@@ -10,10 +10,10 @@ import { termOf } from './terms.ts'
 /** Everything that the brand is to be told, as the creator would say it. */
 function sayProposal(checked: CheckedDeal): Sentence[] {
   const { account, asked, counter, fallback, deal } = checked
-  const sold = deliverableReach(account, asked.items[0]!.deliverable)
   const isAccepting = counter !== null && counter.fee === deal.fee
   const fee = counter ? quoteFigure(checked, counter) : '[your fee]'
   const price = counter?.price ?? asked
+  const sold = deliverableReach(account, price.items[0]!.deliverable)
   const work = describeProposal(checked, price)
   const addOns = addOnsTo(checked, price)
   const followers = figure('followers', 'followers', account.profile.followers)

@@ -25,6 +25,12 @@ export const TERMS = {
     advice: "Instagram's rules and most countries' laws require the label, and you carry the risk. Don't bend on this.",
     reply: 'I label all paid work as a paid partnership.',
   },
+  script: {
+    label: 'Their words or claims',
+    sign: 'a script to follow word for word, or a claim that is unsafe or that the creator cannot know to be true',
+    advice: 'Your name stands behind every claim. Take key points, write it yourself, and say only what you found.',
+    reply: "I'll work from your key points, in my own words and with only claims that I can stand behind.",
+  },
   perpetual: {
     label: 'Rights forever',
     sign: 'perpetual or unlimited rights, a buyout, or ownership of the content',
@@ -43,6 +49,18 @@ export const TERMS = {
     advice: 'It puts all the risk on you. Take it on top of a fee, not in place of one.',
     reply: 'A commission is welcome on top of the fee.',
   },
+  penalty: {
+    label: 'Penalties',
+    sign: 'the creator pays, or works for free, after a cancellation or a weak result',
+    advice: 'The deal could cost you money. Strike it, and ask for half of the fee if they cancel.',
+    reply: "I don't agree to penalties or free make-goods.",
+  },
+  profileSpace: {
+    label: 'Your bio link or a pin',
+    sign: 'their link in the bio, or a pinned post',
+    advice: 'That space sends people to your own work. Lend it for a few days, or charge for it.',
+    reply: 'A bio link or a pinned post is quoted separately.',
+  },
   unlimitedRevisions: {
     label: 'Unlimited revisions',
     sign: 'unlimited or open-ended revisions',
@@ -57,7 +75,7 @@ export const TERMS = {
   },
   latePayment: {
     label: 'Slow payment',
-    sign: 'payment later than the end of the month after posting',
+    sign: 'payment later than the end of the month after posting, or only past a minimum balance',
     advice: 'Ask for half up front, and the rest within 30 days of posting.',
     reply: 'My terms are half up front and half within 30 days of posting.',
   },

@@ -10,7 +10,7 @@ export interface Shortfall {
   isFree: boolean
 }
 
-type ModelPart<Value> = { value: Value; shortfall?: undefined } | { value?: undefined; shortfall: Shortfall }
+export type ModelPart<Value> = { value: Value; shortfall?: undefined } | { value?: undefined; shortfall: Shortfall }
 
 /** The model's part of a result, or else a notice that starts with `instead`, which says what the creator gets. */
 export async function tryModel<Value>(
