@@ -2,6 +2,7 @@ import type { Server as HttpServer } from 'node:http'
 
 import type { ServerEvents, Topic } from '@iaa/contracts'
 import { createAdapter } from '@socket.io/postgres-adapter'
+import { union } from 'es-toolkit'
 import type { Pool } from 'pg'
 import type { Logger } from 'pino'
 import { Server } from 'socket.io'
@@ -16,6 +17,7 @@ export class Realtime {
   readonly #io = new Server({ transports: ['websocket'], serveClient: false, maxHttpBufferSize: 4096 })
   readonly #transactions: Transactions
   readonly #log: Logger
+  readonly #unsentTopics = new Map<string, Topic[]>()
 
   constructor(pool: Pool | null, transactions: Transactions, log: Logger) {
     this.#transactions = transactions
@@ -42,9 +44,18 @@ export class Realtime {
     this.#transactions.afterCommit(() => this.#io.to(userId).emit<string>(event, payload))
   }
 
-  /** Tells the user's apps to fetch these topics again. */
+  /** Tells the user's apps to fetch these topics again. The changes of one commit go as one event. */
   changed(userId: string, ...topics: Topic[]): void {
-    this.send(userId, 'changed', { topics })
+    this.#transactions.afterCommit(() => {
+      const unsent = this.#unsentTopics.get(userId)
+      this.#unsentTopics.set(userId, union(unsent ?? [], topics))
+      if (!unsent) queueMicrotask(() => this.#sendTopics(userId))
+    })
+  }
+
+  #sendTopics(userId: string): void {
+    this.#io.to(userId).emit('changed', { topics: this.#unsentTopics.get(userId) })
+    this.#unsentTopics.delete(userId)
   }
 
   /** Closes the sockets of one session, or of one user. */

@@ -6,6 +6,7 @@ import { beatsChance } from '../formulas/chance.ts'
 import { followerChange } from '../formulas/followers.ts'
 import { metricTrend } from '../formulas/trend.ts'
 import { DAY_MS } from '../local-time.ts'
+import { perAccount } from '../per-account.ts'
 import { figure } from '../present/figures.ts'
 import { formatNumber } from '../present/numbers.ts'
 import type { Sentence } from '../present/say.ts'
@@ -41,6 +42,8 @@ function trendDraft(account: Account, metric: Metric): Draft | null {
     strength: isUp ? 3 : 5,
   }
 }
+
+const resultsDraft = perAccount(account => trendDraft(account, 'engagement') ?? trendDraft(account, 'reach'))
 
 function silenceDraft(account: Account, now: number): Draft | null {
   const gaps = postingGaps(account.posts.slice(0, RECENT_POSTS))
@@ -106,7 +109,7 @@ export function habitFindings(account: Account, now: number): Finding[] {
   // Nothing is known of the time since the last sync, so it must not count as silence.
   const knownUntil = Math.min(now, account.syncedAt)
   const drafts = [
-    trendDraft(account, 'engagement') ?? trendDraft(account, 'reach'),
+    resultsDraft(account),
     silenceDraft(account, knownUntil) ?? paceDraft(account, knownUntil),
     lossDraft(account, now),
   ]

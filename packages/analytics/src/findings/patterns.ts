@@ -5,7 +5,7 @@ import type { Account, Post } from '../account.ts'
 import { formatDay } from '../calendar.ts'
 import type { Split } from '../formulas/lift.ts'
 import { isClearSplit, measureLifts, splitter } from '../formulas/lift.ts'
-import { settledPosts } from '../formulas/typical.ts'
+import { allSettledPosts } from '../formulas/typical.ts'
 import { figure } from '../present/figures.ts'
 import { METRIC_WORDS } from '../present/metric-words.ts'
 import type { Sentence } from '../present/say.ts'
@@ -101,7 +101,7 @@ function toFinding(test: TraitTest, since: number): Finding {
 }
 
 export function patternPosts(account: Account): Post[] {
-  return settledPosts(account.posts, account.syncedAt).slice(0, MOST_POSTS)
+  return allSettledPosts(account).slice(0, MOST_POSTS)
 }
 
 /** Traits of recent posts that go with clearly better or worse results. */

@@ -56,7 +56,7 @@ function findPattern(scores: Map<Post, number>, by: PostGrouping): Pattern {
   }
 }
 
-export function bestTimes(account: Account, now: number, pool: Post[] = account.posts): BestTimes {
+export function bestTimes(account: Account, now: number, pool?: Post[]): BestTimes {
   const posts = selectPosts(account, { period: { lastDays: BEST_TIMES.days } }, now, pool).filter(setsBaseline)
   const scores = new Map<Post, number>()
   for (const post of posts) {

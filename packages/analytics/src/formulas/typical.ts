@@ -5,6 +5,7 @@ import { sortedIndexBy } from 'es-toolkit/compat'
 import type { Account, Post } from '../account.ts'
 import { formatDay } from '../calendar.ts'
 import { DAY_MS } from '../local-time.ts'
+import { perAccount } from '../per-account.ts'
 import { countOf, FORMAT_NOUNS } from '../present/words.ts'
 import { measurePosts, metricOf } from '../query/metrics.ts'
 import type { Metric } from '../query/schema.ts'
@@ -28,15 +29,14 @@ export function middleOf(values: number[]): number {
   return values.every(Number.isInteger) ? Math.floor(median(values)) : median(values)
 }
 
-const settledByFormat = new WeakMap<Account, Partial<Record<MediaType | 'any', Post[]>>>()
+/** The whole account's, as of its last sync. */
+export const allSettledPosts = perAccount(({ posts, syncedAt }) => settledPosts(posts, syncedAt))
+
+const settledByFormat = perAccount(account => groupBy(allSettledPosts(account), post => post.mediaType))
 
 /** The latest 12 settled posts of a format. For a post older than those, the 12 around it. */
 export function baselinePosts(account: Account, format?: MediaType, around?: Post): Post[] {
-  if (!settledByFormat.has(account)) {
-    const any = settledPosts(account.posts, account.syncedAt)
-    settledByFormat.set(account, { any, ...groupBy(any, post => post.mediaType) })
-  }
-  const posts = settledByFormat.get(account)![format ?? 'any'] ?? []
+  const posts = format ? (settledByFormat(account)[format] ?? []) : allSettledPosts(account)
   const index = around ? sortedIndexBy(posts, around, post => -post.postedAt) : 0
   const start = index < TYPICAL.posts ? 0 : Math.min(index - TYPICAL.posts / 2, posts.length - TYPICAL.posts)
   return posts.slice(start, start + TYPICAL.posts)

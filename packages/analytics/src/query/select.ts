@@ -1,3 +1,5 @@
+import { sortedLastIndexBy } from 'es-toolkit/compat'
+
 import type { Account, Post } from '../account.ts'
 import { weekdayName } from '../calendar.ts'
 import { foldText } from '../captions.ts'
@@ -52,8 +54,14 @@ function anyOf<Item>(items: Item[] | undefined, toTest: (item: Item) => Test): T
   return tests.length > 0 ? [post => tests.some(test => test(post))] : []
 }
 
+/** Leaves out, unread, the posts before a period that counts back from now. */
+function candidates({ posts, timeZone }: Account, period: Period = {}, now: number): Post[] {
+  const start = { postedAt: resolvePeriod(period, timeZone, now).since }
+  return posts.slice(0, sortedLastIndexBy(posts, start, post => -post.postedAt))
+}
+
 /** The posts that pass a filter, newest first. `pool` defaults to every stored post. */
-export function selectPosts(account: Account, filter: Filter, now: number, pool: Post[] = account.posts): Post[] {
+export function selectPosts(account: Account, filter: Filter, now: number, pool: Post[] = candidates(account, filter.period, now)): Post[] {
   const { isSponsored, isTrial } = filter
   const tests = [
     ...anyOf(filter.postIds, id => post => post.id === id),

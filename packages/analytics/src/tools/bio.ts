@@ -2,6 +2,7 @@ import { upperFirst } from 'es-toolkit'
 
 import type { Account } from '../account.ts'
 import { foldText } from '../captions.ts'
+import { perAccount } from '../per-account.ts'
 import { detectLanguage, fitWithin, isContentWord, measureVoice, postsAbout, wordsOf } from '../voice/index.ts'
 
 export const BIO_LIMIT = 150
@@ -32,7 +33,7 @@ export interface BioChecks {
   link: boolean | null
 }
 
-export function readBio(account: Account): BioChecks {
+export const readBio = perAccount((account): BioChecks => {
   const { biography, name, website } = account.profile
   if (account.isSnapshot && !biography) return { niche: null, promise: null, contact: null, link: null }
   const bio = foldText(biography)
@@ -51,7 +52,7 @@ export function readBio(account: Account): BioChecks {
     contact: CONTACT.test(bio),
     link: account.isSnapshot ? null : Boolean(website),
   }
-}
+})
 
 /** The creator's own lines, with a line added for each job that they leave undone. What cannot be known is a blank in brackets. */
 export function assembleBio(account: Account, checks: BioChecks): string {

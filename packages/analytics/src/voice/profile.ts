@@ -1,6 +1,7 @@
 import { visibleLength } from '@iaa/contracts'
 import { median, partition, uniq } from 'es-toolkit'
 
+import { perAccount } from '../per-account.ts'
 import type { Account, Post } from '../account.ts'
 import { HASHTAG_PATTERN } from '../captions.ts'
 import { bodyOf, DISCLOSURE_TAGS, emojiIn, mostCommon, proseLines, wordingOf } from './caption-text.ts'
@@ -90,10 +91,5 @@ function measure({ posts }: Account): Voice | null {
   }
 }
 
-const measured = new WeakMap<Account, Voice | null>()
-
-/** Null when no post has a caption. An account is measured once, since it is kept from one sync to the next. */
-export function measureVoice(account: Account): Voice | null {
-  if (!measured.has(account)) measured.set(account, measure(account))
-  return measured.get(account)!
-}
+/** Null when no post has a caption. */
+export const measureVoice = perAccount(measure)

@@ -1,4 +1,4 @@
-import type { PostLabels } from '@iaa/analytics'
+import type { Post, PostLabels } from '@iaa/analytics'
 import { posts } from '@iaa/db'
 import { and, eq, sql } from 'drizzle-orm'
 
@@ -12,13 +12,20 @@ export function correctPost(
   postId: string,
   { isTrial, labels }: { isTrial?: boolean; labels: Partial<PostLabels> },
 ): Promise<void> {
-  return changeStoredAccount(runtime, userId, async connection => {
-    await runtime.db
-      .update(posts)
-      .set({
-        trialCorrection: isTrial,
-        labelCorrections: sql`coalesce(${posts.labelCorrections}, '{}') || ${JSON.stringify(labels)}::text::jsonb`,
-      })
-      .where(and(eq(posts.connectionId, connection.id), eq(posts.id, postId)))
-  })
+  const correct = (post: Post): Post =>
+    post.id === postId ? { ...post, isTrial: isTrial ?? post.isTrial, labels: { ...post.labels, ...labels } } : post
+  return changeStoredAccount(
+    runtime,
+    userId,
+    async connection => {
+      await runtime.db
+        .update(posts)
+        .set({
+          trialCorrection: isTrial,
+          labelCorrections: sql`coalesce(${posts.labelCorrections}, '{}') || ${JSON.stringify(labels)}::text::jsonb`,
+        })
+        .where(and(eq(posts.connectionId, connection.id), eq(posts.id, postId)))
+    },
+    account => ({ ...account, posts: account.posts.map(correct) }),
+  )
 }

@@ -7,6 +7,7 @@ import { sql } from 'drizzle-orm'
 import { chunk, sumBy } from 'es-toolkit'
 import { LRUCache } from 'lru-cache'
 
+import { prepareQuery } from '../../database/prepared.ts'
 import { Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { perRuntime } from '../../runtime.ts'
@@ -39,11 +40,20 @@ function approximateBytes({ posts, followerHistory, stories, recentComments }: A
 
 const cache = perRuntime(
   () =>
-    new LRUCache<string, { stamp: string; account: CurrentAccount }>({
+    new LRUCache<string, { dataVersion: number; account: CurrentAccount }>({
       maxSize: CACHE_BYTES,
       sizeCalculation: ({ account }) => approximateBytes(account),
     }),
 )
+
+function cachedAt(
+  runtime: Runtime,
+  userId: string,
+  { id, dataVersion }: Pick<ConnectionRow, 'id' | 'dataVersion'>,
+): CurrentAccount | undefined {
+  const entry = cache(runtime).get(userId)
+  return entry?.dataVersion === dataVersion && entry.account.connectionId === id ? entry.account : undefined
+}
 
 const milliseconds = (column: string): SQL => sql.raw(`round(date_part('epoch', ${column}) * 1000)::bigint`)
 
@@ -92,23 +102,26 @@ async function readStoredAccount(runtime: Runtime, connectionId: string): Promis
   return { ...account, whyMissing: explainMissing(account, extraOutcomes) }
 }
 
+const currentVersion = prepareQuery(
+  'current_version',
+  { id: igConnections.id, dataVersion: igConnections.dataVersion },
+  () => sql`
+    select id, data_version from ${igConnections}
+    where user_id = ${sql.placeholder('userId')} and is_current and last_sync_at is not null`,
+)
+
 /** The user's account, ready for questions, or null until one has synced. It is shared between requests: never change it. */
 export async function loadAccount(runtime: Runtime, user: Reader): Promise<CurrentAccount | null> {
-  const {
-    rows: [current],
-  } = await runtime.db.execute<{ id: string; version: number }>(
-    sql`select id, data_version as version from ${igConnections} where user_id = ${user.id} and is_current and last_sync_at is not null`,
-  )
-  const stamp = `${current?.id} ${current?.version} ${user.timeZone}`
-  const cached = cache(runtime).get(user.id)
-  if (cached?.stamp === stamp) return cached.account
+  const [current] = await currentVersion(runtime.db, { userId: user.id })
+  const cached = current && cachedAt(runtime, user.id, current)
+  if (cached?.timeZone === user.timeZone) return cached
 
   cache(runtime).delete(user.id)
   const stored = current && (await readStoredAccount(runtime, current.id))
   if (!stored) return null
   const account = { ...prepareAccount(stored, user.timeZone), connectionId: current.id }
   applyLabels(account, new Map(stored.posts.map(post => [post.id, post])))
-  cache(runtime).set(user.id, { stamp, account })
+  cache(runtime).set(user.id, { dataVersion: current.dataVersion, account })
   return account
 }
 
@@ -124,11 +137,15 @@ export async function requireAccount(runtime: Runtime, user: Reader): Promise<Cu
     : notConnected()
 }
 
-/** Changes the user's stored account outside a sync, in one transaction, and has every process load it afresh. */
+/**
+ * Changes the user's stored account outside a sync, in one transaction, and has every process load it afresh.
+ * With `mirror`, which makes the same change in a copy of the loaded account, this process need not.
+ */
 export function changeStoredAccount(
   runtime: Runtime,
   userId: string,
   change: (connection: ConnectionRow) => Promise<void>,
+  mirror?: (account: CurrentAccount) => CurrentAccount,
 ): Promise<void> {
   return runtime.transaction(async () => {
     const [connection] = await runtime.db
@@ -138,6 +155,9 @@ export function changeStoredAccount(
       .returning()
     if (!connection) throw notConnected()
     await change(connection)
+    const { id, dataVersion } = connection
+    const before = cachedAt(runtime, userId, { id, dataVersion: dataVersion - 1 })
+    if (mirror && before) runtime.afterCommit(() => cache(runtime).set(userId, { dataVersion, account: mirror(before) }))
     runtime.realtime.changed(userId, 'instagram', 'home')
   })
 }

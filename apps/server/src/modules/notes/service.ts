@@ -3,9 +3,10 @@ import type { Note, NoteDraft } from '@iaa/contracts'
 import type { NoteRow, UserRow } from '@iaa/db'
 import { notes } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
-import { and, eq, isNull, lt } from 'drizzle-orm'
+import { and, eq, getTableColumns, isNull, lt, sql } from 'drizzle-orm'
 import { omit, pick } from 'es-toolkit'
 
+import { prepareQuery } from '../../database/prepared.ts'
 import { notFound, Refusal } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { lockUser } from '../users/index.ts'
@@ -23,14 +24,17 @@ function isOwnNote({ connectionId }: NoteOwner, id: string): SQL {
   return and(eq(notes.id, id), eq(notes.connectionId, connectionId))!
 }
 
-/** One account's notes, oldest first. */
-export async function listNotes(runtime: Runtime, connectionId: string): Promise<Note[]> {
-  const rows = await runtime.db
+const currentNotes = prepareQuery('current_notes', getTableColumns(notes), db =>
+  db
     .select()
     .from(notes)
-    .where(and(eq(notes.connectionId, connectionId), isNull(notes.removedAt)))
-    .orderBy(notes.position)
-  return rows.map(toNote)
+    .where(and(eq(notes.connectionId, sql.placeholder('connectionId')), isNull(notes.removedAt)))
+    .orderBy(notes.position),
+)
+
+/** One account's notes, oldest first. */
+export async function listNotes(runtime: Runtime, connectionId: string): Promise<Note[]> {
+  return (await currentNotes(runtime.db, { connectionId })).map(toNote)
 }
 
 /** Makes a change under the user's lock, so that the limits hold, and tells their devices. */
@@ -43,7 +47,7 @@ function changeNotes(
     const user = await lockUser(runtime, owner.userId)
     const [row] = await change(await listNotes(runtime, owner.connectionId), user)
     if (!row) throw notFound('note')
-    runtime.realtime.send(owner.userId, 'changed', { topics: ['notes'] })
+    runtime.realtime.changed(owner.userId, 'notes')
     return toNote(row)
   })
 }

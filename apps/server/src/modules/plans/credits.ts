@@ -8,9 +8,8 @@ import { needsUpgrade } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import { lockUser } from '../users/index.ts'
 import type { LedgerEntry } from './ledger.ts'
-import { COUNTS, enter, isEntry } from './ledger.ts'
+import { COUNTS, enter, isEntry, LEASE_END } from './ledger.ts'
 
-const LEASE_END = sql`clock_timestamp() + interval '20 seconds'`
 const RENEW_EVERY_MS = 5000
 
 /** A reserved credit. This process keeps it alive until it is settled; if the process dies, it lapses uncharged. */
@@ -35,7 +34,7 @@ export async function chargeCredit(runtime: Runtime, userId: string, requestId: 
 /** Reserves a credit for work that takes a while. Null if this request is already charged or under way; refuses with 402 when none is left. */
 export async function holdCredit(runtime: Runtime, userId: string, requestId: string): Promise<CreditHold | null> {
   const leaseId = randomUUID()
-  if (!isNew(await enter(runtime, userId, 'aiCredits', requestId, { id: leaseId, until: LEASE_END }))) return null
+  if (!isNew(await enter(runtime, userId, 'aiCredits', requestId, leaseId))) return null
 
   const isOurs = and(isEntry(userId, 'aiCredits', requestId), eq(ledger.leaseId, leaseId), COUNTS)
   let renewal: NodeJS.Timeout | undefined

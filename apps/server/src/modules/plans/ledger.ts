@@ -6,6 +6,7 @@ import { ledger, users } from '@iaa/db'
 import type { SQL, SQLWrapper } from 'drizzle-orm'
 import { and, count, eq, lt, sql } from 'drizzle-orm'
 
+import { prepareQuery } from '../../database/prepared.ts'
 import type { Runtime } from '../../runtime.ts'
 import { lockUser } from '../users/index.ts'
 import { currentPeriod } from './period.ts'
@@ -22,7 +23,7 @@ export interface LedgerEntry {
 /** Charged, or reserved under a lease that has not lapsed. */
 export const COUNTS: SQL = sql`(${ledger.leaseUntil} is null or ${ledger.leaseUntil} > clock_timestamp())`
 
-export function isEntry(userId: string | SQLWrapper, meter: Meter, key: string | SQLWrapper): SQL {
+export function isEntry(userId: string | SQLWrapper, meter: Meter | SQLWrapper, key: string | SQLWrapper): SQL {
   return and(eq(ledger.userId, userId), eq(ledger.meter, meter), eq(ledger.key, key))!
 }
 
@@ -35,33 +36,43 @@ async function beginPeriod(runtime: Runtime, user: UserRow): Promise<string> {
   return label
 }
 
-/** Charges one credit or run, or with a `lease` only reserves it. Atomic, and it joins the caller's transaction. */
+export const LEASE_END: SQL = sql`clock_timestamp() + interval '20 seconds'`
+
+// Counts and writes in one round trip, since every answer waits for this.
+const writeEntry = prepareQuery('write_entry', { outcome: sql<LedgerEntry['outcome']>`outcome` }, () => {
+  const given = sql.placeholder
+  const [userId, meter, key, period] = [given('userId'), given('meter'), given('key'), given('period')]
+  return sql`
+    with verdict as (
+      select case
+        when exists (select from ${ledger} where ${isEntry(userId, meter, key)} and ${COUNTS}) then 'repeat'
+        when count(*) >= ${given('limit')} then 'exhausted'
+        else 'entered' end as outcome
+      from ${ledger} where user_id = ${userId} and period = ${period} and meter = ${meter} and ${COUNTS}
+    ), written as (
+      insert into ${ledger} (user_id, meter, key, period, lease_id, lease_until)
+      select ${userId}, ${meter}, ${key}, ${period}, ${given('leaseId')},
+        case when ${given('leaseId')}::uuid is not null then ${LEASE_END} end
+      from verdict where outcome = 'entered'
+      on conflict (user_id, meter, key) do update
+        set period = excluded.period, lease_id = excluded.lease_id, lease_until = excluded.lease_until
+    )
+    select outcome from verdict`
+})
+
+/** Charges one credit or run, or with a `leaseId` only reserves it. Atomic, and it joins the caller's transaction. */
 export function enter(
   runtime: Runtime,
   userId: string,
   meter: Meter,
   key: string,
-  lease?: { id: string; until: SQL },
+  leaseId: string | null = null,
 ): Promise<LedgerEntry> {
   return runtime.transaction(async () => {
     const user = await lockUser(runtime, userId)
     const period = await beginPeriod(runtime, user)
-    // Counts and writes in one round trip, since every answer waits for this.
-    const {
-      rows: [verdict],
-    } = await runtime.db.execute<Pick<LedgerEntry, 'outcome'>>(sql`
-      with verdict as (
-        select case
-          when exists (select from ${ledger} where ${isEntry(userId, meter, key)} and ${COUNTS}) then 'repeat'
-          when count(*) >= ${PLANS[user.plan][meter]} then 'exhausted'
-          else 'entered' end as outcome
-        from ${ledger} where user_id = ${userId} and period = ${period} and meter = ${meter} and ${COUNTS}
-      ), written as (
-        insert into ${ledger} (user_id, meter, key, period, lease_id, lease_until)
-        select ${userId}, ${meter}, ${key}, ${period}, ${lease?.id ?? null}, ${lease?.until ?? null} from verdict where outcome = 'entered'
-        on conflict (user_id, meter, key) do update set period = excluded.period, lease_id = excluded.lease_id, lease_until = excluded.lease_until
-      )
-      select outcome from verdict`)
+    const limit = PLANS[user.plan][meter]
+    const [verdict] = await writeEntry(runtime.db, { userId, meter, key, period, limit, leaseId })
     const { outcome } = verdict!
     if (outcome === 'entered') runtime.realtime.changed(userId, 'plans')
     return { outcome, plan: user.plan, period }

@@ -8,6 +8,7 @@ import { isEqual, pick } from 'es-toolkit'
 import { z } from 'zod'
 
 import { readPage, unlessHeld } from '../../database/paging.ts'
+import { prepareQuery } from '../../database/prepared.ts'
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 import type { EarlierRun } from './definition.ts'
@@ -94,30 +95,37 @@ export async function findLatestRun(
   runtime: Runtime,
   userId: string,
   toolId: string,
-  condition?: SQL,
 ): Promise<ToolRunRow | undefined> {
   const [row] = await runtime.db
     .select()
     .from(toolRuns)
-    .where(and(shownTo(toolRuns, userId), eq(toolRuns.toolId, toolId), condition))
+    .where(and(shownTo(toolRuns, userId), eq(toolRuns.toolId, toolId)))
     .orderBy(desc(toolRuns.position))
     .limit(1)
   return row
 }
 
-export async function findPreviousResult(
-  runtime: Runtime,
-  { userId, toolId, connectionId }: Pick<ToolRunRow, 'userId' | 'toolId'> & { connectionId: string },
-): Promise<EarlierRun | null> {
-  const row =
-    toolId === null
-      ? undefined
-      : await findLatestRun(
-          runtime,
-          userId,
-          toolId,
-          and(eq(toolRuns.status, 'done'), eq(toolRuns.connectionId, connectionId)),
-        )
+const latestResult = prepareQuery(
+  'latest_result',
+  pick(getTableColumns(toolRuns), ['inputs', 'result', 'createdAt']),
+  (db, fields) =>
+    db
+      .select(fields)
+      .from(toolRuns)
+      .where(
+        and(
+          eq(toolRuns.userId, sql.placeholder('userId')),
+          eq(toolRuns.toolId, sql.placeholder('toolId')),
+          eq(toolRuns.connectionId, sql.placeholder('connectionId')),
+          eq(toolRuns.status, 'done'),
+        ),
+      )
+      .orderBy(desc(toolRuns.position))
+      .limit(1),
+)
+
+export async function findPreviousResult(runtime: Runtime, run: NewRun): Promise<EarlierRun | null> {
+  const [row] = await latestResult(runtime.db, run)
   return row?.result ? { inputs: row.inputs, result: row.result, ranAt: row.createdAt.getTime() } : null
 }
 

@@ -2,9 +2,10 @@ import type { Result } from '@iaa/contracts'
 import type { ToolRunRow } from '@iaa/db'
 import { toolRuns } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
-import { and, eq, ne, sql } from 'drizzle-orm'
-import { uniq } from 'es-toolkit'
+import { and, eq, getTableColumns, sql } from 'drizzle-orm'
+import { pick, uniq } from 'es-toolkit'
 
+import { prepareQuery } from '../../database/prepared.ts'
 import type { Runtime } from '../../runtime.ts'
 import type { CreditHold } from '../plans/index.ts'
 import { chargeCredit, holdCredit, isAbandoned } from '../plans/index.ts'
@@ -28,22 +29,34 @@ export async function findRun(runtime: Runtime, key: RunKey): Promise<ToolRunRow
   return (await runtime.db.select().from(toolRuns).where(isRun(key)))[0]
 }
 
+const given = sql.placeholder
+
 /** A retry takes over the row of the attempt that failed, and moves it to the top of History. A finished row is never replaced. */
+const upsertRun = prepareQuery(
+  'upsert_run',
+  pick(getTableColumns(toolRuns), ['id', 'position', 'isSaved']),
+  () => sql`
+    insert into ${toolRuns} as run (
+      user_id, request_id, connection_id, tool_id, tool_name, inputs, summary, created_at, status, result, failure)
+    values (
+      ${given('userId')}, ${given('requestId')}, ${given('connectionId')}, ${given('toolId')}, ${given('toolName')},
+      ${given('inputs')}, ${given('summary')}, ${given('createdAt')}, ${given('status')}, ${given('result')},
+      ${given('failure')})
+    on conflict (user_id, request_id) do update set
+      position = default, connection_id = excluded.connection_id, tool_id = excluded.tool_id,
+      tool_name = excluded.tool_name, inputs = excluded.inputs, summary = excluded.summary,
+      created_at = excluded.created_at, status = excluded.status, result = excluded.result, failure = excluded.failure
+    where run.status <> 'done'
+    returning id, position, is_saved`,
+)
+
 async function writeRow(
   runtime: Runtime,
   run: NewRun,
   state: Pick<ToolRunRow, 'status' | 'result' | 'failure'>,
 ): Promise<ToolRunRow> {
   const values = { ...run, ...state }
-  const [made] = await runtime.db
-    .insert(toolRuns)
-    .values(values)
-    .onConflictDoUpdate({
-      target: [toolRuns.userId, toolRuns.requestId],
-      set: { ...values, position: sql`default` },
-      setWhere: ne(toolRuns.status, 'done'),
-    })
-    .returning({ id: toolRuns.id, position: toolRuns.position, isSaved: toolRuns.isSaved })
+  const [made] = await upsertRun(runtime.db, values)
   if (!made) throw new RepeatedRequest()
   runtime.realtime.changed(run.userId, 'tools')
   return { ...values, ...made }

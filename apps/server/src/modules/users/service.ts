@@ -1,8 +1,9 @@
 import type { PlanId, User } from '@iaa/contracts'
 import type { UserRow } from '@iaa/db'
 import { users } from '@iaa/db'
-import { eq, sql } from 'drizzle-orm'
+import { eq, getTableColumns, sql } from 'drizzle-orm'
 
+import { prepareQuery } from '../../database/prepared.ts'
 import { Refusal } from '../../http/refusal.ts'
 import type { JobData } from '../../jobs/queue.ts'
 import { declareQueue } from '../../jobs/queue.ts'
@@ -48,9 +49,13 @@ function stillExisting(user: UserRow | undefined): UserRow {
   return user
 }
 
+const lockedUser = prepareQuery('locked_user', getTableColumns(users), db =>
+  db.select().from(users).where(eq(users.id, sql.placeholder('userId'))).for('no key update'),
+)
+
 /** Makes this user's other transactions wait for the current one, so that a limit holds under simultaneous requests. Take it before any other lock. */
 export async function lockUser(runtime: Runtime, userId: string): Promise<UserRow> {
-  return stillExisting((await runtime.db.select().from(users).where(eq(users.id, userId)).for('no key update'))[0])
+  return stillExisting((await lockedUser(runtime.db, { userId }))[0])
 }
 
 export function changeUser(

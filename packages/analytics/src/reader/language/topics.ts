@@ -1,3 +1,4 @@
+import { perAccount } from '../../per-account.ts'
 import type { Account } from '../../account.ts'
 import { nearMiss } from './spelling.ts'
 import type { Token } from './tokens.ts'
@@ -11,15 +12,10 @@ interface CaptionIndex {
   hashtags: Set<string>
 }
 
-const indexes = new WeakMap<Account, CaptionIndex>()
-
-function indexOf(account: Account): CaptionIndex {
-  if (!indexes.has(account)) {
-    const words = new Set(account.posts.flatMap(post => post.foldedCaption.match(/[a-z]{3,}/g) ?? []))
-    indexes.set(account, { words, hashtags: new Set(account.posts.flatMap(post => post.hashtags)) })
-  }
-  return indexes.get(account)!
-}
+const indexOf = perAccount(({ posts }): CaptionIndex => ({
+  words: new Set(posts.flatMap(post => post.foldedCaption.match(/[a-z]{3,}/g) ?? [])),
+  hashtags: new Set(posts.flatMap(post => post.hashtags)),
+}))
 
 export function isInCaptions(phrase: string, account: Account): boolean {
   return account.posts.some(post => post.foldedCaption.includes(phrase))

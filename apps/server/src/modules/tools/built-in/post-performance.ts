@@ -18,7 +18,7 @@ import {
   say,
   sayAll,
   sayAmount,
-  settledPosts,
+  allSettledPosts,
   SETTLING_DAYS,
 } from '@iaa/analytics'
 
@@ -98,14 +98,15 @@ function run(context: ToolContext): ToolOutcome {
   if (!verdict) return withoutPeers(context, post, group)
 
   const noun = peerNoun(group)
-  const bestPeer = account.posts.find(({ id }) => id === rankPosts(group.peers, verdict.metric, account)[0]!.post.id)
+  const [leader] = rankPosts(group.peers, verdict.metric, account)
+  const bestPeer = account.posts.find(({ id }) => id === leader!.post.id)
   const sameSubject = [
     ...postsOnSubject(account, post),
     ...(post.caption ? postsAbout(account, excerptOf(post), recentPosts(account)) : []),
   ].find(other => other !== post && other !== bestPeer)
   const { repeat, change } = advise(account, group, bestPeer, now)
   const figures = responseFigures(group)
-  const [settled] = settledPosts(account.posts, account.syncedAt)
+  const [settled] = allSettledPosts(account)
   const comparison = describeComparison(group, verdict)
   return report(context, {
     answer: [

@@ -5,6 +5,7 @@ import {
   excerptOf,
   figure,
   patternPosts,
+  perAccount,
   postFigure,
   rankPosts,
   say,
@@ -16,11 +17,11 @@ import type { Block, MediaType } from '@iaa/contracts'
 
 import { section } from '../shared/report.ts'
 
-export function subjectsSection(account: Account, now: number): Block[] {
+export const subjectsSection = perAccount((account): Block[] => {
   const filter = { last: Math.max(1, patternPosts(account).length) }
-  const { blocks } = answerQuery(account, { ask: 'lift', groupBy: 'subject', filter }, now)
+  const { blocks } = answerQuery(account, { ask: 'lift', groupBy: 'subject', filter }, account.syncedAt)
   return section('Subjects', ...blocks.filter(block => block.type === 'bars'))
-}
+})
 
 function sayTypicalAndBest(account: Account, metric: Metric, format?: MediaType): Sentence | null {
   const typical = typicalOf(account, metric, format)
@@ -34,7 +35,7 @@ function sayTypicalAndBest(account: Account, metric: Metric, format?: MediaType)
 }
 
 /** Only where Instagram gives these: watch time for reels, and follows for feed posts. */
-export function attentionSection(account: Account): Block[] {
+export const attentionSection = perAccount((account): Block[] => {
   const skipRate = typicalOf(account, 'skipRate', 'reel')
   const watching = sayAll(
     sayTypicalAndBest(account, 'watchSeconds', 'reel'),
@@ -46,4 +47,4 @@ export function attentionSection(account: Account): Block[] {
     watching.text !== '' && watching,
     sayTypicalAndBest(account, 'follows', 'carousel') ?? sayTypicalAndBest(account, 'follows', 'image'),
   )
-}
+})

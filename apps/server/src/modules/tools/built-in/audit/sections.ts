@@ -12,6 +12,7 @@ import {
   formatPercent,
   formatSigned,
   metricTrend,
+  perAccount,
   say,
   sayAll,
   sayChange,
@@ -92,14 +93,14 @@ export function formatSection(account: Account): Block[] {
   )
 }
 
-function sayTrend(account: Account): Sentence {
+const sayTrend = perAccount((account): Sentence => {
   const trend = metricTrend(account, account.posts, 'engagement')
   if (!trend) return say`There are too few posts with like counts to show a trend.`
   const verdict = trend.isClear
     ? `Engagement is ${trend.recent > trend.earlier ? 'rising' : 'falling'}.`
     : 'Engagement shows no clear change.'
   return say`${verdict} ${sayHalves(trend, 'engagement')}.`
-}
+})
 
 export function trendSection({ account, now }: Audit): Block[] {
   const line = followerLineBlock(account, now)
@@ -110,10 +111,10 @@ export function trendSection({ account, now }: Audit): Block[] {
   )
 }
 
-export function audienceSection({ account, now }: Audit): Block[] {
-  const [lead] = answerQuery(account, { ask: 'audience' }, now).blocks as [Sentence]
+export const audienceSection = perAccount((account): Block[] => {
+  const [lead] = answerQuery(account, { ask: 'audience' }, account.syncedAt).blocks as [Sentence]
   return section('Audience', { ...lead, figures: lead.figures.map(stated => omit(stated, ['isAnswer'])) })
-}
+})
 
 function changeFigures(now: Figure[], before: Figure[]): Figure[] {
   return now.flatMap(({ label, measure, value }) => {

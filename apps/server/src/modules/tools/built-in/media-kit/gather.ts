@@ -10,6 +10,7 @@ import {
   formatDate,
   formatMoney,
   judgeDeal,
+  perAccount,
   postCard,
   rankPosts,
   setsBaseline,
@@ -69,14 +70,14 @@ function audienceOf(account: Account): MediaKit['audience'] {
 }
 
 /** By reach where Instagram gives it, within the year before the latest post. */
-function bestPostsOf(account: Account): Post[] {
+const bestPostsOf = perAccount((account): Post[] => {
   const own = account.posts.filter(setsBaseline)
   const recent = own.filter(post => post.postedAt >= own[0]!.postedAt - BEST_OF_DAYS * DAY_MS)
   const metric = (['reach', 'engagement'] as const).find(known => recent.some(post => post[known] !== null))
   return rankPosts(recent, metric ?? 'comments', account)
     .slice(0, MOST_KIT_POSTS)
     .map(({ post }) => post)
-}
+})
 
 /** What Deal check would ask for each. A price too small to quote is left out. */
 function ratesOf(account: Account, prices: PriceList): Figure[] {

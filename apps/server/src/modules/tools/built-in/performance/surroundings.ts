@@ -1,5 +1,5 @@
 import type { Account, Post, Sentence } from '@iaa/analytics'
-import { countOf, figure, middleOf, questionsSince, say, settledPosts, timesTypical, TYPICAL } from '@iaa/analytics'
+import { allSettledPosts, countOf, figure, middleOf, questionsSince, say, timesTypical, TYPICAL } from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
 import { oneLine } from '@iaa/contracts'
 import { orderBy, uniqBy } from 'es-toolkit'
@@ -11,9 +11,12 @@ const MOST_QUESTIONS = 3
 /** The latest other posts with its subject. */
 export function postsOnSubject(account: Account, post: Post): Post[] {
   const { subject } = post.labels
-  return settledPosts(account.posts, account.syncedAt)
-    .filter(other => subject && other !== post && other.labels.subject === subject)
-    .slice(0, TYPICAL.posts)
+  if (!subject) return []
+  return allSettledPosts(account)
+    .values()
+    .filter(other => other !== post && other.labels.subject === subject)
+    .take(TYPICAL.posts)
+    .toArray()
 }
 
 export function saySubject(account: Account, post: Post): Sentence | null {

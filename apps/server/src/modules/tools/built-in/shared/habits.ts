@@ -1,5 +1,5 @@
 import type { Account, Post, Slot } from '@iaa/analytics'
-import { formatHour, formatShortDay, groupPosts, localTime, rankPosts, typicalOf, weekdayName } from '@iaa/analytics'
+import { formatHour, formatShortDay, groupPosts, localTime, perAccount, rankPosts, typicalOf, weekdayName } from '@iaa/analytics'
 import type { MediaType } from '@iaa/contracts'
 
 const RECENT_POSTS = 50
@@ -22,7 +22,7 @@ export function bestRecentPosts(account: Account): Post[] {
 }
 
 /** The formats of the recent posts, best first. One with too few posts to judge comes last. */
-export function formatResults(account: Account): FormatResult[] {
+export const formatResults = perAccount((account): readonly FormatResult[] => {
   const merit = ({ posts, typical }: FormatResult): number => (posts < FEWEST_IN_FORMAT ? -1 : (typical ?? -1))
   return groupPosts(recentPosts(account), 'format')
     .map(({ label, posts }) => ({
@@ -32,7 +32,7 @@ export function formatResults(account: Account): FormatResult[] {
       typical: typicalOf(account, 'engagement', posts[0]!.mediaType)?.value ?? null,
     }))
     .sort((a, b) => merit(b) - merit(a) || b.posts - a.posts)
-}
+})
 
 /** The local day on which a slot next begins. */
 export function nextDayOf(
