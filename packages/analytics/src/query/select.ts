@@ -57,11 +57,19 @@ function anyOf<Item>(items: Item[] | undefined, toTest: (item: Item) => Test): T
 /** Leaves out, unread, the posts before a period that counts back from now. */
 function candidates({ posts, timeZone }: Account, period: Period = {}, now: number): Post[] {
   const start = { postedAt: resolvePeriod(period, timeZone, now).since }
-  return posts.slice(0, sortedLastIndexBy(posts, start, post => -post.postedAt))
+  return posts.slice(
+    0,
+    sortedLastIndexBy(posts, start, post => -post.postedAt),
+  )
 }
 
 /** The posts that pass a filter, newest first. `pool` defaults to every stored post. */
-export function selectPosts(account: Account, filter: Filter, now: number, pool: Post[] = candidates(account, filter.period, now)): Post[] {
+export function selectPosts(
+  account: Account,
+  filter: Filter,
+  now: number,
+  pool: Post[] = candidates(account, filter.period, now),
+): Post[] {
   const { isSponsored, isTrial } = filter
   const tests = [
     ...anyOf(filter.postIds, id => post => post.id === id),

@@ -1,9 +1,9 @@
 import { visibleLength } from '@iaa/contracts'
 import { median, partition, uniq } from 'es-toolkit'
 
-import { perAccount } from '../per-account.ts'
 import type { Account, Post } from '../account.ts'
 import { HASHTAG_PATTERN } from '../captions.ts'
+import { perAccount } from '../per-account.ts'
 import { bodyOf, DISCLOSURE_TAGS, emojiIn, mostCommon, proseLines, wordingOf } from './caption-text.ts'
 import type { Language } from './words.ts'
 import { detectLanguage, subjectWords } from './words.ts'

@@ -157,7 +157,8 @@ export function changeStoredAccount(
     await change(connection)
     const { id, dataVersion } = connection
     const before = cachedAt(runtime, userId, { id, dataVersion: dataVersion - 1 })
-    if (mirror && before) runtime.afterCommit(() => cache(runtime).set(userId, { dataVersion, account: mirror(before) }))
+    if (mirror && before)
+      runtime.afterCommit(() => cache(runtime).set(userId, { dataVersion, account: mirror(before) }))
     runtime.realtime.changed(userId, 'instagram', 'home')
   })
 }

@@ -91,11 +91,7 @@ export async function deleteRun(runtime: Runtime, userId: string, id: string): P
   runtime.realtime.changed(userId, 'tools')
 }
 
-export async function findLatestRun(
-  runtime: Runtime,
-  userId: string,
-  toolId: string,
-): Promise<ToolRunRow | undefined> {
+export async function findLatestRun(runtime: Runtime, userId: string, toolId: string): Promise<ToolRunRow | undefined> {
   const [row] = await runtime.db
     .select()
     .from(toolRuns)

@@ -50,7 +50,11 @@ function stillExisting(user: UserRow | undefined): UserRow {
 }
 
 const lockedUser = prepareQuery('locked_user', getTableColumns(users), db =>
-  db.select().from(users).where(eq(users.id, sql.placeholder('userId'))).for('no key update'),
+  db
+    .select()
+    .from(users)
+    .where(eq(users.id, sql.placeholder('userId')))
+    .for('no key update'),
 )
 
 /** Makes this user's other transactions wait for the current one, so that a limit holds under simultaneous requests. Take it before any other lock. */

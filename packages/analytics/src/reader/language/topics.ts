@@ -1,5 +1,5 @@
-import { perAccount } from '../../per-account.ts'
 import type { Account } from '../../account.ts'
+import { perAccount } from '../../per-account.ts'
 import { nearMiss } from './spelling.ts'
 import type { Token } from './tokens.ts'
 

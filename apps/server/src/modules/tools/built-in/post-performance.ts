@@ -1,5 +1,6 @@
 import type { Account, Metric, PeerGroup, Post, Sentence } from '@iaa/analytics'
 import {
+  allSettledPosts,
   countOf,
   DAY_MS,
   excerptOf,
@@ -18,7 +19,6 @@ import {
   say,
   sayAll,
   sayAmount,
-  allSettledPosts,
   SETTLING_DAYS,
 } from '@iaa/analytics'
 

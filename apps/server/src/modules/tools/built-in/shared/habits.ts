@@ -1,5 +1,14 @@
 import type { Account, Post, Slot } from '@iaa/analytics'
-import { formatHour, formatShortDay, groupPosts, localTime, perAccount, rankPosts, typicalOf, weekdayName } from '@iaa/analytics'
+import {
+  formatHour,
+  formatShortDay,
+  groupPosts,
+  localTime,
+  perAccount,
+  rankPosts,
+  typicalOf,
+  weekdayName,
+} from '@iaa/analytics'
 import type { MediaType } from '@iaa/contracts'
 
 const RECENT_POSTS = 50
