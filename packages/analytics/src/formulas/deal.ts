@@ -134,12 +134,16 @@ function withMonthsUpTo({ counts, months, productValue }: Package, most: number)
   return { counts, productValue, months: mapValues(months, asked => Math.min(asked, most)) }
 }
 
-/** The largest deliverable, unless that is a reel and the account's posts do better than its reels. */
-function mainItem(account: Account, { items }: PackagePrice): PackagePrice['items'][number] {
+export function postsBeatReels(account: Account): boolean {
   const [reel, ...still] = (['reel', 'carousel', 'image'] as const).map(
     format => typicalOf(account, 'engagement', format)?.value ?? 0,
   )
-  return (Math.max(...still) > reel! && items.find(item => item.deliverable === 'post')) || items[0]!
+  return Math.max(...still) > reel!
+}
+
+/** The largest deliverable, unless that is a reel and the account's posts do better. */
+function mainItem(account: Account, { items }: PackagePrice): PackagePrice['items'][number] {
+  return (postsBeatReels(account) && items.find(item => item.deliverable === 'post')) || items[0]!
 }
 
 /** Shorter rights, then none, then less work, down to one of the main deliverable. */

@@ -6,9 +6,9 @@ import { writingToResult } from '../../assistant/index.ts'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { postsToShow } from './outreach/proof.ts'
 import { templateLetters } from './outreach/template.ts'
+import { briefFor } from './shared/brief.ts'
 import { tryModel } from './shared/model-part.ts'
 import { quotePosts } from './shared/quote-posts.ts'
-import { replyRoom } from './shared/reply-room.ts'
 import { cards, report } from './shared/report.ts'
 
 const TASK = `# This reply: a pitch
@@ -20,28 +20,28 @@ Look first, with find_posts and withAddresses: one search for each product, plac
 for the brand and its rivals or kind of business, hashtags too. You want their closest precedents, the true best of \
 each, and earlier work for a similar sponsor.
 
-Give three blockquotes, each under a short bold label, and start with the first label:
-1. The email, of 130 to 180 words or the like. Its first line is "Subject: " and a specific subject. Say who they \
-are, with their followers, and why this brand fits. Then the proof. Then the offer as short bullets, each with a \
-concrete idea that only this creator would pitch: what the viewer sees, and where the brand comes in. If their offer \
-asks for pay, state the fee and what the brand provides. Say that it will carry the ad label, ask one easy question, \
-and sign with {your name} and their handle.
+Open with one sentence on the angle that you took. Then three blockquotes, each under a short bold label:
+1. The email, of 130 to 180 words or the like, confident and human. Its first line is "Subject: " and a specific \
+subject. Say who they are, with their followers, and why this brand fits. Give the proof in a sentence or two. Then \
+the offer as short bullets, each with a concrete idea that only this creator would pitch: what the viewer sees, and \
+where the brand comes in. If their offer asks for pay, state the fee and what the brand provides, and keep any \
+fallback out of it. Say that it will carry the ad label, ask one easy question, and sign with {your name} and their \
+handle.
 2. A DM of two sentences, with one figure.
 3. A follow-up of one or two sentences, for a week later.
-End with two to four short sentences for the creator: the gist of the email if it is not in the language of their \
-offer; the fee to ask and the least to take, as your estimate, with usage and exclusivity extra; and any earlier \
-sponsor in this category, by month, whose exclusivity they should check or whose name they could add.
+End with "Before you send" and two or three one-line bullets: anything that you assumed, such as the fee, with the \
+least to take; the one term to settle in a deal like this; and any recent sponsor in this category, by month, whose \
+exclusivity they should check. Add the email's gist if it is not in the language of their offer.
 
-The proof leads with the strongest true facts that bear on this offer: for a series, its recent typical result and \
-its real best; for places or products, one named post for each, recent if you can, with its figure; similar sponsored \
-work; the part of the audience that this brand sells to. Give what is typical too, and never pass a hit off as \
-typical. Each claim is simple enough to check at a glance, with no ranks or narrow superlatives. Leave out what is \
-weak, unknown or years old. Write out the address of the one post most worth opening, and never point to a post or \
-link that is not there. Never say that they use, love or have visited the brand, or worked with anyone, unless their \
-words or captions say so, and claim nothing about the brand that you were not told.
+The proof is the strongest true facts that bear on this offer: their closest post or series with its figure, similar \
+sponsored work, or the part of the audience that this brand sells to. Give what is usual too, in words that a brand \
+would use, and never pass a hit off as usual. Leave out what is weak, unknown or years old. Write out the address of \
+the one post most worth opening, and never point to a post or link that is not there. Never say that they use, love \
+or have visited the brand, or worked with anyone, unless their words or captions say so, and claim nothing about the \
+brand that you were not told.
 Every price is one round number in the creator's own currency, from their noted rates if they have any. Otherwise \
-start from the starting prices, which are in US dollars: convert them yourself at their noted rate or your estimate \
-of it, allow for a bundle and for their market, and show no dollars to a creator who does not earn in them.`
+start from the starting prices, which are in US dollars: convert them yourself, allow for a bundle and for their \
+market, and show no dollars to a creator who does not earn in them.`
 
 async function run(context: ToolContext): Promise<ToolOutcome> {
   const { account, inputs, write } = context
@@ -49,7 +49,7 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   const { value: writing, shortfall } = await tryModel(context, 'These are templates, in English.', () => {
     const posts = postsToShow(account, `${brand} ${offer}`)
     return write({
-      task: `${TASK}\nThe whole reply must fit in ${replyRoom(account)} characters, not counting the ids in links.`,
+      task: briefFor(account, TASK),
       mayLookUp: true,
       request: `Brand: ${brand}\nOffer: ${offer}`,
       evidence: compact([cards(account, posts, ['views', 'reach', 'saves'])]),

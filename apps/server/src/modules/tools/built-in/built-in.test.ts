@@ -320,9 +320,9 @@ describe('the caption generator', () => {
 
   it("drops repeats of old captions and of each other, and keeps to Instagram's five hashtags", async () => {
     const captions = [published.toUpperCase(), 'blue has arrived\n\n#a #b #c #d #e #f', 'Blue has arrived!']
-    const reply = `${captions.map((caption, index) => `**Angle ${index}**\n${quote(caption)}`).join('\n\n')}\n\nPost it Sunday.`
+    const reply = `So sorry.\n\n${captions.map((caption, index) => `**Angle ${index}**\n${quote(caption)}`).join('\n\n')}\n\nPost it Sunday.`
     const { text } = await run('caption-generator', account, { replies: [reply] })
-    expect(text).toMatch(/^Angle 1:\n─+\nblue has arrived\n\n#a #b #c #d #e\n─+\n\nPost it Sunday\.$/)
+    expect(text).toMatch(/^So sorry\.\n\nAngle 1:\n─+\nblue has arrived\n\n#a #b #c #d #e\n─+\n\nPost it Sunday\.$/)
   })
 
   it('gives simple drafts, free, when the model gives nothing usable', async () => {

@@ -3,14 +3,14 @@ import { uniq, uniqWith } from 'es-toolkit'
 
 import { ModelFailure, writingToResult } from '../../assistant/index.ts'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
-import { captionsIn, closingWords } from './captions/options.ts'
+import { captionsIn, wordsAround } from './captions/options.ts'
 import { simpleDrafts } from './captions/simple-drafts.ts'
 import type { CaptionTone } from './captions/tones.ts'
 import { TONES } from './captions/tones.ts'
 import { describeVoice } from './captions/voice-notes.ts'
+import { briefFor } from './shared/brief.ts'
 import type { Shortfall } from './shared/model-part.ts'
 import { tryModel } from './shared/model-part.ts'
-import { replyRoom } from './shared/reply-room.ts'
 import { list, report, section } from './shared/report.ts'
 
 const OPTIONS = 3
@@ -23,24 +23,23 @@ their message.
 Look first, for this subject and moments like it: how they put it then, how those posts did, and any true fact about \
 themselves that a caption could draw on.
 
-Put each caption in one blockquote, under a bold label of two or three words that names its angle. Start with the \
-first label.
-- Voice comes before cleverness. Match their warmth, rhythm and amount of humour exactly: a sincere writer gets no \
-puns or conceits, and a dry one gets understatement. Use a series' name only for an episode of it.
-- The first is in the full shape of their own captions: their kind of opening, line breaks, letter case, emoji and \
-sign-off. The other two take clearly different angles with different first lines, and each is as ready to post as \
-the first, with any block of details that they always give.
-- The first line earns the tap on "more" with the most appealing true thing. Use every detail that they gave, make \
-it concrete and felt, and do the reader's small sums for them. Where it comes naturally, end on a question that people \
-would enjoy answering, or their usual pointer.
-- Borrow their manner, never another post's facts. Invent no tastes, results, prices, dates or @names. Leave a \
-{blank} for what their captions always say and only they know, such as a name or how it tasted.
-- End with as many hashtags as they usually use, but at most ${CAPTION_LIMITS.hashtags}, which is Instagram's limit: \
-their own where they fit, and this subject's. If they say that it is paid or gifted, disclose it in the first line; \
-otherwise never.
-Close with two or three short sentences: your pick, by its label, and why, with one figure from a like post of theirs \
-if it really bears on the choice; then what this post needs to do well, such as its cover text, the order of its \
-slides, or a missing deadline or label. Name no posting time: a fresh moment goes up now.`
+If they show a feeling, answer it first, in a line. Put each caption in one blockquote, under a bold label of two or \
+three words that names its angle.
+- Voice comes before cleverness. Match their warmth, rhythm, layout and amount of humour exactly: a sincere writer \
+gets no puns or conceits, and a dry one gets understatement. Use a series' name, or a stock line of theirs, only where \
+it belongs.
+- The first is in the full shape of their own captions. The other two take clearly different angles with different \
+first lines, and are as complete, with any block of details that they always give.
+- The first line earns the tap on "more" with the most appealing true thing. Use every detail that they gave, and make \
+it concrete and felt. Where it comes naturally, end on a question that people would enjoy answering, or their usual \
+pointer. Give each one line that a follower would remember.
+- Each is ready to paste. Invent no tastes, results, prices, dates or @names: write around what is missing, and \
+mention it at the end. Leave a {blank} only where the post cannot do without it, such as the place's name, or its \
+only first-hand impression.
+- End with as many hashtags as they usually use, laid out as they do, but at most ${CAPTION_LIMITS.hashtags}, which \
+is Instagram's limit. If they say that it is paid or gifted, disclose it in the first line; otherwise never.
+Close in one to three short sentences: your pick and why, and the one thing that would most help this post, such as \
+its cover text or a missing deadline. Name no posting time: a fresh moment goes up now.`
 
 const CHECKS = {
   label: 'Checks',
@@ -63,7 +62,7 @@ async function writeCaptions(
 ): Promise<ToolOutcome> {
   const examples = exampleCaptions(account, topic, EXAMPLES)
   const writing = await write({
-    task: `${TASK}\nThe tone: ${tone.manner}. The whole reply must fit in ${replyRoom(account)} characters.`,
+    task: briefFor(account, `${TASK}\nThe tone: ${tone.manner}.`),
     request: topic,
     mayLookUp: true,
     material: {
@@ -75,7 +74,8 @@ async function writeCaptions(
   const captions = uniqWith(fresh, (a, b) => repeatsOneOf([a.text])(b.text))
   if (captions.length === 0) throw new ModelFailure('empty')
   const { blocks, ...result } = writingToResult(writing, { blocks: [], evidence: [CHECKS] })
-  return { ...result, blocks: [...captions, ...closingWords(writing), ...blocks.filter(({ type }) => type === 'note')] }
+  const { opening, closing } = wordsAround(writing)
+  return { ...result, blocks: [...opening, ...captions, ...closing, ...blocks.filter(({ type }) => type === 'note')] }
 }
 
 function assembleCaptions(

@@ -1,5 +1,5 @@
 import type { PriceList } from '@iaa/analytics'
-import { judgeDeal, note, ratePosts, USUAL_SHARES } from '@iaa/analytics'
+import { formatNumber, judgeDeal, note, postsBeatReels, ratePosts, USUAL_SHARES } from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
 import { compact, mapValues, pickBy } from 'es-toolkit'
 
@@ -7,7 +7,7 @@ import { invalidFields } from '../../../http/refusal.ts'
 import { writingToResult } from '../../assistant/index.ts'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { adviseOnDeal } from './deals/advice.ts'
-import { dealFormula, describeBasis, sayFeeCheck } from './deals/basis.ts'
+import { dealFormula, describeBasis } from './deals/basis.ts'
 import type { CheckedDeal } from './deals/breakdown.ts'
 import { priceLines, sayCounter, sayVerdict } from './deals/breakdown.ts'
 import { askForDollarValue, readDollarValue } from './deals/currency.ts'
@@ -68,7 +68,11 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   }
 
   const currency = read.currency ?? usualCurrency(notes) ?? 'USD'
-  const deal: Deal = { ...read, currency, ...(!hasDeliverables(read) && { reels: 1 }) }
+  const deal: Deal = {
+    ...read,
+    currency,
+    ...(!hasDeliverables(read) && (postsBeatReels(account) ? { posts: 1 } : { reels: 1 })),
+  }
   const correction = offerDealCheck('Correct the details', {
     ...pickBy(inputs, (_, key) => key === 'message' || key.endsWith('Share')),
     ...inputsOf(deal),
@@ -88,11 +92,12 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   const checked: CheckedDeal = { account, deal, list: prices, ...judgeDeal(account, prices, wanted, deal.fee) }
   const basis = describeBasis(checked, isEstimated)
   const caveats = compact([
-    !hasDeliverables(read) && note("They don't say what they want on Instagram, so this prices one reel."),
+    !hasDeliverables(read) && note("They don't say what they want on Instagram, so this prices your stronger format."),
     deal.other ? note(`Not priced: ${deal.other}`) : null,
     basis ? note(basis) : null,
   ])
   const sum = section('How it adds up', priceLines(checked), ...caveats)
+  const formula = dealFormula(checked, isEstimated)
   const terms = termsToPushBackOn(deal.terms)
   const actions = compact([saved, correction])
   const { value: advice, shortfall } = await adviseOnDeal(context, [
@@ -102,13 +107,16 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   ])
   if (advice) {
     // The sum is of code's own counter, so beside a package that the model chose and linked it would only confuse.
-    const isLinked = !checked.counter || advice.figures.some(({ measure }) => measure === 'price')
-    const closing = isLinked
-      ? [note(sayFeeCheck(checked, isEstimated))]
-      : [note('Before you send it, check any fee in this reply against the sum below.', 'caution'), ...sum]
+    const isLinked = advice.figures.some(({ measure }) => measure === 'price')
+    const closing = compact([
+      !/^>/m.test(advice.markdown) && plainReply(checked),
+      ...(isLinked || !checked.counter
+        ? [isEstimated && note(`Estimates assume ${formatNumber(prices.perDollar)} ${currency} to the US dollar.`)]
+        : [note('Before you send it, check any fee in this reply against the sum below.', 'caution'), ...sum]),
+    ])
     return writingToResult(advice, {
       blocks: [...closing, ...actions],
-      evidence: [{ label: 'Their offer', detail: sayVerdict(checked).text }, dealFormula(checked, isEstimated)],
+      evidence: [{ label: 'By the numbers', detail: sayVerdict(checked).text }, formula],
     })
   }
   return report(context, {
@@ -123,7 +131,7 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
     shortfall,
     sample: ratePosts(account.posts),
     nextStep: nextStepFor(checked),
-    evidence: [dealFormula(checked, isEstimated)],
+    evidence: [formula],
   })
 }
 

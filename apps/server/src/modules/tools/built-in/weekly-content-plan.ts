@@ -5,10 +5,10 @@ import { writingToResult } from '../../assistant/index.ts'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { outlineWeek } from './plan/outline.ts'
 import { PLANNED_POSTS, scheduleWeek } from './plan/schedule.ts'
+import { briefFor } from './shared/brief.ts'
 import { bestRecentPosts, recentPosts } from './shared/habits.ts'
 import { tryModel } from './shared/model-part.ts'
 import { quotePosts } from './shared/quote-posts.ts'
-import { replyRoom } from './shared/reply-room.ts'
 import { report } from './shared/report.ts'
 
 const HITS_QUOTED = 6
@@ -22,23 +22,22 @@ find_posts for each idea that you have in mind, to see when they last did it and
 have not posted something, or not since some date, unless a search for it in several words showed so: a label or an \
 opening line does not tell all that a post holds.
 
-1. Open with the week's idea in bold, and how little it asks of them: the shoots, hours and any money.
-2. The week at a glance, as a table with a row for each day that has something to do: when, what (post, story, \
-shoot or schedule) and about how long. Put the shooting together, before it is needed.
-3. Each post, under a bold line with its day, format and title: the hook (the exact words on the first frame or \
-slide), three or four shots on one line, why (the post, pattern or comment of theirs that it builds on, with its \
-figure), and a short caption in a blockquote, ready to paste, in their voice, with up to five hashtags.
-4. Close like a friend, in two or three sentences: anything to check first, what to drop if the week goes wrong, and \
-the one number to look at afterwards.
-Write whole, easy sentences: fewer posts told well beat more told in shorthand. Evidence is plain counts with their \
-period, never a multiple of typical, and a small gap is no reason.
+1. Open with the week's idea in bold, and why it suits them, in a sentence or two.
+2. The whole week at a glance, as a table with a row for each day that has something to do: when, and what to post, \
+shoot or prepare, stories too, in a few words. Put the shooting together, before it is needed.
+3. Each feed post, under a bold line with its day and format: the hook (the exact words on the first frame or slide), \
+three or four shots on one line, a short sentence on the post or comment of theirs that it builds on, and a short \
+caption in a blockquote, in their voice, ready to paste.
+4. Close in two or three short lines: what to do today, and what to do if the likeliest thing goes wrong.
 
-Each idea is a specific new piece that they can make with what they have, and they differ in purpose: the next \
-episode of what works best, an answer to what followers keep asking, one to be saved or shared. Fit the season, in \
-reused pictures too, and keep the ad label on a reused ad. Repeat nothing that they posted lately or that the last \
-plan proposed. Where a result, place or price is theirs to supply, leave a {blank}.
+If they name something special, the whole week serves it: its best moment gets their strongest format, and nothing \
+unrelated adds to their load. Otherwise keep to their usual pace, and vary the purpose: the next of what works best, \
+an answer to what followers keep asking, one to be saved or shared. Each idea is a specific new piece that they can \
+make with what they have. Fit the season, in reused pictures too, and keep the ad label on a reused ad. Repeat nothing \
+that they posted lately. Where a result, place or price is theirs to supply, leave a {blank}.
 Use the computed times where they fit, and choose each format yourself. Their notes and what they say about this week \
-come first: fit the number of posts, the days and the subjects to them, and work toward their goal.`
+come first: fit the number of posts, the days and the subjects to them, and work toward their goal.
+If you are shown their last plan, use other ideas. This one replaces it and stands alone, so never refer to it.`
 
 async function run(context: ToolContext): Promise<ToolOutcome> {
   const { account, now, inputs, write } = context
@@ -53,7 +52,7 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   const instead = 'This is an outline, without hooks, shots or captions.'
   const { value: writing, shortfall } = await tryModel(context, instead, () =>
     write({
-      task: `${TASK}\nThe whole reply must fit in ${replyRoom(account)} characters, not counting the ids in links.`,
+      task: briefFor(account, TASK),
       request: inputs.focus ?? '(From the app: the creator added nothing about this week.)',
       mayLookUp: true,
       material: {

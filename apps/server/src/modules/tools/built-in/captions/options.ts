@@ -16,9 +16,17 @@ export function captionsIn({ markdown, isCut }: Writing): BlockOf<'draft'>[] {
   })
 }
 
-/** What the model says after its last caption. */
-export function closingWords({ markdown, figures, isCut }: Writing): Block[] {
+/** What the model says before its first caption's label, and after its last caption. */
+export function wordsAround({ markdown, figures, isCut }: Writing): Record<'opening' | 'closing', Block[]> {
   const lines = markdown.split('\n')
-  const closing = lines.slice(lines.findLastIndex(line => line.startsWith('>')) + 1).join('\n')
-  return isCut || !closing.trim() ? [] : [{ type: 'prose', markdown: closing.trim(), figures }]
+  const isQuoted = (line: string): boolean => line.startsWith('>')
+  const labelAt = lines.slice(0, lines.findIndex(isQuoted)).findLastIndex(line => line.trim())
+  const toProse = (part: string[]): Block[] => {
+    const words = part.join('\n').trim()
+    return words ? [{ type: 'prose', markdown: words, figures }] : []
+  }
+  return {
+    opening: toProse(lines.slice(0, Math.max(labelAt, 0))),
+    closing: isCut ? [] : toProse(lines.slice(lines.findLastIndex(isQuoted) + 1)),
+  }
 }

@@ -1,12 +1,11 @@
 import type { Block } from '@iaa/contracts'
 
 import type { Writing } from '../../../assistant/index.ts'
-import { ModelFailure } from '../../../assistant/index.ts'
 import type { ToolContext } from '../../definition.ts'
+import { briefFor } from '../shared/brief.ts'
 import type { ModelPart } from '../shared/model-part.ts'
 import { tryModel } from '../shared/model-part.ts'
 import { quotePosts } from '../shared/quote-posts.ts'
-import { replyRoom } from '../shared/reply-room.ts'
 
 const SPONSORED_QUOTED = 8
 
@@ -15,38 +14,36 @@ Advise the creator as a seasoned manager would, and write their answer.
 Look first: this brand, its kind of product, any post that it names, and whatever would test its conditions or give \
 the creator leverage, such as how their sponsored posts and their posts on this subject did.
 
-Write to the creator in English, unless their notes ask for another language, in plain words that need one reading:
-1. The decision in bold (take it, counter, or walk away), and the main reason.
-2. Three to five bullets of a line or two, with bold leads, the gravest first. Say what the terms mean for this \
-creator in practice, with the sum or date that makes it real, and what in their own posts is leverage or a warning. \
-Only what bears on the decision: no remote worries.
-3. The money, called your estimate, with the size and typical result behind it. For a yes, one sentence that sets \
-their fee against it. For a counter, choose ONE package that this brand could really pay for and that gives it what it \
-most needs. If it has several lines, show them and the total in a small table. Then say what to open at and the least \
-to take, once. Any round fee between a package's floor and its total will do.
-4. The reply that you recommend, in a blockquote under a short bold label. Add the other (a two-sentence decline, or \
-a counter) only where they might really want it.
-5. One closing line: what to do if the brand says no, or what to check before signing.
+To the creator, in English unless their notes ask for another language, and in under 170 words:
+- The decision in bold, and whether the pay is low, fair or good for what is asked, counting meals and product.
+- The three or four things that matter most, as short bullets with bold leads: what these very terms mean for them, \
+with the sum or date that makes it real, and any trap, leverage or recent rival sponsor that they would miss.
+- Your estimate of the work's worth, with their followers or usual reach as its basis. For a counter, choose ONE \
+package that this brand could really pay for and that gives it what it most needs, show its lines in a small table if \
+it has three or more, and say once what to ask and the least to take. Any round fee from its floor to its total will do.
 
-The reply is in the language and business manners of the brand's message, greets the sender by name, and is signed \
-{your name} with the account's name. It is warm, sure and human, and as short as the deal allows.
-- A yes puts every agreed term in writing, in a sentence or two, and asks the few practical things still open.
-- A counter starts from what fits, with one true figure if it helps their case, and accepts whatever is fine. It \
-names the same package and fee as your advice, one smaller fallback if there is one, and only the changes worth asking \
-for. It ends on an easy next step.
+Then the reply, in a blockquote under a short bold label: in the language and business manners of the brand's \
+message, warm, sure and human, answering what the sender said, and signed {your name}.
+- A yes confirms the work, fee and dates, and gets in writing the two to four things that could go wrong for this \
+creator, such as pay if a test fails, late product or a promise of results. It gives away nothing extra.
+- A counter starts from what fits, accepts whatever is fine, and names the same package and fee as your advice, one \
+smaller fallback, and only the changes worth asking for.
 - It never reveals the floor, and claims no use of the product, past client or free date.
+Add a two-sentence decline only where they may well need it. End with one line on what to do next, if there is more \
+to say.
 
-Judge like a person. A good fee, or a fair one on decent terms, is a glad yes with no haggling. Meals, travel and \
-product count, and a small local business is not an agency: a modest offer that makes a post they would want anyway \
-can be worth taking. Accept what is customary in their market. Never give way on the ad label or an unsafe claim, and \
-sell rights only for a fixed term. Code priced only Instagram posts and their rights, by a rule of thumb: where the \
-deal is something else, price it from your own knowledge, and say so. Someone who wants their money or login gets no \
-price: say how the trick works and what to do now. If their notes rule the deal out, decline.`
+Judge like a person. A good fee, or a fair one on decent terms, is a glad yes with no haggling. A small local business \
+is not an agency: a modest offer that makes a post they would want anyway is worth taking. Accept what is customary in \
+their market. Never give way on the ad label or an unsafe claim, and sell rights only for a fixed term. Code's prices \
+are a rule of thumb for Instagram posts and their rights: where the deal is something else, or their market pays \
+otherwise, use your own knowledge. Someone who wants their money or login gets no price: name the signs in the \
+message, say what to do now and if they have already paid, and add a one-line refusal in case they want one. If their \
+notes rule the deal out, decline.`
 
-async function writeAdvice({ write, account, inputs }: ToolContext, computed: Block[]): Promise<Writing> {
+function writeAdvice({ write, account, inputs }: ToolContext, computed: Block[]): Promise<Writing> {
   const sponsored = account.posts.filter(post => post.labels.isSponsored).slice(0, SPONSORED_QUOTED)
-  const writing = await write({
-    task: `${TASK}\nA draft must stay under ${replyRoom(account) / 2} characters.`,
+  return write({
+    task: briefFor(account, TASK),
     request: 'Is this a good offer, and what do I reply?',
     mayLookUp: true,
     evidence: computed,
@@ -55,8 +52,6 @@ async function writeAdvice({ write, account, inputs }: ToolContext, computed: Bl
       ...(sponsored.length > 0 && { 'Their latest sponsored posts': quotePosts(sponsored) }),
     },
   })
-  if (!/^>/m.test(writing.markdown)) throw new ModelFailure('empty')
-  return writing
 }
 
 /**

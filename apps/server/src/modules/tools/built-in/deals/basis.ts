@@ -15,10 +15,6 @@ import type { EvidenceStep } from '@iaa/contracts'
 import type { CheckedDeal } from './breakdown.ts'
 import { RIGHT_NAMES } from './form.ts'
 
-function usesOwnRates({ asked }: CheckedDeal): boolean {
-  return asked.items.every(item => item.isOwnRate)
-}
-
 function describeDollar({ list }: CheckedDeal, isEstimated: boolean): string {
   if (!needsDollarValue(list.currency)) return ''
   return `, at ${isEstimated ? 'an assumed ' : ''}${formatNumber(list.perDollar)} ${list.currency} to the US dollar`
@@ -34,21 +30,10 @@ function describeEngagement({ account }: CheckedDeal): string {
 
 /** What the formula's prices rest on; false when the creator's own rates priced everything. */
 export function describeBasis(checked: CheckedDeal, isDollarEstimated = false): string | false {
-  if (usesOwnRates(checked)) return false
+  if (checked.asked.items.every(item => item.isOwnRate)) return false
   const followers = countOf(checked.account.profile.followers, 'follower')
   const basis = `${followers} and ${describeEngagement(checked)}${describeDollar(checked, isDollarEstimated)}`
   return `A rule of thumb from your ${basis}. Your real rates, in About me, would replace it.`
-}
-
-/** Code's verdict in a line, to stand under a model's advice. */
-export function sayFeeCheck(checked: CheckedDeal, isDollarEstimated: boolean): string {
-  const { verdict, isToken } = checked
-  const isOwn = usesOwnRates(checked)
-  const yardstick = isOwn ? 'your own rates' : `an estimate for your size${describeDollar(checked, isDollarEstimated)}`
-  return sayAll(
-    verdict && !isToken ? `Their fee is ${verdict} against ${yardstick}.` : `Prices rest on ${yardstick}.`,
-    !isOwn && 'Add your real rates in About me for a closer check.',
-  ).text
 }
 
 export function dealFormula(checked: CheckedDeal, isDollarEstimated = false): EvidenceStep {
