@@ -44,6 +44,22 @@ describe('the sandbox', () => {
     ])
   })
 
+  it('gives posts that act as plain objects, though their fields load late', async () => {
+    const account = generateAccount({ seed: 55, posts: 520 })
+    Object.assign(account.posts[510], { likes: 4321, comments: 76 })
+    const chat = await openChat(server, { account })
+    const { outputs } = await call(chat, [
+      code('return [{ ...posts[510] }.likes, "reach" in posts[0], Object.freeze(posts[1]).id]'),
+      code('posts[510].likes = 7; delete posts[0].id; return [posts[510].likes, typeof posts[0].id, posts[1].id]'),
+      code('return posts[510]'),
+    ])
+    expect(outputs.map(output => output.replaceAll(/\(f\d+\)/g, ''))).toEqual([
+      expect.stringContaining('[[4,321], true, p2]'),
+      expect.stringContaining('[[7], undefined, p2]'),
+      expect.stringMatching(/id: p511[\s\S]*comments: \[76\]/),
+    ])
+  })
+
   it('ends an endless loop and a memory bomb, reaches nothing outside, and works afterwards', async () => {
     const chat = await openChat(server)
     const { reply, outputs } = await call(chat, [

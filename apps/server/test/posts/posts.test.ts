@@ -75,11 +75,13 @@ it("shows a post's figures and comments, and keeps corrections through a sync", 
   await correct(2, { isSponsored: true, isTrial: true })
   await correct(4, { subject: ' mugs,  LARGE ' })
   expect(await refusalOf(correct(4, { subject: ' ' }))).toMatchObject({ status: 400 })
-  await server.advance(6 * HOUR)
-  expect(await api(`/posts/${ids[2]}`)).toMatchObject({
+  const corrected = {
     labels: { subject: 'Mugs, large', hook: null, isSponsored: true },
     tile: { isTrial: true, times: null },
-  })
+  }
+  expect(await api(`/posts/${ids[2]}`)).toMatchObject(corrected)
+  await server.advance(6 * HOUR)
+  expect(await api(`/posts/${ids[2]}`)).toMatchObject(corrected)
   expect((await api('/posts/choices')).subjects).toEqual(['Mugs, large'])
   expect(await places({ subject: 'Mugs, large' })).toEqual([2, 4])
 })
