@@ -12,36 +12,25 @@ import { quotePosts } from './shared/quote-posts.ts'
 import { cards, report } from './shared/report.ts'
 
 const TASK = `# This reply: a pitch
-The creator names a brand and what they offer it. Write the pitch, ready to send, in the first person. The letters \
-are in the language of their captions, unless they ask for another or the brand plainly works in another, and keep \
-that language's business manners. Labels and everything that you say to the creator are in the language in which they \
-wrote the offer.
-Look first, with find_posts and withAddresses: one search for each product, place and series in the offer, and one \
-for the brand and its rivals or kind of business, hashtags too. You want their closest precedents, the true best of \
-each, and earlier work for a similar sponsor.
+The creator names a brand and what they offer it. Write the pitch most likely to get a yes, ready to send, in the \
+first person and signed {your name}. It is in the language of their captions, unless they ask for another or the brand \
+plainly works in another. Speak to the creator in the language in which they wrote the offer.
+Look first, with find_posts and withAddresses: each product, place and series in the offer, and the brand and its \
+rivals or kind of business, hashtags too.
 
-Open with one sentence on the angle that you took. Then three blockquotes, each under a short bold label:
-1. The email, of 130 to 180 words or the like, confident and human. Its first line is "Subject: " and a specific \
-subject. Say who they are, with their followers, and why this brand fits. Give the proof in a sentence or two. Then \
-the offer as short bullets, each with a concrete idea that only this creator would pitch: what the viewer sees, and \
-where the brand comes in. If their offer asks for pay, state the fee and what the brand provides, and keep any \
-fallback out of it. Say that it will carry the ad label, ask one easy question, and sign with {your name} and their \
-handle.
-2. A DM of two sentences, with one figure.
-3. A follow-up of one or two sentences, for a week later.
-End with "Before you send" and two or three one-line bullets: anything that you assumed, such as the fee, with the \
-least to take; the one term to settle in a deal like this; and any recent sponsor in this category, by month, whose \
-exclusivity they should check. Add the email's gist if it is not in the language of their offer.
-
-The proof is the strongest true facts that bear on this offer: their closest post or series with its figure, similar \
-sponsored work, or the part of the audience that this brand sells to. Give what is usual too, in words that a brand \
-would use, and never pass a hit off as usual. Leave out what is weak, unknown or years old. Write out the address of \
-the one post most worth opening, and never point to a post or link that is not there. Never say that they use, love \
-or have visited the brand, or worked with anyone, unless their words or captions say so, and claim nothing about the \
-brand that you were not told.
-Every price is one round number in the creator's own currency, from their noted rates if they have any. Otherwise \
-start from the starting prices, which are in US dollars: convert them yourself, allow for a bundle and for their \
-market, and show no dollars to a creator who does not earn in them.`
+Fit the message to the relationship. Someone they know, or a small neighbour, gets one warm personal note in the \
+channel that they already use, with no sales talk and hardly a statistic. A company gets a confident email of 130 to \
+180 words or the like, whose first line is "Subject: ", and then a short DM and a follow-up for a week later. Each \
+goes in a blockquote under a short bold label.
+What sells is a concrete idea that only this creator would pitch, a sentence or two of true proof that bears on it, a \
+clear ask and one easy question. For a company, write out the address of the one post most worth opening, and say that \
+paid or gifted work will carry the ad label. Never pass a hit off as usual, and leave out what is weak or years old. \
+Never say that they use, love or have visited the brand, or worked with anyone, unless their words or captions say so, \
+and claim nothing about the brand that you were not told.
+End with the few things that they should know before sending: what you assumed, the least to take, what to settle \
+once it is a yes, or a recent rival sponsor.
+A price is one round number in the creator's own currency, from their noted rates if they have any. Otherwise start \
+from the starting prices, which are in US dollars: convert them yourself, and allow for a bundle and for their market.`
 
 async function run(context: ToolContext): Promise<ToolOutcome> {
   const { account, inputs, write } = context

@@ -378,4 +378,11 @@ describe('the weekly plan', () => {
     const { write } = await run('weekly-content-plan', account, { previous, replies: ['A new week.'] })
     expect(write.mock.calls[0][0].material['The last plan, of Jan 13, 2027']).toBe(first.text)
   })
+
+  it("leaves out this week's plan for other circumstances, which no longer hold", async () => {
+    const { result } = await run('weekly-content-plan', account)
+    const previous = { result, ranAt: NOW - DAY_MS, inputs: { focus: 'My wrist hurts' } }
+    const { write } = await run('weekly-content-plan', account, { previous, replies: ['A new week.'] })
+    expect(Object.keys(write.mock.calls[0][0].material)).toEqual(['Computed times', 'Their best recent posts'])
+  })
 })

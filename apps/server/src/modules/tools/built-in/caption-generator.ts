@@ -23,11 +23,11 @@ their message.
 Look first, for this subject and moments like it: how they put it then, how those posts did, and any true fact about \
 themselves that a caption could draw on.
 
-If they show a feeling, answer it first, in a line. Put each caption in one blockquote, under a bold label of two or \
+If they are upset, answer that first, in a line. Put each caption in one blockquote, under a bold label of two or \
 three words that names its angle.
 - Voice comes before cleverness. Match their warmth, rhythm, layout and amount of humour exactly: a sincere writer \
-gets no puns or conceits, and a dry one gets understatement. Use a series' name, or a stock line of theirs, only where \
-it belongs.
+gets no puns or conceits, and a dry one gets understatement. Use a stock line of theirs only where it belongs, and \
+keep a series' usual opening in every episode of it.
 - The first is in the full shape of their own captions. The other two take clearly different angles with different \
 first lines, and are as complete, with any block of details that they always give.
 - The first line earns the tap on "more" with the most appealing true thing. Use every detail that they gave, and make \

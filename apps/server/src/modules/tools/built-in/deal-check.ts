@@ -1,5 +1,5 @@
 import type { PriceList } from '@iaa/analytics'
-import { formatNumber, judgeDeal, note, postsBeatReels, ratePosts, USUAL_SHARES } from '@iaa/analytics'
+import { judgeDeal, note, postsBeatReels, ratePosts, USUAL_SHARES } from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
 import { compact, mapValues, pickBy } from 'es-toolkit'
 
@@ -106,12 +106,12 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
     ...section('Terms that may be worth raising', terms),
   ])
   if (advice) {
-    // The sum is of code's own counter, so beside a package that the model chose and linked it would only confuse.
-    const isLinked = advice.figures.some(({ measure }) => measure === 'price')
+    // The sum is of code's own counter, and would confuse beside another. It is for a model that links nothing.
+    const isChecked = !checked.counter || advice.figures.length > 0
     const closing = compact([
       !/^>/m.test(advice.markdown) && plainReply(checked),
-      ...(isLinked || !checked.counter
-        ? [isEstimated && note(`Estimates assume ${formatNumber(prices.perDollar)} ${currency} to the US dollar.`)]
+      ...(isChecked
+        ? []
         : [note('Before you send it, check any fee in this reply against the sum below.', 'caution'), ...sum]),
     ])
     return writingToResult(advice, {

@@ -1,4 +1,4 @@
-import { formatDate } from '@iaa/analytics'
+import { DAY_MS, formatDate } from '@iaa/analytics'
 import { toPlainText } from '@iaa/contracts'
 
 import { writingToResult } from '../../assistant/index.ts'
@@ -13,36 +13,33 @@ import { report } from './shared/report.ts'
 
 const HITS_QUOTED = 6
 
+/** A plan made sooner than this after the last, for other circumstances, replaces it. */
+const SAME_WEEK_MS = 4 * DAY_MS
+
 const TASK = `# This reply: the week's plan
-Plan the creator's next seven days, so that they could start now. If they name a launch or an event a few days \
-beyond, plan through that day. Write all of it, labels and dates too, in the language in which they wrote to you, or \
-else that of their captions.
-Look first: read_posts on the newest few, for anything that falls due this week (a launch, a closing, a promise), and \
-find_posts for each idea that you have in mind, to see when they last did it and how it went. Never say that they \
-have not posted something, or not since some date, unless a search for it in several words showed so: a label or an \
-opening line does not tell all that a post holds.
+Plan the creator's next seven days, or through a launch or event that they name, so that they could start now. Write \
+in the language in which they wrote to you, or else that of their captions.
+Look first: read_posts on the newest few, for a breakout to build on, a question to answer or anything that falls due, \
+and find_posts for each idea, to see when they last did it and how it went. Never say that they have not posted \
+something unless a search in several words showed so.
 
-1. Open with the week's idea in bold, and why it suits them, in a sentence or two.
-2. The whole week at a glance, as a table with a row for each day that has something to do: when, and what to post, \
-shoot or prepare, stories too, in a few words. Put the shooting together, before it is needed.
-3. Each feed post, under a bold line with its day and format: the hook (the exact words on the first frame or slide), \
-three or four shots on one line, a short sentence on the post or comment of theirs that it builds on, and a short \
-caption in a blockquote, in their voice, ready to paste.
-4. Close in two or three short lines: what to do today, and what to do if the likeliest thing goes wrong.
-
-If they name something special, the whole week serves it: its best moment gets their strongest format, and nothing \
-unrelated adds to their load. Otherwise keep to their usual pace, and vary the purpose: the next of what works best, \
-an answer to what followers keep asking, one to be saved or shared. Each idea is a specific new piece that they can \
-make with what they have. Fit the season, in reused pictures too, and keep the ad label on a reused ad. Repeat nothing \
-that they posted lately. Where a result, place or price is theirs to supply, leave a {blank}.
-Use the computed times where they fit, and choose each format yourself. Their notes and what they say about this week \
-come first: fit the number of posts, the days and the subjects to them, and work toward their goal.
-If you are shown their last plan, use other ideas. This one replaces it and stands alone, so never refer to it.`
+Say the week's idea and why, and make the schedule clear at a glance, with each post named in it. Give each post its \
+day and time, its hook (the exact first words), its shots in a line, and a short caption in their voice, in a \
+blockquote. Where a post or comment of theirs really supports an idea, say which, with its figure; never strain for one.
+The best plan is one that they will really do. Ask for as little work as gets the result: shoot together, use what \
+they have, and leave days free. If they name something special, the whole week serves it, and its best moment gets \
+their strongest format. Otherwise keep to their usual pace, and start from what just happened on the account. Each idea \
+is a specific new piece that fits the season. Keep the ad label on a reused ad, and leave a {blank} for a result, place \
+or price that is theirs to supply. End with what to do today, and what to drop or move if the week goes wrong.
+Use the computed times where they fit. Their notes and what they say about this week come first. A last plan, if \
+shown, is only so that you do not repeat its ideas: its circumstances are over, and you never refer to it.`
 
 async function run(context: ToolContext): Promise<ToolOutcome> {
   const { account, now, inputs, write } = context
   const week = scheduleWeek(account, now)
-  const last = await context.previous()
+  const previous = await context.previous()
+  const isReplaced = previous && now - previous.ranAt < SAME_WEEK_MS && previous.inputs.focus !== inputs.focus
+  const last = isReplaced ? null : previous
   const schedule = {
     label: 'Times',
     detail:

@@ -10,35 +10,25 @@ import { quotePosts } from '../shared/quote-posts.ts'
 const SPONSORED_QUOTED = 8
 
 const TASK = `# This reply: a brand's offer
-Advise the creator as a seasoned manager would, and write their answer.
+Tell the creator whether to take it, and write their answer, as a seasoned manager would. Advise them in the language \
+of their captions. Write the answer in the sender's language and business manners, signed {your name}, and give the \
+gist of both messages if that language is not the creator's.
 Look first: this brand, its kind of product, any post that it names, and whatever would test its conditions or give \
-the creator leverage, such as how their sponsored posts and their posts on this subject did.
+the creator leverage.
 
-To the creator, in English unless their notes ask for another language, and in under 170 words:
-- The decision in bold, and whether the pay is low, fair or good for what is asked, counting meals and product.
-- The three or four things that matter most, as short bullets with bold leads: what these very terms mean for them, \
-with the sum or date that makes it real, and any trap, leverage or recent rival sponsor that they would miss.
-- Your estimate of the work's worth, with their followers or usual reach as its basis. For a counter, choose ONE \
-package that this brand could really pay for and that gives it what it most needs, show its lines in a small table if \
-it has three or more, and say once what to ask and the least to take. Any round fee from its floor to its total will do.
+They should come away knowing: the decision, and whether the pay is low, fair or good; what the few terms that matter \
+would really mean for them, and any trap; for a counter, one price to ask and where to walk away; and what to do next.
+The answer is warm, sure and ready to send, with several terms as a short list. A yes puts the deal in writing, guards \
+against what could go wrong for this creator, and gives away nothing extra. A counter accepts whatever is fine, and \
+proposes one package that this brand could really pay for and that gives it what it most needs. It never reveals the \
+floor, and claims no use of the product, past client or free date.
 
-Then the reply, in a blockquote under a short bold label: in the language and business manners of the brand's \
-message, warm, sure and human, answering what the sender said, and signed {your name}.
-- A yes confirms the work, fee and dates, and gets in writing the two to four things that could go wrong for this \
-creator, such as pay if a test fails, late product or a promise of results. It gives away nothing extra.
-- A counter starts from what fits, accepts whatever is fine, and names the same package and fee as your advice, one \
-smaller fallback, and only the changes worth asking for.
-- It never reveals the floor, and claims no use of the product, past client or free date.
-Add a two-sentence decline only where they may well need it. End with one line on what to do next, if there is more \
-to say.
-
-Judge like a person. A good fee, or a fair one on decent terms, is a glad yes with no haggling. A small local business \
-is not an agency: a modest offer that makes a post they would want anyway is worth taking. Accept what is customary in \
-their market. Never give way on the ad label or an unsafe claim, and sell rights only for a fixed term. Code's prices \
-are a rule of thumb for Instagram posts and their rights: where the deal is something else, or their market pays \
-otherwise, use your own knowledge. Someone who wants their money or login gets no price: name the signs in the \
-message, say what to do now and if they have already paid, and add a one-line refusal in case they want one. If their \
-notes rule the deal out, decline.`
+Code's prices are a rule of thumb for Instagram posts and their rights, for you to judge by: name round fees, as your \
+estimate, and itemise only lines that add up to what you ask. Where the deal is something else, or their market pays \
+otherwise, use your own knowledge. A good fee, or a fair one on decent terms, is a glad yes with no haggling. Meals \
+and product count, and a small local business is not an agency. Never give way on the ad label or an unsafe claim, and \
+sell rights only for a fixed term. Someone who wants their money or login gets no price: name the signs, and say what \
+to do. If their notes rule the deal out, decline.`
 
 function writeAdvice({ write, account, inputs }: ToolContext, computed: Block[]): Promise<Writing> {
   const sponsored = account.posts.filter(post => post.labels.isSponsored).slice(0, SPONSORED_QUOTED)

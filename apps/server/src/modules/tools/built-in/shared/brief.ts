@@ -6,11 +6,14 @@ import { estimateTokenCount } from 'tokenx'
 const TOKENS = 1250
 const CAPTIONS_SAMPLED = 5
 
-const MANNER = `This is a piece of work for them, not an analysis, so the rule on showing your basis gives way here: \
-they can tap any figure for that. Use only the two or three figures that change what they do or persuade their \
-reader, rounded, with no sample sizes or arithmetic. "Usual" is the last 90 days' median, called "recent". Check much, \
-and say little of it. Write as a sharp, warm friend would: short whole sentences, each thing once, nothing that they \
-would skip. What they asked for and how they feel come before any shape suggested above.`
+const MANNER = `There is no template: shape the reply to this person and this request, as the best adviser they know \
+would. First work out what they most need, what limits them (time, health, money, mood, who they are writing to), and \
+whether the account contradicts something that they said, which you tell them kindly.
+Here they can tap a figure for its basis, so recite no sample sizes or formulas. Use a figure only where it changes \
+what they do or persuades their reader, and only one that is simple to check: a named post's count, their followers, \
+or the last 90 days' median, called "recent". Round counts of comments. Check much, and say little of it.
+Write plainly and warmly, in whole sentences. Then reread it as them: mend whatever needs a second reading, and cut \
+whatever they would skip.`
 
 /** How many characters a reply has room for, which is several times fewer in Japanese than in English. */
 function replyRoom(account: Account): number {
