@@ -1,4 +1,4 @@
-import type { SQL } from 'drizzle-orm'
+import type { SQL, SQLWrapper } from 'drizzle-orm'
 import { and, eq, isNull, or, sql } from 'drizzle-orm'
 import type { PgColumn, PgUUIDBuilderInitial } from 'drizzle-orm/pg-core'
 import { uuid } from 'drizzle-orm/pg-core'
@@ -14,7 +14,7 @@ export function instagramAccount(): PgUUIDBuilderInitial<''> {
 }
 
 /** For a query: the connection id of the user's current account, or null. */
-export function currentAccountOf(userId: string | PgColumn): SQL<string> {
+export function currentAccountOf(userId: string | SQLWrapper): SQL<string> {
   return sql`(select id from ${igConnections} current where current.user_id = ${userId} and current.is_current)`
 }
 

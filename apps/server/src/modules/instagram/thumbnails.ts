@@ -1,13 +1,14 @@
 import { Buffer } from 'node:buffer'
 
-import { igConnections, posts } from '@iaa/db'
-import { and, eq } from 'drizzle-orm'
+import { currentAccountOf, posts } from '@iaa/db'
+import { and, eq, sql } from 'drizzle-orm'
 import { ofetch } from 'ofetch'
 
 import type { Services } from '../../config/services.ts'
+import { prepareQuery } from '../../database/prepared.ts'
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
-import { findConnection, graphFor, isCurrentOf } from './connections.ts'
+import { findConnection, graphFor } from './connections.ts'
 import { GraphFailure, orFailure } from './graph/failure.ts'
 import { readThumbnailUrl } from './graph/media.ts'
 
@@ -65,26 +66,30 @@ export function pictureResponse(picture: Picture | undefined): Response {
   })
 }
 
+const pictureLink = prepareQuery(
+  'picture_link',
+  { link: posts.thumbnailUrl, connectionId: posts.connectionId },
+  () => sql`
+    select thumbnail_url, connection_id from ${posts}
+    where connection_id = ${currentAccountOf(sql.placeholder('userId'))} and id = ${sql.placeholder('postId')}
+      and not is_hidden`,
+)
+
 /** The picture of one of the user's posts. Instagram's links last only days, so one that fails is asked for afresh. */
 export async function readPostPicture(runtime: Runtime, userId: string, postId: string): Promise<Picture | undefined> {
-  const [found] = await runtime.db
-    .select({ link: posts.thumbnailUrl, connection: igConnections })
-    .from(igConnections)
-    .innerJoin(posts, and(eq(posts.connectionId, igConnections.id), eq(posts.id, postId), eq(posts.isHidden, false)))
-    .where(isCurrentOf(userId))
+  const [found] = await pictureLink(runtime.db, { userId, postId })
+  const picture = await tryLink(runtime, found?.link)
+  if (picture || !found?.link) return picture
 
-  let picture = await tryLink(runtime, found?.link)
-  if (!picture && found?.link && found.connection.status === 'active' && !found.connection.problem) {
-    const renewed = await orFailure(readThumbnailUrl(graphFor(runtime, found.connection), postId))
-    if (!(renewed instanceof GraphFailure)) {
-      await runtime.db
-        .update(posts)
-        .set({ thumbnailUrl: renewed })
-        .where(and(eq(posts.connectionId, found.connection.id), eq(posts.id, postId)))
-      picture = await tryLink(runtime, renewed)
-    }
-  }
-  return picture
+  const connection = await findConnection(runtime, userId)
+  if (connection?.id !== found.connectionId || connection.status !== 'active' || connection.problem) return
+  const renewed = await orFailure(readThumbnailUrl(graphFor(runtime, connection), postId))
+  if (renewed instanceof GraphFailure) return
+  await runtime.db
+    .update(posts)
+    .set({ thumbnailUrl: renewed })
+    .where(and(eq(posts.connectionId, connection.id), eq(posts.id, postId)))
+  return tryLink(runtime, renewed)
 }
 
 /** Every sync renews its link. */

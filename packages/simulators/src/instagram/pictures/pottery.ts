@@ -1,8 +1,8 @@
 import { clamp } from 'es-toolkit'
 
 import type { Dice } from '../dice.ts'
-import type { Scene } from './canvas.ts'
-import { coverage, hex, mix } from './canvas.ts'
+import type { Colour, Scene } from './canvas.ts'
+import { coverage, distance, hex, mix } from './canvas.ts'
 
 /** Each pot's height, and its radius at even steps from foot to rim. */
 const POTS: Record<string, { height: number; radii: number[]; hasHandle?: boolean }> = {
@@ -55,6 +55,13 @@ export function potteryScene(subject: string, dice: Dice): Scene | undefined {
   const radiusAt = (rise: number): number => outline[Math.round(clamp(rise, 0, 1) * 500)]!
   const rim = radiusAt(1)
 
+  function surfaceAt(rise: number, side: number): Colour {
+    const glazed = coverage((rise - bareUpTo) * height + 0.006 * Math.sin(side * 5 + beam * 9))
+    const body = mix(CLAY, mix(glaze, LIGHT, (rise - 0.6) * 0.4), glazed)
+    const shaded = mix(body, SHADE, 0.2 * (side + 0.4) ** 2 + 0.02 * Math.sin(rise * 60))
+    return mix(shaded, LIGHT, 0.3 * Math.exp(-(((side + 0.45) / 0.17) ** 2)))
+  }
+
   return (x, y) => {
     const across = x - centre
     let colour = mix(wall, LIGHT, 0.55 * coverage(0.2 - Math.abs(x - beam - y * 0.45), 0.07))
@@ -62,10 +69,10 @@ export function potteryScene(subject: string, dice: Dice): Scene | undefined {
     colour = mix(
       colour,
       SHADE,
-      0.3 * coverage(1 - Math.hypot((across - 0.09) / (radiusAt(0.3) + 0.1), (y - FOOT) / 0.045), 0.8),
+      0.3 * coverage(1 - distance((across - 0.09) / (radiusAt(0.3) + 0.1), (y - FOOT) / 0.045), 0.8),
     )
     if (hasHandle) {
-      const offCentre = Math.abs(Math.hypot(across - radiusAt(0.58) - 0.015, (y - FOOT + height * 0.56) * 0.85) - 0.09)
+      const offCentre = Math.abs(distance(across - radiusAt(0.58) - 0.015, (y - FOOT + height * 0.56) * 0.85) - 0.09)
       colour = mix(colour, mix(glaze, SHADE, 0.15 + offCentre * 9), coverage(0.018 - offCentre))
     }
 
@@ -73,21 +80,10 @@ export function potteryScene(subject: string, dice: Dice): Scene | undefined {
     const level = (FOOT - y) / height
     const dip = 0.16 * Math.sqrt(Math.max(0, radiusAt(level) ** 2 - across ** 2))
     const rise = level + dip / height
-    const side = across / radiusAt(level)
-    let surface = mix(
-      CLAY,
-      mix(glaze, LIGHT, (rise - 0.6) * 0.4),
-      coverage((rise - bareUpTo) * height + 0.006 * Math.sin(side * 5 + beam * 9)),
-    )
-    surface = mix(surface, SHADE, 0.2 * (side + 0.4) ** 2 + 0.02 * Math.sin(rise * 60))
-    surface = mix(surface, LIGHT, 0.3 * Math.exp(-(((side + 0.45) / 0.17) ** 2)))
-    colour = mix(
-      colour,
-      surface,
-      coverage(Math.min(radiusAt(level) - Math.abs(across), rise * height, (1 - level) * height)),
-    )
+    const onPot = coverage(Math.min(radiusAt(level) - Math.abs(across), rise * height, (1 - level) * height))
+    if (onPot > 0) colour = mix(colour, surfaceAt(rise, across / radiusAt(level)), onPot)
 
-    const mouth = 1 - Math.hypot(across / rim, (y - FOOT + height) / (rim * 0.16))
+    const mouth = 1 - distance(across / rim, (y - FOOT + height) / (rim * 0.16))
     colour = mix(colour, mix(glaze, LIGHT, 0.4), coverage(mouth, 0.06))
     return mix(colour, mix(glaze, SHADE, 0.45 - (0.2 * across) / rim), coverage(mouth - 0.09, 0.06))
   }

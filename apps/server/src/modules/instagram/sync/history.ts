@@ -43,6 +43,8 @@ export async function walkHistory(sync: Sync): Promise<void> {
   const { id: lastId, postedAt: oldest } = page.posts.at(-1) ?? {}
   // Posts beyond the listing's limit, or its repeats, may still exist though Instagram does not show them.
   const isWholeListing = listed < MOST_POSTS && !page.isCutShort
+  // Each time that an open app is told, the whole account is loaded again.
+  const hasDoubled = Math.floor(Math.log2(listed)) > Math.floor(Math.log2(cursor.listed))
   await sync.finish(
     isComplete
       ? walkCompleted(runtime.clock.now(), hasGaps)
@@ -57,7 +59,8 @@ export async function walkHistory(sync: Sync): Promise<void> {
           isWholeListing ? undefined : gt(posts.postedAt, oldest!),
         )
       if (isComplete) await announcePosts(runtime, userId)
-      if (!hasWholeHistory) runtime.realtime.changed(userId, 'instagram', ...(isComplete ? ['home' as const] : []))
+      if (!hasWholeHistory && (isComplete || hasDoubled))
+        runtime.realtime.changed(userId, 'instagram', ...(isComplete ? ['home' as const] : []))
     },
   )
 }
