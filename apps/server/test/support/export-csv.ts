@@ -1,7 +1,7 @@
 import Papa from 'papaparse'
 
 /** A row of Meta Business Suite's export of posts. Each number is another post. */
-export function exportRow(number, changes = {}) {
+export function exportRow(number: number, changes = {}): Record<string, string> {
   return {
     'Post ID': `179${String(number * 7919 + 13).padStart(14, '0')}`,
     'Account ID': '17841400000000777',
@@ -25,4 +25,5 @@ export function exportRow(number, changes = {}) {
   }
 }
 
-export const exportCsv = (rows, options) => `\uFEFF${Papa.unparse(rows, options)}`
+export const exportCsv = (rows: object[], options?: Papa.UnparseConfig): string =>
+  `\uFEFF${Papa.unparse(rows, options)}`

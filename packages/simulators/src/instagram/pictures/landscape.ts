@@ -23,7 +23,8 @@ export function landscapeScene(dice: Dice): Scene {
   const ridges = range(RIDGES).map(index => {
     const [phase, width] = [dice.between(0, 20), dice.between(3.5, 7)]
     const crestAt = (x: number): number =>
-      0.5 + index * 0.12 +
+      0.5 +
+      index * 0.12 +
       0.055 * Math.sin(x * width + phase) +
       0.018 * Math.sin(x * width * 2.7 + phase * 3) +
       0.005 * Math.sin(x * 41 + phase)
