@@ -48,6 +48,11 @@ describe('a tied figure', () => {
     expect(link(written).words).toBe(words)
   })
 
+  it('may be rounded the far way as a bound, which the exact value would make false', () => {
+    expect(link('under [1,500](p1.likes), below [51k](p1.reach)').words).toBe('under 1,500, below 51k')
+    expect(link('[52k](p1.reach)').words).toBe('50,480')
+  })
+
   it('can be arithmetic, which code works out and labels', () => {
     const reply = link('[190.5]((p1.saves+p2.saves)/2) saves, [152%](p1.reach/p2.reach-1) more, down [1,164](f2).')
     expect(reply).toMatchObject({ words: '190.5 saves, 152% more, down 1,164.', corrected: 0 })

@@ -4,10 +4,14 @@ import type { Numeral, NumeralValue } from './numerals.ts'
 
 /** "13,000" may stand for 13,279, but not "1,000" for 1,449, or "3×" for 2.5. */
 const LOOSEST_ROUNDING = 0.1
+/** "Over 26,000" rounds 26,659 the far way, and would turn false if the exact value were put in. */
+const LOOSEST_BOUND = 0.05
 
 function isRounding({ value, step }: NumeralValue, size: number): boolean {
   const zeros = /[1-9](0*)$/.exec(String(Math.round(value / step)))?.[1]?.length ?? 0
-  return Math.abs(value - size) - size * 1e-9 <= Math.min((step * 10 ** zeros) / 2, size * LOOSEST_ROUNDING)
+  const [gap, place] = [Math.abs(value - size) - size * 1e-9, step * 10 ** zeros]
+  const isBound = place >= 10 && gap < Math.min(place - 1, size * LOOSEST_BOUND)
+  return isBound || gap <= Math.min(place / 2, size * LOOSEST_ROUNDING)
 }
 
 /** How far a numeral is from a value, in orders of magnitude. */
