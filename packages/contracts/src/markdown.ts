@@ -2,6 +2,8 @@ import type { MarkedToken, Token, TokenizerExtension } from 'marked'
 import { Marked } from 'marked'
 import markedCjkFriendly from 'marked-cjk-friendly'
 
+import { BoundedLexer } from './bounded-lexer.ts'
+
 /** A run of text in one style. */
 export interface Span {
   text: string
@@ -115,17 +117,20 @@ function toNodes(tokens: Token[]): MarkdownNode[] {
   })
 }
 
-const MOST_MARKS_ON_A_LINE = 200
-
-/** A model that is stuck repeating a mark would stall the parser or overflow its stack, so such a line stays as typed. */
-function escapeRunaway(line: string): string {
-  const marks = line.match(/[*_>]|[-+.)] /g)?.length ?? 0
-  return marks > MOST_MARKS_ON_A_LINE ? line.replace(/[*_>+.)-]/g, '\\$&') : line
+function parseUnlessRunaway(markdown: string): MarkdownNode[] | undefined {
+  try {
+    return toNodes(new BoundedLexer(parser.defaults, markdown.length).lex(markdown))
+  } catch (error) {
+    if (!(error instanceof RangeError)) throw error
+  }
 }
 
-/** The one reading of a model's markdown, which the app draws and plain text is made from. */
+/** The one reading of a model's markdown, which the app draws and plain text is made from. Runaway paragraphs stay as typed. */
 export function parseMarkdown(markdown: string): MarkdownNode[] {
-  return toNodes(parser.lexer(markdown.replace(/.+/g, escapeRunaway)))
+  return (
+    parseUnlessRunaway(markdown) ??
+    markdown.split(/\n{2,}/).flatMap(text => parseUnlessRunaway(text) ?? { type: 'paragraph', spans: [{ text }] })
+  )
 }
 
 export function textOf(spans: Span[]): string {

@@ -43,9 +43,32 @@ it.each([
   expect(plain(markdown)).toBe(text)
 })
 
-it.each(['>', '- ', '1. ', '*a '])('keeps a runaway line of %j as typed', mark => {
+it.each(['>', '> ', '- ', '1. ', '*a ', '*a\n', '~~a ', '[a](', '> - a\nb\n'])('keeps a runaway of %j as typed', mark => {
   const line = `${mark.repeat(2000)}end`
   expect(plain(`**Hi**\n\n${line}`)).toBe(`Hi\n\n${line}`)
+})
+
+it('reads any repeated marks into a result no deeper or larger than a phone can draw', () => {
+  const mark = fc.constantFrom(...'* ** _ ~~ > - 1. [ ]( ) ` |a |- a'.split(' '), ' ', '  ', '\n', '\n\n')
+  const run = fc.tuple(fc.array(mark, { minLength: 1, maxLength: 4 }), fc.integer({ min: 1, max: 1500 }))
+  const depthOf = value => (typeof value === 'object' ? 1 + Math.max(0, ...Object.values(value).map(depthOf)) : 0)
+  fc.assert(
+    fc.property(fc.array(run, { maxLength: 3 }), runs => {
+      const text = `**Hi**\n\n${runs.map(([marks, times]) => marks.join('').repeat(times)).join('\n')}`
+      const nodes = parseMarkdown(text)
+      expect(nodes[0]).toEqual({ type: 'paragraph', spans: [{ text: 'Hi', isBold: true }] })
+      expect(depthOf(nodes)).toBeLessThan(200)
+      expect(JSON.stringify(nodes).length).toBeLessThan(100 * text.length)
+    }),
+    { seed: 13, numRuns: 150, examples: [[[[['|a'], 500], [['|-'], 500], [['a', '\n'], 1000]]]] },
+  )
+})
+
+it('takes a long, dense reply for no runaway', () => {
+  const item = '- **[1,840](figure:0)** likes (_up_)\n  - on [a reel](post:1)\n'
+  const table = `|a|b|c|d|\n|-|-|-|-|\n${'|1|2|3|4|\n'.repeat(100)}`
+  const types = parseMarkdown(`${item.repeat(100)}\n${table}\n> ${'#tag_one '.repeat(30)}`).map(({ type }) => type)
+  expect(types).toEqual(['list', 'table', 'quote'])
 })
 
 it('gives a linked figure as one span, whatever marks it holds', () => {
