@@ -65,7 +65,7 @@ export async function startServer(settings: Settings, { stoppedAt, logTo }: Star
   )
   const url = await listen(httpServer, settings.HOST, settings.PORT)
   const realtime = new Realtime(connection.pool, transactions, log)
-  const jobs = new Jobs(connection, transactions, log)
+  const jobs = new Jobs(connection, transactions, realtime, log)
   const background = new Background(log)
   const services = locateServices(settings, url)
   const stopping = new AbortController()

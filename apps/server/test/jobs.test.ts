@@ -1,3 +1,4 @@
+import { sql } from 'drizzle-orm'
 import { expect, it, vi } from 'vitest'
 
 import { consume, declareQueue } from '../src/jobs/queue.ts'
@@ -33,4 +34,19 @@ it('retries a failed job and says which attempt is the last', async () => {
   await send('failing')
   await runtime.jobs.drain()
   expect(work.mock.calls.map(([, attempt]) => attempt.isLast)).toEqual([false, true])
+})
+
+it('deletes a finished job after an hour, and no job that is waiting', async () => {
+  work.mockReset()
+  await send('old', 'recent')
+  await runtime.jobs.send(queue, { data: { userId: 'waiting' }, startAfter: 3600 })
+  await runtime.jobs.drain()
+  await runtime.db.execute(sql`
+    update pgboss.job set created_on = created_on - interval '61 minutes', completed_on = completed_on - interval '61 minutes'
+    where data->>'userId' <> 'recent'`)
+  await runtime.db.execute(sql`update pgboss.queue set maintain_on = now() - interval '10 minutes'`)
+  await vi.waitFor(async () => {
+    const { rows } = await runtime.db.execute(sql`select data->>'userId' as id from pgboss.job order by id`)
+    expect(rows).toEqual([{ id: 'recent' }, { id: 'waiting' }])
+  }, { timeout: 20_000, interval: 250 })
 })

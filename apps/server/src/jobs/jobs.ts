@@ -5,6 +5,7 @@ import type { Logger } from 'pino'
 
 import type { Connection } from '../database/connection.ts'
 import type { Transactions } from '../database/transactions.ts'
+import type { Realtime } from '../http/realtime.ts'
 import type { Consumer, JobData, Queue } from './queue.ts'
 import { DECLARED_QUEUES } from './queue.ts'
 import { QueueWorker } from './queue-worker.ts'
@@ -16,11 +17,13 @@ export type JobRequest<Data> = { data: Data } & Pick<JobOptions, 'priority' | 's
 export class Jobs {
   readonly #boss: PgBoss
   readonly #transactions: Transactions
+  readonly #realtime: Realtime
   readonly #log: Logger
-  readonly #workers = new Map<Queue, QueueWorker>()
+  readonly #workers = new Map<string, QueueWorker>()
 
-  constructor(connection: Connection, transactions: Transactions, log: Logger) {
+  constructor(connection: Connection, transactions: Transactions, realtime: Realtime, log: Logger) {
     this.#transactions = transactions
+    this.#realtime = realtime
     this.#log = log
     // Supervision is what hands a dead worker's jobs to another.
     this.#boss = new PgBoss({
@@ -32,6 +35,7 @@ export class Jobs {
       maintenanceIntervalSeconds: 600,
     })
     this.#boss.on('error', err => log.warn({ err }, 'job upkeep failed'))
+    realtime.onJobs(name => this.#workers.get(name)?.wake())
   }
 
   async open(): Promise<void> {
@@ -46,14 +50,16 @@ export class Jobs {
 
   startConsuming(consumers: Consumer[]): void {
     for (const consumer of consumers)
-      this.#workers.set(consumer.queue, new QueueWorker(this.#boss, consumer, this.#log))
+      this.#workers.set(consumer.queue.config.name, new QueueWorker(this.#boss, consumer, this.#log))
   }
 
   /** Enqueues in the current transaction, so the jobs exist only if it commits. */
   async send<Data extends JobData>(queue: Queue<Data>, ...requests: JobRequest<Data>[]): Promise<void> {
     if (requests.length === 0) return
-    await this.#boss.insert(queue.config.name, requests, { db: fromDrizzle(this.#transactions.db, sql) })
-    this.#transactions.afterCommit(() => this.#workers.get(queue)?.wake())
+    const { name } = queue.config
+    await this.#boss.insert(name, requests, { db: fromDrizzle(this.#transactions.db, sql) })
+    const worker = this.#workers.get(name)
+    this.#transactions.afterCommit(() => (worker ? worker.wake() : this.#realtime.announceJobs(name)))
   }
 
   async removeAllOf(userId: string): Promise<void> {

@@ -7,8 +7,8 @@ const POLL_MS = 1000
 const HEARTBEAT_MS = 3000
 
 /**
- * Keeps one queue's slots full. pg-boss's own workers wait for a whole batch before they fetch again,
- * which lets one slow account or model call hold up the jobs behind it.
+ * Keeps one queue's slots full, with one fetch for all that are free and one commit for all that have ended.
+ * pg-boss's own workers each fetch for themselves, or wait for the slowest job of a batch (bench/suites/jobs.ts).
  */
 export class QueueWorker {
   readonly #boss: PgBoss
@@ -16,6 +16,7 @@ export class QueueWorker {
   readonly #log: Logger
   readonly #name: string
   readonly #running = new Map<JobWithMetadata<JobData>, Promise<void>>()
+  readonly #done: JobWithMetadata<JobData>[] = []
   readonly #timers: NodeJS.Timeout[]
   #filling: Promise<void> | undefined
   #mayHaveMore = false
@@ -36,9 +37,9 @@ export class QueueWorker {
 
   wake(): void {
     this.#mayHaveMore = true
-    if (this.#filling || this.#isStopped || this.#running.size >= this.#consumer.concurrency) return
+    if (this.#filling) return
     this.#filling = this.#fill()
-      .catch(err => this.#log.warn({ err }, 'could not fetch jobs'))
+      .catch(err => this.#log.warn({ err }, 'could not complete or fetch jobs'))
       .finally(() => {
         this.#filling = undefined
         if (this.#mayHaveMore) this.wake()
@@ -53,18 +54,20 @@ export class QueueWorker {
 
   async stop(): Promise<void> {
     this.#isStopped = true
-    await this.finishCurrent()
+    while (this.isBusy) await this.finishCurrent()
     this.#timers.forEach(clearInterval)
   }
 
   async #fill(): Promise<void> {
     this.#mayHaveMore = false
+    if (this.#done.length > 0) await this.#boss.complete(this.#name, this.#done.splice(0))
     const batchSize = this.#consumer.concurrency - this.#running.size
+    if (this.#isStopped || batchSize === 0) return
     for (const job of await this.#boss.fetch<JobData>(this.#name, { batchSize, includeMetadata: true })) {
       this.#running.set(
         job,
         this.#run(job)
-          .catch(err => this.#log.warn({ err }, "could not record a job's outcome"))
+          .catch(err => this.#log.warn({ err }, "could not record a job's failure"))
           .finally(() => {
             this.#running.delete(job)
             this.wake()
@@ -76,12 +79,11 @@ export class QueueWorker {
   async #run(job: JobWithMetadata<JobData>): Promise<void> {
     try {
       await this.#consumer.work(job.data, { isLast: job.retryCount >= job.retryLimit })
+      this.#done.push(job)
     } catch (err) {
       this.#log.warn({ err, attempt: job.retryCount + 1 }, 'job failed')
       await this.#boss.fail(this.#name, job)
-      return
     }
-    await this.#boss.complete(this.#name, job)
   }
 
   async #heartbeat(): Promise<void> {
