@@ -45,8 +45,11 @@ it('deletes a finished job after an hour, and no job that is waiting', async () 
     update pgboss.job set created_on = created_on - interval '61 minutes', completed_on = completed_on - interval '61 minutes'
     where data->>'userId' <> 'recent'`)
   await runtime.db.execute(sql`update pgboss.queue set maintain_on = now() - interval '10 minutes'`)
-  await vi.waitFor(async () => {
-    const { rows } = await runtime.db.execute(sql`select data->>'userId' as id from pgboss.job order by id`)
-    expect(rows).toEqual([{ id: 'recent' }, { id: 'waiting' }])
-  }, { timeout: 20_000, interval: 250 })
+  await vi.waitFor(
+    async () => {
+      const { rows } = await runtime.db.execute(sql`select data->>'userId' as id from pgboss.job order by id`)
+      expect(rows).toEqual([{ id: 'recent' }, { id: 'waiting' }])
+    },
+    { timeout: 20_000, interval: 250 },
+  )
 })

@@ -43,10 +43,13 @@ it.each([
   expect(plain(markdown)).toBe(text)
 })
 
-it.each(['>', '> ', '- ', '1. ', '*a ', '*a\n', '~~a ', '[a](', '> - a\nb\n'])('keeps a runaway of %j as typed', mark => {
-  const line = `${mark.repeat(2000)}end`
-  expect(plain(`**Hi**\n\n${line}`)).toBe(`Hi\n\n${line}`)
-})
+it.each(['>', '> ', '- ', '1. ', '*a ', '*a\n', '~~a ', '[a](', '> - a\nb\n'])(
+  'keeps a runaway of %j as typed',
+  mark => {
+    const line = `${mark.repeat(2000)}end`
+    expect(plain(`**Hi**\n\n${line}`)).toBe(`Hi\n\n${line}`)
+  },
+)
 
 it('reads any repeated marks into a result no deeper or larger than a phone can draw', () => {
   const mark = fc.constantFrom(...'* ** _ ~~ > - 1. [ ]( ) ` |a |- a'.split(' '), ' ', '  ', '\n', '\n\n')
@@ -60,7 +63,19 @@ it('reads any repeated marks into a result no deeper or larger than a phone can 
       expect(depthOf(nodes)).toBeLessThan(200)
       expect(JSON.stringify(nodes).length).toBeLessThan(100 * text.length)
     }),
-    { seed: 13, numRuns: 150, examples: [[[[['|a'], 500], [['|-'], 500], [['a', '\n'], 1000]]]] },
+    {
+      seed: 13,
+      numRuns: 150,
+      examples: [
+        [
+          [
+            [['|a'], 500],
+            [['|-'], 500],
+            [['a', '\n'], 1000],
+          ],
+        ],
+      ],
+    },
   )
 })
 

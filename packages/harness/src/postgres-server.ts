@@ -17,7 +17,7 @@ export interface PostgresServer extends AsyncDisposable {
 }
 
 /** A throwaway PostgreSQL on loopback, with its default durability. It needs PostgreSQL's programs on PATH or where Debian puts them. */
-export async function startPostgres(): Promise<PostgresServer> {
+export async function startPostgres(flags = ''): Promise<PostgresServer> {
   const directory = await mkdtemp(join(tmpdir(), 'iaa-postgres-'))
   // PostgreSQL refuses to run as root.
   const uid = process.getuid?.() === 0 ? Number(execFileSync('id', ['-u', 'nobody'])) : undefined
@@ -35,7 +35,7 @@ export async function startPostgres(): Promise<PostgresServer> {
       '-l',
       'server.log',
       '-o',
-      `-h 127.0.0.1 -p ${port} -k ${directory} -N 300`,
+      `-h 127.0.0.1 -p ${port} -k ${directory} -N 300 ${flags}`,
       action,
     )
 

@@ -1,3 +1,4 @@
+import { endInstagramAccess } from '@iaa/driver/instagram'
 import { expect, it } from 'vitest'
 
 import { DAY, serveForTests } from '../support/server.ts'
@@ -6,6 +7,7 @@ import { automationKit } from './support.ts'
 const server = await serveForTests({ settings: { BRIEFINGS_PER_MINUTE: '1' } })
 const { model, instagram } = server.simulators
 const { advanceTo, newCreator, setModel } = automationKit(server)
+const callsOf = ({ accountId }) => instagram.requestsTo(accountId).length
 
 const WORDING = { toolCalls: [{ name: 'answer', input: { title: 'Film one rim', hook: 'Watch the rim' } }], times: 9 }
 
@@ -13,7 +15,6 @@ it('prepares only the briefings that would be late, shows and charges nothing ea
   // The seed sets the moment of an account's own refresh, which calls Instagram and the model too. None is near 08:00.
   const creators = []
   for (const seed of [1, 2, 3, 4]) creators.push(await newCreator({ seed }))
-  const callsOf = ({ accountId }) => instagram.requestsTo(accountId).length
   const itemCounts = () => Promise.all(creators.map(async creator => (await creator.inbox()).length))
   const usage = () => Promise.all(creators.map(creator => creator.used()))
   // Far past the usual gap between posts, so that each briefing has an idea for the model to word.
@@ -44,4 +45,24 @@ it('prepares only the briefings that would be late, shows and charges nothing ea
   expect(await itemCounts()).toEqual(items.map(count => count + 1))
   for (const creator of creators)
     expect(await creator.textOf((await creator.runs('briefing'))[0])).toContain('Watch the rim')
+}, 60_000)
+
+it('skips a prepared briefing, uncharged, if the runs or the access have run out since', async () => {
+  const creators = []
+  for (const seed of [1, 2, 3, 4]) creators.push(await newCreator({ seed }))
+  await advanceTo('07:57')
+  const unprepared = creators.map(callsOf)
+  await advanceTo('07:59')
+  await server.advance(0)
+  const [spent, expired] = creators.filter((creator, index) => callsOf(creator) > unprepared[index])
+  await spent.spend(50)
+  await endInstagramAccess(expired, 'expired')
+  await expired.api('/ig/refresh', { method: 'POST', ignoreResponseError: true })
+  const used = await expired.used()
+
+  await advanceTo('08:00')
+  expect((await spent.runs())[0]).toMatchObject({ status: 'skipped', problem: 'quota', countsToQuota: false })
+  expect((await expired.runs())[0]).toMatchObject({ status: 'skipped', problem: 'connection', countsToQuota: false })
+  expect([await spent.used(), await expired.used()]).toEqual([50, used])
+  for (const creator of [spent, expired]) expect((await creator.inbox())[0].kind).toBe('notice')
 }, 60_000)

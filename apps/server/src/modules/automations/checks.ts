@@ -5,13 +5,13 @@ import { and, eq, isNotNull, sql } from 'drizzle-orm'
 
 import type { Runtime } from '../../runtime.ts'
 import type { CurrentAccount } from '../instagram/index.ts'
-import { loadAccount, syncBeforeRun } from '../instagram/index.ts'
+import { loadAccount } from '../instagram/index.ts'
 import { lockUser } from '../users/index.ts'
 import { builtInOf } from './built-in/index.ts'
 import type { AutomationEntry } from './entries.ts'
 import { isActive, readEntries } from './entries.ts'
 import { readPostLog } from './memory.ts'
-import { findPrepared } from './prepared.ts'
+import { syncUnlessPrepared } from './prepared.ts'
 import type { CheckJob, RunToQueue } from './queues.ts'
 import { enqueueRuns } from './queues.ts'
 import { look } from './thresholds.ts'
@@ -44,9 +44,8 @@ function checkBuiltIn(runtime: Runtime, request: Omit<RunToQueue, 'cause'>): Pro
 export async function checkOnSchedule(runtime: Runtime, { userId, automationId, dueAt }: CheckJob): Promise<void> {
   const [entry] = await readEntries(runtime, userId, eq(automations.id, automationId))
   if (!entry || !isActive(entry)) return
-  const prepared = await findPrepared(runtime, userId, new Date(dueAt))
-  if ((await syncBeforeRun(runtime, userId, prepared?.readAt)) === 'disconnected')
-    await pauseUntilConnected(runtime, userId, automationId)
+  const { sync } = await syncUnlessPrepared(runtime, userId, new Date(dueAt))
+  if (sync === 'disconnected') await pauseUntilConnected(runtime, userId, automationId)
   else await checkBuiltIn(runtime, { entry, occasion: `due:${dueAt}`, dueAt })
 }
 

@@ -5,14 +5,14 @@ import { and, eq, gte, inArray, sql } from 'drizzle-orm'
 
 import type { Runtime } from '../../runtime.ts'
 import { addNotice, deliver, previewOf } from '../inbox/index.ts'
-import { loadAccount, syncBeforeRun } from '../instagram/index.ts'
+import { loadAccount } from '../instagram/index.ts'
 import { chargeRun, readUsage } from '../plans/index.ts'
 import { lockUser } from '../users/index.ts'
 import { checkThresholds } from './checks.ts'
 import type { AutomationEntry } from './entries.ts'
 import { ENTRY_COLUMNS, lockOf } from './entries.ts'
 import { deliverGrowthAlert } from './growth-delivery.ts'
-import { findPrepared } from './prepared.ts'
+import { syncUnlessPrepared } from './prepared.ts'
 import { faultOf, produce } from './produce.ts'
 import type { RunJob } from './queues.ts'
 import type { RunOutput } from './run-output.ts'
@@ -134,35 +134,40 @@ function start(runtime: Runtime, run: AutomationRunRow): Promise<boolean> {
   })
 }
 
-function finish(
+/** Call it under the user's lock. */
+async function finish(
   runtime: Runtime,
   { run, automation }: RunWithOwner,
   { kind, title, body, memo, failure }: RunOutput,
 ): Promise<void> {
+  // A custom run's title is only its name, which the history already shows.
+  const ending = failure
+    ? { status: 'failed' as const, ...failure }
+    : { status: 'done' as const, summary: run.kind === 'custom' ? previewOf(body) : title, memo }
+  if (!(await updateUnfinished(runtime, run, { ...ending, output: body }))) return
+  const isGrowthAlert = run.kind === 'growthTracking' && run.cause === 'condition' && !failure
+  if (!isGrowthAlert)
+    await deliver(
+      runtime,
+      {
+        userId: run.userId,
+        connectionId: run.connectionId,
+        occasion: `run:${run.id}`,
+        runId: run.id,
+        kind,
+        title,
+        body,
+      },
+      automation?.delivery ?? 'inapp',
+    )
+  await deliverGrowthAlert(runtime, run)
+  runtime.realtime.changed(run.userId, 'automations', 'home')
+}
+
+/** For an output that is already at hand: the charge and the delivery are one commit. */
+function startAndFinish(runtime: Runtime, work: RunWithOwner, output: RunOutput): Promise<void> {
   return runtime.transaction(async () => {
-    await lockUser(runtime, run.userId)
-    // A custom run's title is only its name, which the history already shows.
-    const ending = failure
-      ? { status: 'failed' as const, ...failure }
-      : { status: 'done' as const, summary: run.kind === 'custom' ? previewOf(body) : title, memo }
-    if (!(await updateUnfinished(runtime, run, { ...ending, output: body }))) return
-    const isGrowthAlert = run.kind === 'growthTracking' && run.cause === 'condition' && !failure
-    if (!isGrowthAlert)
-      await deliver(
-        runtime,
-        {
-          userId: run.userId,
-          connectionId: run.connectionId,
-          occasion: `run:${run.id}`,
-          runId: run.id,
-          kind,
-          title,
-          body,
-        },
-        automation?.delivery ?? 'inapp',
-      )
-    await deliverGrowthAlert(runtime, run)
-    runtime.realtime.changed(run.userId, 'automations', 'home')
+    if (await start(runtime, work.run)) await finish(runtime, work, output)
   })
 }
 
@@ -177,8 +182,7 @@ export async function performRun(runtime: Runtime, { runId }: RunJob): Promise<v
 
   if (run.status === 'queued')
     runtime.metrics.runLateness.observe((runtime.clock.now().getTime() - run.dueAt.getTime()) / 1000)
-  const prepared = await findPrepared(runtime, user.id, run.dueAt)
-  const sync = await syncBeforeRun(runtime, user.id, prepared?.readAt)
+  const { sync, prepared } = await syncUnlessPrepared(runtime, user.id, run.dueAt)
   const account = sync !== 'disconnected' && (await loadAccount(runtime, user))
   if (!account) {
     await pauseUntilConnected(runtime, user.id, automation.id)
@@ -189,18 +193,23 @@ export async function performRun(runtime: Runtime, { runId }: RunJob): Promise<v
   }
   if (account.connectionId !== run.connectionId)
     return skip(runtime, run, { problem: 'connection', summary: 'Another account was connected before its turn came.' })
-  if (!(await start(runtime, run))) return
+
+  // Whatever may wait for the model is charged first, so that the quota bounds its cost. A preparation has checked that.
+  const isQuick = prepared && run.kind !== 'custom'
+  if (!isQuick && !(await start(runtime, run))) return
   if (run.cause === 'request') runtime.realtime.changed(user.id, 'automations')
   if (work.hasThresholds && run.cause !== 'condition') await checkThresholds(runtime, user.id)
-  await finish(
-    runtime,
-    work,
-    await produce(runtime, { ...work, automation, account, isStale: sync === 'stale', wording: prepared?.wording }),
-  )
+  const isStale = sync === 'stale'
+  const output = await produce(runtime, { ...work, automation, account, isStale, wording: prepared?.wording })
+  if (isQuick) return startAndFinish(runtime, work, output)
+  await runtime.transaction(async () => {
+    await lockUser(runtime, user.id)
+    await finish(runtime, work, output)
+  })
 }
 
 /** Ends a run whose every try was cut short. Like any failed run, it counts. */
 export async function abandonRun(runtime: Runtime, { runId }: RunJob): Promise<void> {
   const work = await loadWork(runtime, runId)
-  if (work && (await start(runtime, work.run))) await finish(runtime, work, faultOf(work.run.name))
+  if (work) await startAndFinish(runtime, work, faultOf(work.run.name))
 }

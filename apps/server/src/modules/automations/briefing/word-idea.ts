@@ -33,20 +33,23 @@ export async function wordIdea(
   kept?: KeptWording | null,
 ): Promise<KeptWording | undefined> {
   const signal = AbortSignal.timeout(DEADLINE_MS)
-  const prompt = JSON.stringify({
+  const facts = {
     draft: { title, hook, why: why.text },
     sourceCaption: post?.caption,
     bio: account.profile.biography,
     notes: notes.map(({ text }) => text),
-    voice: exampleCaptions(account, title, 4).map(({ caption }) => caption!.slice(0, CAPTION_LENGTH).toWellFormed()),
     recentHooks: earlier.flatMap(memo => memo.hook ?? []).slice(0, 20),
-  })
-  const promptHash = hash('sha256', prompt)
+  }
+  // The voice is left out: it hardly changes in an hour, and measuring it is a briefing's largest cost.
+  const promptHash = hash('sha256', JSON.stringify(facts))
   if (kept?.promptHash === promptHash) return kept
+  const voice = exampleCaptions(account, title, 4).map(({ caption }) =>
+    caption!.slice(0, CAPTION_LENGTH).toWellFormed(),
+  )
   try {
     const answer = await askForObject(runtime, user, {
       instructions: INSTRUCTIONS,
-      prompt,
+      prompt: JSON.stringify({ ...facts, voice }),
       schema: wordingSchema,
       signal,
       isBackground: true,

@@ -72,17 +72,14 @@ async function syncOnDemand(
 
 const syncsForRuns = perRuntime(() => new Map<string, Promise<Freshness>>())
 
-/**
- * Reads the profile and the 25 newest posts, in two calls. Runs that start within a minute share one, as do all since
- * `preparedAt`. Call it outside a transaction.
- */
-export function syncBeforeRun(runtime: Runtime, userId: string, preparedAt?: Date | null): Promise<Freshness> {
+/** Reads the profile and the 25 newest posts, in two calls. Runs that start within a minute share one. Call it outside a transaction. */
+export function syncBeforeRun(runtime: Runtime, userId: string): Promise<Freshness> {
   const underWay = syncsForRuns(runtime)
   if (!underWay.has(userId)) {
     underWay.set(
       userId,
       syncOnDemand(runtime, userId, {
-        sharesWithinMs: 60_000 + (preparedAt ? runtime.clock.now().getTime() - preparedAt.getTime() : 0),
+        sharesWithinMs: 60_000,
         patienceMs: 30_000,
         work: async sync =>
           finishNewest(sync, await readNewest(sync, { posts: 25, ageMs: 0, readsProfile: true, isThorough: false })),
