@@ -1,8 +1,8 @@
-import { sql } from 'drizzle-orm'
 import type { AnyElysia } from 'elysia'
 import { Elysia } from 'elysia'
 import { once } from 'es-toolkit'
 
+import { findDatabaseProblem } from './database/readiness.ts'
 import { respondToError } from './http/errors.ts'
 import { checkInput } from './http/input.ts'
 import { describeApi } from './http/openapi.ts'
@@ -59,9 +59,8 @@ export function composeApi(runtime: Runtime): AnyElysia {
   api.get(
     '/health',
     async () => {
-      await runtime.db.execute(sql`select 1`).catch(() => {
-        throw new Refusal(503, 'not_ready', 'The database is not answering.')
-      })
+      const problem = await findDatabaseProblem(runtime.db, runtime.settings)
+      if (problem) throw new Refusal(503, 'not_ready', problem)
       return { status: 'ready' }
     },
     { detail: { hide: true } },

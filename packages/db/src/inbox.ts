@@ -32,6 +32,9 @@ export const inboxItems = pgTable(
     index('inbox_items_unread')
       .on(table.userId)
       .where(sql`is_listed and not is_read`),
+    index('inbox_items_unlisted')
+      .on(table.createdAt)
+      .where(sql`not is_listed`),
   ],
 )
 export type InboxRow = typeof inboxItems.$inferSelect

@@ -1,10 +1,12 @@
 import { randomUUID } from 'node:crypto'
 
+import { inboxItems } from '@iaa/db'
 import { openSocket } from '@iaa/driver/creator'
+import { eq } from 'drizzle-orm'
 import { describe, expect, it, onTestFinished } from 'vitest'
 
 import { addNotice, deliver } from '../../src/modules/inbox/index.ts'
-import { readWhole, refusalOf, serveForTests } from '../support/server.ts'
+import { DAY, readWhole, refusalOf, serveForTests } from '../support/server.ts'
 
 const server = await serveForTests({ settings: { APP_BUNDLE_ID: 'com.example.assistant' } })
 const {
@@ -101,6 +103,17 @@ describe('delivery', () => {
       },
       { data: { body: { opens: 'automationRun', id: runId } } },
     ])
+  })
+
+  it('prunes a push-only item after 30 days, and none that is in the inbox', async () => {
+    const creator = await withPhone()
+    const listed = await send(creator, 'both')
+    await send(creator, 'push')
+    await server.advance(2 * DAY)
+    const recent = await send(creator, 'push')
+    await server.advance(29 * DAY)
+    const kept = await runtime.db.select().from(inboxItems).where(eq(inboxItems.userId, creator.user.id))
+    expect(kept.map(({ runId }) => runId).sort()).toEqual([listed, recent].sort())
   })
 
   it('sends Android its data as text, and no topic, which would broadcast', async () => {

@@ -1,6 +1,7 @@
+import { DAY_MS } from '@iaa/analytics'
 import type { InboxKind, Result } from '@iaa/contracts'
 import { inboxItems, pushTokens } from '@iaa/db'
-import { eq, exists, not, sql } from 'drizzle-orm'
+import { and, eq, exists, lt, not, sql } from 'drizzle-orm'
 
 import type { JobData } from '../../jobs/queue.ts'
 import { declareQueue } from '../../jobs/queue.ts'
@@ -11,6 +12,8 @@ import { pushToDevice } from './gateway.ts'
 import { previewOf, shorten } from './preview.ts'
 
 const PUSH_TITLE_LENGTH = 80
+/** Longer than a push's job can wait, since a push that fails lists its item after all. */
+const UNLISTED_KEPT_MS = 30 * DAY_MS
 
 export interface NewInboxItem {
   userId: string
@@ -101,4 +104,10 @@ export async function pushItem(runtime: Runtime, { userId, itemId }: PushJob): P
     runtime.realtime.changed(userId, 'inbox', 'home')
   }
   if (outcomes.includes('failed')) throw new Error('No phone took the push')
+}
+
+/** A push-only item can't be opened: its text stays with its run. */
+export async function removeUnlistedItems(runtime: Runtime): Promise<void> {
+  const oldest = new Date(runtime.clock.now().getTime() - UNLISTED_KEPT_MS)
+  await runtime.db.delete(inboxItems).where(and(not(inboxItems.isListed), lt(inboxItems.createdAt, oldest)))
 }

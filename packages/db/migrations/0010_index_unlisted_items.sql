@@ -1,0 +1,1 @@
+CREATE INDEX "inbox_items_unlisted" ON "inbox_items" USING btree ("created_at") WHERE not is_listed;
