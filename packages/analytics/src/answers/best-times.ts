@@ -1,4 +1,5 @@
 import type { Block } from '@iaa/contracts'
+import { compact } from 'es-toolkit'
 
 import { weekdayName } from '../calendar.ts'
 import type { BestTimes, Pattern, Slot } from '../formulas/best-times.ts'
@@ -32,9 +33,10 @@ function sayTop({ top }: BestTimes): Sentence {
   )
 }
 
-function patternBlocks(name: string, { groups, leader }: Pattern): Block[] {
+function patternBlocks(name: string, { groups, leader, laggard }: Pattern): Block[] {
+  const gaps = compact([leader && `${leader} is clearly ahead`, laggard && `${laggard} is clearly behind`])
   return [
-    say`By ${name}, ${leader ? `${leader} is clearly ahead` : 'there is no clear difference'}.`,
+    say`By ${name}, ${gaps.join(', and ') || 'there is no clear difference'}.`,
     {
       type: 'bars',
       title: `Score by ${name}`,

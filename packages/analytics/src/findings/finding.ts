@@ -13,6 +13,8 @@ export interface Finding {
   /** The posts behind it. */
   sampleSize: number
   evidence: EvidenceStep[]
+  /** For one about when to post: its group among Best times' patterns. */
+  timing?: { pattern: 'byWeekday' | 'byBand'; label: string }
   /** Orders findings: about the z-score of a statistical one. */
   strength: number
 }

@@ -59,7 +59,8 @@ it('says it once when a subject and its hashtag pick the same posts', () => {
   expect(findingsOf(posts).map(({ title }) => title)).toEqual(['“Tutorials” is your strong subject'])
 })
 
-it('names a weak day as a person would', () => {
+it('names a weak day as a person would, and as Best times does', () => {
   const posts = makeAccount(noisyPosts(1, 120)).posts.map(post => scaled(post, post.weekday === 5 ? 0.4 : 1))
   expect(findingsOf(posts).map(({ title }) => title)).toContain('Fridays are your weak day')
+  expect(toPlainText(answerQuery(makeAccount(posts), { ask: 'bestTimes' }, NOW))).toContain('Friday is clearly behind')
 })

@@ -96,6 +96,7 @@ function toFinding(test: TraitTest, since: number): Finding {
           'A rank test puts the difference beyond chance, allowing for every pattern tried',
       },
     ],
+    timing: trait.timing,
     strength: Math.abs(z),
   }
 }

@@ -5,6 +5,7 @@ import type { Post } from '../account.ts'
 import { weekdayName } from '../calendar.ts'
 import { FORMAT_NOUNS, formatHour } from '../present/words.ts'
 import { BAND_HOURS, groupPosts } from '../query/groups.ts'
+import type { Finding } from './finding.ts'
 
 type Advice = [title: string, action: string]
 
@@ -18,6 +19,7 @@ export interface Trait {
   has: (post: Post) => boolean
   ifBetter: Advice
   ifWorse: Advice
+  timing?: Finding['timing']
 }
 
 const MOST_HASHTAGS_TRIED = 8
@@ -50,6 +52,7 @@ function timingTraits(): Trait[] {
     return {
       id: `${weekday}`,
       family: 'weekday',
+      timing: { pattern: 'byWeekday', label: weekdayName(weekday) },
       posts: `posts on ${days}`,
       has: post => post.weekday === weekday,
       ifBetter: [`${days} are your strong day`, `Publish your best work on ${days}.`],
@@ -61,6 +64,7 @@ function timingTraits(): Trait[] {
     return {
       id: `${hour}`,
       family: 'time',
+      timing: { pattern: 'byBand', label: `${from} to ${to}` },
       posts: `posts between ${from} and ${to}`,
       has: post => post.hour >= hour && post.hour < hour + BAND_HOURS,
       ifBetter: [`${from} to ${to} is your strong time`, `Publish your best work between ${from} and ${to}.`],

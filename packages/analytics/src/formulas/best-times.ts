@@ -1,7 +1,7 @@
-import { groupBy, maxBy, meanBy } from 'es-toolkit'
+import { groupBy, maxBy, meanBy, minBy } from 'es-toolkit'
 
 import type { Account, Post } from '../account.ts'
-import type { PostGrouping } from '../query/groups.ts'
+import type { Group, PostGrouping } from '../query/groups.ts'
 import { groupPosts } from '../query/groups.ts'
 import { selectPosts } from '../query/select.ts'
 import { beatsChance, rankTest } from './chance.ts'
@@ -23,6 +23,8 @@ export interface Pattern {
   groups: { label: string; score: number; posts: number }[]
   /** The best group, if its lead is more than chance. */
   leader: string | null
+  /** The worst, likewise. */
+  laggard: string | null
 }
 
 export interface BestTimes {
@@ -47,12 +49,17 @@ function findPattern(scores: Map<Post, number>, by: PostGrouping): Pattern {
     score: meanBy(group.posts, post => scores.get(post)!),
   }))
   const candidates = groups.filter(group => group.posts.length >= BEST_TIMES.fewestInSlot)
-  const best = maxBy(candidates, group => group.score)
-  const members = new Set(best?.posts)
-  const z = rankTest([...scores.values()])(index => members.has(posts[index]!))
+  const test = rankTest([...scores.values()])
+  function ifClear(group: Group | undefined, direction: 1 | -1): string | null {
+    const members = new Set(group?.posts)
+    const z = test(index => members.has(posts[index]!))
+    return group && z * direction > 0 && beatsChance(z, candidates.length) ? group.label : null
+  }
+  const [best, worst] = [maxBy(candidates, group => group.score), minBy(candidates, group => group.score)]
   return {
     groups: groups.map(({ label, score, posts }) => ({ label, score, posts: posts.length })),
-    leader: best && z > 0 && beatsChance(z, candidates.length) ? best.label : null,
+    leader: ifClear(best, 1),
+    laggard: ifClear(worst, -1),
   }
 }
 

@@ -197,6 +197,17 @@ describe('findings', () => {
     ).toBeGreaterThanOrEqual(17)
   })
 
+  it('calls a weekday strong only when Best times has it ahead too', () => {
+    const isTuesday = post => new Date(post.postedAt).getUTCDay() === 2
+    const named = range(40).flatMap(seed => {
+      const account = makeAccount(noisyPosts(seed, 120, post => (isTuesday(post) ? 1.5 + seed / 20 : 1)))
+      const finding = findFindings(account, NOW).find(({ id }) => id.startsWith('works:weekday'))
+      return finding ? [[finding.title, `${bestTimes(account, NOW).byWeekday.leader}s are your strong day`]] : []
+    })
+    expect(named.length).toBeGreaterThan(10)
+    for (const [title, byBestTimes] of named) expect(title).toBe(byBestTimes)
+  })
+
   it('does not advise starting what most posts already do', () => {
     const posts = noisyPosts(4, 80).map((post, index) =>
       index % 8 === 0 ? { ...post, mediaType: 'image', likes: 10 } : { ...post, mediaType: 'carousel' },
