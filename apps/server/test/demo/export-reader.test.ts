@@ -66,6 +66,16 @@ describe('a file that went through a spreadsheet', () => {
 })
 
 it.each([
+  ['reach', { Reach: '9000', Likes: '900' }],
+  ['views, where reach has stopped growing', { Views: '20000', Likes: '900' }],
+  ['likes, where it has no insights', { Reach: '', Views: '', Shares: '', Saves: '', Likes: '900' }],
+])('tells an older export by its %s, in whichever order they come', (_, counts) => {
+  const { posts: older } = read(exportCsv([exportRow(3, counts)]))
+  expect(mergePosts([...clean.posts, ...older])).toEqual(clean.posts)
+  expect(mergePosts([...older, ...clean.posts])).toEqual(clean.posts)
+})
+
+it.each([
   ["Facebook's export", 'Post ID,Page ID,Page name,Publish time,Post type\n1,2,Clay,12/17/2026 18:54,Photos'],
   ['daily totals', Buffer.from('\uFEFFsep=,\n"Instagram follows"\n"Date","Primary"\n"2026-12-01","4"\n', 'utf16le')],
   ['in English', 'Beitrags-ID,Konto-ID,Beschreibung\n1,2,3'],

@@ -11,7 +11,7 @@ import { askForLabels } from './ask.ts'
 const MOST_LABELLED = 1000
 const LARGEST_BATCH = 100
 /** With its share of the answer, and in a script that takes a token for each character. */
-const TOKENS_PER_POST = 200
+const TOKENS_PER_POST = 320
 /** Recent posts that fitted no subject are shown again beside new ones, so that a new series can get its name. */
 const MOST_SHOWN_AGAIN = 20
 
