@@ -1,6 +1,6 @@
 import type { ChatMessage } from '@iaa/contracts'
 import { sql } from 'drizzle-orm'
-import { boolean, index, integer, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
+import { boolean, index, integer, json, jsonb, pgTable, primaryKey, text, unique, uuid } from 'drizzle-orm/pg-core'
 
 import { instant, position, storedResult } from './columns.ts'
 import { instagramAccount } from './ownership.ts'
@@ -30,6 +30,12 @@ export const chatThreads = pgTable(
 )
 export type ThreadRow = typeof chatThreads.$inferSelect
 
+/** A model's call to a tool that only reads the account. */
+export interface LookUp {
+  name: string
+  input: unknown
+}
+
 export const chatMessages = pgTable(
   'chat_messages',
   {
@@ -45,6 +51,8 @@ export const chatMessages = pgTable(
     status: text().$type<ChatMessage['status']>().notNull(),
     text: text().notNull(),
     result: storedResult(),
+    /** What a model's reply looked up, for the replies that follow it. */
+    lookUps: json().$type<LookUp[]>(),
     failure: text(),
     tokens: integer().notNull().default(0),
     nextDelta: integer().notNull().default(0),

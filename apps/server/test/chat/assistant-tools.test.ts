@@ -4,7 +4,7 @@ import { generateAccount } from '@iaa/simulators/instagram'
 import { median } from 'es-toolkit'
 import { afterEach, describe, expect, it } from 'vitest'
 
-import { serveForTests } from '../support/server.ts'
+import { HOUR, serveForTests } from '../support/server.ts'
 import { nextEvent, openChat } from './support.ts'
 
 const server = await serveForTests()
@@ -98,6 +98,42 @@ it('searches every caption', async () => {
     'hooks for sea glass?',
   )
   expect(outputs[0]).toMatch(/\[1\]\(f\d+\) posts[\s\S]*p191\|[\s\S]*No caption has “neon”/)
+})
+
+it('matches a hashtag whole, and declares how many searches it takes', async () => {
+  const account = generateAccount({ seed: 56, posts: 3 })
+  const captions = ['Off we go #adventure', `#adventure ${'walk '.repeat(60)}new boots #Ad`, 'A sad day']
+  account.posts.forEach((post, index) => (post.caption = captions[index]))
+  const { outputs } = await call(await openChat(server, { account }), [['find_posts', { searches: ['#ad'] }]])
+  expect(outputs[0]).toMatch(/\[1\]\(f\d+\) posts[\s\S]*p2\|.*\n.*new boots #ad/)
+  const { parameters } = model.requests.at(-1).tools.find(tool => tool.function.name === 'find_posts').function
+  expect(parameters.properties.searches.maxItems).toBe(8)
+})
+
+it('shows later replies what an earlier one looked up, with ids that they can cite, until a sync', async () => {
+  const account = generateAccount({ seed: 57, posts: 40 })
+  account.posts[30].caption = 'Rye\n\nThe last line'
+  const chat = await openChat(server, { account })
+  async function followUp(text) {
+    model.script({ text })
+    const { result } = await chat.ask()
+    return { result, shown: model.requests.at(-1).messages.at(-1).content }
+  }
+  await call(chat, [
+    ['read_posts', { ids: ['p31'], withPicture: true }],
+    code('return { "Posts counted": posts.length }'),
+    code('return oops'),
+  ])
+
+  const { shown } = await followUp('Sure.')
+  expect(shown).toContain('> The last line')
+  expect(shown).not.toContain('oops')
+  const [, id] = /Posts counted: \[40\]\((f\d+)\)/.exec(shown)
+  const { result } = await followUp(`You have [40](${id}).`)
+  expect(result.blocks[0].figures).toMatchObject([{ label: 'Posts counted', value: 40 }])
+
+  await server.advance(6 * HOUR)
+  expect((await followUp('Sure.')).shown).toBe(chat.request)
 })
 
 it("shows a post's picture, and reads another public account or says why it cannot", async () => {

@@ -1,4 +1,5 @@
 import type { Result } from '@iaa/contracts'
+import type { LookUp } from '@iaa/db'
 import type { ModelMessage } from 'ai'
 import { estimateTokenCount } from 'tokenx'
 
@@ -10,6 +11,8 @@ export interface Turn {
   question: string | null
   /** Null if it failed. */
   reply: Result | null
+  repliedAt: number
+  lookUps: LookUp[]
 }
 
 /** Computed blocks can quote a bio or a caption, so they stay data when they come back as something that we said. */

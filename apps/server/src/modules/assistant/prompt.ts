@@ -12,7 +12,7 @@ import type { ScopedAccount } from './scoped-account.ts'
 import { describeNotes } from './tools/notes.ts'
 
 const FULL_CONTEXT = 48_000
-const BUDGETS = { view: 8000, history: 4000, evidence: 4000, toolResult: 10_000 }
+const BUDGETS = { view: 8000, history: 4000, lookUps: 4000, evidence: 4000, toolResult: 10_000 }
 
 export interface PromptParts {
   /** Our own instructions. Never captions. */
@@ -29,6 +29,8 @@ export interface PromptParts {
 interface PromptSetting {
   scoped: ScopedAccount
   view: string
+  /** Already marked as data. */
+  lookedUp: string
   notes: Note[]
   catalog: FigureCatalog
   hasTools: boolean
@@ -61,7 +63,7 @@ function describeNow({ account, now }: ScopedAccount): string {
 /** What changes least comes first, since model servers cache a prompt's opening. */
 export function composePrompt(
   { task, request, evidence = [], material = {}, history = [] }: PromptParts,
-  { scoped, view, notes, catalog, hasTools, budgets }: PromptSetting,
+  { scoped, view, lookedUp, notes, catalog, hasTools, budgets }: PromptSetting,
 ): { instructions: string; messages: ModelMessage[] } {
   const instructions = compact([
     rulesFor(hasTools),
@@ -71,6 +73,7 @@ export function composePrompt(
     describeNow(scoped),
   ])
   const message = compact([
+    lookedUp && `## What you looked up for your earlier replies\n${lookedUp}`,
     quote('Computed for this request', describeBlocks(evidence, [], catalog), budgets.evidence),
     quote('Quoted text', describeMaterial(material), budgets.evidence),
     request,

@@ -1,5 +1,7 @@
 import { dataAgeStep, postCard } from '@iaa/analytics'
 import type { Block, EvidenceStep, Figure, PostCard, Scope } from '@iaa/contracts'
+import type { LookUp } from '@iaa/db'
+import type { FilePart } from 'ai'
 
 import type { Runtime } from '../../runtime.ts'
 import type { CurrentAccount } from '../instagram/index.ts'
@@ -10,6 +12,7 @@ import { FigureCatalog } from './figures/catalog.ts'
 import type { LinkedReply } from './figures/linked-text.ts'
 import { LinkedText } from './figures/linked-text.ts'
 import { numbersIn } from './figures/untied.ts'
+import { repeatLookUps } from './look-ups.ts'
 import { writerOf } from './model/connection.ts'
 import { ModelFailure } from './model/failure.ts'
 import { openModel } from './model/session.ts'
@@ -59,6 +62,7 @@ export interface Writing extends Pick<LinkedReply, 'markdown' | 'figures' | 'cha
   leftOut: number
   offers: Block[]
   steps: EvidenceStep[]
+  lookUps: LookUp[]
 }
 
 function readingTools(scoped: ScopedAccount): Record<string, AssistantTool> {
@@ -87,6 +91,7 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
   const catalog = new FigureCatalog(scoped, view.catalog)
   const notes = scoped.allows('profile') ? await listNotes(runtime, account.connectionId) : []
   const { signal } = session
+  const pictures: FilePart[] = []
   const workspace: ToolWorkspace = {
     runtime,
     user,
@@ -96,16 +101,18 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
     signal,
     steps: [],
     offers: [],
-    pictures: [],
+    pictures,
+    lookUps: [],
   }
 
   const hasRoomForTools = runtime.settings.AI_CONTEXT_TOKENS >= LEAST_CONTEXT_FOR_TOOLS
   const offered = request.mayLookUp && hasRoomForTools ? { ...readingTools(scoped), ...request.tools } : {}
   const hasTools = Object.keys(offered).length > 0
+  const lookedUp = await repeatLookUps(history, offered, workspace, budgets.lookUps)
   const conversation: Conversation = {
-    ...composePrompt(request, { scoped, view: view.text, notes, catalog, hasTools, budgets }),
+    ...composePrompt(request, { scoped, view: view.text, lookedUp, notes, catalog, hasTools, budgets }),
     session,
-    pictures: workspace.pictures,
+    pictures,
     tools: hasTools ? bindTools(offered, workspace, { mostTokens: budgets.toolResult, onActivity }) : undefined,
   }
 
@@ -137,6 +144,7 @@ export async function writeWithModel(runtime: Runtime, request: WritingRequest):
     posts: posts.map(post => postCard(post, scoped.account, ['reach'])),
     leftOut: leftOut.length,
     offers: workspace.offers,
+    lookUps: workspace.lookUps,
     steps: [...workspace.steps, dataAgeStep(account, scoped.now)],
   }
 }

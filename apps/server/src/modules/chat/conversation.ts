@@ -19,14 +19,25 @@ export async function readConversation(
       role: chatMessages.role,
       text: chatMessages.text,
       result: chatMessages.result,
+      lookUps: chatMessages.lookUps,
+      createdAt: chatMessages.createdAt,
     })
     .from(chatMessages)
     .where(and(eq(chatMessages.threadId, threadId), lt(chatMessages.position, own)))
     .orderBy(desc(chatMessages.position))
     .limit(MOST_MESSAGES)
   if (!question) throw notFound('chat')
-  const history = earlier.flatMap(({ role, result }, index) =>
-    role === 'assistant' ? [{ question: earlier[index + 1]?.text ?? null, reply: result }] : [],
+  const history = earlier.flatMap(({ role, result, lookUps, createdAt }, index) =>
+    role === 'assistant'
+      ? [
+          {
+            question: earlier[index + 1]?.text ?? null,
+            reply: result,
+            repliedAt: createdAt.getTime(),
+            lookUps: lookUps ?? [],
+          },
+        ]
+      : [],
   )
   return { question: question.text, history: history.reverse() }
 }

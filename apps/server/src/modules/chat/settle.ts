@@ -1,5 +1,6 @@
 import type { Result } from '@iaa/contracts'
 import { toPlainText } from '@iaa/contracts'
+import type { LookUp } from '@iaa/db'
 import { chatDeltas, chatMessages } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
 import { and, eq } from 'drizzle-orm'
@@ -10,7 +11,7 @@ import { isAbandoned } from '../plans/index.ts'
 import type { ReplyAttempt } from './reply-stream.ts'
 import { isUnderWay } from './reply-stream.ts'
 
-export type ReplyEnding = { result: Result; tokens: number } | { failure: string }
+export type ReplyEnding = { result: Result; tokens: number; lookUps?: LookUp[] } | { failure: string }
 
 export const INTERRUPTED = 'This reply was interrupted on our side. Please try again.'
 

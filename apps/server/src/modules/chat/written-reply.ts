@@ -70,7 +70,7 @@ async function write(runtime: Runtime, { user, reply, previous }: Assignment): P
       followUps: suggested.length > 0 ? suggested : starterQuestions(account, now, FOLLOW_UPS.most, { hasModel: true }),
     }
     await setThreadContext(runtime, reply.threadId, contextOf(result, previous))
-    return { result: withNotice(result, staleNotice(account, now)), tokens: writing.tokens }
+    return { result: withNotice(result, staleNotice(account, now)), tokens: writing.tokens, lookUps: writing.lookUps }
   } catch (err) {
     await stream.flush()
     if (signal.aborted && stream.shown) {

@@ -3,6 +3,7 @@ import { isPlainObject } from 'es-toolkit'
 import { RunError } from 'run'
 import { z } from 'zod'
 
+import { Refusal } from '../../../http/refusal.ts'
 import { markAsData } from '../describe.ts'
 import { SANDBOX_GLOBALS } from '../sandbox/data.ts'
 import { runCode } from '../sandbox/run-code.ts'
@@ -38,6 +39,7 @@ Each number that it returns gets an id. Globals:\n${SANDBOX_GLOBALS}`,
       .max(8000)
       .describe('A function body. Return an object whose keys say in plain words what each value is'),
   }),
+  isLookUp: true,
   activity: ({ purpose }) => purpose,
   async run({ purpose, code }, { scoped, catalog, steps, signal }) {
     let cited = 0
@@ -52,7 +54,7 @@ Each number that it returns gets an id. Globals:\n${SANDBOX_GLOBALS}`,
       return markAsData(text)
     } catch (error) {
       if (!RunError.isInstance(error)) throw error
-      return `The code failed:\n${markAsData(error.message)}`
+      throw new Refusal(400, 'code_failed', `The code failed:\n${markAsData(error.message)}`)
     }
   },
 })

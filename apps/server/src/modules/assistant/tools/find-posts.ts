@@ -5,8 +5,10 @@ import {
   figure,
   foldText,
   formatDay,
+  HASHTAG_PATTERN,
   metricOf,
   rankPosts,
+  selectPosts,
   timesTypical,
   toIsoDate,
 } from '@iaa/analytics'
@@ -31,14 +33,21 @@ function byStanding(posts: Post[], { scoped }: ToolWorkspace): { post: Post; tim
     .sort((a, b) => b.times - a.times)
 }
 
+/** Where a caption has a word or, whole, a hashtag. */
+function placeOf(word: string, { foldedCaption }: Post): number {
+  if (!word.startsWith('#')) return foldedCaption.indexOf(word)
+  return foldedCaption.matchAll(HASHTAG_PATTERN).find(([tag]) => tag === word)?.index ?? -1
+}
+
 function search(alternatives: string, withAddresses: boolean, workspace: ToolWorkspace): string {
   const { scoped, catalog } = workspace
   const words = alternatives
     .split('|')
     .map(word => foldText(word.trim()))
     .filter(Boolean)
-  const placeIn = (post: Post): number => Math.max(...words.map(word => post.foldedCaption.indexOf(word)))
-  const posts = scoped.visiblePosts.filter(post => placeIn(post) >= 0)
+  const placeIn = (post: Post): number => Math.max(...words.map(word => placeOf(word, post)))
+  const posts =
+    words.length > 0 ? selectPosts(scoped.account, { mentionsAny: words }, scoped.now, scoped.visiblePosts) : []
   if (posts.length === 0) return `No caption has “${alternatives}”.`
 
   const basis = `Captions with “${alternatives}”, ${formatDay(posts.at(-1)!.day)} to ${formatDay(posts[0]!.day)}`
@@ -88,6 +97,7 @@ and the newest and best with the passage. With no searches, it lists the newest 
     searches: z.array(z.string().max(200)).max(8).default([]).describe('Each is a phrase, or several: "mug|cup"'),
     withAddresses: z.boolean().optional().describe("Adds each post's web address"),
   }),
+  isLookUp: true,
   activity: () => 'Looking through your posts',
   run({ searches, withAddresses = false }, workspace) {
     workspace.steps.push({ label: 'Searched', detail: searches.join('; ') || 'The list of your posts' })

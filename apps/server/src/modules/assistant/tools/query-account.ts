@@ -20,6 +20,7 @@ function withRealIds(query: Query, catalog: FigureCatalog): Query {
 export const queryAccount = defineAssistantTool<Query>({
   description: "The app's own figures, cards and charts, over all of the account's history.",
   input: querySchema,
+  isLookUp: true,
   activity: ({ metrics = [] }) =>
     `Looking at your ${listOf(metrics.map(name => METRIC_WORDS[name].name)) || 'figures'}`,
   run(query, workspace) {

@@ -69,15 +69,18 @@ export const readPosts = defineAssistantTool({
     ids: z.array(z.string()).min(1).max(MOST_POSTS),
     withPicture: z.boolean().optional().describe("Also shows you the first one's picture"),
   }),
+  isLookUp: true,
   activity: ({ ids }) => `Reading ${ids.length === 1 ? 'the post' : `${ids.length} posts`}`,
   async run({ ids, withPicture }, workspace) {
     const { runtime, user, catalog, steps, pictures } = workspace
     const posts = ids.flatMap(id => catalog.post(id) ?? [])
     if (posts.length === 0) return 'No such post. Ids look like p1.'
     steps.push(...posts.map(post => ({ label: 'Read', detail: `“${excerptOf(post)}”` })))
-    const picture = withPicture && (await readPostPicture(runtime, user.id, posts[0]!.id))
-    if (picture) pictures.push({ type: 'file', data: picture.bytes, mediaType: picture.mediaType })
     const text = markAsData(posts.map(post => describePost(post, workspace)).join('\n'))
-    return withPicture && !picture ? `The picture is not available.\n${text}` : text
+    if (!withPicture || !pictures) return text
+    const picture = await readPostPicture(runtime, user.id, posts[0]!.id)
+    if (!picture) return `The picture is not available.\n${text}`
+    pictures.push({ type: 'file', data: picture.bytes, mediaType: picture.mediaType })
+    return text
   },
 })
