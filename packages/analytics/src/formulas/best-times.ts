@@ -59,7 +59,7 @@ function findPattern(scores: Map<Post, number>, by: PostGrouping): Pattern {
   return {
     groups: groups.map(({ label, score, posts }) => ({ label, score, posts: posts.length })),
     leader: ifClear(best, 1),
-    laggard: ifClear(worst, -1),
+    laggard: worst === best ? null : ifClear(worst, -1),
   }
 }
 
