@@ -38,7 +38,8 @@ async function withLength(response: Response): Promise<Response> {
 
 /**
  * What stands in front of the API: CORS, compression, the body limit, the web app and, in the demo, the simulators.
- * This is Hono because Elysia's Node adapter breaks socket upgrades and hangs after an oversized body.
+ * Elysia's own Node adapter (@elysia/node 1.4.6) can't stand here: it answers every socket upgrade itself, so
+ * socket.io never connects.
  */
 export function createHost({ api, appOrigins, simulators, takesExports }: HostedParts): Hono {
   const webApp = existsSync(PATHS.webApp) ? webAppRoutes() : undefined
