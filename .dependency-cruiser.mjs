@@ -1,5 +1,6 @@
 const SERVER = '^apps/server/src'
 const APP = '^apps/mobile/src'
+const FIXTURES = '\\.fixtures\\.tsx?$'
 
 /** From the ground up: a module imports only from those before it. */
 const MODULES = [
@@ -56,9 +57,15 @@ export default {
     ),
     forbid(
       'the-gallery-is-not-shipped',
-      { path: '^apps/mobile/', pathNot: [`${APP}/gallery/`, '\\.fixtures\\.tsx?$'] },
-      { path: [`${APP}/gallery/`, '\\.fixtures\\.tsx?$'] },
+      { path: '^apps/mobile/', pathNot: [`${APP}/gallery/`, FIXTURES] },
+      { path: [`${APP}/gallery/`, FIXTURES] },
     ),
+    forbid(
+      'contents-read-no-server',
+      { path: ['Content\\.tsx$', FIXTURES] },
+      { path: `${APP}/api/`, reachable: true },
+    ),
+    forbid('contents-have-fixtures', { path: FIXTURES }, { path: 'Content\\.tsx$', reachable: false }),
     forbid(
       'shared-app-code-knows-no-feature',
       { path: `${APP}/(components|lib|services|theme)/` },

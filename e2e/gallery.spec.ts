@@ -14,6 +14,7 @@ test('every state in the fixtures draws, and is accessible', async ({ page }) =>
 
   for (const state of states) {
     await showState(page, state)
+    await expect(page.getByRole('dialog')).toHaveCount(/sheet/i.test(state) ? 1 : 0)
     await audit(page, state, page.locator('[role=main]'))
     expect.soft(crashes.splice(0), `${state}, uncaught errors`).toEqual([])
   }

@@ -1,77 +1,18 @@
 import { randomUUID } from 'node:crypto'
 
+import { CHARTS, figure, WORDS_AND_DRAFTS } from '../apps/mobile/src/gallery/sample-results.ts'
 import { expect, screenshot, test } from './support/fixtures.ts'
 
-const figure = (label, value, more = {}) => ({
-  label,
-  measure: 'likes',
-  value,
-  display: value.toLocaleString('en-US'),
-  ...more,
-})
-
 const EVERY_BLOCK = [
-  { type: 'text', text: 'Reels do best: <b>1,840</b> likes each.' },
-  {
-    type: 'figures',
-    figures: [
-      figure('Likes', 1840, { trend: 'up', note: '+12% on last month' }),
-      figure('Saves', 96, { trend: 'down' }),
-    ],
-  },
-  {
-    type: 'posts',
-    posts: [
-      {
-        id: 'gone',
-        excerpt: 'A post whose picture cannot be had',
-        mediaType: 'reel',
-        postedOn: 'Jan 4, 2027',
-        permalink: 'https://www.instagram.com/p/abc/',
-        figures: [figure('Likes', 1840)],
-      },
-    ],
-  },
-  {
-    type: 'bars',
-    title: 'Likes by format',
-    bars: [figure('Reels', 1840, { note: '12 posts' }), figure('Photos', 610)],
-  },
-  {
-    type: 'line',
-    title: 'Followers',
-    summary: 'From 90 to 120',
-    points: [90, 96, 95, 108, 120].map((value, day) => ({ label: `Jan ${day + 1}`, value, isEstimate: day < 2 })),
-  },
-  {
-    type: 'heatmap',
-    title: 'By day and hour',
-    summary: 'Best on Tuesday at 18:00',
-    cells: [
-      { weekday: 2, hour: 18, value: 5, posts: 4 },
-      { weekday: 6, hour: 9, value: 2, posts: 3 },
-    ],
-  },
-  { type: 'heading', text: 'What to try' },
-  {
-    type: 'list',
-    isRanked: true,
-    items: [{ title: 'Post on Tuesdays', detail: 'They beat every other day.' }, { title: 'Open with a question' }],
-  },
+  { type: 'text', text: 'Markup stays text: <b>1,840</b>.' },
+  ...CHARTS,
   {
     type: 'prose',
     markdown:
-      '## Next\n\nSee [your reel](https://www.instagram.com/p/abc/), not [this](https://www.instagram.com/p/abc/?secret=1).\n\n1. **Film** it\n2. *Post* it\n\n| Day | Idea |\n|---|---|\n| Mon | Rest |',
+      'See [your reel](https://www.instagram.com/p/abc/), not [this](https://www.instagram.com/p/abc/?secret=1).' +
+      '\n\n1. **Film** it\n2. *Post* it',
   },
-  { type: 'draft', label: 'Email', subject: 'A collaboration', text: 'Hello,\nI bake bread.' },
-  { type: 'note', tone: 'caution', text: 'Two posts are left out.' },
-  {
-    type: 'offer',
-    label: 'Open the caption generator',
-    opens: 'tool',
-    toolId: 'caption-generator',
-    values: { topic: 'rye & oats' },
-  },
+  ...WORDS_AND_DRAFTS,
 ]
 
 async function openResult(page, blocks) {
@@ -100,7 +41,7 @@ test("every kind of block is drawn, charts have words, and only a result's own p
   await expect(page.getByText('<b>1,840</b>')).toBeVisible()
   await expect(page.getByRole('img', { name: 'Best on Tuesday at 18:00' })).toBeVisible()
   await expect(page.getByRole('img', { name: 'From 90 to 120' }).locator('[stroke-dasharray]')).toHaveCount(1)
-  await expect(page.getByRole('link')).toHaveText([/A post whose picture cannot be had/, 'your reel'])
+  await expect(page.getByRole('link')).toHaveText([/Three days for one rye loaf/, 'your reel'])
   await screenshot(page, 'blocks')
 
   await page.getByRole('button', { name: 'Copy Email' }).click()

@@ -1,5 +1,5 @@
-import { AxeBuilder } from '@axe-core/playwright'
 import { expect } from '@playwright/test'
+import axe from 'axe-core'
 
 const TARGETS = 'input, textarea, select, [role=button], [role=link], [role=radio], [role=switch], [role=menuitem]'
 const THUMB = 44
@@ -22,17 +22,18 @@ function smallTargets(page) {
 /** Once `sign` shows that the screen has loaded, runs every axe rule on it, checks contrast in both themes, and measures its targets. */
 export async function audit(page, screen, sign) {
   await expect(sign).toBeVisible()
+  // Once for each page, since loading axe costs more than a run.
+  if (await page.evaluate(() => !globalThis.axe)) await page.evaluate(axe.source)
   for (const colorScheme of ['dark', 'light']) {
     await page.emulateMedia({ colorScheme })
     await expect(page.locator('[role=main]').filter({ visible: true }).last()).toHaveCSS(
       'background-color',
       colorScheme === 'dark' ? 'rgb(20, 20, 20)' : 'rgb(255, 255, 255)',
     )
-    // Legacy mode spares a second browser page for each run. It differs only for frames, and the app has none.
-    const { violations } = await new AxeBuilder({ page })
-      .setLegacyMode()
-      .options({ resultTypes: ['violations'], ...(colorScheme === 'dark' && { runOnly: ['color-contrast'] }) })
-      .analyze()
+    const violations = await page.evaluate(
+      options => globalThis.axe.run(options).then(results => results.violations),
+      { resultTypes: ['violations'], ...(colorScheme === 'dark' && { runOnly: ['color-contrast'] }) },
+    )
     const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')
     expect
       .soft(

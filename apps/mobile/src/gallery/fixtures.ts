@@ -1,6 +1,7 @@
 import type { ComponentType, ReactElement } from 'react'
 import { createElement } from 'react'
 
+import type { Loadable } from '@/components'
 import type { PageProps } from '@/components/common/page'
 import { Page } from '@/components/common/page'
 import type { PagedQuery } from '@/lib/use-paged-query'
@@ -20,6 +21,18 @@ export function defineFixtures<Props extends object>(
       return [name, page ? createElement(Page, page, content) : content]
     }),
   )
+}
+
+const SETTLED = { error: null, isPaused: false, isFetching: false, refetch: async () => {} }
+
+export function loaded<Data>(data: Data): Loadable<Data> {
+  return { ...SETTLED, data }
+}
+
+export const NOT_LOADED: Loadable<never> = {
+  ...SETTLED,
+  data: undefined,
+  error: { message: "The server can't be reached. Please try again." },
 }
 
 /** What a paged list is given once its only page has been read. */

@@ -1,6 +1,6 @@
 import type { Block, Figure, Result } from '@iaa/contracts'
 
-function figure(label: string, value: number, more: Partial<Figure> = {}): Figure {
+export function figure(label: string, value: number, more: Partial<Figure> = {}): Figure {
   return { label, measure: 'likes', value, display: value.toLocaleString('en-US'), ...more }
 }
 
@@ -86,5 +86,23 @@ export const CHARTS: Block[] = [
       { weekday: 2, hour: 18, value: 5, posts: 4 },
       { weekday: 6, hour: 9, value: 2, posts: 3 },
     ],
+  },
+]
+
+export const WORDS_AND_DRAFTS: Block[] = [
+  { type: 'heading', text: 'What to try' },
+  {
+    type: 'list',
+    isRanked: true,
+    items: [{ title: 'Post on Tuesdays', detail: 'They beat every other day.' }, { title: 'Open with a question' }],
+  },
+  { type: 'draft', label: 'Email', subject: 'A collaboration', text: 'Hello,\nI bake bread.' },
+  { type: 'note', tone: 'caution', text: 'Two posts are left out.' },
+  {
+    type: 'offer',
+    label: 'Open the caption generator',
+    opens: 'tool',
+    toolId: 'caption-generator',
+    values: { topic: 'rye & oats' },
   },
 ]

@@ -8,7 +8,11 @@ interface QueryProgress {
   error: { message: string } | null
   isPaused: boolean
   isFetching: boolean
-  refetch: () => unknown
+  refetch: () => Promise<unknown>
+}
+
+export interface Loadable<Data> extends QueryProgress {
+  data: Data | undefined
 }
 
 /** What stands in for a query that has no data yet. */
@@ -34,7 +38,7 @@ export function QueryState<Data>({
   query,
   children,
 }: {
-  query: QueryProgress & { data: Data | undefined }
+  query: Loadable<Data>
   children: (data: Data) => ReactNode
 }): ReactNode {
   return query.data === undefined ? <QueryPlaceholder query={query} /> : children(query.data)

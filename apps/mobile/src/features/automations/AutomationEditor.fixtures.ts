@@ -1,26 +1,28 @@
-import type { Automation, AutomationInput, AutomationPreview } from '@iaa/contracts'
+import type { Automation, AutomationPreview } from '@iaa/contracts'
 import { noop } from 'es-toolkit'
-import type { ComponentProps } from 'react'
-import { createFormControl } from 'react-hook-form'
+import type { ComponentProps, ReactNode } from 'react'
+import { createElement } from 'react'
 
 import { defineFixtures } from '@/gallery/fixtures'
 import { sampleAutomation, TAKING_OFF } from '@/gallery/sample-automations'
+import { useSampleForm } from '@/gallery/use-sample-form'
 
 import { AutomationEditorContent } from './AutomationEditorContent'
 import type { AutomationDraft } from './draft'
-import { draftFromLink, draftOf } from './draft'
+import { draftFromLink, draftOf, draftSchema } from './draft'
 
-function stateOf(
-  draft: AutomationDraft,
-  preview: Partial<AutomationPreview>,
-  saved?: Automation,
-): ComponentProps<typeof AutomationEditorContent> {
+interface State extends Omit<ComponentProps<typeof AutomationEditorContent>, 'control'> {
+  draft: AutomationDraft
+  isSubmitted?: boolean
+}
+
+function stateOf(draft: AutomationDraft, preview: Partial<AutomationPreview>, saved?: Automation): State {
   const forecast = {
     runsOut: false,
     summary: 'With your other automations, a full month takes about 34 of your 100 runs, plus any alerts.',
   }
   return {
-    control: createFormControl<AutomationDraft, unknown, AutomationInput>({ defaultValues: draft }).control,
+    draft,
     saved,
     preview: {
       data: { sentence: '', nextRuns: [], hindrance: null, replay: null, forecast, ...preview },
@@ -55,7 +57,13 @@ const reachDrop = draftFromLink({
   instructions: 'Say what changed.',
 })
 
-export default defineFixtures(AutomationEditorContent, {
+function Editor({ draft, isSubmitted, ...props }: State): ReactNode {
+  const { control } = useSampleForm(draftSchema, draft, isSubmitted)
+  return createElement(AutomationEditorContent, { ...props, control })
+}
+
+export default defineFixtures(Editor, {
+  refused: { ...stateOf(draftFromLink({}), {}), isSubmitted: true },
   blank: stateOf(draftFromLink({}), { nextRuns: ['Tomorrow, 9:00 AM', 'Fri, Jan 8, 9:00 AM', 'Sat, Jan 9, 9:00 AM'] }),
   takingOff: stateOf(
     draftOf(TAKING_OFF),

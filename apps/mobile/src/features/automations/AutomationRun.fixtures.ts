@@ -1,28 +1,14 @@
 import type { AutomationRun, Block } from '@iaa/contracts'
 import { noop } from 'es-toolkit'
 
-import { defineFixtures } from '@/gallery/fixtures'
+import { defineFixtures, loaded } from '@/gallery/fixtures'
+import { sampleRun } from '@/gallery/sample-automations'
 import { resultOf } from '@/gallery/sample-results'
 
 import { AutomationRunContent } from './AutomationRunContent'
 
 function runOf(summary: string, ...blocks: Block[]): AutomationRun {
-  return {
-    id: 'run',
-    automationId: null,
-    kind: 'briefing',
-    name: 'Daily briefing',
-    cause: 'schedule',
-    status: 'done',
-    problem: null,
-    summary,
-    countsToQuota: true,
-    dueAt: '2027-01-06T08:00:00Z',
-    startedAt: '2027-01-06T08:00:00Z',
-    happenedOn: 'Jan 6, 8:00 AM',
-    lateFrom: null,
-    output: blocks.length > 0 ? { ...resultOf(...blocks), answeredBy: 'analyst' } : null,
-  }
+  return sampleRun(summary, { output: { ...resultOf(...blocks), answeredBy: 'analyst' } })
 }
 
 const news = runOf(
@@ -50,27 +36,19 @@ const news = runOf(
   { type: 'offer', opens: 'growthThreshold', label: 'Alert me past 250 instead', values: {} },
 )
 
-export default defineFixtures(
-  AutomationRunContent,
-  {
-    news: { run: news, onAsk: noop },
-    quiet: {
-      run: runOf('A quiet day', {
-        type: 'text',
-        text: 'You gained 36 followers since yesterday, which is normal for you.',
-      }),
-      onAsk: noop,
-    },
-    skipped: {
-      run: {
-        ...runOf("You had used all 50 of this month's automation runs."),
-        status: 'skipped',
-        problem: 'quota',
-        countsToQuota: false,
-      },
-      remedy: { label: 'See your plan', onPress: noop },
-      onAsk: noop,
-    },
-  },
-  { kind: 'detail', title: 'Daily briefing' },
-)
+const actions = { onAsk: noop, onReport: noop }
+const skipped = sampleRun("You had used all 50 of this month's automation runs.", {
+  status: 'skipped',
+  problem: 'quota',
+  countsToQuota: false,
+})
+const quiet = runOf('A quiet day', {
+  type: 'text',
+  text: 'You gained 36 followers since yesterday, which is normal for you.',
+})
+
+export default defineFixtures(AutomationRunContent, {
+  news: { ...actions, run: loaded(news) },
+  quiet: { ...actions, run: loaded(quiet) },
+  skipped: { ...actions, run: loaded(skipped), remedy: { label: 'See your plan', onPress: noop } },
+})

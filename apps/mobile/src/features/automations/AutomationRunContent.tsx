@@ -1,10 +1,22 @@
-import type { AutomationRun, RunCause } from '@iaa/contracts'
+import type { AutomationRun, Result, RunCause } from '@iaa/contracts'
 import { toPlainText } from '@iaa/contracts'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import type { ReactNode } from 'react'
 
-import { Button, Column, CopyButton, Inline, ResultView, Spinner, StatusDot, Text } from '@/components'
-import { ReportAction } from '@/features/report/ReportAction'
+import type { Loadable } from '@/components'
+import {
+  Button,
+  Column,
+  CopyButton,
+  Inline,
+  Page,
+  QueryState,
+  ReportButton,
+  ResultView,
+  Spinner,
+  StatusDot,
+  Text,
+} from '@/components'
 
 import { RUN_STATUSES } from './looks'
 
@@ -15,17 +27,20 @@ const CAUSES: Record<RunCause, string> = {
 }
 
 interface Props {
-  run: AutomationRun
+  run: Loadable<AutomationRun>
+  banner?: ReactNode
   /** What the creator can do about a run that was skipped or failed. */
   remedy?: { label: string; onPress: () => void }
   onAsk: () => void
+  onReport: (result: Result) => void
 }
 
-export function AutomationRunContent({
+function Body({
   run: { kind, status, cause, summary, output, countsToQuota, lateFrom },
   remedy,
   onAsk,
-}: Props): ReactNode {
+  onReport,
+}: Omit<Props, 'run'> & { run: AutomationRun }): ReactNode {
   const { label, tone } = RUN_STATUSES[status]
   if (status === 'queued' || status === 'running')
     return <Spinner label={status === 'queued' ? 'Getting the latest from Instagram…' : 'Working it out…'} />
@@ -48,8 +63,8 @@ export function AutomationRunContent({
           result={output}
           actions={
             <>
-              <CopyButton kind="quiet" text={toPlainText(output)} />
-              <ReportAction source="automation" result={output} />
+              <CopyButton kind="icon" text={toPlainText(output)} />
+              <ReportButton onPress={() => onReport(output)} />
             </>
           }
         />
@@ -61,5 +76,14 @@ export function AutomationRunContent({
         )}
       </Inline>
     </>
+  )
+}
+
+export function AutomationRunContent({ run, banner, ...rest }: Props): ReactNode {
+  return (
+    <Page kind="detail" title={run.data?.name ?? 'Run'} subtitle={run.data?.happenedOn} backTo="/automations">
+      {run.data?.problem === 'connection' && banner}
+      <QueryState query={run}>{data => <Body run={data} {...rest} />}</QueryState>
+    </Page>
   )
 }

@@ -5,8 +5,8 @@ import type { ReactNode } from 'react'
 import { useEffect } from 'react'
 
 import { getAutomationRunOptions, markAutomationRunReadMutation } from '@/api/@tanstack/react-query.gen'
-import { Page, QueryState } from '@/components'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
+import { openReport } from '@/features/results/ReportSheet'
 import { refreshTopics } from '@/lib/query-client'
 
 import { AutomationRunContent } from './AutomationRunContent'
@@ -42,17 +42,12 @@ export function AutomationRunScreen(): ReactNode {
   }, [hasOutput, id, markRead])
 
   return (
-    <Page kind="detail" title={query.data?.name ?? 'Run'} subtitle={query.data?.happenedOn} backTo="/automations">
-      {query.data?.problem === 'connection' && <ReconnectBanner />}
-      <QueryState query={query}>
-        {run => (
-          <AutomationRunContent
-            run={run}
-            remedy={remedyFor(run)}
-            onAsk={() => router.push({ pathname: '/chat/new', params: { about: 'automationRun', id } })}
-          />
-        )}
-      </QueryState>
-    </Page>
+    <AutomationRunContent
+      run={query}
+      banner={<ReconnectBanner />}
+      remedy={query.data && remedyFor(query.data)}
+      onAsk={() => router.push({ pathname: '/chat/new', params: { about: 'automationRun', id } })}
+      onReport={result => openReport('automation', result)}
+    />
   )
 }

@@ -1,8 +1,9 @@
-import type { Usage } from '@iaa/contracts'
+import type { Automation, AutomationList, AutomationRunSummary, Usage } from '@iaa/contracts'
 import { noop } from 'es-toolkit'
 
-import { defineFixtures } from '@/gallery/fixtures'
-import { sampleAutomation, TAKING_OFF } from '@/gallery/sample-automations'
+import type { Loadable } from '@/components'
+import { defineFixtures, loaded, loadedPage } from '@/gallery/fixtures'
+import { sampleAutomation, sampleRun, TAKING_OFF } from '@/gallery/sample-automations'
 
 import { AutomationsContent } from './AutomationsContent'
 
@@ -29,47 +30,49 @@ function usageOf(used: number, limit: number): Pick<Usage, 'automationRuns' | 'r
   return { automationRuns: { used, limit }, resetsOn: 'Feb 1, 2027' }
 }
 
-const actions = { isOnline: true, onOpen: noop, onFlip: noop, onThreshold: noop, onCreate: noop }
+const runs: AutomationRunSummary[] = [
+  sampleRun('Growth has stepped up: +160 a day, from +39'),
+  sampleRun("The AI model didn't answer.", { name: 'Idea of the day', status: 'failed', problem: 'model' }),
+].map((run, position) => ({ ...run, position }))
+const locked = { state: 'locked', lock: { kind: 'tier', plan: 'pro', feature: 'Engagement alert' } } as const
 
-export default defineFixtures(
-  AutomationsContent,
-  {
-    full: {
-      ...actions,
-      usage: usageOf(23, 100),
-      list: { plan: 'pro', builtIn: [briefing, growth, engagement], custom: [TAKING_OFF, ideas] },
-    },
-    noisyThreshold: {
-      ...actions,
-      usage: usageOf(31, 50),
-      list: {
-        plan: 'free',
-        builtIn: [
-          briefing,
-          { ...growth, betterThreshold: 250 },
-          { ...engagement, state: 'locked', lock: { kind: 'tier', plan: 'pro', feature: 'Engagement alert' } },
-        ],
-        custom: [],
-      },
-    },
-    snapshot: {
-      ...actions,
-      usage: usageOf(0, 50),
-      list: {
-        plan: 'free',
-        builtIn: [briefing, growth].map(automation => ({ ...automation, state: 'snapshot' as const })),
-        custom: [],
-      },
-    },
-    outOfRuns: {
-      ...actions,
-      usage: usageOf(50, 50),
-      list: {
-        plan: 'free',
-        builtIn: [briefing, growth].map(automation => ({ ...automation, resumesOn: 'Feb 1, 2027' })),
-        custom: [],
-      },
-    },
+const idle = {
+  runs: loadedPage<AutomationRunSummary>([]),
+  isOnline: true,
+  onOpen: noop,
+  onOpenRun: noop,
+  onFlip: noop,
+  onThreshold: noop,
+  onCreate: noop,
+}
+const onFree = (...builtIn: Automation[]): Loadable<AutomationList> => loaded({ plan: 'free', builtIn, custom: [] })
+
+export default defineFixtures(AutomationsContent, {
+  full: {
+    ...idle,
+    usage: usageOf(23, 100),
+    list: loaded<AutomationList>({ plan: 'pro', builtIn: [briefing, growth, engagement], custom: [TAKING_OFF, ideas] }),
+    runs: loadedPage(runs),
   },
-  { kind: 'root', title: 'Automations' },
-)
+  noisyThreshold: {
+    ...idle,
+    usage: usageOf(31, 50),
+    list: onFree(briefing, { ...growth, betterThreshold: 250 }, { ...engagement, ...locked }),
+  },
+  snapshot: {
+    ...idle,
+    usage: usageOf(0, 50),
+    list: onFree({ ...briefing, state: 'snapshot' }, { ...growth, state: 'snapshot', lastCheck: null }),
+  },
+  disconnected: {
+    ...idle,
+    usage: usageOf(12, 50),
+    list: onFree({ ...briefing, state: 'disconnected' }, { ...growth, state: 'disconnected' }),
+    runs: loadedPage(runs.slice(0, 1)),
+  },
+  outOfRuns: {
+    ...idle,
+    usage: usageOf(50, 50),
+    list: onFree({ ...briefing, resumesOn: 'Feb 1, 2027' }, { ...growth, resumesOn: 'Feb 1, 2027' }),
+  },
+})

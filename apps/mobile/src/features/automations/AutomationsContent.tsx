@@ -1,61 +1,19 @@
-import type { Automation, AutomationList, AutomationRunSummary, Usage } from '@iaa/contracts'
-import { describeTrigger, PLANS } from '@iaa/contracts'
+import type { AutomationList, AutomationRunSummary, Usage } from '@iaa/contracts'
+import { PLANS } from '@iaa/contracts'
+import History from 'lucide-react-native/icons/history'
 import Lock from 'lucide-react-native/icons/lock'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
-import { Fragment } from 'react'
 
-import { Button, Column, Icon, Meter, Row, Section, StatusDot, Text, Toggle } from '@/components'
+import type { Loadable } from '@/components'
+import { Button, Column, Meter, Page, PagedList, QueryState, Row, Section, StatusDot, Text } from '@/components'
+import type { PagedQuery } from '@/lib/use-paged-query'
 import { SPACE } from '@/theme'
 
-import { AutomationStatus } from './AutomationStatus'
-import { GrowthThreshold } from './GrowthThreshold'
-import { iconOf, RUN_STATUSES } from './looks'
+import type { RowActions } from './AutomationRows'
+import { AutomationRows } from './AutomationRows'
+import { RUN_STATUSES } from './looks'
 import { hasRoom } from './room'
-
-interface RowActions {
-  isOnline: boolean
-  onOpen: (automation: Automation) => void
-  onFlip: (id: string, isEnabled: boolean) => void
-  onThreshold: (id: string, threshold: number, onFailed?: () => void) => void
-}
-
-function AutomationRows({
-  automations,
-  isOnline,
-  onOpen,
-  onFlip,
-  onThreshold,
-}: RowActions & { automations: Automation[] }): ReactNode {
-  return automations.map(automation => {
-    const { id, name, trigger, lock, isEnabled, threshold, betterThreshold } = automation
-    return (
-      <Fragment key={id}>
-        <Row
-          icon={iconOf(automation)}
-          title={name}
-          detail={describeTrigger(trigger)}
-          onPress={() => onOpen(automation)}
-          trailing={lock ? <Icon icon={Lock} size={16} tone="secondary" /> : undefined}
-          control={
-            !lock && <Toggle label={name} isOn={isEnabled} disabled={!isOnline} onChange={isOn => onFlip(id, isOn)} />
-          }
-        >
-          <AutomationStatus automation={automation} />
-        </Row>
-        {threshold !== null && !lock && (
-          <GrowthThreshold
-            key={threshold}
-            threshold={threshold}
-            better={betterThreshold}
-            isEditable={isOnline}
-            onChange={(next, onFailed) => onThreshold(id, next, onFailed)}
-          />
-        )}
-      </Fragment>
-    )
-  })
-}
 
 type RunUsage = Pick<Usage, 'automationRuns' | 'resetsOn'>
 
@@ -73,18 +31,20 @@ function Quota({ usage: { automationRuns, resetsOn } }: { usage: RunUsage }): Re
   )
 }
 
-interface Props extends RowActions {
+interface OverviewProps extends RowActions {
   list: AutomationList
+  banner?: ReactNode
   usage: RunUsage | undefined
-  onCreate: () => void
+  onCreate: (list: AutomationList) => void
 }
 
 /** Everything above the run history. */
-export function AutomationsContent({ list, usage, onCreate, ...actions }: Props): ReactNode {
+function Overview({ list, banner, usage, onCreate, ...actions }: OverviewProps): ReactNode {
   const { builtIn, custom, plan } = list
   const customLimit = PLANS[plan].customAutomations
   return (
-    <Column gap="lg">
+    <Column gap="lg" style={{ paddingTop: SPACE.sm }}>
+      {banner}
       {usage && <Quota usage={usage} />}
       <Section title="Built in">
         {builtIn.some(({ state }) => state === 'snapshot') && (
@@ -108,15 +68,16 @@ export function AutomationsContent({ list, usage, onCreate, ...actions }: Props)
           kind="secondary"
           icon={hasRoom(list) ? Plus : Lock}
           label="New automation"
-          onPress={onCreate}
+          onPress={() => onCreate(list)}
           style={{ marginTop: SPACE.md }}
         />
       </Section>
+      <Section title="Run history" />
     </Column>
   )
 }
 
-export function RunRow({
+function RunRow({
   run: { name, summary, status, happenedOn },
   onPress,
 }: {
@@ -128,5 +89,32 @@ export function RunRow({
     <Row title={name} detail={summary ?? undefined} onPress={onPress}>
       <StatusDot tone={tone} label={`${label} · ${happenedOn}`} />
     </Row>
+  )
+}
+
+interface Props extends Omit<OverviewProps, 'list'> {
+  list: Loadable<AutomationList>
+  runs: PagedQuery<AutomationRunSummary>
+  onOpenRun: (id: string) => void
+}
+
+export function AutomationsContent({ list, runs, onOpenRun, ...overview }: Props): ReactNode {
+  return (
+    <Page kind="root" title="Automations" scrolls={false}>
+      <QueryState query={list}>
+        {automations => (
+          <PagedList
+            query={runs}
+            header={<Overview list={automations} {...overview} />}
+            renderItem={run => <RunRow run={run} onPress={() => onOpenRun(run.id)} />}
+            empty={{
+              icon: History,
+              title: 'No runs yet',
+              detail: 'Each run appears here with what it found. Open an automation to run it now.',
+            }}
+          />
+        )}
+      </QueryState>
+    </Page>
   )
 }

@@ -1,25 +1,20 @@
 import type { ChatMessage, ChatThread, Result } from '@iaa/contracts'
 import { toPlainText } from '@iaa/contracts'
 import { noop } from 'es-toolkit'
-import type { ComponentProps, ReactElement } from 'react'
+import type { ComponentProps } from 'react'
 import { createElement } from 'react'
 
 import { defineFixtures, loadedPage } from '@/gallery/fixtures'
+import { sampleComposer } from '@/gallery/sample-composer'
 import { DEAL_ADVICE, resultOf } from '@/gallery/sample-results'
 
 import type { ComposerProps } from './ComposerContent'
-import { ComposerContent } from './ComposerContent'
 import { NewThreadContent } from './NewThreadContent'
 import { ReplyUnderWay } from './ReplyUnderWay'
 import { ThreadContent } from './ThreadContent'
 import { ThreadsContent } from './ThreadsContent'
 
 const AT = '2027-01-06T09:00:00Z'
-
-function composer(changes: Partial<ComposerProps> = {}): ReactElement {
-  const idle = { draft: '', placeholder: 'Ask about your account', isOnline: true, isSending: false, creditsLeft: 180 }
-  return createElement(ComposerContent, { ...idle, onEdit: noop, onSend: noop, ...changes })
-}
 
 function message(role: ChatMessage['role'], changes: Partial<ChatMessage>): ChatMessage {
   const blank = { threadId: 'thread', text: '', nextDelta: 0, result: null, failure: null, createdAt: AT }
@@ -35,13 +30,14 @@ function thread(
     title: 'Is this offer low?',
     messages: [message('user', { text: question }), message('assistant', reply)],
     header: null,
-    composer: composer({ placeholder: 'Ask a follow-up', ...composing }),
+    composer: sampleComposer({ placeholder: 'Ask a follow-up', ...composing }),
     isOnline: true,
     renderUnderWay: ({ text }) => createElement(ReplyUnderWay, { text, activity: 'Comparing your reels' }),
     onAsk: noop,
     onDelete: noop,
     onMakeTool: noop,
     onReachOldest: noop,
+    onReport: noop,
     onRetry: noop,
   }
 }
@@ -62,14 +58,14 @@ const threads: ChatThread[] = ['Is this offer low?', ...STARTERS].map((title, in
   updatedAt: AT,
   updatedOn: `Jan ${6 - index}, 2027, 9:00 AM`,
 }))
-const list = { composer: composer(), isOnline: true, onStart: noop, onOpen: noop, onDelete: noop }
+const list = { composer: sampleComposer(), isOnline: true, onStart: noop, onOpen: noop, onDelete: noop }
 
 export default {
   ...defineFixtures(ThreadsContent, {
     'no threads': { ...list, threads: loadedPage([]) },
     'threads': { ...list, threads: loadedPage(threads) },
   }),
-  ...defineFixtures(NewThreadContent, { new: { starters: STARTERS, composer: composer(), onAsk: noop } }),
+  ...defineFixtures(NewThreadContent, { new: { starters: STARTERS, composer: sampleComposer(), onAsk: noop } }),
   ...defineFixtures(ThreadContent, {
     'answered': thread(
       OFFER,

@@ -1,12 +1,11 @@
-import type { ChatMessage } from '@iaa/contracts'
+import type { ChatMessage, Result } from '@iaa/contracts'
 import CircleAlert from 'lucide-react-native/icons/circle-alert'
 import Wrench from 'lucide-react-native/icons/wrench'
 import type { ReactNode } from 'react'
 import { memo } from 'react'
 import { View } from 'react-native'
 
-import { Banner, CopyButton, IconButton, ResultView, Text } from '@/components'
-import { ReportAction } from '@/features/report/ReportAction'
+import { Banner, CopyButton, IconButton, ReportButton, ResultView, Text } from '@/components'
 import { CORNER, SPACE, themedStyles } from '@/theme'
 
 const useStyles = themedStyles(palette => ({
@@ -27,6 +26,7 @@ export interface MessageHandlers {
   renderUnderWay: (reply: ChatMessage) => ReactNode
   onRetry: (messageId: string) => void
   onMakeTool: (replyId: string) => void
+  onReport: (result: Result) => void
 }
 
 interface Props extends MessageHandlers {
@@ -35,7 +35,7 @@ interface Props extends MessageHandlers {
   isAsked?: boolean
 }
 
-function Reply({ message, isAsked, renderUnderWay, onRetry, onMakeTool }: Props): ReactNode {
+function Reply({ message, isAsked, renderUnderWay, onRetry, onMakeTool, onReport }: Props): ReactNode {
   const { id, status, text, result, failure } = message
   if (status === 'sending') return renderUnderWay(message)
   if (!result)
@@ -54,7 +54,7 @@ function Reply({ message, isAsked, renderUnderWay, onRetry, onMakeTool }: Props)
       {isAsked ? (
         <IconButton kind="quiet" icon={Wrench} label="Make this a tool" onPress={() => onMakeTool(id)} />
       ) : null}
-      <ReportAction source="chat" result={result} />
+      <ReportButton onPress={() => onReport(result)} />
     </>
   )
   return <ResultView result={result} actions={actions} />

@@ -1,4 +1,4 @@
-import type { ChatMessage } from '@iaa/contracts'
+import type { ChatMessage, Result } from '@iaa/contracts'
 import { useMutation, useQuery } from '@tanstack/react-query'
 import { useLocalSearchParams } from 'expo-router'
 import MessageCircleOff from 'lucide-react-native/icons/message-circle-off'
@@ -13,6 +13,7 @@ import {
 } from '@/api/@tanstack/react-query.gen'
 import { NextPageState, Notice, Page, QueryPlaceholder } from '@/components'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
+import { openReport } from '@/features/results/ReportSheet'
 import { useIsOnline } from '@/lib/connectivity'
 import { goBack } from '@/lib/navigation'
 import { loadNextPage, usePagedItems, usePagedQuery } from '@/lib/use-paged-query'
@@ -27,6 +28,7 @@ import { useDeleteThread } from './use-delete-thread'
 import { useSender } from './use-sender'
 
 const leave = (): void => goBack('/chat')
+const report = (result: Result): void => openReport('chat', result)
 const renderUnderWay = (reply: ChatMessage): ReactNode => <StreamedReply key={reply.id} reply={reply} />
 
 function StreamedReply({ reply }: { reply: ChatMessage }): ReactNode {
@@ -83,6 +85,7 @@ export function Thread({ id }: { id: string }): ReactNode {
       onDelete={() => void deleteThread(id, title)}
       onMakeTool={makeToolOf}
       onReachOldest={() => void loadNextPage(history)}
+      onReport={report}
       onRetry={retryReply}
     />
   )

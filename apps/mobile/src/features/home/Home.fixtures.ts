@@ -1,7 +1,8 @@
 import type { Home } from '@iaa/contracts'
-import { noop } from 'es-toolkit'
+import { asyncNoop, noop } from 'es-toolkit'
 
 import { defineFixtures } from '@/gallery/fixtures'
+import { sampleComposer } from '@/gallery/sample-composer'
 import { SAMPLE_TILES } from '@/gallery/sample-posts'
 import { resultOf } from '@/gallery/sample-results'
 
@@ -42,7 +43,7 @@ const overview: Home['overview'] = {
   staleNotice: null,
 }
 
-const home: Home = {
+const home: Home & { username: string } = {
   username: 'slowkiln.studio',
   overview,
   usage: {
@@ -61,14 +62,10 @@ const stale: Home['overview'] = {
   staleNotice:
     'Your Instagram was last read 5 days ago (Jan 20, 8:00 AM). Posts, likes and followers since then are missing.',
 }
-const idle = { isSyncing: false, onSync: noop, onOpen: noop, children: null }
+const idle = { composer: sampleComposer(), isOnline: true, isSyncing: false, onSync: asyncNoop, onOpen: noop }
 
-export default defineFixtures(
-  HomeContent,
-  {
-    full: { ...idle, home },
-    stale: { ...idle, home: { ...home, overview: stale } },
-    syncing: { ...idle, home: { ...home, overview: null } },
-  },
-  { kind: 'root', title: 'Home', subtitle: '@slowkiln.studio' },
-)
+export default defineFixtures(HomeContent, {
+  full: { ...idle, home },
+  stale: { ...idle, home: { ...home, overview: stale } },
+  syncing: { ...idle, home: { ...home, overview: null } },
+})

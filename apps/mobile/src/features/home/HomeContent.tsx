@@ -2,13 +2,28 @@ import type { Home } from '@iaa/contracts'
 import { PLANS } from '@iaa/contracts'
 import CalendarClock from 'lucide-react-native/icons/calendar-clock'
 import History from 'lucide-react-native/icons/history'
+import Inbox from 'lucide-react-native/icons/inbox'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import Wrench from 'lucide-react-native/icons/wrench'
 import type { ReactNode } from 'react'
 import { StyleSheet, View } from 'react-native'
 
-import { Banner, Button, Column, Inline, Meter, ResultView, Section, Spinner, Text } from '@/components'
+import {
+  Avatar,
+  Banner,
+  Button,
+  Column,
+  IconButton,
+  Inline,
+  Meter,
+  Page,
+  ResultView,
+  Section,
+  Spinner,
+  Tappable,
+  Text,
+} from '@/components'
 import { TileRow } from '@/features/posts/Tile'
 import { SPACE } from '@/theme'
 
@@ -26,28 +41,31 @@ const styles = StyleSheet.create({
 })
 
 interface Props {
-  home: Home
+  home: Home & { username: string }
+  banners?: ReactNode
+  composer: ReactNode
+  isOnline: boolean
   isSyncing: boolean
-  /** Absent while offline. */
-  onSync?: () => void
+  onSync: () => Promise<unknown>
   onOpen: (path: string) => void
   /** Shown last, once there are numbers. */
-  children: ReactNode
+  children?: ReactNode
 }
 
 function LastSync({
   syncedOn,
+  isOnline,
   isSyncing,
   onSync,
-}: Pick<Props, 'isSyncing' | 'onSync'> & { syncedOn: string }): ReactNode {
-  return onSync ? (
+}: Pick<Props, 'isOnline' | 'isSyncing' | 'onSync'> & { syncedOn: string }): ReactNode {
+  return isOnline ? (
     <Button
       kind="quiet"
       icon={RefreshCw}
       label={syncedOn}
       aria-label={`Sync now. Last synced ${syncedOn}`}
       isBusy={isSyncing}
-      onPress={onSync}
+      onPress={() => void onSync()}
       style={styles.flushRight}
     />
   ) : (
@@ -55,9 +73,26 @@ function LastSync({
   )
 }
 
-export function HomeContent({ home: { overview, usage }, isSyncing, onSync, onOpen, children }: Props): ReactNode {
+export function HomeContent({ home, banners, composer, onOpen, children, ...sync }: Props): ReactNode {
+  const { username, overview, usage, unreadCount } = home
+  const inboxLabel = unreadCount > 0 ? `Inbox, ${unreadCount} unread` : 'Inbox'
   return (
-    <>
+    <Page
+      kind="root"
+      title="Home"
+      subtitle={`@${username}`}
+      actions={
+        <>
+          <IconButton icon={Inbox} label={inboxLabel} count={unreadCount} onPress={() => onOpen('/inbox')} />
+          <Tappable aria-label="Your posts" onPress={() => onOpen('/posts')}>
+            <Avatar username={username} />
+          </Tappable>
+        </>
+      }
+      footer={overview && composer}
+      onRefresh={sync.onSync}
+    >
+      {banners}
       <Column gap="sm">
         {overview?.staleNotice ? <Banner icon={History} tone="caution" text={overview.staleNotice} /> : null}
         {overview && (
@@ -70,10 +105,7 @@ export function HomeContent({ home: { overview, usage }, isSyncing, onSync, onOp
         </Inline>
       </Column>
       {overview ? (
-        <ResultView
-          result={overview.standing}
-          actions={<LastSync syncedOn={overview.syncedOn} isSyncing={isSyncing} onSync={onSync} />}
-        />
+        <ResultView result={overview.standing} actions={<LastSync syncedOn={overview.syncedOn} {...sync} />} />
       ) : (
         <Spinner label="Syncing, check back in a minute." />
       )}
@@ -114,6 +146,6 @@ export function HomeContent({ home: { overview, usage }, isSyncing, onSync, onOp
         </Inline>
       </Section>
       {overview && children}
-    </>
+    </Page>
   )
 }

@@ -1,10 +1,10 @@
 import { useMutation, useQuery } from '@tanstack/react-query'
+import { noop } from 'es-toolkit'
 import { Redirect, router } from 'expo-router'
-import Inbox from 'lucide-react-native/icons/inbox'
 import type { ReactNode } from 'react'
 
 import { getHomeOptions, refreshInstagramMutation } from '@/api/@tanstack/react-query.gen'
-import { Avatar, IconButton, Page, QueryPlaceholder, showToast, Tappable } from '@/components'
+import { Page, QueryPlaceholder, showToast } from '@/components'
 import { NewChatComposer } from '@/features/chat/NewChatComposer'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
 import { NextDayControl } from '@/features/demo/NextDayControl'
@@ -44,34 +44,24 @@ export function HomeScreen(): ReactNode {
     )
   }
 
-  const inboxLabel = home.unreadCount > 0 ? `Inbox, ${home.unreadCount} unread` : 'Inbox'
-  return (
-    <Page
-      kind="root"
-      title="Home"
-      subtitle={`@${home.username}`}
-      actions={
-        <>
-          <IconButton icon={Inbox} label={inboxLabel} count={home.unreadCount} onPress={() => router.push('/inbox')} />
-          <Tappable aria-label="Your posts" onPress={() => router.push('/posts')}>
-            <Avatar username={home.username} />
-          </Tappable>
-        </>
-      }
-      footer={home.overview && <NewChatComposer />}
-      onRefresh={() => sync.mutateAsync({})}
-    >
+  const banners = (
+    <>
       <ReconnectBanner />
       <SnapshotBanner />
       <NextDayControl />
-      <HomeContent
-        home={home}
-        isSyncing={sync.isPending}
-        onSync={isOnline ? () => sync.mutate({}) : undefined}
-        onOpen={router.push}
-      >
-        <NotificationPrompt />
-      </HomeContent>
-    </Page>
+    </>
+  )
+  return (
+    <HomeContent
+      home={{ ...home, username: home.username }}
+      banners={banners}
+      composer={<NewChatComposer />}
+      isOnline={isOnline}
+      isSyncing={sync.isPending}
+      onSync={() => sync.mutateAsync({}).catch(noop)}
+      onOpen={router.push}
+    >
+      <NotificationPrompt />
+    </HomeContent>
   )
 }

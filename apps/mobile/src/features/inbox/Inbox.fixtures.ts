@@ -34,5 +34,7 @@ export default {
     empty: { ...actions, items: loadedPage([]), unread: 0 },
     full: { ...actions, items: loadedPage(items), unread: 2 },
   }),
-  ...defineFixtures(InboxItemContent, { item: { item: briefing, isOnline: true, onAsk: noop, onMarkUnread: noop } }),
+  ...defineFixtures(InboxItemContent, {
+    item: { item: briefing, isOnline: true, onAsk: noop, onMarkUnread: noop, onReport: noop },
+  }),
 }

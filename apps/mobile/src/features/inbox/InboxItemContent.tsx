@@ -1,11 +1,10 @@
-import type { InboxItem } from '@iaa/contracts'
+import type { InboxItem, Result } from '@iaa/contracts'
 import { toPlainText } from '@iaa/contracts'
 import Mail from 'lucide-react-native/icons/mail'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import type { ReactNode } from 'react'
 
-import { Button, Column, CopyButton, IconButton, Page, ResultView, Text } from '@/components'
-import { ReportAction } from '@/features/report/ReportAction'
+import { Button, Column, CopyButton, IconButton, Page, ReportButton, ResultView, Text } from '@/components'
 
 import { KINDS } from './kinds'
 
@@ -16,9 +15,10 @@ interface Props {
   isOnline: boolean
   onAsk: () => void
   onMarkUnread: () => void
+  onReport: (result: Result) => void
 }
 
-function Body({ item }: { item: InboxItem }): ReactNode {
+function Body({ item, onReport }: Pick<Props, 'onReport'> & { item: InboxItem }): ReactNode {
   return (
     <Column>
       <Column gap="xs">
@@ -35,7 +35,7 @@ function Body({ item }: { item: InboxItem }): ReactNode {
           item.kind !== 'notice' && (
             <>
               <CopyButton kind="icon" text={`${item.title}\n\n${toPlainText(item.body)}`} />
-              <ReportAction source="inbox" result={item.body} />
+              <ReportButton onPress={() => onReport(item.body)} />
             </>
           )
         }
@@ -44,7 +44,7 @@ function Body({ item }: { item: InboxItem }): ReactNode {
   )
 }
 
-export function InboxItemContent({ item, status, isOnline, onAsk, onMarkUnread }: Props): ReactNode {
+export function InboxItemContent({ item, status, isOnline, onAsk, onMarkUnread, onReport }: Props): ReactNode {
   return (
     <Page
       kind="detail"
@@ -59,7 +59,7 @@ export function InboxItemContent({ item, status, isOnline, onAsk, onMarkUnread }
       }
     >
       {status}
-      {item && <Body item={item} />}
+      {item && <Body item={item} onReport={onReport} />}
     </Page>
   )
 }

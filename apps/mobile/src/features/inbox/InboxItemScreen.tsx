@@ -6,6 +6,7 @@ import { useEffect, useEffectEvent } from 'react'
 import { getInboxItemOptions } from '@/api/@tanstack/react-query.gen'
 import { QueryPlaceholder } from '@/components'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
+import { openReport } from '@/features/results/ReportSheet'
 import { useIsOnline } from '@/lib/connectivity'
 import { goBack } from '@/lib/navigation'
 
@@ -34,6 +35,7 @@ export function InboxItemScreen(): ReactNode {
       isOnline={isOnline}
       onAsk={() => router.push({ pathname: '/chat/new', params: { about: 'inboxItem', id } })}
       onMarkUnread={markUnread}
+      onReport={result => openReport('inbox', result)}
     />
   )
 }

@@ -1,7 +1,7 @@
 import type { Note } from '@iaa/contracts'
 import { noop } from 'es-toolkit'
 
-import { defineFixtures } from '@/gallery/fixtures'
+import { defineFixtures, loaded } from '@/gallery/fixtures'
 
 import { NoteContent } from './NoteContent'
 import { NotesContent } from './NotesContent'
@@ -23,11 +23,10 @@ const list = { onOpen: noop, onAdd: noop }
 const editor = { isOnline: true, isSaving: false, onSave: noop }
 
 export default {
-  ...defineFixtures(
-    NotesContent,
-    { empty: { ...list, notes: [] }, list: { ...list, notes } },
-    { kind: 'root', title: 'About me' },
-  ),
+  ...defineFixtures(NotesContent, {
+    empty: { ...list, notes: loaded({ items: [] }) },
+    list: { ...list, notes: loaded({ items: notes }) },
+  }),
   ...defineFixtures(NoteContent, {
     'new, refused': { ...editor, problem: 'About me is full. Shorten or delete a note to make room.' },
     'editing a goal': { ...editor, note: goal, onDelete: noop },

@@ -4,11 +4,13 @@ import type { LucideIcon } from 'lucide-react-native'
 import Banknote from 'lucide-react-native/icons/banknote'
 import Calendar from 'lucide-react-native/icons/calendar'
 import NotebookPen from 'lucide-react-native/icons/notebook-pen'
+import Plus from 'lucide-react-native/icons/plus'
 import Target from 'lucide-react-native/icons/target'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { Notice, Row, Text } from '@/components'
+import type { Loadable } from '@/components'
+import { IconButton, Notice, Page, QueryState, Row, Text } from '@/components'
 
 const ICONS: Record<NoteDetail['kind'], LucideIcon> = {
   followerGoal: Target,
@@ -18,12 +20,12 @@ const ICONS: Record<NoteDetail['kind'], LucideIcon> = {
 }
 
 interface Props {
-  notes: Note[]
+  notes: Loadable<{ items: Note[] }>
   onOpen: (id: string) => void
   onAdd: () => void
 }
 
-export function NotesContent({ notes, onOpen, onAdd }: Props): ReactNode {
+function NoteList({ notes, onOpen, onAdd }: Omit<Props, 'notes'> & { notes: Note[] }): ReactNode {
   if (notes.length === 0)
     return (
       <Notice
@@ -48,5 +50,18 @@ export function NotesContent({ notes, onOpen, onAdd }: Props): ReactNode {
         />
       ))}
     </View>
+  )
+}
+
+export function NotesContent({ notes, ...actions }: Props): ReactNode {
+  return (
+    <Page
+      kind="root"
+      title="About me"
+      actions={<IconButton icon={Plus} label="New note" onPress={actions.onAdd} />}
+      onRefresh={notes.refetch}
+    >
+      <QueryState query={notes}>{({ items }) => <NoteList notes={items} {...actions} />}</QueryState>
+    </Page>
   )
 }

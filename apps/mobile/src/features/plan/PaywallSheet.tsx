@@ -1,23 +1,14 @@
-import type { PaywallReason, Usage } from '@iaa/contracts'
-import { explainPaywall } from '@iaa/contracts'
+import type { PaywallReason } from '@iaa/contracts'
 import { useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
 
 import { getUsageOptions } from '@/api/@tanstack/react-query.gen'
-import { Button, QueryPlaceholder, Sheet, Text } from '@/components'
 import { useIsOnline } from '@/lib/connectivity'
 import { closePaywall, usePaywall } from '@/lib/paywall'
 
-import { upgradesFrom } from './plan-features'
-import { UpgradeOffers } from './UpgradeOffers'
+import { PaywallContent } from './PaywallContent'
 import { useStoreChanges, useUpgrading } from './use-billing'
-
-function describeWayOut(reason: PaywallReason, usage: Usage, canUpgrade: boolean): string {
-  if (reason.kind === 'limit' && (reason.limit === 'aiCredits' || reason.limit === 'automationRuns'))
-    return ` They reset on ${usage.resetsOn}.`
-  return canUpgrade ? '' : ' Delete one to make room.'
-}
 
 /** If the sheet was closed while the store was working, there is no request left: the creator has moved on. */
 function resumeAfterUpgrade(): void {
@@ -34,24 +25,14 @@ function OpenPaywall({ reason }: { reason: PaywallReason }): ReactNode {
   const [usage, setUsage] = useState(latest.data)
   if (usage !== latest.data && !upgrading.pending) setUsage(latest.data)
 
-  const plans = upgradesFrom(usage?.plan ?? 'free', reason)
   return (
-    <Sheet isOpen title={plans.length > 0 ? 'Upgrade your plan' : 'Limit reached'} onClose={closePaywall}>
-      {usage ? (
-        <>
-          <Text>{explainPaywall(reason, usage.plan) + describeWayOut(reason, usage, plans.length > 0)}</Text>
-          {!isOnline && (
-            <Text role="alert" kind="label" tone="caution">
-              You're offline
-            </Text>
-          )}
-          <UpgradeOffers plans={plans} upgrading={upgrading} />
-          {plans.length === 0 && <Button kind="secondary" label="OK" onPress={closePaywall} />}
-        </>
-      ) : (
-        <QueryPlaceholder query={latest} />
-      )}
-    </Sheet>
+    <PaywallContent
+      reason={reason}
+      usage={{ ...latest, data: usage }}
+      upgrading={upgrading}
+      isOnline={isOnline}
+      onClose={closePaywall}
+    />
   )
 }
 

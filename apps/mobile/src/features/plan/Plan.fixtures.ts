@@ -1,9 +1,10 @@
 import type { PlanId, Usage } from '@iaa/contracts'
 import { PLANS } from '@iaa/contracts'
-import { noop } from 'es-toolkit'
+import { asyncNoop, noop } from 'es-toolkit'
 
-import { defineFixtures } from '@/gallery/fixtures'
+import { defineFixtures, loaded } from '@/gallery/fixtures'
 
+import { PaywallContent } from './PaywallContent'
 import { PlanContent } from './PlanContent'
 
 function usageOf(plan: PlanId, credits: number, runs: number): Usage {
@@ -18,23 +19,37 @@ function usageOf(plan: PlanId, credits: number, runs: number): Usage {
   }
 }
 
-const idle = { demoStore: { outcome: 'succeeds' as const, onOutcome: noop }, isRestoring: false, onRestore: noop }
+const idle = {
+  demoStore: { outcome: 'succeeds' as const, onOutcome: noop },
+  isRestoring: false,
+  onRestore: noop,
+  onRefresh: asyncNoop,
+}
 
-export default defineFixtures(
-  PlanContent,
-  {
+const paywall = { upgrading: { store: 'demo', onBuy: noop }, isOnline: true, onClose: noop } as const
+const NO_CREDITS = { kind: 'limit', limit: 'aiCredits' } as const
+
+export default {
+  ...defineFixtures(PlanContent, {
     freeInDemo: {
       ...idle,
-      usage: usageOf('free', 12, 50),
+      usage: loaded(usageOf('free', 12, 50)),
       subscription: undefined,
       upgrading: { store: 'demo', onBuy: noop },
     },
     upgradeRefused: {
       ...idle,
-      usage: usageOf('pro', 340, 23),
+      usage: loaded(usageOf('pro', 340, 23)),
       subscription: { plan: 'pro', source: 'apple', paidUntil: 'Feb 6, 2027', willRenew: true },
       upgrading: { store: 'real', setback: { text: 'The store refused the payment.', isFailure: true }, onBuy: noop },
     },
-  },
-  { kind: 'root', title: 'Plan' },
-)
+  }),
+  ...defineFixtures(
+    PaywallContent,
+    {
+      paywallSheet: { ...paywall, reason: NO_CREDITS, usage: loaded(usageOf('free', 200, 12)) },
+      paywallSheetOnElite: { ...paywall, reason: NO_CREDITS, usage: loaded(usageOf('elite', 5000, 12)) },
+    },
+    { kind: 'root', title: 'Chat' },
+  ),
+}

@@ -4,7 +4,8 @@ import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
 import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
 import type { ReactNode } from 'react'
 
-import { Button, Column, Meter, Section, Text } from '@/components'
+import type { Loadable } from '@/components'
+import { Button, Column, Meter, Page, QueryState, Section, Text } from '@/components'
 import { openOutside } from '@/lib/links'
 import { SPACE } from '@/theme'
 
@@ -26,15 +27,23 @@ function describeTerm({ source, paidUntil, willRenew }: Subscription): string | 
 }
 
 interface Props {
-  usage: Usage
+  usage: Loadable<Usage>
   subscription: Subscription | undefined
   upgrading: Upgrading
   demoStore: DemoStore
   isRestoring: boolean
   onRestore: () => void
+  onRefresh: () => Promise<unknown>
 }
 
-export function PlanContent({ usage, subscription, upgrading, demoStore, isRestoring, onRestore }: Props): ReactNode {
+function Body({
+  usage,
+  subscription,
+  upgrading,
+  demoStore,
+  isRestoring,
+  onRestore,
+}: Omit<Props, 'usage'> & { usage: Usage }): ReactNode {
   const term = subscription && describeTerm(subscription)
   const subscriptionPage = subscription?.source && SUBSCRIPTION_PAGES[subscription.source]
   return (
@@ -84,5 +93,13 @@ export function PlanContent({ usage, subscription, upgrading, demoStore, isResto
 
       {upgrading.store === 'demo' && <DemoStoreControls {...demoStore} />}
     </>
+  )
+}
+
+export function PlanContent(props: Props): ReactNode {
+  return (
+    <Page kind="root" title="Plan" onRefresh={props.onRefresh}>
+      <QueryState query={props.usage}>{usage => <Body {...props} usage={usage} />}</QueryState>
+    </Page>
   )
 }

@@ -2,7 +2,6 @@ import { useQuery } from '@tanstack/react-query'
 import type { ReactNode } from 'react'
 
 import { getSubscriptionOptions, getUsageOptions } from '@/api/@tanstack/react-query.gen'
-import { Page, QueryState } from '@/components'
 import { refreshTopics } from '@/lib/query-client'
 import { setLocalPlan, useLocalStore } from '@/services/billing/local-billing'
 
@@ -21,18 +20,13 @@ export function PlanScreen(): ReactNode {
     onUnsubscribe: subscription?.source === 'local' ? () => setLocalPlan('free') : undefined,
   }
   return (
-    <Page kind="root" title="Plan" onRefresh={() => refreshTopics('plans', 'users')}>
-      <QueryState query={usage}>
-        {data => (
-          <PlanContent
-            usage={data}
-            subscription={subscription}
-            upgrading={upgrading}
-            demoStore={demoStore}
-            {...restoring}
-          />
-        )}
-      </QueryState>
-    </Page>
+    <PlanContent
+      usage={usage}
+      subscription={subscription}
+      upgrading={upgrading}
+      demoStore={demoStore}
+      onRefresh={() => refreshTopics('plans', 'users')}
+      {...restoring}
+    />
   )
 }

@@ -10,7 +10,8 @@ import Trash from 'lucide-react-native/icons/trash'
 import type { ReactNode } from 'react'
 import { ActivityIndicator } from 'react-native'
 
-import { Icon, Row, Section } from '@/components'
+import type { Loadable } from '@/components'
+import { Icon, Page, QueryPlaceholder, Row, Section } from '@/components'
 import type { NotificationState } from '@/features/inbox/NotificationSettings'
 import { NotificationSettings } from '@/features/inbox/NotificationSettings'
 import { openOutside } from '@/lib/links'
@@ -51,20 +52,29 @@ function SupportRow({ name, url }: SupportChannel): ReactNode {
 }
 
 interface Props {
-  user: Pick<User, 'email' | 'timeZone'> | undefined
+  me: Loadable<Pick<User, 'email' | 'timeZone'>>
+  /** The section on the Instagram account. */
+  connection: ReactNode
   timeZone: TimeZoneState
   notifications: NotificationState
   support: SupportChannel | undefined
   isOnline: boolean
   onOpenNotes: () => void
+  onRefresh: () => Promise<unknown>
   actions: Record<'exportData' | 'exportPosts' | 'signOut' | 'deleteAccount', AccountAction>
 }
 
 export function SettingsContent(props: Props): ReactNode {
-  const { user, timeZone, notifications, support, isOnline, actions, onOpenNotes } = props
+  const { me, connection, timeZone, notifications, support, isOnline, actions, onOpenNotes, onRefresh } = props
+  const user = me.data
   return (
-    <>
-      {user && <TimeZoneSetting current={user.timeZone} isOnline={isOnline} {...timeZone} />}
+    <Page kind="root" title="Settings" onRefresh={onRefresh}>
+      {connection}
+      {user ? (
+        <TimeZoneSetting current={user.timeZone} isOnline={isOnline} {...timeZone} />
+      ) : (
+        <QueryPlaceholder query={me} />
+      )}
       <NotificationSettings {...notifications} />
       {support && (
         <Section title="Help">
@@ -92,6 +102,6 @@ export function SettingsContent(props: Props): ReactNode {
         <ActionRow icon={LogOut} title="Sign out" detail={user?.email} {...actions.signOut} />
         <ActionRow icon={Trash} tone="bad" title="Delete account" disabled={!isOnline} {...actions.deleteAccount} />
       </Section>
-    </>
+    </Page>
   )
 }

@@ -3,7 +3,6 @@ import { router } from 'expo-router'
 import type { ReactNode } from 'react'
 
 import { getMeOptions, getSupportChannelOptions } from '@/api/@tanstack/react-query.gen'
-import { Page, QueryPlaceholder } from '@/components'
 import { ConnectedAccountSection } from '@/features/connect/ConnectedAccountSection'
 import { usePushPermission } from '@/features/inbox/use-push-permission'
 import { useIsOnline } from '@/lib/connectivity'
@@ -26,18 +25,16 @@ export function SettingsScreen(): ReactNode {
     deleteAccount: useAccountDeletion(),
   }
   return (
-    <Page kind="root" title="Settings" onRefresh={() => refreshTopics('users', 'instagram')}>
-      <ConnectedAccountSection />
-      {!me.data && <QueryPlaceholder query={me} />}
-      <SettingsContent
-        user={me.data}
-        timeZone={timeZone}
-        notifications={notifications}
-        support={support.data}
-        isOnline={isOnline}
-        actions={actions}
-        onOpenNotes={() => router.push('/about-me')}
-      />
-    </Page>
+    <SettingsContent
+      me={me}
+      connection={<ConnectedAccountSection />}
+      timeZone={timeZone}
+      notifications={notifications}
+      support={support.data}
+      isOnline={isOnline}
+      actions={actions}
+      onRefresh={() => refreshTopics('users', 'instagram')}
+      onOpenNotes={() => router.push('/about-me')}
+    />
   )
 }

@@ -32,7 +32,7 @@ export function SignInReturnScreen(): ReactNode {
 
 export function CrashScreen({ retry }: ErrorBoundaryProps): ReactNode {
   return (
-    <View style={{ flex: 1, backgroundColor: usePalette().content }}>
+    <View role="main" style={{ flex: 1, backgroundColor: usePalette().content }}>
       <Notice
         icon={CircleAlert}
         title="Something went wrong"

@@ -5,6 +5,8 @@ import { Stack } from 'expo-router'
 import { maybeCompleteAuthSession } from 'expo-web-browser'
 import type { ReactNode } from 'react'
 
+import { ActionBlockContext } from '@/components'
+import { renderActionBlock } from '@/features/results/render-action-block'
 import { useSession } from '@/lib/session'
 import { useUnfinishedSignOuts } from '@/lib/sign-out'
 
@@ -19,15 +21,18 @@ export function RootLayout(): ReactNode {
   const isSignedIn = useSession(state => state.session !== null)
   useUnfinishedSignOuts()
   return (
-    <AppProviders>
-      <Stack screenOptions={stackOptions}>
-        <Stack.Protected guard={isSignedIn}>
-          <Stack.Screen name="(signed-in)" />
-        </Stack.Protected>
-        <Stack.Protected guard={!isSignedIn}>
-          <Stack.Screen name="welcome" />
-        </Stack.Protected>
-      </Stack>
-    </AppProviders>
+    // Above the providers, since sheets are drawn there.
+    <ActionBlockContext value={renderActionBlock}>
+      <AppProviders>
+        <Stack screenOptions={stackOptions}>
+          <Stack.Protected guard={isSignedIn}>
+            <Stack.Screen name="(signed-in)" />
+          </Stack.Protected>
+          <Stack.Protected guard={!isSignedIn}>
+            <Stack.Screen name="welcome" />
+          </Stack.Protected>
+        </Stack>
+      </AppProviders>
+    </ActionBlockContext>
   )
 }

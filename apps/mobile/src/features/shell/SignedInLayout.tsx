@@ -5,6 +5,7 @@ import { useReadMarkSending } from '@/features/inbox/read-marks'
 import { usePushNotifications } from '@/features/inbox/use-push-notifications'
 import { OfflineCache } from '@/features/offline/OfflineCache'
 import { PaywallSheet } from '@/features/plan/PaywallSheet'
+import { ReportSheet } from '@/features/results/ReportSheet'
 import { useLiveUpdates } from '@/lib/socket'
 import { useUsageTracking } from '@/lib/usage'
 
@@ -19,6 +20,7 @@ export function SignedInLayout(): ReactNode {
     <OfflineCache>
       <Stack screenOptions={useStackOptions()} />
       <PaywallSheet />
+      <ReportSheet />
     </OfflineCache>
   )
 }

@@ -1,12 +1,14 @@
 import type { Tool, ToolGroup, ToolList } from '@iaa/contracts'
 import { PLANS } from '@iaa/contracts'
+import History from 'lucide-react-native/icons/history'
 import Lock from 'lucide-react-native/icons/lock'
 import Pencil from 'lucide-react-native/icons/pencil'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { Button, Icon, IconButton, Inline, Row, Section, Text } from '@/components'
+import type { Loadable } from '@/components'
+import { Button, Icon, IconButton, Inline, Page, QueryState, Row, Section, Text } from '@/components'
 import { SPACE } from '@/theme'
 
 import { toolIcon } from './appearance'
@@ -18,10 +20,11 @@ const BUILT_IN_GROUPS: [ToolGroup, string][] = [
 ]
 
 interface Props {
-  tools: ToolList
+  tools: Loadable<ToolList>
   onOpen: (tool: Tool) => void
   onEdit: (tool: Tool) => void
-  onNew: () => void
+  onNew: (tools: ToolList) => void
+  onOpenHistory: () => void
 }
 
 function ToolRow({ tool, onOpen, onEdit }: { tool: Tool } & Pick<Props, 'onOpen' | 'onEdit'>): ReactNode {
@@ -52,7 +55,12 @@ function ToolRow({ tool, onOpen, onEdit }: { tool: Tool } & Pick<Props, 'onOpen'
   )
 }
 
-export function ToolsContent({ tools: { items, customTools }, onNew, ...actions }: Props): ReactNode {
+function Groups({
+  tools,
+  onNew,
+  ...actions
+}: { tools: ToolList } & Pick<Props, 'onOpen' | 'onEdit' | 'onNew'>): ReactNode {
+  const { items, customTools } = tools
   const rowsOf = (group: ToolGroup): ReactNode =>
     items.filter(tool => tool.group === group).map(tool => <ToolRow key={tool.id} tool={tool} {...actions} />)
   return (
@@ -72,8 +80,27 @@ export function ToolsContent({ tools: { items, customTools }, onNew, ...actions 
           </Text>
         )}
         {rowsOf('custom')}
-        <Button kind="secondary" icon={Plus} label="New tool" onPress={onNew} style={{ marginTop: SPACE.md }} />
+        <Button
+          kind="secondary"
+          icon={Plus}
+          label="New tool"
+          onPress={() => onNew(tools)}
+          style={{ marginTop: SPACE.md }}
+        />
       </Section>
     </>
+  )
+}
+
+export function ToolsContent({ tools, onOpenHistory, ...actions }: Props): ReactNode {
+  return (
+    <Page
+      kind="root"
+      title="Tools"
+      onRefresh={tools.refetch}
+      actions={<IconButton icon={History} label="History" onPress={onOpenHistory} />}
+    >
+      <QueryState query={tools}>{list => <Groups tools={list} {...actions} />}</QueryState>
+    </Page>
   )
 }

@@ -1,9 +1,7 @@
 import type { Tool } from '@iaa/contracts'
 import { router } from 'expo-router'
-import History from 'lucide-react-native/icons/history'
 import type { ReactNode } from 'react'
 
-import { IconButton, Page, QueryState } from '@/components'
 import { openPaywall } from '@/lib/paywall'
 
 import { useTools } from './queries'
@@ -17,24 +15,13 @@ function openTool({ id, lock }: Tool): void {
 }
 
 export function ToolsScreen(): ReactNode {
-  const query = useTools()
   return (
-    <Page
-      kind="root"
-      title="Tools"
-      onRefresh={query.refetch}
-      actions={<IconButton icon={History} label="History" onPress={() => router.push('/tools/history')} />}
-    >
-      <QueryState query={query}>
-        {tools => (
-          <ToolsContent
-            tools={tools}
-            onOpen={openTool}
-            onEdit={({ id }) => router.push(`/tools/${id}/edit`)}
-            onNew={() => openIfRoom(tools, '/tools/new')}
-          />
-        )}
-      </QueryState>
-    </Page>
+    <ToolsContent
+      tools={useTools()}
+      onOpen={openTool}
+      onEdit={({ id }) => router.push(`/tools/${id}/edit`)}
+      onNew={tools => openIfRoom(tools, '/tools/new')}
+      onOpenHistory={() => router.push('/tools/history')}
+    />
   )
 }

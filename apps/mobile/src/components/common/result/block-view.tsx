@@ -1,21 +1,20 @@
 import type { Block, BlockOf } from '@iaa/contracts'
 import type { ReactNode } from 'react'
+import { use } from 'react'
 import { StyleSheet, View } from 'react-native'
 
 import { SPACE } from '@/theme'
 
 import { Column, Inline } from '../../ui/stack'
 import { Text } from '../../ui/text'
+import { ActionBlockContext } from './action-blocks'
 import { byPosition } from './by-position'
 import { Draft } from './draft'
 import { BarChart, FigureGrid } from './figures'
 import { Heatmap } from './heatmap'
 import { LineChart } from './line-chart'
 import { Markdown } from './markdown/markdown'
-import { NoteChange } from './note-change'
-import { Offer } from './offer'
 import { PostCard } from './post-card'
-import { ShareKit } from './share-kit'
 
 const styles = StyleSheet.create({
   heading: { marginTop: SPACE.sm },
@@ -60,6 +59,7 @@ function Chart({ title, children }: { title: string; children: ReactNode }): Rea
 }
 
 export function BlockView({ block, knownLinks }: { block: Block; knownLinks: string[] }): ReactNode {
+  const renderAction = use(ActionBlockContext)
   switch (block.type) {
     case 'text':
       return <Text selectable>{block.text}</Text>
@@ -110,10 +110,8 @@ export function BlockView({ block, knownLinks }: { block: Block; knownLinks: str
     case 'draft':
       return <Draft {...block} />
     case 'noteChange':
-      return <NoteChange key={block.noteId} {...block} />
     case 'mediaKit':
-      return <ShareKit kit={block.kit} />
     case 'offer':
-      return <Offer {...block} />
+      return renderAction(block)
   }
 }

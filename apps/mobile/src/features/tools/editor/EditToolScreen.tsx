@@ -1,12 +1,9 @@
 import { useMutation } from '@tanstack/react-query'
 import { Redirect, router, useLocalSearchParams } from 'expo-router'
-import Copy from 'lucide-react-native/icons/copy'
-import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactNode } from 'react'
 
 import { deleteToolMutation } from '@/api/@tanstack/react-query.gen'
-import { askToDelete, Button, Inline, Page, QueryPlaceholder } from '@/components'
-import { useIsOnline } from '@/lib/connectivity'
+import { askToDelete, Page, QueryPlaceholder } from '@/components'
 import { dropDraft } from '@/lib/drafts'
 import { refreshTopics } from '@/lib/query-client'
 
@@ -17,7 +14,6 @@ import { ToolEditor } from './ToolEditor'
 
 export function EditToolScreen(): ReactNode {
   const { toolId } = useLocalSearchParams<{ toolId: string }>()
-  const isOnline = useIsOnline()
   const query = useTool(toolId)
   const tools = useTools().data
   const draftKey = `tool:${toolId}`
@@ -45,27 +41,16 @@ export function EditToolScreen(): ReactNode {
   }
 
   return (
-    <ToolEditor key={tool.id} draftKey={draftKey} initial={draftOf(tool)} saved={tool}>
-      <Inline wraps>
-        <Button
-          kind="secondary"
-          icon={Copy}
-          label="Duplicate"
-          disabled={!tools}
-          onPress={() => openIfRoom(tools!, { pathname: '/tools/new', params: { copy: tool.id } })}
-          sharesRow
-        />
-        <Button
-          kind="danger"
-          icon={Trash}
-          label="Delete"
-          aria-label="Delete tool"
-          isBusy={deleting.isPending}
-          disabled={!isOnline}
-          onPress={() => void confirmDelete()}
-          sharesRow
-        />
-      </Inline>
-    </ToolEditor>
+    <ToolEditor
+      key={tool.id}
+      draftKey={draftKey}
+      initial={draftOf(tool)}
+      saved={tool}
+      savedActions={{
+        isDeleting: deleting.isPending,
+        onDuplicate: tools && (() => openIfRoom(tools, { pathname: '/tools/new', params: { copy: tool.id } })),
+        onDelete: () => void confirmDelete(),
+      }}
+    />
   )
 }

@@ -1,113 +1,107 @@
-import type { CustomInputDraft } from '@iaa/contracts'
-import {
-  DESCRIPTION_LENGTH,
-  INSTRUCTIONS_LENGTH,
-  NAME_LENGTH,
-  SCOPE_WORDS,
-  scopeSchema,
-  strayReferences,
-} from '@iaa/contracts'
-import { uniq } from 'es-toolkit'
-import Eye from 'lucide-react-native/icons/eye'
-import Plus from 'lucide-react-native/icons/plus'
+import type { CustomTool, PaywallReason, Tool } from '@iaa/contracts'
+import Copy from 'lucide-react-native/icons/copy'
+import Lock from 'lucide-react-native/icons/lock'
+import Play from 'lucide-react-native/icons/play'
+import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactNode } from 'react'
-import { useRef } from 'react'
-import { useController, useWatch } from 'react-hook-form'
 
-import { Button, Column, FormTextField, Inline, Row, Section, Toggle } from '@/components'
+import { Banner, Button, Inline, Page, RestoredDraftBanner, Text } from '@/components'
 
 import type { ToolForm } from './drafts'
-import { InputsEditor } from './InputsEditor'
+import { ToolFields } from './ToolFields'
 
-function hintFor(instructions: string, inputs: CustomInputDraft[]): string | undefined {
-  const [stray] = strayReferences(instructions, inputs)
-  if (stray) return `${stray} isn't one of the inputs below, so it stays as it is typed.`
-  return inputs.length === 0
-    ? 'Say what to write, as you would to an assistant. Figures come from your account.'
-    : undefined
+export interface SavedActions {
+  isDeleting: boolean
+  /** Absent until it is known whether the plan has room. */
+  onDuplicate?: () => void
+  onDelete: () => void
 }
 
-function InstructionsField({ form }: { form: ToolForm }): ReactNode {
-  const [instructions, inputs = []] = useWatch({ control: form.control, name: ['instructions', 'inputs'] })
-  const caretRef = useRef<number>(null)
-  const references = uniq(inputs.map(({ label }) => label.trim()).filter(Boolean)).map(label => `{${label}}`)
+interface Props {
+  form: ToolForm
+  /** Absent for a new tool. */
+  saved?: Pick<Tool, 'lock'>
+  savedActions?: SavedActions
+  banner?: ReactNode
+  isOnline: boolean
+  /** False until a stored draft has been read. */
+  isReady: boolean
+  isRestored: boolean
+  isSaving: boolean
+  /** Why the last save failed, unless a field says so. */
+  failure?: string
+  onSave: (tool: CustomTool) => void
+  onTry: (tool: CustomTool) => void
+  onDiscard: () => void
+  onPreview: () => void
+  onUpgrade: (reason: PaywallReason) => void
+  children?: ReactNode
+}
 
-  function insert(reference: string): void {
-    const at = caretRef.current ?? instructions.length
-    const before = instructions.slice(0, at).replace(/\S$/, '$& ') + reference
-    caretRef.current = before.length
-    form.setValue('instructions', before + instructions.slice(at), { shouldValidate: form.formState.isSubmitted })
-  }
-
+function Footer({ form, isOnline, isSaving, failure, onSave, onTry }: Props): ReactNode {
+  const problem =
+    Object.keys(form.formState.errors).length > 0
+      ? 'Some fields need attention.'
+      : failure && `Not saved. ${failure} What you typed is kept.`
+  const shared = { disabled: !isOnline, style: { flex: 1 } }
   return (
-    <Column gap="xs">
-      <FormTextField
-        control={form.control}
-        name="instructions"
-        label="Instructions"
-        multiline
-        limit={INSTRUCTIONS_LENGTH.max}
-        hint={hintFor(instructions, inputs)}
-        onSelectionChange={({ nativeEvent }) => {
-          caretRef.current = nativeEvent.selection.end
-        }}
-        style={{ minHeight: 190 }}
-      />
-      {references.length > 0 && (
-        <Inline wraps style={{ gap: 0, marginHorizontal: -8 }}>
-          {references.map(reference => (
-            <Button
-              key={reference}
-              kind="quiet"
-              icon={Plus}
-              label={reference}
-              aria-label={`Insert ${reference} in the instructions`}
-              onPress={() => insert(reference)}
-            />
-          ))}
-        </Inline>
-      )}
-    </Column>
+    <>
+      {problem ? (
+        <Text role="alert" kind="detail" tone="bad">
+          {problem}
+        </Text>
+      ) : null}
+      <Inline>
+        <Button {...shared} kind="secondary" icon={Play} label="Try it" onPress={form.handleSubmit(onTry)} />
+        <Button {...shared} label="Save" isBusy={isSaving} onPress={form.handleSubmit(onSave)} />
+      </Inline>
+    </>
   )
 }
 
-function ScopeRows({ form }: { form: ToolForm }): ReactNode {
-  const {
-    field: { value: scopes, onChange },
-  } = useController({ control: form.control, name: 'scopes', rules: { deps: 'inputs' } })
-  return scopeSchema.options.map(scope => {
-    const { name, detail } = SCOPE_WORDS[scope]
-    const toggle = (
-      <Toggle
-        label={name}
-        isOn={scopes.includes(scope)}
-        onChange={isOn => onChange(isOn ? [...scopes, scope] : scopes.filter(other => other !== scope))}
-      />
-    )
-    return <Row key={scope} title={name} detail={detail} control={toggle} />
-  })
-}
-
-export function EditorContent({ form, onPreview }: { form: ToolForm; onPreview: () => void }): ReactNode {
+export function EditorContent(props: Props): ReactNode {
+  const { form, saved, savedActions, banner, isOnline, isReady, isRestored, children } = props
+  const lock = saved?.lock
   return (
-    <>
-      <Column>
-        <FormTextField control={form.control} name="name" label="Name" limit={NAME_LENGTH.max} />
-        <FormTextField
-          control={form.control}
-          name="description"
-          label="Description (optional)"
-          limit={DESCRIPTION_LENGTH.max}
-          multiline
-          style={{ minHeight: 68 }}
+    <Page
+      kind="detail"
+      backTo="/tools"
+      title={saved ? 'Edit tool' : 'New tool'}
+      footer={isReady && <Footer {...props} />}
+    >
+      {banner}
+      {lock && (
+        <Banner
+          icon={Lock}
+          text="This tool is past your plan's limit. Upgrade, or delete another, to use it."
+          action={{ label: 'Upgrade', onPress: () => props.onUpgrade(lock) }}
         />
-        <InstructionsField form={form} />
-      </Column>
-      <InputsEditor form={form} />
-      <Section title="Data that it may use">
-        <ScopeRows form={form} />
-        <Row icon={Eye} title="What this tool can see" detail="A free look at your real data" onPress={onPreview} />
-      </Section>
-    </>
+      )}
+      {isRestored && <RestoredDraftBanner onDiscard={props.onDiscard} />}
+      {isReady && <ToolFields form={form} onPreview={props.onPreview} />}
+      {savedActions && (
+        <Inline wraps>
+          <Button
+            kind="secondary"
+            icon={Copy}
+            label="Duplicate"
+            disabled={!savedActions.onDuplicate}
+            onPress={() => savedActions.onDuplicate?.()}
+            sharesRow
+          />
+          <Button
+            kind="danger"
+            icon={Trash}
+            label="Delete"
+            aria-label="Delete tool"
+            isBusy={savedActions.isDeleting}
+            disabled={!isOnline}
+            onPress={savedActions.onDelete}
+            sharesRow
+          />
+        </Inline>
+      )}
+      {children}
+    </Page>
   )
 }

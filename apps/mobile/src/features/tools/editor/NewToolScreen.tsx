@@ -46,14 +46,12 @@ function Start(): ReactNode {
     .filter(([key]) => key.startsWith(NEW_TOOL_DRAFTS))
     .map(([key, draft]) => ({ from: key.slice(NEW_TOOL_DRAFTS.length), draft: draft as CustomToolDraft }))
   return (
-    <Frame>
-      <StartContent
-        unfinished={unfinished}
-        onDescribe={() => router.push(`/tools/${TOOL_MAKER_ID}`)}
-        onStart={from => router.push({ pathname: '/tools/new', params: { from } })}
-        onDiscard={from => dropDraft(NEW_TOOL_DRAFTS + from)}
-      />
-    </Frame>
+    <StartContent
+      unfinished={unfinished}
+      onDescribe={() => router.push(`/tools/${TOOL_MAKER_ID}`)}
+      onStart={from => router.push({ pathname: '/tools/new', params: { from } })}
+      onDiscard={from => dropDraft(NEW_TOOL_DRAFTS + from)}
+    />
   )
 }
 

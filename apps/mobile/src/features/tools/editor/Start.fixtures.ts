@@ -7,11 +7,7 @@ import { StartContent } from './StartContent'
 
 const handlers = { onDescribe: noop, onStart: noop, onDiscard: noop }
 
-export default defineFixtures(
-  StartContent,
-  {
-    fresh: { ...handlers, unfinished: [] },
-    unfinished: { ...handlers, unfinished: [{ from: 'blank', draft: TOOL_TEMPLATES['reel-hooks'] }] },
-  },
-  { kind: 'detail', title: 'New tool' },
-)
+export default defineFixtures(StartContent, {
+  fresh: { ...handlers, unfinished: [] },
+  unfinished: { ...handlers, unfinished: [{ from: 'blank', draft: TOOL_TEMPLATES['reel-hooks'] }] },
+})

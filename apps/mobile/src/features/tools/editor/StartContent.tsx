@@ -15,7 +15,7 @@ import X from 'lucide-react-native/icons/x'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
-import { askToConfirm, IconButton, Row, Section } from '@/components'
+import { askToConfirm, IconButton, Page, Row, Section } from '@/components'
 
 const ICONS: Record<ToolTemplateId, LucideIcon> = {
   'reel-hooks': Clapperboard,
@@ -48,7 +48,7 @@ export function StartContent({ unfinished, onDescribe, onStart, onDiscard }: Pro
   }
 
   return (
-    <>
+    <Page kind="detail" backTo="/tools" title="New tool">
       <View>
         <Row
           icon={MessageSquareText}
@@ -94,6 +94,6 @@ export function StartContent({ unfinished, onDescribe, onStart, onDiscard }: Pro
           />
         ))}
       </Section>
-    </>
+    </Page>
   )
 }

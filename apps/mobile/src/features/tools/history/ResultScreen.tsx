@@ -4,20 +4,19 @@ import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactNode } from 'react'
 
 import { deleteToolRunMutation } from '@/api/@tanstack/react-query.gen'
-import { askToDelete, IconButton, Page, QueryPlaceholder, showToast, Text } from '@/components'
-import { useIsOnline } from '@/lib/connectivity'
+import { askToDelete, IconButton, Page, QueryPlaceholder, showToast } from '@/components'
 import { goBack } from '@/lib/navigation'
 import { refreshTopics } from '@/lib/query-client'
 
 import { runTitle } from '../appearance'
 import { useTools } from '../queries'
-import { RunActions } from '../run/RunActions'
-import { RunOutcome } from '../run/RunOutcome'
+import { RunResultContent } from '../run/RunResultContent'
+import { useResultActions } from '../run/use-result-actions'
 import { sendTo, useRun } from '../run/use-run'
 
 export function ResultScreen(): ReactNode {
   const { runId } = useLocalSearchParams<{ runId: string }>()
-  const isOnline = useIsOnline()
+  const resultActions = useResultActions()
   const tools = useTools().data?.items
   const { state, query, repeat } = useRun({
     runId,
@@ -40,35 +39,29 @@ export function ResultScreen(): ReactNode {
       </Page>
     )
 
-  const runAgain = tools?.some(tool => tool.id === run.toolId) ? repeat : undefined
   const confirmDelete = async (): Promise<void> => {
     if (await askToDelete('Delete this result?', 'It will be removed from History for good.'))
       deleting.mutate({ path: { id: run.id } })
   }
 
+  const isUnderWay = state.phase === 'sending' || state.phase === 'running'
+  const actions = (
+    <IconButton
+      kind="quiet"
+      icon={Trash}
+      label="Delete result"
+      disabled={!resultActions.isOnline || deleting.isPending || isUnderWay}
+      onPress={() => void confirmDelete()}
+    />
+  )
+
   return (
-    <Page
-      kind="detail"
-      backTo="/tools/history"
-      title={runTitle(run)}
-      subtitle={run.createdOn}
-      actions={
-        <IconButton
-          kind="quiet"
-          icon={Trash}
-          label="Delete result"
-          disabled={!isOnline || deleting.isPending || state.phase === 'sending' || state.phase === 'running'}
-          onPress={() => void confirmDelete()}
-        />
-      }
-      footer={state.phase === 'done' && <RunActions run={run} onRegenerate={runAgain} />}
-    >
-      {run.summary ? (
-        <Text kind="detail" tone="secondary">
-          {run.summary}
-        </Text>
-      ) : null}
-      <RunOutcome state={state} onRetry={runAgain} />
-    </Page>
+    <RunResultContent
+      {...resultActions}
+      page={{ title: runTitle(run), subtitle: run.createdOn, backTo: '/tools/history', actions }}
+      state={state}
+      summary={run.summary}
+      onRepeat={tools?.some(tool => tool.id === run.toolId) ? repeat : undefined}
+    />
   )
 }

@@ -5,24 +5,29 @@ import { useController } from 'react-hook-form'
 
 import { ChooseMany, ChooseOne, FormTextField, Select } from '@/components'
 
-import { PostField } from './PostField'
+import type { PostFieldProps } from './PostFieldContent'
 
 const MOST_CHIPS = 3
 
-interface Props {
+export interface InputForm {
+  control: Control<TypedInputs, unknown, ToolInputs>
+  renderPostField: (props: PostFieldProps) => ReactNode
+}
+
+interface Props extends InputForm {
   field: ToolField
   label: string
-  control: Control<TypedInputs, unknown, ToolInputs>
 }
 
 function PickedField({
   field: { key, type, choices = [], placeholder, isOptional, allowsMany },
   label,
   control,
+  renderPostField,
 }: Props): ReactNode {
   const { field, fieldState } = useController({ control, name: key })
   const shared = { label, value: String(field.value ?? ''), onChange: field.onChange, error: fieldState.error?.message }
-  if (type === 'post') return <PostField {...shared} placeholder={placeholder} isOptional={isOptional} />
+  if (type === 'post') return renderPostField({ ...shared, placeholder, isOptional })
   if (allowsMany) {
     const chosen = shared.value.split(',').filter(Boolean)
     return <ChooseMany {...shared} options={choices} value={chosen} onChange={all => field.onChange(all.join(','))} />
@@ -40,13 +45,13 @@ function PickedField({
   )
 }
 
-export function InputField({ field, control }: Omit<Props, 'label'>): ReactNode {
+export function InputField({ field, ...form }: Omit<Props, 'label'>): ReactNode {
   const { key, type, isOptional, isLong, placeholder, maxLength } = field
   const label =
     isOptional && type !== 'post' && !field.section && !field.hiddenWhile ? `${field.label} (optional)` : field.label
   return type === 'text' || type === 'number' ? (
     <FormTextField
-      control={control}
+      control={form.control}
       name={key}
       label={label}
       placeholder={placeholder}
@@ -55,6 +60,6 @@ export function InputField({ field, control }: Omit<Props, 'label'>): ReactNode 
       inputMode={type === 'number' ? 'decimal' : 'text'}
     />
   ) : (
-    <PickedField field={field} label={label} control={control} />
+    <PickedField field={field} label={label} {...form} />
   )
 }

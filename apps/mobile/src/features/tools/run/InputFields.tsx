@@ -1,21 +1,17 @@
-import type { ToolField, ToolInputs, TypedInputs } from '@iaa/contracts'
+import type { ToolField } from '@iaa/contracts'
 import { groupBy } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
-import type { Control } from 'react-hook-form'
 import { useFormState, useWatch } from 'react-hook-form'
 
 import { Column, Row } from '@/components'
 
+import type { InputForm } from './InputField'
 import { InputField } from './InputField'
 
-interface Props {
-  fields: ToolField[]
-  control: Control<TypedInputs, unknown, ToolInputs>
-}
-
 /** A section stays folded until it is pressed, or one of its fields has an error or a value of its own. */
-export function InputFields({ fields, control }: Props): ReactNode {
+export function InputFields({ fields, ...form }: InputForm & { fields: ToolField[] }): ReactNode {
+  const { control } = form
   const values = useWatch({ control })
   const { errors } = useFormState({ control })
   const [opened, setOpened] = useState<string[]>([])
@@ -34,7 +30,7 @@ export function InputFields({ fields, control }: Props): ReactNode {
     return (
       <Column key={title}>
         {title ? <Row title={title} onPress={isOpen ? undefined : () => setOpened([...opened, title])} /> : null}
-        {isOpen && members.filter(isShown).map(field => <InputField key={field.key} field={field} control={control} />)}
+        {isOpen && members.filter(isShown).map(field => <InputField key={field.key} field={field} {...form} />)}
       </Column>
     )
   })

@@ -1,18 +1,29 @@
 import type { ToolInputs, TypedInputs } from '@iaa/contracts'
+import { customToolSchema, inputsSchemaFor, TOOL_TEMPLATES, toToolFields } from '@iaa/contracts'
 import { noop } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { createElement } from 'react'
-import { useForm } from 'react-hook-form'
 
-import { defineFixtures } from '@/gallery/fixtures'
+import { defineFixtures, loadedPage } from '@/gallery/fixtures'
+import { SAMPLE_TILES } from '@/gallery/sample-posts'
+import { useSampleForm } from '@/gallery/use-sample-form'
 
 import { firstValues } from './first-values'
+import { PostFieldContent } from './PostFieldContent'
+import { PostPickerContent } from './PostPickerContent'
 import type { RunFormProps } from './RunFormContent'
 import { RunFormContent } from './RunFormContent'
 
-function RunForm({ tool }: Pick<RunFormProps, 'tool'>): ReactNode {
-  const { control } = useForm<TypedInputs, unknown, ToolInputs>({ defaultValues: firstValues(tool.inputs, {}, {}) })
-  return createElement(RunFormContent, { tool, control, canRun: true, onSubmit: noop })
+const renderPostField: RunFormProps['renderPostField'] = props =>
+  createElement(PostFieldContent, { ...props, onOpen: noop })
+
+function RunForm({ tool, isSubmitted }: Pick<RunFormProps, 'tool'> & { isSubmitted?: boolean }): ReactNode {
+  const { control } = useSampleForm<TypedInputs, ToolInputs>(
+    inputsSchemaFor(tool.inputs),
+    firstValues(tool.inputs, {}, {}),
+    isSubmitted,
+  )
+  return createElement(RunFormContent, { tool, control, renderPostField, canRun: true, onSubmit: noop })
 }
 
 const DEAL_CHECK: RunFormProps['tool'] = {
@@ -34,7 +45,23 @@ const DEAL_CHECK: RunFormProps['tool'] = {
 
 const AUDIT = { id: 'profile-audit', name: 'Profile audit', description: 'The three fixes that matter most' }
 
-export default defineFixtures(RunForm, {
-  withInputs: { tool: DEAL_CHECK },
-  noInputs: { tool: { ...AUDIT, inputs: [], lock: null } },
-})
+const REPURPOSE: RunFormProps['tool'] = {
+  ...TOOL_TEMPLATES['repurpose-post'],
+  id: 'repurpose',
+  inputs: toToolFields(customToolSchema.parse(TOOL_TEMPLATES['repurpose-post']).inputs),
+  lock: null,
+}
+
+const posts = SAMPLE_TILES.slice(0, 5).map(tile => ({ ...tile, permalink: '', figures: [] }))
+const picker = { onType: noop, onPick: noop, onClose: noop }
+
+export default {
+  ...defineFixtures(RunForm, {
+    withInputs: { tool: DEAL_CHECK },
+    noInputs: { tool: { ...AUDIT, inputs: [], lock: null } },
+    refused: { tool: REPURPOSE, isSubmitted: true },
+  }),
+  ...defineFixtures(PostPickerContent, {
+    choosingPost: { ...picker, posts: loadedPage(posts), typed: '', isFiltered: false },
+  }),
+}

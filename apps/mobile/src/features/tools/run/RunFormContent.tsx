@@ -1,15 +1,14 @@
-import type { Tool, ToolInputs, TypedInputs } from '@iaa/contracts'
+import type { Tool } from '@iaa/contracts'
 import type { ReactNode } from 'react'
-import type { Control } from 'react-hook-form'
 
 import { Button, Notice, Page, Text } from '@/components'
 
 import { toolIcon } from '../appearance'
+import type { InputForm } from './InputField'
 import { InputFields } from './InputFields'
 
-export interface RunFormProps {
+export interface RunFormProps extends InputForm {
   tool: Pick<Tool, 'id' | 'name' | 'description' | 'inputs' | 'lock'>
-  control: Control<TypedInputs, unknown, ToolInputs>
   canRun: boolean
   /** Runs the tool, or offers the plan that unlocks it. */
   onSubmit: () => void
@@ -24,6 +23,7 @@ export interface RunFormProps {
 export function RunFormContent({
   tool: { id, name, description, inputs: fields, lock },
   control,
+  renderPostField,
   canRun,
   onSubmit,
   banner,
@@ -43,7 +43,7 @@ export function RunFormContent({
       {banner}
       {description && fields.length > 0 ? <Text tone="secondary">{description}</Text> : null}
       {fields.length > 0 ? (
-        <InputFields fields={fields} control={control} />
+        <InputFields fields={fields} control={control} renderPostField={renderPostField} />
       ) : (
         <Notice icon={toolIcon(id)} title={description || name} detail="There's nothing to fill in." />
       )}

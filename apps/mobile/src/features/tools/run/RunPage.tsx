@@ -1,21 +1,19 @@
 import type { ToolInputs, TypedInputs } from '@iaa/contracts'
 import { inputsSchemaFor } from '@iaa/contracts'
 import { useIsFocused } from 'expo-router'
-import SlidersHorizontal from 'lucide-react-native/icons/sliders-horizontal'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
 import { Keyboard } from 'react-native'
 
-import { Page, Row } from '@/components'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
-import { useIsOnline } from '@/lib/connectivity'
 import { useDraftForm } from '@/lib/drafts'
 import { openPaywall } from '@/lib/paywall'
 
-import { RunActions } from './RunActions'
+import { PostField } from './PostField'
 import type { RunFormProps } from './RunFormContent'
 import { RunFormContent } from './RunFormContent'
-import { RunOutcome } from './RunOutcome'
+import { RunResultContent } from './RunResultContent'
+import { useResultActions } from './use-result-actions'
 import type { SendRun } from './use-run'
 import { useRun } from './use-run'
 
@@ -31,7 +29,7 @@ interface Props extends Pick<RunFormProps, 'tool' | 'subtitle' | 'actions' | 'ch
 /** A tool's form, which gives way to its run. Built-in tools, custom tools and trials all use it. */
 export function RunPage({ tool, values, linked, send, runId, children, ...page }: Props): ReactNode {
   const { id, name, inputs: fields, lock } = tool
-  const isOnline = useIsOnline()
+  const resultActions = useResultActions()
   const isFocused = useIsFocused()
   const [isFormOpen, setIsFormOpen] = useState(!runId)
   const { form, isReady, forget } = useDraftForm<TypedInputs, ToolInputs>({
@@ -59,23 +57,14 @@ export function RunPage({ tool, values, linked, send, runId, children, ...page }
 
   if (state && !isFormOpen) {
     return (
-      <Page
-        kind="detail"
-        backTo="/tools"
-        title={name}
-        {...page}
-        footer={state.phase === 'done' && <RunActions run={state.run} onRegenerate={repeat} />}
-      >
-        {fields.length > 0 && (state.phase === 'done' || state.phase === 'failed') && (
-          <Row
-            icon={SlidersHorizontal}
-            title="Change inputs"
-            detail={state.phase === 'done' ? state.run.summary : undefined}
-            onPress={() => setIsFormOpen(true)}
-          />
-        )}
-        <RunOutcome state={state} onRetry={repeat} />
-      </Page>
+      <RunResultContent
+        {...resultActions}
+        page={{ title: name, backTo: '/tools', ...page }}
+        state={state}
+        summary={state.phase === 'done' ? state.run.summary : undefined}
+        onChangeInputs={fields.length > 0 ? () => setIsFormOpen(true) : undefined}
+        onRepeat={repeat}
+      />
     )
   }
 
@@ -83,7 +72,8 @@ export function RunPage({ tool, values, linked, send, runId, children, ...page }
     <RunFormContent
       tool={tool}
       control={form.control}
-      canRun={isOnline && isReady}
+      renderPostField={props => <PostField {...props} />}
+      canRun={resultActions.isOnline && isReady}
       onSubmit={() => (lock ? openPaywall(lock) : void submit())}
       onBack={state && isFocused ? () => setIsFormOpen(false) : undefined}
       banner={<ReconnectBanner />}

@@ -4,7 +4,7 @@ import { noop } from 'es-toolkit'
 import { defineFixtures } from '@/gallery/fixtures'
 import { resultOf } from '@/gallery/sample-results'
 
-import { RunOutcome } from './RunOutcome'
+import { RunResultContent } from './RunResultContent'
 
 function runOf(...blocks: Block[]): ToolRun {
   return {
@@ -41,12 +41,18 @@ const PITCH: Block = {
   figures: [{ label: 'Median reach of your latest reels', measure: 'reach', value: 13_641, display: '13,641' }],
 }
 
-export default defineFixtures(
-  RunOutcome,
-  {
-    writing: { state: { phase: 'running', run: runOf() } },
-    failed: { state: { phase: 'failed', message: 'The AI model took too long.', mayHaveRun: false }, onRetry: noop },
-    pitch: { state: { phase: 'done', run: runOf(PITCH) } },
+const idle = { isOnline: true, isSaving: false, onToggleSaved: noop, onAsk: noop, onReport: noop }
+const afterForm = { ...idle, page: { title: 'Brand outreach' }, onChangeInputs: noop, onRepeat: noop }
+const summary = 'Mayco · One reel that tests three of their glazes'
+
+export default defineFixtures(RunResultContent, {
+  'writing': { ...afterForm, state: { phase: 'running', run: runOf() } },
+  'failed': { ...afterForm, state: { phase: 'failed', message: 'The AI model took too long.', mayHaveRun: false } },
+  'pitch': { ...afterForm, summary, state: { phase: 'done', run: runOf(PITCH) } },
+  'saved, and its tool deleted': {
+    ...idle,
+    page: { title: 'Pitch a glaze maker', subtitle: 'Jan 20, 9:00 AM' },
+    summary,
+    state: { phase: 'done', run: { ...runOf(PITCH), isSaved: true } },
   },
-  { kind: 'detail', title: 'Brand outreach' },
-)
+})
