@@ -153,7 +153,9 @@ test("a model's reply streams, is whole after a dropped connection, and fetches 
   const opening = 'Lead with the **finished loaf**.\n\n'
   await controlModel(creator, 'script', {
     when: 'poem about rye',
-    text: `${opening}Then slow down.\n\n- Show the crumb\n- [Ask a question](${creator.serverUrl}/leak)\n\n![chart](${creator.serverUrl}/leak.png)\n\nThat is all.`,
+    text:
+      `${opening}Then slow down.\n\n- Show the crumb\n- [Ask a question](${creator.serverUrl}/leak)\n\n` +
+      `![chart](${creator.serverUrl}/leak.png)\n\nThat is all.`,
     pausesAfter: `${opening}Then slow`,
   })
   await page.goto('/chat/new')

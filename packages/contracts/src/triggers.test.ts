@@ -1,6 +1,7 @@
 import { expect, it } from 'vitest'
 
-import { describeTrigger, triggerInputSchema } from './triggers.ts'
+import { describeTrigger } from './trigger-words.ts'
+import { triggerInputSchema } from './triggers.ts'
 
 const readTime = time => triggerInputSchema.safeParse({ type: 'daily', time })
 const readThreshold = (metric, op, value) => triggerInputSchema.safeParse({ type: 'threshold', metric, op, value })

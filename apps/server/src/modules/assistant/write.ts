@@ -15,6 +15,7 @@ import { numbersIn } from './figures/untied.ts'
 import { repeatLookUps } from './look-ups.ts'
 import { writerOf } from './model/connection.ts'
 import { ModelFailure } from './model/failure.ts'
+import { LEAST_CONTEXT_FOR_TOOLS } from './model/least-context.ts'
 import { openModel } from './model/session.ts'
 import type { PromptParts } from './prompt.ts'
 import { budgetsFor, composePrompt } from './prompt.ts'
@@ -31,8 +32,6 @@ import { readPosts } from './tools/read-posts.ts'
 import { viewOf } from './view/view.ts'
 
 const MOST_REPLY_TOKENS = 1500
-/** The tools' schemas alone would fill a small context, so such a model answers from the view. */
-const LEAST_CONTEXT_FOR_TOOLS = 12_000
 
 export interface WritingRequest extends PromptParts {
   user: ToolWorkspace['user']

@@ -2,85 +2,10 @@ import { readAmount } from '@iaa/contracts'
 import numbered from 'numbered'
 
 import { foldText } from '../../captions.ts'
+import { LONGHAND } from './shorthand.ts'
 
 /** Stands in a clause for each quoted phrase, which is searched for exactly as typed. */
 export const QUOTE = '"'
-
-const SHORTHAND: Record<string, string> = {
-  'what': 'whats|wats|wat|wut|wot|wht|whts|whatre',
-  'what did': 'whatd',
-  'how': 'hows|hw|hiw|hwo|hpw',
-  'how did': 'howd',
-  'how many': 'howmany|hm',
-  'many': 'mny',
-  'most': 'mostest',
-  'who': 'whos',
-  'when': 'whens|wen',
-  'where': 'wheres',
-  'which': 'wich|whch|witch',
-  'what about': 'wb|hbu',
-  'should': 'shud|shld|shd',
-  'that': 'thats|dat',
-  'the': 'teh|da|tha',
-  'i': 'im|ive|id',
-  'my': 'ma|mah',
-  'you': 'u|ya|yu',
-  'your': 'ur',
-  'are': 'r',
-  'and': 'n|nd|plus',
-  'with': 'w|wit|wth',
-  'without': 'wo|sans',
-  'about': 'abt|bout',
-  'because': 'bc|cuz|coz|cos|cause|bcs',
-  'before': 'b4',
-  'between': 'btwn',
-  'through': 'thru',
-  'until': 'till|til|untill',
-  'them': 'em',
-  'out of': 'outta',
-  'give me': 'gimme',
-  'let me': 'lemme',
-  'want to': 'wanna',
-  'do not': 'dont|doesnt',
-  'did not': 'didnt',
-  'are not': 'arent|isnt|aint',
-  'were not': 'werent|wasnt',
-  'have not': 'havent|hasnt',
-  'can not': 'cant|cannot',
-  'people': 'ppl|peeps|folk|folks|persons|peoples',
-  'average': 'avg|ave|avrg|averages',
-  'engagement': 'eng|engmt',
-  'engagement rate': 'er',
-  'percent': 'pct|percentage|percentages|percents|pc',
-  'number': 'num|nr|qty',
-  'comments': 'cmts|comms|cmnts',
-  'followers': 'follwers|flwrs|folls|subs|subscribers|fans|supporters|readership',
-  'account': 'acc|acct',
-  'zero': 'nil',
-  'afternoon': 'arvo',
-  'christmas': 'xmas|chrissy|crimbo',
-  'reels': 'reals',
-  'year': 'yr',
-  'years': 'yrs',
-  'week': 'wk',
-  'weekend': 'wknd|wkend',
-  'weekday': 'wkday',
-  'weeks': 'wks',
-  'month': 'mo|mth',
-  'months': 'mos|mths',
-  'hours': 'hrs',
-  'yesterday': 'yday',
-  'previous': 'prev',
-  'doing': 'doin',
-  'going': 'goin',
-  'getting': 'gettin',
-  'versus': 'vs|v',
-  'excluding': 'excl',
-  'including': 'incl',
-}
-const LONGHAND = new Map(
-  Object.entries(SHORTHAND).flatMap(([full, shorts]) => shorts.split('|').map(short => [short, full])),
-)
 
 const SMALL =
   'zero|one|two|three|four|five|six|seven|eight|nine|ten|eleven|twelve|thirteen|fourteen|fifteen|sixteen|' +
@@ -105,6 +30,11 @@ const MULTIPLES: Record<string, number> = {
   million: 1e6,
   crore: 1e7,
 }
+
+const MONTHS = 'jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec'
+const LEAVING_OUT =
+  /\b(?:leaving|leave|putting|setting|take|taking|filter|strip|cut) ((?:[^ |]+ ){1,3})(?:out(?: of (?:it|this))?|aside|to one side)\b/
+const LEFT_OUT = /(?<=^|\| )([^ |]+ )(?:aside|excluded|excepted)\b(?! from)/
 
 type Rewrite = [RegExp, string | ((...groups: string[]) => string)]
 
@@ -149,7 +79,7 @@ const REWRITES: Rewrite[] = [
     ' to ',
   ],
   [
-    /\b((?:jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|mon|tue|wed|thu|fri|sat)[a-z]*)[-–](?=jan|feb|mar|apr|may|jun|jul|aug|sep|oct|nov|dec|tue|wed|thu|fri|sat|sun)/g,
+    new RegExp(`\\b((?:${MONTHS}|mon|tue|wed|thu|fri|sat)[a-z]*)[-–](?=${MONTHS}|tue|wed|thu|fri|sat|sun)`, 'g'),
     '$1 to ',
   ],
   [/(?<=\dk?)\+/g, ' or more '],
@@ -166,10 +96,7 @@ const REWRITES: Rewrite[] = [
   [/[^\p{L}\p{M}\p{N}#@_|"/:.]+|\uFE0F/gu, ' '],
   [/(?<![#@]\S*)([a-z])\1{2,}/g, '$1$1'],
   [/\bl(\d+[dwm])\b/g, 'last $1'],
-  [
-    /\b(?:leaving|leave|putting|setting|take|taking|filter|strip|cut) ((?:[^ |]+ ){1,3})(?:out(?: of (?:it|this))?|aside|to one side)\b|(?<=^|\| )([^ |]+ )(?:aside|excluded|excepted)\b(?! from)/g,
-    'excluding $1$2',
-  ],
+  [new RegExp(`${LEAVING_OUT.source}|${LEFT_OUT.source}`, 'g'), 'excluding $1$2'],
   [/\b(top|last|past|bottom)(?=\d)/g, '$1 '],
   [/(?<=\b(?:after|before|at|from) )(\d\d?) ?h\b/g, '$1:00'],
   [/(?<=\b(?:charge|ask|likes|views|reach|price|rate) )4(?= (?:an?|my|the) )/g, 'for'],

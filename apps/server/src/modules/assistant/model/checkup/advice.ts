@@ -2,12 +2,13 @@ import { truncate } from 'es-toolkit/compat'
 
 import type { Settings } from '../../../../config/settings.ts'
 import type { ModelFailure } from '../failure.ts'
+import { LEAST_CONTEXT_FOR_TOOLS } from '../least-context.ts'
 import type { ServerError } from '../server-error.ts'
 import { readServerError } from '../server-error.ts'
 
 export const MORE_CONTEXT =
-  "Give the model's server a context of 32,000 tokens, or at least 12,000 (OLLAMA_CONTEXT_LENGTH for Ollama, " +
-  '-c for llama.cpp), and set AI_CONTEXT_TOKENS to match.'
+  `Give the model's server a context of 32,000 tokens, or at least ${LEAST_CONTEXT_FOR_TOOLS.toLocaleString('en')} ` +
+  '(OLLAMA_CONTEXT_LENGTH for Ollama, -c for llama.cpp), and set AI_CONTEXT_TOKENS to match.'
 
 function remedyFor({ status, code }: ServerError): string {
   if (status === undefined) return 'Check AI_BASE_URL, and that this machine can reach it.'
