@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { endInstagramAccess } from '@iaa/driver/instagram'
 
-import { expect, openFromMenu, screenshot, test } from './support/fixtures.ts'
+import { expect, openFromMenu, test } from './support/fixtures.ts'
 
 const paywall = page => page.getByRole('dialog', { name: 'Upgrade your plan' })
 const shown = (page, text) => page.getByText(text).filter({ visible: true })
@@ -13,7 +13,6 @@ test('acceptance 5: on Free, creating a custom automation opens the paywall', as
   const creator = await signInAs()
   await page.goto('/automations')
   await expect(page.getByRole('switch', { name: 'Daily briefing' })).toBeChecked()
-  await screenshot(page, 'automations-free')
   await page.getByRole('button', { name: 'New automation' }).click()
   await expect(paywall(page)).toContainText("Free doesn't include custom automations.")
   await expect(page).toHaveURL(/\/automations$/)
@@ -58,27 +57,21 @@ test('a custom automation is made, previewed, run, paused and deleted', async ({
     /at least 10 characters/,
     /Notifications are off/,
   ])
-  await screenshot(page, 'automation-errors')
 
   await page.getByRole('radio', { name: 'Posting nudge' }).click()
   await page.getByRole('textbox', { name: 'Days' }).fill('2')
   await expect(shown(page, /^It would have fired .* in the last 30 days/)).toBeVisible()
-  await page.getByRole('textbox', { name: 'Instructions' }).scrollIntoViewIfNeeded()
-  await screenshot(page, 'automation-threshold')
 
   await page.getByRole('radio', { name: 'Best post of the week' }).click()
   await page.getByRole('textbox', { name: 'Time' }).fill('6.30pm')
   await page.reload()
   await expect(shown(page, 'Every Monday at 6:30 PM')).toBeVisible()
   await expect(shown(page, /^\w.*, 6:30.PM$/)).toHaveCount(3)
-  await screenshot(page, 'automation-editor')
   await page.getByRole('button', { name: 'Save' }).click()
 
   await page.getByRole('button', { name: /^Best post of the week/ }).click()
-  await screenshot(page, 'automation-saved')
   await page.getByRole('button', { name: 'Run now' }).click()
   await expect(shown(page, 'Done · Started by you · Counted as a run')).toBeVisible()
-  await screenshot(page, 'automation-custom-run')
   await page.getByRole('button', { name: 'Back' }).click()
   await page.getByRole('button', { name: 'Pause' }).click()
   await expect(shown(page, /^Paused$/)).toBeVisible()
@@ -115,7 +108,6 @@ test.describe('as the days go by', () => {
     await nextDay(creator)
     await page.getByRole('button', { name: /^Daily briefing.*Skipped/ }).click()
     await expect(shown(page, 'Skipped · Scheduled · Not counted')).toBeVisible()
-    await screenshot(page, 'automation-skipped')
     await page.getByRole('button', { name: 'Back' }).click()
     await expect(runsMeter(page)).toContainText('50/50')
     await openFromMenu(page, 'Inbox')
@@ -130,14 +122,12 @@ test.describe('as the days go by', () => {
     const creator = await signInAs({ plan: 'pro' })
     await nextDay(creator)
     await page.goto('/automations')
-    await screenshot(page, 'automations-pro')
     for (const name of ['Daily briefing', 'Growth tracking']) {
       await page
         .getByRole('button', { name: new RegExp(`^${name}.*Done`) })
         .first()
         .click()
       await expect(page.getByRole('button', { name: 'Ask about this' })).toBeVisible()
-      await screenshot(page, `automation-run-${name.split(' ')[1]}`)
       await page.getByRole('button', { name: 'Back' }).click()
     }
 
@@ -148,7 +138,5 @@ test.describe('as the days go by', () => {
     ).toBeVisible()
     await expect(shown(page, 'Paused until Instagram is connected')).toHaveCount(3)
     await expect(page.getByRole('button', { name: /^Daily briefing.*wasn't connected.*Skipped/ })).toBeVisible()
-    await page.getByRole('button', { name: 'Reconnect', exact: true }).scrollIntoViewIfNeeded()
-    await screenshot(page, 'automations-paused')
   })
 })

@@ -3,7 +3,7 @@ import { endInstagramAccess } from '@iaa/driver/instagram'
 import { runTool } from '@iaa/driver/tools'
 import { generateAccount } from '@iaa/simulators/instagram'
 
-import { expect, openFromMenu, screenshot, test } from './support/fixtures.ts'
+import { expect, openFromMenu, test } from './support/fixtures.ts'
 
 const MOST_COMMENTS = 'which post got the most comments?'
 
@@ -34,13 +34,11 @@ test('acceptance 3: the reply names the post with the most comments', async ({ p
   await expect(card).toContainText('98,765 comments')
   await expect(card.locator('img')).toHaveJSProperty('complete', true)
   await expect(composer(page)).toHaveValue('')
-  await screenshot(page, 'reply')
 
   await button(page, 'Copy').click()
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toContain('The lighthouse at dawn')
   await button(page, 'How I got this').click()
   await expect(page.getByRole('dialog', { name: 'How I got this' })).toContainText('Data age')
-  await screenshot(page, 'evidence')
   await page.keyboard.press('Escape')
   await expect(page.getByRole('dialog')).toBeHidden()
 })
@@ -61,7 +59,6 @@ test('acceptance 10: offline, the input is disabled under a banner and the inbox
   await openFromMenu(page, 'Chat')
   await expect(shown(page, "You're offline")).toBeVisible()
   await expect(composer(page)).toBeDisabled()
-  await screenshot(page, 'offline')
   await openFromMenu(page, 'Inbox')
   await expect(shown(page, title)).toBeVisible()
 
@@ -76,9 +73,7 @@ test('acceptance 12: a deleted thread is gone after a restart', async ({ page, s
   await threadWith(creator, 'how many followers do I have?')
   await page.goto('/chat')
   await expect(page.getByRole('button', { name: /^Delete .*comments/ })).toBeVisible()
-  await screenshot(page, 'threads')
   await page.getByRole('button', { name: /^Delete .*comments/ }).click()
-  await screenshot(page, 'confirm')
   await button(page, 'Delete').click()
   await expect(page.getByText(/most comments/)).toHaveCount(0)
 
@@ -92,13 +87,11 @@ test('a starter and a follow-up are one press each, and a question can become a 
   await page.goto('/chat/new')
   const suggestion = page.getByRole('group', { name: 'Suggested questions' }).getByRole('button').first()
   const starter = await suggestion.textContent()
-  await screenshot(page, 'new-chat')
   await suggestion.click()
   await expect(button(page, 'How I got this')).toHaveCount(1)
   await suggestion.click()
   await expect(button(page, 'How I got this')).toHaveCount(2)
   await expect(button(page, 'Copy').last()).toBeAttached()
-  await screenshot(page, 'follow-up')
   expect((await creator.api('/usage')).aiCredits.used).toBe(2)
 
   await button(page, 'Make this a tool').first().click()
@@ -110,7 +103,6 @@ test('"Ask about this" opens a chat on a tool\'s result', async ({ page, signInA
   const run = await runTool(creator, 'best-posting-times', {})
   await page.goto(`/chat/new?about=toolRun&id=${run.id}`)
   await expect(page.getByText(run.result.blocks.find(block => block.type === 'text').text)).toBeVisible()
-  await screenshot(page, 'about')
   await page.reload()
   await expect(composer(page)).toBeVisible()
   expect((await creator.api('/chat/threads')).items).toHaveLength(1)
@@ -122,7 +114,6 @@ test('an over-long message is refused and stays in the composer, through a reloa
   const essay = 'word '.repeat(420)
   await ask(page, essay)
   await expect(page.getByRole('alert')).toContainText('up to 2,000 characters')
-  await screenshot(page, 'too-long')
   await page.reload()
   await expect(composer(page)).toHaveValue(essay)
 })
@@ -162,7 +153,6 @@ test("a model's reply streams, is whole after a dropped connection, and fetches 
   await ask(page, 'Write a poem about rye')
   await expect(page.getByText('finished loaf')).toBeVisible()
   await expect(button(page, 'Stop')).toBeVisible()
-  await screenshot(page, 'streaming')
 
   await context.setOffline(true)
   await controlModel(creator, 'resume')
@@ -171,7 +161,6 @@ test("a model's reply streams, is whole after a dropped connection, and fetches 
   await expect(page.getByText('That is all.')).toBeVisible()
   await expect(page.getByText('finished loaf')).toHaveCount(1)
   await expect(button(page, 'Stop')).toBeHidden()
-  await screenshot(page, 'written')
   await expect(page.getByRole('link', { name: 'Ask a question' })).toHaveCount(0)
   expect(addresses.filter(address => address.includes('leak'))).toEqual([])
 })
@@ -189,7 +178,6 @@ test('a failed reply offers Retry, and Stop keeps what was written', async ({ pa
   await page.goto('/chat/new')
   await ask(page, 'Write a poem about oats')
   await expect(button(page, 'Retry')).toBeVisible()
-  await screenshot(page, 'failed')
   await button(page, 'Retry').click()
   await expect(page.getByText('Oats at dawn.')).toBeVisible()
   await button(page, 'Stop').click()
@@ -297,7 +285,6 @@ test('a note that a reply saves or removes can be undone, after a restart too', 
 
   await page.reload()
   await expect(page.getByText('No longer in About me')).toBeVisible()
-  await screenshot(page, 'note-undone')
   await button(page, `Undo: ${rate.text}`).click()
   await expect(page.getByText('Back in About me')).toBeVisible()
   expect(await notes()).toEqual([rate])

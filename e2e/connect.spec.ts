@@ -1,6 +1,6 @@
 import { endInstagramAccess } from '@iaa/driver/instagram'
 
-import { expect, screenshot, test } from './support/fixtures.ts'
+import { expect, test } from './support/fixtures.ts'
 
 const heading = (page, name) => page.getByRole('heading', { name, exact: true })
 
@@ -20,12 +20,10 @@ test('acceptance 2: a personal account is refused', async ({ page, signInAs }) =
   const creator = await signInAs({ account: null })
   await page.goto('/')
   await expect(page.getByText('sent to the AI model')).toBeVisible()
-  await screenshot(page, 'connect')
   await consent(page, 'Connect Instagram', '@just.for.friends')
 
   await expect(heading(page, 'Switch to a professional account')).toBeVisible()
   await expect(page.getByText('Switch to professional account"')).toBeVisible()
-  await screenshot(page, 'connect-personal')
   expect(await creator.api('/ig/status')).toMatchObject({ state: 'personal', account: null })
 })
 
@@ -38,22 +36,18 @@ test('a creator who denies, or closes the page, can try again and choose among s
   await consent(page, 'Connect Instagram', 'Deny')
   await expect(heading(page, 'Connection needed')).toBeVisible()
   await expect(page.getByText('nothing was shared')).toBeVisible()
-  await screenshot(page, 'connect-denied')
 
   const popup = await openConsent(page, 'Try again')
   await popup.waitForLoadState()
-  await screenshot(popup, 'connect-consent')
   await popup.close()
   await expect(page.getByText('closed before we heard back')).toBeVisible()
 
   await consent(page, 'Try again', 'Share both creators')
   await expect(heading(page, 'Which account?')).toBeVisible()
-  await screenshot(page, 'connect-choosing')
   const looked = Promise.withResolvers()
   await page.route('**/ig/connect/choose', route => looked.promise.then(() => route.continue()))
   await page.getByRole('button', { name: 'first.light.trails' }).click()
   await expect(heading(page, 'Learning your account…')).toBeVisible()
-  await screenshot(page, 'connect-syncing')
   looked.resolve()
   await expect(heading(page, 'Home')).toBeVisible()
   await expect(page.getByText('@first.light.trails', { exact: true })).toBeVisible()
@@ -66,12 +60,9 @@ test('with pop-ups blocked, an expired connection is renewed in the same tab', a
   await page.addInitScript(() => (window.open = () => null))
   await page.goto('/')
   await page.getByRole('button', { name: 'Reconnect', exact: true }).click({ trial: true })
-  await screenshot(page, 'home-expired')
   await page.goto('/settings')
   await expect(page.getByText('Expired', { exact: true })).toBeVisible()
-  await screenshot(page, 'settings-expired')
   await page.getByRole('button', { name: 'Reconnect' }).click()
-  await screenshot(page, 'connect-expired')
   await page.getByRole('button', { name: 'Reconnect Instagram' }).click()
   await page.getByRole('button', { name: '@first.light.trails' }).click()
 
@@ -87,7 +78,6 @@ test.describe("the demo's clock", () => {
     await page.goto('/')
     await page.getByRole('button', { name: 'Next day' }).click()
     await expect(page.getByRole('button', { name: 'Inbox, 1 unread' })).toBeVisible()
-    await screenshot(page, 'home-next-day')
     await page.getByRole('button', { name: /^(?:Today's|Latest) briefing/ }).click()
     await page.getByRole('button', { name: /^Alert me past/ }).click()
     await expect(page.getByText('Threshold saved')).toBeVisible()

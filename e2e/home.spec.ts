@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { generateAccount } from '@iaa/simulators/instagram'
 
-import { expect, screenshot, test } from './support/fixtures.ts'
+import { expect, test } from './support/fixtures.ts'
 
 test("acceptance 1: a new user signs in and connects, and Home shows the platform's follower count", async ({
   page,
@@ -34,35 +34,29 @@ test('Home shows the briefing, the numbers and their working, and its meters fol
   await signInAs()
   await page.goto('/')
   await expect(page.getByRole('img', { name: /^From / })).toBeVisible()
-  await screenshot(page, 'home')
   await page.getByRole('button', { name: 'Menu' }).click()
   await expect(page.getByRole('menuitem', { name: 'Home' })).toBeFocused()
-  await screenshot(page, 'menu')
   await page.keyboard.press('Escape')
   await expect(page.getByRole('menuitem')).toHaveCount(0)
 
   await page.getByRole('button', { name: /at a glance/ }).click()
   await expect(page.getByRole('dialog')).toBeVisible()
-  await screenshot(page, 'briefing')
   await page.getByRole('button', { name: 'Close' }).click()
   await expect(page.getByRole('dialog')).toBeHidden()
 
   await page.getByRole('textbox', { name: 'Message' }).fill('when is my best time to post?')
   await page.keyboard.press('Enter')
   await expect(page.getByRole('button', { name: 'Copy' })).toBeAttached()
-  await screenshot(page, 'best-times')
   await page.getByRole('button', { name: 'Back' }).click()
   await expect(page.getByRole('progressbar', { name: 'AI credits' })).toContainText('1/200')
   await expect(page.getByRole('button', { name: 'Automations' })).toBeInViewport({ ratio: 1 })
-  await page.getByRole('button', { name: 'Not now' }).scrollIntoViewIfNeeded()
-  await screenshot(page, 'home-end')
+  await expect(page.getByRole('button', { name: 'Not now' })).toBeVisible()
 })
 
 test('a new account with no history says since when it is tracked', async ({ page, signInAs }) => {
   await signInAs({ account: 'newcomer' })
   await page.goto('/')
   await expect(page.getByText(/^Tracking since /).first()).toBeVisible()
-  await screenshot(page, 'home-newcomer')
 })
 
 test('Home says that it is syncing until the first sync is in', async ({ page, signInAs }) => {
@@ -72,7 +66,6 @@ test('Home says that it is syncing until the first sync is in', async ({ page, s
   )
   await page.goto('/')
   await expect(page.getByText('Syncing, check back in a minute.')).toBeVisible()
-  await screenshot(page, 'home-syncing')
   await page.unrouteAll({ behavior: 'wait' })
   await expect(page.getByText('Engagement rate', { exact: true })).toBeVisible()
 })

@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto'
 
 import { endInstagramAccess } from '@iaa/driver/instagram'
 
-import { expect, screenshot, test } from './support/fixtures.ts'
+import { expect, test } from './support/fixtures.ts'
 
 async function runNow({ api }, kind) {
   const { id } = (await api('/automations')).builtIn.find(automation => automation.kind === kind)
@@ -14,7 +14,6 @@ test('items arrive while the Inbox is open, and are read one by one or all at on
   const unread = page.getByRole('button', { name: /^Unread/ })
   await page.goto('/inbox')
   await expect(page.getByText('Nothing here yet')).toBeVisible()
-  await screenshot(page, 'inbox-empty')
 
   await runNow(creator, 'briefing')
   await expect(unread).toHaveCount(1)
@@ -26,10 +25,8 @@ test('items arrive while the Inbox is open, and are read one by one or all at on
 
   await page.getByRole('button', { name: /^Unread: .*briefing/i }).click()
   await expect(page.getByRole('heading', { name: 'Briefing', exact: true })).toBeVisible()
-  await screenshot(page, 'inbox-item')
   await page.getByRole('button', { name: 'Back' }).click()
   await expect(page.getByText('2 unread')).toBeVisible()
-  await screenshot(page, 'inbox')
 
   await page.getByRole('button', { name: 'Mark all read' }).click()
   await expect(unread).toHaveCount(0)
@@ -46,7 +43,6 @@ test('a refused permission leaves a hint in Settings', async ({ page, signInAs }
   await signInAs()
   await page.goto('/')
   await expect(page.getByRole('button', { name: 'Turn on notifications' })).toBeVisible()
-  await screenshot(page, 'notification-prompt')
   // The refusal comes with the press. Any sooner, a refetch could see it and take the prompt away.
   await page.evaluate(() =>
     document.addEventListener('pointerdown', () => localStorage.setItem('push-permission', 'denied'), {
@@ -56,5 +52,4 @@ test('a refused permission leaves a hint in Settings', async ({ page, signInAs }
   await page.getByRole('button', { name: 'Turn on notifications' }).click()
   await page.goto('/settings')
   await expect(page.getByText(/go to your Inbox instead/)).toBeVisible()
-  await screenshot(page, 'notifications-denied')
 })

@@ -2,7 +2,7 @@ import { ask } from '@iaa/driver/chat'
 import { openSocket } from '@iaa/driver/creator'
 import { runTool } from '@iaa/driver/tools'
 
-import { expect, openFromMenu, screenshot, test } from './support/fixtures.ts'
+import { expect, openFromMenu, test } from './support/fixtures.ts'
 
 const KEPT_QUESTION = 'Which post got the most comments?'
 const DELETED_QUESTION = 'How many followers do I have?'
@@ -49,7 +49,6 @@ test('acceptance 10: after a cold start with no network, Chat is disabled and Ho
   await app.goto('/')
   await expect(shown(app, "You're offline")).toBeVisible()
   await expect(shown(app, 'Engagement rate')).toBeVisible()
-  await screenshot(app, 'offline-home')
 
   await openFromMenu(app, 'Inbox')
   await app.getByRole('button', { name: item.title }).click()
@@ -63,12 +62,10 @@ test('acceptance 10: after a cold start with no network, Chat is disabled and Ho
   await expect(app.getByRole('button', { name: 'Report' })).toBeVisible()
   await expect(shown(app, "You're offline")).toBeVisible()
   await expect(app.getByRole('textbox')).not.toBeEditable()
-  await screenshot(app, 'offline-chat')
 
   await context.setOffline(false)
   await expect(app.getByRole('textbox')).toBeEditable()
   await app.getByRole('button', { name: 'Report' }).click()
-  await screenshot(app, 'report')
   await app.getByRole('button', { name: "It's wrong or misleading" }).click()
   await expect(shown(app, 'Reported.')).toBeVisible()
 })

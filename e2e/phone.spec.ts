@@ -3,7 +3,7 @@ import { Buffer } from 'node:buffer'
 import { findChromium } from '@iaa/harness/browser'
 import { spawnPhoneDemo } from '@iaa/harness/demo-server'
 
-import { expect, openFromMenu, screenshot, test as base } from './support/fixtures.ts'
+import { expect, openFromMenu, test as base } from './support/fixtures.ts'
 
 // Not localhost, so the browser treats it as it treats an address on the local network.
 const NAME = 'phone.test'
@@ -50,7 +50,6 @@ test("the link signs in and connects over plain http, and then takes the creator
   expect(await page.evaluate(() => [isSecureContext, location.search])).toEqual([false, ''])
   await throughPopup(page, 'Continue with Google', 'Continue')
   await expect(button(page, 'Use my own export')).toBeVisible()
-  await screenshot(page, 'phone-connect')
   await throughPopup(page, 'Connect Instagram', '@first.light.trails')
   await expect(page.getByRole('textbox', { name: 'Message' })).toBeVisible()
 
@@ -61,12 +60,10 @@ test("the link signs in and connects over plain http, and then takes the creator
   await page.getByLabel('Followers').fill('4,200')
   await button(page, 'Read my posts').click()
   await expect(page.getByText("This is Facebook's export")).toBeVisible()
-  await screenshot(page, 'phone-export')
   await chooseFile(page, 'facebook.csv', 'posts.csv', CSV)
   await button(page, 'Read my posts').click()
 
   await expect(page.getByText('This is a snapshot from your export').filter({ visible: true })).toBeVisible()
-  await screenshot(page, 'phone-snapshot')
   await page.getByRole('textbox', { name: 'Message' }).fill('which post got the most comments?')
   await button(page, 'Send').click()
   await expect(page.getByText('87 comments').filter({ visible: true }).first()).toBeVisible()

@@ -1,7 +1,7 @@
 import { buyPlan } from '@iaa/driver/billing'
 import { runTool } from '@iaa/driver/tools'
 
-import { expect, openFromMenu, screenshot, test } from './support/fixtures.ts'
+import { expect, openFromMenu, test } from './support/fixtures.ts'
 
 const currentPlan = (page, name) => page.getByRole('heading', { name, exact: true })
 
@@ -12,7 +12,6 @@ test('acceptance 6: buying Pro unlocks custom automations', async ({ page, signI
   const paywall = page.getByRole('dialog', { name: 'Upgrade your plan' })
   await expect(paywall).toContainText("Free doesn't include custom automations.")
   await expect(paywall).toContainText('free in this demo')
-  await screenshot(page, 'paywall')
   await paywall.getByRole('button', { name: 'Upgrade to Pro' }).click()
 
   await page.getByRole('textbox', { name: 'Name' }).fill('Evening ideas')
@@ -24,7 +23,6 @@ test('acceptance 6: buying Pro unlocks custom automations', async ({ page, signI
   await expect(currentPlan(page, 'Pro')).toBeVisible()
   await expect(page.getByRole('progressbar', { name: 'Automation runs' })).toHaveAttribute('aria-valuemax', '100')
   await expect(page.getByText(/^Renews on /)).toBeVisible()
-  await screenshot(page, 'plan-pro')
 })
 
 test('an action that the server refused carries on after the upgrade', async ({ page, signInAs }) => {
@@ -44,14 +42,12 @@ test('a cancelled or failed purchase leaves the plan unchanged', async ({ page, 
   const creator = await signInAs({ account: null })
   await page.goto('/plan')
   await expect(currentPlan(page, 'Free')).toBeVisible()
-  await screenshot(page, 'plan')
 
   for (const [outcome, message] of [
     ['Get cancelled', 'The purchase was cancelled.'],
     ['Fail', 'The store refused the payment.'],
   ]) {
     await page.getByRole('radio', { name: outcome }).click()
-    await screenshot(page, 'plan-end')
     await page.getByRole('button', { name: 'Upgrade to Pro' }).click()
     await expect(page.getByText(message)).toBeVisible()
     expect((await creator.api('/me')).plan).toBe('free')

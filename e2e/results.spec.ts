@@ -1,7 +1,7 @@
 import { randomUUID } from 'node:crypto'
 
 import { CHARTS, figure, WORDS_AND_DRAFTS } from '../apps/mobile/src/gallery/sample-results.ts'
-import { expect, screenshot, test } from './support/fixtures.ts'
+import { expect, test } from './support/fixtures.ts'
 
 const EVERY_BLOCK = [
   { type: 'text', text: 'Markup stays text: <b>1,840</b>.' },
@@ -42,7 +42,6 @@ test("every kind of block is drawn, charts have words, and only a result's own p
   await expect(page.getByRole('img', { name: 'Best on Tuesday at 18:00' })).toBeVisible()
   await expect(page.getByRole('img', { name: 'From 90 to 120' }).locator('[stroke-dasharray]')).toHaveCount(1)
   await expect(page.getByRole('link')).toHaveText([/Three days for one rye loaf/, 'your reel'])
-  await screenshot(page, 'blocks')
 
   await page.getByRole('button', { name: 'Copy Email' }).click()
   await expect
@@ -91,7 +90,6 @@ test('a linked figure shows its working, a draft copies as it reads, and an offe
   await expect(page.getByRole('dialog', { name: 'Mean reach' })).toContainText(
     /50,512\.25.*Your last 4 reels.*mean\(reach\)/,
   )
-  await screenshot(page, 'figure')
   await page.keyboard.press('Escape')
   await expect(button('50.5k')).toBeFocused()
   await button('96').press('Enter')

@@ -1,6 +1,6 @@
 import { readFile } from 'node:fs/promises'
 
-import { expect, screenshot, test } from './support/fixtures.ts'
+import { expect, test } from './support/fixtures.ts'
 
 async function download(page, name) {
   const [file] = await Promise.all([page.waitForEvent('download'), page.getByRole('button', { name }).click()])
@@ -13,7 +13,6 @@ test('a creator changes time zone, exports their data and deletes the account', 
   const zone = page.getByRole('combobox', { name: 'Time zone' })
   await expect(zone).toHaveValue('Europe/London')
   await expect(page.getByText('Community support')).toBeVisible()
-  await screenshot(page, 'settings')
   await zone.selectOption({ label: 'Asia / Tokyo' })
   await page.getByRole('button', { name: 'Save time zone' }).click()
   await expect(page.getByText('Time zone saved')).toBeVisible()
@@ -25,7 +24,6 @@ test('a creator changes time zone, exports their data and deletes the account', 
   expect(await download(page, 'Export my posts')).toMatch(/^\uFEFF"?postedAt/)
 
   await page.getByRole('button', { name: 'Delete account' }).click()
-  await screenshot(page, 'delete-account')
   await page.getByRole('button', { name: 'Cancel' }).click()
   expect((await creator.api('/me')).id).toBe(creator.user.id)
 

@@ -1,9 +1,8 @@
-import { expect, screenshot, test } from './support/fixtures.ts'
+import { expect, test } from './support/fixtures.ts'
 
 test('a guest is sent to Welcome, and can back out of Google and try again', async ({ page }) => {
   await page.goto('/chat')
   await expect(page.getByText('Demo', { exact: true })).toBeVisible()
-  await screenshot(page, 'welcome')
 
   for (const choice of ['Cancel', 'Continue']) {
     const opening = page.waitForEvent('popup')

@@ -3,7 +3,7 @@ import { randomUUID } from 'node:crypto'
 import { runTool } from '@iaa/driver/tools'
 import { generateAccount } from '@iaa/simulators/instagram'
 
-import { expect, screenshot, test } from './support/fixtures.ts'
+import { expect, test } from './support/fixtures.ts'
 
 const button = (page, name) => page.getByRole('button', { name, exact: typeof name === 'string' })
 const field = (page, name) => page.getByRole('textbox', { name, exact: true })
@@ -17,7 +17,6 @@ test('acceptance 4: with 3 custom tools on Free, New tool opens the paywall', as
   for (const name of ['Reel hooks', 'Sunday newsletter', 'Workshop blurb']) await createTool(creator, name)
   await page.goto('/tools')
   await expect(button(page, /^Brand outreach.* Locked Pro$/)).toBeVisible()
-  await screenshot(page, 'tools')
   await button(page, 'New tool').click()
 
   await expect(page.getByRole('dialog', { name: 'Upgrade your plan' })).toContainText('limit of 3 custom tools')
@@ -46,7 +45,6 @@ test('acceptance 9: a reel at 10,000 followers and 3% engagement is priced 180�
   await context.grantPermissions(['clipboard-read', 'clipboard-write'])
   await page.goto('/tools/rate-calculator')
   await page.getByRole('radio', { name: 'Reel' }).click()
-  await screenshot(page, 'rate-form')
   await button(page, 'Run').click()
 
   await expect(shown(page, /180\s?–\s?\$?270/)).toBeVisible()
@@ -56,7 +54,6 @@ test('acceptance 9: a reel at 10,000 followers and 3% engagement is priced 180�
     '× 1.5 for a reel',
     '$225',
   ])
-  await screenshot(page, 'rate-result')
   await button(page, 'Copy result').click()
   await expect.poll(() => page.evaluate(() => navigator.clipboard.readText())).toMatch(/180\s?–\s?\$?270/)
 
@@ -72,29 +69,22 @@ test('a tool is made from a template, tried, saved, run, edited and deleted, and
   await creator.api('/simulators/model/control/configure', { method: 'POST', body: {} })
   await page.goto('/tools')
   await button(page, 'New tool').click()
-  await screenshot(page, 'templates')
   await button(page, /^Repurpose a top post/).click()
-  await screenshot(page, 'editor')
   await button(page, /^What this tool can see/).click()
   await expect(page.getByRole('dialog').getByRole('heading', { name: 'Insights' })).toBeVisible()
-  await screenshot(page, 'preview')
   await button(page, 'Close').click()
-  await screenshot(page, 'editor-end')
 
   async function runOn(format) {
     await button(page, 'Post: Choose a post').click()
     await page.getByRole('searchbox').fill('glaze')
-    await screenshot(page, 'post-picker')
     await page.getByRole('dialog').getByRole('button', { name: /glaze/i }).first().click()
     await page.getByRole('combobox', { name: 'New format' }).selectOption(format)
-    await screenshot(page, 'custom-form')
     await button(page, 'Run').click()
     await expect(page.getByRole('heading', { name: 'From your account' })).toBeVisible()
   }
 
   await button(page, 'Try it').click()
   await runOn('Reel')
-  await screenshot(page, 'trial')
   await button(page, 'Back').click()
   await button(page, 'Save').click()
   await runOn('Newsletter')
@@ -112,13 +102,11 @@ test('a tool is made from a template, tried, saved, run, edited and deleted, and
 
   await button(page, 'History').click()
   await expect(button(page, /^Repurpose a top post \(trial\)/)).toBeVisible()
-  await screenshot(page, 'history')
   await page.getByRole('radio', { name: 'Saved' }).click()
   await button(page, /^Repurpose a top post/).click()
   await expect(shown(page, /· Newsletter/)).toBeVisible()
   await expect(page.getByRole('heading', { name: 'From your account' })).toBeVisible()
   await expect(button(page, 'Regenerate')).toBeHidden()
-  await screenshot(page, 'result')
   expect(await creditsUsed(creator)).toBe(2)
 })
 
@@ -132,7 +120,6 @@ test('the editor loses nothing to a failed save, going offline or a reload', asy
   await button(page, 'Save').click()
   await expect(shown(page, 'Give at least 2 different choices.')).toBeVisible()
   await expect(field(page, 'Name')).toBeFocused()
-  await screenshot(page, 'editor-errors')
   await field(page, 'Name').fill('Weekly ideas')
   await field(page, 'Label of input 1').fill('Mood')
   await field(page, 'Choices of input 1').fill('Calm, loud')
@@ -143,7 +130,6 @@ test('the editor loses nothing to a failed save, going offline or a reload', asy
   await page.unrouteAll()
   await context.setOffline(true)
   await expect(button(page, 'Save')).toBeDisabled()
-  await screenshot(page, 'editor-offline')
   await context.setOffline(false)
 
   await page.goto('/tools/new')
@@ -171,10 +157,8 @@ test('a slow run survives a lost answer and a closed screen, and is charged once
   )
   await button(page, 'Run').click()
   await expect(shown(page, 'No answer yet')).toBeVisible()
-  await screenshot(page, 'no-answer')
   await button(page, 'Retry').click()
   await expect(shown(page, 'Writing…')).toBeVisible()
-  await screenshot(page, 'writing')
   await page.reload()
   await expect(shown(page, 'Writing…')).toBeVisible()
 
@@ -207,17 +191,14 @@ test('a pasted offer is corrected in its form, and the media kit reaches the pri
   })
   await page.goto('/tools/deal-check')
   await field(page, "The brand's message (optional)").fill(`One reel for ₹9,000 & 100% of the rights? ${when}`)
-  await screenshot(page, 'deal-form')
   await button(page, 'Run').click()
   await expect(shown(page, /their offer is low/i)).toBeVisible()
-  await screenshot(page, 'deal-result')
 
   await button(page, 'Correct the details').click()
   await expect(field(page, "The brand's message (optional)")).toHaveValue(/₹9,000 & 100% of/)
   await expect(page.getByRole('checkbox', { name: 'Rights forever' })).toBeChecked()
   await field(page, 'Fee').fill('9,00,000')
   await field(page, 'One US dollar in this currency').fill('85')
-  await screenshot(page, 'deal-correction')
   await button(page, 'Run').click()
   await expect(shown(page, /Their offer is good/)).toBeVisible()
 
@@ -226,5 +207,4 @@ test('a pasted offer is corrected in its form, and the media kit reaches the pri
   await button(page, 'Run').click()
   await button(page, 'Share PDF').click()
   await expect.poll(() => page.evaluate(() => window.printed)).toBe(5)
-  await screenshot(page, 'media-kit')
 })

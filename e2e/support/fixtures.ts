@@ -1,6 +1,3 @@
-import { join } from 'node:path'
-import process from 'node:process'
-
 import { buyPlan } from '@iaa/driver/billing'
 import { signIn } from '@iaa/driver/creator'
 import { connectInstagram } from '@iaa/driver/instagram'
@@ -56,14 +53,4 @@ export const test = base.extend({
 export async function openFromMenu(page, destination) {
   await page.getByRole('button', { name: 'Menu' }).click()
   await page.getByRole('menuitem', { name: destination }).click()
-}
-
-/** With SCREENSHOTS set to a folder, saves the screen there in both colour schemes. */
-export async function screenshot(page, name) {
-  if (!process.env.SCREENSHOTS) return
-  for (const colorScheme of ['dark', 'light']) {
-    await page.emulateMedia({ colorScheme })
-    await page.waitForTimeout(600)
-    await page.screenshot({ path: join(process.env.SCREENSHOTS, `${name}-${colorScheme}.png`) })
-  }
 }
