@@ -28,6 +28,6 @@ it('adds a goal, asks before new words keep its old detail, and deletes it', asy
 
   await press('Delete note')
   await press('Delete')
-  await screen.findByText('Nothing here yet')
+  await screen.findByText('Tell the assistant about you')
   await waitFor(async () => expect(await notesOf(creator)).toEqual([]))
 })

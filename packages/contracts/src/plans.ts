@@ -106,9 +106,10 @@ export function explainPaywall(reason: PaywallReason, planId: PlanId): string {
   if (reason.kind === 'tier') return `${reason.feature} comes with ${PLANS[reason.plan].name}.`
   const plan = PLANS[planId]
   const allowed = plan[reason.limit]
-  return allowed === 0
-    ? `${plan.name} doesn't include ${LIMIT_NOUNS[reason.limit]}.`
-    : `You've reached ${plan.name}'s ${plan.isFairUse ? 'fair-use ' : ''}limit of ${allowed.toLocaleString('en-US')} ${LIMIT_NOUNS[reason.limit]}.`
+  if (allowed === 0) return `${plan.name} doesn't include ${LIMIT_NOUNS[reason.limit]}.`
+  const isFairUse = plan.isFairUse && (reason.limit === 'customTools' || reason.limit === 'customAutomations')
+  const limit = `${isFairUse ? 'fair-use ' : ''}limit of ${allowed.toLocaleString('en-US')}`
+  return `You've reached ${plan.name}'s ${limit} ${LIMIT_NOUNS[reason.limit]}.`
 }
 
 const meterSchema = z.object({ used: z.int(), limit: z.int() })

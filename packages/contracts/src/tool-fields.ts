@@ -99,6 +99,11 @@ const READERS: Record<ToolFieldType, (field: ToolField, typed: string) => Checke
   post: readText,
 }
 
+function askFor({ type, label }: ToolField): string {
+  if (type === 'post') return 'Choose a post.'
+  return type === 'choice' ? `Choose an option for ${label}.` : `${label} can't be empty.`
+}
+
 /** The rules of one tool's form, for the app and the server alike. Its issues are keyed by field. */
 export function inputsSchemaFor(fields: ToolField[]): z.ZodType<ToolInputs, TypedInputs> {
   return typedInputsSchema.transform((given, context) => {
@@ -112,10 +117,7 @@ export function inputsSchemaFor(fields: ToolField[]): z.ZodType<ToolInputs, Type
     for (const field of fields) {
       const typed = typedByKey.get(nameKey(field.key)) || field.default
       if (!typed && field.isOptional) continue
-      const isPicked = field.type === 'choice' || field.type === 'post'
-      const reading = typed
-        ? READERS[field.type](field, typed)
-        : { problem: isPicked ? `${field.label} needs a choice.` : `${field.label} can't be empty.` }
+      const reading = typed ? READERS[field.type](field, typed) : { problem: askFor(field) }
       if ('value' in reading) inputs[field.key] = reading.value
       else context.addIssue({ code: 'custom', path: [field.key], message: reading.problem })
     }

@@ -16,7 +16,8 @@ export async function openGallery(page: Page): Promise<string[]> {
   await page.route('**', route => {
     const { pathname } = new URL(route.request().url())
     const [, postId] = /^\/ig\/posts\/(.+)\/thumbnail$/.exec(pathname) ?? []
-    if (postId) return route.fulfill({ contentType: 'image/png', body: Buffer.from(paintPicture(postId)) })
+    const picture = pathname === '/ig/avatar' ? 'jug-honey' : postId
+    if (picture) return route.fulfill({ contentType: 'image/png', body: Buffer.from(paintPicture(picture)) })
     const path = join(BUILD, pathname === '/' ? 'index.html' : decodeURIComponent(pathname))
     return existsSync(path) ? route.fulfill({ path }) : route.abort()
   })

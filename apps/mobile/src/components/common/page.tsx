@@ -24,9 +24,11 @@ const useStyles = themedStyles(palette => ({
   fill: { flex: 1 },
   bar: { ...COLUMN, minHeight: 60, gap: 12, paddingHorizontal: SPACE.md, paddingVertical: SPACE.sm },
   bareBar: { paddingLeft: SPACE.lg },
-  banner: { ...COLUMN, paddingHorizontal: SPACE.md, paddingBottom: SPACE.sm },
+  banner: { ...COLUMN, paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm },
   scrolled: { ...COLUMN, flexGrow: 1, gap: SPACE.lg, paddingHorizontal: SPACE.lg, paddingTop: SPACE.sm },
   fixed: { ...COLUMN, flex: 1 },
+  rule: { height: 1 },
+  ruled: { backgroundColor: palette.hairline },
   footer: { ...COLUMN, paddingHorizontal: SPACE.md, paddingTop: SPACE.sm, backgroundColor: palette.content },
 }))
 
@@ -73,11 +75,15 @@ function ScrollingBody({ footer, onRefresh, children }: BodyProps): ReactNode {
   const styles = useStyles()
   const { bottom } = useSafeAreaInsets()
   const [footerHeight, setFooterHeight] = useState(0)
+  const [height, setHeight] = useState(0)
+  const [contentHeight, setContentHeight] = useState(0)
   return (
     <>
       <KeyboardAwareScrollView
         style={styles.fill}
         bottomOffset={footerHeight + SPACE.xl}
+        onLayout={event => setHeight(event.nativeEvent.layout.height)}
+        onContentSizeChange={(_, grown) => setContentHeight(grown)}
         keyboardShouldPersistTaps="handled"
         refreshControl={usePullToRefresh(onRefresh)}
         contentContainerStyle={[styles.scrolled, { paddingBottom: SPACE.lg + (footer ? 0 : bottom) }]}
@@ -86,6 +92,8 @@ function ScrollingBody({ footer, onRefresh, children }: BodyProps): ReactNode {
       </KeyboardAwareScrollView>
       {footer ? (
         <KeyboardStickyView offset={{ opened: bottom }}>
+          {/* Marks the edge under which the page goes on. */}
+          <View style={[styles.rule, height > 0 && contentHeight > height + SPACE.lg && styles.ruled]} />
           <Footer onHeight={setFooterHeight}>{footer}</Footer>
         </KeyboardStickyView>
       ) : null}

@@ -14,7 +14,7 @@ const useStyles = themedStyles(palette => ({
   chip: {
     justifyContent: 'center',
     alignItems: 'center',
-    paddingHorizontal: 14,
+    paddingHorizontal: 12,
     borderRadius: CORNER.md,
     borderWidth: 1,
     borderColor: palette.outline,

@@ -5,6 +5,8 @@ import { Text } from './text'
 
 export interface FieldProps {
   label: string
+  /** For a filter that explains itself. Screen readers still get the label, from the control. */
+  hidesLabel?: boolean
   hint?: string
   error?: string
 }
@@ -12,6 +14,7 @@ export interface FieldProps {
 /** A label above a control, and its error or hint below. */
 export function Field({
   label,
+  hidesLabel,
   hint,
   error,
   aside,
@@ -19,12 +22,14 @@ export function Field({
 }: FieldProps & { aside?: ReactNode; children: ReactNode }): ReactNode {
   return (
     <Column style={{ gap: 6 }}>
-      <Inline isSpread>
-        <Text kind="label" style={{ flexShrink: 1 }}>
-          {label}
-        </Text>
-        {aside}
-      </Inline>
+      {!hidesLabel && (
+        <Inline isSpread>
+          <Text kind="label" style={{ flexShrink: 1 }}>
+            {label}
+          </Text>
+          {aside}
+        </Inline>
+      )}
       {children}
       {error ? (
         <Text role="alert" kind="detail" tone="bad">

@@ -66,7 +66,7 @@ export function IconButton({
   ...face
 }: FaceProps & { label: string; onPress: () => void; disabled?: boolean }): ReactNode {
   return (
-    <Tappable aria-label={label} onPress={onPress} disabled={disabled}>
+    <Tappable aria-label={label} onPress={onPress} disabled={disabled} style={{ borderRadius: CORNER.round }}>
       <IconDisc {...face} />
     </Tappable>
   )

@@ -19,7 +19,7 @@ const useStyles = themedStyles(palette => ({
     paddingHorizontal: SPACE.md,
   },
   words: { textAlign: 'center', maxWidth: 340 },
-  action: { marginTop: SPACE.sm },
+  action: { marginTop: SPACE.sm, minWidth: 120 },
   banner: { minHeight: 44, paddingHorizontal: 12, gap: 10, borderRadius: CORNER.md, backgroundColor: palette.recessed },
   bannerText: { flex: 1, paddingVertical: 10 },
 }))
@@ -56,15 +56,22 @@ export function Notice({ icon, title, detail, action }: NoticeProps): ReactNode 
   )
 }
 
-export function Spinner({ label }: { label?: string }): ReactNode {
+export function Spinner({ label, detail }: { label?: string; detail?: string }): ReactNode {
   const styles = useStyles()
   return (
     <Column style={styles.centre}>
       <ActivityIndicator aria-label={label ?? 'Loading'} color={usePalette().secondary} />
       {label ? (
-        <Text tone="secondary" style={styles.words}>
-          {label}
-        </Text>
+        <Column gap="xs">
+          <Text kind="row" style={styles.words}>
+            {label}
+          </Text>
+          {detail ? (
+            <Text tone="secondary" style={styles.words}>
+              {detail}
+            </Text>
+          ) : null}
+        </Column>
       ) : null}
     </Column>
   )

@@ -40,9 +40,10 @@ export function PagedList<Item extends { id: string }>({
   grid,
 }: Props<Item>): ReactNode {
   const { bottom } = useSafeAreaInsets()
+  const items = usePagedItems(query)
   return (
     <FlashList
-      data={usePagedItems(query)}
+      data={items}
       numColumns={grid?.columns}
       keyExtractor={item => item.id}
       renderItem={({ item }) => renderItem(item)}
@@ -56,7 +57,11 @@ export function PagedList<Item extends { id: string }>({
       // New items arrive at the top, and must not be pushed out of sight.
       maintainVisibleContentPosition={{ disabled: true }}
       keyboardShouldPersistTaps="handled"
-      contentContainerStyle={{ paddingHorizontal: SPACE.lg - (grid?.gap ?? 0) / 2, paddingBottom: bottom + SPACE.lg }}
+      contentContainerStyle={{
+        flexGrow: items.length === 0 ? 1 : 0,
+        paddingHorizontal: SPACE.lg - (grid?.gap ?? 0) / 2,
+        paddingBottom: bottom + SPACE.lg,
+      }}
     />
   )
 }

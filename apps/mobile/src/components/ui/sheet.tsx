@@ -17,7 +17,11 @@ import { useFocusTrap } from './use-focus-trap'
 const useStyles = themedStyles(palette => ({
   scrim: { backgroundColor: palette.scrim },
   ground: {
-    backgroundColor: palette.raised,
+    // Not `raised`, on which a panel can't be seen in the dark.
+    backgroundColor: palette.content,
+    borderWidth: 1,
+    borderBottomWidth: 0,
+    borderColor: palette.hairline,
     borderTopLeftRadius: CORNER.lg,
     borderTopRightRadius: CORNER.lg,
     pointerEvents: 'none',
@@ -31,7 +35,7 @@ const useStyles = themedStyles(palette => ({
     backgroundColor: palette.outline,
   },
   body: { ...COLUMN, gap: SPACE.md, paddingHorizontal: SPACE.lg },
-  header: { marginRight: -12 },
+  header: { marginRight: -12, marginTop: SPACE.xs },
   title: { flex: 1 },
 }))
 

@@ -8,7 +8,6 @@ import {
   Button,
   Column,
   CopyButton,
-  Inline,
   Page,
   QueryState,
   ReportButton,
@@ -35,29 +34,19 @@ interface Props {
   onReport: (result: Result) => void
 }
 
-function Body({
-  run: { kind, status, cause, summary, output, countsToQuota, lateFrom },
-  remedy,
-  onAsk,
-  onReport,
-}: Omit<Props, 'run'> & { run: AutomationRun }): ReactNode {
+function Body({ run, remedy, onReport }: Pick<Props, 'remedy' | 'onReport'> & { run: AutomationRun }): ReactNode {
+  const { kind, status, cause, summary, output, countsToQuota, lateFrom } = run
   const { label, tone } = RUN_STATUSES[status]
   if (status === 'queued' || status === 'running')
     return <Spinner label={status === 'queued' ? 'Getting the latest from Instagram…' : 'Working it out…'} />
   return (
-    <>
-      <Column gap="sm">
-        <StatusDot
-          tone={tone}
-          label={`${label} · ${CAUSES[cause]} · ${countsToQuota ? 'Counted as a run' : 'Not counted'}`}
-        />
-        {lateFrom ? <Text kind="detail" tone="secondary">{`This is the run for ${lateFrom}.`}</Text> : null}
-        {(kind !== 'custom' || status !== 'done') && (
-          <Text role="heading" kind={status === 'done' ? 'title' : 'heading'}>
-            {summary}
-          </Text>
-        )}
-      </Column>
+    <Column>
+      {(kind !== 'custom' || status !== 'done') && (
+        <Text role="heading" kind={status === 'done' ? 'title' : 'heading'}>
+          {summary}
+        </Text>
+      )}
+      {lateFrom ? <Text kind="detail" tone="secondary">{`This is the run for ${lateFrom}.`}</Text> : null}
       {output && (
         <ResultView
           result={output}
@@ -69,20 +58,28 @@ function Body({
           }
         />
       )}
-      <Inline wraps>
-        {remedy && <Button {...remedy} sharesRow />}
-        {status === 'done' && (
-          <Button kind="secondary" icon={MessageCircle} label="Ask about this" onPress={onAsk} sharesRow />
-        )}
-      </Inline>
-    </>
+      <StatusDot
+        tone={tone}
+        label={`${label} · ${CAUSES[cause]} · ${countsToQuota ? 'Counted as a run' : 'Not counted'}`}
+      />
+      {remedy && <Button {...remedy} />}
+    </Column>
   )
 }
 
-export function AutomationRunContent({ run, banner, ...rest }: Props): ReactNode {
+export function AutomationRunContent({ run, banner, onAsk, ...rest }: Props): ReactNode {
+  const { name = 'Run', happenedOn, status, problem } = run.data ?? {}
   return (
-    <Page kind="detail" title={run.data?.name ?? 'Run'} subtitle={run.data?.happenedOn} backTo="/automations">
-      {run.data?.problem === 'connection' && banner}
+    <Page
+      kind="detail"
+      title={name}
+      subtitle={happenedOn}
+      backTo="/automations"
+      footer={
+        status === 'done' && <Button kind="secondary" icon={MessageCircle} label="Ask about this" onPress={onAsk} />
+      }
+    >
+      {problem === 'connection' && banner}
       <QueryState query={run}>{data => <Body run={data} {...rest} />}</QueryState>
     </Page>
   )

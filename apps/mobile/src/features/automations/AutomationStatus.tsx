@@ -6,7 +6,7 @@ import { StatusDot } from '@/components'
 
 function describeProgress({ nextRunOn, lastCheck, threshold }: Automation): string {
   if (lastCheck)
-    return `Checked ${lastCheck.on.replace(/^(?:Today|Yesterday)/, day => day.toLowerCase())}: ${lastCheck.finding}`
+    return `Checked ${lastCheck.on.replace(/^(?:Today|Yesterday)/, day => day.toLowerCase())} · ${lastCheck.finding}`
   return nextRunOn ? `Next ${threshold === null ? 'run' : 'check'}: ${nextRunOn}` : 'Watching'
 }
 
@@ -20,8 +20,8 @@ export function AutomationStatus({ automation }: { automation: Automation }): Re
         label={lock.kind === 'tier' ? `Comes with ${PLANS[lock.plan].name}` : 'Locked until your plan has room'}
       />
     )
-  if (state === 'disconnected') return <StatusDot tone="caution" label="Paused until Instagram is connected" />
-  if (state === 'snapshot') return <StatusDot tone="secondary" label="Paused: an export has no news" />
+  if (state === 'disconnected' || state === 'snapshot')
+    return <StatusDot tone="caution" label="Paused until Instagram is connected" />
   if (state === 'off') return <StatusDot tone="secondary" label={kind === 'custom' ? 'Paused' : 'Off'} />
   if (resumesOn) return <StatusDot tone="caution" label={`Out of runs until ${resumesOn}`} />
   return <StatusDot tone="good" label={describeProgress(automation)} />

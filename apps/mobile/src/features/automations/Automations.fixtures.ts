@@ -37,12 +37,13 @@ const runs: AutomationRunSummary[] = [
 const locked = { state: 'locked', lock: { kind: 'tier', plan: 'pro', feature: 'Engagement alert' } } as const
 
 const idle = {
-  runs: loadedPage<AutomationRunSummary>([]),
+  runs: loadedPage(runs.slice(0, 1)),
   isOnline: true,
   onOpen: noop,
   onOpenRun: noop,
   onFlip: noop,
   onThreshold: noop,
+  onConnect: noop,
   onCreate: noop,
 }
 const onFree = (...builtIn: Automation[]): Loadable<AutomationList> => loaded({ plan: 'free', builtIn, custom: [] })
@@ -61,6 +62,7 @@ export default defineFixtures(AutomationsContent, {
   },
   snapshot: {
     ...idle,
+    runs: loadedPage([]),
     usage: usageOf(0, 50),
     list: onFree({ ...briefing, state: 'snapshot' }, { ...growth, state: 'snapshot', lastCheck: null }),
   },
@@ -68,7 +70,6 @@ export default defineFixtures(AutomationsContent, {
     ...idle,
     usage: usageOf(12, 50),
     list: onFree({ ...briefing, state: 'disconnected' }, { ...growth, state: 'disconnected' }),
-    runs: loadedPage(runs.slice(0, 1)),
   },
   outOfRuns: {
     ...idle,

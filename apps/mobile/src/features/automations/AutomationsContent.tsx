@@ -1,12 +1,13 @@
 import type { AutomationList, AutomationRunSummary, Usage } from '@iaa/contracts'
 import { PLANS } from '@iaa/contracts'
+import FileText from 'lucide-react-native/icons/file-text'
 import History from 'lucide-react-native/icons/history'
 import Lock from 'lucide-react-native/icons/lock'
 import Plus from 'lucide-react-native/icons/plus'
 import type { ReactNode } from 'react'
 
 import type { Loadable } from '@/components'
-import { Button, Column, Meter, Page, PagedList, QueryState, Row, Section, StatusDot, Text } from '@/components'
+import { Banner, Button, Column, Meter, Page, PagedList, QueryState, Row, Section, StatusDot, Text } from '@/components'
 import type { PagedQuery } from '@/lib/use-paged-query'
 import { SPACE } from '@/theme'
 
@@ -35,23 +36,26 @@ interface OverviewProps extends RowActions {
   list: AutomationList
   banner?: ReactNode
   usage: RunUsage | undefined
+  onConnect: () => void
   onCreate: (list: AutomationList) => void
 }
 
 /** Everything above the run history. */
-function Overview({ list, banner, usage, onCreate, ...actions }: OverviewProps): ReactNode {
+function Overview({ list, banner, usage, onCreate, onConnect, ...actions }: OverviewProps): ReactNode {
   const { builtIn, custom, plan } = list
   const customLimit = PLANS[plan].customAutomations
   return (
     <Column gap="lg" style={{ paddingTop: SPACE.sm }}>
       {banner}
+      {builtIn.some(({ state }) => state === 'snapshot') && (
+        <Banner
+          icon={FileText}
+          text="Your export never changes, so briefings and alerts have nothing to report."
+          action={{ label: 'Connect', onPress: onConnect }}
+        />
+      )}
       {usage && <Quota usage={usage} />}
       <Section title="Built in">
-        {builtIn.some(({ state }) => state === 'snapshot') && (
-          <Text kind="detail" tone="secondary">
-            These report what changes, and your export never does. They use no runs until you connect Instagram.
-          </Text>
-        )}
         <AutomationRows automations={builtIn} {...actions} />
       </Section>
       <Section
@@ -60,9 +64,7 @@ function Overview({ list, banner, usage, onCreate, ...actions }: OverviewProps):
       >
         <AutomationRows automations={custom} {...actions} />
         {custom.length === 0 && (
-          <Text tone="secondary">
-            Have anything you would ask in chat sent to you on a schedule, or when a number crosses a line.
-          </Text>
+          <Text tone="secondary">Get an answer on a schedule, or an alert when a number crosses a line.</Text>
         )}
         <Button
           kind="secondary"
@@ -110,7 +112,7 @@ export function AutomationsContent({ list, runs, onOpenRun, ...overview }: Props
             empty={{
               icon: History,
               title: 'No runs yet',
-              detail: 'Each run appears here with what it found. Open an automation to run it now.',
+              detail: 'Each run appears here, with what it found.',
             }}
           />
         )}

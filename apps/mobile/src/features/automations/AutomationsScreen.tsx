@@ -41,6 +41,7 @@ export function AutomationsScreen(): ReactNode {
       onOpenRun={openRun}
       onFlip={useSwitch()}
       onThreshold={useSetGrowthThreshold().save}
+      onConnect={() => router.push({ pathname: '/connect', params: { again: 'yes' } })}
       onCreate={create}
     />
   )

@@ -41,7 +41,7 @@ export function ThreadContent({
       actions={<IconButton kind="quiet" icon={Trash} label="Delete chat" disabled={!isOnline} onPress={onDelete} />}
       footer={composer}
     >
-      <View style={{ paddingHorizontal: SPACE.md }}>{banner}</View>
+      <View style={{ paddingHorizontal: SPACE.lg }}>{banner}</View>
       {placeholder ?? (
         <MessageList
           {...list}

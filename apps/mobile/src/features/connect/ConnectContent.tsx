@@ -110,7 +110,7 @@ export function ConnectContent(props: Props): ReactNode {
     </>
   )
   return (
-    <Page kind={status.account && step !== 'syncing' ? 'detail' : 'root'} title="Connect Instagram" footer={footer}>
+    <Page kind={status.account && step !== 'syncing' ? 'detail' : 'root'} subtitle="Connect Instagram" footer={footer}>
       <Body {...props} />
     </Page>
   )

@@ -61,7 +61,7 @@ export function ConnectScreen(): ReactNode {
 
   if (!status)
     return (
-      <Page kind="root" title="Connect Instagram">
+      <Page kind="root" subtitle="Connect Instagram">
         <QueryPlaceholder query={query} />
       </Page>
     )

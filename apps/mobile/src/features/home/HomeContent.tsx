@@ -66,10 +66,9 @@ function LastSync({
       aria-label={`Sync now. Last synced ${syncedOn}`}
       isBusy={isSyncing}
       onPress={() => void onSync()}
-      style={styles.flushRight}
     />
   ) : (
-    <Text kind="detail" tone="secondary">{`As of ${syncedOn}`}</Text>
+    <Text kind="detail" tone="secondary" style={{ marginRight: SPACE.sm }}>{`As of ${syncedOn}`}</Text>
   )
 }
 

@@ -16,6 +16,14 @@ const KINDS = [
   { value: 'dollarValue', label: 'Currency' },
 ] as const
 
+const HINTS: Record<TypedNote['detail']['kind'], string> = {
+  none: 'The assistant keeps it in mind when it advises or writes.',
+  followerGoal: 'Your briefings track your progress towards it.',
+  rate: 'What you really charge. Deal check starts from it.',
+  commitment: 'Your briefing reminds you as it comes near.',
+  dollarValue: 'What one US dollar is worth in your currency, for prices.',
+}
+
 const DELIVERABLES = [
   { value: 'post', label: 'Post' },
   { value: 'reel', label: 'Reel' },
@@ -33,13 +41,7 @@ export function DetailFields({ control }: { control: Control<TypedNote, unknown,
 
   return (
     <>
-      <ChooseOne
-        label="Kind"
-        hint="Briefings and tools work from a follower goal, a rate that you really charge, a date, or what a dollar is in your currency."
-        options={KINDS}
-        value={kind.value}
-        onChange={kind.onChange}
-      />
+      <ChooseOne label="Kind" hint={HINTS[kind.value]} options={KINDS} value={kind.value} onChange={kind.onChange} />
       {kind.value === 'followerGoal' && (
         <>
           <FormTextField

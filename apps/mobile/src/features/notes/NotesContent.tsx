@@ -11,6 +11,7 @@ import { View } from 'react-native'
 
 import type { Loadable } from '@/components'
 import { IconButton, Notice, Page, QueryState, Row, Text } from '@/components'
+import { SPACE } from '@/theme'
 
 const ICONS: Record<NoteDetail['kind'], LucideIcon> = {
   followerGoal: Target,
@@ -30,14 +31,14 @@ function NoteList({ notes, onOpen, onAdd }: Omit<Props, 'notes'> & { notes: Note
     return (
       <Notice
         icon={NotebookPen}
-        title="Nothing here yet"
+        title="Tell the assistant about you"
         detail="Add your goals, limits, real rates and dates, or mention them in chat. The assistant, your tools and your automations all use them."
         action={{ label: 'Add a note', onPress: onAdd }}
       />
     )
   return (
     <View>
-      <Text kind="detail" tone="secondary">
+      <Text kind="detail" tone="secondary" style={{ marginBottom: SPACE.sm }}>
         What the assistant, your tools and your automations know about you, for this Instagram account.
       </Text>
       {notes.map(({ id, text, detail }) => (

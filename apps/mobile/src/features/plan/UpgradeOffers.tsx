@@ -1,10 +1,12 @@
 import type { PaidPlan } from '@iaa/contracts'
 import { PLANS } from '@iaa/contracts'
+import Check from 'lucide-react-native/icons/check'
 import type { ReactNode } from 'react'
 
-import { Button, Column, Panel, Text } from '@/components'
+import { Button, Column, Icon, Inline, Panel, Text } from '@/components'
+import { SPACE } from '@/theme'
 
-import { summarisePlan } from './plan-features'
+import { benefitsOf } from './plan-features'
 import type { Upgrading } from './use-billing'
 
 const STORE_NOTES = {
@@ -26,9 +28,16 @@ export function UpgradeOffers({
         {plans.map((plan, index) => (
           <Panel key={plan}>
             <Text kind="heading">{PLANS[plan].name}</Text>
-            <Text kind="detail" tone="secondary">
-              {summarisePlan(plan)}
-            </Text>
+            <Column role="list" gap="xs" style={{ marginBottom: SPACE.xs }}>
+              {benefitsOf(plan).map(benefit => (
+                <Inline key={benefit} role="listitem">
+                  <Icon icon={Check} size={14} tone="secondary" />
+                  <Text kind="detail" style={{ flex: 1 }}>
+                    {benefit}
+                  </Text>
+                </Inline>
+              ))}
+            </Column>
             {store !== 'none' && (
               <Button
                 kind={index === 0 ? 'primary' : 'secondary'}

@@ -29,12 +29,17 @@ export const PLAN_FEATURES: { label: string; of: (plan: PlanId) => string }[] = 
   { label: 'Support', of: plan => PLANS[plan].support },
 ]
 
-export function summarisePlan(plan: PlanId): string {
-  return (
-    `${highestTier(plan, 'basic')} tools and automations. ${count(plan, 'aiCredits')} AI credits and ` +
-    `${count(plan, 'automationRuns')} runs a month. Up to ${count(plan, 'customTools')} custom tools and ` +
-    `${count(plan, 'customAutomations')} custom automations.`
-  )
+const HIGHLIGHTS: Record<PaidPlan, string[]> = {
+  pro: ['Deal check, media kit and brand pitches', 'Post analysis and engagement alerts'],
+  elite: ['Everything in Pro, with priority AI', 'A weekly content plan and review'],
+}
+
+export function benefitsOf(plan: PaidPlan): string[] {
+  return [
+    ...HIGHLIGHTS[plan],
+    `${count(plan, 'aiCredits')} AI credits and ${count(plan, 'automationRuns')} runs a month`,
+    `${count(plan, 'customTools')} tools and ${count(plan, 'customAutomations')} automations of your own`,
+  ]
 }
 
 /** The plans above this one, lowest first, without any that would not lift the paywall. */

@@ -20,7 +20,7 @@ const useStyles = themedStyles(palette => ({
     borderRadius: CORNER.sm,
     backgroundColor: palette.content,
   },
-  numbers: { alignItems: 'baseline', rowGap: 0, columnGap: 6, paddingHorizontal: 2 },
+  numbers: { minHeight: 18, alignItems: 'baseline', rowGap: 0, columnGap: 6, paddingHorizontal: 2 },
   row: { flexDirection: 'row', marginHorizontal: -GRID.gap / 2 },
   cell: { width: `${100 / GRID.columns}%` },
 }))
@@ -35,12 +35,13 @@ interface Props {
 export function Tile({ tile, measureName = 'Likes + comments', onOpen }: Props): ReactNode {
   const styles = useStyles()
   const { id, excerpt, mediaType, postedOn, display, times } = tile
+  const standing = standingOf(tile)
   // The two numbers stay together and in the order shown, so that voice control can name the tile by them.
   const spoken = [
     excerpt,
     FORMAT_NAMES[mediaType],
     postedOn,
-    times ? `against typical: ${times}` : standingOf(tile),
+    times ? `against typical: ${times}` : standing,
     `${display ?? 'unknown'} ${measureName.toLowerCase()}`,
   ]
   return (
@@ -52,11 +53,13 @@ export function Tile({ tile, measureName = 'Likes + comments', onOpen }: Props):
         </View>
       )}
       <Inline wraps style={styles.numbers}>
-        <Text kind="label" tone={toneOf(tile)}>
-          {standingOf(tile) ?? '–'}
-        </Text>
+        {standing ? (
+          <Text kind="label" tone={toneOf(tile)}>
+            {standing}
+          </Text>
+        ) : null}
         <Text kind="meta" tone="secondary">
-          {display}
+          {display ?? '–'}
         </Text>
       </Inline>
     </Tappable>

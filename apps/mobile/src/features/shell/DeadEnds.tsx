@@ -25,7 +25,7 @@ export function NotFoundScreen(): ReactNode {
 export function SignInReturnScreen(): ReactNode {
   return (
     <Page kind="bare">
-      <Spinner label="Signing you in. You can close this window." />
+      <Spinner label="Signing you in" detail="You can close this window." />
     </Page>
   )
 }

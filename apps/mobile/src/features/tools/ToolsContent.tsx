@@ -8,7 +8,7 @@ import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
 import type { Loadable } from '@/components'
-import { Button, Icon, IconButton, Inline, Page, QueryState, Row, Section, Text } from '@/components'
+import { Button, Icon, IconButton, Inline, Page, QueryState, Row, Section, StatusDot, Text } from '@/components'
 import { SPACE } from '@/theme'
 
 import { toolIcon } from './appearance'
@@ -29,7 +29,7 @@ interface Props {
 
 function ToolRow({ tool, onOpen, onEdit }: { tool: Tool } & Pick<Props, 'onOpen' | 'onEdit'>): ReactNode {
   const { id, name, description, lock, isCustom } = tool
-  const needs = lock && (lock.kind === 'tier' ? PLANS[lock.plan].name : 'Over limit')
+  const needs = lock?.kind === 'tier' ? PLANS[lock.plan].name : undefined
   return (
     <Row
       icon={toolIcon(id)}
@@ -51,7 +51,9 @@ function ToolRow({ tool, onOpen, onEdit }: { tool: Tool } & Pick<Props, 'onOpen'
       control={
         isCustom && <IconButton kind="quiet" icon={Pencil} label={`Edit ${name}`} onPress={() => onEdit(tool)} />
       }
-    />
+    >
+      {lock?.kind === 'limit' && <StatusDot tone="caution" label="Locked until your plan has room" />}
+    </Row>
   )
 }
 

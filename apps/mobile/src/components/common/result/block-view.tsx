@@ -28,9 +28,11 @@ function List({ items, isRanked }: BlockOf<'list'>): ReactNode {
     <Column role="list" style={{ gap: 12 }}>
       {byPosition(items, ({ title, detail }, index) => (
         <Inline role="listitem" style={styles.item}>
-          <Text aria-hidden={!isRanked} kind={isRanked ? 'meta' : 'row'} tone="secondary" style={styles.marker}>
-            {isRanked ? index + 1 : '•'}
-          </Text>
+          {items.length > 1 && (
+            <Text aria-hidden={!isRanked} kind={isRanked ? 'meta' : 'row'} tone="secondary" style={styles.marker}>
+              {isRanked ? index + 1 : '•'}
+            </Text>
+          )}
           <View style={styles.itemWords}>
             <Text selectable kind={detail ? 'row' : 'body'}>
               {title}

@@ -57,10 +57,10 @@ export function Heatmap({ cells, summary }: BlockOf<'heatmap'>): ReactNode {
           ))}
         </View>
       </View>
-      <Text
-        kind="detail"
-        tone="secondary"
-      >{`Stronger marks did better. Outlined hours have fewer than ${POSTS_TO_JUDGE} posts.`}</Text>
+      <Text kind="detail" tone="secondary">
+        Stronger marks did better.
+        {cells.some(cell => cell.posts < POSTS_TO_JUDGE) && ` Outlined hours have fewer than ${POSTS_TO_JUDGE} posts.`}
+      </Text>
     </Column>
   )
 }

@@ -2,6 +2,8 @@ import type { Result } from '@iaa/contracts'
 import type { ReactNode } from 'react'
 import { View } from 'react-native'
 
+import { SPACE } from '@/theme'
+
 import { Column, Inline } from '../../ui/stack'
 import { BlockView } from './block-view'
 import { byPosition } from './by-position'
@@ -29,7 +31,7 @@ export function ResultView({ result, actions }: Props): ReactNode {
       {(hasEvidence || actions) && (
         <Inline isSpread wraps style={{ marginTop: 4, rowGap: 0 }}>
           {hasEvidence && <Evidence result={result} />}
-          <Inline wraps style={{ gap: 0 }}>
+          <Inline wraps style={{ gap: 0, marginRight: -SPACE.sm }}>
             {actions}
           </Inline>
         </Inline>

@@ -45,6 +45,7 @@ function InstructionsField({ form }: { form: ToolForm }): ReactNode {
         control={form.control}
         name="instructions"
         label="Instructions"
+        placeholder="Write five opening hooks for my next reel, in the style of my best ones."
         multiline
         limit={INSTRUCTIONS_LENGTH.max}
         hint={hintFor(instructions, inputs)}

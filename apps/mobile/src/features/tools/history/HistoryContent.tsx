@@ -37,8 +37,8 @@ export function HistoryContent({ filter, runs, onFilter, onOpen, onChooseTool }:
   }
   return (
     <Page kind="detail" backTo="/tools" title="History" scrolls={false}>
-      <View style={{ paddingHorizontal: SPACE.lg, paddingBottom: SPACE.sm }}>
-        <ChooseOne label="Show" options={FILTERS} value={filter} onChange={onFilter} />
+      <View style={{ paddingHorizontal: SPACE.lg, paddingVertical: SPACE.sm }}>
+        <ChooseOne label="Show" hidesLabel options={FILTERS} value={filter} onChange={onFilter} />
       </View>
       <PagedList
         key={filter}

@@ -24,13 +24,13 @@ export function RunRow({ run, isUnderItsTool, onOpen }: Props): ReactNode {
       onPress={() => onOpen(id)}
     >
       {hasMarks && (
-        <Inline wraps>
+        <Inline wraps style={{ columnGap: 12 }}>
           {!isUnderItsTool && (
             <Text kind="meta" tone="secondary">
               {createdOn}
             </Text>
           )}
-          {status === 'running' && <StatusDot label="Running" tone="caution" />}
+          {status === 'running' && <StatusDot label="Running" tone="link" />}
           {status === 'failed' && <StatusDot label="Failed" tone="bad" />}
           {isSaved && (
             <Inline gap="xs">

@@ -3,11 +3,19 @@ import { groupBy } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
 import { useFormState, useWatch } from 'react-hook-form'
+import { View } from 'react-native'
 
-import { Column, Row } from '@/components'
+import { Column, Inline, Row } from '@/components'
 
 import type { InputForm } from './InputField'
 import { InputField } from './InputField'
+
+const LONGEST_NARROW_LABEL = 24
+
+/** In a section, which is long, these stand two to a row. */
+function isNarrow({ section, type, label }: ToolField): boolean {
+  return Boolean(section) && type === 'number' && label.length <= LONGEST_NARROW_LABEL
+}
 
 /** A section stays folded until it is pressed, or one of its fields has an error or a value of its own. */
 export function InputFields({ fields, ...form }: InputForm & { fields: ToolField[] }): ReactNode {
@@ -30,7 +38,15 @@ export function InputFields({ fields, ...form }: InputForm & { fields: ToolField
     return (
       <Column key={title}>
         {title ? <Row title={title} onPress={isOpen ? undefined : () => setOpened([...opened, title])} /> : null}
-        {isOpen && members.filter(isShown).map(field => <InputField key={field.key} field={field} {...form} />)}
+        {isOpen && (
+          <Inline wraps gap="md" style={{ alignItems: 'flex-start' }}>
+            {members.filter(isShown).map(field => (
+              <View key={field.key} style={{ flexGrow: 1, flexShrink: 1, flexBasis: isNarrow(field) ? 150 : '100%' }}>
+                <InputField field={field} {...form} />
+              </View>
+            ))}
+          </Inline>
+        )}
       </Column>
     )
   })

@@ -17,10 +17,15 @@ import { RunFormContent } from './RunFormContent'
 const renderPostField: RunFormProps['renderPostField'] = props =>
   createElement(PostFieldContent, { ...props, onOpen: noop })
 
-function RunForm({ tool, isSubmitted }: Pick<RunFormProps, 'tool'> & { isSubmitted?: boolean }): ReactNode {
+interface State extends Pick<RunFormProps, 'tool'> {
+  values?: Record<string, string>
+  isSubmitted?: boolean
+}
+
+function RunForm({ tool, values = {}, isSubmitted }: State): ReactNode {
   const { control } = useSampleForm<TypedInputs, ToolInputs>(
     inputsSchemaFor(tool.inputs),
-    firstValues(tool.inputs, {}, {}),
+    firstValues(tool.inputs, values, {}),
     isSubmitted,
   )
   return createElement(RunFormContent, { tool, control, renderPostField, canRun: true, onSubmit: noop })
@@ -39,7 +44,13 @@ const DEAL_CHECK: RunFormProps['tool'] = {
       isLong: true,
       placeholder: 'Paste their email or DM',
     },
-    { key: 'fee', label: 'Fee', type: 'number', isOptional: true, section: 'The offer, field by field' },
+    ...['Reels', 'Posts', 'Stories', 'Fee'].map(label => ({
+      key: label,
+      label,
+      type: 'number' as const,
+      isOptional: true,
+      section: 'The offer, field by field',
+    })),
   ],
 }
 
@@ -58,6 +69,7 @@ const picker = { onType: noop, onPick: noop, onClose: noop }
 export default {
   ...defineFixtures(RunForm, {
     withInputs: { tool: DEAL_CHECK },
+    sectionOpen: { tool: DEAL_CHECK, values: { Reels: '1', Fee: '300' } },
     noInputs: { tool: { ...AUDIT, inputs: [], lock: null } },
     refused: { tool: REPURPOSE, isSubmitted: true },
   }),

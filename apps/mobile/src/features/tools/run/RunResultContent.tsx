@@ -51,9 +51,8 @@ function Writing(): ReactNode {
     const timer = setInterval(() => setSeconds(passed => passed + 1), 1000)
     return () => clearInterval(timer)
   }, [])
-  return (
-    <Spinner label={`Writing…${seconds > 2 ? ` ${seconds} s` : ''}\nYou can leave. The result will be in History.`} />
-  )
+  const label = `Writing…${seconds > 2 ? ` ${seconds} s` : ''}`
+  return <Spinner label={label} detail="You can leave. The result will be in History." />
 }
 
 function Outcome({ state, isOnline, onRepeat, onAsk, onReport }: Props): ReactNode {
