@@ -60,11 +60,7 @@ export default {
       { path: '^apps/mobile/', pathNot: [`${APP}/gallery/`, FIXTURES] },
       { path: [`${APP}/gallery/`, FIXTURES] },
     ),
-    forbid(
-      'contents-read-no-server',
-      { path: ['Content\\.tsx$', FIXTURES] },
-      { path: `${APP}/api/`, reachable: true },
-    ),
+    forbid('contents-read-no-server', { path: ['Content\\.tsx$', FIXTURES] }, { path: `${APP}/api/`, reachable: true }),
     forbid('contents-have-fixtures', { path: FIXTURES }, { path: 'Content\\.tsx$', reachable: false }),
     forbid(
       'shared-app-code-knows-no-feature',

@@ -30,10 +30,10 @@ export async function audit(page, screen, sign) {
       'background-color',
       colorScheme === 'dark' ? 'rgb(20, 20, 20)' : 'rgb(255, 255, 255)',
     )
-    const violations = await page.evaluate(
-      options => globalThis.axe.run(options).then(results => results.violations),
-      { resultTypes: ['violations'], ...(colorScheme === 'dark' && { runOnly: ['color-contrast'] }) },
-    )
+    const violations = await page.evaluate(options => globalThis.axe.run(options).then(results => results.violations), {
+      resultTypes: ['violations'],
+      ...(colorScheme === 'dark' && { runOnly: ['color-contrast'] }),
+    })
     const grave = violations.filter(({ impact }) => impact === 'serious' || impact === 'critical')
     expect
       .soft(

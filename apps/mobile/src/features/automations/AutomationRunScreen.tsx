@@ -6,7 +6,7 @@ import { useEffect } from 'react'
 
 import { getAutomationRunOptions, markAutomationRunReadMutation } from '@/api/@tanstack/react-query.gen'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
-import { openReport } from '@/features/results/ReportSheet'
+import { openReport } from '@/features/results/report'
 import { refreshTopics } from '@/lib/query-client'
 
 import { AutomationRunContent } from './AutomationRunContent'

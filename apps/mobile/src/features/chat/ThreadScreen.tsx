@@ -13,7 +13,7 @@ import {
 } from '@/api/@tanstack/react-query.gen'
 import { NextPageState, Notice, Page, QueryPlaceholder } from '@/components'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
-import { openReport } from '@/features/results/ReportSheet'
+import { openReport } from '@/features/results/report'
 import { useIsOnline } from '@/lib/connectivity'
 import { goBack } from '@/lib/navigation'
 import { loadNextPage, usePagedItems, usePagedQuery } from '@/lib/use-paged-query'

@@ -6,7 +6,7 @@ import { useEffect, useEffectEvent } from 'react'
 import { getInboxItemOptions } from '@/api/@tanstack/react-query.gen'
 import { QueryPlaceholder } from '@/components'
 import { ReconnectBanner } from '@/features/connect/ReconnectBanner'
-import { openReport } from '@/features/results/ReportSheet'
+import { openReport } from '@/features/results/report'
 import { useIsOnline } from '@/lib/connectivity'
 import { goBack } from '@/lib/navigation'
 

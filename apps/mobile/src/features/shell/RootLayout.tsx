@@ -5,8 +5,7 @@ import { Stack } from 'expo-router'
 import { maybeCompleteAuthSession } from 'expo-web-browser'
 import type { ReactNode } from 'react'
 
-import { ActionBlockContext } from '@/components'
-import { renderActionBlock } from '@/features/results/render-action-block'
+import { ActionBlocksProvider } from '@/features/results/ActionBlocksProvider'
 import { useSession } from '@/lib/session'
 import { useUnfinishedSignOuts } from '@/lib/sign-out'
 
@@ -22,7 +21,7 @@ export function RootLayout(): ReactNode {
   useUnfinishedSignOuts()
   return (
     // Above the providers, since sheets are drawn there.
-    <ActionBlockContext value={renderActionBlock}>
+    <ActionBlocksProvider>
       <AppProviders>
         <Stack screenOptions={stackOptions}>
           <Stack.Protected guard={isSignedIn}>
@@ -33,6 +32,6 @@ export function RootLayout(): ReactNode {
           </Stack.Protected>
         </Stack>
       </AppProviders>
-    </ActionBlockContext>
+    </ActionBlocksProvider>
   )
 }

@@ -1,11 +1,9 @@
 import type { BlockOf } from '@iaa/contracts'
-import { noop } from 'es-toolkit'
 import ArrowRight from 'lucide-react-native/icons/arrow-right'
 import Check from 'lucide-react-native/icons/check'
 import NotebookPen from 'lucide-react-native/icons/notebook-pen'
 import Share from 'lucide-react-native/icons/share'
 import type { ReactNode } from 'react'
-import { createContext } from 'react'
 import { View } from 'react-native'
 
 import { Button } from '../../ui/button'
@@ -60,6 +58,3 @@ export function ActionBlockContent({ block, isDone, ...button }: Props): ReactNo
       )
   }
 }
-
-/** How results draw these blocks. The app's root gives them their data and their effect; fixtures leave them inert. */
-export const ActionBlockContext = createContext((block: ActionBlock): ReactNode => <ActionBlockContent block={block} onPress={noop} />)

@@ -7,7 +7,7 @@ import { SPACE } from '@/theme'
 
 import { Column, Inline } from '../../ui/stack'
 import { Text } from '../../ui/text'
-import { ActionBlockContext } from './action-blocks'
+import { ActionBlockContext } from './action-block-context'
 import { byPosition } from './by-position'
 import { Draft } from './draft'
 import { BarChart, FigureGrid } from './figures'

@@ -2,7 +2,7 @@ import { useMutation } from '@tanstack/react-query'
 import { router } from 'expo-router'
 
 import { updateToolRunMutation } from '@/api/@tanstack/react-query.gen'
-import { openReport } from '@/features/results/ReportSheet'
+import { openReport } from '@/features/results/report'
 import { useIsOnline } from '@/lib/connectivity'
 import { successHaptic } from '@/lib/haptics'
 

@@ -6,7 +6,7 @@ import type { ReactNode } from 'react'
 import { deleteNote, renderMediaKit, restoreNote } from '@/api'
 import { listNotesOptions } from '@/api/@tanstack/react-query.gen'
 import type { ActionBlock } from '@/components'
-import { ActionBlockContent } from '@/components'
+import { ActionBlockContent, ActionBlockContext } from '@/components'
 import { useSetGrowthThreshold } from '@/features/automations/use-set-growth-threshold'
 import { useIsOnline } from '@/lib/connectivity'
 import { refreshTopics } from '@/lib/query-client'
@@ -71,7 +71,7 @@ function Offer({ block }: { block: BlockOf<'offer'> }): ReactNode {
   return <ActionBlockContent block={block} isDone={isSaved} isBusy={isSaving} onPress={take} />
 }
 
-export function renderActionBlock(block: ActionBlock): ReactNode {
+function renderActionBlock(block: ActionBlock): ReactNode {
   switch (block.type) {
     case 'noteChange':
       return <NoteChange key={block.noteId} block={block} />
@@ -80,4 +80,8 @@ export function renderActionBlock(block: ActionBlock): ReactNode {
     case 'offer':
       return <Offer block={block} />
   }
+}
+
+export function ActionBlocksProvider({ children }: { children: ReactNode }): ReactNode {
+  return <ActionBlockContext value={renderActionBlock}>{children}</ActionBlockContext>
 }
