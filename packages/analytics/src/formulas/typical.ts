@@ -1,5 +1,5 @@
 import type { MediaType } from '@iaa/contracts'
-import { groupBy, median } from 'es-toolkit'
+import { groupBy, median, memoize } from 'es-toolkit'
 import { sortedIndexBy } from 'es-toolkit/compat'
 
 import type { Account, Post } from '../account.ts'
@@ -71,9 +71,16 @@ export function typicalOf(account: Account, metric: Metric, of?: MediaType | Pos
   }
 }
 
+// Sorting by it, or a calculation over it, asks for every post's.
+const knownMultiples = perAccount(() => memoize((_: Metric) => new WeakMap<Post, number | null>()))
+
 /** A post's value ÷ what is typical of its format: the "4.1×". Null for a trial reel, or with nothing to divide. */
 export function timesTypical(account: Account, post: Post, metric: Metric): number | null {
-  const value = metricOf(post, metric, account)
-  const typical = middleOfPosts(account, metric, baselinePosts(account, post.mediaType, post), post)
-  return value === null || !typical || post.isTrial ? null : value / typical
+  const known = knownMultiples(account)(metric)
+  if (!known.has(post)) {
+    const value = metricOf(post, metric, account)
+    const typical = middleOfPosts(account, metric, baselinePosts(account, post.mediaType, post), post)
+    known.set(post, value === null || !typical || post.isTrial ? null : value / typical)
+  }
+  return known.get(post)!
 }

@@ -84,15 +84,19 @@ export function chargeRun(runtime: Runtime, userId: string, occurrence: string):
   return enter(runtime, userId, 'automationRuns', occurrence)
 }
 
+const tally = prepareQuery('tally', { meter: ledger.meter, used: count() }, (db, fields) =>
+  db
+    .select(fields)
+    .from(ledger)
+    .where(and(eq(ledger.userId, sql.placeholder('userId')), eq(ledger.period, sql.placeholder('period')), COUNTS))
+    .groupBy(ledger.meter),
+)
+
 export async function readUsage(runtime: Runtime, user: UserRow): Promise<Usage> {
   const period = currentPeriod(user, runtime.clock.now())
-  const tallies = await runtime.db
-    .select({ meter: ledger.meter, used: count() })
-    .from(ledger)
-    .where(and(eq(ledger.userId, user.id), eq(ledger.period, period.label), COUNTS))
-    .groupBy(ledger.meter)
+  const tallies = await tally(runtime.db, { userId: user.id, period: period.label })
   const read = (meter: Meter): Usage[Meter] => ({
-    used: tallies.find(tally => tally.meter === meter)?.used ?? 0,
+    used: tallies.find(row => row.meter === meter)?.used ?? 0,
     limit: PLANS[user.plan][meter],
   })
   return {
