@@ -1,13 +1,14 @@
 import { formatDateTime, localTime } from '@iaa/analytics'
 import type { AutomationRun, AutomationRunSummary, Page, PageQuery, Result } from '@iaa/contracts'
 import type { AutomationRunRow, UserRow } from '@iaa/db'
-import { automationRuns, shownTo } from '@iaa/db'
+import { automationRuns, currentAccountOf, shownTo } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
-import { and, desc, eq, getTableColumns, isNotNull } from 'drizzle-orm'
-import { omit } from 'es-toolkit'
+import { and, desc, eq, getTableColumns, sql } from 'drizzle-orm'
+import { omit, pick } from 'es-toolkit'
 
 import { readInBatches } from '../../database/batches.ts'
 import { readPage } from '../../database/paging.ts'
+import { prepareQuery } from '../../database/prepared.ts'
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
 
@@ -106,13 +107,28 @@ export interface Briefing {
   createdOn: string
 }
 
+const lastBriefing = prepareQuery(
+  'last_briefing',
+  pick(getTableColumns(automationRuns), ['id', 'summary', 'output', 'startedAt']),
+  (db, fields) =>
+    db
+      .select(fields)
+      .from(automationRuns)
+      .where(
+        and(
+          eq(automationRuns.userId, sql.placeholder('userId')),
+          eq(automationRuns.connectionId, currentAccountOf(sql.placeholder('userId'))),
+          eq(automationRuns.kind, 'briefing'),
+          eq(automationRuns.status, 'done'),
+        ),
+      )
+      .orderBy(desc(automationRuns.position))
+      .limit(1),
+)
+
 /** Of the account that is connected now, never of one that it replaced. */
 export async function latestBriefing(runtime: Runtime, { id, timeZone }: UserRow): Promise<Briefing | null> {
-  const row = await findLatest(
-    runtime,
-    id,
-    and(eq(automationRuns.kind, 'briefing'), eq(automationRuns.status, 'done'), isNotNull(automationRuns.connectionId)),
-  )
+  const [row] = await lastBriefing(runtime.db, { userId: id })
   if (!row) return null
   const dayOf = (date: Date): number => localTime(date.getTime(), timeZone).day
   return {

@@ -81,17 +81,17 @@ function standout(facts: BriefingFacts, post: Post): News[] {
 
 function record(facts: BriefingFacts, post: Post): News[] {
   const { account, now } = facts
-  const others = account.posts.filter(other => other !== post)
   return (['reach', 'engagement', 'saves', 'shares'] as const).flatMap(metric => {
     const value = post[metric] ?? 0
-    const known = others.filter(other => other[metric] !== null)
-    const better = known.findIndex(other => other[metric]! >= value)
-    const beaten = better < 0 ? known : known.slice(0, better)
-    if (value < RECORD.smallestCount || beaten.length < RECORD.fewestPosts) return []
+    if (value < RECORD.smallestCount) return []
+    const better = account.posts.findIndex(other => other !== post && (other[metric] ?? 0) >= value)
+    const since = account.posts.slice(0, better < 0 ? undefined : better).filter(other => other !== post)
+    const beaten = since.filter(other => other[metric] !== null)
+    if (beaten.length < RECORD.fewestPosts) return []
     const months = Math.floor((post.postedAt - beaten.at(-1)!.postedAt) / MONTH_MS)
     const next = Math.max(...beaten.map(other => other[metric]!))
     if ((better >= 0 && months < RECORD.fewestMonths) || value < next * RECORD.margin) return []
-    const isEver = better < 0 && account.hasWholeHistory && known.length === others.length
+    const isEver = better < 0 && account.hasWholeHistory && beaten.length === since.length
     const span = isEver ? 'yet' : months < 2 ? `of your last ${beaten.length + 1}` : `in ${countOf(months, 'month')}`
     const name = upperFirst(namePost(post, account, now))
     return {
