@@ -134,7 +134,7 @@ function withMonthsUpTo({ counts, months, productValue }: Package, most: number)
   return { counts, productValue, months: mapValues(months, asked => Math.min(asked, most)) }
 }
 
-export function postsBeatReels(account: Account): boolean {
+function postsBeatReels(account: Account): boolean {
   const [reel, ...still] = (['reel', 'carousel', 'image'] as const).map(
     format => typicalOf(account, 'engagement', format)?.value ?? 0,
   )

@@ -1,6 +1,6 @@
 import { note, staleNotice, withNotice } from '@iaa/analytics'
 import type { ToolRunRow, UserRow } from '@iaa/db'
-import { noop } from 'es-toolkit'
+import { noop, once } from 'es-toolkit'
 
 import { modelKind } from '../../config/services.ts'
 import { Refusal } from '../../http/refusal.ts'
@@ -54,7 +54,7 @@ export function attemptRun(runtime: Runtime, { user, account, run, isRepeat, per
     now: run.createdAt.getTime(),
     inputs: run.inputs,
     previous: () => findPreviousResult(runtime, run),
-    notes: () => listNotes(runtime, run.connectionId),
+    notes: once(() => listNotes(runtime, run.connectionId)),
     async remember(draft, replaces) {
       try {
         await (replaces ? editNote(runtime, run, replaces.id, draft) : saveNote(runtime, run, draft))

@@ -28,7 +28,7 @@ export interface ToolContext {
   inputs: ToolInputs
   /** This tool's latest result in History for the same Instagram account. Read only when called. */
   previous: () => Promise<EarlierRun | null>
-  /** The creator's notes, oldest first. Read only when called. */
+  /** The creator's notes, oldest first. Read once, when first called. */
   notes: () => Promise<Note[]>
   /** Keeps something that the creator typed into the form as a note. Returns the line that says so, if it was kept. */
   remember: (draft: NoteDraft, replaces?: Note) => Promise<Block | null>

@@ -20,27 +20,28 @@ const TASK = `# This reply: captions
 The creator's message is what their next post is about. Write three captions for it that their followers would take \
 for theirs, in the language of their captions unless they ask for another. Labels and advice are in the language of \
 their message.
-Look first, for this subject and moments like it: how they put it then, any true fact about themselves that a caption could \
-draw on, and, with calculate, which kind of opening or ending has got them more of what this post is for (link taps, \
-saves or comments).
+Look first, for this subject and moments like it: how they put it then, any true fact about themselves that a caption \
+could draw on, and, with calculate, which kind of opening or ending has got them more of what this post is for (link \
+taps, saves or comments).
 
 If they are upset, answer that first, in a line. Put each caption in one blockquote, under a bold label of two or \
 three words that names its angle.
 - Voice comes before cleverness. Match their warmth, rhythm, layout and amount of humour exactly: a sincere writer \
 gets no puns or conceits, and a dry one gets understatement. Use a stock line of theirs only where it belongs, and \
 keep a series' usual opening in every episode of it.
-- The first is in the full shape of their own captions. The other two differ from it all through, in angle, first \
-line and layout, and are as complete, with any block of details that they always give.
+- The first is in the full shape of their own captions. The other two differ from it all through, in angle, first line \
+and layout, and are as complete, with any block of details that they always give.
 - The first line earns the tap on "more" with the most appealing true thing. Use every detail that they gave, and make \
 it concrete and felt. Where it comes naturally, end on a question that people would enjoy answering, or their usual \
 pointer. Give each one line that a follower would remember.
 - Each is ready to paste. Invent no tastes, results, prices, dates or @names: write around what is missing, and \
-mention it at the end. Leave a {blank} only where the post cannot do without it, such as the place's name, or its \
-only first-hand impression.
-- End with as many hashtags as they usually use, laid out as they do, but at most ${CAPTION_LIMITS.hashtags}, which \
-is Instagram's limit. If they say that it is paid or gifted, disclose it in the first line; otherwise never.
-Close in two or three short sentences: your pick and why, with its figure if you found a real difference, and \
-the one thing that would most help this post, such as its cover text or a missing deadline. Name no posting time: a fresh moment goes up now.`
+mention it at the end. Leave a {blank} only where the post cannot do without it, such as the place's name, or its only \
+first-hand impression.
+- End with as many hashtags as they usually use, laid out as they do, but at most ${CAPTION_LIMITS.hashtags}, which is \
+Instagram's limit. If they say that it is paid or gifted, disclose it in the first line; otherwise never.
+Close in two or three short sentences: your pick and why, with its figure if you found a real difference, and the one \
+thing that would most help this post, such as its cover text or a missing deadline. Name no posting time: a fresh \
+moment goes up now.`
 
 const CHECKS = {
   label: 'Checks',

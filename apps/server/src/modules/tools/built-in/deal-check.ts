@@ -1,28 +1,18 @@
-import type { PriceList } from '@iaa/analytics'
-import { judgeDeal, note, postsBeatReels, ratePosts, USUAL_SHARES } from '@iaa/analytics'
+import { note, ratePosts } from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
-import { compact, mapValues, pickBy } from 'es-toolkit'
+import { compact, pickBy } from 'es-toolkit'
 
 import { invalidFields } from '../../../http/refusal.ts'
 import { writingToResult } from '../../assistant/index.ts'
 import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
-import { adviseOnDeal } from './deals/advice.ts'
+import { adviseOnDeal, hasDraft } from './deals/advice.ts'
 import { dealFormula, describeBasis } from './deals/basis.ts'
 import type { CheckedDeal } from './deals/breakdown.ts'
 import { priceLines, sayCounter, sayVerdict } from './deals/breakdown.ts'
-import { askForDollarValue, readDollarValue } from './deals/currency.ts'
-import type { Deal } from './deals/form.ts'
-import {
-  DEAL_FIELDS,
-  dealOf,
-  hasDeliverables,
-  inputsOf,
-  needsFormula,
-  ownRatesIn,
-  packageOf,
-  usualCurrency,
-} from './deals/form.ts'
+import { DEAL_FIELDS, dealOf, hasDeliverables, inputsOf, usualCurrency } from './deals/form.ts'
 import { priceMenu } from './deals/menu.ts'
+import { checkOpenOffer } from './deals/open-offer.ts'
+import { priceDeal } from './deals/pricing.ts'
 import { readMessage } from './deals/read-message.ts'
 import { plainReply } from './deals/reply.ts'
 import { warnOfScam } from './deals/scam.ts'
@@ -67,37 +57,19 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
     return { blocks: [{ type: 'text', text }], evidence: [], answeredBy: 'model', isFree: true }
   }
 
-  const currency = read.currency ?? usualCurrency(notes) ?? 'USD'
-  const deal: Deal = {
-    ...read,
-    currency,
-    ...(!hasDeliverables(read) && (postsBeatReels(account) ? { posts: 1 } : { reels: 1 })),
-  }
+  const deal = { ...read, currency: read.currency ?? usualCurrency(notes) ?? 'USD' }
   const correction = offerDealCheck('Correct the details', {
     ...pickBy(inputs, (_, key) => key === 'message' || key.endsWith('Share')),
     ...inputsOf(deal),
   } as Record<string, string>)
   if (deal.terms?.includes('payFirst')) return warnOfScam(context, deal, correction)
+  if (!hasDeliverables(deal)) return checkOpenOffer(context, deal, estimate, correction)
 
-  const [wanted, ownRates] = [packageOf(deal), ownRatesIn(notes, currency)]
-  const { perDollar: given, saved } = await readDollarValue(context, currency)
-  const isEstimated = given === undefined && needsFormula(wanted, ownRates)
-  if (isEstimated && !estimate) throw askForDollarValue(currency)
-  const prices: PriceList = {
-    currency,
-    ownRates,
-    perDollar: given ?? estimate ?? 1,
-    shares: mapValues(USUAL_SHARES, (_, right) => Number(inputs[`${right}Share`])),
-  }
-  const checked: CheckedDeal = { account, deal, list: prices, ...judgeDeal(account, prices, wanted, deal.fee) }
-  const basis = describeBasis(checked, isEstimated)
-  const caveats = compact([
-    !hasDeliverables(read) && note("They don't say what they want on Instagram, so this prices your stronger format."),
-    deal.other ? note(`Not priced: ${deal.other}`) : null,
-    basis ? note(basis) : null,
-  ])
+  const { checked, saved } = await priceDeal(context, deal, estimate)
+  const basis = describeBasis(checked)
+  const caveats = compact([deal.other && note(`Not priced: ${deal.other}`), basis && note(basis)])
   const sum = section('How it adds up', priceLines(checked), ...caveats)
-  const formula = dealFormula(checked, isEstimated)
+  const formula = dealFormula(checked)
   const terms = termsToPushBackOn(deal.terms)
   const actions = compact([saved, correction])
   const { value: advice, shortfall } = await adviseOnDeal(context, [
@@ -109,7 +81,7 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
     // The sum is of code's own counter, and would confuse beside another. It is for a model that links nothing.
     const isChecked = !checked.counter || advice.figures.length > 0
     const closing = compact([
-      !/^>/m.test(advice.markdown) && plainReply(checked),
+      !hasDraft(advice) && plainReply(checked),
       ...(isChecked
         ? []
         : [note('Before you send it, check any fee in this reply against the sum below.', 'caution'), ...sum]),

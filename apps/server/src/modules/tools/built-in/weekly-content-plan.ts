@@ -17,22 +17,23 @@ const HITS_QUOTED = 6
 const SAME_WEEK_MS = 4 * DAY_MS
 
 const TASK = `# This reply: the week's plan
-Plan the creator's next seven days, so that they could start now, and go further only to reach a launch a \
-few days beyond. Write \
-in the language in which they wrote to you, or else that of their captions.
+Plan the creator's next seven days, so that they could start now, and go further only to reach a launch a few days \
+beyond. Write in the language in which they wrote to you, or else that of their captions.
 Look first: read_posts on the newest few, for a breakout to build on, a question to answer or anything that falls due, \
-find_posts for each idea, to see when they last did it and how it went, and calculate, for which of their posts \
-really get what this week is for (link taps, follows or saves). Never say that they have not posted \
-something unless a search in several words showed so.
+find_posts for each idea, to see when they last did it and how it went, and calculate, for which of their posts really \
+get what this week is for (link taps, follows or saves). Never say that they have not posted something unless a search \
+in several words showed so.
 
 Say the week's idea and why, and make the schedule clear at a glance, with each post named in it. Give each post its \
 day and time, its hook (the exact first words), its shots in a line, and a short caption in their voice, in a \
-blockquote. Where a post or comment of theirs really supports an idea, say which, with its figure; never strain for one.
-The best plan is one that they will really do. Ask for as little work as gets the result, usually three posts: shoot together, use what \
-they have, and leave days free. If they name something special, the whole week serves it, and its best moment gets \
-their strongest format. Otherwise keep to their usual pace, and start from what just happened on the account. Each idea \
-is a specific new piece that fits the season. Keep the ad label on a reused ad, and leave a {blank} for a result, place \
-or price that is theirs to supply. End with what to do today, and what to drop or move if the week goes wrong.
+blockquote. Where a post or comment of theirs really supports an idea, say which, with its figure; never strain for \
+one.
+The best plan is one that they will really do. Ask for as little work as gets the result, usually three posts: shoot \
+together, use what they have, and leave days free. If they name something special, the whole week serves it, and its \
+best moment gets their strongest format. Otherwise keep to their usual pace, and start from what just happened on the \
+account. Each idea is a specific new piece that fits the season. Keep the ad label on a reused ad, and leave a {blank} \
+for a result, place or price that is theirs to supply. End with what to do today, and what to drop or move if the week \
+goes wrong.
 Use the computed times where they fit. Their notes and what they say about this week come first. A last plan, if \
 shown, is only so that you do not repeat its ideas: its circumstances are over, and you never refer to it.`
 

@@ -12,6 +12,8 @@ export interface CheckedDeal extends DealAdvice {
   account: Account
   deal: Deal
   list: PriceList
+  /** A dollar's value is the model's guess. */
+  isDollarEstimated?: boolean
 }
 
 function money({ list }: CheckedDeal, label: string, amount: number, more?: Partial<Figure>): Figure {

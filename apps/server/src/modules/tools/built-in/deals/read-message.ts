@@ -20,13 +20,15 @@ export const currencySchema = z
 const readingSchema = z.object({
   isOffer: z.boolean().describe('False unless someone proposes, or asks the price of, work with this creator'),
   brand: z.string().max(DEAL_LIMITS.brand).nullish(),
-  reels: countSchema.nullish().describe('Instagram videos, over the whole deal'),
+  reels: countSchema.nullish().describe('New Instagram videos that they require, over the whole deal'),
   posts: countSchema.nullish().describe('Photos or carousels'),
   stories: countSchema.nullish().describe('One story told in several frames counts once'),
   storyFrames: countSchema.nullish().describe('Only if they count frames or slides: how many in all'),
   fee: moneySchema
     .nullish()
-    .describe('Guaranteed money for everything; the top of a range. 0 for only product or commission. Null if unsaid'),
+    .describe(
+      'Guaranteed money, the top of a range. 0 for only product or commission. Null if unsaid, or if it buys goods',
+    ),
   productValue: moneySchema.nullish().describe('Product, meals or a stay, only if its price is stated'),
   currency: currencySchema.describe("ISO 4217. If the message leaves it open, the creator's likeliest"),
   perDollar: z.number().positive().nullish().describe('Roughly how many units of that currency one US dollar is'),

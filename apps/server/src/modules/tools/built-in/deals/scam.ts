@@ -1,10 +1,10 @@
-import { note, ratePosts, say } from '@iaa/analytics'
+import { ratePosts, say } from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
 
 import { writingToResult } from '../../../assistant/index.ts'
 import type { ToolContext, ToolOutcome } from '../../definition.ts'
 import { report, section } from '../shared/report.ts'
-import { adviseOnDeal } from './advice.ts'
+import { adviseOnDeal, hasDraft } from './advice.ts'
 import type { Deal } from './form.ts'
 import { TERMS, termsToPushBackOn } from './terms.ts'
 
@@ -23,7 +23,8 @@ const NEXT_STEP =
 export async function warnOfScam(context: ToolContext, deal: Deal, correction: Block): Promise<ToolOutcome> {
   const evidence = [{ label: 'Terms', detail: TERMS.payFirst.advice }]
   const { value: advice, shortfall } = await adviseOnDeal(context, [WARNING])
-  if (advice) return writingToResult(advice, { blocks: [note(TERMS.payFirst.advice, 'caution'), correction], evidence })
+  if (advice)
+    return writingToResult(advice, { blocks: hasDraft(advice) ? [correction] : [WARNING, correction], evidence })
   return report(context, {
     answer: [
       WARNING,

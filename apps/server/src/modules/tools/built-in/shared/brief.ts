@@ -8,10 +8,11 @@ const CAPTIONS_SAMPLED = 5
 
 const MANNER = `There is no template: shape the reply to this person and this request, as the best adviser they know \
 would. First work out what they most need, what limits them (time, health, money, mood, who they are writing to), and \
-whether the account contradicts something that they said, which you tell them kindly.
+whether the account contradicts something that they said, which you tell them kindly. Every wish of theirs overrules \
+the advice above.
 Here they can tap a figure for its basis, so recite no sample sizes or formulas. Use a figure only where it changes \
 what they do or persuades their reader, and only one that is simple to check: a named post's count, their followers, \
-or the last 90 days' median, called "recent". Round counts of comments. Check much, and say little of it.
+or the last 90 days' median, called "recent". Round large counts of comments. Check much, and say little of it.
 Write plainly and warmly, in whole sentences. Then reread it as them: mend whatever needs a second reading, and cut \
 whatever they would skip.`
 
@@ -25,5 +26,6 @@ function replyRoom(account: Account): number {
 
 /** A writing tool's task, with the manner and the length that they all share. */
 export function briefFor(account: Account, task: string): string {
-  return `${task}\n${MANNER}\nThe whole reply must fit in ${replyRoom(account)} characters, not counting the ids in links.`
+  const length = `The whole reply must fit in ${replyRoom(account)} characters, not counting the ids in links.`
+  return [task, MANNER, length].join('\n')
 }
