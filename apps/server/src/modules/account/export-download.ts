@@ -1,3 +1,4 @@
+import { performance } from 'node:perf_hooks'
 import { Readable } from 'node:stream'
 import { setTimeout as rest } from 'node:timers/promises'
 
@@ -15,21 +16,24 @@ const downloadingUsers = perRuntime(() => new LRUCache<string, true>({ ttl: STAL
 
 type Pieces = AsyncIterable<string> | Iterable<string>
 
+/** Waiting for the database is no work, and needs no rest. */
+const busyMs = (): number => performance.eventLoopUtilization().active
+
 /** Works in short turns and rests between them, so that all downloads together take at most half of the process. */
 async function* paced(runtime: Runtime, userId: string, pieces: Pieces): AsyncGenerator<string> {
   const users = downloadingUsers(runtime)
   let text = ''
-  let turnBegan = performance.now()
+  let turnBegan = busyMs()
   try {
     for await (const piece of pieces) {
       text += piece
-      const worked = performance.now() - turnBegan
+      const worked = busyMs() - turnBegan
       if (worked < WORK_MS) continue
       yield text
       users.set(userId, true)
       await rest(worked * (2 * users.size - 1))
       text = ''
-      turnBegan = performance.now()
+      turnBegan = busyMs()
     }
     yield text
   } catch (err) {
