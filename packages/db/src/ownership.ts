@@ -1,5 +1,5 @@
 import type { SQL, SQLWrapper } from 'drizzle-orm'
-import { and, eq, isNull, or, sql } from 'drizzle-orm'
+import { and, eq, sql } from 'drizzle-orm'
 import type { PgColumn, PgUUIDBuilderInitial } from 'drizzle-orm/pg-core'
 import { uuid } from 'drizzle-orm/pg-core'
 
@@ -20,8 +20,7 @@ export function currentAccountOf(userId: string | SQLWrapper): SQL<string> {
 
 /** Selects the user's rows, without those of accounts that are set aside. */
 export function shownTo(table: { userId: PgColumn; connectionId: PgColumn }, userId: string): SQL {
-  return and(
-    eq(table.userId, userId),
-    or(isNull(table.connectionId), eq(table.connectionId, currentAccountOf(userId))),
-  )!
+  // With an `or`, PostgreSQL expects next to no rows, so it reads and sorts all of a user's for one page.
+  const isShown = sql`coalesce(${table.connectionId} = ${currentAccountOf(userId)}, ${table.connectionId} is null)`
+  return and(eq(table.userId, userId), isShown)!
 }
