@@ -9,7 +9,7 @@ import { loadAccount } from '../instagram/index.ts'
 import { lockUser } from '../users/index.ts'
 import { builtInOf } from './built-in/index.ts'
 import type { AutomationEntry } from './entries.ts'
-import { isActive, readEntries } from './entries.ts'
+import { findEntry, isActive, readEntries } from './entries.ts'
 import { readPostLog } from './memory.ts'
 import { syncUnlessPrepared } from './prepared.ts'
 import type { CheckJob, RunToQueue } from './queues.ts'
@@ -42,7 +42,7 @@ function checkBuiltIn(runtime: Runtime, request: Omit<RunToQueue, 'cause'>): Pro
 }
 
 export async function checkOnSchedule(runtime: Runtime, { userId, automationId, dueAt }: CheckJob): Promise<void> {
-  const [entry] = await readEntries(runtime, userId, eq(automations.id, automationId))
+  const entry = await findEntry(runtime, userId, { id: automationId })
   if (!entry || !isActive(entry)) return
   const { sync } = await syncUnlessPrepared(runtime, userId, new Date(dueAt))
   if (sync === 'disconnected') await pauseUntilConnected(runtime, userId, automationId)

@@ -3,10 +3,12 @@ import { PLANS, tierLock } from '@iaa/contracts'
 import type { AutomationRow, UserRow } from '@iaa/db'
 import { automations, users } from '@iaa/db'
 import type { SQL } from 'drizzle-orm'
-import { and, eq, sql } from 'drizzle-orm'
+import { and, eq, getTableColumns, or, sql } from 'drizzle-orm'
 
+import { prepareQuery } from '../../database/prepared.ts'
 import { notFound } from '../../http/refusal.ts'
 import type { Runtime } from '../../runtime.ts'
+import type { BuiltIn } from './built-in/definition.ts'
 import { builtInOf } from './built-in/index.ts'
 
 /** An automation with all that decides whether it may run. */
@@ -18,8 +20,8 @@ export interface AutomationEntry {
 }
 
 export const ENTRY_COLUMNS = {
-  automation: automations,
-  user: users,
+  automation: getTableColumns(automations),
+  user: getTableColumns(users),
   olderCustoms: sql<number>`(select count(*)::int from ${automations} older
     where older.user_id = ${automations.userId} and older.kind = 'custom'
       and older.position < ${automations.position})`,
@@ -34,8 +36,29 @@ export function readEntries(runtime: Runtime, userId: string, where?: SQL): Prom
     .orderBy(automations.position)
 }
 
+const oneEntry = prepareQuery('one_entry', ENTRY_COLUMNS, (db, fields) =>
+  db
+    .select(fields)
+    .from(automations)
+    .innerJoin(users, eq(users.id, automations.userId))
+    .where(
+      and(
+        eq(automations.userId, sql.placeholder('userId')),
+        or(eq(automations.id, sql.placeholder('id')), eq(automations.kind, sql.placeholder('kind'))),
+      ),
+    ),
+)
+
+export async function findEntry(
+  runtime: Runtime,
+  userId: string,
+  which: { id: string } | { kind: BuiltIn['kind'] },
+): Promise<AutomationEntry | undefined> {
+  return (await oneEntry(runtime.db, { userId, id: null, kind: null, ...which }))[0]
+}
+
 export async function requireEntry(runtime: Runtime, userId: string, id: string): Promise<AutomationEntry> {
-  const [entry] = await readEntries(runtime, userId, eq(automations.id, id))
+  const entry = await findEntry(runtime, userId, { id })
   if (!entry) throw notFound('automation')
   return entry
 }

@@ -1,13 +1,14 @@
 import type { AutomationRow, AutomationRunRow } from '@iaa/db'
 import { automationRuns, automations } from '@iaa/db'
-import { and, eq, inArray } from 'drizzle-orm'
+import { and, eq, getTableColumns, inArray, sql } from 'drizzle-orm'
 import { isEqual } from 'es-toolkit'
 
+import { prepareQuery } from '../../database/prepared.ts'
 import type { Runtime } from '../../runtime.ts'
 import { deliver } from '../inbox/index.ts'
 import { isUnsaid } from './briefing/news.ts'
 import type { GrowthSetting } from './built-in/definition.ts'
-import { isActive, readEntries } from './entries.ts'
+import { findEntry, isActive } from './entries.ts'
 
 // Growth tracking that is due with the briefing keeps its run, but its alert goes inside the briefing.
 
@@ -17,12 +18,29 @@ export async function growthDueWith(
   briefing: AutomationRow,
   userId: string,
 ): Promise<GrowthSetting | undefined> {
-  const [entry] = await readEntries(runtime, userId, eq(automations.kind, 'growthTracking'))
+  const entry = await findEntry(runtime, userId, { kind: 'growthTracking' })
   if (!entry || !isActive(entry)) return
   const { id, trigger, delivery, threshold } = entry.automation
   if (isEqual(trigger, briefing.trigger) && [delivery, 'both'].includes(briefing.delivery))
     return { id, threshold: threshold! }
 }
+
+const runsOfMoment = prepareQuery(
+  'runs_of_moment',
+  { run: getTableColumns(automationRuns), delivery: automations.delivery },
+  (db, fields) =>
+    db
+      .select(fields)
+      .from(automations)
+      .innerJoin(automationRuns, eq(automationRuns.automationId, automations.id))
+      .where(
+        and(
+          eq(automations.userId, sql.placeholder('userId')),
+          inArray(automations.kind, ['briefing', 'growthTracking']),
+          eq(automationRuns.occasion, sql.placeholder('occasion')),
+        ),
+      ),
+)
 
 /**
  * Delivers a scheduled growth alert, unless the briefing of the same moment has told it or still may. Call it under
@@ -33,14 +51,7 @@ export async function deliverGrowthAlert(
   { userId, kind, occasion }: AutomationRunRow,
 ): Promise<void> {
   if ((kind !== 'briefing' && kind !== 'growthTracking') || !occasion.startsWith('due:')) return
-  const pair = await runtime.db
-    .select({ run: automationRuns, delivery: automations.delivery })
-    .from(automations)
-    .innerJoin(
-      automationRuns,
-      and(eq(automationRuns.automationId, automations.id), eq(automationRuns.occasion, occasion)),
-    )
-    .where(and(eq(automations.userId, userId), inArray(automations.kind, ['briefing', 'growthTracking'])))
+  const pair = await runsOfMoment(runtime.db, { userId, occasion })
   const growth = pair.find(({ run }) => run.kind === 'growthTracking' && run.status === 'done')
   const briefing = pair.find(({ run }) => run.kind === 'briefing')?.run
   if (!growth || briefing?.status === 'queued' || briefing?.status === 'running') return

@@ -1,10 +1,10 @@
 import { automations, igConnections, preparedBriefings } from '@iaa/db'
-import { eq, sql } from 'drizzle-orm'
+import { sql } from 'drizzle-orm'
 
 import type { Runtime } from '../../runtime.ts'
 import { loadAccount, syncBeforeRun } from '../instagram/index.ts'
 import { readUsage } from '../plans/index.ts'
-import { isActive, readEntries } from './entries.ts'
+import { findEntry, isActive } from './entries.ts'
 import { isPreparedFor, LONGEST_LEAD_MS } from './prepared.ts'
 import { wordAhead } from './produce.ts'
 import type { CheckJob } from './queues.ts'
@@ -48,7 +48,7 @@ export function queuePreparations(runtime: Runtime): Promise<void> {
 }
 
 export async function prepareBriefing(runtime: Runtime, { userId, automationId, dueAt }: CheckJob): Promise<void> {
-  const [entry] = await readEntries(runtime, userId, eq(automations.id, automationId))
+  const entry = await findEntry(runtime, userId, { id: automationId })
   if (!entry || !isActive(entry) || entry.automation.nextRunAt?.getTime() !== dueAt) return
   const { used, limit } = (await readUsage(runtime, entry.user)).automationRuns
   if (used >= limit) return

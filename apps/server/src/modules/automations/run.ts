@@ -1,7 +1,7 @@
 import { explainPaywall, PLANS } from '@iaa/contracts'
 import type { AutomationRunRow, UserRow } from '@iaa/db'
-import { automationRuns, automations, users } from '@iaa/db'
-import { and, eq, gte, inArray, sql } from 'drizzle-orm'
+import { automationRuns } from '@iaa/db'
+import { and, eq, gte, sql } from 'drizzle-orm'
 
 import type { Runtime } from '../../runtime.ts'
 import { addNotice, deliver, previewOf } from '../inbox/index.ts'
@@ -9,53 +9,18 @@ import { loadAccount } from '../instagram/index.ts'
 import { chargeRun, readUsage } from '../plans/index.ts'
 import { lockUser } from '../users/index.ts'
 import { checkThresholds } from './checks.ts'
-import type { AutomationEntry } from './entries.ts'
-import { ENTRY_COLUMNS, lockOf } from './entries.ts'
+import { lockOf } from './entries.ts'
 import { deliverGrowthAlert } from './growth-delivery.ts'
 import { syncUnlessPrepared } from './prepared.ts'
 import { faultOf, produce } from './produce.ts'
 import type { RunJob } from './queues.ts'
 import type { RunOutput } from './run-output.ts'
 import { pauseUntilConnected } from './timetable.ts'
+import type { RunWithOwner } from './unfinished-run.ts'
+import { IS_UNFINISHED, loadWork, updateUnfinished } from './unfinished-run.ts'
 
 // A job may be repeated, even beside a worker that was given up for dead. So each step below changes
 // the run only while it is unfinished, in the same transaction as its charge or its delivery.
-
-const IS_UNFINISHED = inArray(automationRuns.status, ['queued', 'running'])
-
-interface RunWithOwner extends Omit<AutomationEntry, 'automation'> {
-  run: AutomationRunRow
-  automation: AutomationEntry['automation'] | null
-  hasThresholds: boolean
-}
-
-async function loadWork(runtime: Runtime, runId: string): Promise<RunWithOwner | undefined> {
-  const [work] = await runtime.db
-    .select({
-      ...ENTRY_COLUMNS,
-      run: automationRuns,
-      hasThresholds: sql<boolean>`exists (select from ${automations} other where other.user_id = ${users.id} and other.trigger->>'type' = 'threshold')`,
-    })
-    .from(automationRuns)
-    .innerJoin(users, eq(users.id, automationRuns.userId))
-    .leftJoin(automations, eq(automations.id, automationRuns.automationId))
-    .where(and(eq(automationRuns.id, runId), IS_UNFINISHED))
-  return work
-}
-
-/** False if the run had already finished. */
-async function updateUnfinished(
-  runtime: Runtime,
-  { id }: AutomationRunRow,
-  change: Partial<AutomationRunRow>,
-): Promise<boolean> {
-  const updated = await runtime.db
-    .update(automationRuns)
-    .set(change)
-    .where(and(eq(automationRuns.id, id), IS_UNFINISHED))
-    .returning({ id: automationRuns.id })
-  return updated.length > 0
-}
 
 /** Ends a run that cannot go ahead. One that an earlier try has already charged is a failure instead, since it counts. */
 function skip(
