@@ -10,7 +10,7 @@ const runsMeter = page => page.getByRole('progressbar', { name: 'Automation runs
 const nextDay = creator => creator.api('/demo/next-day', { method: 'POST' })
 
 test('acceptance 5: on Free, creating a custom automation opens the paywall', async ({ page, signInAs }) => {
-  const creator = await signInAs()
+  const creator = await signInAs({ account: 'newcomer' })
   await page.goto('/automations')
   await expect(page.getByRole('switch', { name: 'Daily briefing' })).toBeChecked()
   await page.getByRole('button', { name: 'New automation' }).click()

@@ -48,7 +48,7 @@ test('acceptance 10: offline, the input is disabled under a banner and the inbox
   context,
   signInAs,
 }) => {
-  const creator = await signInAs()
+  const creator = await signInAs({ account: 'newcomer' })
   await endInstagramAccess(creator, 'expired')
   await creator.api('/ig/refresh', { method: 'POST', ignoreResponseError: true })
   const [{ title }] = (await creator.api('/inbox')).items
@@ -68,7 +68,7 @@ test('acceptance 10: offline, the input is disabled under a banner and the inbox
 })
 
 test('acceptance 12: a deleted thread is gone after a restart', async ({ page, signInAs }) => {
-  const creator = await signInAs()
+  const creator = await signInAs({ account: 'newcomer' })
   await threadWith(creator, MOST_COMMENTS)
   await threadWith(creator, 'how many followers do I have?')
   await page.goto('/chat')
@@ -83,7 +83,7 @@ test('acceptance 12: a deleted thread is gone after a restart', async ({ page, s
 })
 
 test('a starter and a follow-up are one press each, and a question can become a tool', async ({ page, signInAs }) => {
-  const creator = await signInAs()
+  const creator = await signInAs({ account: 'newcomer' })
   await page.goto('/chat/new')
   const suggestion = page.getByRole('group', { name: 'Suggested questions' }).getByRole('button').first()
   const starter = await suggestion.textContent()
@@ -109,7 +109,7 @@ test('"Ask about this" opens a chat on a tool\'s result', async ({ page, signInA
 })
 
 test('an over-long message is refused and stays in the composer, through a reload too', async ({ page, signInAs }) => {
-  await signInAs()
+  await signInAs({ account: 'newcomer' })
   await page.goto('/chat/new')
   const essay = 'word '.repeat(420)
   await ask(page, essay)
@@ -122,7 +122,7 @@ test('a message whose answer was lost is answered and charged once when it is se
   page,
   signInAs,
 }) => {
-  const creator = await signInAs()
+  const creator = await signInAs({ account: 'newcomer' })
   await page.goto('/chat/new')
   await page.route('**/messages', route => route.fetch().then(() => route.abort()), { times: 1 })
   await ask(page, MOST_COMMENTS)
@@ -138,7 +138,7 @@ test("a model's reply streams, is whole after a dropped connection, and fetches 
   context,
   signInAs,
 }) => {
-  const creator = await signInAs()
+  const creator = await signInAs({ account: 'newcomer' })
   const addresses = []
   page.on('request', request => addresses.push(request.url()))
   const opening = 'Lead with the **finished loaf**.\n\n'
@@ -166,7 +166,7 @@ test("a model's reply streams, is whole after a dropped connection, and fetches 
 })
 
 test('a failed reply offers Retry, and Stop keeps what was written', async ({ page, signInAs }) => {
-  const creator = await signInAs()
+  const creator = await signInAs({ account: 'newcomer' })
   await controlModel(creator, 'script', [
     { when: 'poem about oats', failure: 'unauthorized' },
     {
@@ -190,7 +190,7 @@ test('a long thread pages back with few rows drawn, and the credit after the las
   page,
   signInAs,
 }) => {
-  const creator = await signInAs()
+  const creator = await signInAs({ account: 'newcomer' })
   const id = await threadWith(
     creator,
     ...Array.from({ length: 200 }, (_, index) => `how many posts got over ${index + 1} likes?`),
@@ -218,7 +218,7 @@ test('a double tap on Send leaves the reply running, and a long question leaves 
   page,
   signInAs,
 }) => {
-  const creator = await signInAs()
+  const creator = await signInAs({ account: 'newcomer' })
   await controlModel(creator, 'script', {
     when: 'poem about spelt',
     text: 'Spelt at dawn.\n\nSpelt at dusk.',
@@ -243,7 +243,7 @@ test('a double tap on Send leaves the reply running, and a long question leaves 
 })
 
 test('a new chat tops a list of more than one page, and can be deleted from inside', async ({ page, signInAs }) => {
-  const creator = await signInAs()
+  const creator = await signInAs({ account: 'newcomer' })
   for (let likes = 1; likes <= 35; likes++) await threadWith(creator, `how many posts got over ${likes} likes?`)
   await page.goto('/chat')
   await expect(page.getByText(/over 35 likes/)).toBeVisible()
@@ -260,7 +260,7 @@ test('a new chat tops a list of more than one page, and can be deleted from insi
 })
 
 test('a note that a reply saves or removes can be undone, after a restart too', async ({ page, signInAs }) => {
-  const creator = await signInAs()
+  const creator = await signInAs({ account: 'newcomer' })
   const notes = async () => (await creator.api('/notes')).items
   const rate = await creator.api('/notes', {
     method: 'POST',

@@ -40,7 +40,7 @@ test('items arrive while the Inbox is open, and are read one by one or all at on
 })
 
 test('a refused permission leaves a hint in Settings', async ({ page, signInAs }) => {
-  await signInAs()
+  await signInAs({ account: 'newcomer' })
   await page.goto('/')
   await expect(page.getByRole('button', { name: 'Turn on notifications' })).toBeVisible()
   // The refusal comes with the press. Any sooner, a refetch could see it and take the prompt away.

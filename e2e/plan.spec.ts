@@ -6,7 +6,7 @@ import { expect, openFromMenu, test } from './support/fixtures.ts'
 const currentPlan = (page, name) => page.getByRole('heading', { name, exact: true })
 
 test('acceptance 6: buying Pro unlocks custom automations', async ({ page, signInAs }) => {
-  await signInAs()
+  await signInAs({ account: 'newcomer' })
   await page.goto('/automations')
   await page.getByRole('button', { name: 'New automation' }).click()
   const paywall = page.getByRole('dialog', { name: 'Upgrade your plan' })
@@ -26,7 +26,7 @@ test('acceptance 6: buying Pro unlocks custom automations', async ({ page, signI
 })
 
 test('an action that the server refused carries on after the upgrade', async ({ page, signInAs }) => {
-  const creator = await signInAs({ plan: 'pro' })
+  const creator = await signInAs({ account: 'newcomer', plan: 'pro' })
   const run = await runTool(creator, 'post-performance')
   await buyPlan(creator, 'free')
   await page.goto(`/tools/history/${run.id}`)

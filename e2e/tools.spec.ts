@@ -13,7 +13,7 @@ const createTool = ({ api }, name, rest = {}) =>
 const creditsUsed = async ({ api }) => (await api('/usage')).aiCredits.used
 
 test('acceptance 4: with 3 custom tools on Free, New tool opens the paywall', async ({ page, signInAs }) => {
-  const creator = await signInAs()
+  const creator = await signInAs({ account: 'newcomer' })
   for (const name of ['Reel hooks', 'Sunday newsletter', 'Workshop blurb']) await createTool(creator, name)
   await page.goto('/tools')
   await expect(button(page, /^Brand outreach.* Locked Pro$/)).toBeVisible()
@@ -111,7 +111,7 @@ test('a tool is made from a template, tried, saved, run, edited and deleted, and
 })
 
 test('the editor loses nothing to a failed save, going offline or a reload', async ({ page, context, signInAs }) => {
-  const creator = await signInAs()
+  const creator = await signInAs({ account: 'newcomer' })
   await page.goto(`/tools/new?instructions=${encodeURIComponent('give me three reel ideas for this week')}`)
   await expect(field(page, 'Name')).toHaveValue('Give me three reel ideas for this week')
   await field(page, 'Name').fill('')
@@ -143,7 +143,7 @@ test('the editor loses nothing to a failed save, going offline or a reload', asy
 })
 
 test('a slow run survives a lost answer and a closed screen, and is charged once', async ({ page, signInAs }) => {
-  const creator = await signInAs()
+  const creator = await signInAs({ account: 'newcomer' })
   const when = randomUUID()
   const { id } = await createTool(creator, 'Slow writer', { instructions: `Write a line for ${when}.` })
   const control = (name, body) => creator.api(`/simulators/model/control/${name}`, { method: 'POST', body })
