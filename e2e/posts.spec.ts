@@ -7,9 +7,12 @@ test('the grid rests while a post is open, and is where it was left afterwards',
   const tiles = page.locator('[role=button][aria-label$=" likes + comments"]')
   await page.goto('/posts')
   await tiles.first().hover()
+  const newest = page.getByRole('button', { name: await tiles.first().getAttribute('aria-label'), exact: true })
   await page.mouse.wheel(0, 1500)
-  await page.waitForTimeout(500)
-  const name = await page.evaluate(() => document.elementFromPoint(200, 450).closest('[aria-label]').ariaLabel)
+  await expect(newest).not.toBeInViewport()
+  const name = await page
+    .waitForFunction(() => document.elementFromPoint(200, 450).closest('[role=button]')?.ariaLabel)
+    .then(found => found.jsonValue())
   const tile = page.getByRole('button', { name, exact: true })
   await tile.click()
 
