@@ -18,11 +18,12 @@ test('a reading and a sign-out made offline reach the server after a restart', a
   await creator.api(`/tool-runs/${id}`, { method: 'PATCH', body: { isSaved: true } })
   await page.goto('/inbox')
   await expect(page.getByRole('button', { name: /^Unread/ })).toBeVisible()
-  await expect.poll(() => stored(page)).toContain('"filter":"saved"')
+  await expect.poll(() => stored(page)).toMatch(/"filter":"saved".*getInboxItem/)
   await page.evaluate(() => navigator.serviceWorker.ready)
 
   await context.setOffline(true)
   await press(page, /^Unread/)
+  await expect.poll(() => page.evaluate(() => localStorage.getItem('read-marks'))).toContain('"isRead":true')
   await page.goto('/tools/history')
   await page.getByRole('radio', { name: 'Saved' }).click()
   await expect(shown(page, 'Profile audit')).toBeVisible()

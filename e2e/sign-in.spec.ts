@@ -22,6 +22,8 @@ test('a session that the server has ended returns to Welcome', async ({ page, si
 
 test('a call that hangs gives up after 15 seconds, offers Retry and keeps the session', async ({ page, signInAs }) => {
   await signInAs({ account: null })
+  // Each time that the socket connects, the app fetches everything again, which would take Retry's place.
+  await page.routeWebSocket(/socket\.io/, () => {})
   await page.clock.install()
   await page.route('**/chat/threads*', () => {})
   await Promise.all([page.waitForRequest('**/chat/threads*'), page.goto('/chat')])
