@@ -1,6 +1,7 @@
 import type { ChatMessage } from '@iaa/contracts'
 import type { FlashListRef } from '@shopify/flash-list'
 import { FlashList } from '@shopify/flash-list'
+import { sumBy } from 'es-toolkit'
 import type { ReactElement, ReactNode } from 'react'
 import { useEffect, useRef } from 'react'
 import type { NativeScrollEvent, NativeSyntheticEvent } from 'react-native'
@@ -13,6 +14,19 @@ import { Message } from './Message'
 
 /** How much of a long question stays above its reply, in points. */
 const QUESTION_ROOM = 160
+
+/** About what fits in that room on a phone. */
+const SHORT_QUESTION = { lines: 6, lineLength: 30 }
+
+/**
+ * A thread opens on its last question, or on the reply if the question is long. That has to be known before anything is
+ * measured: FlashList repeats its opening scroll for a moment, and would undo a correction.
+ */
+function openingIndex(messages: ChatMessage[]): number {
+  const paragraphs = messages.at(-2)?.text.split('\n') ?? []
+  const lines = sumBy(paragraphs, ({ length }) => Math.ceil(length / SHORT_QUESTION.lineLength) || 1)
+  return Math.max(messages.length - (lines > SHORT_QUESTION.lines ? 1 : 2), 0)
+}
 
 export interface MessageListProps extends MessageHandlers {
   /** Oldest first. */
@@ -47,14 +61,11 @@ export function MessageList({ messages, header, footer, onReachOldest, ...handle
     nativeEvent: { contentOffset, contentSize, layoutMeasurement },
   }: NativeSyntheticEvent<NativeScrollEvent>): void {
     const isAtEnd = contentOffset.y + layoutMeasurement.height > contentSize.height - SPACE.sm
-    // FlashList repeats its opening scroll for a moment, and can undo `followReply`. That is not the reader going back.
-    const isAtQuestion = Math.abs(contentOffset.y - findQuestion().top) < 1
-    const wentBack = contentOffset.y < scrollRef.current.offset && !isAtQuestion
+    const wentBack = contentOffset.y < scrollRef.current.offset
     scrollRef.current = {
       offset: contentOffset.y,
       isFollowing: isAtEnd || (scrollRef.current.isFollowing && !wentBack),
     }
-    if (isAtQuestion) followReply()
   }
 
   useEffect(() => {
@@ -70,7 +81,7 @@ export function MessageList({ messages, header, footer, onReachOldest, ...handle
       renderItem={({ item, index }) => <Message message={item} isAsked={index > 0} {...handlers} />}
       ListHeaderComponent={header}
       ListFooterComponent={footer}
-      initialScrollIndex={Math.max(messages.length - 2, 0)}
+      initialScrollIndex={openingIndex(messages)}
       onStartReached={onReachOldest}
       onStartReachedThreshold={1}
       onScroll={noteScroll}
