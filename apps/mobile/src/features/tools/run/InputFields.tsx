@@ -41,7 +41,7 @@ export function InputFields({ fields, ...form }: InputForm & { fields: ToolField
         {isOpen && (
           <Inline wraps gap="md" style={{ alignItems: 'flex-start' }}>
             {members.filter(isShown).map(field => (
-              <View key={field.key} style={{ flexGrow: 1, flexShrink: 1, flexBasis: isNarrow(field) ? 150 : '100%' }}>
+              <View key={field.key} style={{ flexGrow: 1, flexShrink: 1, flexBasis: isNarrow(field) ? 144 : '100%' }}>
                 <InputField field={field} {...form} />
               </View>
             ))}
