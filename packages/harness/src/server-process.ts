@@ -18,8 +18,9 @@ export interface ServerProcess {
 
 /** Starts the real server on a free port and waits until it is ready. Rejects with its message if it refuses to start. */
 export async function spawnServer(settings: Record<string, string>, flags: string[] = []): Promise<ServerProcess> {
+  const { NODE_COMPILE_CACHE } = process.env
   const child = spawn(process.execPath, [MAIN, ...flags], {
-    env: { PORT: '0', LOG_LEVEL: 'error', REQUESTS_PER_MINUTE: '0', ...settings },
+    env: { PORT: '0', LOG_LEVEL: 'error', REQUESTS_PER_MINUTE: '0', NODE_COMPILE_CACHE, ...settings },
     stdio: ['ignore', 'pipe', 'pipe'],
   })
   const exited = once(child, 'close').then(([code]) => code as number | null)
