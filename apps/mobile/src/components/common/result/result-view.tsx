@@ -29,9 +29,9 @@ export function ResultView({ result, actions }: Props): ReactNode {
         ))}
       </Column>
       {(hasEvidence || actions) && (
-        <Inline isSpread wraps style={{ marginTop: 4, rowGap: 0 }}>
+        <Inline wraps style={{ marginTop: 4, rowGap: 0 }}>
           {hasEvidence && <Evidence result={result} />}
-          <Inline wraps style={{ gap: 0, marginRight: -SPACE.sm }}>
+          <Inline wraps style={{ gap: 0, marginLeft: 'auto', marginRight: -SPACE.sm }}>
             {actions}
           </Inline>
         </Inline>

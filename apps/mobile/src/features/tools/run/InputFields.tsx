@@ -3,6 +3,7 @@ import { groupBy } from 'es-toolkit'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
 import { useFormState, useWatch } from 'react-hook-form'
+import type { DimensionValue } from 'react-native'
 import { View } from 'react-native'
 
 import { Column, Inline, Row } from '@/components'
@@ -28,6 +29,9 @@ export function InputFields({ fields, ...form }: InputForm & { fields: ToolField
     key in errors || !hiddenWhile?.values.includes(valueOf(hiddenWhile.key))
   const isInUse = (field: ToolField): boolean => field.key in errors || valueOf(field.key) !== (field.default ?? '')
 
+  // An error needs the whole row to be read.
+  const widthOf = (field: ToolField): DimensionValue => (isNarrow(field) && !(field.key in errors) ? 144 : '100%')
+
   const sections = Object.entries(groupBy(fields, field => field.section ?? ''))
   const toOpen = sections.filter(([title, members]) => !opened.includes(title) && members.some(isInUse))
   // Once open it stays so, or emptying its last value would fold it under the cursor.
@@ -41,7 +45,7 @@ export function InputFields({ fields, ...form }: InputForm & { fields: ToolField
         {isOpen && (
           <Inline wraps gap="md" style={{ alignItems: 'flex-start' }}>
             {members.filter(isShown).map(field => (
-              <View key={field.key} style={{ flexGrow: 1, flexShrink: 1, flexBasis: isNarrow(field) ? 144 : '100%' }}>
+              <View key={field.key} style={{ flexGrow: 1, flexShrink: 1, flexBasis: widthOf(field) }}>
                 <InputField field={field} {...form} />
               </View>
             ))}
