@@ -173,6 +173,23 @@ it("prices a package on the free plan, from the creator's own rate", async () =>
   expect(reply.result.blocks.map(block => block.type)).toEqual(['prose'])
 })
 
+it('shows the model which posts bring link taps, and the whole of a busy thread', async () => {
+  const account = generateAccount({ seed: 'link taps', posts: 3 })
+  const postedAt = account.posts[0].postedAt
+  const commentList = Array.from({ length: 140 }, (_, id) => ({
+    id: `${id}`,
+    text: 'Lovely',
+    username: 'fan',
+    postedAt,
+  }))
+  Object.assign(account.posts[0], { mediaType: 'image', caption: 'Shop is open', bioLinkTaps: 58 })
+  Object.assign(account.posts[0], { comments: 140, commentList })
+  await call(await openChat(server, { account }), [code('return {}')])
+  expect(model.requests.at(-1).prompt).toMatch(
+    /bio link\n.*\n> p1\D.*Shop is open.*58[\s\S]*\[140\]\(f\d+\) recent comments/,
+  )
+})
+
 it('proposes an automation and a tool, and saves neither', async () => {
   const chat = await openChat(server, { plan: 'pro' })
   const instructions = 'Tell me my best post.'

@@ -142,17 +142,17 @@ it('stories outlast their day with their last figures, even under five viewers, 
 describe('comments', () => {
   const idsOf = async creator => (await creator.account()).recentComments.map(({ id }) => id)
 
-  it("are the newest hundred, without hidden ones or the creator's own, and tell which were answered", async () => {
+  it("are the newest 250, without hidden ones or the creator's own, and tell which were answered", async () => {
     const file = makeAccount(1)
     const [post] = file.posts
     post.commentList = [
       comment('1', { isAnswered: true }),
       comment('2', { isHidden: true }),
       comment('3', { username: file.profile.username }),
-      ...range(4, 130).map(id => comment(`${id}`)),
+      ...range(4, 280).map(id => comment(`${id}`)),
     ]
     const { recentComments } = await (await connect(file)).account()
-    expect(recentComments).toHaveLength(98)
+    expect(recentComments).toHaveLength(248)
     expect(recentComments.slice(0, 2)).toEqual(
       [1, 4].map(id => ({
         id: `${id}`,

@@ -1,5 +1,16 @@
 import type { Query } from '@iaa/analytics'
-import { countOf, figure, followerLine, formatDay, formatShortDay, measureVoice } from '@iaa/analytics'
+import {
+  countOf,
+  DAY_MS,
+  excerptOf,
+  figure,
+  followerLine,
+  formatDay,
+  formatShortDay,
+  measureVoice,
+  rankPosts,
+  toIsoDate,
+} from '@iaa/analytics'
 import type { Block } from '@iaa/contracts'
 import { oneLine } from '@iaa/contracts'
 import { median, orderBy, uniq, uniqBy } from 'es-toolkit'
@@ -10,7 +21,7 @@ import type { FigureCatalog } from '../figures/catalog.ts'
 import type { ScopedAccount } from '../scoped-account.ts'
 import { formatMedians, periodMedians } from './medians.ts'
 import { regularSlots } from './slots.ts'
-import { knownMetrics } from './tables.ts'
+import { knownMetrics, tableRow } from './tables.ts'
 
 export interface ViewSection {
   title: string
@@ -21,6 +32,7 @@ export interface ViewSection {
 
 const DAILY_CHANGES_SHOWN = 14
 const PACE_DAYS = 90
+const LINK_LEADERS = 8
 const COMMENTS_SHOWN = 6
 
 /** The engine's own answers: each one's lead, and the kinds of block that are named. */
@@ -96,12 +108,25 @@ function coverage(scoped: ScopedAccount, catalog: FigureCatalog): string {
     oldest && `${count('posts stored', visiblePosts.length)}, back to ${formatDay(oldest.day)}.`,
     oldest && !account.hasWholeHistory && 'Older posts are still loading.',
     oldest && unknown.length > 0 && `Unknown for every post: ${unknown.join(', ')}.`,
-    oldest && `The text of ${count('recent comments', account.recentComments.length)} is stored.`,
+    oldest && `The text of ${count('recent comments', account.recentComments.length)} is stored,`,
+    oldest && 'of the newest posts only, and not all of a very busy one.',
     scoped.allows('insights') && `${count('stories stored', account.stories.length)}.`,
     ...uniq(Object.values(account.whyMissing)),
   ]
     .filter(Boolean)
     .join(' ')
+}
+
+/** What sells is seldom what is liked, and no other section shows it. */
+function linkLeaders({ account, now, visiblePosts, metrics }: ScopedAccount, catalog: FigureCatalog): string {
+  if (!metrics.includes('bioLinkTaps')) return ''
+  const year = visiblePosts.filter(post => post.postedAt > now - 365 * DAY_MS)
+  const rows = rankPosts(year, 'bioLinkTaps', account)
+    .slice(0, LINK_LEADERS)
+    .map(({ post, value }) =>
+      tableRow([catalog.shortIdOf(post.id)!, toIsoDate(post.day), post.mediaType, excerptOf(post), value]),
+    )
+  return rows.length > 0 ? [tableRow(['id', 'posted', 'format', 'opening', 'bioLinkTaps']), ...rows].join('\n') : ''
 }
 
 /** Steadiest first. Each has a fixed share, so the view does not grow with the account. */
@@ -143,6 +168,7 @@ export const SECTIONS: ViewSection[] = [
     ),
   },
   { title: 'Subjects', share: 0.05, write: answers([{ ask: 'lift', groupBy: 'subject' }, 'bars']) },
+  { title: 'The posts of the last year that sent most people to the bio link', share: 0.05, write: linkLeaders },
   { title: 'Comments (grouped by wording only; search them for a theme)', share: 0.07, write: comments },
   {
     title: 'The Best times tool, which ranks only slots in regular use and mixes formats',

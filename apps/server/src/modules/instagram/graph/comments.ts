@@ -5,7 +5,7 @@ import type { GraphClient } from './client.ts'
 import { graphId, graphTime, nextCursor, optionalCount, optionalText } from './shapes.ts'
 
 const PAGE_SIZE = 50
-const MOST_PAGES = 2
+const MOST_PAGES = 5
 const FIELDS = 'id,text,timestamp,username,like_count,hidden,replies{username}'
 
 export interface ListedComment {
