@@ -1,7 +1,7 @@
 import type { Automation, AutomationKind, RunStatus } from '@iaa/contracts'
 import type { LucideIcon } from 'lucide-react-native'
 import Activity from 'lucide-react-native/icons/activity'
-import CalendarRange from 'lucide-react-native/icons/calendar-range'
+import CalendarDays from 'lucide-react-native/icons/calendar-days'
 import Clock from 'lucide-react-native/icons/clock'
 import Radar from 'lucide-react-native/icons/radar'
 import Sunrise from 'lucide-react-native/icons/sunrise'
@@ -14,7 +14,7 @@ const ICONS: Record<AutomationKind, LucideIcon> = {
   briefing: Sunrise,
   growthTracking: TrendingUp,
   engagementAlert: Activity,
-  weeklyReview: CalendarRange,
+  weeklyReview: CalendarDays,
   custom: Clock,
 }
 

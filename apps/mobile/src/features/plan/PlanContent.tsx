@@ -1,7 +1,7 @@
 import type { PlanSource, Subscription, Usage } from '@iaa/contracts'
 import { PLANS } from '@iaa/contracts'
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
-import RotateCcw from 'lucide-react-native/icons/rotate-ccw'
+import RefreshCw from 'lucide-react-native/icons/refresh-cw'
 import type { ReactNode } from 'react'
 
 import type { Loadable } from '@/components'
@@ -80,7 +80,7 @@ function Body({
       </Section>
 
       <Column gap="sm">
-        <Button kind="secondary" icon={RotateCcw} label="Restore purchases" isBusy={isRestoring} onPress={onRestore} />
+        <Button kind="secondary" icon={RefreshCw} label="Restore purchases" isBusy={isRestoring} onPress={onRestore} />
         {subscriptionPage ? (
           <Button
             kind="secondary"

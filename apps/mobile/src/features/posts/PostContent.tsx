@@ -1,7 +1,7 @@
 import type { PostCorrection, PostDetails } from '@iaa/contracts'
 import { FORMAT_NAMES } from '@iaa/contracts'
 import ArrowUpRight from 'lucide-react-native/icons/arrow-up-right'
-import ChartColumn from 'lucide-react-native/icons/chart-column'
+import ChartNoAxesColumn from 'lucide-react-native/icons/chart-no-axes-column'
 import MessageCircle from 'lucide-react-native/icons/message-circle'
 import type { ReactNode } from 'react'
 import { useState } from 'react'
@@ -79,7 +79,7 @@ export function PostContent({ post, isOnline, onCorrect, onEditLabel, ...actions
           <Button
             sharesRow
             kind="secondary"
-            icon={ChartColumn}
+            icon={ChartNoAxesColumn}
             label="Analyze"
             disabled={!isOnline}
             onPress={actions.onAnalyze}

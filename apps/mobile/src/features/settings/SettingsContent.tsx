@@ -6,7 +6,7 @@ import LifeBuoy from 'lucide-react-native/icons/life-buoy'
 import LogOut from 'lucide-react-native/icons/log-out'
 import NotebookPen from 'lucide-react-native/icons/notebook-pen'
 import Table from 'lucide-react-native/icons/table'
-import Trash from 'lucide-react-native/icons/trash'
+import Trash from 'lucide-react-native/icons/trash-2'
 import type { ReactNode } from 'react'
 import { ActivityIndicator } from 'react-native'
 
