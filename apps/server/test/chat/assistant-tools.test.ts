@@ -186,7 +186,7 @@ it('shows the model which posts bring link taps, and the whole of a busy thread'
   Object.assign(account.posts[0], { comments: 140, commentList })
   await call(await openChat(server, { account }), [code('return {}')])
   expect(model.requests.at(-1).prompt).toMatch(
-    /bio link\n.*\n> p1\D.*Shop is open.*58[\s\S]*\[140\]\(f\d+\) recent comments/,
+    /Most bio-link taps.*\n.*\n> p1\D.*Shop is open.*58[\s\S]*\[140\]\(f\d+\) recent comments/,
   )
 })
 

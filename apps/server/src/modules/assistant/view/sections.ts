@@ -168,7 +168,7 @@ export const SECTIONS: ViewSection[] = [
     ),
   },
   { title: 'Subjects', share: 0.05, write: answers([{ ask: 'lift', groupBy: 'subject' }, 'bars']) },
-  { title: 'The posts of the last year that sent most people to the bio link', share: 0.05, write: linkLeaders },
+  { title: 'Most bio-link taps (counted only for newer posts, and never for reels)', share: 0.05, write: linkLeaders },
   { title: 'Comments (grouped by wording only; search them for a theme)', share: 0.07, write: comments },
   {
     title: 'The Best times tool, which ranks only slots in regular use and mixes formats',

@@ -68,7 +68,8 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   const { checked, saved } = await priceDeal(context, deal, estimate)
   const basis = describeBasis(checked)
   const caveats = compact([deal.other && note(`Not priced: ${deal.other}`), basis && note(basis)])
-  const sum = section('How it adds up', priceLines(checked), ...caveats)
+  const isSmaller = checked.counter && checked.counter.price.total < checked.asked.total
+  const sum = section(isSmaller ? 'How your counter adds up' : 'How it adds up', priceLines(checked), ...caveats)
   const formula = dealFormula(checked)
   const terms = termsToPushBackOn(deal.terms)
   const actions = compact([saved, correction])

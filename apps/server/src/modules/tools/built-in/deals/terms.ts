@@ -16,7 +16,9 @@ interface Term {
 export const TERMS = {
   payFirst: {
     label: 'You pay, or give a login',
-    sign: 'the creator must buy the product, pay shipping or a fee, or hand over a password or code',
+    sign:
+      'the creator must buy the product, pay shipping or a fee, or hand over a password or code; ' +
+      'not an ordinary cost, such as freight, in a deal that really pays them',
     advice: 'A real partner never needs your money, password or a login code.',
   },
   noDisclosure: {

@@ -17,7 +17,6 @@ import { listItem } from '@iaa/contracts'
 import { maxBy, minBy } from 'es-toolkit'
 
 /** A difference smaller than this is not worth a lesson. */
-const WORTH_NOTING = 1.15
 /** Ratios of counts smaller than this are noise. */
 const FEWEST_TYPICAL = 3
 
@@ -134,11 +133,11 @@ export function advise(
       say`It got ${figure(`${signal.name} against typical`, 'ratio', ratio)} your usual ${signal.name}. My guess is that ${guess}.`,
     )
   const strongest = maxBy(
-    readings.filter(({ ratio }) => ratio >= WORTH_NOTING),
+    readings.filter(({ verdict }) => verdict === 'ahead'),
     ({ ratio }) => ratio,
   )
   const weakest = minBy(
-    readings.filter(({ ratio, signal }) => ratio * WORTH_NOTING <= 1 && !(signal.isTotal && group.basis === 'early')),
+    readings.filter(({ verdict, signal }) => verdict === 'behind' && !(signal.isTotal && group.basis === 'early')),
     ({ ratio }) => ratio,
   )
   const fallback = bestPeer
