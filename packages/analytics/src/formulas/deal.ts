@@ -84,13 +84,11 @@ function roundFee(amount: number): number {
 
 /** Prices packages for one account. With hidden likes the formula's multiplier is at its lowest. */
 function pricerFor(account: Account, { perDollar, ownRates, shares }: PriceList): (offered: Package) => PackagePrice {
-  const { rate = 0, medianRate = 0, outlier } = engagementRate(account) ?? {}
-  // A brand will not pay for one hit.
-  const repeatable = outlier ? medianRate : rate
+  const rate = engagementRate(account)?.repeatableRate ?? 0
   const unitOf = (deliverable: Deliverable): { each: number; floor: number; top: number } => {
     const own = ownRates[deliverable]
     if (own) return { each: Math.round(own), floor: own * FLOOR_OF_OWN_RATE, top: own }
-    const { low, middle, high } = priceRange(account.profile.followers, repeatable, deliverable, perDollar)
+    const { low, middle, high } = priceRange(account.profile.followers, rate, deliverable, perDollar)
     return { each: roundFee(middle), floor: low, top: high }
   }
   return ({ counts, months, isForever, productValue = 0 }) => {

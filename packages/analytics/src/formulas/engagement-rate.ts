@@ -11,6 +11,8 @@ export interface EngagementRate {
   /** In percent, unrounded. */
   rate: number
   medianRate: number
+  /** What a brand is told and pays for: the median after a lone hit, otherwise the mean. */
+  repeatableRate: number
   /** The posts that count, newest first. */
   posts: Post[]
   /** How many of the last 12 have no like or comment count. */
@@ -32,11 +34,13 @@ export function engagementRate(account: Account, posts: Post[] = account.posts):
   const rates = ranked.map(({ value }) => value)
   const rate = mean(rates)
   const medianRate = median(rates)
+  const outlier = rate > medianRate * OUTLIER_LIFT ? ranked[0].post : null
   return {
     rate,
     medianRate,
+    repeatableRate: outlier ? medianRate : rate,
     posts: recent.filter(post => post.engagement !== null),
     leftOut: recent.length - ranked.length,
-    outlier: rate > medianRate * OUTLIER_LIFT ? ranked[0].post : null,
+    outlier,
   }
 }

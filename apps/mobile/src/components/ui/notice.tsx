@@ -37,6 +37,15 @@ export interface NoticeProps {
   action?: Action
 }
 
+function Detail({ text }: { text?: string }): ReactNode {
+  const styles = useStyles()
+  return text ? (
+    <Text tone="secondary" style={styles.words}>
+      {text}
+    </Text>
+  ) : null
+}
+
 /** Fills the place of content that is empty or could not be had. */
 export function Notice({ icon, title, detail, action }: NoticeProps): ReactNode {
   const styles = useStyles()
@@ -46,11 +55,7 @@ export function Notice({ icon, title, detail, action }: NoticeProps): ReactNode 
       <Text kind="heading" style={styles.words}>
         {title}
       </Text>
-      {detail ? (
-        <Text tone="secondary" style={styles.words}>
-          {detail}
-        </Text>
-      ) : null}
+      <Detail text={detail} />
       {action && <Button kind="secondary" {...action} style={styles.action} />}
     </Column>
   )
@@ -66,11 +71,7 @@ export function Spinner({ label, detail }: { label?: string; detail?: string }):
           <Text kind="row" style={styles.words}>
             {label}
           </Text>
-          {detail ? (
-            <Text tone="secondary" style={styles.words}>
-              {detail}
-            </Text>
-          ) : null}
+          <Detail text={detail} />
         </Column>
       ) : null}
     </Column>

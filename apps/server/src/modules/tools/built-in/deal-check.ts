@@ -8,7 +8,7 @@ import type { ToolContext, ToolDefinition, ToolOutcome } from '../definition.ts'
 import { adviseOnDeal, hasDraft } from './deals/advice.ts'
 import { dealFormula, describeBasis } from './deals/basis.ts'
 import type { CheckedDeal } from './deals/breakdown.ts'
-import { priceLines, sayCounter, sayVerdict } from './deals/breakdown.ts'
+import { priceLines, proposesLess, sayCounter, sayVerdict } from './deals/breakdown.ts'
 import { DEAL_FIELDS, dealOf, hasDeliverables, inputsOf, usualCurrency } from './deals/form.ts'
 import { priceMenu } from './deals/menu.ts'
 import { checkOpenOffer } from './deals/open-offer.ts'
@@ -68,8 +68,8 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   const { checked, saved } = await priceDeal(context, deal, estimate)
   const basis = describeBasis(checked)
   const caveats = compact([deal.other && note(`Not priced: ${deal.other}`), basis && note(basis)])
-  const isSmaller = checked.counter && checked.counter.price.total < checked.asked.total
-  const sum = section(isSmaller ? 'How your counter adds up' : 'How it adds up', priceLines(checked), ...caveats)
+  const heading = proposesLess(checked) ? 'How your counter adds up' : 'How it adds up'
+  const sum = section(heading, priceLines(checked), ...caveats)
   const formula = dealFormula(checked)
   const terms = termsToPushBackOn(deal.terms)
   const actions = compact([saved, correction])

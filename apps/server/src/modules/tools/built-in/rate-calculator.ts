@@ -153,11 +153,10 @@ async function run(context: ToolContext): Promise<ToolOutcome> {
   if (!reading) return floorOnly(context, [...answer, saved], pricing)
 
   // A brand expects its figures again, so what it is told leaves out a lone hit.
-  const quotedRate = reading.outlier ? reading.medianRate : reading.rate
-  const quoted = priceAt(pricing, quotedRate)
+  const quoted = priceAt(pricing, reading.repeatableRate)
   const isToken = isTokenPrice(priceAt(pricing, reading.rate).high, perDollar)
   const fee = formatMoney(quoted.high, currency)
-  const rate = `${reading.outlier ? 'a typical' : 'an'} engagement rate of ${formatRate(quotedRate)}`
+  const rate = `${reading.outlier ? 'a typical' : 'an'} engagement rate of ${formatRate(reading.repeatableRate)}`
   return report(context, {
     answer: [
       ...answer.slice(0, 1),

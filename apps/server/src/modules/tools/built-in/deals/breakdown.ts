@@ -107,12 +107,17 @@ export function floorFigure(checked: CheckedDeal, price: PackagePrice): Figure {
   return money(checked, `Floor for ${describePackage(checked, price)}`, price.floor, ANSWER)
 }
 
+/** Whether the counter is for a smaller package than the brand asked for. */
+export function proposesLess({ asked, counter }: CheckedDeal): boolean {
+  return counter !== null && counter.price.total < asked.total
+}
+
 /** What to propose, the least to take for it, and what to fall back on. */
 export function sayCounter(checked: CheckedDeal): Sentence {
-  const { asked, counter, fallback, deal } = checked
+  const { counter, fallback, deal } = checked
   if (!counter) return say`Take it if you want the product or the experience. If not, ask what your hours are worth.`
   const fee = quoteFigure(checked, counter)
-  const shorter = counter.price.total < asked.total && ` for ${describeProposal(checked, counter.price)}`
+  const shorter = proposesLess(checked) && ` for ${describeProposal(checked, counter.price)}`
   const isRenewable = addOnsTo(checked, counter.price).length > 0
   if (counter.fee === deal.fee)
     return say`Accept ${fee}${shorter && `, but only${shorter}`}${deal.terms?.length ? ', once the terms below are settled' : ''}.`
@@ -158,7 +163,7 @@ export function priceLines(checked: CheckedDeal): Sentence {
       say`Total: ${total}${rounded}${isOpen && say`, with a floor of ${floorFigure(checked, price)}`}.`,
       verdict &&
         !checked.isToken &&
-        `${price.total < asked.total ? 'For all that they ask, their' : 'Their'} offer is ${verdict}.`,
+        `${proposesLess(checked) ? 'For all that they ask, their' : 'Their'} offer is ${verdict}.`,
     ),
     extras.length > 0 && say`Extra, by the month: ${sayList(extras)}.`,
   ])

@@ -39,7 +39,7 @@ function headlineOf(account: Account): Figure[] {
   return compact([
     figure('followers', 'followers', account.profile.followers),
     reading &&
-      figure('engagement rate', 'engagementRate', reading.outlier ? reading.medianRate : reading.rate, {
+      figure('engagement rate', 'engagementRate', reading.repeatableRate, {
         note: `${reading.outlier ? 'median' : 'mean'} of ${countOf(reading.posts.length, 'recent post')}`,
       }),
     split &&

@@ -32,7 +32,7 @@ export function sayCredentials(account: Account, format: MediaType): Sentence {
   const rate = engagementRate(account)
   const standing = [sayCount(figure('followers', 'followers', account.profile.followers), 'follower')]
   if (rate && rate.posts.length >= TYPICAL.fewest) {
-    const shown = figure('engagement rate', 'engagementRate', rate.outlier ? rate.medianRate : rate.rate)
+    const shown = figure('engagement rate', 'engagementRate', rate.repeatableRate)
     standing.push(say`${rate.outlier ? 'a median' : 'an'} engagement rate of ${shown}`)
   }
   const result = sayTypical(account, format) ?? sayTypical(account, undefined)
